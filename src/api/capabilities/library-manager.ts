@@ -1,0 +1,87 @@
+import type { CalendarEntry } from "~/models/calendar-entry";
+import type { HistoryEvent, HistoryRecord, Page } from "~/models/history";
+import type { AddChoices, AddOptions, LookupResult } from "~/models/lookup";
+import type { ImportCandidate, QueueItem, QueueRemoval } from "~/models/queue-item";
+import type { CommandOutcome, Release } from "~/models/release";
+import type { NamedOption, Title, TitleDetail, TitlePart, TitleScope } from "~/models/title";
+import type { ServiceClient } from "./service-client";
+
+export type HistoryRequest = {
+	/** From 1. */
+	page: number;
+	pageSize: number;
+	events: readonly HistoryEvent[];
+};
+
+export interface TitleOperations {
+	listTitles(signal?: AbortSignal): Promise<Title[]>;
+	getTitle(titleId: number, signal?: AbortSignal): Promise<TitleDetail>;
+	/** The episodes of a season or the tracks of an album. */
+	listParts?(titleId: number, groupId: number, signal?: AbortSignal): Promise<TitlePart[]>;
+	setMonitored(titleIds: number[], monitored: boolean): Promise<void>;
+	setGroupMonitored?(titleId: number, groupId: number, monitored: boolean): Promise<void>;
+	setPartMonitored?(partId: number, monitored: boolean): Promise<void>;
+	listQualityProfiles(signal?: AbortSignal): Promise<NamedOption[]>;
+	listTags?(signal?: AbortSignal): Promise<NamedOption[]>;
+	editTitle(
+		titleId: number,
+		changes: { qualityProfileId: number; tagIds: number[] },
+	): Promise<void>;
+	deleteTitle(titleId: number, options: { deleteFiles: boolean }): Promise<void>;
+}
+
+export interface LookupOperations {
+	lookupTitles(term: string, signal?: AbortSignal): Promise<LookupResult[]>;
+	/** Finds the title with this `Title.externalId`. */
+	lookupByExternalId?(externalId: string, signal?: AbortSignal): Promise<LookupResult | null>;
+	getAddOptions(signal?: AbortSignal): Promise<AddOptions>;
+	addTitle(result: LookupResult, choices: AddChoices): Promise<Title>;
+}
+
+export interface SearchOperations {
+	/** Starts the automatic search and resolves when the manager has finished it. */
+	searchNow(scope: TitleScope, signal?: AbortSignal): Promise<CommandOutcome>;
+	/** Starts the automatic search for several titles and resolves when the manager has accepted it. */
+	queueSearch(titleIds: number[]): Promise<void>;
+	/** Sonarr has no release search for a whole series. */
+	canListReleases(scope: TitleScope): boolean;
+	listReleases(scope: TitleScope, signal?: AbortSignal): Promise<Release[]>;
+	grabRelease(release: Release, scope: TitleScope): Promise<void>;
+	syncRss?(): Promise<void>;
+	searchAllMissing?(): Promise<void>;
+}
+
+export interface QueueOperations {
+	listQueueItems(signal?: AbortSignal): Promise<QueueItem[]>;
+	/** Whether `QueueRemoval.blocklist` is supported. */
+	canBlocklist: boolean;
+	/** Whether `QueueRemoval.removeFromClient` also deletes the data. */
+	removalDeletesData: boolean;
+	removeQueueItem(item: QueueItem, removal: QueueRemoval): Promise<void>;
+	/** Sends a delayed release to the download client now. */
+	grabQueueItem?(item: QueueItem): Promise<void>;
+	retryImport(item: QueueItem): Promise<void>;
+	listImportCandidates?(item: QueueItem, signal?: AbortSignal): Promise<ImportCandidate[]>;
+	/** Imports each candidate as its `match`, and resolves when the manager has finished. */
+	importFiles?(item: QueueItem, candidates: ImportCandidate[]): Promise<CommandOutcome>;
+}
+
+export interface TimelineOperations {
+	/** `start` and `end` are ISO 8601 instants. Entries up to one day outside the range can be included. */
+	listCalendarEntries(
+		range: { start: string; end: string },
+		signal?: AbortSignal,
+	): Promise<CalendarEntry[]>;
+	/** Newest first. */
+	listHistory(request: HistoryRequest, signal?: AbortSignal): Promise<Page<HistoryRecord>>;
+	listTitleHistory(titleId: number, signal?: AbortSignal): Promise<HistoryRecord[]>;
+}
+
+/** Sonarr, Radarr, Lidarr and Listenarr. */
+export interface LibraryManager
+	extends ServiceClient,
+		TitleOperations,
+		LookupOperations,
+		SearchOperations,
+		QueueOperations,
+		TimelineOperations {}

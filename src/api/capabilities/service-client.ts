@@ -1,0 +1,12 @@
+import type { Disk, HealthIssue } from "~/models/health";
+import type { HttpClient } from "../http/http-client";
+
+/** What every service's client provides. An operation that a service lacks is an absent method. */
+export interface ServiceClient {
+	/** Loads the images that the instance serves. */
+	images?: Pick<HttpClient, "getImageSource" | "downloadImage">;
+	/** Proves the credentials and the application's identity, or throws. */
+	getStatus(signal?: AbortSignal): Promise<{ version: string }>;
+	listHealthIssues?(signal?: AbortSignal): Promise<HealthIssue[]>;
+	listDisks?(signal?: AbortSignal): Promise<Disk[]>;
+}

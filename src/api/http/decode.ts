@@ -1,0 +1,56 @@
+/** Readers for service JSON. A value of another type gives the default, so one field never loses a list. */
+
+export type JsonObject = Record<string, unknown>;
+
+export function isObject(value: unknown): value is JsonObject {
+	return typeof value === "object" && value !== null && !Array.isArray(value);
+}
+
+export function readObject(value: unknown): JsonObject {
+	return isObject(value) ? value : {};
+}
+
+export function readArray(value: unknown): unknown[] {
+	return Array.isArray(value) ? value : [];
+}
+
+export function readObjects(value: unknown): JsonObject[] {
+	return readArray(value).filter(isObject);
+}
+
+export function readString(value: unknown): string {
+	return typeof value === "string" ? value : "";
+}
+
+export function readStrings(value: unknown): string[] {
+	return readArray(value).filter((item) => typeof item === "string");
+}
+
+/** Returns null for an absent or empty string. */
+export function readOptionalString(value: unknown): string | null {
+	return typeof value === "string" && value !== "" ? value : null;
+}
+
+/** Also reads numeric strings, which SABnzbd and Tautulli send. */
+export function readOptionalNumber(value: unknown): number | null {
+	const parsed = typeof value === "string" && value.trim() !== "" ? Number(value) : value;
+	return typeof parsed === "number" && Number.isFinite(parsed) ? parsed : null;
+}
+
+export function readNumber(value: unknown): number {
+	return readOptionalNumber(value) ?? 0;
+}
+
+export function readBoolean(value: unknown): boolean {
+	return value === true;
+}
+
+/** Maps a service's enum value through `mapping`. An unknown value gives `fallback`. */
+export function readEnum<Value>(
+	value: unknown,
+	mapping: Record<string, Value>,
+	fallback: Value,
+): Value {
+	const key = String(value);
+	return Object.hasOwn(mapping, key) ? (mapping[key] as Value) : fallback;
+}

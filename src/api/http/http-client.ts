@@ -1,0 +1,162 @@
+import { encode as encodeBase64 } from "js-base64";
+import type { BasicAuth, InstanceSecrets } from "~/models/instance";
+import type {
+	HttpMethod,
+	Transport,
+	TransportRequest,
+	TransportResponse,
+} from "~/platform/transport/types";
+import type { JsonObject } from "./decode";
+import { encodeParameters, type RequestParameters } from "./encode";
+import {
+	assertSuccess,
+	type ErrorMessageReader,
+	type HttpResponse,
+	isHtml,
+	parseObject,
+	parseObjects,
+} from "./response";
+import { ServiceError } from "./service-error";
+import { TIMEOUT_MS } from "./timeouts";
+import { mapTransportError } from "./transport-failure";
+
+/** Everything that a client needs to reach one instance. */
+export type Connection = {
+	instanceId: string;
+	transport: Transport;
+	baseUrl: string;
+	allowInsecure: boolean;
+	secrets: InstanceSecrets;
+};
+
+export type RequestOptions = {
+	method?: HttpMethod;
+	query?: RequestParameters;
+	headers?: Record<string, string>;
+	json?: unknown;
+	form?: RequestParameters;
+	rawBody?: { contentType: string; bytes: Uint8Array<ArrayBuffer> };
+	timeoutMs?: number;
+	signal?: AbortSignal;
+	browserCredentials?: RequestCredentials;
+};
+
+export type HttpClientOptions = {
+	/** Sent with every request, such as the API key. */
+	headers?: Record<string, string>;
+	readErrorMessage?: ErrorMessageReader;
+};
+
+export function formatBasicAuth({ username, password }: BasicAuth): string {
+	return `Basic ${encodeBase64(`${username}:${password}`)}`;
+}
+
+function encodeBody({ json, form, rawBody }: RequestOptions): {
+	contentType?: string;
+	body?: TransportRequest["body"];
+} {
+	if (json !== undefined) return { contentType: "application/json", body: JSON.stringify(json) };
+	if (form)
+		return { contentType: "application/x-www-form-urlencoded", body: encodeParameters(form) };
+	return { contentType: rawBody?.contentType, body: rawBody?.bytes };
+}
+
+/**
+ * The request pipeline of one instance. Each `path` starts with "/" and follows the base URL.
+ * No redirect is followed, so credentials reach only the instance's own origin. Nothing is retried.
+ */
+export class HttpClient {
+	private readonly headers: Record<string, string>;
+
+	constructor(
+		private readonly connection: Connection,
+		private readonly options: HttpClientOptions = {},
+	) {
+		const { basicAuth, headers } = connection.secrets;
+		this.headers = {
+			...(basicAuth && { Authorization: formatBasicAuth(basicAuth) }),
+			...Object.fromEntries(headers.map(({ name, value }) => [name, value])),
+			...options.headers,
+		};
+	}
+
+	/** Returns the response whatever its status. */
+	send(path: string, options: RequestOptions = {}): Promise<HttpResponse> {
+		return this.exchange(path, options, async (response) => ({
+			status: response.status,
+			getHeader: (name) => response.headers.get(name),
+			text: await response.text(),
+		}));
+	}
+
+	/** Returns a 2xx response that is not a web page, and throws for any other. */
+	async request(path: string, options: RequestOptions = {}): Promise<HttpResponse> {
+		const response = await this.send(path, options);
+		assertSuccess(response, this.options.readErrorMessage);
+		if (isHtml(response)) throw new ServiceError("login_page", { httpStatus: response.status });
+		return response;
+	}
+
+	async requestObject(path: string, options?: RequestOptions): Promise<JsonObject> {
+		return parseObject(await this.request(path, options));
+	}
+
+	async requestObjects(path: string, options?: RequestOptions): Promise<JsonObject[]> {
+		return parseObjects(await this.request(path, options));
+	}
+
+	/** The address and headers with which an image view can load `path` itself. */
+	getImageSource(path: string): { uri: string; headers: Record<string, string> } {
+		return { uri: this.connection.baseUrl + path, headers: this.headers };
+	}
+
+	downloadImage(
+		path: string,
+		signal?: AbortSignal,
+	): Promise<{ bytes: ArrayBuffer; contentType: string }> {
+		return this.exchange(path, { signal }, async (response) => {
+			assertSuccess({
+				status: response.status,
+				getHeader: (name) => response.headers.get(name),
+				text: "",
+			});
+			return {
+				bytes: await response.arrayBuffer(),
+				contentType: response.headers.get("content-type") ?? "",
+			};
+		});
+	}
+
+	/** The timeout covers `readResponse` too, so a body that stops arriving also fails. */
+	private async exchange<Result>(
+		path: string,
+		options: RequestOptions,
+		readResponse: (response: TransportResponse) => Promise<Result>,
+	): Promise<Result> {
+		const { transport, baseUrl, allowInsecure } = this.connection;
+		const timeoutSignal = AbortSignal.timeout(options.timeoutMs ?? TIMEOUT_MS.default);
+		const query = encodeParameters(options.query ?? {});
+		const { contentType, body } = encodeBody(options);
+		try {
+			const response = await transport.send({
+				url: baseUrl + path + (query && `?${query}`),
+				method: options.method ?? "GET",
+				headers: {
+					...this.headers,
+					...(contentType && { "Content-Type": contentType }),
+					...options.headers,
+				},
+				body,
+				signal: options.signal ? AbortSignal.any([options.signal, timeoutSignal]) : timeoutSignal,
+				allowInsecure,
+				browserCredentials: options.browserCredentials,
+			});
+			return await readResponse(response);
+		} catch (error) {
+			if (error instanceof ServiceError) throw error;
+			if (options.signal?.aborted) throw new ServiceError("cancelled");
+			if (timeoutSignal.aborted) throw new ServiceError("timeout");
+			throw mapTransportError(error);
+		}
+	}
+}

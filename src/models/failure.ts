@@ -1,0 +1,52 @@
+import type { InstanceStatus, ServiceType } from "./instance";
+
+export type FailureKind =
+	| "auth_failed"
+	| "address_banned"
+	| "host_not_allowed"
+	| "wrong_key_type"
+	| "proxy_auth_required"
+	| "secrets_unavailable"
+	| "timeout"
+	| "network_error"
+	| "certificate_error"
+	| "local_network_denied"
+	| "cors_blocked"
+	| "mixed_content"
+	| "redirected"
+	| "login_page"
+	| "wrong_application"
+	| "daemon_unreachable"
+	| "csrf_rejected"
+	| "not_found"
+	| "request_rejected"
+	| "server_error"
+	| "invalid_response"
+	| "response_too_large"
+	| "cancelled"
+	| "unexpected";
+
+/** Why a request failed, as plain data that can be stored and turned into user text. */
+export type Failure = {
+	kind: FailureKind;
+	httpStatus?: number;
+	/** The service's own explanation. It can name titles and paths, so it never leaves the device. */
+	serverMessage?: string;
+	/** For `wrong_application`: the application that answered, when it is a supported one. */
+	detectedType?: ServiceType;
+	/** For `redirected`: the target address, when the platform reveals it. */
+	redirectUrl?: string;
+};
+
+const REJECTED_CREDENTIAL_KINDS: ReadonlySet<FailureKind> = new Set([
+	"auth_failed",
+	"address_banned",
+	"host_not_allowed",
+	"wrong_key_type",
+	"proxy_auth_required",
+	"secrets_unavailable",
+]);
+
+export function getStatusForFailure(failure: Failure): InstanceStatus {
+	return REJECTED_CREDENTIAL_KINDS.has(failure.kind) ? "auth_failed" : "offline";
+}

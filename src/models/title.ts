@@ -1,0 +1,78 @@
+export type TitleKind = "series" | "movie" | "artist" | "audiobook";
+
+/** A path on the instance (it starts with "/" and follows the base URL) or an absolute third-party URL. */
+export type ImageLocation = string;
+
+/** One library entry of one instance. Lists of these are persisted, so it stays small. */
+export type Title = {
+	instanceId: string;
+	remoteId: number;
+	kind: TitleKind;
+	/** TVDB id of a series, TMDB id of a film, MusicBrainz id of an artist or ASIN of a book. */
+	externalId: string | null;
+	tmdbId: number | null;
+	title: string;
+	year: number | null;
+	poster: ImageLocation | null;
+	monitored: boolean;
+	hasFile: boolean;
+	/** Monitored, released and not completely on disk. */
+	isMissing: boolean;
+	sizeBytes: number;
+	/** ISO 8601 instant in UTC, or the empty string when the service has none. */
+	addedAt: string;
+};
+
+export type MediaFile = { quality: string | null; sizeBytes: number; name: string | null };
+
+/** An episode, a track, or an audio file of a book. */
+export type TitlePart = {
+	id: number;
+	number: string;
+	title: string;
+	/** ISO 8601 instant at which an episode airs. */
+	airsAt: string | null;
+	durationSeconds: number | null;
+	/** Null when the part has no monitored flag of its own. */
+	monitored: boolean | null;
+	file: MediaFile | null;
+};
+
+/** A season (`id` is its number, 0 for specials) or an album. */
+export type TitleGroup = {
+	kind: "season" | "album";
+	id: number;
+	/** The album's title. Null for a season. */
+	title: string | null;
+	year: number | null;
+	cover: ImageLocation | null;
+	monitored: boolean;
+	fileCount: number;
+	partCount: number;
+	sizeBytes: number;
+};
+
+export type TitleDetail = Title & {
+	overview: string;
+	/** The poster at detail size. */
+	largePoster: ImageLocation | null;
+	backdrop: ImageLocation | null;
+	genres: string[];
+	/** Network, studio or authors. */
+	credit: string | null;
+	runtimeMinutes: number | null;
+	qualityProfileId: number | null;
+	tagIds: number[];
+	/** Seasons or albums, newest first. Empty for a film or a book. */
+	groups: TitleGroup[];
+	/** The files of a film or a book. */
+	files: MediaFile[];
+};
+
+/** What an action applies to: a whole title, one season or album, or one episode. */
+export type TitleScope =
+	| { type: "title"; titleId: number }
+	| { type: "group"; titleId: number; groupId: number }
+	| { type: "part"; titleId: number; partId: number };
+
+export type NamedOption = { id: number; name: string };

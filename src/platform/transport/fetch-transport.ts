@@ -1,0 +1,16 @@
+import type { Transport } from "./types";
+
+export function createFetchTransport(fetchFunction: typeof fetch, isBrowser: boolean): Transport {
+	return {
+		isBrowser,
+		send: ({ url, method, headers, body, signal, browserCredentials = "same-origin" }) =>
+			fetchFunction(url, {
+				method,
+				headers,
+				body,
+				signal,
+				redirect: "manual",
+				credentials: isBrowser ? browserCredentials : "omit",
+			}),
+	};
+}

@@ -1,0 +1,25 @@
+export type HttpMethod = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+
+export type TransportRequest = {
+	url: string;
+	method: HttpMethod;
+	headers: Record<string, string>;
+	body?: string | Uint8Array<ArrayBuffer>;
+	signal: AbortSignal;
+	/** Accept an untrusted certificate for this request. Browsers cannot. */
+	allowInsecure: boolean;
+	/** How a browser uses its cookie store. Native requests never use a shared cookie store. */
+	browserCredentials?: RequestCredentials;
+};
+
+/** The part of `Response` that every transport provides. */
+export type TransportResponse = Pick<Response, "status" | "text" | "arrayBuffer"> & {
+	headers: Pick<Headers, "get">;
+};
+
+/** Sends one HTTP request and follows no redirect. A redirect that a browser hides has status 0. */
+export type Transport = {
+	/** Browsers enforce CORS, hide cookies and cannot accept an untrusted certificate. */
+	isBrowser: boolean;
+	send(request: TransportRequest): Promise<TransportResponse>;
+};
