@@ -1,0 +1,49 @@
+import { createServer, type Server } from "node:http";
+import { getRequestListener, type HttpBindings } from "@hono/node-server";
+import { Hono } from "hono";
+import { compress } from "hono/compress";
+import type { FakeService } from "./fake-service";
+import { applyFault, type Fault } from "./faults";
+
+export type RecordedRequest = {
+	method: string;
+	/** With its query string. */
+	path: string;
+	headers: Record<string, string>;
+	body: string;
+};
+
+/** The HTTP server of one fake. It records requests, injects the fault and compresses responses. */
+export class FakeHost {
+	readonly server: Server;
+	requests: RecordedRequest[] = [];
+	fault: Fault | null = null;
+	service: FakeService = { app: new Hono() };
+
+	constructor() {
+		const app = new Hono<{ Bindings: HttpBindings }>();
+		app.use(compress());
+		app.all("*", ({ req, env }) => this.handleRequest(req.raw, env));
+		this.server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+	}
+
+	reset(service: FakeService): void {
+		this.service = service;
+		this.requests = [];
+		this.fault = null;
+	}
+
+	private async handleRequest(request: Request, bindings: HttpBindings): Promise<Response> {
+		const { method, url, headers } = request;
+		const bytes = await request.arrayBuffer();
+		const path = bindings.incoming.url ?? "";
+		const body = new TextDecoder().decode(bytes);
+		this.requests.push({ method, path, headers: Object.fromEntries(headers), body });
+
+		const replay = new Request(url, { method, headers, body: bytes.byteLength > 0 ? bytes : null });
+		const respond = async () => this.service.app.fetch(replay, bindings);
+		const { fault } = this;
+		const isAffected = fault && `${method} ${path} ${body}`.includes(fault.match ?? "");
+		return isAffected ? applyFault(fault, bindings.incoming, respond) : respond();
+	}
+}

@@ -1,0 +1,15 @@
+import { once } from "node:events";
+import type { Server } from "node:http";
+import type { AddressInfo } from "node:net";
+
+/** Returns the port that `server` listens on. Port 0 selects a free one. */
+export async function listen(server: Server, host: string, port: number): Promise<number> {
+	await once(server.listen(port, host), "listening");
+	return (server.address() as AddressInfo).port;
+}
+
+export async function closeServer(server: Server): Promise<void> {
+	server.close();
+	server.closeAllConnections();
+	await once(server, "close");
+}

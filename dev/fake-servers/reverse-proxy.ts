@@ -1,0 +1,43 @@
+import { createServer, type IncomingMessage, type RequestListener, type Server } from "node:http";
+import type { Socket } from "node:net";
+import { createProxyServer, type ServerOptions } from "http-proxy-3";
+
+/**
+ * Serves the app and each service on one origin, as a real stack's reverse proxy does.
+ * `/name/...` goes to the target mounted as `name`, without that prefix.
+ */
+export class ReverseProxy {
+	readonly server: Server;
+	/** What serves every other path: a request listener, or the address of the Expo dev server. */
+	appTarget: RequestListener | string = (_request, response) => response.writeHead(404).end();
+	private readonly targets = new Map<string, string>();
+	private readonly proxy = createProxyServer();
+
+	constructor() {
+		this.server = createServer((request, response) => {
+			const route = this.resolveRoute(request);
+			if (typeof route === "function") return route(request, response);
+			this.proxy.web(request, response, route, () => response.destroy());
+		});
+		this.server.on("upgrade", (request, socket: Socket, head) => {
+			const route = this.resolveRoute(request);
+			if (typeof route === "function") return socket.destroy();
+			this.proxy.ws(request, socket, head, route, () => socket.destroy());
+		});
+	}
+
+	mount(name: string, targetUrl: string): void {
+		this.targets.set(name, targetUrl);
+	}
+
+	/** Also strips the mount prefix from `request.url`. */
+	private resolveRoute(request: IncomingMessage): ServerOptions | RequestListener {
+		const [, name = "", rest = ""] = /^\/([^/?]*)(.*)$/.exec(request.url ?? "") ?? [];
+		const target = this.targets.get(name);
+		if (target) {
+			request.url = rest.startsWith("/") ? rest : `/${rest}`;
+			return { target, xfwd: true, cookiePathRewrite: `/${name}/` };
+		}
+		return typeof this.appTarget === "string" ? { target: this.appTarget } : this.appTarget;
+	}
+}

@@ -1,0 +1,104 @@
+import { EMPTY_SECRETS, type InstanceSecrets } from "~/models/instance";
+import { type FakeName, TEST_LOGINS, TEST_TMDB_TOKEN } from "../test-logins";
+import { createControlApi, type StackControl } from "./control-api";
+import { DownloadStore } from "./download-store";
+import { FAKE_FACTORIES } from "./factories";
+import { FakeHost, type RecordedRequest } from "./fake-host";
+import type { FakeService, Scenario } from "./fake-service";
+import type { Fault } from "./faults";
+import { closeServer, listen } from "./listen";
+import { ReverseProxy } from "./reverse-proxy";
+
+const LOOPBACK_ADDRESS = "127.0.0.1";
+const FAKE_NAMES = Object.keys(FAKE_FACTORIES) as FakeName[];
+const DEFAULT_SCENARIO: Scenario = { seed: 1, itemCounts: {}, versions: {}, secrets: {} };
+
+export type StackOptions = {
+	/** The address that the proxy binds to. The fakes behind it always bind to loopback. */
+	host?: string;
+	/** The proxy's port. The default is a free one. */
+	port?: number;
+};
+
+/** Every fake service on its own loopback port, behind one reverse proxy. */
+export class FakeStack implements StackControl {
+	readonly proxy = new ReverseProxy();
+	/** The proxy's origin. */
+	url = "";
+	downloads = new DownloadStore();
+	private scenario = DEFAULT_SCENARIO;
+	private readonly hosts = Object.fromEntries(
+		FAKE_NAMES.map((name) => [name, new FakeHost()]),
+	) as Record<FakeName, FakeHost>;
+	private readonly controlHost = new FakeHost();
+	private readonly directUrls = {} as Record<FakeName, string>;
+
+	static async start({ host = LOOPBACK_ADDRESS, port = 0 }: StackOptions = {}): Promise<FakeStack> {
+		const stack = new FakeStack();
+		for (const name of FAKE_NAMES)
+			stack.directUrls[name] = await stack.mountHost(name, stack.hosts[name]);
+		stack.controlHost.reset({ app: createControlApi(stack) });
+		await stack.mountHost("control", stack.controlHost);
+		stack.url = `http://${host}:${await listen(stack.proxy.server, host, port)}`;
+		stack.reset();
+		return stack;
+	}
+
+	reset(scenario: Partial<Scenario> = {}): void {
+		this.scenario = { ...DEFAULT_SCENARIO, ...scenario };
+		this.downloads = new DownloadStore();
+		for (const name of FAKE_NAMES) {
+			const service = FAKE_FACTORIES[name]({
+				name,
+				secrets: this.getSecrets(name),
+				seed: this.scenario.seed,
+				itemCount: this.scenario.itemCounts[name],
+				version: this.scenario.versions[name],
+				downloads: this.downloads,
+				getUrl: (other) => this.getUrl(other),
+			});
+			this.hosts[name].reset(service);
+		}
+	}
+
+	/** The address behind the reverse proxy, which a browser can use. */
+	getUrl(name: FakeName): string {
+		return `${this.url}/${name}`;
+	}
+
+	/** The fake's own address, as a phone on the LAN would use it. */
+	getDirectUrl(name: FakeName): string {
+		return this.directUrls[name];
+	}
+
+	getSecrets(name: FakeName): InstanceSecrets {
+		if (name === "tmdb") return { ...EMPTY_SECRETS, apiKey: TEST_TMDB_TOKEN };
+		return { ...TEST_LOGINS[name].secrets, ...this.scenario.secrets[name] };
+	}
+
+	/** The running fake, typed as its factory returns it, for tests that read or change its state. */
+	getService<Service extends FakeService>(name: FakeName): Service {
+		return this.hosts[name].service as Service;
+	}
+
+	setFault(name: FakeName, fault: Fault | null): void {
+		this.hosts[name].fault = fault;
+	}
+
+	listRequests(name: FakeName): RecordedRequest[] {
+		return this.hosts[name].requests;
+	}
+
+	async stop(): Promise<void> {
+		const servers = [this.proxy, this.controlHost, ...Object.values(this.hosts)].map(
+			({ server }) => server,
+		);
+		await Promise.all(servers.map(closeServer));
+	}
+
+	private async mountHost(name: string, host: FakeHost): Promise<string> {
+		const url = `http://${LOOPBACK_ADDRESS}:${await listen(host.server, LOOPBACK_ADDRESS, 0)}`;
+		this.proxy.mount(name, url);
+		return url;
+	}
+}

@@ -1,0 +1,6 @@
+import { Hono } from "hono";
+import type { FakeContext, FakeService } from "../fake-service";
+
+export function createFakeTransmission(_context: FakeContext): FakeService {
+	return { app: new Hono() };
+}

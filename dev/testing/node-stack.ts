@@ -1,0 +1,33 @@
+import type { Connection } from "~/api/http/http-client";
+import { createFetchTransport } from "~/platform/transport/fetch-transport";
+import { FakeStack } from "../fake-servers/stack";
+import type { FakeName } from "../test-logins";
+
+export type NodeStack = {
+	readonly stack: FakeStack;
+	/** A connection to the fake's own port with its test login, as on a phone. */
+	createConnection(name: FakeName, overrides?: Partial<Connection>): Connection;
+};
+
+/** Starts the fake stack for the current Jest file and resets it before each test. */
+export function setUpFakeStack(): NodeStack {
+	let stack: FakeStack;
+	beforeAll(async () => {
+		stack = await FakeStack.start();
+	});
+	beforeEach(() => stack.reset());
+	afterAll(() => stack.stop());
+	return {
+		get stack() {
+			return stack;
+		},
+		createConnection: (name, overrides) => ({
+			instanceId: name,
+			transport: createFetchTransport(fetch, false),
+			baseUrl: stack.getDirectUrl(name),
+			allowInsecure: false,
+			secrets: stack.getSecrets(name),
+			...overrides,
+		}),
+	};
+}
