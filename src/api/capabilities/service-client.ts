@@ -1,5 +1,6 @@
 import type { Disk, HealthIssue } from "~/models/health";
 import type { HttpClient } from "../http/http-client";
+import type { WebhookOperations } from "./webhook-operations";
 
 /** What every service's client provides. An operation that a service lacks is an absent method. */
 export interface ServiceClient {
@@ -9,4 +10,5 @@ export interface ServiceClient {
 	getStatus(signal?: AbortSignal): Promise<{ version: string }>;
 	listHealthIssues?(signal?: AbortSignal): Promise<HealthIssue[]>;
 	listDisks?(signal?: AbortSignal): Promise<Disk[]>;
+	webhooks?: WebhookOperations;
 }
