@@ -1,3 +1,4 @@
+import type { Indexer, IndexerTestResult, IndexerUsage } from "~/models/indexer";
 import type { Release } from "~/models/release";
 import type { ServiceClient } from "./service-client";
 
@@ -9,4 +10,11 @@ export interface IndexerManager extends ServiceClient {
 	searchReleases(term: string, signal?: AbortSignal): Promise<Release[]>;
 	/** Sends the release to the download client that is configured in Prowlarr. */
 	sendRelease(release: Release): Promise<void>;
+	/** Sorted by name. */
+	listIndexers(signal?: AbortSignal): Promise<Indexer[]>;
+	/** The traffic since the ISO 8601 instant `start`. */
+	listIndexerUsage(start: string, signal?: AbortSignal): Promise<IndexerUsage[]>;
+	setIndexerEnabled(indexerId: number, enabled: boolean): Promise<void>;
+	/** A failing indexer is a result. It throws only when Prowlarr itself fails. */
+	testIndexer(indexerId: number, signal?: AbortSignal): Promise<IndexerTestResult>;
 }

@@ -1,3 +1,13 @@
+import type { TmdbReference } from "~/models/discovery";
+import type { Page } from "~/models/history";
+import type {
+	MediaRequest,
+	NewRequest,
+	RequestAction,
+	RequestedTitle,
+	RequestFilter,
+	RequestOptions,
+} from "~/models/media-request";
 import type { ServiceClient } from "./service-client";
 
 export type RequestSummary = { pendingCount: number; approvedCount: number };
@@ -5,4 +15,10 @@ export type RequestSummary = { pendingCount: number; approvedCount: number };
 /** Seerr, Overseerr and Jellyseerr. */
 export interface RequestManager extends ServiceClient {
 	getSummary(signal?: AbortSignal): Promise<RequestSummary>;
+	/** Newest first. `page` starts at 1. */
+	listRequests(filter: RequestFilter, page: number, signal?: AbortSignal): Promise<Page<MediaRequest>>;
+	getRequestedTitle(reference: TmdbReference, signal?: AbortSignal): Promise<RequestedTitle>;
+	updateRequest(requestId: number, action: RequestAction): Promise<MediaRequest>;
+	getRequestOptions(reference: TmdbReference, signal?: AbortSignal): Promise<RequestOptions>;
+	createRequest(request: NewRequest): Promise<MediaRequest>;
 }

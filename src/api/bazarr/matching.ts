@@ -1,0 +1,52 @@
+import type { ManagerCandidate, SubtitleKind, TitleIdentity } from "~/models/subtitle";
+import { type JsonObject, readNumber, readObject, readString } from "../http/decode";
+
+const SETTINGS_SECTIONS = { movie: "radarr", series: "sonarr" } as const;
+
+function countAddressMatches(baseUrl: string, manager: JsonObject): number {
+	const { hostname, port, pathname } = new URL(baseUrl);
+	const trimSlashes = (path: string) => path.replace(/^\/+|\/+$/g, "");
+	return [
+		hostname === readString(manager.ip).toLowerCase(),
+		Number(port) === readNumber(manager.port),
+		trimSlashes(pathname) === trimSlashes(readString(manager.base_url)),
+	].filter(Boolean).length;
+}
+
+/**
+ * The API key in Bazarr's settings identifies the manager. The address is often a container name, so
+ * it only decides between managers that share a key. If they still tie, none is selected.
+ */
+export function findServedManager(
+	settings: JsonObject,
+	kind: SubtitleKind,
+	candidates: ManagerCandidate[],
+): ManagerCandidate | null {
+	const section = SETTINGS_SECTIONS[kind];
+	if (readObject(settings.general)[`use_${section}`] !== true) return null;
+	const manager = readObject(settings[section]);
+	const [best, second] = candidates
+		.filter((candidate) => candidate.kind === kind && candidate.apiKey === String(manager.apikey))
+		.map((candidate) => ({ candidate, score: countAddressMatches(candidate.baseUrl, manager) }))
+		.sort((left, right) => right.score - left.score);
+	return best && best.score !== second?.score ? best.candidate : null;
+}
+
+function getFileName(path: string): string | undefined {
+	return path.split(/[\\/]/).at(-1);
+}
+
+/** The file name separates the HD and the 4K copy of one film. Directories differ by path mapping. */
+export function isSameFilm(row: JsonObject, film: TitleIdentity): boolean {
+	const fileName = film.files[0]?.name;
+	return (
+		readNumber(row.radarrId) === film.remoteId &&
+		row.title === film.title &&
+		readNumber(row.year) === (film.year ?? 0) &&
+		(!fileName || getFileName(fileName) === getFileName(readString(row.path)))
+	);
+}
+
+export function isSameSeries(row: JsonObject, series: TitleIdentity): boolean {
+	return readNumber(row.sonarrSeriesId) === series.remoteId && String(row.tvdbId) === series.externalId;
+}

@@ -1,0 +1,116 @@
+import type {
+	Availability,
+	MediaRequest,
+	RequestedTitle,
+	RequestStatus,
+	RequestTier,
+} from "~/models/media-request";
+import {
+	type JsonObject,
+	readBoolean,
+	readEnum,
+	readNumber,
+	readObject,
+	readObjects,
+	readOptionalString,
+	readString,
+} from "../http/decode";
+import { readYear } from "../tmdb/mappers";
+
+const REQUEST_STATUSES: Record<string, RequestStatus> = {
+	1: "pending",
+	2: "approved",
+	3: "declined",
+	4: "failed",
+	5: "completed",
+};
+
+/** 1 is "unknown" and 7 is "deleted": both can be requested. Status 6 depends on the product. */
+const AVAILABILITIES: Record<string, Availability> = {
+	2: "pending",
+	3: "processing",
+	4: "partially_available",
+	5: "available",
+};
+
+const BLOCKLISTED_STATUS = 6;
+
+/** What an open request means for the seasons that it names. */
+const OPEN_REQUEST_AVAILABILITIES: Partial<Record<RequestStatus, Availability>> = {
+	pending: "pending",
+	approved: "processing",
+	failed: "processing",
+};
+
+function readAvailability(media: JsonObject, is4k: boolean): Availability {
+	return readEnum(is4k ? media.status4k : media.status, AVAILABILITIES, "not_requested");
+}
+
+function readSeasonNumbers(request: JsonObject): number[] {
+	return readObjects(request.seasons)
+		.map((season) => readNumber(season.seasonNumber))
+		.sort((left, right) => left - right);
+}
+
+export function mapRequest(row: JsonObject, instanceId: string): MediaRequest {
+	const media = readObject(row.media);
+	const is4k = readBoolean(row.is4k);
+	return {
+		instanceId,
+		id: readNumber(row.id),
+		kind: (row.type ?? media.mediaType) === "tv" ? "series" : "movie",
+		tmdbId: readNumber(media.tmdbId),
+		status: readEnum(row.status, REQUEST_STATUSES, "unknown"),
+		availability: readAvailability(media, is4k),
+		is4k,
+		requesterName: readString(readObject(row.requestedBy).displayName),
+		seasonNumbers: readSeasonNumbers(row),
+		createdAt: readString(row.createdAt),
+	};
+}
+
+export function mapRequestedTitle(body: JsonObject): RequestedTitle {
+	return {
+		title: readString(body.title ?? body.name),
+		year: readYear(body.releaseDate ?? body.firstAirDate),
+		posterPath: readOptionalString(body.posterPath),
+		backdropPath: readOptionalString(body.backdropPath),
+	};
+}
+
+/** A season has no record of its own until the media server has scanned it, so requests count too. */
+function mapSeasonAvailabilities(media: JsonObject, is4k: boolean): Map<number, Availability> {
+	const availabilities = new Map<number, Availability>();
+	for (const request of readObjects(media.requests)) {
+		const availability =
+			OPEN_REQUEST_AVAILABILITIES[readEnum(request.status, REQUEST_STATUSES, "unknown")];
+		if (!availability || readBoolean(request.is4k) !== is4k) continue;
+		for (const number of readSeasonNumbers(request)) availabilities.set(number, availability);
+	}
+	for (const season of readObjects(media.seasons)) {
+		const availability = readAvailability(season, is4k);
+		if (availability !== "not_requested")
+			availabilities.set(readNumber(season.seasonNumber), availability);
+	}
+	return availabilities;
+}
+
+/** Overseerr has no blocklist, and uses the same status number for a deleted title. */
+export function mapRequestTier(
+	body: JsonObject,
+	{ is4k, hasBlocklist }: { is4k: boolean; hasBlocklist: boolean },
+): RequestTier {
+	const media = readObject(body.mediaInfo);
+	const seasonAvailabilities = mapSeasonAvailabilities(media, is4k);
+	const isBlocklisted = hasBlocklist && media.status === BLOCKLISTED_STATUS;
+	return {
+		availability: isBlocklisted ? "blocklisted" : readAvailability(media, is4k),
+		seasons: readObjects(body.seasons)
+			.map((season) => ({
+				seasonNumber: readNumber(season.seasonNumber),
+				episodeCount: readNumber(season.episodeCount),
+				availability: seasonAvailabilities.get(readNumber(season.seasonNumber)) ?? "not_requested",
+			}))
+			.filter((season) => season.seasonNumber > 0 && season.episodeCount > 0),
+	};
+}

@@ -1,0 +1,135 @@
+import type {
+	DailyPlays,
+	PlaybackMethod,
+	PlayedMedia,
+	PlayRecord,
+	RankedEntry,
+	Rankings,
+	Stream,
+} from "~/models/stats";
+import type { ImageLocation } from "~/models/title";
+import {
+	type JsonObject,
+	readArray,
+	readEnum,
+	readNumber,
+	readObjects,
+	readOptionalNumber,
+	readOptionalString,
+	readString,
+	readStrings,
+} from "../http/decode";
+import { encodeParameters } from "../http/encode";
+
+export const API_PATH = "/api/v2";
+
+const POSTER_SIZE = { width: 240, height: 360, fallback: "poster" };
+const BACKDROP_SIZE = { width: 640, height: 360, fallback: "art" };
+
+const PLAYBACK_METHODS: Record<string, PlaybackMethod> = {
+	copy: "direct_stream",
+	transcode: "transcode",
+};
+
+/** The location holds no API key, so it can be cached. The client's `images` adds the key. */
+function mapImage(plexPath: unknown, size: typeof POSTER_SIZE): ImageLocation | null {
+	const img = readOptionalString(plexPath);
+	if (!img) return null;
+	return `${API_PATH}?${encodeParameters({ cmd: "pms_image_proxy", img, img_format: "jpg", ...size })}`;
+}
+
+function readUserName(row: JsonObject): string {
+	return readString(row.friendly_name) || readString(row.user);
+}
+
+function formatEpisodeNumber(row: JsonObject): string | null {
+	const season = readOptionalNumber(row.parent_media_index);
+	const episode = readOptionalNumber(row.media_index);
+	if (season === null || episode === null) return null;
+	return `S${String(season).padStart(2, "0")}E${String(episode).padStart(2, "0")}`;
+}
+
+function mapPlayedMedia(row: JsonObject): PlayedMedia {
+	const parentTitle = readOptionalString(row.grandparent_title);
+	if (!parentTitle) {
+		return {
+			title: readString(row.title) || readString(row.full_title),
+			subtitle: readOptionalNumber(row.year)?.toString() ?? null,
+			poster: mapImage(row.thumb, POSTER_SIZE),
+		};
+	}
+	const isEpisode = row.media_type === "episode";
+	const parentThumb = isEpisode ? row.grandparent_thumb : row.parent_thumb;
+	return {
+		title: parentTitle,
+		subtitle: [isEpisode && formatEpisodeNumber(row), row.title].filter(Boolean).join(" · ") || null,
+		poster: mapImage(parentThumb || row.thumb, POSTER_SIZE),
+	};
+}
+
+export function mapStream(row: JsonObject, instanceId: string): Stream {
+	const durationSeconds = readNumber(row.duration) / 1000;
+	const hasProgress = durationSeconds > 0 && readNumber(row.live) === 0;
+	return {
+		...mapPlayedMedia(row),
+		instanceId,
+		id: String(row.session_key),
+		userName: readUserName(row),
+		playerName: readOptionalString(row.player),
+		backdrop: mapImage(row.art, BACKDROP_SIZE),
+		state: readEnum<Stream["state"]>(row.state, { paused: "paused", buffering: "buffering" }, "playing"),
+		progress: hasProgress
+			? { positionSeconds: Math.min(readNumber(row.view_offset) / 1000, durationSeconds), durationSeconds }
+			: null,
+		quality:
+			readOptionalString(row.stream_video_full_resolution) ?? readOptionalString(row.quality_profile),
+		method: readEnum(row.transcode_decision, PLAYBACK_METHODS, "direct_play"),
+		bandwidthKbps: readOptionalNumber(row.bandwidth),
+		isRemote: row.location === "wan" || row.location === "cellular",
+	};
+}
+
+/** Newer versions add a series named Total, which would double every count. */
+export function mapDailyPlays(chart: JsonObject): DailyPlays[] {
+	const countsBySeries = readObjects(chart.series)
+		.filter((series) => series.name !== "Total")
+		.map((series) => readArray(series.data));
+	return readStrings(chart.categories).map((date, index) => ({
+		date,
+		playCount: countsBySeries.reduce((sum, counts) => sum + readNumber(counts[index]), 0),
+	}));
+}
+
+function mapRankedTitle(row: JsonObject): RankedEntry {
+	return {
+		name: readString(row.title),
+		playCount: readNumber(row.total_plays),
+		poster: mapImage(row.grandparent_thumb || row.thumb, POSTER_SIZE),
+	};
+}
+
+export function mapRankings(stats: JsonObject[]): Rankings {
+	const listRows = (statId: string) =>
+		readObjects(stats.find((stat) => stat.stat_id === statId)?.rows);
+	return {
+		films: listRows("top_movies").map(mapRankedTitle),
+		series: listRows("top_tv").map(mapRankedTitle),
+		artists: listRows("top_music").map(mapRankedTitle),
+		users: listRows("top_users").map((row) => ({
+			name: readUserName(row),
+			playCount: readNumber(row.total_plays),
+			poster: null,
+		})),
+	};
+}
+
+export function mapPlayRecord(row: JsonObject, instanceId: string): PlayRecord {
+	return {
+		...mapPlayedMedia(row),
+		instanceId,
+		id: readNumber(row.row_id),
+		userName: readUserName(row),
+		startedAt: new Date(readNumber(row.started) * 1000).toISOString(),
+		percentComplete: readNumber(row.percent_complete),
+	};
+}

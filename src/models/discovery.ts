@@ -1,0 +1,75 @@
+import type { Title } from "./title";
+
+export type DiscoveryKind = "movie" | "series";
+
+/** Identifies a film or series in TMDB. The ids of the two kinds overlap. */
+export type TmdbReference = { kind: DiscoveryKind; tmdbId: number };
+
+export const DISCOVERY_LISTS = [
+	"trending",
+	"trending-films",
+	"trending-series",
+	"popular-films",
+	"popular-series",
+] as const;
+
+export type DiscoveryList = (typeof DISCOVERY_LISTS)[number];
+
+export type DiscoveryTitle = TmdbReference & {
+	title: string;
+	year: number | null;
+	overview: string;
+	/** TMDB image paths, for `getTmdbImageUrl`. */
+	posterPath: string | null;
+	backdropPath: string | null;
+	/** From 0 to 10. Null when nobody has voted. */
+	rating: number | null;
+};
+
+export type CastMember = { name: string; role: string; portraitPath: string | null };
+
+export type DiscoveryDetail = DiscoveryTitle & {
+	tagline: string | null;
+	genres: string[];
+	runtimeMinutes: number | null;
+	seasonCount: number | null;
+	/** The network of a series or the studio of a film. */
+	credit: string | null;
+	tvdbId: number | null;
+	cast: CastMember[];
+	recommendations: DiscoveryTitle[];
+};
+
+export type TmdbImageSize = "w185" | "w342" | "w500" | "w780" | "w1280";
+
+export function getTmdbImageUrl(
+	imageBaseUrl: string,
+	size: TmdbImageSize,
+	path: string | null,
+): string | null {
+	return path && `${imageBaseUrl}/${size}${path}`;
+}
+
+export function getTmdbKey({ kind, tmdbId }: { kind: string; tmdbId: number | null }): string {
+	return `${kind}:${tmdbId}`;
+}
+
+/** Keeps the first occurrence of each title, because TMDB repeats titles across pages. */
+export function removeDuplicateTitles(titles: DiscoveryTitle[]): DiscoveryTitle[] {
+	const titlesByKey = new Map<string, DiscoveryTitle>();
+	for (const title of titles) {
+		if (!titlesByKey.has(getTmdbKey(title))) titlesByKey.set(getTmdbKey(title), title);
+	}
+	return [...titlesByKey.values()];
+}
+
+/** Maps `getTmdbKey` to the library entries of that title, one for each instance that has it. */
+export function indexByTmdbKey(titles: Title[]): Map<string, Title[]> {
+	const titlesByKey = new Map<string, Title[]>();
+	for (const title of titles) {
+		if (!title.tmdbId) continue;
+		const key = getTmdbKey(title);
+		titlesByKey.set(key, [...(titlesByKey.get(key) ?? []), title]);
+	}
+	return titlesByKey;
+}
