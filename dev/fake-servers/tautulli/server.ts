@@ -1,6 +1,99 @@
+import dayjs from "dayjs";
 import { Hono } from "hono";
+import { cors } from "hono/cors";
+import { createArtworkResponse } from "../catalog/artwork";
 import type { FakeContext, FakeService } from "../fake-service";
+import { isVersionAtLeast } from "../version";
+import { type FakePlay, formatHistoryRow, formatSessions, getPlexPath, seedPlays } from "./plays";
 
-export function createFakeTautulli(_context: FakeContext): FakeService {
-	return { app: new Hono() };
+export type FakeTautulli = FakeService & {
+	plays: FakePlay[];
+	settings: { isPlexReachable: boolean; isApiEnabled: boolean };
+};
+
+type CommandParameters = Record<string, string>;
+
+function formatError(message: string) {
+	return { response: { result: "error", message, data: {} } };
+}
+
+function formatChart(plays: FakePlay[], dayCount: number, hasTotal: boolean) {
+	const formatDate = (date: dayjs.ConfigType) => dayjs(date).format("YYYY-MM-DD");
+	const categories = Array.from({ length: dayCount }, (_, index) => formatDate(dayjs().subtract(dayCount - 1 - index, "day")));
+	const countPlays = (kinds: string[]) => {
+		const dates = plays.filter(({ title }) => kinds.includes(title.kind)).map((play) => formatDate(play.startedAt));
+		return categories.map((category) => dates.filter((date) => date === category).length);
+	};
+	const series = [
+		{ name: "TV", data: countPlays(["series"]) },
+		{ name: "Movies", data: countPlays(["film"]) },
+	];
+	if (hasTotal) series.push({ name: "Total", data: countPlays(["series", "film"]) });
+	return { categories, series };
+}
+
+function rankPlays(plays: FakePlay[], getGroup: (play: FakePlay) => string, rowCount: number) {
+	return [...new Set(plays.map(getGroup))]
+		.map((group) => plays.filter((play) => getGroup(play) === group))
+		.sort((left, right) => right.length - left.length)
+		.slice(0, rowCount)
+		.map((groupPlays) => {
+			const { title, userName } = groupPlays[0] as FakePlay;
+			return { title: title.title, friendly_name: userName, total_plays: groupPlays.length, thumb: getPlexPath(title, "thumb") };
+		});
+}
+
+function formatHomeStats(plays: FakePlay[], rowCount: number) {
+	const rankTitles = (kind: string) =>
+		rankPlays(plays.filter(({ title }) => title.kind === kind), ({ title }) => title.title, rowCount);
+	return [
+		{ stat_id: "top_movies", rows: rankTitles("film") },
+		{ stat_id: "top_tv", rows: rankTitles("series") },
+		{ stat_id: "top_music", rows: [] },
+		{ stat_id: "top_users", rows: rankPlays(plays, ({ userName }) => userName, rowCount) },
+	];
+}
+
+/** `itemCount` is the number of current streams. */
+export function createFakeTautulli({ secrets, seed, itemCount, version = "2.19.2" }: FakeContext): FakeTautulli {
+	const plays = seedPlays(seed);
+	const settings = { isPlexReachable: true, isApiEnabled: true };
+	const createdAt = Date.now();
+	const hasStatusCodes = isVersionAtLeast(version, "2.18.0");
+
+	const commands: Record<string, (parameters: CommandParameters) => unknown> = {
+		get_tautulli_info: () => ({ tautulli_version: `v${version}` }),
+		get_activity: () => {
+			const sessions = formatSessions(Date.now() - createdAt, itemCount);
+			return settings.isPlexReachable ? { stream_count: `${sessions.length}`, sessions } : {};
+		},
+		get_plays_by_date: ({ time_range }) =>
+			formatChart(plays, Number(time_range ?? 30), isVersionAtLeast(version, "2.15.2")),
+		get_home_stats: ({ stats_count }) => formatHomeStats(plays, Number(stats_count ?? 5)),
+		get_history: ({ length }) => ({
+			recordsFiltered: plays.length,
+			data: plays.slice(0, Number(length ?? 25)).map(formatHistoryRow),
+		}),
+	};
+
+	const app = new Hono().use(cors({ origin: (origin) => origin }));
+	app.get("/status", (context) => context.json({ result: "success", message: "Ok" }));
+	app.get("/api", (context) => context.json(formatError("Please use the /api/v2 endpoint.")));
+
+	app.all("/api/v2", async (context) => {
+		const parameters = { ...context.req.query(), ...(await context.req.parseBody()) } as CommandParameters;
+		if (!settings.isApiEnabled) return context.json(formatError("API not enabled"), hasStatusCodes ? 404 : 400);
+		if (parameters.apikey !== secrets.apiKey)
+			return context.json(formatError("Invalid apikey"), hasStatusCodes ? 401 : 400);
+
+		if (parameters.cmd === "pms_image_proxy") {
+			const [title = "", image] = (parameters.img ?? "").split("/").slice(-2);
+			return createArtworkResponse(decodeURIComponent(title), image === "art" ? "backdrop" : "poster");
+		}
+		const runCommand = commands[parameters.cmd ?? ""];
+		if (!runCommand) return context.json(formatError(`Unknown command: ${parameters.cmd}`), 400);
+		return context.json({ response: { result: "success", message: null, data: runCommand(parameters) } });
+	});
+
+	return { app, plays, settings };
 }

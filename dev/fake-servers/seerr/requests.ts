@@ -1,0 +1,94 @@
+import { type CatalogTitle, getCuratedTitle } from "../catalog/catalog";
+import { getMediaType } from "../tmdb/titles";
+
+export const REQUEST_STATUS = { pending: 1, approved: 2, declined: 3, failed: 4, completed: 5 };
+
+const MEDIA_STATUS = { unknown: 1, pending: 2, processing: 3, available: 5 };
+const HOUR_MS = 3_600_000;
+
+export type FakeRequest = {
+	id: number;
+	title: CatalogTitle;
+	status: number;
+	is4k: boolean;
+	requesterName: string;
+	seasonNumbers: number[];
+	createdAt: number;
+};
+
+type Seed = [
+	kind: "film" | "series",
+	title: string,
+	status: keyof typeof REQUEST_STATUS,
+	requesterName: string,
+	ageHours: number,
+	seasonNumbers?: number[],
+];
+
+const SEEDS: Seed[] = [
+	["film", "Marigold", "pending", "Priya", 0.6],
+	["series", "Wolf Hour", "pending", "Jonas", 5, [1, 2]],
+	["film", "Dark Side Diner", "pending", "Theo", 27],
+	["series", "The Salt Road", "pending", "Maya", 52, [1]],
+	["film", "Timberline", "failed", "Jonas", 70],
+	["film", "Ocean of Glass", "approved", "Maya", 96],
+	["series", "Night Signal", "approved", "Priya", 130, [2]],
+	["film", "Violet Hour", "approved", "Theo", 170],
+	["film", "Mirage Motel", "declined", "Theo", 220],
+	["film", "Paper Moons", "completed", "Maya", 400],
+];
+
+/** Newest first. An `itemCount` above the number of seeds repeats them. */
+export function seedRequests(itemCount = SEEDS.length): FakeRequest[] {
+	return Array.from({ length: itemCount }, (_, index) => {
+		const [kind, title, status, requesterName, ageHours, seasonNumbers = []] = SEEDS[index % SEEDS.length] as Seed;
+		const repetitionHours = Math.floor(index / SEEDS.length) * 500;
+		return {
+			id: itemCount - index,
+			title: getCuratedTitle(kind, title),
+			status: REQUEST_STATUS[status],
+			is4k: title === "Dark Side Diner",
+			requesterName,
+			seasonNumbers,
+			createdAt: Date.now() - (ageHours + repetitionHours) * HOUR_MS,
+		};
+	});
+}
+
+/** The requests that stand in the way of another one for the same title and resolution. */
+export function listOpenRequests(requests: FakeRequest[], title: CatalogTitle, is4k: boolean): FakeRequest[] {
+	return requests.filter(
+		(request) =>
+			request.title.tmdbId === title.tmdbId && request.is4k === is4k && request.status !== REQUEST_STATUS.declined,
+	);
+}
+
+function getMediaStatus(requests: FakeRequest[], title: CatalogTitle, is4k: boolean): number {
+	const [request] = listOpenRequests(requests, title, is4k);
+	if (!request) return MEDIA_STATUS.unknown;
+	if (request.status === REQUEST_STATUS.pending) return MEDIA_STATUS.pending;
+	return request.status === REQUEST_STATUS.completed ? MEDIA_STATUS.available : MEDIA_STATUS.processing;
+}
+
+export function formatMedia(requests: FakeRequest[], title: CatalogTitle) {
+	return {
+		mediaType: getMediaType(title),
+		tmdbId: title.tmdbId,
+		status: getMediaStatus(requests, title, false),
+		status4k: getMediaStatus(requests, title, true),
+	};
+}
+
+export function formatRequest(requests: FakeRequest[], request: FakeRequest) {
+	const { id, status, is4k, title, requesterName, seasonNumbers, createdAt } = request;
+	return {
+		id,
+		status,
+		is4k,
+		type: getMediaType(title),
+		createdAt: new Date(createdAt).toISOString(),
+		seasons: seasonNumbers.map((seasonNumber) => ({ seasonNumber, status })),
+		requestedBy: { displayName: requesterName, email: `${requesterName.toLowerCase()}@example.com` },
+		media: formatMedia(requests, title),
+	};
+}
