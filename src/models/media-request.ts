@@ -1,14 +1,10 @@
 import type { TmdbReference } from "./discovery";
 
-export type RequestStatus = "pending" | "approved" | "declined" | "failed" | "completed" | "unknown";
+export type RequestStatus =
+	"pending" | "approved" | "declined" | "failed" | "completed" | "unknown";
 
 export type Availability =
-	| "not_requested"
-	| "pending"
-	| "processing"
-	| "partially_available"
-	| "available"
-	| "blocklisted";
+	"not_requested" | "pending" | "processing" | "partially_available" | "available" | "blocklisted";
 
 export const REQUEST_FILTERS = ["pending", "approved", "failed", "all"] as const;
 

@@ -1,6 +1,95 @@
-import { Hono } from "hono";
-import type { FakeContext, FakeService } from "../fake-service";
+import type { FakeContext } from "../fake-service";
+import { createServarrBase, type ServarrBase } from "../servarr/base";
+import { createNotFoundError, getById } from "../servarr/errors";
+import {
+	type FakeIndexer,
+	formatIndexer,
+	formatUsage,
+	getBackoffEnd,
+	listReleases,
+	seedIndexers,
+} from "./indexers";
 
-export function createFakeProwlarr(_context: FakeContext): FakeService {
-	return { app: new Hono() };
+export type FakeProwlarr = ServarrBase & {
+	indexers: FakeIndexer[];
+	/** The titles of the releases that were sent to a download client. */
+	sentTitles: string[];
+};
+
+export function createFakeProwlarr(context: FakeContext): FakeProwlarr {
+	const base = createServarrBase(context, {
+		appName: "Prowlarr",
+		apiVersion: "v1",
+		defaultVersion: "3.2.1.5871",
+		eventFlags: ["onGrab"],
+	});
+	const { api } = base;
+	const indexers = seedIndexers(context.itemCount);
+	const sentTitles: string[] = [];
+	const searchedReleases = new Map<string, ReturnType<typeof listReleases>[number]>();
+
+	function updateHealth(): Promise<void> {
+		const names = indexers
+			.filter(({ enable, disabledTill }) => enable && disabledTill)
+			.map(({ name }) => name);
+		const message = `Indexers unavailable due to failures: ${names.join(", ")}`;
+		return base.setHealthIssues(
+			names.length > 0 ? [{ source: "IndexerStatusCheck", type: "warning", message }] : [],
+		);
+	}
+	void updateHealth();
+
+	api.get("/indexer", ({ json }) => json(indexers.map(formatIndexer)));
+	api.get("/indexer/:id", ({ req, json }) =>
+		json(formatIndexer(getById(indexers, req.param("id")))),
+	);
+	api.get("/indexerstats", ({ json }) =>
+		json({ indexers: indexers.filter(({ enable }) => enable).map(formatUsage) }),
+	);
+	api.get("/indexerstatus", ({ json }) =>
+		json(
+			indexers.flatMap(({ id, disabledTill }) =>
+				disabledTill ? { indexerId: id, disabledTill } : [],
+			),
+		),
+	);
+
+	api.put("/indexer/bulk", async ({ req, json }) => {
+		const { ids, enable } = await req.json<{ ids: number[]; enable: boolean }>();
+		const changed = ids.map((id) => Object.assign(getById(indexers, id), { enable }));
+		await updateHealth();
+		return json(changed.map(formatIndexer), 202);
+	});
+
+	api.post("/indexer/test", async ({ req, json }) => {
+		const indexer = getById(indexers, (await req.json<{ id: number }>()).id);
+		const { testFailure } = indexer;
+		indexer.disabledTill = testFailure && !testFailure.isWarning ? getBackoffEnd() : null;
+		await updateHealth();
+		return testFailure ? json([{ propertyName: "", ...testFailure }], 400) : json({});
+	});
+
+	api.get("/search", ({ req, json }) => {
+		const available = indexers.filter(({ enable, disabledTill }) => enable && !disabledTill);
+		const releases = listReleases(req.query("query") ?? "", available, context.secrets.apiKey);
+		for (const release of releases) searchedReleases.set(release.guid, release);
+		return json(releases);
+	});
+
+	api.post("/search", async ({ req, json }) => {
+		const release = searchedReleases.get((await req.json<{ guid: string }>()).guid);
+		if (!release)
+			throw createNotFoundError("Couldn't find requested release in cache, try searching again");
+		sentTitles.push(release.title);
+		const client = release.protocol === "torrent" ? "qbittorrent" : "sabnzbd";
+		context.downloads.add({
+			client,
+			name: release.title,
+			sizeBytes: release.size,
+			category: "prowlarr",
+		});
+		return json(release);
+	});
+
+	return { ...base, indexers, sentTitles };
 }

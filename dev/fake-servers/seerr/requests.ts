@@ -41,7 +41,9 @@ const SEEDS: Seed[] = [
 /** Newest first. An `itemCount` above the number of seeds repeats them. */
 export function seedRequests(itemCount = SEEDS.length): FakeRequest[] {
 	return Array.from({ length: itemCount }, (_, index) => {
-		const [kind, title, status, requesterName, ageHours, seasonNumbers = []] = SEEDS[index % SEEDS.length] as Seed;
+		const [kind, title, status, requesterName, ageHours, seasonNumbers = []] = SEEDS[
+			index % SEEDS.length
+		] as Seed;
 		const repetitionHours = Math.floor(index / SEEDS.length) * 500;
 		return {
 			id: itemCount - index,
@@ -56,10 +58,16 @@ export function seedRequests(itemCount = SEEDS.length): FakeRequest[] {
 }
 
 /** The requests that stand in the way of another one for the same title and resolution. */
-export function listOpenRequests(requests: FakeRequest[], title: CatalogTitle, is4k: boolean): FakeRequest[] {
+export function listOpenRequests(
+	requests: FakeRequest[],
+	title: CatalogTitle,
+	is4k: boolean,
+): FakeRequest[] {
 	return requests.filter(
 		(request) =>
-			request.title.tmdbId === title.tmdbId && request.is4k === is4k && request.status !== REQUEST_STATUS.declined,
+			request.title.tmdbId === title.tmdbId &&
+			request.is4k === is4k &&
+			request.status !== REQUEST_STATUS.declined,
 	);
 }
 
@@ -67,7 +75,9 @@ function getMediaStatus(requests: FakeRequest[], title: CatalogTitle, is4k: bool
 	const [request] = listOpenRequests(requests, title, is4k);
 	if (!request) return MEDIA_STATUS.unknown;
 	if (request.status === REQUEST_STATUS.pending) return MEDIA_STATUS.pending;
-	return request.status === REQUEST_STATUS.completed ? MEDIA_STATUS.available : MEDIA_STATUS.processing;
+	return request.status === REQUEST_STATUS.completed
+		? MEDIA_STATUS.available
+		: MEDIA_STATUS.processing;
 }
 
 export function formatMedia(requests: FakeRequest[], title: CatalogTitle) {
@@ -88,7 +98,10 @@ export function formatRequest(requests: FakeRequest[], request: FakeRequest) {
 		type: getMediaType(title),
 		createdAt: new Date(createdAt).toISOString(),
 		seasons: seasonNumbers.map((seasonNumber) => ({ seasonNumber, status })),
-		requestedBy: { displayName: requesterName, email: `${requesterName.toLowerCase()}@example.com` },
+		requestedBy: {
+			displayName: requesterName,
+			email: `${requesterName.toLowerCase()}@example.com`,
+		},
 		media: formatMedia(requests, title),
 	};
 }

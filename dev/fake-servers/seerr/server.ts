@@ -52,7 +52,10 @@ export function createFakeSeerr({ secrets, itemCount, version = "3.5.2" }: FakeC
 		const apiKey = context.req.header("X-Api-Key");
 		if (!apiKey) return context.json({ message: "cookie 'connect.sid' required" }, 401);
 		if (apiKey === secrets.apiKey) return next();
-		return context.json({ status: 403, error: "You do not have permission to access this endpoint" }, 403);
+		return context.json(
+			{ status: 403, error: "You do not have permission to access this endpoint" },
+			403,
+		);
 	});
 
 	api.get("/auth/me", (context) => context.json({ id: 1, displayName: "Admin", permissions: 2 }));
@@ -67,7 +70,10 @@ export function createFakeSeerr({ secrets, itemCount, version = "3.5.2" }: FakeC
 
 	api.get("/request", (context) => {
 		const { filter = "all", take = "10", skip = "0" } = context.req.query();
-		const matches = filter === "all" ? requests : listByStatus(REQUEST_STATUS[filter as keyof typeof REQUEST_STATUS]);
+		const matches =
+			filter === "all"
+				? requests
+				: listByStatus(REQUEST_STATUS[filter as keyof typeof REQUEST_STATUS]);
 		const [pageSize, offset] = [Number(take), Number(skip)];
 		return context.json({
 			pageInfo: {
@@ -76,7 +82,9 @@ export function createFakeSeerr({ secrets, itemCount, version = "3.5.2" }: FakeC
 				pageSize,
 				results: matches.length,
 			},
-			results: matches.slice(offset, offset + pageSize).map((request) => formatRequest(requests, request)),
+			results: matches
+				.slice(offset, offset + pageSize)
+				.map((request) => formatRequest(requests, request)),
 		});
 	});
 
@@ -92,7 +100,12 @@ export function createFakeSeerr({ secrets, itemCount, version = "3.5.2" }: FakeC
 	}
 
 	api.post("/request", async (context) => {
-		const body = await context.req.json<{ mediaType: string; mediaId: number; is4k: boolean; seasons?: number[] }>();
+		const body = await context.req.json<{
+			mediaType: string;
+			mediaId: number;
+			is4k: boolean;
+			seasons?: number[];
+		}>();
 		const title = findTitle(body.mediaType, body.mediaId);
 		if (!title || (title.kind === "series" && !body.seasons))
 			return context.json({ message: "Something went wrong." }, 500);
@@ -130,7 +143,12 @@ export function createFakeSeerr({ secrets, itemCount, version = "3.5.2" }: FakeC
 			backdropPath: getImagePath(title, "backdrop"),
 			...(title.kind === "film"
 				? { title: title.title, releaseDate: date }
-				: { name: title.title, firstAirDate: date, seasons: listSeasons(title), externalIds: { tvdbId: title.tvdbId } }),
+				: {
+						name: title.title,
+						firstAirDate: date,
+						seasons: listSeasons(title),
+						externalIds: { tvdbId: title.tvdbId },
+					}),
 			...(titleRequests.length > 0 && {
 				mediaInfo: {
 					...formatMedia(requests, title),

@@ -1,15 +1,33 @@
 import dayjs from "dayjs";
-import { type CatalogTitle, generateName, getCuratedTitle, listLibraryTitles } from "../catalog/catalog";
+import {
+	type CatalogTitle,
+	generateName,
+	getCuratedTitle,
+	listLibraryTitles,
+} from "../catalog/catalog";
 import { pickInteger, pickItem } from "../catalog/random";
 
-const USER_NAMES = ["Maya", "Maya", "Maya", "Jonas", "Jonas", "Priya", "Priya", "Theo", "Grandma Ruth"];
+const USER_NAMES = [
+	"Maya",
+	"Maya",
+	"Maya",
+	"Jonas",
+	"Jonas",
+	"Priya",
+	"Priya",
+	"Theo",
+	"Grandma Ruth",
+];
 const MINUTE_MS = 60_000;
 
 export type FakePlay = { id: number; title: CatalogTitle; userName: string; startedAt: number };
 
 /** Newest first, with more plays at weekends. */
 export function seedPlays(seed: number): FakePlay[] {
-	const titles = [...listLibraryTitles("series").slice(0, 6), ...listLibraryTitles("film").slice(1, 7)];
+	const titles = [
+		...listLibraryTitles("series").slice(0, 6),
+		...listLibraryTitles("film").slice(1, 7),
+	];
 	const plays: FakePlay[] = [];
 	for (let dayOffset = 0; dayOffset < 30; dayOffset++) {
 		const day = dayjs().subtract(dayOffset, "day");
@@ -36,7 +54,14 @@ export function getPlexPath({ title }: CatalogTitle, image: "thumb" | "art"): st
 function formatMedia(title: CatalogTitle, episodeNumber: number) {
 	const thumb = getPlexPath(title, "thumb");
 	if (title.kind === "film")
-		return { media_type: "movie", title: title.title, full_title: title.title, grandparent_title: "", year: title.year, thumb };
+		return {
+			media_type: "movie",
+			title: title.title,
+			full_title: title.title,
+			grandparent_title: "",
+			year: title.year,
+			thumb,
+		};
 	const episodeTitle = generateName(`${title.title}/${episodeNumber}`);
 	return {
 		media_type: "episode",
@@ -110,6 +135,8 @@ export function formatSessions(elapsedMs: number, streamCount = STREAM_SEEDS.len
 			email: `${seed.fields.friendly_name.toLowerCase()}@example.com`,
 			ip_address: "192.0.2.10",
 		};
-		return Object.fromEntries(Object.entries(session).map(([name, value]) => [name, String(value)]));
+		return Object.fromEntries(
+			Object.entries(session).map(([name, value]) => [name, String(value)]),
+		);
 	});
 }

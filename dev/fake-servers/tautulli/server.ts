@@ -19,9 +19,13 @@ function formatError(message: string) {
 
 function formatChart(plays: FakePlay[], dayCount: number, hasTotal: boolean) {
 	const formatDate = (date: dayjs.ConfigType) => dayjs(date).format("YYYY-MM-DD");
-	const categories = Array.from({ length: dayCount }, (_, index) => formatDate(dayjs().subtract(dayCount - 1 - index, "day")));
+	const categories = Array.from({ length: dayCount }, (_, index) =>
+		formatDate(dayjs().subtract(dayCount - 1 - index, "day")),
+	);
 	const countPlays = (kinds: string[]) => {
-		const dates = plays.filter(({ title }) => kinds.includes(title.kind)).map((play) => formatDate(play.startedAt));
+		const dates = plays
+			.filter(({ title }) => kinds.includes(title.kind))
+			.map((play) => formatDate(play.startedAt));
 		return categories.map((category) => dates.filter((date) => date === category).length);
 	};
 	const series = [
@@ -39,13 +43,22 @@ function rankPlays(plays: FakePlay[], getGroup: (play: FakePlay) => string, rowC
 		.slice(0, rowCount)
 		.map((groupPlays) => {
 			const { title, userName } = groupPlays[0] as FakePlay;
-			return { title: title.title, friendly_name: userName, total_plays: groupPlays.length, thumb: getPlexPath(title, "thumb") };
+			return {
+				title: title.title,
+				friendly_name: userName,
+				total_plays: groupPlays.length,
+				thumb: getPlexPath(title, "thumb"),
+			};
 		});
 }
 
 function formatHomeStats(plays: FakePlay[], rowCount: number) {
 	const rankTitles = (kind: string) =>
-		rankPlays(plays.filter(({ title }) => title.kind === kind), ({ title }) => title.title, rowCount);
+		rankPlays(
+			plays.filter(({ title }) => title.kind === kind),
+			({ title }) => title.title,
+			rowCount,
+		);
 	return [
 		{ stat_id: "top_movies", rows: rankTitles("film") },
 		{ stat_id: "top_tv", rows: rankTitles("series") },
@@ -55,7 +68,12 @@ function formatHomeStats(plays: FakePlay[], rowCount: number) {
 }
 
 /** `itemCount` is the number of current streams. */
-export function createFakeTautulli({ secrets, seed, itemCount, version = "2.19.2" }: FakeContext): FakeTautulli {
+export function createFakeTautulli({
+	secrets,
+	seed,
+	itemCount,
+	version = "2.19.2",
+}: FakeContext): FakeTautulli {
 	const plays = seedPlays(seed);
 	const settings = { isPlexReachable: true, isApiEnabled: true };
 	const createdAt = Date.now();
@@ -81,18 +99,27 @@ export function createFakeTautulli({ secrets, seed, itemCount, version = "2.19.2
 	app.get("/api", (context) => context.json(formatError("Please use the /api/v2 endpoint.")));
 
 	app.all("/api/v2", async (context) => {
-		const parameters = { ...context.req.query(), ...(await context.req.parseBody()) } as CommandParameters;
-		if (!settings.isApiEnabled) return context.json(formatError("API not enabled"), hasStatusCodes ? 404 : 400);
+		const parameters = {
+			...context.req.query(),
+			...(await context.req.parseBody()),
+		} as CommandParameters;
+		if (!settings.isApiEnabled)
+			return context.json(formatError("API not enabled"), hasStatusCodes ? 404 : 400);
 		if (parameters.apikey !== secrets.apiKey)
 			return context.json(formatError("Invalid apikey"), hasStatusCodes ? 401 : 400);
 
 		if (parameters.cmd === "pms_image_proxy") {
 			const [title = "", image] = (parameters.img ?? "").split("/").slice(-2);
-			return createArtworkResponse(decodeURIComponent(title), image === "art" ? "backdrop" : "poster");
+			return createArtworkResponse(
+				decodeURIComponent(title),
+				image === "art" ? "backdrop" : "poster",
+			);
 		}
 		const runCommand = commands[parameters.cmd ?? ""];
 		if (!runCommand) return context.json(formatError(`Unknown command: ${parameters.cmd}`), 400);
-		return context.json({ response: { result: "success", message: null, data: runCommand(parameters) } });
+		return context.json({
+			response: { result: "success", message: null, data: runCommand(parameters) },
+		});
 	});
 
 	return { app, plays, settings };

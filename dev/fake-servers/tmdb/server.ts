@@ -42,7 +42,9 @@ function formatTypedRow(title: CatalogTitle) {
 
 function formatDetail(title: CatalogTitle, appendedNames: string[]) {
 	const isFilm = title.kind === "film";
-	const related = listPopularTitles(getMediaType(title)).filter((other) => other.tmdbId !== title.tmdbId);
+	const related = listPopularTitles(getMediaType(title)).filter(
+		(other) => other.tmdbId !== title.tmdbId,
+	);
 	const appendable = {
 		external_ids: { tvdb_id: isFilm ? null : title.tvdbId },
 		credits: {
@@ -59,9 +61,14 @@ function formatDetail(title: CatalogTitle, appendedNames: string[]) {
 		tagline: "",
 		genres: title.genres.map((name, id) => ({ id, name })),
 		...(isFilm
-			? { runtime: pickInteger(`${title.title}/runtime`, 88, 142), production_companies: [{ name: title.credit }] }
+			? {
+					runtime: pickInteger(`${title.title}/runtime`, 88, 142),
+					production_companies: [{ name: title.credit }],
+				}
 			: { number_of_seasons: listSeasons(title).length - 1, networks: [{ name: title.credit }] }),
-		...Object.fromEntries(Object.entries(appendable).filter(([name]) => appendedNames.includes(name))),
+		...Object.fromEntries(
+			Object.entries(appendable).filter(([name]) => appendedNames.includes(name)),
+		),
 	};
 }
 
@@ -85,7 +92,10 @@ export function createFakeTmdb({ secrets }: FakeContext): FakeService {
 			context.req.header("Authorization") === `Bearer ${secrets.apiKey}` ||
 			context.req.query("api_key") === TEST_TMDB_API_KEY;
 		if (isAuthorized) return next();
-		return context.json({ success: false, status_code: 7, status_message: "Invalid API key." }, 401);
+		return context.json(
+			{ success: false, status_code: 7, status_message: "Invalid API key." },
+			401,
+		);
 	});
 
 	app.get("/3/authentication", (context) => context.json({ success: true }));
@@ -106,8 +116,11 @@ export function createFakeTmdb({ secrets }: FakeContext): FakeService {
 
 	app.get("/3/:mediaType/:id", (context) => {
 		const title = findTitle(context.req.param("mediaType"), Number(context.req.param("id")));
-		if (!title) return context.json({ success: false, status_code: 34, status_message: "Not found." }, 404);
-		return context.json(formatDetail(title, context.req.query("append_to_response")?.split(",") ?? []));
+		if (!title)
+			return context.json({ success: false, status_code: 34, status_message: "Not found." }, 404);
+		return context.json(
+			formatDetail(title, context.req.query("append_to_response")?.split(",") ?? []),
+		);
 	});
 
 	app.get("/t/p/:size/:fileName", (context) => {

@@ -1,4 +1,9 @@
-import { type CatalogTitle, listCuratedTitles, listExternalTitles, listLibraryTitles } from "../catalog/catalog";
+import {
+	type CatalogTitle,
+	listCuratedTitles,
+	listExternalTitles,
+	listLibraryTitles,
+} from "../catalog/catalog";
 import { pickInteger, pickItem } from "../catalog/random";
 
 export type MediaType = "movie" | "tv";

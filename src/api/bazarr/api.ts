@@ -5,7 +5,8 @@ import { ServiceError } from "../http/service-error";
 
 /** Most errors are a bare JSON string. The host check answers in plain text. */
 function readErrorMessage(response: HttpResponse): string | undefined {
-	if (response.getHeader("content-type")?.startsWith("text/plain")) return response.text.slice(0, 200);
+	if (response.getHeader("content-type")?.startsWith("text/plain"))
+		return response.text.slice(0, 200);
 	const body = tryParseJson(response);
 	return readOptionalString(body) ?? readOptionalString(readObject(body).message) ?? undefined;
 }
@@ -23,7 +24,10 @@ export class BazarrApi {
 		try {
 			return await this.http.request(`/api${path}`, options);
 		} catch (error) {
-			if (error instanceof ServiceError && error.failure.serverMessage?.includes("host not allowed"))
+			if (
+				error instanceof ServiceError &&
+				error.failure.serverMessage?.includes("host not allowed")
+			)
 				throw new ServiceError("host_not_allowed", { httpStatus: error.failure.httpStatus });
 			throw error;
 		}
@@ -33,7 +37,10 @@ export class BazarrApi {
 		return parseObject(await this.request(path, options));
 	}
 
-	async requestRows(path: string, options?: RequestOptions): Promise<{ rows: JsonObject[]; total: unknown }> {
+	async requestRows(
+		path: string,
+		options?: RequestOptions,
+	): Promise<{ rows: JsonObject[]; total: unknown }> {
 		const { data, total } = await this.requestObject(path, options);
 		if (!Array.isArray(data)) throw new ServiceError("invalid_response");
 		return { rows: readObjects(data), total };

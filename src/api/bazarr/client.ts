@@ -7,7 +7,14 @@ import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { BazarrApi } from "./api";
 import { runJob } from "./jobs";
-import { mapCandidate, mapEpisode, mapFilm, mapHealthIssue, mapLanguages, mapMissingEpisode } from "./mappers";
+import {
+	mapCandidate,
+	mapEpisode,
+	mapFilm,
+	mapHealthIssue,
+	mapLanguages,
+	mapMissingEpisode,
+} from "./mappers";
 import { findServedManager, isSameFilm, isSameSeries } from "./matching";
 
 const PAGE_SIZE = 50;
@@ -39,7 +46,10 @@ export function createBazarrClient(connection: Connection): SubtitleManager {
 	}
 
 	async function getFilmSubtitles(film: TitleIdentity, signal?: AbortSignal) {
-		const { rows } = await api.requestRows("/movies", { query: { "radarrid[]": film.remoteId }, signal });
+		const { rows } = await api.requestRows("/movies", {
+			query: { "radarrid[]": film.remoteId },
+			signal,
+		});
 		const row = rows.find((candidate) => isSameFilm(candidate, film));
 		return row ? { hasProfile: Boolean(row.profileId), items: [mapFilm(row, instanceId)] } : null;
 	}
@@ -61,7 +71,8 @@ export function createBazarrClient(connection: Connection): SubtitleManager {
 	return {
 		async getStatus(signal) {
 			const badges = await api.requestObject("/badges", { signal });
-			if (!("episodes" in badges && "movies" in badges)) throw new ServiceError("wrong_application");
+			if (!("episodes" in badges && "movies" in badges))
+				throw new ServiceError("wrong_application");
 			return { version: await getVersion(signal) };
 		},
 
@@ -111,7 +122,11 @@ export function createBazarrClient(connection: Connection): SubtitleManager {
 		},
 
 		searchSeries: (seriesid, signal) =>
-			runJob(api, "/series", { method: "PATCH", form: { seriesid, action: "search-missing" }, signal }),
+			runJob(api, "/series", {
+				method: "PATCH",
+				form: { seriesid, action: "search-missing" },
+				signal,
+			}),
 
 		async searchAllMissing(kind) {
 			await api.request(kind === "movie" ? "/movies" : "/series", {

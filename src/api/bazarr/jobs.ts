@@ -23,7 +23,10 @@ async function listJobs(api: BazarrApi, signal?: AbortSignal): Promise<JsonObjec
 export async function runJob(api: BazarrApi, path: string, options: RequestOptions): Promise<void> {
 	const { signal } = options;
 	const deadline = Date.now() + TIMEOUT_MS.search;
-	const lastJobId = Math.max(0, ...(await listJobs(api, signal)).map((job) => readNumber(job.job_id)));
+	const lastJobId = Math.max(
+		0,
+		...(await listJobs(api, signal)).map((job) => readNumber(job.job_id)),
+	);
 	await api.request(path, { ...options, timeoutMs: TIMEOUT_MS.search });
 
 	while (Date.now() < deadline) {

@@ -48,5 +48,7 @@ export function isSameFilm(row: JsonObject, film: TitleIdentity): boolean {
 }
 
 export function isSameSeries(row: JsonObject, series: TitleIdentity): boolean {
-	return readNumber(row.sonarrSeriesId) === series.remoteId && String(row.tvdbId) === series.externalId;
+	return (
+		readNumber(row.sonarrSeriesId) === series.remoteId && String(row.tvdbId) === series.externalId
+	);
 }

@@ -16,7 +16,11 @@ export type RequestSummary = { pendingCount: number; approvedCount: number };
 export interface RequestManager extends ServiceClient {
 	getSummary(signal?: AbortSignal): Promise<RequestSummary>;
 	/** Newest first. `page` starts at 1. */
-	listRequests(filter: RequestFilter, page: number, signal?: AbortSignal): Promise<Page<MediaRequest>>;
+	listRequests(
+		filter: RequestFilter,
+		page: number,
+		signal?: AbortSignal,
+	): Promise<Page<MediaRequest>>;
 	getRequestedTitle(reference: TmdbReference, signal?: AbortSignal): Promise<RequestedTitle>;
 	updateRequest(requestId: number, action: RequestAction): Promise<MediaRequest>;
 	getRequestOptions(reference: TmdbReference, signal?: AbortSignal): Promise<RequestOptions>;

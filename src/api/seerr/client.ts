@@ -76,7 +76,10 @@ export function createSeerrClient(connection: Connection): RequestManager {
 
 		async getSummary(signal) {
 			const counts = await http.requestObject(`${API}/request/count`, { signal });
-			return { pendingCount: readNumber(counts.pending), approvedCount: readNumber(counts.approved) };
+			return {
+				pendingCount: readNumber(counts.pending),
+				approvedCount: readNumber(counts.approved),
+			};
 		},
 
 		async listRequests(filter, page, signal) {

@@ -83,7 +83,11 @@ export function createTautulliClient(connection: Connection): StatsProvider {
 		},
 
 		async getRankings(signal) {
-			const parameters = { time_range: STATS_PERIOD_DAYS, stats_type: "plays", stats_count: RANKING_LENGTH };
+			const parameters = {
+				time_range: STATS_PERIOD_DAYS,
+				stats_type: "plays",
+				stats_count: RANKING_LENGTH,
+			};
 			return mapRankings(readObjects(await runCommand("get_home_stats", parameters, signal)));
 		},
 

@@ -62,7 +62,8 @@ function mapPlayedMedia(row: JsonObject): PlayedMedia {
 	const parentThumb = isEpisode ? row.grandparent_thumb : row.parent_thumb;
 	return {
 		title: parentTitle,
-		subtitle: [isEpisode && formatEpisodeNumber(row), row.title].filter(Boolean).join(" · ") || null,
+		subtitle:
+			[isEpisode && formatEpisodeNumber(row), row.title].filter(Boolean).join(" · ") || null,
 		poster: mapImage(parentThumb || row.thumb, POSTER_SIZE),
 	};
 }
@@ -77,12 +78,20 @@ export function mapStream(row: JsonObject, instanceId: string): Stream {
 		userName: readUserName(row),
 		playerName: readOptionalString(row.player),
 		backdrop: mapImage(row.art, BACKDROP_SIZE),
-		state: readEnum<Stream["state"]>(row.state, { paused: "paused", buffering: "buffering" }, "playing"),
+		state: readEnum<Stream["state"]>(
+			row.state,
+			{ paused: "paused", buffering: "buffering" },
+			"playing",
+		),
 		progress: hasProgress
-			? { positionSeconds: Math.min(readNumber(row.view_offset) / 1000, durationSeconds), durationSeconds }
+			? {
+					positionSeconds: Math.min(readNumber(row.view_offset) / 1000, durationSeconds),
+					durationSeconds,
+				}
 			: null,
 		quality:
-			readOptionalString(row.stream_video_full_resolution) ?? readOptionalString(row.quality_profile),
+			readOptionalString(row.stream_video_full_resolution) ??
+			readOptionalString(row.quality_profile),
 		method: readEnum(row.transcode_decision, PLAYBACK_METHODS, "direct_play"),
 		bandwidthKbps: readOptionalNumber(row.bandwidth),
 		isRemote: row.location === "wan" || row.location === "cellular",

@@ -39,14 +39,24 @@ export type TmdbClient = {
 	/** Throws unless TMDB accepts the token. */
 	validateToken(): Promise<void>;
 	/** `page` starts at 1. */
-	listTitles(list: DiscoveryList, page: number, signal?: AbortSignal): Promise<Page<DiscoveryTitle>>;
+	listTitles(
+		list: DiscoveryList,
+		page: number,
+		signal?: AbortSignal,
+	): Promise<Page<DiscoveryTitle>>;
 	getDetail(reference: TmdbReference, signal?: AbortSignal): Promise<DiscoveryDetail>;
 };
 
 export function createTmdbClient({ transport, apiBaseUrl, token }: TmdbConnection): TmdbClient {
 	const isApiKey = API_KEY_PATTERN.test(token);
 	const http = new HttpClient(
-		{ instanceId: "tmdb", transport, baseUrl: apiBaseUrl, allowInsecure: false, secrets: EMPTY_SECRETS },
+		{
+			instanceId: "tmdb",
+			transport,
+			baseUrl: apiBaseUrl,
+			allowInsecure: false,
+			secrets: EMPTY_SECRETS,
+		},
 		{
 			headers: isApiKey ? {} : { Authorization: `Bearer ${token}` },
 			readErrorMessage: (response) =>

@@ -1,0 +1,133 @@
+import {
+	type CatalogTitle,
+	formatReleaseTitle,
+	generateName,
+	listLibraryTitles,
+} from "../catalog/catalog";
+
+const LANGUAGE_NAMES: Record<string, string> = {
+	en: "English",
+	es: "Spanish",
+	de: "German",
+	fr: "French",
+};
+const PROFILE_CODES = ["en", "es", "de"];
+const EMBEDDED_CODE = "fr";
+
+/** The automatic search finds these. German has only a weak match, which needs the manual search. */
+export const SEARCHABLE_CODES = ["en", "es"];
+
+/** A film or an episode. `id` is the id of that film or episode in its manager. */
+export type FakeVideo = {
+	id: number;
+	titleId: number;
+	title: CatalogTitle;
+	episode: { season: number; episode: number; title: string } | null;
+	fileName: string;
+	presentCodes: string[];
+};
+
+/** Every third video lacks something. */
+function getPresentCodes(index: number): string[] {
+	if (index % 3 !== 0) return [...PROFILE_CODES];
+	return index % 2 === 0 ? ["en", EMBEDDED_CODE] : ["en", "de"];
+}
+
+export function seedFilms(): FakeVideo[] {
+	return listLibraryTitles("film")
+		.slice(2, 14)
+		.map((title, index) => ({
+			id: title.libraryId ?? 0,
+			titleId: title.libraryId ?? 0,
+			title,
+			episode: null,
+			fileName: `${formatReleaseTitle(title.title)}.${title.year}.mkv`,
+			presentCodes: getPresentCodes(index),
+		}));
+}
+
+export function seedEpisodes(): FakeVideo[] {
+	return listLibraryTitles("series")
+		.slice(0, 4)
+		.flatMap((title) =>
+			Array.from({ length: 8 }, (_, index) => ({
+				id: (title.libraryId ?? 0) * 1000 + 101 + index,
+				titleId: title.libraryId ?? 0,
+				title,
+				episode: { season: 1, episode: index + 1, title: generateName(`${title.title}/${index}`) },
+				fileName: `${formatReleaseTitle(title.title)}.S01E0${index + 1}.mkv`,
+				presentCodes: getPresentCodes(index),
+			})),
+		);
+}
+
+export function listMissingCodes(video: FakeVideo): string[] {
+	return PROFILE_CODES.filter((code) => !video.presentCodes.includes(code));
+}
+
+function formatLanguage(code2: string) {
+	return { name: LANGUAGE_NAMES[code2], code2, forced: false, hi: false };
+}
+
+function formatSubtitles(video: FakeVideo) {
+	const path = `/media/${video.title.title}/${video.fileName}`;
+	return {
+		path,
+		subtitles: video.presentCodes.map((code) => ({
+			...formatLanguage(code),
+			path: code === EMBEDDED_CODE ? null : path.replace(/mkv$/, `${code}.srt`),
+		})),
+		missing_subtitles: listMissingCodes(video).map(formatLanguage),
+	};
+}
+
+export function formatFilm(video: FakeVideo) {
+	const { title, year } = video.title;
+	return { radarrId: video.id, title, year: `${year}`, profileId: 1, ...formatSubtitles(video) };
+}
+
+export function formatSeries({ titleId, title }: FakeVideo) {
+	return { sonarrSeriesId: titleId, title: title.title, tvdbId: title.tvdbId, profileId: 1 };
+}
+
+export function formatEpisode(video: FakeVideo) {
+	return {
+		sonarrSeriesId: video.titleId,
+		sonarrEpisodeId: video.id,
+		...video.episode,
+		...formatSubtitles(video),
+	};
+}
+
+export function formatMissingEpisode(video: FakeVideo) {
+	return {
+		sonarrSeriesId: video.titleId,
+		sonarrEpisodeId: video.id,
+		seriesTitle: video.title.title,
+		episodeTitle: video.episode?.title,
+		episode_number: `${video.episode?.season}x${video.episode?.episode}`,
+		missing_subtitles: listMissingCodes(video).map(formatLanguage),
+	};
+}
+
+const CANDIDATE_SEEDS = [
+	["de", 71, "captionhub", "720p.HDTV.x264-OLD", "False"],
+	["en", 96, "subarchive", "1080p.WEB-DL.x264-DEMO", "True"],
+	["es", 94, "subarchive", "1080p.WEB-DL.x264-DEMO", "False"],
+	["es", 78, "captionhub", "1080p.BluRay.x265-ALT", "False"],
+] as const;
+
+export function formatCandidates(video: FakeVideo) {
+	return CANDIDATE_SEEDS.map(
+		([language, score, provider, releaseSuffix, hearingImpaired], index) => ({
+			provider,
+			subtitle: `result-${video.id}-${index}`,
+			language: language as string,
+			score,
+			forced: "False",
+			hearing_impaired: hearingImpaired,
+			original_format: "False",
+			release_info: [`${formatReleaseTitle(video.title.title)}.${releaseSuffix}`],
+		}),
+	);
+}

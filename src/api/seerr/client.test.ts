@@ -1,0 +1,164 @@
+import { isRequestable, listRequestableSeasons } from "~/models/media-request";
+import { getCuratedTitle } from "../../../dev/fake-servers/catalog/catalog";
+import type { FakeSeerr } from "../../../dev/fake-servers/seerr/server";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+import { createSeerrClient } from "./client";
+
+const fakes = setUpFakeStack();
+const createClient = (overrides = {}) =>
+	createSeerrClient(fakes.createConnection("seerr", overrides));
+const getFake = () => fakes.stack.getService<FakeSeerr>("seerr");
+const referToFilm = (title: string) => ({
+	kind: "movie" as const,
+	tmdbId: getCuratedTitle("film", title).tmdbId,
+});
+const referToSeries = (title: string) => ({
+	kind: "series" as const,
+	tmdbId: getCuratedTitle("series", title).tmdbId,
+});
+const NO_CHOICES = { is4k: false, seasonNumbers: [], tvdbId: null };
+
+async function getFirstRequest(filter: "pending" | "failed") {
+	return (await createClient().listRequests(filter, 1)).items[0]?.id ?? 0;
+}
+
+describe("status", () => {
+	test.each(["3.5.2", "2.7.3", "1.35.0"])("reports version %s", async (version) => {
+		fakes.stack.reset({ versions: { seerr: version } });
+		expect(await createClient().getStatus()).toEqual({ version });
+	});
+
+	test("reports a wrong key although the version route needs none", async () => {
+		const secrets = { ...fakes.stack.getSecrets("seerr"), apiKey: "wrong" };
+		await expect(createClient({ secrets }).getStatus()).rejects.toMatchObject({
+			kind: "auth_failed",
+		});
+	});
+
+	test("stays online when the version route fails", async () => {
+		fakes.stack.setFault("seerr", { type: "status", status: 500, match: "/status" });
+		expect(await createClient().getStatus()).toEqual({ version: "" });
+	});
+
+	test("needs one request once the version is known", async () => {
+		const client = createClient();
+		await client.getStatus();
+		fakes.stack.reset();
+		await client.getStatus();
+		expect(fakes.stack.listRequests("seerr").map(({ path }) => path)).toEqual(["/api/v1/auth/me"]);
+	});
+
+	test("reports other JSON as the wrong application", async () => {
+		fakes.stack.setFault("seerr", { type: "rewrite", rewrite: () => ({ status: "OK" }) });
+		await expect(createClient().getStatus()).rejects.toMatchObject({ kind: "wrong_application" });
+	});
+
+	test("counts pending and approved requests", async () => {
+		expect(await createClient().getSummary()).toEqual({ pendingCount: 4, approvedCount: 3 });
+	});
+});
+
+describe("requests", () => {
+	test("lists the requester, seasons and availability", async () => {
+		const { items } = await createClient().listRequests("pending", 1);
+		expect(items[1]).toMatchObject({
+			...referToSeries("Wolf Hour"),
+			status: "pending",
+			availability: "pending",
+			requesterName: "Jonas",
+			seasonNumbers: [1, 2],
+		});
+	});
+
+	test("reads the 4K availability of a 4K request", async () => {
+		const { items } = await createClient().listRequests("pending", 1);
+		expect(items.find((request) => request.is4k)?.availability).toBe("pending");
+	});
+
+	test("keeps no email address", async () => {
+		expect(JSON.stringify(await createClient().listRequests("all", 1))).not.toContain("@");
+	});
+
+	test("pages through every request", async () => {
+		fakes.stack.reset({ itemCounts: { seerr: 25 } });
+		const pages = await Promise.all([1, 2].map((page) => createClient().listRequests("all", page)));
+		expect(pages.map(({ items, hasMore }) => [items.length, hasMore])).toEqual([
+			[20, true],
+			[5, false],
+		]);
+	});
+
+	test("looks up the title of a request", async () => {
+		const title = await createClient().getRequestedTitle(referToSeries("Wolf Hour"));
+		expect(title).toMatchObject({ title: "Wolf Hour", year: 2025 });
+	});
+
+	test.each([
+		["pending", "approve", "approved"],
+		["pending", "decline", "declined"],
+		["failed", "retry", "approved"],
+	] as const)("a %s request after %s is %s", async (filter, action, status) => {
+		const id = await getFirstRequest(filter);
+		expect(await createClient().updateRequest(id, action)).toMatchObject({ id, status });
+	});
+
+	test("names CSRF protection when it refuses a write", async () => {
+		getFake().settings.csrfProtection = true;
+		const update = createClient().updateRequest(await getFirstRequest("pending"), "approve");
+		await expect(update).rejects.toMatchObject({ kind: "csrf_rejected" });
+	});
+});
+
+describe("new requests", () => {
+	test("requests only the selected seasons", async () => {
+		const request = { ...NO_CHOICES, ...referToSeries("Glasshouse"), seasonNumbers: [1, 3] };
+		expect(await createClient().createRequest(request)).toMatchObject({ seasonNumbers: [1, 3] });
+	});
+
+	test("offers neither specials nor requested seasons", async () => {
+		const { standard } = await createClient().getRequestOptions(referToSeries("Wolf Hour"));
+		expect(listRequestableSeasons(standard)).toEqual([3]);
+	});
+
+	test("offers the 4K copy of a film whose standard copy is requested", async () => {
+		const options = await createClient().getRequestOptions(referToFilm("Marigold"));
+		expect(options).toMatchObject({
+			standard: { availability: "pending" },
+			ultraHd: { availability: "not_requested" },
+		});
+	});
+
+	test("offers no 4K when the server has it switched off", async () => {
+		getFake().settings.has4k = false;
+		expect((await createClient().getRequestOptions(referToFilm("Marigold"))).ultraHd).toBeNull();
+	});
+
+	test.each([
+		["3.5.2", false],
+		["1.35.0", true],
+	])("on version %s a title with status 6 is requestable: %s", async (version, expected) => {
+		fakes.stack.reset({ versions: { seerr: version } });
+		fakes.stack.setFault("seerr", {
+			type: "rewrite",
+			match: "/movie/",
+			rewrite: () => ({ mediaInfo: { status: 6 } }),
+		});
+		const { standard } = await createClient().getRequestOptions(referToFilm("Marigold"));
+		expect(isRequestable("movie", standard)).toBe(expected);
+	});
+
+	test("fails when the server accepts the call but creates nothing", async () => {
+		const request = { ...NO_CHOICES, ...referToSeries("Wolf Hour"), seasonNumbers: [1] };
+		await expect(createClient().createRequest(request)).rejects.toMatchObject({
+			failure: { kind: "request_rejected", serverMessage: "No seasons available to request" },
+		});
+	});
+
+	test("does not report a quota refusal as a wrong key", async () => {
+		getFake().settings.quotaExceeded = true;
+		const request = { ...NO_CHOICES, ...referToFilm("Last Tram Home") };
+		await expect(createClient().createRequest(request)).rejects.toMatchObject({
+			failure: { kind: "request_rejected", serverMessage: "Quota exceeded." },
+		});
+	});
+});

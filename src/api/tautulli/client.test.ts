@@ -1,0 +1,140 @@
+import { summarizePlays } from "~/models/stats";
+import type { FakeTautulli } from "../../../dev/fake-servers/tautulli/server";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+import { createTautulliClient } from "./client";
+
+const fakes = setUpFakeStack();
+const createClient = (overrides = {}) =>
+	createTautulliClient(fakes.createConnection("tautulli", overrides));
+const getFake = () => fakes.stack.getService<FakeTautulli>("tautulli");
+
+function respondWith(data: unknown) {
+	fakes.stack.setFault("tautulli", {
+		type: "rewrite",
+		rewrite: () => ({ response: { result: "success", data } }),
+	});
+}
+
+describe("status", () => {
+	test("reports the version without its prefix", async () => {
+		expect(await createClient().getStatus()).toEqual({ version: "2.19.2" });
+	});
+
+	test.each(["2.19.2", "2.17.2"])("reports a wrong key on version %s", async (version) => {
+		fakes.stack.reset({ versions: { tautulli: version } });
+		const secrets = { ...fakes.stack.getSecrets("tautulli"), apiKey: "wrong" };
+		await expect(createClient({ secrets }).getStatus()).rejects.toMatchObject({
+			kind: "auth_failed",
+		});
+	});
+
+	test("says that the API is switched off", async () => {
+		getFake().settings.isApiEnabled = false;
+		await expect(createClient().getStatus()).rejects.toMatchObject({
+			failure: { kind: "auth_failed", serverMessage: "API not enabled" },
+		});
+	});
+
+	test("reports JSON without the envelope as the wrong application", async () => {
+		fakes.stack.setFault("tautulli", { type: "rewrite", rewrite: () => ({ status: "OK" }) });
+		await expect(createClient().getStatus()).rejects.toMatchObject({ kind: "wrong_application" });
+	});
+
+	test("reports a web page as a login page", async () => {
+		fakes.stack.setFault("tautulli", { type: "html" });
+		await expect(createClient().getStatus()).rejects.toMatchObject({ kind: "login_page" });
+	});
+
+	test("keeps the key out of the URL", async () => {
+		await createClient().getStatus();
+		expect(fakes.stack.listRequests("tautulli")[0]?.path).toBe("/api/v2");
+	});
+});
+
+describe("streams", () => {
+	test("reads numbers that arrive as strings", async () => {
+		expect((await createClient().getActivity()).streams[1]).toMatchObject({
+			title: "Northbound",
+			subtitle: expect.stringMatching(/^S01E04 · /),
+			userName: "Jonas",
+			state: "paused",
+			progress: { positionSeconds: 1980, durationSeconds: 2880 },
+			quality: "720p",
+			method: "transcode",
+			bandwidthKbps: 4100,
+			isRemote: true,
+		});
+	});
+
+	test("sums the streams for the summary", async () => {
+		expect(await createClient().getSummary()).toEqual({
+			streamCount: 2,
+			transcodeCount: 1,
+			bandwidthKbps: 21_300,
+			isPlexReachable: true,
+		});
+	});
+
+	test("tells an unreachable Plex from no streams", async () => {
+		fakes.stack.reset({ itemCounts: { tautulli: 0 } });
+		expect(await createClient().getActivity()).toEqual({ isPlexReachable: true, streams: [] });
+		getFake().settings.isPlexReachable = false;
+		expect(await createClient().getActivity()).toEqual({ isPlexReachable: false, streams: [] });
+	});
+
+	test("gives live TV no progress", async () => {
+		respondWith({ sessions: [{ live: 1, duration: "60000", view_offset: "1000" }] });
+		expect((await createClient().getActivity()).streams[0]?.progress).toBeNull();
+	});
+
+	test("keeps no key, email or IP address", async () => {
+		expect(JSON.stringify(await createClient().getActivity())).not.toMatch(
+			/dev-tautulli-key|@|192\.0/,
+		);
+	});
+
+	test("adds the key when it loads a poster", async () => {
+		const client = createClient();
+		const [stream] = (await client.getActivity()).streams;
+		expect((await client.images?.downloadImage(stream?.poster ?? ""))?.contentType).toBe(
+			"image/png",
+		);
+	});
+});
+
+describe("statistics", () => {
+	test("does not count the Total series twice", async () => {
+		respondWith({
+			categories: ["2026-03-01", "2026-03-02"],
+			series: [
+				{ name: "TV", data: [3, 0] },
+				{ name: "Movies", data: [1, 2] },
+				{ name: "Total", data: [4, 2] },
+			],
+		});
+		expect(await createClient().listDailyPlays()).toEqual([
+			{ date: "2026-03-01", playCount: 4 },
+			{ date: "2026-03-02", playCount: 2 },
+		]);
+	});
+
+	test("gives 30 days of zero without any plays", async () => {
+		getFake().plays.length = 0;
+		const days = await createClient().listDailyPlays();
+		expect([days.length, summarizePlays(days).total]).toEqual([30, 0]);
+	});
+
+	test("labels a top user by name and not by the last title played", async () => {
+		respondWith([
+			{ stat_id: "top_users", rows: [{ title: "Élan", friendly_name: "Maya", total_plays: 9 }] },
+		]);
+		expect((await createClient().getRankings()).users).toEqual([
+			{ name: "Maya", playCount: 9, poster: null },
+		]);
+	});
+
+	test("lists recent plays, newest first", async () => {
+		const plays = await createClient().listRecentPlays();
+		expect(plays.slice(0, 3).map(({ id }) => id)).toEqual([1, 2, 3]);
+	});
+});
