@@ -1,0 +1,115 @@
+from datetime import UTC, datetime, timedelta
+from typing import Annotated
+from uuid import UUID
+
+import jwt
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cuestack.auth.models import DeviceSession
+from cuestack.config import Settings, SettingsDep
+from cuestack.database import Database
+from cuestack.errors import ApiError, ErrorCode
+from cuestack.hashing import compute_hmac
+from cuestack.live.events import publish_account_change
+from cuestack.schemas import Platform
+
+IDLE_TIMEOUT = timedelta(days=180)
+LAST_USE_RESOLUTION = timedelta(hours=1)
+MAX_SESSION_COUNT = 50
+TOKEN_ALGORITHM = "HS256"
+
+
+def is_session_active() -> ColumnElement[bool]:
+    return DeviceSession.last_used_at > func.now() - IDLE_TIMEOUT
+
+
+def create_unauthorized_error() -> ApiError:
+    return ApiError(
+        ErrorCode.UNAUTHORIZED,
+        "The session token is missing, invalid or revoked.",
+        {"WWW-Authenticate": "Bearer"},
+    )
+
+
+async def create_session(
+    db: AsyncSession, settings: Settings, account_uid: UUID, device_name: str, platform: Platform
+) -> str:
+    """Return the new session's token. Beyond MAX_SESSION_COUNT the least recently used ends.
+
+    The token has no `exp` claim: its row decides validity, so that use extends the session.
+    """
+    surplus_ids = (
+        select(DeviceSession.id)
+        .where(DeviceSession.account_uid == account_uid)
+        .order_by(DeviceSession.last_used_at.desc())
+        .offset(MAX_SESSION_COUNT - 1)
+    )
+    await db.execute(delete(DeviceSession).where(DeviceSession.id.in_(surplus_ids)))
+
+    session = DeviceSession(account_uid=account_uid, device_name=device_name, platform=platform)
+    db.add(session)
+    await db.flush()
+    await publish_account_change(db, account_uid)
+    claims = {"sub": str(account_uid), "sid": str(session.id), "iat": datetime.now(UTC)}
+    return jwt.encode(claims, compute_hmac(settings, "session"), TOKEN_ALGORITHM)
+
+
+async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -> DeviceSession:
+    """Return the active session of `token`, and commit its time of last use."""
+    try:
+        claims = jwt.decode(
+            token,
+            compute_hmac(settings, "session"),
+            [TOKEN_ALGORITHM],
+            # A replica whose clock is behind the issuer's must still accept a new token.
+            options={"require": ["sid"], "verify_iat": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise create_unauthorized_error() from error
+
+    has_id = DeviceSession.id == UUID(claims["sid"])
+    session = await db.scalar(select(DeviceSession).where(has_id, is_session_active()))
+    if session is None:
+        raise create_unauthorized_error()
+    now = datetime.now(UTC)
+    if now - session.last_used_at > LAST_USE_RESOLUTION:
+        await db.execute(update(DeviceSession).where(has_id).values(last_used_at=now))
+        await db.commit()
+    return session
+
+
+async def list_sessions(db: AsyncSession, account_uid: UUID) -> list[DeviceSession]:
+    query = (
+        select(DeviceSession)
+        .where(DeviceSession.account_uid == account_uid, is_session_active())
+        .order_by(DeviceSession.last_used_at.desc())
+    )
+    return list(await db.scalars(query))
+
+
+async def revoke_session(db: AsyncSession, account_uid: UUID, session_id: UUID) -> None:
+    """Delete the session with its push token. An absent session is not an error."""
+    await db.execute(
+        delete(DeviceSession).where(
+            DeviceSession.id == session_id, DeviceSession.account_uid == account_uid
+        )
+    )
+    await publish_account_change(db, account_uid)
+
+
+async def get_current_session(
+    db: Database,
+    settings: SettingsDep,
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+) -> DeviceSession:
+    if credentials is None:
+        raise create_unauthorized_error()
+    return await authenticate_token(db, settings, credentials.credentials)
+
+
+CurrentSession = Annotated[DeviceSession, Depends(get_current_session)]

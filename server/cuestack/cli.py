@@ -1,0 +1,87 @@
+"""The operator's commands."""
+
+import argparse
+import asyncio
+import sys
+
+import uvicorn
+from asyncpg import PostgresError
+from fastapi import FastAPI
+from pydantic import ValidationError
+from sqlalchemy.exc import SQLAlchemyError
+
+from cuestack.config import DatabaseSettings, Settings
+from cuestack.database import create_engine, create_session_factory, get_database_url
+from cuestack.diagnostics.summary import summarize_reports
+from cuestack.logs import configure_logging
+from cuestack.main import create_app
+from cuestack.schema_management import create_database, migrate_database
+
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+
+def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
+    # The app has its own access log and applies TRUSTED_PROXIES itself.
+    return uvicorn.Config(
+        app,
+        host=host,
+        port=port,
+        log_config=None,
+        access_log=False,
+        proxy_headers=False,
+        server_header=False,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+    )
+
+
+def run_server(host: str, port: int) -> None:
+    configure_logging()
+    uvicorn.Server(create_server_config(create_app(Settings()), host, port)).run()
+
+
+async def run_migration(settings: DatabaseSettings, should_create: bool) -> None:
+    if should_create:
+        await create_database(settings)
+    await migrate_database(settings)
+
+
+async def print_summary(settings: DatabaseSettings, day_count: int) -> None:
+    engine = create_engine(settings)
+    async with create_session_factory(engine)() as db:
+        print(await summarize_reports(db, day_count))
+    await engine.dispose()
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="cuestack")
+    commands = parser.add_subparsers(dest="command", required=True)
+
+    serve = commands.add_parser("serve", help="run one server process")
+    serve.add_argument("--host", default="127.0.0.1")
+    serve.add_argument("--port", type=int, default=8000)
+
+    migrate = commands.add_parser("migrate", help="apply pending database migrations")
+    migrate.add_argument("--create", action="store_true", help="create the database if absent")
+
+    summarize = commands.add_parser("summarize-diagnostics", help="summarize recent reports")
+    summarize.add_argument("--days", type=int, default=30)
+    return parser.parse_args()
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    try:
+        if arguments.command == "serve":
+            run_server(arguments.host, arguments.port)
+        elif arguments.command == "migrate":
+            asyncio.run(run_migration(DatabaseSettings(), arguments.create))
+        else:
+            asyncio.run(print_summary(DatabaseSettings(), arguments.days))
+    except ValidationError as error:
+        problems = [
+            f"{'__'.join(map(str, item['loc'])).upper()}: {item['msg']}" for item in error.errors()
+        ]
+        sys.exit("\n  ".join(["Invalid settings:", *problems]))
+    except (OSError, PostgresError, SQLAlchemyError) as error:
+        url = get_database_url(DatabaseSettings()).set(drivername="postgresql")
+        sys.exit(f"Cannot use PostgreSQL at DATABASE_URL={url}: {error}")

@@ -1,0 +1,105 @@
+from typing import Annotated, Literal
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from pydantic import AfterValidator, BaseModel, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+BaseUrl = Annotated[
+    str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
+]
+# Many hosting platforms accept single-line values only, so a PEM value may spell newlines as \n.
+Pem = Annotated[
+    SecretStr, AfterValidator(lambda pem: SecretStr(pem.get_secret_value().replace("\\n", "\n")))
+]
+
+
+class SmtpSettings(BaseModel):
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None
+    sender: str
+
+
+class ApnsSettings(BaseModel):
+    team_id: str
+    key_id: str
+    private_key: Pem
+    bundle_id: str
+    production_url: BaseUrl = "https://api.push.apple.com"
+    sandbox_url: BaseUrl = "https://api.sandbox.push.apple.com"
+
+
+class GoogleAccountSettings(BaseModel):
+    client_email: str
+    private_key: Pem
+    token_url: BaseUrl = "https://oauth2.googleapis.com/token"
+
+
+class FcmSettings(GoogleAccountSettings):
+    project_id: str
+    url: BaseUrl = "https://fcm.googleapis.com"
+
+
+class AppStoreSettings(BaseModel):
+    issuer_id: str
+    key_id: str
+    private_key: Pem
+    bundle_id: str
+    app_apple_id: int
+    root_certificate: Pem
+    production_url: BaseUrl = "https://api.storekit.apple.com"
+    sandbox_url: BaseUrl = "https://api.storekit-sandbox.apple.com"
+
+
+class PlayStoreSettings(GoogleAccountSettings):
+    package_name: str
+    url: BaseUrl = "https://androidpublisher.googleapis.com"
+
+
+class LimitSettings(BaseModel):
+    codes_per_email_per_hour: int = 5
+    codes_per_email_per_day: int = 15
+    codes_per_ip_per_hour: int = 30
+    verifications_per_ip_per_hour: int = 100
+    reports_per_ip_per_hour: int = 30
+    store_checks_per_account_per_hour: int = 60
+    webhooks_per_account_per_hour: int = 100_000
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings of commands that use only the database."""
+
+    # `hide_input_in_errors` keeps secrets out of the startup error for a missing setting.
+    model_config = SettingsConfigDict(env_nested_delimiter="__", hide_input_in_errors=True)
+
+    # Without a user name the driver uses PGUSER or the operating system's user.
+    database_url: SecretStr = SecretStr("postgresql://127.0.0.1:5432/cuestack")
+    database_pool_size: int = Field(default=10, ge=1)
+
+
+class Settings(DatabaseSettings):
+    signing_secret: SecretStr = Field(min_length=32)
+    public_url: BaseUrl
+    operator_name: str
+    contact_email: str
+    allowed_origins: list[str] = []
+    trusted_proxies: list[str] = []
+    run_jobs: bool = True
+    pro_product_ids: list[str] = ["cuestack.pro.monthly"]
+    limits: LimitSettings = LimitSettings()
+    smtp: SmtpSettings
+    apns: ApnsSettings | None = None
+    fcm: FcmSettings | None = None
+    app_store: AppStoreSettings | None = None
+    play_store: PlayStoreSettings | None = None
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    settings: Settings = connection.app.state.settings
+    return settings
+
+
+SettingsDep = Annotated[Settings, Depends(get_settings)]

@@ -1,0 +1,83 @@
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy.exc import DBAPIError, InterfaceError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+from cuestack.config import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 3
+# SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {str: Text, datetime: DateTime(timezone=True)}
+
+
+def get_database_url(settings: DatabaseSettings) -> URL:
+    """Convert a standard `postgres://` address to the form that the asyncpg dialect accepts."""
+    url = make_url(settings.database_url.get_secret_value())
+    query = {"ssl" if key == "sslmode" else key: value for key, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        get_database_url(settings),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+def is_database_outage(error: BaseException) -> bool:
+    """Whether `error` means that PostgreSQL is unreachable, restarting or overloaded."""
+    if isinstance(error, OSError | PoolTimeoutError | InterfaceError | OperationalError):
+        return True
+    # A refused connection attempt raises the driver's own exception, without SQLAlchemy's wrapper.
+    driver_error = error.orig if isinstance(error, DBAPIError) else error
+    return str(getattr(driver_error, "sqlstate", "")).startswith(OUTAGE_SQLSTATE_CLASSES)
+
+
+async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
+    session_factory: SessionFactory = connection.app.state.session_factory
+    return session_factory
+
+
+async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    session_factory = await get_session_factory(connection)
+    async with session_factory() as db:
+        yield db
+
+
+SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
+# The route commits; whatever it leaves uncommitted is rolled back.
+Database = Annotated[AsyncSession, Depends(open_session)]

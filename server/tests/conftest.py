@@ -1,0 +1,130 @@
+from uuid import uuid4
+
+import httpx
+import pytest
+from sqlalchemy import make_url, text
+
+from cuestack.config import DatabaseSettings, Settings
+from cuestack.database import create_engine
+from cuestack.main import create_app
+from cuestack.schema_management import create_database, drop_database, migrate_database
+from cuestack.tables import metadata
+from tests.support.api import EMAIL, User
+from tests.support.mail import MailServer
+from tests.support.server import serve_app
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    """A database of this run's own, on the PostgreSQL server of DATABASE_URL."""
+    base_url = make_url(DatabaseSettings().database_url.get_secret_value())
+    url = base_url.set(database=f"cuestack_test_{uuid4().hex}").render_as_string(False)
+    database_settings = DatabaseSettings(database_url=url)
+    await create_database(database_settings)
+    try:
+        await migrate_database(database_settings)
+        yield url
+    finally:
+        await drop_database(database_settings)
+
+
+@pytest.fixture(scope="session")
+async def mail_server():
+    server = MailServer()
+    await server.start()
+    yield server
+    server.stop()
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, mail_server):
+    return Settings(
+        database_url=database_url,
+        database_pool_size=5,
+        signing_secret="test-signing-secret-of-32-characters",
+        public_url="https://cuestack.example",
+        operator_name="Example Operator",
+        contact_email="privacy@cuestack.example",
+        allowed_origins=["https://app.cuestack.example"],
+        trusted_proxies=["127.0.0.1"],
+        run_jobs=False,
+        smtp={
+            "host": "127.0.0.1",
+            "port": mail_server.port,
+            "security": "none",
+            "sender": "Cuestack <no-reply@cuestack.example>",
+        },
+    )
+
+
+@pytest.fixture(scope="session")
+def app(settings):
+    return create_app(settings)
+
+
+@pytest.fixture(scope="session")
+async def server_url(app):
+    async with serve_app(app) as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def engine(settings):
+    engine = create_engine(settings)
+    yield engine
+    await engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def run_sql(engine):
+    """Commit one statement and return the rows that it produces."""
+
+    async def run(statement, **parameters):
+        async with engine.begin() as connection:
+            result = await connection.execute(text(statement), parameters)
+            return result.all() if result.returns_rows else []
+
+    return run
+
+
+@pytest.fixture(scope="session")
+async def shared_client(server_url):
+    async with httpx.AsyncClient(base_url=server_url, timeout=30, trust_env=False) as client:
+        yield client
+
+
+@pytest.fixture
+async def client(shared_client, engine, mail_server):
+    """A client of the running server, whose database and fakes are reset."""
+    async with engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            await connection.execute(table.delete())
+    mail_server.reset()
+    return shared_client
+
+
+@pytest.fixture
+def request_code(client, mail_server):
+    async def request(email=EMAIL):
+        (await client.post("/auth/code", json={"email": email})).raise_for_status()
+        return mail_server.get_last_code()
+
+    return request
+
+
+@pytest.fixture
+def sign_in(client, request_code):
+    async def create_user(email=EMAIL, device_name="Pixel 9"):
+        body = {"email": email, "deviceName": device_name, "platform": "android"}
+        response = await client.post(
+            "/auth/verify", json={**body, "code": await request_code(email)}
+        )
+        result = response.raise_for_status().json()
+        return User(uid=result["account"]["uid"], token=result["token"])
+
+    return create_user
+
+
+@pytest.fixture
+async def user(sign_in):
+    return await sign_in()
