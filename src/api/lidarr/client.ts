@@ -1,6 +1,111 @@
+import type { AddField } from "~/models/lookup";
+import type { ImportMatch } from "~/models/queue-item";
 import type { LibraryManager } from "../capabilities/library-manager";
+import { isObject, type JsonObject, readNumber, readObjects } from "../http/decode";
 import type { Connection } from "../http/http-client";
+import { ServarrApi } from "../servarr/api";
+import { createEnumField, createProfileField, mapNamedOption } from "../servarr/fields";
+import { createServarrManager } from "../servarr/manager";
+import { GRAB_AND_FAILURE_TYPES, type ManagerProfile } from "../servarr/manager-profile";
+import { mapArtist, mapArtistDetail, mapCalendarAlbum, mapCoveredPart, mapTracks } from "./mappers";
 
-export function createLidarrClient(_connection: Connection): LibraryManager {
-	throw new Error("createLidarrClient is not implemented");
+async function listAddFields(api: ServarrApi, signal?: AbortSignal): Promise<AddField[]> {
+	const profiles = (await api.requestObjects("/metadataprofile", { signal })).map(mapNamedOption);
+	// The profile named "None" admits no albums, so it goes last and is not the default.
+	profiles.sort((first, second) => Number(first.name === "None") - Number(second.name === "None"));
+	return [
+		createEnumField("monitor", ["all", "future", "missing", "existing", "latest", "first", "none"]),
+		createProfileField("metadataProfile", profiles),
+	];
+}
+
+/** A corrected match belongs to the monitored release of its album, whose tracks `listParts` lists. */
+async function getAlbumReleaseId(
+	api: ServarrApi,
+	match: ImportMatch,
+	metadata: JsonObject,
+): Promise<unknown> {
+	if (match.groupId === metadata.albumId) return metadata.albumReleaseId;
+	const album = await api.requestObject(`/album/${match.groupId}`);
+	return readObjects(album.releases).find((release) => release.monitored === true)?.id;
+}
+
+function createProfile(api: ServarrApi): ManagerProfile {
+	return {
+		resource: "artist",
+		titles: {
+			mapTitle: mapArtist,
+			creditKey: "disambiguation",
+			async loadDetailFields(raw, signal) {
+				const query = { artistId: readNumber(raw.id) };
+				return mapArtistDetail(raw, await api.requestObjects("/album", { query, signal }));
+			},
+		},
+		lookup: {
+			externalIdPrefix: "lidarr",
+			listAddFields: (signal) => listAddFields(api, signal),
+			createAddBody: ({ title, externalId }, { fields, searchNow }) => ({
+				artistName: title,
+				foreignArtistId: externalId,
+				metadataProfileId: readNumber(fields.metadataProfile),
+				monitorNewItems: "all",
+				addOptions: { monitor: fields.monitor ?? "all", searchForMissingAlbums: searchNow },
+			}),
+		},
+		search: {
+			createCommand: (scope) =>
+				scope.type === "group"
+					? { name: "AlbumSearch", albumIds: [scope.groupId] }
+					: { name: "ArtistSearch", artistId: scope.titleId },
+			missingCommandName: "MissingAlbumSearch",
+			getReleaseQuery(scope): Record<string, number> | null {
+				if (scope.type === "group") return { albumId: scope.groupId };
+				return scope.type === "title" ? { artistId: scope.titleId } : null;
+			},
+		},
+		records: {
+			embedFlags: { includeArtist: true, includeAlbum: true },
+			unknownItemsFlag: "includeUnknownArtistItems",
+			historyTypes: [
+				...GRAB_AND_FAILURE_TYPES,
+				{ name: "downloadImported", code: 8, event: "imported" },
+				{ name: "albumImportIncomplete", code: 7, event: "failed" },
+			],
+			readPart: ({ album }) => (isObject(album) ? mapCoveredPart(album) : null),
+		},
+		imports: {
+			readMatchedParts({ album, tracks }) {
+				const parts = readObjects(tracks).map(mapCoveredPart);
+				return isObject(album) && parts.length > 0
+					? { groupId: readNumber(album.id), parts }
+					: null;
+			},
+			createPartFields: async (match, importMetadata) => ({
+				albumId: match.groupId,
+				albumReleaseId: await getAlbumReleaseId(api, match, importMetadata),
+				trackIds: match.parts.map(({ id }) => id),
+			}),
+		},
+		calendar: {
+			embedFlags: { includeArtist: true },
+			mapEntries: (raw) => mapCalendarAlbum(api.instanceId, raw),
+		},
+	};
+}
+
+export function createLidarrClient(connection: Connection): LibraryManager {
+	const api = new ServarrApi(connection, "lidarr");
+	return {
+		...createServarrManager(api, createProfile(api)),
+		async listParts(_artistId, albumId, signal) {
+			const options = { query: { albumId }, signal };
+			const [tracks, files] = await Promise.all([
+				api.requestObjects("/track", options),
+				api.requestObjects("/trackfile", options),
+			]);
+			return mapTracks(tracks, files);
+		},
+		setGroupMonitored: (_artistId, albumId, monitored) =>
+			api.request("/album/monitor", { method: "PUT", json: { albumIds: [albumId], monitored } }),
+	};
 }

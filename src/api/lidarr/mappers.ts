@@ -1,0 +1,124 @@
+import type { CalendarEntry } from "~/models/calendar-entry";
+import type { CoveredPart } from "~/models/queue-item";
+import type { Title, TitleGroup, TitlePart } from "~/models/title";
+import {
+	type JsonObject,
+	readBoolean,
+	readNumber,
+	readObject,
+	readOptionalString,
+	readString,
+} from "../http/decode";
+import {
+	createCalendarEntry,
+	getCoverPath,
+	mapMediaFile,
+	readCalendarDate,
+	readPositiveNumber,
+	readYear,
+} from "../servarr/fields";
+import type { DetailFields } from "../servarr/manager-profile";
+
+const ARTIST_COVER_DIRECTORY = "/api/v1/mediacover/artist";
+const ALBUM_COVER_DIRECTORY = "/api/v1/mediacover/album";
+
+export function mapArtist(instanceId: string, raw: JsonObject): Title {
+	const statistics = readObject(raw.statistics);
+	const fileCount = readNumber(statistics.trackFileCount);
+	const monitored = readBoolean(raw.monitored);
+	return {
+		instanceId,
+		remoteId: readNumber(raw.id),
+		kind: "artist",
+		externalId: readOptionalString(raw.foreignArtistId),
+		tmdbId: null,
+		title: readString(raw.artistName),
+		year: null,
+		poster: getCoverPath(ARTIST_COVER_DIRECTORY, raw, "poster", "poster-500"),
+		monitored,
+		hasFile: fileCount > 0,
+		isMissing: monitored && readNumber(statistics.trackCount) > fileCount,
+		sizeBytes: readNumber(statistics.sizeOnDisk),
+		addedAt: readString(raw.added),
+	};
+}
+
+function mapAlbum(raw: JsonObject): TitleGroup {
+	const statistics = readObject(raw.statistics);
+	return {
+		kind: "album",
+		id: readNumber(raw.id),
+		title: readString(raw.title),
+		year: readYear(raw.releaseDate),
+		cover: getCoverPath(ALBUM_COVER_DIRECTORY, raw, "cover"),
+		monitored: readBoolean(raw.monitored),
+		fileCount: readNumber(statistics.trackFileCount),
+		partCount: readNumber(statistics.totalTrackCount),
+		sizeBytes: readNumber(statistics.sizeOnDisk),
+	};
+}
+
+export function mapArtistDetail(raw: JsonObject, albums: JsonObject[]): DetailFields {
+	return {
+		largePoster: getCoverPath(ARTIST_COVER_DIRECTORY, raw, "poster"),
+		backdrop: getCoverPath(ARTIST_COVER_DIRECTORY, raw, "fanart"),
+		groups: [...albums]
+			.sort((first, second) =>
+				readString(second.releaseDate).localeCompare(readString(first.releaseDate)),
+			)
+			.map(mapAlbum),
+		files: [],
+	};
+}
+
+export function mapTracks(tracks: JsonObject[], files: JsonObject[]): TitlePart[] {
+	const filesById = new Map(files.map((file) => [file.id, file]));
+	const hasSeveralMedia = tracks.some(({ mediumNumber }) => readNumber(mediumNumber) > 1);
+	return [...tracks]
+		.sort(
+			(first, second) =>
+				readNumber(first.mediumNumber) - readNumber(second.mediumNumber) ||
+				readNumber(first.absoluteTrackNumber) - readNumber(second.absoluteTrackNumber),
+		)
+		.map((raw) => {
+			const durationMs = readPositiveNumber(raw.duration);
+			const mediumPrefix = hasSeveralMedia ? `${readNumber(raw.mediumNumber)}-` : "";
+			return {
+				id: readNumber(raw.id),
+				number: mediumPrefix + readString(raw.trackNumber),
+				title: readString(raw.title),
+				airsAt: null,
+				durationSeconds: durationMs && Math.round(durationMs / 1000),
+				monitored: null,
+				file: readBoolean(raw.hasFile) ? mapMediaFile(filesById.get(raw.trackFileId) ?? {}) : null,
+			};
+		});
+}
+
+/** Maps an album or a track. */
+export function mapCoveredPart(raw: JsonObject): CoveredPart {
+	return {
+		id: readNumber(raw.id),
+		seasonNumber: null,
+		episodeNumber: null,
+		title: readOptionalString(raw.title),
+	};
+}
+
+export function mapCalendarAlbum(instanceId: string, raw: JsonObject): CalendarEntry[] {
+	const date = readCalendarDate(raw.releaseDate);
+	if (!date) return [];
+	const artist = mapArtist(instanceId, { id: raw.artistId, ...readObject(raw.artist) });
+	const { id, title, cover, fileCount, partCount } = mapAlbum(raw);
+	return [
+		createCalendarEntry(
+			{ ...artist, poster: cover ?? artist.poster },
+			{
+				id: `album-${id}`,
+				subject: { type: "album", title: title ?? "" },
+				time: { type: "date", date },
+				hasFile: fileCount > 0 && fileCount >= partCount,
+			},
+		),
+	];
+}

@@ -1,0 +1,137 @@
+import type { LookupResult } from "~/models/lookup";
+import type { ImageLocation, Title, TitleDetail } from "~/models/title";
+import {
+	type JsonObject,
+	readBoolean,
+	readNumber,
+	readObjects,
+	readOptionalString,
+	readString,
+	readStrings,
+} from "../http/decode";
+import { getFileName, readPositiveNumber, readYear } from "../servarr/fields";
+import { API_PREFIX } from "./api";
+
+const HTML_ENTITIES: Record<string, string> = {
+	"&amp;": "&",
+	"&lt;": "<",
+	"&gt;": ">",
+	"&quot;": '"',
+	"&#39;": "'",
+	"&apos;": "'",
+	"&nbsp;": " ",
+};
+
+/** Stored instants are UTC but can lack the `Z`. */
+export function readInstant(value: unknown): string {
+	const text = readString(value);
+	const hasZone = text.endsWith("Z") || text.includes("+", 11) || text.includes("-", 11);
+	return text === "" || hasZone ? text : `${text}Z`;
+}
+
+/** Descriptions contain simple HTML. The result is only ever shown as text. */
+function readDescription(value: unknown): string {
+	return readString(value)
+		.replace(/<\/p>\s*/gi, "\n\n")
+		.replace(/<br\s*\/?>/gi, "\n")
+		.replace(/<\/?[a-z][^<>]*>/gi, "")
+		.replace(/&#?\w+;/g, (entity) => HTML_ENTITIES[entity] ?? entity)
+		.trim();
+}
+
+/** An absolute `imageUrl` is a third party's, so the instance's copy of the cover replaces it. */
+function readCover(raw: JsonObject): ImageLocation | null {
+	const imageUrl = readString(raw.imageUrl);
+	if (imageUrl.startsWith("/")) return imageUrl;
+	const asin = readOptionalString(raw.asin);
+	return imageUrl && asin ? `${API_PREFIX}/images/${encodeURIComponent(asin)}` : null;
+}
+
+export function readAuthors(raw: JsonObject): string {
+	return readStrings(raw.authors).join(", ");
+}
+
+export function mapBook(instanceId: string, raw: JsonObject): Title {
+	const monitored = readBoolean(raw.monitored);
+	const hasFile = readNumber(raw.fileCount) > 0;
+	return {
+		instanceId,
+		remoteId: readNumber(raw.id),
+		kind: "audiobook",
+		externalId: readOptionalString(raw.asin),
+		tmdbId: null,
+		title: readString(raw.title),
+		year: readYear(raw.publishYear ?? raw.publishedDate),
+		poster: readCover(raw),
+		monitored,
+		hasFile,
+		isMissing: monitored && !hasFile,
+		sizeBytes: readNumber(raw.fileSize),
+		addedAt: readInstant(raw.added),
+	};
+}
+
+export function mapBookDetail(instanceId: string, raw: JsonObject): TitleDetail {
+	const files = readObjects(raw.files).map((file) => ({
+		quality: readOptionalString(file.format)?.toUpperCase() ?? null,
+		sizeBytes: readNumber(file.size),
+		name: readOptionalString(getFileName(readString(file.path))),
+	}));
+	const fileSize = files.reduce((total, file) => total + file.sizeBytes, 0);
+	const book = mapBook(instanceId, { ...raw, fileCount: files.length, fileSize });
+	return {
+		...book,
+		overview: readDescription(raw.description),
+		largePoster: book.poster,
+		backdrop: null,
+		genres: readStrings(raw.genres),
+		credit: readOptionalString(readAuthors(raw)),
+		runtimeMinutes: readPositiveNumber(raw.runtime),
+		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
+		tagIds: [],
+		groups: [],
+		files,
+	};
+}
+
+function readNames(value: unknown): string[] {
+	return readStrings(readObjects(value).map(({ name }) => name));
+}
+
+/** A search result has another shape than the `metadata` that adding requires. */
+function createAddMetadata(raw: JsonObject): JsonObject {
+	const { asin, title, subtitle, description, imageUrl, publisher, language, region } = raw;
+	const [series] = readObjects(raw.series);
+	return {
+		...{ asin, title, subtitle, description, imageUrl, publisher, language, region },
+		authors: readNames(raw.authors),
+		narrators: readNames(raw.narrators),
+		genres: readNames(raw.genres),
+		series: series?.name,
+		seriesNumber: series?.position?.toString(),
+		isbn: readStrings([raw.isbn].flat()),
+		publishedDate: raw.releaseDate,
+		publishYear: readYear(raw.releaseDate)?.toString(),
+		runtime: raw.lengthMinutes,
+	};
+}
+
+export function mapSearchResult(
+	instanceId: string,
+	raw: JsonObject,
+	owned: Title | undefined,
+): LookupResult {
+	return {
+		instanceId,
+		kind: "audiobook",
+		externalId: readString(raw.asin),
+		tmdbId: null,
+		title: readString(raw.title),
+		year: readYear(raw.releaseDate),
+		overview: readDescription(raw.description),
+		credit: readOptionalString(readNames(raw.authors).join(", ")),
+		poster: owned ? owned.poster : readOptionalString(raw.imageUrl),
+		libraryId: owned?.remoteId ?? null,
+		addMetadata: createAddMetadata(raw),
+	};
+}

@@ -1,0 +1,123 @@
+import type { TitleReference } from "~/models/queue-item";
+import type { LookupOperations, TitleOperations } from "../capabilities/library-manager";
+import {
+	type JsonObject,
+	readBoolean,
+	readObject,
+	readOptionalString,
+	readString,
+} from "../http/decode";
+import { TIMEOUT_MS } from "../http/timeouts";
+import { createEnumField, mapNamedOption } from "../servarr/fields";
+import type { ListenarrApi } from "./api";
+import { mapBook, mapBookDetail, mapSearchResult } from "./book";
+
+export type ReferenceMap = ReadonlyMap<unknown, TitleReference | null>;
+
+export function listRawBooks(api: ListenarrApi, signal?: AbortSignal): Promise<JsonObject[]> {
+	return api.requestObjects("/library", { timeoutMs: TIMEOUT_MS.library, signal });
+}
+
+/** Queue and history records embed no book. The library is read only when one names an unknown id. */
+export class BookReferenceCache {
+	private readonly references = new Map<unknown, TitleReference | null>();
+
+	constructor(private readonly api: ListenarrApi) {}
+
+	/** The result is keyed by `audiobookId`. */
+	async resolveRecords(records: JsonObject[], signal?: AbortSignal): Promise<ReferenceMap> {
+		const unknownIds = records
+			.map(({ audiobookId }) => audiobookId)
+			.filter((id) => typeof id === "number" && !this.references.has(id));
+		if (unknownIds.length === 0) return this.references;
+		const books = await listRawBooks(this.api, signal);
+		for (const id of unknownIds) this.references.set(id, null);
+		for (const raw of books) {
+			const { remoteId, kind, title, poster } = mapBook(this.api.instanceId, raw);
+			this.references.set(remoteId, { titleId: remoteId, kind, title, poster });
+		}
+		return this.references;
+	}
+}
+
+async function listDefaultFirst(
+	api: ListenarrApi,
+	path: string,
+	signal?: AbortSignal,
+): Promise<JsonObject[]> {
+	return (await api.requestObjects(path, { signal })).sort(
+		(first, second) => Number(readBoolean(second.isDefault)) - Number(readBoolean(first.isDefault)),
+	);
+}
+
+export function createLibraryOperations(api: ListenarrApi): TitleOperations & LookupOperations {
+	const { instanceId } = api;
+
+	const listTitles: TitleOperations["listTitles"] = async (signal) =>
+		(await listRawBooks(api, signal)).map((raw) => mapBook(instanceId, raw));
+
+	const listQualityProfiles: TitleOperations["listQualityProfiles"] = async (signal) =>
+		(await listDefaultFirst(api, "/qualityprofile", signal)).map(mapNamedOption);
+
+	async function updateBook(bookId: number, json: object): Promise<void> {
+		await api.request(`/library/${bookId}`, { method: "PUT", json });
+	}
+
+	return {
+		listTitles,
+		listQualityProfiles,
+		getTitle: async (bookId, signal) =>
+			mapBookDetail(instanceId, await api.requestObject(`/library/${bookId}`, { signal })),
+		async setMonitored(bookIds, monitored) {
+			for (const bookId of bookIds) await updateBook(bookId, { monitored });
+		},
+		editTitle: (bookId, { qualityProfileId }) => updateBook(bookId, { qualityProfileId }),
+		async deleteTitle(bookId, { deleteFiles }) {
+			await api.request(`/library/${bookId}`, {
+				method: "DELETE",
+				query: { deleteFiles, deleteFolder: false },
+			});
+		},
+		async lookupTitles(query, signal) {
+			const json = { mode: "simple", query };
+			const [results, books] = await Promise.all([
+				api.requestObjects("/search", {
+					method: "POST",
+					json,
+					timeoutMs: TIMEOUT_MS.search,
+					signal,
+				}),
+				listTitles(signal),
+			]);
+			const booksByAsin = new Map(books.map((book) => [book.externalId, book]));
+			return results
+				.filter(({ asin }) => readOptionalString(asin))
+				.map((raw) => mapSearchResult(instanceId, raw, booksByAsin.get(readString(raw.asin))));
+		},
+		async getAddOptions(signal) {
+			const [qualityProfiles, rootFolders] = await Promise.all([
+				listQualityProfiles(signal),
+				listDefaultFirst(api, "/rootfolders", signal),
+			]);
+			return {
+				qualityProfiles,
+				rootFolders: rootFolders.map(({ path }) => ({ path: readString(path), freeBytes: null })),
+				fields: [createEnumField("monitor", ["book", "none"])],
+			};
+		},
+		async addTitle({ addMetadata }, { qualityProfileId, rootFolderPath, fields, searchNow }) {
+			const { audiobook } = await api.requestObject("/library/add", {
+				method: "POST",
+				json: {
+					metadata: addMetadata,
+					monitored: fields.monitor !== "none",
+					qualityProfileId,
+					destinationRoot: rootFolderPath,
+					autoSearch: searchNow,
+				},
+				timeoutMs: TIMEOUT_MS.search,
+			});
+			return mapBook(instanceId, readObject(audiobook));
+		},
+	};
+}

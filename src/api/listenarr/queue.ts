@@ -1,0 +1,100 @@
+import type { DownloadState } from "~/models/download";
+import type { QueueItem, QueueProblem } from "~/models/queue-item";
+import type { DownloadProtocol } from "~/models/release";
+import type { QueueOperations } from "../capabilities/library-manager";
+import {
+	type JsonObject,
+	readEnum,
+	readNumber,
+	readObjects,
+	readOptionalString,
+	readString,
+	readStrings,
+} from "../http/decode";
+import { ServiceError } from "../http/service-error";
+import type { ListenarrApi } from "./api";
+import type { BookReferenceCache, ReferenceMap } from "./library";
+
+const STATES: Record<string, DownloadState> = {
+	downloading: "downloading",
+	paused: "paused",
+	failed: "failed",
+	seeding: "completed",
+	completed: "completed",
+	processing: "completed",
+	importpending: "completed",
+	importblocked: "completed",
+};
+const PROBLEM_TYPES: Record<string, QueueProblem["type"]> = {
+	failed: "failed",
+	importblocked: "import_blocked",
+};
+const CLIENT_PROTOCOLS: Record<string, DownloadProtocol> = {
+	qbittorrent: "torrent",
+	transmission: "torrent",
+	deluge: "torrent",
+	sabnzbd: "usenet",
+	nzbget: "usenet",
+};
+
+function mapQueueItem(instanceId: string, raw: JsonObject, references: ReferenceMap): QueueItem {
+	const state = readEnum(raw.status, STATES, "queued");
+	const problemType = readEnum<QueueProblem["type"] | null>(raw.status, PROBLEM_TYPES, null);
+	const clientType = readString(raw.downloadClientType).toLowerCase();
+	return {
+		instanceId,
+		id: readString(raw.id),
+		downloadId: null,
+		releaseName: readString(raw.title),
+		title: references.get(raw.audiobookId) ?? null,
+		parts: [],
+		protocol: readEnum<DownloadProtocol | null>(clientType, CLIENT_PROTOCOLS, null),
+		clientLabel: readOptionalString(raw.downloadClient),
+		quality: readOptionalString(raw.quality),
+		state,
+		stage: state === "completed" ? "importing" : "downloading",
+		sizeBytes: readNumber(raw.size),
+		downloadedBytes: readNumber(raw.downloaded),
+		speedBps: readNumber(raw.downloadSpeed),
+		problem: problemType && { type: problemType, messages: readStrings([raw.errorMessage]) },
+	};
+}
+
+export function createQueueOperations(
+	api: ListenarrApi,
+	books: BookReferenceCache,
+): QueueOperations {
+	async function listRawItems(signal?: AbortSignal): Promise<JsonObject[]> {
+		const { items } = await api.requestObject("/download/queue", { signal });
+		if (!Array.isArray(items)) throw new ServiceError("invalid_response");
+		// `moved` is a download that is already imported.
+		return readObjects(items).filter(({ status }) => status !== "moved");
+	}
+
+	return {
+		canBlocklist: false,
+		removalDeletesData: false,
+		async listQueueItems(signal) {
+			const items = await listRawItems(signal);
+			const references = await books.resolveRecords(items, signal);
+			return items.map((raw) => mapQueueItem(api.instanceId, raw, references));
+		},
+		async removeQueueItem(item, { removeFromClient }) {
+			const raw = (await listRawItems()).find(({ id }) => id === item.id);
+			if (!raw) throw new ServiceError("not_found");
+			await api.request(`/download/queue/${encodeURIComponent(item.id)}`, {
+				method: "DELETE",
+				// `force` removes only Listenarr's own record.
+				query: {
+					downloadClientId: readOptionalString(raw.downloadClientId),
+					force: !removeFromClient,
+				},
+			});
+		},
+		async retryImport(item) {
+			await api.request(`/downloads/${encodeURIComponent(item.id)}/retry-import`, {
+				method: "POST",
+			});
+		},
+	};
+}

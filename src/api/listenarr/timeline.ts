@@ -1,0 +1,101 @@
+import { HISTORY_EVENTS, type HistoryEvent, type HistoryRecord } from "~/models/history";
+import type { TimelineOperations } from "../capabilities/library-manager";
+import {
+	type JsonObject,
+	readEnum,
+	readNumber,
+	readObjects,
+	readOptionalString,
+	readString,
+} from "../http/decode";
+import { createCalendarEntry, readCalendarDate } from "../servarr/fields";
+import { isDateInRange, widenRange } from "../servarr/timeline";
+import type { ListenarrApi } from "./api";
+import { mapBook, readAuthors, readInstant } from "./book";
+import { type BookReferenceCache, listRawBooks, type ReferenceMap } from "./library";
+
+const HISTORY_BATCH_SIZE = 200;
+const MAX_TITLE_RECORD_COUNT = 200;
+const EVENTS: Record<string, HistoryEvent> = {
+	Grabbed: "grabbed",
+	Imported: "imported",
+	DownloadFailed: "failed",
+	ImportFailed: "failed",
+};
+
+function mapHistoryRecords(
+	instanceId: string,
+	raw: JsonObject,
+	references: ReferenceMap,
+): HistoryRecord[] {
+	const event = readEnum<HistoryEvent | null>(raw.eventType, EVENTS, null);
+	const occurredAt = readInstant(raw.timestamp);
+	if (!event || Number.isNaN(Date.parse(occurredAt))) return [];
+	return [
+		{
+			instanceId,
+			id: readNumber(raw.id),
+			event,
+			occurredAt,
+			downloadId: readOptionalString(raw.downloadId),
+			releaseName: readString(raw.sourceTitle ?? raw.audiobookTitle),
+			title: references.get(raw.audiobookId) ?? null,
+			part: null,
+			quality: null,
+			message: event === "failed" ? readOptionalString(raw.message) : null,
+		},
+	];
+}
+
+export function createTimelineOperations(
+	api: ListenarrApi,
+	books: BookReferenceCache,
+): TimelineOperations {
+	/** The route filters by one event type only, so batches are read until `minCount` records match. */
+	async function collectRecords(
+		filter: { events: readonly HistoryEvent[]; audiobookId?: number },
+		minCount: number,
+		signal?: AbortSignal,
+	): Promise<HistoryRecord[]> {
+		const records: HistoryRecord[] = [];
+		for (let offset = 0; records.length < minCount; offset += HISTORY_BATCH_SIZE) {
+			const query = { limit: HISTORY_BATCH_SIZE, offset, audiobookId: filter.audiobookId };
+			const { history, total } = await api.requestObject("/history", { query, signal });
+			const batch = readObjects(history);
+			const references = await books.resolveRecords(batch, signal);
+			const mapped = batch.flatMap((raw) => mapHistoryRecords(api.instanceId, raw, references));
+			records.push(...mapped.filter(({ event }) => filter.events.includes(event)));
+			if (batch.length === 0 || offset + HISTORY_BATCH_SIZE >= readNumber(total)) break;
+		}
+		return records;
+	}
+
+	return {
+		/** Listenarr has no calendar route. */
+		async listCalendarEntries(requestedRange, signal) {
+			const range = widenRange(requestedRange);
+			return (await listRawBooks(api, signal)).flatMap((raw) => {
+				const date = readCalendarDate(raw.publishedDate);
+				if (!date || raw.monitored !== true || !isDateInRange(date, range)) return [];
+				const book = mapBook(api.instanceId, raw);
+				return createCalendarEntry(book, {
+					id: `book-${book.remoteId}`,
+					subject: { type: "book", authors: readAuthors(raw) },
+					time: { type: "date", date },
+					hasFile: book.hasFile,
+				});
+			});
+		},
+		async listHistory({ page, pageSize, events }, signal) {
+			if (events.length === 0) return { items: [], hasMore: false };
+			const endIndex = page * pageSize;
+			const records = await collectRecords({ events }, endIndex + 1, signal);
+			return {
+				items: records.slice(endIndex - pageSize, endIndex),
+				hasMore: records.length > endIndex,
+			};
+		},
+		listTitleHistory: (audiobookId, signal) =>
+			collectRecords({ events: HISTORY_EVENTS, audiobookId }, MAX_TITLE_RECORD_COUNT, signal),
+	};
+}

@@ -1,0 +1,69 @@
+import type { CalendarEntry } from "~/models/calendar-entry";
+import type { Title } from "~/models/title";
+import { isObject, type JsonObject, readBoolean, readNumber, readString } from "../http/decode";
+import {
+	createCalendarEntry,
+	getCoverPath,
+	mapMediaFile,
+	readCalendarDate,
+	readPositiveNumber,
+} from "../servarr/fields";
+import type { DetailFields, InstantRange } from "../servarr/manager-profile";
+import { isDateInRange } from "../servarr/timeline";
+
+const COVER_DIRECTORY = "/api/v3/mediacover";
+
+const RELEASE_FIELDS = [
+	["inCinemas", "cinema"],
+	["digitalRelease", "digital"],
+	["physicalRelease", "physical"],
+] as const;
+
+export function mapMovie(instanceId: string, raw: JsonObject): Title {
+	const tmdbId = readPositiveNumber(raw.tmdbId);
+	const monitored = readBoolean(raw.monitored);
+	const hasFile = readBoolean(raw.hasFile) || readNumber(raw.movieFileId) > 0;
+	return {
+		instanceId,
+		remoteId: readNumber(raw.id),
+		kind: "movie",
+		externalId: tmdbId === null ? null : `${tmdbId}`,
+		tmdbId,
+		title: readString(raw.title),
+		year: readPositiveNumber(raw.year),
+		poster: getCoverPath(COVER_DIRECTORY, raw, "poster", "poster-500"),
+		monitored,
+		hasFile,
+		isMissing: monitored && !hasFile && readBoolean(raw.isAvailable),
+		sizeBytes: readNumber(raw.sizeOnDisk),
+		addedAt: readString(raw.added),
+	};
+}
+
+export function mapMovieDetail(raw: JsonObject): DetailFields {
+	return {
+		largePoster: getCoverPath(COVER_DIRECTORY, raw, "poster"),
+		backdrop: getCoverPath(COVER_DIRECTORY, raw, "fanart"),
+		groups: [],
+		files: isObject(raw.movieFile) ? [mapMediaFile(raw.movieFile)] : [],
+	};
+}
+
+/** Radarr returns a film once when any of its dates is in `range`; each such date is one entry. */
+export function mapCalendarMovie(
+	instanceId: string,
+	raw: JsonObject,
+	range: InstantRange,
+): CalendarEntry[] {
+	const movie = mapMovie(instanceId, raw);
+	return RELEASE_FIELDS.flatMap(([field, release]) => {
+		const date = readCalendarDate(raw[field]);
+		if (!date || !isDateInRange(date, range)) return [];
+		return createCalendarEntry(movie, {
+			id: `${release}-${movie.remoteId}`,
+			subject: { type: "film", release },
+			time: { type: "date", date },
+			hasFile: movie.hasFile,
+		});
+	});
+}

@@ -1,0 +1,94 @@
+import type { LookupResult } from "~/models/lookup";
+import type { LookupOperations } from "../capabilities/library-manager";
+import {
+	type JsonObject,
+	readOptionalNumber,
+	readOptionalString,
+	readString,
+} from "../http/decode";
+import { TIMEOUT_MS } from "../http/timeouts";
+import type { ServarrApi } from "./api";
+import { findImage, mapNamedOption, readPositiveNumber } from "./fields";
+import type { ManagerProfile } from "./manager-profile";
+
+export function createLookupOperations(
+	api: ServarrApi,
+	{ resource, titles, lookup }: ManagerProfile,
+): LookupOperations {
+	/** A result without an external id cannot be added, and is dropped. */
+	function mapResults(raw: JsonObject): LookupResult[] {
+		const { instanceId, kind, externalId, tmdbId, title, year, poster } = titles.mapTitle(
+			api.instanceId,
+			raw,
+		);
+		if (externalId === null) return [];
+		const libraryId = readPositiveNumber(raw.id);
+		const remotePoster = readOptionalString(
+			raw.remotePoster ?? findImage(raw, "poster")?.remoteUrl,
+		);
+		return [
+			{
+				instanceId,
+				kind,
+				externalId,
+				tmdbId,
+				title,
+				year,
+				overview: readString(raw.overview),
+				credit: readOptionalString(raw[titles.creditKey]),
+				poster: libraryId === null ? remotePoster : poster,
+				libraryId,
+				addMetadata: {},
+			},
+		];
+	}
+
+	async function lookupTitles(term: string, signal?: AbortSignal): Promise<LookupResult[]> {
+		const results = await api.requestObjects(`/${resource}/lookup`, {
+			query: { term },
+			timeoutMs: TIMEOUT_MS.search,
+			signal,
+		});
+		return results.flatMap(mapResults);
+	}
+
+	return {
+		lookupTitles,
+		async lookupByExternalId(externalId, signal) {
+			const results = await lookupTitles(`${lookup.externalIdPrefix}:${externalId}`, signal);
+			return results.find((result) => result.externalId === externalId) ?? null;
+		},
+		async getAddOptions(signal) {
+			const [profiles, rootFolders, fields] = await Promise.all([
+				api.requestObjects("/qualityprofile", { signal }),
+				api.requestObjects("/rootfolder", { signal }),
+				lookup.listAddFields(signal),
+			]);
+			return {
+				qualityProfiles: profiles.map(mapNamedOption),
+				rootFolders: rootFolders
+					.filter((raw) => raw.accessible !== false)
+					.map((raw) => ({
+						path: readString(raw.path),
+						freeBytes: readOptionalNumber(raw.freeSpace),
+					})),
+				fields,
+			};
+		},
+		async addTitle(result, choices) {
+			const json = {
+				qualityProfileId: choices.qualityProfileId,
+				rootFolderPath: choices.rootFolderPath,
+				monitored: choices.fields.monitor !== "none",
+				...lookup.createAddBody(result, choices),
+			};
+			// The manager reads the title from its metadata service before it answers.
+			const raw = await api.requestObject(`/${resource}`, {
+				method: "POST",
+				json,
+				timeoutMs: TIMEOUT_MS.search,
+			});
+			return titles.mapTitle(api.instanceId, raw);
+		},
+	};
+}

@@ -1,0 +1,75 @@
+import type { CalendarEntry } from "~/models/calendar-entry";
+import type { HistoryEvent } from "~/models/history";
+import type { AddChoices, AddField, LookupResult } from "~/models/lookup";
+import type { CoveredPart, ImportMatch, TitleReference } from "~/models/queue-item";
+import type { Title, TitleDetail, TitleScope } from "~/models/title";
+import { type JsonObject, readObject } from "../http/decode";
+import type { RequestParameters } from "../http/encode";
+import type { Command } from "./commands";
+
+export type InstantRange = { start: string; end: string };
+
+export type DetailFields = Pick<TitleDetail, "largePoster" | "backdrop" | "groups" | "files">;
+
+/** Everything in which the APIs of Sonarr, Radarr and Lidarr differ. */
+export type ManagerProfile = {
+	/** The path of the library, the key of an embedded title, and the stem of `seriesId` and `seriesIds`. */
+	resource: "series" | "movie" | "artist";
+	titles: {
+		/** Runs once per library entry, so it parses no date and uses no regular expression. */
+		mapTitle(instanceId: string, raw: JsonObject): Title;
+		/** The field that holds the network, studio or disambiguation. */
+		creditKey: string;
+		loadDetailFields(raw: JsonObject, signal?: AbortSignal): Promise<DetailFields>;
+	};
+	lookup: {
+		externalIdPrefix: string;
+		listAddFields(signal?: AbortSignal): Promise<AddField[]>;
+		createAddBody(result: LookupResult, choices: AddChoices): JsonObject;
+	};
+	search: {
+		createCommand(scope: TitleScope): Command;
+		missingCommandName: string;
+		/** Null when the application has no release search for `scope`. */
+		getReleaseQuery(scope: TitleScope): Record<string, number> | null;
+	};
+	records: {
+		/** Makes queue and history records embed their title and part. */
+		embedFlags: RequestParameters;
+		/** Makes the queue include downloads that match no title. */
+		unknownItemsFlag: string;
+		historyTypes: { name: string; code: number; event: HistoryEvent }[];
+		readPart(record: JsonObject): CoveredPart | null;
+	};
+	imports: {
+		readMatchedParts(candidate: JsonObject): Pick<ImportMatch, "groupId" | "parts"> | null;
+		/** The fields of a `ManualImport` file that identify its parts. */
+		createPartFields(match: ImportMatch, importMetadata: JsonObject): Promise<JsonObject>;
+	};
+	calendar: {
+		embedFlags: RequestParameters;
+		mapEntries(raw: JsonObject, range: InstantRange): CalendarEntry[];
+	};
+};
+
+/** The title that a queue, history or import record embeds. */
+export function readTitleReference(
+	profile: ManagerProfile,
+	record: JsonObject,
+): TitleReference | null {
+	const { remoteId, kind, title, poster } = profile.titles.mapTitle(
+		"",
+		readObject(record[profile.resource]),
+	);
+	return remoteId > 0 ? { titleId: remoteId, kind, title, poster } : null;
+}
+
+export const GRAB_AND_FAILURE_TYPES: ManagerProfile["records"]["historyTypes"] = [
+	{ name: "grabbed", code: 1, event: "grabbed" },
+	{ name: "downloadFailed", code: 4, event: "failed" },
+];
+
+export const VIDEO_HISTORY_TYPES: ManagerProfile["records"]["historyTypes"] = [
+	...GRAB_AND_FAILURE_TYPES,
+	{ name: "downloadFolderImported", code: 3, event: "imported" },
+];

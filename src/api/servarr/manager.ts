@@ -1,0 +1,22 @@
+import type { LibraryManager } from "../capabilities/library-manager";
+import type { ServarrApi } from "./api";
+import { createLookupOperations } from "./lookup";
+import type { ManagerProfile } from "./manager-profile";
+import { createQueueOperations } from "./queue";
+import { createSearchOperations } from "./search";
+import { createSystemOperations, listDisks } from "./system";
+import { createTimelineOperations } from "./timeline";
+import { createTitleOperations } from "./titles";
+
+export function createServarrManager(api: ServarrApi, profile: ManagerProfile): LibraryManager {
+	return {
+		images: api.http,
+		listDisks: (signal) => listDisks(api, signal),
+		...createSystemOperations(api),
+		...createTitleOperations(api, profile),
+		...createLookupOperations(api, profile),
+		...createSearchOperations(api, profile),
+		...createQueueOperations(api, profile),
+		...createTimelineOperations(api, profile),
+	};
+}

@@ -1,0 +1,49 @@
+import type { TitleOperations } from "../capabilities/library-manager";
+import { readArray, readNumber, readOptionalString, readString, readStrings } from "../http/decode";
+import { TIMEOUT_MS } from "../http/timeouts";
+import type { ServarrApi } from "./api";
+import { mapNamedOption, readPositiveNumber } from "./fields";
+import type { ManagerProfile } from "./manager-profile";
+
+export function createTitleOperations(
+	api: ServarrApi,
+	{ resource, titles: { mapTitle, creditKey, loadDetailFields } }: ManagerProfile,
+): TitleOperations {
+	/** The editor route changes only the given fields. */
+	async function updateTitles(titleIds: number[], changes: object): Promise<void> {
+		if (titleIds.length === 0) return;
+		const json = { [`${resource}Ids`]: titleIds, ...changes };
+		await api.request(`/${resource}/editor`, { method: "PUT", json });
+	}
+
+	return {
+		async listTitles(signal) {
+			const titles = await api.requestObjects(`/${resource}`, {
+				signal,
+				timeoutMs: TIMEOUT_MS.library,
+			});
+			return titles.map((raw) => mapTitle(api.instanceId, raw));
+		},
+		async getTitle(titleId, signal) {
+			const raw = await api.requestObject(`/${resource}/${titleId}`, { signal });
+			return {
+				...mapTitle(api.instanceId, raw),
+				overview: readString(raw.overview),
+				genres: readStrings(raw.genres),
+				credit: readOptionalString(raw[creditKey]),
+				runtimeMinutes: readPositiveNumber(raw.runtime),
+				qualityProfileId: readPositiveNumber(raw.qualityProfileId),
+				tagIds: readArray(raw.tags).map(readNumber),
+				...(await loadDetailFields(raw, signal)),
+			};
+		},
+		setMonitored: (titleIds, monitored) => updateTitles(titleIds, { monitored }),
+		listQualityProfiles: async (signal) =>
+			(await api.requestObjects("/qualityprofile", { signal })).map(mapNamedOption),
+		listTags: async (signal) => (await api.requestObjects("/tag", { signal })).map(mapNamedOption),
+		editTitle: (titleId, { qualityProfileId, tagIds }) =>
+			updateTitles([titleId], { qualityProfileId, tags: tagIds, applyTags: "replace" }),
+		deleteTitle: (titleId, { deleteFiles }) =>
+			api.request(`/${resource}/${titleId}`, { method: "DELETE", query: { deleteFiles } }),
+	};
+}

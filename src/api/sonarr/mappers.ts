@@ -1,0 +1,110 @@
+import type { CalendarEntry } from "~/models/calendar-entry";
+import type { CoveredPart } from "~/models/queue-item";
+import type { Title, TitleGroup, TitlePart } from "~/models/title";
+import {
+	type JsonObject,
+	readBoolean,
+	readNumber,
+	readObject,
+	readObjects,
+	readOptionalNumber,
+	readOptionalString,
+	readString,
+} from "../http/decode";
+import {
+	createCalendarEntry,
+	getCoverPath,
+	mapMediaFile,
+	readPositiveNumber,
+} from "../servarr/fields";
+import type { DetailFields } from "../servarr/manager-profile";
+
+const COVER_DIRECTORY = "/api/v3/mediacover";
+
+export function mapSeries(instanceId: string, raw: JsonObject): Title {
+	const statistics = readObject(raw.statistics);
+	const fileCount = readNumber(statistics.episodeFileCount);
+	const monitored = readBoolean(raw.monitored);
+	return {
+		instanceId,
+		remoteId: readNumber(raw.id),
+		kind: "series",
+		externalId: readPositiveNumber(raw.tvdbId)?.toString() ?? null,
+		tmdbId: readPositiveNumber(raw.tmdbId),
+		title: readString(raw.title),
+		year: readPositiveNumber(raw.year),
+		poster: getCoverPath(COVER_DIRECTORY, raw, "poster", "poster-500"),
+		monitored,
+		hasFile: fileCount > 0,
+		isMissing: monitored && readNumber(statistics.episodeCount) > fileCount,
+		sizeBytes: readNumber(statistics.sizeOnDisk),
+		addedAt: readString(raw.added),
+	};
+}
+
+function mapSeason(raw: JsonObject): TitleGroup {
+	const statistics = readObject(raw.statistics);
+	return {
+		kind: "season",
+		id: readNumber(raw.seasonNumber),
+		title: null,
+		year: null,
+		cover: null,
+		monitored: readBoolean(raw.monitored),
+		fileCount: readNumber(statistics.episodeFileCount),
+		partCount: readNumber(statistics.totalEpisodeCount),
+		sizeBytes: readNumber(statistics.sizeOnDisk),
+	};
+}
+
+export function mapSeriesDetail(raw: JsonObject): DetailFields {
+	return {
+		largePoster: getCoverPath(COVER_DIRECTORY, raw, "poster"),
+		backdrop: getCoverPath(COVER_DIRECTORY, raw, "fanart"),
+		groups: readObjects(raw.seasons)
+			.map(mapSeason)
+			.sort((first, second) => second.id - first.id),
+		files: [],
+	};
+}
+
+export function mapEpisode(raw: JsonObject): TitlePart {
+	const runtimeMinutes = readPositiveNumber(raw.runtime);
+	return {
+		id: readNumber(raw.id),
+		number: String(readNumber(raw.episodeNumber)),
+		title: readString(raw.title),
+		airsAt: readOptionalString(raw.airDateUtc),
+		durationSeconds: runtimeMinutes && runtimeMinutes * 60,
+		monitored: readBoolean(raw.monitored),
+		file: readBoolean(raw.hasFile) ? mapMediaFile(readObject(raw.episodeFile)) : null,
+	};
+}
+
+export function mapCoveredEpisode(raw: JsonObject): CoveredPart {
+	return {
+		id: readNumber(raw.id),
+		seasonNumber: readOptionalNumber(raw.seasonNumber),
+		episodeNumber: readOptionalNumber(raw.episodeNumber),
+		title: readOptionalString(raw.title),
+	};
+}
+
+export function mapCalendarEpisode(instanceId: string, raw: JsonObject): CalendarEntry[] {
+	const at = readString(raw.airDateUtc);
+	if (Number.isNaN(Date.parse(at))) return [];
+	const series = mapSeries(instanceId, { id: raw.seriesId, ...readObject(raw.series) });
+	return [
+		createCalendarEntry(series, {
+			id: `episode-${readNumber(raw.id)}`,
+			subject: {
+				type: "episode",
+				seasonNumber: readNumber(raw.seasonNumber),
+				episodeNumber: readNumber(raw.episodeNumber),
+				title: readString(raw.title),
+			},
+			time: { type: "instant", at },
+			hasFile: readBoolean(raw.hasFile),
+		}),
+	];
+}
