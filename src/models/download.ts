@@ -7,6 +7,12 @@ export type DownloadState =
 export type DownloadActivity =
 	"seeding" | "stalled" | "checking" | "fetching_metadata" | "post_processing" | "moving";
 
+/**
+ * Whether removing a download deletes its files: on request, `never` (a completed Usenet job), or
+ * `always` (NZBGet deletes the files of a failed job together with its history entry).
+ */
+export type DataRemoval = "optional" | "never" | "always";
+
 /** One torrent or Usenet job in a download client. */
 export type Download = {
 	instanceId: string;
@@ -32,6 +38,7 @@ export type Download = {
 	/** ISO 8601 instant in UTC. */
 	completedAt: string | null;
 	errorMessage: string | null;
+	dataRemoval: DataRemoval;
 };
 
 /** The client as a whole. */
@@ -48,3 +55,8 @@ export type TransferState = {
 };
 
 export type DownloadList = { downloads: Download[]; transfer: TransferState };
+
+/** A Usenet job that has left the client's queue, successfully or not. */
+export function isHistoryEntry(download: Download): boolean {
+	return download.protocol === "usenet" && download.completedAt !== null;
+}

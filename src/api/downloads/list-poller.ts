@@ -1,0 +1,58 @@
+import type { Download, DownloadList } from "~/models/download";
+
+function hasEqualFields(left: Download, right: Download): boolean {
+	if (left === right) return true;
+	return (Object.keys(left) as (keyof Download)[]).every((key) => left[key] === right[key]);
+}
+
+/**
+ * Turns `readList` into `DownloadClient.listDownloads`. Reads never overlap, which delta sync requires.
+ * Calls that arrive during a read share the next one, so none returns data from before it was made;
+ * when the running read fails, they fail with it instead of waiting for a second timeout.
+ */
+export function createListPoller(
+	readList: () => Promise<DownloadList>,
+): () => Promise<DownloadList> {
+	let previousById = new Map<string, Download>();
+	let runningRead: Promise<DownloadList> | null = null;
+	let nextRead: Promise<DownloadList> | null = null;
+
+	async function readWithStableIdentity(): Promise<DownloadList> {
+		const list = await readList();
+		const currentById = new Map<string, Download>();
+		for (const download of list.downloads) {
+			const previous = previousById.get(download.id);
+			const isUnchanged = previous && hasEqualFields(previous, download);
+			currentById.set(download.id, isUnchanged ? previous : download);
+		}
+		previousById = currentById;
+		return { downloads: [...currentById.values()], transfer: list.transfer };
+	}
+
+	return function listDownloads(): Promise<DownloadList> {
+		if (runningRead) {
+			nextRead ??= runningRead
+				.finally(() => {
+					nextRead = null;
+				})
+				.then(listDownloads);
+			return nextRead;
+		}
+		runningRead = readWithStableIdentity().finally(() => {
+			runningRead = null;
+		});
+		return runningRead;
+	};
+}
+
+/** Maps each record once. The caller replaces a record that changes instead of mutating it. */
+export function memoizeByRecord<ClientRecord extends object>(
+	mapRecord: (record: ClientRecord) => Download,
+): (record: ClientRecord) => Download {
+	const downloads = new WeakMap<ClientRecord, Download>();
+	return (record) => {
+		const download = downloads.get(record) ?? mapRecord(record);
+		downloads.set(record, download);
+		return download;
+	};
+}

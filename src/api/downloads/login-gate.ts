@@ -1,0 +1,18 @@
+import type { ServiceError } from "../http/service-error";
+
+/**
+ * Remembers that the credentials were rejected, so that they are not sent again: qBittorrent bans an
+ * address after 5 failures, and Transmission 3 locks out every user after 100.
+ */
+export class LoginGate {
+	private rejection: ServiceError | null = null;
+
+	assertOpen(): void {
+		if (this.rejection) throw this.rejection;
+	}
+
+	close(rejection: ServiceError): never {
+		this.rejection = rejection;
+		throw rejection;
+	}
+}

@@ -1,0 +1,49 @@
+import type { DownloadDetail } from "~/models/download-detail";
+import { readMessage, readNonNegative } from "../downloads/fields";
+import { assertValidId, TORRENT_HASH_PATTERN } from "../downloads/ids";
+import { readBoolean, readNumber, readOptionalString, readString } from "../http/decode";
+import type { RequestParameters } from "../http/encode";
+import { parseObjects } from "../http/response";
+import { ServiceError } from "../http/service-error";
+import type { QbittorrentApi } from "./api";
+import { mapFile, mapTrackers } from "./mappers";
+
+export async function readDetail(
+	api: QbittorrentApi,
+	hash: string,
+	signal?: AbortSignal,
+): Promise<DownloadDetail> {
+	assertValidId(hash, TORRENT_HASH_PATTERN);
+	const getObjects = async (path: string, query: RequestParameters) =>
+		parseObjects(await api.get(path, query, signal));
+
+	/** Only the log says why a torrent is in the error state. */
+	async function findLoggedError(name: string): Promise<string | null> {
+		const entries = await getObjects("log/main", { normal: false, info: false });
+		const messages = entries.map((entry) => readString(entry.message));
+		const message = messages.reverse().find((text) => text.includes(`"${name}"`));
+		return readMessage(message?.replace(/^.*Reason: "(.*)"$/s, "$1"));
+	}
+
+	const [[torrent], files, trackers] = await Promise.all([
+		getObjects("torrents/info", { hashes: hash }),
+		getObjects("torrents/files", { hash }),
+		getObjects("torrents/trackers", { hash }),
+	]);
+	if (!torrent) throw new ServiceError("not_found");
+	return {
+		directory: readOptionalString(torrent.save_path),
+		isForced: readBoolean(torrent.force_start),
+		errorMessage:
+			torrent.state === "error" ? await findLoggedError(readString(torrent.name)) : null,
+		files: files.map(mapFile),
+		swarm: {
+			uploadedBytes: readNumber(torrent.uploaded),
+			ratio: readNonNegative(torrent.ratio) ?? 0,
+			seederCount: readNumber(torrent.num_seeds),
+			leecherCount: readNumber(torrent.num_leechs),
+			trackers: mapTrackers(trackers),
+		},
+		articleHealth: null,
+	};
+}

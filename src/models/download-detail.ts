@@ -1,0 +1,48 @@
+export type FilePriority = "skip" | "low" | "normal" | "high" | "maximum";
+
+export type QueueMove = "top" | "up" | "down" | "bottom";
+
+export type DownloadFile = {
+	index: number;
+	/** Relative to the download's directory. */
+	path: string;
+	sizeBytes: number;
+	/** 0 to 100. */
+	progress: number;
+	/** Null when the client has no file priorities. */
+	priority: FilePriority | null;
+};
+
+export type TrackerStatus = "working" | "failing" | "waiting";
+
+/** It holds no announce URL, because those contain passkeys. */
+export type Tracker = {
+	host: string;
+	status: TrackerStatus;
+	message: string | null;
+	seederCount: number | null;
+};
+
+export type Swarm = {
+	uploadedBytes: number;
+	ratio: number;
+	/** Connected peers that have the whole torrent. */
+	seederCount: number;
+	/** Other connected peers. */
+	leecherCount: number;
+	trackers: Tracker[];
+};
+
+/** What a client knows about one download beyond its `Download` record. */
+export type DownloadDetail = {
+	directory: string | null;
+	/** The download ignores the client's queue limits. */
+	isForced: boolean;
+	/** An explanation that the client's list omits. */
+	errorMessage: string | null;
+	files: DownloadFile[];
+	/** Null for Usenet. */
+	swarm: Swarm | null;
+	/** The share of Usenet articles that are available, 0 to 100. Null when unknown. */
+	articleHealth: number | null;
+};
