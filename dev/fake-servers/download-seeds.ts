@@ -1,5 +1,5 @@
 import type { DownloadStore, FakeClientName, FakeDownload } from "./download-store";
-import type { FakeContext } from "./fake-service";
+import type { FakeContext, FakeService } from "./fake-service";
 
 const GIGABYTE = 1e9;
 const HOUR_MS = 3_600_000;
@@ -14,6 +14,11 @@ export const TRACKER_URLS = [
 	`https://tracker.example.org/${TRACKER_PASSKEY}/announce`,
 	"udp://open.example.net:6969/announce",
 ];
+
+export type FakeDownloadClient = FakeService & {
+	/** Loses what the real process loses when it restarts: sessions, connections and temporary ids. */
+	restart(): void;
+};
 
 type Seed = [name: string, gigabytes: number, progress: number, fields?: Partial<FakeDownload>];
 
@@ -125,4 +130,24 @@ export function addUserDownload(
 ): FakeDownload | null {
 	if (store.list(client).some((download) => download.name === name)) return null;
 	return store.add({ client, name, category, sizeBytes: 3 * GIGABYTE, speedBps: 1_500_000 });
+}
+
+/** Gives each download the next integer id when it is first seen. */
+export function createNumericIds(firstId = 1): (download: FakeDownload) => number {
+	const ids = new Map<FakeDownload, number>();
+	return (download) => {
+		if (!ids.has(download)) ids.set(download, firstId + ids.size);
+		return ids.get(download) as number;
+	};
+}
+
+export function pickFields(
+	record: Record<string, unknown>,
+	keys: string[],
+): Record<string, unknown> {
+	return Object.fromEntries(keys.filter((key) => key in record).map((key) => [key, record[key]]));
+}
+
+export function decodeBase64(content: unknown): string {
+	return Buffer.from(String(content), "base64").toString("latin1");
 }

@@ -96,6 +96,25 @@ export class DownloadStore {
 		return this.list(client).filter(({ state }) => !finishedStates.includes(state));
 	}
 
+	/** The finished jobs of a Usenet client, newest first. */
+	listHistory(client: FakeClientName): FakeDownload[] {
+		return this.list(client)
+			.filter(({ state }) => state === "completed" || state === "failed")
+			.sort(
+				(left, right) => (right.completedAt ?? right.addedAt) - (left.completedAt ?? left.addedAt),
+			);
+	}
+
+	setClientPaused(client: FakeClientName, isPaused: boolean): void {
+		this.advanceProgress();
+		if (isPaused) this.pausedClients.add(client);
+		else this.pausedClients.delete(client);
+	}
+
+	reannounce(download: FakeDownload): void {
+		if (download.state === "stalled") download.state = "downloading";
+	}
+
 	pause(download: FakeDownload): void {
 		if (download.state === "completed") download.isSeeding = false;
 		else if (download.state !== "failed") download.state = "paused";

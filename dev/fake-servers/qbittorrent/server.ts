@@ -3,22 +3,21 @@ import {
 	addUserDownload,
 	CATEGORIES,
 	DOWNLOAD_DIRECTORY,
+	type FakeDownloadClient,
 	FREE_BYTES,
 	readSourceName,
 	seedDownloads,
 } from "../download-seeds";
 import type { FakeDownload } from "../download-store";
-import type { FakeContext, FakeService } from "../fake-service";
+import type { FakeContext } from "../fake-service";
 import { createAuthentication, type SessionEnvironment } from "./authentication";
 import { diffSnapshots, type Fields, formatFiles, formatTorrents, formatTrackers } from "./records";
 
 const DEFAULT_VERSION = "5.1.0";
 const LOGIN_PAGE = "<!DOCTYPE html><html><head><title>qBittorrent WebUI</title></head></html>";
 
-export type FakeQbittorrent = FakeService & { restart(): void };
-
 /** Imitates 4.x, 5.0 and 5.1, 5.2 (API key, new status codes) and 5.3 (session pause). */
-export function createFakeQbittorrent(fake: FakeContext): FakeQbittorrent {
+export function createFakeQbittorrent(fake: FakeContext): FakeDownloadClient {
 	const { downloads: store, version = DEFAULT_VERSION } = fake;
 	const release = Number.parseFloat(version);
 	const isVersion4 = release < 5;
@@ -133,9 +132,7 @@ export function createFakeQbittorrent(fake: FakeContext): FakeQbittorrent {
 	addTorrentCommand("setCategory", (torrent, form) => {
 		torrent.category = String(form.category);
 	});
-	addTorrentCommand("reannounce", (torrent) => {
-		if (torrent.state === "stalled") torrent.state = "downloading";
-	});
+	addTorrentCommand("reannounce", (torrent) => store.reannounce(torrent));
 	addTorrentCommand("recheck", () => {});
 	addTorrentCommand("topPrio", (torrent) => store.move(torrent, "top"));
 	addTorrentCommand("increasePrio", (torrent) => store.move(torrent, "up"));
@@ -152,8 +149,8 @@ export function createFakeQbittorrent(fake: FakeContext): FakeQbittorrent {
 		speedMode = speedMode === "normal" ? "alternative" : "normal";
 	});
 	if (release >= 5.3) {
-		addCommand("/transfer/pauseSession", () => store.pausedClients.add("qbittorrent"));
-		addCommand("/transfer/resumeSession", () => store.pausedClients.delete("qbittorrent"));
+		addCommand("/transfer/pauseSession", () => store.setClientPaused("qbittorrent", true));
+		addCommand("/transfer/resumeSession", () => store.setClientPaused("qbittorrent", false));
 	}
 
 	const app = new Hono().get("/", (context) => context.html(LOGIN_PAGE)).route("/api/v2", api);

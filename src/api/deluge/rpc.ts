@@ -1,0 +1,108 @@
+import { CookieSession } from "../downloads/cookie-session";
+import { readMessage } from "../downloads/fields";
+import { LoginGate } from "../downloads/login-gate";
+import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
+import { isObject, readArray, readObject, readString } from "../http/decode";
+import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
+import { assertSuccess, type HttpResponse, parseObject, tryParseJson } from "../http/response";
+import { ServiceError } from "../http/service-error";
+
+const RPC_PATH = "/json";
+const NOT_AUTHENTICATED_CODE = 1;
+/** A response longer than this is a result, and is not parsed to look for an error code. */
+const MAX_ERROR_LENGTH = 200;
+
+type CallOptions = Pick<RequestOptions, "signal" | "timeoutMs">;
+
+function isSessionExpired(response: HttpResponse): boolean {
+	if (response.text.length > MAX_ERROR_LENGTH) return false;
+	return readObject(readObject(tryParseJson(response)).error).code === NOT_AUTHENTICATED_CODE;
+}
+
+/** A daemon error is a Python traceback, of which only the exception's text is readable. */
+function readErrorText(message: unknown): string | undefined {
+	const text = readString(message);
+	return (
+		readMessage(/<class '[^']+'>: ([^\n]+)/.exec(text)?.[1] ?? text.split("\n")[0]) ?? undefined
+	);
+}
+
+function readResult(response: HttpResponse): unknown {
+	assertNoProxyChallenge(response);
+	assertSuccess(response);
+	const body = parseObject(response);
+	if (!("result" in body)) throw new ServiceError("invalid_response");
+	if (!isObject(body.error)) return body.result;
+	if (body.error.code === NOT_AUTHENTICATED_CODE) throw new ServiceError("auth_failed");
+	throw new ServiceError("request_rejected", { serverMessage: readErrorText(body.error.message) });
+}
+
+/** Deluge's web process, which relays `core.*` and plugin calls to a separate daemon. */
+export class DelugeRpc {
+	private readonly session: CookieSession;
+	private readonly gate = new LoginGate();
+	private hasLoggedIn = false;
+	private runningConnect: Promise<void> | null = null;
+
+	constructor(private readonly connection: Connection) {
+		this.session = new CookieSession(new HttpClient(connection), {
+			isBrowser: connection.transport.isBrowser,
+			isExpired: isSessionExpired,
+			logIn: () => this.logIn(),
+		});
+	}
+
+	async call(method: string, params: unknown[] = [], options?: CallOptions): Promise<unknown> {
+		this.gate.assertOpen();
+		// A cookie that the browser already holds would not prove this password.
+		if (!this.hasLoggedIn) await this.session.renew();
+		return readResult(
+			await this.session.send(RPC_PATH, this.createRequest(method, params, options)),
+		);
+	}
+
+	/** Checks the daemon connection first, because without one the call gets no response. */
+	async callDaemon(method: string, params?: unknown[], options?: CallOptions): Promise<unknown> {
+		const isConnected = await this.call("web.connected", [], { signal: options?.signal });
+		if (isConnected !== true) await this.connectDaemon();
+		return this.call(method, params, options);
+	}
+
+	/** Connects the web process to the first daemon that is online. Concurrent callers share it. */
+	connectDaemon(): Promise<void> {
+		this.runningConnect ??= this.connectFirstOnlineHost().finally(() => {
+			this.runningConnect = null;
+		});
+		return this.runningConnect;
+	}
+
+	private async connectFirstOnlineHost(): Promise<void> {
+		for (const host of readArray(await this.call("web.get_hosts"))) {
+			const [hostId] = readArray(host);
+			const [, status] = readArray(await this.call("web.get_host_status", [hostId]));
+			if (status === "Offline") continue;
+			if (status !== "Connected") await this.call("web.connect", [hostId]);
+			if ((await this.call("web.connected")) === true) return;
+		}
+		throw new ServiceError("daemon_unreachable");
+	}
+
+	private async logIn(): Promise<void> {
+		this.gate.assertOpen();
+		const request = this.createRequest("auth.login", [this.connection.secrets.password]);
+		const result = readResult(await this.session.sendOnce(RPC_PATH, request));
+		if (result === false) this.gate.close(new ServiceError("auth_failed"));
+		this.hasLoggedIn = true;
+	}
+
+	/** The body is bytes: native HTTP stacks append a charset to a string's type, which 2.0 rejects. */
+	private createRequest(method: string, params: unknown[], options?: CallOptions): RequestOptions {
+		const bytes = new TextEncoder().encode(JSON.stringify({ method, params, id: 1 }));
+		return {
+			...options,
+			method: "POST",
+			rawBody: { contentType: "application/json", bytes },
+			browserCredentials: "include",
+		};
+	}
+}

@@ -1,0 +1,95 @@
+import { readMessage } from "../downloads/fields";
+import { LoginGate } from "../downloads/login-gate";
+import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
+import { type JsonObject, readObject } from "../http/decode";
+import {
+	type Connection,
+	formatBasicAuth,
+	HttpClient,
+	type RequestOptions,
+} from "../http/http-client";
+import { assertSuccess, type HttpResponse, parseObject } from "../http/response";
+import { ServiceError } from "../http/service-error";
+
+const SESSION_HEADER = "X-Transmission-Session-Id";
+
+/** What a path outside the RPC prefix gives. A browser reports the redirect as status 0. */
+const WRONG_PATH_STATUSES = new Set([0, 301, 404, 405]);
+
+type CallOptions = Pick<RequestOptions, "signal" | "timeoutMs">;
+
+/**
+ * The address can be entered with or without the server's RPC prefix, and a proxy's sub-path can be
+ * named like that prefix. The likelier path comes first.
+ */
+function listRpcPaths(baseUrl: string): string[] {
+	if (baseUrl.endsWith("/rpc")) return [""];
+	const paths = ["/transmission/rpc", "/rpc"];
+	return baseUrl.endsWith("/transmission") ? paths.reverse() : paths;
+}
+
+/** Uses the original wire format, the only one that every version accepts. */
+export class TransmissionRpc {
+	/** Changes hourly and when the daemon restarts. */
+	sessionId = "";
+	private readonly http: HttpClient;
+	private readonly gate = new LoginGate();
+	private rpcPaths: string[];
+
+	constructor(connection: Connection) {
+		const { username, password } = connection.secrets;
+		this.rpcPaths = listRpcPaths(connection.baseUrl);
+		this.http = new HttpClient(connection, {
+			headers:
+				username || password ? { Authorization: formatBasicAuth({ username, password }) } : {},
+		});
+	}
+
+	async call(method: string, parameters: JsonObject, options?: CallOptions): Promise<JsonObject> {
+		this.gate.assertOpen();
+		const request: RequestOptions = {
+			...options,
+			method: "POST",
+			json: { method, arguments: parameters },
+		};
+		let response = await this.sendToRpcPath(request);
+		if (response.status === 409) {
+			this.sessionId = response.getHeader(SESSION_HEADER) ?? "";
+			response = await this.sendToRpcPath(request);
+		}
+		this.assertAuthorized(response);
+		assertSuccess(response);
+
+		const body = parseObject(response);
+		if (typeof body.result !== "string") throw new ServiceError("invalid_response");
+		if (body.result === "success") return readObject(body.arguments);
+		throw new ServiceError("request_rejected", {
+			serverMessage: readMessage(body.result) ?? undefined,
+		});
+	}
+
+	private async sendToRpcPath(request: RequestOptions): Promise<HttpResponse> {
+		const headers = this.sessionId ? { [SESSION_HEADER]: this.sessionId } : undefined;
+		const [path = "", alternativePath] = this.rpcPaths;
+		const response = await this.http.send(path, { ...request, headers });
+		if (response.status === 409) this.rpcPaths = [path];
+		if (!alternativePath || !WRONG_PATH_STATUSES.has(response.status)) return response;
+
+		const alternative = await this.http.send(alternativePath, { ...request, headers });
+		if (WRONG_PATH_STATUSES.has(alternative.status)) return response;
+		if (alternative.status === 409) this.rpcPaths = [alternativePath];
+		return alternative;
+	}
+
+	private assertAuthorized(response: HttpResponse): void {
+		const { status: httpStatus, text } = response;
+		assertNoProxyChallenge(response, "Transmission");
+		if (httpStatus === 401) this.gate.close(new ServiceError("auth_failed", { httpStatus }));
+		if (httpStatus === 403 && text.includes("Too many unsuccessful")) {
+			this.gate.close(new ServiceError("address_banned", { httpStatus }));
+		}
+		if (httpStatus === 421 || (httpStatus === 403 && /whitelist|403: Forbidden/.test(text))) {
+			throw new ServiceError("host_not_allowed", { httpStatus });
+		}
+	}
+}
