@@ -1,0 +1,24 @@
+import { createCacheStore } from "./cache-store";
+import type { AppDependencies } from "./dependencies";
+import { createImageStore } from "./image-store";
+import { createNetworkService } from "./network";
+import { createSecretStore } from "./secret-store";
+import { createSettingsStore } from "./settings-store";
+import { createTransport } from "./transport";
+
+export function createDependencies(): AppDependencies {
+	return {
+		transport: createTransport(),
+		secretStore: createSecretStore(),
+		settingsStore: createSettingsStore(),
+		cacheStore: createCacheStore(),
+		imageStore: createImageStore(),
+		network: createNetworkService(),
+		backend: { url: process.env.EXPO_PUBLIC_BACKEND_URL || null },
+		tmdb: {
+			apiUrl: "https://api.themoviedb.org/3",
+			imageUrl: "https://image.tmdb.org/t/p",
+			token: process.env.EXPO_PUBLIC_TMDB_TOKEN || null,
+		},
+	};
+}

@@ -1,0 +1,19 @@
+import type { CacheStore } from "./cache-store/types";
+import type { ImageStore } from "./image-store/types";
+import type { NetworkService } from "./network/types";
+import type { SecretStore } from "./secret-store/types";
+import type { SettingsStore } from "./settings-store";
+import type { Transport } from "./transport/types";
+
+/** Everything that the app needs from the device and the build. An entry point passes it in. */
+export type AppDependencies = {
+	transport: Transport;
+	secretStore: SecretStore;
+	settingsStore: SettingsStore;
+	cacheStore: CacheStore;
+	imageStore: ImageStore;
+	network: NetworkService;
+	/** `url` is null in a build without an account server. */
+	backend: { url: string | null };
+	tmdb: { apiUrl: string; imageUrl: string; token: string | null };
+};

@@ -1,0 +1,55 @@
+import { QueryClient } from "@tanstack/react-query";
+import { createStore } from "jotai";
+import type { AppDependencies } from "~/platform/dependencies";
+import { ClientPool } from "~/state/client-pool";
+import { dependenciesAtom, type Store } from "~/state/dependencies";
+import { hasInstancesAtom } from "~/state/instances";
+import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/stored-atom";
+import { releaseUnusedImages } from "./images";
+import { startPersistence } from "./persistence";
+import type { AppRuntime } from "./runtime";
+
+declare module "@tanstack/react-query" {
+	interface Register {
+		queryMeta: { isPersisted?: boolean };
+		/** A failed mutation shows a toast unless its screen shows the error itself. */
+		mutationMeta: { showsOwnError?: boolean };
+	}
+}
+
+/** The library's defaults would replay an offline write, multiply timeouts and repeat rejected logins. */
+function createQueryClient(): QueryClient {
+	return new QueryClient({
+		defaultOptions: {
+			queries: { networkMode: "always", retry: false, gcTime: Number.POSITIVE_INFINITY },
+			mutations: { networkMode: "always", retry: false },
+		},
+	});
+}
+
+/** The iOS Keychain outlives an uninstall, so the first launch removes what an earlier install left. */
+async function prepareFirstLaunch(store: Store): Promise<void> {
+	if (store.get(formatVersionAtom) !== null) return;
+	if (!store.get(hasInstancesAtom)) await store.get(dependenciesAtom).secretStore.clear();
+	store.set(formatVersionAtom, STORAGE_FORMAT_VERSION);
+}
+
+export function createRuntime(dependencies: AppDependencies): AppRuntime {
+	const store = createStore();
+	store.set(dependenciesAtom, dependencies);
+	const queryClient = createQueryClient();
+	releaseUnusedImages(queryClient, dependencies.imageStore);
+	// The app opens even when the secure store or the cache is unavailable.
+	const preparation = Promise.allSettled([
+		prepareFirstLaunch(store),
+		startPersistence(queryClient, dependencies.cacheStore),
+	]);
+	return {
+		dependencies,
+		store,
+		queryClient,
+		clients: new ClientPool(store),
+		pendingChecks: new Map(),
+		ready: preparation.then(() => undefined),
+	};
+}

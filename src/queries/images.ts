@@ -1,0 +1,58 @@
+import { type QueryClient, useQuery } from "@tanstack/react-query";
+import type { ImageSource } from "expo-image";
+import pLimit from "p-limit";
+import type { ImageLocation } from "~/models/title";
+import type { ImageStore } from "~/platform/image-store/types";
+import { findInstance } from "~/state/instances";
+import { type AppRuntime, useRuntime } from "./runtime";
+
+const IMAGE_RESOURCE = "image";
+const UNUSED_IMAGE_LIFETIME_MS = 60_000;
+
+/** Browsers open six connections per origin. This leaves some for status checks and polls. */
+const limitDownloads = pLimit(4);
+
+async function loadImageSource(
+	runtime: AppRuntime,
+	instanceId: string,
+	path: string,
+	signal: AbortSignal,
+): Promise<ImageSource | null> {
+	const { imageStore, transport } = runtime.dependencies;
+	const needsDownload =
+		transport.isBrowser || findInstance(runtime.store, instanceId)?.allowInsecure;
+	const storedUri = needsDownload && (await imageStore.findImage(instanceId, path));
+	if (storedUri) return { uri: storedUri };
+
+	const { images } = await runtime.clients.getClient(instanceId);
+	if (!images) return null;
+	if (!needsDownload) return { ...images.getImageSource(path), cacheKey: instanceId + path };
+	const image = await limitDownloads(() => images.downloadImage(path, signal));
+	return { uri: await imageStore.saveImage(instanceId, path, image) };
+}
+
+/** The source for an image view: undefined while it loads, null when there is no image. */
+export function useImageSource(
+	instanceId: string | undefined,
+	location: ImageLocation | null | undefined,
+): ImageSource | null | undefined {
+	const runtime = useRuntime();
+	const isOnInstance = location?.startsWith("/") ?? false;
+	const { data, isError } = useQuery({
+		queryKey: [instanceId, IMAGE_RESOURCE, location],
+		queryFn: ({ signal }) => loadImageSource(runtime, instanceId ?? "", location ?? "", signal),
+		enabled: isOnInstance,
+		staleTime: Number.POSITIVE_INFINITY,
+		gcTime: UNUSED_IMAGE_LIFETIME_MS,
+	});
+	if (!isOnInstance) return location ? { uri: location } : null;
+	return isError ? null : data;
+}
+
+export function releaseUnusedImages(queryClient: QueryClient, imageStore: ImageStore): void {
+	queryClient.getQueryCache().subscribe(({ type, query }) => {
+		if (type !== "removed" || query.queryKey[1] !== IMAGE_RESOURCE) return;
+		const uri = (query.state.data as ImageSource | null | undefined)?.uri;
+		if (uri) imageStore.releaseUri(uri);
+	});
+}

@@ -1,0 +1,71 @@
+import {
+	type DataTag,
+	type QueryKey,
+	queryOptions,
+	type UseQueryOptions,
+} from "@tanstack/react-query";
+import { ServiceError } from "~/api/http/service-error";
+import { type Capability, type ClientByCapability, SERVICES } from "~/api/registry";
+import { getInstanceCheck } from "~/state/instance-checks";
+import { findInstance } from "~/state/instances";
+import type { AppRuntime } from "./runtime";
+import { checkInstance } from "./status-check";
+
+const UNUSED_DATA_LIFETIME_MS = 5 * 60_000;
+const DEFAULT_STALE_TIME_MS = 30_000;
+
+/** Rejects when the instance is absent, disabled or lacks `capability`, as with an outdated link. */
+export async function getClient<Kind extends Capability>(
+	runtime: AppRuntime,
+	instanceId: string,
+	capability: Kind,
+): Promise<ClientByCapability[Kind]> {
+	const instance = findInstance(runtime.store, instanceId);
+	if (!instance || SERVICES[instance.type].capability !== capability)
+		throw new ServiceError("not_found");
+	return (await runtime.clients.getClient(instanceId)) as ClientByCapability[Kind];
+}
+
+export type InstanceQuery<Data> = UseQueryOptions<Data> & {
+	queryKey: DataTag<QueryKey, Data, Error>;
+};
+
+type InstanceQueryDefinition<Data> = {
+	instanceId: string;
+	/** The query key after the instance id: the resource, then its parameters. */
+	key: readonly unknown[];
+	fetchData(signal: AbortSignal): Promise<Data>;
+	/** Keeps the data across launches. Only for mapped models, never for a raw response. */
+	isPersisted?: boolean;
+	staleTime?: number;
+};
+
+/** A read of one instance. An outcome that contradicts the instance's status starts a status check. */
+export function createInstanceQuery<Data>(
+	runtime: AppRuntime,
+	{
+		instanceId,
+		key,
+		fetchData,
+		isPersisted = false,
+		staleTime = DEFAULT_STALE_TIME_MS,
+	}: InstanceQueryDefinition<Data>,
+): InstanceQuery<Data> {
+	const getStatus = () => getInstanceCheck(runtime.store, instanceId).status;
+	return queryOptions<Data>({
+		queryKey: [instanceId, ...key],
+		queryFn: async ({ signal }) => {
+			try {
+				const data = await fetchData(signal);
+				if (getStatus() === "offline") checkInstance(runtime, instanceId);
+				return data;
+			} catch (error) {
+				if (!signal.aborted && getStatus() === "online") checkInstance(runtime, instanceId);
+				throw error;
+			}
+		},
+		staleTime,
+		gcTime: isPersisted ? Number.POSITIVE_INFINITY : UNUSED_DATA_LIFETIME_MS,
+		meta: { isPersisted },
+	});
+}

@@ -1,0 +1,25 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { createContext, use } from "react";
+import type { AppDependencies } from "~/platform/dependencies";
+import type { ClientPool } from "~/state/client-pool";
+import type { Store } from "~/state/dependencies";
+
+/** The app's long-lived objects. They exist without a mounted view, so the background task uses them too. */
+export type AppRuntime = {
+	dependencies: AppDependencies;
+	store: Store;
+	queryClient: QueryClient;
+	clients: ClientPool;
+	/** The running status check of each instance. */
+	pendingChecks: Map<string, Promise<void>>;
+	/** Resolves when storage is prepared and the persisted queries are restored. It never rejects. */
+	ready: Promise<void>;
+};
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useRuntime(): AppRuntime {
+	const runtime = use(RuntimeContext);
+	if (!runtime) throw new Error("useRuntime was called outside RuntimeContext");
+	return runtime;
+}

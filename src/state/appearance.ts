@@ -1,0 +1,7 @@
+import { createStoredAtom } from "./stored-atom";
+
+export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
+
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export const themePreferenceAtom = createStoredAtom<ThemePreference>("themePreference", "system");

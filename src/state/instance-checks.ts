@@ -1,0 +1,57 @@
+import { atom, useAtomValue } from "jotai";
+import type { Failure } from "~/models/failure";
+import type { InstanceStatus } from "~/models/instance";
+import type { Store } from "./dependencies";
+import { createStoredAtom } from "./stored-atom";
+
+/** The result of an instance's latest status check. */
+export type InstanceCheck = {
+	status: InstanceStatus;
+	version: string | null;
+	/** Milliseconds since the epoch. */
+	checkedAt: number | null;
+	failure: Failure | null;
+	/** Whether requests go to `fallbackUrl` instead of `baseUrl`. */
+	usesFallbackUrl: boolean;
+	/** The saved password was rejected. No request is sent until the user edits, tests or retries. */
+	isLoginBlocked: boolean;
+};
+
+export const UNCHECKED: InstanceCheck = {
+	status: "unknown",
+	version: null,
+	checkedAt: null,
+	failure: null,
+	usesFallbackUrl: false,
+	isLoginBlocked: false,
+};
+
+export const instanceChecksAtom = createStoredAtom<Record<string, InstanceCheck>>(
+	"instanceChecks",
+	{},
+	{ isRecoverable: true },
+);
+
+/** False when the device has no network at all. */
+export const isConnectedAtom = atom(true);
+
+export function getInstanceCheck(store: Store, instanceId: string): InstanceCheck {
+	return store.get(instanceChecksAtom)[instanceId] ?? UNCHECKED;
+}
+
+export function updateInstanceCheck(
+	store: Store,
+	instanceId: string,
+	changes: Partial<InstanceCheck>,
+): void {
+	const check = { ...getInstanceCheck(store, instanceId), ...changes };
+	store.set(instanceChecksAtom, (checks) => ({ ...checks, [instanceId]: check }));
+}
+
+export function removeInstanceCheck(store: Store, instanceId: string): void {
+	store.set(instanceChecksAtom, ({ [instanceId]: _removed, ...remaining }) => remaining);
+}
+
+export function useInstanceCheck(instanceId: string): InstanceCheck {
+	return useAtomValue(instanceChecksAtom)[instanceId] ?? UNCHECKED;
+}

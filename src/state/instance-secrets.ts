@@ -1,0 +1,29 @@
+import { ServiceError } from "~/api/http/service-error";
+import type { InstanceSecrets } from "~/models/instance";
+import type { SecretStore } from "~/platform/secret-store/types";
+
+function getSecretKey(instanceId: string): string {
+	return `instance.${instanceId}`;
+}
+
+/** Throws `secrets_unavailable` when the store fails or lacks the entry, as after a device restore. */
+export async function readInstanceSecrets(
+	secretStore: SecretStore,
+	instanceId: string,
+): Promise<InstanceSecrets> {
+	const text = await secretStore.getSecret(getSecretKey(instanceId)).catch(() => null);
+	if (text === null) throw new ServiceError("secrets_unavailable");
+	return JSON.parse(text);
+}
+
+export function writeInstanceSecrets(
+	secretStore: SecretStore,
+	instanceId: string,
+	secrets: InstanceSecrets,
+): Promise<void> {
+	return secretStore.setSecret(getSecretKey(instanceId), JSON.stringify(secrets));
+}
+
+export function removeInstanceSecrets(secretStore: SecretStore, instanceId: string): Promise<void> {
+	return secretStore.removeSecret(getSecretKey(instanceId));
+}

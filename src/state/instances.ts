@@ -1,0 +1,28 @@
+import { atom, useAtomValue } from "jotai";
+import { type Capability, SERVICES } from "~/api/registry";
+import type { Instance } from "~/models/instance";
+import type { Store } from "./dependencies";
+import { createStoredAtom } from "./stored-atom";
+
+/** In the order in which the user added them. */
+export const instancesAtom = createStoredAtom<Instance[]>("instances", []);
+
+export const hasInstancesAtom = atom((get) => get(instancesAtom).length > 0);
+
+export function filterEnabled(instances: Instance[], capability?: Capability): Instance[] {
+	return instances.filter(
+		({ enabled, type }) => enabled && (!capability || SERVICES[type].capability === capability),
+	);
+}
+
+export function findInstance(store: Store, instanceId: string): Instance | undefined {
+	return store.get(instancesAtom).find(({ id }) => id === instanceId);
+}
+
+export function useEnabledInstances(capability?: Capability): Instance[] {
+	return filterEnabled(useAtomValue(instancesAtom), capability);
+}
+
+export function useInstance(instanceId: string | undefined): Instance | undefined {
+	return useAtomValue(instancesAtom).find(({ id }) => id === instanceId);
+}
