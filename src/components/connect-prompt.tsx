@@ -1,0 +1,36 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { SERVICES } from "~/api/registry";
+import type { ServiceType } from "~/models/instance";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { ScreenScroll } from "./screen/screen-scroll";
+import { SERVICE_STYLES } from "./service-icon";
+
+type ConnectPromptProps = {
+	/** The type that the form opens with. */
+	type: ServiceType;
+	/** Replace the general text of the type's capability. */
+	title?: string;
+	message?: string;
+};
+
+/** The body of a screen whose service type is not connected. */
+export function ConnectPrompt({ type, title, message }: ConnectPromptProps) {
+	const { t } = useTranslation();
+	const { capability, label } = SERVICES[type];
+	return (
+		<ScreenScroll>
+			<EmptyState
+				icon={SERVICE_STYLES[type].glyph}
+				title={title ?? t(`common.connect.${capability}.title`)}
+				message={message ?? t(`common.connect.${capability}.message`)}
+			>
+				<Button
+					label={t("common.connect.button", { service: label })}
+					onPress={() => router.push({ pathname: "/connect", params: { type } })}
+				/>
+			</EmptyState>
+		</ScreenScroll>
+	);
+}

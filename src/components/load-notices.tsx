@@ -1,0 +1,70 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useNow } from "~/hooks/use-now";
+import { describeFailure } from "~/i18n/describe-failure";
+import { formatAge } from "~/i18n/format";
+import type { Failure } from "~/models/failure";
+import { OfflineIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { FixButton } from "./fix-button";
+
+/** "Cached 12 min ago", or null without cached data. */
+export function useCachedLabel(updatedAt: number | null): string | null {
+	const { t } = useTranslation();
+	const now = useNow();
+	return updatedAt === null ? null : t("common.cached", { age: formatAge(updatedAt, now) });
+}
+
+function appendSentence(text: string, sentence: string | null): string {
+	return sentence ? `${text} ${sentence}.` : text;
+}
+
+export function OfflineBanner({ updatedAt = null }: { updatedAt?: number | null }) {
+	const { t } = useTranslation();
+	const message = appendSentence(t("common.offline.message"), useCachedLabel(updatedAt));
+	return (
+		<Notice tone="warning" icon={OfflineIcon} title={t("common.offline.title")} message={message} />
+	);
+}
+
+export function FailedInstanceNotice({
+	instance,
+	failure,
+	updatedAt,
+}: InstanceLoadState & { failure: Failure }) {
+	const { title, message } = describeFailure(failure, instance.name);
+	return (
+		<Notice
+			tone="error"
+			title={`${instance.name}: ${title}`}
+			message={appendSentence(message, useCachedLabel(updatedAt))}
+			trailing={<FixButton instanceId={instance.id} failure={failure} />}
+		/>
+	);
+}
+
+/** Goes above a list: the offline banner, or one notice per failed instance. Nothing when all is well. */
+export function LoadNotices({ states }: { states: InstanceLoadState[] }) {
+	const isConnected = useAtomValue(isConnectedAtom);
+	if (!isConnected) {
+		const updateTimes = states.flatMap(({ updatedAt }) => updatedAt ?? []);
+		return <OfflineBanner updatedAt={updateTimes.length > 0 ? Math.min(...updateTimes) : null} />;
+	}
+	if (!states.some(({ failure }) => failure)) return null;
+	return (
+		<View style={styles.list}>
+			{states.map(
+				(state) =>
+					state.failure && (
+						<FailedInstanceNotice key={state.instance.id} {...state} failure={state.failure} />
+					),
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ list: { gap: 8 } });

@@ -1,0 +1,70 @@
+import { BlurView } from "expo-blur";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { Icon } from "~/primitives/icon";
+import { Pressable } from "~/primitives/pressable";
+import { Text } from "~/primitives/text";
+import { DESTINATIONS, TABS } from "./destinations";
+
+export const TAB_BAR_HEIGHT = 58;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+	const { t } = useTranslation();
+	const { isDark } = useUnistyles().theme;
+	const selectedGroup = state.routes[state.index]?.name;
+
+	function selectTab(group: string): void {
+		// The selected tab's stack returns to its first screen when it receives this event.
+		const target = state.routes.find(({ name }) => name === group)?.key;
+		navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+		if (group !== selectedGroup) navigation.navigate(group);
+	}
+
+	return (
+		<BlurView
+			intensity={60}
+			tint={isDark ? "dark" : "light"}
+			style={{ position: "absolute", left: 0, right: 0, bottom: 0 }}
+		>
+			<View role="tablist" style={styles.bar(insets.bottom)}>
+				{TABS.map(({ group, destination }) => {
+					const isSelected = group === selectedGroup;
+					const color = isSelected ? "primary" : "secondary";
+					return (
+						<Pressable
+							key={group}
+							role="tab"
+							aria-selected={isSelected}
+							onPress={() => selectTab(group)}
+							style={styles.tab}
+						>
+							<Icon
+								glyph={DESTINATIONS[destination].icon}
+								size={24}
+								color={color}
+								isBold={isSelected}
+							/>
+							<Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+								{t(`navigation.${destination}`)}
+							</Text>
+						</Pressable>
+					);
+				})}
+			</View>
+		</BlurView>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	bar: (bottomInset: number) => ({
+		flexDirection: "row",
+		height: TAB_BAR_HEIGHT + bottomInset,
+		paddingBottom: bottomInset,
+		borderTopWidth: StyleSheet.hairlineWidth,
+		borderTopColor: theme.colors.divider,
+		backgroundColor: theme.colors.bar,
+	}),
+	tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 3 },
+}));

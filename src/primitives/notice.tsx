@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { StateColor } from "~/theme/tokens";
+import { Icon, type IconGlyph } from "./icon";
+import { ErrorIcon, InfoIcon, SuccessIcon, WarningIcon } from "./icons";
+import { Text } from "./text";
+
+export type NoticeTone = StateColor | "neutral";
+
+export const TONE_ICONS: Record<NoticeTone, IconGlyph> = {
+	success: SuccessIcon,
+	warning: WarningIcon,
+	error: ErrorIcon,
+	progress: InfoIcon,
+	neutral: InfoIcon,
+};
+
+type NoticeProps = {
+	tone: NoticeTone;
+	title?: string;
+	message?: string;
+	icon?: IconGlyph;
+	/** A control at the end of the row. */
+	trailing?: ReactNode;
+	/** Buttons below the text. */
+	children?: ReactNode;
+};
+
+/** A tinted box that states a result or a problem. */
+export function Notice({ tone, title, message, icon, trailing, children }: NoticeProps) {
+	return (
+		<View role={tone === "error" ? "alert" : "status"} style={styles.notice(tone)}>
+			<View style={styles.row}>
+				<Icon
+					glyph={icon ?? TONE_ICONS[tone]}
+					size={22}
+					color={tone === "neutral" ? "secondary" : tone}
+					isBold
+				/>
+				<View style={styles.text}>
+					{title && <Text variant="label">{title}</Text>}
+					{message && (
+						<Text variant="caption" color="secondary">
+							{message}
+						</Text>
+					)}
+				</View>
+				{trailing}
+			</View>
+			{children}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	notice: (tone: NoticeTone) => ({
+		gap: 12,
+		paddingHorizontal: 14,
+		paddingVertical: 12,
+		borderRadius: theme.radius.card,
+		backgroundColor: tone === "neutral" ? theme.colors.surface : theme.colors[`${tone}Surface`],
+	}),
+	row: { flexDirection: "row", alignItems: "center", gap: 12 },
+	text: { flex: 1, gap: 1 },
+}));

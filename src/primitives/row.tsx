@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { ContentColor } from "~/theme/tokens";
+import { Icon, type IconGlyph } from "./icon";
+import { ChevronRightIcon } from "./icons";
+import { Pressable, type PressableProps } from "./pressable";
+import { Text } from "./text";
+
+export type RowProps = Pick<
+	PressableProps,
+	"onPress" | "disabled" | "role" | "aria-checked" | "aria-label"
+> & {
+	title: string;
+	subtitle?: string | null;
+	icon?: IconGlyph;
+	/** Replaces `icon`. */
+	leading?: ReactNode;
+	/** Secondary text at the end of the row. */
+	value?: string | null;
+	/** Replaces the chevron that a pressable row has. Pass null for nothing. */
+	trailing?: ReactNode;
+	color?: ContentColor;
+};
+
+/** One line of a `RowGroup` or a menu. */
+export function Row({
+	title,
+	subtitle,
+	icon,
+	leading,
+	value,
+	trailing,
+	color,
+	...pressableProps
+}: RowProps) {
+	const chevron = pressableProps.onPress && (
+		<Icon glyph={ChevronRightIcon} size={16} color="secondary" />
+	);
+	const content = (
+		<>
+			{leading ?? (icon && <Icon glyph={icon} size={22} color={color} />)}
+			<View style={styles.text}>
+				<Text variant="rowTitle" color={color}>
+					{title}
+				</Text>
+				{subtitle ? (
+					<Text variant="caption" color="secondary">
+						{subtitle}
+					</Text>
+				) : null}
+			</View>
+			{value ? (
+				<Text color="secondary" align="right" isTabular style={styles.value}>
+					{value}
+				</Text>
+			) : null}
+			{trailing === undefined ? chevron : trailing}
+		</>
+	);
+	if (!pressableProps.onPress) return <View style={styles.row}>{content}</View>;
+	return (
+		<Pressable {...pressableProps} style={styles.row}>
+			{content}
+		</Pressable>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 52, paddingVertical: 10 },
+	text: { flex: 1, gap: 1 },
+	value: { maxWidth: "60%" },
+});

@@ -1,0 +1,54 @@
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { MIN_TARGET_SIZE } from "~/theme/tokens";
+import { Pressable } from "./pressable";
+import { Text } from "./text";
+
+type SegmentedControlProps<Value extends string> = {
+	segments: readonly { value: Value; label: string }[];
+	selectedValue: Value;
+	onChange(value: Value): void;
+};
+
+export function SegmentedControl<Value extends string>({
+	segments,
+	selectedValue,
+	onChange,
+}: SegmentedControlProps<Value>) {
+	return (
+		<View role="tablist" style={styles.track}>
+			{segments.map(({ value, label }) => (
+				<Pressable
+					key={value}
+					role="tab"
+					aria-selected={value === selectedValue}
+					onPress={() => onChange(value)}
+					style={styles.target}
+				>
+					<View style={styles.segment(value === selectedValue)}>
+						<Text
+							variant="label"
+							color={value === selectedValue ? "inverted" : "secondary"}
+							numberOfLines={1}
+						>
+							{label}
+						</Text>
+					</View>
+				</Pressable>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	track: { flexDirection: "row", borderRadius: 12, backgroundColor: theme.colors.surface },
+	target: { flex: 1, minHeight: MIN_TARGET_SIZE, padding: 4 },
+	segment: (isSelected: boolean) => ({
+		flexGrow: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		paddingHorizontal: 8,
+		borderRadius: theme.radius.control,
+		backgroundColor: isSelected ? theme.colors.primary : "transparent",
+	}),
+}));

@@ -1,0 +1,36 @@
+import { type DimensionValue, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { TEXT_VARIANTS, type TextVariant } from "./text";
+
+type SkeletonProps = { width?: DimensionValue; height: number; radius?: number };
+
+/** A block that stands in for content while it loads. */
+export function Skeleton({ width = "100%", height, radius = 8 }: SkeletonProps) {
+	return <View testID="skeleton" style={styles.block(width, height, radius)} />;
+}
+
+/** Takes the height of one line of `variant`, so that the layout does not move when the text arrives. */
+export function SkeletonLine({
+	variant = "body",
+	width,
+}: {
+	variant?: TextVariant;
+	width: DimensionValue;
+}) {
+	const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+	return (
+		<View style={styles.line(width, lineHeight)}>
+			<Skeleton height={fontSize - 2} radius={4} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	block: (width: DimensionValue, height: number, borderRadius: number) => ({
+		width,
+		height,
+		borderRadius,
+		backgroundColor: theme.colors.fill,
+	}),
+	line: (width: DimensionValue, height: number) => ({ width, height, justifyContent: "center" }),
+}));

@@ -1,0 +1,40 @@
+import { Switch as NativeSwitch } from "react-native";
+import { useUnistyles } from "react-native-unistyles";
+import { Row, type RowProps } from "./row";
+
+type SwitchProps = {
+	label: string;
+	isOn: boolean;
+	onChange(isOn: boolean): void;
+	disabled?: boolean;
+};
+
+export function Switch({ label, isOn, onChange, disabled }: SwitchProps) {
+	const { colors } = useUnistyles().theme;
+	// react-native-web colours the thumb of a switch that is on through a property of its own.
+	const thumbColors = { thumbColor: colors.onArtwork, activeThumbColor: colors.onArtwork };
+	return (
+		<NativeSwitch
+			aria-label={label}
+			value={isOn}
+			onValueChange={onChange}
+			disabled={disabled}
+			hitSlop={12}
+			trackColor={{ true: colors.success, false: colors.track }}
+			ios_backgroundColor={colors.track}
+			{...thumbColors}
+		/>
+	);
+}
+
+type SwitchRowProps = Pick<RowProps, "title" | "subtitle" | "icon" | "leading"> &
+	Omit<SwitchProps, "label">;
+
+export function SwitchRow({ isOn, onChange, disabled, ...row }: SwitchRowProps) {
+	return (
+		<Row
+			{...row}
+			trailing={<Switch label={row.title} isOn={isOn} onChange={onChange} disabled={disabled} />}
+		/>
+	);
+}

@@ -1,0 +1,57 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { type ContentColor, FONTS } from "~/theme/tokens";
+
+export const TEXT_VARIANTS = {
+	display: { fontFamily: FONTS.semiBold, fontSize: 32, lineHeight: 39 },
+	title: { fontFamily: FONTS.semiBold, fontSize: 28, lineHeight: 34 },
+	figure: { fontFamily: FONTS.semiBold, fontSize: 22, lineHeight: 28 },
+	section: { fontFamily: FONTS.medium, fontSize: 18, lineHeight: 24 },
+	lead: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
+	rowTitle: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20 },
+	label: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 19 },
+	body: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
+	caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 17 },
+	badge: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15 },
+};
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+export type TextProps = NativeTextProps & {
+	variant?: TextVariant;
+	color?: ContentColor;
+	align?: "center" | "right";
+	/** Digits of equal width, for figures that change or line up. */
+	isTabular?: boolean;
+};
+
+export function Text({
+	variant = "body",
+	color = "primary",
+	align,
+	isTabular = false,
+	style,
+	...props
+}: TextProps) {
+	return (
+		<NativeText
+			maxFontSizeMultiplier={2}
+			{...props}
+			style={[styles.text(variant, color, align, isTabular), style]}
+		/>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	text: (
+		variant: TextVariant,
+		color: ContentColor,
+		align: TextProps["align"],
+		isTabular: boolean,
+	) => ({
+		...TEXT_VARIANTS[variant],
+		color: theme.colors[color],
+		textAlign: align,
+		fontVariant: isTabular ? ["tabular-nums"] : undefined,
+	}),
+}));
