@@ -1,4 +1,6 @@
 const moduleNameMapper = { "^~/(.*)$": "<rootDir>/src/$1" };
+const ESM_PACKAGES =
+	"@shopify|@gorhom|iconsax-react-nativejs|p-limit|yocto-queue|react-error-boundary";
 
 /** `*.test.ts` files cover code that imports no React Native module, and run once in Node. */
 const nodeProject = {
@@ -17,7 +19,31 @@ const nodeProject = {
 			},
 		],
 	},
-	transformIgnorePatterns: ["/node_modules/(?!p-limit|yocto-queue)"],
+	transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
 };
 
-module.exports = { testTimeout: 60_000, projects: [nodeProject] };
+/** `*.test.tsx` files run once with each platform's preset. */
+function createNativeProject(platform) {
+	const [untransformedPattern, ...otherPatterns] = require(
+		`jest-expo/${platform}/jest-preset`,
+	).transformIgnorePatterns;
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testEnvironment: "<rootDir>/dev/testing/jest-environment.js",
+		roots: ["<rootDir>/src"],
+		testMatch: ["**/*.test.tsx"],
+		moduleNameMapper,
+		resolver: "react-native-worklets/jest/resolver.js",
+		setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.js"],
+		transformIgnorePatterns: [
+			untransformedPattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
+			...otherPatterns,
+		],
+	};
+}
+
+module.exports = {
+	testTimeout: 60_000,
+	projects: [nodeProject, createNativeProject("ios"), createNativeProject("android")],
+};

@@ -1,0 +1,30 @@
+import { addInstance } from "~/queries/instance-changes";
+import type { AppRuntime } from "~/queries/runtime";
+import { instancesAtom } from "~/state/instances";
+import { type FakeInstanceName, TEST_LOGINS } from "../test-logins";
+
+export type InstanceIds = Record<FakeInstanceName, string>;
+
+/** Adds each named fake with its test login, unless it is already added, and returns the instance ids. */
+export async function connectFakes(
+	runtime: AppRuntime,
+	stackUrl: string,
+	names: FakeInstanceName[],
+): Promise<InstanceIds> {
+	const instanceIds = {} as InstanceIds;
+	for (const fakeName of names) {
+		const { type, name, secrets } = TEST_LOGINS[fakeName];
+		const settings = {
+			type,
+			name,
+			baseUrl: `${stackUrl}/${fakeName}`,
+			fallbackUrl: null,
+			allowInsecure: false,
+		};
+		const existing = runtime.store
+			.get(instancesAtom)
+			.find((other) => other.type === type && other.name === name);
+		instanceIds[fakeName] = (existing ?? (await addInstance(runtime, settings, secrets))).id;
+	}
+	return instanceIds;
+}

@@ -1,0 +1,21 @@
+require("react-native-gesture-handler/jestSetup");
+require("react-native-unistyles/mocks");
+require("../../src/theme");
+require("../../src/i18n");
+
+require("@testing-library/react-native/pure").configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock("react-native-keyboard-controller", () =>
+	require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+	__esModule: true,
+	...require("@gorhom/bottom-sheet/mock"),
+}));
+
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+	...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+	measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+	measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+	measureItemLayout: () => ({ x: 0, y: 0, width: 120, height: 90 }),
+}));

@@ -1,0 +1,69 @@
+import type { CacheStore } from "~/platform/cache-store/types";
+import type { AppDependencies } from "~/platform/dependencies";
+import type { NetworkService } from "~/platform/network/types";
+import { createMemorySecretStore } from "~/platform/secret-store/memory-secret-store";
+import type { SettingsStore } from "~/platform/settings-store";
+import { createFetchTransport } from "~/platform/transport/fetch-transport";
+import { createDevOverrides } from "../entry/dev-dependencies";
+
+function createMemorySettingsStore(): SettingsStore {
+	const values = new Map<string, string>();
+	return {
+		getString: (key) => values.get(key),
+		set: (key, value) => void values.set(key, value),
+		getAllKeys: () => [...values.keys()],
+		clearAll: () => values.clear(),
+	};
+}
+
+function createMemoryCacheStore(): CacheStore {
+	const values = new Map<string, string>();
+	return {
+		getItem: async (key) => values.get(key),
+		setItem: async (key, value) => void values.set(key, value),
+		removeItem: async (key) => void values.delete(key),
+		listKeys: async () => [...values.keys()],
+		entries: async () => [...values],
+		clear: async () => values.clear(),
+	};
+}
+
+export type FakeNetwork = NetworkService & { setConnected(isConnected: boolean): void };
+
+function createFakeNetwork(): FakeNetwork {
+	const listeners = new Set<(isConnected: boolean) => void>();
+	return {
+		watchConnection: (listener) => {
+			listeners.add(listener);
+			listener(true);
+			return () => listeners.delete(listener);
+		},
+		setConnected: (isConnected) => {
+			for (const listener of listeners) listener(isConnected);
+		},
+	};
+}
+
+export type MemoryDependencies = AppDependencies & { network: FakeNetwork };
+
+/** A device whose storage is in memory and whose requests go over real HTTP. */
+export function createMemoryDependencies(
+	stackUrl: string,
+	fetchFunction: typeof fetch,
+): MemoryDependencies {
+	return {
+		transport: createFetchTransport(fetchFunction, false),
+		secretStore: { ...createMemorySecretStore(), isPersistent: true },
+		settingsStore: createMemorySettingsStore(),
+		cacheStore: createMemoryCacheStore(),
+		imageStore: {
+			findImage: async () => null,
+			saveImage: async (instanceId, path) => `file:///${instanceId}${path}`,
+			releaseUri: () => undefined,
+			removeImages: async () => undefined,
+			clear: async () => undefined,
+		},
+		network: createFakeNetwork(),
+		...createDevOverrides(stackUrl),
+	};
+}

@@ -1,0 +1,54 @@
+import { renderRouter } from "expo-router/testing-library";
+import { AppProviders } from "~/app-providers";
+import { createRuntime } from "~/queries/create-runtime";
+import type { AppRuntime } from "~/queries/runtime";
+import { connectFakes, type InstanceIds } from "../entry/connect-fakes";
+import type { FakeStack } from "../fake-servers/stack";
+import type { FakeInstanceName } from "../test-logins";
+import { createMemoryDependencies, type MemoryDependencies } from "./memory-dependencies";
+
+/** Both are set by jest-environment.js. */
+const { fakeStack, nodeFetch } = globalThis as unknown as {
+	fakeStack: FakeStack;
+	nodeFetch: typeof fetch;
+};
+
+export const stack = fakeStack;
+
+type RenderOptions = { fakes?: FakeInstanceName[]; overrides?: Partial<MemoryDependencies> };
+
+type RenderedApp = {
+	runtime: AppRuntime;
+	dependencies: MemoryDependencies;
+	instanceIds: InstanceIds;
+};
+
+const runtimes: AppRuntime[] = [];
+
+beforeEach(() => stack.reset());
+afterEach(() => {
+	for (const runtime of runtimes.splice(0)) {
+		runtime.pendingChecks.clear();
+		runtime.queryClient.clear();
+	}
+});
+
+/** Renders the whole app at `path`, with the named fakes already added as instances. */
+export async function renderApp(
+	path: string | ((instanceIds: InstanceIds) => string),
+	{ fakes = [], overrides }: RenderOptions = {},
+): Promise<RenderedApp> {
+	const dependencies = { ...createMemoryDependencies(stack.url, nodeFetch), ...overrides };
+	const runtime = createRuntime(dependencies);
+	runtimes.push(runtime);
+	await runtime.ready;
+	const instanceIds = await connectFakes(runtime, stack.url, fakes);
+	await Promise.all(runtime.pendingChecks.values());
+	renderRouter("./src/app", {
+		initialUrl: typeof path === "string" ? path : path(instanceIds),
+		wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
+	});
+	// renderRouter enables fake timers, under which `findBy` would expire before a response arrives.
+	jest.useRealTimers();
+	return { runtime, dependencies, instanceIds };
+}

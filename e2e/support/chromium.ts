@@ -1,0 +1,18 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+function findChromium(): string | undefined {
+	const directories = (process.env.PATH ?? "").split(path.delimiter);
+	return ["chromium", "chromium-browser", "google-chrome"]
+		.flatMap((name) => directories.map((directory) => path.join(directory, name)))
+		.find(existsSync);
+}
+
+export const CHROMIUM_LAUNCH_OPTIONS = {
+	executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+	// No host name resolves, so a test can reach only loopback addresses.
+	args: [
+		"--disable-quic",
+		"--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.*",
+	],
+};

@@ -1,0 +1,42 @@
+import { test as base, expect } from "@playwright/test";
+import sirv from "sirv";
+import { FakeStack } from "../../dev/fake-servers/stack";
+import { AppDriver } from "./app-driver";
+import { DEV_EXPORT_DIRECTORY } from "./export-app";
+
+/** The browser itself logs each failed request, which tests cause on purpose. */
+const NETWORK_LOG_PATTERN =
+	/Failed to load resource|blocked by CORS policy|WebSocket connection to|GL Driver Message/;
+
+export const test = base.extend<{ stack: FakeStack; app: AppDriver }, { workerStack: FakeStack }>({
+	workerStack: [
+		// biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern.
+		async ({}, use) => {
+			const stack = await FakeStack.start();
+			await use(stack);
+			await stack.stop();
+		},
+		{ scope: "worker" },
+	],
+
+	stack: async ({ workerStack }, use) => {
+		workerStack.reset();
+		workerStack.proxy.appTarget = sirv(DEV_EXPORT_DIRECTORY, { single: true });
+		await use(workerStack);
+	},
+
+	/** Fails the test when the app throws or writes an error or a warning to the console. */
+	app: async ({ page, stack }, use) => {
+		const consoleProblems: string[] = [];
+		page.on("pageerror", (error) => consoleProblems.push(error.stack ?? error.message));
+		page.on("console", (message) => {
+			const isProblem = message.type() === "error" || message.type() === "warning";
+			if (isProblem && !NETWORK_LOG_PATTERN.test(message.text()))
+				consoleProblems.push(message.text());
+		});
+		await use(new AppDriver(page, stack.url));
+		expect(consoleProblems).toEqual([]);
+	},
+});
+
+export { expect };

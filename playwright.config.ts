@@ -1,0 +1,31 @@
+import { defineConfig } from "@playwright/test";
+import { CHROMIUM_LAUNCH_OPTIONS } from "./e2e/support/chromium";
+
+export default defineConfig({
+	globalSetup: "./e2e/support/export-app.ts",
+	fullyParallel: true,
+	forbidOnly: true,
+	workers: 2,
+	timeout: 90_000,
+	expect: { timeout: 15_000 },
+	reporter: "list",
+	use: {
+		viewport: { width: 390, height: 844 },
+		colorScheme: "dark",
+		locale: "en-GB",
+		timezoneId: "UTC",
+		actionTimeout: 15_000,
+		screenshot: "only-on-failure",
+		launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+	},
+	projects: [
+		{ name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
+		{
+			name: "screenshots",
+			testDir: "e2e/screenshots",
+			testMatch: "*.shots.ts",
+			timeout: 300_000,
+			use: { deviceScaleFactor: 1.5 },
+		},
+	],
+});

@@ -1,0 +1,1 @@
+export { DiscoverPage as default } from "~/pages/discover";

@@ -1,0 +1,1 @@
+export { IndexersPage as default } from "~/pages/indexers";

@@ -1,0 +1,1 @@
+export { InstanceDetailPage as default } from "~/pages/instance-detail";

@@ -1,0 +1,1 @@
+export { SubtitlesPage as default } from "~/pages/subtitles";

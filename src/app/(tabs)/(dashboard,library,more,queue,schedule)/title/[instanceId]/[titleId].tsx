@@ -1,0 +1,1 @@
+export { TitlePage as default } from "~/pages/title";

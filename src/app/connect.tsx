@@ -1,0 +1,1 @@
+export { InstanceFormPage as default } from "~/pages/instance-form";

@@ -1,0 +1,9 @@
+import { Screen } from "~/components/screen/screen";
+
+export function CalendarPage() {
+	return (
+		<Screen title="Calendar" isRoot>
+			{null}
+		</Screen>
+	);
+}

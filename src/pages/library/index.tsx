@@ -1,0 +1,9 @@
+import { Screen } from "~/components/screen/screen";
+
+export function LibraryPage() {
+	return (
+		<Screen title="Library" isRoot>
+			{null}
+		</Screen>
+	);
+}

@@ -1,0 +1,9 @@
+import { Screen } from "~/components/screen/screen";
+
+export function QueuePage() {
+	return (
+		<Screen title="Queue" isRoot>
+			{null}
+		</Screen>
+	);
+}

@@ -1,0 +1,53 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useAtomValue } from "jotai";
+import { View } from "react-native";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { Sidebar } from "~/components/navigation/sidebar";
+import { useFailureToasts } from "~/hooks/use-failure-toasts";
+import { useIsWide } from "~/hooks/use-is-wide";
+import { useThemePreference } from "~/hooks/use-theme-preference";
+import { SheetHost } from "~/primitives/sheet/sheet-host";
+import { ToastHost } from "~/primitives/toast";
+import { useStatusChecks } from "~/queries/use-status-checks";
+import { hasInstancesAtom } from "~/state/instances";
+
+/** Without an instance the tabs do not exist, so every content route and link leads to Welcome. */
+export function RootLayout() {
+	const { isDark, colors } = useUnistyles().theme;
+	const hasInstances = useAtomValue(hasInstancesAtom);
+	const isWide = useIsWide();
+	useThemePreference();
+	useStatusChecks();
+	useFailureToasts();
+
+	const baseTheme = isDark ? DarkTheme : DefaultTheme;
+	return (
+		<ThemeProvider
+			value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+		>
+			<StatusBar style={isDark ? "light" : "dark"} />
+			<SheetHost>
+				<View style={styles.frame}>
+					{isWide && hasInstances && <Sidebar />}
+					<View role="main" style={styles.main}>
+						<Stack screenOptions={{ headerShown: false }}>
+							<Stack.Protected guard={hasInstances}>
+								<Stack.Screen name="(tabs)" />
+							</Stack.Protected>
+							<Stack.Protected guard={!hasInstances}>
+								<Stack.Screen name="welcome" />
+							</Stack.Protected>
+						</Stack>
+					</View>
+				</View>
+			</SheetHost>
+			<ToastHost />
+		</ThemeProvider>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	frame: { flex: 1, flexDirection: "row", backgroundColor: theme.colors.background },
+	main: { flex: 1 },
+}));

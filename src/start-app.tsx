@@ -1,0 +1,16 @@
+import "@expo/metro-runtime";
+import "./theme";
+import "./i18n";
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { ReactNode } from "react";
+import { AppRoot } from "./app-root";
+import type { AppDependencies } from "./platform/dependencies";
+import { createRuntime } from "./queries/create-runtime";
+
+/** `overlay` is drawn above every screen. */
+export function startApp(dependencies: AppDependencies, overlay?: ReactNode): void {
+	preventAutoHideAsync();
+	const runtime = createRuntime(dependencies);
+	registerRootComponent(() => <AppRoot runtime={runtime} overlay={overlay} />);
+}
