@@ -1,5 +1,5 @@
 import { CURATED_ARTISTS, CURATED_BOOKS } from "./curated-audio";
-import { CURATED_FILMS } from "./curated-films";
+import { CURATED_FILMS, FOUR_K_ONLY_FILMS } from "./curated-films";
 import { CURATED_SERIES } from "./curated-series";
 import type { CuratedTitle, CuratedTitles } from "./curated-title";
 import { pickInteger, pickItem } from "./random";
@@ -33,6 +33,7 @@ export const CURATED_TITLES: Record<CatalogKind, CuratedTitles> = {
 
 const ID_BASES = { film: 1_000_000, series: 2_000_000, artist: 3_000_000, book: 4_000_000 };
 const EXTERNAL_ID_OFFSET = 900_000;
+const FOUR_K_ID_OFFSET = 950_000;
 const TVDB_ID_OFFSET = 5_000_000;
 
 const ADJECTIVES =
@@ -101,6 +102,13 @@ export function listExternalTitles(kind: CatalogKind): CatalogTitle[] {
 	);
 }
 
+/** The films that `radarr4k` has and `radarr` does not. */
+export function listFourKOnlyFilms(): CatalogTitle[] {
+	return FOUR_K_ONLY_FILMS.map((row, index) =>
+		createTitle("film", row, FOUR_K_ID_OFFSET + index + 1),
+	);
+}
+
 export function listCuratedTitles(kind: CatalogKind): CatalogTitle[] {
 	return [...listLibraryTitles(kind), ...listExternalTitles(kind)];
 }
@@ -115,9 +123,13 @@ function foldText(text: string): string {
 	return text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
 }
 
-/** The curated titles that contain `term`, ignoring case and accents. */
-export function searchCatalog(kind: CatalogKind, term: string): CatalogTitle[] {
-	return listCuratedTitles(kind).filter(({ title }) => foldText(title).includes(foldText(term)));
+/** The titles that contain `term`, ignoring case and accents. */
+export function searchCatalog(
+	kind: CatalogKind,
+	term: string,
+	titles = listCuratedTitles(kind),
+): CatalogTitle[] {
+	return titles.filter(({ title }) => foldText(title).includes(foldText(term)));
 }
 
 /** `Salt & Ember` gives `Salt.and.Ember`. */

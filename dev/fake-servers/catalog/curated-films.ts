@@ -1,4 +1,4 @@
-import type { CuratedTitles } from "./curated-title";
+import type { CuratedTitle, CuratedTitles } from "./curated-title";
 
 // biome-ignore format: one row per title
 export const CURATED_FILMS: CuratedTitles = {
@@ -39,3 +39,9 @@ export const CURATED_FILMS: CuratedTitles = {
 		["Last Tram Home", 2024, "Drama", "Maison Verte", "skyline/apricot", "On the line's final night, the driver makes every stop that was ever on it."],
 	],
 };
+
+// biome-ignore format: one row per title
+export const FOUR_K_ONLY_FILMS: CuratedTitle[] = [
+	["Aurora Run", 2024, "Adventure, Documentary", "Ironwood", "mountains/violet", "A thousand miles by dog sled, filmed only by the light of the sky."],
+	["Blue Canyon", 2021, "Western, Drama", "Harvest Films", "dunes/cobalt", "A river guide takes the engineer of the new dam down the gorge that it will drown."],
+];

@@ -1,0 +1,169 @@
+import { Hono } from "hono";
+import { createArtworkResponse, getArtworkUrl } from "../catalog/artwork";
+import type { CatalogTitle } from "../catalog/catalog";
+import { pickInteger } from "../catalog/random";
+import type { FakeContext } from "../fake-service";
+import { formatInstant } from "../manager/dates";
+import type { ManagerState } from "../manager/fake-manager";
+import { type FakeTitle, getSizeOnDisk } from "../manager/library";
+import { createNotFoundError, getById } from "../servarr/errors";
+
+const NARRATOR = "Edith Marlowe";
+
+/** Listenarr's stored instants are UTC without the `Z`. */
+export function formatStoredInstant(time: number): string {
+	return formatInstant(time).slice(0, -1);
+}
+
+function getRuntimeMinutes({ tmdbId }: CatalogTitle): number {
+	return pickInteger(`${tmdbId}/runtime`, 380, 940);
+}
+
+function serializeBook({
+	id,
+	catalog,
+	monitored,
+	addedAt,
+	qualityProfileId,
+	items,
+}: FakeTitle): object {
+	return {
+		...{ id, monitored, qualityProfileId },
+		title: catalog.title,
+		authors: [catalog.credit],
+		narrators: [NARRATOR],
+		asin: catalog.externalId,
+		publishYear: `${catalog.year}`,
+		publishedDate: formatStoredInstant(items[0]?.releasesAt ?? 0),
+		added: formatStoredInstant(addedAt),
+		runtime: getRuntimeMinutes(catalog),
+		imageUrl: `/api/v1/images/${catalog.externalId}`,
+	};
+}
+
+function serializeListEntry(title: FakeTitle): object {
+	const fileCount = title.items.filter(({ hasFile }) => hasFile).length;
+	return {
+		...serializeBook(title),
+		fileCount,
+		fileSize: fileCount > 0 ? getSizeOnDisk(title.items) : undefined,
+		wanted: title.monitored && fileCount === 0,
+		status: fileCount > 0 ? "quality-match" : "no-file",
+	};
+}
+
+function serializeDetail(title: FakeTitle): object {
+	const { catalog, rootFolderPath } = title;
+	return {
+		...serializeBook(title),
+		description: `<p>${catalog.overview}</p><p>Read by <b>${NARRATOR}</b>.</p>`,
+		genres: catalog.genres,
+		files: title.items
+			.filter(({ hasFile }) => hasFile)
+			.map(({ id, name, sizeBytes }) => ({
+				id,
+				path: `${rootFolderPath}/${catalog.credit}/${name}.m4b`,
+				size: sizeBytes,
+				format: "m4b",
+			})),
+	};
+}
+
+function serializeSearchResult(context: FakeContext, catalog: CatalogTitle): object {
+	return {
+		asin: catalog.externalId,
+		title: catalog.title,
+		authors: [{ name: catalog.credit }],
+		narrators: [{ name: NARRATOR }],
+		genres: catalog.genres.map((name) => ({ name })),
+		series: [],
+		imageUrl: getArtworkUrl(context, catalog.title, "cover"),
+		releaseDate: `${catalog.year}-03-04`,
+		lengthMinutes: getRuntimeMinutes(catalog),
+		description: `<p>${catalog.overview}</p>`,
+		isbn: `978000${catalog.tmdbId}`,
+		region: "us",
+	};
+}
+
+export function createLibraryRoutes(
+	context: FakeContext,
+	{ library, activity }: ManagerState,
+): Hono {
+	const routes = new Hono();
+	routes.get("/library", ({ json }) => json(library.titles.map(serializeListEntry)));
+	routes.get("/library/:id", ({ req, json }) =>
+		json(serializeDetail(getById(library.titles, req.param("id")))),
+	);
+	routes.put("/library/:id", async ({ req, json }) => {
+		const title = getById(library.titles, req.param("id"));
+		const { monitored = title.monitored, qualityProfileId = title.qualityProfileId } =
+			await req.json();
+		Object.assign(title, { monitored, qualityProfileId });
+		return json({ message: "Audiobook updated successfully" });
+	});
+	routes.delete("/library/:id", ({ req, json }) => {
+		const { deleteFiles, deleteFolder } = req.query();
+		library.deleteTitle(
+			getById(library.titles, req.param("id")),
+			deleteFiles === "true" || deleteFolder === "true",
+		);
+		return json({ message: "Audiobook deleted successfully" });
+	});
+	routes.post("/library/preview-path", ({ json }) =>
+		json({ fullPath: library.definition.rootFolderPaths[0] }),
+	);
+	routes.post("/library/add", async ({ req, json }) => {
+		const body = await req.json();
+		const { asin, authors, isbn } = body.metadata;
+		const catalog = library.listKnownTitles().find(({ externalId }) => externalId === asin);
+		if (!catalog || typeof authors[0] !== "string" || !Array.isArray(isbn))
+			return json({ title: "One or more validation errors occurred.", status: 400 }, 400);
+		const existing = library.findByExternalId(asin);
+		if (existing)
+			return json(
+				{ message: "Audiobook already exists in library", audiobook: serializeBook(existing) },
+				409,
+			);
+		const { monitored, qualityProfileId, destinationRoot: rootFolderPath } = body;
+		const title = library.addTitle(catalog, {
+			monitored,
+			qualityProfileId,
+			rootFolderPath,
+			addRequest: body,
+		});
+		if (body.autoSearch) activity.searchItems(title, title.items);
+		return json({
+			message: "Audiobook added to library successfully",
+			audiobook: serializeBook(title),
+		});
+	});
+	routes.post("/search", async ({ req, json }) =>
+		json(
+			library
+				.searchMetadata((await req.json()).query)
+				.map((catalog) => serializeSearchResult(context, catalog)),
+		),
+	);
+	routes.get("/images/:asin", ({ req }) => {
+		const title = library.findByExternalId(req.param("asin"));
+		if (!title) throw createNotFoundError();
+		return createArtworkResponse(title.catalog.title, "cover");
+	});
+	routes.get("/qualityprofile", ({ json }) =>
+		json(
+			library.listQualityProfiles().map((profile) => ({ ...profile, isDefault: profile.id === 2 })),
+		),
+	);
+	routes.get("/rootfolders", ({ json }) =>
+		json(
+			library.definition.rootFolderPaths.map((path, index) => ({
+				id: index + 1,
+				name: "Audiobooks",
+				path,
+				isDefault: index === 0,
+			})),
+		),
+	);
+	return routes;
+}

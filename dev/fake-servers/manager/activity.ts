@@ -1,0 +1,221 @@
+import type { HistoryEvent } from "~/models/history";
+import type { FakeDownload } from "../download-store";
+import type { FakeContext } from "../fake-service";
+import { DAY_MS, MINUTE_MS } from "./dates";
+import { type FakeItem, type FakeLibrary, type FakeTitle, isMissing } from "./library";
+import { type FakeRelease, listReleases } from "./releases";
+
+/** One event of one download. The APIs list it once per item. */
+export type FakeEvent = {
+	/** The record id of the first item; the following items count up from it. */
+	firstRecordId: number;
+	event: HistoryEvent;
+	occurredAt: number;
+	downloadId: string;
+	release: FakeRelease;
+};
+
+export type TrackedDownload = {
+	/** The queue row id of the first item; the following items count up from it. */
+	firstRowId: number;
+	release: FakeRelease;
+	download: FakeDownload;
+	clientLabel: string;
+	/** The download is in a client that the stack does not have, so it is not in the store. */
+	isExternal: boolean;
+	/** It stays in the queue after it completes, until it is imported manually. */
+	isImportBlocked: boolean;
+};
+
+export type DownloadOptions = Partial<FakeDownload> & {
+	/** 0 to 1. */
+	progress?: number;
+	isExternal?: boolean;
+	isImportBlocked?: boolean;
+};
+
+const SEEDED_HISTORY_MS = 45 * DAY_MS;
+const SEEDED_HISTORY_TITLE_COUNT = 24;
+const GRAB_DURATION_SECONDS = 1500;
+const CLIENT_LABELS = {
+	qbittorrent: "qBittorrent",
+	sabnzbd: "SABnzbd",
+	nzbget: "NZBGet",
+	transmission: "Transmission",
+	deluge: "Deluge",
+};
+const CATEGORIES = { series: "tv", film: "movies", artist: "music", book: "audiobooks" };
+
+export const FAILURE_MESSAGE = "Repair failed, not enough repair blocks (412 short)";
+
+/** Managers spell a torrent's hash in upper case. */
+export function formatDownloadId({ id, client }: FakeDownload): string {
+	return client === "sabnzbd" || client === "nzbget" ? id : id.toUpperCase();
+}
+
+/** The queue and the history of one manager. */
+export class FakeActivity {
+	readonly events: FakeEvent[] = [];
+	/** The names of the releases that an automatic search skips. */
+	readonly blocklist = new Set<string>();
+	/** Delivers the webhooks of an event. */
+	publishEvent: (event: FakeEvent) => Promise<void> = async () => {};
+	private tracked: TrackedDownload[] = [];
+	private nextRecordId = 1;
+	private nextRowId = 1;
+
+	constructor(
+		private readonly context: FakeContext,
+		private readonly library: FakeLibrary,
+	) {}
+
+	listReleases(title: FakeTitle, items: FakeItem[]): FakeRelease[] {
+		return listReleases(this.library.definition, title, items);
+	}
+
+	getBestRelease(title: FakeTitle, items: FakeItem[]): FakeRelease {
+		const [release] = this.listReleases(title, items);
+		if (!release) throw new Error(`No release covers 0 items of title=${title.catalog.title}`);
+		return release;
+	}
+
+	/** Adds a grab and an import for each recent file, and a failed attempt before some of them. */
+	seedHistory(): void {
+		const now = Date.now();
+		for (const title of this.library.titles.slice(0, SEEDED_HISTORY_TITLE_COUNT)) {
+			const files = title.items.filter(({ hasFile }) => hasFile);
+			const newFiles = files.filter(({ releasesAt }) => now - releasesAt < SEEDED_HISTORY_MS);
+			const lastSeason = files.filter(
+				({ seasonNumber }) => seasonNumber === files.at(-1)?.seasonNumber,
+			);
+			const downloads =
+				newFiles.length > 0
+					? newFiles.map((item) => ({ items: [item], grabbedAt: item.releasesAt + 70 * MINUTE_MS }))
+					: [{ items: lastSeason, grabbedAt: title.addedAt + 40 * MINUTE_MS }];
+			for (const { items, grabbedAt } of downloads) {
+				const importedAt = grabbedAt + 18 * MINUTE_MS;
+				const [release, failedRelease] = this.listReleases(title, items);
+				if (!release || !failedRelease || importedAt > now) continue;
+				const downloadId = `${this.context.name}-${this.nextRecordId}`;
+				if (title.id % 6 === 3)
+					this.addEvent("failed", failedRelease, `${downloadId}-failed`, grabbedAt - MINUTE_MS);
+				this.addEvent("grabbed", release, downloadId, grabbedAt);
+				this.addEvent("imported", release, downloadId, importedAt);
+			}
+		}
+	}
+
+	/** Resolves when its webhooks are delivered. */
+	recordEvent(event: HistoryEvent, release: FakeRelease, downloadId: string): Promise<void> {
+		return this.publishEvent(this.addEvent(event, release, downloadId, Date.now()));
+	}
+
+	/** Sends `release` to a download client and records the grab. */
+	grabRelease(release: FakeRelease, options: DownloadOptions = {}): TrackedDownload {
+		const { progress = 0, isExternal = false, isImportBlocked = false, ...fields } = options;
+		const { downloads, name } = this.context;
+		const sizeBytes = fields.sizeBytes ?? release.sizeBytes;
+		const download = downloads.add({
+			client: release.protocol === "usenet" ? "sabnzbd" : "qbittorrent",
+			name: release.name,
+			sizeBytes,
+			downloadedBytes: Math.round(sizeBytes * progress),
+			speedBps: Math.round(sizeBytes / GRAB_DURATION_SECONDS),
+			category: CATEGORIES[this.library.definition.kind],
+			manager: name === "tmdb" ? null : name,
+			...fields,
+		});
+		if (isExternal) {
+			downloads.remove(download, false);
+			downloads.removals.pop();
+		}
+		const clientLabel = isExternal ? "Seedbox" : CLIENT_LABELS[download.client];
+		const tracked = {
+			firstRowId: this.nextRowId,
+			release,
+			download,
+			clientLabel,
+			isExternal,
+			isImportBlocked,
+		};
+		this.nextRowId += release.items.length;
+		this.tracked.push(tracked);
+		void this.publishEvent(
+			this.addEvent("grabbed", release, formatDownloadId(download), download.addedAt),
+		);
+		return tracked;
+	}
+
+	/** Grabs the best release of the missing items among `items`, one per season. Returns the grab count. */
+	searchItems(title: FakeTitle, items: FakeItem[]): number {
+		const queuedItems = this.listTracked().flatMap(({ release }) => release.items);
+		const missingItems = items.filter((item) => isMissing(item) && !queuedItems.includes(item));
+		const releases = [...new Set(missingItems.map(({ seasonNumber }) => seasonNumber))].flatMap(
+			(seasonNumber) =>
+				this.listReleases(
+					title,
+					missingItems.filter((item) => item.seasonNumber === seasonNumber),
+				).find(({ name, rejections }) => rejections.length === 0 && !this.blocklist.has(name)) ??
+				[],
+		);
+		for (const release of releases) this.grabRelease(release);
+		return releases.length;
+	}
+
+	/** First imports the completed downloads, and forgets those that left their client or lost their title. */
+	listTracked(): TrackedDownload[] {
+		const stored = new Set(this.context.downloads.list());
+		this.tracked = this.tracked.filter(
+			({ download, isExternal, release }) =>
+				(isExternal || stored.has(download)) && this.library.titles.includes(release.title),
+		);
+		for (const tracked of this.tracked) {
+			if (tracked.download.state === "completed" && !tracked.isImportBlocked)
+				this.importDownload(tracked);
+		}
+		return this.tracked;
+	}
+
+	/** `release` names what the files are, when a manual import corrected the match. */
+	importDownload(tracked: TrackedDownload, release = tracked.release): void {
+		for (const item of release.items)
+			Object.assign(item, { hasFile: true, quality: release.quality });
+		this.tracked = this.tracked.filter((other) => other !== tracked);
+		void this.recordEvent("imported", release, formatDownloadId(tracked.download));
+	}
+
+	removeDownload(
+		tracked: TrackedDownload,
+		removal: { fromClient: boolean; deletesData: boolean },
+	): void {
+		this.tracked = this.tracked.filter((other) => other !== tracked);
+		if (removal.fromClient) this.context.downloads.remove(tracked.download, removal.deletesData);
+	}
+
+	/** Newest first, one record per item. */
+	listRecords(): (FakeEvent & { id: number; item: FakeItem })[] {
+		const titles = new Set(this.library.titles);
+		return this.events
+			.filter(({ release }) => titles.has(release.title))
+			.flatMap((event) =>
+				event.release.items.map((item, index) => ({
+					...event,
+					id: event.firstRecordId + index,
+					item,
+				})),
+			)
+			.sort((first, second) => second.occurredAt - first.occurredAt || second.id - first.id);
+	}
+
+	private addEvent(
+		event: HistoryEvent,
+		release: FakeRelease,
+		downloadId: string,
+		occurredAt: number,
+	): FakeEvent {
+		const record = { firstRecordId: this.nextRecordId, event, occurredAt, downloadId, release };
+		this.nextRecordId += release.items.length;
+		this.events.push(record);
+		return record;
+	}
+}

@@ -1,0 +1,30 @@
+import type { FakeContext } from "../fake-service";
+import type { ManagerState } from "../manager/fake-manager";
+import { createServarrBase, type ServarrBase } from "./base";
+import { createLibraryRoutes } from "./library-routes";
+import type { ServarrDefinition } from "./manager-definition";
+import { createQueueRoutes } from "./queue-routes";
+import { createSearchRoutes, type FakeCommand } from "./search-routes";
+
+export type FakeServarrManager = ServarrBase &
+	ManagerState & {
+		/** Every accepted command, oldest first. */
+		commands: FakeCommand[];
+	};
+
+export function createFakeServarrManager(
+	context: FakeContext,
+	state: ManagerState,
+	definition: ServarrDefinition,
+): FakeServarrManager {
+	const base = createServarrBase(context, definition.identity);
+	const commands: FakeCommand[] = [];
+	base.api.route("/", createLibraryRoutes(context, state, definition));
+	base.api.route("/", createQueueRoutes(context, state, definition));
+	base.api.route("/", createSearchRoutes(state, definition, commands));
+	state.activity.publishEvent = async (event) => {
+		for (const [flag, payload] of definition.createWebhookPayloads(event))
+			await base.notifications.publishEvent([flag], payload);
+	};
+	return { ...base, ...state, commands };
+}
