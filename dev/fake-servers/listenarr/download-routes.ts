@@ -1,5 +1,4 @@
 import { Hono } from "hono";
-import type { FakeContext } from "../fake-service";
 import { FAILURE_MESSAGE, type TrackedDownload } from "../manager/activity";
 import { formatInstant, HOUR_MS } from "../manager/dates";
 import type { ManagerState } from "../manager/fake-manager";
@@ -15,7 +14,7 @@ function getQueueId({ firstRowId }: TrackedDownload): string {
 	return `00000000-0000-4000-a000-${`${firstRowId}`.padStart(12, "0")}`;
 }
 
-function serializeQueueItem(context: FakeContext, tracked: TrackedDownload): object {
+function serializeQueueItem(tracked: TrackedDownload): object {
 	const { download, release, clientLabel } = tracked;
 	const statuses = {
 		[download.state]: download.state,
@@ -34,7 +33,7 @@ function serializeQueueItem(context: FakeContext, tracked: TrackedDownload): obj
 		progress: (download.downloadedBytes / download.sizeBytes) * 100,
 		size: download.sizeBytes,
 		downloaded: download.downloadedBytes,
-		downloadSpeed: context.downloads.getCurrentSpeed(download),
+		downloadSpeed: tracked.store.getCurrentSpeed(download),
 		errorMessage: download.errorMessage ?? undefined,
 	};
 }
@@ -52,10 +51,7 @@ function serializeRelease(release: FakeRelease): object {
 	};
 }
 
-export function createDownloadRoutes(
-	context: FakeContext,
-	{ library, activity }: ManagerState,
-): Hono {
+export function createDownloadRoutes({ library, activity }: ManagerState): Hono {
 	const cachedReleases = new Map<string, FakeRelease>();
 	const routes = new Hono();
 
@@ -67,7 +63,7 @@ export function createDownloadRoutes(
 
 	routes.get("/download/queue", ({ json }) =>
 		json({
-			items: activity.listTracked().map((tracked) => serializeQueueItem(context, tracked)),
+			items: activity.listTracked().map(serializeQueueItem),
 			clients: [],
 		}),
 	);

@@ -102,7 +102,7 @@ export function createFakeListenarr(context: FakeContext): FakeListenarr {
 		return json({ success: true });
 	});
 	api.route("/", createLibraryRoutes(context, state));
-	api.route("/", createDownloadRoutes(context, state));
+	api.route("/", createDownloadRoutes(state));
 
 	return {
 		...state,

@@ -1,8 +1,14 @@
 import type { HistoryEvent } from "~/models/history";
-import type { FakeDownload } from "../download-store";
+import { DownloadStore, type FakeDownload } from "../download-store";
 import type { FakeContext } from "../fake-service";
 import { DAY_MS, MINUTE_MS } from "./dates";
-import { type FakeItem, type FakeLibrary, type FakeTitle, isMissing } from "./library";
+import {
+	CURATED_TITLE_COUNT,
+	type FakeItem,
+	type FakeLibrary,
+	type FakeTitle,
+	isMissing,
+} from "./library";
 import { type FakeRelease, listReleases } from "./releases";
 
 /** One event of one download. The APIs list it once per item. */
@@ -21,8 +27,7 @@ export type TrackedDownload = {
 	release: FakeRelease;
 	download: FakeDownload;
 	clientLabel: string;
-	/** The download is in a client that the stack does not have, so it is not in the store. */
-	isExternal: boolean;
+	store: DownloadStore;
 	/** It stays in the queue after it completes, until it is imported manually. */
 	isImportBlocked: boolean;
 };
@@ -30,12 +35,12 @@ export type TrackedDownload = {
 export type DownloadOptions = Partial<FakeDownload> & {
 	/** 0 to 1. */
 	progress?: number;
+	/** Puts the download in "Seedbox", a client that the stack does not have. */
 	isExternal?: boolean;
 	isImportBlocked?: boolean;
 };
 
 const SEEDED_HISTORY_MS = 45 * DAY_MS;
-const SEEDED_HISTORY_TITLE_COUNT = 24;
 const GRAB_DURATION_SECONDS = 1500;
 const CLIENT_LABELS = {
 	qbittorrent: "qBittorrent",
@@ -60,6 +65,7 @@ export class FakeActivity {
 	readonly blocklist = new Set<string>();
 	/** Delivers the webhooks of an event. */
 	publishEvent: (event: FakeEvent) => Promise<void> = async () => {};
+	private readonly externalDownloads = new DownloadStore();
 	private tracked: TrackedDownload[] = [];
 	private nextRecordId = 1;
 	private nextRowId = 1;
@@ -82,7 +88,7 @@ export class FakeActivity {
 	/** Adds a grab and an import for each recent file, and a failed attempt before some of them. */
 	seedHistory(): void {
 		const now = Date.now();
-		for (const title of this.library.titles.slice(0, SEEDED_HISTORY_TITLE_COUNT)) {
+		for (const title of this.library.titles.slice(0, CURATED_TITLE_COUNT)) {
 			const files = title.items.filter(({ hasFile }) => hasFile);
 			const newFiles = files.filter(({ releasesAt }) => now - releasesAt < SEEDED_HISTORY_MS);
 			const lastSeason = files.filter(
@@ -113,9 +119,10 @@ export class FakeActivity {
 	/** Sends `release` to a download client and records the grab. */
 	grabRelease(release: FakeRelease, options: DownloadOptions = {}): TrackedDownload {
 		const { progress = 0, isExternal = false, isImportBlocked = false, ...fields } = options;
-		const { downloads, name } = this.context;
+		const { name } = this.context;
+		const store = isExternal ? this.externalDownloads : this.context.downloads;
 		const sizeBytes = fields.sizeBytes ?? release.sizeBytes;
-		const download = downloads.add({
+		const download = store.add({
 			client: release.protocol === "usenet" ? "sabnzbd" : "qbittorrent",
 			name: release.name,
 			sizeBytes,
@@ -125,17 +132,13 @@ export class FakeActivity {
 			manager: name === "tmdb" ? null : name,
 			...fields,
 		});
-		if (isExternal) {
-			downloads.remove(download, false);
-			downloads.removals.pop();
-		}
 		const clientLabel = isExternal ? "Seedbox" : CLIENT_LABELS[download.client];
 		const tracked = {
 			firstRowId: this.nextRowId,
 			release,
 			download,
 			clientLabel,
-			isExternal,
+			store,
 			isImportBlocked,
 		};
 		this.nextRowId += release.items.length;
@@ -164,10 +167,10 @@ export class FakeActivity {
 
 	/** First imports the completed downloads, and forgets those that left their client or lost their title. */
 	listTracked(): TrackedDownload[] {
-		const stored = new Set(this.context.downloads.list());
+		const stored = new Set([...this.context.downloads.list(), ...this.externalDownloads.list()]);
 		this.tracked = this.tracked.filter(
-			({ download, isExternal, release }) =>
-				(isExternal || stored.has(download)) && this.library.titles.includes(release.title),
+			({ download, release }) =>
+				stored.has(download) && this.library.titles.includes(release.title),
 		);
 		for (const tracked of this.tracked) {
 			if (tracked.download.state === "completed" && !tracked.isImportBlocked)
@@ -189,7 +192,7 @@ export class FakeActivity {
 		removal: { fromClient: boolean; deletesData: boolean },
 	): void {
 		this.tracked = this.tracked.filter((other) => other !== tracked);
-		if (removal.fromClient) this.context.downloads.remove(tracked.download, removal.deletesData);
+		if (removal.fromClient) tracked.store.remove(tracked.download, removal.deletesData);
 	}
 
 	/** Newest first, one record per item. */

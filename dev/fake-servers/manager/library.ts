@@ -47,6 +47,14 @@ export type LibraryDefinition = {
 };
 
 const MAX_LOOKUP_RESULT_COUNT = 20;
+export const CURATED_TITLE_COUNT = 24;
+const TITLES_WITHOUT_FILES = [
+	"Dust Choir",
+	"Copper Sky",
+	"Overpass",
+	"Juniper & Ash",
+	"Signal Fires",
+];
 const UNMONITORED_TITLES = [
 	"Paper Moons",
 	"Home Movies",
@@ -84,14 +92,18 @@ export class FakeLibrary {
 		catalogTitles: CatalogTitle[],
 	) {
 		for (const [index, catalog] of catalogTitles.entries()) {
-			const ageMs = index < 30 ? (index * 2 + 0.5) * DAY_MS : 60 * DAY_MS + index * HOUR_MS;
+			const ageMs =
+				index < CURATED_TITLE_COUNT ? (index * 2 + 0.5) * DAY_MS : 60 * DAY_MS + index * HOUR_MS;
 			const title = this.addTitle(catalog, {
 				monitored: !UNMONITORED_TITLES.includes(catalog.title),
 				addedAt: Date.now() - ageMs,
 				tags: index % 5 === 0 ? [1] : [],
 			});
-			for (const item of title.items)
-				item.hasFile = isReleased(item) && (index < 6 || pickInteger(`file/${item.id}`, 0, 24) > 0);
+			const hasFiles = !TITLES_WITHOUT_FILES.includes(catalog.title);
+			for (const item of title.items) {
+				const hasGap = index >= CURATED_TITLE_COUNT && pickInteger(`file/${item.id}`, 0, 24) === 0;
+				item.hasFile = hasFiles && !hasGap && isReleased(item);
+			}
 		}
 	}
 

@@ -20,7 +20,7 @@ export function createFakeServarrManager(
 	const base = createServarrBase(context, definition.identity);
 	const commands: FakeCommand[] = [];
 	base.api.route("/", createLibraryRoutes(context, state, definition));
-	base.api.route("/", createQueueRoutes(context, state, definition));
+	base.api.route("/", createQueueRoutes(state, definition));
 	base.api.route("/", createSearchRoutes(state, definition, commands));
 	state.activity.publishEvent = async (event) => {
 		for (const [flag, payload] of definition.createWebhookPayloads(event))

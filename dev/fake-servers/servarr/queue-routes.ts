@@ -1,6 +1,5 @@
 import { Hono } from "hono";
 import type { FakeDownloadState } from "../download-store";
-import type { FakeContext } from "../fake-service";
 import { FAILURE_MESSAGE, formatDownloadId, type TrackedDownload } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
 import type { ManagerState } from "../manager/fake-manager";
@@ -35,30 +34,24 @@ function formatTimeSpan(totalSeconds: number): string {
 	return (days > 0 ? `${days}.` : "") + new Date(totalSeconds * 1000).toISOString().slice(11, 19);
 }
 
-export function createQueueRoutes(
-	context: FakeContext,
-	{ activity }: ManagerState,
-	definition: ServarrDefinition,
-): Hono {
+export function createQueueRoutes({ activity }: ManagerState, definition: ServarrDefinition): Hono {
 	const routes = new Hono();
 
 	function listRows(): QueueRow[] {
-		return activity
-			.listTracked()
-			.flatMap((tracked) =>
-				tracked.release.items.map((item, index) => ({
-					id: tracked.firstRowId + index,
-					tracked,
-					item,
-				})),
-			);
+		return activity.listTracked().flatMap((tracked) =>
+			tracked.release.items.map((item, index) => ({
+				id: tracked.firstRowId + index,
+				tracked,
+				item,
+			})),
+		);
 	}
 
 	function serializeRow({ id, tracked, item }: QueueRow, query: Query): Resource {
-		const { download, release, clientLabel, isExternal } = tracked;
+		const { download, release, clientLabel, store } = tracked;
 		const sizeleft = download.sizeBytes - download.downloadedBytes;
-		const speedBps = isExternal ? download.speedBps : context.downloads.getCurrentSpeed(download);
-		const isHeld = !isExternal && download.state === "downloading" && speedBps === 0;
+		const speedBps = store.getCurrentSpeed(download);
+		const isHeld = download.state === "downloading" && speedBps === 0;
 		const isBlocked = download.state === "completed";
 		return {
 			id,

@@ -96,6 +96,7 @@ export const SERIES_DOWNLOADS: SeededDownload[] = [
 		title: "Static City",
 		selectItems: (items) => items.slice(-1),
 		progress: 0.47,
+		speedBps: 0.9e6,
 		isExternal: true,
 	},
 ];

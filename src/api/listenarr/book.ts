@@ -47,6 +47,10 @@ function readCover(raw: JsonObject): ImageLocation | null {
 	return imageUrl && asin ? `${API_PREFIX}/images/${encodeURIComponent(asin)}` : null;
 }
 
+function isPublished(raw: JsonObject): boolean {
+	return readString(raw.publishedDate).slice(0, 10) <= new Date().toISOString();
+}
+
 export function readAuthors(raw: JsonObject): string {
 	return readStrings(raw.authors).join(", ");
 }
@@ -65,7 +69,7 @@ export function mapBook(instanceId: string, raw: JsonObject): Title {
 		poster: readCover(raw),
 		monitored,
 		hasFile,
-		isMissing: monitored && !hasFile,
+		isMissing: monitored && !hasFile && isPublished(raw),
 		sizeBytes: readNumber(raw.fileSize),
 		addedAt: readInstant(raw.added),
 	};
