@@ -75,8 +75,9 @@ class DatabaseSettings(BaseSettings):
     # `hide_input_in_errors` keeps secrets out of the startup error for a missing setting.
     model_config = SettingsConfigDict(env_nested_delimiter="__", hide_input_in_errors=True)
 
-    # Without a user name the driver uses PGUSER or the operating system's user.
-    database_url: SecretStr = SecretStr("postgresql://127.0.0.1:5432/cuestack")
+    # Without a host and a user the driver behaves like psql: it connects as the operating
+    # system's user through the local socket, then through localhost.
+    database_url: SecretStr = SecretStr("postgresql:///cuestack")
     database_pool_size: int = Field(default=10, ge=1)
 
 

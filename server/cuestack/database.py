@@ -4,7 +4,7 @@ from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, MetaData, Text, func, make_url, select
 from sqlalchemy.exc import DBAPIError, InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
@@ -65,6 +65,11 @@ def is_database_outage(error: BaseException) -> bool:
     # A refused connection attempt raises the driver's own exception, without SQLAlchemy's wrapper.
     driver_error = error.orig if isinstance(error, DBAPIError) else error
     return str(getattr(driver_error, "sqlstate", "")).startswith(OUTAGE_SQLSTATE_CLASSES)
+
+
+async def acquire_lock(db: AsyncSession, name: str) -> None:
+    """Exclude other transactions that use `name`, for a row that may not exist yet."""
+    await db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 async def get_session_factory(connection: HTTPConnection) -> SessionFactory:

@@ -34,6 +34,8 @@ def configure_logging() -> None:
     # At INFO, httpx logs URLs that contain device tokens, and Uvicorn logs client addresses.
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("cuestack").setLevel(logging.INFO)
+    # It warns on every tick that a long outbox run overlaps, which is expected.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
 
 
 class AccessLogMiddleware:

@@ -1,29 +1,59 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 
+import httpx
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from cuestack.accounts.router import router as accounts_router
 from cuestack.auth.router import router as auth_router
+from cuestack.billing.router import router as billing_router
+from cuestack.billing.stores import Stores
 from cuestack.config import Settings
 from cuestack.database import create_engine, create_session_factory
 from cuestack.diagnostics.router import router as diagnostics_router
 from cuestack.errors import ErrorResponse, add_error_handlers
 from cuestack.health.router import router as health_router
+from cuestack.http_clients import open_http_clients
+from cuestack.jobs import schedule_jobs
+from cuestack.live.hub import run_hub
+from cuestack.live.router import router as live_router
 from cuestack.logs import AccessLogMiddleware
+from cuestack.pages.router import router as pages_router
+from cuestack.push.gateway import create_gateway
+from cuestack.push.router import router as push_router
+from cuestack.relay.router import router as relay_router
 
 MAX_BODY_BYTES = 64 * 1024
-ROUTERS = [health_router, auth_router, accounts_router, diagnostics_router]
+ROUTERS = [
+    health_router,
+    auth_router,
+    accounts_router,
+    diagnostics_router,
+    push_router,
+    relay_router,
+    billing_router,
+    live_router,
+    pages_router,
+]
 
 
 @asynccontextmanager
 async def run_services(app: FastAPI) -> AsyncIterator[None]:
-    engine = create_engine(app.state.settings)
-    app.state.session_factory = create_session_factory(engine)
-    yield
-    await engine.dispose()
+    state = app.state
+    async with AsyncExitStack() as stack:
+        engine = create_engine(state.settings)
+        stack.push_async_callback(engine.dispose)
+        clients = await stack.enter_async_context(open_http_clients(state.http_transport))
+
+        state.session_factory = create_session_factory(engine)
+        state.gateway = create_gateway(state.settings, clients)
+        state.stores = Stores(state.settings, clients.stores)
+        state.hub = await stack.enter_async_context(run_hub(engine))
+        if state.settings.run_jobs:
+            stack.enter_context(schedule_jobs(state.session_factory, state.gateway, state.stores))
+        yield
 
 
 def create_api() -> FastAPI:
@@ -35,8 +65,8 @@ def create_api() -> FastAPI:
         max_body_size=MAX_BODY_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
-        # The interactive pages load scripts from a third party.
-        docs=None,
+        # The document is the committed openapi.json.
+        openapi_url=None,
     )
     for router in ROUTERS:
         app.include_router(router)
@@ -44,9 +74,13 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(
+    settings: Settings, http_transport: httpx.AsyncBaseTransport | None = None
+) -> FastAPI:
+    """`http_transport` carries the requests to Apple and Google; the default is the network."""
     app = create_api()
     app.state.settings = settings
+    app.state.http_transport = http_transport
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.allowed_origins,

@@ -7,6 +7,8 @@ from cuestack.accounts.export import build_export
 from cuestack.accounts.schemas import AccountExport, AccountResponse, SessionRecord, SessionResponse
 from cuestack.accounts.service import describe_account, erase_account, get_account
 from cuestack.auth.sessions import CurrentSession, list_sessions, revoke_session
+from cuestack.billing.refresh import confirm_entitlement
+from cuestack.billing.stores import StoresDep
 from cuestack.config import SettingsDep
 from cuestack.database import Database
 
@@ -14,7 +16,8 @@ router = APIRouter(prefix="/account", tags=["account"])
 
 
 @router.get("")
-async def read_account(db: Database, session: CurrentSession) -> AccountResponse:
+async def read_account(db: Database, stores: StoresDep, session: CurrentSession) -> AccountResponse:
+    await confirm_entitlement(db, stores, await get_account(db, session.account_uid))
     return await describe_account(db, session.account_uid)
 
 

@@ -7,7 +7,7 @@ from cuestack.accounts.models import Account
 from cuestack.accounts.schemas import AccountResponse, SubscriptionSummary
 from cuestack.auth.codes import delete_code
 from cuestack.auth.sessions import create_unauthorized_error
-from cuestack.billing.models import Subscription
+from cuestack.billing.service import find_current_subscription
 from cuestack.config import Settings
 from cuestack.live.events import publish_account_change
 from cuestack.rate_limits.service import delete_rate_limits
@@ -39,12 +39,7 @@ async def get_or_create_account(db: AsyncSession, email: str) -> Account:
 
 async def describe_account(db: AsyncSession, account_uid: UUID) -> AccountResponse:
     account = await get_account(db, account_uid)
-    subscription = await db.scalar(
-        select(Subscription)
-        .where(Subscription.account_uid == account_uid)
-        .order_by(Subscription.is_entitled.desc(), Subscription.expires_at.desc())
-        .limit(1)
-    )
+    subscription = await find_current_subscription(db, account_uid)
     return AccountResponse(
         uid=account.uid,
         email=account.email,
@@ -58,6 +53,7 @@ async def describe_account(db: AsyncSession, account_uid: UUID) -> AccountRespon
 async def erase_account(db: AsyncSession, settings: Settings, account: Account) -> None:
     """Delete the rows keyed by an HMAC here; foreign keys delete all others."""
     await delete_code(db, settings, account.email)
-    await delete_rate_limits(db, settings, account.email, str(account.uid))
+    # Before the rate limits: a webhook locks the account first too, so the two cannot deadlock.
     await db.execute(delete(Account).where(Account.uid == account.uid))
+    await delete_rate_limits(db, settings, account.email, str(account.uid))
     await publish_account_change(db, account.uid)

@@ -19,7 +19,10 @@ from cuestack.schemas import Platform
 IDLE_TIMEOUT = timedelta(days=180)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 MAX_SESSION_COUNT = 50
-TOKEN_ALGORITHM = "HS256"
+
+
+def get_token_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(compute_hmac(settings, "session"), "HS256")
 
 
 def is_session_active() -> ColumnElement[bool]:
@@ -54,7 +57,7 @@ async def create_session(
     await db.flush()
     await publish_account_change(db, account_uid)
     claims = {"sub": str(account_uid), "sid": str(session.id), "iat": datetime.now(UTC)}
-    return jwt.encode(claims, compute_hmac(settings, "session"), TOKEN_ALGORITHM)
+    return jwt.encode(claims, get_token_key(settings))
 
 
 async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -> DeviceSession:
@@ -62,12 +65,11 @@ async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -
     try:
         claims = jwt.decode(
             token,
-            compute_hmac(settings, "session"),
-            [TOKEN_ALGORITHM],
+            get_token_key(settings),
             # A replica whose clock is behind the issuer's must still accept a new token.
             options={"require": ["sid"], "verify_iat": False},
         )
-    except jwt.InvalidTokenError as error:
+    except (jwt.InvalidTokenError, UnicodeError) as error:
         raise create_unauthorized_error() from error
 
     has_id = DeviceSession.id == UUID(claims["sid"])

@@ -30,7 +30,6 @@ class RateLimit(StrEnum):
         return timedelta(days=1) if self.endswith("_per_day") else timedelta(hours=1)
 
 
-# SQL text, because every webhook runs it and SQLAlchemy cannot cache an ON CONFLICT construct.
 COUNT_REQUEST = text("""
     INSERT INTO rate_limits AS stored (key_hmac, request_count, expires_at)
     VALUES (:key_hmac, 1, now() + :window)

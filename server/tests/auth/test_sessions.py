@@ -16,7 +16,9 @@ async def test_a_request_without_a_token_is_unauthorized(client):
     assert get_error(await client.get("/account")) == (401, "unauthorized")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("k" * 32), "HS256"), (None, "none")]
+)
 async def test_a_token_without_our_signature_is_unauthorized(client, user, key, algorithm):
     claims = jwt.decode(user.token, options={"verify_signature": False})
     user.token = jwt.encode(claims, key, algorithm)

@@ -1,0 +1,92 @@
+"""The privacy policy and the account deletion page, which work without the app or JavaScript."""
+
+from typing import Annotated
+
+from fastapi import APIRouter, Form
+from fastapi.responses import HTMLResponse
+
+from cuestack.accounts.service import erase_account, find_account
+from cuestack.auth.codes import consume_code, normalize_email, send_code
+from cuestack.config import Settings, SettingsDep
+from cuestack.database import Database
+from cuestack.errors import ApiError, ErrorCode
+from cuestack.pages.inventory import INVENTORY
+from cuestack.rate_limits.service import ClientNetwork
+from cuestack.templating import render_template
+
+PAGE_HEADERS = {
+    "Content-Security-Policy": (
+        "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'"
+    ),
+    "Referrer-Policy": "no-referrer",
+    "Cache-Control": "no-store",
+}
+ERROR_TEXTS = {
+    ErrorCode.INVALID_EMAIL: "Enter a valid email address, like name@example.com.",
+    ErrorCode.INVALID_CODE: "That code isn't right. Check the latest mail and try again.",
+    ErrorCode.CODE_EXPIRED: "That code has expired. Send a new one.",
+    ErrorCode.TOO_MANY_ATTEMPTS: "Too many wrong attempts. Send a new code.",
+    ErrorCode.RATE_LIMITED: "Too many requests. Try again later.",
+    ErrorCode.MAIL_UNAVAILABLE: "We can't send mail right now. Try again in a few minutes.",
+}
+
+router = APIRouter(include_in_schema=False)
+
+FormText = Annotated[str, Form()]
+
+
+def render_page(
+    settings: Settings, name: str, status: int = 200, **context: object
+) -> HTMLResponse:
+    return HTMLResponse(render_template(name, settings=settings, **context), status, PAGE_HEADERS)
+
+
+def render_deletion_step(
+    settings: Settings, step: str, email: str, error: ApiError | None = None
+) -> HTMLResponse:
+    status, text = (error.status, ERROR_TEXTS[error.code]) if error else (200, None)
+    return render_page(settings, "delete-account.html", status, step=step, email=email, error=text)
+
+
+@router.get("/privacy")
+async def show_privacy_policy(settings: SettingsDep) -> HTMLResponse:
+    return render_page(settings, "privacy.html", inventory=INVENTORY)
+
+
+@router.get("/delete-account")
+async def show_deletion_form(settings: SettingsDep) -> HTMLResponse:
+    return render_deletion_step(settings, "email", "")
+
+
+@router.post("/delete-account")
+async def request_deletion_code(
+    db: Database, settings: SettingsDep, client_network: ClientNetwork, email: FormText = ""
+) -> HTMLResponse:
+    try:
+        email = normalize_email(email)
+        await send_code(db, settings, email, client_network)
+    except ApiError as error:
+        return render_deletion_step(settings, "email", email, error)
+    await db.commit()
+    return render_deletion_step(settings, "code", email)
+
+
+@router.post("/delete-account/confirm")
+async def confirm_deletion(
+    db: Database,
+    settings: SettingsDep,
+    client_network: ClientNetwork,
+    email: FormText = "",
+    code: FormText = "",
+) -> HTMLResponse:
+    try:
+        email = normalize_email(email)
+        await consume_code(db, settings, email, code, client_network)
+    except ApiError as error:
+        return render_deletion_step(settings, "code", email, error)
+    # The code proves that the visitor owns the address, so the result may reveal the account.
+    account = await find_account(db, email)
+    if account is not None:
+        await erase_account(db, settings, account)
+    await db.commit()
+    return render_deletion_step(settings, "deleted" if account else "absent", email)

@@ -1,0 +1,23 @@
+from fastapi import APIRouter
+
+from cuestack.auth.sessions import CurrentSession
+from cuestack.database import Database
+from cuestack.push.gateway import GatewayDep
+from cuestack.push.schemas import TokenRegistration
+
+router = APIRouter(prefix="/push", tags=["push"])
+
+
+@router.put("/token", status_code=204)
+async def register_push_token(
+    body: TokenRegistration, db: Database, gateway: GatewayDep, session: CurrentSession
+) -> None:
+    """Sets this device's token. A token belongs to one account at a time."""
+    await gateway.register(db, session, body)
+    await db.commit()
+
+
+@router.delete("/token", status_code=204)
+async def unregister_push_token(db: Database, gateway: GatewayDep, session: CurrentSession) -> None:
+    await gateway.unregister(db, session.id)
+    await db.commit()
