@@ -1,0 +1,93 @@
+import type { ReverseProxy } from "../fake-servers/reverse-proxy";
+import { FakePush } from "../fakePush";
+import { createThrowawayDatabaseUrl, dropDatabase, prepareDatabase } from "./database";
+import { FakeMail } from "./fake-mail";
+import { FakeStore } from "./fake-store";
+import { LOOPBACK_ADDRESS } from "./loopback-server";
+import { type Environment, findPython } from "./python";
+import { startServerProcess } from "./server-process";
+
+const DEVELOPMENT_SETTINGS = {
+	SIGNING_SECRET: "development-only-signing-secret-0123456789",
+	OPERATOR_NAME: "Cuestack Development",
+	CONTACT_EMAIL: "privacy@cuestack.example",
+	TRUSTED_PROXIES: JSON.stringify([LOOPBACK_ADDRESS]),
+	ALLOWED_ORIGINS: JSON.stringify(["*"]),
+	DATABASE_POOL_SIZE: "5",
+	// Developers and tests sign in again and again from one address.
+	LIMITS__CODES_PER_EMAIL_PER_HOUR: "1000",
+	LIMITS__CODES_PER_EMAIL_PER_DAY: "1000",
+	LIMITS__CODES_PER_IP_PER_HOUR: "10000",
+	LIMITS__VERIFICATIONS_PER_IP_PER_HOUR: "10000",
+	LIMITS__REPORTS_PER_IP_PER_HOUR: "10000",
+};
+
+export type BackendOptions = {
+	/** The server's address as the app and the media services reach it. */
+	publicUrl: string;
+	/** A database that is kept. Without it, `stop` drops the uniquely named one that was used. */
+	databaseUrl?: string;
+	/** Mounts the server as "backend", the inbox as "mail" and the fake store as "store". */
+	proxy?: Pick<ReverseProxy, "mount">;
+	/** Environment variables that override the development settings. */
+	settings?: Environment;
+	onLog?: (line: string) => void;
+};
+
+export type Backend = {
+	/** The server's own loopback address. */
+	url: string;
+	logs: string[];
+	mail: FakeMail;
+	push: FakePush;
+	store: FakeStore;
+	/** The interpreter and settings with which `startServerProcess` starts a replica. */
+	python: string;
+	environment: Environment;
+	stop(): Promise<void>;
+};
+
+/** Starts the real server against PostgreSQL and fakes of SMTP, APNs, FCM and both stores. */
+export async function startBackend(options: BackendOptions): Promise<Backend> {
+	const cleanups: (() => Promise<void>)[] = [];
+	async function start<Service extends { stop(): Promise<void> }>(starting: Promise<Service>) {
+		const service = await starting;
+		cleanups.push(() => service.stop());
+		return service;
+	}
+	async function stop(): Promise<void> {
+		for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+	}
+
+	try {
+		const python = await findPython();
+		const databaseUrl = options.databaseUrl ?? createThrowawayDatabaseUrl();
+		await prepareDatabase(python, databaseUrl);
+		if (!options.databaseUrl) cleanups.push(() => dropDatabase(python, databaseUrl));
+
+		const mail = await start(FakeMail.start());
+		const push = await start(FakePush.start());
+		const store = await start(FakeStore.start());
+		const environment = {
+			...DEVELOPMENT_SETTINGS,
+			DATABASE_URL: databaseUrl,
+			PUBLIC_URL: options.publicUrl,
+			...mail.serverSettings,
+			...push.serverSettings,
+			...store.serverSettings,
+			...options.settings,
+		};
+		const { url, logs } = await start(
+			startServerProcess({ python, environment, onLog: options.onLog }),
+		);
+
+		store.notificationUrl = `${url}/billing/apple/notifications`;
+		options.proxy?.mount("backend", url);
+		options.proxy?.mount("mail", mail.url);
+		options.proxy?.mount("store", store.url);
+		return { url, logs, mail, push, store, python, environment, stop };
+	} catch (error) {
+		await stop();
+		throw error;
+	}
+}

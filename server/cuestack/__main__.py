@@ -1,0 +1,3 @@
+from cuestack.cli import main
+
+main()
