@@ -16,7 +16,9 @@ export type Title = {
 	poster: ImageLocation | null;
 	monitored: boolean;
 	hasFile: boolean;
-	/** Monitored, released and not completely on disk. */
+	/** Released and not completely on disk. */
+	isIncomplete: boolean;
+	/** Monitored and incomplete. */
 	isMissing: boolean;
 	sizeBytes: number;
 	/** ISO 8601 instant in UTC, or the empty string when the service has none. */

@@ -38,6 +38,8 @@ type InstanceQueryDefinition<Data> = {
 	/** Keeps the data across launches. Only for mapped models, never for a raw response. */
 	isPersisted?: boolean;
 	staleTime?: number;
+	/** False lets the request complete after its screen has closed. */
+	isAbortable?: boolean;
 };
 
 /** A read of one instance. An outcome that contradicts the instance's status starts a status check. */
@@ -49,12 +51,15 @@ export function createInstanceQuery<Data>(
 		fetchData,
 		isPersisted = false,
 		staleTime = DEFAULT_STALE_TIME_MS,
+		isAbortable = true,
 	}: InstanceQueryDefinition<Data>,
 ): InstanceQuery<Data> {
 	const getStatus = () => getInstanceCheck(runtime.store, instanceId).status;
 	return queryOptions<Data>({
 		queryKey: [instanceId, ...key],
-		queryFn: async ({ signal }) => {
+		queryFn: async (context) => {
+			// Reading `context.signal` is what makes TanStack Query abort a request without observers.
+			const { signal } = isAbortable ? context : new AbortController();
 			try {
 				const data = await fetchData(signal);
 				if (getStatus() === "offline") checkInstance(runtime, instanceId);

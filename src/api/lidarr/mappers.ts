@@ -26,6 +26,7 @@ export function mapArtist(instanceId: string, raw: JsonObject): Title {
 	const statistics = readObject(raw.statistics);
 	const fileCount = readNumber(statistics.trackFileCount);
 	const monitored = readBoolean(raw.monitored);
+	const isIncomplete = readNumber(statistics.trackCount) > fileCount;
 	return {
 		instanceId,
 		remoteId: readNumber(raw.id),
@@ -37,7 +38,8 @@ export function mapArtist(instanceId: string, raw: JsonObject): Title {
 		poster: getCoverPath(ARTIST_COVER_DIRECTORY, raw, "poster", "poster-500"),
 		monitored,
 		hasFile: fileCount > 0,
-		isMissing: monitored && readNumber(statistics.trackCount) > fileCount,
+		isIncomplete,
+		isMissing: monitored && isIncomplete,
 		sizeBytes: readNumber(statistics.sizeOnDisk),
 		addedAt: readString(raw.added),
 	};

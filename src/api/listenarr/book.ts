@@ -58,6 +58,7 @@ export function readAuthors(raw: JsonObject): string {
 export function mapBook(instanceId: string, raw: JsonObject): Title {
 	const monitored = readBoolean(raw.monitored);
 	const hasFile = readNumber(raw.fileCount) > 0;
+	const isIncomplete = !hasFile && isPublished(raw);
 	return {
 		instanceId,
 		remoteId: readNumber(raw.id),
@@ -69,7 +70,8 @@ export function mapBook(instanceId: string, raw: JsonObject): Title {
 		poster: readCover(raw),
 		monitored,
 		hasFile,
-		isMissing: monitored && !hasFile && isPublished(raw),
+		isIncomplete,
+		isMissing: monitored && isIncomplete,
 		sizeBytes: readNumber(raw.fileSize),
 		addedAt: readInstant(raw.added),
 	};

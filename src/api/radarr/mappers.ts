@@ -23,6 +23,7 @@ export function mapMovie(instanceId: string, raw: JsonObject): Title {
 	const tmdbId = readPositiveNumber(raw.tmdbId);
 	const monitored = readBoolean(raw.monitored);
 	const hasFile = readBoolean(raw.hasFile) || readNumber(raw.movieFileId) > 0;
+	const isIncomplete = !hasFile && readBoolean(raw.isAvailable);
 	return {
 		instanceId,
 		remoteId: readNumber(raw.id),
@@ -34,7 +35,8 @@ export function mapMovie(instanceId: string, raw: JsonObject): Title {
 		poster: getCoverPath(COVER_DIRECTORY, raw, "poster", "poster-500"),
 		monitored,
 		hasFile,
-		isMissing: monitored && !hasFile && readBoolean(raw.isAvailable),
+		isIncomplete,
+		isMissing: monitored && isIncomplete,
 		sizeBytes: readNumber(raw.sizeOnDisk),
 		addedAt: readString(raw.added),
 	};

@@ -25,6 +25,7 @@ export function mapSeries(instanceId: string, raw: JsonObject): Title {
 	const statistics = readObject(raw.statistics);
 	const fileCount = readNumber(statistics.episodeFileCount);
 	const monitored = readBoolean(raw.monitored);
+	const isIncomplete = readNumber(statistics.episodeCount) > fileCount;
 	return {
 		instanceId,
 		remoteId: readNumber(raw.id),
@@ -36,7 +37,8 @@ export function mapSeries(instanceId: string, raw: JsonObject): Title {
 		poster: getCoverPath(COVER_DIRECTORY, raw, "poster", "poster-500"),
 		monitored,
 		hasFile: fileCount > 0,
-		isMissing: monitored && readNumber(statistics.episodeCount) > fileCount,
+		isIncomplete,
+		isMissing: monitored && isIncomplete,
 		sizeBytes: readNumber(statistics.sizeOnDisk),
 		addedAt: readString(raw.added),
 	};

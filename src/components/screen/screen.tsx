@@ -12,6 +12,8 @@ import { RefreshContext } from "./use-refresh";
 
 type ScreenProps = HeaderProps &
 	BackgroundProps & {
+		/** Drawn over the tinted background, behind the header and the body. */
+		backdrop?: ReactNode;
 		/** Enables pull to refresh on the screen's `ScreenScroll` or `ScreenList`. */
 		onRefresh?: () => Promise<unknown>;
 		/** Buttons that stay at the bottom, above the keyboard. */
@@ -20,7 +22,15 @@ type ScreenProps = HeaderProps &
 	};
 
 /** The frame of every screen: tinted background, safe areas, header and optional footer. */
-export function Screen({ artwork, tint, onRefresh, footer, children, ...header }: ScreenProps) {
+export function Screen({
+	artwork,
+	tint,
+	backdrop,
+	onRefresh,
+	footer,
+	children,
+	...header
+}: ScreenProps) {
 	const insets = useSafeAreaInsets();
 	const bottomInset = useBottomInset();
 	const isFocused = useIsFocused();
@@ -32,6 +42,7 @@ export function Screen({ artwork, tint, onRefresh, footer, children, ...header }
 	return (
 		<View aria-hidden={!isFocused} style={styles.screen(insets)}>
 			<ScreenBackground artwork={artwork} tint={tint} />
+			{backdrop}
 			<RefreshContext value={onRefresh ? { isRefreshing, startRefresh } : null}>
 				<ScreenHeader {...header} />
 				<BottomInsetContext value={footer ? 0 : bottomInset}>
