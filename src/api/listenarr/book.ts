@@ -12,12 +12,12 @@ import {
 import { getFileName, readPositiveNumber, readYear } from "../servarr/fields";
 import { API_PREFIX } from "./api";
 
+const MAX_CODE_POINT = 0x10ffff;
 const HTML_ENTITIES: Record<string, string> = {
 	"&amp;": "&",
 	"&lt;": "<",
 	"&gt;": ">",
 	"&quot;": '"',
-	"&#39;": "'",
 	"&apos;": "'",
 	"&nbsp;": " ",
 };
@@ -29,13 +29,21 @@ export function readInstant(value: unknown): string {
 	return text === "" || hasZone ? text : `${text}Z`;
 }
 
+function decodeEntity(entity: string): string {
+	// `&#233;` gives "0233" and `&#xe9;` gives "0xe9", both of which `Number` reads.
+	const codePoint = entity.startsWith("&#") ? Number(`0${entity.slice(2, -1)}`) : Number.NaN;
+	return codePoint <= MAX_CODE_POINT
+		? String.fromCodePoint(codePoint)
+		: (HTML_ENTITIES[entity] ?? entity);
+}
+
 /** Descriptions contain simple HTML. The result is only ever shown as text. */
 function readDescription(value: unknown): string {
 	return readString(value)
 		.replace(/<\/p>\s*/gi, "\n\n")
 		.replace(/<br\s*\/?>/gi, "\n")
 		.replace(/<\/?[a-z][^<>]*>/gi, "")
-		.replace(/&#?\w+;/g, (entity) => HTML_ENTITIES[entity] ?? entity)
+		.replace(/&#?\w+;/g, decodeEntity)
 		.trim();
 }
 

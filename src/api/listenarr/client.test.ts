@@ -1,0 +1,108 @@
+import { EMPTY_SECRETS } from "~/models/instance";
+import { addByName, connectManager, overrideFirstRecord } from "../../../dev/testing/managers";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+
+const fakes = setUpFakeStack();
+const connect = () => connectManager(fakes, "listenarr");
+
+test("rejects a wrong key when login is required", async () => {
+	const { client, fake } = connectManager(fakes, "listenarr", {
+		secrets: { ...EMPTY_SECRETS, apiKey: "wrong" },
+	});
+	fake.setLoginRequired(true);
+	await expect(client.getStatus()).rejects.toMatchObject({ kind: "auth_failed" });
+});
+
+test("rejects another application", async () => {
+	fakes.stack.setFault("listenarr", { type: "rewrite", rewrite: () => ({ status: "ok" }) });
+	await expect(connect().client.getStatus()).rejects.toMatchObject({ kind: "wrong_application" });
+});
+
+test("reads an HTML description as text", async () => {
+	const description =
+		"<p>Salt &amp; <b>pepper</b></p> <p>1 &lt; 2<br/>Caf&#233; &#x2014; &quot;open&quot;</p>";
+	fakes.stack.setFault("listenarr", { type: "rewrite", rewrite: () => ({ id: 1, description }) });
+	expect((await connect().client.getTitle(1)).overview).toBe(
+		'Salt & pepper\n\n1 < 2\nCafé — "open"',
+	);
+});
+
+test("loads a third-party cover through the instance", async () => {
+	fakes.stack.setFault(
+		"listenarr",
+		overrideFirstRecord("/library", { asin: "B01", imageUrl: "https://images.example/1.jpg" }),
+	);
+	expect((await connect().client.listTitles())[0]?.poster).toBe("/api/v1/images/B01");
+});
+
+test("an unpublished book is not missing", async () => {
+	expect(await connect().client.getTitle(6)).toMatchObject({
+		monitored: true,
+		hasFile: false,
+		isMissing: false,
+	});
+});
+
+test("converts a search result to the metadata that adding requires", async () => {
+	const { client, getLastBody } = connect();
+	await addByName(client, "An Ocean of Stars");
+	expect(getLastBody()).toMatchObject({
+		destinationRoot: "/data/audiobooks",
+		metadata: {
+			authors: ["Callum Drury"],
+			genres: ["Science Fiction"],
+			isbn: [expect.any(String)],
+			publishedDate: "2025-03-04",
+			publishYear: "2025",
+		},
+	});
+});
+
+test("reports a search that grabbed nothing", async () => {
+	expect(await connect().client.searchNow({ type: "title", titleId: 2 })).toEqual({
+		succeeded: false,
+		message: "No acceptable results found",
+	});
+});
+
+test("reads the library once for many queue polls", async () => {
+	const { client } = connect();
+	await client.listQueueItems();
+	await client.listQueueItems();
+	expect(
+		fakes.stack.listRequests("listenarr").filter(({ path }) => path === "/api/v1/library"),
+	).toHaveLength(1);
+});
+
+test("a retry imports a blocked download", async () => {
+	const { client, fake, getQueueItem } = connect();
+	fake.addDownload({
+		title: "Signal Fires",
+		state: "completed",
+		progress: 1,
+		isImportBlocked: true,
+	});
+	const item = await getQueueItem("Signal Fires");
+	expect(item.problem?.type).toBe("import_blocked");
+	await client.retryImport(item);
+	expect((await client.getTitle(4)).hasFile).toBe(true);
+});
+
+test("fills a history page from behind many records of other events", async () => {
+	const { client, fake } = connect();
+	for (let index = 0; index < 250; index++)
+		await fake.addHistoryEvent({ event: "grabbed", title: "Signal Fires" });
+	const { items } = await client.listHistory({ page: 1, pageSize: 2, events: ["imported"] });
+	expect(items).toMatchObject([{ event: "imported" }, { event: "imported" }]);
+});
+
+test("builds the calendar from the publication dates", async () => {
+	const range = { start: "2022-03-01T00:00:00Z", end: "2022-04-01T00:00:00Z" };
+	expect(await connect().client.listCalendarEntries(range)).toMatchObject([
+		{
+			parentTitle: "Signal Fires",
+			subject: { type: "book", authors: "Callum Drury" },
+			time: { type: "date", date: "2022-03-04" },
+		},
+	]);
+});

@@ -1,0 +1,197 @@
+import { connectManager, overrideFirstRecord } from "../../../dev/testing/managers";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+
+const fakes = setUpFakeStack();
+
+async function getFirstItemWith(fields: object) {
+	fakes.stack.setFault("sonarr", overrideFirstRecord("/queue", fields));
+	return (await connectManager(fakes, "sonarr").client.listQueueItems())[0];
+}
+
+test("a pack of 100 rows is one item with its size counted once", async () => {
+	const { client, fake } = connectManager(fakes, "sonarr");
+	fake.addDownload({ title: "Basalt", partCount: 100, sizeBytes: 90e9 });
+	const items = (await client.listQueueItems()).filter(({ title }) => title?.title === "Basalt");
+	expect(items).toMatchObject([{ sizeBytes: 90e9, parts: { length: 100 } }]);
+});
+
+test("reads every row of a queue of several pages", async () => {
+	const { fake, getQueueItem } = connectManager(fakes, "sonarr");
+	fake.addDownload({ title: "Basalt", partCount: 620 });
+	expect((await getQueueItem("Basalt")).parts).toHaveLength(620);
+});
+
+test("one hash in two clients is two items", async () => {
+	const { client, fake } = connectManager(fakes, "radarr");
+	fake.addDownload({ title: "Low Tide", id: "abc", client: "qbittorrent" });
+	fake.addDownload({ title: "Low Tide", id: "abc", client: "deluge" });
+	const items = (await client.listQueueItems()).filter(({ downloadId }) => downloadId === "ABC");
+	expect(items.map(({ clientLabel }) => clientLabel)).toEqual(["qBittorrent", "Deluge"]);
+});
+
+test.each([
+	["sonarr", "includeUnknownSeriesItems"],
+	["radarr", "includeUnknownMovieItems"],
+	["lidarr", "includeUnknownArtistItems"],
+] as const)("%s requests unmatched downloads with %s", async (name, flag) => {
+	await connectManager(fakes, name).client.listQueueItems();
+	expect(fakes.stack.listRequests(name)[0]?.path).toContain(`${flag}=true`);
+});
+
+test("lists a download that matches no title", async () => {
+	expect(await getFirstItemWith({ series: undefined, episode: undefined })).toMatchObject({
+		title: null,
+		parts: [],
+	});
+});
+
+test.each([
+	["00:01:40", 1000],
+	["00:01:40.5000000", 1000],
+	["1.03:46:40", 1],
+	["00:00:00", 0],
+	[undefined, 0],
+])("derives the speed from timeleft=%s", async (timeleft, speedBps) => {
+	expect(await getFirstItemWith({ size: 300_000, sizeleft: 100_000, timeleft })).toMatchObject({
+		downloadedBytes: 200_000,
+		speedBps,
+	});
+});
+
+test.each([
+	[{ status: "completed", trackedDownloadState: "importBlocked" }, "import_blocked"],
+	[{ status: "completed", trackedDownloadState: "importFailed" }, "import_blocked"],
+	[
+		{
+			status: "completed",
+			trackedDownloadState: "importPending",
+			trackedDownloadStatus: "warning",
+		},
+		"import_blocked",
+	],
+	[{ status: "completed", trackedDownloadState: "importPending" }, undefined],
+	[{ status: "failed" }, "failed"],
+	[{ status: "warning", errorMessage: "The download is stalled with no connections" }, "stalled"],
+	[{ status: "warning", errorMessage: "Disk is full" }, "warning"],
+	[{ status: "downloadClientUnavailable" }, "client_unavailable"],
+])("maps %j to the problem %s", async (fields, type) => {
+	expect((await getFirstItemWith(fields))?.problem?.type).toBe(type);
+});
+
+test("lists each explanation of a problem once, without file names", async () => {
+	const statusMessages = [
+		{ title: "Some episodes were not imported", messages: [] },
+		{ title: "first.mkv", messages: ["Sample"] },
+		{ title: "second.mkv", messages: ["Sample"] },
+	];
+	const item = await getFirstItemWith({ trackedDownloadStatus: "warning", statusMessages });
+	expect(item?.problem?.messages).toEqual(["Some episodes were not imported", "Sample"]);
+});
+
+test("a delayed release has no download id", async () => {
+	expect(await getFirstItemWith({ status: "delay", downloadId: undefined })).toMatchObject({
+		stage: "delayed",
+		downloadId: null,
+	});
+});
+
+test("sends a delayed release to the client by its row id", async () => {
+	const { client, getQueueItem } = connectManager(fakes, "sonarr");
+	const item = await getQueueItem("Night Signal");
+	fakes.stack.setFault("sonarr", { type: "status", status: 200 });
+	await client.grabQueueItem(item);
+	expect(fakes.stack.listRequests("sonarr").at(-1)).toMatchObject({
+		method: "POST",
+		path: `/api/v3/queue/grab/${item.id}`,
+	});
+});
+
+test.each([
+	["none", 0, false],
+	["blocklist", 1, false],
+	["blocklist_and_search", 1, true],
+] as const)("removes with blocklist=%s", async (blocklist, blockedCount, hasReplacement) => {
+	const { client, fake, getQueueItem } = connectManager(fakes, "radarr");
+	await client.removeQueueItem(await getQueueItem("Whiteout"), {
+		removeFromClient: true,
+		blocklist,
+	});
+	expect(fake.activity.blocklist.size).toBe(blockedCount);
+	expect((await client.listQueueItems()).some(({ title }) => title?.title === "Whiteout")).toBe(
+		hasReplacement,
+	);
+});
+
+test("retries an import by refreshing the monitored downloads", async () => {
+	const { client, getQueueItem, getLastBody } = connectManager(fakes, "radarr");
+	await client.retryImport(await getQueueItem("Salt & Ember"));
+	expect(getLastBody()).toEqual({ name: "RefreshMonitoredDownloads" });
+});
+
+describe("manual import", () => {
+	async function openBlockedImport() {
+		const fixture = connectManager(fakes, "radarr");
+		const item = await fixture.getQueueItem("Salt & Ember");
+		return { ...fixture, item, candidates: await fixture.client.listImportCandidates(item) };
+	}
+
+	test("lists a matched and an unmatched file", async () => {
+		expect((await openBlockedImport()).candidates).toMatchObject([
+			{ match: { title: "Salt & Ember" }, quality: "Bluray-1080p", rejections: [] },
+			{ name: "a7f3c91e.mkv", match: null, rejections: ["Unknown movie"] },
+		]);
+	});
+
+	test("sends only the matched file, with its quality as received", async () => {
+		const { client, item, candidates, getLastBody } = await openBlockedImport();
+		await client.importFiles(item, candidates);
+		expect(getLastBody()).toMatchObject({
+			name: "ManualImport",
+			files: [
+				{
+					path: candidates[0]?.path,
+					movieId: 4,
+					downloadId: item.downloadId,
+					quality: { revision: { version: 1 } },
+					languages: [{ id: 1 }],
+				},
+			],
+		});
+	});
+
+	test("resolves the blocked download", async () => {
+		const { client, item, candidates, getQueueItem } = await openBlockedImport();
+		expect(await client.importFiles(item, candidates)).toMatchObject({ succeeded: true });
+		await expect(getQueueItem("Salt & Ember")).rejects.toThrow("no item");
+	});
+
+	test("sends no command when no file is matched", async () => {
+		const { client, fake, item, candidates } = await openBlockedImport();
+		expect(await client.importFiles(item, candidates.slice(1))).toMatchObject({ succeeded: false });
+		expect(fake.commands).toEqual([]);
+	});
+
+	test("sends the episode ids of each file to Sonarr", async () => {
+		const { client, getQueueItem, getLastBody } = connectManager(fakes, "sonarr");
+		const item = await getQueueItem("Northbound");
+		await client.importFiles(item, await client.listImportCandidates(item));
+		expect(getLastBody()).toMatchObject({
+			files: item.parts.map(({ id }) => ({ seriesId: 2, episodeIds: [id] })),
+		});
+	});
+
+	test("sends the release of the corrected album to Lidarr", async () => {
+		const { client, getQueueItem, getLastBody } = connectManager(fakes, "lidarr");
+		const item = await getQueueItem("Velvet Atlas");
+		const parts = [{ id: 101, seasonNumber: null, episodeNumber: null, title: null }];
+		const match = { titleId: 1, title: "Velvet Atlas", groupId: 1, parts };
+		const candidates = (await client.listImportCandidates(item)).slice(0, 1);
+		await client.importFiles(
+			item,
+			candidates.map((candidate) => ({ ...candidate, match })),
+		);
+		expect(getLastBody()).toMatchObject({
+			files: [{ artistId: 1, albumId: 1, albumReleaseId: 100, trackIds: [101] }],
+		});
+	});
+});

@@ -1,0 +1,87 @@
+import { connectManager } from "../../../dev/testing/managers";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+
+const fakes = setUpFakeStack();
+
+test.each(["radarr", "lidarr"] as const)(
+	"names %s when its address is entered as Sonarr",
+	async (actual) => {
+		const { client } = connectManager(fakes, "sonarr", fakes.createConnection(actual));
+		await expect(client.getStatus()).rejects.toMatchObject({
+			failure: { kind: "wrong_application", detectedType: actual },
+		});
+	},
+);
+
+test("reports a host that is not in Allowed Hosts", async () => {
+	const body = "<!DOCTYPE HTML><HTML><BODY><h2>Bad Request - Invalid Hostname</h2></BODY></HTML>";
+	fakes.stack.setFault("sonarr", { type: "status", status: 400, body });
+	await expect(connectManager(fakes, "sonarr").client.getStatus()).rejects.toMatchObject({
+		kind: "host_not_allowed",
+	});
+});
+
+test.each([
+	[
+		"a validation array",
+		[{ errorMessage: "Path is invalid" }, { errorMessage: "Path is in use" }],
+		"Path is invalid\nPath is in use",
+	],
+	["a binding error", { title: "Invalid", errors: { "$.year": ["Not a number"] } }, "Not a number"],
+	[
+		"an exception",
+		{ message: "Database is locked", description: "at Stack.Trace()" },
+		"Database is locked",
+	],
+])("reads the message of %s", async (_label, body, serverMessage) => {
+	fakes.stack.setFault("sonarr", { type: "status", status: 400, body: JSON.stringify(body) });
+	await expect(
+		connectManager(fakes, "sonarr").client.setMonitored([1], true),
+	).rejects.toMatchObject({ failure: { serverMessage } });
+});
+
+test("lists health issues", async () => {
+	expect(await connectManager(fakes, "radarr").client.listHealthIssues()).toMatchObject([
+		{ instanceId: "radarr", source: "IndexerStatusCheck", severity: "warning" },
+	]);
+});
+
+test("reports a failed command with its message", async () => {
+	const rewrite = () => ({ id: 1, status: "failed", message: "No indexers available" });
+	fakes.stack.setFault("radarr", { type: "rewrite", match: "/command/", rewrite });
+	expect(
+		await connectManager(fakes, "radarr").client.searchNow({ type: "title", titleId: 1 }),
+	).toEqual({
+		succeeded: false,
+		message: "No indexers available",
+	});
+});
+
+test("stops polling a running command when the signal aborts", async () => {
+	const controller = new AbortController();
+	const rewrite = () => {
+		controller.abort();
+		return { id: 1, status: "started" };
+	};
+	fakes.stack.setFault("radarr", { type: "rewrite", match: "/command/", rewrite });
+	const { client } = connectManager(fakes, "radarr");
+	await expect(
+		client.searchNow({ type: "title", titleId: 1 }, controller.signal),
+	).rejects.toMatchObject({ kind: "cancelled" });
+});
+
+test.each([
+	["sonarr", "MissingEpisodeSearch"],
+	["radarr", "MissingMoviesSearch"],
+	["lidarr", "MissingAlbumSearch"],
+] as const)("%s searches for everything missing with %s", async (name, commandName) => {
+	const { client, getLastBody } = connectManager(fakes, name);
+	await client.searchAllMissing();
+	expect(getLastBody()).toEqual({ name: commandName });
+});
+
+test("starts an RSS sync", async () => {
+	const { client, getLastBody } = connectManager(fakes, "sonarr");
+	await client.syncRss();
+	expect(getLastBody()).toEqual({ name: "RssSync" });
+});

@@ -1,0 +1,142 @@
+import { addByName, connectManager } from "../../../dev/testing/managers";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+
+const fakes = setUpFakeStack();
+const connect = () => connectManager(fakes, "sonarr");
+
+test("lists the seasons newest first, with their file counts", async () => {
+	expect((await connect().client.getTitle(2)).groups).toMatchObject([
+		{ kind: "season", id: 2, fileCount: 2, partCount: 10 },
+		{ kind: "season", id: 1, fileCount: 0, partCount: 10 },
+	]);
+});
+
+test("lists the episodes of one season with their files", async () => {
+	expect((await connect().client.listParts(1, 2)).slice(5, 7)).toMatchObject([
+		{
+			number: "6",
+			title: "Skip Zone",
+			file: { quality: "WEBDL-1080p", name: "Night Signal - S02E06 - Skip Zone.mkv" },
+		},
+		{ number: "7", title: "Carrier Wave", file: null },
+	]);
+});
+
+test("unmonitors the episodes of one season only", async () => {
+	const { client, fake } = connect();
+	await client.setGroupMonitored(1, 1, false);
+	const { items } = fake.library.getByName("Night Signal");
+	expect(items.filter(({ monitored }) => !monitored)).toEqual(
+		items.filter(({ seasonNumber }) => seasonNumber === 1),
+	);
+});
+
+test("does not report an unknown season as changed", async () => {
+	await expect(connect().client.setGroupMonitored(1, 9, false)).rejects.toMatchObject({
+		kind: "not_found",
+	});
+});
+
+test("unmonitors one episode", async () => {
+	const { client } = connect();
+	await client.setPartMonitored(3, false);
+	expect((await client.listParts(1, 1)).filter(({ monitored }) => !monitored)).toMatchObject([
+		{ id: 3 },
+	]);
+});
+
+test("replaces the tags", async () => {
+	const { client } = connect();
+	await client.editTitle(1, { qualityProfileId: 2, tagIds: [3] });
+	expect((await client.getTitle(1)).tagIds).toEqual([3]);
+});
+
+test.each([
+	[
+		{ type: "title", titleId: 1 },
+		{ name: "SeriesSearch", seriesId: 1 },
+	],
+	[
+		{ type: "group", titleId: 1, groupId: 0 },
+		{ name: "SeasonSearch", seriesId: 1, seasonNumber: 0 },
+	],
+	[
+		{ type: "part", titleId: 1, partId: 3 },
+		{ name: "EpisodeSearch", episodeIds: [3] },
+	],
+] as const)("searches for %j", async (scope, command) => {
+	const { client, getLastBody } = connect();
+	await client.searchNow(scope);
+	expect(getLastBody()).toEqual(command);
+});
+
+test("queues one search per series", async () => {
+	const { client, fake } = connect();
+	await client.queueSearch([1, 2]);
+	expect(fake.commands.map(({ body }) => body.seriesId)).toEqual([1, 2]);
+});
+
+test("has no release search for a whole series", () => {
+	expect(connect().client.canListReleases({ type: "title", titleId: 1 })).toBe(false);
+});
+
+test("lists releases with their rejections and without their download URL", async () => {
+	const releases = await connect().client.listReleases({ type: "part", titleId: 1, partId: 3 });
+	expect(releases[3]).toMatchObject({
+		title: "Night.Signal.S01E03.WEBDL.2160p-ORBIT",
+		protocol: "usenet",
+		quality: "WEBDL-2160p",
+		seederCount: null,
+		rejections: ["Quality is not wanted in profile"],
+	});
+	expect(JSON.stringify(releases)).not.toContain("indexer-secret");
+});
+
+test("finds a series by its TVDB id", async () => {
+	const { client, fake } = connect();
+	const { externalId } = fake.library.getByName("Basalt").catalog;
+	expect(await client.lookupByExternalId(externalId)).toMatchObject({ title: "Basalt" });
+});
+
+test("adds a series to Sonarr 3 with its language profile", async () => {
+	fakes.stack.reset({ versions: { sonarr: "3.0.9.1549" } });
+	const { client, getLastBody } = connect();
+	await addByName(client, "Ocean Avenue");
+	expect(getLastBody()).toMatchObject({
+		languageProfileId: 1,
+		seasonFolder: true,
+		addOptions: { monitor: "all" },
+	});
+});
+
+test("a calendar episode keeps its UTC instant", async () => {
+	const { client, fake } = connect();
+	fake.addEpisode({ title: "Northbound", name: "Whistle Stop", airsAt: "2099-01-31T23:30:00Z" });
+	const entries = await client.listCalendarEntries({
+		start: "2099-02-01T00:00:00+02:00",
+		end: "2099-03-01T00:00:00+02:00",
+	});
+	expect(entries).toMatchObject([
+		{
+			titleId: 2,
+			parentTitle: "Northbound",
+			subject: { type: "episode", seasonNumber: 2, episodeNumber: 11, title: "Whistle Stop" },
+			time: { type: "instant", at: "2099-01-31T23:30:00Z" },
+			hasFile: false,
+		},
+	]);
+});
+
+test("a pack has one history record per episode, with one download id", async () => {
+	const { client, fake } = connect();
+	await fake.addHistoryEvent({
+		event: "imported",
+		title: "Basalt",
+		partCount: 3,
+		downloadId: "pack",
+	});
+	const { items } = await client.listHistory({ page: 1, pageSize: 3, events: ["imported"] });
+	expect(items).toMatchObject(
+		[3, 2, 1].map((episodeNumber) => ({ downloadId: "pack", part: { episodeNumber } })),
+	);
+});
