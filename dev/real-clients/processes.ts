@@ -1,0 +1,66 @@
+import { type ChildProcess, spawn } from "node:child_process";
+import { once } from "node:events";
+import { existsSync, mkdirSync, writeFileSync } from "node:fs";
+import { createServer } from "node:http";
+import { connect } from "node:net";
+import { delimiter, dirname, join } from "node:path";
+import { closeServer, listen } from "../fake-servers/listen";
+import { waitUntil } from "../testing/wait-until";
+
+export const LOOPBACK_ADDRESS = "127.0.0.1";
+
+const START_TIMEOUT_MS = 60_000;
+
+export type Command = {
+	program: string;
+	args: string[];
+	/** The process is ready when this port accepts connections. */
+	port: number;
+};
+
+export function isInstalled(program: string): boolean {
+	const directories = process.env.PATH?.split(delimiter) ?? [];
+	return directories.some((directory) => existsSync(join(directory, program)));
+}
+
+export async function findFreePort(): Promise<number> {
+	const server = createServer();
+	const port = await listen(server, LOOPBACK_ADDRESS, 0);
+	await closeServer(server);
+	return port;
+}
+
+export function writeFile(path: string, content: string | Uint8Array): void {
+	mkdirSync(dirname(path), { recursive: true });
+	writeFileSync(path, content);
+}
+
+async function connectOnce(port: number): Promise<void> {
+	const socket = connect(port, LOOPBACK_ADDRESS);
+	await once(socket, "connect").finally(() => socket.destroy());
+}
+
+/** Processes that start in order, with `homeDirectory` as their only writable location. */
+export class ProcessGroup {
+	private children: ChildProcess[] = [];
+
+	constructor(
+		private readonly homeDirectory: string,
+		private readonly commands: Command[],
+	) {}
+
+	async start(): Promise<void> {
+		const env = { ...process.env, HOME: this.homeDirectory, LANG: "C.UTF-8" };
+		for (const { program, args, port } of this.commands) {
+			this.children.unshift(spawn(program, args, { env, stdio: "ignore" }));
+			await waitUntil(() => connectOnce(port), START_TIMEOUT_MS);
+		}
+	}
+
+	async stop(): Promise<void> {
+		const running = this.children.filter((child) => child.exitCode === null && !child.signalCode);
+		this.children = [];
+		for (const child of running) child.kill("SIGTERM");
+		await Promise.all(running.map((child) => once(child, "exit")));
+	}
+}

@@ -1,0 +1,75 @@
+import { NZBGET_ADD_LOGIN } from "../../../dev/fake-servers/nzbget/server";
+import { connectFakeClient, countRequests } from "../../../dev/testing/fake-download-client";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+import { mapHealthIssues, mapHistoryEntry, mapTransfer, readInt64 } from "./mappers";
+
+const fakes = setUpFakeStack();
+
+const connect = () => connectFakeClient(fakes, "nzbget");
+const addJob = () => fakes.stack.downloads.add({ client: "nzbget", name: "job", sizeBytes: 9e9 });
+
+test("rejects an account that may only add", async () => {
+	const client = connectFakeClient(fakes, "nzbget", NZBGET_ADD_LOGIN);
+	await expect(client.getStatus()).rejects.toMatchObject({ kind: "auth_failed" });
+});
+
+test("leaves the Authorization header to a proxy's credentials", async () => {
+	await connectFakeClient(fakes, "nzbget", {
+		basicAuth: { username: "a", password: "b" },
+	}).getStatus();
+	expect(fakes.stack.listRequests("nzbget")[0]?.headers.authorization).toBe("Basic YTpi");
+});
+
+test("does not repeat the history call while no job ends", async () => {
+	const client = connect();
+	await client.listDownloads();
+	await client.listDownloads();
+	expect(countRequests(fakes, "nzbget", '"history"')).toBe(1);
+});
+
+test("follows a job from the queue to the history", async () => {
+	const job = addJob();
+	const client = connect();
+	await client.listDownloads();
+	job.state = "completed";
+	const { downloads } = await client.listDownloads();
+	expect(downloads.find(({ name }) => name === "job")?.state).toBe("completed");
+});
+
+test("deletes no files of a job that failed after the user chose to keep them", async () => {
+	const job = addJob();
+	const client = connect();
+	const { downloads } = await client.listDownloads();
+	job.state = "failed";
+	await client.removeDownloads([downloads.find(({ name }) => name === "job")?.id as string], {
+		deleteData: false,
+	});
+	expect(fakes.stack.downloads.removals).toEqual([]);
+});
+
+test.each([
+	[2, 410_065_408, 9_000_000_000],
+	[0, -1_294_967_296, 3_000_000_000],
+])("joins the words %d and %d", (high, low, expected) => {
+	expect(readInt64({ SizeHi: high, SizeLo: low }, "Size")).toBe(expected);
+});
+
+test("reads the free space of a missing directory as unknown", () => {
+	expect(
+		mapTransfer({ FreeDiskSpaceHi: 4_294_967_295, FreeDiskSpaceLo: 4_294_967_295 }).freeBytes,
+	).toBeNull();
+});
+
+test.each([
+	[{ Status: "SUCCESS/ALL", DeleteStatus: "NONE" }, "never"],
+	[{ Status: "FAILURE/MOVE", DeleteStatus: "NONE" }, "never"],
+	[{ Status: "FAILURE/HEALTH", DeleteStatus: "HEALTH" }, "always"],
+	[{ Status: "WARNING/PASSWORD", DeleteStatus: "NONE", UnpackStatus: "PASSWORD" }, "always"],
+])("says that removing %j deletes files: %s", (entry, dataRemoval) => {
+	expect(mapHistoryEntry("id", entry).dataRemoval).toBe(dataRemoval);
+});
+
+test("reports a reached quota and inactive news servers as health issues", () => {
+	const issues = mapHealthIssues("id", { QuotaReached: true, NewsServers: [{ Active: false }] });
+	expect(issues.map(({ source }) => source)).toEqual(["Quota", "NewsServers"]);
+});

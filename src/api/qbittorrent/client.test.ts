@@ -1,0 +1,156 @@
+import type { InstanceSecrets } from "~/models/instance";
+import type { Transport } from "~/platform/transport/types";
+import type { FakeDownloadClient } from "../../../dev/fake-servers/download-seeds";
+import { connectFakeClient, countRequests } from "../../../dev/testing/fake-download-client";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+
+const fakes = setUpFakeStack();
+
+const connect = (secrets?: Partial<InstanceSecrets>) =>
+	connectFakeClient(fakes, "qbittorrent", secrets);
+const countLogins = () => countRequests(fakes, "qbittorrent", "auth/login");
+const listSyncPaths = () =>
+	fakes.stack
+		.listRequests("qbittorrent")
+		.map(({ path }) => path)
+		.filter((path) => path.includes("maindata"));
+
+/** Imitates a browser's cookie store, which all clients of one page share. */
+function createBrowserTransport(): Transport {
+	let cookie = "";
+	return {
+		isBrowser: true,
+		async send({ url, method, headers, body, browserCredentials }) {
+			if (browserCredentials === "omit") return fetch(url, { method, headers, body });
+			const response = await fetch(url, { method, body, headers: { ...headers, cookie } });
+			cookie = response.headers.get("set-cookie")?.split(";")[0] ?? cookie;
+			return response;
+		},
+	};
+}
+
+test("shares one login between requests that find the session expired", async () => {
+	const client = connect();
+	await client.getStatus();
+	fakes.stack.getService<FakeDownloadClient>("qbittorrent").restart();
+	await Promise.all([client.getStatus(), client.listDownloads(), client.listCategories()]);
+	expect(countLogins()).toBe(2);
+});
+
+test("sends a wrong password once for concurrent requests", async () => {
+	const client = connect({ password: "wrong" });
+	await Promise.allSettled([client.getStatus(), client.listDownloads(), client.listCategories()]);
+	expect(countLogins()).toBe(1);
+});
+
+test("spends no login attempt on empty credentials", async () => {
+	await expect(connect({ username: "", password: "" }).getStatus()).rejects.toMatchObject({
+		kind: "auth_failed",
+	});
+	expect(countLogins()).toBe(0);
+});
+
+test("reports a ban", async () => {
+	await Promise.allSettled([1, 2, 3, 4, 5].map(() => connect({ password: "wrong" }).getStatus()));
+	await expect(connect().getStatus()).rejects.toMatchObject({ kind: "address_banned" });
+});
+
+test("sends a password with reserved characters intact", async () => {
+	fakes.stack.reset({ secrets: { qbittorrent: { password: " a&b=c+%é " } } });
+	await expect(connect().getStatus()).resolves.toEqual({ version: "5.1.0" });
+});
+
+test("keeps a separate session in each client object", async () => {
+	await connect().getStatus();
+	await expect(connect({ password: "wrong" }).getStatus()).rejects.toMatchObject({
+		kind: "auth_failed",
+	});
+});
+
+test("rejects a wrong password in a browser that holds a valid cookie", async () => {
+	const transport = createBrowserTransport();
+	await connectFakeClient(fakes, "qbittorrent", {}, { transport }).getStatus();
+	const client = connectFakeClient(fakes, "qbittorrent", { password: "wrong" }, { transport });
+	await expect(client.getStatus()).rejects.toMatchObject({ kind: "auth_failed" });
+});
+
+describe("with an API key", () => {
+	beforeEach(() =>
+		fakes.stack.reset({
+			versions: { qbittorrent: "5.2.0" },
+			secrets: { qbittorrent: { apiKey: "qbt_key" } },
+		}),
+	);
+
+	test("needs no login", async () => {
+		await connect().listDownloads();
+		expect(countLogins()).toBe(0);
+	});
+
+	test("rejects a wrong key", async () => {
+		await expect(connect({ apiKey: "qbt_wrong" }).getStatus()).rejects.toMatchObject({
+			kind: "auth_failed",
+		});
+	});
+});
+
+test("reports the Host check", async () => {
+	fakes.stack.setFault("qbittorrent", { type: "status", status: 401, body: "Unauthorized" });
+	await expect(connect().getStatus()).rejects.toMatchObject({ kind: "host_not_allowed" });
+});
+
+test("continues the delta sync across a status check", async () => {
+	const client = connect();
+	await client.listDownloads();
+	await client.getStatus();
+	await client.listDownloads();
+	expect(listSyncPaths().at(-1)).toBe("/api/v2/sync/maindata?rid=1");
+});
+
+test("keeps the fields that a delta omits", async () => {
+	const torrent = fakes.stack.downloads.add({
+		client: "qbittorrent",
+		name: "delta",
+		sizeBytes: 9e9,
+	});
+	const client = connect();
+	await client.listDownloads();
+	torrent.state = "paused";
+	const { downloads } = await client.listDownloads();
+	expect(downloads.find(({ id }) => id === torrent.id)).toMatchObject({
+		name: "delta",
+		sizeBytes: 9e9,
+		state: "paused",
+	});
+});
+
+test("has no global pause before 5.3", async () => {
+	expect((await connect().listDownloads()).transfer.isPaused).toBeNull();
+});
+
+test("shows running torrents as paused while the 5.3 session is paused", async () => {
+	fakes.stack.reset({ versions: { qbittorrent: "5.3.0" } });
+	const client = connect();
+	await client.setClientPaused?.(true);
+	const { downloads, transfer } = await client.listDownloads();
+	expect(transfer.isPaused).toBe(true);
+	expect(downloads.filter(({ state }) => state === "downloading")).toEqual([]);
+});
+
+test("reads the cause of an error from the log", async () => {
+	const errorMessage = "No space left on device";
+	const { id } = fakes.stack.downloads.add({
+		client: "qbittorrent",
+		name: "full",
+		sizeBytes: 9e9,
+		state: "failed",
+		errorMessage,
+	});
+	expect(await connect().getDownloadDetail(id)).toMatchObject({ errorMessage });
+});
+
+test("reports a lost network interface as a health issue", async () => {
+	const rewrite = () => ({ connection_status: "disconnected" });
+	fakes.stack.setFault("qbittorrent", { type: "rewrite", rewrite, match: "transfer/info" });
+	expect(await connect().listHealthIssues?.()).toMatchObject([{ severity: "error" }]);
+});

@@ -1,0 +1,96 @@
+import type { FakeDownloadClient } from "../../../dev/fake-servers/download-seeds";
+import {
+	advanceClock,
+	connectFakeClient,
+	countRequests,
+} from "../../../dev/testing/fake-download-client";
+import { setUpFakeStack } from "../../../dev/testing/node-stack";
+import { mapTorrent } from "./mappers";
+
+const fakes = setUpFakeStack();
+
+const connect = () => connectFakeClient(fakes, "transmission");
+const countActivePolls = () => countRequests(fakes, "transmission", "recently-active");
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each(["", "/transmission", "/transmission/rpc"])(
+	"accepts an address that ends in %j",
+	async (path) => {
+		const baseUrl = fakes.stack.getDirectUrl("transmission") + path;
+		const client = connectFakeClient(fakes, "transmission", {}, { baseUrl });
+		await expect(client.getStatus()).resolves.toEqual({ version: "4.0.6" });
+	},
+);
+
+test("polls only recently active torrents after the first read", async () => {
+	const client = connect();
+	await client.listDownloads();
+	await client.listDownloads();
+	expect(countActivePolls()).toBe(1);
+});
+
+test("reads the whole list after a gap longer than the activity window", async () => {
+	const client = connect();
+	await client.listDownloads();
+	advanceClock(61_000);
+	await client.listDownloads();
+	expect(countActivePolls()).toBe(0);
+});
+
+test("lists each torrent once after a restart reassigns the numeric ids", async () => {
+	const client = connect();
+	await client.listDownloads();
+	fakes.stack.getService<FakeDownloadClient>("transmission").restart();
+	fakes.stack.downloads.add({ client: "transmission", name: "new", sizeBytes: 9e9 });
+	const { downloads } = await client.listDownloads();
+	expect(downloads.map(({ id }) => id)).toEqual(
+		fakes.stack.downloads.list("transmission").map(({ id }) => id),
+	);
+});
+
+test("shows its own category change on an idle torrent", async () => {
+	const { id } = fakes.stack.downloads.add({
+		client: "transmission",
+		name: "idle",
+		sizeBytes: 9e9,
+		state: "paused",
+		addedAt: 1,
+	});
+	const client = connect();
+	await client.listDownloads();
+	await client.setCategory(id, "tv");
+	expect((await client.listDownloads()).downloads.find((row) => row.id === id)?.category).toBe(
+		"tv",
+	);
+});
+
+test("limits the alternative speed while that mode is on", async () => {
+	const client = connect();
+	await client.setAlternativeSpeed?.(true);
+	await client.setSpeedLimit(3_000_000);
+	expect((await client.listDownloads()).transfer).toMatchObject({
+		isAlternativeSpeedOn: true,
+		speedLimitBps: 3_000_000,
+	});
+});
+
+test.each([
+	[403, "<h1>403: Forbidden</h1><p>Unauthorized IP Address.</p>", "host_not_allowed"],
+	[421, "<h1>421: Misdirected Request</h1>", "host_not_allowed"],
+	[403, "<h1>403: Forbidden</h1><p>Too many unsuccessful login attempts.</p>", "address_banned"],
+])("reports %d %s as %s", async (status, body, kind) => {
+	// Node's fetch handles a 421 itself, so the response comes from the transport.
+	const transport = { isBrowser: false, send: async () => new Response(body, { status }) };
+	const client = connectFakeClient(fakes, "transmission", {}, { transport });
+	await expect(client.getStatus()).rejects.toMatchObject({ kind });
+});
+
+test("does not take a stopped magnet without metadata for complete", () => {
+	const torrent = { status: 0, percentDone: 1, sizeWhenDone: 0, leftUntilDone: 0 };
+	expect(mapTorrent("id", torrent)).toMatchObject({ state: "paused", progress: 0 });
+});
+
+test("reports no speed for a stopped torrent whose rate is still decaying", () => {
+	expect(mapTorrent("id", { status: 0, rateDownload: 5_000 }).speedBps).toBe(0);
+});
