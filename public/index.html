@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="%LANG_ISO_CODE%">
+<html lang="en">
 	<head>
 		<meta charset="utf-8" />
 		<meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />

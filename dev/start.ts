@@ -1,0 +1,65 @@
+/** `npm run dev`: the fake stack, the server and Expo. With `--lan` a phone on the same network can reach them. */
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { networkInterfaces } from "node:os";
+import { parseArgs } from "node:util";
+import { type Backend, startBackend } from "./backend/backend";
+import { getDatabaseUrl } from "./backend/database";
+import { FakeStack } from "./fake-servers/stack";
+import { EXPO_PORT, PROXY_PORT } from "./ports";
+import { FAKE_INSTANCE_NAMES, TEST_LOGINS } from "./test-logins";
+
+function findLanAddress(): string {
+	const addresses = Object.values(networkInterfaces()).flat();
+	const address = addresses.find((entry) => entry?.family === "IPv4" && !entry.internal)?.address;
+	if (!address) throw new Error("--lan needs a network interface with an IPv4 address");
+	return address;
+}
+
+async function startStack(isLan: boolean): Promise<FakeStack> {
+	const stack = await FakeStack.start({ port: PROXY_PORT, host: isLan ? "0.0.0.0" : undefined });
+	stack.proxy.appTarget = `http://localhost:${EXPO_PORT}`;
+	if (isLan) stack.url = `http://${findLanAddress()}:${PROXY_PORT}`;
+	return stack;
+}
+
+/** Everything except accounts and Pro works without the server, so a failure is only reported. */
+async function tryStartBackend(stack: FakeStack): Promise<Backend | null> {
+	try {
+		const publicUrl = `http://127.0.0.1:${PROXY_PORT}/backend`;
+		const backend = await startBackend({ publicUrl, proxy: stack.proxy, databaseUrl: getDatabaseUrl() });
+		backend.mail.on("mail", ({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`));
+		return backend;
+	} catch (error) {
+		console.warn(`${(error as Error).message}\nThe app runs without accounts and Pro.\n`);
+		return null;
+	}
+}
+
+function printAddresses(stack: FakeStack, hasBackend: boolean): void {
+	for (const fakeName of FAKE_INSTANCE_NAMES) {
+		const { name, secrets } = TEST_LOGINS[fakeName];
+		const login = secrets.apiKey || [secrets.username, secrets.password].filter(Boolean).join(" / ");
+		console.log(`  ${name.padEnd(14)}${stack.getUrl(fakeName).padEnd(40)}${login}`);
+	}
+	if (hasBackend) console.log(`\n  Server        ${stack.url}/backend/health\n  Mail inbox    ${stack.url}/mail/`);
+	console.log(`\n  Open the app at ${stack.url}. The purple handle at its right edge connects all fakes.\n`);
+}
+
+async function main(): Promise<void> {
+	const { lan: isLan } = parseArgs({ options: { lan: { type: "boolean", default: false } } }).values;
+	const stack = await startStack(isLan);
+	const backend = await tryStartBackend(stack);
+	printAddresses(stack, backend !== null);
+
+	const expoArguments = ["start", "--dev-client", "--port", String(EXPO_PORT), isLan ? "--lan" : "--localhost"];
+	const expo = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], { cwd: __dirname, stdio: "inherit" });
+	for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => expo.kill(signal));
+
+	const [exitCode] = await once(expo, "exit");
+	await backend?.stop();
+	await stack.stop();
+	process.exit(exitCode ?? 0);
+}
+
+main();

@@ -1,0 +1,47 @@
+import dayjs from "dayjs";
+import { addDays, type Day, type Month } from "~/models/calendar";
+import { t } from "./index";
+
+const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: "short" });
+const longDayFormat = new Intl.DateTimeFormat(undefined, { weekday: "long", day: "numeric", month: "long" });
+const shortDayFormat = new Intl.DateTimeFormat(undefined, { weekday: "short", day: "numeric", month: "short" });
+const monthFormat = new Intl.DateTimeFormat(undefined, { month: "long", year: "numeric" });
+const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: "long" });
+const weekdayInitialFormat = new Intl.DateTimeFormat(undefined, { weekday: "narrow" });
+
+/** `new Date("YYYY-MM-DD")` would be midnight UTC, which is the previous day west of it. */
+function toLocalDate(day: Day): Date {
+	return dayjs(day).toDate();
+}
+
+/** The time of an ISO 8601 instant in the device's time zone. */
+export function formatTime(instant: string): string {
+	return timeFormat.format(new Date(instant));
+}
+
+export function formatLongDay(day: Day): string {
+	return longDayFormat.format(toLocalDate(day));
+}
+
+export function formatShortDay(day: Day): string {
+	return shortDayFormat.format(toLocalDate(day));
+}
+
+export function formatWeekday(day: Day): string {
+	return weekdayFormat.format(toLocalDate(day));
+}
+
+export function formatWeekdayInitial(day: Day): string {
+	return weekdayInitialFormat.format(toLocalDate(day));
+}
+
+export function formatMonth(month: Month): string {
+	return monthFormat.format(toLocalDate(`${month}-01`));
+}
+
+/** "Today", "Tomorrow" or "Yesterday", and null for any other day. */
+export function formatRelativeDay(day: Day, today: Day): string | null {
+	if (day === today) return t("common.day.today");
+	if (day === addDays(today, 1)) return t("common.day.tomorrow");
+	return day === addDays(today, -1) ? t("common.day.yesterday") : null;
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { formatLongDay, formatRelativeDay } from "~/i18n/format-date";
+import { type Day, toDay } from "~/models/calendar";
+import type { CalendarEntry } from "~/models/calendar-entry";
+import { Card } from "~/primitives/card";
+import { Section } from "~/primitives/section";
+import { Text } from "~/primitives/text";
+import { EntryCard, EntryCardSkeleton } from "./entry-card";
+
+type DayAgendaProps = {
+	day: Day;
+	/** Undefined while loading. */
+	entries: CalendarEntry[] | undefined;
+	now: number;
+};
+
+export function DayAgenda({ day, entries, now }: DayAgendaProps) {
+	const { t } = useTranslation();
+	const relativeDay = formatRelativeDay(day, toDay(now));
+	return (
+		<Section title={relativeDay ?? formatLongDay(day)} detail={relativeDay ? formatLongDay(day) : undefined}>
+			<View style={styles.entries}>
+				{entries === undefined && <><EntryCardSkeleton /><EntryCardSkeleton /></>}
+				{entries?.length === 0 && <Card><Text color="secondary" align="center">{t("calendar.emptyDay")}</Text></Card>}
+				{entries?.map((entry) => <EntryCard key={`${entry.instanceId}/${entry.id}`} entry={entry} now={now} />)}
+			</View>
+		</Section>
+	);
+}
+
+const styles = StyleSheet.create({ entries: { gap: 8 } });

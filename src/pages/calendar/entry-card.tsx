@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Poster } from "~/components/poster";
+import { formatTime } from "~/i18n/format-date";
+import { getEntryState } from "~/models/calendar";
+import type { CalendarEntry } from "~/models/calendar-entry";
+import { Card } from "~/primitives/card";
+import { Icon } from "~/primitives/icon";
+import { SuccessIcon, WarningIcon } from "~/primitives/icons";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { describeSubject } from "./entry-text";
+
+const POSTER_WIDTH = 42;
+
+export const STATE_COLORS = { downloaded: "success", missing: "warning", upcoming: "progress" } as const;
+
+export function EntryCard({ entry, now }: { entry: CalendarEntry; now: number }) {
+	const { t } = useTranslation();
+	const state = getEntryState(entry, now);
+	return (
+		<Card onPress={() => router.push(`/title/${entry.instanceId}/${entry.titleId}`)} style={styles.card}>
+			<Poster instanceId={entry.instanceId} location={entry.poster} title={entry.parentTitle} width={POSTER_WIDTH} />
+			<View style={styles.text}>
+				<Text variant="rowTitle" numberOfLines={1}>{entry.parentTitle}</Text>
+				<Text variant="caption" color="secondary" numberOfLines={2}>{describeSubject(entry)}</Text>
+			</View>
+			<View style={styles.trailing}>
+				<Text variant="label" isTabular>{entry.time.type === "instant" ? formatTime(entry.time.at) : t("calendar.allDay")}</Text>
+				{state !== "upcoming" && (
+					<View style={styles.state}>
+						<Icon glyph={state === "downloaded" ? SuccessIcon : WarningIcon} size={14} color={STATE_COLORS[state]} isBold />
+						<Text variant="caption" color={STATE_COLORS[state]}>{t(`calendar.state.${state}`)}</Text>
+					</View>
+				)}
+			</View>
+		</Card>
+	);
+}
+
+export function EntryCardSkeleton() {
+	return (
+		<Card style={styles.card}>
+			<Poster location={null} title={undefined} width={POSTER_WIDTH} />
+			<View style={styles.text}><SkeletonLine variant="rowTitle" width="50%" /><SkeletonLine variant="caption" width="70%" /></View>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexDirection: "row", alignItems: "center", gap: 12, padding: 8, paddingRight: 14 },
+	text: { flex: 1, gap: 2 },
+	trailing: { alignItems: "flex-end", gap: 2 },
+	state: { flexDirection: "row", alignItems: "center", gap: 4 },
+});

@@ -1,0 +1,77 @@
+import { useCalendars } from "expo-localization";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { StyleSheet } from "react-native-unistyles";
+import { formatMonth, formatWeekdayInitial } from "~/i18n/format-date";
+import { addMonths, type Day, listMonthWeeks, toDay, toMonth } from "~/models/calendar";
+import type { CalendarEntry } from "~/models/calendar-entry";
+import { Chip } from "~/primitives/chip";
+import { playSelectionHaptic } from "~/primitives/haptics";
+import { IconButton } from "~/primitives/icon-button";
+import { BackIcon, ChevronRightIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+import { DayCell } from "./day-cell";
+
+const SWIPE_DISTANCE = 24;
+
+/** expo-localization numbers the weekdays from 1, Sunday. */
+const MONDAY = 2;
+
+type MonthGridProps = { selectedDay: Day; entriesByDay: Map<Day, CalendarEntry[]>; now: number; onSelectDay(day: Day): void };
+
+export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: MonthGridProps) {
+	const { t } = useTranslation();
+	const today = toDay(now);
+	const month = toMonth(selectedDay);
+	const weeks = listMonthWeeks(month, (useCalendars()[0].firstWeekday ?? MONDAY) - 1);
+
+	function moveMonth(monthCount: number): void {
+		const nextMonth = addMonths(month, monthCount);
+		playSelectionHaptic();
+		onSelectDay(nextMonth === toMonth(today) ? today : `${nextMonth}-01`);
+	}
+
+	const swipe = Gesture.Pan()
+		.runOnJS(true)
+		.activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+		.failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+		.onEnd(({ translationX }) => moveMonth(translationX < 0 ? 1 : -1));
+
+	return (
+		<View>
+			<View style={styles.header}>
+				<Text variant="section" role="heading" style={styles.title}>{formatMonth(month)}</Text>
+				{selectedDay !== today && <Chip label={t("common.day.today")} onPress={() => onSelectDay(today)} />}
+				<IconButton icon={BackIcon} label={t("calendar.previousMonth")} onPress={() => moveMonth(-1)} />
+				<IconButton icon={ChevronRightIcon} label={t("calendar.nextMonth")} onPress={() => moveMonth(1)} />
+			</View>
+			<View aria-hidden style={styles.week}>
+				{weeks[0]?.map((day) => (
+					<Text key={day} variant="caption" color="secondary" align="center" style={styles.weekday}>{formatWeekdayInitial(day)}</Text>
+				))}
+			</View>
+			<GestureDetector gesture={swipe} touchAction="pan-y">
+				<View role="radiogroup" aria-label={formatMonth(month)} collapsable={false}>
+					{weeks.map((week) => (
+						<View key={week[0]} style={styles.week}>
+							{week.map((day) => (
+								<DayCell
+									key={day} day={day} entries={entriesByDay.get(day) ?? []} now={now}
+									isInMonth={toMonth(day) === month} isSelected={day === selectedDay} onPress={() => onSelectDay(day)}
+								/>
+							))}
+						</View>
+					))}
+				</View>
+			</GestureDetector>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { flexDirection: "row", alignItems: "center", marginRight: -10 },
+	title: { flex: 1 },
+	week: { flexDirection: "row" },
+	weekday: { flex: 1, paddingVertical: 4 },
+});
