@@ -19,3 +19,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 	measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
 	measureItemLayout: () => ({ x: 0, y: 0, width: 120, height: 90 }),
 }));
+
+// Skia draws natively. The chart's labels and its text alternative are ordinary views.
+jest.mock("@shopify/react-native-skia", () => ({
+	Canvas: () => null,
+	Rect: () => null,
+	RoundedRect: () => null,
+}));

@@ -19,7 +19,7 @@ export type DiscoveryTitle = TmdbReference & {
 	title: string;
 	year: number | null;
 	overview: string;
-	/** TMDB image paths, for `getTmdbImageUrl`. */
+	/** Paths on TMDB's image host. */
 	posterPath: string | null;
 	backdropPath: string | null;
 	/** From 0 to 10. Null when nobody has voted. */
@@ -42,14 +42,6 @@ export type DiscoveryDetail = DiscoveryTitle & {
 
 export type TmdbImageSize = "w185" | "w342" | "w500" | "w780" | "w1280";
 
-export function getTmdbImageUrl(
-	imageBaseUrl: string,
-	size: TmdbImageSize,
-	path: string | null,
-): string | null {
-	return path && `${imageBaseUrl}/${size}${path}`;
-}
-
 export function getTmdbKey({ kind, tmdbId }: { kind: string; tmdbId: number | null }): string {
 	return `${kind}:${tmdbId}`;
 }
@@ -63,13 +55,24 @@ export function removeDuplicateTitles(titles: DiscoveryTitle[]): DiscoveryTitle[
 	return [...titlesByKey.values()];
 }
 
-/** Maps `getTmdbKey` to the library entries of that title, one for each instance that has it. */
-export function indexByTmdbKey(titles: Title[]): Map<string, Title[]> {
-	const titlesByKey = new Map<string, Title[]>();
-	for (const title of titles) {
-		if (!title.tmdbId) continue;
-		const key = getTmdbKey(title);
-		titlesByKey.set(key, [...(titlesByKey.get(key) ?? []), title]);
-	}
-	return titlesByKey;
+/** Older versions of Sonarr know a series only by its TVDB id. */
+export function findLibraryEntries(
+	titles: Title[],
+	{ kind, tmdbId, tvdbId }: DiscoveryDetail,
+): Title[] {
+	const externalId = getExternalId({ kind, tmdbId, tvdbId });
+	return titles.filter(
+		(title) =>
+			title.kind === kind &&
+			(title.tmdbId === tmdbId || (externalId !== null && title.externalId === externalId)),
+	);
+}
+
+/** The id by which Radarr or Sonarr adds the title. Null for a series that TVDB does not list. */
+export function getExternalId({
+	kind,
+	tmdbId,
+	tvdbId,
+}: TmdbReference & { tvdbId: number | null }): string | null {
+	return (kind === "movie" ? tmdbId : tvdbId)?.toString() ?? null;
 }

@@ -1,4 +1,5 @@
 import type { TmdbReference } from "./discovery";
+import type { Page } from "./history";
 
 export type RequestStatus =
 	"pending" | "approved" | "declined" | "failed" | "completed" | "unknown";
@@ -78,4 +79,20 @@ export function formatNumberRanges(numbers: number[]): string {
 		else ranges.push({ first: number, last: number });
 	}
 	return ranges.map(({ first, last }) => (first === last ? first : `${first}–${last}`)).join(", ");
+}
+
+/**
+ * Newest first. Requests older than the loaded part of an instance that has more are left out, so
+ * that a further page adds rows only at the end.
+ */
+export function mergeRequests(pages: Page<MediaRequest>[]): MediaRequest[] {
+	const earliestCompleteTime = pages
+		.filter((page) => page.hasMore)
+		.map((page) => page.items.at(-1)?.createdAt ?? "")
+		.sort()
+		.at(-1);
+	return pages
+		.flatMap((page) => page.items)
+		.filter((request) => request.createdAt >= (earliestCompleteTime ?? ""))
+		.sort((left, right) => right.createdAt.localeCompare(left.createdAt));
 }

@@ -63,3 +63,20 @@ export function getLanguageKey({ code, forced, hearingImpaired }: SubtitleLangua
 export function getTargetKey({ titleId, episodeId }: SubtitleTarget): string {
 	return `${titleId}:${episodeId}`;
 }
+
+export type SeasonSubtitles = { seasonNumber: number; items: SubtitleItem[] };
+
+/** The latest season first, and its episodes in order. */
+export function groupBySeason(items: SubtitleItem[]): SeasonSubtitles[] {
+	const getSeasonNumber = (item: SubtitleItem) => item.episode?.seasonNumber ?? 0;
+	return [...new Set(items.map(getSeasonNumber))]
+		.sort((left, right) => right - left)
+		.map((seasonNumber) => ({
+			seasonNumber,
+			items: items
+				.filter((item) => getSeasonNumber(item) === seasonNumber)
+				.sort(
+					(left, right) => (left.episode?.episodeNumber ?? 0) - (right.episode?.episodeNumber ?? 0),
+				),
+		}));
+}

@@ -6,6 +6,12 @@ import { createSecretStore } from "./secret-store";
 import { createSettingsStore } from "./settings-store";
 import { createTransport } from "./transport";
 
+/** Only TMDB's approved file may be shown. The operator saves it as `assets/tmdb-logo.svg` or `.png`. */
+function findTmdbLogo(): number | undefined {
+	const assets = require.context("../../assets", false, /tmdb-logo\.(svg|png)$/);
+	return assets.keys().map((key) => assets(key))[0];
+}
+
 export function createDependencies(): AppDependencies {
 	return {
 		transport: createTransport(),
@@ -19,6 +25,7 @@ export function createDependencies(): AppDependencies {
 			apiUrl: "https://api.themoviedb.org/3",
 			imageUrl: "https://image.tmdb.org/t/p",
 			token: process.env.EXPO_PUBLIC_TMDB_TOKEN || null,
+			logo: findTmdbLogo(),
 		},
 	};
 }

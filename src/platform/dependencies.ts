@@ -15,5 +15,6 @@ export type AppDependencies = {
 	network: NetworkService;
 	/** `url` is null in a build without an account server. */
 	backend: { url: string | null };
-	tmdb: { apiUrl: string; imageUrl: string; token: string | null };
+	/** `logo` is a bundled image asset. */
+	tmdb: { apiUrl: string; imageUrl: string; token: string | null; logo?: number };
 };

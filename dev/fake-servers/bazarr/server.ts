@@ -11,8 +11,7 @@ import {
 	formatSeries,
 	listMissingCodes,
 	SEARCHABLE_CODES,
-	seedEpisodes,
-	seedFilms,
+	seedVideos,
 } from "./videos";
 
 export type FakeBazarr = FakeService & {
@@ -52,8 +51,7 @@ async function readParameters({ req }: Context): Promise<Record<string, string>>
 /** It serves the fakes `sonarr` and `radarr`, and not `radarr4k`. */
 export function createFakeBazarr(context: FakeContext): FakeBazarr {
 	const { secrets, version = "1.6.3" } = context;
-	const films = seedFilms();
-	const episodes = seedEpisodes();
+	const { films, episodes } = seedVideos(context);
 	const settings = { isHostAllowed: true, jobDurationMs: 0 };
 	const jobs: FakeJob[] = [];
 	const hasJobQueue = isVersionAtLeast(version, "1.5.4");

@@ -1,9 +1,10 @@
-import {
-	type CatalogTitle,
-	formatReleaseTitle,
-	generateName,
-	listLibraryTitles,
-} from "../catalog/catalog";
+import { type CatalogTitle, formatReleaseTitle } from "../catalog/catalog";
+import { DownloadStore } from "../download-store";
+import type { FakeContext } from "../fake-service";
+import { createManagerState } from "../manager/fake-manager";
+import type { FakeLibrary } from "../manager/library";
+import { createFilmState } from "../radarr/seed";
+import { SERIES_DOWNLOADS, SERIES_LIBRARY } from "../sonarr/seed";
 
 const LANGUAGE_NAMES: Record<string, string> = {
 	en: "English",
@@ -27,38 +28,44 @@ export type FakeVideo = {
 	presentCodes: string[];
 };
 
-/** Every third video lacks something. */
-function getPresentCodes(index: number): string[] {
-	if (index % 3 !== 0) return [...PROFILE_CODES];
-	return index % 2 === 0 ? ["en", EMBEDDED_CODE] : ["en", "de"];
+/** The first video and every `interval`th one after it lack something. */
+function getPresentCodes(index: number, interval: number): string[] {
+	if (index % interval !== 0) return [...PROFILE_CODES];
+	return (index / interval) % 2 === 0 ? ["en", EMBEDDED_CODE] : ["en", "de"];
 }
 
-export function seedFilms(): FakeVideo[] {
-	return listLibraryTitles("film")
-		.slice(2, 14)
-		.map((title, index) => ({
-			id: title.libraryId ?? 0,
-			titleId: title.libraryId ?? 0,
-			title,
-			episode: null,
-			fileName: `${formatReleaseTitle(title.title)}.${title.year}.mkv`,
-			presentCodes: getPresentCodes(index),
-		}));
+function listVideos(library: FakeLibrary, incompleteInterval: number): FakeVideo[] {
+	return library
+		.listItems()
+		.filter(({ item }) => item.hasFile)
+		.map(({ title: { id: titleId, catalog }, item }, index) => {
+			const isFilm = catalog.kind === "film";
+			return {
+				id: isFilm ? titleId : item.id,
+				titleId,
+				title: catalog,
+				episode: isFilm
+					? null
+					: { season: item.seasonNumber, episode: item.number, title: item.name },
+				fileName: `${catalog.title} (${catalog.year}) ${item.quality}.mkv`,
+				presentCodes: getPresentCodes(index, incompleteInterval),
+			};
+		});
 }
 
-export function seedEpisodes(): FakeVideo[] {
-	return listLibraryTitles("series")
-		.slice(0, 4)
-		.flatMap((title) =>
-			Array.from({ length: 8 }, (_, index) => ({
-				id: (title.libraryId ?? 0) * 1000 + 101 + index,
-				titleId: title.libraryId ?? 0,
-				title,
-				episode: { season: 1, episode: index + 1, title: generateName(`${title.title}/${index}`) },
-				fileName: `${formatReleaseTitle(title.title)}.S01E0${index + 1}.mkv`,
-				presentCodes: getPresentCodes(index),
-			})),
-		);
+/** The files with which the fakes `radarr` and `sonarr` start. */
+export function seedVideos(bazarrContext: FakeContext): {
+	films: FakeVideo[];
+	episodes: FakeVideo[];
+} {
+	const context = { ...bazarrContext, downloads: new DownloadStore() };
+	const filmState = createFilmState({ ...context, name: "radarr" });
+	const seriesState = createManagerState(
+		{ ...context, name: "sonarr" },
+		SERIES_LIBRARY,
+		SERIES_DOWNLOADS,
+	);
+	return { films: listVideos(filmState.library, 3), episodes: listVideos(seriesState.library, 11) };
 }
 
 export function listMissingCodes(video: FakeVideo): string[] {

@@ -132,7 +132,9 @@ describe("lists", () => {
 	});
 
 	test("reads the numbers of an episode with missing subtitles", async () => {
-		expect((await createClient().listMissing("series", 1)).items[0]).toMatchObject({
+		expect(
+			(await createClient().listMissing("series", { offset: 0, limit: 1 })).items[0],
+		).toMatchObject({
 			title: getEpisode().title.title,
 			episode: { seasonNumber: 1, episodeNumber: 1 },
 		});

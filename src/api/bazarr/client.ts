@@ -17,8 +17,6 @@ import {
 } from "./mappers";
 import { findServedManager, isSameFilm, isSameSeries } from "./matching";
 
-const PAGE_SIZE = 50;
-
 const MISSING_PATHS = { movie: "/movies/wanted", series: "/episodes/wanted" } as const;
 
 /** The route segment and the id parameters of a target. A list filter needs brackets in its name. */
@@ -99,33 +97,32 @@ export function createBazarrClient(connection: Connection): SubtitleManager {
 		getTitleSubtitles: (title, signal) =>
 			title.kind === "movie" ? getFilmSubtitles(title, signal) : getSeriesSubtitles(title, signal),
 
-		async listMissing(kind, page, signal) {
-			const query = { start: (page - 1) * PAGE_SIZE, length: PAGE_SIZE };
+		async listMissing(kind, { offset, limit }, signal) {
+			const query = { start: offset, length: limit };
 			const { rows, total } = await api.requestRows(MISSING_PATHS[kind], { query, signal });
 			const mapRow = kind === "movie" ? mapFilm : mapMissingEpisode;
 			return {
 				items: rows.map((row) => mapRow(row, instanceId)),
-				hasMore: page * PAGE_SIZE < readNumber(total),
+				hasMore: offset + limit < readNumber(total),
 			};
 		},
 
-		async searchLanguages(target, languages, signal) {
+		async searchLanguages(target, languages) {
 			const { resource, ids, filter } = describeTarget(target);
 			for (const { code, forced, hearingImpaired } of languages) {
 				const form = { ...ids, language: code, forced, hi: hearingImpaired };
-				await runJob(api, `/${resource}/subtitles`, { method: "PATCH", form, signal });
+				await runJob(api, `/${resource}/subtitles`, { method: "PATCH", form });
 			}
-			const [row] = (await api.requestRows(`/${resource}`, { query: filter, signal })).rows;
+			const [row] = (await api.requestRows(`/${resource}`, { query: filter })).rows;
 			if (!row) throw new ServiceError("not_found");
 			const missingKeys = new Set(mapLanguages(row).missing.map(getLanguageKey));
 			return languages.filter((language) => missingKeys.has(getLanguageKey(language)));
 		},
 
-		searchSeries: (seriesid, signal) =>
+		searchSeries: (seriesid) =>
 			runJob(api, "/series", {
 				method: "PATCH",
 				form: { seriesid, action: "search-missing" },
-				signal,
 			}),
 
 		async searchAllMissing(kind) {

@@ -8,6 +8,7 @@ import type {
 	RequestFilter,
 	RequestOptions,
 } from "~/models/media-request";
+import type { ItemRange } from "~/models/paging";
 import type { ServiceClient } from "./service-client";
 
 export type RequestSummary = { pendingCount: number; approvedCount: number };
@@ -15,10 +16,10 @@ export type RequestSummary = { pendingCount: number; approvedCount: number };
 /** Seerr, Overseerr and Jellyseerr. */
 export interface RequestManager extends ServiceClient {
 	getSummary(signal?: AbortSignal): Promise<RequestSummary>;
-	/** Newest first. `page` starts at 1. */
+	/** Newest first. */
 	listRequests(
 		filter: RequestFilter,
-		page: number,
+		range: ItemRange,
 		signal?: AbortSignal,
 	): Promise<Page<MediaRequest>>;
 	getRequestedTitle(reference: TmdbReference, signal?: AbortSignal): Promise<RequestedTitle>;

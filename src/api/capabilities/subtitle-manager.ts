@@ -1,4 +1,5 @@
 import type { Page } from "~/models/history";
+import type { ItemRange } from "~/models/paging";
 import type {
 	ManagerCandidate,
 	SubtitleCandidate,
@@ -21,16 +22,18 @@ export interface SubtitleManager extends ServiceClient {
 	findServedManagers(candidates: ManagerCandidate[], signal?: AbortSignal): Promise<string[]>;
 	/** Null when Bazarr has no entry with the title's id, or that entry is another title or file. */
 	getTitleSubtitles(title: TitleIdentity, signal?: AbortSignal): Promise<TitleSubtitles | null>;
-	/** `page` starts at 1. */
-	listMissing(kind: SubtitleKind, page: number, signal?: AbortSignal): Promise<Page<SubtitleItem>>;
+	listMissing(
+		kind: SubtitleKind,
+		range: ItemRange,
+		signal?: AbortSignal,
+	): Promise<Page<SubtitleItem>>;
 	/** Runs the automatic search for `languages` and returns those that are still missing. */
 	searchLanguages(
 		target: SubtitleTarget,
 		languages: SubtitleLanguage[],
-		signal?: AbortSignal,
 	): Promise<SubtitleLanguage[]>;
 	/** Runs the automatic search for everything that one series lacks, and resolves when it ends. */
-	searchSeries(seriesId: number, signal?: AbortSignal): Promise<void>;
+	searchSeries(seriesId: number): Promise<void>;
 	/** Starts the automatic search for every film or every episode. */
 	searchAllMissing(kind: SubtitleKind): Promise<void>;
 	/** The manual search. Best match first. */

@@ -16,10 +16,11 @@ const referToSeries = (title: string) => ({
 	kind: "series" as const,
 	tmdbId: getCuratedTitle("series", title).tmdbId,
 });
+const FIRST_PAGE = { offset: 0, limit: 20 };
 const NO_CHOICES = { is4k: false, seasonNumbers: [], tvdbId: null };
 
 async function getFirstRequest(filter: "pending" | "failed") {
-	return (await createClient().listRequests(filter, 1)).items[0]?.id ?? 0;
+	return (await createClient().listRequests(filter, FIRST_PAGE)).items[0]?.id ?? 0;
 }
 
 describe("status", () => {
@@ -60,7 +61,7 @@ describe("status", () => {
 
 describe("requests", () => {
 	test("lists the requester, seasons and availability", async () => {
-		const { items } = await createClient().listRequests("pending", 1);
+		const { items } = await createClient().listRequests("pending", FIRST_PAGE);
 		expect(items[1]).toMatchObject({
 			...referToSeries("Wolf Hour"),
 			status: "pending",
@@ -71,17 +72,19 @@ describe("requests", () => {
 	});
 
 	test("reads the 4K availability of a 4K request", async () => {
-		const { items } = await createClient().listRequests("pending", 1);
+		const { items } = await createClient().listRequests("pending", FIRST_PAGE);
 		expect(items.find((request) => request.is4k)?.availability).toBe("pending");
 	});
 
 	test("keeps no email address", async () => {
-		expect(JSON.stringify(await createClient().listRequests("all", 1))).not.toContain("@");
+		expect(JSON.stringify(await createClient().listRequests("all", FIRST_PAGE))).not.toContain("@");
 	});
 
 	test("pages through every request", async () => {
 		fakes.stack.reset({ itemCounts: { seerr: 25 } });
-		const pages = await Promise.all([1, 2].map((page) => createClient().listRequests("all", page)));
+		const pages = await Promise.all(
+			[0, 20].map((offset) => createClient().listRequests("all", { offset, limit: 20 })),
+		);
 		expect(pages.map(({ items, hasMore }) => [items.length, hasMore])).toEqual([
 			[20, true],
 			[5, false],

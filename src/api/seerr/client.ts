@@ -19,7 +19,6 @@ import { MEDIA_TYPES } from "../tmdb/mappers";
 import { mapRequest, mapRequestedTitle, mapRequestTier } from "./mappers";
 
 const API = "/api/v1";
-const PAGE_SIZE = 20;
 const MAX_CONCURRENT_TITLE_LOOKUPS = 4;
 
 /** Seerr asks each Sonarr and Radarr for profile names, and waits 10 s for an offline one. */
@@ -82,16 +81,16 @@ export function createSeerrClient(connection: Connection): RequestManager {
 			};
 		},
 
-		async listRequests(filter, page, signal) {
+		async listRequests(filter, { offset, limit }, signal) {
 			const body = await http.requestObject(`${API}/request`, {
-				query: { filter, sort: "added", take: PAGE_SIZE, skip: (page - 1) * PAGE_SIZE },
+				query: { filter, sort: "added", take: limit, skip: offset },
 				timeoutMs: LIST_TIMEOUT_MS,
 				signal,
 			});
 			if (!Array.isArray(body.results)) throw new ServiceError("invalid_response");
 			return {
 				items: readObjects(body.results).map((row) => mapRequest(row, instanceId)),
-				hasMore: page < readNumber(readObject(body.pageInfo).pages),
+				hasMore: offset + limit < readNumber(readObject(body.pageInfo).results),
 			};
 		},
 

@@ -9,7 +9,7 @@ const fakes = setUpFakeStack();
 
 function createClient(token = TEST_TMDB_TOKEN) {
 	const { transport, baseUrl } = fakes.createConnection("tmdb");
-	return createTmdbClient({ transport, apiBaseUrl: `${baseUrl}/3`, token });
+	return createTmdbClient({ transport, apiUrl: `${baseUrl}/3`, token });
 }
 
 function respondWith(body: unknown) {

@@ -30,7 +30,7 @@ const LIST_ROUTES: Record<DiscoveryList, { path: string; kind: DiscoveryKind | n
 
 export type TmdbConnection = {
 	transport: Transport;
-	apiBaseUrl: string;
+	apiUrl: string;
 	/** A read access token or an API key: TMDB's settings page shows both. */
 	token: string;
 };
@@ -47,13 +47,13 @@ export type TmdbClient = {
 	getDetail(reference: TmdbReference, signal?: AbortSignal): Promise<DiscoveryDetail>;
 };
 
-export function createTmdbClient({ transport, apiBaseUrl, token }: TmdbConnection): TmdbClient {
+export function createTmdbClient({ transport, apiUrl, token }: TmdbConnection): TmdbClient {
 	const isApiKey = API_KEY_PATTERN.test(token);
 	const http = new HttpClient(
 		{
 			instanceId: "tmdb",
 			transport,
-			baseUrl: apiBaseUrl,
+			baseUrl: apiUrl,
 			allowInsecure: false,
 			secrets: EMPTY_SECRETS,
 		},

@@ -1,0 +1,2 @@
+/** A part of a list: at most `limit` items, after the first `offset`. */
+export type ItemRange = { offset: number; limit: number };

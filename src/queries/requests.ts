@@ -1,0 +1,117 @@
+import { type UseMutationResult, useMutation } from "@tanstack/react-query";
+import { toFailure } from "~/api/http/service-error";
+import type { TmdbReference } from "~/models/discovery";
+import type { Page } from "~/models/history";
+import type {
+	MediaRequest,
+	NewRequest,
+	RequestAction,
+	RequestedTitle,
+	RequestFilter,
+	RequestOptions,
+} from "~/models/media-request";
+import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
+import type { PagedList } from "./paged-query";
+import { type AppRuntime, useRuntime } from "./runtime";
+
+const LIST_RESOURCE = "requests";
+const TITLE_RESOURCE = "requestedTitle";
+const TITLE_STALE_TIME_MS = 7 * 24 * 60 * 60_000;
+
+const EXPECTED_STATUSES = { approve: "approved", decline: "declined", retry: "approved" } as const;
+
+export function getRequestList(
+	runtime: AppRuntime,
+	instanceId: string,
+	filter: RequestFilter,
+): PagedList<MediaRequest> {
+	return {
+		instanceId,
+		key: [LIST_RESOURCE, filter],
+		fetchRange: async (range, signal) =>
+			(await getClient(runtime, instanceId, "requests")).listRequests(filter, range, signal),
+		getItemKey: (request) => request.id,
+	};
+}
+
+export function getRequestedTitleQuery(
+	runtime: AppRuntime,
+	{ instanceId, kind, tmdbId }: TmdbReference & { instanceId: string },
+): InstanceQuery<RequestedTitle> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: [TITLE_RESOURCE, kind, tmdbId],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "requests")).getRequestedTitle(
+				{ kind, tmdbId },
+				signal,
+			),
+		isPersisted: true,
+		staleTime: TITLE_STALE_TIME_MS,
+	});
+}
+
+export function getRequestOptionsQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	{ kind, tmdbId }: TmdbReference,
+): InstanceQuery<RequestOptions> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["requestOptions", kind, tmdbId],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "requests")).getRequestOptions(
+				{ kind, tmdbId },
+				signal,
+			),
+	});
+}
+
+/** A write changes the lists, the dashboard's counts and what can be requested, but no title. */
+function invalidateRequests({ queryClient }: AppRuntime, instanceId: string): void {
+	queryClient.invalidateQueries({
+		queryKey: [instanceId],
+		predicate: ({ queryKey }) => queryKey[1] !== TITLE_RESOURCE,
+	});
+}
+
+function replaceCachedRequest({ queryClient }: AppRuntime, request: MediaRequest): void {
+	queryClient.setQueriesData<Page<MediaRequest>>(
+		{ queryKey: [request.instanceId, LIST_RESOURCE] },
+		(page) =>
+			page && {
+				...page,
+				items: page.items.map((item) => (item.id === request.id ? request : item)),
+			},
+	);
+}
+
+export async function updateRequest(
+	runtime: AppRuntime,
+	request: MediaRequest,
+	action: RequestAction,
+): Promise<void> {
+	const { instanceId, id } = request;
+	await runtime.queryClient.cancelQueries({ queryKey: [instanceId, LIST_RESOURCE] });
+	replaceCachedRequest(runtime, { ...request, status: EXPECTED_STATUSES[action] });
+	try {
+		const client = await getClient(runtime, instanceId, "requests");
+		replaceCachedRequest(runtime, await client.updateRequest(id, action));
+	} catch (error) {
+		if (toFailure(error).kind !== "timeout") replaceCachedRequest(runtime, request);
+		throw error;
+	} finally {
+		invalidateRequests(runtime, instanceId);
+	}
+}
+
+export function useCreateRequest(
+	instanceId: string,
+): UseMutationResult<MediaRequest, Error, NewRequest> {
+	const runtime = useRuntime();
+	return useMutation({
+		mutationFn: async (request: NewRequest) =>
+			(await getClient(runtime, instanceId, "requests")).createRequest(request),
+		onSettled: () => invalidateRequests(runtime, instanceId),
+	});
+}
