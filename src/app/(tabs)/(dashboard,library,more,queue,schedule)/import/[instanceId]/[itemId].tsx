@@ -1,0 +1,1 @@
+export { ManualImportPage as default } from "~/pages/manual-import";

@@ -1,0 +1,105 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useNow } from "~/hooks/use-now";
+import { formatAge, joinFacts } from "~/i18n/format";
+import type { HistoryEvent } from "~/models/history";
+import type { HistoryEntry } from "~/models/history-merge";
+import { Icon, type IconGlyph } from "~/primitives/icon";
+import { DownloadIcon, ErrorIcon, SuccessIcon } from "~/primitives/icons";
+import { Pressable } from "~/primitives/pressable";
+import { Text } from "~/primitives/text";
+import { useInstance } from "~/state/instances";
+import type { StateColor } from "~/theme/tokens";
+import { openTitle } from "./row-links";
+import { RowPoster } from "./row-poster";
+import { describePackSize, describeParts } from "./row-text";
+
+const EVENT_STYLES: Record<HistoryEvent, { glyph: IconGlyph; color: StateColor }> = {
+	grabbed: { glyph: DownloadIcon, color: "progress" },
+	imported: { glyph: SuccessIcon, color: "success" },
+	failed: { glyph: ErrorIcon, color: "error" },
+};
+
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
+
+/** One event in a list that is grouped by day. It opens the title. */
+export function HistoryRow({ entry }: { entry: HistoryEntry }) {
+	const { t } = useTranslation();
+	const { instanceId, title, event, parts, releaseName } = entry;
+	const instance = useInstance(instanceId);
+	const content = (
+		<>
+			<RowPoster instanceId={instanceId} title={title} />
+			<View style={styles.text}>
+				<View style={styles.line}>
+					<Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
+						{title ? joinFacts(title.title, describeParts(parts)) : releaseName}
+					</Text>
+					<Text variant="caption" color="secondary" isTabular>
+						{timeFormat.format(Date.parse(entry.occurredAt))}
+					</Text>
+				</View>
+				<View style={styles.event}>
+					<Icon {...EVENT_STYLES[event]} size={14} isBold />
+					<Text variant="caption" color="secondary" numberOfLines={1} style={styles.fill}>
+						<Text variant="caption" color={EVENT_STYLES[event].color}>
+							{t(`activity.event.${event}`)}
+						</Text>
+						{" · "}
+						{joinFacts(instance?.name, describePackSize(parts), entry.quality)}
+					</Text>
+				</View>
+				<EventDetail entry={entry} />
+			</View>
+		</>
+	);
+	if (!title) return <View style={styles.row}>{content}</View>;
+	return (
+		<Pressable onPress={() => openTitle(instanceId, title)} style={styles.row}>
+			{content}
+		</Pressable>
+	);
+}
+
+/** One event in the history of a single title: it has no poster and shows its age. */
+export function TitleHistoryRow({ entry }: { entry: HistoryEntry }) {
+	const { t } = useTranslation();
+	const now = useNow();
+	return (
+		<View style={styles.row}>
+			<Icon {...EVENT_STYLES[entry.event]} size={22} isBold />
+			<View style={styles.text}>
+				<View style={styles.line}>
+					<Text variant="label" numberOfLines={1} style={styles.fill}>
+						{joinFacts(
+							t(`activity.event.${entry.event}`),
+							describeParts(entry.parts),
+							entry.quality,
+						)}
+					</Text>
+					<Text variant="caption" color="secondary" isTabular>
+						{formatAge(Date.parse(entry.occurredAt), now)}
+					</Text>
+				</View>
+				<EventDetail entry={entry} />
+			</View>
+		</View>
+	);
+}
+
+function EventDetail({ entry: { message, releaseName } }: { entry: HistoryEntry }) {
+	return (
+		<Text variant="caption" color="secondary" numberOfLines={message ? 3 : 1}>
+			{message ?? releaseName}
+		</Text>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8 },
+	text: { flex: 1, gap: 2 },
+	line: { flexDirection: "row", alignItems: "baseline", gap: 12 },
+	event: { flexDirection: "row", alignItems: "center", gap: 5 },
+	fill: { flex: 1 },
+});

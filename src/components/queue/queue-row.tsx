@@ -1,0 +1,196 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { StyleSheet } from "react-native-unistyles";
+import { formatPercent, joinFacts } from "~/i18n/format";
+import type { QueueRow } from "~/models/queue-row";
+import { ChoiceMark } from "~/primitives/choice-row";
+import { playSelectionHaptic } from "~/primitives/haptics";
+import { IconButton } from "~/primitives/icon-button";
+import { MenuIcon } from "~/primitives/icons";
+import { Pressable } from "~/primitives/pressable";
+import { ProgressBar } from "~/primitives/progress-bar";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { SCREEN_MARGIN } from "~/theme/tokens";
+import { ProblemSheet } from "./problem-sheet";
+import { openDownload } from "./row-links";
+import { RowMenu } from "./row-menu";
+import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
+import { describePackSize, getRowStatus, getRowTitle } from "./row-text";
+import { SwipeActions } from "./swipe-actions";
+import { useRowNames } from "./use-row-names";
+import { useRowSwipe } from "./use-row-swipe";
+
+type QueueListRowProps = {
+	row: QueueRow;
+	/** The row's figures are cached, because its instance cannot be reached. */
+	isStale?: boolean;
+	/** Set while the list is in selection mode. */
+	isSelected?: boolean;
+	/** Enables selection. Its identity must be stable, or every poll renders the row again. */
+	onToggleSelection?: (key: string) => void;
+};
+
+function RowContent({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
+	const { t } = useTranslation();
+	const { manager, client } = useRowNames(row);
+	const { item, download, problem } = row;
+	const status = getRowStatus(row);
+	const color = isStale ? "secondary" : status.color;
+	return (
+		<>
+			<RowPoster instanceId={item?.instanceId} title={item?.title} />
+			<View style={styles.text}>
+				<View style={styles.line}>
+					<Text variant="rowTitle" numberOfLines={1} style={styles.lineStart}>
+						{getRowTitle(row)}
+					</Text>
+					<Text variant="label" isTabular>
+						{formatPercent(row.progress)}
+					</Text>
+				</View>
+				<Text variant="caption" color="secondary" numberOfLines={1}>
+					{joinFacts(
+						item && describePackSize(item.parts),
+						manager,
+						(download || item?.clientLabel) && client,
+						!item && download?.category,
+					)}
+				</Text>
+				<View style={styles.bar}>
+					{/* The key stops a recycled row from animating from another download's progress. */}
+					<ProgressBar key={row.key} percent={row.progress} color={color} />
+				</View>
+				<View style={styles.line}>
+					<Text variant="caption" color={color} isTabular style={styles.lineStart}>
+						{joinFacts(
+							isStale && t("queue.cached"),
+							status.label,
+							problem && !isStale && t("queue.tapToFix"),
+						)}
+					</Text>
+					<Text variant="caption" color="secondary" isTabular>
+						{status.figure}
+					</Text>
+				</View>
+			</View>
+		</>
+	);
+}
+
+/** It reaches the screen's edges: use it in a `ScreenList` with `horizontalPadding={0}`. */
+export const QueueListRow = memo(function QueueListRow({
+	row,
+	isStale,
+	isSelected,
+	onToggleSelection,
+}: QueueListRowProps) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const isSelecting = isSelected !== undefined;
+	const { isRevealed, close, swipeableProps } = useRowSwipe(`${row.key}/${isSelecting}`);
+	const toggleSelection = onToggleSelection && (() => onToggleSelection(row.key));
+	const openMenu = () => openSheet(<RowMenu row={row} onSelect={toggleSelection} />);
+
+	function handlePress(): void {
+		// A browser also reports the end of a swipe as a press.
+		if (isRevealed) return;
+		if (isSelecting) toggleSelection?.();
+		else if (row.problem) openSheet(<ProblemSheet row={row} />);
+		else if (row.download) openDownload(row.download);
+		else openMenu();
+	}
+
+	function handleLongPress(): void {
+		if (isRevealed) return;
+		playSelectionHaptic();
+		(toggleSelection ?? openMenu)();
+	}
+
+	return (
+		<View testID="queue-row">
+			<ReanimatedSwipeable
+				{...swipeableProps}
+				enabled={!isSelecting}
+				renderRightActions={(_progress, translation) => (
+					<SwipeActions
+						row={row}
+						translation={translation}
+						isRevealed={isRevealed}
+						onClose={close}
+					/>
+				)}
+			>
+				<View style={styles.row}>
+					<Pressable
+						role={isSelecting ? "checkbox" : "button"}
+						aria-checked={isSelected}
+						onPress={handlePress}
+						onLongPress={handleLongPress}
+						style={styles.content}
+					>
+						<RowContent row={row} isStale={isStale} />
+						{isSelecting && (
+							<View style={styles.mark}>
+								<ChoiceMark role="checkbox" isSelected={isSelected} />
+							</View>
+						)}
+					</Pressable>
+					{!isSelecting && (
+						<IconButton
+							icon={MenuIcon}
+							color="secondary"
+							label={t("queue.action.menu", { title: getRowTitle(row) })}
+							onPress={openMenu}
+						/>
+					)}
+				</View>
+			</ReanimatedSwipeable>
+			<View style={styles.divider} />
+		</View>
+	);
+});
+
+const SKELETON_TITLE_WIDTHS = ["52%", "68%", "44%", "60%", "48%"] as const;
+
+export function QueueSkeleton() {
+	return SKELETON_TITLE_WIDTHS.map((width) => (
+		<View key={width} style={[styles.content, styles.skeleton]}>
+			<Skeleton width={ROW_POSTER_WIDTH} height={ROW_POSTER_WIDTH * 1.5} />
+			<View style={styles.text}>
+				<SkeletonLine variant="rowTitle" width={width} />
+				<SkeletonLine variant="caption" width="36%" />
+				<View style={styles.bar}>
+					<Skeleton height={4} />
+				</View>
+				<SkeletonLine variant="caption" width="44%" />
+			</View>
+		</View>
+	));
+}
+
+const styles = StyleSheet.create((theme) => ({
+	row: { flexDirection: "row", alignItems: "center", paddingRight: 2 },
+	content: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+		paddingLeft: SCREEN_MARGIN,
+		paddingVertical: 10,
+	},
+	skeleton: { flex: 0, flexBasis: "auto", paddingRight: SCREEN_MARGIN },
+	text: { flex: 1 },
+	line: { flexDirection: "row", alignItems: "baseline", gap: 12 },
+	lineStart: { flex: 1 },
+	bar: { paddingVertical: 4 },
+	mark: { width: 32, marginLeft: -2, marginRight: 2 },
+	divider: {
+		height: StyleSheet.hairlineWidth,
+		marginHorizontal: SCREEN_MARGIN,
+		backgroundColor: theme.colors.divider,
+	},
+}));

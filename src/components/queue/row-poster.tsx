@@ -1,0 +1,32 @@
+import type { TitleReference } from "~/models/queue-item";
+import type { QueueRow } from "~/models/queue-row";
+import { FileIcon } from "~/primitives/icons";
+import type { SheetHeading } from "~/primitives/sheet/sheet";
+import { Poster } from "../poster";
+import { getRowTitle } from "./row-text";
+
+export const ROW_POSTER_WIDTH = 44;
+
+type RowPosterProps = { instanceId?: string; title: TitleReference | null | undefined };
+
+/** The poster of a queue or history row. A download without a library title gets a file icon. */
+export function RowPoster({ instanceId, title }: RowPosterProps) {
+	return (
+		<Poster
+			instanceId={instanceId}
+			location={title?.poster}
+			title={title?.title ?? ""}
+			placeholderIcon={title ? undefined : FileIcon}
+			width={ROW_POSTER_WIDTH}
+		/>
+	);
+}
+
+export function getRowHeading(row: QueueRow): SheetHeading {
+	const { item } = row;
+	return {
+		title: getRowTitle(row),
+		subtitle: item?.title && item.releaseName,
+		leading: <RowPoster instanceId={item?.instanceId} title={item?.title} />,
+	};
+}

@@ -1,0 +1,159 @@
+import { useMutation } from "@tanstack/react-query";
+import { useAtom, useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useWriteBlockGetter } from "~/hooks/use-write-block";
+import { formatDuration, joinFacts, splitSpeed } from "~/i18n/format";
+import { getPauseAllAction } from "~/models/pause-all";
+import { type PauseAction, summarizeRows } from "~/models/queue-row";
+import { Card } from "~/primitives/card";
+import { playConfirmHaptic } from "~/primitives/haptics";
+import { IconButton } from "~/primitives/icon-button";
+import { Pressable } from "~/primitives/pressable";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import type { Queue } from "~/queries/queue";
+import { setAllPaused } from "~/queries/queue-writes";
+import { useRuntime } from "~/queries/runtime";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { speedSamplesAtom } from "~/state/queue";
+import { PAUSE_ICONS } from "./row-menu";
+import { Sparkline } from "./sparkline";
+
+const MAX_SAMPLE_COUNT = 24;
+const MAX_SAMPLE_AGE_MS = 10 * 60_000;
+/** The responses of one poll arrive separately and make one sample. */
+const MIN_SAMPLE_INTERVAL_MS = 2_500;
+
+/** Records `speedBps` at `time`, unless `time` is null, and returns the recent values of `scope`. */
+function useSpeedHistory(scope: string, speedBps: number, time: number | null): number[] {
+	const [samplesByScope, setSamplesByScope] = useAtom(speedSamplesAtom);
+	useEffect(() => {
+		if (time === null) return;
+		setSamplesByScope((current) => {
+			const samples = (current[scope] ?? []).filter((old) => time - old.time < MAX_SAMPLE_AGE_MS);
+			const lastTime = samples.at(-1)?.time ?? 0;
+			const nextSamples =
+				time - lastTime < MIN_SAMPLE_INTERVAL_MS
+					? [...samples.slice(0, -1), { time: lastTime, speedBps }]
+					: [...samples, { time, speedBps }];
+			return { ...current, [scope]: nextSamples.slice(-MAX_SAMPLE_COUNT) };
+		});
+	}, [scope, speedBps, time, setSamplesByScope]);
+	return samplesByScope[scope]?.map((sample) => sample.speedBps) ?? [speedBps];
+}
+
+function PauseAllButton({ queue }: { queue: Queue }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const getWriteBlock = useWriteBlockGetter();
+	const clients = queue.clients.filter(({ instanceId }) => !getWriteBlock(instanceId));
+	const action = getPauseAllAction(clients);
+	const { mutate } = useMutation({
+		mutationFn: (chosenAction: PauseAction) => setAllPaused(runtime, clients, chosenAction),
+	});
+	return (
+		<IconButton
+			icon={PAUSE_ICONS[action ?? "pause"]}
+			label={t(`queue.speed.${action ?? "pause"}All`)}
+			shape="circle"
+			isBold
+			disabled={action === null}
+			onPress={() => {
+				playConfirmHaptic();
+				if (action) mutate(action);
+			}}
+		/>
+	);
+}
+
+type SpeedCardProps = {
+	/** The result of `useQueue`. */
+	queue: Queue;
+	/** Makes the figures a button. */
+	onPress?: () => void;
+	style?: StyleProp<ViewStyle>;
+};
+
+/** The total speed with its recent history, and Pause all. */
+export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
+	const { t } = useTranslation();
+	const isConnected = useAtomValue(isConnectedAtom);
+	const { rows, states, clients, isLoading } = queue;
+	const liveStates = states.filter(({ failure }) => isConnected && !failure);
+	const isCached = liveStates.length === 0;
+	// The cached speed of a failed instance is not part of a live total.
+	const liveIds = new Set(liveStates.map(({ instance }) => instance.id));
+	const failedIds = new Set(
+		states.map(({ instance }) => instance.id).filter((id) => !liveIds.has(id)),
+	);
+	const { speedBps, downloadingCount, etaSeconds } = summarizeRows(
+		isCached ? rows : rows.filter(({ sourceId }) => !failedIds.has(sourceId)),
+	);
+	const speeds = useSpeedHistory(
+		states.map(({ instance }) => instance.id).join(),
+		speedBps,
+		isCached || isLoading ? null : Math.max(...liveStates.map(({ updatedAt }) => updatedAt ?? 0)),
+	);
+	const isPaused = getPauseAllAction(clients) === "resume";
+	const status = isCached
+		? "cached"
+		: isPaused
+			? "paused"
+			: downloadingCount > 0
+				? "downloading"
+				: "idle";
+	const { value, unit } = splitSpeed(speedBps);
+
+	const figures = isLoading ? (
+		<View style={styles.skeleton}>
+			<SkeletonLine variant="caption" width={80} />
+			<SkeletonLine variant="title" width={110} />
+			<SkeletonLine variant="caption" width={130} />
+		</View>
+	) : (
+		<>
+			<View style={styles.figures}>
+				<Text variant="caption" color={status === "paused" ? "warning" : "secondary"}>
+					{t(`queue.speed.${status}`)}
+				</Text>
+				<Text variant="title" isTabular>
+					{value}
+					<Text color="secondary"> {unit}</Text>
+				</Text>
+				<Text variant="caption" color="secondary" isTabular>
+					{downloadingCount === 0
+						? t("queue.speed.nothingDownloading")
+						: joinFacts(
+								t("queue.speed.downloadingCount", { count: downloadingCount }),
+								etaSeconds !== null &&
+									t("queue.speed.eta", { duration: formatDuration(etaSeconds) }),
+							)}
+				</Text>
+			</View>
+			<View style={styles.chart}>{!isCached && <Sparkline values={speeds} />}</View>
+		</>
+	);
+	return (
+		<Card style={[styles.card, style]}>
+			{onPress && !isLoading ? (
+				<Pressable onPress={onPress} style={styles.content}>
+					{figures}
+				</Pressable>
+			) : (
+				<View style={styles.content}>{figures}</View>
+			)}
+			{clients.length > 0 && <PauseAllButton queue={queue} />}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexDirection: "row", alignItems: "center", gap: 12 },
+	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
+	figures: { flexShrink: 1, minWidth: 144 },
+	skeleton: { flex: 1 },
+	chart: { flex: 1, minWidth: 48 },
+});

@@ -1,0 +1,114 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { StyleSheet } from "react-native-unistyles";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import { getPauseAction, type QueueRow } from "~/models/queue-row";
+import { Icon, type IconGlyph } from "~/primitives/icon";
+import { DeleteIcon } from "~/primitives/icons";
+import { Pressable } from "~/primitives/pressable";
+import { Text } from "~/primitives/text";
+import { showToast } from "~/primitives/toast";
+import { PAUSE_ICONS } from "./row-menu";
+import { useQueueActions } from "./use-queue-actions";
+
+const BUTTON_WIDTH = 76;
+
+type SwipeButtonProps = {
+	label: string;
+	icon: IconGlyph;
+	isDestructive?: boolean;
+	/** Dims the button, and a press shows this text instead of calling `onPress`. */
+	disabledReason: string | null;
+	onPress(): void;
+	onClose(): void;
+};
+
+function SwipeButton({
+	label,
+	icon,
+	isDestructive = false,
+	disabledReason,
+	onPress,
+	onClose,
+}: SwipeButtonProps) {
+	const color = isDestructive ? "inverted" : "primary";
+	return (
+		<Pressable
+			aria-label={label}
+			style={styles.button(isDestructive, disabledReason !== null)}
+			onPress={() => {
+				onClose();
+				if (disabledReason) showToast({ tone: "warning", title: disabledReason });
+				else onPress();
+			}}
+		>
+			<Icon glyph={icon} color={color} isBold />
+			<Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+				{label}
+			</Text>
+		</Pressable>
+	);
+}
+
+type SwipeButtonsProps = { row: QueueRow; onClose(): void };
+
+function SwipeButtons({ row, onClose }: SwipeButtonsProps) {
+	const { t } = useTranslation();
+	const actions = useQueueActions();
+	const writeBlock = useWriteBlock(row.sourceId);
+	const pauseAction = row.download && getPauseAction(row.download);
+	return (
+		<View style={styles.buttons}>
+			{pauseAction && (
+				<SwipeButton
+					label={t(`queue.action.${pauseAction}`)}
+					icon={PAUSE_ICONS[pauseAction]}
+					disabledReason={writeBlock}
+					onPress={() => actions.setPaused([row], pauseAction)}
+					onClose={onClose}
+				/>
+			)}
+			<SwipeButton
+				label={t("queue.action.remove")}
+				icon={DeleteIcon}
+				isDestructive
+				disabledReason={actions.getRemovalBlock([row])}
+				onPress={() => actions.openRemoveSheet([row])}
+				onClose={onClose}
+			/>
+		</View>
+	);
+}
+
+type SwipeActionsProps = SwipeButtonsProps & {
+	translation: SharedValue<number>;
+	/** The buttons are mounted only from the start of a swipe, which keeps closed rows cheap. */
+	isRevealed: boolean;
+};
+
+/** Slides in beside the row, whose background is transparent and could not cover it. */
+export function SwipeActions({ translation, isRevealed, ...buttons }: SwipeActionsProps) {
+	const { download } = buttons.row;
+	const width = BUTTON_WIDTH * (download && getPauseAction(download) ? 2 : 1);
+	const slideStyle = useAnimatedStyle(() => ({
+		transform: [{ translateX: Math.max(0, width + translation.get()) }],
+	}));
+	return (
+		<Animated.View style={[{ width }, slideStyle]}>
+			{isRevealed && <SwipeButtons {...buttons} />}
+		</Animated.View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	buttons: { flex: 1, flexDirection: "row" },
+	button: (isDestructive: boolean, isDimmed: boolean) => ({
+		width: BUTTON_WIDTH,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 6,
+		opacity: isDimmed ? 0.42 : 1,
+		backgroundColor: isDestructive ? theme.colors.error : theme.colors.divider,
+	}),
+}));

@@ -1,0 +1,15 @@
+import { atom } from "jotai";
+import type { QueueOverride } from "~/models/queue-override";
+import type { QueueSort } from "~/models/queue-view";
+import { createStoredAtom } from "./stored-atom";
+
+export const queueOverridesAtom = atom<QueueOverride[]>([]);
+
+export const queueSortAtom = createStoredAtom<QueueSort>("queueSort", "status", {
+	isRecoverable: true,
+});
+
+export type SpeedSample = { time: number; speedBps: number };
+
+/** Recent samples, oldest first, by the ids of the instances whose total they are. */
+export const speedSamplesAtom = atom<Record<string, SpeedSample[]>>({});
