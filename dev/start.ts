@@ -27,7 +27,11 @@ async function startStack(isLan: boolean): Promise<FakeStack> {
 async function tryStartBackend(stack: FakeStack): Promise<Backend | null> {
 	try {
 		const publicUrl = `http://127.0.0.1:${PROXY_PORT}/backend`;
-		const backend = await startBackend({ publicUrl, proxy: stack.proxy, databaseUrl: getDatabaseUrl() });
+		const backend = await startBackend({
+			publicUrl,
+			proxy: stack.proxy,
+			databaseUrl: getDatabaseUrl(),
+		});
 		backend.mail.on("mail", ({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`));
 		return backend;
 	} catch (error) {
@@ -39,21 +43,38 @@ async function tryStartBackend(stack: FakeStack): Promise<Backend | null> {
 function printAddresses(stack: FakeStack, hasBackend: boolean): void {
 	for (const fakeName of FAKE_INSTANCE_NAMES) {
 		const { name, secrets } = TEST_LOGINS[fakeName];
-		const login = secrets.apiKey || [secrets.username, secrets.password].filter(Boolean).join(" / ");
+		const login =
+			secrets.apiKey || [secrets.username, secrets.password].filter(Boolean).join(" / ");
 		console.log(`  ${name.padEnd(14)}${stack.getUrl(fakeName).padEnd(40)}${login}`);
 	}
-	if (hasBackend) console.log(`\n  Server        ${stack.url}/backend/health\n  Mail inbox    ${stack.url}/mail/`);
-	console.log(`\n  Open the app at ${stack.url}. The purple handle at its right edge connects all fakes.\n`);
+	if (hasBackend)
+		console.log(
+			`\n  Server        ${stack.url}/backend/health\n  Mail inbox    ${stack.url}/mail/`,
+		);
+	console.log(
+		`\n  Open the app at ${stack.url}. The purple handle at its right edge connects all fakes.\n`,
+	);
 }
 
 async function main(): Promise<void> {
-	const { lan: isLan } = parseArgs({ options: { lan: { type: "boolean", default: false } } }).values;
+	const { lan: isLan } = parseArgs({
+		options: { lan: { type: "boolean", default: false } },
+	}).values;
 	const stack = await startStack(isLan);
 	const backend = await tryStartBackend(stack);
 	printAddresses(stack, backend !== null);
 
-	const expoArguments = ["start", "--dev-client", "--port", String(EXPO_PORT), isLan ? "--lan" : "--localhost"];
-	const expo = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], { cwd: __dirname, stdio: "inherit" });
+	const expoArguments = [
+		"start",
+		"--dev-client",
+		"--port",
+		String(EXPO_PORT),
+		isLan ? "--lan" : "--localhost",
+	];
+	const expo = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
+		cwd: __dirname,
+		stdio: "inherit",
+	});
 	for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => expo.kill(signal));
 
 	const [exitCode] = await once(expo, "exit");

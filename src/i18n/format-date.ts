@@ -3,8 +3,16 @@ import { addDays, type Day, type Month } from "~/models/calendar";
 import { t } from "./index";
 
 const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: "short" });
-const longDayFormat = new Intl.DateTimeFormat(undefined, { weekday: "long", day: "numeric", month: "long" });
-const shortDayFormat = new Intl.DateTimeFormat(undefined, { weekday: "short", day: "numeric", month: "short" });
+const longDayFormat = new Intl.DateTimeFormat(undefined, {
+	weekday: "long",
+	day: "numeric",
+	month: "long",
+});
+const shortDayFormat = new Intl.DateTimeFormat(undefined, {
+	weekday: "short",
+	day: "numeric",
+	month: "short",
+});
 const monthFormat = new Intl.DateTimeFormat(undefined, { month: "long", year: "numeric" });
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: "long" });
 const weekdayInitialFormat = new Intl.DateTimeFormat(undefined, { weekday: "narrow" });

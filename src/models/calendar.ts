@@ -68,12 +68,14 @@ export function getEntryState({ hasFile, time, subject }: CalendarEntry, now: nu
 
 function getMergeKey({ instanceId, id, kind, externalId, subject, time }: CalendarEntry): string {
 	if (externalId === null) return `${instanceId}/${id}`;
-	const part = subject.type === "episode" ? [subject.seasonNumber, subject.episodeNumber] : [subject, time];
+	const part =
+		subject.type === "episode" ? [subject.seasonNumber, subject.episodeNumber] : [subject, time];
 	return JSON.stringify([kind, externalId, part]);
 }
 
 function getSortKey({ time, parentTitle, subject }: CalendarEntry): string {
-	const episodeNumber = subject.type === "episode" ? String(subject.episodeNumber).padStart(5, "0") : "";
+	const episodeNumber =
+		subject.type === "episode" ? String(subject.episodeNumber).padStart(5, "0") : "";
 	return `${time.type === "instant" ? time.at : "all-day"} ${parentTitle} ${episodeNumber}`;
 }
 
@@ -81,7 +83,9 @@ function getSortKey({ time, parentTitle, subject }: CalendarEntry): string {
  * Merges the instances' entries into days, each in time order with the all-day entries last.
  * A release that several instances track is listed once, from an instance that has the file if any does.
  */
-export function groupEntriesByDay(entryLists: (CalendarEntry[] | undefined)[]): Map<Day, CalendarEntry[]> {
+export function groupEntriesByDay(
+	entryLists: (CalendarEntry[] | undefined)[],
+): Map<Day, CalendarEntry[]> {
 	const uniqueEntries = new Map<string, CalendarEntry>();
 	for (const entry of entryLists.flatMap((entries) => entries ?? [])) {
 		const key = getMergeKey(entry);
@@ -89,7 +93,9 @@ export function groupEntriesByDay(entryLists: (CalendarEntry[] | undefined)[]): 
 		if (!known || (entry.hasFile && !known.hasFile)) uniqueEntries.set(key, entry);
 	}
 	const entriesByDay = new Map<Day, CalendarEntry[]>();
-	for (const entry of [...uniqueEntries.values()].sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1))) {
+	for (const entry of [...uniqueEntries.values()].sort((a, b) =>
+		getSortKey(a) < getSortKey(b) ? -1 : 1,
+	)) {
 		const day = getEntryDay(entry);
 		entriesByDay.set(day, [...(entriesByDay.get(day) ?? []), entry]);
 	}

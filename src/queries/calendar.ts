@@ -7,21 +7,33 @@ import { type InstanceResults, useInstanceQueries } from "./use-instance-queries
 
 const CALENDAR_STALE_TIME_MS = 5 * 60_000;
 
-export function getCalendarQuery(runtime: AppRuntime, instanceId: string, month: Month): InstanceQuery<CalendarEntry[]> {
+export function getCalendarQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	month: Month,
+): InstanceQuery<CalendarEntry[]> {
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["calendar", month],
-		fetchData: async (signal) => (await getClient(runtime, instanceId, "library")).listCalendarEntries(getMonthRange(month), signal),
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "library")).listCalendarEntries(
+				getMonthRange(month),
+				signal,
+			),
 		isPersisted: true,
 		staleTime: CALENDAR_STALE_TIME_MS,
 	});
 }
 
-type CalendarResults = InstanceResults<CalendarEntry[]> & { entriesByDay: Map<Day, CalendarEntry[]> };
+type CalendarResults = InstanceResults<CalendarEntry[]> & {
+	entriesByDay: Map<Day, CalendarEntry[]>;
+};
 
 /** Every manager's entries in and around `month`. */
 export function useCalendar(month: Month): CalendarResults {
-	const results = useInstanceQueries(useEnabledInstances("library"), (runtime, instanceId) => getCalendarQuery(runtime, instanceId, month));
+	const results = useInstanceQueries(useEnabledInstances("library"), (runtime, instanceId) =>
+		getCalendarQuery(runtime, instanceId, month),
+	);
 	const entriesByDay = groupEntriesByDay(results.data);
 	return { ...results, entriesByDay };
 }

@@ -20,11 +20,27 @@ export function DayAgenda({ day, entries, now }: DayAgendaProps) {
 	const { t } = useTranslation();
 	const relativeDay = formatRelativeDay(day, toDay(now));
 	return (
-		<Section title={relativeDay ?? formatLongDay(day)} detail={relativeDay ? formatLongDay(day) : undefined}>
+		<Section
+			title={relativeDay ?? formatLongDay(day)}
+			detail={relativeDay ? formatLongDay(day) : undefined}
+		>
 			<View style={styles.entries}>
-				{entries === undefined && <><EntryCardSkeleton /><EntryCardSkeleton /></>}
-				{entries?.length === 0 && <Card><Text color="secondary" align="center">{t("calendar.emptyDay")}</Text></Card>}
-				{entries?.map((entry) => <EntryCard key={`${entry.instanceId}/${entry.id}`} entry={entry} now={now} />)}
+				{entries === undefined && (
+					<>
+						<EntryCardSkeleton />
+						<EntryCardSkeleton />
+					</>
+				)}
+				{entries?.length === 0 && (
+					<Card>
+						<Text color="secondary" align="center">
+							{t("calendar.emptyDay")}
+						</Text>
+					</Card>
+				)}
+				{entries?.map((entry) => (
+					<EntryCard key={`${entry.instanceId}/${entry.id}`} entry={entry} now={now} />
+				))}
 			</View>
 		</Section>
 	);

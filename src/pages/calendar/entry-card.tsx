@@ -15,24 +15,49 @@ import { describeSubject } from "./entry-text";
 
 const POSTER_WIDTH = 42;
 
-export const STATE_COLORS = { downloaded: "success", missing: "warning", upcoming: "progress" } as const;
+export const STATE_COLORS = {
+	downloaded: "success",
+	missing: "warning",
+	upcoming: "progress",
+} as const;
 
 export function EntryCard({ entry, now }: { entry: CalendarEntry; now: number }) {
 	const { t } = useTranslation();
 	const state = getEntryState(entry, now);
 	return (
-		<Card onPress={() => router.push(`/title/${entry.instanceId}/${entry.titleId}`)} style={styles.card}>
-			<Poster instanceId={entry.instanceId} location={entry.poster} title={entry.parentTitle} width={POSTER_WIDTH} />
+		<Card
+			onPress={() => router.push(`/title/${entry.instanceId}/${entry.titleId}`)}
+			style={styles.card}
+		>
+			<Poster
+				instanceId={entry.instanceId}
+				location={entry.poster}
+				title={entry.parentTitle}
+				width={POSTER_WIDTH}
+			/>
 			<View style={styles.text}>
-				<Text variant="rowTitle" numberOfLines={1}>{entry.parentTitle}</Text>
-				<Text variant="caption" color="secondary" numberOfLines={2}>{describeSubject(entry)}</Text>
+				<Text variant="rowTitle" numberOfLines={1}>
+					{entry.parentTitle}
+				</Text>
+				<Text variant="caption" color="secondary" numberOfLines={2}>
+					{describeSubject(entry)}
+				</Text>
 			</View>
 			<View style={styles.trailing}>
-				<Text variant="label" isTabular>{entry.time.type === "instant" ? formatTime(entry.time.at) : t("calendar.allDay")}</Text>
+				<Text variant="label" isTabular>
+					{entry.time.type === "instant" ? formatTime(entry.time.at) : t("calendar.allDay")}
+				</Text>
 				{state !== "upcoming" && (
 					<View style={styles.state}>
-						<Icon glyph={state === "downloaded" ? SuccessIcon : WarningIcon} size={14} color={STATE_COLORS[state]} isBold />
-						<Text variant="caption" color={STATE_COLORS[state]}>{t(`calendar.state.${state}`)}</Text>
+						<Icon
+							glyph={state === "downloaded" ? SuccessIcon : WarningIcon}
+							size={14}
+							color={STATE_COLORS[state]}
+							isBold
+						/>
+						<Text variant="caption" color={STATE_COLORS[state]}>
+							{t(`calendar.state.${state}`)}
+						</Text>
 					</View>
 				)}
 			</View>
@@ -44,7 +69,10 @@ export function EntryCardSkeleton() {
 	return (
 		<Card style={styles.card}>
 			<Poster location={null} title={undefined} width={POSTER_WIDTH} />
-			<View style={styles.text}><SkeletonLine variant="rowTitle" width="50%" /><SkeletonLine variant="caption" width="70%" /></View>
+			<View style={styles.text}>
+				<SkeletonLine variant="rowTitle" width="50%" />
+				<SkeletonLine variant="caption" width="70%" />
+			</View>
 		</Card>
 	);
 }

@@ -6,7 +6,10 @@ import type { CalendarEntry } from "~/models/calendar-entry";
 export function describeSubject({ subject }: CalendarEntry): string {
 	switch (subject.type) {
 		case "episode":
-			return joinFacts(formatEpisodeCode(subject.seasonNumber, subject.episodeNumber), subject.title);
+			return joinFacts(
+				formatEpisodeCode(subject.seasonNumber, subject.episodeNumber),
+				subject.title,
+			);
 		case "film":
 			return t(`calendar.release.${subject.release}`);
 		case "album":

@@ -50,14 +50,29 @@ export function CalendarPage() {
 				</View>
 				<LoadNotices states={states} />
 				{view === "upcoming" ? (
-					<View style={styles.upcoming}>{isKnown && <UpcomingList entriesByDay={entriesByDay} isLoading={isLoading} now={now} />}</View>
+					<View style={styles.upcoming}>
+						{isKnown && (
+							<UpcomingList entriesByDay={entriesByDay} isLoading={isLoading} now={now} />
+						)}
+					</View>
 				) : (
 					<View style={styles.month(isSideBySide)}>
 						<View style={styles.grid(isSideBySide)}>
-							<MonthGrid selectedDay={selectedDay} entriesByDay={entriesByDay} now={now} onSelectDay={setChosenDay} />
+							<MonthGrid
+								selectedDay={selectedDay}
+								entriesByDay={entriesByDay}
+								now={now}
+								onSelectDay={setChosenDay}
+							/>
 						</View>
 						<View style={styles.agenda(isSideBySide)}>
-							{isKnown && <DayAgenda day={selectedDay} entries={isLoading ? undefined : (entriesByDay.get(selectedDay) ?? [])} now={now} />}
+							{isKnown && (
+								<DayAgenda
+									day={selectedDay}
+									entries={isLoading ? undefined : (entriesByDay.get(selectedDay) ?? [])}
+									now={now}
+								/>
+							)}
 						</View>
 					</View>
 				)}
@@ -69,7 +84,10 @@ export function CalendarPage() {
 const styles = StyleSheet.create({
 	switcher: (isSideBySide: boolean) => ({ maxWidth: isSideBySide ? 360 : undefined }),
 	upcoming: { flexGrow: 1, gap: 8, maxWidth: READABLE_WIDTH },
-	month: (isSideBySide: boolean) => ({ flexDirection: isSideBySide ? "row" : "column", columnGap: 24 }),
+	month: (isSideBySide: boolean) => ({
+		flexDirection: isSideBySide ? "row" : "column",
+		columnGap: 24,
+	}),
 	grid: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),
 	agenda: (isSideBySide: boolean) => ({ width: isSideBySide ? 320 : undefined }),
 });

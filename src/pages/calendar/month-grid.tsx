@@ -18,7 +18,12 @@ const SWIPE_DISTANCE = 24;
 /** expo-localization numbers the weekdays from 1, Sunday. */
 const MONDAY = 2;
 
-type MonthGridProps = { selectedDay: Day; entriesByDay: Map<Day, CalendarEntry[]>; now: number; onSelectDay(day: Day): void };
+type MonthGridProps = {
+	selectedDay: Day;
+	entriesByDay: Map<Day, CalendarEntry[]>;
+	now: number;
+	onSelectDay(day: Day): void;
+};
 
 export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: MonthGridProps) {
 	const { t } = useTranslation();
@@ -41,14 +46,28 @@ export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: Month
 	return (
 		<View>
 			<View style={styles.header}>
-				<Text variant="section" role="heading" style={styles.title}>{formatMonth(month)}</Text>
-				{selectedDay !== today && <Chip label={t("common.day.today")} onPress={() => onSelectDay(today)} />}
-				<IconButton icon={BackIcon} label={t("calendar.previousMonth")} onPress={() => moveMonth(-1)} />
-				<IconButton icon={ChevronRightIcon} label={t("calendar.nextMonth")} onPress={() => moveMonth(1)} />
+				<Text variant="section" role="heading" style={styles.title}>
+					{formatMonth(month)}
+				</Text>
+				{selectedDay !== today && (
+					<Chip label={t("common.day.today")} onPress={() => onSelectDay(today)} />
+				)}
+				<IconButton
+					icon={BackIcon}
+					label={t("calendar.previousMonth")}
+					onPress={() => moveMonth(-1)}
+				/>
+				<IconButton
+					icon={ChevronRightIcon}
+					label={t("calendar.nextMonth")}
+					onPress={() => moveMonth(1)}
+				/>
 			</View>
 			<View aria-hidden style={styles.week}>
 				{weeks[0]?.map((day) => (
-					<Text key={day} variant="caption" color="secondary" align="center" style={styles.weekday}>{formatWeekdayInitial(day)}</Text>
+					<Text key={day} variant="caption" color="secondary" align="center" style={styles.weekday}>
+						{formatWeekdayInitial(day)}
+					</Text>
 				))}
 			</View>
 			<GestureDetector gesture={swipe} touchAction="pan-y">
@@ -57,8 +76,13 @@ export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: Month
 						<View key={week[0]} style={styles.week}>
 							{week.map((day) => (
 								<DayCell
-									key={day} day={day} entries={entriesByDay.get(day) ?? []} now={now}
-									isInMonth={toMonth(day) === month} isSelected={day === selectedDay} onPress={() => onSelectDay(day)}
+									key={day}
+									day={day}
+									entries={entriesByDay.get(day) ?? []}
+									now={now}
+									isInMonth={toMonth(day) === month}
+									isSelected={day === selectedDay}
+									onPress={() => onSelectDay(day)}
 								/>
 							))}
 						</View>

@@ -7,7 +7,11 @@ import { EmptyState } from "~/primitives/empty-state";
 import { CalendarIcon } from "~/primitives/icons";
 import { DayAgenda } from "./day-agenda";
 
-type UpcomingListProps = { entriesByDay: Map<Day, CalendarEntry[]>; isLoading: boolean; now: number };
+type UpcomingListProps = {
+	entriesByDay: Map<Day, CalendarEntry[]>;
+	isLoading: boolean;
+	now: number;
+};
 
 export function UpcomingList({ entriesByDay, isLoading, now }: UpcomingListProps) {
 	const { t } = useTranslation();
@@ -15,10 +19,16 @@ export function UpcomingList({ entriesByDay, isLoading, now }: UpcomingListProps
 	const days = listDays(toDay(now), UPCOMING_DAY_COUNT).filter((day) => entriesByDay.has(day));
 	if (days.length === 0) {
 		return (
-			<EmptyState icon={CalendarIcon} title={t("calendar.emptyUpcoming.title")} message={t("calendar.emptyUpcoming.message", { count: UPCOMING_DAY_COUNT })}>
+			<EmptyState
+				icon={CalendarIcon}
+				title={t("calendar.emptyUpcoming.title")}
+				message={t("calendar.emptyUpcoming.message", { count: UPCOMING_DAY_COUNT })}
+			>
 				<Button label={t("calendar.emptyUpcoming.action")} onPress={() => router.push("/search")} />
 			</EmptyState>
 		);
 	}
-	return days.map((day) => <DayAgenda key={day} day={day} entries={entriesByDay.get(day)} now={now} />);
+	return days.map((day) => (
+		<DayAgenda key={day} day={day} entries={entriesByDay.get(day)} now={now} />
+	));
 }
