@@ -1,0 +1,98 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import { joinFacts } from "~/i18n/format";
+import { SERVICE_TYPES } from "~/models/instance";
+import type { LookupResult } from "~/models/lookup";
+import type { ImageLocation, TitleKind } from "~/models/title";
+import { Button } from "~/primitives/button";
+import { Chip } from "~/primitives/chip";
+import { Sheet } from "~/primitives/sheet/sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Text } from "~/primitives/text";
+import { useEnabledInstances } from "~/state/instances";
+import { Poster } from "../poster";
+import { InstanceSection } from "./instance-section";
+
+type AddTitleSheetProps = {
+	kind: TitleKind;
+	/** As in `Title.externalId`. */
+	externalId: string;
+	title: string;
+	poster: ImageLocation | null;
+	/** The search result that opened the sheet. Its instance is preselected. */
+	result?: LookupResult;
+};
+
+function ConnectManagerPrompt({ kind }: { kind: TitleKind }) {
+	const { t } = useTranslation();
+	const { closeSheet } = useSheet();
+	const type = SERVICE_TYPES.find((candidate) => SERVICES[candidate].titleKind === kind);
+	const service = type && SERVICES[type].label;
+	return (
+		<>
+			<Text color="secondary">{t("search.addSheet.connectMessage", { service })}</Text>
+			<Button
+				label={t("common.connect.button", { service })}
+				onPress={() => {
+					closeSheet();
+					router.push({ pathname: "/connect", params: { type } });
+				}}
+			/>
+		</>
+	);
+}
+
+export function AddTitleSheet({ kind, externalId, title, poster, result }: AddTitleSheetProps) {
+	const { t } = useTranslation();
+	const instances = useEnabledInstances("library").filter(
+		({ type }) => SERVICES[type].titleKind === kind,
+	);
+	const [selectedId, setSelectedId] = useState(result?.instanceId);
+	const instance = instances.find(({ id }) => id === selectedId) ?? instances[0];
+	return (
+		<Sheet
+			title={title}
+			subtitle={joinFacts(result?.year, result?.credit)}
+			leading={
+				<Poster instanceId={result?.instanceId} location={poster} title={title} width={48} />
+			}
+		>
+			{result?.overview ? (
+				<Text color="secondary" numberOfLines={3}>
+					{result.overview}
+				</Text>
+			) : null}
+			{instances.length > 1 && (
+				<View role="radiogroup" aria-label={t("search.addSheet.instance")} style={styles.instances}>
+					{instances.map(({ id, name }) => (
+						<Chip
+							key={id}
+							label={name}
+							isSelected={id === instance?.id}
+							onPress={() => setSelectedId(id)}
+						/>
+					))}
+				</View>
+			)}
+			{instance ? (
+				<InstanceSection
+					key={instance.id}
+					instance={instance}
+					externalId={externalId}
+					title={title}
+					knownResult={result}
+				/>
+			) : (
+				<ConnectManagerPrompt kind={kind} />
+			)}
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	instances: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginVertical: -6 },
+});

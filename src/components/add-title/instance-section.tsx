@@ -1,0 +1,73 @@
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { toFailure } from "~/api/http/service-error";
+import { describeFailure } from "~/i18n/describe-failure";
+import type { Instance } from "~/models/instance";
+import type { LookupResult } from "~/models/lookup";
+import { Button } from "~/primitives/button";
+import { Notice } from "~/primitives/notice";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Skeleton } from "~/primitives/skeleton";
+import { getAddCandidateQuery, getAddOptionsQuery } from "~/queries/add-title";
+import { useRuntime } from "~/queries/runtime";
+import { AddForm } from "./add-form";
+
+type InstanceSectionProps = {
+	instance: Instance;
+	externalId: string;
+	title: string;
+	knownResult?: LookupResult;
+};
+
+/** What the sheet offers for the selected instance: the form, or the reason why there is none. */
+export function InstanceSection({
+	instance,
+	externalId,
+	title,
+	knownResult,
+}: InstanceSectionProps) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { closeSheet } = useSheet();
+	const { id: instanceId, name } = instance;
+	const options = useQuery(getAddOptionsQuery(runtime, instanceId));
+	const candidate = useQuery(getAddCandidateQuery(runtime, instanceId, { externalId, title }));
+	const result =
+		candidate.data ?? (knownResult?.instanceId === instanceId ? knownResult : candidate.data);
+
+	if (result?.libraryId) {
+		const path = `/title/${instanceId}/${result.libraryId}` as const;
+		return (
+			<>
+				<Notice tone="success" title={t("search.addSheet.alreadyAdded", { name })} />
+				<Button
+					label={t("search.addSheet.open")}
+					onPress={() => {
+						closeSheet();
+						router.push(path);
+					}}
+				/>
+			</>
+		);
+	}
+	if (result && options.data)
+		return <AddForm instance={instance} result={result} options={options.data} />;
+	if (result === null)
+		return <Notice tone="warning" title={t("search.addSheet.notFound", { name })} />;
+
+	const failedQuery = [options, candidate].find(({ error }) => error);
+	if (!failedQuery)
+		return (
+			<>
+				<Skeleton height={280} radius={16} />
+				<Skeleton height={50} />
+			</>
+		);
+	return (
+		<>
+			<Notice tone="error" {...describeFailure(toFailure(failedQuery.error), name)} />
+			<Button label={t("common.retry")} variant="secondary" onPress={() => failedQuery.refetch()} />
+		</>
+	);
+}
