@@ -1,9 +1,171 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ConnectPrompt } from "~/components/connect-prompt";
+import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
+import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
+import { useWriteBlockGetter } from "~/hooks/use-write-block";
+import { formatCount } from "~/i18n/format";
+import { getEntryKey, type LibraryEntry, listMatchingCopies, NO_FILTER } from "~/models/library";
+import { playSelectionHaptic } from "~/primitives/haptics";
+import { IconButton } from "~/primitives/icon-button";
+import { AddIcon, CheckedIcon, CloseIcon, SelectIcon } from "~/primitives/icons";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { getTitlesQuery } from "~/queries/titles";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { EmptyLibrary } from "./empty-library";
+import { EntryMenuSheet } from "./entry-menu-sheet";
+import { LibraryControls } from "./library-controls";
+import { GridSkeleton, LibraryGrid } from "./library-grid";
+import { LibraryTile } from "./library-tile";
+import { SelectionBar } from "./selection-bar";
+import { useLibraryEntries } from "./use-library-entries";
+import { useLibraryView } from "./use-library-view";
+import { useSelection } from "./use-selection";
+
+const SERVICE_BY_SEGMENT = { tv: "sonarr", films: "radarr", music: "lidarr" } as const;
 
 export function LibraryPage() {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const getWriteBlock = useWriteBlockGetter();
+	const isConnected = useAtomValue(isConnectedAtom);
+	const view = useLibraryView();
+	const { segment, instances, filter, sort } = view;
+	const [text, setText] = useState("");
+	const { data, states, refetch } = useInstanceQueries(instances, getTitlesQuery);
+	const { entries, totalCount } = useLibraryEntries(data, view, text);
+	const selection = useSelection(entries, segment);
+
+	const hasData = data.some((titles) => titles !== undefined);
+	const isAwaitingTitles = states.some(({ failure, updatedAt }) => !failure && updatedAt === null);
+	const hasNotices = !isConnected || states.some(({ failure }) => failure);
+	const canAdd = instances.some(({ id }) => getWriteBlock(id) === null);
+	const firstTitle = entries[0]?.copies[0];
+
+	function pressEntry(entry: LibraryEntry): void {
+		if (selection.isActive) {
+			selection.toggleEntry(entry);
+			return;
+		}
+		const { instanceId, remoteId } = listMatchingCopies(entry, filter)[0] ?? entry.copies[0];
+		router.push({
+			pathname: "/title/[instanceId]/[titleId]",
+			params: { instanceId, titleId: remoteId },
+		});
+	}
+
+	function openEntryMenu(entry: LibraryEntry): void {
+		playSelectionHaptic();
+		const toggleEntry = () => selection.toggleEntry(entry);
+		if (selection.isActive) toggleEntry();
+		else openSheet(<EntryMenuSheet entry={entry} instances={instances} onSelect={toggleEntry} />);
+	}
+
+	function clearFilters(): void {
+		setText("");
+		view.setFilter(NO_FILTER);
+	}
+
+	const selectedCount = selection.selectedEntries.length;
+	const areAllSelected = selectedCount > 0 && selectedCount === entries.length;
+	const actions = selection.isActive ? (
+		<>
+			<IconButton
+				icon={CheckedIcon}
+				isBold={areAllSelected}
+				label={t(areAllSelected ? "library.selection.none" : "library.selection.all")}
+				onPress={() => selection.selectEntries(areAllSelected ? [] : entries)}
+			/>
+			<IconButton icon={CloseIcon} label={t("library.selection.end")} onPress={selection.end} />
+		</>
+	) : (
+		instances.length > 0 && (
+			<>
+				<IconButton
+					icon={SelectIcon}
+					label={t("library.selection.start")}
+					disabled={entries.length === 0}
+					onPress={() => selection.selectEntries([])}
+				/>
+				<IconButton
+					icon={AddIcon}
+					label={t("library.add")}
+					disabled={!canAdd}
+					onPress={() => router.push("/search")}
+				/>
+			</>
+		)
+	);
+
 	return (
-		<Screen title="Library" isRoot>
-			{null}
+		<Screen
+			isRoot
+			title={
+				selection.isActive
+					? t("library.selection.count", { formattedCount: formatCount(selectedCount) })
+					: t("navigation.library")
+			}
+			actions={actions}
+			artwork={firstTitle && { instanceId: firstTitle.instanceId, location: firstTitle.poster }}
+			onRefresh={instances.length > 0 && !selection.isActive ? refetch : undefined}
+			footer={
+				selection.isActive && (
+					<SelectionBar
+						titles={selection.selectedEntries.flatMap((entry) => listMatchingCopies(entry, filter))}
+						selectedCount={selectedCount}
+						instances={instances}
+						onDone={selection.end}
+					/>
+				)
+			}
+		>
+			<LibraryControls
+				view={view}
+				entryCount={hasData ? entries.length : null}
+				text={text}
+				onChangeText={setText}
+			/>
+			{instances.length === 0 ? (
+				<ConnectPrompt
+					type={SERVICE_BY_SEGMENT[segment]}
+					title={t(`library.connect.${segment}.title`)}
+					message={t(`library.connect.${segment}.message`)}
+				/>
+			) : (
+				<LibraryGrid
+					key={segment}
+					entries={entries}
+					scrollResetKey={JSON.stringify([filter, sort, text])}
+					notices={hasNotices ? <LoadNotices states={states} /> : null}
+					emptyContent={
+						isAwaitingTitles ? (
+							<GridSkeleton aspectRatio={getPosterAspectRatio(view.kinds[0] ?? "movie")} />
+						) : (
+							<EmptyLibrary
+								view={view}
+								text={text}
+								totalCount={hasData ? totalCount : null}
+								canAdd={canAdd}
+								onClearFilters={clearFilters}
+							/>
+						)
+					}
+					renderTile={(entry) => (
+						<LibraryTile
+							entry={entry}
+							filter={filter}
+							instances={instances}
+							isSelected={selection.selectedKeys?.has(getEntryKey(entry))}
+							onPress={pressEntry}
+							onLongPress={openEntryMenu}
+						/>
+					)}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { FilterIcon, LibraryIcon, OfflineIcon, SuccessIcon } from "~/primitives/icons";
+import type { LibraryView } from "./use-library-view";
+
+type EmptyLibraryProps = {
+	view: LibraryView;
+	text: string;
+	/** The number of titles before filtering. Null when no instance has delivered its library. */
+	totalCount: number | null;
+	canAdd: boolean;
+	onClearFilters(): void;
+};
+
+export function EmptyLibrary({ view, text, totalCount, canAdd, onClearFilters }: EmptyLibraryProps) {
+	const { t } = useTranslation();
+	const term = text.trim();
+	if (totalCount === null) {
+		return (
+			<EmptyState
+				icon={OfflineIcon}
+				title={t("library.empty.unavailable")}
+				message={t("library.empty.unavailableMessage")}
+			/>
+		);
+	}
+	if (totalCount === 0) {
+		return (
+			<EmptyState
+				icon={LibraryIcon}
+				title={t(`library.empty.${view.segment}`)}
+				message={t("library.empty.message")}
+			>
+				<Button label={t("library.add")} disabled={!canAdd} onPress={() => router.push("/search")} />
+			</EmptyState>
+		);
+	}
+	const isNothingMissing = term === "" && view.filter.status === "missing";
+	return (
+		<EmptyState
+			icon={isNothingMissing ? SuccessIcon : FilterIcon}
+			iconColor={isNothingMissing ? "success" : undefined}
+			title={t(isNothingMissing ? "library.empty.nothingMissing" : "library.empty.noMatch")}
+			message={t(
+				isNothingMissing ? "library.empty.nothingMissingMessage" : "library.empty.noMatchMessage",
+			)}
+		>
+			{term !== "" && canAdd && (
+				<Button
+					label={t("library.empty.searchServices")}
+					onPress={() => router.push({ pathname: "/search", params: { term } })}
+				/>
+			)}
+			<Button label={t("library.empty.showAll")} variant="secondary" onPress={onClearFilters} />
+		</EmptyState>
+	);
+}

@@ -1,0 +1,154 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { PosterTile } from "~/components/poster-tile";
+import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
+import { formatBytes, joinFacts } from "~/i18n/format";
+import type { Instance } from "~/models/instance";
+import { type LibraryEntry, type LibraryFilter, listMatchingCopies } from "~/models/library";
+import { Icon } from "~/primitives/icon";
+import { MonitoredIcon, SuccessIcon, UnmonitoredIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+
+const MAX_CHIP_COUNT = 3;
+
+type LibraryTileProps = {
+	entry: LibraryEntry;
+	filter: LibraryFilter;
+	instances: Instance[];
+	/** Undefined outside selection mode. */
+	isSelected: boolean | undefined;
+	onPress(entry: LibraryEntry): void;
+	onLongPress(entry: LibraryEntry): void;
+};
+
+function InstanceChips({ names }: { names: string[] }) {
+	const labels =
+		names.length > MAX_CHIP_COUNT
+			? [...names.slice(0, MAX_CHIP_COUNT - 1), `+${names.length - MAX_CHIP_COUNT + 1}`]
+			: names;
+	return (
+		<View style={styles.chips}>
+			{labels.map((label) => (
+				<View key={label} testID="instance-chip" style={styles.chip}>
+					<Text variant="badge" color="onArtwork" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+						{label}
+					</Text>
+				</View>
+			))}
+		</View>
+	);
+}
+
+function SelectionMark({ isSelected }: { isSelected: boolean }) {
+	return (
+		<View style={styles.selection(isSelected)}>
+			<View style={styles.selectionMark}>
+				{isSelected && <Icon glyph={SuccessIcon} size={24} color="onArtwork" isBold />}
+			</View>
+		</View>
+	);
+}
+
+export function LibraryTile({
+	entry,
+	filter,
+	instances,
+	isSelected,
+	onPress,
+	onLongPress,
+}: LibraryTileProps) {
+	const { t } = useTranslation();
+	const copies = listMatchingCopies(entry, filter);
+	const { instanceId, title, poster, year, kind, sizeBytes } = copies[0] ?? entry.copies[0];
+	const isMonitored = copies.some((copy) => copy.monitored);
+	const missingLabel = copies.some((copy) => copy.isMissing) && t("library.status.missing");
+	const instanceNames =
+		entry.copies.length > 1
+			? entry.copies.flatMap((copy) => instances.find(({ id }) => id === copy.instanceId)?.name ?? [])
+			: [];
+	const facts = joinFacts(
+		kind === "audiobook" && t("library.audiobook"),
+		kind === "artist" && t("library.artist"),
+		!(kind === "audiobook" && missingLabel) && year,
+		kind === "artist" && !missingLabel && sizeBytes > 0 && formatBytes(sizeBytes),
+	);
+	const monitoredLabel = t(isMonitored ? "title.monitored" : "title.notMonitored");
+	return (
+		<PosterTile
+			testID="library-tile"
+			role={isSelected === undefined ? "button" : "checkbox"}
+			aria-checked={isSelected}
+			aria-label={[title, facts, monitoredLabel, missingLabel, ...instanceNames].filter(Boolean).join(", ")}
+			instanceId={instanceId}
+			location={poster}
+			title={title}
+			aspectRatio={getPosterAspectRatio(kind)}
+			caption={
+				missingLabel ? (
+					<>
+						{facts && `${facts} · `}
+						<Text variant="caption" color="warning">
+							{missingLabel}
+						</Text>
+					</>
+				) : (
+					facts
+				)
+			}
+			onPress={() => onPress(entry)}
+			onLongPress={() => onLongPress(entry)}
+		>
+			{isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+			{instanceNames.length > 0 && <InstanceChips names={instanceNames} />}
+			<View style={styles.monitoredBadge}>
+				<Icon
+					glyph={isMonitored ? MonitoredIcon : UnmonitoredIcon}
+					size={14}
+					color="onArtwork"
+					isBold={isMonitored}
+				/>
+			</View>
+		</PosterTile>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	chips: { position: "absolute", top: 5, left: 5, right: 29, gap: 3, alignItems: "flex-start" },
+	chip: {
+		maxWidth: "100%",
+		paddingHorizontal: 6,
+		paddingVertical: 2,
+		borderRadius: theme.radius.full,
+		backgroundColor: theme.colors.artworkScrim,
+	},
+	monitoredBadge: {
+		position: "absolute",
+		top: 5,
+		right: 5,
+		padding: 4,
+		borderRadius: 6,
+		backgroundColor: theme.colors.artworkScrim,
+	},
+	selection: (isSelected: boolean) => ({
+		position: "absolute",
+		inset: 0,
+		alignItems: "flex-end",
+		justifyContent: "flex-end",
+		padding: 4,
+		borderWidth: 3,
+		borderRadius: theme.radius.control,
+		borderColor: isSelected ? theme.colors.primary : "transparent",
+		backgroundColor: isSelected ? theme.colors.scrim : "transparent",
+	}),
+	selectionMark: {
+		width: 24,
+		height: 24,
+		alignItems: "center",
+		justifyContent: "center",
+		borderWidth: 2,
+		borderRadius: theme.radius.full,
+		borderColor: theme.colors.onArtwork,
+		backgroundColor: theme.colors.artworkScrim,
+	},
+}));

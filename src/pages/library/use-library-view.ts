@@ -1,0 +1,92 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useAtom } from "jotai";
+import { SERVICES } from "~/api/registry";
+import type { Instance } from "~/models/instance";
+import {
+	LIBRARY_SEGMENTS,
+	type LibraryFilter,
+	type LibrarySegment,
+	type LibrarySort,
+	NO_FILTER,
+	SEGMENT_BY_KIND,
+	STATUS_FILTERS,
+} from "~/models/library";
+import type { TitleKind } from "~/models/title";
+import { useEnabledInstances } from "~/state/instances";
+import { libraryChoicesAtom } from "~/state/library-choices";
+
+export type LibraryView = {
+	segment: LibrarySegment;
+	/** The segment's enabled instances, and the kinds of title that they hold. */
+	instances: Instance[];
+	kinds: TitleKind[];
+	filter: LibraryFilter;
+	sort: LibrarySort;
+	setSegment(segment: LibrarySegment): void;
+	setFilter(filter: LibraryFilter): void;
+	setSort(sort: LibrarySort): void;
+};
+
+function getSegment({ type }: Instance): LibrarySegment | undefined {
+	const kind = SERVICES[type].titleKind;
+	return kind && SEGMENT_BY_KIND[kind];
+}
+
+/** Drops the choice of an instance or a kind that is no longer connected. */
+function restrictFilter(
+	{ status, instanceId, kind }: LibraryFilter,
+	instances: Instance[],
+	kinds: TitleKind[],
+): LibraryFilter {
+	return {
+		status,
+		instanceId: instances.length > 1 && instances.some(({ id }) => id === instanceId) ? instanceId : null,
+		kind: kinds.length > 1 ? kind : null,
+	};
+}
+
+/** The remembered choices. A link's `instanceId` and `filter` override them until the user chooses again. */
+export function useLibraryView(): LibraryView {
+	const params = useLocalSearchParams<{ instanceId?: string; filter?: string }>();
+	const [choices, setChoices] = useAtom(libraryChoicesAtom);
+	const managers = useEnabledInstances("library");
+	const linkedInstance = managers.find(({ id }) => id === params.instanceId);
+	const linkedStatus = STATUS_FILTERS.find((status) => status === params.filter);
+	const isLinked = linkedInstance !== undefined || linkedStatus !== undefined;
+
+	const segment =
+		(linkedInstance && getSegment(linkedInstance)) ??
+		choices.segment ??
+		LIBRARY_SEGMENTS.find((value) => managers.some((manager) => getSegment(manager) === value)) ??
+		"tv";
+	const instances = managers.filter((manager) => getSegment(manager) === segment);
+	const kinds = [...new Set(instances.flatMap(({ type }) => SERVICES[type].titleKind ?? []))];
+	const requestedFilter = isLinked
+		? { status: linkedStatus ?? "all", instanceId: linkedInstance?.id ?? null, kind: null }
+		: (choices.filters[segment] ?? NO_FILTER);
+
+	function clearLink(): void {
+		if (isLinked) router.setParams({ instanceId: undefined, filter: undefined });
+	}
+
+	return {
+		segment,
+		instances,
+		kinds,
+		filter: restrictFilter(requestedFilter, instances, kinds),
+		sort: choices.sort,
+		setSegment(nextSegment) {
+			setChoices((current) => ({ ...current, segment: nextSegment }));
+			clearLink();
+		},
+		setFilter(filter) {
+			setChoices((current) => ({
+				...current,
+				segment,
+				filters: { ...current.filters, [segment]: filter },
+			}));
+			clearLink();
+		},
+		setSort: (sort) => setChoices((current) => ({ ...current, sort })),
+	};
+}
