@@ -3,6 +3,10 @@ import { createDependencies } from "../src/platform/create-dependencies";
 import { startApp } from "../src/start-app";
 import { createDevOverrides } from "./entry/dev-dependencies";
 import { DeveloperMenu } from "./entry/developer-menu";
+import { limitScanToLoopback } from "./entry/loopback-network";
 import { getStackUrl } from "./entry/stack-url";
 
-startApp({ ...createDependencies(), ...createDevOverrides(getStackUrl()) }, <DeveloperMenu />);
+const dependencies = createDependencies();
+const network = limitScanToLoopback(dependencies.network);
+
+startApp({ ...dependencies, ...createDevOverrides(getStackUrl()), network }, <DeveloperMenu />);

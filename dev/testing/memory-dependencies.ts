@@ -38,6 +38,8 @@ function createFakeNetwork(): FakeNetwork {
 			listener(true);
 			return () => listeners.delete(listener);
 		},
+		listSubnetHosts: async () => [],
+		isLocalNetworkDenied: async () => false,
 		setConnected: (isConnected) => {
 			for (const listener of listeners) listener(isConnected);
 		},

@@ -19,13 +19,15 @@ async function loadImageSource(
 	signal: AbortSignal,
 ): Promise<ImageSource | null> {
 	const { imageStore, transport } = runtime.dependencies;
-	const needsDownload =
-		transport.isBrowser || findInstance(runtime.store, instanceId)?.allowInsecure;
-	const storedUri = needsDownload && (await imageStore.findImage(instanceId, path));
+	const storedUri = await imageStore.findImage(instanceId, path);
 	if (storedUri) return { uri: storedUri };
 
 	const { images } = await runtime.clients.getClient(instanceId);
 	if (!images) return null;
+	// An image view verifies every certificate, keeps one address, and repeats headers after a redirect.
+	const { allowInsecure, fallbackUrl } = findInstance(runtime.store, instanceId) ?? {};
+	const needsDownload =
+		transport.isBrowser || allowInsecure || fallbackUrl || images.hasProxyCredentials;
 	if (!needsDownload) return { ...images.getImageSource(path), cacheKey: instanceId + path };
 	const image = await limitDownloads(() => images.downloadImage(path, signal));
 	return { uri: await imageStore.saveImage(instanceId, path, image) };
@@ -47,6 +49,14 @@ export function useImageSource(
 	});
 	if (!isOnInstance) return location ? { uri: location } : null;
 	return isError ? null : data;
+}
+
+/** Discards the sources that hold the instance's address and credentials, which an edit changes. */
+export function resetImageSources(queryClient: QueryClient, instanceId: string): void {
+	queryClient.resetQueries({
+		queryKey: [instanceId, IMAGE_RESOURCE],
+		predicate: ({ state }) => Boolean((state.data as ImageSource | null | undefined)?.headers),
+	});
 }
 
 export function releaseUnusedImages(queryClient: QueryClient, imageStore: ImageStore): void {

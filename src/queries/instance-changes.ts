@@ -1,8 +1,10 @@
 import uuid from "react-native-uuid";
+import { ServiceError } from "~/api/http/service-error";
 import type { Instance, InstanceSecrets } from "~/models/instance";
-import { removeInstanceCheck } from "~/state/instance-checks";
+import { getInstanceCheck, removeInstanceCheck } from "~/state/instance-checks";
 import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-secrets";
 import { findInstance, instancesAtom } from "~/state/instances";
+import { resetImageSources } from "./images";
 import { removeInstanceQueries } from "./persistence";
 import type { AppRuntime } from "./runtime";
 import { checkInstance, resetConnection } from "./status-check";
@@ -11,6 +13,8 @@ export type InstanceSettings = Pick<
 	Instance,
 	"type" | "name" | "baseUrl" | "fallbackUrl" | "allowInsecure"
 >;
+
+export const MAX_INSTANCE_COUNT = 100;
 
 async function removeCachedData(
 	{ queryClient, dependencies }: AppRuntime,
@@ -37,16 +41,31 @@ export async function addInstance(
 	settings: InstanceSettings,
 	secrets: InstanceSecrets,
 ): Promise<Instance> {
+	const { store, dependencies } = runtime;
+	if (store.get(instancesAtom).length >= MAX_INSTANCE_COUNT)
+		throw new Error(`The instance count has reached MAX_INSTANCE_COUNT=${MAX_INSTANCE_COUNT}`);
 	const instance: Instance = {
 		...settings,
 		id: uuid.v4(),
 		enabled: true,
 		createdAt: new Date().toISOString(),
 	};
-	await writeInstanceSecrets(runtime.dependencies.secretStore, instance.id, secrets);
-	runtime.store.set(instancesAtom, (instances) => [...instances, instance]);
+	await writeInstanceSecrets(dependencies.secretStore, instance.id, secrets);
+	try {
+		store.set(instancesAtom, (instances) => [...instances, instance]);
+	} catch (error) {
+		await removeInstanceSecrets(dependencies.secretStore, instance.id);
+		throw error;
+	}
 	checkInstance(runtime, instance.id);
 	return instance;
+}
+
+/** Another host or port is another server, whose ids mean other titles. */
+function isSameServer(previous: InstanceSettings, next: InstanceSettings): boolean {
+	return (
+		previous.type === next.type && new URL(previous.baseUrl).host === new URL(next.baseUrl).host
+	);
 }
 
 export async function updateInstance(
@@ -55,14 +74,21 @@ export async function updateInstance(
 	settings: InstanceSettings,
 	secrets: InstanceSecrets,
 ): Promise<void> {
-	const previous = findInstance(runtime.store, instanceId);
-	await writeInstanceSecrets(runtime.dependencies.secretStore, instanceId, secrets);
+	const { store, queryClient, dependencies } = runtime;
+	const previous = findInstance(store, instanceId);
+	if (!previous) throw new ServiceError("not_found");
+	await writeInstanceSecrets(dependencies.secretStore, instanceId, secrets);
 	replaceInstance(runtime, instanceId, settings);
 	resetConnection(runtime, instanceId);
-	removeInstanceCheck(runtime.store, instanceId);
-	// Another address can be another server, whose ids mean other titles.
-	if (previous?.baseUrl !== settings.baseUrl || previous.type !== settings.type)
+	removeInstanceCheck(store, instanceId);
+	if (isSameServer(previous, settings)) {
+		resetImageSources(queryClient, instanceId);
+		// A proxy can serve another instance under another path, so the kept data is downloaded again.
+		if (previous.baseUrl !== settings.baseUrl)
+			queryClient.invalidateQueries({ queryKey: [instanceId] });
+	} else {
 		await removeCachedData(runtime, instanceId);
+	}
 	checkInstance(runtime, instanceId);
 }
 
@@ -73,8 +99,14 @@ export function setInstanceEnabled(
 ): void {
 	replaceInstance(runtime, instanceId, { enabled });
 	resetConnection(runtime, instanceId);
-	if (enabled) checkInstance(runtime, instanceId);
-	else runtime.queryClient.cancelQueries({ queryKey: [instanceId] });
+	if (!enabled) {
+		runtime.queryClient.cancelQueries({ queryKey: [instanceId] });
+		return;
+	}
+	// The status from before the instance was switched off says nothing now, but a rejected login stands.
+	if (!getInstanceCheck(runtime.store, instanceId).isLoginBlocked)
+		removeInstanceCheck(runtime.store, instanceId);
+	checkInstance(runtime, instanceId);
 }
 
 /** The secret goes first: if that fails, the instance stays and the user can delete it again. */

@@ -1,44 +1,42 @@
-import { toFailure } from "~/api/http/service-error";
+import type { Endpoint } from "~/api/connection/address-selection";
+import { type TestResult, testConnection } from "~/api/connection/connection-test";
+import { requestStatus, type StatusResult } from "~/api/connection/status";
 import { SERVICES } from "~/api/registry";
-import { type Failure, getStatusForFailure } from "~/models/failure";
-import type { Instance } from "~/models/instance";
-import { getInstanceCheck, updateInstanceCheck } from "~/state/instance-checks";
+import { getStatusForFailure } from "~/models/failure";
+import { EMPTY_SECRETS, type Instance, type InstanceSecrets } from "~/models/instance";
+import { getInstanceCheck, type InstanceCheck, updateInstanceCheck } from "~/state/instance-checks";
+import { readInstanceSecrets } from "~/state/instance-secrets";
 import { filterEnabled, findInstance, instancesAtom } from "~/state/instances";
 import type { AppRuntime } from "./runtime";
 
-export type StatusResult = { version: string } | { failure: Failure };
-
-function isRejectedLogin(instance: Instance, { kind }: Failure): boolean {
-	const usesPassword = SERVICES[instance.type].credentialFields.password !== undefined;
-	return usesPassword && (kind === "auth_failed" || kind === "address_banned");
+function isRejectedLogin({ type }: Instance, result: StatusResult): boolean {
+	if (!("failure" in result) || !SERVICES[type].credentialFields.password) return false;
+	return result.failure.kind === "auth_failed" || result.failure.kind === "address_banned";
 }
 
-export function recordStatus(
+function toCheck(result: StatusResult): Partial<InstanceCheck> {
+	const checkedAt = Date.now();
+	return "failure" in result
+		? { status: getStatusForFailure(result.failure), failure: result.failure, checkedAt }
+		: { status: "online", version: result.version, failure: null, checkedAt };
+}
+
+/** Records the result of a request with the instance's saved settings. */
+function recordStatus(
 	{ store, queryClient }: AppRuntime,
 	instance: Instance,
 	result: StatusResult,
 ): void {
-	const checkedAt = Date.now();
-	if ("failure" in result) {
-		const { failure } = result;
-		const isLoginBlocked = isRejectedLogin(instance, failure);
-		updateInstanceCheck(store, instance.id, {
-			status: getStatusForFailure(failure),
-			checkedAt,
-			failure,
-			isLoginBlocked,
-		});
-		return;
-	}
-	const hasRecovered = getInstanceCheck(store, instance.id).status !== "online";
+	const previous = getInstanceCheck(store, instance.id);
+	const usesFallbackUrl = result.address === instance.fallbackUrl;
 	updateInstanceCheck(store, instance.id, {
-		status: "online",
-		version: result.version,
-		checkedAt,
-		failure: null,
-		isLoginBlocked: false,
+		...toCheck(result),
+		usesFallbackUrl,
+		isLoginBlocked: isRejectedLogin(instance, result),
 	});
-	if (hasRecovered) {
+	if ("failure" in result) return;
+	const hasSwitchedAddress = usesFallbackUrl !== previous.usesFallbackUrl;
+	if (hasSwitchedAddress || previous.status !== "online") {
 		queryClient.invalidateQueries({
 			queryKey: [instance.id],
 			predicate: ({ state }) => state.status === "error",
@@ -46,25 +44,19 @@ export function recordStatus(
 	}
 }
 
-async function requestStatus(runtime: AppRuntime, instance: Instance): Promise<StatusResult> {
-	try {
-		const client = await runtime.clients.getClient(instance.id);
-		return await client.getStatus();
-	} catch (error) {
-		return { failure: toFailure(error) };
-	}
-}
-
 /** Updates the instance's status. Concurrent calls share one request, and none rejects. */
 export function checkInstance(runtime: AppRuntime, instanceId: string): Promise<void> {
-	const { store, pendingChecks } = runtime;
+	const { store, clients, dependencies, pendingChecks } = runtime;
 	const instance = findInstance(store, instanceId);
 	if (!instance?.enabled || getInstanceCheck(store, instanceId).isLoginBlocked)
 		return Promise.resolve();
 
 	const check: Promise<void> =
 		pendingChecks.get(instanceId) ??
-		requestStatus(runtime, instance).then((result) => {
+		requestStatus(dependencies, instance, {
+			selectAddress: () => clients.reselectAddress(instanceId),
+			getClient: () => clients.getClient(instanceId),
+		}).then((result) => {
 			// An edit or a deletion removes the pending check, whose result is then out of date.
 			if (pendingChecks.get(instanceId) !== check) return;
 			pendingChecks.delete(instanceId);
@@ -91,4 +83,47 @@ export async function retryInstance(runtime: AppRuntime, instanceId: string): Pr
 	resetConnection(runtime, instanceId);
 	updateInstanceCheck(runtime.store, instanceId, { isLoginBlocked: false, status: "unknown" });
 	await checkInstance(runtime, instanceId);
+}
+
+/** A string that is equal for two configurations exactly when they send the same requests. */
+function serializeConnection(
+	{ type, baseUrl, fallbackUrl, allowInsecure }: Endpoint,
+	{ apiKey, username, password, basicAuth, headers }: InstanceSecrets,
+): string {
+	const secrets = [apiKey, username, password, basicAuth, headers];
+	return JSON.stringify([type, baseUrl, fallbackUrl, allowInsecure, secrets]);
+}
+
+/**
+ * The form's Test. For a saved instance it records the result as the status, but unsaved settings
+ * never block its login or end its session, so the next check restores a working instance.
+ */
+export async function testInstance(
+	runtime: AppRuntime,
+	instanceId: string | undefined,
+	endpoint: Endpoint,
+	secrets: InstanceSecrets,
+): Promise<TestResult> {
+	const { store, dependencies } = runtime;
+	if (!instanceId) return testConnection(dependencies, endpoint, secrets);
+
+	const readSaved = async () => {
+		const savedSecrets = await readInstanceSecrets(dependencies.secretStore, instanceId).catch(
+			() => EMPTY_SECRETS,
+		);
+		const instance = findInstance(store, instanceId);
+		return instance && { instance, connection: serializeConnection(instance, savedSecrets) };
+	};
+	const savedBefore = await readSaved();
+	const result = await testConnection(dependencies, endpoint, secrets);
+	const saved = await readSaved();
+	// A Save or a Delete during the Test makes its result out of date.
+	if (!saved || saved.connection !== savedBefore?.connection) return result;
+
+	runtime.pendingChecks.delete(instanceId);
+	if (getInstanceCheck(store, instanceId).isLoginBlocked) resetConnection(runtime, instanceId);
+	if (saved.connection === serializeConnection(endpoint, secrets))
+		recordStatus(runtime, saved.instance, result);
+	else updateInstanceCheck(store, instanceId, { ...toCheck(result), isLoginBlocked: false });
+	return result;
 }

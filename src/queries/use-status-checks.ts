@@ -17,9 +17,12 @@ export function useStatusChecks(): void {
 		// The listener's first call is the launch check.
 		const stopWatching = runtime.dependencies.network.watchConnection((isConnected) => {
 			runtime.store.set(isConnectedAtom, isConnected);
+			runtime.clients.discardSelections();
 			checkWhileOpen();
 		});
 		const subscription = AppState.addEventListener("change", (state) => {
+			// The network can change without an event while the app is suspended.
+			if (state === "background") runtime.clients.discardSelections();
 			focusManager.setFocused(state !== "background");
 			if (state === "active") checkWhileOpen();
 		});

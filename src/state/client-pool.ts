@@ -1,4 +1,5 @@
 import type { ServiceClient } from "~/api/capabilities/service-client";
+import { selectAddress } from "~/api/connection/address-selection";
 import { ServiceError } from "~/api/http/service-error";
 import { SERVICES } from "~/api/registry";
 import type { Instance } from "~/models/instance";
@@ -7,47 +8,96 @@ import { getInstanceCheck } from "./instance-checks";
 import { readInstanceSecrets } from "./instance-secrets";
 import { findInstance } from "./instances";
 
-/** One client per instance, because a client holds its session and sync state. */
+/** Status checks renew a selection every minute. An older one dates from before the app was suspended. */
+const SELECTION_LIFETIME_MS = 90_000;
+
+type AddressSelection = { address: Promise<string>; expiresAt: number };
+
+type PoolEntry = {
+	selection?: AddressSelection;
+	/** By address, so that a return to an address continues its session. */
+	clients: Map<string, Promise<ServiceClient>>;
+};
+
+/** The selected address and the client of each instance. A client holds its session and sync state. */
 export class ClientPool {
-	private readonly clients = new Map<string, Promise<ServiceClient>>();
+	private readonly entries = new Map<string, PoolEntry>();
 
 	constructor(private readonly store: Store) {}
 
 	/** Rejects for a deleted or disabled instance and for a blocked login, so that those send no request. */
 	async getClient(instanceId: string): Promise<ServiceClient> {
-		const instance = findInstance(this.store, instanceId);
-		if (!instance?.enabled) throw new ServiceError("cancelled");
-		const { isLoginBlocked, failure } = getInstanceCheck(this.store, instanceId);
-		if (isLoginBlocked && failure) throw new ServiceError(failure.kind, failure);
+		const instance = this.getUsableInstance(instanceId);
+		const entry = this.getEntry(instanceId);
+		const address = await (this.findSelection(entry) ?? this.reselectAddress(instanceId));
+		// An edit during the selection replaces the entry.
+		if (this.entries.get(instanceId) !== entry) return this.getClient(instanceId);
 
-		const client = this.clients.get(instanceId) ?? this.createClient(instance);
-		this.clients.set(instanceId, client);
+		const client = entry.clients.get(address) ?? this.createClient(instance, address);
+		entry.clients.set(address, client);
 		return client.catch((error) => {
-			this.removeClient(instanceId);
+			entry.clients.delete(address);
 			throw error;
 		});
 	}
 
-	/** The next call creates a client with the current settings and a new session. */
-	removeClient(instanceId: string): void {
-		this.clients.delete(instanceId);
+	/** Probes the instance's addresses. Meanwhile requests use a valid earlier selection, or wait for this one. */
+	async reselectAddress(instanceId: string): Promise<string> {
+		const instance = this.getUsableInstance(instanceId);
+		const entry = this.getEntry(instanceId);
+		const selection = {
+			address: selectAddress(instance, this.store.get(dependenciesAtom).transport),
+			expiresAt: Date.now() + SELECTION_LIFETIME_MS,
+		};
+		if (!this.findSelection(entry)) entry.selection = selection;
+		const currentSelection = entry.selection;
+		const [{ status }] = await Promise.allSettled([selection.address]);
+		// A change of network during the probes discards their result.
+		if (entry.selection === currentSelection)
+			entry.selection = status === "fulfilled" ? selection : undefined;
+		return selection.address;
 	}
 
-	private async createClient({
-		id,
-		type,
-		baseUrl,
-		fallbackUrl,
-		allowInsecure,
-	}: Instance): Promise<ServiceClient> {
+	/** After a change of network, no credentials are sent until the addresses are probed again. */
+	discardSelections(): void {
+		for (const entry of this.entries.values()) entry.selection = undefined;
+	}
+
+	/** The next call creates a client with the current settings and a new session. */
+	removeClient(instanceId: string): void {
+		this.entries.delete(instanceId);
+	}
+
+	private getUsableInstance(instanceId: string): Instance {
+		const instance = findInstance(this.store, instanceId);
+		if (!instance?.enabled) throw new ServiceError("cancelled");
+		const { isLoginBlocked, failure } = getInstanceCheck(this.store, instanceId);
+		if (isLoginBlocked && failure) throw new ServiceError(failure.kind, failure);
+		return instance;
+	}
+
+	private getEntry(instanceId: string): PoolEntry {
+		const entry = this.entries.get(instanceId) ?? { clients: new Map() };
+		this.entries.set(instanceId, entry);
+		return entry;
+	}
+
+	private findSelection({ selection }: PoolEntry): Promise<string> | undefined {
+		return selection && selection.expiresAt > Date.now() ? selection.address : undefined;
+	}
+
+	private async createClient(
+		{ id, type, allowInsecure }: Instance,
+		baseUrl: string,
+	): Promise<ServiceClient> {
 		const { transport, secretStore } = this.store.get(dependenciesAtom);
-		const { usesFallbackUrl } = getInstanceCheck(this.store, id);
+		const secrets = await readInstanceSecrets(secretStore, id);
 		return SERVICES[type].createClient({
 			instanceId: id,
 			transport,
-			baseUrl: usesFallbackUrl && fallbackUrl ? fallbackUrl : baseUrl,
+			baseUrl,
 			allowInsecure,
-			secrets: await readInstanceSecrets(secretStore, id),
+			secrets,
 		});
 	}
 }

@@ -5,7 +5,7 @@ import type { WebhookOperations } from "./webhook-operations";
 /** What every service's client provides. An operation that a service lacks is an absent method. */
 export interface ServiceClient {
 	/** Loads the images that the instance serves. */
-	images?: Pick<HttpClient, "getImageSource" | "downloadImage">;
+	images?: Pick<HttpClient, "getImageSource" | "downloadImage" | "hasProxyCredentials">;
 	/** Proves the credentials and the application's identity, or throws. */
 	getStatus(signal?: AbortSignal): Promise<{ version: string }>;
 	listHealthIssues?(signal?: AbortSignal): Promise<HealthIssue[]>;

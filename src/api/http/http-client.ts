@@ -39,6 +39,7 @@ export type RequestOptions = {
 	timeoutMs?: number;
 	signal?: AbortSignal;
 	browserCredentials?: RequestCredentials;
+	isOpaque?: boolean;
 };
 
 export type HttpClientOptions = {
@@ -66,6 +67,7 @@ function encodeBody({ json, form, rawBody }: RequestOptions): {
  * No redirect is followed, so credentials reach only the instance's own origin. Nothing is retried.
  */
 export class HttpClient {
+	readonly hasProxyCredentials: boolean;
 	private readonly headers: Record<string, string>;
 
 	constructor(
@@ -73,6 +75,7 @@ export class HttpClient {
 		private readonly options: HttpClientOptions = {},
 	) {
 		const { basicAuth, headers } = connection.secrets;
+		this.hasProxyCredentials = basicAuth !== null || headers.length > 0;
 		this.headers = {
 			...(basicAuth && { Authorization: formatBasicAuth(basicAuth) }),
 			...Object.fromEntries(headers.map(({ name, value }) => [name, value])),
@@ -150,6 +153,7 @@ export class HttpClient {
 				signal: options.signal ? AbortSignal.any([options.signal, timeoutSignal]) : timeoutSignal,
 				allowInsecure,
 				browserCredentials: options.browserCredentials,
+				isOpaque: options.isOpaque,
 			});
 			return await readResponse(response);
 		} catch (error) {

@@ -56,6 +56,7 @@ export function createTautulliClient(connection: Connection): StatsProvider {
 
 	return {
 		images: {
+			hasProxyCredentials: http.hasProxyCredentials,
 			getImageSource: (path) => http.getImageSource(appendKey(path)),
 			downloadImage: (path, signal) => http.downloadImage(appendKey(path), signal),
 		},

@@ -1,5 +1,80 @@
+import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { EMPTY_SECRETS, SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { InstancesIcon } from "~/primitives/icons";
+import { Skeleton } from "~/primitives/skeleton";
+import { MAX_INSTANCE_COUNT } from "~/queries/instance-changes";
+import { useRuntime } from "~/queries/runtime";
+import { readInstanceSecrets } from "~/state/instance-secrets";
+import { instancesAtom, useInstance } from "~/state/instances";
+import { getDefaultName } from "./form-values";
+import { InstanceForm } from "./instance-form";
+
+function AddInstance({ type }: { type: ServiceType }) {
+	const { t } = useTranslation();
+	// The list as it was on opening, so that saving the last permitted instance does not show the limit.
+	const [instances] = useState(useAtomValue(instancesAtom));
+	if (instances.length >= MAX_INSTANCE_COUNT) {
+		return (
+			<Screen title={t("instances.form.addTitle")}>
+				<ScreenScroll>
+					<EmptyState
+						icon={InstancesIcon}
+						title={t("instances.limit.title", { limit: MAX_INSTANCE_COUNT })}
+						message={t("instances.limit.message")}
+					>
+						<Button
+							label={t("instances.limit.action")}
+							onPress={() => router.dismissTo("/instances")}
+						/>
+					</EmptyState>
+				</ScreenScroll>
+			</Screen>
+		);
+	}
+	const name = getDefaultName(type, instances);
+	const settings = { type, name, baseUrl: "", fallbackUrl: null, allowInsecure: false };
+	return <InstanceForm initialDraft={{ settings, secrets: EMPTY_SECRETS }} />;
+}
+
+function EditInstance({ instanceId }: { instanceId: string }) {
+	const { t } = useTranslation();
+	const { secretStore } = useRuntime().dependencies;
+	// The instance as it was on opening, so that the form outlasts its deletion.
+	const [settings] = useState(useInstance(instanceId));
+	const [openedAt] = useState(Date.now);
+	const { data: secrets } = useQuery({
+		queryKey: ["formSecrets", instanceId, openedAt],
+		// Unavailable secrets, as after a device restore, are entered again.
+		queryFn: () => readInstanceSecrets(secretStore, instanceId).catch(() => EMPTY_SECRETS),
+		staleTime: Number.POSITIVE_INFINITY,
+		gcTime: 0,
+	});
+	if (!settings) return <NotFoundScreen />;
+	if (secrets) return <InstanceForm instanceId={instanceId} initialDraft={{ settings, secrets }} />;
+	return (
+		<Screen title={t("instances.form.editTitle")}>
+			<ScreenScroll isNarrow>
+				<Skeleton height={58} radius={16} />
+				<Skeleton height={72} />
+				<Skeleton height={72} />
+			</ScreenScroll>
+		</Screen>
+	);
+}
 
 export function InstanceFormPage() {
-	return <Screen title="Instance-form">{null}</Screen>;
+	const { instanceId, type } = useLocalSearchParams<{ instanceId?: string; type?: string }>();
+	if (instanceId) return <EditInstance key={instanceId} instanceId={instanceId} />;
+	return (
+		<AddInstance key={type} type={SERVICE_TYPES.find((known) => known === type) ?? "sonarr"} />
+	);
 }

@@ -1,5 +1,63 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { SERVICES } from "~/api/registry";
+import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { useNow } from "~/hooks/use-now";
+import { joinFacts } from "~/i18n/format";
+import { SERVICE_TYPES } from "~/models/instance";
+import { Button } from "~/primitives/button";
+import { IconButton } from "~/primitives/icon-button";
+import { AddIcon } from "~/primitives/icons";
+import { RowGroup } from "~/primitives/row-group";
+import { useRuntime } from "~/queries/runtime";
+import { checkAllInstances } from "~/queries/status-check";
+import { instancesAtom } from "~/state/instances";
+import { InstanceRow } from "./instance-row";
+
+function openForm(): void {
+	router.push("/connect");
+}
 
 export function InstancesPage() {
-	return <Screen title="Instances">{null}</Screen>;
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const instances = useAtomValue(instancesAtom);
+	const now = useNow();
+	const groups = SERVICE_TYPES.map((type) => ({
+		type,
+		members: instances.filter((instance) => instance.type === type),
+	})).filter(({ members }) => members.length > 0);
+
+	return (
+		<Screen
+			title={t("navigation.instances")}
+			onRefresh={() => checkAllInstances(runtime)}
+			actions={
+				<IconButton icon={AddIcon} label={t("instances.form.addTitle")} onPress={openForm} />
+			}
+		>
+			<ScreenScroll isNarrow>
+				<LoadNotices states={[]} />
+				{groups.map(({ type, members }) => (
+					<RowGroup
+						key={type}
+						title={joinFacts(SERVICES[type].label, t(`common.serviceRole.${type}`))}
+					>
+						{members.map((instance) => (
+							<InstanceRow key={instance.id} instance={instance} now={now} />
+						))}
+					</RowGroup>
+				))}
+				<Button
+					label={t("instances.list.addAnother")}
+					icon={AddIcon}
+					variant="secondary"
+					onPress={openForm}
+				/>
+			</ScreenScroll>
+		</Screen>
+	);
 }

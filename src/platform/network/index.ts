@@ -1,13 +1,14 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import { getIpAddressAsync, getNetworkStateAsync, NetworkStateType } from "expo-network";
+import { listNeighborAddresses } from "./subnet";
 import type { NetworkService } from "./types";
+import { watchConnection } from "./watch-connection";
+
+async function listSubnetHosts(): Promise<string[]> {
+	// A carrier's addresses can be private too.
+	if ((await getNetworkStateAsync()).type === NetworkStateType.CELLULAR) return [];
+	return listNeighborAddresses(await getIpAddressAsync());
+}
 
 export function createNetworkService(): NetworkService {
-	return {
-		watchConnection: (listener) => {
-			const reportState = (state: NetworkState) => listener(state.isConnected !== false);
-			getNetworkStateAsync().then(reportState);
-			const subscription = addNetworkStateListener(reportState);
-			return () => subscription.remove();
-		},
-	};
+	return { watchConnection, listSubnetHosts, isLocalNetworkDenied: async () => false };
 }

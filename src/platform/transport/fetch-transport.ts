@@ -3,7 +3,7 @@ import type { Transport } from "./types";
 export function createFetchTransport(fetchFunction: typeof fetch, isBrowser: boolean): Transport {
 	return {
 		isBrowser,
-		send: ({ url, method, headers, body, signal, browserCredentials = "same-origin" }) =>
+		send: ({ url, method, headers, body, signal, browserCredentials = "same-origin", isOpaque }) =>
 			fetchFunction(url, {
 				method,
 				headers,
@@ -11,6 +11,8 @@ export function createFetchTransport(fetchFunction: typeof fetch, isBrowser: boo
 				signal,
 				redirect: "manual",
 				credentials: isBrowser ? browserCredentials : "omit",
+				// A browser refuses "no-cors" with any other redirect mode.
+				...(isBrowser && isOpaque && { mode: "no-cors", redirect: "follow" }),
 			}),
 	};
 }

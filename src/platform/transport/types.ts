@@ -10,6 +10,8 @@ export type TransportRequest = {
 	allowInsecure: boolean;
 	/** How a browser uses its cookie store. Native requests never use a shared cookie store. */
 	browserCredentials?: RequestCredentials;
+	/** A browser skips its CORS check and hides the response. Only for requests without credentials. */
+	isOpaque?: boolean;
 };
 
 /** The part of `Response` that every transport provides. */
@@ -21,5 +23,7 @@ export type TransportResponse = Pick<Response, "status" | "text" | "arrayBuffer"
 export type Transport = {
 	/** Browsers enforce CORS, hide cookies and cannot accept an untrusted certificate. */
 	isBrowser: boolean;
+	/** The origin of the page that sends the requests. Only a browser has one. */
+	pageOrigin?: string;
 	send(request: TransportRequest): Promise<TransportResponse>;
 };

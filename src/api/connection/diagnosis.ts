@@ -1,0 +1,56 @@
+import { isLanHost, isLoopbackHost, tryParseUrl } from "~/models/base-url";
+import type { Failure, FailureKind } from "~/models/failure";
+import type { NetworkService } from "~/platform/network/types";
+import { assertReachable, type ProbeOptions } from "./probe";
+
+export type DiagnosisOptions = ProbeOptions & { network: NetworkService };
+
+const LOGIN_LOCATION_PATTERN = /log-?[io]n|sign[-_]?in|auth|sso|[?&](rd|redirect\w*|returnUrl)=/i;
+
+/** A browser reports mixed content, a CORS refusal and a closed port as the same error. */
+async function explainBrowserError(address: string, options: ProbeOptions): Promise<FailureKind> {
+	const { pageOrigin } = options.transport;
+	const { origin, protocol, hostname } = new URL(address);
+	if (origin === pageOrigin) return "network_error";
+	if (pageOrigin?.startsWith("https:") && protocol === "http:" && !isLoopbackHost(hostname))
+		return "mixed_content";
+	return assertReachable(address, options).then(
+		() => "cors_blocked",
+		() => "network_error",
+	);
+}
+
+async function explainNativeError(address: string, network: NetworkService): Promise<FailureKind> {
+	const { protocol, hostname, port } = new URL(address);
+	const portNumber = Number(port || (protocol === "https:" ? 443 : 80));
+	const isDenied =
+		isLanHost(hostname) && (await network.isLocalNetworkDenied(hostname, portNumber));
+	return isDenied ? "local_network_denied" : "network_error";
+}
+
+function isLoginRedirect({ redirectUrl }: Failure, address: string): boolean {
+	const target = redirectUrl ? tryParseUrl(redirectUrl, address) : null;
+	// A redirect that keeps an API path is a moved address, even when that path is a login route.
+	if (!target || target.pathname.includes("/api/")) return false;
+	return LOGIN_LOCATION_PATTERN.test(target.pathname + target.search);
+}
+
+/** Replaces the failure of a status request to `address` with its cause, where that can be determined. */
+export async function diagnoseFailure(
+	failure: Failure,
+	address: string,
+	options: DiagnosisOptions,
+): Promise<Failure> {
+	const { kind, httpStatus, serverMessage } = failure;
+	if (kind === "network_error") {
+		return {
+			kind: options.transport.isBrowser
+				? await explainBrowserError(address, options)
+				: await explainNativeError(address, options.network),
+		};
+	}
+	if (isLoginRedirect(failure, address)) return { kind: "login_page", httpStatus };
+	// Every supported version of an application serves its status route.
+	const lacksStatusRoute = (httpStatus === 404 || httpStatus === 405) && !serverMessage;
+	return lacksStatusRoute ? { kind: "wrong_application", httpStatus } : failure;
+}

@@ -1,0 +1,108 @@
+import { tryParseUrl } from "~/models/base-url";
+import type { ServiceType } from "~/models/instance";
+import { type JsonObject, readObject, readString } from "../http/decode";
+import { type HttpResponse, tryParseJson } from "../http/response";
+import { type ProbeOptions, sendProbe } from "./probe";
+
+/** A request that needs no credentials, and the response by which it identifies an application. */
+type Fingerprint = { path: string; matches(response: HttpResponse): boolean };
+
+const MAX_REDIRECT_COUNT = 3;
+
+function matchJson(path: string, matches: (body: JsonObject) => boolean): Fingerprint {
+	return { path, matches: (response) => matches(readObject(tryParseJson(response))) };
+}
+
+function matchText(path: string, pattern: RegExp): Fingerprint {
+	return { path, matches: ({ text }) => pattern.test(text) };
+}
+
+/** For servers that name themselves in their Basic challenge or their `Server` header. */
+function matchServerName(path: string, pattern: RegExp): Fingerprint {
+	return {
+		path,
+		matches: ({ getHeader }) =>
+			pattern.test(getHeader("www-authenticate") ?? "") || pattern.test(getHeader("server") ?? ""),
+	};
+}
+
+/** The manifest holds the instance name, which contains the application's. Old versions lack it. */
+function matchServarr(application: string): Fingerprint[] {
+	return [
+		matchJson("/Content/manifest.json", ({ name }) =>
+			readString(name).toLowerCase().includes(application),
+		),
+		matchText("/login", new RegExp(`<title>Login - ${application}`, "i")),
+	];
+}
+
+const FINGERPRINTS: Record<ServiceType, Fingerprint[]> = {
+	sonarr: matchServarr("sonarr"),
+	radarr: matchServarr("radarr"),
+	lidarr: matchServarr("lidarr"),
+	prowlarr: matchServarr("prowlarr"),
+	listenarr: [matchJson("/api/v1/prowlarr/system/status", ({ api }) => api === "Listenarr")],
+	bazarr: [matchJson("/api/swagger.json", ({ info }) => readObject(info).title === "Bazarr")],
+	seerr: [matchJson("/api/v1/settings/public", (body) => "partialRequestsEnabled" in body)],
+	tautulli: [matchText("/api", /Please use the \/api\/v2 endpoint/)],
+	sabnzbd: [
+		matchText(
+			"/api?mode=version&output=json",
+			/^\{\s*"version":\s*"[^"]+"\s*\}\s*$|^Access denied - Hostname verification/,
+		),
+	],
+	nzbget: [matchServerName("/jsonrpc/version", /nzbget/i)],
+	qbittorrent: [
+		matchText("/", /<title>(qBittorrent|VueTorrent)/),
+		matchText("/api/v2/app/version", /^v\d+\.\d+\.\d+\S*$/),
+	],
+	transmission: [
+		matchServerName("/transmission/rpc", /Transmission/),
+		matchText("/transmission/rpc", /X-Transmission-Session-Id/),
+		matchText("/rpc", /X-Transmission-Session-Id/),
+	],
+	deluge: [matchText("/", /<title>Deluge/)],
+};
+
+/** Returns the first of `types` whose fingerprint matches at `baseUrl`. Rejects when a probe gets no response. */
+export async function identifyService(
+	baseUrl: string,
+	types: readonly ServiceType[],
+	options: ProbeOptions,
+): Promise<ServiceType | null> {
+	const responses = new Map<string, HttpResponse | null>();
+	let firstError: unknown;
+	for (const type of types) {
+		for (const { path, matches } of FINGERPRINTS[type]) {
+			if (!responses.has(path)) {
+				// CORS can hide one route of a server and expose the next.
+				const response = await sendProbe(baseUrl, path, options).catch((error) => {
+					firstError ??= error;
+					return null;
+				});
+				responses.set(path, response);
+			}
+			const response = responses.get(path);
+			if (response && matches(response)) return type;
+		}
+	}
+	if ([...responses.values()].every((response) => response === null)) throw firstError;
+	return null;
+}
+
+/**
+ * Returns the base URL after the redirects that keep the request's path, such as those to HTTPS or to
+ * a URL base. A redirect to a login page does not keep it.
+ */
+export async function followRedirects(baseUrl: string, options: ProbeOptions): Promise<string> {
+	const path = "/ping";
+	let currentUrl = baseUrl;
+	for (let count = 0; count < MAX_REDIRECT_COUNT; count += 1) {
+		const response = await sendProbe(currentUrl, path, options).catch(() => null);
+		const location = response?.getHeader("location");
+		const target = location ? tryParseUrl(location, currentUrl) : null;
+		if (!target?.pathname.endsWith(path) || !/^https?:$/.test(target.protocol)) break;
+		currentUrl = target.origin + target.pathname.slice(0, -path.length);
+	}
+	return currentUrl;
+}

@@ -1,0 +1,78 @@
+import pLimit from "p-limit";
+import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { ServiceError, toFailure } from "../http/service-error";
+import { SERVICES } from "../registry";
+import { followRedirects, identifyService } from "./fingerprints";
+import { assertReachable } from "./probe";
+import type { Device } from "./status";
+
+export type FoundService = { type: ServiceType; address: string };
+
+export type ScanRequest = {
+	hosts: string[];
+	/** Its default port is probed first. */
+	preferredType: ServiceType;
+	signal: AbortSignal;
+	onFound(service: FoundService): void;
+	/** Called when the whole percentage changes. */
+	onProgress(percent: number): void;
+};
+
+/** Android's HTTP client queues requests above 64, and a queued probe would time out unsent. */
+export const MAX_CONCURRENT_PROBES = 40;
+const CONNECT_TIMEOUT_MS = 1200;
+
+function listTypesOnPort(port: number): ServiceType[] {
+	return SERVICE_TYPES.filter((type) => SERVICES[type].defaultPort === port);
+}
+
+/**
+ * Probes the default ports of `hosts` without credentials, and resolves when all are probed or `signal`
+ * aborts. Rejects with `local_network_denied` when the system blocks the scan.
+ */
+export async function scanHosts(
+	{ transport, network }: Device,
+	{ hosts, preferredType, signal, onFound, onProgress }: ScanRequest,
+): Promise<void> {
+	const firstPort = SERVICES[preferredType].defaultPort;
+	const allPorts = new Set(SERVICE_TYPES.map((type) => SERVICES[type].defaultPort));
+	const otherPorts = [...allPorts].filter((port) => port !== firstPort);
+	if (hosts[0] && (await network.isLocalNetworkDenied(hosts[0], firstPort)))
+		throw new ServiceError("local_network_denied");
+
+	const options = { transport, allowInsecure: false, signal };
+	const limit = pLimit(MAX_CONCURRENT_PROBES);
+	let probedCount = 0;
+	const getPercent = () => Math.floor((100 * probedCount) / (hosts.length * allPorts.size));
+
+	/** Returns false when the port neither answers nor refuses, as on an unused address. */
+	async function probePort(host: string, port: number): Promise<boolean> {
+		if (signal.aborted) return false;
+		try {
+			await assertReachable(`http://${host}:${port}`, options, CONNECT_TIMEOUT_MS);
+			const address = await followRedirects(`http://${host}:${port}`, options);
+			const type = await identifyService(address, listTypesOnPort(port), options);
+			if (type && !signal.aborted) onFound({ type, address });
+			return true;
+		} catch (error) {
+			return toFailure(error).kind !== "timeout";
+		} finally {
+			const previousPercent = getPercent();
+			probedCount += 1;
+			if (getPercent() !== previousPercent && !signal.aborted) onProgress(getPercent());
+		}
+	}
+
+	const probeOtherPorts = (host: string) =>
+		Promise.all(otherPorts.map((port) => limit(probePort, host, port)));
+
+	// Most addresses are unused, so those that time out go last. A firewalled server is among them.
+	const silentHosts: string[] = [];
+	await Promise.all(
+		hosts.map(async (host) => {
+			if (await limit(probePort, host, firstPort)) await probeOtherPorts(host);
+			else silentHosts.push(host);
+		}),
+	);
+	await Promise.all(silentHosts.map(probeOtherPorts));
+}

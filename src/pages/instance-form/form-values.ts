@@ -1,0 +1,118 @@
+import { type CredentialField, SERVICES } from "~/api/registry";
+import { cleanPastedText, parseBaseUrl } from "~/models/base-url";
+import type {
+	BasicAuth,
+	CustomHeader,
+	Instance,
+	InstanceSecrets,
+	ServiceType,
+} from "~/models/instance";
+import type { InstanceSettings } from "~/queries/instance-changes";
+
+/** The fields as typed. */
+export type FormValues = Record<CredentialField, string> & {
+	type: ServiceType;
+	name: string;
+	baseUrl: string;
+	fallbackUrl: string;
+	allowInsecure: boolean;
+	proxyUsername: string;
+	proxyPassword: string;
+	headers: CustomHeader[];
+};
+
+export type InstanceDraft = { settings: InstanceSettings; secrets: InstanceSecrets };
+
+/** These servers take their own login as Basic authentication, so a login in their URL is theirs. */
+const BASIC_LOGIN_TYPES: ReadonlySet<ServiceType> = new Set(["nzbget", "transmission"]);
+
+export function normalizeName(name: string): string {
+	return cleanPastedText(name).normalize().replace(/\s+/g, " ");
+}
+
+/** Also removes the colon that is copied with a header's name. */
+export function normalizeHeaderName(name: string): string {
+	return cleanPastedText(name).replace(/\s*:$/, "");
+}
+
+export function isNameTaken(name: string, type: ServiceType, otherInstances: Instance[]): boolean {
+	const comparableName = normalizeName(name).toLowerCase();
+	return otherInstances.some(
+		(other) => other.type === type && other.name.toLowerCase() === comparableName,
+	);
+}
+
+export function getDefaultName(type: ServiceType, otherInstances: Instance[]): string {
+	const { label } = SERVICES[type];
+	let name = label;
+	for (let number = 2; isNameTaken(name, type, otherInstances); number += 1)
+		name = `${label} ${number}`;
+	return name;
+}
+
+export function toFormValues({ settings, secrets }: InstanceDraft): FormValues {
+	return {
+		type: settings.type,
+		name: settings.name,
+		baseUrl: settings.baseUrl,
+		fallbackUrl: settings.fallbackUrl ?? "",
+		allowInsecure: settings.allowInsecure,
+		apiKey: secrets.apiKey,
+		username: secrets.username,
+		password: secrets.password,
+		proxyUsername: secrets.basicAuth?.username ?? "",
+		proxyPassword: secrets.basicAuth?.password ?? "",
+		headers: secrets.headers.length > 0 ? secrets.headers : [{ name: "", value: "" }],
+	};
+}
+
+export function readUrlCredentials(address: string): BasicAuth | undefined {
+	const parsed = parseBaseUrl(address);
+	return parsed.ok ? parsed.basicAuth : undefined;
+}
+
+function readAddress(address: string): string | null {
+	const parsed = parseBaseUrl(address);
+	return parsed.ok ? parsed.baseUrl : null;
+}
+
+/** Keeps only the credentials that the type uses. Passwords are taken exactly as typed. */
+export function readSecrets(values: FormValues): InstanceSecrets {
+	const { credentialFields } = SERVICES[values.type];
+	const login = {
+		username: credentialFields.username ? cleanPastedText(values.username) : "",
+		password: credentialFields.password ? values.password : "",
+	};
+	const proxyLogin = {
+		username: cleanPastedText(values.proxyUsername),
+		password: values.proxyPassword,
+	};
+	const urlLogin = readUrlCredentials(values.baseUrl) ?? readUrlCredentials(values.fallbackUrl);
+	const isOwnUrlLogin = BASIC_LOGIN_TYPES.has(values.type) && !login.username && !login.password;
+	const basicAuth = isOwnUrlLogin ? proxyLogin : (urlLogin ?? proxyLogin);
+	return {
+		apiKey: credentialFields.apiKey ? cleanPastedText(values.apiKey) : "",
+		...((isOwnUrlLogin && urlLogin) || login),
+		basicAuth: basicAuth.username || basicAuth.password ? basicAuth : null,
+		headers: values.headers
+			.map(({ name, value }) => ({
+				name: normalizeHeaderName(name),
+				value: cleanPastedText(value),
+			}))
+			.filter(({ name }) => name !== ""),
+	};
+}
+
+/** Converts values that passed the schema into what is tested and stored. */
+export function toInstanceDraft(values: FormValues): InstanceDraft {
+	return {
+		settings: {
+			type: values.type,
+			name: normalizeName(values.name),
+			baseUrl: readAddress(values.baseUrl) ?? "",
+			fallbackUrl: readAddress(values.fallbackUrl),
+			allowInsecure: values.allowInsecure,
+		},
+		secrets: readSecrets(values),
+	};
+}

@@ -1,0 +1,172 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useEffect } from "react";
+import { FormProvider, useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import { Screen } from "~/components/screen/screen";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { SERVICE_STYLES } from "~/components/service-icon";
+import { Button } from "~/primitives/button";
+import { DeleteIcon, ScanIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
+import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { deleteInstance } from "~/queries/instance-changes";
+import { useRuntime } from "~/queries/runtime";
+import { useInstanceCheck } from "~/state/instance-checks";
+import { hasInstancesAtom } from "~/state/instances";
+import { AddressField } from "./address-field";
+import { AdvancedSection } from "./advanced-section";
+import { CredentialFields } from "./credential-fields";
+import { FormField } from "./form-field";
+import type { InstanceDraft } from "./form-values";
+import { ScanSheet } from "./scan-sheet";
+import { FailureNotice, TestNotice } from "./test-notice";
+import { TypePicker } from "./type-picker";
+import { useInstanceForm } from "./use-instance-form";
+import { useLeaveGuard } from "./use-leave-guard";
+
+type InstanceFormProps = { instanceId?: string; initialDraft: InstanceDraft };
+
+export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { openSheet } = useSheet();
+	const hasInstances = useAtomValue(hasInstancesAtom);
+	const { form, save, testOutcome, isTesting, isAdvancedOpen, ...actions } = useInstanceForm(
+		instanceId,
+		initialDraft,
+	);
+	const type = useWatch({ control: form.control, name: "type" });
+	const { isDirty } = useFormState({ control: form.control });
+	const deletion = useMutation({ mutationFn: (id: string) => deleteInstance(runtime, id) });
+
+	const { failure: recordedFailure } = useInstanceCheck(instanceId ?? "");
+	const showsRecordedFailure = !isDirty && !testOutcome && !isTesting;
+	const openAdvanced = isAdvancedOpen ? undefined : () => actions.setIsAdvancedOpen(true);
+
+	const isFinished = save.isSuccess || deletion.isSuccess;
+	useLeaveGuard(isDirty && !isFinished);
+	// An effect, so that the leave guard is off and the first instance has enabled the tabs.
+	useEffect(() => {
+		if (isFinished)
+			router.dismissTo(hasInstances ? "/instances" : "/welcome", { withAnchor: true });
+	}, [isFinished, hasInstances]);
+
+	function confirmDeletion(id: string): void {
+		const { name, type: savedType } = initialDraft.settings;
+		openSheet(
+			<ConfirmSheet
+				title={t("instances.delete.title", { name })}
+				message={t("instances.delete.message", { service: SERVICES[savedType].label })}
+				confirmLabel={t("common.delete")}
+				onConfirm={() => deletion.mutate(id)}
+			/>,
+		);
+	}
+
+	// Results are in the footer, where they are visible at any scroll position.
+	const footer = (
+		<View style={styles.footer}>
+			{save.isError && (
+				<Notice
+					tone="error"
+					title={t("instances.form.saveFailed.title")}
+					message={t("instances.form.saveFailed.message")}
+				/>
+			)}
+			{showsRecordedFailure && recordedFailure && (
+				<FailureNotice
+					failure={recordedFailure}
+					service={initialDraft.settings.name}
+					onOpenAdvanced={openAdvanced}
+				/>
+			)}
+			{testOutcome && (
+				<TestNotice
+					{...testOutcome}
+					onCorrect={actions.applyCorrection}
+					onOpenAdvanced={openAdvanced}
+				/>
+			)}
+			<View style={styles.buttons}>
+				<Button
+					label={t("instances.test.button")}
+					variant="secondary"
+					isBusy={isTesting}
+					onPress={actions.startTest}
+					style={styles.button}
+				/>
+				<Button
+					label={t("common.save")}
+					isBusy={save.isPending || isFinished}
+					onPress={actions.startSave}
+					style={styles.button}
+				/>
+			</View>
+		</View>
+	);
+
+	return (
+		<FormProvider {...form}>
+			<Screen
+				title={t(instanceId ? "instances.form.editTitle" : "instances.form.addTitle")}
+				tint={SERVICE_STYLES[type].color}
+				footer={footer}
+			>
+				<ScreenScroll isNarrow>
+					<TypePicker type={type} onChange={actions.changeType} />
+					<FormField name="name" label={t("instances.form.name")} autoCapitalize="words" />
+					<View style={styles.address}>
+						<AddressField
+							name="baseUrl"
+							label={t("instances.form.address")}
+							placeholder={`http://192.168.1.10:${SERVICES[type].defaultPort}`}
+						/>
+						<Button
+							label={t("instances.scan.title")}
+							icon={ScanIcon}
+							variant="secondary"
+							isCompact
+							onPress={() =>
+								openSheet(<ScanSheet preferredType={type} onSelect={actions.applyFoundService} />)
+							}
+						/>
+					</View>
+					<CredentialFields type={type} />
+					{!runtime.dependencies.secretStore.isPersistent && (
+						<Notice
+							tone="warning"
+							title={t("instances.form.temporarySecrets.title")}
+							message={t("instances.form.temporarySecrets.message")}
+						/>
+					)}
+					<AdvancedSection
+						isOpen={isAdvancedOpen}
+						onToggle={() => actions.setIsAdvancedOpen(!isAdvancedOpen)}
+					/>
+					{instanceId && (
+						<Button
+							label={t("common.delete")}
+							icon={DeleteIcon}
+							variant="plainDestructive"
+							isBusy={deletion.isPending}
+							onPress={() => confirmDeletion(instanceId)}
+						/>
+					)}
+				</ScreenScroll>
+			</Screen>
+		</FormProvider>
+	);
+}
+
+const styles = StyleSheet.create({
+	address: { gap: 8 },
+	footer: { gap: 8 },
+	buttons: { flexDirection: "row", gap: 8 },
+	button: { flex: 1 },
+});

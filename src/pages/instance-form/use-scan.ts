@@ -1,0 +1,48 @@
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { type FoundService, scanHosts } from "~/api/connection/scan";
+import type { ServiceType } from "~/models/instance";
+import { useRuntime } from "~/queries/runtime";
+
+type ScanStatus = "running" | "finished" | "denied";
+
+export type Scan = { status: ScanStatus; percent: number; found: FoundService[] };
+
+/** Scans `hosts` while the component is mounted and `isStopped` is false. */
+export function useScan(hosts: string[], preferredType: ServiceType, isStopped: boolean): Scan {
+	const { dependencies } = useRuntime();
+	const [scan, setScan] = useState<Scan>({ status: "running", percent: 0, found: [] });
+	const isDenied = scan.status === "denied";
+
+	useEffect(() => {
+		if (isStopped || isDenied) return;
+		const controller = new AbortController();
+		const { signal } = controller;
+		const endScan = (status: ScanStatus) => {
+			if (!signal.aborted) setScan((current) => ({ ...current, status }));
+		};
+		scanHosts(dependencies, {
+			hosts,
+			preferredType,
+			signal,
+			onFound: (service) =>
+				setScan((current) => ({ ...current, found: [...current.found, service] })),
+			onProgress: (percent) => setScan((current) => ({ ...current, percent })),
+		}).then(
+			() => endScan("finished"),
+			() => endScan("denied"),
+		);
+		return () => controller.abort();
+	}, [dependencies, hosts, preferredType, isStopped, isDenied]);
+
+	// The permission reads as denied while iOS shows its prompt. Leaving the prompt or Settings activates the app.
+	useEffect(() => {
+		if (!isDenied) return;
+		const subscription = AppState.addEventListener("change", (state) => {
+			if (state === "active") setScan((current) => ({ ...current, status: "running" }));
+		});
+		return () => subscription.remove();
+	}, [isDenied]);
+
+	return isStopped ? { ...scan, status: "finished" } : scan;
+}

@@ -1,0 +1,74 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ServiceIcon } from "~/components/service-icon";
+import { STATUS_COLORS, StatusDot } from "~/components/status-dot";
+import { formatAge, joinFacts } from "~/i18n/format";
+import type { Instance } from "~/models/instance";
+import { Pressable } from "~/primitives/pressable";
+import { Switch } from "~/primitives/switch";
+import { Text } from "~/primitives/text";
+import { setInstanceEnabled } from "~/queries/instance-changes";
+import { useRuntime } from "~/queries/runtime";
+import { useInstanceCheck } from "~/state/instance-checks";
+
+export function InstanceRow({ instance, now }: { instance: Instance; now: number }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { id, type, name, enabled, baseUrl, fallbackUrl } = instance;
+	const check = useInstanceCheck(id);
+	const toggle = useMutation({
+		mutationFn: async (isOn: boolean) => setInstanceEnabled(runtime, id, isOn),
+	});
+
+	const status = enabled ? check.status : "unknown";
+	const statusText = t(`common.status.${enabled ? status : "disabled"}`);
+	const checkText =
+		enabled &&
+		check.checkedAt !== null &&
+		t("instances.list.checked", { age: formatAge(check.checkedAt, now) });
+	const address = (check.usesFallbackUrl && fallbackUrl) || baseUrl;
+	return (
+		<View style={styles.row}>
+			<Pressable
+				aria-label={[name, statusText, checkText].filter(Boolean).join(", ")}
+				onPress={() => router.push({ pathname: "/connect", params: { instanceId: id } })}
+				style={styles.button}
+			>
+				<ServiceIcon type={type} size={40} />
+				<View style={styles.text}>
+					<Text variant="rowTitle" color={enabled ? "primary" : "secondary"} numberOfLines={1}>
+						{name}
+					</Text>
+					<Text variant="caption" color="secondary" numberOfLines={1}>
+						{joinFacts(address.replace(/^https?:\/\//, ""), check.version)}
+					</Text>
+					<View style={styles.status}>
+						<StatusDot status={status} />
+						<Text variant="caption" color="secondary" style={styles.statusText}>
+							<Text variant="caption" color={STATUS_COLORS[status]}>
+								{statusText}
+							</Text>
+							{checkText && ` · ${checkText}`}
+						</Text>
+					</View>
+				</View>
+			</Pressable>
+			<Switch
+				label={t("instances.list.enable", { name })}
+				isOn={enabled}
+				onChange={toggle.mutate}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: 12 },
+	button: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 12 },
+	text: { flex: 1, gap: 1 },
+	status: { flexDirection: "row", alignItems: "center", gap: 6 },
+	statusText: { flex: 1 },
+});
