@@ -84,5 +84,6 @@ async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession
 
 
 SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
-# The route commits; whatever it leaves uncommitted is rolled back.
-Database = Annotated[AsyncSession, Depends(open_session)]
+# The route commits; whatever it leaves uncommitted is rolled back. With scope="function" the
+# session closes before the response is sent, so a failure to close it still gets an error response.
+Database = Annotated[AsyncSession, Depends(open_session, scope="function")]

@@ -1,6 +1,6 @@
+from contextlib import asynccontextmanager
 from uuid import uuid4
 
-import httpx
 import pytest
 from sqlalchemy import make_url, text
 
@@ -9,9 +9,18 @@ from cuestack.database import create_engine
 from cuestack.main import create_app
 from cuestack.schema_management import create_database, drop_database, migrate_database
 from cuestack.tables import metadata
-from tests.support.api import EMAIL, User
+from tests.support.api import (
+    DEVICE_TOKEN,
+    EMAIL,
+    Subscriber,
+    User,
+    read_hook_path,
+    register_token,
+    submit_purchase,
+)
 from tests.support.mail import MailServer
-from tests.support.server import serve_app
+from tests.support.providers import PROVIDER_SETTINGS, Providers
+from tests.support.server import create_client, serve_app
 
 
 @pytest.fixture(scope="session")
@@ -48,6 +57,7 @@ def settings(database_url, mail_server):
         allowed_origins=["https://app.cuestack.example"],
         trusted_proxies=["127.0.0.1"],
         run_jobs=False,
+        **PROVIDER_SETTINGS,
         smtp={
             "host": "127.0.0.1",
             "port": mail_server.port,
@@ -58,8 +68,26 @@ def settings(database_url, mail_server):
 
 
 @pytest.fixture(scope="session")
-def app(settings):
-    return create_app(settings)
+def providers():
+    return Providers()
+
+
+@pytest.fixture(scope="session")
+def app(settings, providers):
+    return create_app(settings, providers.transport)
+
+
+@pytest.fixture
+def start_replica(client, settings, providers):
+    """Start another server on the same database, and yield a client of it."""
+
+    @asynccontextmanager
+    async def start(**changes):
+        replica = create_app(settings.model_copy(update=changes), providers.transport)
+        async with serve_app(replica) as url, create_client(url) as replica_client:
+            yield replica_client
+
+    return start
 
 
 @pytest.fixture(scope="session")
@@ -89,17 +117,18 @@ def run_sql(engine):
 
 @pytest.fixture(scope="session")
 async def shared_client(server_url):
-    async with httpx.AsyncClient(base_url=server_url, timeout=30, trust_env=False) as client:
+    async with create_client(server_url) as client:
         yield client
 
 
 @pytest.fixture
-async def client(shared_client, engine, mail_server):
+async def client(shared_client, engine, mail_server, providers):
     """A client of the running server, whose database and fakes are reset."""
     async with engine.begin() as connection:
         for table in reversed(metadata.sorted_tables):
             await connection.execute(table.delete())
     mail_server.reset()
+    providers.reset()
     return shared_client
 
 
@@ -128,3 +157,42 @@ def sign_in(client, request_code):
 @pytest.fixture
 async def user(sign_in):
     return await sign_in()
+
+
+@pytest.fixture
+async def subscriber(client, user, providers):
+    purchase = providers.create_purchase("apple", user.uid)
+    (await submit_purchase(client, user, purchase)).raise_for_status()
+    (await register_token(client, user, DEVICE_TOKEN)).raise_for_status()
+    providers.requests.clear()
+    return Subscriber(user.uid, user.token, await read_hook_path(client, user), purchase)
+
+
+@pytest.fixture
+def post_webhook(client, subscriber):
+    return lambda body, **query: client.post(subscriber.hook_path, json=body, params=query)
+
+
+@pytest.fixture
+def run_job(app):
+    async def run(job, *arguments):
+        async with app.state.session_factory() as db:
+            await job(db, *arguments)
+
+    return run
+
+
+@pytest.fixture
+def dump_database(run_sql):
+    """Return the rows of each non-empty table, as text."""
+
+    async def dump():
+        tables = await run_sql("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+        rows_by_table = {
+            name: [row for (row,) in await run_sql(f"SELECT stored::text FROM {name} AS stored")]
+            for (name,) in tables
+            if name != "alembic_version"
+        }
+        return {name: rows for name, rows in rows_by_table.items() if rows}
+
+    return dump

@@ -1,8 +1,4 @@
-import httpx
-
-from cuestack.main import create_app
 from tests.support.api import EMAIL, get_error
-from tests.support.server import serve_app
 
 
 def post_email(client, email=EMAIL, address="203.0.113.1"):
@@ -56,11 +52,12 @@ async def test_limits_failed_verifications_per_address(client, settings, monkeyp
     assert (await client.post("/auth/verify", json=body)).status_code == 429
 
 
-async def test_ignores_the_forwarded_address_of_an_untrusted_peer(client, settings, monkeypatch):
+async def test_ignores_the_forwarded_address_of_an_untrusted_peer(
+    start_replica, settings, monkeypatch
+):
     monkeypatch.setattr(settings.limits, "codes_per_ip_per_hour", 1)
-    app = create_app(settings.model_copy(update={"trusted_proxies": []}))
 
-    async with serve_app(app) as url, httpx.AsyncClient(base_url=url) as direct_client:
+    async with start_replica(trusted_proxies=[]) as direct_client:
         await post_email(direct_client, address="203.0.113.1")
         response = await post_email(direct_client, address="203.0.113.2")
 

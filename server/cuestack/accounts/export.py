@@ -17,14 +17,14 @@ from cuestack.auth.models import DeviceSession
 from cuestack.billing.models import Subscription
 from cuestack.config import Settings
 from cuestack.push.models import PushToken
-from cuestack.relay.endpoints import describe_endpoint
-from cuestack.relay.models import CloudEndpoint, DeduplicationKey, OutboxEntry
+from cuestack.relay.endpoints import describe_endpoint, lock_endpoint
+from cuestack.relay.models import DeduplicationKey, OutboxEntry
 
 
 async def build_export(db: AsyncSession, settings: Settings, account_uid: UUID) -> AccountExport:
     """Collect every row that references the account."""
     account = await describe_account(db, account_uid)
-    endpoint = await db.get_one(CloudEndpoint, account_uid)
+    endpoint = await lock_endpoint(db, account_uid)
     sessions = await db.scalars(select(DeviceSession).filter_by(account_uid=account_uid))
     tokens = await db.scalars(select(PushToken).filter_by(account_uid=account_uid))
     subscriptions = await db.scalars(select(Subscription).filter_by(account_uid=account_uid))

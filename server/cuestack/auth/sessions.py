@@ -8,6 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cuestack.accounts.models import Account
 from cuestack.auth.models import DeviceSession
 from cuestack.config import Settings, SettingsDep
 from cuestack.database import Database
@@ -81,6 +82,15 @@ async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -
         await db.execute(update(DeviceSession).where(has_id).values(last_used_at=now))
         await db.commit()
     return session
+
+
+async def lock_session(db: AsyncSession, session: DeviceSession) -> None:
+    """Keep the account and the session from being deleted until the transaction ends."""
+    # The account first, in the order of an account deletion, so that the two cannot deadlock.
+    for column, value in ((Account.uid, session.account_uid), (DeviceSession.id, session.id)):
+        query = select(column).where(column == value).with_for_update(read=True, key_share=True)
+        if await db.scalar(query) is None:
+            raise create_unauthorized_error()
 
 
 async def list_sessions(db: AsyncSession, account_uid: UUID) -> list[DeviceSession]:

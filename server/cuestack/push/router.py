@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from cuestack.auth.sessions import CurrentSession
+from cuestack.auth.sessions import CurrentSession, lock_session
 from cuestack.database import Database
 from cuestack.push.gateway import GatewayDep
 from cuestack.push.schemas import TokenRegistration
@@ -13,6 +13,7 @@ async def register_push_token(
     body: TokenRegistration, db: Database, gateway: GatewayDep, session: CurrentSession
 ) -> None:
     """Sets this device's token. A token belongs to one account at a time."""
+    await lock_session(db, session)
     await gateway.register(db, session, body)
     await db.commit()
 

@@ -10,9 +10,9 @@ from cuestack.database import Database
 from cuestack.live.events import publish_account_change
 from cuestack.push.gateway import GatewayDep
 from cuestack.push.schemas import Notification
-from cuestack.relay.endpoints import describe_endpoint
+from cuestack.relay.endpoints import describe_endpoint, lock_endpoint
 from cuestack.relay.mapping import Webhook, map_webhook
-from cuestack.relay.models import CloudEndpoint, generate_webhook_secret
+from cuestack.relay.models import generate_webhook_secret
 from cuestack.relay.payloads import WebhookPayload
 from cuestack.relay.schemas import (
     EndpointResponse,
@@ -92,14 +92,14 @@ for path, methods in [
 async def read_endpoint(
     db: Database, settings: SettingsDep, session: CurrentSession
 ) -> EndpointResponse:
-    return describe_endpoint(settings, await db.get_one(CloudEndpoint, session.account_uid))
+    return describe_endpoint(settings, await lock_endpoint(db, session.account_uid))
 
 
 @router.put("/relay/preferences")
 async def update_preferences(
     body: NotificationPreferences, db: Database, settings: SettingsDep, session: CurrentSession
 ) -> EndpointResponse:
-    endpoint = await db.get_one(CloudEndpoint, session.account_uid)
+    endpoint = await lock_endpoint(db, session.account_uid)
     endpoint.grab_enabled = body.grab
     endpoint.download_enabled = body.download
     endpoint.health_enabled = body.health
@@ -113,7 +113,7 @@ async def rotate_webhook_secret(
     db: Database, settings: SettingsDep, session: CurrentSession
 ) -> EndpointResponse:
     """Replaces the webhook URL. The previous one answers 404 from now on."""
-    endpoint = await db.get_one(CloudEndpoint, session.account_uid)
+    endpoint = await lock_endpoint(db, session.account_uid)
     endpoint.webhook_secret = generate_webhook_secret()
     await publish_account_change(db, session.account_uid)
     await db.commit()

@@ -2,6 +2,7 @@ import asyncio
 import contextlib
 import inspect
 
+import httpx
 import uvicorn
 
 from cuestack.cli import create_server_config
@@ -16,6 +17,10 @@ async def wait_until(predicate):
             if await result if inspect.isawaitable(result) else result:
                 return
             await asyncio.sleep(0.01)
+
+
+def create_client(url):
+    return httpx.AsyncClient(base_url=url, timeout=30, trust_env=False)
 
 
 class SignalFreeServer(uvicorn.Server):
