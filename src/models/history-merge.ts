@@ -1,3 +1,4 @@
+import { type Day, toDay } from "./calendar";
 import type { HistoryRecord, Page } from "./history";
 import type { CoveredPart } from "./queue-item";
 
@@ -67,4 +68,17 @@ export function mergeHistory(sources: HistorySource[]): MergedHistory {
 		.sort((first, second) => second.time - first.time)
 		.map(({ record }) => record);
 	return { records, nextInstanceId };
+}
+
+/** Inserts each day, in the device's time zone, before its entries. `entries` is newest first. */
+export function insertDayHeadings(entries: HistoryEntry[]): (Day | HistoryEntry)[] {
+	const items: (Day | HistoryEntry)[] = [];
+	let currentDay: Day | undefined;
+	for (const entry of entries) {
+		const day = toDay(entry.occurredAt);
+		if (day !== currentDay) items.push(day);
+		currentDay = day;
+		items.push(entry);
+	}
+	return items;
 }

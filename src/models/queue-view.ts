@@ -1,4 +1,5 @@
 import { isHistoryEntry } from "./download";
+import { createSearchKey } from "./library";
 import { classifyRow, getEtaSeconds, isRowOfInstance, type QueueRow } from "./queue-row";
 
 export const QUEUE_VIEWS = ["active", "problems", "done"] as const;
@@ -14,6 +15,11 @@ export function isRowInView(row: QueueRow, view: QueueView): boolean {
 	return rowClass !== "done" && !isPastFailure;
 }
 
+export function groupRowsByView(rows: QueueRow[]): Record<QueueView, QueueRow[]> {
+	const selectRows = (view: QueueView) => rows.filter((row) => isRowInView(row, view));
+	return { active: selectRows("active"), problems: selectRows("problems"), done: selectRows("done") };
+}
+
 export const STATE_FILTERS = ["downloading", "queued", "paused", "seeding"] as const;
 
 export type StateFilter = (typeof STATE_FILTERS)[number];
@@ -22,22 +28,19 @@ export type QueueFilter = { instanceId: string | null; state: StateFilter | null
 
 export const EMPTY_QUEUE_FILTER: QueueFilter = { instanceId: null, state: null, text: "" };
 
-/** Ignores case, accents, apostrophes and the separators of release names. */
-export function normalizeText(text: string): string {
-	return text
-		.normalize("NFKD")
-		.replace(/[\u0300-\u036f'’]/g, "")
-		.replace(/[\s._\-:,]+/g, " ")
-		.toLowerCase()
-		.trim();
+export function isFiltered({ instanceId, state, text }: QueueFilter): boolean {
+	return instanceId !== null || state !== null || text !== "";
 }
+
+/** Release names separate their words with these. */
+const WORD_SEPARATORS = /[\s._-]+/;
 
 const searchTexts = new WeakMap<QueueRow, string>();
 
 function getSearchText(row: QueueRow): string {
 	const text =
 		searchTexts.get(row) ??
-		normalizeText(`${row.name} ${row.download?.name ?? ""} ${row.item?.releaseName ?? ""}`);
+		createSearchKey(`${row.name} ${row.download?.name ?? ""} ${row.item?.releaseName ?? ""}`);
 	searchTexts.set(row, text);
 	return text;
 }
@@ -48,7 +51,7 @@ function hasState(row: QueueRow, state: StateFilter): boolean {
 
 /** A row matches `text` when its title or release name contains every word. */
 export function filterRows(rows: QueueRow[], { instanceId, state, text }: QueueFilter): QueueRow[] {
-	const words = normalizeText(text).split(" ").filter(Boolean);
+	const words = text.split(WORD_SEPARATORS).map(createSearchKey).filter(Boolean);
 	return rows.filter(
 		(row) =>
 			(!instanceId || isRowOfInstance(row, instanceId)) &&

@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useNow } from "~/hooks/use-now";
 import { formatAge, joinFacts } from "~/i18n/format";
+import { formatTime } from "~/i18n/format-date";
+import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import type { HistoryEvent } from "~/models/history";
 import type { HistoryEntry } from "~/models/history-merge";
 import { Icon, type IconGlyph } from "~/primitives/icon";
@@ -12,7 +14,7 @@ import { Text } from "~/primitives/text";
 import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
 import { openTitle } from "./row-links";
-import { RowPoster } from "./row-poster";
+import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
 import { describePackSize, describeParts } from "./row-text";
 
 const EVENT_STYLES: Record<HistoryEvent, { glyph: IconGlyph; color: StateColor }> = {
@@ -20,8 +22,6 @@ const EVENT_STYLES: Record<HistoryEvent, { glyph: IconGlyph; color: StateColor }
 	imported: { glyph: SuccessIcon, color: "success" },
 	failed: { glyph: ErrorIcon, color: "error" },
 };
-
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
 
 /** One event in a list that is grouped by day. It opens the title. */
 export function HistoryRow({ entry }: { entry: HistoryEntry }) {
@@ -37,7 +37,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 						{title ? joinFacts(title.title, describeParts(parts)) : releaseName}
 					</Text>
 					<Text variant="caption" color="secondary" isTabular>
-						{timeFormat.format(Date.parse(entry.occurredAt))}
+						{formatTime(entry.occurredAt)}
 					</Text>
 				</View>
 				<View style={styles.event}>
@@ -96,10 +96,33 @@ function EventDetail({ entry: { message, releaseName } }: { entry: HistoryEntry 
 	);
 }
 
+const SKELETON_TITLE_WIDTHS = ["52%", "68%", "44%", "60%", "48%", "64%"] as const;
+
+export function HistorySkeleton() {
+	return (
+		<View>
+			<View style={styles.skeletonHeading}>
+				<SkeletonLine variant="section" width={80} />
+			</View>
+			{SKELETON_TITLE_WIDTHS.map((width) => (
+				<View key={width} style={styles.row}>
+					<Skeleton width={ROW_POSTER_WIDTH} height={ROW_POSTER_WIDTH * 1.5} />
+					<View style={styles.text}>
+						<SkeletonLine variant="rowTitle" width={width} />
+						<SkeletonLine variant="caption" width="40%" />
+						<SkeletonLine variant="caption" width="76%" />
+					</View>
+				</View>
+			))}
+		</View>
+	);
+}
+
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8 },
 	text: { flex: 1, gap: 2 },
 	line: { flexDirection: "row", alignItems: "baseline", gap: 12 },
 	event: { flexDirection: "row", alignItems: "center", gap: 5 },
 	fill: { flex: 1 },
+	skeletonHeading: { paddingTop: 18, paddingBottom: 10 },
 });

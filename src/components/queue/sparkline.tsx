@@ -28,7 +28,7 @@ function createLinePath(values: number[]): string {
 /** Decorative. It fills the width of its parent, and a single value gives a level line. */
 export function Sparkline({ values }: { values: number[] }) {
 	const color = useUnistyles().theme.colors.progress;
-	const gradientId = useId();
+	const gradientId = useId().replace(/\W/g, "");
 	const linePath = createLinePath(values.length > 1 ? values : [values[0] ?? 0, values[0] ?? 0]);
 	return (
 		<Svg

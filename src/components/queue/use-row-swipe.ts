@@ -1,5 +1,4 @@
-import { useRecyclingState } from "@shopify/flash-list";
-import { type RefObject, useEffect, useRef } from "react";
+import { type RefObject, useLayoutEffect, useRef, useState } from "react";
 import type {
 	SwipeableMethods,
 	SwipeableProps,
@@ -24,8 +23,10 @@ type RowSwipe = {
 /** A change of `resetKey` closes the row without animation, as when the list reuses it for another download. */
 export function useRowSwipe(resetKey: string): RowSwipe {
 	const ref = useRef<SwipeableMethods>(null);
-	const [isRevealed, setIsRevealed] = useRecyclingState(false, [resetKey]);
-	useEffect(() => {
+	const [revealedKey, setRevealedKey] = useState<string | null>(null);
+	const isRevealed = revealedKey === resetKey;
+	if (revealedKey !== null && !isRevealed) setRevealedKey(null);
+	useLayoutEffect(() => {
 		if (!isRevealed) return;
 		const swipeable = ref.current;
 		replaceOpenRow(swipeable);
@@ -43,9 +44,9 @@ export function useRowSwipe(resetKey: string): RowSwipe {
 			rightThreshold: 40,
 			// A drag to the right stays free for the system's back gesture.
 			dragOffsetFromLeftEdge: isRevealed ? 10 : Number.MAX_SAFE_INTEGER,
-			onSwipeableOpenStartDrag: () => setIsRevealed(true),
+			onSwipeableOpenStartDrag: () => setRevealedKey(resetKey),
 			onSwipeableWillOpen: playSelectionHaptic,
-			onSwipeableClose: () => setIsRevealed(false),
+			onSwipeableClose: () => setRevealedKey(null),
 		},
 	};
 }

@@ -1,5 +1,165 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ConnectPrompt } from "~/components/connect-prompt";
+import { LoadNotices } from "~/components/load-notices";
+import { HistoryRow, HistorySkeleton } from "~/components/queue/history-row";
+import { InstanceChip } from "~/components/queue/instance-chip";
 import { Screen } from "~/components/screen/screen";
+import { ScreenList } from "~/components/screen/screen-list";
+import { useNow } from "~/hooks/use-now";
+import { describeFailure } from "~/i18n/describe-failure";
+import { formatLongDay, formatRelativeDay } from "~/i18n/format-date";
+import { type Day, toDay } from "~/models/calendar";
+import { HISTORY_EVENTS, type HistoryEvent } from "~/models/history";
+import { insertDayHeadings } from "~/models/history-merge";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { ActivityIcon, FilterIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
+import { SectionHeader } from "~/primitives/section";
+import { SegmentedControl } from "~/primitives/segmented-control";
+import { Spinner } from "~/primitives/spinner";
+import { type History, useHistory } from "~/queries/history";
+import { useEnabledInstances } from "~/state/instances";
+import { READABLE_WIDTH } from "~/theme/tokens";
+
+/** How many entries beyond the end of the list are loaded when the user approaches it. */
+const ENTRY_BATCH_SIZE = 25;
+
+function DayHeading({ day }: { day: Day }) {
+	const today = toDay(useNow());
+	const relativeDay = formatRelativeDay(day, today);
+	const year = day.slice(0, 4);
+	const isThisYear = today.startsWith(year);
+	return (
+		<View style={styles.dayHeading}>
+			<SectionHeader title={relativeDay ?? formatLongDay(day)} detail={isThisYear ? undefined : year} />
+		</View>
+	);
+}
+
+function PagingFooter({ history: { pageFailure, hasMore, isLoading, retryPage } }: { history: History }) {
+	const { t } = useTranslation();
+	if (!hasMore || isLoading) return null;
+	return (
+		<View style={styles.footer}>
+			{pageFailure ? (
+				<Notice
+					tone="error"
+					title={t("activity.loadMoreFailed")}
+					message={describeFailure(pageFailure).message}
+					trailing={<Button label={t("common.retry")} variant="secondary" isCompact onPress={retryPage} />}
+				/>
+			) : (
+				<Spinner />
+			)}
+		</View>
+	);
+}
+
+function EmptyActivity({ hasFilter, onClearFilter }: { hasFilter: boolean; onClearFilter(): void }) {
+	const { t } = useTranslation();
+	const cause = hasFilter ? "noMatch" : "empty";
+	return (
+		<EmptyState
+			icon={hasFilter ? FilterIcon : ActivityIcon}
+			title={t(`activity.${cause}.title`)}
+			message={t(`activity.${cause}.message`)}
+		>
+			<Button
+				label={t(`activity.${cause}.action`)}
+				variant="secondary"
+				onPress={hasFilter ? onClearFilter : () => router.push("/search")}
+			/>
+		</EmptyState>
+	);
+}
 
 export function ActivityPage() {
-	return <Screen title="Activity">{null}</Screen>;
+	const { t } = useTranslation();
+	const { instanceId } = useLocalSearchParams<{ instanceId?: string }>();
+	const managers = useEnabledInstances("library");
+	const selectedManager = managers.find(({ id }) => id === instanceId);
+	const [event, setEvent] = useState<HistoryEvent | null>(null);
+	const [minEntryCount, setMinEntryCount] = useState(ENTRY_BATCH_SIZE);
+	const history = useHistory(selectedManager ? [selectedManager] : managers, event, minEntryCount);
+	const { entries, states, isLoading } = history;
+
+	if (managers.length === 0)
+		return (
+			<Screen title={t("navigation.activity")}>
+				<ConnectPrompt type="sonarr" message={t("activity.connect")} />
+			</Screen>
+		);
+
+	function setFilter(nextEvent: HistoryEvent | null, nextInstanceId: string | null | undefined): void {
+		setEvent(nextEvent);
+		setMinEntryCount(ENTRY_BATCH_SIZE);
+		router.setParams({ instanceId: nextInstanceId ?? undefined });
+	}
+
+	const newestEntry = entries.find(({ title }) => title?.poster);
+	const hasData = states.some(({ updatedAt }) => updatedAt !== null);
+	const emptyState = hasData && !history.hasMore && (
+		<EmptyActivity
+			hasFilter={event !== null || (selectedManager !== undefined && managers.length > 1)}
+			onClearFilter={() => setFilter(null, null)}
+		/>
+	);
+	return (
+		<Screen
+			title={t("navigation.activity")}
+			artwork={{ instanceId: newestEntry?.instanceId, location: newestEntry?.title?.poster }}
+			onRefresh={history.refetch}
+			actions={
+				<View style={styles.instanceChip}>
+					<InstanceChip
+						instances={managers}
+						selectedId={selectedManager?.id ?? null}
+						onSelect={(id) => setFilter(event, id)}
+					/>
+				</View>
+			}
+		>
+			<ScreenList
+				key={selectedManager?.id}
+				data={insertDayHeadings(entries)}
+				keyExtractor={(item) => (typeof item === "string" ? item : item.key)}
+				getItemType={(item) => typeof item}
+				renderItem={({ item }) =>
+					typeof item === "string" ? <DayHeading day={item} /> : <HistoryRow entry={item} />
+				}
+				onEndReached={() => setMinEntryCount(entries.length + ENTRY_BATCH_SIZE)}
+				onEndReachedThreshold={1}
+				ListHeaderComponent={
+					<View style={styles.header}>
+						<View style={styles.segments}>
+							<SegmentedControl
+								segments={[
+									{ value: "all", label: t("common.all") },
+									...HISTORY_EVENTS.map((value) => ({ value, label: t(`activity.event.${value}`) })),
+								]}
+								selectedValue={event ?? "all"}
+								onChange={(value) => setFilter(value === "all" ? null : value, instanceId)}
+							/>
+						</View>
+						<LoadNotices states={states} />
+					</View>
+				}
+				ListEmptyComponent={isLoading ? <HistorySkeleton /> : emptyState || null}
+				ListFooterComponent={<PagingFooter history={history} />}
+			/>
+		</Screen>
+	);
 }
+
+const styles = StyleSheet.create({
+	header: { gap: 10 },
+	segments: { maxWidth: READABLE_WIDTH },
+	instanceChip: { maxWidth: "45%", paddingLeft: 4, paddingRight: 10 },
+	dayHeading: { paddingTop: 8 },
+	footer: { paddingVertical: 16 },
+});

@@ -1,5 +1,48 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { SERVICES } from "~/api/registry";
+import { LoadNotices } from "~/components/load-notices";
+import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
+import { goBack } from "~/components/screen/screen-header";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import type { Instance } from "~/models/instance";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { SuccessIcon } from "~/primitives/icons";
+import { getQueueItemsQuery } from "~/queries/queue";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useInstance } from "~/state/instances";
+import { CandidateSkeleton } from "./candidate-card";
+import { ImportReview } from "./import-review";
+
+function ItemLoader({ instance, itemId }: { instance: Instance; itemId: string }) {
+	const { t } = useTranslation();
+	const { data, states, isLoading } = useInstanceQueries([instance], getQueueItemsQuery);
+	const item = data[0]?.find(({ id }) => id === itemId);
+	if (item) return <ImportReview instance={instance} item={item} />;
+	return (
+		<Screen title={t("queue.import.title")}>
+			<ScreenScroll isNarrow>
+				<LoadNotices states={states} />
+				{isLoading && <CandidateSkeleton />}
+				{data[0] && (
+					<EmptyState
+						icon={SuccessIcon}
+						title={t("queue.import.gone.title")}
+						message={t("queue.import.gone.message")}
+					>
+						<Button label={t("queue.import.gone.action")} onPress={goBack} />
+					</EmptyState>
+				)}
+			</ScreenScroll>
+		</Screen>
+	);
+}
 
 export function ManualImportPage() {
-	return <Screen title="Manual import">{null}</Screen>;
+	const { instanceId, itemId } = useLocalSearchParams<{ instanceId: string; itemId: string }>();
+	const instance = useInstance(instanceId);
+	if (!instance?.enabled || SERVICES[instance.type].capability !== "library") return <NotFoundScreen />;
+	return <ItemLoader instance={instance} itemId={itemId} />;
 }

@@ -1,0 +1,155 @@
+import { router, useIsFocused } from "expo-router";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import {
+	EMPTY_QUEUE_FILTER,
+	filterRows,
+	groupRowsByView,
+	isFiltered,
+	type QueueFilter,
+	type QueueView,
+} from "~/models/queue-view";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { DownloadIcon, FilterIcon, SuccessIcon } from "~/primitives/icons";
+import type { Queue } from "~/queries/queue";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { SCREEN_MARGIN } from "~/theme/tokens";
+import { ScreenList } from "../screen/screen-list";
+import { QueueControls } from "./queue-controls";
+import { QueueListRow, QueueSkeleton } from "./queue-row";
+import { SELECTION_BAR_CLEARANCE, SelectionBar } from "./selection-bar";
+import { useSortedRows } from "./use-sorted-rows";
+
+type EmptyQueueProps = {
+	view: QueueView;
+	hasFilter: boolean;
+	onClearFilter(): void;
+	onShowActive(): void;
+};
+
+function EmptyQueue({ view, hasFilter, onClearFilter, onShowActive }: EmptyQueueProps) {
+	const { t } = useTranslation();
+	const cause = hasFilter ? "filtered" : view;
+	const { icon, onPress } = {
+		filtered: { icon: FilterIcon, onPress: onClearFilter },
+		active: { icon: DownloadIcon, onPress: () => router.push("/activity") },
+		problems: { icon: SuccessIcon, onPress: onShowActive },
+		done: { icon: DownloadIcon, onPress: onShowActive },
+	}[cause];
+	return (
+		<EmptyState
+			icon={icon}
+			title={t(`queue.empty.${cause}.title`)}
+			message={t(`queue.empty.${cause}.message`)}
+		>
+			<Button label={t(`queue.empty.${cause}.action`)} variant="secondary" onPress={onPress} />
+		</EmptyState>
+	);
+}
+
+type QueueListProps = {
+	/** The result of `useQueue`. */
+	queue: Queue;
+	/** Scrolls with the rows, above their controls. It gets the screen's margins and gaps. */
+	header: ReactNode;
+	initialView?: QueueView;
+	initialInstanceId?: string;
+};
+
+/** The body of a `Screen`: the queue's rows with their views, filters, sort and multi-select. */
+export function QueueList({ queue, header, initialView = "active", initialInstanceId }: QueueListProps) {
+	const { rows, states, isLoading } = queue;
+	const isConnected = useAtomValue(isConnectedAtom);
+	const isFocused = useIsFocused();
+	const [view, setView] = useState(initialView);
+	const [chosenFilter, setFilter] = useState<QueueFilter>({
+		...EMPTY_QUEUE_FILTER,
+		instanceId: initialInstanceId ?? null,
+	});
+	const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string> | null>(null);
+	const toggleSelection = useCallback((key: string) => {
+		setSelectedKeys((current) => {
+			const keys = new Set(current);
+			if (!keys.delete(key)) keys.add(key);
+			return keys;
+		});
+	}, []);
+
+	const instances = states.map(({ instance }) => instance);
+	const isInstanceListed = instances.some(({ id }) => id === chosenFilter.instanceId);
+	const filter = isInstanceListed ? chosenFilter : { ...chosenFilter, instanceId: null };
+	const rowsByView = groupRowsByView(filterRows(rows, filter));
+	const visibleRows = useSortedRows(rowsByView[view], states);
+	// A row that a filter or a poll has hidden is never acted on.
+	const selectedRows = selectedKeys && visibleRows.filter(({ key }) => selectedKeys.has(key));
+	const areAllSelected = selectedRows?.length === visibleRows.length;
+	const failedIds = new Set(states.flatMap(({ instance, failure }) => (failure ? instance.id : [])));
+	const hasData = states.some(({ updatedAt }) => updatedAt !== null);
+	const { active, problems, done } = rowsByView;
+
+	const controls = (
+		<QueueControls
+			view={view}
+			rowCounts={
+				isLoading ? undefined : { active: active.length, problems: problems.length, done: done.length }
+			}
+			filter={filter}
+			instances={instances}
+			onChangeView={setView}
+			onChangeFilter={setFilter}
+			onStartSelection={() => setSelectedKeys(new Set())}
+		/>
+	);
+	const emptyState = (
+		<EmptyQueue
+			view={view}
+			hasFilter={isFiltered(filter)}
+			onClearFilter={() => setFilter(EMPTY_QUEUE_FILTER)}
+			onShowActive={() => setView("active")}
+		/>
+	);
+	return (
+		<>
+			<ScreenList
+				data={visibleRows}
+				horizontalPadding={0}
+				keyExtractor={({ key }) => key}
+				renderItem={({ item: row }) => (
+					<QueueListRow
+						row={row}
+						isStale={!isConnected || failedIds.has(row.sourceId)}
+						isSelected={selectedKeys?.has(row.key)}
+						onToggleSelection={toggleSelection}
+					/>
+				)}
+				ListHeaderComponent={
+					<View style={styles.header}>
+						{header}
+						{(hasData || isLoading) && controls}
+					</View>
+				}
+				ListEmptyComponent={isLoading ? <QueueSkeleton /> : hasData ? emptyState : null}
+				ListFooterComponent={selectedRows && <View style={styles.clearance} />}
+			/>
+			{selectedRows && isFocused && (
+				<SelectionBar
+					selectedRows={selectedRows}
+					areAllSelected={areAllSelected}
+					onToggleAll={() =>
+						setSelectedKeys(new Set(areAllSelected ? [] : visibleRows.map(({ key }) => key)))
+					}
+					onClose={() => setSelectedKeys(null)}
+				/>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
+	clearance: { height: SELECTION_BAR_CLEARANCE },
+});

@@ -1,0 +1,181 @@
+import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { toFailure } from "~/api/http/service-error";
+import { Poster } from "~/components/poster";
+import { describeFailure } from "~/i18n/describe-failure";
+import { joinFacts } from "~/i18n/format";
+import type { Instance } from "~/models/instance";
+import { mergeLibraries, searchEntries, sortEntries } from "~/models/library";
+import type { CoveredPart, ImportMatch } from "~/models/queue-item";
+import type { Title, TitleGroup, TitlePart } from "~/models/title";
+import { Button } from "~/primitives/button";
+import { ChoiceRow } from "~/primitives/choice-row";
+import { Notice } from "~/primitives/notice";
+import { Row } from "~/primitives/row";
+import { RowGroup } from "~/primitives/row-group";
+import { Sheet } from "~/primitives/sheet/sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Spinner } from "~/primitives/spinner";
+import { Text } from "~/primitives/text";
+import { SearchField } from "~/primitives/text-field";
+import { useRuntime } from "~/queries/runtime";
+import { getTitleDetailQuery, getTitlePartsQuery } from "~/queries/title-detail";
+import { getTitlesQuery } from "~/queries/titles";
+
+/** The sheet is not virtualized, and the text field finds any other title. */
+const MAX_TITLE_COUNT = 5;
+
+type PickerProps = { fileName: string; onMatch(match: ImportMatch): void };
+
+/** The loading, failed and empty states of a picker. It renders nothing when there are options. */
+function OptionsStatus({
+	query,
+	optionCount,
+	emptyMessage,
+}: {
+	query: UseQueryResult<unknown>;
+	optionCount: number;
+	emptyMessage: string;
+}) {
+	const { t } = useTranslation();
+	if (optionCount > 0) return null;
+	if (query.data) return <Text color="secondary">{emptyMessage}</Text>;
+	if (!query.error || query.isFetching) return <Spinner />;
+	return (
+		<Notice
+			tone="error"
+			{...describeFailure(toFailure(query.error))}
+			trailing={<Button label={t("common.retry")} variant="secondary" isCompact onPress={() => query.refetch()} />}
+		/>
+	);
+}
+
+function toCoveredPart(group: TitleGroup, { id, number, title }: TitlePart): CoveredPart {
+	const isSeason = group.kind === "season";
+	return {
+		id,
+		title,
+		seasonNumber: isSeason ? group.id : null,
+		episodeNumber: isSeason ? Number(number) : null,
+	};
+}
+
+function PartPicker({ title, group, fileName, onMatch }: PickerProps & { title: Title; group: TitleGroup }) {
+	const { t } = useTranslation();
+	const { closeSheet } = useSheet();
+	const query = useQuery(getTitlePartsQuery(useRuntime(), title, group.id));
+	const parts = query.data ?? [];
+	const [selectedIds, setSelectedIds] = useState<number[]>([]);
+
+	function togglePart(id: number): void {
+		setSelectedIds(selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]);
+	}
+
+	function confirmMatch(): void {
+		closeSheet();
+		onMatch({
+			titleId: title.remoteId,
+			title: title.title,
+			groupId: group.id,
+			parts: parts.filter(({ id }) => selectedIds.includes(id)).map((part) => toCoveredPart(group, part)),
+		});
+	}
+
+	return (
+		<Sheet title={t(`queue.import.picker.parts.${group.kind}`)} subtitle={fileName}>
+			<OptionsStatus query={query} optionCount={parts.length} emptyMessage={t("queue.import.picker.empty")} />
+			<RowGroup>
+				{parts.map((part) => (
+					<ChoiceRow
+						key={part.id}
+						role="checkbox"
+						title={`${part.number}. ${part.title}`}
+						subtitle={part.file && t("queue.import.picker.hasFile")}
+						isSelected={selectedIds.includes(part.id)}
+						onPress={() => togglePart(part.id)}
+					/>
+				))}
+			</RowGroup>
+			<Button label={t("queue.import.picker.confirm")} disabled={selectedIds.length === 0} onPress={confirmMatch} />
+		</Sheet>
+	);
+}
+
+function GroupPicker({ title, ...picker }: PickerProps & { title: Title }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const query = useQuery(getTitleDetailQuery(useRuntime(), title));
+	const groups = query.data?.groups ?? [];
+	return (
+		<Sheet
+			title={t(title.kind === "series" ? "queue.import.picker.season" : "queue.import.picker.album")}
+			subtitle={title.title}
+		>
+			<OptionsStatus query={query} optionCount={groups.length} emptyMessage={t("queue.import.picker.empty")} />
+			<RowGroup>
+				{groups.map((group) => (
+					<Row
+						key={group.id}
+						title={group.title ?? (group.id === 0 ? t("queue.specials") : t("queue.season", { seasonNumber: group.id }))}
+						value={joinFacts(group.year)}
+						onPress={() => openSheet(<PartPicker {...picker} title={title} group={group} />)}
+					/>
+				))}
+			</RowGroup>
+		</Sheet>
+	);
+}
+
+type TitlePickerProps = PickerProps & { instance: Instance; suggestedTitleId: number | undefined };
+
+/** The first step of correcting a match. A series or an artist continues with its group and parts. */
+export function TitlePicker({ instance, suggestedTitleId, ...picker }: TitlePickerProps) {
+	const { t } = useTranslation();
+	const { openSheet, closeSheet } = useSheet();
+	const query = useQuery(getTitlesQuery(useRuntime(), instance.id));
+	const [text, setText] = useState("");
+	const entries = sortEntries(mergeLibraries([query.data]), "title");
+	const matches = searchEntries(entries, text).flatMap(({ copies }) => copies);
+	const titles = [
+		...matches.filter(({ remoteId }) => remoteId === suggestedTitleId),
+		...matches.filter(({ remoteId }) => remoteId !== suggestedTitleId),
+	].slice(0, MAX_TITLE_COUNT);
+
+	function selectTitle(title: Title): void {
+		if (title.kind !== "movie") {
+			openSheet(<GroupPicker {...picker} title={title} />);
+			return;
+		}
+		closeSheet();
+		picker.onMatch({ titleId: title.remoteId, title: title.title, groupId: null, parts: [] });
+	}
+
+	return (
+		<Sheet title={t("queue.import.picker.title")} subtitle={picker.fileName}>
+			<SearchField label={t("queue.import.picker.filter")} value={text} onChangeText={setText} />
+			<OptionsStatus
+				query={query}
+				optionCount={titles.length}
+				emptyMessage={t("queue.import.picker.noTitles", { manager: instance.name })}
+			/>
+			<RowGroup
+				footnote={
+					matches.length > titles.length
+						? t("queue.import.picker.moreTitles", { count: matches.length - titles.length })
+						: null
+				}
+			>
+				{titles.map((title) => (
+					<Row
+						key={title.remoteId}
+						title={title.title}
+						subtitle={joinFacts(title.year, title.kind === "movie" && title.hasFile && t("queue.import.picker.hasFile"))}
+						leading={<Poster instanceId={instance.id} location={title.poster} title={title.title} width={32} />}
+						onPress={() => selectTitle(title)}
+					/>
+				))}
+			</RowGroup>
+		</Sheet>
+	);
+}
