@@ -50,6 +50,7 @@ export { default as LibraryIcon } from "iconsax-react-nativejs/dist/esm/Layer";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
 export { default as LockIcon } from "iconsax-react-nativejs/dist/esm/Lock";
 export { default as SignOutIcon } from "iconsax-react-nativejs/dist/esm/Logout";
+export { default as AbsentIcon } from "iconsax-react-nativejs/dist/esm/MinusCirlce";
 export { default as DeviceIcon } from "iconsax-react-nativejs/dist/esm/Mobile";
 export { default as SeriesIcon } from "iconsax-react-nativejs/dist/esm/Monitor";
 export { default as MenuIcon } from "iconsax-react-nativejs/dist/esm/More";
@@ -68,6 +69,7 @@ export { default as ReleasesIcon } from "iconsax-react-nativejs/dist/esm/SearchS
 export { default as SendIcon } from "iconsax-react-nativejs/dist/esm/Send2";
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting4";
 export { default as PrivacyIcon } from "iconsax-react-nativejs/dist/esm/ShieldTick";
+export { default as TextIcon } from "iconsax-react-nativejs/dist/esm/Smallcaps";
 export { default as MailIcon } from "iconsax-react-nativejs/dist/esm/Sms";
 export { default as SortIcon } from "iconsax-react-nativejs/dist/esm/Sort";
 export { default as SpeedIcon } from "iconsax-react-nativejs/dist/esm/Speedometer";

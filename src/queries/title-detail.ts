@@ -21,6 +21,12 @@ export function getTitleKey({ instanceId, remoteId }: TitleId): QueryKey {
 	return [instanceId, TITLE_RESOURCE, remoteId];
 }
 
+/** Reloads the title's detail, visible parts and history. */
+export async function refetchTitle({ queryClient }: AppRuntime, id: TitleId): Promise<void> {
+	const queryKeys = [getTitleKey(id), [id.instanceId, TITLE_HISTORY_RESOURCE, id.remoteId]];
+	await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
 /** The response is newer than the cached library, so it also corrects the title's entry there. */
 async function loadTitleDetail(
 	runtime: AppRuntime,

@@ -5,6 +5,7 @@ import type { CommandOutcome, Release } from "~/models/release";
 import type { Title, TitlePart, TitleScope } from "~/models/title";
 import { applyMonitored, removeTitle, upsertTitle, withMonitored } from "~/models/title-changes";
 import { getClient } from "./instance-query";
+import { refreshQueues } from "./queue";
 import type { AppRuntime } from "./runtime";
 import {
 	getTitleDetailQuery,
@@ -18,9 +19,6 @@ import { getTitlesQuery, type TitlesUpdate, updateCachedTitles } from "./titles"
 
 export type TitleEdit = { qualityProfileId: number; tagIds: number[] };
 
-/** The resources that list titles or their downloads. */
-const DEPENDENT_RESOURCES: readonly unknown[] = ["calendar", "queueItems", TITLE_HISTORY_RESOURCE];
-
 type OptimisticWrite = {
 	instanceId: string;
 	titleIds: number[];
@@ -30,11 +28,10 @@ type OptimisticWrite = {
 	send(client: LibraryManager): Promise<void>;
 };
 
-function invalidateDependents({ queryClient }: AppRuntime, instanceId: string): void {
-	queryClient.invalidateQueries({
-		queryKey: [instanceId],
-		predicate: ({ queryKey }) => DEPENDENT_RESOURCES.includes(queryKey[1]),
-	});
+/** A search or a grab can have started downloads. */
+function refreshDownloads(runtime: AppRuntime, instanceId: string): void {
+	refreshQueues(runtime, [instanceId]);
+	runtime.queryClient.invalidateQueries({ queryKey: [instanceId, TITLE_HISTORY_RESOURCE] });
 }
 
 /** Finds out what a write with an unknown outcome did. One title needs only its own record. */
@@ -75,7 +72,7 @@ async function runOptimisticWrite(
 		throw error;
 	} finally {
 		queryClient.invalidateQueries(detailFilters);
-		invalidateDependents(runtime, instanceId);
+		queryClient.invalidateQueries({ queryKey: [instanceId, "calendar"] });
 		if (hasTimedOut) reloadTitles(runtime, instanceId, titleIds);
 	}
 }
@@ -215,7 +212,7 @@ export async function searchNow(
 	scope: TitleScope,
 ): Promise<CommandOutcome> {
 	const client = await getClient(runtime, instanceId, "library");
-	return client.searchNow(scope).finally(() => invalidateDependents(runtime, instanceId));
+	return client.searchNow(scope).finally(() => refreshDownloads(runtime, instanceId));
 }
 
 /** Resolves when every manager has accepted the search. */
@@ -232,5 +229,5 @@ export async function grabRelease(
 ): Promise<void> {
 	const { instanceId } = release;
 	const client = await getClient(runtime, instanceId, "library");
-	await client.grabRelease(release, scope).finally(() => invalidateDependents(runtime, instanceId));
+	await client.grabRelease(release, scope).finally(() => refreshDownloads(runtime, instanceId));
 }

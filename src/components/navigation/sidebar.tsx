@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { SIDEBAR_WIDTH } from "~/hooks/use-content-width";
 import { Icon } from "~/primitives/icon";
 import { Logo } from "~/primitives/logo";
 import { Pressable } from "~/primitives/pressable";
@@ -67,7 +68,7 @@ export function Sidebar() {
 
 const styles = StyleSheet.create((theme) => ({
 	sidebar: ({ top, bottom, left }: EdgeInsets) => ({
-		width: 224 + left,
+		width: SIDEBAR_WIDTH + left,
 		paddingTop: top,
 		paddingBottom: bottom,
 		paddingLeft: 12 + left,

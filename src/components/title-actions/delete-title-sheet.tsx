@@ -16,7 +16,10 @@ import { getWriteScope } from "./use-scope-actions";
 
 type DeleteTitleSheetProps = { title: Title; onDelete?(): void };
 
-function useDeleteTitle({ title, onDelete }: DeleteTitleSheetProps): (deleteFiles: boolean) => void {
+function useDeleteTitle({
+	title,
+	onDelete,
+}: DeleteTitleSheetProps): (deleteFiles: boolean) => void {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const name = useInstance(title.instanceId)?.name;

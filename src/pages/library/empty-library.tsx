@@ -14,7 +14,13 @@ type EmptyLibraryProps = {
 	onClearFilters(): void;
 };
 
-export function EmptyLibrary({ view, text, totalCount, canAdd, onClearFilters }: EmptyLibraryProps) {
+export function EmptyLibrary({
+	view,
+	text,
+	totalCount,
+	canAdd,
+	onClearFilters,
+}: EmptyLibraryProps) {
 	const { t } = useTranslation();
 	const term = text.trim();
 	if (totalCount === null) {
@@ -33,7 +39,11 @@ export function EmptyLibrary({ view, text, totalCount, canAdd, onClearFilters }:
 				title={t(`library.empty.${view.segment}`)}
 				message={t("library.empty.message")}
 			>
-				<Button label={t("library.add")} disabled={!canAdd} onPress={() => router.push("/search")} />
+				<Button
+					label={t("library.add")}
+					disabled={!canAdd}
+					onPress={() => router.push("/search")}
+				/>
 			</EmptyState>
 		);
 	}

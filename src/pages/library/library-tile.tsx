@@ -65,7 +65,9 @@ export function LibraryTile({
 	const missingLabel = copies.some((copy) => copy.isMissing) && t("library.status.missing");
 	const instanceNames =
 		entry.copies.length > 1
-			? entry.copies.flatMap((copy) => instances.find(({ id }) => id === copy.instanceId)?.name ?? [])
+			? entry.copies.flatMap(
+					(copy) => instances.find(({ id }) => id === copy.instanceId)?.name ?? [],
+				)
 			: [];
 	const facts = joinFacts(
 		kind === "audiobook" && t("library.audiobook"),
@@ -79,7 +81,9 @@ export function LibraryTile({
 			testID="library-tile"
 			role={isSelected === undefined ? "button" : "checkbox"}
 			aria-checked={isSelected}
-			aria-label={[title, facts, monitoredLabel, missingLabel, ...instanceNames].filter(Boolean).join(", ")}
+			aria-label={[title, facts, monitoredLabel, missingLabel, ...instanceNames]
+				.filter(Boolean)
+				.join(", ")}
 			instanceId={instanceId}
 			location={poster}
 			title={title}

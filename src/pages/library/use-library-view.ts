@@ -40,7 +40,8 @@ function restrictFilter(
 ): LibraryFilter {
 	return {
 		status,
-		instanceId: instances.length > 1 && instances.some(({ id }) => id === instanceId) ? instanceId : null,
+		instanceId:
+			instances.length > 1 && instances.some(({ id }) => id === instanceId) ? instanceId : null,
 		kind: kinds.length > 1 ? kind : null,
 	};
 }

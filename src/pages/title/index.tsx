@@ -1,5 +1,10 @@
-import { Screen } from "~/components/screen/screen";
+import { NotFoundScreen } from "~/components/not-found-screen";
+import { useTitleRoute } from "~/hooks/use-title-route";
+import { TitleScreen } from "./title-screen";
 
 export function TitlePage() {
-	return <Screen title="Title">{null}</Screen>;
+	const route = useTitleRoute();
+	if (!route) return <NotFoundScreen />;
+	// The instance chips replace the route's parameters. Nothing of one copy carries over to another.
+	return <TitleScreen key={`${route.instance.id}/${route.remoteId}`} {...route} />;
 }

@@ -1,0 +1,13 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SCREEN_MARGIN } from "~/theme/tokens";
+import { useIsWide } from "./use-is-wide";
+
+export const SIDEBAR_WIDTH = 224;
+
+/** The width between a tab screen's margins. It is known on the first render, unlike a measured one. */
+export function useContentWidth(): number {
+	const { left, right } = useSafeAreaInsets();
+	const sidebarWidth = useIsWide() ? SIDEBAR_WIDTH : 0;
+	return useWindowDimensions().width - sidebarWidth - left - right - 2 * SCREEN_MARGIN;
+}

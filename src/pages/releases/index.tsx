@@ -1,0 +1,154 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { toFailure } from "~/api/http/service-error";
+import { NotFoundScreen } from "~/components/not-found-screen";
+import { ReleaseRow, ReleaseRowSkeleton } from "~/components/release-row";
+import { Screen } from "~/components/screen/screen";
+import { ScreenList } from "~/components/screen/screen-list";
+import { TitleThumbnail } from "~/components/title-actions/title-heading";
+import { parseRouteId, useTitleRoute } from "~/hooks/use-title-route";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import { describeFailure } from "~/i18n/describe-failure";
+import { joinFacts } from "~/i18n/format";
+import type { Instance } from "~/models/instance";
+import { sortReleases } from "~/models/release-order";
+import type { TitleScope } from "~/models/title";
+import { Button } from "~/primitives/button";
+import { Card } from "~/primitives/card";
+import { EmptyState } from "~/primitives/empty-state";
+import { ErrorIcon, ReleasesIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
+import { Row } from "~/primitives/row";
+import { Spinner } from "~/primitives/spinner";
+import { useRuntime } from "~/queries/runtime";
+import { getReleasesQuery } from "~/queries/title-detail";
+import { useTitle } from "~/queries/use-title";
+import { type ReleaseChoices, ReleaseControls } from "./release-controls";
+import { getReleaseKey, useReleaseGrabs } from "./use-release-grabs";
+
+const SKELETON_ROW_KEYS = [0, 1, 2, 3, 4];
+
+type ReleaseListProps = { instance: Instance; scope: TitleScope; scopeLabel: string | undefined };
+
+function SearchProgress({ onCancel }: { onCancel(): void }) {
+	const { t } = useTranslation();
+	return (
+		<Card role="status" style={styles.progress}>
+			<Row
+				leading={<Spinner />}
+				title={t("title.releases.searching")}
+				subtitle={t("title.releases.searchingMessage")}
+				trailing={
+					<Button label={t("common.cancel")} variant="secondary" isCompact onPress={onCancel} />
+				}
+			/>
+		</Card>
+	);
+}
+
+function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { title } = useTitle(instance, scope.titleId);
+	const disabledReason = useWriteBlock(instance.id);
+	const query = getReleasesQuery(runtime, instance.id, scope);
+	const { data, error, isFetching, refetch } = useQuery(query);
+	const { getStatus, requestGrab } = useReleaseGrabs(instance, scope);
+	const [choices, setChoices] = useState<ReleaseChoices>({ isApprovedOnly: false, sort: "best" });
+
+	const releases = data ?? [];
+	const approved = releases.filter(({ rejections }) => rejections.length === 0);
+	const failureText = error && !isFetching && describeFailure(toFailure(error), instance.name);
+	const emptyReason = !data ? "cancelled" : releases.length === 0 ? "none" : "noneApproved";
+
+	return (
+		<Screen
+			title={t("title.action.chooseRelease")}
+			artwork={title && { instanceId: instance.id, location: title.poster }}
+			onRefresh={data ? refetch : undefined}
+		>
+			<ScreenList
+				data={sortReleases(choices.isApprovedOnly ? approved : releases, choices.sort)}
+				keyExtractor={getReleaseKey}
+				renderItem={({ item }) => (
+					<ReleaseRow
+						release={item}
+						actionLabel={t("title.releases.grab")}
+						status={getStatus(item)}
+						disabled={disabledReason !== null}
+						onSend={() => requestGrab(item)}
+					/>
+				)}
+				ListHeaderComponent={
+					<View style={styles.header}>
+						{title && (
+							<Row
+								leading={<TitleThumbnail title={title} />}
+								title={title.title}
+								subtitle={joinFacts(scopeLabel ?? title.year, instance.name)}
+							/>
+						)}
+						{disabledReason && <Notice tone="warning" title={disabledReason} />}
+						{failureText && releases.length > 0 && <Notice tone="error" {...failureText} />}
+						{isFetching && (
+							<SearchProgress
+								onCancel={() => runtime.queryClient.cancelQueries({ queryKey: query.queryKey })}
+							/>
+						)}
+						{releases.length > 0 && (
+							<ReleaseControls
+								choices={choices}
+								totalCount={releases.length}
+								approvedCount={approved.length}
+								onChange={setChoices}
+							/>
+						)}
+					</View>
+				}
+				ListEmptyComponent={
+					isFetching ? (
+						<View>
+							{SKELETON_ROW_KEYS.map((key) => (
+								<ReleaseRowSkeleton key={key} />
+							))}
+						</View>
+					) : (
+						<EmptyState
+							icon={failureText ? ErrorIcon : ReleasesIcon}
+							{...(failureText || {
+								title: t(`title.releases.empty.${emptyReason}.title`),
+								message: t(`title.releases.empty.${emptyReason}.message`),
+							})}
+						>
+							<Button label={t("title.releases.searchAgain")} onPress={() => refetch()} />
+						</EmptyState>
+					)
+				}
+			/>
+		</Screen>
+	);
+}
+
+function createScope(titleId: number, groupId: number | null, partId: number | null): TitleScope {
+	if (partId !== null) return { type: "part", titleId, partId };
+	return groupId === null ? { type: "title", titleId } : { type: "group", titleId, groupId };
+}
+
+/** The interactive search for a title or, with `groupId` or `partId`, for a part of it. */
+export function ReleasesPage() {
+	const route = useTitleRoute();
+	const params = useLocalSearchParams<{ groupId?: string; partId?: string; label?: string }>();
+	if (!route) return <NotFoundScreen />;
+	const scope = createScope(
+		route.remoteId,
+		parseRouteId(params.groupId),
+		parseRouteId(params.partId),
+	);
+	return <ReleaseList instance={route.instance} scope={scope} scopeLabel={params.label} />;
+}
+
+const styles = StyleSheet.create({ header: { gap: 8 }, progress: { paddingVertical: 4 } });

@@ -1,0 +1,118 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Poster } from "~/components/poster";
+import { type ActionTarget, useScopeActions } from "~/components/title-actions/use-scope-actions";
+import { formatBytes, formatCount, joinFacts } from "~/i18n/format";
+import type { Title, TitleGroup } from "~/models/title";
+import { Icon } from "~/primitives/icon";
+import { IconButton } from "~/primitives/icon-button";
+import {
+	ChevronDownIcon,
+	ChevronUpIcon,
+	MenuIcon,
+	MonitoredIcon,
+	UnmonitoredIcon,
+} from "~/primitives/icons";
+import { Pressable } from "~/primitives/pressable";
+import { ProgressBar } from "~/primitives/progress-bar";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Text } from "~/primitives/text";
+import { MIN_TARGET_SIZE } from "~/theme/tokens";
+import { ScopeMenuSheet } from "./scope-menu-sheet";
+
+type GroupRowProps = { title: Title; group: TitleGroup; isExpanded: boolean; onToggle(): void };
+
+/** The header of a season or an album, which shows and hides its episodes or tracks. */
+export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const { id, kind, monitored, fileCount, partCount, sizeBytes } = group;
+	const label = group.title ?? (id === 0 ? t("title.specials") : t("title.season", { number: id }));
+	const target: ActionTarget = {
+		title,
+		scope: { type: "group", titleId: title.remoteId, groupId: id },
+		scopeLabel: label,
+		monitored,
+	};
+	const { toggleMonitored } = useScopeActions(target);
+	const openMenu = () => openSheet(<ScopeMenuSheet target={target} heading={label} />);
+	const facts = joinFacts(
+		group.year,
+		t(`title.fileCount.${kind}`, { count: partCount, fileCount: formatCount(fileCount) }),
+		sizeBytes > 0 && formatBytes(sizeBytes),
+	);
+	return (
+		<View style={styles.group}>
+			<View style={styles.row}>
+				<Pressable
+					aria-label={`${label}, ${facts}`}
+					aria-expanded={isExpanded}
+					onPress={onToggle}
+					onLongPress={openMenu}
+					style={styles.summary}
+				>
+					{kind === "album" && (
+						<Poster
+							instanceId={title.instanceId}
+							location={group.cover}
+							title={label}
+							width={52}
+							aspectRatio={1}
+						/>
+					)}
+					<View style={styles.text}>
+						<View style={styles.labelRow}>
+							<Text
+								variant={kind === "album" ? "rowTitle" : "section"}
+								numberOfLines={2}
+								style={styles.label}
+							>
+								{label}
+							</Text>
+							<Icon
+								glyph={isExpanded ? ChevronUpIcon : ChevronDownIcon}
+								size={16}
+								color="secondary"
+							/>
+						</View>
+						<Text variant="caption" color="secondary" isTabular>
+							{facts}
+						</Text>
+					</View>
+				</Pressable>
+				<IconButton
+					role="switch"
+					aria-checked={monitored}
+					icon={monitored ? MonitoredIcon : UnmonitoredIcon}
+					isBold={monitored}
+					color={monitored ? "primary" : "secondary"}
+					label={t("title.action.monitorGroup", { label })}
+					disabled={Boolean(toggleMonitored.disabledReason)}
+					onPress={toggleMonitored.onPress}
+				/>
+				<IconButton
+					icon={MenuIcon}
+					label={t("title.action.groupMenu", { label })}
+					onPress={openMenu}
+				/>
+			</View>
+			<ProgressBar percent={(100 * fileCount) / partCount} color="success" />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	group: { gap: 8, paddingTop: 14, paddingBottom: 4 },
+	row: { flexDirection: "row", alignItems: "center", marginRight: -11 },
+	summary: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+		minHeight: MIN_TARGET_SIZE,
+	},
+	text: { flex: 1 },
+	labelRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+	label: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import dayjs from "dayjs";
+import { getRowStatus } from "~/components/queue/row-text";
+import { t } from "~/i18n";
+import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import type { QueueRow } from "~/models/queue-row";
+import type { MediaFile, Title, TitlePart } from "~/models/title";
+
+export type PartState = "downloaded" | "downloading" | "upcoming" | "missing" | "absent";
+
+export type PartStatus = { state: PartState; text: string };
+
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
+const dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "medium" });
+
+export function describeFile({ quality, sizeBytes }: MediaFile): PartStatus {
+	const text = joinFacts(quality, sizeBytes > 0 && formatBytes(sizeBytes));
+	return { state: "downloaded", text: text || t("title.status.downloaded") };
+}
+
+function describeDownload(row: QueueRow): PartStatus {
+	// Without a speed the label is only the state. The title's download rows show the speed.
+	const { label } = getRowStatus({ ...row, speedBps: 0 });
+	if (row.problem) return { state: "missing", text: label };
+	return { state: "downloading", text: joinFacts(label, formatPercent(row.progress)) };
+}
+
+function describeAirTime(airTime: number, now: number): string {
+	const time = timeFormat.format(airTime);
+	if (dayjs(now).isSame(airTime, "day")) return t("title.status.airsToday", { time });
+	if (dayjs(now).add(1, "day").isSame(airTime, "day"))
+		return t("title.status.airsTomorrow", { time });
+	return t("title.status.airsOn", { date: dateFormat.format(airTime) });
+}
+
+/** `now` is in milliseconds since the epoch. `download` is the queue row that covers the part. */
+export function describePart(
+	{ file, airsAt, monitored }: TitlePart,
+	download: QueueRow | undefined,
+	now: number,
+): PartStatus {
+	if (download) return describeDownload(download);
+	if (file) return describeFile(file);
+	if (monitored === null) return { state: "absent", text: t("title.status.noFile") };
+	const airTime = Date.parse(airsAt ?? "");
+	if (Number.isNaN(airTime)) return { state: "upcoming", text: t("title.status.noAirDate") };
+	if (airTime > now) return { state: "upcoming", text: describeAirTime(airTime, now) };
+	const aired = t("title.status.airedOn", { date: dateFormat.format(airTime) });
+	if (!monitored) return { state: "absent", text: aired };
+	return { state: "missing", text: joinFacts(t("library.status.missing"), aired) };
+}
+
+/** Why a film or a book has no file. */
+export function describeAbsentFile(
+	{ isMissing, isIncomplete }: Title,
+	download: QueueRow | undefined,
+): PartStatus {
+	if (download) return describeDownload(download);
+	if (isMissing) return { state: "missing", text: t("title.status.missingFile") };
+	if (isIncomplete) return { state: "absent", text: t("title.notMonitored") };
+	return { state: "upcoming", text: t("title.status.notReleased") };
+}

@@ -1,0 +1,48 @@
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { useUnistyles } from "react-native-unistyles";
+import type { Artwork } from "~/components/poster";
+import { useImageSource } from "~/queries/images";
+import { FADE_DURATION_MS } from "~/theme/tokens";
+
+const IMAGE_HEIGHT = 400;
+/** Covers the screen's blurred tint, which takes over as the backdrop fades. */
+const FRAME = {
+	position: "absolute",
+	top: 0,
+	left: 0,
+	right: 0,
+	height: 620,
+	pointerEvents: "none",
+} as const;
+const FADE_DISTANCE = 160;
+
+/** The wide image behind the poster. It fades on scrolling, before text would pass over it. */
+export function TitleBackdrop({
+	instanceId,
+	location,
+	scrollOffset,
+}: Artwork & { scrollOffset: SharedValue<number> }) {
+	const { background } = useUnistyles().theme.colors;
+	const source = useImageSource(instanceId, location);
+	const fadeStyle = useAnimatedStyle(() => ({
+		opacity: interpolate(scrollOffset.get(), [0, FADE_DISTANCE], [1, 0], "clamp"),
+	}));
+	if (!source) return null;
+	return (
+		<Animated.View aria-hidden style={[FRAME, { backgroundColor: background }, fadeStyle]}>
+			<Image
+				source={source}
+				accessibilityLabel=""
+				transition={FADE_DURATION_MS}
+				style={{ height: IMAGE_HEIGHT }}
+			/>
+			<LinearGradient
+				colors={[`${background}a6`, `${background}80`, `${background}bf`, background]}
+				locations={[0, 0.3, 0.65, 1]}
+				style={{ ...FRAME, height: IMAGE_HEIGHT + 1 }}
+			/>
+		</Animated.View>
+	);
+}

@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { getTitleTarget, useScopeActions } from "~/components/title-actions/use-scope-actions";
+import type { Instance } from "~/models/instance";
+import type { Title } from "~/models/title";
+import { Button } from "~/primitives/button";
+import { IconButton } from "~/primitives/icon-button";
+import { MonitoredIcon, SubtitleIcon, UnmonitoredIcon } from "~/primitives/icons";
+import { useSubtitleInstance } from "~/queries/subtitles";
+
+export function TitleButtons({ title, instance: { name } }: { title: Title; instance: Instance }) {
+	const { t } = useTranslation();
+	const { search, isSearching, toggleMonitored } = useScopeActions(getTitleTarget(title));
+	const hasSubtitles = useSubtitleInstance(title) !== undefined;
+	const isDisabled = Boolean(toggleMonitored.disabledReason);
+	const monitoredLabel = t(title.monitored ? "title.monitored" : "title.notMonitored");
+	return (
+		<View style={styles.buttons}>
+			<Button
+				label={search.label}
+				aria-label={t("title.action.onInstance", { label: search.label, name })}
+				icon={search.icon}
+				isCompact
+				isBusy={isSearching}
+				disabled={isDisabled}
+				onPress={search.onPress}
+				style={styles.searchButton}
+			/>
+			<Button
+				role="switch"
+				aria-checked={title.monitored}
+				aria-label={t("title.action.onInstance", { label: t("title.monitored"), name })}
+				label={monitoredLabel}
+				icon={title.monitored ? MonitoredIcon : UnmonitoredIcon}
+				variant="secondary"
+				isCompact
+				disabled={isDisabled}
+				onPress={toggleMonitored.onPress}
+				style={styles.monitorButton}
+			/>
+			{hasSubtitles && (
+				<IconButton
+					icon={SubtitleIcon}
+					shape="square"
+					label={t("title.action.subtitles")}
+					onPress={() =>
+						router.push({
+							pathname: "/subtitles/[instanceId]/[titleId]",
+							params: { instanceId: title.instanceId, titleId: title.remoteId },
+						})
+					}
+				/>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	buttons: { flexDirection: "row", gap: 8 },
+	searchButton: { flexGrow: 3, flexShrink: 1 },
+	monitorButton: { flexGrow: 1, flexShrink: 1 },
+});

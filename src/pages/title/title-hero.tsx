@@ -1,0 +1,174 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Poster } from "~/components/poster";
+import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
+import { useIsWide } from "~/hooks/use-is-wide";
+import { formatBytes, formatDuration, joinFacts } from "~/i18n/format";
+import type { Title, TitleDetail, TitleKind } from "~/models/title";
+import { Badge } from "~/primitives/badge";
+import { Chip } from "~/primitives/chip";
+import { Pressable } from "~/primitives/pressable";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import type { TitleCopy } from "~/queries/use-title";
+import { MIN_TARGET_SIZE } from "~/theme/tokens";
+
+/** A longer overview starts collapsed. */
+const MAX_UNCOLLAPSED_LENGTH = 260;
+
+type TitleHeroProps = {
+	kind: TitleKind;
+	title: Title | undefined;
+	detail: TitleDetail | undefined;
+	isLoading: boolean;
+	copies: TitleCopy[];
+	/** The action buttons. */
+	children: ReactNode;
+};
+
+function Overview({ text }: { text: string }) {
+	const { t } = useTranslation();
+	const [isExpanded, setIsExpanded] = useState(false);
+	if (text.length <= MAX_UNCOLLAPSED_LENGTH) return <Text color="secondary">{text}</Text>;
+	return (
+		<Pressable
+			aria-expanded={isExpanded}
+			onPress={() => setIsExpanded(!isExpanded)}
+			style={styles.overview}
+		>
+			<Text color="secondary" numberOfLines={isExpanded ? undefined : 4}>
+				{text}
+			</Text>
+			<Text variant="label">{t(isExpanded ? "title.showLess" : "title.showMore")}</Text>
+		</Pressable>
+	);
+}
+
+function InstanceChips({ copies, selectedId }: { copies: TitleCopy[]; selectedId: string }) {
+	const { t } = useTranslation();
+	const isWide = useIsWide();
+	if (copies.length === 1) {
+		return (
+			<View style={[styles.chips(isWide), styles.singleChip]}>
+				<Badge label={copies[0]?.instance.name ?? ""} />
+			</View>
+		);
+	}
+	return (
+		<View role="radiogroup" aria-label={t("library.filter.instance")} style={styles.chips(isWide)}>
+			{copies.map(({ instance, remoteId }) => (
+				<Chip
+					key={instance.id}
+					label={instance.name}
+					isSelected={instance.id === selectedId}
+					onPress={() => router.setParams({ instanceId: instance.id, titleId: String(remoteId) })}
+				/>
+			))}
+		</View>
+	);
+}
+
+function FactsLine({ title, detail }: { title: Title; detail: TitleDetail | undefined }) {
+	const { t } = useTranslation();
+	const groups = detail?.groups ?? [];
+	const seasonCount = groups.filter(({ kind, id }) => kind === "season" && id > 0).length;
+	const albumCount = groups.filter(({ kind }) => kind === "album").length;
+	const runtimeMinutes = title.kind === "series" ? null : detail?.runtimeMinutes;
+	return (
+		<Text color="secondary" align={useIsWide() ? undefined : "center"}>
+			{joinFacts(
+				title.kind === "audiobook" && detail?.credit,
+				title.year,
+				seasonCount > 0 && t("title.seasonCount", { count: seasonCount }),
+				albumCount > 0 && t("title.albumCount", { count: albumCount }),
+				runtimeMinutes && formatDuration(runtimeMinutes * 60),
+				title.sizeBytes > 0 && formatBytes(title.sizeBytes),
+			) || " "}
+		</Text>
+	);
+}
+
+/** The poster, name and actions: stacked on a phone, side by side on a wide screen. */
+export function TitleHero({ kind, title, detail, isLoading, copies, children }: TitleHeroProps) {
+	const isWide = useIsWide();
+	const aspectRatio = getPosterAspectRatio(kind);
+	return (
+		<View style={styles.hero(isWide)}>
+			<View style={styles.poster(isWide)}>
+				<Poster
+					instanceId={title?.instanceId}
+					location={title?.poster}
+					title={title?.title}
+					width={aspectRatio === 1 || isWide ? 196 : 144}
+					aspectRatio={aspectRatio}
+				/>
+			</View>
+			<View style={styles.body(isWide)}>
+				{title ? (
+					<View style={styles.heading}>
+						<Text
+							variant={isWide ? "display" : "title"}
+							role="heading"
+							align={isWide ? undefined : "center"}
+							numberOfLines={4}
+						>
+							{title.title}
+						</Text>
+						<FactsLine title={title} detail={detail} />
+						<InstanceChips copies={copies} selectedId={title.instanceId} />
+					</View>
+				) : (
+					<View style={styles.headingSkeleton(isWide)}>
+						<SkeletonLine variant="title" width="60%" />
+						<SkeletonLine width="40%" />
+					</View>
+				)}
+				{children}
+				{detail?.overview ? <Overview text={detail.overview} /> : null}
+				{isLoading && (
+					<View>
+						<SkeletonLine width="100%" />
+						<SkeletonLine width="70%" />
+					</View>
+				)}
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	hero: (isWide: boolean) => ({
+		flexDirection: isWide ? "row" : "column",
+		gap: isWide ? 28 : 14,
+		paddingTop: isWide ? 24 : 0,
+	}),
+	poster: (isWide: boolean) => ({
+		alignSelf: isWide ? "flex-start" : "center",
+		borderRadius: theme.radius.control,
+		boxShadow: "0 10px 28px rgba(0, 0, 0, 0.35)",
+	}),
+	body: (isWide: boolean) => ({
+		flexGrow: isWide ? 1 : 0,
+		flexShrink: isWide ? 1 : 0,
+		justifyContent: "flex-end",
+		gap: 12,
+		maxWidth: isWide ? 620 : undefined,
+	}),
+	heading: { gap: 2, marginBottom: -6 },
+	headingSkeleton: (isWide: boolean) => ({
+		gap: 2,
+		paddingBottom: 32,
+		alignItems: isWide ? "flex-start" : "center",
+	}),
+	chips: (isWide: boolean) => ({
+		flexDirection: "row",
+		flexWrap: "wrap",
+		columnGap: 8,
+		justifyContent: isWide ? "flex-start" : "center",
+	}),
+	singleChip: { paddingVertical: 6 },
+	overview: { gap: 2, minHeight: MIN_TARGET_SIZE },
+}));

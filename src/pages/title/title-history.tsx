@@ -1,0 +1,54 @@
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TitleHistoryRow } from "~/components/queue/history-row";
+import { groupHistoryRecords } from "~/models/history-merge";
+import type { Instance } from "~/models/instance";
+import { Button } from "~/primitives/button";
+import { Section } from "~/primitives/section";
+import { Text } from "~/primitives/text";
+import { useRuntime } from "~/queries/runtime";
+import { getTitleHistoryQuery } from "~/queries/title-detail";
+import { LoadFailure } from "./load-failure";
+import { StatusRowSkeleton } from "./part-row";
+
+const INITIAL_ENTRY_COUNT = 5;
+const ENTRY_COUNT_STEP = 20;
+
+export function TitleHistory({ instance, remoteId }: { instance: Instance; remoteId: number }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
+	const {
+		data: entries,
+		error,
+		refetch,
+	} = useQuery({
+		...getTitleHistoryQuery(runtime, { instanceId: instance.id, remoteId }),
+		select: groupHistoryRecords,
+		subscribed: useIsFocused(),
+	});
+	return (
+		<Section title={t("title.history.heading")}>
+			{!entries &&
+				(error ? (
+					<LoadFailure error={error} instanceName={instance.name} onRetry={() => refetch()} />
+				) : (
+					<StatusRowSkeleton />
+				))}
+			{entries?.length === 0 && <Text color="secondary">{t("title.history.empty")}</Text>}
+			{entries?.slice(0, visibleCount).map((entry) => (
+				<TitleHistoryRow key={entry.key} entry={entry} />
+			))}
+			{entries && entries.length > visibleCount && (
+				<Button
+					label={t("title.history.showMore")}
+					variant="plain"
+					isCompact
+					onPress={() => setVisibleCount(visibleCount + ENTRY_COUNT_STEP)}
+				/>
+			)}
+		</Section>
+	);
+}

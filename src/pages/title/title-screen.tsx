@@ -1,0 +1,162 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import { LoadNotices } from "~/components/load-notices";
+import { NotFoundScreen } from "~/components/not-found-screen";
+import { Screen } from "~/components/screen/screen";
+import { goBack } from "~/components/screen/screen-header";
+import { ScreenList } from "~/components/screen/screen-list";
+import { TitleMenuSheet } from "~/components/title-actions/title-menu-sheet";
+import { useContentWidth } from "~/hooks/use-content-width";
+import { useNow } from "~/hooks/use-now";
+import type { Instance } from "~/models/instance";
+import { IconButton } from "~/primitives/icon-button";
+import { MenuIcon } from "~/primitives/icons";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { useRuntime } from "~/queries/runtime";
+import { refetchTitle } from "~/queries/title-detail";
+import { useTitle, useTitleCopies } from "~/queries/use-title";
+import { SCREEN_MARGIN } from "~/theme/tokens";
+import { StatusRowSkeleton } from "./part-row";
+import { TitleBackdrop } from "./title-backdrop";
+import { TitleButtons } from "./title-buttons";
+import { TitleDownloads } from "./title-downloads";
+import { TitleFacts } from "./title-facts";
+import { TitleHero } from "./title-hero";
+import { TitleHistory } from "./title-history";
+import { TitleRowView } from "./title-row-view";
+import { useTitleDownloads } from "./use-title-downloads";
+import { useTitleRows } from "./use-title-rows";
+
+const MAX_CONTENT_WIDTH = 880;
+const MIN_WIDTH_FOR_TWO_COLUMNS = 720;
+/** Past this offset the hero's heading is out of view, so the header shows the name. */
+const HEADING_SCROLL_OFFSET = 250;
+const SKELETON_ROW_KEYS = [0, 1, 2, 3];
+
+export function TitleScreen({ instance, remoteId }: { instance: Instance; remoteId: number }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { openSheet } = useSheet();
+	const now = useNow();
+	const contentWidth = useContentWidth();
+	const id = { instanceId: instance.id, remoteId };
+	const { title, detail, state, isDeleted } = useTitle(instance, remoteId);
+	const copies = useTitleCopies(instance, title);
+	const downloads = useTitleDownloads(id);
+	const { rows, toggleGroup } = useTitleRows(id, detail);
+	const scrollOffset = useSharedValue(0);
+	const [isHeadingVisible, setIsHeadingVisible] = useState(true);
+	if (isDeleted) return <NotFoundScreen />;
+
+	const isLoading = !detail && !state.failure;
+
+	function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+		scrollOffset.set(nativeEvent.contentOffset.y);
+		setIsHeadingVisible(nativeEvent.contentOffset.y < HEADING_SCROLL_OFFSET);
+	}
+
+	const header = (
+		<View style={styles.header}>
+			{(title || isLoading) && (
+				<TitleHero
+					kind={SERVICES[instance.type].titleKind ?? "movie"}
+					title={title}
+					detail={detail}
+					isLoading={isLoading}
+					copies={copies}
+				>
+					{title && <TitleButtons title={title} instance={instance} />}
+				</TitleHero>
+			)}
+			<LoadNotices states={[state]} />
+			{downloads.length > 0 && (
+				<TitleDownloads
+					rows={downloads}
+					instanceId={instance.id}
+					isStale={state.failure !== null}
+				/>
+			)}
+			{isLoading && (
+				<View>
+					{SKELETON_ROW_KEYS.map((key) => (
+						<StatusRowSkeleton key={key} />
+					))}
+				</View>
+			)}
+		</View>
+	);
+	const hasTwoColumns = contentWidth >= MIN_WIDTH_FOR_TWO_COLUMNS;
+	const footer = detail && (
+		<View style={styles.footer(hasTwoColumns)}>
+			<View style={hasTwoColumns && styles.column}>
+				<TitleFacts detail={detail} instance={instance} />
+			</View>
+			<View style={hasTwoColumns && styles.column}>
+				<TitleHistory instance={instance} remoteId={remoteId} />
+			</View>
+		</View>
+	);
+
+	return (
+		<Screen
+			title={title?.title ?? ""}
+			isTitleHidden={isHeadingVisible}
+			artwork={{ instanceId: instance.id, location: title?.poster }}
+			backdrop={
+				<TitleBackdrop
+					instanceId={instance.id}
+					location={detail?.backdrop}
+					scrollOffset={scrollOffset}
+				/>
+			}
+			onRefresh={() => refetchTitle(runtime, id)}
+			actions={
+				title && (
+					<IconButton
+						icon={MenuIcon}
+						label={t("common.more")}
+						onPress={() => openSheet(<TitleMenuSheet title={title} onDelete={goBack} />)}
+					/>
+				)
+			}
+		>
+			<ScreenList
+				testID="title-list"
+				data={rows}
+				horizontalPadding={SCREEN_MARGIN + Math.max(0, contentWidth - MAX_CONTENT_WIDTH) / 2}
+				keyExtractor={({ key }) => key}
+				getItemType={({ type }) => type}
+				onScroll={handleScroll}
+				ListHeaderComponent={header}
+				ListFooterComponent={footer}
+				renderItem={({ item }) =>
+					detail ? (
+						<TitleRowView
+							row={item}
+							detail={detail}
+							instance={instance}
+							downloads={downloads}
+							now={now}
+							onToggleGroup={toggleGroup}
+						/>
+					) : null
+				}
+			/>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: 12 },
+	footer: (hasTwoColumns: boolean) => ({
+		flexDirection: hasTwoColumns ? "row" : "column",
+		columnGap: 32,
+		rowGap: 16,
+		paddingTop: 20,
+	}),
+	column: { flex: 1 },
+});

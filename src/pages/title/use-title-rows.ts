@@ -1,0 +1,43 @@
+import { type UseQueryResult, useQueries } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import type { TitleDetail, TitlePart } from "~/models/title";
+import { useRuntime } from "~/queries/runtime";
+import { getTitlePartsQuery, type TitleId } from "~/queries/title-detail";
+import { createTitleRows, type PartsResult, type TitleRow } from "./title-rows";
+
+function combineParts(results: UseQueryResult<TitlePart[]>[]): PartsResult[] {
+	return results.map(({ data, error }) => ({ parts: data, error }));
+}
+
+/** Only expanded groups are loaded. At first that is the newest season or album. */
+export function useTitleRows(
+	id: TitleId,
+	detail: TitleDetail | undefined,
+): { rows: TitleRow[]; toggleGroup(groupId: number): void } {
+	const runtime = useRuntime();
+	const [chosenIds, setChosenIds] = useState<number[]>();
+	const groups = detail?.groups ?? [];
+	const newestGroup = groups.find(({ partCount }) => partCount > 0);
+	const expandedIds = chosenIds ?? (newestGroup ? [newestGroup.id] : []);
+	const results = useQueries({
+		queries: expandedIds.map((groupId) => getTitlePartsQuery(runtime, id, groupId)),
+		subscribed: useIsFocused(),
+		combine: combineParts,
+	});
+	const partsByGroupId = new Map(
+		expandedIds.map((groupId, index) => [
+			groupId,
+			results[index] ?? { parts: undefined, error: null },
+		]),
+	);
+	return {
+		rows: detail ? createTitleRows(detail, partsByGroupId) : [],
+		toggleGroup: (groupId) =>
+			setChosenIds(
+				expandedIds.includes(groupId)
+					? expandedIds.filter((otherId) => otherId !== groupId)
+					: [...expandedIds, groupId],
+			),
+	};
+}
