@@ -1,5 +1,6 @@
 import type { CacheStore } from "~/platform/cache-store/types";
 import type { AppDependencies } from "~/platform/dependencies";
+import type { ExportFiles } from "~/platform/export-files/types";
 import type { NetworkService } from "~/platform/network/types";
 import { createMemorySecretStore } from "~/platform/secret-store/memory-secret-store";
 import type { SettingsStore } from "~/platform/settings-store";
@@ -46,7 +47,22 @@ function createFakeNetwork(): FakeNetwork {
 	};
 }
 
-export type MemoryDependencies = AppDependencies & { network: FakeNetwork };
+/** `files` holds the text of each shared file, by name. */
+type MemoryExportFiles = ExportFiles & { files: Map<string, string> };
+
+function createMemoryExportFiles(): MemoryExportFiles {
+	const files = new Map<string, string>();
+	return {
+		files,
+		shareJson: async (fileName, text) => void files.set(fileName, text),
+		clear: async () => files.clear(),
+	};
+}
+
+export type MemoryDependencies = AppDependencies & {
+	exportFiles: MemoryExportFiles;
+	network: FakeNetwork;
+};
 
 /** A device whose storage is in memory and whose requests go over real HTTP. */
 export function createMemoryDependencies(
@@ -66,6 +82,8 @@ export function createMemoryDependencies(
 			clear: async () => undefined,
 		},
 		network: createFakeNetwork(),
+		device: { name: "Test phone", platform: "ios", osVersion: "26.1", appVersion: "1.0.0" },
+		exportFiles: createMemoryExportFiles(),
 		...createDevOverrides(stackUrl),
 	};
 }

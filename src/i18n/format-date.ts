@@ -13,6 +13,7 @@ const shortDayFormat = new Intl.DateTimeFormat(undefined, {
 	day: "numeric",
 	month: "short",
 });
+const longDateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "long" });
 const monthFormat = new Intl.DateTimeFormat(undefined, { month: "long", year: "numeric" });
 const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: "long" });
 const weekdayInitialFormat = new Intl.DateTimeFormat(undefined, { weekday: "narrow" });
@@ -25,6 +26,11 @@ function toLocalDate(day: Day): Date {
 /** The time of an ISO 8601 instant in the device's time zone. */
 export function formatTime(instant: string): string {
 	return timeFormat.format(new Date(instant));
+}
+
+/** The date of an ISO 8601 instant in the device's time zone, with its year. */
+export function formatLongDate(instant: string): string {
+	return longDateFormat.format(new Date(instant));
 }
 
 export function formatLongDay(day: Day): string {

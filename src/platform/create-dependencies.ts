@@ -1,5 +1,7 @@
 import { createCacheStore } from "./cache-store";
 import type { AppDependencies } from "./dependencies";
+import { readDeviceInfo } from "./device";
+import { createExportFiles } from "./export-files";
 import { createImageStore } from "./image-store";
 import { createNetworkService } from "./network";
 import { createSecretStore } from "./secret-store";
@@ -20,6 +22,8 @@ export function createDependencies(): AppDependencies {
 		cacheStore: createCacheStore(),
 		imageStore: createImageStore(),
 		network: createNetworkService(),
+		device: readDeviceInfo(),
+		exportFiles: createExportFiles(),
 		backend: { url: process.env.EXPO_PUBLIC_BACKEND_URL || null },
 		tmdb: {
 			apiUrl: "https://api.themoviedb.org/3",

@@ -1,4 +1,6 @@
 import type { CacheStore } from "./cache-store/types";
+import type { DeviceInfo } from "./device/types";
+import type { ExportFiles } from "./export-files/types";
 import type { ImageStore } from "./image-store/types";
 import type { NetworkService } from "./network/types";
 import type { SecretStore } from "./secret-store/types";
@@ -13,6 +15,8 @@ export type AppDependencies = {
 	cacheStore: CacheStore;
 	imageStore: ImageStore;
 	network: NetworkService;
+	device: DeviceInfo;
+	exportFiles: ExportFiles;
 	/** `url` is null in a build without an account server. */
 	backend: { url: string | null };
 	/** `logo` is a bundled image asset. */

@@ -1,6 +1,8 @@
 import { QueryClient } from "@tanstack/react-query";
 import { createStore } from "jotai";
+import { RequestGate } from "~/api/http/request-gate";
 import type { AppDependencies } from "~/platform/dependencies";
+import { startDiagnosticsCollector } from "~/privacy/diagnostics/collector";
 import { ClientPool } from "~/state/client-pool";
 import { dependenciesAtom, type Store } from "~/state/dependencies";
 import { hasInstancesAtom } from "~/state/instances";
@@ -34,7 +36,10 @@ async function prepareFirstLaunch(store: Store): Promise<void> {
 	store.set(formatVersionAtom, STORAGE_FORMAT_VERSION);
 }
 
-export function createRuntime(dependencies: AppDependencies): AppRuntime {
+export function createRuntime(providedDependencies: AppDependencies): AppRuntime {
+	const requestGate = new RequestGate();
+	const transport = requestGate.wrapTransport(providedDependencies.transport);
+	const dependencies = { ...providedDependencies, transport };
 	const store = createStore();
 	store.set(dependenciesAtom, dependencies);
 	const queryClient = createQueryClient();
@@ -43,13 +48,17 @@ export function createRuntime(dependencies: AppDependencies): AppRuntime {
 	const preparation = Promise.allSettled([
 		prepareFirstLaunch(store),
 		startPersistence(queryClient, dependencies.cacheStore),
+		dependencies.exportFiles.clear(),
 	]);
-	return {
+	const runtime: AppRuntime = {
 		dependencies,
 		store,
 		queryClient,
 		clients: new ClientPool(store),
+		requestGate,
 		pendingChecks: new Map(),
 		ready: preparation.then(() => undefined),
 	};
+	startDiagnosticsCollector(runtime);
+	return runtime;
 }

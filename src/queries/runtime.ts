@@ -1,5 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { createContext, use } from "react";
+import type { RequestGate } from "~/api/http/request-gate";
 import type { AppDependencies } from "~/platform/dependencies";
 import type { ClientPool } from "~/state/client-pool";
 import type { Store } from "~/state/dependencies";
@@ -10,6 +11,8 @@ export type AppRuntime = {
 	store: Store;
 	queryClient: QueryClient;
 	clients: ClientPool;
+	/** Every request of `dependencies.transport` passes it. */
+	requestGate: RequestGate;
 	/** The running status check of each instance. */
 	pendingChecks: Map<string, Promise<void>>;
 	/** Resolves when storage is prepared and the persisted queries are restored. It never rejects. */

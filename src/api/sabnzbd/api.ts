@@ -1,10 +1,10 @@
 import type { FailureKind } from "~/models/failure";
 import { readMessage } from "../downloads/fields";
-import { encodeMultipart } from "../downloads/multipart";
 import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
 import { type JsonObject, readString } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
+import { encodeMultipart } from "../http/multipart";
 import { assertSuccess, type HttpResponse, parseObject } from "../http/response";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";

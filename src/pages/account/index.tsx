@@ -1,5 +1,40 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { EmptyState } from "~/primitives/empty-state";
+import { OfflineIcon } from "~/primitives/icons";
+import { ACCOUNT_QUERY_ROOT } from "~/queries/backend";
+import { useRuntime } from "~/queries/runtime";
+import { accountAtom } from "~/state/account";
+import { AccountDetails } from "./account-details";
+import { SignInForm } from "./sign-in-form";
+
+function AccountBody() {
+	const { t } = useTranslation();
+	const { backend } = useRuntime().dependencies;
+	const account = useAtomValue(accountAtom);
+	if (backend.url === null)
+		return (
+			<EmptyState
+				icon={OfflineIcon}
+				title={t("account.error.not_configured.title")}
+				message={t("account.error.not_configured.message")}
+			/>
+		);
+	return account ? <AccountDetails account={account} /> : <SignInForm />;
+}
 
 export function AccountPage() {
-	return <Screen title="Account">{null}</Screen>;
+	const { t } = useTranslation();
+	const { queryClient } = useRuntime();
+	const isSignedIn = useAtomValue(accountAtom) !== null;
+	const refresh = () => queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_ROOT] });
+	return (
+		<Screen title={t("navigation.account")} onRefresh={isSignedIn ? refresh : undefined}>
+			<ScreenScroll isNarrow gap={20}>
+				<AccountBody />
+			</ScreenScroll>
+		</Screen>
+	);
 }

@@ -3,7 +3,9 @@ import { StatusBar } from "expo-status-bar";
 import { useAtomValue } from "jotai";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { CrashBoundary, renderScreenBoundary } from "~/components/crash-boundary";
 import { Sidebar } from "~/components/navigation/sidebar";
+import { useCrashRecording } from "~/hooks/use-crash-recording";
 import { useFailureToasts } from "~/hooks/use-failure-toasts";
 import { useIsWide } from "~/hooks/use-is-wide";
 import { useThemePreference } from "~/hooks/use-theme-preference";
@@ -20,6 +22,7 @@ export function RootLayout() {
 	useThemePreference();
 	useStatusChecks();
 	useFailureToasts();
+	useCrashRecording();
 
 	const baseTheme = isDark ? DarkTheme : DefaultTheme;
 	return (
@@ -27,21 +30,23 @@ export function RootLayout() {
 			value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
 		>
 			<StatusBar style={isDark ? "light" : "dark"} />
-			<SheetHost>
-				<View style={styles.frame}>
-					{isWide && hasInstances && <Sidebar />}
-					<View role="main" style={styles.main}>
-						<Stack screenOptions={{ headerShown: false }}>
-							<Stack.Protected guard={hasInstances}>
-								<Stack.Screen name="(tabs)" />
-							</Stack.Protected>
-							<Stack.Protected guard={!hasInstances}>
-								<Stack.Screen name="welcome" />
-							</Stack.Protected>
-						</Stack>
+			<CrashBoundary routeName={null}>
+				<SheetHost>
+					<View style={styles.frame}>
+						{isWide && hasInstances && <Sidebar />}
+						<View role="main" style={styles.main}>
+							<Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary}>
+								<Stack.Protected guard={hasInstances}>
+									<Stack.Screen name="(tabs)" />
+								</Stack.Protected>
+								<Stack.Protected guard={!hasInstances}>
+									<Stack.Screen name="welcome" />
+								</Stack.Protected>
+							</Stack>
+						</View>
 					</View>
-				</View>
-			</SheetHost>
+				</SheetHost>
+			</CrashBoundary>
 			<ToastHost />
 		</ThemeProvider>
 	);

@@ -19,6 +19,13 @@ const PROMISES = [
 	{ key: "keys", icon: LockIcon },
 ] as const;
 
+/** The only screens, apart from the instance form, that exist without an instance. */
+const LINKS = [
+	{ label: "navigation.privacy", path: "/privacy" },
+	{ label: "welcome.account", path: "/account" },
+	{ label: "navigation.about", path: "/about" },
+] as const;
+
 export function WelcomePage() {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
@@ -52,12 +59,17 @@ export function WelcomePage() {
 					</View>
 					<View style={styles.actions}>
 						<Button label={t("welcome.addService")} onPress={() => router.push("/connect")} />
-						<Button
-							label={t("welcome.privacy")}
-							variant="plain"
-							isCompact
-							onPress={() => router.push("/privacy")}
-						/>
+						<View style={styles.links}>
+							{LINKS.map(({ label, path }) => (
+								<Button
+									key={path}
+									label={t(label)}
+									variant="plain"
+									isCompact
+									onPress={() => router.push(path)}
+								/>
+							))}
+						</View>
 					</View>
 				</View>
 			</ScrollView>
@@ -92,4 +104,5 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	promiseText: { flex: 1 },
 	actions: { gap: 4 },
+	links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 8 },
 }));

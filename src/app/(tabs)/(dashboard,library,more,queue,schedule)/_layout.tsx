@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { renderScreenBoundary } from "~/components/crash-boundary";
 
 /** The first screen of each tab's stack, which a link to a deeper screen opens beneath it. */
 export const unstable_settings = {
@@ -10,5 +11,5 @@ export const unstable_settings = {
 };
 
 export default function TabStackLayout() {
-	return <Stack screenOptions={{ headerShown: false }} />;
+	return <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary} />;
 }

@@ -1,4 +1,4 @@
-import type { RequestOptions } from "../http/http-client";
+import type { RequestOptions } from "./http-client";
 
 type FilePart = { fieldName: string; name: string; bytes: Uint8Array };
 
@@ -6,7 +6,7 @@ type FilePart = { fieldName: string; name: string; bytes: Uint8Array };
 export function encodeMultipart(
 	fields: Record<string, string | null>,
 	file: FilePart,
-): RequestOptions["rawBody"] {
+): NonNullable<RequestOptions["rawBody"]> {
 	const boundary = `cuestack${Math.random().toString(36).slice(2)}${Date.now()}`;
 	const formatHeader = (name: string) =>
 		`--${boundary}\r\nContent-Disposition: form-data; name="${name}"`;

@@ -1,0 +1,1 @@
+export { LicencesPage as default } from "~/pages/licences";

@@ -1,0 +1,10 @@
+import { useEffect } from "react";
+import { watchUncaughtErrors } from "~/platform/uncaught-errors";
+import { recordCrash } from "~/privacy/diagnostics/log";
+import { useRuntime } from "~/queries/runtime";
+
+/** Records the errors that no `CrashBoundary` sees: those of event handlers and timers. */
+export function useCrashRecording(): void {
+	const { store } = useRuntime();
+	useEffect(() => watchUncaughtErrors((error) => recordCrash(store, error, null)), [store]);
+}

@@ -1,0 +1,101 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { Controller, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { hasBackendCode } from "~/api/backend/backend-error";
+import { BackendErrorNotice } from "~/components/account/backend-error-notice";
+import { Hero } from "~/components/hero";
+import { EMAIL_FORM_SCHEMA } from "~/models/sign-in";
+import { Button } from "~/primitives/button";
+import { AccountIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
+import { Text } from "~/primitives/text";
+import { TextField } from "~/primitives/text-field";
+import { requestSignInCode } from "~/queries/account";
+import { useRuntime } from "~/queries/runtime";
+import { wasSessionRevokedAtom } from "~/state/account";
+
+type EmailStepProps = { defaultEmail: string; onCodeSent(email: string): void };
+
+export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const wasSessionRevoked = useAtomValue(wasSessionRevokedAtom);
+	const { control, handleSubmit, setError } = useForm({
+		defaultValues: { email: defaultEmail },
+		resolver: yupResolver(EMAIL_FORM_SCHEMA),
+	});
+	const codeRequest = useMutation({
+		mutationFn: (email: string) => requestSignInCode(runtime, email),
+		meta: { showsOwnError: true },
+		onSuccess: (_result, email) => onCodeSent(email),
+		onError: (error) => {
+			if (hasBackendCode(error, "invalid_email")) setError("email", { type: "server" });
+		},
+	});
+	const submitEmail = handleSubmit(({ email }) => {
+		if (!codeRequest.isPending) codeRequest.mutate(email);
+	});
+	return (
+		<View style={styles.form}>
+			<Hero
+				icon={AccountIcon}
+				title={t("account.signIn.title")}
+				message={t("account.signIn.message")}
+			/>
+			{wasSessionRevoked && (
+				<Notice
+					tone="warning"
+					title={t("account.error.unauthorized.title")}
+					message={t("account.error.unauthorized.message")}
+				/>
+			)}
+			<Controller
+				control={control}
+				name="email"
+				render={({ field, fieldState }) => (
+					<TextField
+						ref={field.ref}
+						label={t("account.signIn.email")}
+						placeholder={t("account.signIn.emailPlaceholder")}
+						error={fieldState.error && t("account.error.invalid_email.message")}
+						value={field.value}
+						onChangeText={field.onChange}
+						onBlur={field.onBlur}
+						onSubmitEditing={() => submitEmail()}
+						inputMode="email"
+						autoComplete="email"
+						returnKeyType="send"
+					/>
+				)}
+			/>
+			{codeRequest.error && !hasBackendCode(codeRequest.error, "invalid_email") && (
+				<BackendErrorNotice error={codeRequest.error} />
+			)}
+			<Button
+				label={t("account.signIn.sendCode")}
+				isBusy={codeRequest.isPending}
+				onPress={() => submitEmail()}
+			/>
+			<View>
+				<Text variant="caption" color="secondary" align="center">
+					{t("account.signIn.note")}
+				</Text>
+				<Button
+					label={t("privacy.link")}
+					variant="plain"
+					isCompact
+					onPress={() => router.navigate("/privacy")}
+				/>
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	form: { gap: 16, width: "100%", maxWidth: 420, alignSelf: "center" },
+});

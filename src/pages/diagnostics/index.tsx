@@ -1,0 +1,64 @@
+import { useAtom } from "jotai";
+import type { ReactNode } from "react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "~/components/screen/screen";
+import { goBack } from "~/components/screen/screen-header";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { DiagnosticsIcon, SuccessIcon } from "~/primitives/icons";
+import {
+	areDiagnosticsEnabledAtom,
+	diagnosticsLogAtom,
+	EMPTY_LOG,
+} from "~/privacy/diagnostics/log";
+import { buildReport, isReportEmpty } from "~/privacy/diagnostics/report";
+import { useRuntime } from "~/queries/runtime";
+import { ReportScreen } from "./report-screen";
+
+function MessageScreen({ children }: { children: ReactNode }) {
+	const { t } = useTranslation();
+	return (
+		<Screen title={t("privacy.diagnostics.title")}>
+			<ScreenScroll>{children}</ScreenScroll>
+		</Screen>
+	);
+}
+
+export function DiagnosticsPage() {
+	const { t } = useTranslation();
+	const { store, dependencies } = useRuntime();
+	const [isEnabled, setIsEnabled] = useAtom(areDiagnosticsEnabledAtom);
+	// Built once, so that the report which is sent is the one that the user read.
+	const [report] = useState(() =>
+		buildReport(store.get(diagnosticsLogAtom) ?? EMPTY_LOG, dependencies.device),
+	);
+
+	if (!isEnabled)
+		return (
+			<MessageScreen>
+				<EmptyState
+					icon={DiagnosticsIcon}
+					title={t("privacy.diagnostics.off.title")}
+					message={t("privacy.diagnostics.off.message")}
+				>
+					<Button label={t("privacy.diagnostics.off.action")} onPress={() => setIsEnabled(true)} />
+				</EmptyState>
+			</MessageScreen>
+		);
+	if (isReportEmpty(report))
+		return (
+			<MessageScreen>
+				<EmptyState
+					icon={SuccessIcon}
+					iconColor="success"
+					title={t("privacy.diagnostics.empty.title")}
+					message={t("privacy.diagnostics.empty.message")}
+				>
+					<Button label={t("common.done")} variant="secondary" onPress={goBack} />
+				</EmptyState>
+			</MessageScreen>
+		);
+	return <ReportScreen report={report} />;
+}

@@ -1,0 +1,32 @@
+import type { IconGlyph } from "~/primitives/icon";
+import * as icons from "~/primitives/icons";
+
+const ICONS_BY_DATUM_ID: Record<string, IconGlyph> = {
+	instances: icons.InstancesIcon,
+	credentials: icons.KeyIcon,
+	cache: icons.LibraryIcon,
+	images: icons.FilmIcon,
+	preferences: icons.SettingsIcon,
+	local_session: icons.AccountIcon,
+	diagnostics_log: icons.DiagnosticsIcon,
+	export_file: icons.FileIcon,
+	email: icons.MailIcon,
+	account_id: icons.UserIcon,
+	sign_in_codes: icons.LockIcon,
+	sessions: icons.DeviceIcon,
+	push_tokens: icons.NotificationIcon,
+	subscription: icons.ProIcon,
+	relay_settings: icons.LinkIcon,
+	pending_notifications: icons.ClockIcon,
+	deduplication_keys: icons.CopyIcon,
+	rate_limits: icons.BlockIcon,
+	crash_reports: icons.ErrorIcon,
+	error_counts: icons.WarningIcon,
+	timings: icons.SpeedIcon,
+	tmdb_requests: icons.DiscoverIcon,
+	remote_posters: icons.WebIcon,
+};
+
+export function getDatumIcon(datumId: string): IconGlyph {
+	return ICONS_BY_DATUM_ID[datumId] ?? icons.DocumentIcon;
+}

@@ -1,0 +1,29 @@
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { formatCount } from "~/i18n/format";
+import { RowGroup } from "~/primitives/row-group";
+import { areDiagnosticsEnabledAtom } from "~/privacy/diagnostics/log";
+import { accountAtom } from "~/state/account";
+import { instancesAtom } from "~/state/instances";
+import { DataSection } from "./data-section";
+import { EraseDeviceRow } from "./erase-device-row";
+
+export function DeviceSection() {
+	const { t } = useTranslation();
+	const instanceCount = useAtomValue(instancesAtom).length;
+	const isSignedIn = useAtomValue(accountAtom) !== null;
+	const areDiagnosticsEnabled = useAtomValue(areDiagnosticsEnabledAtom);
+	const values = {
+		instances: instanceCount > 0 ? formatCount(instanceCount) : t("privacy.value.none"),
+		credentials: t("privacy.value.encrypted"),
+		local_session: t(isSignedIn ? "privacy.value.signedIn" : "privacy.value.signedOut"),
+		diagnostics_log: t(areDiagnosticsEnabled ? "privacy.value.on" : "privacy.value.off"),
+	};
+	return (
+		<DataSection group="device" values={values}>
+			<RowGroup>
+				<EraseDeviceRow isSignedIn={isSignedIn} />
+			</RowGroup>
+		</DataSection>
+	);
+}

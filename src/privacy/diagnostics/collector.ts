@@ -1,0 +1,72 @@
+import type { Query } from "@tanstack/react-query";
+import { BackendError } from "~/api/backend/backend-error";
+import { toFailure } from "~/api/http/service-error";
+import type { ServiceType } from "~/models/instance";
+import type { AppRuntime } from "~/queries/runtime";
+import type { Store } from "~/state/dependencies";
+import { instanceChecksAtom } from "~/state/instance-checks";
+import { findInstance } from "~/state/instances";
+import { recordError, recordTiming, TIMED_OPERATIONS } from "./log";
+
+function findServiceType(store: Store, instanceId: unknown): ServiceType | null {
+	return findInstance(store, String(instanceId))?.type ?? null;
+}
+
+/** Failures of the account server are left out: they would show that the sender has an account. */
+function recordFailure(store: Store, error: unknown, serviceType: ServiceType | null): void {
+	const { kind } = toFailure(error);
+	if (kind !== "cancelled" && !(error instanceof BackendError))
+		recordError(store, kind, serviceType);
+}
+
+function watchQueries({ store, queryClient }: AppRuntime): void {
+	const startTimes = new WeakMap<Query, number>();
+	queryClient.getQueryCache().subscribe((event) => {
+		if (event.type !== "updated") return;
+		const { query, action } = event;
+		const [instanceId, resource] = query.queryKey;
+		if (action.type === "fetch") startTimes.set(query, performance.now());
+		if (action.type === "error")
+			recordFailure(store, action.error, findServiceType(store, instanceId));
+		if (action.type !== "success" || action.manual) return;
+
+		const operation = TIMED_OPERATIONS.find((name) => name === resource);
+		const startTime = startTimes.get(query);
+		if (operation && startTime !== undefined)
+			recordTiming(
+				store,
+				operation,
+				findServiceType(store, instanceId),
+				performance.now() - startTime,
+			);
+	});
+}
+
+function watchMutations({ store, queryClient }: AppRuntime): void {
+	queryClient.getMutationCache().subscribe((event) => {
+		if (event.type === "updated" && event.action.type === "error")
+			recordFailure(store, event.action.error, null);
+	});
+}
+
+function watchStatusChecks({ store }: AppRuntime): void {
+	let previousChecks = store.get(instanceChecksAtom);
+	store.sub(instanceChecksAtom, () => {
+		const lastChecks = previousChecks;
+		previousChecks = store.get(instanceChecksAtom);
+		for (const [instanceId, { failure, checkedAt }] of Object.entries(previousChecks))
+			if (failure && checkedAt !== lastChecks[instanceId]?.checkedAt)
+				recordError(store, failure.kind, findServiceType(store, instanceId));
+	});
+}
+
+/** Feeds the diagnostics log, which ignores everything until the user opts in. */
+export function startDiagnosticsCollector(runtime: AppRuntime): void {
+	const startTime = performance.now();
+	runtime.ready.then(() =>
+		recordTiming(runtime.store, "launch", null, performance.now() - startTime),
+	);
+	watchQueries(runtime);
+	watchMutations(runtime);
+	watchStatusChecks(runtime);
+}

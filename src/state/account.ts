@@ -1,0 +1,42 @@
+import { atom } from "jotai";
+import type { BackendSchemas } from "~/api/backend/client";
+import { dependenciesAtom, type Store } from "./dependencies";
+import { createStoredAtom } from "./stored-atom";
+
+const TOKEN_KEY = "session-token";
+
+export type Account = BackendSchemas["AccountResponse"];
+
+/** The last known state of the signed-in account. Null when signed out. */
+export const accountAtom = createStoredAtom<Account | null>("account", null, {
+	isRecoverable: true,
+});
+
+/** The server ended the session. The sign-in form explains that until the next sign-in. */
+export const wasSessionRevokedAtom = atom(false);
+
+const requestControllerAtom = atom<AbortController | null>(null);
+
+/** Aborts when the session ends, so that a late response cannot restore the account's data. */
+export function getSessionSignal(store: Store): AbortSignal {
+	const controller = store.get(requestControllerAtom) ?? new AbortController();
+	store.set(requestControllerAtom, controller);
+	return controller.signal;
+}
+
+export function readSessionToken(store: Store): Promise<string | null> {
+	return store.get(dependenciesAtom).secretStore.getSecret(TOKEN_KEY);
+}
+
+export async function saveSession(store: Store, token: string, account: Account): Promise<void> {
+	await store.get(dependenciesAtom).secretStore.setSecret(TOKEN_KEY, token);
+	store.set(wasSessionRevokedAtom, false);
+	store.set(accountAtom, account);
+}
+
+export async function removeSession(store: Store): Promise<void> {
+	store.get(requestControllerAtom)?.abort();
+	store.set(requestControllerAtom, null);
+	store.set(accountAtom, null);
+	await store.get(dependenciesAtom).secretStore.removeSecret(TOKEN_KEY);
+}
