@@ -63,7 +63,7 @@ function decomposeLetters(text: string): string {
 }
 
 /** Removes case, accents and punctuation. Most titles need only the first step. */
-function createSearchKey(text: string): string {
+export function createSearchKey(text: string): string {
 	const lowerCase = text.toLowerCase();
 	if (PLAIN_TEXT.test(lowerCase)) return lowerCase;
 	const decomposed = NON_ASCII.test(lowerCase) ? decomposeLetters(lowerCase) : lowerCase;

@@ -33,6 +33,7 @@ export function reviewCandidates(
 	return edited.map((candidate) => ({
 		...candidate,
 		hasConflict:
-			candidate.isSelected && listTargets(candidate).some((target) => targetCounts.get(target) !== 1),
+			candidate.isSelected &&
+			listTargets(candidate).some((target) => targetCounts.get(target) !== 1),
 	}));
 }

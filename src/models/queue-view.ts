@@ -17,7 +17,11 @@ export function isRowInView(row: QueueRow, view: QueueView): boolean {
 
 export function groupRowsByView(rows: QueueRow[]): Record<QueueView, QueueRow[]> {
 	const selectRows = (view: QueueView) => rows.filter((row) => isRowInView(row, view));
-	return { active: selectRows("active"), problems: selectRows("problems"), done: selectRows("done") };
+	return {
+		active: selectRows("active"),
+		problems: selectRows("problems"),
+		done: selectRows("done"),
+	};
 }
 
 export const STATE_FILTERS = ["downloading", "queued", "paused", "seeding"] as const;

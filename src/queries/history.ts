@@ -131,7 +131,8 @@ export function useHistory(
 	return {
 		entries,
 		states,
-		isLoading: entries.length === 0 && (isAwaitingInstance || (nextInstanceId !== null && !pageFailure)),
+		isLoading:
+			entries.length === 0 && (isAwaitingInstance || (nextInstanceId !== null && !pageFailure)),
 		hasMore: nextInstanceId !== null,
 		pageFailure,
 		retryPage: reset,

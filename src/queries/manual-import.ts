@@ -23,7 +23,11 @@ export function getImportCandidatesQuery(
 }
 
 /** Reading a title's detail also updates its entry in the cached library. */
-function refreshTitles(runtime: AppRuntime, instanceId: string, candidates: ImportCandidate[]): void {
+function refreshTitles(
+	runtime: AppRuntime,
+	instanceId: string,
+	candidates: ImportCandidate[],
+): void {
 	for (const remoteId of new Set(candidates.flatMap(({ match }) => match?.titleId ?? []))) {
 		runtime.queryClient.invalidateQueries({ queryKey: getTitleKey({ instanceId, remoteId }) });
 		runtime.queryClient.prefetchQuery(getTitleDetailQuery(runtime, { instanceId, remoteId }));

@@ -65,7 +65,12 @@ export function QueueControls({
 	function openSortSheet(): void {
 		const options = QUEUE_SORTS.map((value) => ({ value, label: t(`queue.sort.${value}`) }));
 		openSheet(
-			<SelectSheet title={t("queue.filter.sort")} options={options} selectedValue={sort} onSelect={setSort} />,
+			<SelectSheet
+				title={t("queue.filter.sort")}
+				options={options}
+				selectedValue={sort}
+				onSelect={setSort}
+			/>,
 		);
 	}
 

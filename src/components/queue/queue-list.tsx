@@ -61,7 +61,12 @@ type QueueListProps = {
 };
 
 /** The body of a `Screen`: the queue's rows with their views, filters, sort and multi-select. */
-export function QueueList({ queue, header, initialView = "active", initialInstanceId }: QueueListProps) {
+export function QueueList({
+	queue,
+	header,
+	initialView = "active",
+	initialInstanceId,
+}: QueueListProps) {
 	const { rows, states, isLoading } = queue;
 	const isConnected = useAtomValue(isConnectedAtom);
 	const isFocused = useIsFocused();
@@ -87,7 +92,9 @@ export function QueueList({ queue, header, initialView = "active", initialInstan
 	// A row that a filter or a poll has hidden is never acted on.
 	const selectedRows = selectedKeys && visibleRows.filter(({ key }) => selectedKeys.has(key));
 	const areAllSelected = selectedRows?.length === visibleRows.length;
-	const failedIds = new Set(states.flatMap(({ instance, failure }) => (failure ? instance.id : [])));
+	const failedIds = new Set(
+		states.flatMap(({ instance, failure }) => (failure ? instance.id : [])),
+	);
 	const hasData = states.some(({ updatedAt }) => updatedAt !== null);
 	const { active, problems, done } = rowsByView;
 
@@ -95,7 +102,9 @@ export function QueueList({ queue, header, initialView = "active", initialInstan
 		<QueueControls
 			view={view}
 			rowCounts={
-				isLoading ? undefined : { active: active.length, problems: problems.length, done: done.length }
+				isLoading
+					? undefined
+					: { active: active.length, problems: problems.length, done: done.length }
 			}
 			filter={filter}
 			instances={instances}

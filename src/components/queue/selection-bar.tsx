@@ -22,7 +22,12 @@ type SelectionBarProps = {
 	onClose(): void;
 };
 
-export function SelectionBar({ selectedRows, areAllSelected, onToggleAll, onClose }: SelectionBarProps) {
+export function SelectionBar({
+	selectedRows,
+	areAllSelected,
+	onToggleAll,
+	onClose,
+}: SelectionBarProps) {
 	const { t } = useTranslation();
 	const actions = useQueueActions();
 	const getWriteBlock = useWriteBlockGetter();

@@ -18,6 +18,8 @@ export function useSortedRows(rows: QueueRow[], states: InstanceLoadState[]): Qu
 	const [sortRows] = useState(createRowSorter);
 	const [focusedAt, setFocusedAt] = useState(Date.now);
 	useFocusEffect(useCallback(() => setFocusedAt(Date.now()), []));
-	const liveFlags = states.map(({ updatedAt }) => (updatedAt ?? 0) > focusedAt - QUEUE_POLL_INTERVAL_MS);
+	const liveFlags = states.map(
+		({ updatedAt }) => (updatedAt ?? 0) > focusedAt - QUEUE_POLL_INTERVAL_MS,
+	);
 	return sortRows(rows, sort, [focusedAt, isRefreshing, ...liveFlags].join());
 }

@@ -36,12 +36,19 @@ function DayHeading({ day }: { day: Day }) {
 	const isThisYear = today.startsWith(year);
 	return (
 		<View style={styles.dayHeading}>
-			<SectionHeader title={relativeDay ?? formatLongDay(day)} detail={isThisYear ? undefined : year} />
+			<SectionHeader
+				title={relativeDay ?? formatLongDay(day)}
+				detail={isThisYear ? undefined : year}
+			/>
 		</View>
 	);
 }
 
-function PagingFooter({ history: { pageFailure, hasMore, isLoading, retryPage } }: { history: History }) {
+function PagingFooter({
+	history: { pageFailure, hasMore, isLoading, retryPage },
+}: {
+	history: History;
+}) {
 	const { t } = useTranslation();
 	if (!hasMore || isLoading) return null;
 	return (
@@ -51,7 +58,9 @@ function PagingFooter({ history: { pageFailure, hasMore, isLoading, retryPage } 
 					tone="error"
 					title={t("activity.loadMoreFailed")}
 					message={describeFailure(pageFailure).message}
-					trailing={<Button label={t("common.retry")} variant="secondary" isCompact onPress={retryPage} />}
+					trailing={
+						<Button label={t("common.retry")} variant="secondary" isCompact onPress={retryPage} />
+					}
 				/>
 			) : (
 				<Spinner />
@@ -60,7 +69,13 @@ function PagingFooter({ history: { pageFailure, hasMore, isLoading, retryPage } 
 	);
 }
 
-function EmptyActivity({ hasFilter, onClearFilter }: { hasFilter: boolean; onClearFilter(): void }) {
+function EmptyActivity({
+	hasFilter,
+	onClearFilter,
+}: {
+	hasFilter: boolean;
+	onClearFilter(): void;
+}) {
 	const { t } = useTranslation();
 	const cause = hasFilter ? "noMatch" : "empty";
 	return (
@@ -95,7 +110,10 @@ export function ActivityPage() {
 			</Screen>
 		);
 
-	function setFilter(nextEvent: HistoryEvent | null, nextInstanceId: string | null | undefined): void {
+	function setFilter(
+		nextEvent: HistoryEvent | null,
+		nextInstanceId: string | null | undefined,
+	): void {
 		setEvent(nextEvent);
 		setMinEntryCount(ENTRY_BATCH_SIZE);
 		router.setParams({ instanceId: nextInstanceId ?? undefined });
@@ -140,7 +158,10 @@ export function ActivityPage() {
 							<SegmentedControl
 								segments={[
 									{ value: "all", label: t("common.all") },
-									...HISTORY_EVENTS.map((value) => ({ value, label: t(`activity.event.${value}`) })),
+									...HISTORY_EVENTS.map((value) => ({
+										value,
+										label: t(`activity.event.${value}`),
+									})),
 								]}
 								selectedValue={event ?? "all"}
 								onChange={(value) => setFilter(value === "all" ? null : value, instanceId)}

@@ -68,7 +68,8 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 	const disabledReason = writeBlock ?? (hasConflict ? t("queue.import.conflictHint") : null);
 	const { mutate, isPending } = useMutation({
 		mutationFn: (files: ImportCandidate[]) => importCandidates(runtime, item, files),
-		onSuccess: (_result, files) => showToast({ title: t("queue.import.done", { count: files.length }) }),
+		onSuccess: (_result, files) =>
+			showToast({ title: t("queue.import.done", { count: files.length }) }),
 	});
 
 	function editCandidate(path: string, edit: CandidateEdit): void {
@@ -140,7 +141,10 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 								detail={
 									isLoading
 										? t("queue.import.reading")
-										: t("queue.import.selectedCount", { count: selected.length, total: candidates.length })
+										: t("queue.import.selectedCount", {
+												count: selected.length,
+												total: candidates.length,
+											})
 								}
 							/>
 						)}

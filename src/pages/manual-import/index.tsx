@@ -43,6 +43,7 @@ function ItemLoader({ instance, itemId }: { instance: Instance; itemId: string }
 export function ManualImportPage() {
 	const { instanceId, itemId } = useLocalSearchParams<{ instanceId: string; itemId: string }>();
 	const instance = useInstance(instanceId);
-	if (!instance?.enabled || SERVICES[instance.type].capability !== "library") return <NotFoundScreen />;
+	if (!instance?.enabled || SERVICES[instance.type].capability !== "library")
+		return <NotFoundScreen />;
 	return <ItemLoader instance={instance} itemId={itemId} />;
 }

@@ -46,7 +46,14 @@ function OptionsStatus({
 		<Notice
 			tone="error"
 			{...describeFailure(toFailure(query.error))}
-			trailing={<Button label={t("common.retry")} variant="secondary" isCompact onPress={() => query.refetch()} />}
+			trailing={
+				<Button
+					label={t("common.retry")}
+					variant="secondary"
+					isCompact
+					onPress={() => query.refetch()}
+				/>
+			}
 		/>
 	);
 }
@@ -61,7 +68,12 @@ function toCoveredPart(group: TitleGroup, { id, number, title }: TitlePart): Cov
 	};
 }
 
-function PartPicker({ title, group, fileName, onMatch }: PickerProps & { title: Title; group: TitleGroup }) {
+function PartPicker({
+	title,
+	group,
+	fileName,
+	onMatch,
+}: PickerProps & { title: Title; group: TitleGroup }) {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	const query = useQuery(getTitlePartsQuery(useRuntime(), title, group.id));
@@ -69,7 +81,9 @@ function PartPicker({ title, group, fileName, onMatch }: PickerProps & { title: 
 	const [selectedIds, setSelectedIds] = useState<number[]>([]);
 
 	function togglePart(id: number): void {
-		setSelectedIds(selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]);
+		setSelectedIds(
+			selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
+		);
 	}
 
 	function confirmMatch(): void {
@@ -78,13 +92,19 @@ function PartPicker({ title, group, fileName, onMatch }: PickerProps & { title: 
 			titleId: title.remoteId,
 			title: title.title,
 			groupId: group.id,
-			parts: parts.filter(({ id }) => selectedIds.includes(id)).map((part) => toCoveredPart(group, part)),
+			parts: parts
+				.filter(({ id }) => selectedIds.includes(id))
+				.map((part) => toCoveredPart(group, part)),
 		});
 	}
 
 	return (
 		<Sheet title={t(`queue.import.picker.parts.${group.kind}`)} subtitle={fileName}>
-			<OptionsStatus query={query} optionCount={parts.length} emptyMessage={t("queue.import.picker.empty")} />
+			<OptionsStatus
+				query={query}
+				optionCount={parts.length}
+				emptyMessage={t("queue.import.picker.empty")}
+			/>
 			<RowGroup>
 				{parts.map((part) => (
 					<ChoiceRow
@@ -97,7 +117,11 @@ function PartPicker({ title, group, fileName, onMatch }: PickerProps & { title: 
 					/>
 				))}
 			</RowGroup>
-			<Button label={t("queue.import.picker.confirm")} disabled={selectedIds.length === 0} onPress={confirmMatch} />
+			<Button
+				label={t("queue.import.picker.confirm")}
+				disabled={selectedIds.length === 0}
+				onPress={confirmMatch}
+			/>
 		</Sheet>
 	);
 }
@@ -109,15 +133,24 @@ function GroupPicker({ title, ...picker }: PickerProps & { title: Title }) {
 	const groups = query.data?.groups ?? [];
 	return (
 		<Sheet
-			title={t(title.kind === "series" ? "queue.import.picker.season" : "queue.import.picker.album")}
+			title={t(
+				title.kind === "series" ? "queue.import.picker.season" : "queue.import.picker.album",
+			)}
 			subtitle={title.title}
 		>
-			<OptionsStatus query={query} optionCount={groups.length} emptyMessage={t("queue.import.picker.empty")} />
+			<OptionsStatus
+				query={query}
+				optionCount={groups.length}
+				emptyMessage={t("queue.import.picker.empty")}
+			/>
 			<RowGroup>
 				{groups.map((group) => (
 					<Row
 						key={group.id}
-						title={group.title ?? (group.id === 0 ? t("queue.specials") : t("queue.season", { seasonNumber: group.id }))}
+						title={
+							group.title ??
+							(group.id === 0 ? t("queue.specials") : t("queue.season", { seasonNumber: group.id }))
+						}
 						value={joinFacts(group.year)}
 						onPress={() => openSheet(<PartPicker {...picker} title={title} group={group} />)}
 					/>
@@ -170,8 +203,18 @@ export function TitlePicker({ instance, suggestedTitleId, ...picker }: TitlePick
 					<Row
 						key={title.remoteId}
 						title={title.title}
-						subtitle={joinFacts(title.year, title.kind === "movie" && title.hasFile && t("queue.import.picker.hasFile"))}
-						leading={<Poster instanceId={instance.id} location={title.poster} title={title.title} width={32} />}
+						subtitle={joinFacts(
+							title.year,
+							title.kind === "movie" && title.hasFile && t("queue.import.picker.hasFile"),
+						)}
+						leading={
+							<Poster
+								instanceId={instance.id}
+								location={title.poster}
+								title={title.title}
+								width={32}
+							/>
+						}
 						onPress={() => selectTitle(title)}
 					/>
 				))}

@@ -35,7 +35,12 @@ function ClientsButton() {
 		<Sheet title={t("queue.clients.title")} subtitle={t("queue.clients.subtitle")}>
 			<RowGroup>
 				{clients.map(({ id, name, type }) => (
-					<Row key={id} title={name} leading={<ServiceIcon type={type} />} onPress={() => openClient(id)} />
+					<Row
+						key={id}
+						title={name}
+						leading={<ServiceIcon type={type} />}
+						onPress={() => openClient(id)}
+					/>
 				))}
 			</RowGroup>
 		</Sheet>
