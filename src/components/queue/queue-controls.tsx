@@ -69,7 +69,7 @@ export function QueueControls({
 				title={t("queue.filter.sort")}
 				options={options}
 				selectedValue={sort}
-				onSelect={setSort}
+				onSelect={(value) => setSort(value)}
 			/>,
 		);
 	}

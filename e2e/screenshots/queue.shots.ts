@@ -1,0 +1,108 @@
+import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
+import { captureScreen } from "../support/capture";
+import { expect, test } from "../support/fixtures";
+import { getQueueRow, openRowMenu, swipeRow } from "../support/queue-driver";
+
+const MANAGERS = ["sonarr", "radarr", "radarr4k", "lidarr", "listenarr"] as const;
+
+test("queue and its row actions", async ({ app, page }) => {
+	await app.connect(...MANAGERS, "qbittorrent", "sabnzbd", "transmission", "nzbget");
+	await app.navigate("/queue");
+	await expect(getQueueRow(page, "Ocean of Glass")).toContainText("Downloading");
+
+	await getQueueRow(page, "Salt & Ember").click();
+	await captureScreen(page, "queue-problem");
+	await page.keyboard.press("Escape");
+
+	await openRowMenu(page, "Ocean of Glass");
+	await captureScreen(page, "queue-menu");
+	await app.getButton("Remove").click();
+	await page.getByRole("checkbox", { name: "Blocklist this release" }).click();
+	await captureScreen(page, "queue-remove");
+	await page.getByRole("checkbox", { name: "Also delete the data" }).click();
+	await app.getButton("Remove and delete files").click();
+	await captureScreen(page, "queue-remove-confirm");
+	await app.getButton("Cancel").click();
+	await captureScreen(page, "queue");
+
+	await swipeRow(page, "Whiteout");
+	await captureScreen(page, "queue-swipe");
+
+	await openRowMenu(page, "Ocean of Glass");
+	await app.getButton("Select").click();
+	await captureScreen(page, "queue-selection");
+	await app.getButton("Stop selecting").click();
+
+	await page.getByRole("radio", { name: /^Done/ }).click();
+	await app.getButton("Filter and sort").click();
+	await captureScreen(page, "queue-done");
+	await page.getByRole("searchbox").fill("no such download");
+	await captureScreen(page, "queue-no-match");
+});
+
+test("queue states", async ({ app, page, stack }) => {
+	await app.connect("prowlarr");
+	await app.navigate("/queue");
+	await captureScreen(page, "queue-connect");
+
+	stack.reset({ itemCounts: { transmission: 0 } });
+	await app.connect("transmission");
+	await expect(app.getText("Idle")).toBeVisible();
+	await captureScreen(page, "queue-empty");
+
+	await app.connect("radarr", "sabnzbd", "qbittorrent");
+	await expect(getQueueRow(page, "Ocean of Glass")).toContainText("Downloading");
+	stack.setFault("sabnzbd", { type: "status", status: 500 });
+	await app.getButton("Refresh").click();
+	await expect(page.getByRole("alert")).toBeVisible();
+	await captureScreen(page, "queue-failed-instance");
+
+	await page.context().setOffline(true);
+	await expect(app.getText("You're offline")).toBeVisible();
+	await captureScreen(page, "queue-offline");
+});
+
+test("queue and activity while loading", async ({ app, page, stack }) => {
+	stack.setFault("radarr", { type: "hang", match: "page=" });
+	await app.connect("radarr");
+	await app.navigate("/queue");
+	await captureScreen(page, "queue-loading");
+	await app.navigate("/activity");
+	await captureScreen(page, "activity-loading");
+});
+
+test("manual import", async ({ app, page, stack }) => {
+	stack
+		.getService<FakeSonarr>("sonarr")
+		.addDownload({
+			title: "Overpass",
+			partCount: 3,
+			state: "completed",
+			progress: 1,
+			isImportBlocked: true,
+		});
+	await app.connect("sonarr", "qbittorrent", "sabnzbd");
+	await app.navigate("/queue");
+	await getQueueRow(page, "Overpass").click();
+	await app.getButton("Review and import").click();
+	await expect(app.getText("Not matched")).toBeVisible();
+	await captureScreen(page, "manual-import");
+
+	await app.getText("Not matched").click();
+	await expect(app.sheet.getByText("Overpass")).toBeVisible();
+	await captureScreen(page, "manual-import-title");
+	await app.sheet.getByText("Overpass").click();
+	await app.sheet.getByText("Season 1").click();
+	await app.sheet.getByRole("checkbox").first().click();
+	await captureScreen(page, "manual-import-episodes");
+});
+
+test("activity", async ({ app, page }) => {
+	await app.connect(...MANAGERS);
+	await app.navigate("/activity");
+	await expect(app.getText("Today")).toBeVisible();
+	await captureScreen(page, "activity");
+	await page.getByRole("tab", { name: "Failed" }).click();
+	await expect(app.getText(/Repair failed/).first()).toBeVisible();
+	await captureScreen(page, "activity-failed");
+});

@@ -1,0 +1,25 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+export function getQueueRow(page: Page, title: string): Locator {
+	return page.getByTestId("queue-row").filter({ hasText: title, visible: true });
+}
+
+export async function openRowMenu(page: Page, title: string): Promise<void> {
+	await getQueueRow(page, title)
+		.getByRole("button", { name: /^Actions for/ })
+		.click();
+}
+
+/** Drags the row to the left until its actions show. */
+export async function swipeRow(page: Page, title: string): Promise<void> {
+	const row = getQueueRow(page, title);
+	await row.hover();
+	const box = await row.boundingBox();
+	if (!box) throw new Error(`The row with title=${title} is not visible`);
+	const y = box.y + box.height / 2;
+	await page.mouse.move(box.x + 300, y);
+	await page.mouse.down();
+	await page.mouse.move(box.x + 100, y, { steps: 8 });
+	await page.mouse.up();
+	await expect(row.getByRole("button", { name: "Remove" })).toBeInViewport({ ratio: 0.95 });
+}
