@@ -15,15 +15,24 @@ function listTargets({ match }: ImportCandidate): string[] {
 	return parts.length > 0 ? parts.map(({ id }) => `${titleId}/${id}`) : [`${titleId}`];
 }
 
-/** A rejected file is not preselected: it can be a sample, or worse than the file that it would replace. */
+/** A rejected file can be a sample, or worse than the file that it would replace. */
+function needsReview({ match, rejections }: ImportCandidate): boolean {
+	return match === null || rejections.length > 0;
+}
+
+/** The files that need review come first and are not preselected. An edit moves no file. */
 export function reviewCandidates(
 	candidates: ImportCandidate[],
 	editsByPath: Record<string, CandidateEdit>,
 ): ReviewedCandidate[] {
-	const edited = candidates.map((candidate) => {
+	const ordered = [
+		...candidates.filter(needsReview),
+		...candidates.filter((candidate) => !needsReview(candidate)),
+	];
+	const edited = ordered.map((candidate) => {
 		const edit = editsByPath[candidate.path];
 		const match = edit?.match ?? candidate.match;
-		const isSelected = match !== null && (edit?.isSelected ?? candidate.rejections.length === 0);
+		const isSelected = match !== null && (edit?.isSelected ?? !needsReview(candidate));
 		// The rejections concern the manager's own match.
 		return { ...candidate, match, isSelected, rejections: edit?.match ? [] : candidate.rejections };
 	});

@@ -195,19 +195,23 @@ export function getPauseAction(download: Download): PauseAction | null {
 export type QueueSummary = {
 	speedBps: number;
 	downloadingCount: number;
+	/** Queued or paused. */
+	waitingCount: number;
 	/** Until everything that is downloading or queued has arrived at the current speed. */
 	etaSeconds: number | null;
 };
 
 export function summarizeRows(rows: QueueRow[]): QueueSummary {
 	const totals = { speedBps: 0, sizeBytes: 0, downloadedBytes: 0 };
-	let downloadingCount = 0;
-	for (const row of rows) {
-		if (row.isAmbiguous || (row.state !== "downloading" && row.state !== "queued")) continue;
-		totals.speedBps += row.speedBps;
-		totals.sizeBytes += row.sizeBytes;
-		totals.downloadedBytes += row.downloadedBytes;
-		if (row.state === "downloading") downloadingCount += 1;
+	const counts = { downloadingCount: 0, waitingCount: 0 };
+	for (const { state, isAmbiguous, speedBps, sizeBytes, downloadedBytes } of rows) {
+		if (isAmbiguous) continue;
+		if (state === "downloading") counts.downloadingCount += 1;
+		if (state === "queued" || state === "paused") counts.waitingCount += 1;
+		if (state !== "downloading" && state !== "queued") continue;
+		totals.speedBps += speedBps;
+		totals.sizeBytes += sizeBytes;
+		totals.downloadedBytes += downloadedBytes;
 	}
-	return { speedBps: totals.speedBps, downloadingCount, etaSeconds: getEtaSeconds(totals) };
+	return { ...counts, speedBps: totals.speedBps, etaSeconds: getEtaSeconds(totals) };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useNow } from "~/hooks/use-now";
+import { describePackSize, describeParts } from "~/i18n/describe-parts";
 import { formatAge, joinFacts } from "~/i18n/format";
 import { formatTime } from "~/i18n/format-date";
 import type { HistoryEvent } from "~/models/history";
@@ -15,7 +16,6 @@ import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
 import { openTitle } from "./row-links";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
-import { describePackSize, describeParts } from "./row-text";
 
 const EVENT_STYLES: Record<HistoryEvent, { glyph: IconGlyph; color: StateColor }> = {
 	grabbed: { glyph: DownloadIcon, color: "progress" },

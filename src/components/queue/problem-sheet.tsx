@@ -75,7 +75,7 @@ export function ProblemSheet({ row }: { row: QueueRow }) {
 				})}
 			>
 				{problem.messages.slice(0, MAX_MESSAGE_COUNT).map((message) => (
-					<Text key={message} selectable style={styles.message}>
+					<Text key={message} variant="caption" selectable style={styles.message}>
 						{message}
 					</Text>
 				))}
@@ -122,6 +122,6 @@ export function ProblemSheet({ row }: { row: QueueRow }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	message: { paddingLeft: 12, marginLeft: 10, borderLeftWidth: 2, borderColor: theme.colors.track },
+	message: { paddingLeft: 22, marginLeft: 10, borderLeftWidth: 2, borderColor: theme.colors.track },
 	mainFix: { gap: 8 },
 }));

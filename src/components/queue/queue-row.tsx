@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { StyleSheet } from "react-native-unistyles";
+import { describePackSize } from "~/i18n/describe-parts";
 import { formatPercent, joinFacts } from "~/i18n/format";
 import type { QueueRow } from "~/models/queue-row";
 import { ChoiceMark } from "~/primitives/choice-row";
@@ -19,7 +20,7 @@ import { ProblemSheet } from "./problem-sheet";
 import { openDownload } from "./row-links";
 import { RowMenu } from "./row-menu";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
-import { describePackSize, getRowStatus, getRowTitle } from "./row-text";
+import { getRowStatus, getRowTitle } from "./row-text";
 import { SwipeActions } from "./swipe-actions";
 import { useRowNames } from "./use-row-names";
 import { useRowSwipe } from "./use-row-swipe";
@@ -140,12 +141,14 @@ export const QueueListRow = memo(function QueueListRow({
 						)}
 					</Pressable>
 					{!isSelecting && (
-						<IconButton
-							icon={MenuIcon}
-							color="secondary"
-							label={t("queue.action.menu", { title: getRowTitle(row) })}
-							onPress={openMenu}
-						/>
+						<View style={styles.menuButton}>
+							<IconButton
+								icon={MenuIcon}
+								color="secondary"
+								label={t("queue.action.menu", { title: getRowTitle(row) })}
+								onPress={openMenu}
+							/>
+						</View>
 					)}
 				</View>
 			</ReanimatedSwipeable>
@@ -173,7 +176,7 @@ export function QueueSkeleton() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	row: { flexDirection: "row", alignItems: "center", paddingRight: 2 },
+	row: { flexDirection: "row", alignItems: "center" },
 	content: {
 		flex: 1,
 		flexDirection: "row",
@@ -183,11 +186,12 @@ const styles = StyleSheet.create((theme) => ({
 		paddingVertical: 10,
 	},
 	skeleton: { flex: 0, flexBasis: "auto", paddingRight: SCREEN_MARGIN },
+	menuButton: { marginLeft: -4, transform: [{ rotate: "90deg" }] },
 	text: { flex: 1 },
 	line: { flexDirection: "row", alignItems: "baseline", gap: 12 },
 	lineStart: { flex: 1 },
 	bar: { paddingVertical: 4 },
-	mark: { width: 32, marginLeft: -2, marginRight: 2 },
+	mark: { width: 38, marginLeft: -2 },
 	divider: {
 		height: StyleSheet.hairlineWidth,
 		marginHorizontal: SCREEN_MARGIN,

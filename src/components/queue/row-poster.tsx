@@ -17,6 +17,7 @@ export function RowPoster({ instanceId, title }: RowPosterProps) {
 			location={title?.poster}
 			title={title?.title ?? ""}
 			placeholderIcon={title ? undefined : FileIcon}
+			aspectRatio={title?.kind === "artist" || title?.kind === "audiobook" ? 1 : undefined}
 			width={ROW_POSTER_WIDTH}
 		/>
 	);

@@ -89,7 +89,7 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 	const failedIds = new Set(
 		states.map(({ instance }) => instance.id).filter((id) => !liveIds.has(id)),
 	);
-	const { speedBps, downloadingCount, etaSeconds } = summarizeRows(
+	const { speedBps, downloadingCount, waitingCount, etaSeconds } = summarizeRows(
 		isCached ? rows : rows.filter(({ sourceId }) => !failedIds.has(sourceId)),
 	);
 	const speeds = useSpeedHistory(
@@ -125,7 +125,7 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 				</Text>
 				<Text variant="caption" color="secondary" isTabular>
 					{downloadingCount === 0
-						? t("queue.speed.nothingDownloading")
+						? t("queue.speed.waitingCount", { count: waitingCount })
 						: joinFacts(
 								t("queue.speed.downloadingCount", { count: downloadingCount }),
 								etaSeconds !== null &&

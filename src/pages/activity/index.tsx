@@ -133,13 +133,15 @@ export function ActivityPage() {
 			artwork={{ instanceId: newestEntry?.instanceId, location: newestEntry?.title?.poster }}
 			onRefresh={history.refetch}
 			actions={
-				<View style={styles.instanceChip}>
-					<InstanceChip
-						instances={managers}
-						selectedId={selectedManager?.id ?? null}
-						onSelect={(id) => setFilter(event, id)}
-					/>
-				</View>
+				managers.length > 1 && (
+					<View style={styles.instanceChip}>
+						<InstanceChip
+							instances={managers}
+							selectedId={selectedManager?.id ?? null}
+							onSelect={(id) => setFilter(event, id)}
+						/>
+					</View>
+				)
 			}
 		>
 			<ScreenList

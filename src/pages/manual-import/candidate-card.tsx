@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { describeParts } from "~/components/queue/row-text";
+import { describeParts } from "~/i18n/describe-parts";
 import { formatBytes, joinFacts } from "~/i18n/format";
 import type { ReviewedCandidate } from "~/models/manual-import";
 import type { ImportMatch } from "~/models/queue-item";

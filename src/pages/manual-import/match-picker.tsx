@@ -78,24 +78,23 @@ function PartPicker({
 	const { closeSheet } = useSheet();
 	const query = useQuery(getTitlePartsQuery(useRuntime(), title, group.id));
 	const parts = query.data ?? [];
-	const [selectedIds, setSelectedIds] = useState<number[]>([]);
+	// Null while the file has one part, which a single press chooses.
+	const [selectedIds, setSelectedIds] = useState<number[] | null>(null);
 
-	function togglePart(id: number): void {
-		setSelectedIds(
-			selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-		);
-	}
-
-	function confirmMatch(): void {
+	function confirmMatch(ids: number[]): void {
 		closeSheet();
 		onMatch({
 			titleId: title.remoteId,
 			title: title.title,
 			groupId: group.id,
-			parts: parts
-				.filter(({ id }) => selectedIds.includes(id))
-				.map((part) => toCoveredPart(group, part)),
+			parts: parts.filter(({ id }) => ids.includes(id)).map((part) => toCoveredPart(group, part)),
 		});
+	}
+
+	function selectPart(id: number): void {
+		if (!selectedIds) confirmMatch([id]);
+		else if (selectedIds.includes(id)) setSelectedIds(selectedIds.filter((other) => other !== id));
+		else setSelectedIds([...selectedIds, id]);
 	}
 
 	return (
@@ -105,23 +104,35 @@ function PartPicker({
 				optionCount={parts.length}
 				emptyMessage={t("queue.import.picker.empty")}
 			/>
+			{parts.length > 1 && (
+				<RowGroup>
+					<ChoiceRow
+						role="checkbox"
+						title={t(`queue.import.picker.several.${group.kind}`)}
+						isSelected={selectedIds !== null}
+						onPress={() => setSelectedIds(selectedIds ? null : [])}
+					/>
+				</RowGroup>
+			)}
 			<RowGroup>
 				{parts.map((part) => (
 					<ChoiceRow
 						key={part.id}
-						role="checkbox"
+						role={selectedIds ? "checkbox" : "radio"}
 						title={`${part.number}. ${part.title}`}
 						subtitle={part.file && t("queue.import.picker.hasFile")}
-						isSelected={selectedIds.includes(part.id)}
-						onPress={() => togglePart(part.id)}
+						isSelected={selectedIds?.includes(part.id) ?? false}
+						onPress={() => selectPart(part.id)}
 					/>
 				))}
 			</RowGroup>
-			<Button
-				label={t("queue.import.picker.confirm")}
-				disabled={selectedIds.length === 0}
-				onPress={confirmMatch}
-			/>
+			{selectedIds && (
+				<Button
+					label={t("queue.import.picker.confirm")}
+					disabled={selectedIds.length === 0}
+					onPress={() => confirmMatch(selectedIds)}
+				/>
+			)}
 		</Sheet>
 	);
 }

@@ -1,0 +1,28 @@
+import type { CoveredPart } from "~/models/queue-item";
+import { formatEpisodeCode } from "./format";
+import { t } from "./index";
+
+const MAX_LISTED_EPISODE_COUNT = 2;
+
+/** Names what a download covers: "S02E07", "Season 1", an album or a count. Null for a film or a book. */
+export function describeParts(parts: CoveredPart[]): string | null {
+	const [firstPart] = parts;
+	if (!firstPart) return null;
+	const { seasonNumber } = firstPart;
+	if (seasonNumber === null)
+		return parts.length === 1 ? firstPart.title : t("queue.albumCount", { count: parts.length });
+	if (parts.length <= MAX_LISTED_EPISODE_COUNT)
+		return parts
+			.map((part) => formatEpisodeCode(part.seasonNumber ?? 0, part.episodeNumber ?? 0))
+			.sort()
+			.join(", ");
+	const seasonCount = new Set(parts.map((part) => part.seasonNumber)).size;
+	if (seasonCount > 1) return t("queue.seasonCount", { count: seasonCount });
+	return seasonNumber === 0 ? t("queue.specials") : t("queue.season", { seasonNumber });
+}
+
+/** "10 episodes" for a pack, otherwise null. */
+export function describePackSize(parts: CoveredPart[]): string | null {
+	const isPack = parts.length > MAX_LISTED_EPISODE_COUNT && parts[0]?.seasonNumber !== null;
+	return isPack ? t("queue.episodeCount", { count: parts.length }) : null;
+}
