@@ -1,0 +1,102 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { AddTitleSheet } from "~/components/add-title";
+import { Poster } from "~/components/poster";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import { joinFacts } from "~/i18n/format";
+import type { LookupResult } from "~/models/lookup";
+import { Button } from "~/primitives/button";
+import { Icon } from "~/primitives/icon";
+import { SuccessIcon } from "~/primitives/icons";
+import { Pressable } from "~/primitives/pressable";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+
+const POSTER_WIDTH = 48;
+
+export function ResultRow({
+	result,
+	instanceName,
+}: {
+	result: LookupResult;
+	instanceName: string;
+}) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const { instanceId, kind, externalId, title, poster, libraryId } = result;
+	const writeBlock = useWriteBlock(instanceId);
+	const openAddSheet = () =>
+		openSheet(
+			<AddTitleSheet
+				kind={kind}
+				externalId={externalId}
+				title={title}
+				poster={poster}
+				result={result}
+			/>,
+		);
+	return (
+		<View style={styles.row}>
+			<Pressable
+				onPress={libraryId ? () => router.push(`/title/${instanceId}/${libraryId}`) : openAddSheet}
+				style={styles.content}
+			>
+				<Poster
+					instanceId={instanceId}
+					location={poster}
+					title={title}
+					width={POSTER_WIDTH}
+					aspectRatio={kind === "series" || kind === "movie" ? undefined : 1}
+				/>
+				<View style={styles.text}>
+					<Text variant="rowTitle" numberOfLines={2}>
+						{title}
+					</Text>
+					<Text variant="caption" color="secondary" numberOfLines={1}>
+						{joinFacts(result.year, result.credit)}
+					</Text>
+				</View>
+				{libraryId !== null && (
+					<View style={styles.mark}>
+						<Icon glyph={SuccessIcon} size={16} color="success" isBold />
+						<Text variant="caption" color="success">
+							{t("search.inLibrary")}
+						</Text>
+					</View>
+				)}
+			</Pressable>
+			{libraryId === null && (
+				<Button
+					label={t("search.add")}
+					aria-label={t("search.addLabel", { title, name: instanceName })}
+					variant="secondary"
+					isCompact
+					disabled={writeBlock !== null}
+					onPress={openAddSheet}
+				/>
+			)}
+		</View>
+	);
+}
+
+export function ResultRowSkeleton() {
+	return (
+		<View style={styles.row}>
+			<Poster location={null} title={undefined} width={POSTER_WIDTH} />
+			<View style={styles.text}>
+				<SkeletonLine variant="rowTitle" width="55%" />
+				<SkeletonLine variant="caption" width="30%" />
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 6 },
+	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
+	text: { flex: 1, gap: 2 },
+	mark: { flexDirection: "row", alignItems: "center", gap: 4 },
+});
