@@ -1,5 +1,99 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import { LoadNotices } from "~/components/load-notices";
+import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { SERVICE_STYLES, ServiceIcon } from "~/components/service-icon";
+import { StatusDot } from "~/components/status-dot";
+import { joinFacts } from "~/i18n/format";
+import type { Instance } from "~/models/instance";
+import { IconButton } from "~/primitives/icon-button";
+import { EditIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+import { useStackOverview } from "~/queries/overview";
+import { useInstanceCheck } from "~/state/instance-checks";
+import { useInstance } from "~/state/instances";
+import { CommandSection } from "./command-section";
+import { ConnectionSection } from "./connection-section";
+import { FigureTiles } from "./figure-tiles";
+import { DiskSection, HealthSection } from "./health-sections";
+import { ScreenLinks } from "./screen-links";
+
+function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: Instance }) {
+	const { t } = useTranslation();
+	const { status, version } = useInstanceCheck(id);
+	return (
+		<View style={styles.heading}>
+			<ServiceIcon type={type} size={60} />
+			<View style={styles.headingText}>
+				<Text variant="title" role="heading" numberOfLines={2}>
+					{name}
+				</Text>
+				<View style={styles.status}>
+					<StatusDot status={enabled ? status : "unknown"} />
+					<Text color="secondary" style={styles.headingText}>
+						{joinFacts(
+							t(`common.status.${enabled ? status : "disabled"}`),
+							`${SERVICES[type].label} ${version ?? ""}`,
+						)}
+					</Text>
+				</View>
+			</View>
+		</View>
+	);
+}
+
+function InstanceDetail({ instance }: { instance: Instance }) {
+	const { t } = useTranslation();
+	const { id: instanceId, name, type } = instance;
+	const {
+		overviews: [overview],
+		refetch,
+	} = useStackOverview(instanceId);
+	const editButton = (
+		<IconButton
+			icon={EditIcon}
+			label={t("instanceDetail.edit", { name })}
+			onPress={() => router.push({ pathname: "/connect", params: { instanceId } })}
+		/>
+	);
+	return (
+		<Screen
+			title={name}
+			isTitleHidden
+			tint={SERVICE_STYLES[type].color}
+			actions={editButton}
+			onRefresh={refetch}
+		>
+			<ScreenScroll isNarrow>
+				<InstanceHeading instance={instance} />
+				{overview && (
+					<>
+						<LoadNotices states={[overview]} />
+						<FigureTiles overview={overview} />
+						<HealthSection issues={overview.healthIssues} />
+						<ScreenLinks instance={instance} />
+						<DiskSection disks={overview.disks} />
+						{SERVICES[type].capability === "library" && <CommandSection instance={instance} />}
+					</>
+				)}
+				<ConnectionSection instance={instance} />
+			</ScreenScroll>
+		</Screen>
+	);
+}
 
 export function InstanceDetailPage() {
-	return <Screen title="Instance-detail">{null}</Screen>;
+	const instance = useInstance(useLocalSearchParams<{ instanceId: string }>().instanceId);
+	return instance ? <InstanceDetail instance={instance} /> : <NotFoundScreen />;
 }
+
+const styles = StyleSheet.create({
+	heading: { flexDirection: "row", alignItems: "center", gap: 14, marginBottom: 4 },
+	headingText: { flex: 1 },
+	status: { flexDirection: "row", alignItems: "center", gap: 6 },
+});

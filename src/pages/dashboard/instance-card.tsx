@@ -1,0 +1,100 @@
+import { type Href, router } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import { useCachedLabel } from "~/components/load-notices";
+import { getMainFigure } from "~/components/overview/figure-text";
+import { ServiceIcon } from "~/components/service-icon";
+import { StatusDot } from "~/components/status-dot";
+import { describeFailure } from "~/i18n/describe-failure";
+import { filterWarnings } from "~/models/stack-problem";
+import { Card } from "~/primitives/card";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import type { InstanceOverview } from "~/queries/overview";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { describeFacts } from "./card-facts";
+
+function getTarget({ instance: { id, type }, status }: InstanceOverview): Href {
+	if (status === "auth_failed") return { pathname: "/connect", params: { instanceId: id } };
+	return SERVICES[type].capability === "downloads" ? `/client/${id}` : `/instance/${id}`;
+}
+
+function CardFigures({
+	overview: { instance, figures, healthIssues },
+	isLive,
+}: {
+	overview: InstanceOverview;
+	isLive: boolean;
+}) {
+	const { t } = useTranslation();
+	const mainFigure = figures && getMainFigure(instance.type, figures);
+	const warningCount = filterWarnings(healthIssues).length;
+	return (
+		<>
+			{mainFigure && (
+				<Text variant="figure" isTabular>
+					{mainFigure.value}
+					<Text variant="caption" color="secondary">
+						{" "}
+						{mainFigure.unit}
+					</Text>
+				</Text>
+			)}
+			{!mainFigure && isLive && <SkeletonLine variant="figure" width="55%" />}
+			{figures && (
+				<Text variant="caption" color="secondary" isTabular>
+					{describeFacts(figures)}
+				</Text>
+			)}
+			{!figures && isLive && <SkeletonLine variant="caption" width="85%" />}
+			{warningCount > 0 && (
+				<Text variant="caption" color="warning">
+					{t("dashboard.fact.warnings", { count: warningCount })}
+				</Text>
+			)}
+		</>
+	);
+}
+
+export function InstanceCard({ overview }: { overview: InstanceOverview }) {
+	const { t } = useTranslation();
+	const { instance, status, failure, updatedAt } = overview;
+	const isConnected = useAtomValue(isConnectedAtom);
+	const cachedLabel = useCachedLabel(updatedAt);
+	const isLive = isConnected && !failure;
+	const failureTitle =
+		failure &&
+		(status === "online" ? describeFailure(failure).title : t(`common.status.${status}`));
+	const hint = t(status === "auth_failed" ? "dashboard.tapToEdit" : "dashboard.tapToFix");
+	return (
+		<Card onPress={() => router.push(getTarget(overview))} style={styles.card}>
+			<View style={styles.header}>
+				<ServiceIcon type={instance.type} size={28} />
+				<Text variant="label" numberOfLines={1} style={styles.name}>
+					{instance.name}
+				</Text>
+				<StatusDot status={isConnected ? status : "unknown"} />
+			</View>
+			{isConnected && failureTitle && (
+				<Text variant="label" color="error">
+					{failureTitle}
+				</Text>
+			)}
+			<CardFigures overview={overview} isLive={isLive} />
+			{!isLive && (
+				<Text variant="caption" color="secondary">
+					{cachedLabel ?? (isConnected ? hint : t("common.status.offline"))}
+				</Text>
+			)}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexGrow: 1, minHeight: 106, padding: 12 },
+	header: { flexDirection: "row", alignItems: "center", gap: 8, marginBottom: 8 },
+	name: { flex: 1 },
+});

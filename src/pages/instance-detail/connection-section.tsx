@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { createLinkHandler } from "~/components/overview/link-handler";
+import { useNow } from "~/hooks/use-now";
+import { formatAge } from "~/i18n/format";
+import type { Instance } from "~/models/instance";
+import { Icon } from "~/primitives/icon";
+import { ExternalLinkIcon } from "~/primitives/icons";
+import { Row } from "~/primitives/row";
+import { RowGroup } from "~/primitives/row-group";
+import { useInstanceCheck } from "~/state/instance-checks";
+
+export function ConnectionSection({
+	instance: { id, baseUrl, fallbackUrl },
+}: {
+	instance: Instance;
+}) {
+	const { t } = useTranslation();
+	const now = useNow();
+	const { checkedAt, usesFallbackUrl } = useInstanceCheck(id);
+	const activeUrl = (usesFallbackUrl && fallbackUrl) || baseUrl;
+	return (
+		<RowGroup title={t("instanceDetail.connection")}>
+			<Row
+				title={t(activeUrl === baseUrl ? "instanceDetail.address" : "instanceDetail.awayAddress")}
+				subtitle={activeUrl}
+				trailing={<Icon glyph={ExternalLinkIcon} size={18} color="secondary" />}
+				onPress={createLinkHandler(activeUrl)}
+			/>
+			<Row
+				title={t("instanceDetail.lastCheck")}
+				value={checkedAt === null ? t("common.noValue") : formatAge(checkedAt, now)}
+			/>
+		</RowGroup>
+	);
+}
