@@ -73,6 +73,23 @@ describe.each([
 		expect(await (await connectWithWebhook()).webhooks.getState(`${url}-rotated`)).toBe("outdated");
 	});
 
+	test("recognizes the webhook whatever instance id its URL names", async () => {
+		const { webhooks } = await connectWithWebhook();
+		expect(await webhooks.getState(`${url}/?instance=other-device`)).toBe("installed");
+	});
+
+	test("lists the events that an installed webhook sends", async () => {
+		const { webhooks } = await connectWithWebhook();
+		expect(await webhooks.listSentEvents(url)).toEqual(
+			name === "listenarr" ? ["grab", "download"] : ["grab", "download", "health"],
+		);
+	});
+
+	test("lists no event for a webhook with the previous URL", async () => {
+		const { webhooks } = await connectWithWebhook();
+		expect(await webhooks.listSentEvents(`${url}-rotated`)).toEqual([]);
+	});
+
 	test("installing with a new URL replaces the previous one", async () => {
 		const { webhooks, fake } = await connectWithWebhook();
 		await webhooks.install(`${url}-rotated`);

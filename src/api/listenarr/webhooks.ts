@@ -1,4 +1,8 @@
-import { WEBHOOK_NAME, type WebhookOperations } from "../capabilities/webhook-operations";
+import {
+	isSameWebhookUrl,
+	WEBHOOK_NAME,
+	type WebhookOperations,
+} from "../capabilities/webhook-operations";
 import { type JsonObject, readObjects, readStrings } from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
@@ -7,9 +11,15 @@ import type { ListenarrApi } from "./api";
 const SETTINGS_PATH = "/configuration/settings";
 /** The caller chooses the id, and it only has to be unique within one instance. */
 const WEBHOOK_ID = "6f1d3c0e-52b7-4c4e-9a55-c0e57ac40001";
-const TRIGGERS = ["book-downloading", "book-completed"];
+const TRIGGER_BY_EVENT = { grab: "book-downloading", download: "book-completed" };
+const EVENTS = ["grab", "download"] as const;
 
 type WebhookSettings = { settings: JsonObject; own: JsonObject | undefined; others: JsonObject[] };
+
+function readSentEvents(webhook: JsonObject | undefined, url: string): ("grab" | "download")[] {
+	if (webhook?.isEnabled !== true || !isSameWebhookUrl(webhook.url, url)) return [];
+	return EVENTS.filter((event) => readStrings(webhook.triggers).includes(TRIGGER_BY_EVENT[event]));
+}
 
 /** Webhooks have no route of their own: they are a list in the settings object, which is saved whole. */
 export function createWebhookOperations(api: ListenarrApi): WebhookOperations {
@@ -19,7 +29,7 @@ export function createWebhookOperations(api: ListenarrApi): WebhookOperations {
 		const settings = await api.requestObject(SETTINGS_PATH, { signal });
 		const webhooks = readObjects(settings.webhooks);
 		const own =
-			webhooks.find((webhook) => webhook.url === url) ??
+			webhooks.find((webhook) => isSameWebhookUrl(webhook.url, url)) ??
 			webhooks.find(({ id, name }) => id === WEBHOOK_ID || name === WEBHOOK_NAME);
 		return { settings, own, others: webhooks.filter((webhook) => webhook !== own) };
 	}
@@ -32,17 +42,15 @@ export function createWebhookOperations(api: ListenarrApi): WebhookOperations {
 		async getState(url, signal) {
 			const { own } = await loadSettings(url, signal);
 			if (!own) return "absent";
-			const sendsAllEvents = TRIGGERS.every((trigger) =>
-				readStrings(own.triggers).includes(trigger),
-			);
-			return own.url === url && own.isEnabled === true && sendsAllEvents ? "installed" : "outdated";
+			return readSentEvents(own, url).length === EVENTS.length ? "installed" : "outdated";
 		},
+		listSentEvents: async (url) => readSentEvents((await loadSettings(url)).own, url),
 		async install(url) {
 			const { settings, own, others } = await loadSettings(url);
 			const identity = own ?? { id: WEBHOOK_ID, name: WEBHOOK_NAME, type: "Zapier" };
 			await saveWebhooks(settings, [
 				...others,
-				{ ...identity, url, triggers: TRIGGERS, isEnabled: true },
+				{ ...identity, url, triggers: Object.values(TRIGGER_BY_EVENT), isEnabled: true },
 			]);
 		},
 		async test(url) {

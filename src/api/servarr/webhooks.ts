@@ -1,4 +1,9 @@
-import { WEBHOOK_NAME, type WebhookOperations } from "../capabilities/webhook-operations";
+import { NOTIFICATION_EVENTS } from "~/models/notification";
+import {
+	isSameWebhookUrl,
+	WEBHOOK_NAME,
+	type WebhookOperations,
+} from "../capabilities/webhook-operations";
 import { type JsonObject, readArray, readNumber, readObjects, readString } from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
@@ -11,8 +16,14 @@ function isWebhook(raw: JsonObject): boolean {
 	return raw.implementation === "Webhook";
 }
 
-function readUrl(webhook: JsonObject): unknown {
-	return readObjects(webhook.fields).find((field) => field.name === "url")?.value;
+function hasUrl(webhook: JsonObject, url: string): boolean {
+	const field = readObjects(webhook.fields).find(({ name }) => name === "url");
+	return isSameWebhookUrl(field?.value, url);
+}
+
+/** Tags limit a webhook to the titles that have them. */
+function coversAllTitles(webhook: JsonObject): boolean {
+	return readArray(webhook.tags).length === 0;
 }
 
 /** `resource` is the template or a stored webhook; both list the events that this version supports. */
@@ -31,7 +42,7 @@ export function createWebhookOperations(api: ServarrApi): WebhookOperations {
 	async function findWebhook(url: string, signal?: AbortSignal): Promise<JsonObject | undefined> {
 		const webhooks = (await api.requestObjects("/notification", { signal })).filter(isWebhook);
 		return (
-			webhooks.find((webhook) => readUrl(webhook) === url) ??
+			webhooks.find((webhook) => hasUrl(webhook, url)) ??
 			webhooks.find(({ name }) => readString(name).toLowerCase() === WEBHOOK_NAME.toLowerCase())
 		);
 	}
@@ -49,10 +60,19 @@ export function createWebhookOperations(api: ServarrApi): WebhookOperations {
 			const sendsAllEvents = Object.entries(getEventFlags(api.type, webhook)).every(
 				([flag, isRequired]) => !isRequired || webhook[flag] === true,
 			);
-			const coversAllTitles = readArray(webhook.tags).length === 0;
-			return readUrl(webhook) === url && sendsAllEvents && coversAllTitles
+			return hasUrl(webhook, url) && sendsAllEvents && coversAllTitles(webhook)
 				? "installed"
 				: "outdated";
+		},
+		async listSentEvents(url) {
+			const webhook = await findWebhook(url);
+			if (!webhook || !hasUrl(webhook, url) || !coversAllTitles(webhook)) return [];
+			const isSent = {
+				grab: webhook.onGrab,
+				download: webhook.onDownload || webhook.onImportComplete || webhook.onReleaseImport,
+				health: webhook.onHealthIssue && webhook.includeHealthWarnings,
+			};
+			return NOTIFICATION_EVENTS.filter((event) => isSent[event]);
 		},
 		async install(url) {
 			const existing = await findWebhook(url);
