@@ -10,9 +10,11 @@ function findChromium(): string | undefined {
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
 	executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-	// No host name resolves, so a test can reach only loopback addresses.
 	args: [
 		"--disable-quic",
+		// Without a graphics card, software compositing is several times faster than the emulated GPU.
+		"--disable-gpu-compositing",
+		// No host name resolves, so a test can reach only loopback addresses.
 		"--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.*",
 	],
 };

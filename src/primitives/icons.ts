@@ -25,7 +25,7 @@ export { default as CloudIcon } from "iconsax-react-nativejs/dist/esm/Cloud";
 export { default as OfflineIcon } from "iconsax-react-nativejs/dist/esm/CloudCross";
 export { default as CopyIcon } from "iconsax-react-nativejs/dist/esm/Copy";
 export { default as ProIcon } from "iconsax-react-nativejs/dist/esm/Crown1";
-export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Danger";
+export { default as WarningIcon } from "iconsax-react-nativejs/dist/esm/Danger";
 export { default as ImportIcon } from "iconsax-react-nativejs/dist/esm/DirectboxReceive";
 export { default as DiscoverIcon } from "iconsax-react-nativejs/dist/esm/Discover";
 export { default as FileIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
@@ -84,4 +84,4 @@ export { default as TrendingIcon } from "iconsax-react-nativejs/dist/esm/TrendUp
 export { default as UserIcon } from "iconsax-react-nativejs/dist/esm/User";
 export { default as FilmIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
 export { default as NoMediaIcon } from "iconsax-react-nativejs/dist/esm/VideoSlash";
-export { default as WarningIcon } from "iconsax-react-nativejs/dist/esm/Warning2";
+export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Warning2";
