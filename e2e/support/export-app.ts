@@ -4,12 +4,22 @@ import path from "node:path";
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 
 export const DEV_EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "dev/dist");
+export const RELEASE_EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
 
-/** Builds the dev entry for the web. `REUSE_EXPORT=1` keeps the last build, for changes to tests only. */
-export default function exportApp(): void {
+/** `REUSE_EXPORT=1` keeps the last build, for changes to tests only. */
+function exportForWeb(projectDirectory: string): void {
 	if (process.env.REUSE_EXPORT) return;
 	execFileSync("npx", ["expo", "export", "--platform", "web", "--max-workers", "2"], {
-		cwd: path.join(ROOT_DIRECTORY, "dev"),
+		cwd: projectDirectory,
 		stdio: ["ignore", "ignore", "inherit"],
 	});
+}
+
+export function exportRelease(): void {
+	exportForWeb(ROOT_DIRECTORY);
+}
+
+/** Playwright's global setup: builds the dev entry. */
+export default function exportApp(): void {
+	exportForWeb(path.join(ROOT_DIRECTORY, "dev"));
 }
