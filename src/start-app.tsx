@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
 import { AppRoot } from "./app-root";
+import { defineBackgroundCheck } from "./notifications/event-check";
 import type { AppDependencies } from "./platform/dependencies";
 import { createRuntime } from "./queries/create-runtime";
 
@@ -12,5 +13,6 @@ import { createRuntime } from "./queries/create-runtime";
 export function startApp(dependencies: AppDependencies, overlay?: ReactNode): void {
 	preventAutoHideAsync();
 	const runtime = createRuntime(dependencies);
+	defineBackgroundCheck(runtime);
 	registerRootComponent(() => <AppRoot runtime={runtime} overlay={overlay} />);
 }

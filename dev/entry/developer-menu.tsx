@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { Icon } from "~/primitives/icon";
-import { InstancesIcon, SettingsIcon } from "~/primitives/icons";
+import { InstancesIcon, ProIcon, SettingsIcon } from "~/primitives/icons";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useRuntime } from "~/queries/runtime";
 import { FAKE_INSTANCE_NAMES, type FakeInstanceName } from "../test-logins";
+import { BillingMenu } from "./billing-menu";
 import { connectFakes, type InstanceIds } from "./connect-fakes";
 import { getStackUrl } from "./stack-url";
 
@@ -38,6 +39,12 @@ export function DeveloperMenu() {
 					description: "Adds every fake server with its test login.",
 					icon: InstancesIcon,
 					onPress: () => connectFakes(runtime, getStackUrl(), FAKE_INSTANCE_NAMES),
+				},
+				{
+					label: "Fake store",
+					description: "Simulates a cancelled or failed purchase, or a lapse.",
+					icon: ProIcon,
+					onPress: () => openSheet(<BillingMenu />),
 				},
 			]}
 		/>

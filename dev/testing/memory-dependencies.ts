@@ -6,6 +6,8 @@ import { createMemorySecretStore } from "~/platform/secret-store/memory-secret-s
 import type { SettingsStore } from "~/platform/settings-store";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import { createDevOverrides } from "../entry/dev-dependencies";
+import { FakeNotifier } from "../entry/fake-notifier";
+import { FakeBilling } from "../fakeBilling";
 
 function createMemorySettingsStore(): SettingsStore {
 	const values = new Map<string, string>();
@@ -62,6 +64,8 @@ function createMemoryExportFiles(): MemoryExportFiles {
 export type MemoryDependencies = AppDependencies & {
 	exportFiles: MemoryExportFiles;
 	network: FakeNetwork;
+	notifier: FakeNotifier;
+	billing: FakeBilling;
 };
 
 /** A device whose storage is in memory and whose requests go over real HTTP. */
@@ -84,6 +88,10 @@ export function createMemoryDependencies(
 		network: createFakeNetwork(),
 		device: { name: "Test phone", platform: "ios", osVersion: "26.1", appVersion: "1.0.0" },
 		exportFiles: createMemoryExportFiles(),
+		notifier: new FakeNotifier(),
+		billing: new FakeBilling(`${stackUrl}/store`, fetchFunction),
+		// This socket never connects. A test of the live connection passes a real one.
+		openSocket: () => ({ send: () => undefined, close: () => undefined }),
 		...createDevOverrides(stackUrl),
 	};
 }

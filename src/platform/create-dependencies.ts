@@ -1,11 +1,14 @@
+import { createStoreBilling } from "./billing";
 import { createCacheStore } from "./cache-store";
 import type { AppDependencies } from "./dependencies";
 import { readDeviceInfo } from "./device";
 import { createExportFiles } from "./export-files";
 import { createImageStore } from "./image-store";
 import { createNetworkService } from "./network";
+import { createNotifier } from "./notifier";
 import { createSecretStore } from "./secret-store";
 import { createSettingsStore } from "./settings-store";
+import { createSocketOpener } from "./socket";
 import { createTransport } from "./transport";
 
 /** Only TMDB's approved file may be shown. The operator saves it as `assets/tmdb-logo.svg` or `.png`. */
@@ -24,6 +27,9 @@ export function createDependencies(): AppDependencies {
 		network: createNetworkService(),
 		device: readDeviceInfo(),
 		exportFiles: createExportFiles(),
+		notifier: createNotifier(),
+		billing: createStoreBilling(),
+		openSocket: createSocketOpener(WebSocket),
 		backend: { url: process.env.EXPO_PUBLIC_BACKEND_URL || null },
 		tmdb: {
 			apiUrl: "https://api.themoviedb.org/3",

@@ -1,10 +1,13 @@
+import type { StoreBilling } from "./billing/types";
 import type { CacheStore } from "./cache-store/types";
 import type { DeviceInfo } from "./device/types";
 import type { ExportFiles } from "./export-files/types";
 import type { ImageStore } from "./image-store/types";
 import type { NetworkService } from "./network/types";
+import type { Notifier } from "./notifier/types";
 import type { SecretStore } from "./secret-store/types";
 import type { SettingsStore } from "./settings-store";
+import type { OpenSocket } from "./socket";
 import type { Transport } from "./transport/types";
 
 /** Everything that the app needs from the device and the build. An entry point passes it in. */
@@ -17,6 +20,9 @@ export type AppDependencies = {
 	network: NetworkService;
 	device: DeviceInfo;
 	exportFiles: ExportFiles;
+	notifier: Notifier;
+	billing: StoreBilling;
+	openSocket: OpenSocket;
 	/** `url` is null in a build without an account server. */
 	backend: { url: string | null };
 	/** `logo` is a bundled image asset. */

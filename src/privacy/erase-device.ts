@@ -7,6 +7,7 @@ import type { AppRuntime } from "~/queries/runtime";
 import { resetConnection } from "~/queries/status-check";
 import { readSessionToken, wasSessionRevokedAtom } from "~/state/account";
 import { instancesAtom } from "~/state/instances";
+import { hasPushTokenAtom } from "~/state/notifications";
 import { clearSettingsAtom } from "~/state/stored-atom";
 
 export type EraseResult = {
@@ -41,6 +42,8 @@ async function clearLocalData(runtime: AppRuntime): Promise<void> {
 	const { store, queryClient, dependencies } = runtime;
 	await waitForMutations(queryClient);
 	for (const { id } of store.get(instancesAtom)) resetConnection(runtime, id);
+	// It needs a network on Android, which an erase must not depend on.
+	if (store.get(hasPushTokenAtom)) dependencies.notifier.push?.removeToken().catch(() => undefined);
 	const sessionEnd = endSession(runtime);
 	store.set(wasSessionRevokedAtom, false);
 	store.set(clearSettingsAtom);
@@ -49,6 +52,8 @@ async function clearLocalData(runtime: AppRuntime): Promise<void> {
 		clearCaches(runtime),
 		dependencies.secretStore.clear(),
 		dependencies.exportFiles.clear(),
+		dependencies.notifier.dismissNotifications(),
+		dependencies.notifier.background?.setScheduled(false),
 	]);
 	const failure = results.find((result) => result.status === "rejected");
 	if (failure) throw failure.reason;

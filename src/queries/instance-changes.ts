@@ -4,6 +4,7 @@ import type { Instance, InstanceSecrets } from "~/models/instance";
 import { getInstanceCheck, removeInstanceCheck } from "~/state/instance-checks";
 import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-secrets";
 import { findInstance, instancesAtom } from "~/state/instances";
+import { removeSeenEvents } from "~/state/seen-events";
 import { resetImageSources } from "./images";
 import { removeInstanceQueries } from "./persistence";
 import type { AppRuntime } from "./runtime";
@@ -81,6 +82,8 @@ export async function updateInstance(
 	replaceInstance(runtime, instanceId, settings);
 	resetConnection(runtime, instanceId);
 	removeInstanceCheck(store, instanceId);
+	if (previous.type !== settings.type || previous.baseUrl !== settings.baseUrl)
+		removeSeenEvents(store, instanceId);
 	if (isSameServer(previous, settings)) {
 		resetImageSources(queryClient, instanceId);
 		// A proxy can serve another instance under another path, so the kept data is downloaded again.
@@ -100,6 +103,7 @@ export function setInstanceEnabled(
 	replaceInstance(runtime, instanceId, { enabled });
 	resetConnection(runtime, instanceId);
 	if (!enabled) {
+		removeSeenEvents(runtime.store, instanceId);
 		runtime.queryClient.cancelQueries({ queryKey: [instanceId] });
 		return;
 	}
@@ -115,5 +119,6 @@ export async function deleteInstance(runtime: AppRuntime, instanceId: string): P
 	runtime.store.set(instancesAtom, (instances) => instances.filter(({ id }) => id !== instanceId));
 	resetConnection(runtime, instanceId);
 	removeInstanceCheck(runtime.store, instanceId);
+	removeSeenEvents(runtime.store, instanceId);
 	await removeCachedData(runtime, instanceId);
 }

@@ -8,6 +8,7 @@ import { deleteAccount } from "~/queries/account";
 import { useRuntime } from "~/queries/runtime";
 import type { Account } from "~/state/account";
 import { ActionRow } from "./action-row";
+import { SubscriberNote } from "./subscriber-note";
 
 export function DeleteAccountRow({ account }: { account: Account }) {
 	const { t } = useTranslation();
@@ -25,7 +26,9 @@ export function DeleteAccountRow({ account }: { account: Account }) {
 			message={t("account.deletion.message")}
 			confirmLabel={t("account.deletion.action")}
 			onConfirm={() => deletion.mutate()}
-		/>
+		>
+			<SubscriberNote account={account} />
+		</ConfirmSheet>
 	);
 	return (
 		<ActionRow

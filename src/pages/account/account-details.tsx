@@ -10,6 +10,7 @@ import { getAccountQuery, getSessionsQuery } from "~/queries/account";
 import { useRuntime } from "~/queries/runtime";
 import type { Account } from "~/state/account";
 import { DeviceList } from "./device-list";
+import { ProSection } from "./pro";
 import { ProfileHeader } from "./profile-header";
 import { SignOutRow } from "./sign-out-row";
 
@@ -30,6 +31,7 @@ export function AccountDetails({ account }: { account: Account }) {
 					onRetry={() => Promise.all([profile.refetch(), sessions.refetch()])}
 				/>
 			)}
+			<ProSection account={account} />
 			<DeviceList sessions={sessions.data} hasFailed={sessions.isError} />
 			<RowGroup>
 				<Row

@@ -8,6 +8,7 @@ import { Sidebar } from "~/components/navigation/sidebar";
 import { useCrashRecording } from "~/hooks/use-crash-recording";
 import { useFailureToasts } from "~/hooks/use-failure-toasts";
 import { useIsWide } from "~/hooks/use-is-wide";
+import { useNotifications } from "~/hooks/use-notifications";
 import { useThemePreference } from "~/hooks/use-theme-preference";
 import { SheetHost } from "~/primitives/sheet/sheet-host";
 import { ToastHost } from "~/primitives/toast";
@@ -23,6 +24,7 @@ export function RootLayout() {
 	useStatusChecks();
 	useFailureToasts();
 	useCrashRecording();
+	useNotifications();
 
 	const baseTheme = isDark ? DarkTheme : DefaultTheme;
 	return (

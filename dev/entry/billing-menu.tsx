@@ -1,0 +1,36 @@
+import { ClockIcon, CloseIcon, ErrorIcon, SuccessIcon } from "~/primitives/icons";
+import { MenuSheet } from "~/primitives/sheet/menu-sheet";
+import { callBackend } from "~/queries/backend";
+import { createBillingService } from "~/queries/billing";
+import { useRuntime } from "~/queries/runtime";
+
+const OUTCOMES = [
+	{ outcome: "purchased", label: "Purchases succeed", icon: SuccessIcon },
+	{ outcome: "cancelled", label: "Purchases are cancelled", icon: CloseIcon },
+	{ outcome: "purchase_failed", label: "Purchases fail", icon: ErrorIcon },
+] as const;
+
+export function BillingMenu() {
+	const runtime = useRuntime();
+	const { billing } = globalThis.cuestackDevice;
+	async function lapseSubscription(): Promise<void> {
+		await billing.lapseSubscription();
+		// Play does not notify the server.
+		await callBackend(runtime, (api) => api.POST("/billing/refresh"));
+		await createBillingService(runtime).getStatus();
+	}
+	return (
+		<MenuSheet
+			title="Fake store"
+			actions={[
+				...OUTCOMES.map(({ outcome, label, icon }) => ({
+					label,
+					icon,
+					description: outcome === billing.purchaseOutcome ? "Selected" : undefined,
+					onPress: () => Object.assign(billing, { purchaseOutcome: outcome }),
+				})),
+				{ label: "Let the subscription lapse", icon: ClockIcon, onPress: lapseSubscription },
+			]}
+		/>
+	);
+}

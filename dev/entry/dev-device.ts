@@ -1,0 +1,22 @@
+import { Platform } from "react-native";
+import type { AppDependencies } from "~/platform/dependencies";
+import { showToast } from "~/primitives/toast";
+import { FakeBilling } from "../fakeBilling";
+import { FakeNotifier } from "./fake-notifier";
+
+declare global {
+	/** Lets the developer menu and Playwright set the fakes' state. */
+	var cuestackDevice: { billing: FakeBilling; notifier: FakeNotifier };
+}
+
+/** Replaces the store everywhere, and the notifier in a browser, where a toast stands for a notification. */
+export function createDeviceOverrides(stackUrl: string): Partial<AppDependencies> {
+	const billing = new FakeBilling(`${stackUrl}/store`, fetch);
+	billing.store = Platform.OS === "android" ? "google" : "apple";
+	const notifier = new FakeNotifier();
+	notifier.permission = "granted";
+	notifier.onNotification = ({ title, body }) =>
+		showToast({ tone: "neutral", title, message: body });
+	globalThis.cuestackDevice = { billing, notifier };
+	return Platform.OS === "web" ? { billing, notifier } : { billing };
+}

@@ -1,0 +1,83 @@
+import type { BackendSchemas } from "~/api/backend/client";
+import type { Socket } from "~/platform/socket";
+import { ACCOUNT_QUERY_ROOT } from "~/queries/backend";
+import type { AppRuntime } from "~/queries/runtime";
+import { readSessionToken } from "~/state/account";
+import { activeModeAtom } from "~/state/notifications";
+
+type LiveMessage =
+	| BackendSchemas["ReadyMessage"]
+	| BackendSchemas["AccountChangedMessage"]
+	| BackendSchemas["NotificationMessage"];
+
+const CLOSE_UNAUTHORIZED = 4401;
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/** The jitter spreads the reconnections that follow a restart of the server. */
+function getRetryDelayMs(failureCount: number): number {
+	const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+	return delayMs * (0.5 + Math.random() / 2);
+}
+
+/** After a revocation, the 401 of these requests signs the user out. */
+function reloadAccount({ queryClient }: AppRuntime): void {
+	queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_ROOT] });
+}
+
+/** A phone gets the same event as a push message, so only a browser shows this one. */
+async function showRelayedEvent(
+	{ dependencies: { notifier, transport }, store }: AppRuntime,
+	notification: BackendSchemas["Notification"],
+): Promise<void> {
+	if (!transport.isBrowser || store.get(activeModeAtom) !== "cloud") return;
+	if ((await notifier.getPermission()) === "granted") await notifier.showNotification(notification);
+}
+
+/** Keeps the account's WebSocket open until the returned function is called. */
+export function openLiveConnection(runtime: AppRuntime): () => void {
+	const { backend, openSocket } = runtime.dependencies;
+	let socket: Socket | undefined;
+	let retryTimer: ReturnType<typeof setTimeout> | undefined;
+	let failureCount = 0;
+	let isStopped = false;
+
+	function handleMessage(text: string): void {
+		if (isStopped) return;
+		const message: LiveMessage = JSON.parse(text);
+		if (message.type === "notification") {
+			showRelayedEvent(runtime, message.notification);
+			return;
+		}
+		failureCount = 0;
+		// `ready` too: the account can have changed while the socket was closed.
+		reloadAccount(runtime);
+	}
+
+	function scheduleRetry(): void {
+		if (isStopped) return;
+		retryTimer = setTimeout(connectSocket, getRetryDelayMs(failureCount));
+		failureCount += 1;
+	}
+
+	async function connectSocket(): Promise<void> {
+		const token = await readSessionToken(runtime.store).catch(() => null);
+		if (isStopped || backend.url === null) return;
+		if (token === null) return scheduleRetry();
+		socket = openSocket(`${backend.url.replace(/^http/, "ws").replace(/\/$/, "")}/live`, {
+			onOpen: () => socket?.send(JSON.stringify({ token })),
+			onMessage: handleMessage,
+			onClose: (code) => {
+				if (code === CLOSE_UNAUTHORIZED && !isStopped) reloadAccount(runtime);
+				scheduleRetry();
+			},
+		});
+	}
+
+	connectSocket();
+	return () => {
+		isStopped = true;
+		clearTimeout(retryTimer);
+		socket?.close();
+	};
+}

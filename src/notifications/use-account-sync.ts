@@ -1,0 +1,54 @@
+import { focusManager, useQuery } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useEffect, useSyncExternalStore } from "react";
+import { getAccountQuery } from "~/queries/account";
+import { createBillingService } from "~/queries/billing";
+import { getRelayQuery } from "~/queries/relay";
+import { useRuntime } from "~/queries/runtime";
+import { accountAtom } from "~/state/account";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { hasInstancesAtom } from "~/state/instances";
+import { activeModeAtom } from "~/state/notifications";
+import { openLiveConnection } from "./live-connection";
+import { syncPushRegistration } from "./push-registration";
+
+const isForeground = () => focusManager.isFocused();
+
+/**
+ * Keeps the account, its purchases and this device's push token current. Without an instance it only
+ * completes what the user started: a purchase, or the removal of the token.
+ */
+export function useAccountSync(): void {
+	const runtime = useRuntime();
+	const { billing, notifier, transport } = runtime.dependencies;
+	const accountUid = useAtomValue(accountAtom)?.uid;
+	const isSynced = useAtomValue(hasInstancesAtom) && accountUid !== undefined;
+	const isCloud = useAtomValue(activeModeAtom) === "cloud";
+	const isConnected = useAtomValue(isConnectedAtom);
+	const isInForeground = useSyncExternalStore(focusManager.subscribe, isForeground);
+	const isActive = isInForeground && isConnected;
+
+	// These observers make the WebSocket's invalidations reload both.
+	useQuery({ ...getAccountQuery(runtime), enabled: isSynced });
+	useQuery({ ...getRelayQuery(runtime), enabled: isCloud });
+
+	// A hidden browser tab keeps its socket, because relayed events arrive through it.
+	const needsSocket = isSynced && isConnected && (isInForeground || transport.isBrowser);
+	useEffect(() => {
+		if (accountUid && needsSocket) return openLiveConnection(runtime);
+	}, [runtime, accountUid, needsSocket]);
+
+	useEffect(() => {
+		if (!accountUid || !isActive) return;
+		const { submitUnfinishedPurchases } = createBillingService(runtime);
+		submitUnfinishedPurchases();
+		return billing.watchPurchases(submitUnfinishedPurchases);
+	}, [runtime, billing, accountUid, isActive]);
+
+	// biome-ignore lint/correctness/useExhaustiveDependencies: the sync reads the account and the mode from the store.
+	useEffect(() => {
+		if (!isActive) return;
+		syncPushRegistration(runtime);
+		return notifier.push?.watchToken(() => syncPushRegistration(runtime));
+	}, [runtime, notifier, isActive, accountUid, isCloud]);
+}

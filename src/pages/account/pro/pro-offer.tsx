@@ -1,0 +1,111 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { hasBillingCode, type StoreProduct } from "~/platform/billing/types";
+import { Button } from "~/primitives/button";
+import { Card } from "~/primitives/card";
+import { Icon } from "~/primitives/icon";
+import { ForceStartIcon, LockIcon, WebIcon } from "~/primitives/icons";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { showToast } from "~/primitives/toast";
+import { createBillingService, getProductQuery } from "~/queries/billing";
+import { useRuntime } from "~/queries/runtime";
+import { BillingNotice } from "./billing-notice";
+import { ProHeading } from "./pro-heading";
+import { ProTerms } from "./pro-terms";
+
+const BENEFITS = [
+	{ name: "instant", icon: ForceStartIcon },
+	{ name: "anywhere", icon: WebIcon },
+	{ name: "private", icon: LockIcon },
+] as const;
+
+const PERIOD_UNITS = ["D", "W", "M", "Y"] as const;
+
+function Price({ product }: { product: StoreProduct | undefined }) {
+	const { t } = useTranslation();
+	if (!product) return <SkeletonLine variant="display" width={160} />;
+	const { displayPrice, period } = product;
+	const unit = PERIOD_UNITS.find((letter) => period.endsWith(letter));
+	return (
+		<Text color="secondary" variant="lead" style={styles.price}>
+			<Text variant="display">{displayPrice}</Text>{" "}
+			{unit && t(`pro.period.${unit}`, { count: Number(period.slice(1, -1)) })}
+		</Text>
+	);
+}
+
+export function ProOffer() {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const product = useQuery({ ...getProductQuery(runtime), subscribed: useIsFocused() });
+	const billing = useMutation({
+		mutationFn: (action: "purchase" | "restore") => createBillingService(runtime)[action](),
+		meta: { showsOwnError: true },
+		onSuccess: ({ isPro }, action) => {
+			if (!isPro) {
+				const message = t("pro.result.nothingToRestoreMessage");
+				showToast({ tone: "neutral", title: t("pro.result.nothingToRestore"), message });
+				return;
+			}
+			const title = t(action === "purchase" ? "pro.result.subscribed" : "pro.result.restored");
+			showToast({ title, message: t("pro.result.subscribedMessage") });
+		},
+	});
+	const runningAction = billing.isPending ? billing.variables : null;
+	const hasStore = !hasBillingCode(product.error, "store_absent");
+	return (
+		<Card style={styles.card}>
+			<ProHeading subtitle={t("pro.tagline")} />
+			<View style={styles.benefits}>
+				{BENEFITS.map(({ name, icon }) => (
+					<View key={name} style={styles.benefit}>
+						<Icon glyph={icon} color="secondary" />
+						<Text style={styles.benefitText}>{t(`pro.benefit.${name}`)}</Text>
+					</View>
+				))}
+			</View>
+			{product.error ? (
+				<BillingNotice
+					error={product.error}
+					isRetrying={product.isFetching}
+					onRetry={product.refetch}
+				/>
+			) : (
+				<Price product={product.data} />
+			)}
+			{billing.error && !product.error && <BillingNotice error={billing.error} />}
+			<View style={styles.buttons}>
+				<Button
+					label={t("pro.subscribe")}
+					disabled={!product.isSuccess || runningAction === "restore"}
+					isBusy={runningAction === "purchase"}
+					onPress={() => billing.mutate("purchase")}
+				/>
+				{hasStore && (
+					<Button
+						label={t("pro.restore")}
+						variant="plain"
+						isCompact
+						disabled={runningAction === "purchase"}
+						isBusy={runningAction === "restore"}
+						onPress={() => billing.mutate("restore")}
+					/>
+				)}
+			</View>
+			{hasStore && <ProTerms />}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { gap: 14 },
+	benefits: { gap: 10 },
+	benefit: { flexDirection: "row", alignItems: "center", gap: 10 },
+	benefitText: { flex: 1 },
+	price: { lineHeight: 39 },
+	buttons: { gap: 4 },
+});

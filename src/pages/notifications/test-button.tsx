@@ -1,0 +1,31 @@
+import { useMutation } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { sendTestNotification } from "~/notifications/settings";
+import { Button } from "~/primitives/button";
+import { SendIcon } from "~/primitives/icons";
+import { showToast } from "~/primitives/toast";
+import { useRuntime } from "~/queries/runtime";
+import { activeModeAtom } from "~/state/notifications";
+
+export function TestButton({ isBlocked }: { isBlocked: boolean }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const isCloud = useAtomValue(activeModeAtom) === "cloud";
+	const test = useMutation({
+		mutationFn: () => sendTestNotification(runtime),
+		onSuccess: (wasSent) => {
+			if (wasSent && isCloud) showToast({ title: t("notifications.test.sent") });
+		},
+	});
+	return (
+		<Button
+			label={t("notifications.test.action")}
+			variant="secondary"
+			icon={SendIcon}
+			disabled={isBlocked}
+			isBusy={test.isPending}
+			onPress={() => test.mutate()}
+		/>
+	);
+}

@@ -1,0 +1,64 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ActionRow } from "~/components/account/action-row";
+import { IconButton } from "~/primitives/icon-button";
+import { CopyIcon, RefreshIcon } from "~/primitives/icons";
+import { RowGroup } from "~/primitives/row-group";
+import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { useRuntime } from "~/queries/runtime";
+import { rotateWebhookUrl } from "~/queries/webhooks";
+import { copyWebhookUrl, showSetupResult } from "./webhook-feedback";
+
+/** `webhookUrl` is undefined while it loads. */
+export function WebhookAddress({ webhookUrl }: { webhookUrl: string | undefined }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { openSheet } = useSheet();
+	const rotation = useMutation({
+		mutationFn: () => rotateWebhookUrl(runtime),
+		onSuccess: (failures) => showSetupResult(failures, t("notifications.webhook.rotated")),
+	});
+	const confirmation = (
+		<ConfirmSheet
+			title={t("notifications.webhook.rotateTitle")}
+			message={t("notifications.webhook.rotateMessage")}
+			confirmLabel={t("notifications.webhook.rotate")}
+			onConfirm={() => rotation.mutate()}
+		/>
+	);
+	return (
+		<RowGroup
+			title={t("notifications.webhook.address")}
+			footnote={t("notifications.webhook.addressNote")}
+		>
+			<View style={styles.addressRow}>
+				<View style={styles.address}>
+					{webhookUrl ? <Text selectable>{webhookUrl}</Text> : <SkeletonLine width="90%" />}
+				</View>
+				<IconButton
+					icon={CopyIcon}
+					shape="square"
+					label={t("notifications.webhook.copy")}
+					disabled={!webhookUrl}
+					onPress={() => webhookUrl && copyWebhookUrl(webhookUrl)}
+				/>
+			</View>
+			<ActionRow
+				icon={RefreshIcon}
+				title={t("notifications.webhook.rotate")}
+				isBusy={rotation.isPending}
+				onPress={() => openSheet(confirmation)}
+			/>
+		</RowGroup>
+	);
+}
+
+const styles = StyleSheet.create({
+	addressRow: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 12 },
+	address: { flex: 1 },
+});

@@ -1,0 +1,80 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import { Button } from "~/primitives/button";
+import { AddIcon } from "~/primitives/icons";
+import { Row } from "~/primitives/row";
+import { RowGroup } from "~/primitives/row-group";
+import { useRuntime } from "~/queries/runtime";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { getWebhookStateQuery, installWebhooks, supportsWebhooks } from "~/queries/webhooks";
+import { useEnabledInstances } from "~/state/instances";
+import { showSetupResult } from "./webhook-feedback";
+import { WebhookRow, type WebhookStatus } from "./webhook-row";
+
+function useWebhookStatuses(webhookUrl: string): WebhookStatus[] {
+	const { data, states } = useInstanceQueries(
+		useEnabledInstances().filter(supportsWebhooks),
+		(runtime, instanceId) => getWebhookStateQuery(runtime, instanceId, webhookUrl),
+	);
+	return states.map(({ instance, failure }, index) => ({ instance, failure, state: data[index] }));
+}
+
+export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const statuses = useWebhookStatuses(webhookUrl);
+	const offlineReason = useWriteBlock();
+	const setup = useMutation({
+		mutationFn: () => installWebhooks(runtime, webhookUrl),
+		onSuccess: (failures) => showSetupResult(failures, t("notifications.webhook.setUpDone")),
+	});
+	const needsSetup = statuses.some(({ state }) => state === "absent" || state === "outdated");
+	return (
+		<RowGroup title={t("notifications.webhook.servers")} footnote={offlineReason}>
+			{statuses.map((status) => (
+				<WebhookRow key={status.instance.id} {...status} webhookUrl={webhookUrl} isCloud />
+			))}
+			{statuses.length === 0 && (
+				<Row
+					icon={AddIcon}
+					title={t("notifications.webhook.noServers")}
+					subtitle={t("notifications.webhook.noServersDescription")}
+					onPress={() => router.push({ pathname: "/connect", params: { type: "sonarr" } })}
+				/>
+			)}
+			{needsSetup && (
+				<View style={styles.action}>
+					<Button
+						label={t("notifications.webhook.setUp")}
+						disabled={offlineReason !== null}
+						isBusy={setup.isPending}
+						onPress={() => setup.mutate()}
+					/>
+				</View>
+			)}
+		</RowGroup>
+	);
+}
+
+/** The webhooks that remain after a lapse or a return to in-app checks. */
+export function LeftoverWebhooks({ webhookUrl }: { webhookUrl: string }) {
+	const { t } = useTranslation();
+	const statuses = useWebhookStatuses(webhookUrl).filter(({ state }) => state === "installed");
+	if (statuses.length === 0) return null;
+	return (
+		<RowGroup
+			title={t("notifications.webhook.leftover")}
+			footnote={t("notifications.webhook.leftoverNote")}
+		>
+			{statuses.map((status) => (
+				<WebhookRow key={status.instance.id} {...status} webhookUrl={webhookUrl} isCloud={false} />
+			))}
+		</RowGroup>
+	);
+}
+
+const styles = StyleSheet.create({ action: { paddingVertical: 14 } });

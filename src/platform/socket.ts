@@ -1,0 +1,22 @@
+export type SocketHandlers = {
+	onOpen(): void;
+	onMessage(text: string): void;
+	/** Also called when the connection cannot be opened. */
+	onClose(code: number): void;
+};
+
+export type Socket = { send(text: string): void; close(): void };
+
+export type OpenSocket = (url: string, handlers: SocketHandlers) => Socket;
+
+export function createSocketOpener(WebSocketClass: typeof WebSocket): OpenSocket {
+	return (url, { onOpen, onMessage, onClose }) => {
+		const socket = new WebSocketClass(url);
+		socket.onopen = onOpen;
+		socket.onmessage = ({ data }) => onMessage(String(data));
+		socket.onclose = ({ code }) => onClose(code);
+		// A close event follows every error.
+		socket.onerror = () => undefined;
+		return socket;
+	};
+}

@@ -1,0 +1,44 @@
+import { atom } from "jotai";
+import type { EnabledEvents, NotificationMode } from "~/models/notification";
+import { accountAtom } from "./account";
+import type { Store } from "./dependencies";
+import { hasInstancesAtom } from "./instances";
+import { keepSeenSources, listRequiredSources } from "./seen-events";
+import { createStoredAtom } from "./stored-atom";
+
+/** In cloud mode, a copy of the account's preferences. */
+export const enabledEventsAtom = createStoredAtom<EnabledEvents>("notificationEvents", {
+	grab: false,
+	download: false,
+	health: false,
+});
+
+export const hasEnabledEventsAtom = atom((get) =>
+	Object.values(get(enabledEventsAtom)).includes(true),
+);
+
+/** A source that is no longer read loses its rows, so enabling it again announces no earlier event. */
+export function setEnabledEvents(store: Store, events: EnabledEvents): void {
+	store.set(enabledEventsAtom, events);
+	keepSeenSources(store, listRequiredSources(events));
+}
+
+/** The user's choice. It outlasts a lapse, so that cloud push resumes when a payment recovers. */
+export const selectedModeAtom = createStoredAtom<NotificationMode>("notificationMode", "local");
+
+export const activeModeAtom = atom(
+	(get): NotificationMode =>
+		get(accountAtom)?.isPro && get(hasInstancesAtom) ? get(selectedModeAtom) : "local",
+);
+
+/** Whether the server may hold a push token of this device. */
+export const hasPushTokenAtom = createStoredAtom("hasPushToken", false);
+
+/** The ISO 8601 instant at which the account's subscription ended. Null unless it has lapsed. */
+export const lapsedAtAtom = atom((get) => {
+	const account = get(accountAtom);
+	return account && !account.isPro ? account.proExpiresAt : null;
+});
+
+/** The `lapsedAt` of the lapse notice that the user dismissed. */
+export const dismissedLapseAtom = createStoredAtom<string | null>("dismissedLapse", null);
