@@ -29,6 +29,7 @@ const config: ExpoConfig = {
 		"expo-router",
 		"expo-font",
 		"expo-image",
+		"./modules/cuestack-network/app.plugin.js",
 		["expo-secure-store", { faceIDPermission: false }],
 		[
 			"expo-splash-screen",

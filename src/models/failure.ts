@@ -10,6 +10,8 @@ export type FailureKind =
 	| "timeout"
 	| "network_error"
 	| "certificate_error"
+	/** A browser does not say whether the host is down or its certificate is untrusted. */
+	| "https_failed"
 	| "local_network_denied"
 	| "cors_blocked"
 	| "mixed_content"

@@ -102,7 +102,13 @@ export function createFakeNzbget(fake: FakeContext): FakeDownloadClient {
 		context.set("isAddOnly", isAddOnly);
 		await next();
 	});
-	app.use(cors({ origin: (origin) => origin, allowHeaders: ["Content-Type", "Authorization"] }));
+	app.use(
+		cors({
+			origin: (origin) => origin,
+			allowMethods: ["GET", "POST", "OPTIONS"],
+			allowHeaders: ["Content-Type", "Authorization"],
+		}),
+	);
 	app.post("/jsonrpc", async (context) => {
 		const { id, method, params } = await context.req.json();
 		const fail = (code: number, message: string) =>

@@ -1,8 +1,8 @@
 import { isLanHost } from "~/models/base-url";
 import type { Instance } from "~/models/instance";
 import type { Transport } from "~/platform/transport/types";
+import { runWithDeadline } from "../http/deadline";
 import { ServiceError } from "../http/service-error";
-import { runWithDeadline } from "./deadline";
 import { identifyService } from "./fingerprints";
 import { assertReachable } from "./probe";
 

@@ -1,10 +1,10 @@
 import type { Failure, FailureKind } from "~/models/failure";
 import type { InstanceSecrets } from "~/models/instance";
+import { runWithDeadline } from "../http/deadline";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { SERVICES } from "../registry";
 import { type Endpoint, selectAddress, verifyAddress } from "./address-selection";
 import { type Correction, findCorrection } from "./corrections";
-import { runWithDeadline } from "./deadline";
 import { type Device, requestStatus, type StatusResult } from "./status";
 
 export type TestResult = StatusResult & {

@@ -16,7 +16,7 @@ async function explainBrowserError(address: string, options: ProbeOptions): Prom
 		return "mixed_content";
 	return assertReachable(address, options).then(
 		() => "cors_blocked",
-		() => "network_error",
+		() => (protocol === "https:" ? "https_failed" : "network_error"),
 	);
 }
 

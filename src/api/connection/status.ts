@@ -2,10 +2,10 @@ import type { Failure } from "~/models/failure";
 import type { NetworkService } from "~/platform/network/types";
 import type { Transport } from "~/platform/transport/types";
 import type { ServiceClient } from "../capabilities/service-client";
+import { runWithDeadline } from "../http/deadline";
 import { toFailure } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import type { Endpoint } from "./address-selection";
-import { runWithDeadline } from "./deadline";
 import { diagnoseFailure } from "./diagnosis";
 
 export type Device = { transport: Transport; network: NetworkService };

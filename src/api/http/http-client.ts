@@ -6,8 +6,10 @@ import type {
 	TransportRequest,
 	TransportResponse,
 } from "~/platform/transport/types";
+import { runWithDeadline } from "./deadline";
 import type { JsonObject } from "./decode";
 import { encodeParameters, type RequestParameters } from "./encode";
+import { mergeHeaders } from "./headers";
 import {
 	assertSuccess,
 	type ErrorMessageReader,
@@ -16,8 +18,8 @@ import {
 	parseObject,
 	parseObjects,
 } from "./response";
+import { MAX_RESPONSE_BYTES, readBytes, readText } from "./response-body";
 import { ServiceError } from "./service-error";
-import { TIMEOUT_MS } from "./timeouts";
 import { mapTransportError } from "./transport-failure";
 
 /** Everything that a client needs to reach one instance. */
@@ -40,6 +42,7 @@ export type RequestOptions = {
 	signal?: AbortSignal;
 	browserCredentials?: RequestCredentials;
 	isOpaque?: boolean;
+	maxResponseBytes?: number;
 };
 
 export type HttpClientOptions = {
@@ -47,6 +50,8 @@ export type HttpClientOptions = {
 	headers?: Record<string, string>;
 	readErrorMessage?: ErrorMessageReader;
 };
+
+const MAX_IMAGE_BYTES = 20_000_000;
 
 export function formatBasicAuth({ username, password }: BasicAuth): string {
 	return `Basic ${encodeBase64(`${username}:${password}`)}`;
@@ -76,11 +81,11 @@ export class HttpClient {
 	) {
 		const { basicAuth, headers } = connection.secrets;
 		this.hasProxyCredentials = basicAuth !== null || headers.length > 0;
-		this.headers = {
-			...(basicAuth && { Authorization: formatBasicAuth(basicAuth) }),
-			...Object.fromEntries(headers.map(({ name, value }) => [name, value])),
-			...options.headers,
-		};
+		this.headers = mergeHeaders(
+			basicAuth ? { Authorization: formatBasicAuth(basicAuth) } : undefined,
+			Object.fromEntries(headers.map(({ name, value }) => [name, value])),
+			options.headers,
+		);
 	}
 
 	/** Returns the response whatever its status. */
@@ -88,7 +93,7 @@ export class HttpClient {
 		return this.exchange(path, options, async (response) => ({
 			status: response.status,
 			getHeader: (name) => response.headers.get(name),
-			text: await response.text(),
+			text: await readText(response, options.maxResponseBytes ?? MAX_RESPONSE_BYTES),
 		}));
 	}
 
@@ -117,14 +122,14 @@ export class HttpClient {
 		path: string,
 		signal?: AbortSignal,
 	): Promise<{ bytes: ArrayBuffer; contentType: string }> {
-		return this.exchange(path, { signal }, async (response) => {
+		return this.exchange(path, { signal, isBinary: true }, async (response) => {
 			assertSuccess({
 				status: response.status,
 				getHeader: (name) => response.headers.get(name),
 				text: "",
 			});
 			return {
-				bytes: await response.arrayBuffer(),
+				bytes: await readBytes(response, MAX_IMAGE_BYTES),
 				contentType: response.headers.get("content-type") ?? "",
 			};
 		});
@@ -133,34 +138,34 @@ export class HttpClient {
 	/** The timeout covers `readResponse` too, so a body that stops arriving also fails. */
 	private async exchange<Result>(
 		path: string,
-		options: RequestOptions,
+		options: RequestOptions & Pick<TransportRequest, "isBinary">,
 		readResponse: (response: TransportResponse) => Promise<Result>,
 	): Promise<Result> {
 		const { transport, baseUrl, allowInsecure } = this.connection;
-		const timeoutSignal = AbortSignal.timeout(options.timeoutMs ?? TIMEOUT_MS.default);
 		const query = encodeParameters(options.query ?? {});
 		const { contentType, body } = encodeBody(options);
-		try {
+		const sendRequest = async (signal: AbortSignal) => {
 			const response = await transport.send({
 				url: baseUrl + path + (query && `?${query}`),
 				method: options.method ?? "GET",
-				headers: {
-					...this.headers,
-					...(contentType && { "Content-Type": contentType }),
-					...options.headers,
-				},
+				headers: mergeHeaders(
+					this.headers,
+					contentType ? { "Content-Type": contentType } : undefined,
+					options.headers,
+				),
 				body,
-				signal: options.signal ? AbortSignal.any([options.signal, timeoutSignal]) : timeoutSignal,
+				signal,
 				allowInsecure,
 				browserCredentials: options.browserCredentials,
 				isOpaque: options.isOpaque,
+				isBinary: options.isBinary,
 			});
-			return await readResponse(response);
+			return readResponse(response);
+		};
+		try {
+			return await runWithDeadline(sendRequest, options.timeoutMs, options.signal);
 		} catch (error) {
-			if (error instanceof ServiceError) throw error;
-			if (options.signal?.aborted) throw new ServiceError("cancelled");
-			if (timeoutSignal.aborted) throw new ServiceError("timeout");
-			throw mapTransportError(error);
+			throw error instanceof ServiceError ? error : mapTransportError(error);
 		}
 	}
 }

@@ -14,6 +14,12 @@ export function isHtml(response: HttpResponse): boolean {
 	return /^\s*<(!doctype|html|head|body)/i.test(response.text.slice(0, 200));
 }
 
+/** A service that has a Basic challenge of its own handles it before `assertSuccess`. */
+function isProxyRefusal(response: HttpResponse): boolean {
+	if (response.status === 401) return /^basic/i.test(response.getHeader("www-authenticate") ?? "");
+	return response.status === 407 || (response.status === 403 && isHtml(response));
+}
+
 /** Throws the `ServiceError` that a non-2xx response stands for. */
 export function assertSuccess(response: HttpResponse, readErrorMessage?: ErrorMessageReader): void {
 	const httpStatus = response.status;
@@ -25,7 +31,7 @@ export function assertSuccess(response: HttpResponse, readErrorMessage?: ErrorMe
 		});
 	}
 	const details = { httpStatus, serverMessage: readErrorMessage?.(response) };
-	if (httpStatus === 407) throw new ServiceError("proxy_auth_required", details);
+	if (isProxyRefusal(response)) throw new ServiceError("proxy_auth_required", details);
 	if (httpStatus === 401 || httpStatus === 403) throw new ServiceError("auth_failed", details);
 	if (httpStatus === 404) throw new ServiceError("not_found", details);
 	throw new ServiceError(httpStatus >= 500 ? "server_error" : "request_rejected", details);

@@ -1,4 +1,5 @@
 import { getIpAddressAsync, getNetworkStateAsync, NetworkStateType } from "expo-network";
+import { getNetworkModule } from "../../../modules/cuestack-network";
 import { listNeighborAddresses } from "./subnet";
 import type { NetworkService } from "./types";
 import { watchConnection } from "./watch-connection";
@@ -10,5 +11,11 @@ async function listSubnetHosts(): Promise<string[]> {
 }
 
 export function createNetworkService(): NetworkService {
-	return { watchConnection, listSubnetHosts, isLocalNetworkDenied: async () => false };
+	return {
+		watchConnection,
+		listSubnetHosts,
+		isLocalNetworkDenied: (hostname, port) =>
+			// A URL has an IPv6 address in brackets.
+			getNetworkModule().isLocalNetworkDenied(hostname.replace(/^\[|\]$/g, ""), port),
+	};
 }

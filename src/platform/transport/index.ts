@@ -1,6 +1,7 @@
-import { createFetchTransport } from "./fetch-transport";
+import { getNetworkModule } from "../../../modules/cuestack-network";
+import { createNativeTransport } from "./native-transport";
 import type { Transport } from "./types";
 
 export function createTransport(): Transport {
-	return createFetchTransport(fetch, false);
+	return createNativeTransport(fetch, getNetworkModule());
 }

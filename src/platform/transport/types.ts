@@ -1,4 +1,4 @@
-export type HttpMethod = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+export type HttpMethod = "GET" | "POST" | "PUT" | "PATCH" | "DELETE" | "OPTIONS";
 
 export type TransportRequest = {
 	url: string;
@@ -12,11 +12,15 @@ export type TransportRequest = {
 	browserCredentials?: RequestCredentials;
 	/** A browser skips its CORS check and hides the response. Only for requests without credentials. */
 	isOpaque?: boolean;
+	/** The response is read with `arrayBuffer` instead of `text`. */
+	isBinary?: boolean;
 };
 
 /** The part of `Response` that every transport provides. */
 export type TransportResponse = Pick<Response, "status" | "text" | "arrayBuffer"> & {
 	headers: Pick<Headers, "get">;
+	/** The body as it arrives, where reading it that way costs no more than `text`. */
+	stream?: ReadableStream<Uint8Array> | null;
 };
 
 /** Sends one HTTP request and follows no redirect. A redirect that a browser hides has status 0. */
