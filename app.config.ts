@@ -18,6 +18,8 @@ const config: ExpoConfig = {
 	},
 	android: {
 		package: APPLICATION_ID,
+		// Without this Firebase file, Android builds have in-app checks but no cloud push.
+		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 		adaptiveIcon: {
 			foregroundImage: "./assets/adaptive-icon.png",
 			monochromeImage: "./assets/adaptive-icon.png",
@@ -30,6 +32,8 @@ const config: ExpoConfig = {
 		"expo-font",
 		"expo-image",
 		"./modules/cuestack-network/app.plugin.js",
+		"expo-background-task",
+		["expo-notifications", { icon: "./assets/notification-icon.png", color: "#0f7a4a" }],
 		["expo-secure-store", { faceIDPermission: false }],
 		[
 			"expo-splash-screen",
