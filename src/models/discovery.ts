@@ -76,3 +76,8 @@ export function getExternalId({
 }: TmdbReference & { tvdbId: number | null }): string | null {
 	return (kind === "movie" ? tmdbId : tvdbId)?.toString() ?? null;
 }
+
+/** Removes what comes along when a token is copied: line breaks, spaces and the header's scheme. */
+export function normalizeTmdbToken(input: string): string {
+	return input.replace(/^\s*Bearer\s/i, "").replace(/\s/g, "");
+}

@@ -14,10 +14,27 @@ export type Indexer = {
 
 export type IndexerUsage = {
 	indexerId: number;
-	queryCount: number;
 	grabCount: number;
 	averageResponseMs: number;
 };
 
 /** A passed test has a `message` when it produced a warning. */
 export type IndexerTestResult = { passed: boolean; message: string | null };
+
+export type IndexerTest = "queued" | "testing" | IndexerTestResult;
+
+export type IndexerState =
+	"ready" | "disabled" | "backoff" | "queued" | "testing" | "passed" | "warned" | "failed";
+
+export function getIndexerKey({ instanceId, id }: Indexer): string {
+	return `${instanceId}/${id}`;
+}
+
+/** A test is newer than the listed state, so it takes precedence. */
+export function getIndexerState(indexer: Indexer, test: IndexerTest | undefined): IndexerState {
+	if (typeof test === "string") return test;
+	if (test?.passed) return test.message ? "warned" : "passed";
+	if (test) return "failed";
+	if (!indexer.enabled) return "disabled";
+	return indexer.backoffUntil ? "backoff" : "ready";
+}

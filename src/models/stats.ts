@@ -15,7 +15,6 @@ export type Stream = PlayedMedia & {
 	id: string;
 	userName: string;
 	playerName: string | null;
-	backdrop: ImageLocation | null;
 	state: "playing" | "paused" | "buffering";
 	/** Null for live TV and photos. */
 	progress: { positionSeconds: number; durationSeconds: number } | null;

@@ -1,4 +1,3 @@
-import { type UseMutationResult, useMutation } from "@tanstack/react-query";
 import { toFailure } from "~/api/http/service-error";
 import type { TmdbReference } from "~/models/discovery";
 import type { Page } from "~/models/history";
@@ -12,7 +11,7 @@ import type {
 } from "~/models/media-request";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import type { PagedList } from "./paged-query";
-import { type AppRuntime, useRuntime } from "./runtime";
+import type { AppRuntime } from "./runtime";
 
 const LIST_RESOURCE = "requests";
 const TITLE_RESOURCE = "requestedTitle";
@@ -105,13 +104,14 @@ export async function updateRequest(
 	}
 }
 
-export function useCreateRequest(
+export async function createRequest(
+	runtime: AppRuntime,
 	instanceId: string,
-): UseMutationResult<MediaRequest, Error, NewRequest> {
-	const runtime = useRuntime();
-	return useMutation({
-		mutationFn: async (request: NewRequest) =>
-			(await getClient(runtime, instanceId, "requests")).createRequest(request),
-		onSettled: () => invalidateRequests(runtime, instanceId),
-	});
+	request: NewRequest,
+): Promise<void> {
+	try {
+		await (await getClient(runtime, instanceId, "requests")).createRequest(request);
+	} finally {
+		invalidateRequests(runtime, instanceId);
+	}
 }

@@ -35,7 +35,6 @@ export function mapIndexer(
 export function mapUsage(row: JsonObject): IndexerUsage {
 	return {
 		indexerId: readNumber(row.indexerId),
-		queryCount: readNumber(row.numberOfQueries) + readNumber(row.numberOfRssQueries),
 		grabCount: readNumber(row.numberOfGrabs),
 		averageResponseMs: readNumber(row.averageResponseTime),
 	};

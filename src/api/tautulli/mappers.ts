@@ -24,7 +24,6 @@ import { encodeParameters } from "../http/encode";
 export const API_PATH = "/api/v2";
 
 const POSTER_SIZE = { width: 240, height: 360, fallback: "poster" };
-const BACKDROP_SIZE = { width: 640, height: 360, fallback: "art" };
 
 const PLAYBACK_METHODS: Record<string, PlaybackMethod> = {
 	copy: "direct_stream",
@@ -32,10 +31,10 @@ const PLAYBACK_METHODS: Record<string, PlaybackMethod> = {
 };
 
 /** The location holds no API key, so it can be cached. The client's `images` adds the key. */
-function mapImage(plexPath: unknown, size: typeof POSTER_SIZE): ImageLocation | null {
+function mapImage(plexPath: unknown): ImageLocation | null {
 	const img = readOptionalString(plexPath);
 	if (!img) return null;
-	return `${API_PATH}?${encodeParameters({ cmd: "pms_image_proxy", img, img_format: "jpg", ...size })}`;
+	return `${API_PATH}?${encodeParameters({ cmd: "pms_image_proxy", img, img_format: "jpg", ...POSTER_SIZE })}`;
 }
 
 function readUserName(row: JsonObject): string {
@@ -55,7 +54,7 @@ function mapPlayedMedia(row: JsonObject): PlayedMedia {
 		return {
 			title: readString(row.title) || readString(row.full_title),
 			subtitle: readOptionalNumber(row.year)?.toString() ?? null,
-			poster: mapImage(row.thumb, POSTER_SIZE),
+			poster: mapImage(row.thumb),
 		};
 	}
 	const isEpisode = row.media_type === "episode";
@@ -64,7 +63,7 @@ function mapPlayedMedia(row: JsonObject): PlayedMedia {
 		title: parentTitle,
 		subtitle:
 			[isEpisode && formatEpisodeNumber(row), row.title].filter(Boolean).join(" · ") || null,
-		poster: mapImage(parentThumb || row.thumb, POSTER_SIZE),
+		poster: mapImage(parentThumb || row.thumb),
 	};
 }
 
@@ -77,7 +76,6 @@ export function mapStream(row: JsonObject, instanceId: string): Stream {
 		id: String(row.session_key),
 		userName: readUserName(row),
 		playerName: readOptionalString(row.player),
-		backdrop: mapImage(row.art, BACKDROP_SIZE),
 		state: readEnum<Stream["state"]>(
 			row.state,
 			{ paused: "paused", buffering: "buffering" },
@@ -113,7 +111,7 @@ function mapRankedTitle(row: JsonObject): RankedEntry {
 	return {
 		name: readString(row.title),
 		playCount: readNumber(row.total_plays),
-		poster: mapImage(row.grandparent_thumb || row.thumb, POSTER_SIZE),
+		poster: mapImage(row.grandparent_thumb || row.thumb),
 	};
 }
 

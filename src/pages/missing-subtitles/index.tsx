@@ -1,5 +1,174 @@
+import { useMutation } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import { LoadMoreButton } from "~/components/load-more-button";
+import { LoadNotices } from "~/components/load-notices";
+import { NotFoundScreen } from "~/components/not-found-screen";
+import { type Artwork, Poster } from "~/components/poster";
 import { Screen } from "~/components/screen/screen";
+import { ScreenList } from "~/components/screen/screen-list";
+import { SERVICE_STYLES } from "~/components/service-icon";
+import { formatEpisode } from "~/components/subtitles/format";
+import { SubtitleRow, SubtitleRowSkeleton } from "~/components/subtitles/subtitle-row";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import type { Instance } from "~/models/instance";
+import { getTargetKey, type SubtitleItem, type SubtitleKind } from "~/models/subtitle";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { SuccessIcon } from "~/primitives/icons";
+import { SegmentedControl } from "~/primitives/segmented-control";
+import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { showToast } from "~/primitives/toast";
+import { getPagedQuery, useNextPage } from "~/queries/paged-query";
+import { useRuntime } from "~/queries/runtime";
+import {
+	changeSubtitles,
+	getMissingSubtitleList,
+	getServedManagersQuery,
+} from "~/queries/subtitles";
+import { getTitlesQuery } from "~/queries/titles";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useEnabledInstances } from "~/state/instances";
+
+const KINDS = ["series", "movie"] as const;
+const POSTER_WIDTH = 44;
+const SKELETON_ROWS = Array<null>(6).fill(null);
+
+/** Bazarr's own posters need its web login, so they come from the manager that it serves. */
+function useArtworkGetter(bazarr: Instance, kind: SubtitleKind): (item: SubtitleItem) => Artwork {
+	const [servedIds] = useInstanceQueries([bazarr], getServedManagersQuery).data;
+	const managers = useEnabledInstances("library").filter(
+		({ id, type }) => servedIds?.includes(id) && SERVICES[type].titleKind === kind,
+	);
+	const [titles] = useInstanceQueries(managers, getTitlesQuery).data;
+	const titlesById = new Map(titles?.map((title) => [title.remoteId, title]));
+	return (item) => {
+		const title = titlesById.get(item.target.titleId);
+		return title?.title === item.title
+			? { instanceId: title.instanceId, location: title.poster }
+			: { location: null };
+	};
+}
+
+function SearchAllButton({ instanceId, kind }: { instanceId: string; kind: SubtitleKind }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { openSheet } = useSheet();
+	const writeBlock = useWriteBlock(instanceId);
+	const search = useMutation({
+		mutationFn: () =>
+			changeSubtitles(runtime, instanceId, (client) => client.searchAllMissing(kind)),
+		onSuccess: () =>
+			showToast({
+				title: t("subtitles.search.allStarted"),
+				message: t("subtitles.search.allStartedMessage"),
+			}),
+	});
+	const confirmation = (
+		<ConfirmSheet
+			title={t(`subtitles.search.confirmAll.${kind}`)}
+			message={t("subtitles.search.confirmAll.message")}
+			confirmLabel={t("subtitles.search.all")}
+			isDestructive={false}
+			onConfirm={() => search.mutate()}
+		/>
+	);
+	return (
+		<Button
+			label={t("subtitles.search.all")}
+			variant="secondary"
+			isCompact
+			isBusy={search.isPending}
+			disabled={writeBlock !== null}
+			onPress={() => openSheet(confirmation)}
+		/>
+	);
+}
+
+function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const [kind, setKind] = useState<SubtitleKind>("series");
+	const list = getMissingSubtitleList(runtime, instance.id, kind);
+	const {
+		data: [page],
+		states,
+		isLoading,
+		refetch,
+	} = useInstanceQueries([instance], () => getPagedQuery(runtime, list));
+	const nextPage = useNextPage([list]);
+	const getArtwork = useArtworkGetter(instance, kind);
+
+	return (
+		<Screen
+			title={t("subtitles.missingTitle")}
+			tint={SERVICE_STYLES.bazarr.color}
+			onRefresh={refetch}
+		>
+			<ScreenList<SubtitleItem | null>
+				data={isLoading ? SKELETON_ROWS : page?.items}
+				keyExtractor={(item, index) => (item ? getTargetKey(item.target) : `${index}`)}
+				renderItem={({ item }) =>
+					item ? (
+						<SubtitleRow
+							item={item}
+							title={item.title}
+							caption={formatEpisode(item)}
+							leading={<Poster {...getArtwork(item)} title={item.title} width={POSTER_WIDTH} />}
+						/>
+					) : (
+						<SubtitleRowSkeleton
+							leading={<Poster location={null} title={undefined} width={POSTER_WIDTH} />}
+						/>
+					)
+				}
+				onEndReached={page?.hasMore ? nextPage.load : undefined}
+				ListHeaderComponent={
+					<View style={styles.header}>
+						<View style={styles.controls}>
+							<View style={styles.segments}>
+								<SegmentedControl<SubtitleKind>
+									segments={KINDS.map((value) => ({ value, label: t(`subtitles.kind.${value}`) }))}
+									selectedValue={kind}
+									onChange={setKind}
+								/>
+							</View>
+							<SearchAllButton instanceId={instance.id} kind={kind} />
+						</View>
+						<LoadNotices states={states} />
+					</View>
+				}
+				ListEmptyComponent={
+					page && (
+						<EmptyState
+							icon={SuccessIcon}
+							iconColor="success"
+							title={t("subtitles.empty.title")}
+							message={t(`subtitles.empty.${kind}`)}
+						>
+							<Button label={t("common.refresh")} onPress={refetch} />
+						</EmptyState>
+					)
+				}
+				ListFooterComponent={page?.hasMore ? <LoadMoreButton {...nextPage} /> : null}
+			/>
+		</Screen>
+	);
+}
 
 export function MissingSubtitlesPage() {
-	return <Screen title="Missing-subtitles">{null}</Screen>;
+	const { instanceId } = useLocalSearchParams<{ instanceId: string }>();
+	const instance = useEnabledInstances("subtitles").find(({ id }) => id === instanceId);
+	return instance ? <MissingSubtitlesScreen instance={instance} /> : <NotFoundScreen />;
 }
+
+const styles = StyleSheet.create({
+	header: { gap: 12, paddingBottom: 4 },
+	controls: { flexDirection: "row", gap: 8 },
+	segments: { flex: 1 },
+});

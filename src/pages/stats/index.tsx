@@ -1,5 +1,112 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useCardColumnCount } from "~/components/card-grid";
+import { ConnectPrompt } from "~/components/connect-prompt";
+import { InstanceChips } from "~/components/instance-chips";
+import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { SERVICE_STYLES } from "~/components/service-icon";
+import {
+	getPlayHistoryQuery,
+	getStreamActivityQuery,
+	type PlayHistory,
+	STREAM_POLL_INTERVAL_MS,
+} from "~/queries/stats";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useEnabledInstances } from "~/state/instances";
+import { RecentPlaysSection, TopTitlesSection, TopUsersSection } from "./history-sections";
+import { PlaysSection } from "./plays-section";
+import { StreamsSection } from "./streams-section";
 
-export function StatsPage() {
-	return <Screen title="Stats">{null}</Screen>;
+const TITLE_CATEGORIES = ["series", "films", "artists"] as const;
+
+function HistorySections({
+	instanceId,
+	history: { days, rankings, recentPlays },
+}: {
+	instanceId: string;
+	history: PlayHistory;
+}) {
+	const isSideBySide = useCardColumnCount() > 1;
+	return (
+		<>
+			<View style={styles.pair(isSideBySide)}>
+				<View style={styles.half(isSideBySide)}>
+					<PlaysSection days={days} />
+				</View>
+				{rankings.users.length > 0 && (
+					<View style={styles.half(isSideBySide)}>
+						<TopUsersSection entries={rankings.users} />
+					</View>
+				)}
+			</View>
+			{TITLE_CATEGORIES.map((category) => (
+				<TopTitlesSection
+					key={category}
+					instanceId={instanceId}
+					category={category}
+					entries={rankings[category]}
+				/>
+			))}
+			<RecentPlaysSection plays={recentPlays} />
+		</>
+	);
 }
+
+/** Streams are merged. Rankings of several servers cannot be, so the history is that of one instance. */
+export function StatsPage() {
+	const { t } = useTranslation();
+	const instances = useEnabledInstances("stats");
+	const [selectedId, setSelectedId] = useState<string>();
+	const selected = instances.find(({ id }) => id === selectedId) ?? instances[0];
+	const activity = useInstanceQueries(instances, getStreamActivityQuery, {
+		refetchInterval: STREAM_POLL_INTERVAL_MS,
+	});
+	const histories = useInstanceQueries(selected ? [selected] : [], getPlayHistoryQuery);
+	const [history] = histories.data;
+	const [historyState] = histories.states;
+	const states = activity.states.map((state) =>
+		!state.failure && historyState?.failure && state.instance.id === selected?.id
+			? historyState
+			: state,
+	);
+	const [firstStream] = activity.data.flatMap((entry) => entry?.streams ?? []);
+
+	if (!selected) {
+		return (
+			<Screen title={t("navigation.stats")}>
+				<ConnectPrompt type="tautulli" />
+			</Screen>
+		);
+	}
+	return (
+		<Screen
+			title={t("navigation.stats")}
+			tint={SERVICE_STYLES.tautulli.color}
+			artwork={firstStream && { instanceId: firstStream.instanceId, location: firstStream.poster }}
+			onRefresh={() => Promise.all([activity.refetch(), histories.refetch()])}
+		>
+			<ScreenScroll gap={12}>
+				<LoadNotices states={states} />
+				<StreamsSection {...activity} />
+				<InstanceChips instances={instances} selectedId={selected.id} onSelect={setSelectedId} />
+				{histories.isLoading && <PlaysSection days={undefined} />}
+				{history && (
+					<HistorySections key={selected.id} instanceId={selected.id} history={history} />
+				)}
+			</ScreenScroll>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	pair: (isSideBySide: boolean) => ({
+		flexDirection: isSideBySide ? "row" : "column",
+		columnGap: 8,
+		rowGap: 12,
+	}),
+	half: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),
+});

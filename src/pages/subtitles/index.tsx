@@ -1,5 +1,135 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { ConnectPrompt } from "~/components/connect-prompt";
+import { LoadNotices } from "~/components/load-notices";
+import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { SubtitleRowSkeleton } from "~/components/subtitles/subtitle-row";
+import { t as translate } from "~/i18n";
+import type { Instance } from "~/models/instance";
+import type { TitleSubtitles } from "~/models/subtitle";
+import type { TitleDetail } from "~/models/title";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { SubtitleIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
+import { getTitleSubtitlesQuery, useSubtitleMatch } from "~/queries/subtitles";
+import { getTitleDetailQuery } from "~/queries/title-detail";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useEnabledInstances } from "~/state/instances";
+import { FilmSubtitles } from "./film-subtitles";
+import { SeriesSubtitles } from "./series-subtitles";
+import { TitleHeader } from "./title-header";
+
+function getStatus(title: TitleDetail, { hasProfile, items }: TitleSubtitles) {
+	if (!hasProfile) return undefined;
+	const incompleteItems = items.filter((item) => item.missing.length > 0);
+	const [firstItem] = incompleteItems;
+	if (!firstItem) return { label: translate("subtitles.complete"), isComplete: true };
+	const label =
+		title.kind === "movie"
+			? translate("subtitles.incompleteLanguages", { count: firstItem.missing.length })
+			: translate("subtitles.incompleteEpisodes", { count: incompleteItems.length });
+	return { label, isComplete: false };
+}
+
+type BodyProps = { manager: Instance; bazarr: Instance; title: TitleDetail };
+
+function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
+	const { t } = useTranslation();
+	const {
+		data: [subtitles],
+		states,
+		isLoading,
+		refetch,
+	} = useInstanceQueries([bazarr], (runtime, id) => getTitleSubtitlesQuery(runtime, id, title));
+	const [firstItem] = subtitles?.items ?? [];
+	const header = (
+		<TitleHeader
+			title={title}
+			instanceName={bazarr.name}
+			status={subtitles && firstItem ? getStatus(title, subtitles) : undefined}
+		>
+			<LoadNotices states={states} />
+			{subtitles?.hasProfile === false && (
+				<Notice
+					tone="warning"
+					title={t("subtitles.noProfile.title")}
+					message={t("subtitles.noProfile.message")}
+				/>
+			)}
+		</TitleHeader>
+	);
+
+	return (
+		<Screen
+			title={t("subtitles.title")}
+			artwork={{ instanceId: manager.id, location: title.poster }}
+			onRefresh={refetch}
+		>
+			{subtitles && firstItem?.episode ? (
+				<SeriesSubtitles {...subtitles} header={header} />
+			) : (
+				<ScreenScroll isNarrow>
+					{header}
+					{isLoading && <SubtitleRowSkeleton />}
+					{firstItem && <FilmSubtitles item={firstItem} />}
+					{subtitles !== undefined && !firstItem && (
+						<EmptyState
+							icon={SubtitleIcon}
+							title={t("subtitles.notListed.title")}
+							message={t("subtitles.notListed.message", { name: manager.name })}
+						>
+							<Button label={t("common.refresh")} onPress={refetch} />
+						</EmptyState>
+					)}
+				</ScreenScroll>
+			)}
+		</Screen>
+	);
+}
+
+/** Finds the title and the Bazarr that serves its manager. Ids of any other manager mean other titles. */
+function SubtitlesLoader({ manager, titleId }: { manager: Instance; titleId: number }) {
+	const { t } = useTranslation();
+	const match = useSubtitleMatch(manager.id);
+	const detail = useInstanceQueries([manager], (runtime, instanceId) =>
+		getTitleDetailQuery(runtime, { instanceId, remoteId: titleId }),
+	);
+	const [title] = detail.data;
+	if (match.instance && title)
+		return <SubtitlesBody manager={manager} bazarr={match.instance} title={title} />;
+
+	const states = [...detail.states, ...match.states];
+	const isUnserved = !match.instance && match.data.every(Boolean);
+	return (
+		<Screen title={t("subtitles.title")}>
+			{isUnserved ? (
+				<ConnectPrompt
+					type="bazarr"
+					{...(match.data.length > 0 && {
+						title: t("subtitles.notServed.title", { name: manager.name }),
+						message: t("subtitles.notServed.message", { name: manager.name }),
+					})}
+				/>
+			) : (
+				<ScreenScroll isNarrow>
+					{(title || detail.isLoading) && <TitleHeader title={title} />}
+					<LoadNotices states={states} />
+					{!states.some(({ failure }) => failure) && <SubtitleRowSkeleton />}
+				</ScreenScroll>
+			)}
+		</Screen>
+	);
+}
 
 export function SubtitlesPage() {
-	return <Screen title="Subtitles">{null}</Screen>;
+	const { instanceId, titleId = "" } = useLocalSearchParams<{
+		instanceId: string;
+		titleId: string;
+	}>();
+	const manager = useEnabledInstances("library").find(({ id }) => id === instanceId);
+	if (!manager || !/^\d{1,10}$/.test(titleId)) return <NotFoundScreen />;
+	return <SubtitlesLoader manager={manager} titleId={Number(titleId)} />;
 }

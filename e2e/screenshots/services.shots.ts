@@ -1,0 +1,140 @@
+import type { Page } from "@playwright/test";
+import { getCuratedTitle } from "../../dev/fake-servers/catalog/catalog";
+import type { FakeTautulli } from "../../dev/fake-servers/tautulli/server";
+import { captureScreen } from "../support/capture";
+import { expect, test } from "../support/fixtures";
+
+const LONG_FILM = "A Brief and Largely Accurate Account of the Great Marmalade Robbery of 1926";
+const SERVER_ERROR = { type: "status", status: 500 } as const;
+
+async function captureAt(page: Page, heading: string, name: string): Promise<void> {
+	await page
+		.getByRole("heading", { name: heading })
+		.evaluate((element) => element.scrollIntoView());
+	await captureScreen(page, name);
+}
+
+test("discover", async ({ app, page }) => {
+	await app.connect("sonarr", "radarr", "seerr");
+	await app.navigate("/discover");
+	await expect(app.getText("In library").first()).toBeVisible();
+	await captureScreen(page, "discover");
+	await captureAt(page, "Popular series", "discover-footer");
+
+	await app.navigate("/discover/list/popular-films");
+	await captureScreen(page, "discover-grid");
+
+	await app.navigate(`/discover/movie/${getCuratedTitle("film", LONG_FILM).tmdbId}`);
+	await expect(app.getButton("Open in library")).toBeVisible();
+	await captureScreen(page, "discover-detail-in-library");
+
+	await app.navigate(`/discover/series/${getCuratedTitle("series", "The Salt Road").tmdbId}`);
+	await expect(app.getButton("Add to library")).toBeVisible();
+	await captureScreen(page, "discover-detail");
+	await app.getButton("Request").click();
+	await captureScreen(page, "discover-request-sheet");
+});
+
+test("discover states", async ({ app, page, stack }) => {
+	await app.connect("qbittorrent");
+	await app.navigate("/discover");
+	await captureScreen(page, "discover-connect");
+
+	stack.setFault("tmdb", { type: "hang" });
+	await app.connect("radarr");
+	await captureScreen(page, "discover-loading");
+
+	stack.setFault("tmdb", { type: "status", status: 401 });
+	await app.launch("/discover");
+	await expect(app.getText("Discovery unavailable")).toBeVisible();
+	await captureScreen(page, "discover-unavailable");
+	await app.getButton("Enter TMDB token").click();
+	await captureScreen(page, "discover-token-sheet");
+});
+
+test("requests", async ({ app, page }) => {
+	await app.connect("seerr");
+	await app.navigate("/requests");
+	await expect(app.getText("Marigold")).toBeVisible();
+	await captureScreen(page, "requests");
+	await page.getByRole("tab", { name: "Approved" }).click();
+	await captureScreen(page, "requests-approved");
+	await page.getByRole("tab", { name: "Failed" }).click();
+	await app.getButton("Retry Timberline").click();
+	await expect(app.getText("No failed requests")).toBeVisible();
+	await captureScreen(page, "requests-empty");
+	await page.getByRole("tab", { name: "Pending" }).click();
+	await page.context().setOffline(true);
+	await captureScreen(page, "requests-offline");
+});
+
+test("stats", async ({ app, page, stack }) => {
+	await app.connect("tautulli");
+	await app.navigate("/stats");
+	await expect(page.locator("canvas")).toBeVisible();
+	await captureScreen(page, "stats");
+	await page.getByTestId("play-chart-plot").click();
+	await captureAt(page, "Last 30 days", "stats-chart");
+	await captureAt(page, "Top films", "stats-history");
+
+	stack.getService<FakeTautulli>("tautulli").settings.isPlexReachable = false;
+	await app.launch("/stats");
+	await expect(app.getText("Tautulli can't reach Plex")).toBeVisible();
+	await captureScreen(page, "stats-plex-unreachable");
+	await app.getButton("View as list").click();
+	await captureScreen(page, "stats-list-sheet");
+});
+
+test("indexers", async ({ app, page, stack }) => {
+	await app.connect("prowlarr");
+	await app.navigate("/indexers");
+	await expect(app.getText("Driftwood")).toBeVisible();
+	await captureScreen(page, "indexers");
+	await app.getButton("Test all").click();
+	await expect(app.getText("4 passed, 1 failed")).toBeVisible();
+	await captureScreen(page, "indexers-tested");
+
+	stack.setFault("prowlarr", { type: "hang", match: "Driftwood" });
+	await app.getButton("Test all").click();
+	await captureScreen(page, "indexers-testing");
+});
+
+test("subtitles", async ({ app, page }) => {
+	const ids = await app.connect("sonarr", "radarr", "radarr4k", "bazarr");
+	await app.navigate(
+		`/subtitles/${ids.radarr}/${getCuratedTitle("film", "The Last Orchard").libraryId}`,
+	);
+	await expect(app.getButton("Search missing")).toBeVisible();
+	await captureScreen(page, "subtitles-film");
+	await app.getButton("Manual search").click();
+	await captureScreen(page, "subtitles-manual-search");
+	await page.keyboard.press("Escape");
+
+	await app.navigate(`/subtitles/${ids.sonarr}/1`);
+	await captureScreen(page, "subtitles-series");
+	await app.navigate(`/subtitles/${ids.radarr4k}/2`);
+	await captureScreen(page, "subtitles-not-served");
+	await app.navigate(`/missing-subtitles/${ids.bazarr}`);
+	await captureScreen(page, "subtitles-missing");
+});
+
+for (const [screen, fake] of [
+	["requests", "seerr"],
+	["stats", "tautulli"],
+	["indexers", "prowlarr"],
+] as const) {
+	test(`${screen} states`, async ({ app, page, stack }) => {
+		await app.connect("qbittorrent");
+		await app.navigate(`/${screen}`);
+		await captureScreen(page, `${screen}-connect`);
+
+		stack.setFault(fake, { type: "hang" });
+		await app.connect(fake);
+		await captureScreen(page, `${screen}-loading`);
+
+		stack.setFault(fake, SERVER_ERROR);
+		await app.launch(`/${screen}`);
+		await expect(page.getByRole("alert")).toBeVisible();
+		await captureScreen(page, `${screen}-failed`);
+	});
+}

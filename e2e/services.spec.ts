@@ -1,0 +1,182 @@
+import type { FakeBazarr } from "../dev/fake-servers/bazarr/server";
+import { getCuratedTitle } from "../dev/fake-servers/catalog/catalog";
+import type { FakeSeerr } from "../dev/fake-servers/seerr/server";
+import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
+import type { FakeTautulli } from "../dev/fake-servers/tautulli/server";
+import { expect, test } from "./support/fixtures";
+
+const GLASSHOUSE = getCuratedTitle("series", "Glasshouse");
+const INCOMPLETE_FILM = getCuratedTitle("film", "The Last Orchard");
+
+test.describe("Discover", () => {
+	test("adds a series to Sonarr and then marks it as in the library", async ({
+		app,
+		page,
+		stack,
+	}) => {
+		await app.connect("sonarr");
+		await app.navigate("/discover");
+		await page
+			.getByRole("link", { name: /^Glasshouse/ })
+			.first()
+			.click();
+		await app.getButton("Add to library").click();
+		await app.getButton("Add to Sonarr").click();
+
+		await expect(app.getButton("Open in library")).toBeVisible();
+		expect(
+			stack.getService<FakeSonarr>("sonarr").library.getByName("Glasshouse").addRequest,
+		).toMatchObject({ tvdbId: GLASSHOUSE.tvdbId });
+		await app.getButton("Back").click();
+		await expect(page.getByRole("link", { name: /^Glasshouse.*In library/ }).first()).toBeVisible();
+	});
+
+	test("requests the selected seasons", async ({ app, page, stack }) => {
+		await app.connect("seerr");
+		await app.navigate(`/discover/series/${GLASSHOUSE.tmdbId}`);
+		await app.getButton("Request").click();
+		await page.getByRole("checkbox", { name: "Season 2" }).click();
+		await app.getButton("Request 2 seasons").click();
+
+		await expect(app.getText("Seerr: On its way")).toBeVisible();
+		expect(stack.getService<FakeSeerr>("seerr").requests[0]).toMatchObject({
+			title: { title: "Glasshouse" },
+			seasonNumbers: [1, 3],
+		});
+	});
+
+	test("says that it is unavailable when TMDB fails, and recovers on Retry", async ({
+		app,
+		stack,
+	}) => {
+		stack.setFault("tmdb", { type: "status", status: 503 });
+		await app.connect("radarr");
+		await app.navigate("/discover");
+		await expect(app.getText("Discovery unavailable")).toBeVisible();
+
+		stack.setFault("tmdb", null);
+		await app.getButton("Retry").click();
+		await expect(app.getText("No. 1 this week")).toBeVisible();
+	});
+});
+
+test.describe("Requests", () => {
+	test("moves an approved request to Approved", async ({ app, page }) => {
+		await app.connect("seerr");
+		await app.navigate("/requests");
+		await app.getButton("Approve Wolf Hour").click();
+		const card = page.getByRole("group", { name: "Wolf Hour" });
+		await expect(card).toBeHidden();
+
+		await page.getByRole("tab", { name: "Approved" }).click();
+		await expect(card).toContainText("On its way");
+	});
+
+	test("keeps a request pending and names the setting when CSRF protection refuses", async ({
+		app,
+		stack,
+	}) => {
+		stack.getService<FakeSeerr>("seerr").settings.csrfProtection = true;
+		await app.connect("seerr");
+		await app.navigate("/requests");
+		await app.getButton("Approve Marigold").click();
+
+		await expect(app.getText("Enable CSRF Protection")).toBeVisible();
+		await expect(app.getButton("Approve Marigold")).toBeEnabled();
+	});
+});
+
+test.describe("Stats", () => {
+	test("shows the plays of the tapped day", async ({ app, page, stack }) => {
+		const { plays } = stack.getService<FakeTautulli>("tautulli");
+		plays.splice(5);
+		for (const [index, play] of plays.entries())
+			play.startedAt = Date.now() - (index < 2 ? 29 : 3) * 86_400_000;
+		await app.connect("tautulli");
+		await app.navigate("/stats");
+		await expect(page.locator("canvas")).toBeVisible();
+		await expect(page.getByRole("status").filter({ hasText: "5 plays" })).toBeVisible();
+
+		await page.getByTestId("play-chart-plot").click({ position: { x: 4, y: 100 } });
+		await expect(page.getByRole("status").filter({ hasText: "2 plays" })).toBeVisible();
+	});
+
+	test("replaces the streams with a notice when Tautulli loses Plex", async ({
+		app,
+		page,
+		stack,
+	}) => {
+		await app.connect("tautulli");
+		await app.navigate("/stats");
+		const stream = page.getByRole("group", { name: "Northbound" });
+		await expect(stream).toContainText("Transcode");
+
+		stack.getService<FakeTautulli>("tautulli").settings.isPlexReachable = false;
+		await expect(app.getText("Tautulli can't reach Plex")).toBeVisible({ timeout: 10_000 });
+		await expect(stream).toBeHidden();
+	});
+});
+
+test.describe("Indexers", () => {
+	test("tests all indexers and gives each its result", async ({ app, page }) => {
+		await app.connect("prowlarr");
+		await app.navigate("/indexers");
+		await app.getButton("Test all").click();
+
+		await expect(app.getText("4 passed, 1 failed")).toBeVisible();
+		await expect(page.getByRole("group", { name: "Open Reel" })).toContainText("Test passed");
+		await expect(page.getByRole("group", { name: "Driftwood" })).toContainText(
+			"the request timed out",
+		);
+	});
+
+	test("reverts a switch that Prowlarr refuses", async ({ app, page, stack }) => {
+		stack.setFault("prowlarr", {
+			type: "status",
+			status: 500,
+			body: '{"message":"Database is locked"}',
+			match: "PUT",
+		});
+		await app.connect("prowlarr");
+		await app.navigate("/indexers");
+		const toggle = page.getByRole("switch", { name: "Open Reel enabled" });
+		await toggle.click();
+
+		await expect(app.getText("Database is locked")).toBeVisible();
+		await expect(toggle).toBeChecked();
+	});
+});
+
+test.describe("Subtitles", () => {
+	test("completes a film with the automatic and the manual search", async ({ app, stack }) => {
+		const { radarr } = await app.connect("radarr", "bazarr");
+		await app.navigate(`/subtitles/${radarr}/${INCOMPLETE_FILM.libraryId}`);
+		await app.getButton("Search missing").click();
+		await expect(app.getText("1 language missing")).toBeVisible();
+
+		await app.getButton("Manual search").click();
+		await app.getButton("Download German from captionhub to the server").click();
+		await expect(app.getText("Nothing is missing")).toBeVisible();
+		expect(stack.getService<FakeBazarr>("bazarr").films[0]?.presentCodes).toEqual([
+			"en",
+			"fr",
+			"es",
+			"de",
+		]);
+	});
+
+	test("gives the reason when a manual search fails", async ({ app, stack }) => {
+		stack.setFault("bazarr", {
+			type: "status",
+			status: 500,
+			body: '"The video file is unreadable"',
+			headers: { "Content-Type": "application/json" },
+			match: "/providers/",
+		});
+		const { bazarr } = await app.connect("bazarr");
+		await app.navigate(`/missing-subtitles/${bazarr}`);
+		await app.getButton(/Night Signal S01E01/).click();
+		await app.getButton("Manual search").click();
+		await expect(app.sheet).toContainText("The video file is unreadable");
+	});
+});

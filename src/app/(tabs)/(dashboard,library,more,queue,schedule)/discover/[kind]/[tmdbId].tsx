@@ -1,0 +1,1 @@
+export { DiscoveryDetailPage as default } from "~/pages/discover/detail";

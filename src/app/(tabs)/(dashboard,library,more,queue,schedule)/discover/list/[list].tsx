@@ -1,0 +1,1 @@
+export { DiscoveryListPage as default } from "~/pages/discover/list";

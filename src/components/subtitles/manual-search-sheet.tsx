@@ -1,0 +1,142 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { toFailure } from "~/api/http/service-error";
+import { describeFailure } from "~/i18n/describe-failure";
+import { formatPercent, joinFacts } from "~/i18n/format";
+import type { SubtitleCandidate, SubtitleItem } from "~/models/subtitle";
+import { Badge } from "~/primitives/badge";
+import { Button } from "~/primitives/button";
+import { IconButton } from "~/primitives/icon-button";
+import { DownloadIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
+import { RowGroup } from "~/primitives/row-group";
+import { Sheet } from "~/primitives/sheet/sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Spinner } from "~/primitives/spinner";
+import { Text } from "~/primitives/text";
+import { showToast } from "~/primitives/toast";
+import { useRuntime } from "~/queries/runtime";
+import { changeSubtitles, getSubtitleCandidatesQuery } from "~/queries/subtitles";
+import { formatEpisode, formatLanguage } from "./format";
+
+const GOOD_SCORE_PERCENT = 90;
+
+/** A result names its language only by code. */
+function formatCandidateLanguage(item: SubtitleItem, candidate: SubtitleCandidate): string {
+	const language = [...item.missing, ...item.present].find(
+		({ code }) => code === candidate.languageCode,
+	);
+	return formatLanguage({
+		...candidate,
+		name: language?.name ?? candidate.languageCode.toUpperCase(),
+	});
+}
+
+function CandidateList({
+	item,
+	candidates,
+}: {
+	item: SubtitleItem;
+	candidates: SubtitleCandidate[];
+}) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { closeSheet } = useSheet();
+	const download = useMutation({
+		mutationFn: (candidate: SubtitleCandidate) =>
+			changeSubtitles(runtime, item.instanceId, (client) =>
+				client.downloadCandidate(item.target, candidate),
+			),
+		onSuccess: (_result, candidate) =>
+			showToast({
+				title: t("subtitles.manual.saved", { language: formatCandidateLanguage(item, candidate) }),
+			}),
+	});
+
+	if (candidates.length === 0) return <Notice tone="neutral" title={t("subtitles.manual.empty")} />;
+	return (
+		<RowGroup footnote={t("subtitles.manual.note")}>
+			{candidates.map((candidate) => {
+				const { key, provider, releaseName, scorePercent } = candidate;
+				const language = formatCandidateLanguage(item, candidate);
+				const isDownloading = download.isPending && download.variables.key === key;
+				return (
+					<View key={key} style={styles.row}>
+						<View style={styles.text}>
+							<View style={styles.heading}>
+								<Text variant="rowTitle">{language}</Text>
+								<Badge
+									label={t("subtitles.manual.score", { percent: formatPercent(scorePercent) })}
+									tone={scorePercent >= GOOD_SCORE_PERCENT ? "success" : "warning"}
+								/>
+							</View>
+							<Text variant="caption" color="secondary" numberOfLines={2}>
+								{joinFacts(provider, releaseName)}
+							</Text>
+						</View>
+						<IconButton
+							icon={DownloadIcon}
+							shape="circle"
+							label={t("subtitles.manual.download", { language, provider })}
+							isBusy={isDownloading}
+							disabled={download.isPending && !isDownloading}
+							onPress={() => download.mutate(candidate, { onSuccess: closeSheet })}
+						/>
+					</View>
+				);
+			})}
+		</RowGroup>
+	);
+}
+
+/** Closing the sheet cancels a running search. */
+export function ManualSearchSheet({ item }: { item: SubtitleItem }) {
+	const { t } = useTranslation();
+	const { closeSheet } = useSheet();
+	const {
+		data: candidates,
+		error,
+		isFetching,
+		refetch,
+	} = useQuery({
+		...getSubtitleCandidatesQuery(useRuntime(), item),
+		refetchOnWindowFocus: false,
+	});
+	return (
+		<Sheet title={t("subtitles.manual.open")} subtitle={joinFacts(item.title, formatEpisode(item))}>
+			{isFetching ? (
+				<>
+					<View style={styles.progress}>
+						<Spinner />
+						<Text color="secondary" align="center">
+							{t("subtitles.manual.searching")}
+						</Text>
+					</View>
+					<Button label={t("common.cancel")} variant="secondary" onPress={closeSheet} />
+				</>
+			) : (
+				<>
+					{error ? (
+						<Notice tone="error" {...describeFailure(toFailure(error))} />
+					) : (
+						candidates && <CandidateList item={item} candidates={candidates} />
+					)}
+					<Button
+						label={t("subtitles.manual.again")}
+						variant="secondary"
+						onPress={() => refetch()}
+					/>
+				</>
+			)}
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },
+	text: { flex: 1, gap: 3 },
+	heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+	progress: { alignItems: "center", gap: 12, paddingVertical: 32 },
+});

@@ -1,0 +1,113 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import type { SubtitleItem } from "~/models/subtitle";
+import { Icon } from "~/primitives/icon";
+import { ReleasesIcon, SearchIcon, SuccessIcon } from "~/primitives/icons";
+import { Pressable } from "~/primitives/pressable";
+import { MenuSheet } from "~/primitives/sheet/menu-sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Spinner } from "~/primitives/spinner";
+import { Text } from "~/primitives/text";
+import { formatEpisode, formatLanguages } from "./format";
+import { ManualSearchSheet } from "./manual-search-sheet";
+import { useSubtitleSearch } from "./use-subtitle-search";
+
+type SubtitleRowProps = {
+	item: SubtitleItem;
+	/** A poster or an episode number. */
+	leading: ReactNode;
+	title: string;
+	caption: string | null;
+};
+
+/** A film or an episode. Pressing it offers the automatic and the manual search. */
+export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const disabledReason = useWriteBlock(item.instanceId);
+	const { isSearching, search } = useSubtitleSearch(item);
+	const isIncomplete = item.missing.length > 0;
+
+	const menu = (
+		<MenuSheet
+			title={item.title}
+			subtitle={formatEpisode(item)}
+			actions={[
+				isIncomplete &&
+					!isSearching && {
+						label: t("subtitles.search.automatic"),
+						description: t("subtitles.search.automaticDescription"),
+						icon: SearchIcon,
+						disabledReason,
+						onPress: () => search(item.missing),
+					},
+				{
+					label: t("subtitles.manual.open"),
+					description: t("subtitles.manual.description"),
+					icon: ReleasesIcon,
+					disabledReason,
+					onPress: () => openSheet(<ManualSearchSheet item={item} />),
+				},
+			]}
+		/>
+	);
+	const isComplete = !isIncomplete && item.present.length > 0;
+	return (
+		<Pressable onPress={() => openSheet(menu)} style={styles.row}>
+			{leading}
+			<View style={styles.text}>
+				<Text variant="rowTitle" numberOfLines={1}>
+					{title}
+				</Text>
+				{caption && (
+					<Text variant="caption" color="secondary" numberOfLines={2}>
+						{caption}
+					</Text>
+				)}
+				{isIncomplete && (
+					<Text variant="caption" color="warning">
+						{t("subtitles.missingLanguages", { languages: formatLanguages(item.missing) })}
+					</Text>
+				)}
+			</View>
+			{isSearching ? (
+				<Spinner />
+			) : (
+				<Icon
+					glyph={isComplete ? SuccessIcon : SearchIcon}
+					color={isComplete ? "success" : "secondary"}
+					isBold={isComplete}
+				/>
+			)}
+		</Pressable>
+	);
+}
+
+export function SubtitleRowSkeleton({ leading }: { leading?: ReactNode }) {
+	return (
+		<View style={styles.row}>
+			{leading}
+			<View style={styles.text}>
+				<SkeletonLine variant="rowTitle" width="50%" />
+				<SkeletonLine variant="caption" width="70%" />
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+		minHeight: 58,
+		paddingVertical: 10,
+		borderBottomWidth: StyleSheet.hairlineWidth,
+		borderBottomColor: theme.colors.divider,
+	},
+	text: { flex: 1, gap: 1 },
+}));

@@ -1,0 +1,51 @@
+import { useIsMutating, useMutation } from "@tanstack/react-query";
+import { t } from "~/i18n";
+import { joinFacts } from "~/i18n/format";
+import { getTargetKey, type SubtitleItem, type SubtitleLanguage } from "~/models/subtitle";
+import { showToast } from "~/primitives/toast";
+import { useRuntime } from "~/queries/runtime";
+import { changeSubtitles } from "~/queries/subtitles";
+import { formatEpisode, formatLanguages } from "./format";
+
+type SubtitleSearch = { isSearching: boolean; search(languages: SubtitleLanguage[]): void };
+
+function showOutcome(
+	item: SubtitleItem,
+	searched: SubtitleLanguage[],
+	missing: SubtitleLanguage[],
+): void {
+	const found = searched.filter((language) => !missing.includes(language));
+	const subject = joinFacts(item.title, formatEpisode(item));
+	const notFoundText =
+		missing.length > 0
+			? t("subtitles.search.notFound", { languages: formatLanguages(missing) })
+			: null;
+	if (found.length > 0) {
+		showToast({
+			title: t("subtitles.search.found", { languages: formatLanguages(found) }),
+			message: notFoundText ?? subject,
+		});
+	} else if (notFoundText) {
+		showToast({
+			tone: "warning",
+			title: notFoundText,
+			message: t("subtitles.search.tryManual", { title: subject }),
+		});
+	}
+}
+
+/** The automatic search of one film or episode. Its state outlives the row that started it. */
+export function useSubtitleSearch(item: SubtitleItem): SubtitleSearch {
+	const runtime = useRuntime();
+	const mutationKey = [item.instanceId, "subtitleSearch", getTargetKey(item.target)];
+	const { mutate } = useMutation({
+		mutationKey,
+		mutationFn: async (languages: SubtitleLanguage[]) => {
+			const missing = await changeSubtitles(runtime, item.instanceId, (client) =>
+				client.searchLanguages(item.target, languages),
+			);
+			showOutcome(item, languages, missing);
+		},
+	});
+	return { isSearching: useIsMutating({ mutationKey }) > 0, search: mutate };
+}

@@ -1,0 +1,126 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Avatar } from "~/components/avatar";
+import { useCardColumnCount } from "~/components/card-grid";
+import { NotFoundScreen } from "~/components/not-found-screen";
+import { PosterRow } from "~/components/poster-row";
+import { Screen } from "~/components/screen/screen";
+import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { TmdbAttribution } from "~/components/tmdb-attribution";
+import { joinFacts } from "~/i18n/format";
+import type { CastMember, DiscoveryDetail, TmdbReference } from "~/models/discovery";
+import { Section } from "~/primitives/section";
+import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { useDiscoveryDetail, useTmdbImageUrl } from "~/queries/discovery";
+import { DiscoveryGate } from "../discovery-gate";
+import { TitleRow } from "../title-tile";
+import { Unavailable } from "../unavailable";
+import { useLibraryKeys } from "../use-library";
+import { TitleActions } from "./title-actions";
+import { TitleHero } from "./title-hero";
+
+function CastTile({ name, role, portraitPath }: CastMember) {
+	return (
+		<View accessible tabIndex={0} style={styles.castTile}>
+			<Avatar name={name} size={64} imageUrl={useTmdbImageUrl("w185", portraitPath)} />
+			<View>
+				<Text variant="caption" align="center" numberOfLines={2}>
+					{name}
+				</Text>
+				<Text variant="caption" color="secondary" align="center" numberOfLines={1}>
+					{role}
+				</Text>
+			</View>
+		</View>
+	);
+}
+
+function TitleSummary({ title }: { title: DiscoveryDetail | undefined }) {
+	if (!title) {
+		return (
+			<View style={styles.summary}>
+				<Skeleton height={50} />
+				<SkeletonLine width="100%" />
+				<SkeletonLine width="70%" />
+			</View>
+		);
+	}
+	return (
+		<View style={styles.summary}>
+			<TitleActions title={title} />
+			{title.tagline && <Text variant="rowTitle">{title.tagline}</Text>}
+			{title.overview !== "" && <Text variant="lead">{title.overview}</Text>}
+			<Text color="secondary">{joinFacts(title.genres.join(", "), title.credit)}</Text>
+		</View>
+	);
+}
+
+function DetailScreen({ reference }: { reference: TmdbReference }) {
+	const { t } = useTranslation();
+	const isSideBySide = useCardColumnCount() > 1;
+	const libraryKeys = useLibraryKeys();
+	const { data: title, error } = useDiscoveryDetail(reference);
+	const tintUrl = useTmdbImageUrl("w185", title?.posterPath);
+	return (
+		<Screen
+			title={title?.title ?? t("navigation.discover")}
+			isTitleHidden
+			artwork={{ location: tintUrl }}
+		>
+			<ScreenScroll>
+				{error && !title ? (
+					<Unavailable error={error} />
+				) : (
+					<View style={styles.top(isSideBySide)}>
+						<View style={styles.half(isSideBySide)}>
+							<TitleHero title={title} />
+						</View>
+						<View style={styles.half(isSideBySide)}>
+							<TitleSummary title={title} />
+						</View>
+					</View>
+				)}
+				{title && title.cast.length > 0 && (
+					<Section title={t("discover.cast")}>
+						<PosterRow>
+							{title.cast.map((member) => (
+								<CastTile key={`${member.name}/${member.role}`} {...member} />
+							))}
+						</PosterRow>
+					</Section>
+				)}
+				{title && title.recommendations.length > 0 && (
+					<Section title={t("discover.recommendations")}>
+						<TitleRow titles={title.recommendations} libraryKeys={libraryKeys} />
+					</Section>
+				)}
+				{(title || error) && <TmdbAttribution />}
+			</ScreenScroll>
+		</Screen>
+	);
+}
+
+export function DiscoveryDetailPage() {
+	const { kind, tmdbId = "" } = useLocalSearchParams<{ kind: string; tmdbId: string }>();
+	if ((kind !== "movie" && kind !== "series") || !/^\d{1,10}$/.test(tmdbId))
+		return <NotFoundScreen />;
+	return (
+		<DiscoveryGate>
+			<DetailScreen reference={{ kind, tmdbId: Number(tmdbId) }} />
+		</DiscoveryGate>
+	);
+}
+
+const styles = StyleSheet.create({
+	top: (isSideBySide: boolean) => ({
+		flexDirection: isSideBySide ? "row" : "column",
+		columnGap: 24,
+		rowGap: 16,
+	}),
+	half: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),
+	summary: { gap: 6 },
+	castTile: { width: 84, alignItems: "center", gap: 6 },
+});

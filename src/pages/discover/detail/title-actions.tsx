@@ -1,0 +1,161 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import { AddTitleSheet } from "~/components/add-title";
+import { useWriteBlockGetter } from "~/hooks/use-write-block";
+import { type DiscoveryDetail, findLibraryEntries, getExternalId } from "~/models/discovery";
+import type { Instance } from "~/models/instance";
+import { isRequestable } from "~/models/media-request";
+import { Badge } from "~/primitives/badge";
+import { Button } from "~/primitives/button";
+import { AddIcon, LibraryIcon, RequestIcon } from "~/primitives/icons";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Text } from "~/primitives/text";
+import { useTmdbImageUrl } from "~/queries/discovery";
+import { getRequestOptionsQuery } from "~/queries/requests";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useEnabledInstances } from "~/state/instances";
+import { useLibraryTitles, useVideoManagers } from "../use-library";
+import { RequestSheet } from "./request-sheet";
+
+const MANAGER_TYPES = { movie: "radarr", series: "sonarr" } as const;
+
+export function TitleActions({ title }: { title: DiscoveryDetail }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const getWriteBlock = useWriteBlockGetter();
+	const posterUrl = useTmdbImageUrl("w342", title.posterPath);
+	const { kind } = title;
+	const managerType = MANAGER_TYPES[kind];
+
+	const managers = useVideoManagers().filter(({ type }) => type === managerType);
+	const entries = findLibraryEntries(useLibraryTitles(), title);
+	const hasTitle = (manager: Instance) =>
+		entries.some(({ instanceId }) => instanceId === manager.id);
+	const addTargets = managers.filter((manager) => !hasTitle(manager));
+	const externalId = getExternalId(title);
+	const [entry] = entries;
+
+	const requestServices = useEnabledInstances("requests");
+	const { data: requestOptions } = useInstanceQueries(requestServices, (runtime, id) =>
+		getRequestOptionsQuery(runtime, id, title),
+	);
+	const requestTargets = requestServices.filter((_, index) => {
+		const options = requestOptions[index];
+		return (
+			!options ||
+			[options.standard, options.ultraHd].some((tier) => tier && isRequestable(kind, tier))
+		);
+	});
+	const [requestTarget, ...otherRequestTargets] = requestTargets;
+
+	/** A reason applies only when it blocks every instance that the action could use. */
+	function getCommonBlock(instances: Instance[]): string | null {
+		const reasons = instances.map(({ id }) => getWriteBlock(id));
+		return reasons.every(Boolean) ? (reasons[0] ?? null) : null;
+	}
+	const addBlock =
+		externalId === null && addTargets.length > 0
+			? t("discover.noTvdbId")
+			: getCommonBlock(addTargets);
+	const requestBlock = getCommonBlock(requestTargets);
+
+	return (
+		<View style={styles.actions}>
+			<View style={styles.buttons}>
+				{entry && (
+					<Button
+						label={t("discover.openInLibrary")}
+						icon={LibraryIcon}
+						onPress={() =>
+							router.push({
+								pathname: "/title/[instanceId]/[titleId]",
+								params: { instanceId: entry.instanceId, titleId: entry.remoteId },
+							})
+						}
+						style={styles.button}
+					/>
+				)}
+				{addTargets.length > 0 && (
+					<Button
+						label={t(entry ? "discover.addToAnother" : "discover.add")}
+						icon={AddIcon}
+						variant={entry ? "secondary" : "primary"}
+						disabled={addBlock !== null}
+						onPress={() =>
+							externalId &&
+							openSheet(
+								<AddTitleSheet
+									kind={kind}
+									externalId={externalId}
+									title={title.title}
+									poster={posterUrl}
+								/>,
+							)
+						}
+						style={styles.button}
+					/>
+				)}
+				{requestTarget && (
+					<Button
+						label={t("requests.create.open")}
+						icon={RequestIcon}
+						variant={managers.length > 0 ? "secondary" : "primary"}
+						disabled={requestBlock !== null}
+						onPress={() =>
+							openSheet(
+								<RequestSheet title={title} instances={[requestTarget, ...otherRequestTargets]} />,
+							)
+						}
+						style={styles.button}
+					/>
+				)}
+				{managers.length + requestServices.length === 0 && (
+					<Button
+						label={t("discover.connectManager", { service: SERVICES[managerType].label })}
+						onPress={() => router.push({ pathname: "/connect", params: { type: managerType } })}
+						style={styles.button}
+					/>
+				)}
+			</View>
+			{[...new Set([addBlock, requestBlock])].map(
+				(reason) =>
+					reason && (
+						<Text key={reason} variant="caption" color="secondary">
+							{reason}
+						</Text>
+					),
+			)}
+			<View style={styles.badges}>
+				{managers.filter(hasTitle).map(({ id, name }) => (
+					<Badge key={id} label={t("discover.inInstance", { name })} tone="success" />
+				))}
+				{requestServices.map(({ id, name }, index) => {
+					const availability = requestOptions[index]?.standard.availability ?? "not_requested";
+					const label = t("discover.requestState", {
+						name,
+						state: t(`requests.availability.${availability}`),
+					});
+					return (
+						availability !== "not_requested" && (
+							<Badge
+								key={id}
+								label={label}
+								tone={availability === "available" ? "success" : "progress"}
+							/>
+						)
+					);
+				})}
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	actions: { gap: 10 },
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	button: { flexGrow: 1 },
+	badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+});

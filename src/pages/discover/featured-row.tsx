@@ -1,0 +1,93 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { joinFacts } from "~/i18n/format";
+import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
+import { Badge } from "~/primitives/badge";
+import { Pressable } from "~/primitives/pressable";
+import { Skeleton } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { useTmdbImageUrl } from "~/queries/discovery";
+import { SCREEN_MARGIN } from "~/theme/tokens";
+import { BackdropCard } from "./backdrop-card";
+import { Rating } from "./rating";
+import { InLibraryBadge, openTitle } from "./title-tile";
+
+const CARD_GAP = 8;
+const CARD_HEIGHT = 270;
+const MAX_CARD_WIDTH = 520;
+/** Leaves the edge of the next card visible. */
+const SIDE_SPACE = 56;
+
+type FeaturedCardProps = {
+	title: DiscoveryTitle;
+	rank: number;
+	isInLibrary: boolean;
+	width: number;
+};
+
+function FeaturedCard({ title, rank, isInLibrary, width }: FeaturedCardProps) {
+	const { t } = useTranslation();
+	const backdropUrl = useTmdbImageUrl("w780", title.backdropPath ?? title.posterPath);
+	return (
+		<Pressable role="link" onPress={() => openTitle(title)} style={styles.card(width)}>
+			<BackdropCard location={backdropUrl} minHeight={CARD_HEIGHT}>
+				<View style={styles.badges}>
+					<Badge label={t("discover.featured", { rank })} tone="artwork" />
+					{isInLibrary && <InLibraryBadge />}
+				</View>
+				<Text variant="title" color="onArtwork" numberOfLines={2}>
+					{title.title}
+				</Text>
+				<View style={styles.facts}>
+					{title.rating !== null && <Rating value={title.rating} isOnArtwork />}
+					<Text color="onArtwork">{joinFacts(title.year, t(`discover.kind.${title.kind}`))}</Text>
+				</View>
+				<Text variant="caption" color="onArtwork" numberOfLines={2}>
+					{title.overview}
+				</Text>
+			</BackdropCard>
+		</Pressable>
+	);
+}
+
+/** A skeleton while `titles` is undefined. */
+export function FeaturedRow({
+	titles,
+	libraryKeys,
+}: {
+	titles: DiscoveryTitle[] | undefined;
+	libraryKeys: Set<string>;
+}) {
+	const width = Math.min(MAX_CARD_WIDTH, useWindowDimensions().width - SIDE_SPACE);
+	if (!titles) return <Skeleton height={CARD_HEIGHT} radius={16} />;
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			snapToInterval={width + CARD_GAP}
+			decelerationRate="fast"
+			style={styles.scroller}
+		>
+			<View style={styles.row}>
+				{titles.map((title, index) => (
+					<FeaturedCard
+						key={getTmdbKey(title)}
+						title={title}
+						rank={index + 1}
+						isInLibrary={libraryKeys.has(getTmdbKey(title))}
+						width={width}
+					/>
+				))}
+			</View>
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+	row: { flexDirection: "row", gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN },
+	card: (width: number) => ({ width }),
+	badges: { flexGrow: 1, flexDirection: "row", alignItems: "flex-start", gap: 6 },
+	facts: { flexDirection: "row", alignItems: "center", gap: 10 },
+});

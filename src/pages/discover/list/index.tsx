@@ -1,0 +1,118 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { CARD_LIST_PADDING, CardCell } from "~/components/card-grid";
+import { LoadMoreButton } from "~/components/load-more-button";
+import { NotFoundScreen } from "~/components/not-found-screen";
+import { PosterTile } from "~/components/poster-tile";
+import { Screen } from "~/components/screen/screen";
+import { ScreenList } from "~/components/screen/screen-list";
+import { TmdbAttribution } from "~/components/tmdb-attribution";
+import {
+	DISCOVERY_LISTS,
+	type DiscoveryList,
+	type DiscoveryTitle,
+	getTmdbKey,
+} from "~/models/discovery";
+import { EmptyState } from "~/primitives/empty-state";
+import { DiscoverIcon } from "~/primitives/icons";
+import { SegmentedControl } from "~/primitives/segmented-control";
+import { useDiscoveryList, useTmdbImageUrl } from "~/queries/discovery";
+import { DiscoveryGate } from "../discovery-gate";
+import { TitleTile } from "../title-tile";
+import { Unavailable } from "../unavailable";
+import { useLibraryKeys } from "../use-library";
+
+const MIN_COLUMN_COUNT = 3;
+const WINDOW_WIDTH_PER_COLUMN = 190;
+const SKELETON_ROWS = Array<null>(12).fill(null);
+
+const LIST_GROUPS = {
+	trending: ["trending", "trending-films", "trending-series"],
+	popular: ["popular-films", "popular-series"],
+} as const;
+
+function ListScreen({ list }: { list: DiscoveryList }) {
+	const { t } = useTranslation();
+	const { width } = useWindowDimensions();
+	const libraryKeys = useLibraryKeys();
+	const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
+		useDiscoveryList(list);
+	const tintUrl = useTmdbImageUrl("w185", data?.[0]?.posterPath);
+	const group = list.startsWith("trending") ? "trending" : "popular";
+	const loadNextPage = () => fetchNextPage({ cancelRefetch: false });
+
+	return (
+		<Screen
+			title={t(`discover.group.${group}`)}
+			artwork={{ location: tintUrl }}
+			onRefresh={refetch}
+		>
+			<ScreenList<DiscoveryTitle | null>
+				key={list}
+				data={isPending ? SKELETON_ROWS : data}
+				numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / WINDOW_WIDTH_PER_COLUMN))}
+				horizontalPadding={CARD_LIST_PADDING}
+				keyExtractor={(title, index) => (title ? getTmdbKey(title) : `${index}`)}
+				renderItem={({ item }) => (
+					<View style={styles.cell}>
+						{item ? (
+							<TitleTile title={item} isInLibrary={libraryKeys.has(getTmdbKey(item))} />
+						) : (
+							<PosterTile />
+						)}
+					</View>
+				)}
+				onEndReached={hasNextPage ? loadNextPage : undefined}
+				onEndReachedThreshold={1}
+				ListHeaderComponent={
+					<CardCell isHeader>
+						<SegmentedControl<DiscoveryList>
+							segments={LIST_GROUPS[group].map((value) => ({
+								value,
+								label: t(`discover.segment.${value}`),
+							}))}
+							selectedValue={list}
+							onChange={(value) => router.setParams({ list: value })}
+						/>
+					</CardCell>
+				}
+				ListEmptyComponent={
+					error ? null : (
+						<EmptyState
+							icon={DiscoverIcon}
+							title={t("discover.empty.title")}
+							message={t("discover.empty.message")}
+						/>
+					)
+				}
+				ListFooterComponent={
+					<View style={styles.footer}>
+						{error && <Unavailable error={error} isInline={data !== undefined} />}
+						{hasNextPage && !error && (
+							<LoadMoreButton isLoading={isFetchingNextPage} load={loadNextPage} />
+						)}
+						<TmdbAttribution />
+					</View>
+				}
+			/>
+		</Screen>
+	);
+}
+
+export function DiscoveryListPage() {
+	const params = useLocalSearchParams<{ list: string }>();
+	const list = DISCOVERY_LISTS.find((name) => name === params.list);
+	if (!list) return <NotFoundScreen />;
+	return (
+		<DiscoveryGate>
+			<ListScreen list={list} />
+		</DiscoveryGate>
+	);
+}
+
+const styles = StyleSheet.create({
+	cell: { padding: 4, paddingBottom: 10 },
+	footer: { gap: 16, paddingHorizontal: 4, paddingTop: 8 },
+});

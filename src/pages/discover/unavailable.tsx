@@ -1,0 +1,61 @@
+import { useMutation } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useTranslation } from "react-i18next";
+import { toFailure } from "~/api/http/service-error";
+import type { FailureKind } from "~/models/failure";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { DiscoverIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { refetchDiscovery } from "~/queries/discovery";
+import { useRuntime } from "~/queries/runtime";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { TokenSheet } from "./token-sheet";
+
+type Reason = "noToken" | "rejectedToken" | "notFound" | "offline" | "failed";
+
+const REASONS: Partial<Record<FailureKind, Reason>> = {
+	secrets_unavailable: "noToken",
+	auth_failed: "rejectedToken",
+	not_found: "notFound",
+};
+
+type UnavailableProps = {
+	error: Error;
+	/** A slim notice, for a screen that still has titles to show. */
+	isInline?: boolean;
+};
+
+export function Unavailable({ error, isInline = false }: UnavailableProps) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { openSheet } = useSheet();
+	const isConnected = useAtomValue(isConnectedAtom);
+	const retry = useMutation({ mutationFn: () => refetchDiscovery(runtime) });
+	const reason = REASONS[toFailure(error).kind] ?? (isConnected ? "failed" : "offline");
+	const needsToken = reason === "noToken" || reason === "rejectedToken";
+	const text = {
+		title: t("discover.unavailable.title"),
+		message: t(`discover.unavailable.${reason}`),
+	};
+	const retryButton = (
+		<Button
+			label={t("common.retry")}
+			variant={isInline || needsToken ? "secondary" : "primary"}
+			isCompact={isInline}
+			isBusy={retry.isPending}
+			onPress={() => retry.mutate()}
+		/>
+	);
+
+	if (isInline) return <Notice tone="error" {...text} trailing={retryButton} />;
+	return (
+		<EmptyState icon={DiscoverIcon} {...text}>
+			{needsToken && (
+				<Button label={t("discover.token.enter")} onPress={() => openSheet(<TokenSheet />)} />
+			)}
+			{reason !== "noToken" && retryButton}
+		</EmptyState>
+	);
+}

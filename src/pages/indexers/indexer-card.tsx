@@ -1,0 +1,142 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useNow } from "~/hooks/use-now";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import { formatCount, formatDuration, joinFacts } from "~/i18n/format";
+import {
+	getIndexerState,
+	type Indexer,
+	type IndexerState,
+	type IndexerTest,
+	type IndexerUsage,
+} from "~/models/indexer";
+import { Button } from "~/primitives/button";
+import { Card } from "~/primitives/card";
+import { Icon, type IconGlyph } from "~/primitives/icon";
+import {
+	BlockIcon,
+	ClockIcon,
+	ErrorIcon,
+	IndexerIcon,
+	SuccessIcon,
+	WarningIcon,
+} from "~/primitives/icons";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Switch } from "~/primitives/switch";
+import { Text } from "~/primitives/text";
+import { setIndexerEnabled } from "~/queries/indexers";
+import { useRuntime } from "~/queries/runtime";
+import type { ContentColor } from "~/theme/tokens";
+
+const STATE_STYLES: Record<IndexerState, { icon: IconGlyph; color: ContentColor }> = {
+	ready: { icon: IndexerIcon, color: "secondary" },
+	disabled: { icon: BlockIcon, color: "secondary" },
+	backoff: { icon: WarningIcon, color: "warning" },
+	queued: { icon: ClockIcon, color: "secondary" },
+	testing: { icon: IndexerIcon, color: "progress" },
+	passed: { icon: SuccessIcon, color: "success" },
+	warned: { icon: WarningIcon, color: "warning" },
+	failed: { icon: ErrorIcon, color: "error" },
+};
+
+type IndexerCardProps = {
+	indexer: Indexer;
+	usage: IndexerUsage | undefined;
+	test: IndexerTest | undefined;
+	/** Given when several instances are listed. */
+	instanceName: string | undefined;
+	onTest(): void;
+};
+
+export function IndexerCard({ indexer, usage, test, instanceName, onTest }: IndexerCardProps) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const now = useNow();
+	const isBlocked = useWriteBlock(indexer.instanceId) !== null;
+	const { mutate: setEnabled } = useMutation({
+		mutationFn: (enabled: boolean) => setIndexerEnabled(runtime, indexer, enabled),
+	});
+	const { name, protocol, privacy, backoffUntil } = indexer;
+	const state = getIndexerState(indexer, test);
+	const { icon, color } = STATE_STYLES[state];
+
+	const backoffSeconds = backoffUntil ? (Date.parse(backoffUntil) - now) / 1000 : 0;
+	const hasBackoff =
+		indexer.enabled && backoffSeconds > 0 && (state === "backoff" || state === "failed");
+	const explanation = [
+		typeof test === "object" && test.message,
+		hasBackoff && t("indexers.backoff", { duration: formatDuration(backoffSeconds) }),
+	]
+		.filter(Boolean)
+		.join(" ");
+	const facts = joinFacts(
+		instanceName,
+		protocol && t(`indexers.protocol.${protocol}`),
+		privacy && t(`indexers.privacy.${privacy}`),
+		usage &&
+			t("indexers.grabCount", { count: usage.grabCount, amount: formatCount(usage.grabCount) }),
+		usage?.averageResponseMs &&
+			t("indexers.responseTime", { amount: formatCount(usage.averageResponseMs) }),
+	);
+
+	return (
+		<Card role="group" aria-label={name} style={styles.card}>
+			<View style={styles.row}>
+				<View style={styles.text}>
+					<Text
+						variant="rowTitle"
+						color={indexer.enabled ? "primary" : "secondary"}
+						numberOfLines={2}
+					>
+						{name}
+					</Text>
+					<View style={styles.state}>
+						<Icon glyph={icon} size={14} color={color} isBold />
+						<Text variant="caption" color={color} style={styles.stateText}>
+							{t(`indexers.state.${state}`)}
+						</Text>
+					</View>
+				</View>
+				<Button
+					label={t("indexers.test")}
+					aria-label={t("indexers.testLabel", { name })}
+					variant="secondary"
+					isCompact
+					isBusy={typeof test === "string"}
+					disabled={isBlocked}
+					onPress={onTest}
+				/>
+				<Switch
+					label={t("indexers.switchLabel", { name })}
+					isOn={indexer.enabled}
+					disabled={isBlocked}
+					onChange={(enabled) => setEnabled(enabled)}
+				/>
+			</View>
+			{explanation !== "" && <Text variant="caption">{explanation}</Text>}
+			<Text variant="caption" color="secondary">
+				{facts}
+			</Text>
+		</Card>
+	);
+}
+
+export function IndexerCardSkeleton() {
+	return (
+		<Card style={styles.card}>
+			<SkeletonLine variant="rowTitle" width="45%" />
+			<SkeletonLine variant="caption" width="25%" />
+			<SkeletonLine variant="caption" width="65%" />
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexGrow: 1, gap: 4, paddingVertical: 12 },
+	row: { flexDirection: "row", alignItems: "center", gap: 12 },
+	text: { flex: 1, gap: 2 },
+	state: { flexDirection: "row", alignItems: "center", gap: 5 },
+	stateText: { flexShrink: 1 },
+});

@@ -1,0 +1,100 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useWriteBlockGetter } from "~/hooks/use-write-block";
+import { formatCount } from "~/i18n/format";
+import { getIndexerKey, getIndexerState, type Indexer } from "~/models/indexer";
+import { Button } from "~/primitives/button";
+import { Card } from "~/primitives/card";
+import { IndexerIcon } from "~/primitives/icons";
+import { ProgressBar } from "~/primitives/progress-bar";
+import { Text } from "~/primitives/text";
+import type { ContentColor } from "~/theme/tokens";
+import type { IndexerTests } from "./use-indexer-tests";
+
+function Figure({ label, count, color }: { label: string; count: number; color?: ContentColor }) {
+	return (
+		<View accessible style={styles.figure}>
+			<Text variant="title" color={color} isTabular>
+				{formatCount(count)}
+			</Text>
+			<Text variant="caption" color="secondary">
+				{label}
+			</Text>
+		</View>
+	);
+}
+
+export function SummaryCard({
+	indexers,
+	tests,
+	batchKeys,
+	startBatch,
+	cancelTests,
+}: IndexerTests & { indexers: Indexer[] }) {
+	const { t } = useTranslation();
+	const getWriteBlock = useWriteBlockGetter();
+	const enabledIndexers = indexers.filter((indexer) => indexer.enabled);
+	const testableIndexers = enabledIndexers.filter(({ instanceId }) => !getWriteBlock(instanceId));
+	const failingCount = enabledIndexers.filter((indexer) =>
+		["failed", "backoff"].includes(getIndexerState(indexer, tests[getIndexerKey(indexer)])),
+	).length;
+	const results = batchKeys.map((key) => tests[key]).filter((test) => typeof test === "object");
+	const passedCount = results.filter((result) => result.passed).length;
+	const isRunning = results.length < batchKeys.length;
+	const outcome =
+		results.length > 0 &&
+		t("indexers.outcome", { passedCount, failedCount: results.length - passedCount });
+	const note = indexers.map(({ instanceId }) => getWriteBlock(instanceId)).find(Boolean) ?? outcome;
+
+	return (
+		<Card style={styles.card}>
+			<View style={styles.figures}>
+				<Figure label={t("indexers.summary.enabled")} count={enabledIndexers.length} />
+				<Figure
+					label={t("indexers.summary.failing")}
+					count={failingCount}
+					color={failingCount > 0 ? "warning" : "primary"}
+				/>
+				<Figure
+					label={t("indexers.summary.disabled")}
+					count={indexers.length - enabledIndexers.length}
+				/>
+			</View>
+			{isRunning ? (
+				<View style={styles.progressRow}>
+					<View style={styles.progress}>
+						<Text variant="label" role="status" isTabular>
+							{t("indexers.progress", { doneCount: results.length, totalCount: batchKeys.length })}
+						</Text>
+						<ProgressBar percent={(results.length / batchKeys.length) * 100} />
+					</View>
+					<Button label={t("common.cancel")} variant="secondary" onPress={cancelTests} />
+				</View>
+			) : (
+				<View style={styles.action}>
+					<Button
+						label={t("indexers.testAll")}
+						icon={IndexerIcon}
+						disabled={testableIndexers.length === 0}
+						onPress={() => startBatch(testableIndexers)}
+					/>
+					{note && (
+						<Text variant="caption" color="secondary" align="center" role="status">
+							{note}
+						</Text>
+					)}
+				</View>
+			)}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 14 },
+	figures: { flexGrow: 1, flexBasis: 280, flexDirection: "row" },
+	figure: { flex: 1, alignItems: "center" },
+	action: { flexGrow: 1, flexBasis: 280, gap: 8 },
+	progressRow: { flexGrow: 1, flexBasis: 280, flexDirection: "row", alignItems: "center", gap: 16 },
+	progress: { flex: 1, gap: 8 },
+});

@@ -1,0 +1,88 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import type { MediaRequest, RequestAction, RequestStatus } from "~/models/media-request";
+import { Button } from "~/primitives/button";
+import { playConfirmHaptic } from "~/primitives/haptics";
+import { CloseIcon, RefreshIcon, SuccessIcon } from "~/primitives/icons";
+import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Text } from "~/primitives/text";
+import { showToast } from "~/primitives/toast";
+import { updateRequest } from "~/queries/requests";
+import { useRuntime } from "~/queries/runtime";
+
+const ACTIONS: Partial<Record<RequestStatus, RequestAction[]>> = {
+	pending: ["decline", "approve"],
+	failed: ["retry"],
+};
+
+const ACTION_ICONS = { approve: SuccessIcon, decline: CloseIcon, retry: RefreshIcon };
+
+type Subject = { request: MediaRequest; title: string };
+
+export function RequestActions({ request, title }: Subject) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { openSheet } = useSheet();
+	const writeBlock = useWriteBlock(request.instanceId);
+	// The subject is a variable, because the list can reuse this component for another request meanwhile.
+	const { mutate } = useMutation({
+		mutationFn: (change: Subject & { action: RequestAction }) =>
+			updateRequest(runtime, change.request, change.action),
+		onSuccess: (_result, change) =>
+			showToast({ title: t(`requests.done.${change.action}`, { title: change.title }) }),
+	});
+
+	function startAction(action: RequestAction): void {
+		const applyAction = () => mutate({ request, title, action });
+		if (action !== "decline") {
+			playConfirmHaptic();
+			applyAction();
+			return;
+		}
+		openSheet(
+			<ConfirmSheet
+				title={t("requests.confirmDecline.title", { title })}
+				message={t("requests.confirmDecline.message", { name: request.requesterName })}
+				confirmLabel={t("requests.confirmDecline.confirm")}
+				onConfirm={applyAction}
+			/>,
+		);
+	}
+
+	const actions = ACTIONS[request.status];
+	if (!actions) return null;
+	return (
+		<View style={styles.actions}>
+			<View style={styles.buttons}>
+				{actions.map((action) => (
+					<Button
+						key={action}
+						label={t(`requests.action.${action}`)}
+						aria-label={t(`requests.actionLabel.${action}`, { title })}
+						icon={ACTION_ICONS[action]}
+						variant={action === "approve" ? "primary" : "secondary"}
+						isCompact
+						disabled={writeBlock !== null}
+						onPress={() => startAction(action)}
+						style={styles.button}
+					/>
+				))}
+			</View>
+			{writeBlock && (
+				<Text variant="caption" color="secondary" align="center">
+					{writeBlock}
+				</Text>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	actions: { gap: 8 },
+	buttons: { flexDirection: "row", gap: 8 },
+	button: { flex: 1 },
+});

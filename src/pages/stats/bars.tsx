@@ -1,0 +1,1 @@
+export { BarCanvas as Bars } from "./bar-canvas";

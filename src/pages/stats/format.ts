@@ -1,0 +1,17 @@
+import dayjs from "dayjs";
+import { t } from "~/i18n";
+import { formatCount } from "~/i18n/format";
+
+export function formatPlayCount(count: number): string {
+	return t("stats.playCount", { count, amount: formatCount(count) });
+}
+
+export function formatBandwidth(kilobitsPerSecond: number): string {
+	const amount = (kilobitsPerSecond / 1000).toLocaleString(undefined, { maximumFractionDigits: 1 });
+	return t("stats.streams.bandwidth", { amount });
+}
+
+/** `date` is `YYYY-MM-DD`, which Day.js reads as local midnight. */
+export function formatAxisDay(date: string): string {
+	return dayjs(date).toDate().toLocaleDateString(undefined, { day: "numeric", month: "short" });
+}

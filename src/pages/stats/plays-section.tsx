@@ -1,0 +1,85 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { formatCount } from "~/i18n/format";
+import { formatShortDay } from "~/i18n/format-date";
+import { type DailyPlays, summarizePlays } from "~/models/stats";
+import { Card } from "~/primitives/card";
+import { Row } from "~/primitives/row";
+import { RowGroup } from "~/primitives/row-group";
+import { Section } from "~/primitives/section";
+import { Sheet } from "~/primitives/sheet/sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Skeleton } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { BarChart, PLOT_HEIGHT } from "./bar-chart";
+import { formatPlayCount } from "./format";
+
+/** The chart's text alternative, latest day first. */
+function DailyPlaysSheet({ days }: { days: DailyPlays[] }) {
+	const { t } = useTranslation();
+	return (
+		<Sheet title={t("stats.chart.listTitle")} subtitle={t("stats.chart.title")}>
+			<RowGroup>
+				{[...days].reverse().map(({ date, playCount }) => (
+					<Row key={date} title={formatShortDay(date)} value={formatPlayCount(playCount)} />
+				))}
+			</RowGroup>
+		</Sheet>
+	);
+}
+
+function ChartCard({ days }: { days: DailyPlays[] }) {
+	const { t } = useTranslation();
+	const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+	const { total, peak } = summarizePlays(days);
+	const selectedDay = selectedIndex === null ? undefined : days[selectedIndex];
+	const count = selectedDay?.playCount ?? total;
+	return (
+		<Card style={styles.card}>
+			<View style={styles.heading}>
+				<View role="status">
+					<Text variant="caption" color={selectedDay ? "progress" : "secondary"}>
+						{selectedDay ? formatShortDay(selectedDay.date) : t("stats.chart.total")}
+					</Text>
+					<Text variant="title" isTabular>
+						{formatCount(count)} <Text color="secondary">{t("stats.playUnit", { count })}</Text>
+					</Text>
+				</View>
+				{peak && (
+					<Text variant="caption" color="secondary" align="right" style={styles.peak}>
+						{t("stats.chart.peak", { date: formatShortDay(peak.date) })}
+					</Text>
+				)}
+			</View>
+			<BarChart
+				days={days}
+				label={t("stats.chart.label", { total: formatPlayCount(total) })}
+				selectedIndex={selectedIndex}
+				onSelect={setSelectedIndex}
+			/>
+		</Card>
+	);
+}
+
+/** A skeleton while `days` is undefined. */
+export function PlaysSection({ days }: { days: DailyPlays[] | undefined }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	return (
+		<Section
+			title={t("stats.chart.title")}
+			detail={days && t("stats.chart.showList")}
+			onPressDetail={days && (() => openSheet(<DailyPlaysSheet days={days} />))}
+		>
+			{days ? <ChartCard days={days} /> : <Skeleton height={PLOT_HEIGHT + 118} radius={16} />}
+		</Section>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { gap: 8 },
+	heading: { flexDirection: "row", gap: 12 },
+	peak: { flex: 1 },
+});

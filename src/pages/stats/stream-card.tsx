@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Poster } from "~/components/poster";
+import { formatDuration, formatPercent, joinFacts } from "~/i18n/format";
+import type { Stream } from "~/models/stats";
+import { Badge } from "~/primitives/badge";
+import { Card } from "~/primitives/card";
+import { ProgressBar } from "~/primitives/progress-bar";
+import { Text } from "~/primitives/text";
+import { formatBandwidth } from "./format";
+
+const STATE_COLORS = { playing: "progress", paused: "secondary", buffering: "warning" } as const;
+const METHOD_TONES = {
+	direct_play: "success",
+	direct_stream: "success",
+	transcode: "warning",
+} as const;
+
+type StreamCardProps = {
+	stream: Stream;
+	/** Given when several instances are listed. */
+	instanceName: string | undefined;
+};
+
+export function StreamCard({ stream, instanceName }: StreamCardProps) {
+	const { t } = useTranslation();
+	const { title, state, method, progress, quality, bandwidthKbps } = stream;
+	const percent = progress && (progress.positionSeconds / progress.durationSeconds) * 100;
+	const timeLeft =
+		progress &&
+		t("stats.streams.timeLeft", {
+			duration: formatDuration(progress.durationSeconds - progress.positionSeconds),
+		});
+	return (
+		<Card role="group" aria-label={title} style={styles.card}>
+			<Poster instanceId={stream.instanceId} location={stream.poster} title={title} width={80} />
+			<View style={styles.body}>
+				<View>
+					<Text variant="rowTitle" numberOfLines={1}>
+						{title}
+					</Text>
+					{stream.subtitle && (
+						<Text variant="caption" color="secondary" numberOfLines={1}>
+							{stream.subtitle}
+						</Text>
+					)}
+					<Text variant="caption" numberOfLines={2}>
+						{joinFacts(
+							stream.userName,
+							stream.playerName,
+							stream.isRemote && t("stats.streams.remote"),
+							instanceName,
+						)}
+					</Text>
+				</View>
+				<View style={styles.badges}>
+					<Badge label={t(`stats.streams.method.${method}`)} tone={METHOD_TONES[method]} />
+					{quality && <Badge label={quality.replace(/^(\d)k$/, "$1K")} />}
+					{bandwidthKbps !== null && <Badge label={formatBandwidth(bandwidthKbps)} />}
+				</View>
+				<View style={styles.progress}>
+					{percent !== null && <ProgressBar percent={percent} color={STATE_COLORS[state]} />}
+					<View style={styles.progressText}>
+						<Text variant="caption" color={STATE_COLORS[state]} isTabular>
+							{joinFacts(
+								t(`stats.streams.state.${state}`),
+								percent !== null && formatPercent(percent),
+							)}
+						</Text>
+						<Text variant="caption" color="secondary" isTabular>
+							{timeLeft}
+						</Text>
+					</View>
+				</View>
+			</View>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: 12, padding: 12 },
+	body: { flex: 1, gap: 7 },
+	badges: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
+	progress: { gap: 4, marginTop: 2 },
+	progressText: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: 8,
+	},
+});

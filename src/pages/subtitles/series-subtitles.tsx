@@ -1,0 +1,121 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ScreenList } from "~/components/screen/screen-list";
+import { formatLanguages } from "~/components/subtitles/format";
+import { SubtitleRow } from "~/components/subtitles/subtitle-row";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import {
+	getTargetKey,
+	groupBySeason,
+	type SeasonSubtitles,
+	type SubtitleItem,
+} from "~/models/subtitle";
+import { Button } from "~/primitives/button";
+import { SearchIcon } from "~/primitives/icons";
+import { ProgressBar } from "~/primitives/progress-bar";
+import { SectionHeader } from "~/primitives/section";
+import { Text } from "~/primitives/text";
+import { showToast } from "~/primitives/toast";
+import { useRuntime } from "~/queries/runtime";
+import { changeSubtitles } from "~/queries/subtitles";
+import { READABLE_WIDTH } from "~/theme/tokens";
+
+function SeasonHeader({
+	seasonNumber,
+	items,
+	hasProfile,
+}: SeasonSubtitles & { hasProfile: boolean }) {
+	const { t } = useTranslation();
+	const completeCount = items.filter((item) => item.missing.length === 0).length;
+	return (
+		<View style={styles.season}>
+			<SectionHeader
+				title={
+					seasonNumber === 0
+						? t("subtitles.specials")
+						: t("subtitles.season", { number: seasonNumber })
+				}
+				detail={
+					hasProfile
+						? t("subtitles.seasonProgress", { completeCount, totalCount: items.length })
+						: undefined
+				}
+			/>
+			{hasProfile && <ProgressBar percent={(completeCount / items.length) * 100} color="success" />}
+		</View>
+	);
+}
+
+function EpisodeRow({ item }: { item: SubtitleItem }) {
+	const { t } = useTranslation();
+	return (
+		<SubtitleRow
+			item={item}
+			title={item.episode?.title ?? item.title}
+			caption={formatLanguages(item.present) || t("subtitles.none")}
+			leading={
+				<Text color="secondary" isTabular style={styles.number}>
+					{item.episode?.episodeNumber}
+				</Text>
+			}
+		/>
+	);
+}
+
+function SearchSeriesButton({ instanceId, target }: SubtitleItem) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const isBlocked = useWriteBlock(instanceId) !== null;
+	const search = useMutation({
+		mutationFn: () =>
+			changeSubtitles(runtime, instanceId, (client) => client.searchSeries(target.titleId)),
+		onSuccess: () => showToast({ tone: "neutral", title: t("subtitles.search.finished") }),
+	});
+	return (
+		<Button
+			label={t("subtitles.search.missing")}
+			icon={SearchIcon}
+			isBusy={search.isPending}
+			disabled={isBlocked}
+			onPress={() => search.mutate()}
+		/>
+	);
+}
+
+type SeriesSubtitlesProps = { items: SubtitleItem[]; hasProfile: boolean; header: ReactNode };
+
+export function SeriesSubtitles({ items, hasProfile, header }: SeriesSubtitlesProps) {
+	const incompleteItem = items.find((item) => item.missing.length > 0);
+	return (
+		<ScreenList<SeasonSubtitles | SubtitleItem>
+			data={groupBySeason(items).flatMap((season) => [season, ...season.items])}
+			getItemType={(row) => ("target" in row ? "episode" : "season")}
+			keyExtractor={(row) => ("target" in row ? getTargetKey(row.target) : `${row.seasonNumber}`)}
+			renderItem={({ item: row }) => (
+				<View style={styles.column}>
+					{"target" in row ? (
+						<EpisodeRow item={row} />
+					) : (
+						<SeasonHeader {...row} hasProfile={hasProfile} />
+					)}
+				</View>
+			)}
+			ListHeaderComponent={
+				<View style={[styles.column, styles.header]}>
+					{header}
+					{incompleteItem && <SearchSeriesButton {...incompleteItem} />}
+				</View>
+			}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	column: { width: "100%", maxWidth: READABLE_WIDTH, alignSelf: "center" },
+	header: { gap: 16 },
+	season: { paddingTop: 12, paddingBottom: 4 },
+	number: { minWidth: 20 },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Poster } from "~/components/poster";
+import { joinFacts } from "~/i18n/format";
+import type { TitleDetail } from "~/models/title";
+import { Badge } from "~/primitives/badge";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+
+type TitleHeaderProps = {
+	/** While it is undefined the header is a skeleton. */
+	title: TitleDetail | undefined;
+	instanceName?: string;
+	/** Undefined while unknown. */
+	status?: { label: string; isComplete: boolean };
+	/** Notices and buttons below the poster. */
+	children?: ReactNode;
+};
+
+export function TitleHeader({ title, instanceName, status, children }: TitleHeaderProps) {
+	return (
+		<View style={styles.header}>
+			<View style={styles.row}>
+				<Poster
+					instanceId={title?.instanceId}
+					location={title?.poster}
+					title={title?.title}
+					width={84}
+				/>
+				<View style={styles.text}>
+					{title ? (
+						<Text variant="figure" role="heading" numberOfLines={3}>
+							{title.title}
+						</Text>
+					) : (
+						<SkeletonLine variant="figure" width="70%" />
+					)}
+					<Text color="secondary">{joinFacts(title?.year, instanceName)}</Text>
+					{status && (
+						<View style={styles.status}>
+							<Badge label={status.label} tone={status.isComplete ? "success" : "warning"} />
+						</View>
+					)}
+				</View>
+			</View>
+			{children}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: 16 },
+	row: { flexDirection: "row", alignItems: "center", gap: 16 },
+	text: { flex: 1, gap: 2 },
+	status: { flexDirection: "row", marginTop: 6 },
+});
