@@ -11,8 +11,8 @@ const DEVELOPMENT_SETTINGS = {
 	SIGNING_SECRET: "development-only-signing-secret-0123456789",
 	OPERATOR_NAME: "Cuestack Development",
 	CONTACT_EMAIL: "privacy@cuestack.example",
-	TRUSTED_PROXIES: JSON.stringify([LOOPBACK_ADDRESS]),
-	ALLOWED_ORIGINS: JSON.stringify(["*"]),
+	TRUSTED_PROXIES: LOOPBACK_ADDRESS,
+	ALLOWED_ORIGINS: "*",
 	DATABASE_POOL_SIZE: "5",
 	// Developers and tests sign in again and again from one address.
 	LIMITS__CODES_PER_EMAIL_PER_HOUR: "1000",

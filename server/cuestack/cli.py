@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import logging
 import sys
 
 import uvicorn
@@ -17,6 +18,8 @@ from cuestack.logs import configure_logging
 from cuestack.main import create_app
 from cuestack.schema_management import create_database, migrate_database
 
+logger = logging.getLogger(__name__)
+
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 
@@ -30,13 +33,17 @@ def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
         access_log=False,
         proxy_headers=False,
         server_header=False,
+        # Responses carry session tokens and webhook secrets, which no HTTP cache may keep.
+        headers=[("Cache-Control", "no-store")],
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
 
 
 def run_server(host: str, port: int) -> None:
     configure_logging()
-    uvicorn.Server(create_server_config(create_app(Settings()), host, port)).run()
+    app = create_app(Settings())
+    logger.info("Starting on %s port %d", host, port)
+    uvicorn.Server(create_server_config(app, host, port)).run()
 
 
 async def run_migration(settings: DatabaseSettings, should_create: bool) -> None:

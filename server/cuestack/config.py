@@ -1,9 +1,10 @@
+import re
 from typing import Annotated, Literal
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import AfterValidator, BaseModel, Field, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BaseModel, BeforeValidator, Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 BaseUrl = Annotated[
     str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
@@ -12,6 +13,13 @@ BaseUrl = Annotated[
 Pem = Annotated[
     SecretStr, AfterValidator(lambda pem: SecretStr(pem.get_secret_value().replace("\\n", "\n")))
 ]
+
+
+def split_list(value: str | list[str]) -> list[str]:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_list)]
 
 
 class SmtpSettings(BaseModel):
@@ -72,13 +80,21 @@ class LimitSettings(BaseModel):
 class DatabaseSettings(BaseSettings):
     """The settings of commands that use only the database."""
 
-    # `hide_input_in_errors` keeps secrets out of the startup error for a missing setting.
-    model_config = SettingsConfigDict(env_nested_delimiter="__", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_nested_delimiter="__", env_ignore_empty=True, hide_input_in_errors=True
+    )
 
     # Without a host and a user the driver behaves like psql: it connects as the operating
     # system's user through the local socket, then through localhost.
     database_url: SecretStr = SecretStr("postgresql:///cuestack")
-    database_pool_size: int = Field(default=10, ge=1)
+    database_pool_size: int = Field(default=10, ge=2)
+
+    @field_validator("database_url")
+    @classmethod
+    def require_postgresql(cls, url: SecretStr) -> SecretStr:
+        if not re.match(r"postgres(ql)?(\+\w+)?://", url.get_secret_value()):
+            raise ValueError("must begin with postgresql://")
+        return url
 
 
 class Settings(DatabaseSettings):
@@ -86,16 +102,21 @@ class Settings(DatabaseSettings):
     public_url: BaseUrl
     operator_name: str
     contact_email: str
-    allowed_origins: list[str] = []
-    trusted_proxies: list[str] = []
+    allowed_origins: CommaSeparated = []
+    trusted_proxies: CommaSeparated = []
     run_jobs: bool = True
-    pro_product_ids: list[str] = ["cuestack.pro.monthly"]
+    pro_product_ids: CommaSeparated = ["cuestack.pro.monthly"]
     limits: LimitSettings = LimitSettings()
     smtp: SmtpSettings
     apns: ApnsSettings | None = None
     fcm: FcmSettings | None = None
     app_store: AppStoreSettings | None = None
     play_store: PlayStoreSettings | None = None
+
+    @field_validator("allowed_origins")
+    @classmethod
+    def normalize_origins(cls, origins: list[str]) -> list[str]:
+        return [origin.rstrip("/").lower() for origin in origins]
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -4,8 +4,8 @@ from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import URL, DateTime, MetaData, Text, func, make_url, select
-from sqlalchemy.exc import DBAPIError, InterfaceError, OperationalError
+from sqlalchemy import URL, DateTime, MetaData, Text, event, func, make_url, select
+from sqlalchemy.exc import DBAPIError, DisconnectionError, InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -14,10 +14,13 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from cuestack.config import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
+# Below the idle timeout of common load balancers, which drop a connection silently.
+MAX_CONNECTION_AGE_SECONDS = 180
 # SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
 
@@ -44,14 +47,27 @@ def get_database_url(settings: DatabaseSettings) -> URL:
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         get_database_url(settings),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_pre_ping=True,
+        pool_recycle=MAX_CONNECTION_AGE_SECONDS,
         hide_parameters=True,
         connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
+
+
+def reject_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, as it does on a restart.
+
+    The driver already knows this, whereas `pool_pre_ping` costs three round trips a transaction.
+    """
+    if entry.driver_connection is None or entry.driver_connection.is_closed():
+        raise DisconnectionError
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

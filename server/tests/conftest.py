@@ -122,11 +122,10 @@ async def shared_client(server_url):
 
 
 @pytest.fixture
-async def client(shared_client, engine, mail_server, providers):
+async def client(shared_client, run_sql, mail_server, providers):
     """A client of the running server, whose database and fakes are reset."""
-    async with engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            await connection.execute(table.delete())
+    deletions = " ".join(f"DELETE FROM {name};" for name in metadata.tables)
+    await run_sql(f"DO $$ BEGIN {deletions} END $$")
     mail_server.reset()
     providers.reset()
     return shared_client

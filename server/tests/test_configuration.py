@@ -5,7 +5,7 @@ import sys
 
 import pytest
 
-from cuestack.config import DatabaseSettings
+from cuestack.config import DatabaseSettings, Settings
 from cuestack.database import get_database_url
 from cuestack.logs import MessageFreeExceptionFormatter
 from tests.support.api import EMAIL
@@ -26,6 +26,18 @@ def test_the_server_refuses_to_start_without_a_signing_secret():
 
     assert result.returncode == 1
     assert "SIGNING_SECRET: Field required" in result.stderr
+
+
+def test_reads_a_comma_separated_list(settings, monkeypatch):
+    monkeypatch.setenv("ALLOWED_ORIGINS", "https://A.example/, https://b.example")
+
+    loaded = Settings(**settings.model_dump(exclude={"allowed_origins"}))
+
+    assert loaded.allowed_origins == ["https://a.example", "https://b.example"]
+
+
+async def test_responses_are_not_cached(client, user):
+    assert (await client.get("/relay", headers=user.headers)).headers["Cache-Control"] == "no-store"
 
 
 def test_accepts_a_hosting_providers_database_url():

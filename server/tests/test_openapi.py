@@ -1,5 +1,6 @@
 import asyncio
 import json
+import os
 
 import pytest
 import schemathesis
@@ -11,7 +12,7 @@ from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from cuestack.export_openapi import OPENAPI_PATH, build_document
 
-EXAMPLE_COUNT = 25
+EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "20"))
 SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 

@@ -19,7 +19,6 @@ PAGE_HEADERS = {
         "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'"
     ),
     "Referrer-Policy": "no-referrer",
-    "Cache-Control": "no-store",
 }
 ERROR_TEXTS = {
     ErrorCode.INVALID_EMAIL: "Enter a valid email address, like name@example.com.",

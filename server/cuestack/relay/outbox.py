@@ -11,7 +11,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, text
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from cuestack.push.delivery import DeliveryResult, InvalidToken, PushEvent, Unavailable
 from cuestack.push.gateway import PushGateway
@@ -87,25 +87,29 @@ async def enqueue_notification(
 async def attempt_delivery(
     db: AsyncSession, gateway: PushGateway, events: list[PushEvent]
 ) -> list[DeliveryResult]:
-    """Send leased `events` and commit the results. `db` holds no connection while they are sent."""
+    """Send leased `events` and commit the results. `db` must have no open transaction."""
     results = await asyncio.gather(*(gateway.deliver(event) for event in events))
 
+    # Each statement commits alone. A transaction that held several entries could deadlock with
+    # the deletion of a token, which cascades to them.
+    connection = await db.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
     for event, result in zip(events, results, strict=True):
-        key = {"notification_id": event.notification.id, "session_id": event.session_id}
-        if isinstance(result, Unavailable):
-            delays = {"retry_after": result.retry_after, "max_backoff": MAX_BACKOFF}
-            await db.execute(SCHEDULE_RETRY, {**key, **delays})
-        else:
-            await db.execute(DELETE_ENTRY, key)
+        await record_result(connection, event, result)
     await db.commit()
-
-    # Deleting a token cascades to entries that another process may be updating. One transaction
-    # per token, after the locks above are released, cannot deadlock with it.
-    for event, result in zip(events, results, strict=True):
-        if isinstance(result, InvalidToken):
-            await db.execute(DELETE_TOKEN, {"token": event.token, "since": result.since})
-            await db.commit()
     return results
+
+
+async def record_result(
+    connection: AsyncConnection, event: PushEvent, result: DeliveryResult
+) -> None:
+    key = {"notification_id": event.notification.id, "session_id": event.session_id}
+    if isinstance(result, Unavailable):
+        delays = {"retry_after": result.retry_after, "max_backoff": MAX_BACKOFF}
+        await connection.execute(SCHEDULE_RETRY, {**key, **delays})
+        return
+    await connection.execute(DELETE_ENTRY, key)
+    if isinstance(result, InvalidToken):
+        await connection.execute(DELETE_TOKEN, {"token": event.token, "since": result.since})
 
 
 async def deliver_due_entries(db: AsyncSession, gateway: PushGateway) -> None:

@@ -33,6 +33,7 @@ body {
 header { display: flex; align-items: center; gap: 8px; font-size: 1.125rem; font-weight: 600; fill: currentColor; }
 footer { display: flex; flex-wrap: wrap; align-items: center; gap: 0 20px; margin-top: 48px; border-top: 1px solid var(--divider); color: var(--secondary); font-size: 0.875rem; }
 footer > * { padding: 12px 0; }
+footer > span { flex-basis: 100%; padding-bottom: 0; }
 
 h1 { margin: 40px 0 8px; font-size: 1.75rem; font-weight: 600; line-height: 1.2; }
 h2 { margin: 36px 0 4px; font-size: 1.125rem; font-weight: 600; }

@@ -22,7 +22,7 @@
 {% block content %}
 {% set server_data = inventory | selectattr("storage", "eq", "server") | list %}
 <h1>Privacy policy</h1>
-<p>Cuestack controls media software that you run yourself. It supplies no media, shows no ads and does not track you. The app talks to your servers directly: their addresses, keys and passwords never reach us.</p>
+<p>Cuestack controls media software that you run yourself. It supplies no media, shows no ads and does not track you. The app talks to your servers directly and never sends us their addresses, keys or passwords.</p>
 <p>{{ settings.operator_name }} operates the optional account and is responsible for the data that it stores. We never sell that data.</p>
 
 {% call data_section("device", "Stays on your device", inventory | selectattr("storage", "eq", "device") | list) %}
