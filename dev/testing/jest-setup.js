@@ -26,3 +26,9 @@ jest.mock("@shopify/react-native-skia", () => ({
 	Rect: () => null,
 	RoundedRect: () => null,
 }));
+
+// expo-router's testing library installs Reanimated's mock, which lacks this hook.
+jest.mock("react-native-reanimated/mock", () => ({
+	...jest.requireActual("react-native-reanimated/mock"),
+	useReducedMotion: () => true,
+}));
