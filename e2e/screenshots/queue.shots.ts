@@ -1,3 +1,4 @@
+import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
@@ -64,6 +65,28 @@ test("queue states", async ({ app, page, stack }) => {
 	await captureScreen(page, "queue-offline");
 });
 
+test("queue with long names and a paused stack", async ({ app, page, stack }) => {
+	const radarr = stack.getService<FakeRadarr>("radarr");
+	const longTitle = radarr.library.titles.find(({ catalog }) =>
+		catalog.title.startsWith("A Brief"),
+	);
+	radarr.addDownload({
+		title: longTitle?.catalog.title ?? "",
+		client: "nzbget",
+		state: "failed",
+		progress: 0.7,
+		completedAt: Date.now(),
+	});
+	await app.connect("radarr", "nzbget", "qbittorrent", "sabnzbd");
+	await app.navigate("/queue");
+	await expect(app.getText(/^7 running/)).toBeVisible();
+	await app.getButton("Pause all").click();
+	await expect(app.getButton("Resume all")).toBeVisible();
+	await captureScreen(page, "queue-paused");
+	await getQueueRow(page, "A Brief").click();
+	await captureScreen(page, "queue-problem-failed");
+});
+
 test("queue and activity while loading", async ({ app, page, stack }) => {
 	stack.setFault("radarr", { type: "hang", match: "page=" });
 	await app.connect("radarr");
@@ -74,15 +97,13 @@ test("queue and activity while loading", async ({ app, page, stack }) => {
 });
 
 test("manual import", async ({ app, page, stack }) => {
-	stack
-		.getService<FakeSonarr>("sonarr")
-		.addDownload({
-			title: "Overpass",
-			partCount: 3,
-			state: "completed",
-			progress: 1,
-			isImportBlocked: true,
-		});
+	stack.getService<FakeSonarr>("sonarr").addDownload({
+		title: "Overpass",
+		partCount: 3,
+		state: "completed",
+		progress: 1,
+		isImportBlocked: true,
+	});
 	await app.connect("sonarr", "qbittorrent", "sabnzbd");
 	await app.navigate("/queue");
 	await getQueueRow(page, "Overpass").click();

@@ -11,7 +11,7 @@ export function listFixes({ problem, item, download }: QueueRow): ProblemFix[] {
 	const prefersReplacement = canReplace && problem.type === "failed";
 	const fixes: (ProblemFix | false)[] = [
 		item?.stage === "delayed" && "grab",
-		isTransferred && item.canImportManually && "manual_import",
+		isTransferred && item.canImportManually && item.downloadId !== null && "manual_import",
 		isTransferred && "retry_import",
 		prefersReplacement && "blocklist_and_search",
 		download !== null && download.state !== "completed" && !isTransferred && "retry_download",

@@ -12,7 +12,7 @@ export function getImportCandidatesQuery(
 ): InstanceQuery<ImportCandidate[]> {
 	const query = createInstanceQuery(runtime, {
 		instanceId: item.instanceId,
-		key: ["importCandidates", item.id],
+		key: ["importCandidates", item.downloadId],
 		fetchData: async (signal) => {
 			const manager = await getClient(runtime, item.instanceId, "library");
 			return manager.listImportCandidates?.(item, signal) ?? [];

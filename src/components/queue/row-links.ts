@@ -14,6 +14,10 @@ export function openTitle(instanceId: string, { titleId }: TitleReference): void
 	router.push({ pathname: "/title/[instanceId]/[titleId]", params: { instanceId, titleId } });
 }
 
-export function openManualImport({ instanceId, id }: ManagedItem): void {
-	router.push({ pathname: "/import/[instanceId]/[itemId]", params: { instanceId, itemId: id } });
+export function openManualImport({ instanceId, downloadId }: ManagedItem): void {
+	if (downloadId === null) return;
+	router.push({
+		pathname: "/import/[instanceId]/[downloadId]",
+		params: { instanceId, downloadId },
+	});
 }

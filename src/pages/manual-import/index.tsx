@@ -16,10 +16,10 @@ import { useInstance } from "~/state/instances";
 import { CandidateSkeleton } from "./candidate-card";
 import { ImportReview } from "./import-review";
 
-function ItemLoader({ instance, itemId }: { instance: Instance; itemId: string }) {
+function ItemLoader({ instance, downloadId }: { instance: Instance; downloadId: string }) {
 	const { t } = useTranslation();
 	const { data, states, isLoading } = useInstanceQueries([instance], getQueueItemsQuery);
-	const item = data[0]?.find(({ id }) => id === itemId);
+	const item = data[0]?.find((queueItem) => queueItem.downloadId === downloadId);
 	if (item) return <ImportReview instance={instance} item={item} />;
 	return (
 		<Screen title={t("queue.import.title")}>
@@ -41,9 +41,12 @@ function ItemLoader({ instance, itemId }: { instance: Instance; itemId: string }
 }
 
 export function ManualImportPage() {
-	const { instanceId, itemId } = useLocalSearchParams<{ instanceId: string; itemId: string }>();
+	const { instanceId, downloadId } = useLocalSearchParams<{
+		instanceId: string;
+		downloadId: string;
+	}>();
 	const instance = useInstance(instanceId);
 	if (!instance?.enabled || SERVICES[instance.type].capability !== "library")
 		return <NotFoundScreen />;
-	return <ItemLoader instance={instance} itemId={itemId} />;
+	return <ItemLoader instance={instance} downloadId={downloadId} />;
 }

@@ -1,0 +1,180 @@
+import type { FakeRadarr } from "../dev/fake-servers/radarr/server";
+import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
+import type { FakeStack } from "../dev/fake-servers/stack";
+import { expect, test } from "./support/fixtures";
+import { getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
+
+function getDownloadState(stack: FakeStack, name: string): string | undefined {
+	return stack.downloads.list().find((download) => download.name.startsWith(name))?.state;
+}
+
+function listRemovals(stack: FakeStack): [name: string, deletedData: boolean][] {
+	return stack.downloads.removals.map(({ download, deletedData }) => [
+		download.name.split(/[.-]/)[0] ?? "",
+		deletedData,
+	]);
+}
+
+test("shows a joined download and a pack as one row each", async ({ app, page }) => {
+	await app.connect("sonarr", "qbittorrent");
+	await app.navigate("/queue");
+	await expect(getQueueRow(page, "debian")).toBeVisible();
+	await expect(getQueueRow(page, "Signal")).toHaveText([
+		/Night Signal · S02E07\d+%Sonarr · qBittorrentDownloading · [\d.]+ MB\/s\d+ min/,
+	]);
+	await expect(getQueueRow(page, "Northbound")).toHaveText([/Season 1\d+%10 episodes · Sonarr/]);
+	await expect(getQueueRow(page, "ubuntu")).toHaveCount(0);
+
+	await openRowMenu(page, "Static City");
+	await expect(app.getButton("Connect Seedbox to pause")).toBeVisible();
+});
+
+test("pauses, resumes and removes by swipe", async ({ app, page, stack }) => {
+	await app.connect("sonarr", "qbittorrent");
+	await app.navigate("/queue");
+	await expect(getQueueRow(page, "debian")).toBeVisible();
+	await swipeRow(page, "Night Signal");
+	await app.getButton("Pause").click();
+	await expect(getQueueRow(page, "Night Signal")).toContainText("Paused—");
+	await expect.poll(() => getDownloadState(stack, "Night.Signal")).toBe("paused");
+
+	await swipeRow(page, "Night Signal");
+	await app.getButton("Resume").click();
+	await expect.poll(() => getDownloadState(stack, "Night.Signal")).toBe("downloading");
+
+	await swipeRow(page, "Night Signal");
+	await app.getButton("Remove").click();
+	await expect(app.sheet).toContainText("The downloaded files stay on disk.");
+	await app.sheet.getByRole("button", { name: "Remove" }).click();
+	await expect(getQueueRow(page, "Signal")).toHaveCount(0);
+	await expect.poll(() => listRemovals(stack)).toEqual([["Night", false]]);
+});
+
+test("a recycled row does not inherit an open swipe", async ({ app, page, stack }) => {
+	stack.reset({ itemCounts: { transmission: 200 } });
+	await app.connect("transmission");
+	await app.navigate("/queue?view=done");
+	await swipeRow(
+		page,
+		(await page
+			.getByText(/^archive-volume/)
+			.first()
+			.textContent()) ?? "",
+	);
+	await page.mouse.wheel(0, 6000);
+	await expect(app.getButton("Remove")).toHaveCount(0);
+	const offsets = await page
+		.getByText(/^archive-volume/)
+		.evaluateAll((titles) => titles.map((title) => title.getBoundingClientRect().x));
+	expect(new Set(offsets).size).toBe(1);
+});
+
+test("deletes the data of a selection after a second confirmation", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.connect("radarr", "qbittorrent", "sabnzbd");
+	await app.navigate("/queue");
+	await expect(getQueueRow(page, "debian")).toBeAttached();
+	await openRowMenu(page, "Ocean of Glass");
+	await app.getButton("Select").click();
+	await getQueueRow(page, "Whiteout").click();
+	await app.getButton("Remove").click();
+	await page.getByRole("checkbox", { name: "Also delete the data" }).click();
+	await app.getButton("Remove and delete files").click();
+	await expect(app.getButton("Delete files")).toBeVisible();
+	expect(listRemovals(stack)).toEqual([]);
+	await app.getButton("Delete files").click();
+	await expect
+		.poll(() => listRemovals(stack).sort())
+		.toEqual([
+			["Ocean", true],
+			["Whiteout", true],
+		]);
+});
+
+test("Resume all after a relaunch resumes only what Pause all paused", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.connect("transmission", "sabnzbd");
+	await app.navigate("/queue");
+	await expect(app.getText(/^2 running/)).toBeVisible();
+	await app.getButton("Pause all").click();
+	await expect.poll(() => getDownloadState(stack, "Fedora")).toBe("paused");
+	await expect.poll(() => [...stack.downloads.pausedClients]).toEqual(["sabnzbd"]);
+
+	await app.launch("/queue");
+	await expect(getQueueRow(page, "Fedora")).toContainText("Paused");
+	await app.getButton("Resume all").click();
+	await expect.poll(() => getDownloadState(stack, "Fedora")).toBe("downloading");
+	await expect.poll(() => stack.downloads.pausedClients.size).toBe(0);
+	expect(getDownloadState(stack, "FreeBSD")).toBe("paused");
+});
+
+test("blocklists a stalled download and shows its replacement", async ({ app, page, stack }) => {
+	await app.connect("radarr", "qbittorrent");
+	await app.navigate("/queue");
+	await expect(getQueueRow(page, "debian")).toBeAttached();
+	await getQueueRow(page, "Whiteout").click();
+	await expect(app.sheet).toContainText("Nobody is sending this torrent to qBittorrent");
+	await app.getButton("Blocklist and search again").click();
+	await expect(page.getByRole("checkbox", { name: "Search for a replacement" })).toBeChecked();
+	await app.getButton("Remove").click();
+	await expect(getQueueRow(page, "Whiteout")).toHaveText([/Whiteout0%Radarr/]);
+	expect(stack.getService<FakeRadarr>("radarr").activity.blocklist.size).toBe(1);
+});
+
+test("imports a blocked download with a corrected match", async ({ app, page, stack }) => {
+	const sonarr = stack.getService<FakeSonarr>("sonarr");
+	sonarr.addDownload({ title: "Overpass", state: "completed", progress: 1, isImportBlocked: true });
+	await app.connect("sonarr", "qbittorrent");
+	await app.navigate("/queue?view=problems");
+	await getQueueRow(page, "Overpass").click();
+	await app.getButton("Review and import").click();
+	await expect(app.getButton("Import 1 file")).toBeEnabled();
+
+	await app.getText("Not matched").click();
+	await app.sheet.getByText("Overpass").click();
+	await app.sheet.getByText("Season 1").click();
+	await app.sheet.getByRole("radio", { name: /^2\./ }).click();
+	await expect(app.getText("Overpass · S01E02")).toBeVisible();
+	await app.getButton("Import 2 files").click();
+
+	await expect(app.getText("Imported 2 files")).toBeVisible();
+	await expect(getQueueRow(page, "Overpass")).toHaveCount(0);
+	const episodes = sonarr.library.getByName("Overpass").items.slice(0, 3);
+	expect(episodes.map(({ hasFile }) => hasFile)).toEqual([true, true, false]);
+});
+
+test("a failed instance affects only its own rows", async ({ app, page, stack }) => {
+	await app.connect("transmission", "deluge");
+	await app.navigate("/queue");
+	await expect(app.getText(/^2 running/)).toBeVisible();
+	stack.setFault("deluge", { type: "status", status: 500 });
+	await app.getButton("Refresh").click();
+	await expect(page.getByRole("alert")).toContainText("Deluge");
+	await expect(getQueueRow(page, "openSUSE")).toContainText("Cached");
+	await expect(getQueueRow(page, "Fedora")).not.toContainText("Cached");
+	await openRowMenu(page, "openSUSE");
+	await expect(app.getButton("Pause")).toBeDisabled();
+});
+
+test("Activity pages back to the oldest record of every manager", async ({ app, page, stack }) => {
+	const records = (["sonarr", "radarr"] as const).flatMap((name) =>
+		stack.getService<FakeSonarr>(name).activity.listRecords(),
+	);
+	const [oldest] = records.sort((first, second) => first.occurredAt - second.occurredAt);
+	await app.connect("sonarr", "radarr");
+	await app.navigate("/activity");
+	await app
+		.getText(/^Grabbed/)
+		.last()
+		.hover();
+	await expect(async () => {
+		await page.mouse.wheel(0, 20_000);
+		await expect(app.getText(oldest?.release.name ?? "").first()).toBeInViewport({ timeout: 200 });
+	}).toPass({ intervals: [0], timeout: 30_000 });
+});

@@ -1,0 +1,57 @@
+import { createRow, LISTENARR, USENET_HISTORY } from "../../dev/testing/queue-records";
+import { canChooseDataRemoval, planRemoval } from "./queue-removal";
+
+const KEEP = { deleteData: false, blocklist: "none" } as const;
+const DELETE = { deleteData: true, blocklist: "none" } as const;
+
+test.each([
+	["a joined row", KEEP, "files_kept", {}, {}, false, { deleteData: false }],
+	["a joined row", DELETE, "files_deleted", {}, {}, true, null],
+	["an unjoined item", KEEP, "stays_in_client", null, {}, false, null],
+	["an unjoined item", DELETE, "files_deleted", null, {}, true, null],
+	["a joined Listenarr row", KEEP, "files_kept", {}, LISTENARR, true, null],
+	["a joined Listenarr row", DELETE, "files_deleted", {}, LISTENARR, false, { deleteData: true }],
+	["an unjoined Listenarr item", DELETE, "files_kept", null, LISTENARR, true, null],
+	["a delayed release", DELETE, "nothing_downloaded", null, { stage: "delayed" }, false, null],
+	[
+		"a completed Usenet job",
+		DELETE,
+		"files_kept",
+		USENET_HISTORY,
+		null,
+		undefined,
+		{ deleteData: false },
+	],
+	["a tracked completed Usenet job", DELETE, "files_deleted", USENET_HISTORY, {}, true, null],
+	[
+		"a failed NZBGet job",
+		KEEP,
+		"files_deleted",
+		{ dataRemoval: "always" },
+		null,
+		undefined,
+		{ deleteData: false },
+	],
+] as const)(
+	"removing %s with %j gives %s",
+	(_name, choices, effect, download, item, removeFromClient, client) => {
+		const plan = planRemoval(createRow(download, item), choices);
+		expect([plan.effect, plan.manager?.removeFromClient, plan.client]).toEqual([
+			effect,
+			removeFromClient,
+			client,
+		]);
+	},
+);
+
+test("does not ask a manager without a blocklist to blocklist", () => {
+	const plan = planRemoval(createRow(null, LISTENARR), { ...KEEP, blocklist: "blocklist" });
+	expect(plan.manager?.blocklist).toBe("none");
+});
+
+test.each(["never", "always"] as const)(
+	"offers no choice when dataRemoval is %s",
+	(dataRemoval) => {
+		expect(canChooseDataRemoval(createRow({ dataRemoval }))).toBe(false);
+	},
+);

@@ -1,0 +1,87 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { getDownloadsQuery } from "~/queries/queue";
+import { renderApp, stack } from "../../../dev/testing/render-app";
+
+const pressButton = async (name: string | RegExp) =>
+	fireEvent.press(await screen.findByRole("button", { name }));
+const findDownload = (name: string) =>
+	stack.downloads.list().find((download) => download.name.startsWith(name));
+
+test("asks for a download service when none is connected", async () => {
+	await renderApp("/queue", { fakes: ["prowlarr"] });
+	expect(await screen.findByText("Connect a download service")).toBeOnTheScreen();
+});
+
+test("pauses a download from its menu", async () => {
+	await renderApp("/queue", { fakes: ["deluge"] });
+	await pressButton(/^Actions for openSUSE/);
+	await pressButton("Pause");
+	expect(await screen.findByText("Paused")).toBeOnTheScreen();
+	await waitFor(() => expect(findDownload("openSUSE")?.state).toBe("paused"));
+});
+
+test("asks before a row's Resume starts a paused client", async () => {
+	stack.downloads.setClientPaused("deluge", true);
+	await renderApp("/queue", { fakes: ["deluge"] });
+	await pressButton(/^Actions for openSUSE/);
+	await pressButton("Resume");
+	expect(await screen.findByText("Resume Deluge?")).toBeOnTheScreen();
+	expect(stack.downloads.pausedClients.has("deluge")).toBe(true);
+});
+
+test("says that an unjoined download stays in its client", async () => {
+	await renderApp("/queue", { fakes: ["sonarr"] });
+	await pressButton(/^Actions for Static City/);
+	await pressButton("Remove");
+	expect(await screen.findByText(/It stays in Seedbox with its files/)).toBeOnTheScreen();
+	expect(screen.getByRole("checkbox", { name: "Also delete the data" })).not.toBeChecked();
+});
+
+test("disables writes with the reason while offline", async () => {
+	const { dependencies } = await renderApp("/queue", { fakes: ["deluge"] });
+	await pressButton(/^Actions for openSUSE/);
+	act(() => dependencies.network.setConnected(false));
+	expect(screen.getByRole("button", { name: "Pause" })).toBeDisabled();
+	expect(screen.getByRole("button", { name: "Remove" })).toBeDisabled();
+	expect(screen.getAllByText("You're offline, so changes are switched off.")).toHaveLength(2);
+});
+
+test("filters the rows by text", async () => {
+	await renderApp("/queue", { fakes: ["transmission"] });
+	await screen.findByText(/^Fedora/);
+	await pressButton("Filter and sort");
+	fireEvent.changeText(screen.getByLabelText("Filter downloads"), "freebsd 15");
+	expect(screen.getByText(/^FreeBSD/)).toBeOnTheScreen();
+	expect(screen.queryByText(/^Fedora/)).toBeNull();
+});
+
+test("polls every 5 s only while it is visible", async () => {
+	const { runtime, instanceIds } = await renderApp("/queue", { fakes: ["deluge"] });
+	await screen.findByText(/^openSUSE/);
+	const query = runtime.queryClient
+		.getQueryCache()
+		.find(getDownloadsQuery(runtime, instanceIds.deluge));
+	const listIntervals = () => query?.observers.map(({ options }) => options.refetchInterval);
+	expect(listIntervals()).toEqual([5000]);
+	act(() => router.push("/activity"));
+	await waitFor(() => expect(listIntervals()).toEqual([]));
+});
+
+test("Activity shows only the chosen event of the linked instance", async () => {
+	await renderApp(({ radarr }) => `/activity?instanceId=${radarr}`, {
+		fakes: ["sonarr", "radarr"],
+	});
+	fireEvent.press(await screen.findByRole("tab", { name: "Failed" }));
+	expect((await screen.findAllByText(/^Failed · Radarr/)).length).toBeGreaterThan(0);
+	expect(screen.queryByText(/^(Grabbed|Imported) · |· Sonarr/)).toBeNull();
+});
+
+test("manual import refuses two files for one film", async () => {
+	await renderApp("/queue?view=problems", { fakes: ["radarr"] });
+	fireEvent.press(await screen.findByText("Salt & Ember"));
+	await pressButton("Review and import");
+	fireEvent.press(await screen.findByText("Not matched"));
+	await pressButton(/^Salt & Ember 2022/);
+	expect(await screen.findByRole("button", { name: "Import 2 files" })).toBeDisabled();
+});
