@@ -4,6 +4,7 @@
   --primary: #1f1c1b;
   --secondary: rgb(31 28 27 / 68%);
   --divider: rgb(0 0 0 / 10%);
+  --success: #0f7a4a;
   --error: #c22f25;
 }
 
@@ -14,6 +15,7 @@
     --primary: #fff;
     --secondary: rgb(255 255 255 / 66%);
     --divider: rgb(255 255 255 / 12%);
+    --success: #4ad295;
     --error: #ff7a70;
   }
 }

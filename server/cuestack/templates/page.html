@@ -10,11 +10,11 @@
 </head>
 <body>
   <header>
-    <svg viewBox="0 0 32 32" width="32" height="32" aria-hidden="true">
-      <rect x="2" y="4" width="28" height="6" rx="3"/>
-      <rect x="2" y="13" width="22" height="6" rx="3"/>
-      <rect x="2" y="22" width="15" height="6" rx="3"/>
-      <circle cx="23" cy="25" r="3" fill="#4ad295"/>
+    <svg viewBox="0 0 54 54" width="26" height="26" aria-hidden="true">
+      <rect y="3" width="36" height="12" rx="6"/>
+      <circle cx="48" cy="9" r="6" fill="var(--success)"/>
+      <rect y="21" width="54" height="12" rx="6" opacity="0.7"/>
+      <rect y="39" width="54" height="12" rx="6" opacity="0.4"/>
     </svg>
     Cuestack
   </header>
