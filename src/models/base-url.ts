@@ -45,7 +45,7 @@ export function cleanPastedText(text: string): string {
 
 function cleanAddress(input: string): string {
 	return cleanPastedText(input)
-		.replace(/^[<"'“‘`]|[>"'”’`]$/g, "")
+		.replace(/^[<"'“‘`](.*)[>"'”’`]$/, "$1")
 		.replace(REPEATED_SCHEME_PATTERN, "");
 }
 

@@ -6,7 +6,7 @@ import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-se
 import { findInstance, instancesAtom } from "~/state/instances";
 import { removeSeenEvents } from "~/state/seen-events";
 import { resetImageSources } from "./images";
-import { removeInstanceQueries } from "./persistence";
+import { removeInstanceQueries, removePersistedQueries } from "./persistence";
 import type { AppRuntime } from "./runtime";
 import { checkInstance, resetConnection } from "./status-check";
 
@@ -86,9 +86,11 @@ export async function updateInstance(
 		removeSeenEvents(store, instanceId);
 	if (isSameServer(previous, settings)) {
 		resetImageSources(queryClient, instanceId);
-		// A proxy can serve another instance under another path, so the kept data is downloaded again.
 		if (previous.baseUrl !== settings.baseUrl)
 			queryClient.invalidateQueries({ queryKey: [instanceId] });
+		// A proxy can serve another instance under another path, and an invalidation does not outlast a relaunch.
+		if (new URL(previous.baseUrl).pathname !== new URL(settings.baseUrl).pathname)
+			await removePersistedQueries(dependencies.cacheStore, instanceId);
 	} else {
 		await removeCachedData(runtime, instanceId);
 	}

@@ -1,13 +1,20 @@
+import { isPublicPlainHttp } from "~/models/base-url";
 import { type Failure, getStatusForFailure } from "~/models/failure";
 import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
 import { SERVICES } from "../registry";
-import { followRedirects, identifyService } from "./fingerprints";
+import { identifyService } from "./fingerprints";
 import type { ProbeOptions } from "./probe";
+import { followRedirects } from "./redirects";
 
 /** A change of the form that is likely to make a failed Test pass. */
 export type Correction = { type: ServiceType } | { address: string };
 
 const MAX_PATH_DEPTH = 5;
+
+/** No correction starts sending credentials unencrypted over the internet. */
+function isSafeChange(address: string, candidate: string): boolean {
+	return isPublicPlainHttp(address) || !isPublicPlainHttp(candidate);
+}
 
 /** Nearest first, because a parent path can serve another instance of the same application. */
 function listParentAddresses({ origin, pathname }: URL): string[] {
@@ -22,10 +29,9 @@ function listCandidateAddresses(address: string, type: ServiceType): string[] {
 	return [
 		...listParentAddresses(url),
 		`${url.origin}/${type}`,
-		// Leaving HTTPS is offered only for a port that does not speak it.
-		...(otherScheme === "https:" || url.port ? [address.replace(url.protocol, otherScheme)] : []),
+		address.replace(url.protocol, otherScheme),
 		...(url.port ? [] : [`${url.protocol}//${url.hostname}:${SERVICES[type].defaultPort}`]),
-	].filter((candidate) => candidate !== address);
+	].filter((candidate) => candidate !== address && isSafeChange(address, candidate));
 }
 
 /** Searches without credentials, so nothing secret reaches an address before the user accepts it. */
@@ -39,7 +45,9 @@ export async function findCorrection(
 	const identify = (candidate: string, types: readonly ServiceType[]) =>
 		identifyService(candidate, types, options).catch(() => null);
 
-	const finalAddress = await followRedirects(address, options);
+	const finalAddress = await followRedirects(address, options, ({ href }) =>
+		isSafeChange(address, href),
+	);
 	if (finalAddress !== address) return { address: finalAddress };
 
 	const detectedType = await identify(address, [type, ...SERVICE_TYPES]);

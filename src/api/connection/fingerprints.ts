@@ -1,4 +1,3 @@
-import { tryParseUrl } from "~/models/base-url";
 import type { ServiceType } from "~/models/instance";
 import { type JsonObject, readObject, readString } from "../http/decode";
 import { type HttpResponse, tryParseJson } from "../http/response";
@@ -6,8 +5,6 @@ import { type ProbeOptions, sendProbe } from "./probe";
 
 /** A request that needs no credentials, and the response by which it identifies an application. */
 type Fingerprint = { path: string; matches(response: HttpResponse): boolean };
-
-const MAX_REDIRECT_COUNT = 3;
 
 function matchJson(path: string, matches: (body: JsonObject) => boolean): Fingerprint {
 	return { path, matches: (response) => matches(readObject(tryParseJson(response))) };
@@ -88,21 +85,4 @@ export async function identifyService(
 	}
 	if ([...responses.values()].every((response) => response === null)) throw firstError;
 	return null;
-}
-
-/**
- * Returns the base URL after the redirects that keep the request's path, such as those to HTTPS or to
- * a URL base. A redirect to a login page does not keep it.
- */
-export async function followRedirects(baseUrl: string, options: ProbeOptions): Promise<string> {
-	const path = "/ping";
-	let currentUrl = baseUrl;
-	for (let count = 0; count < MAX_REDIRECT_COUNT; count += 1) {
-		const response = await sendProbe(currentUrl, path, options).catch(() => null);
-		const location = response?.getHeader("location");
-		const target = location ? tryParseUrl(location, currentUrl) : null;
-		if (!target?.pathname.endsWith(path) || !/^https?:$/.test(target.protocol)) break;
-		currentUrl = target.origin + target.pathname.slice(0, -path.length);
-	}
-	return currentUrl;
 }

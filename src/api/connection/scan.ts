@@ -2,8 +2,9 @@ import pLimit from "p-limit";
 import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
 import { ServiceError, toFailure } from "../http/service-error";
 import { SERVICES } from "../registry";
-import { followRedirects, identifyService } from "./fingerprints";
+import { identifyService } from "./fingerprints";
 import { assertReachable } from "./probe";
+import { followRedirects } from "./redirects";
 import type { Device } from "./status";
 
 export type FoundService = { type: ServiceType; address: string };
@@ -50,7 +51,11 @@ export async function scanHosts(
 		if (signal.aborted) return false;
 		try {
 			await assertReachable(`http://${host}:${port}`, options, CONNECT_TIMEOUT_MS);
-			const address = await followRedirects(`http://${host}:${port}`, options);
+			const address = await followRedirects(
+				`http://${host}:${port}`,
+				options,
+				({ hostname }) => hostname === host,
+			);
 			const type = await identifyService(address, listTypesOnPort(port), options);
 			if (type && !signal.aborted) onFound({ type, address });
 			return true;

@@ -1,6 +1,8 @@
 import { EMPTY_SECRETS } from "~/models/instance";
+import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { HttpClient } from "./http-client";
+import { MAX_RESPONSE_BYTES } from "./response-body";
 
 const fakes = setUpFakeStack();
 
@@ -74,4 +76,68 @@ test("reaches a fake through its sub-path on the proxy", async () => {
 	expect(fakes.stack.listRequests("sonarr")).toMatchObject([
 		{ method: "POST", path: "/api", body: '{"id":1}' },
 	]);
+});
+
+test("lets the client's header replace a custom one that differs only in case", async () => {
+	const secrets = { ...EMPTY_SECRETS, headers: [{ name: "x-api-key", value: "custom" }] };
+	await createHttpClient({ secrets }).send("/api", { headers: { "X-Api-Key": "own" } });
+	expect(fakes.stack.listRequests("sonarr")[0]?.headers["x-api-key"]).toBe("own");
+});
+
+test("sends a proxy's cookie together with the session cookie", async () => {
+	const secrets = { ...EMPTY_SECRETS, headers: [{ name: "cookie", value: "proxy=1" }] };
+	await createHttpClient({ secrets }).send("/api", { headers: { Cookie: "SID=2" } });
+	expect(fakes.stack.listRequests("sonarr")[0]?.headers.cookie).toBe("proxy=1; SID=2");
+});
+
+test("does not report a redirected write as done", async () => {
+	fakes.stack.setFault("sonarr", { type: "status", status: 301, headers: { Location: "/ping" } });
+	await expect(createHttpClient().request("/api", { method: "DELETE" })).rejects.toMatchObject({
+		kind: "redirected",
+	});
+});
+
+describe("response body", () => {
+	function sendForResponse(response: Response, isBrowser: boolean, options = {}) {
+		const transport = createFetchTransport(async () => response, isBrowser);
+		return createHttpClient({ transport }).send("/api", options);
+	}
+
+	test("is refused unread when its declared length exceeds the limit", async () => {
+		const headers = { "Content-Length": String(MAX_RESPONSE_BYTES + 1) };
+		await expect(
+			sendForResponse(new Response(new ReadableStream(), { headers }), false),
+		).rejects.toMatchObject({ kind: "response_too_large" });
+	});
+
+	test("is refused in a browser as soon as it streams past the limit", async () => {
+		const endlessBody = new ReadableStream({
+			pull: (stream) => stream.enqueue(new Uint8Array(64)),
+		});
+		await expect(
+			sendForResponse(new Response(endlessBody), true, { maxResponseBytes: 1000 }),
+		).rejects.toMatchObject({ kind: "response_too_large" });
+	});
+
+	test("is refused on a phone when it exceeds the limit without a declared length", async () => {
+		await expect(
+			sendForResponse(new Response("12345"), false, { maxResponseBytes: 4 }),
+		).rejects.toMatchObject({ kind: "response_too_large" });
+	});
+
+	test("keeps a character that spans two chunks", async () => {
+		const body = new ReadableStream({
+			start(stream) {
+				for (const byte of new TextEncoder().encode("千é")) stream.enqueue(Uint8Array.of(byte));
+				stream.close();
+			},
+		});
+		expect((await sendForResponse(new Response(body), true)).text).toBe("千é");
+	});
+
+	test("times out although the platform never ends the read", async () => {
+		await expect(
+			sendForResponse(new Response(new ReadableStream()), false, { timeoutMs: 20 }),
+		).rejects.toMatchObject({ kind: "timeout" });
+	});
 });

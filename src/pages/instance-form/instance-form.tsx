@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { FormProvider, useFormState, useWatch } from "react-hook-form";
@@ -36,6 +36,7 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
+	const { from } = useLocalSearchParams<{ from?: string }>();
 	const hasInstances = useAtomValue(hasInstancesAtom);
 	const { form, save, testOutcome, isTesting, isAdvancedOpen, ...actions } = useInstanceForm(
 		instanceId,
@@ -53,9 +54,12 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 	useLeaveGuard(isDirty && !isFinished);
 	// An effect, so that the leave guard is off and the first instance has enabled the tabs.
 	useEffect(() => {
-		if (isFinished)
-			router.dismissTo(hasInstances ? "/instances" : "/welcome", { withAnchor: true });
-	}, [isFinished, hasInstances]);
+		if (!isFinished) return;
+		if (!hasInstances) router.dismissTo("/welcome");
+		// Every tab has its own Instances screen, and only going back is sure to reach the one that was open.
+		else if (from === "instances" && router.canGoBack()) router.back();
+		else router.dismissTo("/instances", { withAnchor: true });
+	}, [isFinished, hasInstances, from]);
 
 	function confirmDeletion(id: string): void {
 		const { name, type: savedType } = initialDraft.settings;

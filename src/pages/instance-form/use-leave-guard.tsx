@@ -1,16 +1,17 @@
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { useUnloadPrompt } from "./use-unload-prompt";
+import { useBrowserGuard } from "./use-browser-guard";
 
 /** Asks before a button, a gesture or a link takes the user away from unsaved changes. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): void {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { openSheet } = useSheet();
-	useUnloadPrompt(hasUnsavedChanges);
+	const isFocused = useIsFocused();
+	useBrowserGuard(hasUnsavedChanges && isFocused);
 	usePreventRemove(hasUnsavedChanges, ({ data }) =>
 		openSheet(
 			<ConfirmSheet

@@ -18,7 +18,7 @@ import { instancesAtom } from "~/state/instances";
 import { InstanceRow } from "./instance-row";
 
 function openForm(): void {
-	router.push("/connect");
+	router.push({ pathname: "/connect", params: { from: "instances" } });
 }
 
 export function InstancesPage() {

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ServiceIcon } from "~/components/service-icon";
 import { STATUS_COLORS, StatusDot } from "~/components/status-dot";
+import { describeFailure } from "~/i18n/describe-failure";
 import { formatAge, joinFacts } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
 import { Pressable } from "~/primitives/pressable";
@@ -29,12 +30,15 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 		enabled &&
 		check.checkedAt !== null &&
 		t("instances.list.checked", { age: formatAge(check.checkedAt, now) });
+	const cause = enabled && check.failure && describeFailure(check.failure).title;
 	const address = (check.usesFallbackUrl && fallbackUrl) || baseUrl;
 	return (
 		<View style={styles.row}>
 			<Pressable
 				aria-label={[name, statusText, checkText].filter(Boolean).join(", ")}
-				onPress={() => router.push({ pathname: "/connect", params: { instanceId: id } })}
+				onPress={() =>
+					router.push({ pathname: "/connect", params: { instanceId: id, from: "instances" } })
+				}
 				style={styles.button}
 			>
 				<ServiceIcon type={type} size={40} />
@@ -54,6 +58,11 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 							{checkText && ` · ${checkText}`}
 						</Text>
 					</View>
+					{cause && cause !== statusText && (
+						<Text variant="caption" color="error">
+							{cause}
+						</Text>
+					)}
 				</View>
 			</Pressable>
 			<Switch

@@ -1,0 +1,44 @@
+import type { InstanceSecrets, ServiceType } from "~/models/instance";
+import { createRuntime } from "~/queries/create-runtime";
+import { addInstance, type InstanceSettings } from "~/queries/instance-changes";
+import { checkInstance } from "~/queries/status-check";
+import { getInstanceCheck } from "~/state/instance-checks";
+import type { FakeStack } from "../fake-servers/stack";
+import { createMemoryDependencies } from "./memory-dependencies";
+import { type Route, VirtualNetwork } from "./virtual-network";
+
+type SetupOptions = {
+	settings?: Partial<InstanceSettings>;
+	secrets?: Partial<InstanceSecrets>;
+	/** The default serves the type's fake at the instance's address. */
+	routes?: Record<string, Route>;
+};
+
+/** A runtime on a virtual network with one instance, whose first status check has ended. */
+export async function setUpInstance(
+	stack: FakeStack,
+	type: ServiceType,
+	options: SetupOptions = {},
+) {
+	const settings = {
+		type,
+		name: "Main",
+		baseUrl: "http://nas:1000",
+		fallbackUrl: null,
+		allowInsecure: false,
+		...options.settings,
+	};
+	const secrets = { ...stack.getSecrets(type), ...options.secrets };
+	const virtualNetwork = new VirtualNetwork(
+		options.routes ?? { [settings.baseUrl]: stack.getDirectUrl(type) },
+	);
+	const { transport } = virtualNetwork;
+	const runtime = createRuntime({ ...createMemoryDependencies(stack.url, fetch), transport });
+	await runtime.ready;
+	const instance = await addInstance(runtime, settings, secrets);
+
+	const getCheck = () => getInstanceCheck(runtime.store, instance.id);
+	const check = () => checkInstance(runtime, instance.id).then(getCheck);
+	await check();
+	return { runtime, instance, settings, secrets, virtualNetwork, getCheck, check };
+}
