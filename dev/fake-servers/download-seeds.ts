@@ -8,7 +8,7 @@ const GENERATED_ACTIVE_COUNT = 10;
 export const FREE_BYTES = 1_840 * GIGABYTE;
 export const TOTAL_BYTES = 8_000 * GIGABYTE;
 export const DOWNLOAD_DIRECTORY = "/data/downloads";
-export const CATEGORIES = ["linux", "movies", "music", "tv"];
+export const CATEGORIES = ["audiobooks", "linux", "movies", "music", "tv"];
 export const TRACKER_PASSKEY = "dev-tracker-passkey";
 export const TRACKER_URLS = [
 	`https://tracker.example.org/${TRACKER_PASSKEY}/announce`,

@@ -150,8 +150,13 @@ export class DownloadStore {
 	getCurrentSpeed(download: FakeDownload): number {
 		const isRunning = download.state === "downloading" && !this.pausedClients.has(download.client);
 		if (!isRunning) return 0;
-		const limitBps = this.speedLimits.get(download.client) || Number.POSITIVE_INFINITY;
-		return Math.min(limitBps, varySpeed(download.speedBps, download.sizeBytes));
+		const speedBps = varySpeed(download.speedBps, download.sizeBytes);
+		const limitBps = this.speedLimits.get(download.client);
+		if (!limitBps) return speedBps;
+		const totalBps = this.downloads
+			.filter(({ client, state }) => client === download.client && state === "downloading")
+			.reduce((sum, other) => sum + varySpeed(other.speedBps, other.sizeBytes), 0);
+		return totalBps > limitBps ? Math.floor((speedBps * limitBps) / totalBps) : speedBps;
 	}
 
 	getCurrentUploadSpeed(download: FakeDownload): number {

@@ -36,10 +36,8 @@ export type Swarm = {
 /** What a client knows about one download beyond its `Download` record. */
 export type DownloadDetail = {
 	directory: string | null;
-	/** The download ignores the client's queue limits. */
-	isForced: boolean;
-	/** An explanation that the client's list omits. */
-	errorMessage: string | null;
+	/** The download ignores the client's queue limits. Null when the client does not record that. */
+	isForced: boolean | null;
 	files: DownloadFile[];
 	/** Null for Usenet. */
 	swarm: Swarm | null;

@@ -7,7 +7,7 @@ export type DownloadSource =
 export type AddOutcome = "added" | "duplicate";
 
 /** An NZB of this size describes more than 150 GB. */
-export const MAX_SOURCE_FILE_BYTES = 32 * 1024 * 1024;
+export const MAX_SOURCE_FILE_BYTES = 32_000_000;
 
 export type LinkRejection =
 	"empty" | "several_links" | "not_a_link" | "invalid_magnet" | "magnet_needs_torrent_client";

@@ -167,7 +167,6 @@ export function mapDetail(torrent: JsonObject): DownloadDetail {
 	return {
 		directory: readOptionalString(torrent.download_location),
 		isForced: isRunning && torrent.is_auto_managed === false,
-		errorMessage: null,
 		files: mapFiles(torrent),
 		swarm: {
 			uploadedBytes: readNumber(torrent.total_uploaded),

@@ -105,7 +105,6 @@ export function createNzbgetClient(connection: Connection): DownloadClient {
 		return {
 			directory: readOptionalString(job.FinalDir) ?? readOptionalString(job.DestDir),
 			isForced: readNumber(job.MaxPriority) >= FORCE_PRIORITY,
-			errorMessage: null,
 			files: files.map(mapFile),
 			swarm: null,
 			articleHealth: healthPerMille === null ? null : healthPerMille / 10,

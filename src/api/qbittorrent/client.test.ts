@@ -137,7 +137,7 @@ test("shows running torrents as paused while the 5.3 session is paused", async (
 	expect(downloads.filter(({ state }) => state === "downloading")).toEqual([]);
 });
 
-test("reads the cause of an error from the log", async () => {
+test("reads the cause of an error from the log, once", async () => {
 	const errorMessage = "No space left on device";
 	const { id } = fakes.stack.downloads.add({
 		client: "qbittorrent",
@@ -146,7 +146,11 @@ test("reads the cause of an error from the log", async () => {
 		state: "failed",
 		errorMessage,
 	});
-	expect(await connect().getDownloadDetail(id)).toMatchObject({ errorMessage });
+	const client = connect();
+	await client.listDownloads();
+	const { downloads } = await client.listDownloads();
+	expect(downloads.find((download) => download.id === id)).toMatchObject({ errorMessage });
+	expect(countRequests(fakes, "qbittorrent", "log/main")).toBe(1);
 });
 
 test("reports a lost network interface as a health issue", async () => {

@@ -1,7 +1,7 @@
 import type { DownloadDetail } from "~/models/download-detail";
-import { readMessage, readNonNegative } from "../downloads/fields";
+import { readNonNegative } from "../downloads/fields";
 import { assertValidId, TORRENT_HASH_PATTERN } from "../downloads/ids";
-import { readBoolean, readNumber, readOptionalString, readString } from "../http/decode";
+import { readBoolean, readNumber, readOptionalString } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
 import { parseObjects } from "../http/response";
 import { ServiceError } from "../http/service-error";
@@ -17,14 +17,6 @@ export async function readDetail(
 	const getObjects = async (path: string, query: RequestParameters) =>
 		parseObjects(await api.get(path, query, signal));
 
-	/** Only the log says why a torrent is in the error state. */
-	async function findLoggedError(name: string): Promise<string | null> {
-		const entries = await getObjects("log/main", { normal: false, info: false });
-		const messages = entries.map((entry) => readString(entry.message));
-		const message = messages.reverse().find((text) => text.includes(`"${name}"`));
-		return readMessage(message?.replace(/^.*Reason: "(.*)"$/s, "$1"));
-	}
-
 	const [[torrent], files, trackers] = await Promise.all([
 		getObjects("torrents/info", { hashes: hash }),
 		getObjects("torrents/files", { hash }),
@@ -34,8 +26,6 @@ export async function readDetail(
 	return {
 		directory: readOptionalString(torrent.save_path),
 		isForced: readBoolean(torrent.force_start),
-		errorMessage:
-			torrent.state === "error" ? await findLoggedError(readString(torrent.name)) : null,
 		files: files.map(mapFile),
 		swarm: {
 			uploadedBytes: readNumber(torrent.uploaded),

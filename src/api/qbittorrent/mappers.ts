@@ -80,7 +80,8 @@ export function mapTorrent(instanceId: string, torrent: JsonObject): Download {
 		queuePosition: readPositive(torrent.priority),
 		addedAt: readUnixTime(torrent.added_on),
 		completedAt: readUnixTime(torrent.completion_on),
-		errorMessage: torrent.state === "missingFiles" ? "Missing files" : null,
+		errorMessage:
+			torrent.state === "missingFiles" ? "Missing files" : readMessage(torrent.loggedError),
 		dataRemoval: "optional",
 	};
 }

@@ -79,8 +79,6 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 		return {
 			directory: readOptionalString(slot.storage) ?? readOptionalString(slot.path),
 			isForced: slot.priority === "Force",
-			// Labels such as "ENCRYPTED" or "DUPLICATE" say why SABnzbd paused the job.
-			errorMessage: (slot.status === "Paused" && readStrings(slot.labels).join(", ")) || null,
 			files: readObjects(files).map(mapFile),
 			swarm: null,
 			articleHealth:

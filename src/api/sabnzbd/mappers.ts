@@ -9,7 +9,14 @@ import {
 	readUnixTime,
 	toPercent,
 } from "../downloads/fields";
-import { type JsonObject, readEnum, readNumber, readObjects, readString } from "../http/decode";
+import {
+	type JsonObject,
+	readEnum,
+	readNumber,
+	readObjects,
+	readString,
+	readStrings,
+} from "../http/decode";
 
 type Status = [DownloadState, DownloadActivity | null];
 
@@ -89,7 +96,9 @@ export function mapQueue(instanceId: string, queue: JsonObject): Download[] {
 			speedBps: slot === activeSlot ? readBytes(queue.kbpersec, KIBIBYTE) : 0,
 			queuePosition: index + 1,
 			completedAt: null,
-			errorMessage: null,
+			// Labels such as "ENCRYPTED" or "DUPLICATE" say why SABnzbd paused the job.
+			errorMessage:
+				slot.status === "Paused" ? readMessage(readStrings(slot.labels).join(", ")) : null,
 			dataRemoval: "optional",
 		};
 	});

@@ -147,8 +147,7 @@ export function mapDetail(torrent: JsonObject): DownloadDetail {
 	return {
 		directory: readOptionalString(torrent.downloadDir),
 		// Transmission starts a torrent ahead of its queue without recording that it did.
-		isForced: false,
-		errorMessage: null,
+		isForced: null,
 		files: mapFiles(torrent),
 		swarm: {
 			uploadedBytes: readNumber(torrent.uploadedEver),

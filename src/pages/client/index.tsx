@@ -1,5 +1,82 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { SERVICES } from "~/api/registry";
+import { ClientUnavailable } from "~/components/download/client-unavailable";
+import { useClientInstance } from "~/components/download/use-client-instance";
+import { LoadNotices } from "~/components/load-notices";
+import { NotFoundScreen } from "~/components/not-found-screen";
+import { QueueList } from "~/components/queue/queue-list";
 import { Screen } from "~/components/screen/screen";
+import { SERVICE_STYLES } from "~/components/service-icon";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import type { Instance } from "~/models/instance";
+import { IconButton } from "~/primitives/icon-button";
+import { ActivityIcon, AddIcon, SettingsIcon } from "~/primitives/icons";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { useQueue } from "~/queries/queue";
+import { AddDownloadSheet } from "./add-download-sheet";
+import { ClientFigures } from "./client-figures";
+import { ClientWarnings } from "./client-warnings";
+
+function ClientActions({ instance }: { instance: Instance }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const writeBlock = useWriteBlock(instance.id);
+	const params = { instanceId: instance.id };
+	return (
+		<>
+			<IconButton
+				icon={SettingsIcon}
+				label={t("clients.client.edit", { name: instance.name })}
+				onPress={() => router.push({ pathname: "/connect", params })}
+			/>
+			{SERVICES[instance.type].protocol === "usenet" && (
+				<IconButton
+					icon={ActivityIcon}
+					label={t("clients.history.button")}
+					onPress={() => router.push({ pathname: "/client-history/[instanceId]", params })}
+				/>
+			)}
+			<IconButton
+				icon={AddIcon}
+				label={t("clients.add.title")}
+				disabled={writeBlock !== null}
+				onPress={() => openSheet(<AddDownloadSheet instance={instance} />)}
+			/>
+		</>
+	);
+}
+
+function ClientScreen({ instance }: { instance: Instance }) {
+	const queue = useQueue({ instanceId: instance.id });
+	const isUnavailable = queue.clients.length === 0 && !queue.isLoading;
+	return (
+		<Screen
+			title={instance.name}
+			tint={SERVICE_STYLES[instance.type].color}
+			onRefresh={queue.refetch}
+			actions={<ClientActions instance={instance} />}
+		>
+			<QueueList
+				queue={queue}
+				header={
+					<>
+						<LoadNotices states={queue.states} />
+						<ClientWarnings instance={instance} />
+						{isUnavailable ? (
+							<ClientUnavailable name={instance.name} />
+						) : (
+							<ClientFigures instance={instance} queue={queue} />
+						)}
+					</>
+				}
+			/>
+		</Screen>
+	);
+}
 
 export function ClientPage() {
-	return <Screen title="Client">{null}</Screen>;
+	const { instanceId } = useLocalSearchParams<{ instanceId: string }>();
+	const instance = useClientInstance(instanceId);
+	return instance ? <ClientScreen key={instance.id} instance={instance} /> : <NotFoundScreen />;
 }

@@ -1,0 +1,1 @@
+export { ClientHistoryPage as default } from "~/pages/client-history";

@@ -1,0 +1,35 @@
+import { type Day, toDay } from "./calendar";
+import { isHistoryEntry } from "./download";
+import type { QueueRow } from "./queue-row";
+
+function getEndTime({ download }: QueueRow): number {
+	return Date.parse(download?.completedAt ?? "");
+}
+
+/** The Usenet jobs that have ended, newest first. */
+export function selectHistoryRows(rows: QueueRow[]): QueueRow[] {
+	return rows
+		.filter(({ download }) => download && isHistoryEntry(download))
+		.sort((first, second) => getEndTime(second) - getEndTime(first));
+}
+
+/** Inserts each day, in the device's time zone, before the first row that ended on it. */
+export function groupHistoryByDay(rows: QueueRow[]): (Day | QueueRow)[] {
+	return [...new Set(rows.flatMap((row) => [toDay(getEndTime(row)), row]))];
+}
+
+export function sumRemainingBytes(rows: QueueRow[]): number {
+	return rows
+		.filter(({ state }) => state !== "failed")
+		.reduce((sum, row) => sum + Math.max(0, row.sizeBytes - row.downloadedBytes), 0);
+}
+
+export const SPEED_LIMIT_PRESETS_BPS = [0.5, 1, 2, 5, 10, 25, 50, 100].map(
+	(megabytes) => megabytes * 1_000_000,
+);
+
+/** Clients store whole kilobytes or kibibytes, so a preset reads back slightly changed. */
+export function isSameSpeedLimit(firstBps: number | null, secondBps: number | null): boolean {
+	if (firstBps === null || secondBps === null) return firstBps === secondBps;
+	return Math.abs(firstBps - secondBps) <= 1024;
+}

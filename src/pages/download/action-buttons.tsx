@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { PAUSE_ICONS } from "~/components/queue/row-menu";
+import { useQueueActions } from "~/components/queue/use-queue-actions";
+import { goBack } from "~/components/screen/screen-header";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import type { Download } from "~/models/download";
+import { getPauseAction, type QueueRow } from "~/models/queue-row";
+import { Button } from "~/primitives/button";
+import { DeleteIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+
+export function ActionButtons({ row, download }: { row: QueueRow; download: Download }) {
+	const { t } = useTranslation();
+	const actions = useQueueActions();
+	const writeBlock = useWriteBlock(download.instanceId);
+	const removalBlock = actions.getRemovalBlock([row]);
+	const pauseAction = getPauseAction(download);
+	return (
+		<>
+			<View style={styles.buttons}>
+				{pauseAction && (
+					<Button
+						label={t(`queue.${row.state === "completed" ? "seeding" : "action"}.${pauseAction}`)}
+						icon={PAUSE_ICONS[pauseAction]}
+						variant={row.problem ? "secondary" : "primary"}
+						isCompact
+						disabled={writeBlock !== null}
+						onPress={() => actions.setPaused([row], pauseAction)}
+						style={styles.button}
+					/>
+				)}
+				<Button
+					label={t("queue.action.remove")}
+					icon={DeleteIcon}
+					variant="secondary"
+					isCompact
+					disabled={removalBlock !== null}
+					onPress={() => actions.openRemoveSheet([row], goBack)}
+					style={styles.button}
+				/>
+			</View>
+			{removalBlock && (
+				<Text variant="caption" color="secondary" align="center">
+					{removalBlock}
+				</Text>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	buttons: { flexDirection: "row", gap: 8 },
+	button: { flex: 1 },
+});

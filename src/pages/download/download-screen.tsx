@@ -1,0 +1,166 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { ClientUnavailable } from "~/components/download/client-unavailable";
+import { LoadNotices } from "~/components/load-notices";
+import { Screen } from "~/components/screen/screen";
+import { ScreenList } from "~/components/screen/screen-list";
+import { SERVICE_STYLES } from "~/components/service-icon";
+import { useIsWide } from "~/hooks/use-is-wide";
+import type { Download } from "~/models/download";
+import type { Instance } from "~/models/instance";
+import { createSearchKey } from "~/models/library";
+import type { QueueRow } from "~/models/queue-row";
+import { EmptyState } from "~/primitives/empty-state";
+import { DocumentIcon, SearchIcon } from "~/primitives/icons";
+import { SegmentedControl } from "~/primitives/segmented-control";
+import { Skeleton } from "~/primitives/skeleton";
+import { SearchField } from "~/primitives/text-field";
+import { getDownloadDetailQuery } from "~/queries/download-detail";
+import { QUEUE_POLL_INTERVAL_MS, type Queue } from "~/queries/queue";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { FileRow } from "./file-row";
+import { InformationGroup } from "./information-group";
+import { OptionsGroup } from "./options-group";
+import { Summary } from "./summary";
+import { TrackerGroup } from "./tracker-group";
+
+const TABS_BY_PROTOCOL = {
+	torrent: ["overview", "files", "trackers"],
+	usenet: ["overview", "files"],
+} as const;
+
+const MIN_FILE_COUNT_FOR_FILTER = 12;
+
+type Tab = (typeof TABS_BY_PROTOCOL.torrent)[number];
+
+type DownloadScreenProps = { instance: Instance; queue: Queue; row: QueueRow; download: Download };
+
+export function DownloadScreen({ instance, queue, row, download }: DownloadScreenProps) {
+	const { t } = useTranslation();
+	const isWide = useIsWide();
+	const [tab, setTab] = useState<Tab>("overview");
+	const [filterText, setFilterText] = useState("");
+	const detailResults = useInstanceQueries(
+		[instance],
+		(runtime, instanceId) => getDownloadDetailQuery(runtime, instanceId, download.id),
+		{ refetchInterval: QUEUE_POLL_INTERVAL_MS },
+	);
+	const [detail] = detailResults.data;
+	// The list is the first to show that a download was removed, so "not found" needs no notice.
+	const hasDetailFailure = detailResults.states.some(
+		({ failure }) => failure && failure.kind !== "not_found",
+	);
+	const hasListFailure = queue.states.some(({ failure }) => failure);
+	const allFiles = detail?.files ?? [];
+	const filter = createSearchKey(filterText);
+	const files = filter
+		? allFiles.filter(({ path }) => createSearchKey(path).includes(filter))
+		: allFiles;
+
+	function renderFilesHeader() {
+		if (allFiles.length === 0) {
+			const message = t(`clients.detail.noFiles.${download.protocol}`, { name: instance.name });
+			return (
+				<EmptyState
+					icon={DocumentIcon}
+					title={t("clients.detail.noFiles.title")}
+					message={message}
+				/>
+			);
+		}
+		if (allFiles.length < MIN_FILE_COUNT_FOR_FILTER && !filter) return null;
+		return (
+			<>
+				<SearchField
+					label={t("clients.detail.filterFiles")}
+					value={filterText}
+					onChangeText={setFilterText}
+				/>
+				{files.length === 0 && (
+					<EmptyState icon={SearchIcon} title={t("queue.empty.filtered.title")} />
+				)}
+			</>
+		);
+	}
+
+	function renderTab() {
+		if (tab === "overview") {
+			return (
+				<View style={styles.overview(isWide)}>
+					<OptionsGroup
+						instance={instance}
+						queue={queue}
+						download={download}
+						detail={detail}
+						style={isWide && styles.column}
+					/>
+					<InformationGroup
+						row={row}
+						download={download}
+						detail={detail}
+						style={isWide && styles.column}
+					/>
+				</View>
+			);
+		}
+		if (detailResults.isLoading) return <Skeleton height={160} radius={16} />;
+		if (!detail) return <ClientUnavailable name={instance.name} />;
+		return tab === "files" ? (
+			renderFilesHeader()
+		) : (
+			<TrackerGroup trackers={detail.swarm?.trackers ?? []} />
+		);
+	}
+
+	const header = (
+		<View style={styles.header}>
+			<LoadNotices
+				states={hasDetailFailure && !hasListFailure ? detailResults.states : queue.states}
+			/>
+			<Summary
+				row={row}
+				download={download}
+				detail={detailResults.isLoading ? undefined : (detail ?? null)}
+			/>
+			<SegmentedControl<Tab>
+				segments={TABS_BY_PROTOCOL[download.protocol].map((value) => ({
+					value,
+					label: t(`clients.detail.tab.${value}`),
+				}))}
+				selectedValue={tab}
+				onChange={setTab}
+			/>
+			{renderTab()}
+		</View>
+	);
+
+	return (
+		<Screen
+			title={t("clients.detail.title")}
+			artwork={{ instanceId: row.item?.instanceId, location: row.item?.title?.poster }}
+			tint={SERVICE_STYLES[instance.type].color}
+			onRefresh={() => Promise.all([queue.refetch(), detailResults.refetch()])}
+		>
+			<ScreenList
+				data={tab === "files" ? files : []}
+				keyExtractor={({ index }) => String(index)}
+				renderItem={({ item }) => (
+					<FileRow download={download} file={item} priorities={detail?.filePriorities ?? []} />
+				)}
+				ListHeaderComponent={header}
+			/>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: 12 },
+	overview: (isWide: boolean) => ({
+		flexDirection: isWide ? "row" : "column",
+		flexWrap: isWide ? "wrap" : "nowrap",
+		gap: 16,
+	}),
+	column: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
+});

@@ -1,0 +1,39 @@
+import type { Figure } from "~/components/download/figure-tiles";
+import { t } from "~/i18n";
+import { formatDuration, formatPercent, splitBytes, splitSpeed } from "~/i18n/format";
+import { type Download, isHistoryEntry } from "~/models/download";
+import type { DownloadDetail } from "~/models/download-detail";
+import { getEtaSeconds } from "~/models/queue-row";
+
+const ratioFormat = new Intl.NumberFormat(undefined, {
+	minimumFractionDigits: 2,
+	maximumFractionDigits: 2,
+});
+
+export function formatRatio(ratio: number): string {
+	return ratioFormat.format(ratio);
+}
+
+/** The figures that matter at the download's stage. `detail` is undefined while it loads. */
+export function listFigures(
+	download: Download,
+	detail: DownloadDetail | null | undefined,
+): Figure[] {
+	const speed = { label: t("clients.detail.speed"), value: splitSpeed(download.speedBps) };
+	const eta = { label: t("clients.detail.eta"), value: formatDuration(getEtaSeconds(download)) };
+	if (download.protocol === "usenet") {
+		const articleHealth = {
+			label: t("clients.detail.articleHealth"),
+			value: detail && (detail.articleHealth === null ? null : formatPercent(detail.articleHealth)),
+		};
+		return isHistoryEntry(download) ? [] : [speed, eta, articleHealth];
+	}
+	const upload = { label: t("clients.detail.upload"), value: splitSpeed(download.uploadSpeedBps) };
+	if (download.state !== "completed") return [speed, eta, upload];
+	const swarm = detail === null ? null : detail?.swarm;
+	return [
+		upload,
+		{ label: t("clients.detail.uploaded"), value: swarm && splitBytes(swarm.uploadedBytes) },
+		{ label: t("clients.detail.ratio"), value: swarm && formatRatio(swarm.ratio) },
+	];
+}

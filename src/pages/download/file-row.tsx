@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useWriteBlock } from "~/hooks/use-write-block";
+import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import type { Download } from "~/models/download";
+import type { DownloadFile, FilePriority } from "~/models/download-detail";
+import { Chip } from "~/primitives/chip";
+import { ProgressBar } from "~/primitives/progress-bar";
+import { SelectSheet } from "~/primitives/sheet/select-sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Text } from "~/primitives/text";
+import { useClientCommand } from "~/queries/client-commands";
+
+type FileRowProps = { download: Download; file: DownloadFile; priorities: readonly FilePriority[] };
+
+/** Omits the torrent's own directory, which all its files share. */
+function splitPath(path: string): { name: string; subdirectory: string } {
+	const segments = path.split("/");
+	return { name: segments.at(-1) ?? path, subdirectory: segments.slice(1, -1).join("/") };
+}
+
+function PrioritySheet({ download, file, priorities }: FileRowProps) {
+	const { t } = useTranslation();
+	const runCommand = useClientCommand(download.instanceId);
+	return (
+		<SelectSheet<FilePriority>
+			title={t("clients.detail.priorityTitle")}
+			subtitle={splitPath(file.path).name}
+			options={[...priorities].reverse().map((value) => ({
+				value,
+				label: t(`clients.detail.priority.${value}`),
+				description: value === "skip" ? t("clients.detail.skipHint") : undefined,
+			}))}
+			selectedValue={file.priority ?? "normal"}
+			onSelect={(priority) =>
+				runCommand((commands) => commands.setFilePriority(download.id, file.index, priority))
+			}
+		/>
+	);
+}
+
+export function FileRow(props: FileRowProps) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const { download, file } = props;
+	const writeBlock = useWriteBlock(download.instanceId);
+	const { name, subdirectory } = splitPath(file.path);
+	const isSkipped = file.priority === "skip";
+	const runningColor = file.progress === 100 ? "success" : "progress";
+	const priority = file.priority && t(`clients.detail.priority.${file.priority}`);
+	return (
+		<View style={styles.row}>
+			<View style={styles.text}>
+				<Text variant="label" color={isSkipped ? "secondary" : "primary"} numberOfLines={2}>
+					{name}
+				</Text>
+				<ProgressBar
+					key={file.index}
+					percent={file.progress}
+					color={isSkipped ? "secondary" : runningColor}
+				/>
+				<Text variant="caption" color="secondary" numberOfLines={1} isTabular>
+					{joinFacts(formatPercent(file.progress), formatBytes(file.sizeBytes), subdirectory)}
+				</Text>
+			</View>
+			{priority && (
+				<View style={styles.priority}>
+					<Chip
+						label={priority}
+						aria-label={t("clients.detail.priorityOf", { name, priority })}
+						disabled={writeBlock !== null}
+						onPress={() => openSheet(<PrioritySheet {...props} />)}
+					/>
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 16,
+		paddingVertical: 12,
+		borderBottomWidth: StyleSheet.hairlineWidth,
+		borderColor: theme.colors.divider,
+	},
+	text: { flex: 1, gap: 6 },
+	priority: { minWidth: 88 },
+}));

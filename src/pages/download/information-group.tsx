@@ -1,0 +1,103 @@
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+import { openTitle } from "~/components/queue/row-links";
+import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import { type Download, isHistoryEntry } from "~/models/download";
+import type { DownloadDetail } from "~/models/download-detail";
+import type { QueueRow } from "~/models/queue-row";
+import { Icon } from "~/primitives/icon";
+import { CopyIcon } from "~/primitives/icons";
+import { Row } from "~/primitives/row";
+import { RowGroup } from "~/primitives/row-group";
+import { showToast } from "~/primitives/toast";
+import { formatRatio } from "./figures";
+
+const instantFormat = new Intl.DateTimeFormat(undefined, {
+	dateStyle: "medium",
+	timeStyle: "short",
+});
+
+function formatInstant(instant: string): string {
+	return instantFormat.format(new Date(instant));
+}
+
+function CopyRow({ label, text }: { label: string; text: string }) {
+	const { t } = useTranslation();
+	async function copyText(): Promise<void> {
+		if (await setStringAsync(text)) showToast({ title: t("clients.detail.copied", { label }) });
+	}
+	return (
+		<Row
+			title={label}
+			subtitle={text}
+			trailing={<Icon glyph={CopyIcon} size={18} color="secondary" />}
+			onPress={copyText}
+		/>
+	);
+}
+
+type InformationGroupProps = {
+	row: QueueRow;
+	download: Download;
+	detail: DownloadDetail | undefined;
+	style: StyleProp<ViewStyle>;
+};
+
+export function InformationGroup({
+	row: { item },
+	download,
+	detail,
+	style,
+}: InformationGroupProps) {
+	const { t } = useTranslation();
+	const { swarm, directory, articleHealth = null } = detail ?? {};
+	const { addedAt, completedAt, category } = download;
+	const title = item?.title;
+	const isInHistory = isHistoryEntry(download);
+	return (
+		<View style={style}>
+			<RowGroup title={t("clients.detail.information")}>
+				{title && (
+					<Row
+						title={t("queue.action.openTitle")}
+						value={title.title}
+						onPress={() => openTitle(item.instanceId, title)}
+					/>
+				)}
+				{item?.quality && <Row title={t("clients.detail.quality")} value={item.quality} />}
+				{isInHistory && category && <Row title={t("clients.category")} value={category} />}
+				{isInHistory && articleHealth !== null && (
+					<Row title={t("clients.detail.articleHealth")} value={formatPercent(articleHealth)} />
+				)}
+				{swarm && (
+					<Row
+						title={t("clients.detail.peers")}
+						value={joinFacts(
+							t("clients.detail.seederCount", { count: swarm.seederCount }),
+							t("clients.detail.leecherCount", { count: swarm.leecherCount }),
+						)}
+					/>
+				)}
+				{swarm && download.state !== "completed" && (
+					<Row
+						title={t("clients.detail.ratio")}
+						value={joinFacts(
+							formatRatio(swarm.ratio),
+							t("clients.detail.uploadedSize", { size: formatBytes(swarm.uploadedBytes) }),
+						)}
+					/>
+				)}
+				{addedAt && <Row title={t("clients.detail.added")} value={formatInstant(addedAt)} />}
+				{completedAt && (
+					<Row title={t("clients.detail.finished")} value={formatInstant(completedAt)} />
+				)}
+				<CopyRow label={t("clients.detail.release")} text={download.name} />
+				{directory && <CopyRow label={t("clients.detail.directory")} text={directory} />}
+				{download.protocol === "torrent" && (
+					<CopyRow label={t("clients.detail.hash")} text={download.id} />
+				)}
+			</RowGroup>
+		</View>
+	);
+}

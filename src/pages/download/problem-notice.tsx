@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { ProblemSheet } from "~/components/queue/problem-sheet";
+import type { QueueRow } from "~/models/queue-row";
+import { Button } from "~/primitives/button";
+import { Notice } from "~/primitives/notice";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+
+export function ProblemNotice({ row }: { row: QueueRow }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const { problem, download } = row;
+	const message = problem?.messages[0] ?? download?.errorMessage ?? undefined;
+	if (!problem) return message ? <Notice tone="warning" title={message} /> : null;
+	return (
+		<Notice
+			tone={problem.type === "failed" ? "error" : "warning"}
+			title={t(`queue.problem.${problem.type}.title`)}
+			message={message}
+			trailing={
+				<Button
+					label={t("clients.detail.fix")}
+					isCompact
+					onPress={() => openSheet(<ProblemSheet row={row} />)}
+				/>
+			}
+		/>
+	);
+}

@@ -1,0 +1,122 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { FigureTiles } from "~/components/download/figure-tiles";
+import { Poster } from "~/components/poster";
+import { getRowStatus, getRowTitle } from "~/components/queue/row-text";
+import { useRowNames } from "~/components/queue/use-row-names";
+import { useIsWide } from "~/hooks/use-is-wide";
+import { describePackSize } from "~/i18n/describe-parts";
+import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import type { Download } from "~/models/download";
+import type { DownloadDetail } from "~/models/download-detail";
+import type { QueueRow } from "~/models/queue-row";
+import { Card } from "~/primitives/card";
+import { FileIcon } from "~/primitives/icons";
+import { ProgressBar } from "~/primitives/progress-bar";
+import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { ActionButtons } from "./action-buttons";
+import { listFigures } from "./figures";
+import { ProblemNotice } from "./problem-notice";
+
+const POSTER_WIDTH = 64;
+
+type SummaryProps = {
+	row: QueueRow;
+	download: Download;
+	/** Undefined while it loads, and null when it could not be loaded. */
+	detail: DownloadDetail | null | undefined;
+};
+
+export function Summary({ row, download, detail }: SummaryProps) {
+	const { t } = useTranslation();
+	const isWide = useIsWide();
+	const { manager, client } = useRowNames(row);
+	const { item, sizeBytes, downloadedBytes } = row;
+	// The tiles show the speeds, so the status omits them.
+	const status = getRowStatus({
+		...row,
+		speedBps: 0,
+		download: { ...download, uploadSpeedBps: 0 },
+	});
+	const sizes = { downloaded: formatBytes(downloadedBytes), size: formatBytes(sizeBytes) };
+	return (
+		<>
+			<View style={styles.heading}>
+				<Poster
+					instanceId={item?.instanceId}
+					location={item?.title?.poster}
+					title={row.name}
+					placeholderIcon={item?.title ? undefined : FileIcon}
+					width={POSTER_WIDTH}
+				/>
+				<View style={styles.headingText}>
+					<Text variant={item?.title ? "figure" : "section"} role="heading" numberOfLines={3}>
+						{getRowTitle(row)}
+					</Text>
+					<Text color="secondary">
+						{joinFacts(item && describePackSize(item.parts), manager, client)}
+					</Text>
+				</View>
+			</View>
+			<ProblemNotice row={row} />
+			<View style={styles.figures(isWide)}>
+				<Card style={[styles.progress, isWide && styles.column]}>
+					<View style={styles.progressLine}>
+						<Text variant="title" isTabular>
+							{formatPercent(row.progress)}
+						</Text>
+						<View style={styles.progressText}>
+							<Text variant="label" color={status.color} align="right">
+								{status.label}
+							</Text>
+							<Text variant="caption" color="secondary" align="right" isTabular>
+								{t("clients.detail.downloadedOfSize", sizes)}
+							</Text>
+						</View>
+					</View>
+					<ProgressBar
+						percent={row.progress}
+						color={status.color}
+						label={t("clients.detail.progress")}
+					/>
+				</Card>
+				<FigureTiles figures={listFigures(download, detail)} style={isWide && styles.column} />
+			</View>
+			<ActionButtons row={row} download={download} />
+		</>
+	);
+}
+
+export function SummarySkeleton() {
+	return (
+		<>
+			<View style={styles.heading}>
+				<Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH * 1.5} />
+				<View style={styles.headingText}>
+					<SkeletonLine variant="figure" width="70%" />
+					<SkeletonLine width="40%" />
+				</View>
+			</View>
+			<Skeleton height={78} radius={16} />
+			<Skeleton height={66} radius={16} />
+			<Skeleton height={44} />
+			<Skeleton height={220} radius={16} />
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	heading: { flexDirection: "row", alignItems: "center", gap: 14 },
+	headingText: { flex: 1, gap: 2 },
+	figures: (isWide: boolean) => ({
+		flexDirection: isWide ? "row" : "column",
+		flexWrap: isWide ? "wrap" : "nowrap",
+		gap: 8,
+	}),
+	column: { flexGrow: 1, flexBasis: 340 },
+	progress: { gap: 10 },
+	progressLine: { flexDirection: "row", alignItems: "center", gap: 12 },
+	progressText: { flex: 1 },
+});

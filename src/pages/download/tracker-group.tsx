@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { joinFacts } from "~/i18n/format";
+import type { Tracker } from "~/models/download-detail";
+import { EmptyState } from "~/primitives/empty-state";
+import { Icon } from "~/primitives/icon";
+import { ClockIcon, ErrorIcon, PeersIcon, SuccessIcon } from "~/primitives/icons";
+import { Row } from "~/primitives/row";
+import { RowGroup } from "~/primitives/row-group";
+
+const STATUS_ICONS = {
+	working: { glyph: SuccessIcon, color: "success" },
+	failing: { glyph: ErrorIcon, color: "error" },
+	waiting: { glyph: ClockIcon, color: "secondary" },
+} as const;
+
+export function TrackerGroup({ trackers }: { trackers: Tracker[] }) {
+	const { t } = useTranslation();
+	if (trackers.length === 0) {
+		return (
+			<EmptyState
+				icon={PeersIcon}
+				title={t("clients.detail.noTrackers.title")}
+				message={t("clients.detail.noTrackers.message")}
+			/>
+		);
+	}
+	return (
+		<RowGroup footnote={t("clients.detail.trackerFootnote")}>
+			{trackers.map(({ host, status, message, seederCount }, index) => (
+				<Row
+					// biome-ignore lint/suspicious/noArrayIndexKey: one host can have several announce URLs.
+					key={index}
+					leading={<Icon {...STATUS_ICONS[status]} size={22} isBold />}
+					title={host}
+					subtitle={joinFacts(t(`clients.detail.tracker.${status}`), message)}
+					value={
+						seederCount === null ? null : t("clients.detail.seederCount", { count: seederCount })
+					}
+				/>
+			))}
+		</RowGroup>
+	);
+}
