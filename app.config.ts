@@ -1,8 +1,38 @@
 import type { ExpoConfig } from "expo/config";
+import inventory from "./src/privacy/data-inventory.json";
 
 const DARK_BACKGROUND = "#1f1c1b";
 const LIGHT_BACKGROUND = "#f2f0ee";
 const APPLICATION_ID = "app.cuestack";
+
+/** The required-reason APIs that React Native and the Expo modules call, with Apple's reason codes. */
+const ACCESSED_API_REASONS = {
+	NSPrivacyAccessedAPICategoryUserDefaults: ["CA92.1"],
+	NSPrivacyAccessedAPICategoryFileTimestamp: ["C617.1", "3B52.1"],
+	NSPrivacyAccessedAPICategorySystemBootTime: ["35F9.1"],
+	NSPrivacyAccessedAPICategoryDiskSpace: ["E174.1", "85F4.1"],
+};
+
+/** Declares each type of data that the inventory places on the server. */
+function buildPrivacyManifest(): NonNullable<ExpoConfig["ios"]>["privacyManifests"] {
+	const linkageByType = new Map<string, boolean>();
+	for (const { appleType, linked } of inventory)
+		if (appleType) linkageByType.set(appleType, linked || linkageByType.get(appleType) === true);
+	return {
+		NSPrivacyTracking: false,
+		NSPrivacyTrackingDomains: [],
+		NSPrivacyCollectedDataTypes: [...linkageByType].map(([type, isLinked]) => ({
+			NSPrivacyCollectedDataType: type,
+			NSPrivacyCollectedDataTypeLinked: isLinked,
+			NSPrivacyCollectedDataTypeTracking: false,
+			NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+		})),
+		NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([type, reasons]) => ({
+			NSPrivacyAccessedAPIType: type,
+			NSPrivacyAccessedAPITypeReasons: reasons,
+		})),
+	};
+}
 
 const config: ExpoConfig = {
 	name: "Cuestack",
@@ -15,9 +45,12 @@ const config: ExpoConfig = {
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
 		supportsTablet: true,
+		privacyManifests: buildPrivacyManifest(),
 	},
 	android: {
 		package: APPLICATION_ID,
+		// A backup would copy the instances and the cached library to Google Drive.
+		allowBackup: false,
 		// Without this Firebase file, Android builds have in-app checks but no cloud push.
 		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 		adaptiveIcon: {
@@ -34,6 +67,7 @@ const config: ExpoConfig = {
 		"./modules/cuestack-network/app.plugin.js",
 		"expo-background-task",
 		["expo-notifications", { icon: "./assets/notification-icon.png", color: "#0f7a4a" }],
+		"./plugins/disable-firebase-auto-init.js",
 		["expo-secure-store", { faceIDPermission: false }],
 		[
 			"expo-splash-screen",

@@ -8,6 +8,7 @@ import { resetConnection } from "~/queries/status-check";
 import { readSessionToken, wasSessionRevokedAtom } from "~/state/account";
 import { instancesAtom } from "~/state/instances";
 import { hasPushTokenAtom } from "~/state/notifications";
+import { queueOverridesAtom, speedSamplesAtom } from "~/state/queue";
 import { clearSettingsAtom } from "~/state/stored-atom";
 
 export type EraseResult = {
@@ -46,6 +47,8 @@ async function clearLocalData(runtime: AppRuntime): Promise<void> {
 	if (store.get(hasPushTokenAtom)) dependencies.notifier.push?.removeToken().catch(() => undefined);
 	const sessionEnd = endSession(runtime);
 	store.set(wasSessionRevokedAtom, false);
+	store.set(queueOverridesAtom, []);
+	store.set(speedSamplesAtom, {});
 	store.set(clearSettingsAtom);
 	const results = await Promise.allSettled([
 		sessionEnd,

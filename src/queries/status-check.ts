@@ -16,9 +16,12 @@ function isRejectedLogin({ type }: Instance, result: StatusResult): boolean {
 
 function toCheck(result: StatusResult): Partial<InstanceCheck> {
 	const checkedAt = Date.now();
-	return "failure" in result
-		? { status: getStatusForFailure(result.failure), failure: result.failure, checkedAt }
-		: { status: "online", version: result.version, failure: null, checkedAt };
+	if (!("failure" in result))
+		return { status: "online", version: result.version, failure: null, checkedAt };
+	// A check is stored in plain text, and `serverMessage` or `redirectUrl` can repeat the API key.
+	const { kind, httpStatus, detectedType } = result.failure;
+	const failure = { kind, httpStatus, detectedType };
+	return { status: getStatusForFailure(failure), failure, checkedAt };
 }
 
 /** Records the result of a request with the instance's saved settings. */

@@ -9,7 +9,22 @@ export const MAX_CRASH_COUNT = 20;
 const MAX_SAMPLE_COUNT = 15;
 
 /** The operations whose duration is reported. Apart from `launch`, each is the resource of a query key. */
-export const TIMED_OPERATIONS = ["launch", "titles", "healthIssues", "disks", "indexers"] as const;
+export const TIMED_OPERATIONS = [
+	"launch",
+	"titles",
+	"title",
+	"calendar",
+	"queueItems",
+	"downloads",
+	"history",
+	"lookup",
+	"indexerSearch",
+	"titleReleases",
+	"healthIssues",
+	"indexers",
+	"requests",
+	"streamActivity",
+] as const;
 
 export type TimedOperation = (typeof TIMED_OPERATIONS)[number];
 
