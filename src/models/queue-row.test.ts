@@ -71,6 +71,21 @@ describe("joinQueue", () => {
 		expect(after.map((row) => before.includes(row))).toEqual([false, true, true]);
 	});
 
+	test("keeps the identity of a joined row when only the manager's figures change", () => {
+		const lists = [createList([createDownload()])];
+		const item = createItem();
+		const [row] = joinQueue(lists, [item]);
+		expect(joinQueue(lists, [{ ...item, downloadedBytes: 300, speedBps: 9 }])[0]).toBe(row);
+	});
+
+	test("updates a joined row when the manager reports a problem", () => {
+		const lists = [createList([createDownload(SEEDING)])];
+		const item = createItem();
+		joinQueue(lists, [item]);
+		const problem: QueueProblem = { type: "import_blocked", messages: [] };
+		expect(joinQueue(lists, [{ ...item, problem }])[0]?.problem).toBe(problem);
+	});
+
 	test("keeps a row's key when its manager stops tracking it", () => {
 		expect(createRow({}, {}).key).toBe(createRow({}).key);
 	});

@@ -63,13 +63,22 @@ function getJoinedProblem(download: Download, item: QueueItem | null): QueueProb
 /** A row keeps its identity while its inputs do, so that a poll renders only the rows that changed. */
 const rowCache = new WeakMap<Download | QueueItem, QueueRow>();
 
+/** A joined row takes its figures from the client, so a change of the manager's figures is no change. */
+function isSameJoinedItem(first: ManagedItem | null, second: ManagedItem | null): boolean {
+	if (first === second) return true;
+	if (!first || !second) return false;
+	return (Object.keys(first) as (keyof ManagedItem)[]).every(
+		(key) => key === "downloadedBytes" || key === "speedBps" || first[key] === second[key],
+	);
+}
+
 function getDownloadRow(
 	download: Download,
 	item: ManagedItem | null,
 	isClientPaused: boolean,
 ): QueueRow {
 	const cachedRow = rowCache.get(download);
-	if (cachedRow?.item === item && cachedRow.isClientPaused === isClientPaused) return cachedRow;
+	if (cachedRow?.isClientPaused === isClientPaused && isSameJoinedItem(cachedRow.item, item)) return cachedRow;
 	const row: QueueRow = {
 		key: getDownloadKey(download),
 		sourceId: download.instanceId,
