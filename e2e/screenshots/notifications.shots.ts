@@ -1,0 +1,90 @@
+import type { Page } from "@playwright/test";
+import type { FakeBilling } from "../../dev/fakeBilling";
+import { expect, test } from "../support/backend-fixtures";
+import { captureScreen } from "../support/capture";
+import { openAccount, subscribeToCloudPush } from "../support/pro-steps";
+
+function setBilling(page: Page, state: Partial<FakeBilling>): Promise<void> {
+	return page.evaluate((values) => {
+		Object.assign(globalThis.cuestackDevice.billing, values);
+	}, state);
+}
+
+async function waitForNoToast(page: Page): Promise<void> {
+	await expect(page.getByRole("status")).toHaveCount(0);
+}
+
+test("free notifications", async ({ app, page }) => {
+	await app.connect("sonarr");
+	await app.navigate("/notifications");
+	await page.getByRole("switch", { name: "Completed downloads" }).click();
+	await page.getByRole("switch", { name: "Health alerts" }).click();
+	await captureScreen(page, "notifications");
+
+	await app.launch();
+	await page.evaluate(() => {
+		globalThis.cuestackDevice.notifier.permission = "denied";
+	});
+	await app.navigate("/notifications");
+	await expect(app.getText("Notifications are blocked")).toBeVisible();
+	await captureScreen(page, "notifications-denied");
+});
+
+test("the Pro offer", async ({ app, page, backend }) => {
+	await app.connect("sonarr");
+	await openAccount(app, page, backend);
+	await expect(app.getText("$1.99")).toBeVisible();
+	await captureScreen(page, "pro-offer");
+
+	await page.route("**/billing/receipts", (route) => route.abort());
+	await app.getButton("Subscribe").click();
+	await expect(app.getText("Your purchase isn't confirmed yet")).toBeVisible();
+	await captureScreen(page, "pro-unconfirmed");
+
+	for (const availability of ["store_unreachable", "store_absent"] as const) {
+		await app.launch();
+		await setBilling(page, { availability });
+		await app.navigate("/account");
+		await expect(app.getButton("Subscribe")).toBeDisabled();
+		await captureScreen(page, `pro-${availability.replace("_", "-")}`);
+	}
+});
+
+test("cloud push", async ({ app, page, stack, backend }) => {
+	await app.connect("sonarr", "radarr", "listenarr", "prowlarr");
+	await openAccount(app, page, backend);
+	await subscribeToCloudPush(app, page);
+	await waitForNoToast(page);
+	await captureScreen(page, "notifications-cloud");
+
+	await app.getButton("Send a test notification").scrollIntoViewIfNeeded();
+	await captureScreen(page, "notifications-webhooks-absent");
+
+	stack.setFault("prowlarr", { type: "reset" });
+	await app.getButton("Set up for me").click();
+	await expect(app.getText("Not set up: Prowlarr")).toBeVisible();
+	await captureScreen(page, "notifications-webhooks");
+	await expect(page.getByRole("alert")).toHaveCount(0);
+
+	await app.getButton("Sonarr, Webhook active").click();
+	await captureScreen(page, "notifications-webhook-menu");
+	await page.keyboard.press("Escape");
+
+	await app.getButton("Replace the address").click();
+	await captureScreen(page, "notifications-rotate");
+	await page.keyboard.press("Escape");
+
+	await app.navigate("/account");
+	await captureScreen(page, "pro-active");
+	await app.getButton("Delete account").click();
+	await captureScreen(page, "pro-delete-account");
+	await page.keyboard.press("Escape");
+
+	await backend.store.lapse();
+	await expect(app.getText("Your Pro subscription has ended")).toBeVisible();
+	await app.launch("/account");
+	await captureScreen(page, "pro-lapsed");
+	await app.launch("/notifications");
+	await expect(app.getText("Webhooks still set up")).toBeVisible();
+	await captureScreen(page, "notifications-lapsed");
+});

@@ -1,0 +1,317 @@
+import { createRuntime } from "~/queries/create-runtime";
+import { deleteInstance, setInstanceEnabled } from "~/queries/instance-changes";
+import type { AppRuntime } from "~/queries/runtime";
+import { enabledEventsAtom } from "~/state/notifications";
+import { seenEventsAtom } from "~/state/seen-events";
+import { connectFakes } from "../../dev/entry/connect-fakes";
+import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
+import type { FakeInstanceName } from "../../dev/test-logins";
+import {
+	createMemoryDependencies,
+	type MemoryDependencies,
+} from "../../dev/testing/memory-dependencies";
+import { setUpFakeStack } from "../../dev/testing/node-stack";
+import { checkEvents } from "./event-check";
+import { getNotificationPath } from "./notification-path";
+import { setEventEnabled } from "./settings";
+
+const DAY_MS = 86_400_000;
+const DISK_WARNING = { source: "DiskCheck", type: "warning", message: "Disk is full" } as const;
+
+const fakes = setUpFakeStack();
+let dependencies: MemoryDependencies;
+let runtime: AppRuntime;
+
+beforeEach(async () => {
+	dependencies = createMemoryDependencies(fakes.stack.url, fetch);
+	runtime = createRuntime(dependencies);
+	await runtime.ready;
+});
+afterEach(() => {
+	jest.restoreAllMocks();
+	runtime.queryClient.clear();
+});
+
+const getManager = (name: FakeInstanceName) => fakes.stack.getService<FakeSonarr>(name);
+const grabFilm = (title = "Low Tide") =>
+	getManager("radarr").addHistoryEvent({ event: "grabbed", title });
+const listTitles = () => dependencies.notifier.notifications.map(({ title }) => title);
+
+async function connect(...names: FakeInstanceName[]) {
+	const instanceIds = await connectFakes(runtime, fakes.stack.url, names);
+	await Promise.all(runtime.pendingChecks.values());
+	return instanceIds;
+}
+
+/** Connects the fakes, switches every event on and runs the first check. */
+async function startChecking(...names: FakeInstanceName[]) {
+	const instanceIds = await connect(...names);
+	for (const event of ["grab", "download", "health"] as const)
+		await setEventEnabled(runtime, event, true);
+	await checkEvents(runtime);
+	return instanceIds;
+}
+
+function completeDownload(download: { state: string; completedAt: number | null }) {
+	Object.assign(download, { state: "completed", completedAt: Date.now() });
+}
+
+describe("before the user turns notifications on", () => {
+	test("a check sends no request", async () => {
+		await connect("radarr");
+		dependencies.notifier.permission = "granted";
+		const requestCount = fakes.stack.listRequests("radarr").length;
+		await checkEvents(runtime);
+		expect(fakes.stack.listRequests("radarr")).toHaveLength(requestCount);
+	});
+
+	test("a check does not prompt", async () => {
+		await connect("radarr");
+		await checkEvents(runtime);
+		expect(dependencies.notifier.promptCount).toBe(0);
+	});
+
+	test("a refused prompt leaves the event off", async () => {
+		dependencies.notifier.promptAnswer = "denied";
+		await setEventEnabled(runtime, "grab", true);
+		expect(runtime.store.get(enabledEventsAtom).grab).toBe(false);
+	});
+});
+
+describe("existing events are recorded without a notification", () => {
+	test("when notifications are enabled", async () => {
+		await grabFilm();
+		await startChecking("radarr", "sonarr", "sabnzbd", "qbittorrent", "prowlarr");
+		await checkEvents(runtime);
+		expect(listTitles()).toEqual([]);
+	});
+
+	test("when an instance is added", async () => {
+		await startChecking("sonarr");
+		await grabFilm();
+		await connect("radarr");
+		await checkEvents(runtime);
+		expect(listTitles()).toEqual([]);
+	});
+
+	test("when an event type is enabled again", async () => {
+		await startChecking("radarr");
+		await setEventEnabled(runtime, "health", false);
+		await getManager("radarr").setHealthIssues([DISK_WARNING]);
+		await setEventEnabled(runtime, "health", true);
+		await checkEvents(runtime);
+		expect(listTitles()).toEqual([]);
+	});
+
+	test("when an instance is enabled again", async () => {
+		const { radarr } = await startChecking("radarr");
+		setInstanceEnabled(runtime, radarr, false);
+		await grabFilm();
+		setInstanceEnabled(runtime, radarr, true);
+		await checkEvents(runtime);
+		expect(listTitles()).toEqual([]);
+	});
+
+	test("when the instance was unreachable at the first check", async () => {
+		await grabFilm();
+		fakes.stack.setFault("radarr", { type: "reset" });
+		await startChecking("radarr");
+		fakes.stack.setFault("radarr", null);
+		await checkEvents(runtime);
+		expect(listTitles()).toEqual([]);
+	});
+});
+
+test.each([
+	["radarr", "Low Tide", "grabbed", "Grabbed by Radarr"],
+	["sonarr", "Northbound", "imported", "Downloaded by Sonarr"],
+	["lidarr", "Velvet Atlas", "imported", "Downloaded by Lidarr"],
+	["listenarr", "Signal Fires", "grabbed", "Grabbed by Listenarr"],
+	["radarr", "Low Tide", "failed", "Download failed in Radarr"],
+] as const)("%s: %s %s notifies once", async (name, title, event, expectedTitle) => {
+	await startChecking(name);
+	await getManager(name).addHistoryEvent({ event, title });
+	await checkEvents(runtime);
+	await checkEvents(runtime);
+	expect(dependencies.notifier.notifications).toMatchObject([
+		{ title: expectedTitle, body: expect.stringContaining(title) },
+	]);
+});
+
+test("a season pack is one notification", async () => {
+	await startChecking("sonarr");
+	await getManager("sonarr").addHistoryEvent({
+		event: "imported",
+		title: "Northbound",
+		partCount: 10,
+	});
+	await checkEvents(runtime);
+	expect(dependencies.notifier.notifications).toMatchObject([
+		{ body: expect.stringContaining("10 episodes") },
+	]);
+});
+
+test("a grab behind several pages of pack records still notifies", async () => {
+	await startChecking("sonarr");
+	const sonarr = getManager("sonarr");
+	await sonarr.addHistoryEvent({ event: "grabbed", title: "Quiet Harbor" });
+	for (let index = 0; index < 7; index += 1) {
+		const pack = { title: "Northbound", partCount: 10, downloadId: "PACK" };
+		await sonarr.addHistoryEvent({ event: "imported", ...pack });
+	}
+	await checkEvents(runtime);
+	expect(listTitles()).toEqual(["Grabbed by Sonarr", "Downloaded by Sonarr"]);
+});
+
+test("a muted event type does not notify", async () => {
+	await startChecking("radarr");
+	await setEventEnabled(runtime, "grab", false);
+	await grabFilm();
+	await checkEvents(runtime);
+	expect(listTitles()).toEqual([]);
+});
+
+test("a health warning notifies with the service's message, and a notice does not", async () => {
+	await startChecking("sonarr");
+	const notice = { source: "UpdateCheck", type: "notice", message: "Update" } as const;
+	await getManager("sonarr").setHealthIssues([DISK_WARNING, notice]);
+	await checkEvents(runtime);
+	expect(dependencies.notifier.notifications).toMatchObject([
+		{ title: "Sonarr health warning", body: "Disk is full" },
+	]);
+});
+
+test("overlapping checks notify once", async () => {
+	await startChecking("radarr");
+	await grabFilm();
+	await Promise.all([checkEvents(runtime), checkEvents(runtime), checkEvents(runtime)]);
+	expect(listTitles()).toEqual(["Grabbed by Radarr"]);
+});
+
+test("a relaunch does not repeat a notification", async () => {
+	await startChecking("radarr");
+	await grabFilm();
+	await checkEvents(runtime);
+	await checkEvents(createRuntime(dependencies));
+	expect(listTitles()).toEqual(["Grabbed by Radarr"]);
+});
+
+test("a failed instance does not stop the others", async () => {
+	await startChecking("sonarr", "radarr");
+	fakes.stack.setFault("sonarr", { type: "reset" });
+	await grabFilm();
+	await checkEvents(runtime);
+	expect(listTitles()).toEqual(["Grabbed by Radarr"]);
+});
+
+test("a failed health read does not stop the history", async () => {
+	await startChecking("radarr");
+	fakes.stack.setFault("radarr", { type: "status", status: 500, match: "/health" });
+	await grabFilm();
+	await checkEvents(runtime);
+	expect(listTitles()).toEqual(["Grabbed by Radarr"]);
+});
+
+test("a rejected password is not tried again", async () => {
+	fakes.stack.reset({ secrets: { qbittorrent: { password: "changed", apiKey: "" } } });
+	await startChecking("qbittorrent");
+	await checkEvents(runtime);
+	const logins = fakes.stack.listRequests("qbittorrent").filter(({ path }) => /login/.test(path));
+	expect(logins).toHaveLength(1);
+});
+
+describe("after a long time without a check", () => {
+	test("many events become one summary", async () => {
+		await startChecking("radarr");
+		const titles = getManager("radarr").library.titles.slice(0, 12);
+		for (const { catalog } of titles) await grabFilm(catalog.title);
+		await checkEvents(runtime);
+		expect(dependencies.notifier.notifications).toMatchObject([
+			{ title: "12 releases grabbed by Radarr", body: expect.stringMatching(/ and 9 more$/) },
+		]);
+	});
+
+	test("events older than a day do not notify", async () => {
+		await startChecking("radarr");
+		await grabFilm();
+		jest.spyOn(Date, "now").mockReturnValue(Date.now() + 3 * DAY_MS);
+		await checkEvents(runtime);
+		expect(dependencies.notifier.notifications).not.toContainEqual(
+			expect.objectContaining({ event: "grab" }),
+		);
+	});
+});
+
+describe("a download that completes in a client", () => {
+	test.each(["qbittorrent", "sabnzbd", "nzbget", "transmission", "deluge"] as const)(
+		"notifies once when no manager tracks it: %s",
+		async (client) => {
+			const download = fakes.stack.downloads.add({ client, name: "debian.iso", sizeBytes: 1e12 });
+			await startChecking(client, "radarr");
+			completeDownload(Object.assign(download, { downloadedBytes: download.sizeBytes }));
+			await checkEvents(runtime);
+			await checkEvents(runtime);
+			expect(dependencies.notifier.notifications).toMatchObject([
+				{ event: "download", body: "debian.iso" },
+			]);
+		},
+	);
+
+	test.each([
+		["radarr", "Dust Choir", "Downloaded by Radarr"],
+		["listenarr", "Signal Fires", "Downloaded by Listenarr"],
+	] as const)("notifies only as the import of %s", async (name, title, expectedTitle) => {
+		const { download } = getManager(name).addDownload({ title });
+		await startChecking(name, "qbittorrent");
+		completeDownload(Object.assign(download, { downloadedBytes: download.sizeBytes }));
+		await checkEvents(runtime);
+		await checkEvents(runtime);
+		expect(listTitles()).toEqual([expectedTitle]);
+	});
+});
+
+test("deleting an instance removes its seen events", async () => {
+	const { radarr, sonarr } = await startChecking("radarr", "sonarr");
+	await deleteInstance(runtime, radarr);
+	expect(Object.keys(runtime.store.get(seenEventsAtom))).toEqual([sonarr]);
+});
+
+test("a check that outlasts the deletion of its instance stores nothing", async () => {
+	const { radarr } = await startChecking("radarr");
+	const { transport } = dependencies;
+	const { send } = transport;
+	transport.send = async (request) => {
+		const response = await send(request);
+		if (request.url.includes("/history")) await deleteInstance(runtime, radarr);
+		return response;
+	};
+	await checkEvents(runtime);
+	expect(runtime.store.get(seenEventsAtom)).toEqual({});
+});
+
+describe("a tap", () => {
+	test("on a grab opens its title", async () => {
+		const { radarr } = await startChecking("radarr");
+		await grabFilm("Ocean of Glass");
+		await checkEvents(runtime);
+		const paths = dependencies.notifier.notifications.map((notification) =>
+			getNotificationPath(runtime.store, notification),
+		);
+		expect(paths).toEqual([`/title/${radarr}/1`]);
+	});
+
+	test("on a health alert opens its instance", async () => {
+		const { radarr } = await connect("radarr");
+		const path = getNotificationPath(runtime.store, { event: "health", instanceId: radarr });
+		expect(path).toBe(`/instance/${radarr}`);
+	});
+
+	test.each([
+		["grab", "/queue"],
+		["download", "/activity"],
+		["health", "/problems"],
+	] as const)("on a %s of an unknown instance opens %s", (event, expectedPath) => {
+		const target = { event, instanceId: "deleted", titleId: 1 };
+		expect(getNotificationPath(runtime.store, target)).toBe(expectedPath);
+	});
+});

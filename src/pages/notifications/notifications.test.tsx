@@ -1,0 +1,120 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import * as BackgroundTask from "expo-background-task";
+import * as Notifications from "expo-notifications";
+import { screen as routerScreen } from "expo-router/testing-library";
+import * as TaskManager from "expo-task-manager";
+import { defineBackgroundCheck } from "~/notifications/event-check";
+import { createNotifier } from "~/platform/notifier";
+import { createRuntime } from "~/queries/create-runtime";
+import { seenEventsAtom } from "~/state/seen-events";
+import { FakeNotifier } from "../../../dev/entry/fake-notifier";
+import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
+import { renderApp, stack } from "../../../dev/testing/render-app";
+
+jest.mock("expo-notifications", () => {
+	const subscribe = () => ({ remove: () => undefined });
+	const readPermission = async () => ({ granted: true, canAskAgain: true });
+	return {
+		AndroidImportance: { HIGH: 6 },
+		setNotificationHandler: jest.fn(),
+		setNotificationChannelAsync: jest.fn(),
+		getPermissionsAsync: readPermission,
+		requestPermissionsAsync: readPermission,
+		scheduleNotificationAsync: jest.fn(),
+		addNotificationResponseReceivedListener: subscribe,
+		addPushTokenListener: subscribe,
+		getLastNotificationResponse: jest.fn(),
+		clearLastNotificationResponse: jest.fn(),
+	};
+});
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+	BackgroundTaskResult: { Success: 1, Failed: 2 },
+	BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+	getStatusAsync: async () => 2,
+	registerTaskAsync: jest.fn(),
+	unregisterTaskAsync: jest.fn(),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+/** The app's own notifier, over the mocked Expo modules. */
+const createNativeOverrides = () => ({ notifier: createNotifier() as FakeNotifier });
+
+async function switchOn(name: string) {
+	fireEvent(await screen.findByRole("switch", { name }), "valueChange", true);
+}
+
+test("a grab notifies once from the background task, and not on its next run", async () => {
+	const { runtime, dependencies, instanceIds } = await renderApp("/notifications", {
+		fakes: ["radarr"],
+		overrides: createNativeOverrides(),
+	});
+	await switchOn("Grabs");
+	await waitFor(() => expect(runtime.store.get(seenEventsAtom)).toHaveProperty(instanceIds.radarr));
+	screen.unmount();
+
+	// The system launches the bundle again, without a view.
+	defineBackgroundCheck(createRuntime(dependencies));
+	const [taskName, runTask] = jest.mocked(TaskManager.defineTask).mock.calls[0] ?? [];
+	const runBackgroundTask = runTask as () => Promise<number>;
+	await stack
+		.getService<FakeRadarr>("radarr")
+		.addHistoryEvent({ event: "grabbed", title: "Low Tide" });
+
+	expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
+	expect(await runBackgroundTask()).toBe(BackgroundTask.BackgroundTaskResult.Success);
+	expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.calls).toMatchObject([
+		[{ content: { title: "Grabbed by Radarr", body: expect.stringContaining("Low Tide") } }],
+	]);
+	await runBackgroundTask();
+	expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test("the notification that launched the app opens its screen", async () => {
+	const content = { data: { event: "grab", instanceId: null } };
+	jest
+		.mocked(Notifications.getLastNotificationResponse)
+		.mockReturnValueOnce({ notification: { request: { content } } } as never);
+	await renderApp("/", { fakes: ["prowlarr"], overrides: createNativeOverrides() });
+	await waitFor(() => expect(routerScreen).toHavePathname("/queue"));
+});
+
+test("asks for the permission only when a switch is turned on", async () => {
+	const { notifier } = (await renderApp("/notifications", { fakes: ["radarr"] })).dependencies;
+	expect(await screen.findByText(/In-app checks are best-effort/)).toBeOnTheScreen();
+	expect(notifier.promptCount).toBe(0);
+	await switchOn("Health alerts");
+	await waitFor(() => expect(notifier.promptCount).toBe(1));
+});
+
+test("turning the last switch off unschedules the background task", async () => {
+	const { notifier } = (await renderApp("/notifications", { fakes: ["radarr"] })).dependencies;
+	await switchOn("Grabs");
+	await waitFor(() => expect(notifier.isTaskScheduled).toBe(true));
+	fireEvent(screen.getByRole("switch", { name: "Grabs" }), "valueChange", false);
+	await waitFor(() => expect(notifier.isTaskScheduled).toBe(false));
+});
+
+test("a denied permission disables the switches and links to system settings", async () => {
+	const notifier = Object.assign(new FakeNotifier(), { permission: "denied" });
+	await renderApp("/notifications", { fakes: ["radarr"], overrides: { notifier } });
+	fireEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
+	expect(notifier.openSettingsCount).toBe(1);
+	for (const eventSwitch of screen.getAllByRole("switch")) expect(eventSwitch).toBeDisabled();
+});
+
+test("sends a test notification", async () => {
+	const { notifier } = (await renderApp("/notifications", { fakes: ["radarr"] })).dependencies;
+	fireEvent.press(await screen.findByRole("button", { name: "Send a test notification" }));
+	await waitFor(() => expect(notifier.notifications).toMatchObject([{ title: "Test notification" }]));
+});
+
+test("a tap in the running app opens the instance of a health alert", async () => {
+	const { dependencies, instanceIds } = await renderApp("/notifications", { fakes: ["radarr"] });
+	await screen.findByRole("switch", { name: "Grabs" });
+	act(() =>
+		dependencies.notifier.tapNotification({ event: "health", instanceId: instanceIds.radarr }),
+	);
+	await waitFor(() => expect(routerScreen).toHavePathname(`/instance/${instanceIds.radarr}`));
+});
