@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useContentWidth } from "~/hooks/use-content-width";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const CELL_PADDING = 4;
-const TWO_COLUMN_MIN_WIDTH = 960;
+const TWO_COLUMN_MIN_WIDTH = 720;
 
 /** The `horizontalPadding` that aligns a `ScreenList` of `CardCell`s with the screen's margin. */
 export const CARD_LIST_PADDING = SCREEN_MARGIN - CELL_PADDING;
 
 export function useCardColumnCount(): number {
-	return useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+	return useContentWidth() >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
 }
 
 /** Spaces one card of a list, or the controls above the list. */

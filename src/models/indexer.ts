@@ -38,3 +38,8 @@ export function getIndexerState(indexer: Indexer, test: IndexerTest | undefined)
 	if (!indexer.enabled) return "disabled";
 	return indexer.backoffUntil ? "backoff" : "ready";
 }
+
+/** A running test changes nothing until it has a result. */
+export function isFailing(indexer: Indexer, test: IndexerTest | undefined): boolean {
+	return typeof test === "object" ? !test.passed : indexer.backoffUntil !== null;
+}

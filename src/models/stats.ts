@@ -7,6 +7,7 @@ export type PlayedMedia = {
 	title: string;
 	/** The episode or track, or the year of a film. */
 	subtitle: string | null;
+	episode: { seasonNumber: number; episodeNumber: number } | null;
 	poster: ImageLocation | null;
 };
 

@@ -41,11 +41,10 @@ function readUserName(row: JsonObject): string {
 	return readString(row.friendly_name) || readString(row.user);
 }
 
-function formatEpisodeNumber(row: JsonObject): string | null {
-	const season = readOptionalNumber(row.parent_media_index);
-	const episode = readOptionalNumber(row.media_index);
-	if (season === null || episode === null) return null;
-	return `S${String(season).padStart(2, "0")}E${String(episode).padStart(2, "0")}`;
+function mapEpisode(row: JsonObject): PlayedMedia["episode"] {
+	const seasonNumber = readOptionalNumber(row.parent_media_index);
+	const episodeNumber = readOptionalNumber(row.media_index);
+	return seasonNumber === null || episodeNumber === null ? null : { seasonNumber, episodeNumber };
 }
 
 function mapPlayedMedia(row: JsonObject): PlayedMedia {
@@ -54,6 +53,7 @@ function mapPlayedMedia(row: JsonObject): PlayedMedia {
 		return {
 			title: readString(row.title) || readString(row.full_title),
 			subtitle: readOptionalNumber(row.year)?.toString() ?? null,
+			episode: null,
 			poster: mapImage(row.thumb),
 		};
 	}
@@ -61,8 +61,8 @@ function mapPlayedMedia(row: JsonObject): PlayedMedia {
 	const parentThumb = isEpisode ? row.grandparent_thumb : row.parent_thumb;
 	return {
 		title: parentTitle,
-		subtitle:
-			[isEpisode && formatEpisodeNumber(row), row.title].filter(Boolean).join(" · ") || null,
+		subtitle: readOptionalString(row.title),
+		episode: isEpisode ? mapEpisode(row) : null,
 		poster: mapImage(parentThumb || row.thumb),
 	};
 }

@@ -72,8 +72,13 @@ function CandidateList({
 									tone={scorePercent >= GOOD_SCORE_PERCENT ? "success" : "warning"}
 								/>
 							</View>
-							<Text variant="caption" color="secondary" numberOfLines={2}>
-								{joinFacts(provider, releaseName)}
+							{releaseName && (
+								<Text variant="caption" numberOfLines={2}>
+									{releaseName}
+								</Text>
+							)}
+							<Text variant="caption" color="secondary">
+								{provider}
 							</Text>
 						</View>
 						<IconButton

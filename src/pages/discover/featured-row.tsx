@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useContentWidth } from "~/hooks/use-content-width";
 import { joinFacts } from "~/i18n/format";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
 import { Badge } from "~/primitives/badge";
@@ -17,7 +18,7 @@ const CARD_GAP = 8;
 const CARD_HEIGHT = 270;
 const MAX_CARD_WIDTH = 520;
 /** Leaves the edge of the next card visible. */
-const SIDE_SPACE = 56;
+const SIDE_SPACE = 24;
 
 type FeaturedCardProps = {
 	title: DiscoveryTitle;
@@ -59,7 +60,7 @@ export function FeaturedRow({
 	titles: DiscoveryTitle[] | undefined;
 	libraryKeys: Set<string>;
 }) {
-	const width = Math.min(MAX_CARD_WIDTH, useWindowDimensions().width - SIDE_SPACE);
+	const width = Math.min(MAX_CARD_WIDTH, useContentWidth() - SIDE_SPACE);
 	if (!titles) return <Skeleton height={CARD_HEIGHT} radius={16} />;
 	return (
 		<ScrollView

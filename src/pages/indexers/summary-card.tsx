@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
 import { formatCount } from "~/i18n/format";
-import { getIndexerKey, getIndexerState, type Indexer } from "~/models/indexer";
+import { getIndexerKey, type Indexer, isFailing } from "~/models/indexer";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { IndexerIcon } from "~/primitives/icons";
@@ -37,7 +37,7 @@ export function SummaryCard({
 	const enabledIndexers = indexers.filter((indexer) => indexer.enabled);
 	const testableIndexers = enabledIndexers.filter(({ instanceId }) => !getWriteBlock(instanceId));
 	const failingCount = enabledIndexers.filter((indexer) =>
-		["failed", "backoff"].includes(getIndexerState(indexer, tests[getIndexerKey(indexer)])),
+		isFailing(indexer, tests[getIndexerKey(indexer)]),
 	).length;
 	const results = batchKeys.map((key) => tests[key]).filter((test) => typeof test === "object");
 	const passedCount = results.filter((result) => result.passed).length;
@@ -45,7 +45,6 @@ export function SummaryCard({
 	const outcome =
 		results.length > 0 &&
 		t("indexers.outcome", { passedCount, failedCount: results.length - passedCount });
-	const note = indexers.map(({ instanceId }) => getWriteBlock(instanceId)).find(Boolean) ?? outcome;
 
 	return (
 		<Card style={styles.card}>
@@ -79,9 +78,9 @@ export function SummaryCard({
 						disabled={testableIndexers.length === 0}
 						onPress={() => startBatch(testableIndexers)}
 					/>
-					{note && (
+					{outcome && (
 						<Text variant="caption" color="secondary" align="center" role="status">
-							{note}
+							{outcome}
 						</Text>
 					)}
 				</View>

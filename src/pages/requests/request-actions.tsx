@@ -9,7 +9,6 @@ import { playConfirmHaptic } from "~/primitives/haptics";
 import { CloseIcon, RefreshIcon, SuccessIcon } from "~/primitives/icons";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
 import { updateRequest } from "~/queries/requests";
 import { useRuntime } from "~/queries/runtime";
@@ -56,33 +55,25 @@ export function RequestActions({ request, title }: Subject) {
 	const actions = ACTIONS[request.status];
 	if (!actions) return null;
 	return (
-		<View style={styles.actions}>
-			<View style={styles.buttons}>
-				{actions.map((action) => (
-					<Button
-						key={action}
-						label={t(`requests.action.${action}`)}
-						aria-label={t(`requests.actionLabel.${action}`, { title })}
-						icon={ACTION_ICONS[action]}
-						variant={action === "approve" ? "primary" : "secondary"}
-						isCompact
-						disabled={writeBlock !== null}
-						onPress={() => startAction(action)}
-						style={styles.button}
-					/>
-				))}
-			</View>
-			{writeBlock && (
-				<Text variant="caption" color="secondary" align="center">
-					{writeBlock}
-				</Text>
-			)}
+		<View style={styles.buttons}>
+			{actions.map((action) => (
+				<Button
+					key={action}
+					label={t(`requests.action.${action}`)}
+					aria-label={t(`requests.actionLabel.${action}`, { title })}
+					icon={ACTION_ICONS[action]}
+					variant={action === "approve" ? "primary" : "secondary"}
+					isCompact
+					disabled={writeBlock !== null}
+					onPress={() => startAction(action)}
+					style={styles.button}
+				/>
+			))}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	actions: { gap: 8 },
 	buttons: { flexDirection: "row", gap: 8 },
 	button: { flex: 1 },
 });

@@ -1,6 +1,14 @@
 import dayjs from "dayjs";
 import { t } from "~/i18n";
-import { formatCount } from "~/i18n/format";
+import { formatCount, formatEpisodeCode, joinFacts } from "~/i18n/format";
+import type { PlayedMedia } from "~/models/stats";
+
+export function formatSubtitle({ episode, subtitle }: PlayedMedia): string {
+	return joinFacts(
+		episode && formatEpisodeCode(episode.seasonNumber, episode.episodeNumber),
+		subtitle,
+	);
+}
 
 export function formatPlayCount(count: number): string {
 	return t("stats.playCount", { count, amount: formatCount(count) });

@@ -13,7 +13,7 @@ import { ProgressBar } from "~/primitives/progress-bar";
 import { RowGroup } from "~/primitives/row-group";
 import { Section } from "~/primitives/section";
 import { Text } from "~/primitives/text";
-import { formatPlayCount } from "./format";
+import { formatPlayCount, formatSubtitle } from "./format";
 
 type TopTitlesProps = {
 	instanceId: string;
@@ -103,7 +103,7 @@ export function RecentPlaysSection({ plays }: { plays: PlayRecord[] }) {
 								{play.title}
 							</Text>
 							<Text variant="caption" color="secondary" numberOfLines={1}>
-								{joinFacts(play.userName, play.subtitle)}
+								{joinFacts(play.userName, formatSubtitle(play))}
 							</Text>
 						</View>
 						<View>

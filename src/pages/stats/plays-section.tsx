@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { formatCount } from "~/i18n/format";
 import { formatShortDay } from "~/i18n/format-date";
 import { type DailyPlays, summarizePlays } from "~/models/stats";
+import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
@@ -19,6 +20,7 @@ import { formatPlayCount } from "./format";
 /** The chart's text alternative, latest day first. */
 function DailyPlaysSheet({ days }: { days: DailyPlays[] }) {
 	const { t } = useTranslation();
+	const { closeSheet } = useSheet();
 	return (
 		<Sheet title={t("stats.chart.listTitle")} subtitle={t("stats.chart.title")}>
 			<RowGroup>
@@ -26,6 +28,7 @@ function DailyPlaysSheet({ days }: { days: DailyPlays[] }) {
 					<Row key={date} title={formatShortDay(date)} value={formatPlayCount(playCount)} />
 				))}
 			</RowGroup>
+			<Button label={t("common.done")} variant="secondary" onPress={closeSheet} />
 		</Sheet>
 	);
 }

@@ -8,7 +8,7 @@ import { Badge } from "~/primitives/badge";
 import { Card } from "~/primitives/card";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
-import { formatBandwidth } from "./format";
+import { formatBandwidth, formatSubtitle } from "./format";
 
 const STATE_COLORS = { playing: "progress", paused: "secondary", buffering: "warning" } as const;
 const METHOD_TONES = {
@@ -42,7 +42,7 @@ export function StreamCard({ stream, instanceName }: StreamCardProps) {
 					</Text>
 					{stream.subtitle && (
 						<Text variant="caption" color="secondary" numberOfLines={1}>
-							{stream.subtitle}
+							{formatSubtitle(stream)}
 						</Text>
 					)}
 					<Text variant="caption" numberOfLines={2}>

@@ -154,7 +154,7 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 }
 
 const styles = StyleSheet.create({
-	actions: { gap: 10 },
+	actions: { gap: 12, marginBottom: 4 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	button: { flexGrow: 1 },
 	badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },

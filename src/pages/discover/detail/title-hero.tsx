@@ -7,12 +7,10 @@ import type { DiscoveryDetail } from "~/models/discovery";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery";
-import { BackdropCard } from "../backdrop-card";
 import { Rating } from "../rating";
 
 const POSTER_WIDTH = 104;
 const POSTER_OVERLAP = 64;
-const BACKDROP_HEIGHT = 190;
 
 /** A skeleton while `title` is undefined. */
 export function TitleHero({ title }: { title: DiscoveryDetail | undefined }) {
@@ -21,9 +19,9 @@ export function TitleHero({ title }: { title: DiscoveryDetail | undefined }) {
 	const backdropUrl = useTmdbImageUrl("w780", title?.backdropPath);
 	return (
 		<View>
-			<BackdropCard location={backdropUrl} minHeight={BACKDROP_HEIGHT}>
-				{null}
-			</BackdropCard>
+			<View style={styles.backdrop}>
+				<Poster location={backdropUrl} title={undefined} aspectRatio={16 / 9} />
+			</View>
 			<View style={styles.row}>
 				<View style={styles.poster}>
 					<Poster location={posterUrl} title={title?.title} width={POSTER_WIDTH} />
@@ -54,6 +52,7 @@ export function TitleHero({ title }: { title: DiscoveryDetail | undefined }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
+	backdrop: { overflow: "hidden", borderRadius: theme.radius.card },
 	row: { flexDirection: "row", alignItems: "flex-start", gap: 14, paddingLeft: 12 },
 	poster: {
 		marginTop: -POSTER_OVERLAP,

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CARD_LIST_PADDING, CardCell } from "~/components/card-grid";
 import { LoadMoreButton } from "~/components/load-more-button";
@@ -9,6 +9,7 @@ import { PosterTile } from "~/components/poster-tile";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
 import { TmdbAttribution } from "~/components/tmdb-attribution";
+import { useContentWidth } from "~/hooks/use-content-width";
 import {
 	DISCOVERY_LISTS,
 	type DiscoveryList,
@@ -25,7 +26,7 @@ import { Unavailable } from "../unavailable";
 import { useLibraryKeys } from "../use-library";
 
 const MIN_COLUMN_COUNT = 3;
-const WINDOW_WIDTH_PER_COLUMN = 190;
+const MIN_COLUMN_WIDTH = 140;
 const SKELETON_ROWS = Array<null>(12).fill(null);
 
 const LIST_GROUPS = {
@@ -35,7 +36,7 @@ const LIST_GROUPS = {
 
 function ListScreen({ list }: { list: DiscoveryList }) {
 	const { t } = useTranslation();
-	const { width } = useWindowDimensions();
+	const width = useContentWidth();
 	const libraryKeys = useLibraryKeys();
 	const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
 		useDiscoveryList(list);
@@ -52,7 +53,7 @@ function ListScreen({ list }: { list: DiscoveryList }) {
 			<ScreenList<DiscoveryTitle | null>
 				key={list}
 				data={isPending ? SKELETON_ROWS : data}
-				numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / WINDOW_WIDTH_PER_COLUMN))}
+				numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_COLUMN_WIDTH))}
 				horizontalPadding={CARD_LIST_PADDING}
 				keyExtractor={(title, index) => (title ? getTmdbKey(title) : `${index}`)}
 				renderItem={({ item }) => (

@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { addInstance } from "~/queries/instance-changes";
+import type { FakeProwlarr } from "../../dev/fake-servers/prowlarr/server";
+import type { FakeSeerr } from "../../dev/fake-servers/seerr/server";
+import { renderApp, stack } from "../../dev/testing/render-app";
+
+const DECLINED_STATUS = 3;
+
+describe("Requests", () => {
+	test("declines a request only after confirmation", async () => {
+		await renderApp("/requests", { fakes: ["seerr"] });
+		const [request] = stack.getService<FakeSeerr>("seerr").requests;
+		fireEvent.press(await screen.findByRole("button", { name: "Decline Marigold" }));
+		const confirmation = await screen.findByRole("button", { name: "Decline request" });
+		expect(request?.status).not.toBe(DECLINED_STATUS);
+		fireEvent.press(confirmation);
+		await waitFor(() => expect(request?.status).toBe(DECLINED_STATUS));
+	});
+
+	test("keeps a request usable when its title cannot be looked up", async () => {
+		stack.setFault("seerr", { type: "status", status: 500, match: "/movie/" });
+		await renderApp("/requests", { fakes: ["seerr"] });
+		await screen.findAllByText(/^TMDB title \d+/);
+		expect(screen.getAllByRole("button", { name: /^Approve TMDB title/ })[0]).toBeEnabled();
+	});
+
+	test("lists one instance's requests while another fails", async () => {
+		const { runtime } = await renderApp("/requests", { fakes: ["seerr"] });
+		const settings = {
+			type: "seerr",
+			name: "Cabin",
+			baseUrl: stack.getUrl("seerr"),
+			fallbackUrl: null,
+			allowInsecure: false,
+		} as const;
+		await act(() =>
+			addInstance(runtime, settings, { ...stack.getSecrets("seerr"), apiKey: "wrong" }),
+		);
+		expect(await screen.findByText("Cabin: Authentication failed")).toBeOnTheScreen();
+		expect(await screen.findByRole("button", { name: "Approve Marigold" })).toBeEnabled();
+	});
+});
+
+describe("Stats", () => {
+	test("offers the chart's 30 values as a list", async () => {
+		await renderApp("/stats", { fakes: ["tautulli"] });
+		const listButton = await screen.findByRole("button", { name: "View as list" });
+		fireEvent.press(listButton);
+		await screen.findByText("Plays per day");
+		expect(screen.getAllByText(/^\d+ plays?$/)).toHaveLength(30);
+	});
+});
+
+describe("Indexers", () => {
+	test("disables only the selected indexer", async () => {
+		await renderApp("/indexers", { fakes: ["prowlarr"] });
+		const { indexers } = stack.getService<FakeProwlarr>("prowlarr");
+		fireEvent(await screen.findByLabelText("Open Reel enabled"), "valueChange", false);
+		await waitFor(() =>
+			expect(indexers.filter(({ enable }) => !enable).map(({ name }) => name)).toEqual([
+				"Open Reel",
+				"Tidepool",
+			]),
+		);
+	});
+
+	test("keeps the finished results when Test all is cancelled", async () => {
+		stack.setFault("prowlarr", { type: "hang", match: "Driftwood" });
+		await renderApp("/indexers", { fakes: ["prowlarr"] });
+		fireEvent.press(await screen.findByRole("button", { name: "Test all" }));
+		await screen.findByText("Tested 4 of 5");
+		fireEvent.press(screen.getByRole("button", { name: "Cancel" }));
+		expect(await screen.findByText("Paused after failures")).toBeOnTheScreen();
+		expect(screen.getAllByText("Test passed")).toHaveLength(4);
+	});
+});
+
+describe("Subtitles", () => {
+	test("asks for no subtitles with the id of a second Radarr", async () => {
+		await renderApp((ids) => `/subtitles/${ids.radarr4k}/4`, {
+			fakes: ["radarr", "radarr4k", "bazarr"],
+		});
+		expect(await screen.findByText("No Bazarr serves Radarr 4K")).toBeOnTheScreen();
+		expect(stack.listRequests("bazarr").filter(({ path }) => path.includes("radarrid"))).toEqual(
+			[],
+		);
+	});
+
+	test("shows the languages of an episode after its automatic search", async () => {
+		await renderApp((ids) => `/subtitles/${ids.sonarr}/1`, { fakes: ["sonarr", "bazarr"] });
+		fireEvent.press(await screen.findByText("Missing Spanish, German"));
+		fireEvent.press(await screen.findByRole("button", { name: "Search automatically" }));
+		expect(await screen.findByText("English, French, Spanish")).toBeOnTheScreen();
+	});
+});
