@@ -69,7 +69,6 @@ export { default as ReleasesIcon } from "iconsax-react-nativejs/dist/esm/SearchS
 export { default as SendIcon } from "iconsax-react-nativejs/dist/esm/Send2";
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting4";
 export { default as PrivacyIcon } from "iconsax-react-nativejs/dist/esm/ShieldTick";
-export { default as TextIcon } from "iconsax-react-nativejs/dist/esm/Smallcaps";
 export { default as MailIcon } from "iconsax-react-nativejs/dist/esm/Sms";
 export { default as SortIcon } from "iconsax-react-nativejs/dist/esm/Sort";
 export { default as SpeedIcon } from "iconsax-react-nativejs/dist/esm/Speedometer";

@@ -5,7 +5,6 @@ import type { CommandOutcome, Release } from "~/models/release";
 import type { Title, TitlePart, TitleScope } from "~/models/title";
 import { applyMonitored, removeTitle, upsertTitle, withMonitored } from "~/models/title-changes";
 import { getClient } from "./instance-query";
-import { refreshQueues } from "./queue";
 import type { AppRuntime } from "./runtime";
 import {
 	getTitleDetailQuery,
@@ -30,7 +29,7 @@ type OptimisticWrite = {
 
 /** A search or a grab can have started downloads. */
 function refreshDownloads(runtime: AppRuntime, instanceId: string): void {
-	refreshQueues(runtime, [instanceId]);
+	runtime.queryClient.invalidateQueries({ queryKey: [instanceId, "queueItems"] });
 	runtime.queryClient.invalidateQueries({ queryKey: [instanceId, TITLE_HISTORY_RESOURCE] });
 }
 
@@ -68,6 +67,12 @@ async function runOptimisticWrite(
 		if (!hasTimedOut) {
 			for (const [queryKey, data] of snapshot) queryClient.setQueryData(queryKey, data);
 			if (library) updateCachedTitles(runtime, instanceId, library.revert);
+			// Listenarr takes one request per title, so some of them can have succeeded.
+			if (titleIds.length > 1)
+				queryClient.invalidateQueries({
+					...getTitlesQuery(runtime, instanceId),
+					refetchType: "none",
+				});
 		}
 		throw error;
 	} finally {

@@ -6,7 +6,7 @@ import { useIsWide } from "~/hooks/use-is-wide";
 import { formatCount, joinFacts } from "~/i18n/format";
 import { LIBRARY_SEGMENTS, LIBRARY_SORTS } from "~/models/library";
 import { Chip } from "~/primitives/chip";
-import { ArrowDownIcon, ArrowUpIcon, CloseIcon, FilterIcon, TextIcon } from "~/primitives/icons";
+import { ArrowDownIcon, ArrowUpIcon, CloseIcon, FilterIcon, SearchIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -120,7 +120,7 @@ export function LibraryControls({ view, entryCount, text, onChangeText }: Librar
 					<SortChip view={view} />
 					{!isWide && (
 						<Chip
-							icon={isFieldOpen ? CloseIcon : TextIcon}
+							icon={isFieldOpen ? CloseIcon : SearchIcon}
 							aria-label={t(isFieldOpen ? "library.filter.closeField" : "library.filter.byName")}
 							onPress={toggleField}
 						/>

@@ -20,6 +20,13 @@ const MAX_UNCONFIRMED_SEARCH_COUNT = 10;
 
 type BulkAction = "monitor" | "unmonitor" | "search";
 
+/** Captured at the press, because the action can remove its titles from the filtered grid. */
+type BulkRequest = {
+	action: BulkAction;
+	titles: Title[];
+	toast: { title: string; message: string };
+};
+
 type SelectionBarProps = {
 	/** The selected tiles' copies that pass the filter. */
 	titles: Title[];
@@ -40,17 +47,16 @@ export function SelectionBar({ titles, selectedCount, instances, onDone }: Selec
 	const counts = { count: selectedCount, formattedCount: formatCount(selectedCount) };
 
 	const mutation = useMutation({
-		mutationFn: ({ action }: { action: BulkAction; toast: { title: string; message: string } }) =>
+		mutationFn: ({ action, titles }: BulkRequest) =>
 			action === "search"
 				? queueSearches(runtime, titles)
 				: setTitlesMonitored(runtime, titles, action === "monitor"),
 		onSuccess: (_result, { toast }) => showToast(toast),
 	});
 
-	/** The text is fixed here because the action can remove the titles from the filtered grid. */
 	function startAction(action: BulkAction): void {
 		const toast = { title: t(`library.selection.done.${action}`, counts), message: names };
-		mutation.mutate({ action, toast }, { onSuccess: onDone });
+		mutation.mutate({ action, titles, toast }, { onSuccess: onDone });
 	}
 
 	function requestAction(action: BulkAction): void {

@@ -11,13 +11,14 @@ import type { Title, TitleDetail, TitleKind } from "~/models/title";
 import { Badge } from "~/primitives/badge";
 import { Chip } from "~/primitives/chip";
 import { Pressable } from "~/primitives/pressable";
-import { SkeletonLine } from "~/primitives/skeleton";
+import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { TitleCopy } from "~/queries/use-title";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 
 /** A longer overview starts collapsed. */
 const MAX_UNCOLLAPSED_LENGTH = 260;
+const MAX_LARGE_HEADING_LENGTH = 36;
 
 type TitleHeroProps = {
 	kind: TitleKind;
@@ -95,6 +96,8 @@ function FactsLine({ title, detail }: { title: Title; detail: TitleDetail | unde
 export function TitleHero({ kind, title, detail, isLoading, copies, children }: TitleHeroProps) {
 	const isWide = useIsWide();
 	const aspectRatio = getPosterAspectRatio(kind);
+	const phoneHeadingVariant =
+		title && title.title.length > MAX_LARGE_HEADING_LENGTH ? "figure" : "title";
 	return (
 		<View style={styles.hero(isWide)}>
 			<View style={styles.poster(isWide)}>
@@ -110,7 +113,7 @@ export function TitleHero({ kind, title, detail, isLoading, copies, children }: 
 				{title ? (
 					<View style={styles.heading}>
 						<Text
-							variant={isWide ? "display" : "title"}
+							variant={isWide ? "display" : phoneHeadingVariant}
 							role="heading"
 							align={isWide ? undefined : "center"}
 							numberOfLines={4}
@@ -126,7 +129,7 @@ export function TitleHero({ kind, title, detail, isLoading, copies, children }: 
 						<SkeletonLine width="40%" />
 					</View>
 				)}
-				{children}
+				{title ? children : <Skeleton height={MIN_TARGET_SIZE} />}
 				{detail?.overview ? <Overview text={detail.overview} /> : null}
 				{isLoading && (
 					<View>
@@ -157,7 +160,7 @@ const styles = StyleSheet.create((theme) => ({
 		gap: 12,
 		maxWidth: isWide ? 620 : undefined,
 	}),
-	heading: { gap: 2, marginBottom: -6 },
+	heading: { gap: 2, marginBottom: -2 },
 	headingSkeleton: (isWide: boolean) => ({
 		gap: 2,
 		paddingBottom: 32,

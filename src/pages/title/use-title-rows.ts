@@ -10,7 +10,7 @@ function combineParts(results: UseQueryResult<TitlePart[]>[]): PartsResult[] {
 	return results.map(({ data, error }) => ({ parts: data, error }));
 }
 
-/** Only expanded groups are loaded. At first that is the newest season or album. */
+/** Only expanded groups are loaded. At first that is the newest season, or an artist's only album. */
 export function useTitleRows(
 	id: TitleId,
 	detail: TitleDetail | undefined,
@@ -18,7 +18,9 @@ export function useTitleRows(
 	const runtime = useRuntime();
 	const [chosenIds, setChosenIds] = useState<number[]>();
 	const groups = detail?.groups ?? [];
-	const newestGroup = groups.find(({ partCount }) => partCount > 0);
+	const newestGroup = groups.find(
+		({ kind, partCount }) => partCount > 0 && (kind === "season" || groups.length === 1),
+	);
 	const expandedIds = chosenIds ?? (newestGroup ? [newestGroup.id] : []);
 	const results = useQueries({
 		queries: expandedIds.map((groupId) => getTitlePartsQuery(runtime, id, groupId)),

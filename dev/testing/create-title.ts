@@ -1,0 +1,22 @@
+import type { Title } from "~/models/title";
+
+/** A monitored film that is on disk, with `overrides` applied. */
+export function createTitle(overrides: Partial<Title> = {}): Title {
+	return {
+		instanceId: "main",
+		remoteId: 1,
+		kind: "movie",
+		externalId: null,
+		tmdbId: null,
+		title: "Low Tide",
+		year: 2020,
+		poster: null,
+		monitored: true,
+		hasFile: true,
+		isIncomplete: false,
+		isMissing: false,
+		sizeBytes: 1e9,
+		addedAt: "2026-01-01T00:00:00Z",
+		...overrides,
+	};
+}

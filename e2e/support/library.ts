@@ -1,0 +1,12 @@
+import type { Locator, Page } from "@playwright/test";
+
+/** A library tile, also in selection mode. `title` is a regular expression's source. */
+export function getTile(page: Page, title: string): Locator {
+	return page.getByTestId("library-tile").and(page.getByLabel(new RegExp(`^${title},`)));
+}
+
+export function scrollList(list: Locator, offset: number): Promise<void> {
+	return list.evaluate((element, top) => {
+		element.scrollTop = top;
+	}, offset);
+}

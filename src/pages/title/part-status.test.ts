@@ -1,0 +1,45 @@
+import type { TitlePart } from "~/models/title";
+import { createTitle } from "../../../dev/testing/create-title";
+import { describeAbsentFile, describePart } from "./part-status";
+
+const NOW = new Date(2027, 0, 10, 12).getTime();
+const toInstant = (day: number, hour: number) => new Date(2027, 0, day, hour).toISOString();
+
+const EPISODE: TitlePart = {
+	id: 1,
+	number: "1",
+	title: "Sign On",
+	airsAt: toInstant(3, 21),
+	durationSeconds: null,
+	monitored: true,
+	file: null,
+};
+
+test.each([
+	[
+		"on disk",
+		{ file: { quality: "WEBDL-1080p", sizeBytes: 2.9e9, name: null } },
+		"downloaded",
+		/^WEBDL-1080p · 2.9 GB$/,
+	],
+	["aired and monitored", {}, "missing", /^Missing · Aired /],
+	["aired and unmonitored", { monitored: false }, "absent", /^Aired /],
+	["later today", { airsAt: toInstant(10, 23) }, "upcoming", /^Airs today at /],
+	["just after midnight", { airsAt: toInstant(11, 0) }, "upcoming", /^Airs tomorrow at /],
+	["next week", { airsAt: toInstant(17, 21) }, "upcoming", /^Airs .*2027/],
+	["with an unreadable date", { airsAt: "soon" }, "upcoming", /^No air date yet$/],
+])("describes an episode %s", (_name, overrides, state, text) => {
+	expect(describePart({ ...EPISODE, ...overrides }, undefined, NOW)).toEqual({
+		state,
+		text: expect.stringMatching(text),
+	});
+});
+
+test.each([
+	[{ isIncomplete: true, isMissing: true }, "Missing"],
+	[{ isIncomplete: true, monitored: false }, "Not monitored"],
+	[{ isIncomplete: false }, "Not released yet"],
+])("explains the absent file of %j as %s", (overrides, expected) => {
+	const film = createTitle({ hasFile: false, ...overrides });
+	expect(describeAbsentFile(film, undefined).text).toBe(expected);
+});
