@@ -19,6 +19,8 @@ export class ReverseProxy {
 			if (typeof route === "function") return route(request, response);
 			this.proxy.web(request, response, route, () => response.destroy());
 		});
+		// A closed page resets its WebSocket, and an error without a listener would end the process.
+		this.proxy.on("error", (_error, _request, connection) => connection.destroy());
 		this.server.on("upgrade", (request, socket: Socket, head) => {
 			const route = this.resolveRoute(request);
 			if (typeof route === "function") return socket.destroy();

@@ -19,6 +19,7 @@ export function Switch({ label, isOn, onChange, disabled }: SwitchProps) {
 			value={isOn}
 			onValueChange={onChange}
 			disabled={disabled}
+			aria-disabled={disabled}
 			hitSlop={12}
 			trackColor={{ true: colors.success, false: colors.track }}
 			ios_backgroundColor={colors.track}
