@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { QueryObserver } from "@tanstack/react-query";
 import NodeWebSocket from "ws";
 import { createSocketOpener } from "~/platform/socket";
 import { getAccountQuery, requestSignInCode, signIn, signOut } from "~/queries/account";
@@ -10,7 +11,6 @@ import type { AppRuntime } from "~/queries/runtime";
 import { installWebhooks, rotateWebhookUrl } from "~/queries/webhooks";
 import { accountAtom } from "~/state/account";
 import { activeModeAtom, enabledEventsAtom, lapsedAtAtom } from "~/state/notifications";
-import { QueryObserver } from "@tanstack/react-query";
 import { type Backend, startBackend } from "../../dev/backend/backend";
 import { signInTestAccount } from "../../dev/backend/test-account";
 import { connectFakes } from "../../dev/entry/connect-fakes";
@@ -97,10 +97,13 @@ async function setUpWebhooks() {
 }
 
 describe("billing", () => {
-	test.each(["apple", "google"] as const)("a purchase in the %s store grants Pro", async (store) => {
-		dependencies.billing.store = store;
-		expect(await getBilling().purchase()).toEqual({ isPro: true, expiresAt: expect.any(String) });
-	});
+	test.each(["apple", "google"] as const)(
+		"a purchase in the %s store grants Pro",
+		async (store) => {
+			dependencies.billing.store = store;
+			expect(await getBilling().purchase()).toEqual({ isPro: true, expiresAt: expect.any(String) });
+		},
+	);
 
 	test("an accepted purchase is finished", async () => {
 		await getBilling().purchase();
@@ -350,11 +353,12 @@ describe("the live connection", () => {
 		class RecordedSocket extends NodeWebSocket {
 			constructor(url: string) {
 				super(url);
-				sockets.push(this.on("message", () => messageCount++).on('error',(e)=>console.log(e)));
+				sockets.push(this.on("message", () => messageCount++));
 			}
 		}
-		dependencies.backend.url = backend.url;
-		dependencies.openSocket = createSocketOpener(RecordedSocket as unknown as typeof WebSocket);
+		runtime.dependencies.openSocket = createSocketOpener(
+			RecordedSocket as unknown as typeof WebSocket,
+		);
 		const observer = new QueryObserver(runtime.queryClient, getAccountQuery(runtime));
 		cleanups.push(
 			observer.subscribe(() => undefined),
@@ -388,7 +392,7 @@ describe("the live connection", () => {
 	])("%s", async (_title, isBrowser, expectedTitles) => {
 		await setUpWebhooks();
 		await connectLive();
-		dependencies.transport.isBrowser = isBrowser;
+		runtime.dependencies.transport.isBrowser = isBrowser;
 		await grabFilm();
 		await waitUntil(() => expect(messageCount).toBe(2));
 		expect(listLocalTitles()).toEqual(expectedTitles);

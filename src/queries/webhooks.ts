@@ -37,8 +37,9 @@ export function getWebhookStateQuery(
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["webhookState", webhookUrl],
-		fetchData: async (signal) =>
-			(await getOperations(runtime, instanceId)).getState(webhookUrl, signal),
+		fetchData: async () => (await getOperations(runtime, instanceId)).getState(webhookUrl),
+		// A setup that waits for this read continues after its screen has closed.
+		isAbortable: false,
 		staleTime: 0,
 	});
 }
@@ -69,7 +70,8 @@ export async function installWebhooks(
 ): Promise<WebhookFailure[]> {
 	async function installWebhook(instance: Instance): Promise<WebhookFailure[]> {
 		try {
-			const state = await (await getOperations(runtime, instance.id)).getState(webhookUrl);
+			const query = getWebhookStateQuery(runtime, instance.id, webhookUrl);
+			const state = await runtime.queryClient.fetchQuery(query);
 			if (states.includes(state))
 				await runWebhookAction(runtime, instance.id, webhookUrl, "install");
 			return [];

@@ -22,7 +22,9 @@ export function EventSwitches({ isBlocked }: { isBlocked: boolean }) {
 		// Each change sends all three values, so changes run in order.
 		scope: { id: "notificationEvents" },
 	});
-	const pending = change.isPending ? change.variables : null;
+	const shownEvents = change.isPending
+		? { ...enabledEvents, [change.variables.event]: change.variables.isOn }
+		: enabledEvents;
 	return (
 		<RowGroup
 			title={t("notifications.events")}
@@ -34,7 +36,7 @@ export function EventSwitches({ isBlocked }: { isBlocked: boolean }) {
 					icon={EVENT_ICONS[event]}
 					title={t(`notifications.event.${event}.title`)}
 					subtitle={t(`notifications.event.${event}.description`)}
-					isOn={pending?.event === event ? pending.isOn : enabledEvents[event]}
+					isOn={!isBlocked && shownEvents[event]}
 					disabled={isBlocked}
 					onChange={(isOn) => change.mutate({ event, isOn })}
 				/>

@@ -42,13 +42,13 @@ export function NotificationsPage() {
 				)}
 				<EventSwitches isBlocked={isBlocked} />
 				<ModeChoice isBlocked={isBlocked} />
-				{isCloud && (webhookUrl || !relay.error) && <WebhookAddress webhookUrl={webhookUrl} />}
 				{webhookUrl &&
 					(isCloud ? (
 						<WebhookSetup webhookUrl={webhookUrl} />
 					) : (
 						<LeftoverWebhooks webhookUrl={webhookUrl} />
 					))}
+				{isCloud && (webhookUrl || !relay.error) && <WebhookAddress webhookUrl={webhookUrl} />}
 				<TestButton isBlocked={isBlocked} />
 			</ScreenScroll>
 		</Screen>

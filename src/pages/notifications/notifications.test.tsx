@@ -107,7 +107,9 @@ test("a denied permission disables the switches and links to system settings", a
 test("sends a test notification", async () => {
 	const { notifier } = (await renderApp("/notifications", { fakes: ["radarr"] })).dependencies;
 	fireEvent.press(await screen.findByRole("button", { name: "Send a test notification" }));
-	await waitFor(() => expect(notifier.notifications).toMatchObject([{ title: "Test notification" }]));
+	await waitFor(() =>
+		expect(notifier.notifications).toMatchObject([{ title: "Test notification" }]),
+	);
 });
 
 test("a tap in the running app opens the instance of a health alert", async () => {

@@ -11,7 +11,7 @@ export function ProHeading({ subtitle, trailing }: { subtitle: string; trailing?
 	return (
 		<View style={styles.heading}>
 			<View style={styles.iconTile}>
-				<Icon glyph={ProIcon} size={26} color="warning" isBold />
+				<Icon glyph={ProIcon} size={26} color="warning" />
 			</View>
 			<View style={styles.text}>
 				<Text variant="section" role="heading">
