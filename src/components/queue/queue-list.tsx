@@ -29,9 +29,10 @@ type EmptyQueueProps = {
 	hasFilter: boolean;
 	onClearFilter(): void;
 	onShowActive(): void;
+	idleAction?: ReactNode;
 };
 
-function EmptyQueue({ view, hasFilter, onClearFilter, onShowActive }: EmptyQueueProps) {
+function EmptyQueue({ view, hasFilter, onClearFilter, onShowActive, idleAction }: EmptyQueueProps) {
 	const { t } = useTranslation();
 	const cause = hasFilter ? "filtered" : view;
 	const { icon, onPress } = {
@@ -46,7 +47,11 @@ function EmptyQueue({ view, hasFilter, onClearFilter, onShowActive }: EmptyQueue
 			title={t(`queue.empty.${cause}.title`)}
 			message={t(`queue.empty.${cause}.message`)}
 		>
-			<Button label={t(`queue.empty.${cause}.action`)} variant="secondary" onPress={onPress} />
+			{cause === "active" && idleAction ? (
+				idleAction
+			) : (
+				<Button label={t(`queue.empty.${cause}.action`)} variant="secondary" onPress={onPress} />
+			)}
 		</EmptyState>
 	);
 }
@@ -56,6 +61,8 @@ type QueueListProps = {
 	queue: Queue;
 	/** Scrolls with the rows, above their controls. It gets the screen's margins and gaps. */
 	header: ReactNode;
+	/** Replaces the button that is shown while nothing is downloading. */
+	idleAction?: ReactNode;
 	initialView?: QueueView;
 	initialInstanceId?: string;
 };
@@ -64,6 +71,7 @@ type QueueListProps = {
 export function QueueList({
 	queue,
 	header,
+	idleAction,
 	initialView = "active",
 	initialInstanceId,
 }: QueueListProps) {
@@ -119,6 +127,7 @@ export function QueueList({
 			hasFilter={isFiltered(filter)}
 			onClearFilter={() => setFilter(EMPTY_QUEUE_FILTER)}
 			onShowActive={() => setView("active")}
+			idleAction={idleAction}
 		/>
 	);
 	return (

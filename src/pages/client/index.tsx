@@ -10,6 +10,7 @@ import { Screen } from "~/components/screen/screen";
 import { SERVICE_STYLES } from "~/components/service-icon";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import type { Instance } from "~/models/instance";
+import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { ActivityIcon, AddIcon, SettingsIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -18,10 +19,8 @@ import { AddDownloadSheet } from "./add-download-sheet";
 import { ClientFigures } from "./client-figures";
 import { ClientWarnings } from "./client-warnings";
 
-function ClientActions({ instance }: { instance: Instance }) {
+function ClientLinks({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
-	const writeBlock = useWriteBlock(instance.id);
 	const params = { instanceId: instance.id };
 	return (
 		<>
@@ -37,17 +36,20 @@ function ClientActions({ instance }: { instance: Instance }) {
 					onPress={() => router.push({ pathname: "/client-history/[instanceId]", params })}
 				/>
 			)}
-			<IconButton
-				icon={AddIcon}
-				label={t("clients.add.title")}
-				disabled={writeBlock !== null}
-				onPress={() => openSheet(<AddDownloadSheet instance={instance} />)}
-			/>
 		</>
 	);
 }
 
 function ClientScreen({ instance }: { instance: Instance }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const writeBlock = useWriteBlock(instance.id);
+	const addButtonProps = {
+		icon: AddIcon,
+		label: t("clients.add.title"),
+		disabled: writeBlock !== null,
+		onPress: () => openSheet(<AddDownloadSheet instance={instance} />),
+	};
 	const queue = useQueue({ instanceId: instance.id });
 	const isUnavailable = queue.clients.length === 0 && !queue.isLoading;
 	return (
@@ -55,10 +57,16 @@ function ClientScreen({ instance }: { instance: Instance }) {
 			title={instance.name}
 			tint={SERVICE_STYLES[instance.type].color}
 			onRefresh={queue.refetch}
-			actions={<ClientActions instance={instance} />}
+			actions={
+				<>
+					<ClientLinks instance={instance} />
+					<IconButton {...addButtonProps} />
+				</>
+			}
 		>
 			<QueueList
 				queue={queue}
+				idleAction={<Button {...addButtonProps} />}
 				header={
 					<>
 						<LoadNotices states={queue.states} />
