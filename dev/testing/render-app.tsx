@@ -1,4 +1,5 @@
-import { renderRouter } from "expo-router/testing-library";
+import { ExpoRoot } from "expo-router";
+import { getMockContext, render } from "expo-router/testing-library";
 import { AppProviders } from "~/app-providers";
 import { createRuntime } from "~/queries/create-runtime";
 import type { AppRuntime } from "~/queries/runtime";
@@ -44,11 +45,14 @@ export async function renderApp(
 	await runtime.ready;
 	const instanceIds = await connectFakes(runtime, stack.url, fakes);
 	await Promise.all(runtime.pendingChecks.values());
-	renderRouter("./src/app", {
-		initialUrl: typeof path === "string" ? path : path(instanceIds),
-		wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
-	});
-	// renderRouter enables fake timers, under which `findBy` would expire before a response arrives.
-	jest.useRealTimers();
+	// Not `renderRouter`: it installs fake timers, and requests to the fakes need real ones.
+	render(
+		<AppProviders runtime={runtime}>
+			<ExpoRoot
+				context={getMockContext("./src/app")}
+				location={typeof path === "string" ? path : path(instanceIds)}
+			/>
+		</AppProviders>,
+	);
 	return { runtime, dependencies, instanceIds };
 }
