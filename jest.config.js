@@ -45,5 +45,7 @@ function createNativeProject(platform) {
 
 module.exports = {
 	testTimeout: 60_000,
+	// Cache lifetimes and request timeouts leave timers of several minutes behind.
+	forceExit: true,
 	projects: [nodeProject, createNativeProject("ios"), createNativeProject("android")],
 };
