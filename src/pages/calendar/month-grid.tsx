@@ -1,4 +1,3 @@
-import { useCalendars } from "expo-localization";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -6,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { formatMonth, formatWeekdayInitial } from "~/i18n/format-date";
 import { addMonths, type Day, listMonthWeeks, toDay, toMonth } from "~/models/calendar";
 import type { CalendarEntry } from "~/models/calendar-entry";
+import { getFirstWeekday } from "~/platform/first-weekday";
 import { Chip } from "~/primitives/chip";
 import { playSelectionHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
@@ -14,9 +14,6 @@ import { Text } from "~/primitives/text";
 import { DayCell } from "./day-cell";
 
 const SWIPE_DISTANCE = 24;
-
-/** expo-localization numbers the weekdays from 1, Sunday. */
-const MONDAY = 2;
 
 type MonthGridProps = {
 	selectedDay: Day;
@@ -29,7 +26,7 @@ export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: Month
 	const { t } = useTranslation();
 	const today = toDay(now);
 	const month = toMonth(selectedDay);
-	const weeks = listMonthWeeks(month, (useCalendars()[0].firstWeekday ?? MONDAY) - 1);
+	const weeks = listMonthWeeks(month, getFirstWeekday());
 
 	function moveMonth(monthCount: number): void {
 		const nextMonth = addMonths(month, monthCount);
