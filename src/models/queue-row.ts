@@ -78,7 +78,8 @@ function getDownloadRow(
 	isClientPaused: boolean,
 ): QueueRow {
 	const cachedRow = rowCache.get(download);
-	if (cachedRow?.isClientPaused === isClientPaused && isSameJoinedItem(cachedRow.item, item)) return cachedRow;
+	if (cachedRow?.isClientPaused === isClientPaused && isSameJoinedItem(cachedRow.item, item))
+		return cachedRow;
 	const row: QueueRow = {
 		key: getDownloadKey(download),
 		sourceId: download.instanceId,

@@ -51,14 +51,12 @@ export function listStackProblems(
 			.map((row) => ({ type: "download" as const, key: row.key, row })),
 		// Several services usually report the same disk, which then has one key.
 		...reachable.flatMap(({ instance, disks }) =>
-			disks
-				.filter(isLowOnSpace)
-				.map((disk) => ({
-					type: "low_disk" as const,
-					key: `${disk.label}/${disk.totalBytes ?? instance.id}`,
-					instance,
-					disk,
-				})),
+			disks.filter(isLowOnSpace).map((disk) => ({
+				type: "low_disk" as const,
+				key: `${disk.label}/${disk.totalBytes ?? instance.id}`,
+				instance,
+				disk,
+			})),
 		),
 		...reachable.flatMap(({ instance, healthIssues }) =>
 			filterWarnings(healthIssues).map((issue) => ({

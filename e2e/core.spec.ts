@@ -1,0 +1,170 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "./support/fixtures";
+import { fillField } from "./support/instance-form";
+import { getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
+
+/** The keys of one of the app's IndexedDB databases. */
+function listStoredKeys(page: Page, databaseName: string): Promise<string[]> {
+	return page.evaluate(
+		(name) =>
+			new Promise<string[]>((resolve) => {
+				const opening = indexedDB.open(name);
+				opening.onsuccess = () => {
+					const request = opening.result.transaction("entries").objectStore("entries").getAllKeys();
+					request.onsuccess = () => resolve(request.result.map(String));
+				};
+			}),
+		databaseName,
+	);
+}
+
+test("acceptance 1: a fresh install shows Welcome and no data", async ({ app, page }) => {
+	await app.launch();
+	await expect(app.getText("Supplies no media")).toBeVisible();
+	await expect(page.getByRole("tab")).toHaveCount(0);
+	await expect(page.locator("img")).toHaveCount(0);
+});
+
+test("acceptance 2: Test shows the version, and the saved instance is online", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.launch();
+	await app.getButton("Add a service").click();
+	await fillField(page, "Address", stack.getUrl("sonarr"));
+	await fillField(page, "API key", stack.getSecrets("sonarr").apiKey);
+	await app.getButton("Test").click();
+	await expect(app.getText(/^Sonarr \d+\.\d+\.\d+.* answered in/)).toBeVisible();
+
+	await app.getButton("Save").click();
+	await expect(page.getByRole("heading", { name: "Instances" })).toBeVisible();
+	await expect(app.getButton(/^Sonarr, Online/)).toBeVisible();
+});
+
+test("acceptance 3: testing a wrong key records that authentication failed", async ({
+	app,
+	page,
+}) => {
+	await app.connect("sonarr");
+	await app.navigate("/instances");
+	await app.getButton(/^Sonarr, Online/).click();
+	await fillField(page, "API key", "wrong-key");
+	await app.getButton("Test").click();
+	await expect(app.getText("Authentication failed")).toBeVisible();
+
+	await app.getButton("Back").click();
+	await app.getButton("Discard").click();
+	await expect(app.getButton(/^Sonarr, Authentication failed/)).toBeVisible();
+});
+
+test("acceptance 5: a download pauses within 5 s, and resumes", async ({ app, page, stack }) => {
+	const getClientState = () =>
+		stack.downloads.list("qbittorrent").find(({ name }) => name.startsWith("Night.Signal"))?.state;
+	await app.connect("sonarr", "qbittorrent");
+	await page.getByRole("tab", { name: "Queue" }).click();
+	const row = getQueueRow(page, "Night Signal");
+	await expect(row).toContainText("qBittorrent");
+
+	await swipeRow(page, "Night Signal");
+	await row.getByRole("button", { name: "Pause" }).click();
+	await expect(row).toContainText("Paused", { timeout: 5000 });
+	await expect.poll(getClientState).toBe("paused");
+
+	await openRowMenu(page, "Night Signal");
+	await app.sheet.getByRole("button", { name: "Resume" }).click();
+	await expect(row).toContainText("Downloading");
+	await expect.poll(getClientState).toBe("downloading");
+});
+
+test("acceptance 6: offline, the dashboard shows cached values with their age", async ({
+	app,
+	page,
+	context,
+}) => {
+	await page.clock.install();
+	await app.connect("radarr");
+	await expect(app.getButton(/^Radarr 24 films .* in queue/)).toBeVisible();
+
+	await context.setOffline(true);
+	await page.clock.fastForward("12:10");
+	await expect(app.getText("You're offline")).toBeVisible();
+	await expect(app.getButton(/^Radarr 24 films .* Cached 12 min ago$/)).toBeVisible();
+});
+
+test("acceptance 6: offline, a download cannot be paused or removed", async ({
+	app,
+	page,
+	context,
+}) => {
+	await app.connect("sonarr", "qbittorrent");
+	await app.navigate("/queue");
+	await expect(getQueueRow(page, "Night Signal")).toContainText("Downloading");
+
+	await context.setOffline(true);
+	await openRowMenu(page, "Night Signal");
+	await expect(app.sheet.getByRole("button", { name: "Pause" })).toBeDisabled();
+	await expect(app.sheet.getByRole("button", { name: "Remove" })).toBeDisabled();
+});
+
+test("acceptance 12: deleting an instance removes it, its cache and its secret", async ({
+	app,
+	page,
+}) => {
+	const { sonarr } = await app.connect("sonarr", "radarr");
+	const countKeys = async (databaseName: string) =>
+		(await listStoredKeys(page, databaseName)).filter((key) => key.includes(sonarr)).length;
+	await expect(app.getButton(/^Sonarr 24 series/)).toBeVisible();
+	await expect.poll(() => countKeys("cuestack-images")).toBeGreaterThan(0);
+	expect(await countKeys("cuestack-cache")).toBeGreaterThan(0);
+	expect(await countKeys("cuestack-secrets")).toBe(1);
+
+	await app.navigate("/instances");
+	await app.getButton(/^Sonarr, Online/).click();
+	await app.getButton("Delete").click();
+	await app.sheet.getByRole("button", { name: /^Delete/ }).click();
+
+	await expect(app.getButton(/^Radarr, Online/)).toBeVisible();
+	await expect(app.getButton(/^Sonarr/)).toHaveCount(0);
+	await expect
+		.poll(() =>
+			Promise.all(["cuestack-cache", "cuestack-images", "cuestack-secrets"].map(countKeys)),
+		)
+		.toEqual([0, 0, 0]);
+	expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(sonarr);
+});
+
+test("shows the cached figures after a relaunch while the instance does not answer", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.connect("radarr");
+	await expect
+		.poll(async () => (await listStoredKeys(page, "cuestack-cache")).join())
+		.toContain("titles");
+	stack.setFault("radarr", { type: "hang" });
+	await app.launch();
+	await expect(app.getButton(/^Radarr 24 films/)).toBeVisible({ timeout: 5000 });
+});
+
+test("a card's counts equal those of Library and Queue", async ({ app, page }) => {
+	const { radarr } = await app.connect("radarr", "qbittorrent", "sabnzbd");
+	await expect(app.getButton(/^Radarr 24 films 5 missing · 3 in queue/)).toBeVisible();
+
+	await app.navigate(`/library?instanceId=${radarr}&filter=missing`);
+	await expect(app.getText("5 films")).toBeVisible();
+	await app.navigate(`/queue?instanceId=${radarr}`);
+	await expect(page.getByRole("radio", { name: "Active 3" })).toBeVisible();
+});
+
+test("checks the status again after a minute", async ({ app, page, stack }) => {
+	await page.clock.install();
+	await app.connect("sonarr");
+	await app.navigate("/instances");
+	await expect(app.getButton(/^Sonarr, Online/)).toBeVisible();
+
+	stack.setFault("sonarr", { type: "status", status: 401 });
+	await page.clock.fastForward("01:00");
+	await expect(app.getButton(/^Sonarr, Authentication failed/)).toBeVisible();
+});

@@ -1,0 +1,53 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
+import { renderApp, stack } from "../../../dev/testing/render-app";
+
+test("shows a manager's titles, missing titles, queue and warnings on its card", async () => {
+	await renderApp("/", { fakes: ["radarr"] });
+	const card = await screen.findByRole("button", { name: /^Radarr$/ });
+	await waitFor(() =>
+		expect(card).toHaveTextContent(/24 films.*5 missing · 3 in queue.*1 warning/),
+	);
+});
+
+test("shows the queue count while the library is still loading", async () => {
+	stack.setFault("radarr", { type: "hang", match: "GET /api/v3/movie" });
+	await renderApp("/", { fakes: ["radarr"] });
+	expect(await screen.findByText("3 in queue")).toBeOnTheScreen();
+});
+
+test("keeps the other cards live when one instance rejects its key", async () => {
+	stack.setFault("sonarr", { type: "status", status: 401 });
+	await renderApp("/", { fakes: ["sonarr", "seerr"] });
+	expect(await screen.findByText("Authentication failed")).toBeOnTheScreen();
+	expect(await screen.findByText("4 pending")).toBeOnTheScreen();
+});
+
+test("shows the banner and the age of the cached values when offline", async () => {
+	const { dependencies } = await renderApp("/", { fakes: ["seerr"] });
+	await screen.findByText("4 pending");
+	act(() => dependencies.network.setConnected(false));
+	expect(screen.getByText("You're offline")).toBeOnTheScreen();
+	expect(screen.getByText("Cached just now")).toBeOnTheScreen();
+});
+
+test("lists pending requests as a problem", async () => {
+	await renderApp("/problems", { fakes: ["seerr"] });
+	expect(await screen.findByRole("button", { name: "Review requests" })).toBeOnTheScreen();
+});
+
+test("starts an RSS sync from the instance's detail", async () => {
+	await renderApp(({ radarr }) => `/instance/${radarr}`, { fakes: ["radarr"] });
+	fireEvent.press(await screen.findByRole("button", { name: /RSS sync/ }));
+	await waitFor(() =>
+		expect(stack.getService<FakeRadarr>("radarr").commands).toMatchObject([
+			{ body: { name: "RssSync" } },
+		]),
+	);
+});
+
+test("opens a title from the calendar's upcoming list", async () => {
+	await renderApp("/calendar?view=upcoming", { fakes: ["sonarr"] });
+	fireEvent.press(await screen.findByRole("button", { name: /Dead Air/ }));
+	expect(await screen.findByRole("heading", { name: "Night Signal" })).toBeOnTheScreen();
+});
