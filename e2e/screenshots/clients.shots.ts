@@ -65,7 +65,8 @@ test("download detail", async ({ app, page, stack }) => {
 	async function openDownload(client: "qbittorrent" | "sabnzbd", namePattern: RegExp) {
 		const download = stack.downloads.list(client).find(({ name }) => namePattern.test(name));
 		await app.navigate(`/download/${ids[client]}/${download?.id}`);
-		await expect(app.getButton(/^Folder/)).toBeAttached();
+		await expect(app.getButton(/^Release name/)).toContainText(String(download?.name));
+		await expect(page.getByTestId("skeleton").filter({ visible: true })).toHaveCount(0);
 	}
 
 	await openDownload("qbittorrent", /^A\.Very/);

@@ -4,8 +4,11 @@ import { renderApp, stack } from "../../../dev/testing/render-app";
 
 jest.mock("~/platform/file-picker", () => ({ pickFile: jest.fn() }));
 
-const pressButton = async (name: string | RegExp) =>
-	fireEvent.press(await screen.findByRole("button", { name }));
+async function pressButton(name: string | RegExp) {
+	const button = await screen.findByRole("button", { name });
+	await act(async () => fireEvent.press(button));
+}
+
 const pressChoice = async (name: string) =>
 	fireEvent.press(await screen.findByRole("radio", { name }));
 

@@ -124,14 +124,16 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 				download={download}
 				detail={detailResults.isLoading ? undefined : (detail ?? null)}
 			/>
-			<SegmentedControl<Tab>
-				segments={TABS_BY_PROTOCOL[download.protocol].map((value) => ({
-					value,
-					label: t(`clients.detail.tab.${value}`),
-				}))}
-				selectedValue={tab}
-				onChange={setTab}
-			/>
+			<View style={styles.tabs}>
+				<SegmentedControl<Tab>
+					segments={TABS_BY_PROTOCOL[download.protocol].map((value) => ({
+						value,
+						label: t(`clients.detail.tab.${value}`),
+					}))}
+					selectedValue={tab}
+					onChange={setTab}
+				/>
+			</View>
 			{renderTab()}
 		</View>
 	);
@@ -157,6 +159,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 
 const styles = StyleSheet.create({
 	header: { gap: 12 },
+	tabs: { marginTop: 8 },
 	overview: (isWide: boolean) => ({
 		flexDirection: isWide ? "row" : "column",
 		flexWrap: isWide ? "wrap" : "nowrap",

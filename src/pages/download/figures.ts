@@ -19,6 +19,7 @@ export function listFigures(
 	download: Download,
 	detail: DownloadDetail | null | undefined,
 ): Figure[] {
+	if (download.state === "failed" || isHistoryEntry(download)) return [];
 	const speed = { label: t("clients.detail.speed"), value: splitSpeed(download.speedBps) };
 	const eta = { label: t("clients.detail.eta"), value: formatDuration(getEtaSeconds(download)) };
 	if (download.protocol === "usenet") {
@@ -26,7 +27,7 @@ export function listFigures(
 			label: t("clients.detail.articleHealth"),
 			value: detail && (detail.articleHealth === null ? null : formatPercent(detail.articleHealth)),
 		};
-		return isHistoryEntry(download) ? [] : [speed, eta, articleHealth];
+		return [speed, eta, articleHealth];
 	}
 	const upload = { label: t("clients.detail.upload"), value: splitSpeed(download.uploadSpeedBps) };
 	if (download.state !== "completed") return [speed, eta, upload];
