@@ -37,10 +37,14 @@ export class AppDriver {
 		await this.page.evaluate((href) => globalThis.cuestackDev.navigate(href), path);
 	}
 
-	/** Finds text on the visible screen. Screens beneath it and other tabs stay in the document. */
-	getText(text: string | RegExp): Locator {
+	/** Limits `locator` to the visible screen. Screens beneath it and other tabs stay in the document. */
+	getExposed(locator: Locator): Locator {
 		const exposed = this.page.locator('*:not([aria-hidden="true"], [aria-hidden="true"] *)');
-		return this.page.getByText(text).and(exposed).filter({ visible: true });
+		return locator.and(exposed).filter({ visible: true });
+	}
+
+	getText(text: string | RegExp): Locator {
+		return this.getExposed(this.page.getByText(text));
 	}
 
 	getButton(name: string | RegExp): Locator {
