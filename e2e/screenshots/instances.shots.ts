@@ -1,6 +1,6 @@
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
-import { fillCredentials, fillField } from "../support/instance-form";
+import { fillCredentials, fillField, routeHostPorts } from "../support/instance-form";
 
 test("the instance form", async ({ app, page, stack }) => {
 	await app.launch();
@@ -50,4 +50,24 @@ test("instances", async ({ app, page, stack }) => {
 	await captureScreen(page, "connect-edit");
 	await app.getButton("Delete").click();
 	await captureScreen(page, "connect-delete");
+});
+
+test("the scan", async ({ app, page, stack }) => {
+	await routeHostPorts(page, "127.0.0.2", {
+		8989: stack.getDirectUrl("sonarr"),
+		7878: stack.getDirectUrl("radarr"),
+		8080: stack.getDirectUrl("sabnzbd"),
+	});
+	await routeHostPorts(page, "127.0.0.3", {});
+	await app.launch("/connect");
+	await app.getButton("Scan local network").click();
+	await fillField(page, "Server name or IP address", "127.0.0.3");
+	await app.getButton("Scan").click();
+	await expect(app.getText("No services found")).toBeVisible();
+	await captureScreen(page, "connect-scan-empty");
+
+	await fillField(page, "Server name or IP address", "127.0.0.2");
+	await app.getButton("Scan").click();
+	await expect(app.getText("3 services found")).toBeVisible();
+	await captureScreen(page, "connect-scan");
 });

@@ -17,3 +17,20 @@ export async function fillCredentials(
 	for (const field of Object.keys(SERVICES[type].credentialFields) as CredentialField[])
 		await fillField(page, CREDENTIAL_LABELS[field], secrets[field]);
 }
+
+/** Serves `fakeUrls` by port on `host`, and refuses its other ports, without opening a socket to it. */
+export function routeHostPorts(
+	page: Page,
+	host: string,
+	fakeUrls: Record<number, string>,
+): Promise<unknown> {
+	return page.route(
+		(url) => url.hostname === host,
+		async (route) => {
+			const { port, pathname, search } = new URL(route.request().url());
+			const fakeUrl = fakeUrls[Number(port)];
+			if (!fakeUrl) return route.abort("connectionrefused");
+			return route.fulfill({ response: await route.fetch({ url: fakeUrl + pathname + search }) });
+		},
+	);
+}

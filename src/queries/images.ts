@@ -12,7 +12,7 @@ const UNUSED_IMAGE_LIFETIME_MS = 60_000;
 /** Browsers open six connections per origin. This leaves some for status checks and polls. */
 const limitDownloads = pLimit(4);
 
-async function loadImageSource(
+export async function loadImageSource(
 	runtime: AppRuntime,
 	instanceId: string,
 	path: string,

@@ -64,7 +64,9 @@ function HeaderFields() {
 						<FormField
 							name={`headers.${index}.name`}
 							label={t("instances.advanced.headers.name", { number })}
-							placeholder={index === 1 ? "CF-Access-Client-Secret" : "CF-Access-Client-Id"}
+							placeholder={t("instances.form.example", {
+								value: index === 1 ? "CF-Access-Client-Secret" : "CF-Access-Client-Id",
+							})}
 						/>
 						<FormField
 							name={`headers.${index}.value`}
@@ -119,7 +121,7 @@ export function AdvancedSection({ isOpen, onToggle }: { isOpen: boolean; onToggl
 						name="fallbackUrl"
 						label={t("instances.advanced.fallbackUrl.label")}
 						hint={t("instances.advanced.fallbackUrl.hint")}
-						placeholder="https://media.example.com"
+						placeholder={t("instances.form.example", { value: "https://media.example.com" })}
 					/>
 					<CertificateSwitch />
 					<GroupHeading

@@ -76,7 +76,10 @@ function validateCredential(field: CredentialField, values: FormValues): string 
 	const requirement = SERVICES[values.type].credentialFields[field];
 	if (!requirement) return null;
 	const text = readSecrets(values)[field];
-	if (text === "" && requirement === "required") return t(`instances.errors.required.${field}`);
+	if (text === "" && requirement === "required")
+		return t(`instances.errors.required.${field}`, {
+			hint: t(`instances.credentialHints.${values.type}`),
+		});
 	return field === "apiKey" ? validateHeaderText(text) : validateLength(text);
 }
 

@@ -23,6 +23,7 @@ import { AddressField } from "./address-field";
 import { AdvancedSection } from "./advanced-section";
 import { CredentialFields } from "./credential-fields";
 import { FormField } from "./form-field";
+import { FormFooter } from "./form-footer";
 import type { InstanceDraft } from "./form-values";
 import { ScanSheet } from "./scan-sheet";
 import { FailureNotice, TestNotice } from "./test-notice";
@@ -47,8 +48,6 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 	const deletion = useMutation({ mutationFn: (id: string) => deleteInstance(runtime, id) });
 
 	const { failure: recordedFailure } = useInstanceCheck(instanceId ?? "");
-	const showsRecordedFailure = !isDirty && !testOutcome && !isTesting;
-	const openAdvanced = isAdvancedOpen ? undefined : () => actions.setIsAdvancedOpen(true);
 
 	const isFinished = save.isSuccess || deletion.isSuccess;
 	useLeaveGuard(isDirty && !isFinished);
@@ -73,46 +72,41 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 		);
 	}
 
-	// Results are in the footer, where they are visible at any scroll position.
-	const footer = (
-		<View style={styles.footer}>
-			{save.isError && (
+	function renderNotice() {
+		if (save.isError) {
+			return (
 				<Notice
 					tone="error"
 					title={t("instances.form.saveFailed.title")}
 					message={t("instances.form.saveFailed.message")}
 				/>
-			)}
-			{showsRecordedFailure && recordedFailure && (
-				<FailureNotice
-					failure={recordedFailure}
-					service={initialDraft.settings.name}
-					onOpenAdvanced={openAdvanced}
-				/>
-			)}
-			{testOutcome && (
+			);
+		}
+		const onOpenAdvanced = isAdvancedOpen ? undefined : () => actions.setIsAdvancedOpen(true);
+		if (testOutcome)
+			return (
 				<TestNotice
 					{...testOutcome}
 					onCorrect={actions.applyCorrection}
-					onOpenAdvanced={openAdvanced}
+					onOpenAdvanced={onOpenAdvanced}
 				/>
-			)}
-			<View style={styles.buttons}>
-				<Button
-					label={t("instances.test.button")}
-					variant="secondary"
-					isBusy={isTesting}
-					onPress={actions.startTest}
-					style={styles.button}
-				/>
-				<Button
-					label={t("common.save")}
-					isBusy={save.isPending || isFinished}
-					onPress={actions.startSave}
-					style={styles.button}
-				/>
-			</View>
-		</View>
+			);
+		if (!recordedFailure || isDirty || isTesting) return null;
+		const { name } = initialDraft.settings;
+		return (
+			<FailureNotice failure={recordedFailure} service={name} onOpenAdvanced={onOpenAdvanced} />
+		);
+	}
+
+	const footer = (
+		<FormFooter
+			isTesting={isTesting}
+			isSaving={save.isPending || isFinished}
+			onTest={actions.startTest}
+			onSave={actions.startSave}
+		>
+			{renderNotice()}
+		</FormFooter>
 	);
 
 	return (
@@ -129,7 +123,9 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 						<AddressField
 							name="baseUrl"
 							label={t("instances.form.address")}
-							placeholder={`http://192.168.1.10:${SERVICES[type].defaultPort}`}
+							placeholder={t("instances.form.example", {
+								value: `http://192.168.1.10:${SERVICES[type].defaultPort}`,
+							})}
 						/>
 						<Button
 							label={t("instances.scan.title")}
@@ -168,9 +164,4 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 	);
 }
 
-const styles = StyleSheet.create({
-	address: { gap: 8 },
-	footer: { gap: 8 },
-	buttons: { flexDirection: "row", gap: 8 },
-	button: { flex: 1 },
-});
+const styles = StyleSheet.create({ address: { gap: 8 } });

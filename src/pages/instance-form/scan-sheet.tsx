@@ -26,7 +26,7 @@ function SingleHostScan(props: ScanSheetProps) {
 			<TextField
 				label={t("instances.scan.host.label")}
 				hint={t("instances.scan.host.hint")}
-				placeholder="192.168.1.10"
+				placeholder={t("instances.form.example", { value: "192.168.1.10" })}
 				inputMode="url"
 				returnKeyType="go"
 				value={text}

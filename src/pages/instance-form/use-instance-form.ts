@@ -71,6 +71,7 @@ export function useInstanceForm(instanceId: string | undefined, initialDraft: In
 	function startTest(): void {
 		handleSubmit((values) => {
 			Keyboard.dismiss();
+			if (save.isError) save.reset();
 			test.mutate(values);
 		}, revealErrors)();
 	}
@@ -80,6 +81,7 @@ export function useInstanceForm(instanceId: string | undefined, initialDraft: In
 			// The second tap of a double tap arrives before the button is rendered as busy.
 			if (isSaveStarted.current) return;
 			isSaveStarted.current = true;
+			Keyboard.dismiss();
 			save.mutate(values);
 		}, revealErrors)();
 	}

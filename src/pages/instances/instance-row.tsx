@@ -30,12 +30,15 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 		enabled &&
 		check.checkedAt !== null &&
 		t("instances.list.checked", { age: formatAge(check.checkedAt, now) });
-	const cause = enabled && check.failure && describeFailure(check.failure).title;
+	const failure = enabled ? check.failure : null;
+	const cause = failure && describeFailure(failure).title;
 	const address = (check.usesFallbackUrl && fallbackUrl) || baseUrl;
 	return (
 		<View style={styles.row}>
 			<Pressable
-				aria-label={[name, statusText, checkText].filter(Boolean).join(", ")}
+				aria-label={[name, statusText, cause !== statusText && cause, checkText]
+					.filter(Boolean)
+					.join(", ")}
 				onPress={() =>
 					router.push({ pathname: "/connect", params: { instanceId: id, from: "instances" } })
 				}
@@ -55,12 +58,12 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 							<Text variant="caption" color={STATUS_COLORS[status]}>
 								{statusText}
 							</Text>
-							{checkText && ` · ${checkText}`}
+							{!failure && checkText && ` · ${checkText}`}
 						</Text>
 					</View>
-					{cause && cause !== statusText && (
-						<Text variant="caption" color="error">
-							{cause}
+					{failure && (
+						<Text variant="caption" color="secondary">
+							{joinFacts(cause !== statusText && cause, checkText)}
 						</Text>
 					)}
 				</View>

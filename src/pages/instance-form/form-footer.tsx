@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { StyleSheet } from "react-native-unistyles";
+import { Button } from "~/primitives/button";
+
+/** With large text, longer notices scroll instead of covering the form. */
+const MAX_NOTICE_HEIGHT_RATIO = 0.4;
+
+type FormFooterProps = {
+	isTesting: boolean;
+	isSaving: boolean;
+	onTest(): void;
+	onSave(): void;
+	/** Notices, which stay visible here at any scroll position. */
+	children: ReactNode;
+};
+
+export function FormFooter({ isTesting, isSaving, onTest, onSave, children }: FormFooterProps) {
+	const { t } = useTranslation();
+	const { height } = useWindowDimensions();
+	// Above an open keyboard, a notice would cover the field that it asks the user to fix.
+	const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+	return (
+		<View style={styles.stack}>
+			{children && !isKeyboardVisible && (
+				<ScrollView style={{ maxHeight: height * MAX_NOTICE_HEIGHT_RATIO }} bounces={false}>
+					<View style={styles.stack}>{children}</View>
+				</ScrollView>
+			)}
+			<View style={styles.buttons}>
+				<Button
+					label={t("instances.test.button")}
+					variant="secondary"
+					isBusy={isTesting}
+					onPress={onTest}
+					style={styles.button}
+				/>
+				<Button label={t("common.save")} isBusy={isSaving} onPress={onSave} style={styles.button} />
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	stack: { gap: 8 },
+	buttons: { flexDirection: "row", gap: 8 },
+	button: { flex: 1 },
+});
