@@ -73,7 +73,12 @@ export class FakePush {
 	}
 
 	private createApp(outageBody: object): Hono {
-		return new Hono().use(async (context, next) => {
+		const app = new Hono().onError((error, context) => {
+			// A server process that is killed aborts its requests.
+			if (error.name !== "AbortError") console.error(error);
+			return context.body(null, 500);
+		});
+		return app.use(async (context, next) => {
 			if (this.fault === null) return next();
 			// Node resets an HTTP/2 stream that is answered before its body is read.
 			await context.req.text();

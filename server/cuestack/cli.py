@@ -21,6 +21,9 @@ from cuestack.schema_management import create_database, migrate_database
 logger = logging.getLogger(__name__)
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+# Longer than a proxy keeps an idle connection. If the server closed it first, a webhook sent on it
+# at that moment would be lost.
+KEEP_ALIVE_SECONDS = 620
 
 
 def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
@@ -35,6 +38,7 @@ def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
         server_header=False,
         # Responses carry session tokens and webhook secrets, which no HTTP cache may keep.
         headers=[("Cache-Control", "no-store")],
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
 
