@@ -54,6 +54,8 @@ export function createBillingService(runtime: AppRuntime): BillingService {
 				await billing.finishPurchase(storeReceipt);
 			throw error;
 		});
+		// Returning from the store starts a read, which can still report the earlier status.
+		await queryClient.cancelQueries({ queryKey: accountQuery.queryKey });
 		runtime.store.set(accountAtom, account);
 		queryClient.setQueryData(accountQuery.queryKey, account);
 		await billing.finishPurchase(storeReceipt);
