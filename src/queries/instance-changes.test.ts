@@ -58,8 +58,8 @@ test("leaves no secret behind when the instance cannot be stored", async () => {
 test.each([
 	[{ name: "Films" }, { isInMemory: true, isStale: false, isPersisted: true }],
 	[{ fallbackUrl: "https://example.com" }, { isInMemory: true, isStale: false, isPersisted: true }],
-	[{ baseUrl: "https://nas:1000" }, { isInMemory: true, isStale: true, isPersisted: true }],
-	[{ baseUrl: "http://nas:1000/4k" }, { isInMemory: true, isStale: true, isPersisted: false }],
+	[{ baseUrl: "https://nas:1000" }, { isInMemory: true, isStale: false, isPersisted: true }],
+	[{ baseUrl: "http://nas:1000/4k" }, { isInMemory: false, isPersisted: false }],
 	[{ baseUrl: "http://nas:2000" }, { isInMemory: false, isPersisted: false }],
 	[{ baseUrl: "http://other:1000" }, { isInMemory: false, isPersisted: false }],
 	[{ type: "sonarr" }, { isInMemory: false, isPersisted: false }],

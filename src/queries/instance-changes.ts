@@ -6,7 +6,7 @@ import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-se
 import { findInstance, instancesAtom } from "~/state/instances";
 import { removeSeenEvents } from "~/state/seen-events";
 import { resetImageSources } from "./images";
-import { removeInstanceQueries, removePersistedQueries } from "./persistence";
+import { removeInstanceQueries } from "./persistence";
 import type { AppRuntime } from "./runtime";
 import { checkInstance, resetConnection } from "./status-check";
 
@@ -62,11 +62,12 @@ export async function addInstance(
 	return instance;
 }
 
-/** Another host or port is another server, whose ids mean other titles. */
+/** Only the scheme may differ: behind another host, port or sub-path, the same ids can mean other titles. */
 function isSameServer(previous: InstanceSettings, next: InstanceSettings): boolean {
-	return (
-		previous.type === next.type && new URL(previous.baseUrl).host === new URL(next.baseUrl).host
+	const [previousLocation, nextLocation] = [previous, next].map(({ baseUrl }) =>
+		baseUrl.replace(/^https?:/, ""),
 	);
+	return previous.type === next.type && previousLocation === nextLocation;
 }
 
 export async function updateInstance(
@@ -78,20 +79,21 @@ export async function updateInstance(
 	const { store, queryClient, dependencies } = runtime;
 	const previous = findInstance(store, instanceId);
 	if (!previous) throw new ServiceError("not_found");
-	await writeInstanceSecrets(dependencies.secretStore, instanceId, secrets);
-	replaceInstance(runtime, instanceId, settings);
+	// The instance is disabled between the two writes, so that no secret goes to the other address.
+	replaceInstance(runtime, instanceId, { enabled: false });
+	try {
+		await writeInstanceSecrets(dependencies.secretStore, instanceId, secrets);
+	} catch (error) {
+		replaceInstance(runtime, instanceId, previous);
+		throw error;
+	}
+	replaceInstance(runtime, instanceId, { ...settings, enabled: previous.enabled });
 	resetConnection(runtime, instanceId);
 	removeInstanceCheck(store, instanceId);
-	if (previous.type !== settings.type || previous.baseUrl !== settings.baseUrl)
-		removeSeenEvents(store, instanceId);
 	if (isSameServer(previous, settings)) {
 		resetImageSources(queryClient, instanceId);
-		if (previous.baseUrl !== settings.baseUrl)
-			queryClient.invalidateQueries({ queryKey: [instanceId] });
-		// A proxy can serve another instance under another path, and an invalidation does not outlast a relaunch.
-		if (new URL(previous.baseUrl).pathname !== new URL(settings.baseUrl).pathname)
-			await removePersistedQueries(dependencies.cacheStore, instanceId);
 	} else {
+		removeSeenEvents(store, instanceId);
 		await removeCachedData(runtime, instanceId);
 	}
 	checkInstance(runtime, instanceId);

@@ -47,13 +47,6 @@ export async function removeInstanceQueries(
 	instanceId: string,
 ): Promise<void> {
 	queryClient.removeQueries({ queryKey: [instanceId] });
-	await removePersistedQueries(cacheStore, instanceId);
-}
-
-export async function removePersistedQueries(
-	cacheStore: CacheStore,
-	instanceId: string,
-): Promise<void> {
 	const keys = (await cacheStore.listKeys()).filter((key) => key.includes(`["${instanceId}"`));
 	await Promise.all(keys.map((key) => cacheStore.removeItem(key)));
 }
