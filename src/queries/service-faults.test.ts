@@ -1,0 +1,116 @@
+import { SERVICES } from "~/api/registry";
+import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { getInstanceCheck } from "~/state/instance-checks";
+import { connectFakes } from "../../dev/entry/connect-fakes";
+import type { Fault } from "../../dev/fake-servers/faults";
+import { ABSENT_FIELDS, UNKNOWN_ENUM_VALUES } from "../../dev/fake-servers/record-faults";
+import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
+import { setUpFakeStack } from "../../dev/testing/node-stack";
+import { createRuntime } from "./create-runtime";
+import { getClient } from "./instance-query";
+import type { AppRuntime } from "./runtime";
+import { checkAllInstances, checkInstance, retryInstance } from "./status-check";
+
+const fakes = setUpFakeStack();
+
+/** The records of the list that the type's main screen shows. */
+async function listRecords(
+	runtime: AppRuntime,
+	instanceId: string,
+	type: ServiceType,
+): Promise<unknown[]> {
+	const { capability } = SERVICES[type];
+	switch (capability) {
+		case "library":
+			return (await getClient(runtime, instanceId, capability)).listTitles();
+		case "downloads":
+			return (await (await getClient(runtime, instanceId, capability)).listDownloads()).downloads;
+		case "indexers":
+			return (await getClient(runtime, instanceId, capability)).listIndexers();
+		case "subtitles":
+			return (await (await getClient(runtime, instanceId, capability)).listMissing("movie", 1))
+				.items;
+		case "requests":
+			return (await (await getClient(runtime, instanceId, capability)).listRequests("pending", 1))
+				.items;
+		case "stats":
+			return (await (await getClient(runtime, instanceId, capability)).getActivity()).streams;
+	}
+}
+
+/** The given types, and a second Radarr that no test gives a fault. */
+async function connectWithBystander(types: readonly ServiceType[]) {
+	const runtime = createRuntime(createMemoryDependencies(fakes.stack.url, fetch));
+	const ids = await connectFakes(runtime, fakes.stack.url, [...types, "radarr4k"]);
+	await checkAllInstances(runtime);
+	return {
+		runtime,
+		ids,
+		getStatus: (instanceId: string) => getInstanceCheck(runtime.store, instanceId).status,
+	};
+}
+
+const FAILING_FAULTS: [string, Fault, string][] = [
+	["a reset connection", { type: "reset" }, "offline"],
+	["401", { type: "status", status: 401 }, "auth_failed"],
+	["500", { type: "status", status: 500 }, "offline"],
+	["HTML", { type: "html" }, "offline"],
+	["truncated JSON", { type: "truncated" }, "offline"],
+];
+
+describe.each(SERVICE_TYPES)("%s", (type) => {
+	describe.each(FAILING_FAULTS)("with %s", (_name, fault, expectedStatus) => {
+		async function setUpFault() {
+			const setup = await connectWithBystander([type]);
+			fakes.stack.setFault(type, fault);
+			return { ...setup, instanceId: setup.ids[type] };
+		}
+
+		test("rejects a read with a ServiceError", async () => {
+			const { runtime, instanceId } = await setUpFault();
+			await expect(listRecords(runtime, instanceId, type)).rejects.toMatchObject({
+				name: "ServiceError",
+			});
+		});
+
+		test(`is ${expectedStatus} while another instance stays online`, async () => {
+			const { runtime, ids, instanceId, getStatus } = await setUpFault();
+			await checkAllInstances(runtime);
+			expect([instanceId, ids.radarr4k].map(getStatus)).toEqual([expectedStatus, "online"]);
+		});
+
+		test("recovers without a restart", async () => {
+			const { runtime, instanceId, getStatus } = await setUpFault();
+			await checkInstance(runtime, instanceId);
+			fakes.stack.setFault(type, null);
+			// A rejected password is sent again only on the user's Retry.
+			await (expectedStatus === "auth_failed" ? retryInstance : checkInstance)(runtime, instanceId);
+			expect(getStatus(instanceId)).toBe("online");
+			expect(await listRecords(runtime, instanceId, type)).not.toEqual([]);
+		});
+	});
+
+	test.each([
+		["absent fields", ABSENT_FIELDS],
+		["unknown enum values", UNKNOWN_ENUM_VALUES],
+	])("lists every record despite %s", async (_name, fault) => {
+		const { runtime, ids } = await connectWithBystander([type]);
+		const expectedCount = (await listRecords(runtime, ids[type], type)).length;
+		fakes.stack.setFault(type, fault);
+		runtime.clients.removeClient(ids[type]);
+		expect(await listRecords(runtime, ids[type], type)).toHaveLength(expectedCount);
+	});
+});
+
+// One test for all types, so that the 10 s timeout passes once.
+test("every type that hangs is offline, and recovers, while another instance stays online", async () => {
+	const { runtime, ids, getStatus } = await connectWithBystander(SERVICE_TYPES);
+	const listStatuses = () => [...new Set(SERVICE_TYPES.map((type) => getStatus(ids[type])))];
+	for (const type of SERVICE_TYPES) fakes.stack.setFault(type, { type: "hang" });
+	await checkAllInstances(runtime);
+	expect([listStatuses(), getStatus(ids.radarr4k)]).toEqual([["offline"], "online"]);
+
+	for (const type of SERVICE_TYPES) fakes.stack.setFault(type, null);
+	await checkAllInstances(runtime);
+	expect(listStatuses()).toEqual(["online"]);
+});
