@@ -6,6 +6,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
 import { AppRoot } from "./app-root";
 import { defineBackgroundCheck } from "./notifications/event-check";
+import { installBrowserGuard } from "./platform/browser-guard";
 import type { AppDependencies } from "./platform/dependencies";
 import { createRuntime } from "./queries/create-runtime";
 
@@ -14,5 +15,6 @@ export function startApp(dependencies: AppDependencies, overlay?: ReactNode): vo
 	preventAutoHideAsync();
 	const runtime = createRuntime(dependencies);
 	defineBackgroundCheck(runtime);
+	installBrowserGuard();
 	registerRootComponent(() => <AppRoot runtime={runtime} overlay={overlay} />);
 }

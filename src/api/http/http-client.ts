@@ -74,6 +74,7 @@ function encodeBody({ json, form, rawBody }: RequestOptions): {
 export class HttpClient {
 	readonly hasProxyCredentials: boolean;
 	private readonly headers: Record<string, string>;
+	private readonly browserCredentials: RequestCredentials;
 
 	constructor(
 		private readonly connection: Connection,
@@ -86,6 +87,9 @@ export class HttpClient {
 			Object.fromEntries(headers.map(({ name, value }) => [name, value])),
 			options.headers,
 		);
+		// With any other mode, a browser holds a rejected Basic login and shows its own login prompt.
+		const sendsBasicLogin = Object.values(this.headers).some((value) => value.startsWith("Basic "));
+		this.browserCredentials = sendsBasicLogin ? "omit" : "same-origin";
 	}
 
 	/** Returns the response whatever its status. */
@@ -156,7 +160,7 @@ export class HttpClient {
 				body,
 				signal,
 				allowInsecure,
-				browserCredentials: options.browserCredentials,
+				browserCredentials: options.browserCredentials ?? this.browserCredentials,
 				isOpaque: options.isOpaque,
 				isBinary: options.isBinary,
 			});

@@ -1,9 +1,11 @@
 import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { goBack } from "~/components/screen/screen-header";
+import { blockBrowserNavigation } from "~/platform/browser-guard";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { useBrowserGuard } from "./use-browser-guard";
 
 /** Asks before a button, a gesture or a link takes the user away from unsaved changes. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): void {
@@ -11,7 +13,9 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): void {
 	const navigation = useNavigation();
 	const { openSheet } = useSheet();
 	const isFocused = useIsFocused();
-	useBrowserGuard(hasUnsavedChanges && isFocused);
+	useEffect(() => {
+		if (hasUnsavedChanges && isFocused) return blockBrowserNavigation(goBack);
+	}, [hasUnsavedChanges, isFocused]);
 	usePreventRemove(hasUnsavedChanges, ({ data }) =>
 		openSheet(
 			<ConfirmSheet
