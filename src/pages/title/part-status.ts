@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import { getRowStatus } from "~/components/queue/row-text";
 import { t } from "~/i18n";
 import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import { formatTime } from "~/i18n/format-date";
 import type { QueueRow } from "~/models/queue-row";
 import type { MediaFile, Title, TitlePart } from "~/models/title";
 
@@ -9,7 +10,6 @@ export type PartState = "downloaded" | "downloading" | "upcoming" | "missing" | 
 
 export type PartStatus = { state: PartState; text: string };
 
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit" });
 const dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "medium" });
 
 export function describeFile({ quality, sizeBytes }: MediaFile): PartStatus {
@@ -25,7 +25,7 @@ function describeDownload(row: QueueRow): PartStatus {
 }
 
 function describeAirTime(airTime: number, now: number): string {
-	const time = timeFormat.format(airTime);
+	const time = formatTime(new Date(airTime).toISOString());
 	if (dayjs(now).isSame(airTime, "day")) return t("title.status.airsToday", { time });
 	if (dayjs(now).add(1, "day").isSame(airTime, "day"))
 		return t("title.status.airsTomorrow", { time });
