@@ -125,7 +125,7 @@ test("activity", async ({ app, page }) => {
 	await app.navigate("/activity");
 	await expect(app.getText("Today")).toBeVisible();
 	await captureScreen(page, "activity");
-	await page.getByRole("tab", { name: "Failed" }).click();
+	await page.getByRole("radio", { name: "Failed" }).click();
 	await expect(app.getText(/Repair failed/).first()).toBeVisible();
 	await captureScreen(page, "activity-failed");
 });

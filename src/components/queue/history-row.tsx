@@ -124,5 +124,5 @@ const styles = StyleSheet.create({
 	line: { flexDirection: "row", alignItems: "baseline", gap: 12 },
 	event: { flexDirection: "row", alignItems: "center", gap: 5 },
 	fill: { flex: 1 },
-	skeletonHeading: { paddingTop: 18, paddingBottom: 10 },
+	skeletonHeading: { paddingTop: 14, paddingBottom: 10 },
 });

@@ -13,16 +13,11 @@ function createLinePath(values: number[]): string {
 	const floor = Math.min(...values) * FLOOR_RATIO;
 	const range = Math.max(...values) - floor || 1;
 	const step = WIDTH / (values.length - 1);
-	const heights = values.map(
-		(value) => HEIGHT - PADDING - ((value - floor) / range) * (HEIGHT - 2 * PADDING),
-	);
-	return heights
-		.map((y, index) => {
-			const x = index * step;
-			if (index === 0) return `M0 ${y}`;
-			return `C${x - step / 2} ${heights[index - 1]} ${x - step / 2} ${y} ${x} ${y}`;
-		})
-		.join("");
+	const points = values.map((value, index) => {
+		const y = HEIGHT - PADDING - ((value - floor) / range) * (HEIGHT - 2 * PADDING);
+		return `${index * step} ${y}`;
+	});
+	return `M${points.join("L")}`;
 }
 
 /** Decorative. It fills the width of its parent, and a single value gives a level line. */
@@ -50,6 +45,7 @@ export function Sparkline({ values }: { values: number[] }) {
 				fill="none"
 				stroke={color}
 				strokeWidth={2}
+				strokeLinejoin="round"
 				vectorEffect="non-scaling-stroke"
 			/>
 		</Svg>

@@ -59,7 +59,7 @@ function PauseAllButton({ queue }: { queue: Queue }) {
 			icon={PAUSE_ICONS[action ?? "pause"]}
 			label={t(`queue.speed.${action ?? "pause"}All`)}
 			shape="circle"
-			isBold
+			isBold={action !== "resume"}
 			disabled={action === null}
 			onPress={() => {
 				playConfirmHaptic();

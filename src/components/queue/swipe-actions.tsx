@@ -43,7 +43,7 @@ function SwipeButton({
 				else onPress();
 			}}
 		>
-			<Icon glyph={icon} color={color} isBold />
+			<Icon glyph={icon} color={color} size={22} />
 			<Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
 				{label}
 			</Text>

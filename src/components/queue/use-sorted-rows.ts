@@ -1,6 +1,6 @@
-import { useFocusEffect } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
-import { useCallback, useState } from "react";
+import { useEffect, useState } from "react";
 import type { QueueRow } from "~/models/queue-row";
 import { createRowSorter } from "~/models/queue-view";
 import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue";
@@ -17,7 +17,10 @@ export function useSortedRows(rows: QueueRow[], states: InstanceLoadState[]): Qu
 	const isRefreshing = useRefresh()?.isRefreshing;
 	const [sortRows] = useState(createRowSorter);
 	const [focusedAt, setFocusedAt] = useState(Date.now);
-	useFocusEffect(useCallback(() => setFocusedAt(Date.now()), []));
+	const isFocused = useIsFocused();
+	useEffect(() => {
+		if (isFocused) setFocusedAt(Date.now());
+	}, [isFocused]);
 	const liveFlags = states.map(
 		({ updatedAt }) => (updatedAt ?? 0) > focusedAt - QUEUE_POLL_INTERVAL_MS,
 	);

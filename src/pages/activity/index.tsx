@@ -16,15 +16,15 @@ import { type Day, toDay } from "~/models/calendar";
 import { HISTORY_EVENTS, type HistoryEvent } from "~/models/history";
 import { insertDayHeadings } from "~/models/history-merge";
 import { Button } from "~/primitives/button";
+import { Chip, ChipRow } from "~/primitives/chip";
+import { Divider } from "~/primitives/divider";
 import { EmptyState } from "~/primitives/empty-state";
 import { ActivityIcon, FilterIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { SectionHeader } from "~/primitives/section";
-import { SegmentedControl } from "~/primitives/segmented-control";
 import { Spinner } from "~/primitives/spinner";
 import { type History, useHistory } from "~/queries/history";
 import { useEnabledInstances } from "~/state/instances";
-import { READABLE_WIDTH } from "~/theme/tokens";
 
 /** How many entries beyond the end of the list are loaded when the user approaches it. */
 const ENTRY_BATCH_SIZE = 25;
@@ -42,6 +42,10 @@ function DayHeading({ day }: { day: Day }) {
 			/>
 		</View>
 	);
+}
+
+function EntryDivider({ leadingItem, trailingItem }: Record<string, unknown>) {
+	return typeof leadingItem === "string" || typeof trailingItem === "string" ? null : <Divider />;
 }
 
 function PagingFooter({
@@ -152,23 +156,21 @@ export function ActivityPage() {
 				renderItem={({ item }) =>
 					typeof item === "string" ? <DayHeading day={item} /> : <HistoryRow entry={item} />
 				}
+				ItemSeparatorComponent={EntryDivider}
 				onEndReached={() => setMinEntryCount(entries.length + ENTRY_BATCH_SIZE)}
 				onEndReachedThreshold={1}
 				ListHeaderComponent={
 					<View style={styles.header}>
-						<View style={styles.segments}>
-							<SegmentedControl
-								segments={[
-									{ value: "all", label: t("common.all") },
-									...HISTORY_EVENTS.map((value) => ({
-										value,
-										label: t(`activity.event.${value}`),
-									})),
-								]}
-								selectedValue={event ?? "all"}
-								onChange={(value) => setFilter(value === "all" ? null : value, instanceId)}
-							/>
-						</View>
+						<ChipRow>
+							{[null, ...HISTORY_EVENTS].map((value) => (
+								<Chip
+									key={value ?? "all"}
+									label={value ? t(`activity.event.${value}`) : t("common.all")}
+									isSelected={value === event}
+									onPress={() => setFilter(value, instanceId)}
+								/>
+							))}
+						</ChipRow>
 						<LoadNotices states={states} />
 					</View>
 				}
@@ -181,8 +183,7 @@ export function ActivityPage() {
 
 const styles = StyleSheet.create({
 	header: { gap: 10 },
-	segments: { maxWidth: READABLE_WIDTH },
 	instanceChip: { maxWidth: "45%", paddingLeft: 4, paddingRight: 10 },
-	dayHeading: { paddingTop: 8 },
+	dayHeading: { paddingTop: 4 },
 	footer: { paddingVertical: 16 },
 });

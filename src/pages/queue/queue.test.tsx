@@ -72,7 +72,7 @@ test("Activity shows only the chosen event of the linked instance", async () => 
 	await renderApp(({ radarr }) => `/activity?instanceId=${radarr}`, {
 		fakes: ["sonarr", "radarr"],
 	});
-	fireEvent.press(await screen.findByRole("tab", { name: "Failed" }));
+	fireEvent.press(await screen.findByRole("radio", { name: "Failed" }));
 	expect((await screen.findAllByText(/^Failed · Radarr/)).length).toBeGreaterThan(0);
 	expect(screen.queryByText(/^(Grabbed|Imported) · |· Sonarr/)).toBeNull();
 });
@@ -82,6 +82,7 @@ test("manual import refuses two files for one film", async () => {
 	fireEvent.press(await screen.findByText("Salt & Ember"));
 	await pressButton("Review and import");
 	fireEvent.press(await screen.findByText("Not matched"));
-	await pressButton(/^Salt & Ember 2022/);
+	fireEvent.changeText(await screen.findByLabelText("Filter your library"), "salt ember");
+	fireEvent.press(await screen.findByText("Salt & Ember"));
 	expect(await screen.findByRole("button", { name: "Import 2 files" })).toBeDisabled();
 });
