@@ -1,5 +1,7 @@
+import { identifyService } from "~/api/connection/fingerprints";
 import { SERVICES } from "~/api/registry";
 import type { Download } from "~/models/download";
+import { SERVICE_TYPES } from "~/models/instance";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { createDownloadClient, defineContractTests } from "../testing/download-client-contract";
 import { waitUntil } from "../testing/wait-until";
@@ -56,6 +58,11 @@ export function describeDaemon(type: FakeClientName): void {
 		const daemon = new RealDaemon(type);
 		beforeAll(() => daemon.start());
 		afterAll(() => daemon.stop());
+		test("is identified without credentials", async () => {
+			const connection = daemon.createConnection();
+			const options = { ...connection, signal: new AbortController().signal };
+			expect(await identifyService(connection.baseUrl, SERVICE_TYPES, options)).toBe(type);
+		});
 		defineContractTests(type, daemon);
 		if (SERVICES[type].protocol === "usenet") defineHistoryTests(type, daemon);
 	});
