@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import type { Ref } from "react";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { useBottomInset } from "./bottom-inset";
+import { ListCell } from "./list-cell";
 import { useRefreshControl } from "./use-refresh";
 
 type ScreenListProps<Item> = FlashListProps<Item> & {
@@ -18,6 +19,7 @@ export function ScreenList<Item>({
 	const bottomInset = useBottomInset();
 	return (
 		<FlashList
+			CellRendererComponent={ListCell}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 			maintainVisibleContentPosition={{ disabled: true }}
