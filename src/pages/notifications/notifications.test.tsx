@@ -40,8 +40,9 @@ beforeEach(() => jest.clearAllMocks());
 /** The app's own notifier, over the mocked Expo modules. */
 const createNativeOverrides = () => ({ notifier: createNotifier() as FakeNotifier });
 
+/** By label: the testing library does not know the role of Android's switch. */
 async function switchOn(name: string) {
-	fireEvent(await screen.findByRole("switch", { name }), "valueChange", true);
+	fireEvent(await screen.findByLabelText(name), "valueChange", true);
 }
 
 test("a grab notifies once from the background task, and not on its next run", async () => {
@@ -91,7 +92,7 @@ test("turning the last switch off unschedules the background task", async () => 
 	const { notifier } = (await renderApp("/notifications", { fakes: ["radarr"] })).dependencies;
 	await switchOn("Grabs");
 	await waitFor(() => expect(notifier.isTaskScheduled).toBe(true));
-	fireEvent(screen.getByRole("switch", { name: "Grabs" }), "valueChange", false);
+	fireEvent(screen.getByLabelText("Grabs"), "valueChange", false);
 	await waitFor(() => expect(notifier.isTaskScheduled).toBe(false));
 });
 
@@ -100,7 +101,8 @@ test("a denied permission disables the switches and links to system settings", a
 	await renderApp("/notifications", { fakes: ["radarr"], overrides: { notifier } });
 	fireEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
 	expect(notifier.openSettingsCount).toBe(1);
-	for (const eventSwitch of screen.getAllByRole("switch")) expect(eventSwitch).toBeDisabled();
+	for (const label of ["Grabs", "Completed downloads", "Health alerts"])
+		expect(screen.getByLabelText(label)).toBeDisabled();
 });
 
 test("sends a test notification", async () => {
@@ -113,7 +115,7 @@ test("sends a test notification", async () => {
 
 test("a tap in the running app opens the instance of a health alert", async () => {
 	const { dependencies, instanceIds } = await renderApp("/notifications", { fakes: ["radarr"] });
-	await screen.findByRole("switch", { name: "Grabs" });
+	await screen.findByLabelText("Grabs");
 	act(() =>
 		dependencies.notifier.tapNotification({ event: "health", instanceId: instanceIds.radarr }),
 	);

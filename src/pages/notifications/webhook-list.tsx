@@ -35,6 +35,16 @@ export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
 	const needsSetup = statuses.some(({ state }) => state === "absent" || state === "outdated");
 	return (
 		<RowGroup title={t("notifications.webhook.servers")} footnote={offlineReason}>
+			{needsSetup && (
+				<View style={styles.action}>
+					<Button
+						label={t("notifications.webhook.setUp")}
+						disabled={offlineReason !== null}
+						isBusy={setup.isPending}
+						onPress={() => setup.mutate()}
+					/>
+				</View>
+			)}
 			{statuses.map((status) => (
 				<WebhookRow key={status.instance.id} {...status} webhookUrl={webhookUrl} isCloud />
 			))}
@@ -45,16 +55,6 @@ export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
 					subtitle={t("notifications.webhook.noServersDescription")}
 					onPress={() => router.push({ pathname: "/connect", params: { type: "sonarr" } })}
 				/>
-			)}
-			{needsSetup && (
-				<View style={styles.action}>
-					<Button
-						label={t("notifications.webhook.setUp")}
-						disabled={offlineReason !== null}
-						isBusy={setup.isPending}
-						onPress={() => setup.mutate()}
-					/>
-				</View>
 			)}
 		</RowGroup>
 	);
