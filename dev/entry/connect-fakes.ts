@@ -5,19 +5,24 @@ import { type FakeInstanceName, TEST_LOGINS } from "../test-logins";
 
 export type InstanceIds = Record<FakeInstanceName, string>;
 
-/** Adds each named fake with its test login, unless it is already added, and returns the instance ids. */
+/**
+ * Adds each named fake with its test login, unless it is already added, and returns the instance ids.
+ * `mountName` selects another stack, which is mounted on the proxy under that name.
+ */
 export async function connectFakes(
 	runtime: AppRuntime,
 	stackUrl: string,
 	names: FakeInstanceName[],
+	mountName?: string,
 ): Promise<InstanceIds> {
 	const instanceIds = {} as InstanceIds;
 	for (const fakeName of names) {
-		const { type, name, secrets } = TEST_LOGINS[fakeName];
+		const { type, name: loginName, secrets } = TEST_LOGINS[fakeName];
+		const name = mountName ? `${loginName} (${mountName})` : loginName;
 		const settings = {
 			type,
 			name,
-			baseUrl: `${stackUrl}/${fakeName}`,
+			baseUrl: [stackUrl, mountName, fakeName].filter(Boolean).join("/"),
 			fallbackUrl: null,
 			allowInsecure: false,
 		};

@@ -14,7 +14,7 @@ import { getStackUrl } from "./stack-url";
 declare global {
 	/** Lets Playwright do what the menu does, and open a route without reloading the page. */
 	var cuestackDev: {
-		connectFakes(names: FakeInstanceName[]): Promise<InstanceIds>;
+		connectFakes(names: FakeInstanceName[], mountName?: string): Promise<InstanceIds>;
 		navigate(path: string): void;
 	};
 }
@@ -24,7 +24,7 @@ export function DeveloperMenu() {
 	const { openSheet } = useSheet();
 	useEffect(() => {
 		globalThis.cuestackDev = {
-			connectFakes: (names) => connectFakes(runtime, getStackUrl(), names),
+			connectFakes: (names, mountName) => connectFakes(runtime, getStackUrl(), names, mountName),
 			navigate: (path) => router.navigate(path as Parameters<typeof router.navigate>[0]),
 		};
 	}, [runtime]);
