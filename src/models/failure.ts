@@ -25,6 +25,7 @@ export type FailureKind =
 	| "server_error"
 	| "invalid_response"
 	| "response_too_large"
+	| "too_many_titles"
 	| "cancelled"
 	| "unexpected";
 

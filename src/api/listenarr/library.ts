@@ -7,6 +7,7 @@ import {
 	readOptionalString,
 	readString,
 } from "../http/decode";
+import { mapLibraryResponse } from "../http/library-response";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { createEnumField, mapNamedOption } from "../servarr/fields";
 import type { ListenarrApi } from "./api";
@@ -14,8 +15,9 @@ import { mapBook, mapBookDetail, mapSearchResult } from "./book";
 
 export type ReferenceMap = ReadonlyMap<unknown, TitleReference | null>;
 
-export function listRawBooks(api: ListenarrApi, signal?: AbortSignal): Promise<JsonObject[]> {
-	return api.requestObjects("/library", { timeoutMs: TIMEOUT_MS.library, signal });
+export async function listRawBooks(api: ListenarrApi, signal?: AbortSignal): Promise<JsonObject[]> {
+	const response = await api.request("/library", { timeoutMs: TIMEOUT_MS.library, signal });
+	return mapLibraryResponse(response, (raw) => raw);
 }
 
 /** Queue and history records embed no book. The library is read only when one names an unknown id. */

@@ -1,5 +1,6 @@
 import type { TitleOperations } from "../capabilities/library-manager";
 import { readArray, readNumber, readOptionalString, readString, readStrings } from "../http/decode";
+import { mapLibraryResponse } from "../http/library-response";
 import { TIMEOUT_MS } from "../http/timeouts";
 import type { ServarrApi } from "./api";
 import { mapNamedOption, readPositiveNumber } from "./fields";
@@ -18,11 +19,11 @@ export function createTitleOperations(
 
 	return {
 		async listTitles(signal) {
-			const titles = await api.requestObjects(`/${resource}`, {
+			const response = await api.http.request(`${api.prefix}/${resource}`, {
 				signal,
 				timeoutMs: TIMEOUT_MS.library,
 			});
-			return titles.map((raw) => mapTitle(api.instanceId, raw));
+			return mapLibraryResponse(response, (raw) => mapTitle(api.instanceId, raw));
 		},
 		async getTitle(titleId, signal) {
 			const raw = await api.requestObject(`/${resource}/${titleId}`, { signal });
