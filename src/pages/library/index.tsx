@@ -44,7 +44,8 @@ export function LibraryPage() {
 	const isAwaitingTitles = states.some(({ failure, updatedAt }) => !failure && updatedAt === null);
 	const hasNotices = !isConnected || states.some(({ failure }) => failure);
 	const canAdd = instances.some(({ id }) => getWriteBlock(id) === null);
-	const firstTitle = entries[0]?.copies[0];
+	// The tint ignores the filters, so typing never draws the blur again.
+	const firstTitle = data.find((titles) => titles?.length)?.[0];
 
 	function pressEntry(entry: LibraryEntry): void {
 		if (selection.isActive) {
