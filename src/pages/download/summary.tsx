@@ -41,6 +41,7 @@ export function Summary({ row, download, detail }: SummaryProps) {
 		download: { ...download, uploadSpeedBps: 0 },
 	});
 	const sizes = { downloaded: formatBytes(downloadedBytes), size: formatBytes(sizeBytes) };
+	const actionButtons = <ActionButtons row={row} download={download} />;
 	return (
 		<>
 			<View style={styles.heading}>
@@ -59,6 +60,7 @@ export function Summary({ row, download, detail }: SummaryProps) {
 						{joinFacts(item && describePackSize(item.parts), manager, client)}
 					</Text>
 				</View>
+				{isWide && <View style={styles.wideActions}>{actionButtons}</View>}
 			</View>
 			<ProblemNotice row={row} />
 			<View style={styles.figures(isWide)}>
@@ -84,7 +86,7 @@ export function Summary({ row, download, detail }: SummaryProps) {
 				</Card>
 				<FigureTiles figures={listFigures(download, detail)} style={isWide && styles.column} />
 			</View>
-			<ActionButtons row={row} download={download} />
+			{!isWide && actionButtons}
 		</>
 	);
 }
@@ -110,6 +112,7 @@ export function SummarySkeleton() {
 const styles = StyleSheet.create({
 	heading: { flexDirection: "row", alignItems: "center", gap: 14 },
 	headingText: { flex: 1, gap: 2 },
+	wideActions: { width: 300, maxWidth: "55%", gap: 8 },
 	figures: (isWide: boolean) => ({
 		flexDirection: isWide ? "row" : "column",
 		flexWrap: isWide ? "wrap" : "nowrap",
