@@ -45,12 +45,20 @@ const config: ExpoConfig = {
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
 		supportsTablet: true,
+		// The app uses only the system's TLS and Keychain.
+		config: { usesNonExemptEncryption: false },
 		privacyManifests: buildPrivacyManifest(),
 	},
 	android: {
 		package: APPLICATION_ID,
 		// A backup would copy the instances and the cached library to Google Drive.
 		allowBackup: false,
+		// The template and expo-file-system declare these, and the app uses none of them.
+		blockedPermissions: [
+			"android.permission.READ_EXTERNAL_STORAGE",
+			"android.permission.WRITE_EXTERNAL_STORAGE",
+			"android.permission.SYSTEM_ALERT_WINDOW",
+		],
 		// Without this Firebase file, Android builds have in-app checks but no cloud push.
 		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 		adaptiveIcon: {

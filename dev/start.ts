@@ -8,6 +8,9 @@ import { getDatabaseUrl } from "./backend/database";
 import { FakeStack } from "./fake-servers/stack";
 import { EXPO_PORT, PROXY_PORT } from "./ports";
 import { FAKE_INSTANCE_NAMES, TEST_LOGINS } from "./test-logins";
+import { waitUntil } from "./testing/wait-until";
+
+const EXPO_URL = `http://localhost:${EXPO_PORT}`;
 
 function findLanAddress(): string {
 	const addresses = Object.values(networkInterfaces()).flat();
@@ -18,7 +21,7 @@ function findLanAddress(): string {
 
 async function startStack(isLan: boolean): Promise<FakeStack> {
 	const stack = await FakeStack.start({ port: PROXY_PORT, host: isLan ? "0.0.0.0" : undefined });
-	stack.proxy.appTarget = `http://localhost:${EXPO_PORT}`;
+	stack.proxy.appTarget = EXPO_URL;
 	if (isLan) stack.url = `http://${findLanAddress()}:${PROXY_PORT}`;
 	return stack;
 }
@@ -38,6 +41,11 @@ async function tryStartBackend(stack: FakeStack): Promise<Backend | null> {
 		console.warn(`${(error as Error).message}\nThe app runs without accounts and Pro.\n`);
 		return null;
 	}
+}
+
+/** The app's address answers only once Expo listens. */
+function waitForExpo(): Promise<Response> {
+	return waitUntil(() => fetch(`${EXPO_URL}/status`), Number.POSITIVE_INFINITY);
 }
 
 function printAddresses(stack: FakeStack, hasBackend: boolean): void {
@@ -62,7 +70,6 @@ async function main(): Promise<void> {
 	}).values;
 	const stack = await startStack(isLan);
 	const backend = await tryStartBackend(stack);
-	printAddresses(stack, backend !== null);
 
 	const expoArguments = [
 		"start",
@@ -76,6 +83,8 @@ async function main(): Promise<void> {
 		stdio: "inherit",
 	});
 	for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => expo.kill(signal));
+
+	waitForExpo().then(() => printAddresses(stack, backend !== null));
 
 	const [exitCode] = await once(expo, "exit");
 	await backend?.stop();
