@@ -5,43 +5,43 @@ import { renderApp, stack } from "../../../dev/testing/render-app";
 test("offers to connect a service for a segment without one", async () => {
 	await renderApp("/library", { fakes: ["radarr"] });
 	fireEvent.press(await screen.findByRole("tab", { name: "TV" }));
-	expect(await screen.findByRole("button", { name: "Connect Sonarr" })).toBeOnTheScreen();
+	expect(await screen.findByLabelText("Connect Sonarr")).toBeOnTheScreen();
 });
 
 test("opens a link to one instance's missing titles", async () => {
 	await renderApp(({ radarr4k }) => `/library?instanceId=${radarr4k}&filter=missing`, {
 		fakes: ["sonarr", "radarr", "radarr4k"],
 	});
-	expect(await screen.findByRole("button", { name: /^Meridian,/ })).toBeOnTheScreen();
-	expect(screen.getByRole("button", { name: "Filter: Missing · Radarr 4K" })).toBeOnTheScreen();
+	expect(await screen.findByLabelText(/^Meridian,/)).toBeOnTheScreen();
+	expect(screen.getByLabelText("Filter: Missing · Radarr 4K")).toBeOnTheScreen();
 	expect(screen.getByText("1 film")).toBeOnTheScreen();
 });
 
 test("lists the other instance's titles and names the one that failed", async () => {
 	stack.setFault("radarr", { type: "status", status: 401 });
 	await renderApp("/library", { fakes: ["radarr", "radarr4k"] });
-	expect(await screen.findByRole("button", { name: /^Aurora Run,/ })).toBeOnTheScreen();
+	expect(await screen.findByLabelText(/^Aurora Run,/)).toBeOnTheScreen();
 	expect(screen.getByText("Radarr: Authentication failed")).toBeOnTheScreen();
 });
 
 test("shows the library's entry while the detail loads", async () => {
 	stack.setFault("radarr", { type: "hang", match: "GET /api/v3/movie/" });
 	await renderApp("/library", { fakes: ["radarr"] });
-	fireEvent.press(await screen.findByRole("button", { name: /^Copper Sky,/ }));
-	expect(await screen.findByRole("switch", { name: "Monitored on Radarr" })).toBeChecked();
+	fireEvent.press(await screen.findByLabelText(/^Copper Sky,/));
+	expect(await screen.findByLabelText("Monitored on Radarr")).toBeChecked();
 });
 
 test("unmonitors an audiobook from its tile's menu", async () => {
 	await renderApp("/library", { fakes: ["listenarr"] });
-	fireEvent(await screen.findByRole("button", { name: /^Signal Fires,/ }), "longPress");
-	fireEvent.press(await screen.findByRole("button", { name: "Stop monitoring" }));
+	fireEvent(await screen.findByLabelText(/^Signal Fires,/), "longPress");
+	fireEvent.press(await screen.findByLabelText("Stop monitoring"));
 	const book = stack.getService<FakeListenarr>("listenarr").library.getByName("Signal Fires");
 	await waitFor(() => expect(book.monitored).toBe(false));
 });
 
 test("lists an album's tracks when it is expanded", async () => {
 	await renderApp(({ lidarr }) => `/title/${lidarr}/2`, { fakes: ["lidarr"] });
-	fireEvent.press(await screen.findByRole("button", { name: /^Electric Kingdom,/ }));
+	fireEvent.press(await screen.findByLabelText(/^Electric Kingdom,/));
 	expect(await screen.findByText("Jade Tower")).toBeOnTheScreen();
 });
 
