@@ -42,7 +42,7 @@ test("unmonitors an audiobook from its tile's menu", async () => {
 test("lists an album's tracks when it is expanded", async () => {
 	await renderApp(({ lidarr }) => `/title/${lidarr}/2`, { fakes: ["lidarr"] });
 	fireEvent.press(await screen.findByLabelText(/^Electric Kingdom,/));
-	expect(await screen.findByText("Jade Tower")).toBeOnTheScreen();
+	expect(await screen.findAllByText(/^No file · /)).toHaveLength(8);
 });
 
 test("says that a link to a deleted title leads nowhere", async () => {
