@@ -88,7 +88,8 @@ describe("download detail", () => {
 	test("forces the start", async () => {
 		const torrent = addTorrent();
 		await openDownload(torrent.id);
-		fireEvent(await screen.findByRole("switch", { name: "Force start" }), "valueChange", true);
+		// Testing Library does not give the Android switch a role.
+		fireEvent(await screen.findByLabelText("Force start"), "valueChange", true);
 		await waitFor(() => expect(torrent.isForced).toBe(true));
 	});
 
