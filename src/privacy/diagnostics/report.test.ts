@@ -227,8 +227,9 @@ describe("upload", () => {
 		await sendReport(runtime, report);
 
 		const [request] = fakes.stack.listRequests("tmdb");
-		const form = await new Response(request?.body, { headers: request?.headers }).formData();
-		expect(await (form.get("report") as File).text()).toBe(formatReport(report));
+		expect(request?.headers["content-type"]).toMatch(/^multipart\/form-data; boundary=/);
+		expect(request?.body).toContain('name="report"; filename="report.json"');
+		expect(request?.body).toContain(`\r\n\r\n${formatReport(report)}\r\n--`);
 	});
 
 	test("sends no token although the user is signed in", async () => {
