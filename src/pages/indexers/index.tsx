@@ -59,6 +59,8 @@ export function IndexersPage() {
 			onRefresh={() => Promise.all([refetch(), usage.refetch()])}
 		>
 			<ScreenList<Indexer | null>
+				// The list keeps the row heights of its previous column count unless it is recreated.
+				key={columnCount}
 				data={isLoading ? SKELETON_ROWS : indexers}
 				numColumns={columnCount}
 				horizontalPadding={CARD_LIST_PADDING}

@@ -70,7 +70,7 @@ export function IndexerCard({ indexer, usage, test, instanceName, onTest }: Inde
 		hasBackoff && t("indexers.backoff", { duration: formatDuration(backoffSeconds) }),
 	]
 		.filter(Boolean)
-		.join(" ");
+		.join("\n");
 	const facts = joinFacts(
 		instanceName,
 		protocol && t(`indexers.protocol.${protocol}`),

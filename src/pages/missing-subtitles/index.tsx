@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
+import { useCardColumnCount } from "~/components/card-grid";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
@@ -34,6 +35,7 @@ import {
 import { getTitlesQuery } from "~/queries/titles";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
+import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const KINDS = ["series", "movie"] as const;
 const POSTER_WIDTH = 44;
@@ -93,6 +95,7 @@ function SearchAllButton({ instanceId, kind }: { instanceId: string; kind: Subti
 function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
+	const columnCount = useCardColumnCount();
 	const [kind, setKind] = useState<SubtitleKind>("series");
 	const list = getMissingSubtitleList(runtime, instance.id, kind);
 	const {
@@ -112,21 +115,25 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 		>
 			<ScreenList<SubtitleItem | null>
 				data={isLoading ? SKELETON_ROWS : page?.items}
+				numColumns={columnCount}
+				horizontalPadding={0}
 				keyExtractor={(item, index) => (item ? getTargetKey(item.target) : `${index}`)}
-				renderItem={({ item }) =>
-					item ? (
-						<SubtitleRow
-							item={item}
-							title={item.title}
-							caption={formatEpisode(item)}
-							leading={<Poster {...getArtwork(item)} title={item.title} width={POSTER_WIDTH} />}
-						/>
-					) : (
-						<SubtitleRowSkeleton
-							leading={<Poster location={null} title={undefined} width={POSTER_WIDTH} />}
-						/>
-					)
-				}
+				renderItem={({ item }) => (
+					<View style={styles.cell}>
+						{item ? (
+							<SubtitleRow
+								item={item}
+								title={item.title}
+								caption={formatEpisode(item)}
+								leading={<Poster {...getArtwork(item)} title={item.title} width={POSTER_WIDTH} />}
+							/>
+						) : (
+							<SubtitleRowSkeleton
+								leading={<Poster location={null} title={undefined} width={POSTER_WIDTH} />}
+							/>
+						)}
+					</View>
+				)}
 				onEndReached={page?.hasMore ? nextPage.load : undefined}
 				ListHeaderComponent={
 					<View style={styles.header}>
@@ -168,7 +175,8 @@ export function MissingSubtitlesPage() {
 }
 
 const styles = StyleSheet.create({
-	header: { gap: 12, paddingBottom: 4 },
+	header: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+	cell: { paddingHorizontal: SCREEN_MARGIN },
 	controls: { flexDirection: "row", gap: 8 },
 	segments: { flex: 1 },
 });

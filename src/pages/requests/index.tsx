@@ -73,6 +73,8 @@ export function RequestsPage() {
 	return (
 		<Screen title={t("navigation.requests")} tint={SERVICE_STYLES.seerr.color} onRefresh={refetch}>
 			<ScreenList<MediaRequest | null>
+				// The list keeps the row heights of its previous column count unless it is recreated.
+				key={columnCount}
 				data={isLoading ? SKELETON_ROWS : mergeRequests(pages)}
 				numColumns={columnCount}
 				horizontalPadding={CARD_LIST_PADDING}

@@ -105,7 +105,7 @@ export function StatsPage() {
 const styles = StyleSheet.create({
 	pair: (isSideBySide: boolean) => ({
 		flexDirection: isSideBySide ? "row" : "column",
-		columnGap: 8,
+		columnGap: 24,
 		rowGap: 12,
 	}),
 	half: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),

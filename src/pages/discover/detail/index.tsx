@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "~/components/avatar";
-import { useCardColumnCount } from "~/components/card-grid";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { PosterRow } from "~/components/poster-row";
 import { Screen } from "~/components/screen/screen";
@@ -60,7 +59,6 @@ function TitleSummary({ title }: { title: DiscoveryDetail | undefined }) {
 
 function DetailScreen({ reference }: { reference: TmdbReference }) {
 	const { t } = useTranslation();
-	const isSideBySide = useCardColumnCount() > 1;
 	const libraryKeys = useLibraryKeys();
 	const { data: title, error } = useDiscoveryDetail(reference);
 	const tintUrl = useTmdbImageUrl("w185", title?.posterPath);
@@ -74,14 +72,9 @@ function DetailScreen({ reference }: { reference: TmdbReference }) {
 				{error && !title ? (
 					<Unavailable error={error} />
 				) : (
-					<View style={styles.top(isSideBySide)}>
-						<View style={styles.half(isSideBySide)}>
-							<TitleHero title={title} />
-						</View>
-						<View style={styles.half(isSideBySide)}>
-							<TitleSummary title={title} />
-						</View>
-					</View>
+					<TitleHero title={title}>
+						<TitleSummary title={title} />
+					</TitleHero>
 				)}
 				{title && title.cast.length > 0 && (
 					<Section title={t("discover.cast")}>
@@ -115,12 +108,6 @@ export function DiscoveryDetailPage() {
 }
 
 const styles = StyleSheet.create({
-	top: (isSideBySide: boolean) => ({
-		flexDirection: isSideBySide ? "row" : "column",
-		columnGap: 24,
-		rowGap: 16,
-	}),
-	half: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),
 	summary: { gap: 6 },
 	castTile: { width: 84, alignItems: "center", gap: 6 },
 });

@@ -1,6 +1,8 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useCardColumnCount } from "~/components/card-grid";
 import { Poster } from "~/components/poster";
 import { formatDuration, joinFacts } from "~/i18n/format";
 import type { DiscoveryDetail } from "~/models/discovery";
@@ -12,52 +14,88 @@ import { Rating } from "../rating";
 const POSTER_WIDTH = 104;
 const POSTER_OVERLAP = 64;
 
-/** A skeleton while `title` is undefined. */
-export function TitleHero({ title }: { title: DiscoveryDetail | undefined }) {
+function TitleHeading({ title }: { title: DiscoveryDetail | undefined }) {
 	const { t } = useTranslation();
+	if (!title) {
+		return (
+			<View style={styles.heading}>
+				<SkeletonLine variant="figure" width="80%" />
+				<SkeletonLine width="50%" />
+			</View>
+		);
+	}
+	return (
+		<View style={styles.heading}>
+			<Text variant="figure" role="heading">
+				{title.title}
+			</Text>
+			<Text color="secondary">
+				{joinFacts(
+					title.year,
+					title.runtimeMinutes && formatDuration(title.runtimeMinutes * 60),
+					title.seasonCount && t("discover.seasonCount", { count: title.seasonCount }),
+				)}
+			</Text>
+			{title.rating !== null && <Rating value={title.rating} />}
+		</View>
+	);
+}
+
+type TitleHeroProps = {
+	/** While it is undefined the hero is a skeleton. */
+	title: DiscoveryDetail | undefined;
+	/** The actions and the overview. */
+	children: ReactNode;
+};
+
+/** On a phone the poster overlaps the backdrop. On a wide screen the text stands beside the backdrop. */
+export function TitleHero({ title, children }: TitleHeroProps) {
+	const isSideBySide = useCardColumnCount() > 1;
 	const posterUrl = useTmdbImageUrl("w342", title?.posterPath);
 	const backdropUrl = useTmdbImageUrl("w780", title?.backdropPath);
+	const backdrop = (
+		<View style={styles.backdrop}>
+			<Poster location={backdropUrl} title={undefined} aspectRatio={16 / 9} />
+		</View>
+	);
+
+	if (isSideBySide) {
+		return (
+			<View style={styles.columns}>
+				<View style={styles.column}>{backdrop}</View>
+				<View style={styles.column}>
+					<View style={styles.headingRow}>
+						<TitleHeading title={title} />
+					</View>
+					{children}
+				</View>
+			</View>
+		);
+	}
 	return (
 		<View>
-			<View style={styles.backdrop}>
-				<Poster location={backdropUrl} title={undefined} aspectRatio={16 / 9} />
-			</View>
-			<View style={styles.row}>
+			{backdrop}
+			<View style={styles.headingRow}>
 				<View style={styles.poster}>
 					<Poster location={posterUrl} title={title?.title} width={POSTER_WIDTH} />
 				</View>
-				{title ? (
-					<View style={styles.text}>
-						<Text variant="figure" role="heading">
-							{title.title}
-						</Text>
-						<Text color="secondary">
-							{joinFacts(
-								title.year,
-								title.runtimeMinutes && formatDuration(title.runtimeMinutes * 60),
-								title.seasonCount && t("discover.seasonCount", { count: title.seasonCount }),
-							)}
-						</Text>
-						{title.rating !== null && <Rating value={title.rating} />}
-					</View>
-				) : (
-					<View style={styles.text}>
-						<SkeletonLine variant="figure" width="80%" />
-						<SkeletonLine width="50%" />
-					</View>
-				)}
+				<TitleHeading title={title} />
 			</View>
+			{children}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
+	columns: { flexDirection: "row", gap: 24 },
+	column: { flex: 1 },
 	backdrop: { overflow: "hidden", borderRadius: theme.radius.card },
-	row: { flexDirection: "row", alignItems: "flex-start", gap: 14, paddingLeft: 12 },
+	headingRow: { flexDirection: "row", alignItems: "flex-start", gap: 14, marginBottom: 16 },
 	poster: {
 		marginTop: -POSTER_OVERLAP,
+		marginLeft: 12,
 		borderRadius: theme.radius.control,
 		boxShadow: "0 6px 18px rgba(0, 0, 0, 0.35)",
 	},
-	text: { flex: 1, alignItems: "flex-start", gap: 2, paddingTop: 12 },
+	heading: { flex: 1, alignItems: "flex-start", gap: 2, paddingTop: 12 },
 }));
