@@ -7,6 +7,9 @@ import { expect, test } from "../support/fixtures";
 const LONG_FILM = "A Brief and Largely Accurate Account of the Great Marmalade Robbery of 1926";
 const SERVER_ERROR = { type: "status", status: 500 } as const;
 
+// Without a GPU, a screen with blurred artwork takes several seconds for each capture.
+test.slow();
+
 async function captureAt(page: Page, heading: string, name: string): Promise<void> {
 	await page
 		.getByRole("heading", { name: heading })

@@ -52,7 +52,7 @@ type TitleHeroProps = {
 export function TitleHero({ title, children }: TitleHeroProps) {
 	const isSideBySide = useCardColumnCount() > 1;
 	const posterUrl = useTmdbImageUrl("w342", title?.posterPath);
-	const backdropUrl = useTmdbImageUrl("w780", title?.backdropPath);
+	const backdropUrl = useTmdbImageUrl("w780", title?.backdropPath ?? title?.posterPath);
 	const backdrop = (
 		<View style={styles.backdrop}>
 			<Poster location={backdropUrl} title={undefined} aspectRatio={16 / 9} />
