@@ -11,6 +11,7 @@ export class ReverseProxy {
 	/** What serves every other path: a request listener, or the address of the Expo dev server. */
 	appTarget: RequestListener | string = (_request, response) => response.writeHead(404).end();
 	private readonly targets = new Map<string, string>();
+	private readonly upgradedSockets = new Set<Socket>();
 	private readonly proxy = createProxyServer();
 
 	constructor() {
@@ -24,12 +25,18 @@ export class ReverseProxy {
 		this.server.on("upgrade", (request, socket: Socket, head) => {
 			const route = this.resolveRoute(request);
 			if (typeof route === "function") return socket.destroy();
+			this.upgradedSockets.add(socket.on("close", () => this.upgradedSockets.delete(socket)));
 			this.proxy.ws(request, socket, head, route, () => socket.destroy());
 		});
 	}
 
 	mount(name: string, targetUrl: string): void {
 		this.targets.set(name, targetUrl);
+	}
+
+	/** `closeAllConnections` skips these, and one that is half open keeps the server from closing. */
+	closeWebSockets(): void {
+		for (const socket of this.upgradedSockets) socket.destroy();
 	}
 
 	/** Also strips the mount prefix from `request.url`. */

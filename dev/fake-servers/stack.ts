@@ -90,6 +90,7 @@ export class FakeStack implements StackControl {
 	}
 
 	async stop(): Promise<void> {
+		this.proxy.closeWebSockets();
 		const servers = [this.proxy, this.controlHost, ...Object.values(this.hosts)].map(
 			({ server }) => server,
 		);
