@@ -28,11 +28,17 @@ async function listRecords(
 		case "indexers":
 			return (await getClient(runtime, instanceId, capability)).listIndexers();
 		case "subtitles":
-			return (await (await getClient(runtime, instanceId, capability)).listMissing("movie", 1))
-				.items;
+			return (
+				await (
+					await getClient(runtime, instanceId, capability)
+				).listMissing("movie", { offset: 0, limit: 20 })
+			).items;
 		case "requests":
-			return (await (await getClient(runtime, instanceId, capability)).listRequests("pending", 1))
-				.items;
+			return (
+				await (
+					await getClient(runtime, instanceId, capability)
+				).listRequests("pending", { offset: 0, limit: 20 })
+			).items;
 		case "stats":
 			return (await (await getClient(runtime, instanceId, capability)).getActivity()).streams;
 	}
