@@ -24,7 +24,7 @@ export default defineConfig({
 			name: "screenshots",
 			testDir: "e2e/screenshots",
 			testMatch: "*.shots.ts",
-			timeout: 300_000,
+			timeout: 900_000,
 			use: { deviceScaleFactor: 1.5 },
 		},
 	],

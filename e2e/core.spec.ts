@@ -18,18 +18,14 @@ function listStoredKeys(page: Page, databaseName: string): Promise<string[]> {
 	);
 }
 
-test("acceptance 1: a fresh install shows Welcome and no data", async ({ app, page }) => {
+test("a fresh install shows Welcome and no data", async ({ app, page }) => {
 	await app.launch();
 	await expect(app.getText("Supplies no media")).toBeVisible();
 	await expect(page.getByRole("tab")).toHaveCount(0);
 	await expect(page.locator("img")).toHaveCount(0);
 });
 
-test("acceptance 2: Test shows the version, and the saved instance is online", async ({
-	app,
-	page,
-	stack,
-}) => {
+test("Test shows the version, and the saved instance is online", async ({ app, page, stack }) => {
 	await app.launch();
 	await app.getButton("Add a service").click();
 	await fillField(page, "Address", stack.getUrl("sonarr"));
@@ -42,10 +38,7 @@ test("acceptance 2: Test shows the version, and the saved instance is online", a
 	await expect(app.getButton(/^Sonarr, Online/)).toBeVisible();
 });
 
-test("acceptance 3: testing a wrong key records that authentication failed", async ({
-	app,
-	page,
-}) => {
+test("testing a wrong key records that authentication failed", async ({ app, page }) => {
 	await app.connect("sonarr");
 	await app.navigate("/instances");
 	await app.getButton(/^Sonarr, Online/).click();
@@ -58,7 +51,7 @@ test("acceptance 3: testing a wrong key records that authentication failed", asy
 	await expect(app.getButton(/^Sonarr, Authentication failed/)).toBeVisible();
 });
 
-test("acceptance 5: a download pauses within 5 s, and resumes", async ({ app, page, stack }) => {
+test("a download pauses within 5 s, and resumes", async ({ app, page, stack }) => {
 	const getClientState = () =>
 		stack.downloads.list("qbittorrent").find(({ name }) => name.startsWith("Night.Signal"))?.state;
 	await app.connect("sonarr", "qbittorrent");
@@ -77,7 +70,7 @@ test("acceptance 5: a download pauses within 5 s, and resumes", async ({ app, pa
 	await expect.poll(getClientState).toBe("downloading");
 });
 
-test("acceptance 6: offline, the dashboard shows cached values with their age", async ({
+test("offline, the dashboard shows cached values with their age", async ({
 	app,
 	page,
 	context,
@@ -92,11 +85,7 @@ test("acceptance 6: offline, the dashboard shows cached values with their age", 
 	await expect(app.getButton(/^Radarr 24 films .* Cached 12 min ago$/)).toBeVisible();
 });
 
-test("acceptance 6: offline, a download cannot be paused or removed", async ({
-	app,
-	page,
-	context,
-}) => {
+test("offline, a download cannot be paused or removed", async ({ app, page, context }) => {
 	await app.connect("sonarr", "qbittorrent");
 	await app.navigate("/queue");
 	await expect(getQueueRow(page, "Night Signal")).toContainText("Downloading");
@@ -107,10 +96,7 @@ test("acceptance 6: offline, a download cannot be paused or removed", async ({
 	await expect(app.sheet.getByRole("button", { name: "Remove" })).toBeDisabled();
 });
 
-test("acceptance 12: deleting an instance removes it, its cache and its secret", async ({
-	app,
-	page,
-}) => {
+test("deleting an instance removes it, its cache and its secret", async ({ app, page }) => {
 	const { sonarr } = await app.connect("sonarr", "radarr");
 	const countKeys = async (databaseName: string) =>
 		(await listStoredKeys(page, databaseName)).filter((key) => key.includes(sonarr)).length;

@@ -279,3 +279,42 @@ test("mounts only the episodes near the viewport in a season of 500", async ({
 	await expect(app.getText("Broadcast 500")).toBeVisible();
 	expect(await page.getByTestId("episode-row").count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
+
+test("groups results by source and adds a film with the chosen profile", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.connect("sonarr", "radarr");
+	await app.getButton("Search").click();
+	await page.getByRole("searchbox").fill("ocean");
+	await expect(page.getByRole("group", { name: "Sonarr" })).toContainText("Ocean Avenue");
+	await expect(page.getByRole("group", { name: "Radarr" })).toContainText("The Silent Ocean");
+
+	await app.getButton("Add The Silent Ocean to Radarr").click();
+	await app.getButton(/^Quality profile/).click();
+	await page.getByRole("radio", { name: "HD-1080p" }).click();
+	await app.getButton("Add to Radarr").click();
+
+	await expect(app.getButton(/^The Silent Ocean .* In library$/)).toBeVisible();
+	expect(
+		stack.getService<FakeRadarr>("radarr").library.getByName("The Silent Ocean").qualityProfileId,
+	).toBe(2);
+});
+
+test.describe("in UTC+2", () => {
+	test.use({ timezoneId: "Africa/Johannesburg" });
+
+	test("shows an episode at 02:00 UTC at 04:00", async ({ app, page, stack }) => {
+		const now = new Date(Date.now() + 2 * 3_600_000).toISOString();
+		stack.getService<FakeSonarr>("sonarr").addEpisode({
+			title: "Northbound",
+			name: "Early Start",
+			airsAt: `${now.slice(0, 7)}-15T02:00:00Z`,
+		});
+		await app.connect("sonarr");
+		await page.getByRole("tab", { name: "Calendar" }).click();
+		await page.getByRole("radio", { name: / 15 / }).click();
+		await expect(app.getButton(/Early Start/)).toContainText("04:00");
+	});
+});

@@ -1,5 +1,6 @@
+import { render } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
-import { getMockContext, render } from "expo-router/testing-library";
+import { getMockContext } from "expo-router/testing-library";
 import { AppProviders } from "~/app-providers";
 import { createRuntime } from "~/queries/create-runtime";
 import type { AppRuntime } from "~/queries/runtime";

@@ -47,7 +47,7 @@ export function ScreenBackground({ artwork, tint = DEFAULT_TINT }: BackgroundPro
 					accessibilityLabel=""
 					blurRadius={60}
 					transition={FADE_DURATION_MS}
-					style={[OVERSIZED_FILL, { opacity: isDark ? 0.3 : 0.2 }]}
+					style={[OVERSIZED_FILL, { opacity: isDark ? 0.22 : 0.18 }]}
 				/>
 			) : (
 				<>
