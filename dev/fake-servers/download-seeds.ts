@@ -1,8 +1,8 @@
 import type { DownloadStore, FakeClientName, FakeDownload } from "./download-store";
 import type { FakeContext, FakeService } from "./fake-service";
+import { HOUR_MS } from "./manager/dates";
 
 const GIGABYTE = 1e9;
-const HOUR_MS = 3_600_000;
 const GENERATED_ACTIVE_COUNT = 10;
 
 export const FREE_BYTES = 1_840 * GIGABYTE;

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { formatAge, formatBytes, formatCount, joinFacts } from "~/i18n/format";
+import { HOUR_MS } from "~/models/duration";
 import type { Release } from "~/models/release";
 import { Badge } from "~/primitives/badge";
 import { Icon } from "~/primitives/icon";
@@ -10,8 +11,6 @@ import { DownloadIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
-
-const HOUR_MS = 3_600_000;
 
 type ReleaseRowProps = {
 	release: Release;

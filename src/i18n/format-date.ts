@@ -13,9 +13,14 @@ const shortDayFormat = new Intl.DateTimeFormat(undefined, {
 	day: "numeric",
 	month: "short",
 });
+const dayOfMonthFormat = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short" });
+const dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "medium" });
+const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
+	dateStyle: "medium",
+	timeStyle: "short",
+});
 const longDateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "long" });
 const monthFormat = new Intl.DateTimeFormat(undefined, { month: "long", year: "numeric" });
-const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: "long" });
 const weekdayInitialFormat = new Intl.DateTimeFormat(undefined, { weekday: "narrow" });
 
 /** `new Date("YYYY-MM-DD")` would be midnight UTC, which is the previous day west of it. */
@@ -23,13 +28,22 @@ function toLocalDate(day: Day): Date {
 	return dayjs(day).toDate();
 }
 
-/** The time of an ISO 8601 instant in the device's time zone. */
-export function formatTime(instant: string): string {
+/** An ISO 8601 instant, or milliseconds since the epoch. It is shown in the device's time zone. */
+type Instant = string | number;
+
+export function formatTime(instant: Instant): string {
 	return timeFormat.format(new Date(instant));
 }
 
-/** The date of an ISO 8601 instant in the device's time zone, with its year. */
-export function formatLongDate(instant: string): string {
+export function formatDate(instant: Instant): string {
+	return dateFormat.format(new Date(instant));
+}
+
+export function formatDateTime(instant: Instant): string {
+	return dateTimeFormat.format(new Date(instant));
+}
+
+export function formatLongDate(instant: Instant): string {
 	return longDateFormat.format(new Date(instant));
 }
 
@@ -41,8 +55,8 @@ export function formatShortDay(day: Day): string {
 	return shortDayFormat.format(toLocalDate(day));
 }
 
-export function formatWeekday(day: Day): string {
-	return weekdayFormat.format(toLocalDate(day));
+export function formatDayOfMonth(day: Day): string {
+	return dayOfMonthFormat.format(toLocalDate(day));
 }
 
 export function formatWeekdayInitial(day: Day): string {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "~/models/duration";
 import { t } from "./index";
 
 const BYTE_UNITS = ["B", "kB", "MB", "GB", "TB", "PB"];
@@ -70,7 +71,7 @@ export function formatDuration(totalSeconds: number | null): string {
 
 /** Both arguments are milliseconds since the epoch. */
 export function formatAge(time: number, now: number): string {
-	const minutes = Math.floor((now - time) / 60_000);
+	const minutes = Math.floor((now - time) / MINUTE_MS);
 	if (minutes < 1) return t("common.age.now");
 	if (minutes < 60) return t("common.age.minutes", { count: minutes });
 	if (minutes < 24 * 60) return t("common.age.hours", { count: Math.floor(minutes / 60) });

@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import type { CalendarEntry } from "./calendar-entry";
+import { groupBy } from "./group-by";
 
 /** A day in the device's time zone, as `YYYY-MM-DD`. Days sort as strings. */
 export type Day = string;
@@ -8,7 +9,7 @@ export type Day = string;
 export type Month = string;
 
 export const UPCOMING_DAY_COUNT = 14;
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 export type EntryState = "downloaded" | "missing" | "upcoming";
 
@@ -92,12 +93,8 @@ export function groupEntriesByDay(
 		const known = uniqueEntries.get(key);
 		if (!known || (entry.hasFile && !known.hasFile)) uniqueEntries.set(key, entry);
 	}
-	const entriesByDay = new Map<Day, CalendarEntry[]>();
-	for (const entry of [...uniqueEntries.values()].sort((a, b) =>
+	const entries = [...uniqueEntries.values()].sort((a, b) =>
 		getSortKey(a) < getSortKey(b) ? -1 : 1,
-	)) {
-		const day = getEntryDay(entry);
-		entriesByDay.set(day, [...(entriesByDay.get(day) ?? []), entry]);
-	}
-	return entriesByDay;
+	);
+	return groupBy(entries, getEntryDay);
 }

@@ -1,4 +1,5 @@
 import { type Day, toDay } from "./calendar";
+import { HOUR_MS } from "./duration";
 import type { HistoryRecord, Page } from "./history";
 import type { CoveredPart } from "./queue-item";
 
@@ -6,7 +7,7 @@ import type { CoveredPart } from "./queue-item";
 export type HistoryEntry = HistoryRecord & { key: string; parts: CoveredPart[] };
 
 /** Records of one download that are further apart than this are separate events, such as a second grab. */
-const MAX_RECORD_GAP_MS = 60 * 60_000;
+const MAX_RECORD_GAP_MS = HOUR_MS;
 
 /** Joins the records of a pack. `records` and the result are newest first. */
 export function groupHistoryRecords(records: HistoryRecord[]): HistoryEntry[] {

@@ -137,7 +137,7 @@ export function sortEntries(entries: readonly LibraryEntry[], sort: LibrarySort)
 	return sort === "titleDescending" || sort === "addedAscending" ? sorted.reverse() : sorted;
 }
 
-export function matchesFilter(title: Title, { status, instanceId, kind }: LibraryFilter): boolean {
+function matchesFilter(title: Title, { status, instanceId, kind }: LibraryFilter): boolean {
 	if (instanceId !== null && title.instanceId !== instanceId) return false;
 	if (kind !== null && title.kind !== kind) return false;
 	return status === "all" || (status === "missing" ? title.isMissing : title.monitored);

@@ -1,4 +1,5 @@
 import { type Download, type DownloadList, type DownloadState, isHistoryEntry } from "./download";
+import { groupBy } from "./group-by";
 import type { QueueItem, QueueProblem } from "./queue-item";
 
 /** What the manager of a queue item can do with it. */
@@ -121,20 +122,16 @@ function getItemRow(item: ManagedItem, isAmbiguous: boolean): QueueRow {
 	return row;
 }
 
-function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
-	const group = groups.get(key);
-	if (group) group.push(value);
-	else groups.set(key, [value]);
-}
-
 /** Finds the downloads that each item can be. An item without the client's id matches by name and size. */
 function findCandidates(lists: DownloadList[], items: ManagedItem[]): Map<Download, ManagedItem[]> {
-	const itemsByJoinKey = new Map<string, ManagedItem[]>();
-	const itemsByName = new Map<string, ManagedItem[]>();
-	for (const item of items) {
-		if (item.downloadId) appendToGroup(itemsByJoinKey, item.downloadId.toLowerCase(), item);
-		else if (item.stage !== "delayed") appendToGroup(itemsByName, item.releaseName, item);
-	}
+	const itemsByJoinKey = groupBy(
+		items.filter(({ downloadId }) => downloadId),
+		({ downloadId }) => downloadId?.toLowerCase(),
+	);
+	const itemsByName = groupBy(
+		items.filter(({ downloadId, stage }) => !downloadId && stage !== "delayed"),
+		({ releaseName }) => releaseName,
+	);
 	const itemsByDownload = new Map<Download, ManagedItem[]>();
 	for (const { downloads } of lists) {
 		for (const download of downloads) {

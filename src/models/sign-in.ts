@@ -5,7 +5,7 @@ export const CODE_LENGTH = 6;
 const MAX_EMAIL_LENGTH = 320;
 
 /** Accepts the forms in which mail apps copy an address: `mailto:sam@example.com`, `Sam <sam@example.com>`. */
-export function cleanEmail(text: string): string {
+function cleanEmail(text: string): string {
 	const visibleText = text.replace(/\p{Cf}/gu, "").trim();
 	const address = /<([^<>]+)>$/.exec(visibleText)?.[1] ?? visibleText;
 	return address

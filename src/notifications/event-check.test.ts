@@ -1,3 +1,4 @@
+import { DAY_MS } from "~/models/duration";
 import { createRuntime } from "~/queries/create-runtime";
 import { deleteInstance, setInstanceEnabled } from "~/queries/instance-changes";
 import type { AppRuntime } from "~/queries/runtime";
@@ -15,7 +16,6 @@ import { checkEvents } from "./event-check";
 import { getNotificationPath } from "./notification-path";
 import { setEventEnabled } from "./settings";
 
-const DAY_MS = 86_400_000;
 const DISK_WARNING = { source: "DiskCheck", type: "warning", message: "Disk is full" } as const;
 
 const fakes = setUpFakeStack();

@@ -1,5 +1,7 @@
 import { type Capability, SERVICES } from "~/api/registry";
 import type { Download } from "~/models/download";
+import { DAY_MS } from "~/models/duration";
+import { groupBy } from "~/models/group-by";
 import type { HealthIssue } from "~/models/health";
 import { HISTORY_EVENTS, type HistoryRecord } from "~/models/history";
 import type { Instance } from "~/models/instance";
@@ -9,7 +11,7 @@ import type { AppRuntime } from "~/queries/runtime";
 import { type EventSource, getSeenKeys, listRequiredSources } from "~/state/seen-events";
 
 /** Older events are never announced, as with the relay. */
-const MAX_EVENT_AGE_MS = 24 * 3_600_000;
+const MAX_EVENT_AGE_MS = DAY_MS;
 const HISTORY_PAGE_SIZE = 30;
 const MAX_HISTORY_PAGE_COUNT = 10;
 
@@ -67,13 +69,7 @@ export async function readRecentHistory(
 
 async function readHistoryEvents(runtime: AppRuntime, instanceId: string) {
 	const seenKeys = getSeenKeys(runtime.store, instanceId, "history");
-	const groups = new Map<string, [HistoryRecord, ...HistoryRecord[]]>();
-	for (const record of await readRecentHistory(runtime, instanceId, seenKeys)) {
-		const key = getHistoryKey(record);
-		const group = groups.get(key);
-		if (group) group.push(record);
-		else groups.set(key, [record]);
-	}
+	const groups = groupBy(await readRecentHistory(runtime, instanceId, seenKeys), getHistoryKey);
 	return [...groups].map(
 		([key, records]): InstanceEvent => ({ key, kind: HISTORY_KINDS[records[0].event], records }),
 	);

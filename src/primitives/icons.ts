@@ -30,7 +30,6 @@ export { default as ImportIcon } from "iconsax-react-nativejs/dist/esm/Directbox
 export { default as DiscoverIcon } from "iconsax-react-nativejs/dist/esm/Discover";
 export { default as FileIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
 export { default as DocumentIcon } from "iconsax-react-nativejs/dist/esm/DocumentText";
-export { default as DiskIcon } from "iconsax-react-nativejs/dist/esm/Driver";
 export { default as InstancesIcon } from "iconsax-react-nativejs/dist/esm/Driver2";
 export { default as EditIcon } from "iconsax-react-nativejs/dist/esm/Edit2";
 export { default as ExportIcon } from "iconsax-react-nativejs/dist/esm/ExportCurve";
@@ -79,7 +78,6 @@ export { default as SelectIcon } from "iconsax-react-nativejs/dist/esm/TaskSquar
 export { default as SuccessIcon } from "iconsax-react-nativejs/dist/esm/TickCircle";
 export { default as CheckedIcon } from "iconsax-react-nativejs/dist/esm/TickSquare";
 export { default as DeleteIcon } from "iconsax-react-nativejs/dist/esm/Trash";
-export { default as TrendingIcon } from "iconsax-react-nativejs/dist/esm/TrendUp";
 export { default as UserIcon } from "iconsax-react-nativejs/dist/esm/User";
 export { default as FilmIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
 export { default as NoMediaIcon } from "iconsax-react-nativejs/dist/esm/VideoSlash";

@@ -16,7 +16,7 @@ export type EraseResult = {
 	isSessionLeftOnServer: boolean;
 };
 
-/** A failed write restores the data that it replaced, so it must settle before the caches are cleared. */
+/** A failed write restores the data that it replaced, so it must end before the caches are cleared. */
 function waitForMutations(queryClient: QueryClient): Promise<void> {
 	return new Promise((resolve) => {
 		const timer = setTimeout(stopWaiting, TIMEOUT_MS.default);

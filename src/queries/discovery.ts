@@ -16,6 +16,7 @@ import {
 	type TmdbImageSize,
 	type TmdbReference,
 } from "~/models/discovery";
+import { HOUR_MS, MINUTE_MS } from "~/models/duration";
 import type { Page } from "~/models/history";
 import { type AppRuntime, useRuntime } from "./runtime";
 
@@ -23,7 +24,7 @@ const TMDB_KEY = "tmdb";
 const TOKEN_SECRET_KEY = "tmdb.token";
 
 /** TMDB's data stays in memory only, and for this long. */
-const CACHE_TIMES = { staleTime: 30 * 60_000, gcTime: 60 * 60_000 };
+const CACHE_TIMES = { staleTime: 30 * MINUTE_MS, gcTime: HOUR_MS };
 
 function createClient(
 	{ dependencies: { transport, tmdb } }: AppRuntime,

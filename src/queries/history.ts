@@ -14,7 +14,7 @@ import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-q
 import { type AppRuntime, useRuntime } from "./runtime";
 import { type InstanceLoadState, useInstanceQueries } from "./use-instance-queries";
 
-export const HISTORY_RESOURCE = "history";
+const HISTORY_RESOURCE = "history";
 
 const PAGE_SIZE = 50;
 const HISTORY_STALE_TIME_MS = 5_000;

@@ -1,11 +1,12 @@
 import dayjs from "dayjs";
 import { toFailure } from "~/api/http/service-error";
+import { MINUTE_MS } from "~/models/duration";
 import type { Indexer, IndexerTestResult, IndexerUsage } from "~/models/indexer";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import type { AppRuntime } from "./runtime";
 
 const USAGE_PERIOD_DAYS = 30;
-const USAGE_STALE_TIME_MS = 10 * 60_000;
+const USAGE_STALE_TIME_MS = 10 * MINUTE_MS;
 
 export function getIndexersQuery(
 	runtime: AppRuntime,

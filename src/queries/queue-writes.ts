@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import { toFailure } from "~/api/http/service-error";
 import type { Download } from "~/models/download";
+import { groupBy } from "~/models/group-by";
 import { type ClientQueue, listResumableIds, listRunningIds } from "~/models/pause-all";
 import type { QueueOverride } from "~/models/queue-override";
 import { planRemoval, type RemovalChoices } from "~/models/queue-removal";
@@ -9,6 +10,7 @@ import { queueOverridesAtom } from "~/state/queue";
 import { getClient } from "./instance-query";
 import { getDownloadsQuery, getPauseAllIdsQuery, getQueueItemsQuery, refreshQueues } from "./queue";
 import type { AppRuntime } from "./runtime";
+import { waitForWrites } from "./wait-for-writes";
 
 /** Clients report a command's result within about two seconds. This also covers the following poll. */
 const CLIENT_LAG_MS = 6_000;
@@ -54,15 +56,15 @@ async function writeOptimistically(
 	}
 }
 
-/** Lets every write finish, refreshes `instanceIds` in the background, then throws the first failure. */
-async function settleWrites(
+/** Refreshes `instanceIds` in the background once every write has succeeded or failed. */
+function refreshAfterWrites(
 	runtime: AppRuntime,
 	instanceIds: string[],
 	writes: Promise<unknown>[],
 ): Promise<void> {
-	const results = await Promise.allSettled(writes);
-	refreshQueues(runtime, instanceIds);
-	for (const result of results) if (result.status === "rejected") throw result.reason;
+	return waitForWrites(writes).finally(() => {
+		refreshQueues(runtime, instanceIds);
+	});
 }
 
 export function listInstanceIds(rows: QueueRow[]): string[] {
@@ -71,10 +73,8 @@ export function listInstanceIds(rows: QueueRow[]): string[] {
 }
 
 function groupIdsByInstance(downloads: Download[]): [instanceId: string, ids: string[]][] {
-	return [...new Set(downloads.map(({ instanceId }) => instanceId))].map((instanceId) => [
-		instanceId,
-		downloads.filter((download) => download.instanceId === instanceId).map(({ id }) => id),
-	]);
+	const groups = groupBy(downloads, ({ instanceId }) => instanceId);
+	return [...groups].map(([instanceId, group]) => [instanceId, group.map(({ id }) => id)]);
 }
 
 function listChanges(
@@ -119,7 +119,7 @@ export function setRowsPaused(
 	const pausedClientIds = new Set(
 		rows.filter((row) => action === "resume" && row.isClientPaused).map((row) => row.sourceId),
 	);
-	return settleWrites(
+	return refreshAfterWrites(
 		runtime,
 		groups.map(([instanceId]) => instanceId),
 		[
@@ -157,7 +157,7 @@ export function setAllPaused(
 	clients: ClientQueue[],
 	action: PauseAction,
 ): Promise<void> {
-	return settleWrites(
+	return refreshAfterWrites(
 		runtime,
 		clients.map(({ instanceId }) => instanceId),
 		clients.map((client) => setClientQueuePaused(runtime, client, action)),
@@ -202,7 +202,7 @@ export function removeRows(
 ): Promise<void> {
 	const unmanagedDownloads = rows.flatMap(({ download, item }) => (item ? [] : (download ?? [])));
 	const { deleteData } = choices;
-	return settleWrites(runtime, listInstanceIds(rows), [
+	return refreshAfterWrites(runtime, listInstanceIds(rows), [
 		...rows.filter(({ item }) => item).map((row) => removeManagedRow(runtime, row, choices)),
 		...groupIdsByInstance(unmanagedDownloads).map(([instanceId, ids]) =>
 			writeOptimistically(runtime, listChanges(instanceId, ids, "remove"), CLIENT_LAG_MS, () =>
@@ -227,5 +227,5 @@ async function sendRetry(
 }
 
 export function retryRow(runtime: AppRuntime, row: QueueRow, action: RetryAction): Promise<void> {
-	return settleWrites(runtime, listInstanceIds([row]), [sendRetry(runtime, row, action)]);
+	return refreshAfterWrites(runtime, listInstanceIds([row]), [sendRetry(runtime, row, action)]);
 }

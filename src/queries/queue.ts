@@ -1,4 +1,4 @@
-import { replaceEqualDeep } from "@tanstack/react-query";
+import { queryOptions, replaceEqualDeep } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import type { DownloadList } from "~/models/download";
 import type { Instance } from "~/models/instance";
@@ -76,12 +76,12 @@ export function getQueueItemsQuery(
 
 /** Local data: it is in the cache so that it survives a relaunch and is deleted with its instance. */
 export function getPauseAllIdsQuery(instanceId: string): InstanceQuery<string[]> {
-	return {
-		queryKey: [instanceId, "pauseAllIds"] as unknown as InstanceQuery<string[]>["queryKey"],
+	return queryOptions<string[]>({
+		queryKey: [instanceId, "pauseAllIds"],
 		queryFn: () => [],
 		enabled: false,
 		meta: { isPersisted: true },
-	};
+	});
 }
 
 /** Discards any running read of the instances' queues, which can predate a write, and reads again. */

@@ -1,6 +1,7 @@
 import type { QueryFilters } from "@tanstack/react-query";
 import type { LibraryManager } from "~/api/capabilities/library-manager";
 import { toFailure } from "~/api/http/service-error";
+import { groupBy } from "~/models/group-by";
 import type { CommandOutcome, Release } from "~/models/release";
 import type { Title, TitlePart, TitleScope } from "~/models/title";
 import { applyMonitored, removeTitle, upsertTitle, withMonitored } from "~/models/title-changes";
@@ -15,6 +16,7 @@ import {
 	type TitleId,
 } from "./title-detail";
 import { getTitlesQuery, type TitlesUpdate, updateCachedTitles } from "./titles";
+import { waitForWrites } from "./wait-for-writes";
 
 export type TitleEdit = { qualityProfileId: number; tagIds: number[] };
 
@@ -87,16 +89,15 @@ async function writeByInstance(
 	titles: Title[],
 	write: (instanceId: string, titleIds: number[]) => Promise<void>,
 ): Promise<void> {
-	const instanceIds = new Set(titles.map(({ instanceId }) => instanceId));
-	const results = await Promise.allSettled(
-		[...instanceIds].map((instanceId) =>
+	const groups = groupBy(titles, ({ instanceId }) => instanceId);
+	await waitForWrites(
+		[...groups].map(([instanceId, group]) =>
 			write(
 				instanceId,
-				titles.filter((title) => title.instanceId === instanceId).map(({ remoteId }) => remoteId),
+				group.map(({ remoteId }) => remoteId),
 			),
 		),
 	);
-	for (const result of results) if (result.status === "rejected") throw result.reason;
 }
 
 export function setTitlesMonitored(

@@ -1,9 +1,10 @@
 import type { Query } from "@tanstack/react-query";
+import { HOUR_MS } from "~/models/duration";
 import type { Title } from "~/models/title";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import type { AppRuntime } from "./runtime";
 
-const LIBRARY_STALE_TIME_MS = 60 * 60_000;
+const LIBRARY_STALE_TIME_MS = HOUR_MS;
 
 /** It can be applied to a list that already has the change. Returning `titles` itself means no change. */
 export type TitlesUpdate = (titles: Title[]) => Title[];

@@ -17,7 +17,7 @@ export type InstanceCheck = {
 	isLoginBlocked: boolean;
 };
 
-export const UNCHECKED: InstanceCheck = {
+const UNCHECKED: InstanceCheck = {
 	status: "unknown",
 	version: null,
 	checkedAt: null,

@@ -1,9 +1,8 @@
 import { createStore } from "jotai";
+import { MINUTE_MS } from "~/models/duration";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { dependenciesAtom, type Store } from "./dependencies";
 import { claimEvents, getSeenKeys, MAX_SEEN_EVENTS_PER_SOURCE } from "./seen-events";
-
-const MINUTE_MS = 60_000;
 
 let store: Store;
 

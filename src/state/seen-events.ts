@@ -1,3 +1,4 @@
+import { HOUR_MS } from "~/models/duration";
 import type { EnabledEvents } from "~/models/notification";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
@@ -15,8 +16,6 @@ export type SeenEvent = {
 };
 
 export const MAX_SEEN_EVENTS_PER_SOURCE = 400;
-
-const HOUR_MS = 3_600_000;
 
 /** An event that returns within this time is not new, which debounces a flapping health check. */
 const RETENTION_MS: Record<EventSource, number> = {

@@ -1,5 +1,5 @@
 /** A 32-bit FNV-1a hash with a final mix, so that similar keys give unrelated values. */
-export function hashKey(key: string): number {
+function hashKey(key: string): number {
 	let hash = 0x811c9dc5;
 	for (let index = 0; index < key.length; index++)
 		hash = Math.imul(hash ^ key.charCodeAt(index), 0x01000193);

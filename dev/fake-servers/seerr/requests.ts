@@ -1,10 +1,10 @@
 import { type CatalogTitle, getCuratedTitle } from "../catalog/catalog";
+import { HOUR_MS } from "../manager/dates";
 import { getMediaType } from "../tmdb/titles";
 
 export const REQUEST_STATUS = { pending: 1, approved: 2, declined: 3, failed: 4, completed: 5 };
 
 const MEDIA_STATUS = { unknown: 1, pending: 2, processing: 3, available: 5 };
-const HOUR_MS = 3_600_000;
 
 export type FakeRequest = {
 	id: number;

@@ -6,6 +6,7 @@ import {
 	listLibraryTitles,
 } from "../catalog/catalog";
 import { pickInteger, pickItem } from "../catalog/random";
+import { MINUTE_MS } from "../manager/dates";
 
 const USER_NAMES = [
 	"Maya",
@@ -18,7 +19,6 @@ const USER_NAMES = [
 	"Theo",
 	"Grandma Ruth",
 ];
-const MINUTE_MS = 60_000;
 
 export type FakePlay = { id: number; title: CatalogTitle; userName: string; startedAt: number };
 

@@ -1,5 +1,5 @@
 import type { ManagerCandidate, SubtitleKind, TitleIdentity } from "~/models/subtitle";
-import { type JsonObject, readNumber, readObject, readString } from "../http/decode";
+import { type JsonObject, readFileName, readNumber, readObject, readString } from "../http/decode";
 
 const SETTINGS_SECTIONS = { movie: "radarr", series: "sonarr" } as const;
 
@@ -32,10 +32,6 @@ export function findServedManager(
 	return best && best.score !== second?.score ? best.candidate : null;
 }
 
-function getFileName(path: string): string | undefined {
-	return path.split(/[\\/]/).at(-1);
-}
-
 /** The file name separates the HD and the 4K copy of one film. Directories differ by path mapping. */
 export function isSameFilm(row: JsonObject, film: TitleIdentity): boolean {
 	const fileName = film.files[0]?.name;
@@ -43,7 +39,7 @@ export function isSameFilm(row: JsonObject, film: TitleIdentity): boolean {
 		readNumber(row.radarrId) === film.remoteId &&
 		row.title === film.title &&
 		readNumber(row.year) === (film.year ?? 0) &&
-		(!fileName || getFileName(fileName) === getFileName(readString(row.path)))
+		(!fileName || readFileName(fileName) === readFileName(row.path))
 	);
 }
 

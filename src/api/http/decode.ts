@@ -41,6 +41,18 @@ export function readNumber(value: unknown): number {
 	return readOptionalNumber(value) ?? 0;
 }
 
+/** Takes the year of a calendar date without converting it to a time zone. */
+export function readYear(date: unknown): number | null {
+	const year = readNumber(readString(date).slice(0, 4));
+	return year > 0 ? year : null;
+}
+
+/** The last segment of a POSIX or Windows path. */
+export function readFileName(value: unknown): string {
+	const path = readString(value);
+	return path.slice(Math.max(path.lastIndexOf("/"), path.lastIndexOf("\\")) + 1);
+}
+
 export function readBoolean(value: unknown): boolean {
 	return value === true;
 }

@@ -20,7 +20,7 @@ export class RequestGate {
 		};
 	}
 
-	/** Aborts the requests in flight, and refuses new ones until `task` settles. */
+	/** Aborts the requests in flight, and refuses new ones until `task` ends. */
 	async runWhileClosed(task: () => Promise<void>): Promise<void> {
 		this.controller.abort();
 		try {

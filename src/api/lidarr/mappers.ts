@@ -8,6 +8,7 @@ import {
 	readObject,
 	readOptionalString,
 	readString,
+	readYear,
 } from "../http/decode";
 import {
 	createCalendarEntry,
@@ -15,7 +16,6 @@ import {
 	mapMediaFile,
 	readCalendarDate,
 	readPositiveNumber,
-	readYear,
 } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
 

@@ -3,13 +3,15 @@ import type { ImageLocation, Title, TitleDetail } from "~/models/title";
 import {
 	type JsonObject,
 	readBoolean,
+	readFileName,
 	readNumber,
 	readObjects,
 	readOptionalString,
 	readString,
 	readStrings,
+	readYear,
 } from "../http/decode";
-import { getFileName, readPositiveNumber, readYear } from "../servarr/fields";
+import { readPositiveNumber } from "../servarr/fields";
 import { API_PREFIX } from "./api";
 
 const MAX_CODE_POINT = 0x10ffff;
@@ -89,7 +91,7 @@ export function mapBookDetail(instanceId: string, raw: JsonObject): TitleDetail 
 	const files = readObjects(raw.files).map((file) => ({
 		quality: readOptionalString(file.format)?.toUpperCase() ?? null,
 		sizeBytes: readNumber(file.size),
-		name: readOptionalString(getFileName(readString(file.path))),
+		name: readOptionalString(readFileName(file.path)),
 	}));
 	const fileSize = files.reduce((total, file) => total + file.sizeBytes, 0);
 	const book = mapBook(instanceId, { ...raw, fileCount: files.length, fileSize });

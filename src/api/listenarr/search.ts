@@ -1,3 +1,4 @@
+import { HOUR_MS } from "~/models/duration";
 import type { CommandOutcome, DownloadProtocol, Release } from "~/models/release";
 import type { SearchOperations } from "../capabilities/library-manager";
 import {
@@ -14,7 +15,6 @@ import { TIMEOUT_MS } from "../http/timeouts";
 import type { ListenarrApi } from "./api";
 import { readInstant } from "./book";
 
-const HOUR_MS = 3_600_000;
 const PROTOCOLS: Record<string, DownloadProtocol> = { torrent: "torrent", usenet: "usenet" };
 
 function mapRelease(instanceId: string, raw: JsonObject): Release {

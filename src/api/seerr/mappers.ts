@@ -14,8 +14,8 @@ import {
 	readObjects,
 	readOptionalString,
 	readString,
+	readYear,
 } from "../http/decode";
-import { readYear } from "../tmdb/mappers";
 
 const REQUEST_STATUSES: Record<string, RequestStatus> = {
 	1: "pending",

@@ -5,6 +5,7 @@ import {
 	isObject,
 	type JsonObject,
 	readArray,
+	readFileName,
 	readNumber,
 	readOptionalString,
 	readString,
@@ -21,10 +22,6 @@ export function readPositiveNumber(value: unknown): number | null {
 export function readCalendarDate(value: unknown): string | null {
 	const text = readString(value);
 	return text.length >= 10 ? text.slice(0, 10) : null;
-}
-
-export function readYear(date: unknown): number | null {
-	return readPositiveNumber(readString(date).slice(0, 4));
 }
 
 export function findImage(raw: JsonObject, coverType: string): JsonObject | undefined {
@@ -52,15 +49,11 @@ export function getCoverPath(
 	return `${directory}/${readNumber(raw.id)}/${fileName}${extension}${queryIndex < 0 ? "" : url.slice(queryIndex)}`;
 }
 
-export function getFileName(path: string): string {
-	return path.slice(Math.max(path.lastIndexOf("/"), path.lastIndexOf("\\")) + 1);
-}
-
 export function mapMediaFile(raw: JsonObject): MediaFile {
 	return {
 		quality: readQualityName(raw.quality),
 		sizeBytes: readNumber(raw.size),
-		name: readOptionalString(getFileName(readString(raw.relativePath ?? raw.path))),
+		name: readOptionalString(readFileName(raw.relativePath ?? raw.path)),
 	};
 }
 

@@ -2,6 +2,7 @@ import type { ImportCandidate } from "~/models/queue-item";
 import type { QueueOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,
+	readFileName,
 	readNumber,
 	readObject,
 	readObjects,
@@ -12,7 +13,6 @@ import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import type { ServarrApi } from "./api";
 import { runCommand } from "./commands";
-import { getFileName } from "./fields";
 import { type ManagerProfile, readTitleReference } from "./manager-profile";
 import { requestPage } from "./paging";
 import { groupQueueRows } from "./queue-item";
@@ -50,7 +50,7 @@ function mapImportCandidate(profile: ManagerProfile, raw: JsonObject): ImportCan
 	const { quality, languages, releaseGroup, releaseType, indexerFlags, albumReleaseId } = raw;
 	return {
 		path: readString(raw.path),
-		name: getFileName(readString(raw.path)),
+		name: readFileName(raw.path),
 		sizeBytes: readNumber(raw.size),
 		quality: readQualityName(quality),
 		rejections: readStrings(readObjects(raw.rejections).map(({ reason }) => reason)),

@@ -1,3 +1,4 @@
+import { DAY_MS } from "~/models/duration";
 import type { HistoryRecord } from "~/models/history";
 import type { TimelineOperations } from "../capabilities/library-manager";
 import {
@@ -11,8 +12,6 @@ import type { ServarrApi } from "./api";
 import { type InstantRange, type ManagerProfile, readTitleReference } from "./manager-profile";
 import { requestPage } from "./paging";
 import { readQualityName } from "./release";
-
-const DAY_MS = 86_400_000;
 
 /** Calendar dates are stored as UTC midnight, which can be outside a range of local days. */
 export function widenRange({ start, end }: InstantRange): InstantRange {

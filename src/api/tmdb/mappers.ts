@@ -7,17 +7,13 @@ import {
 	readObjects,
 	readOptionalString,
 	readString,
+	readYear,
 } from "../http/decode";
 
 const MAX_CAST_COUNT = 12;
 
 /** TMDB's and Seerr's name for each kind. */
 export const MEDIA_TYPES = { movie: "movie", series: "tv" } as const;
-
-/** Takes the year of a calendar date without converting it to a time zone. */
-export function readYear(date: unknown): number | null {
-	return readNumber(readString(date).slice(0, 4)) || null;
-}
 
 function mapTitle(row: JsonObject, kind: DiscoveryKind): DiscoveryTitle {
 	return {

@@ -14,7 +14,7 @@ import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
-import { openTitle } from "./row-links";
+import { openTitle } from "../navigation/title-links";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
 
 const EVENT_STYLES: Record<HistoryEvent, { glyph: IconGlyph; color: StateColor }> = {
@@ -56,7 +56,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 	);
 	if (!title) return <View style={styles.row}>{content}</View>;
 	return (
-		<Pressable onPress={() => openTitle(instanceId, title)} style={styles.row}>
+		<Pressable onPress={() => openTitle(instanceId, title.titleId)} style={styles.row}>
 			{content}
 		</Pressable>
 	);

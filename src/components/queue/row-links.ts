@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { Download } from "~/models/download";
-import type { TitleReference } from "~/models/queue-item";
 import type { ManagedItem } from "~/models/queue-row";
 
 export function openDownload({ instanceId, id }: Download): void {
@@ -8,10 +7,6 @@ export function openDownload({ instanceId, id }: Download): void {
 		pathname: "/download/[instanceId]/[downloadId]",
 		params: { instanceId, downloadId: id },
 	});
-}
-
-export function openTitle(instanceId: string, { titleId }: TitleReference): void {
-	router.push({ pathname: "/title/[instanceId]/[titleId]", params: { instanceId, titleId } });
 }
 
 export function openManualImport({ instanceId, downloadId }: ManagedItem): void {

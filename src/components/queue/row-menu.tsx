@@ -19,8 +19,9 @@ import {
 import { type MenuAction, MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useEnabledInstances } from "~/state/instances";
+import { openTitle } from "../navigation/title-links";
 import { ProblemSheet } from "./problem-sheet";
-import { openDownload, openTitle } from "./row-links";
+import { openDownload } from "./row-links";
 import { getRowHeading } from "./row-poster";
 import { useQueueActions } from "./use-queue-actions";
 import { useRowNames } from "./use-row-names";
@@ -95,7 +96,7 @@ export function RowMenu({ row, onSelect }: { row: QueueRow; onSelect?: () => voi
 				title && {
 					label: t("queue.action.openTitle"),
 					icon: LibraryIcon,
-					onPress: () => openTitle(item.instanceId, title),
+					onPress: () => openTitle(item.instanceId, title.titleId),
 				},
 				onSelect && { label: t("queue.action.select"), icon: SelectIcon, onPress: onSelect },
 				{

@@ -6,6 +6,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
 import { formatDuration, joinFacts, splitSpeed } from "~/i18n/format";
+import { MINUTE_MS } from "~/models/duration";
 import { getPauseAllAction } from "~/models/pause-all";
 import { type PauseAction, summarizeRows } from "~/models/queue-row";
 import { Card } from "~/primitives/card";
@@ -23,7 +24,7 @@ import { PAUSE_ICONS } from "./row-menu";
 import { Sparkline } from "./sparkline";
 
 const MAX_SAMPLE_COUNT = 24;
-const MAX_SAMPLE_AGE_MS = 10 * 60_000;
+const MAX_SAMPLE_AGE_MS = 10 * MINUTE_MS;
 /** The responses of one poll arrive separately and make one sample. */
 const MIN_SAMPLE_INTERVAL_MS = 2_500;
 

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { openTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
 import { formatTime } from "~/i18n/format-date";
 import { getEntryState } from "~/models/calendar";
@@ -25,10 +25,7 @@ export function EntryCard({ entry, now }: { entry: CalendarEntry; now: number })
 	const { t } = useTranslation();
 	const state = getEntryState(entry, now);
 	return (
-		<Card
-			onPress={() => router.push(`/title/${entry.instanceId}/${entry.titleId}`)}
-			style={styles.card}
-		>
+		<Card onPress={() => openTitle(entry.instanceId, entry.titleId)} style={styles.card}>
 			<Poster
 				instanceId={entry.instanceId}
 				location={entry.poster}

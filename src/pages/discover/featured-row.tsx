@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { openDiscoveryTitle } from "~/components/navigation/title-links";
 import { useContentWidth } from "~/hooks/use-content-width";
 import { joinFacts } from "~/i18n/format";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
@@ -12,7 +13,7 @@ import { useTmdbImageUrl } from "~/queries/discovery";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { BackdropCard } from "./backdrop-card";
 import { Rating } from "./rating";
-import { InLibraryBadge, openTitle } from "./title-tile";
+import { InLibraryBadge } from "./title-tile";
 
 const CARD_GAP = 8;
 const CARD_HEIGHT = 270;
@@ -31,7 +32,7 @@ function FeaturedCard({ title, rank, isInLibrary, width }: FeaturedCardProps) {
 	const { t } = useTranslation();
 	const backdropUrl = useTmdbImageUrl("w780", title.backdropPath ?? title.posterPath);
 	return (
-		<Pressable role="link" onPress={() => openTitle(title)} style={styles.card(width)}>
+		<Pressable role="link" onPress={() => openDiscoveryTitle(title)} style={styles.card(width)}>
 			<BackdropCard location={backdropUrl} minHeight={CARD_HEIGHT}>
 				<View style={styles.badges}>
 					<Badge label={t("discover.featured", { rank })} tone="artwork" />

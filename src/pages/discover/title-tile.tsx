@@ -1,11 +1,11 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { type DimensionValue, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { openDiscoveryTitle } from "~/components/navigation/title-links";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { PosterTile } from "~/components/poster-tile";
 import { joinFacts } from "~/i18n/format";
-import { type DiscoveryTitle, getTmdbKey, type TmdbReference } from "~/models/discovery";
+import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
 import { Icon } from "~/primitives/icon";
 import { SuccessIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
@@ -13,10 +13,6 @@ import { useTmdbImageUrl } from "~/queries/discovery";
 
 const ROW_LENGTH = 12;
 const SKELETON_KEYS = [...Array(8).keys()];
-
-export function openTitle({ kind, tmdbId }: TmdbReference): void {
-	router.push({ pathname: "/discover/[kind]/[tmdbId]", params: { kind, tmdbId } });
-}
 
 export function InLibraryBadge() {
 	const { t } = useTranslation();
@@ -43,7 +39,7 @@ export function TitleTile({ title, isInLibrary, width }: TitleTileProps) {
 			title={title.title}
 			caption={caption}
 			width={width}
-			onPress={() => openTitle(title)}
+			onPress={() => openDiscoveryTitle(title)}
 		>
 			{isInLibrary && (
 				<View style={styles.corner}>

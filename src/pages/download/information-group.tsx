@@ -1,8 +1,9 @@
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { openTitle } from "~/components/queue/row-links";
+import { openTitle } from "~/components/navigation/title-links";
 import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import { formatDateTime } from "~/i18n/format-date";
 import { type Download, isHistoryEntry } from "~/models/download";
 import type { DownloadDetail } from "~/models/download-detail";
 import type { QueueRow } from "~/models/queue-row";
@@ -12,15 +13,6 @@ import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { showToast } from "~/primitives/toast";
 import { formatRatio } from "./figures";
-
-const instantFormat = new Intl.DateTimeFormat(undefined, {
-	dateStyle: "medium",
-	timeStyle: "short",
-});
-
-function formatInstant(instant: string): string {
-	return instantFormat.format(new Date(instant));
-}
 
 function CopyRow({ label, text }: { label: string; text: string }) {
 	const { t } = useTranslation();
@@ -62,7 +54,7 @@ export function InformationGroup({
 					<Row
 						title={t("queue.action.openTitle")}
 						value={title.title}
-						onPress={() => openTitle(item.instanceId, title)}
+						onPress={() => openTitle(item.instanceId, title.titleId)}
 					/>
 				)}
 				{item?.quality && <Row title={t("clients.detail.quality")} value={item.quality} />}
@@ -88,9 +80,9 @@ export function InformationGroup({
 						)}
 					/>
 				)}
-				{addedAt && <Row title={t("clients.detail.added")} value={formatInstant(addedAt)} />}
+				{addedAt && <Row title={t("clients.detail.added")} value={formatDateTime(addedAt)} />}
 				{completedAt && (
-					<Row title={t("clients.detail.finished")} value={formatInstant(completedAt)} />
+					<Row title={t("clients.detail.finished")} value={formatDateTime(completedAt)} />
 				)}
 				<CopyRow label={t("clients.detail.release")} text={download.name} />
 				{directory && <CopyRow label={t("clients.detail.directory")} text={directory} />}

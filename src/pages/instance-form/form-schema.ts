@@ -12,7 +12,7 @@ import {
 	readUrlCredentials,
 } from "./form-values";
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 export const MAX_HEADER_COUNT = 10;
 const MAX_SECRET_LENGTH = 4000;
 

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectPrompt } from "~/components/connect-prompt";
 import { LoadNotices } from "~/components/load-notices";
+import { openTitle } from "~/components/navigation/title-links";
 import { Screen } from "~/components/screen/screen";
 import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
@@ -53,10 +54,7 @@ export function LibraryPage() {
 			return;
 		}
 		const { instanceId, remoteId } = listMatchingCopies(entry, filter)[0] ?? entry.copies[0];
-		router.push({
-			pathname: "/title/[instanceId]/[titleId]",
-			params: { instanceId, titleId: remoteId },
-		});
+		openTitle(instanceId, remoteId);
 	}
 
 	function openEntryMenu(entry: LibraryEntry): void {

@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { router, useIsFocused } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { openDiscoveryTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
 import { useNow } from "~/hooks/use-now";
 import { formatAge, joinFacts } from "~/i18n/format";
@@ -76,9 +77,7 @@ export function RequestCard({ request, instanceName }: RequestCardProps) {
 		<Card role="group" aria-label={title} style={styles.card}>
 			<Pressable
 				role="link"
-				onPress={() =>
-					router.push({ pathname: "/discover/[kind]/[tmdbId]", params: { kind, tmdbId } })
-				}
+				onPress={() => openDiscoveryTitle({ kind, tmdbId })}
 				style={styles.summary}
 			>
 				<Poster location={posterUrl} title={isPending ? undefined : title} width={POSTER_WIDTH} />

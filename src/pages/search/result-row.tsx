@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { AddTitleSheet } from "~/components/add-title";
+import { openTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import { joinFacts } from "~/i18n/format";
@@ -41,7 +41,7 @@ export function ResultRow({
 	return (
 		<View style={styles.row}>
 			<Pressable
-				onPress={libraryId ? () => router.push(`/title/${instanceId}/${libraryId}`) : openAddSheet}
+				onPress={libraryId ? () => openTitle(instanceId, libraryId) : openAddSheet}
 				style={styles.content}
 			>
 				<Poster

@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { formatCount } from "~/i18n/format";
+import { formatDayOfMonth } from "~/i18n/format-date";
 import { type DailyPlays, getAxisTicks } from "~/models/stats";
 import { Text } from "~/primitives/text";
 import { Bars } from "./bars";
-import { formatAxisDay } from "./format";
 
 export const PLOT_HEIGHT = 140;
 const AXIS_LINE_HEIGHT = 17;
@@ -94,7 +94,7 @@ export function BarChart({ days, label, selectedIndex, onSelect }: BarChartProps
 									maxFontSizeMultiplier={1.2}
 									style={styles.dayLabel((index + 0.5) * columnWidth)}
 								>
-									{formatAxisDay(date)}
+									{formatDayOfMonth(date)}
 								</Text>
 							),
 					)}

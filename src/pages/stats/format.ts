@@ -1,4 +1,3 @@
-import dayjs from "dayjs";
 import { t } from "~/i18n";
 import { formatCount, formatEpisodeCode, joinFacts } from "~/i18n/format";
 import type { PlayedMedia } from "~/models/stats";
@@ -17,9 +16,4 @@ export function formatPlayCount(count: number): string {
 export function formatBandwidth(kilobitsPerSecond: number): string {
 	const amount = (kilobitsPerSecond / 1000).toLocaleString(undefined, { maximumFractionDigits: 1 });
 	return t("stats.streams.bandwidth", { amount });
-}
-
-/** `date` is `YYYY-MM-DD`, which Day.js reads as local midnight. */
-export function formatAxisDay(date: string): string {
-	return dayjs(date).toDate().toLocaleDateString(undefined, { day: "numeric", month: "short" });
 }

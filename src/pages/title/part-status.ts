@@ -2,15 +2,13 @@ import dayjs from "dayjs";
 import { getRowStatus } from "~/components/queue/row-text";
 import { t } from "~/i18n";
 import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
-import { formatTime } from "~/i18n/format-date";
+import { formatDate, formatTime } from "~/i18n/format-date";
 import type { QueueRow } from "~/models/queue-row";
 import type { MediaFile, Title, TitlePart } from "~/models/title";
 
 export type PartState = "downloaded" | "downloading" | "upcoming" | "missing" | "absent";
 
 export type PartStatus = { state: PartState; text: string };
-
-const dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "medium" });
 
 export function describeFile({ quality, sizeBytes }: MediaFile): PartStatus {
 	const text = joinFacts(quality, sizeBytes > 0 && formatBytes(sizeBytes));
@@ -25,11 +23,11 @@ function describeDownload(row: QueueRow): PartStatus {
 }
 
 function describeAirTime(airTime: number, now: number): string {
-	const time = formatTime(new Date(airTime).toISOString());
+	const time = formatTime(airTime);
 	if (dayjs(now).isSame(airTime, "day")) return t("title.status.airsToday", { time });
 	if (dayjs(now).add(1, "day").isSame(airTime, "day"))
 		return t("title.status.airsTomorrow", { time });
-	return t("title.status.airsOn", { date: dateFormat.format(airTime) });
+	return t("title.status.airsOn", { date: formatDate(airTime) });
 }
 
 /** `now` is in milliseconds since the epoch. `download` is the queue row that covers the part. */
@@ -44,7 +42,7 @@ export function describePart(
 	const airTime = Date.parse(airsAt ?? "");
 	if (Number.isNaN(airTime)) return { state: "upcoming", text: t("title.status.noAirDate") };
 	if (airTime > now) return { state: "upcoming", text: describeAirTime(airTime, now) };
-	const aired = t("title.status.airedOn", { date: dateFormat.format(airTime) });
+	const aired = t("title.status.airedOn", { date: formatDate(airTime) });
 	if (!monitored) return { state: "absent", text: aired };
 	return { state: "missing", text: joinFacts(t("library.status.missing"), aired) };
 }

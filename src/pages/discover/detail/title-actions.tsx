@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
 import { AddTitleSheet } from "~/components/add-title";
+import { openTitle } from "~/components/navigation/title-links";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
 import { type DiscoveryDetail, findLibraryEntries, getExternalId } from "~/models/discovery";
 import type { Instance } from "~/models/instance";
@@ -69,12 +70,7 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 					<Button
 						label={t("discover.openInLibrary")}
 						icon={LibraryIcon}
-						onPress={() =>
-							router.push({
-								pathname: "/title/[instanceId]/[titleId]",
-								params: { instanceId: entry.instanceId, titleId: entry.remoteId },
-							})
-						}
+						onPress={() => openTitle(entry.instanceId, entry.remoteId)}
 						style={styles.button}
 					/>
 				)}
