@@ -1,9 +1,9 @@
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import type { ReverseProxy } from "../fake-servers/reverse-proxy";
 import { FakePush } from "../fakePush";
 import { createThrowawayDatabaseUrl, dropDatabase, prepareDatabase } from "./database";
 import { FakeMail } from "./fake-mail";
 import { FakeStore } from "./fake-store";
-import { LOOPBACK_ADDRESS } from "./loopback-server";
 import { type Environment, findPython } from "./python";
 import { startServerProcess } from "./server-process";
 

@@ -3,12 +3,8 @@ import { Hono } from "hono";
 import { html } from "hono/html";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
-import {
-	LOOPBACK_ADDRESS,
-	type LoopbackServer,
-	listenOnLoopback,
-	serveOnLoopback,
-} from "./loopback-server";
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
+import { type LoopbackServer, listenOnLoopback, serveOnLoopback } from "./loopback-server";
 
 const MAIL_TIMEOUT_MS = 15_000;
 const INBOX_PAGE_SIZE = 10;

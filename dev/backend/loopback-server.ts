@@ -4,8 +4,7 @@ import { createServer as createHttp2Server } from "node:http2";
 import type { AddressInfo, Server, Socket } from "node:net";
 import { getRequestListener } from "@hono/node-server";
 import type { Hono } from "hono";
-
-export const LOOPBACK_ADDRESS = "127.0.0.1";
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 
 export type LoopbackServer = { url: string; port: number; stop(): Promise<void> };
 

@@ -2,6 +2,8 @@ import { once } from "node:events";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 
+export const LOOPBACK_ADDRESS = "127.0.0.1";
+
 /** Returns the port that `server` listens on. Port 0 selects a free one. */
 export async function listen(server: Server, host: string, port: number): Promise<number> {
 	await once(server.listen(port, host), "listening");

@@ -6,10 +6,9 @@ import { FAKE_FACTORIES } from "./factories";
 import { FakeHost, type RecordedRequest } from "./fake-host";
 import type { FakeService, Scenario } from "./fake-service";
 import type { Fault } from "./faults";
-import { closeServer, listen } from "./listen";
+import { closeServer, LOOPBACK_ADDRESS, listen } from "./listen";
 import { ReverseProxy } from "./reverse-proxy";
 
-const LOOPBACK_ADDRESS = "127.0.0.1";
 const FAKE_NAMES = Object.keys(FAKE_FACTORIES) as FakeName[];
 const DEFAULT_SCENARIO: Scenario = { seed: 1, itemCounts: {}, versions: {}, secrets: {} };
 

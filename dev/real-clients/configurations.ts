@@ -2,7 +2,8 @@ import { createHash, pbkdf2Sync, randomBytes } from "node:crypto";
 import { join } from "node:path";
 import type { InstanceSecrets } from "~/models/instance";
 import type { FakeClientName } from "../fake-servers/download-store";
-import { type Command, findFreePort, LOOPBACK_ADDRESS, writeFile } from "./processes";
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
+import { type Command, findFreePort, writeFile } from "./processes";
 
 /** Every daemon binds to loopback and has peer discovery and update checks switched off. */
 export type Setup = {

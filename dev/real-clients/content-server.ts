@@ -1,8 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
-import { closeServer, listen } from "../fake-servers/listen";
+import { closeServer, LOOPBACK_ADDRESS, listen } from "../fake-servers/listen";
 import { createTorrentFile, PIECE_BYTES } from "../testing/torrent-file";
-import { LOOPBACK_ADDRESS } from "./processes";
 
 const PIECE_COUNT = 16_384;
 const CHUNK_BYTES = 16_384;

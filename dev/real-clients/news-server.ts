@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { join } from "node:path";
-import { type Command, LOOPBACK_ADDRESS, writeFile } from "./processes";
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
+import { type Command, writeFile } from "./processes";
 
 /** Small articles keep the latency of a pause below one second. */
 const ARTICLE_BYTES = 50_000;

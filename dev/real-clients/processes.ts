@@ -4,10 +4,8 @@ import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { createServer } from "node:http";
 import { connect } from "node:net";
 import { delimiter, dirname, join } from "node:path";
-import { closeServer, listen } from "../fake-servers/listen";
+import { closeServer, LOOPBACK_ADDRESS, listen } from "../fake-servers/listen";
 import { waitUntil } from "../testing/wait-until";
-
-export const LOOPBACK_ADDRESS = "127.0.0.1";
 
 const START_TIMEOUT_MS = 60_000;
 

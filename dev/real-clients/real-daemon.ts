@@ -6,12 +6,13 @@ import { SERVICES } from "~/api/registry";
 import type { DownloadSource } from "~/models/download-source";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { FakeClientName } from "../fake-servers/download-store";
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import { TEST_LOGINS } from "../test-logins";
 import type { ContractTarget } from "../testing/download-client-contract";
 import { CONFIGURATIONS } from "./configurations";
 import { ContentServer } from "./content-server";
 import { configureNewsServer, createNzb } from "./news-server";
-import { findFreePort, isInstalled, LOOPBACK_ADDRESS, ProcessGroup } from "./processes";
+import { findFreePort, isInstalled, ProcessGroup } from "./processes";
 
 export function listMissingPrograms(type: FakeClientName): string[] {
 	return CONFIGURATIONS[type].requiredPrograms.filter((program) => !isInstalled(program));

@@ -7,11 +7,12 @@ import type { Connection } from "~/api/http/http-client";
 import { SERVICES } from "~/api/registry";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import { CHROMIUM_LAUNCH_OPTIONS } from "../../e2e/support/chromium";
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import { createSelfSignedPem } from "../testing/certificate";
 import { createDownloadClient } from "../testing/download-client-contract";
 import { setUpFakeStack } from "../testing/node-stack";
 import { waitUntil } from "../testing/wait-until";
-import { findFreePort, isInstalled, LOOPBACK_ADDRESS, ProcessGroup, writeFile } from "./processes";
+import { findFreePort, isInstalled, ProcessGroup, writeFile } from "./processes";
 import { RealDaemon } from "./real-daemon";
 
 const CLIENT_TYPES = ["qbittorrent", "deluge"] as const;

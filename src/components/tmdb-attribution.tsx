@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import * as Linking from "expo-linking";
+import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { Pressable } from "~/primitives/pressable";
@@ -14,7 +14,7 @@ export function TmdbAttribution() {
 	const { t } = useTranslation();
 	const { logo } = useRuntime().dependencies.tmdb;
 	return (
-		<Pressable role="link" onPress={() => Linking.openURL(TMDB_WEBSITE)} style={styles.link}>
+		<Pressable role="link" onPress={() => openURL(TMDB_WEBSITE)} style={styles.link}>
 			{logo && (
 				<Image
 					source={logo}

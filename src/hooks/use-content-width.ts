@@ -4,10 +4,15 @@ import { SCREEN_MARGIN } from "~/theme/tokens";
 import { useIsWide } from "./use-is-wide";
 
 export const SIDEBAR_WIDTH = 224;
+const MIN_POSTER_COLUMN_COUNT = 3;
 
 /** The width between a tab screen's margins. It is known on the first render, unlike a measured one. */
 export function useContentWidth(): number {
 	const { left, right } = useSafeAreaInsets();
 	const sidebarWidth = useIsWide() ? SIDEBAR_WIDTH : 0;
 	return useWindowDimensions().width - sidebarWidth - left - right - 2 * SCREEN_MARGIN;
+}
+
+export function usePosterColumnCount(minColumnWidth: number): number {
+	return Math.max(MIN_POSTER_COLUMN_COUNT, Math.floor(useContentWidth() / minColumnWidth));
 }

@@ -1,3 +1,4 @@
+import { groupBy } from "./group-by";
 import type { TitleDetail } from "./title";
 
 export type SubtitleLanguage = {
@@ -68,15 +69,12 @@ export type SeasonSubtitles = { seasonNumber: number; items: SubtitleItem[] };
 
 /** The latest season first, and its episodes in order. */
 export function groupBySeason(items: SubtitleItem[]): SeasonSubtitles[] {
-	const getSeasonNumber = (item: SubtitleItem) => item.episode?.seasonNumber ?? 0;
-	return [...new Set(items.map(getSeasonNumber))]
-		.sort((left, right) => right - left)
-		.map((seasonNumber) => ({
+	return [...groupBy(items, ({ episode }) => episode?.seasonNumber ?? 0)]
+		.sort(([left], [right]) => right - left)
+		.map(([seasonNumber, group]) => ({
 			seasonNumber,
-			items: items
-				.filter((item) => getSeasonNumber(item) === seasonNumber)
-				.sort(
-					(left, right) => (left.episode?.episodeNumber ?? 0) - (right.episode?.episodeNumber ?? 0),
-				),
+			items: group.sort(
+				(left, right) => (left.episode?.episodeNumber ?? 0) - (right.episode?.episodeNumber ?? 0),
+			),
 		}));
 }

@@ -1,4 +1,5 @@
 import type { BackendSchemas } from "~/api/backend/client";
+import { getLiveSocketUrl } from "~/api/backend/urls";
 import type { Socket } from "~/platform/socket";
 import { ACCOUNT_QUERY_ROOT } from "~/queries/backend";
 import type { AppRuntime } from "~/queries/runtime";
@@ -64,7 +65,7 @@ export function openLiveConnection(runtime: AppRuntime): () => void {
 		const token = await readSessionToken(runtime.store).catch(() => null);
 		if (isStopped || backend.url === null) return;
 		if (token === null) return scheduleRetry();
-		socket = openSocket(`${backend.url.replace(/^http/, "ws").replace(/\/$/, "")}/live`, {
+		socket = openSocket(getLiveSocketUrl(backend.url), {
 			onOpen: () => socket?.send(JSON.stringify({ token })),
 			onMessage: handleMessage,
 			onClose: (code) => {

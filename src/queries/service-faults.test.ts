@@ -45,7 +45,7 @@ async function listRecords(
 }
 
 /** The given types, and a second Radarr that no test gives a fault. */
-async function connectWithBystander(types: readonly ServiceType[]) {
+async function connectWithControlInstance(types: readonly ServiceType[]) {
 	const runtime = createRuntime(createMemoryDependencies(fakes.stack.url, fetch));
 	const ids = await connectFakes(runtime, fakes.stack.url, [...types, "radarr4k"]);
 	await checkAllInstances(runtime);
@@ -67,7 +67,7 @@ const FAILING_FAULTS: [string, Fault, string][] = [
 describe.each(SERVICE_TYPES)("%s", (type) => {
 	describe.each(FAILING_FAULTS)("with %s", (_name, fault, expectedStatus) => {
 		async function setUpFault() {
-			const setup = await connectWithBystander([type]);
+			const setup = await connectWithControlInstance([type]);
 			fakes.stack.setFault(type, fault);
 			return { ...setup, instanceId: setup.ids[type] };
 		}
@@ -100,7 +100,7 @@ describe.each(SERVICE_TYPES)("%s", (type) => {
 		["absent fields", ABSENT_FIELDS],
 		["unknown enum values", UNKNOWN_ENUM_VALUES],
 	])("lists every record despite %s", async (_name, fault) => {
-		const { runtime, ids } = await connectWithBystander([type]);
+		const { runtime, ids } = await connectWithControlInstance([type]);
 		const expectedCount = (await listRecords(runtime, ids[type], type)).length;
 		fakes.stack.setFault(type, fault);
 		runtime.clients.removeClient(ids[type]);
@@ -110,7 +110,7 @@ describe.each(SERVICE_TYPES)("%s", (type) => {
 
 // One test for all types, so that the 10 s timeout passes once.
 test("every type that hangs is offline, and recovers, while another instance stays online", async () => {
-	const { runtime, ids, getStatus } = await connectWithBystander(SERVICE_TYPES);
+	const { runtime, ids, getStatus } = await connectWithControlInstance(SERVICE_TYPES);
 	const listStatuses = () => [...new Set(SERVICE_TYPES.map((type) => getStatus(ids[type])))];
 	for (const type of SERVICE_TYPES) fakes.stack.setFault(type, { type: "hang" });
 	await checkAllInstances(runtime);

@@ -119,7 +119,7 @@ export function getCuratedTitle(kind: CatalogKind, title: string): CatalogTitle 
 	return match;
 }
 
-function foldText(text: string): string {
+function createSearchKey(text: string): string {
 	return text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
 }
 
@@ -129,7 +129,7 @@ export function searchCatalog(
 	term: string,
 	titles = listCuratedTitles(kind),
 ): CatalogTitle[] {
-	return titles.filter(({ title }) => foldText(title).includes(foldText(term)));
+	return titles.filter(({ title }) => createSearchKey(title).includes(createSearchKey(term)));
 }
 
 /** `Salt & Ember` gives `Salt.and.Ember`. */

@@ -1,5 +1,6 @@
 import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
+import { getPrivacyPolicyUrl } from "~/api/backend/urls";
 import { Icon } from "~/primitives/icon";
 import { DocumentIcon, ExternalLinkIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
@@ -12,7 +13,7 @@ export function PolicyRow({ backendUrl }: { backendUrl: string }) {
 			icon={DocumentIcon}
 			title={t("privacy.policy")}
 			trailing={<Icon glyph={ExternalLinkIcon} size={16} color="secondary" />}
-			onPress={() => openURL(`${backendUrl.replace(/\/$/, "")}/privacy`)}
+			onPress={() => openURL(getPrivacyPolicyUrl(backendUrl))}
 		/>
 	);
 }

@@ -19,7 +19,7 @@ import { useInstanceCheck } from "~/state/instance-checks";
 import { useInstance } from "~/state/instances";
 import { CommandSection } from "./command-section";
 import { ConnectionSection } from "./connection-section";
-import { FigureTiles } from "./figure-tiles";
+import { FigureCard } from "./figure-card";
 import { DiskSection, HealthSection } from "./health-sections";
 import { ScreenLinks } from "./screen-links";
 
@@ -74,7 +74,7 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 				{overview && (
 					<>
 						<LoadNotices states={[overview]} />
-						<FigureTiles overview={overview} />
+						<FigureCard overview={overview} />
 						<HealthSection issues={overview.healthIssues} />
 						<ScreenLinks instance={instance} />
 						<DiskSection disks={overview.disks} />

@@ -9,7 +9,7 @@ import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 import type { InstanceSettings } from "~/queries/instance-changes";
 
-function FixButton({ label, onPress }: { label: string; onPress(): void }) {
+function SuggestionButton({ label, onPress }: { label: string; onPress(): void }) {
 	return <Button label={label} variant="secondary" isCompact onPress={onPress} />;
 }
 
@@ -28,10 +28,10 @@ export function FailureNotice({ failure, service, onOpenAdvanced }: FailureNotic
 	return (
 		<Notice tone="error" {...describeFailure(failure, service)}>
 			{isFixedInAdvanced && onOpenAdvanced && (
-				<FixButton label={t("instances.test.openAdvanced")} onPress={onOpenAdvanced} />
+				<SuggestionButton label={t("instances.test.openAdvanced")} onPress={onOpenAdvanced} />
 			)}
 			{kind === "local_network_denied" && (
-				<FixButton label={t("common.openSettings")} onPress={openSettings} />
+				<SuggestionButton label={t("common.openSettings")} onPress={openSettings} />
 			)}
 		</Notice>
 	);
@@ -45,7 +45,7 @@ function CorrectionNotice({ correction, service, onAccept }: CorrectionNoticePro
 		const title = t("instances.test.otherAddress", { service });
 		return (
 			<Notice tone="warning" title={title} message={correction.address}>
-				<FixButton label={t("instances.test.useAddress")} onPress={onAccept} />
+				<SuggestionButton label={t("instances.test.useAddress")} onPress={onAccept} />
 			</Notice>
 		);
 	}
@@ -56,7 +56,10 @@ function CorrectionNotice({ correction, service, onAccept }: CorrectionNoticePro
 			title={t("failure.detectedApplication", { application })}
 			message={t("instances.test.otherType", { application, service })}
 		>
-			<FixButton label={t("instances.test.changeType", { application })} onPress={onAccept} />
+			<SuggestionButton
+				label={t("instances.test.changeType", { application })}
+				onPress={onAccept}
+			/>
 		</Notice>
 	);
 }

@@ -4,18 +4,16 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { PosterTile } from "~/components/poster-tile";
 import { ScreenList } from "~/components/screen/screen-list";
-import { useContentWidth } from "~/hooks/use-content-width";
+import { usePosterColumnCount } from "~/hooks/use-content-width";
 import { useIsWide } from "~/hooks/use-is-wide";
 import { getEntryKey, type LibraryEntry } from "~/models/library";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const CELL_PADDING = 4;
-const MIN_COLUMN_COUNT = 3;
 const SKELETON_ROW_COUNT = 4;
 
 function useColumnCount(): number {
-	const minCellWidth = useIsWide() ? 148 : 116;
-	return Math.max(MIN_COLUMN_COUNT, Math.floor(useContentWidth() / minCellWidth));
+	return usePosterColumnCount(useIsWide() ? 148 : 116);
 }
 
 export function GridSkeleton({ aspectRatio }: { aspectRatio: number }) {

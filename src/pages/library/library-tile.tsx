@@ -22,7 +22,7 @@ type LibraryTileProps = {
 	onLongPress(entry: LibraryEntry): void;
 };
 
-function InstanceChips({ names }: { names: string[] }) {
+function InstanceBadges({ names }: { names: string[] }) {
 	const labels =
 		names.length > MAX_CHIP_COUNT
 			? [...names.slice(0, MAX_CHIP_COUNT - 1), `+${names.length - MAX_CHIP_COUNT + 1}`]
@@ -104,7 +104,7 @@ export function LibraryTile({
 			onLongPress={() => onLongPress(entry)}
 		>
 			{isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
-			{instanceNames.length > 0 && <InstanceChips names={instanceNames} />}
+			{instanceNames.length > 0 && <InstanceBadges names={instanceNames} />}
 			<View style={styles.monitoredBadge}>
 				<Icon
 					glyph={isMonitored ? MonitoredIcon : UnmonitoredIcon}

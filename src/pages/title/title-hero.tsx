@@ -48,7 +48,7 @@ function Overview({ text }: { text: string }) {
 	);
 }
 
-function InstanceChips({ copies, selectedId }: { copies: TitleCopy[]; selectedId: string }) {
+function CopyChips({ copies, selectedId }: { copies: TitleCopy[]; selectedId: string }) {
 	const { t } = useTranslation();
 	const isWide = useIsWide();
 	if (copies.length === 1) {
@@ -121,7 +121,7 @@ export function TitleHero({ kind, title, detail, isLoading, copies, children }: 
 							{title.title}
 						</Text>
 						<FactsLine title={title} detail={detail} />
-						<InstanceChips copies={copies} selectedId={title.instanceId} />
+						<CopyChips copies={copies} selectedId={title.instanceId} />
 					</View>
 				) : (
 					<View style={styles.headingSkeleton(isWide)}>

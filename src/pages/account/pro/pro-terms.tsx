@@ -2,6 +2,7 @@ import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { getPrivacyPolicyUrl } from "~/api/backend/urls";
 import { STORE_LINKS } from "~/components/account/store-links";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
@@ -15,7 +16,9 @@ export function ProTerms() {
 	const { termsUrl } = STORE_LINKS[device.platform === "android" ? "google" : "apple"];
 	const links = [
 		{ label: t("pro.termsOfUse"), url: termsUrl },
-		{ label: t("pro.privacyPolicy"), url: `${backend.url?.replace(/\/$/, "")}/privacy` },
+		...(backend.url === null
+			? []
+			: [{ label: t("pro.privacyPolicy"), url: getPrivacyPolicyUrl(backend.url) }]),
 	];
 	return (
 		<View>

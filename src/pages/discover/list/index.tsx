@@ -9,7 +9,7 @@ import { PosterTile } from "~/components/poster-tile";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
 import { TmdbAttribution } from "~/components/tmdb-attribution";
-import { useContentWidth } from "~/hooks/use-content-width";
+import { usePosterColumnCount } from "~/hooks/use-content-width";
 import {
 	DISCOVERY_LISTS,
 	type DiscoveryList,
@@ -25,7 +25,6 @@ import { TitleTile } from "../title-tile";
 import { Unavailable } from "../unavailable";
 import { useLibraryKeys } from "../use-library";
 
-const MIN_COLUMN_COUNT = 3;
 const MIN_COLUMN_WIDTH = 140;
 const SKELETON_ROWS = Array<null>(12).fill(null);
 
@@ -36,7 +35,7 @@ const LIST_GROUPS = {
 
 function ListScreen({ list }: { list: DiscoveryList }) {
 	const { t } = useTranslation();
-	const width = useContentWidth();
+	const columnCount = usePosterColumnCount(MIN_COLUMN_WIDTH);
 	const libraryKeys = useLibraryKeys();
 	const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
 		useDiscoveryList(list);
@@ -53,7 +52,7 @@ function ListScreen({ list }: { list: DiscoveryList }) {
 			<ScreenList<DiscoveryTitle | null>
 				key={list}
 				data={isPending ? SKELETON_ROWS : data}
-				numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_COLUMN_WIDTH))}
+				numColumns={columnCount}
 				horizontalPadding={CARD_LIST_PADDING}
 				keyExtractor={(title, index) => (title ? getTmdbKey(title) : `${index}`)}
 				renderItem={({ item }) => (

@@ -41,7 +41,7 @@ function listOtherCounts(figures: Figures) {
 	}
 }
 
-export function FigureTiles({
+export function FigureCard({
 	overview: { instance, figures, failure },
 }: {
 	overview: InstanceOverview;
