@@ -6,6 +6,7 @@ import type { AppRuntime } from "./runtime";
 import { type InstanceResults, useInstanceQueries } from "./use-instance-queries";
 
 const CALENDAR_STALE_TIME_MS = 5 * 60_000;
+const MAX_PERSISTED_MONTH_COUNT = 12;
 
 export function getCalendarQuery(
 	runtime: AppRuntime,
@@ -21,6 +22,7 @@ export function getCalendarQuery(
 				signal,
 			),
 		isPersisted: true,
+		maxPersistedCount: MAX_PERSISTED_MONTH_COUNT,
 		staleTime: CALENDAR_STALE_TIME_MS,
 	});
 }

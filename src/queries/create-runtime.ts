@@ -13,7 +13,7 @@ import type { AppRuntime } from "./runtime";
 
 declare module "@tanstack/react-query" {
 	interface Register {
-		queryMeta: { isPersisted?: boolean };
+		queryMeta: { isPersisted?: boolean; maxPersistedCount?: number };
 		/** A failed mutation shows a toast unless its screen shows the error itself. */
 		mutationMeta: { showsOwnError?: boolean };
 	}

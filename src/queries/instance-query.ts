@@ -37,6 +37,8 @@ type InstanceQueryDefinition<Data> = {
 	fetchData(signal: AbortSignal): Promise<Data>;
 	/** Keeps the data across launches. Only for mapped models, never for a raw response. */
 	isPersisted?: boolean;
+	/** How many queries of the resource an instance keeps, for one whose parameters have no bound. */
+	maxPersistedCount?: number;
 	staleTime?: number;
 	/** False lets the request complete after its screen has closed. */
 	isAbortable?: boolean;
@@ -50,6 +52,7 @@ export function createInstanceQuery<Data>(
 		key,
 		fetchData,
 		isPersisted = false,
+		maxPersistedCount,
 		staleTime = DEFAULT_STALE_TIME_MS,
 		isAbortable = true,
 	}: InstanceQueryDefinition<Data>,
@@ -71,6 +74,6 @@ export function createInstanceQuery<Data>(
 		},
 		staleTime,
 		gcTime: isPersisted ? Number.POSITIVE_INFINITY : UNUSED_DATA_LIFETIME_MS,
-		meta: { isPersisted },
+		meta: { isPersisted, maxPersistedCount },
 	});
 }

@@ -1,5 +1,8 @@
 import type { Query, QueryClient } from "@tanstack/react-query";
-import { experimental_createQueryPersister } from "@tanstack/react-query-persist-client";
+import {
+	experimental_createQueryPersister,
+	PERSISTER_KEY_PREFIX,
+} from "@tanstack/react-query-persist-client";
 import type { CacheStore } from "~/platform/cache-store/types";
 
 /** Increase it when a persisted model changes: entries of another version are discarded. */
@@ -7,6 +10,25 @@ const CACHE_FORMAT_VERSION = "1";
 
 /** A polled query is written at most this often. */
 const POLL_WRITE_INTERVAL_MS = 60_000;
+
+/** Removes the least recently updated queries of the instance and resource of `query`, unless in use. */
+function evictExcessQueries(queryClient: QueryClient, cacheStore: CacheStore, query: Query): void {
+	const maxCount = query.meta?.maxPersistedCount;
+	if (maxCount === undefined) return;
+	const queryCache = queryClient.getQueryCache();
+	const excessQueries = queryCache
+		.findAll({ queryKey: query.queryKey.slice(0, 2), fetchStatus: "idle" })
+		.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+		.slice(maxCount)
+		.filter((other) => other.getObserversCount() === 0);
+	for (const excessQuery of excessQueries) {
+		queryCache.remove(excessQuery);
+		// An entry that stays in the store is restored at the next launch and evicted again.
+		cacheStore
+			.removeItem(`${PERSISTER_KEY_PREFIX}-${excessQuery.queryHash}`)
+			.catch(() => undefined);
+	}
+}
 
 /** Restores the persisted queries, then writes each query with `meta.isPersisted` when its data changes. */
 export async function startPersistence(
@@ -36,6 +58,7 @@ export async function startPersistence(
 		if (!isNewData || !query.meta?.isPersisted || !isInCache || !isWriteDue(query)) return;
 		writeTimes.set(query, Date.now());
 		persister.persistQuery(query);
+		evictExcessQueries(queryClient, cacheStore, query);
 	});
 	await persister.restoreQueries(queryClient);
 }

@@ -16,6 +16,7 @@ import type { AppRuntime } from "./runtime";
 const LIST_RESOURCE = "requests";
 const TITLE_RESOURCE = "requestedTitle";
 const TITLE_STALE_TIME_MS = 7 * 24 * 60 * 60_000;
+const MAX_PERSISTED_TITLE_COUNT = 200;
 
 const EXPECTED_STATUSES = { approve: "approved", decline: "declined", retry: "approved" } as const;
 
@@ -46,6 +47,7 @@ export function getRequestedTitleQuery(
 				signal,
 			),
 		isPersisted: true,
+		maxPersistedCount: MAX_PERSISTED_TITLE_COUNT,
 		staleTime: TITLE_STALE_TIME_MS,
 	});
 }

@@ -12,6 +12,9 @@ import { updateCachedTitles } from "./titles";
 export const TITLE_RESOURCE = "title";
 export const TITLE_HISTORY_RESOURCE = "titleHistory";
 
+/** Per instance. A title's detail and each of its opened seasons or albums count as one. */
+export const MAX_PERSISTED_TITLE_QUERY_COUNT = 40;
+
 const OPTIONS_STALE_TIME_MS = 5 * 60_000;
 
 export type TitleId = Pick<Title, "instanceId" | "remoteId">;
@@ -54,6 +57,8 @@ export function getTitleDetailQuery(runtime: AppRuntime, id: TitleId): InstanceQ
 		instanceId: id.instanceId,
 		key: [TITLE_RESOURCE, id.remoteId, "detail"],
 		fetchData: (signal) => loadTitleDetail(runtime, id, signal),
+		isPersisted: true,
+		maxPersistedCount: MAX_PERSISTED_TITLE_QUERY_COUNT,
 	});
 }
 
@@ -68,6 +73,8 @@ export function getTitlePartsQuery(
 		fetchData: async (signal) =>
 			(await getClient(runtime, instanceId, "library")).listParts?.(remoteId, groupId, signal) ??
 			[],
+		isPersisted: true,
+		maxPersistedCount: MAX_PERSISTED_TITLE_QUERY_COUNT,
 	});
 }
 
@@ -101,6 +108,7 @@ export function getEditOptionsQuery(
 			]);
 			return { qualityProfiles, tags };
 		},
+		isPersisted: true,
 		staleTime: OPTIONS_STALE_TIME_MS,
 	});
 }

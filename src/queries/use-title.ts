@@ -12,7 +12,7 @@ import { getTitlesQuery } from "./titles";
 import type { InstanceLoadState } from "./use-instance-queries";
 
 export type TitleResult = {
-	/** The detail, or until it arrives the entry of the cached library. */
+	/** The entry of the cached library, which is never older than the detail, or else the detail. */
 	title: Title | undefined;
 	detail: TitleDetail | undefined;
 	state: InstanceLoadState;
@@ -36,7 +36,7 @@ export function useTitle(instance: Instance, remoteId: number): TitleResult {
 	const failure = detail.error ? toFailure(detail.error) : check.failure;
 	const updatedAt = detail.dataUpdatedAt || (entry.data ? entry.dataUpdatedAt : null);
 	return {
-		title: detail.data ?? entry.data,
+		title: entry.data ?? detail.data,
 		detail: detail.data,
 		state: { instance, failure, updatedAt },
 		isDeleted: failure?.kind === "not_found" && check.status === "online",
