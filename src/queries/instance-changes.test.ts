@@ -1,3 +1,4 @@
+import { lastAddChoicesAtom } from "~/state/add-choices";
 import { instancesAtom } from "~/state/instances";
 import { setUpInstance } from "../../dev/testing/instance-setup";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
@@ -125,4 +126,26 @@ test("deletes the instance with its secret and its cache", async () => {
 	expect(runtime.store.get(instancesAtom)).toEqual([]);
 	expect(await runtime.dependencies.secretStore.getSecret(`instance.${instance.id}`)).toBeNull();
 	expect(await getCacheState()).toMatchObject({ isInMemory: false, isPersisted: false });
+});
+
+describe("the remembered Add choices", () => {
+	const choices = { qualityProfileId: 4, rootFolderPath: "/films", fields: {}, searchNow: true };
+
+	async function setUpChoices() {
+		const setup = await setUpInstance(fakes.stack, "radarr");
+		setup.runtime.store.set(lastAddChoicesAtom, { [setup.instance.id]: choices, other: choices });
+		return setup;
+	}
+
+	test("are deleted with their instance", async () => {
+		const { runtime, instance } = await setUpChoices();
+		await deleteInstance(runtime, instance.id);
+		expect(runtime.store.get(lastAddChoicesAtom)).toEqual({ other: choices });
+	});
+
+	test("do not carry over to another server", async () => {
+		const { runtime, instance, settings, secrets } = await setUpChoices();
+		await updateInstance(runtime, instance.id, { ...settings, baseUrl: "http://other" }, secrets);
+		expect(runtime.store.get(lastAddChoicesAtom)).toEqual({ other: choices });
+	});
 });

@@ -1,6 +1,7 @@
 import uuid from "react-native-uuid";
 import { ServiceError } from "~/api/http/service-error";
 import type { Instance, InstanceSecrets } from "~/models/instance";
+import { removeAddChoices } from "~/state/add-choices";
 import { getInstanceCheck, removeInstanceCheck } from "~/state/instance-checks";
 import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-secrets";
 import { findInstance, instancesAtom } from "~/state/instances";
@@ -17,10 +18,13 @@ export type InstanceSettings = Pick<
 
 export const MAX_INSTANCE_COUNT = 100;
 
-async function removeCachedData(
-	{ queryClient, dependencies }: AppRuntime,
+/** Removes everything that refers to the ids or paths of the instance's server. */
+async function removeServerData(
+	{ store, queryClient, dependencies }: AppRuntime,
 	instanceId: string,
 ): Promise<void> {
+	removeSeenEvents(store, instanceId);
+	removeAddChoices(store, instanceId);
 	await removeInstanceQueries(queryClient, dependencies.cacheStore, instanceId);
 	await dependencies.imageStore.removeImages(instanceId);
 }
@@ -93,8 +97,7 @@ export async function updateInstance(
 	if (isSameServer(previous, settings)) {
 		resetImageSources(queryClient, instanceId);
 	} else {
-		removeSeenEvents(store, instanceId);
-		await removeCachedData(runtime, instanceId);
+		await removeServerData(runtime, instanceId);
 	}
 	checkInstance(runtime, instanceId);
 }
@@ -123,6 +126,5 @@ export async function deleteInstance(runtime: AppRuntime, instanceId: string): P
 	runtime.store.set(instancesAtom, (instances) => instances.filter(({ id }) => id !== instanceId));
 	resetConnection(runtime, instanceId);
 	removeInstanceCheck(runtime.store, instanceId);
-	removeSeenEvents(runtime.store, instanceId);
-	await removeCachedData(runtime, instanceId);
+	await removeServerData(runtime, instanceId);
 }

@@ -1,4 +1,5 @@
 import type { AddChoices } from "~/models/lookup";
+import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 
 /** The choices of the last title added to each instance. */
@@ -7,3 +8,8 @@ export const lastAddChoicesAtom = createStoredAtom<Record<string, AddChoices>>(
 	{},
 	{ isRecoverable: true },
 );
+
+export function removeAddChoices(store: Store, instanceId: string): void {
+	const { [instanceId]: removed, ...remaining } = store.get(lastAddChoicesAtom);
+	if (removed) store.set(lastAddChoicesAtom, remaining);
+}
