@@ -95,13 +95,13 @@ const NAME_MARKER = "PrivateName";
 
 function createMarkerSecrets(type: ServiceType): InstanceSecrets {
 	const { secrets } = TEST_LOGINS[type];
-	const mark = (field: "apiKey" | "username" | "password") =>
+	const createMarker = (field: "apiKey" | "username" | "password") =>
 		secrets[field] && `secret0${type}0${field}`;
 	return {
 		...secrets,
-		apiKey: mark("apiKey"),
-		username: mark("username"),
-		password: mark("password"),
+		apiKey: createMarker("apiKey"),
+		username: createMarker("username"),
+		password: createMarker("password"),
 	};
 }
 

@@ -50,7 +50,9 @@ export type Backend = {
 /** Starts the real server against PostgreSQL and fakes of SMTP, APNs, FCM and both stores. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
 	const cleanups: (() => Promise<void>)[] = [];
-	async function start<Service extends { stop(): Promise<void> }>(starting: Promise<Service>) {
+	async function trackService<Service extends { stop(): Promise<void> }>(
+		starting: Promise<Service>,
+	) {
 		const service = await starting;
 		cleanups.push(() => service.stop());
 		return service;
@@ -65,9 +67,9 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 		await prepareDatabase(python, databaseUrl);
 		if (!options.databaseUrl) cleanups.push(() => dropDatabase(python, databaseUrl));
 
-		const mail = await start(FakeMail.start());
-		const push = await start(FakePush.start());
-		const store = await start(FakeStore.start());
+		const mail = await trackService(FakeMail.start());
+		const push = await trackService(FakePush.start());
+		const store = await trackService(FakeStore.start());
 		const environment = {
 			...DEVELOPMENT_SETTINGS,
 			DATABASE_URL: databaseUrl,
@@ -77,7 +79,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 			...store.serverSettings,
 			...options.settings,
 		};
-		const { url, logs } = await start(
+		const { url, logs } = await trackService(
 			startServerProcess({ python, environment, onLog: options.onLog }),
 		);
 

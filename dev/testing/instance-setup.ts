@@ -1,9 +1,9 @@
 import type { InstanceSecrets, ServiceType } from "~/models/instance";
-import { createRuntime } from "~/queries/create-runtime";
 import { addInstance, type InstanceSettings } from "~/queries/instance-changes";
 import { checkInstance } from "~/queries/status-check";
 import { getInstanceCheck } from "~/state/instance-checks";
 import type { FakeStack } from "../fake-servers/stack";
+import { launchRuntime } from "./launch-runtime";
 import { createMemoryDependencies } from "./memory-dependencies";
 import { type Route, VirtualNetwork } from "./virtual-network";
 
@@ -33,8 +33,7 @@ export async function setUpInstance(
 		options.routes ?? { [settings.baseUrl]: stack.getDirectUrl(type) },
 	);
 	const { transport } = virtualNetwork;
-	const runtime = createRuntime({ ...createMemoryDependencies(stack.url, fetch), transport });
-	await runtime.ready;
+	const runtime = await launchRuntime({ ...createMemoryDependencies(stack.url, fetch), transport });
 	const instance = await addInstance(runtime, settings, secrets);
 
 	const getCheck = () => getInstanceCheck(runtime.store, instance.id);

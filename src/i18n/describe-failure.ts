@@ -13,7 +13,7 @@ const SERVER_EXPLAINED_KINDS: ReadonlySet<FailureKind> = new Set([
 
 const MAX_SERVER_MESSAGE_LENGTH = 300;
 
-function capitalize(text: string): string {
+function capitalizeSentence(text: string): string {
 	return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -30,7 +30,7 @@ export function describeFailure(
 	const message = t(`failure.kind.${kind}.message`, {
 		name: instanceName ?? t("failure.unnamedService"),
 	});
-	return { title, message: instanceName ? message : capitalize(message) };
+	return { title, message: instanceName ? message : capitalizeSentence(message) };
 }
 
 export function describeWriteFailure(failure: Failure, instanceName?: string): FailureText {

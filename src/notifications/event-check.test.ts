@@ -7,6 +7,7 @@ import { seenEventsAtom } from "~/state/seen-events";
 import { connectFakes } from "../../dev/entry/connect-fakes";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import type { FakeInstanceName } from "../../dev/test-logins";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import {
 	createMemoryDependencies,
 	type MemoryDependencies,
@@ -24,8 +25,7 @@ let runtime: AppRuntime;
 
 beforeEach(async () => {
 	dependencies = createMemoryDependencies(fakes.stack.url, fetch);
-	runtime = createRuntime(dependencies);
-	await runtime.ready;
+	runtime = await launchRuntime(dependencies);
 });
 afterEach(() => {
 	jest.restoreAllMocks();
@@ -37,7 +37,7 @@ const grabFilm = (title = "Low Tide") =>
 	getManager("radarr").addHistoryEvent({ event: "grabbed", title });
 const listTitles = () => dependencies.notifier.notifications.map(({ title }) => title);
 
-async function connect(...names: FakeInstanceName[]) {
+async function connectInstances(...names: FakeInstanceName[]) {
 	const instanceIds = await connectFakes(runtime, fakes.stack.url, names);
 	await Promise.all(runtime.pendingChecks.values());
 	return instanceIds;
@@ -45,7 +45,7 @@ async function connect(...names: FakeInstanceName[]) {
 
 /** Connects the fakes, switches every event on and runs the first check. */
 async function startChecking(...names: FakeInstanceName[]) {
-	const instanceIds = await connect(...names);
+	const instanceIds = await connectInstances(...names);
 	for (const event of ["grab", "download", "health"] as const)
 		await setEventEnabled(runtime, event, true);
 	await checkEvents(runtime);
@@ -58,7 +58,7 @@ function completeDownload(download: { state: string; completedAt: number | null 
 
 describe("before the user turns notifications on", () => {
 	test("a check sends no request", async () => {
-		await connect("radarr");
+		await connectInstances("radarr");
 		dependencies.notifier.permission = "granted";
 		const requestCount = fakes.stack.listRequests("radarr").length;
 		await checkEvents(runtime);
@@ -66,7 +66,7 @@ describe("before the user turns notifications on", () => {
 	});
 
 	test("a check does not prompt", async () => {
-		await connect("radarr");
+		await connectInstances("radarr");
 		await checkEvents(runtime);
 		expect(dependencies.notifier.promptCount).toBe(0);
 	});
@@ -89,7 +89,7 @@ describe("existing events are recorded without a notification", () => {
 	test("when an instance is added", async () => {
 		await startChecking("sonarr");
 		await grabFilm();
-		await connect("radarr");
+		await connectInstances("radarr");
 		await checkEvents(runtime);
 		expect(listTitles()).toEqual([]);
 	});
@@ -301,7 +301,7 @@ describe("a tap", () => {
 	});
 
 	test("on a health alert opens its instance", async () => {
-		const { radarr } = await connect("radarr");
+		const { radarr } = await connectInstances("radarr");
 		const path = getNotificationPath(runtime.store, { event: "health", instanceId: radarr });
 		expect(path).toBe(`/instance/${radarr}`);
 	});

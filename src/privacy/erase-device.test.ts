@@ -1,5 +1,4 @@
 import { MutationObserver } from "@tanstack/react-query";
-import { createRuntime } from "~/queries/create-runtime";
 import { getClient } from "~/queries/instance-query";
 import type { AppRuntime } from "~/queries/runtime";
 import { checkAllInstances, checkInstance } from "~/queries/status-check";
@@ -8,8 +7,10 @@ import { type Account, accountAtom, readSessionToken, saveSession } from "~/stat
 import { themePreferenceAtom } from "~/state/appearance";
 import { instancesAtom } from "~/state/instances";
 import { connectFakes } from "../../dev/entry/connect-fakes";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
+import { waitUntil } from "../../dev/testing/wait-until";
 import { areDiagnosticsEnabledAtom } from "./diagnostics/log";
 import { eraseDevice } from "./erase-device";
 
@@ -26,8 +27,7 @@ beforeEach(async () => {
 		backend: { url: fakes.stack.getDirectUrl("tmdb") },
 	};
 	fakes.stack.setFault("tmdb", { type: "status", status: 204 });
-	runtime = createRuntime(dependencies);
-	await runtime.ready;
+	runtime = await launchRuntime(dependencies);
 	instanceId = (await connectFakes(runtime, fakes.stack.url, ["radarr"])).radarr;
 	await checkAllInstances(runtime);
 	await runtime.queryClient.fetchQuery(getTitlesQuery(runtime, instanceId));
@@ -36,10 +36,6 @@ beforeEach(async () => {
 	runtime.store.set(areDiagnosticsEnabledAtom, true);
 	await dependencies.exportFiles.shareJson("export.json", "{}");
 });
-
-async function waitUntil(isDone: () => boolean | Promise<boolean>) {
-	while (!(await isDone())) await new Promise(setImmediate);
-}
 
 async function describeDevice() {
 	const { settingsStore, cacheStore, secretStore, exportFiles } = dependencies;
@@ -73,7 +69,7 @@ function countRadarrRequests() {
 }
 
 test("leaves nothing in any store or in memory", async () => {
-	await waitUntil(async () => (await dependencies.cacheStore.listKeys()).length > 0);
+	await waitUntil(async () => expect(await dependencies.cacheStore.listKeys()).not.toHaveLength(0));
 	const clearImages = jest.spyOn(dependencies.imageStore, "clear");
 
 	await eraseDevice(runtime);
@@ -87,7 +83,7 @@ test("aborts a request that has no abort signal of its own", async () => {
 	const previousCount = countRadarrRequests();
 	fakes.stack.setFault("radarr", { type: "hang" });
 	const outcome = client.getStatus().catch((error) => error);
-	await waitUntil(() => countRadarrRequests() > previousCount);
+	await waitUntil(() => expect(countRadarrRequests()).toBeGreaterThan(previousCount));
 
 	await eraseDevice(runtime);
 
@@ -99,7 +95,7 @@ test("a status check and a read in flight leave nothing behind", async () => {
 	fakes.stack.setFault("radarr", { type: "hang" });
 	const check = checkInstance(runtime, instanceId);
 	const read = runtime.queryClient.refetchQueries({ queryKey: [instanceId] });
-	await waitUntil(() => countRadarrRequests() >= previousCount + 2);
+	await waitUntil(() => expect(countRadarrRequests()).toBeGreaterThanOrEqual(previousCount + 2));
 
 	await Promise.all([eraseDevice(runtime), check, read]);
 
@@ -117,7 +113,7 @@ test("a write in flight does not restore the data that it replaced", async () =>
 		mutationFn: () => client.getStatus(),
 		onError: () => void queryClient.setQueryData(queryKey, previousTitles),
 	}).mutate();
-	await waitUntil(() => countRadarrRequests() > previousCount);
+	await waitUntil(() => expect(countRadarrRequests()).toBeGreaterThan(previousCount));
 
 	await Promise.allSettled([eraseDevice(runtime), write]);
 

@@ -1,7 +1,7 @@
-import { createRuntime } from "~/queries/create-runtime";
 import { checkInstance } from "~/queries/status-check";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { connectFakes } from "../../dev/entry/connect-fakes";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
 
@@ -13,26 +13,20 @@ beforeEach(() => {
 	dependencies = createMemoryDependencies(fakes.stack.url, fetch);
 });
 
-async function launchApp() {
-	const runtime = createRuntime(dependencies);
-	await runtime.ready;
-	return runtime;
-}
-
 describe("launch", () => {
 	test("the first one removes the secrets that an earlier install left", async () => {
 		await dependencies.secretStore.setSecret("instance.old", "old-key");
 
-		await launchApp();
+		await launchRuntime(dependencies);
 
 		expect(await dependencies.secretStore.getSecret("instance.old")).toBeNull();
 	});
 
 	test("a later one keeps the secrets, also without an instance", async () => {
-		await launchApp();
+		await launchRuntime(dependencies);
 		await dependencies.secretStore.setSecret("session-token", "token");
 
-		await launchApp();
+		await launchRuntime(dependencies);
 
 		expect(await dependencies.secretStore.getSecret("session-token")).toBe("token");
 	});
@@ -40,18 +34,18 @@ describe("launch", () => {
 	test("a removal that failed is repeated by the next one", async () => {
 		await dependencies.secretStore.setSecret("instance.old", "old-key");
 		jest.spyOn(dependencies.secretStore, "clear").mockRejectedValueOnce(new Error("Locked"));
-		await launchApp();
+		await launchRuntime(dependencies);
 
-		await launchApp();
+		await launchRuntime(dependencies);
 
 		expect(await dependencies.secretStore.getSecret("instance.old")).toBeNull();
 	});
 
 	test("each one deletes the copy of an exported file", async () => {
-		await launchApp();
+		await launchRuntime(dependencies);
 		await dependencies.exportFiles.shareJson("export.json", "{}");
 
-		await launchApp();
+		await launchRuntime(dependencies);
 
 		expect(dependencies.exportFiles.files.size).toBe(0);
 	});
@@ -69,7 +63,7 @@ test.each([
 ])("a key that %s repeats stays out of the settings store", async (_name, createResponse) => {
 	const { apiKey } = fakes.stack.getSecrets("sabnzbd");
 	fakes.stack.setFault("sabnzbd", { type: "status", ...createResponse(apiKey) });
-	const runtime = await launchApp();
+	const runtime = await launchRuntime(dependencies);
 
 	const { sabnzbd } = await connectFakes(runtime, fakes.stack.url, ["sabnzbd"]);
 	await checkInstance(runtime, sabnzbd);

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { accountAtom, readSessionToken, wasSessionRevokedAtom } from "~/state/account";
 import { type Backend, startBackend } from "../../dev/backend/backend";
 import { signInTestAccount } from "../../dev/backend/test-account";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import {
 	deleteAccount,
@@ -29,8 +30,7 @@ afterAll(() => backend.stop());
 
 beforeEach(async () => {
 	dependencies = { ...createMemoryDependencies("", fetch), backend: { url: backend.url } };
-	runtime = createRuntime(dependencies);
-	await runtime.ready;
+	runtime = await launchRuntime(dependencies);
 	email = `${randomUUID()}@example.com`;
 	await requestSignInCode(runtime, email);
 	await signIn(runtime, email, await backend.mail.waitForCode(email));

@@ -1,9 +1,9 @@
 import { connectFakes } from "../../dev/entry/connect-fakes";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
 import { waitUntil } from "../../dev/testing/wait-until";
 import { createClientCommands } from "./client-commands";
-import { createRuntime } from "./create-runtime";
 import { getDownloadsQuery } from "./queue";
 import type { AppRuntime } from "./runtime";
 
@@ -16,8 +16,7 @@ let runtime: AppRuntime;
 afterEach(() => runtime.queryClient.clear());
 
 async function setUpCommands() {
-	runtime = createRuntime(createMemoryDependencies(fakes.stack.url, fetch));
-	await runtime.ready;
+	runtime = await launchRuntime(createMemoryDependencies(fakes.stack.url, fetch));
 	const instanceId = (await connectFakes(runtime, fakes.stack.url, ["qbittorrent"]))
 		.qbittorrent as string;
 	const query = getDownloadsQuery(runtime, instanceId);

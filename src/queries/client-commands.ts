@@ -44,7 +44,7 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 	const getDownloadClient = () => getClient(runtime, instanceId, "downloads");
 	type Command = (client: DownloadClient) => Promise<unknown> | undefined;
 
-	function send<Data>(expected: CacheUpdate<Data>, command: Command): Promise<void> {
+	function sendCommand<Data>(expected: CacheUpdate<Data>, command: Command): Promise<void> {
 		return sendOptimistically(runtime, expected, async () => command(await getDownloadClient()));
 	}
 
@@ -53,7 +53,7 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 			...list,
 			transfer: { ...list.transfer, ...changes },
 		});
-		return send({ queryKey: listKey, update }, command);
+		return sendCommand({ queryKey: listKey, update }, command);
 	}
 
 	function changeDownload(id: string, changes: Partial<Download>, command: Command): Promise<void> {
@@ -63,7 +63,7 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 				download.id === id ? { ...download, ...changes } : download,
 			),
 		});
-		return send({ queryKey: listKey, update }, command);
+		return sendCommand({ queryKey: listKey, update }, command);
 	}
 
 	async function changeDetail(
@@ -73,7 +73,7 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 	): Promise<void> {
 		const { queryKey } = getDownloadDetailQuery(runtime, instanceId, id);
 		const update = (detail: LoadedDetail) => ({ ...detail, ...getChanges(detail) });
-		await send({ queryKey, update }, command);
+		await sendCommand({ queryKey, update }, command);
 		refreshQueues(runtime, [instanceId]);
 	}
 

@@ -1,9 +1,9 @@
 import { mergeHistory } from "~/models/history-merge";
 import { connectFakes } from "../../dev/entry/connect-fakes";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
-import { createRuntime } from "./create-runtime";
 import { getHistoryQuery, loadNextHistoryPage } from "./history";
 import type { AppRuntime } from "./runtime";
 
@@ -14,8 +14,7 @@ let runtime: AppRuntime;
 let selection: { instanceId: string; event: null };
 
 beforeEach(async () => {
-	runtime = createRuntime(createMemoryDependencies(fakes.stack.url, fetch));
-	await runtime.ready;
+	runtime = await launchRuntime(createMemoryDependencies(fakes.stack.url, fetch));
 	const { sonarr } = await connectFakes(runtime, fakes.stack.url, ["sonarr"]);
 	await Promise.all(runtime.pendingChecks.values());
 	selection = { instanceId: sonarr, event: null };

@@ -7,9 +7,9 @@ import { connectFakes } from "../../dev/entry/connect-fakes";
 import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
 import type { FakeInstanceName } from "../../dev/test-logins";
 import { advanceClock } from "../../dev/testing/fake-download-client";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
-import { createRuntime } from "./create-runtime";
 import type { InstanceQuery } from "./instance-query";
 import { getDownloadsQuery, getPauseAllIdsQuery, getQueueItemsQuery } from "./queue";
 import { removeRows, retryRow, setAllPaused, setRowsPaused } from "./queue-writes";
@@ -39,9 +39,8 @@ async function pollQueues() {
 	]);
 }
 
-async function connect(...names: FakeInstanceName[]) {
-	runtime = createRuntime(createMemoryDependencies(fakes.stack.url, fetch));
-	await runtime.ready;
+async function connectInstances(...names: FakeInstanceName[]) {
+	runtime = await launchRuntime(createMemoryDependencies(fakes.stack.url, fetch));
 	await connectFakes(runtime, fakes.stack.url, names);
 	await Promise.all(runtime.pendingChecks.values());
 	await pollQueues();
@@ -99,7 +98,7 @@ function ignoreWrite(name: FakeInstanceName, match: string) {
 
 describe("pause", () => {
 	test("pauses only the selected download", async () => {
-		await connect("sonarr", "qbittorrent");
+		await connectInstances("sonarr", "qbittorrent");
 		await setRowsPaused(runtime, [getRow("Night Signal")], "pause");
 		const paused = fakes.stack.downloads
 			.list("qbittorrent")
@@ -108,14 +107,14 @@ describe("pause", () => {
 	});
 
 	test("shows before the client answers", async () => {
-		await connect("qbittorrent");
+		await connectInstances("qbittorrent");
 		const write = setRowsPaused(runtime, [getRow("debian")], "pause");
 		expect(getRow("debian")).toMatchObject({ state: "paused", speedBps: 0 });
 		await write;
 	});
 
 	test("stays through a stale poll", async () => {
-		await connect("qbittorrent");
+		await connectInstances("qbittorrent");
 		ignoreWrite("qbittorrent", "torrents/stop");
 		await setRowsPaused(runtime, [getRow("debian")], "pause");
 		await pollQueues();
@@ -126,7 +125,7 @@ describe("pause", () => {
 	});
 
 	test("gives way to the client's state once the client has had time to apply it", async () => {
-		await connect("qbittorrent");
+		await connectInstances("qbittorrent");
 		ignoreWrite("qbittorrent", "torrents/stop");
 		await setRowsPaused(runtime, [getRow("debian")], "pause");
 		advanceClock(10_000);
@@ -135,7 +134,7 @@ describe("pause", () => {
 	});
 
 	test("is undone by a resume that follows before any poll", async () => {
-		await connect("qbittorrent");
+		await connectInstances("qbittorrent");
 		await setRowsPaused(runtime, [getRow("debian")], "pause");
 		await setRowsPaused(runtime, [getRow("debian")], "resume");
 		expect([getDownload("debian").state, getRow("debian").state]).toEqual([
@@ -145,7 +144,7 @@ describe("pause", () => {
 	});
 
 	test("reverts only the rows of the client that refused it", async () => {
-		await connect("qbittorrent", "transmission");
+		await connectInstances("qbittorrent", "transmission");
 		fakes.stack.setFault("qbittorrent", { type: "status", status: 500, match: "torrents/stop" });
 		const write = setRowsPaused(runtime, [getRow("debian"), getRow("Fedora")], "pause");
 		await expect(write).rejects.toMatchObject({ kind: "server_error" });
@@ -153,7 +152,7 @@ describe("pause", () => {
 	});
 
 	test("sends nothing for a row without a client", async () => {
-		await connect("sonarr", "transmission");
+		await connectInstances("sonarr", "transmission");
 		const requestCount = fakes.stack.listRequests("transmission").length;
 		await setRowsPaused(runtime, [getRow("Static City")], "pause");
 		expect(fakes.stack.listRequests("transmission")).toHaveLength(requestCount);
@@ -161,7 +160,7 @@ describe("pause", () => {
 
 	test("resuming a row ends its client's global pause", async () => {
 		fakes.stack.downloads.setClientPaused("sabnzbd", true);
-		await connect("sabnzbd");
+		await connectInstances("sabnzbd");
 		await setRowsPaused(runtime, [getRow("Ocean of Glass")], "resume");
 		expect(fakes.stack.downloads.pausedClients.size).toBe(0);
 	});
@@ -174,7 +173,7 @@ describe("pause all", () => {
 	test.each(["sabnzbd", "nzbget", "deluge"] as const)(
 		"uses the global pause of %s",
 		async (name) => {
-			await connect(name);
+			await connectInstances(name);
 			await setAllPaused(runtime, listClients(), "pause");
 			expect([...fakes.stack.downloads.pausedClients]).toEqual([name]);
 			await setAllPaused(runtime, listClients(), "resume");
@@ -183,7 +182,7 @@ describe("pause all", () => {
 	);
 
 	test("pauses the running downloads by id and leaves seeding alone", async () => {
-		await connect("transmission");
+		await connectInstances("transmission");
 		await setAllPaused(runtime, listClients(), "pause");
 		expect(listStates()).toEqual([
 			["paused", true],
@@ -193,7 +192,7 @@ describe("pause all", () => {
 	});
 
 	test("resumes only the downloads that it paused", async () => {
-		await connect("transmission");
+		await connectInstances("transmission");
 		const initialStates = listStates();
 		await setAllPaused(runtime, listClients(), "pause");
 		await pollQueues();
@@ -202,7 +201,7 @@ describe("pause all", () => {
 	});
 
 	test("resumes no download when it paused none", async () => {
-		await connect("transmission");
+		await connectInstances("transmission");
 		await setAllPaused(runtime, listClients(), "resume");
 		expect(getDownload("FreeBSD").state).toBe("paused");
 	});
@@ -220,13 +219,13 @@ describe("removal", () => {
 		["debian", false],
 		["debian", true],
 	] as const)("removes %s once, with deleteData=%s", async (name, deleteData) => {
-		await connect("sonarr", "radarr", "listenarr", "qbittorrent", "sabnzbd");
+		await connectInstances("sonarr", "radarr", "listenarr", "qbittorrent", "sabnzbd");
 		await removeRows(runtime, [getRow(name)], { ...KEEP, deleteData });
 		expect(listRemovals()).toEqual([deleteData]);
 	});
 
 	test("leaves an unjoined download in its client", async () => {
-		await connect("sonarr");
+		await connectInstances("sonarr");
 		await removeRows(runtime, [getRow("Night Signal")], KEEP);
 		expect([findRow("Night Signal"), listRemovals()]).toEqual([undefined, []]);
 	});
@@ -235,7 +234,7 @@ describe("removal", () => {
 		["blocklist", false],
 		["blocklist_and_search", true],
 	] as const)("%s blocklists the release", async (blocklist, hasReplacement) => {
-		await connect("radarr", "qbittorrent");
+		await connectInstances("radarr", "qbittorrent");
 		const row = getRow("Whiteout");
 		await removeRows(runtime, [row], { ...KEEP, blocklist });
 		await pollQueues();
@@ -246,7 +245,7 @@ describe("removal", () => {
 	});
 
 	test("the row stays away while the manager's snapshot still lists it", async () => {
-		await connect("sonarr");
+		await connectInstances("sonarr");
 		ignoreWrite("sonarr", "DELETE");
 		await removeRows(runtime, [getRow("Northbound")], KEEP);
 		advanceClock(60_000);
@@ -255,7 +254,7 @@ describe("removal", () => {
 	});
 
 	test("a refusal by the manager restores the joined row and sends nothing to the client", async () => {
-		await connect("sonarr", "qbittorrent");
+		await connectInstances("sonarr", "qbittorrent");
 		const row = getRow("Night Signal");
 		fakes.stack.setFault("sonarr", { type: "status", status: 500, match: "DELETE" });
 		await expect(removeRows(runtime, [row], KEEP)).rejects.toMatchObject({ kind: "server_error" });
@@ -263,14 +262,14 @@ describe("removal", () => {
 	});
 
 	test("a refusal by the client leaves the download as a row without a manager", async () => {
-		await connect("sonarr", "qbittorrent");
+		await connectInstances("sonarr", "qbittorrent");
 		fakes.stack.setFault("qbittorrent", { type: "status", status: 500, match: "torrents/delete" });
 		await expect(removeRows(runtime, [getRow("Night Signal")], KEEP)).rejects.toThrow();
 		expect(getRow("Night Signal")).toMatchObject({ item: null, state: "downloading" });
 	});
 
 	test("removes a selection of one client with one request", async () => {
-		await connect("qbittorrent");
+		await connectInstances("qbittorrent");
 		await removeRows(runtime, [getRow("debian"), getRow("ubuntu")], KEEP);
 		const requests = fakes.stack
 			.listRequests("qbittorrent")
@@ -280,13 +279,13 @@ describe("removal", () => {
 });
 
 test("retrying a stalled torrent restarts it", async () => {
-	await connect("radarr", "qbittorrent");
+	await connectInstances("radarr", "qbittorrent");
 	await retryRow(runtime, getRow("Whiteout"), "retry_download");
 	expect(getDownload("Whiteout").state).toBe("downloading");
 });
 
 test("a poll keeps the identity of an unchanged row when an earlier row disappears", async () => {
-	await connect("radarr", "qbittorrent");
+	await connectInstances("radarr", "qbittorrent");
 	const row = getRow("Whiteout");
 	fakes.stack.downloads.remove(getDownload("Salt"), false);
 	fakes.stack.downloads.remove(getDownload("debian"), false);

@@ -1,9 +1,9 @@
 import type { MediaRequest } from "~/models/media-request";
 import { connectFakes } from "../../dev/entry/connect-fakes";
 import type { FakeSeerr } from "../../dev/fake-servers/seerr/server";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
-import { createRuntime } from "./create-runtime";
 import { getPagedQuery, loadNextPage } from "./paged-query";
 import { getRequestList, updateRequest } from "./requests";
 
@@ -12,8 +12,7 @@ const fakes = setUpFakeStack();
 /** Connects a Seerr with 45 requests and loads the first page. */
 async function loadRequests() {
 	fakes.stack.reset({ itemCounts: { seerr: 45 } });
-	const runtime = createRuntime(createMemoryDependencies(fakes.stack.url, fetch));
-	await runtime.ready;
+	const runtime = await launchRuntime(createMemoryDependencies(fakes.stack.url, fetch));
 	const { seerr } = await connectFakes(runtime, fakes.stack.url, ["seerr"]);
 	await Promise.all(runtime.pendingChecks.values());
 	const list = getRequestList(runtime, seerr, "all");

@@ -2,9 +2,9 @@ import { QueryObserver } from "@tanstack/react-query";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { instancesAtom } from "~/state/instances";
 import { setUpInstance } from "../../dev/testing/instance-setup";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
 import { waitUntil } from "../../dev/testing/wait-until";
-import { createRuntime } from "./create-runtime";
 import { getHealthIssuesQuery } from "./health";
 import { deleteInstance, setInstanceEnabled, updateInstance } from "./instance-changes";
 import type { AppRuntime } from "./runtime";
@@ -15,12 +15,6 @@ const fakes = setUpFakeStack();
 
 function throwStorageError(): never {
 	throw new Error("The store is unavailable");
-}
-
-async function relaunch({ dependencies }: AppRuntime): Promise<AppRuntime> {
-	const runtime = createRuntime(dependencies);
-	await runtime.ready;
-	return runtime;
 }
 
 function fetchTitles(runtime: AppRuntime, instanceId: string) {
@@ -41,7 +35,7 @@ describe("a full store", () => {
 		jest
 			.spyOn(runtime.dependencies.cacheStore, "setItem")
 			.mockImplementation(async () => throwStorageError());
-		const relaunched = await relaunch(runtime);
+		const relaunched = await launchRuntime(runtime.dependencies);
 		expect(await fetchTitles(relaunched, instance.id)).toHaveLength(24);
 	});
 
@@ -70,7 +64,7 @@ describe("a full store", () => {
 		);
 		await expect(edit).rejects.toThrow("unavailable");
 
-		const relaunched = await relaunch(runtime);
+		const relaunched = await launchRuntime(runtime.dependencies);
 		await checkInstance(relaunched, instance.id);
 		expect(getInstanceCheck(relaunched.store, instance.id).status).toBe("online");
 	});
@@ -80,14 +74,16 @@ describe("the cache", () => {
 	test("is restored at launch without a request", async () => {
 		const { runtime, instance } = await setUpPersistedLibrary();
 		fakes.stack.setFault("radarr", { type: "reset" });
-		expect(await fetchTitles(await relaunch(runtime), instance.id)).toHaveLength(24);
+		expect(await fetchTitles(await launchRuntime(runtime.dependencies), instance.id)).toHaveLength(
+			24,
+		);
 	});
 
 	test("is discarded when it is corrupt, and the instance stays", async () => {
 		const { runtime, instance, cacheStore } = await setUpPersistedLibrary();
 		for (const [key, value] of await cacheStore.entries())
 			await cacheStore.setItem(key, value.slice(0, 500));
-		const relaunched = await relaunch(runtime);
+		const relaunched = await launchRuntime(runtime.dependencies);
 		expect(await cacheStore.listKeys()).toEqual([]);
 		expect(relaunched.store.get(instancesAtom)).toEqual([instance]);
 	});
@@ -95,13 +91,15 @@ describe("the cache", () => {
 	test("does not stop the launch when it cannot be read", async () => {
 		const { runtime, instance, cacheStore } = await setUpPersistedLibrary();
 		jest.spyOn(cacheStore, "entries").mockImplementation(async () => throwStorageError());
-		expect(await fetchTitles(await relaunch(runtime), instance.id)).toHaveLength(24);
+		expect(await fetchTitles(await launchRuntime(runtime.dependencies), instance.id)).toHaveLength(
+			24,
+		);
 	});
 
 	test("is written once by repeated polls, and never for the library", async () => {
 		const { runtime, instance, cacheStore } = await setUpPersistedLibrary();
 		const setItem = jest.spyOn(cacheStore, "setItem");
-		const relaunched = await relaunch(runtime);
+		const relaunched = await launchRuntime(runtime.dependencies);
 		const poll = new QueryObserver(relaunched.queryClient, {
 			...getHealthIssuesQuery(relaunched, instance.id),
 			refetchInterval: 5000,
@@ -121,7 +119,7 @@ describe("the secure store", () => {
 		const getSecret = jest
 			.spyOn(runtime.dependencies.secretStore, "getSecret")
 			.mockImplementation(async () => throwStorageError());
-		const relaunched = await relaunch(runtime);
+		const relaunched = await launchRuntime(runtime.dependencies);
 		await checkInstance(relaunched, instance.id);
 		expect(getInstanceCheck(relaunched.store, instance.id).failure?.kind).toBe(
 			"secrets_unavailable",
@@ -138,7 +136,7 @@ describe("the secure store", () => {
 			"qbittorrent",
 		);
 		await runtime.dependencies.secretStore.clear();
-		const restored = await relaunch(runtime);
+		const restored = await launchRuntime(runtime.dependencies);
 		await checkInstance(restored, instance.id);
 		await updateInstance(restored, instance.id, settings, secrets);
 		await checkInstance(restored, instance.id);

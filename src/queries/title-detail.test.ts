@@ -1,7 +1,7 @@
 import { setUpInstance } from "../../dev/testing/instance-setup";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
 import { waitUntil } from "../../dev/testing/wait-until";
-import { createRuntime } from "./create-runtime";
 import { getClient } from "./instance-query";
 import type { AppRuntime } from "./runtime";
 import {
@@ -30,8 +30,7 @@ function waitForStoredCount({ dependencies }: AppRuntime, count: number) {
 }
 
 async function relaunchApp({ dependencies }: AppRuntime) {
-	const runtime = createRuntime(dependencies);
-	await runtime.ready;
+	const runtime = await launchRuntime(dependencies);
 	return runtime;
 }
 

@@ -2,9 +2,9 @@ import { QueryObserver } from "@tanstack/react-query";
 import { ServiceError } from "~/api/http/service-error";
 import { connectFakes, type InstanceIds } from "../../dev/entry/connect-fakes";
 import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
+import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
-import { createRuntime } from "./create-runtime";
 import { getClient } from "./instance-query";
 import type { AppRuntime } from "./runtime";
 import { getTitleDetailQuery, getTitlePartsQuery } from "./title-detail";
@@ -35,8 +35,7 @@ const interceptingFetch: typeof fetch = async (url, init) => {
 
 beforeEach(async () => {
 	interceptResponse = async () => undefined;
-	runtime = createRuntime(createMemoryDependencies(fakes.stack.url, interceptingFetch));
-	await runtime.ready;
+	runtime = await launchRuntime(createMemoryDependencies(fakes.stack.url, interceptingFetch));
 	ids = await connectFakes(runtime, fakes.stack.url, MANAGERS);
 	await Promise.all([...runtime.pendingChecks.values(), ...MANAGERS.map(refreshLibrary)]);
 });
@@ -142,11 +141,9 @@ describe("monitoring a title", () => {
 	});
 
 	test("survives a relaunch, also when no screen had opened the library", async () => {
-		runtime = createRuntime(runtime.dependencies);
-		await runtime.ready;
+		runtime = await launchRuntime(runtime.dependencies);
 		await setTitlesMonitored(runtime, [getCached("radarr", "Low Tide")], false);
-		runtime = createRuntime(runtime.dependencies);
-		await runtime.ready;
+		runtime = await launchRuntime(runtime.dependencies);
 		expect(getCached("radarr", "Low Tide").monitored).toBe(false);
 	});
 });

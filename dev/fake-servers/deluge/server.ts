@@ -47,28 +47,30 @@ export function createFakeDeluge(fake: FakeContext): FakeDeluge {
 	app.get("/json", (context) => context.body(null, 405));
 	app.post("/json", async (context) => {
 		const { method, params, id } = await context.req.json();
-		const succeed = (result: unknown) => context.json({ result: result ?? null, error: null, id });
-		const fail = (code: number, message: string) =>
+		const sendResult = (result: unknown) =>
+			context.json({ result: result ?? null, error: null, id });
+		const sendError = (code: number, message: string) =>
 			context.json({ result: null, error: { message, code }, id });
 
 		if (version.startsWith("2.0") && context.req.header("content-type") !== "application/json") {
-			return fail(5, "JSONException: Invalid JSON request content-type");
+			return sendError(5, "JSONException: Invalid JSON request content-type");
 		}
 		if (method === "auth.login") {
-			if (params[0] !== secrets.password) return succeed(false);
+			if (params[0] !== secrets.password) return sendResult(false);
 			const sessionId = randomUUID();
 			sessionIds.add(sessionId);
 			const expires = new Date(Date.now() + 3_600_000).toUTCString();
 			context.header("Set-Cookie", `_session_id=${sessionId}; Expires=${expires}; Path=/json`);
-			return succeed(true);
+			return sendResult(true);
 		}
 		const execute = webMethods[method] ?? (isConnected ? daemon.methods[method] : undefined);
-		if (!execute) return fail(2, "Unknown method");
-		if (!sessionIds.has(getCookie(context, "_session_id"))) return fail(1, "Not authenticated");
+		if (!execute) return sendError(2, "Unknown method");
+		if (!sessionIds.has(getCookie(context, "_session_id")))
+			return sendError(1, "Not authenticated");
 		try {
-			return succeed(execute(...(params as never[])));
+			return sendResult(execute(...(params as never[])));
 		} catch (error) {
-			return fail(4, formatTraceback(error as Error));
+			return sendError(4, formatTraceback(error as Error));
 		}
 	});
 

@@ -111,12 +111,12 @@ export function createFakeNzbget(fake: FakeContext): FakeDownloadClient {
 	);
 	app.post("/jsonrpc", async (context) => {
 		const { id, method, params } = await context.req.json();
-		const fail = (code: number, message: string) =>
+		const sendError = (code: number, message: string) =>
 			context.json({ version: "1.1", id, error: { name: "JSONRPCError", code, message } });
 		const execute = methods[method];
-		if (!execute) return fail(1, "Invalid procedure");
+		if (!execute) return sendError(1, "Invalid procedure");
 		const isDenied = context.get("isAddOnly") && method !== "version" && method !== "append";
-		if (isDenied) return fail(401, "Access denied");
+		if (isDenied) return sendError(401, "Access denied");
 		return context.json({ version: "1.1", id, result: execute(...(params as never[])) ?? true });
 	});
 

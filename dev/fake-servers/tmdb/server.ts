@@ -9,7 +9,7 @@ import {
 	generatePersonName,
 	getImagePath,
 	getMediaType,
-	interleave,
+	interleaveItems,
 	listPopularTitles,
 	listSeasons,
 	listTrendingTitles,
@@ -101,7 +101,7 @@ export function createFakeTmdb({ secrets }: FakeContext): FakeService {
 	app.get("/3/authentication", (context) => context.json({ success: true }));
 
 	app.get("/3/trending/all/week", (context) => {
-		const titles = interleave(listTrendingTitles("movie"), listTrendingTitles("tv"));
+		const titles = interleaveItems(listTrendingTitles("movie"), listTrendingTitles("tv"));
 		return sendPage(context, [PERSON_ROW, ...titles.map(formatTypedRow)]);
 	});
 

@@ -22,7 +22,7 @@ export function findTitle(mediaType: string, tmdbId: number): CatalogTitle | und
 }
 
 /** Alternates the two lists, and ends with the rest of the longer one. */
-export function interleave<Item>(first: Item[], second: Item[]): Item[] {
+export function interleaveItems<Item>(first: Item[], second: Item[]): Item[] {
 	const length = Math.max(first.length, second.length);
 	return Array.from({ length }, (_, index) => [first[index], second[index]])
 		.flat()
@@ -32,12 +32,12 @@ export function interleave<Item>(first: Item[], second: Item[]): Item[] {
 /** Titles outside and inside the library in turn, so that the first rows show both. */
 export function listTrendingTitles(mediaType: MediaType): CatalogTitle[] {
 	const kind = CATALOG_KINDS[mediaType];
-	return interleave(listExternalTitles(kind), listLibraryTitles(kind));
+	return interleaveItems(listExternalTitles(kind), listLibraryTitles(kind));
 }
 
 export function listPopularTitles(mediaType: MediaType): CatalogTitle[] {
 	const kind = CATALOG_KINDS[mediaType];
-	return interleave(listLibraryTitles(kind).slice(3), listExternalTitles(kind).reverse());
+	return interleaveItems(listLibraryTitles(kind).slice(3), listExternalTitles(kind).reverse());
 }
 
 export function getImagePath(title: CatalogTitle, shape: "poster" | "backdrop"): string | null {

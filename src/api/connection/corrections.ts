@@ -42,7 +42,7 @@ export async function findCorrection(
 	options: ProbeOptions,
 ): Promise<Correction | null> {
 	if (failure.detectedType) return { type: failure.detectedType };
-	const identify = (candidate: string, types: readonly ServiceType[]) =>
+	const identifyAddress = (candidate: string, types: readonly ServiceType[]) =>
 		identifyService(candidate, types, options).catch(() => null);
 
 	const finalAddress = await followRedirects(address, options, ({ href }) =>
@@ -50,13 +50,13 @@ export async function findCorrection(
 	);
 	if (finalAddress !== address) return { address: finalAddress };
 
-	const detectedType = await identify(address, [type, ...SERVICE_TYPES]);
+	const detectedType = await identifyAddress(address, [type, ...SERVICE_TYPES]);
 	if (detectedType && detectedType !== type) return { type: detectedType };
 	if (detectedType && getStatusForFailure(failure) === "auth_failed") return null;
 
 	const candidates = listCandidateAddresses(address, type).map((candidate) => ({
 		candidate,
-		identification: identify(candidate, [type]),
+		identification: identifyAddress(candidate, [type]),
 	}));
 	for (const { candidate, identification } of candidates) {
 		if (await identification) return { address: candidate };

@@ -4,13 +4,13 @@ import { setUpFakeStack } from "../../../dev/testing/node-stack";
 
 const fakes = setUpFakeStack();
 
-const connect = () => connectFakeClient(fakes, "deluge");
+const connectDeluge = () => connectFakeClient(fakes, "deluge");
 const getFake = () => fakes.stack.getService<FakeDeluge>("deluge");
 const countFullReads = () =>
 	countRequests(fakes, "deluge", '"core.get_torrents_status","params":[{},');
 
 test("connects the web process to its daemon once for concurrent requests", async () => {
-	const client = connect();
+	const client = connectDeluge();
 	await Promise.all([client.getStatus(), client.listDownloads()]);
 	expect(countRequests(fakes, "deluge", '"web.connect"')).toBe(1);
 });
@@ -19,12 +19,12 @@ test.each(["getStatus", "listDownloads"] as const)(
 	"%s says that the daemon is down",
 	async (method) => {
 		getFake().setDaemonRunning(false);
-		await expect(connect()[method]()).rejects.toMatchObject({ kind: "daemon_unreachable" });
+		await expect(connectDeluge()[method]()).rejects.toMatchObject({ kind: "daemon_unreachable" });
 	},
 );
 
 test("reconnects when the daemon returns", async () => {
-	const client = connect();
+	const client = connectDeluge();
 	getFake().setDaemonRunning(false);
 	await Promise.allSettled([client.listDownloads()]);
 	getFake().setDaemonRunning(true);
@@ -32,7 +32,7 @@ test("reconnects when the daemon returns", async () => {
 });
 
 test("reads the whole list once while only active torrents change", async () => {
-	const client = connect();
+	const client = connectDeluge();
 	await client.listDownloads();
 	await client.listDownloads();
 	expect(countFullReads()).toBe(1);
@@ -40,7 +40,7 @@ test("reads the whole list once while only active torrents change", async () => 
 
 test("shows an active torrent that stops without reading the whole list", async () => {
 	const torrent = fakes.stack.downloads.add({ client: "deluge", name: "active", sizeBytes: 9e9 });
-	const client = connect();
+	const client = connectDeluge();
 	await client.listDownloads();
 	torrent.state = "paused";
 	const { downloads } = await client.listDownloads();
@@ -49,7 +49,7 @@ test("shows an active torrent that stops without reading the whole list", async 
 });
 
 test("shows an idle torrent that another user adds", async () => {
-	const client = connect();
+	const client = connectDeluge();
 	await client.listDownloads();
 	const { id } = fakes.stack.downloads.add({
 		client: "deluge",
@@ -62,7 +62,7 @@ test("shows an idle torrent that another user adds", async () => {
 
 test("accepts the upper-case hash that a manager reports", async () => {
 	const torrent = fakes.stack.downloads.add({ client: "deluge", name: "grab", sizeBytes: 9e9 });
-	await connect().pauseDownloads([torrent.id.toUpperCase()]);
+	await connectDeluge().pauseDownloads([torrent.id.toUpperCase()]);
 	expect(torrent.state).toBe("paused");
 });
 
@@ -74,7 +74,7 @@ test("reports the real progress of a torrent in the error state", async () => {
 		downloadedBytes: 25,
 		state: "failed",
 	});
-	const { downloads } = await connect().listDownloads();
+	const { downloads } = await connectDeluge().listDownloads();
 	expect(downloads.find(({ name }) => name === "error")).toMatchObject({
 		state: "failed",
 		progress: 25,
@@ -83,7 +83,7 @@ test("reports the real progress of a torrent in the error state", async () => {
 
 test("reduces a daemon traceback to its message", async () => {
 	const { id } = fakes.stack.downloads.add({ client: "deluge", name: "label", sizeBytes: 9e9 });
-	await expect(connect().setCategory(id, "unknown")).rejects.toMatchObject({
+	await expect(connectDeluge().setCategory(id, "unknown")).rejects.toMatchObject({
 		failure: { serverMessage: "Unknown Label" },
 	});
 });
@@ -92,7 +92,7 @@ test("reports a removal that the daemon lists as failed", async () => {
 	const { id } = fakes.stack.downloads.add({ client: "deluge", name: "busy", sizeBytes: 9e9 });
 	const rewrite = () => ({ result: [[id, "Permission denied"]], error: null });
 	fakes.stack.setFault("deluge", { type: "rewrite", rewrite, match: "remove_torrents" });
-	await expect(connect().removeDownloads([id], { deleteData: true })).rejects.toMatchObject({
+	await expect(connectDeluge().removeDownloads([id], { deleteData: true })).rejects.toMatchObject({
 		kind: "request_rejected",
 	});
 });

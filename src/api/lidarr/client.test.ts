@@ -2,10 +2,10 @@ import { connectManager, overrideFirstRecord } from "../../../dev/testing/manage
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 
 const fakes = setUpFakeStack();
-const connect = () => connectManager(fakes, "lidarr");
+const connectLidarr = () => connectManager(fakes, "lidarr");
 
 test("lists an artist's albums newest first", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectLidarr();
 	const { id, items } = fake.library.getByName("The Ocean Floor");
 	expect((await client.getTitle(id)).groups.map(({ title }) => title)).toEqual(
 		items.map(({ name }) => name).reverse(),
@@ -13,7 +13,7 @@ test("lists an artist's albums newest first", async () => {
 });
 
 test("lists an album's tracks with their files", async () => {
-	expect((await connect().client.listParts(1, 1))[0]).toMatchObject({
+	expect((await connectLidarr().client.listParts(1, 1))[0]).toMatchObject({
 		number: "1",
 		monitored: null,
 		file: { quality: "FLAC", name: expect.stringMatching(/^1 - .+\.flac$/) },
@@ -22,7 +22,7 @@ test("lists an album's tracks with their files", async () => {
 
 test("numbers the tracks of several discs by disc", async () => {
 	fakes.stack.setFault("lidarr", overrideFirstRecord("/track?", { mediumNumber: 2 }));
-	const tracks = await connect().client.listParts(1, 1);
+	const tracks = await connectLidarr().client.listParts(1, 1);
 	expect([tracks[0]?.number, tracks.at(-1)?.number]).toEqual(["1-2", "2-1"]);
 });
 
@@ -31,13 +31,13 @@ test("keeps the extension of a PNG poster", async () => {
 		{ coverType: "poster", extension: ".png", url: "/lidarr/MediaCover/1/poster.png?lastWrite=1" },
 	];
 	fakes.stack.setFault("lidarr", overrideFirstRecord("/artist", { images }));
-	expect((await connect().client.listTitles())[0]?.poster).toBe(
+	expect((await connectLidarr().client.listTitles())[0]?.poster).toBe(
 		"/api/v1/mediacover/artist/1/poster-500.png?lastWrite=1",
 	);
 });
 
 test("unmonitors one album", async () => {
-	const { client } = connect();
+	const { client } = connectLidarr();
 	await client.setGroupMonitored(1, 1, false);
 	expect((await client.getTitle(1)).groups.filter(({ monitored }) => !monitored)).toMatchObject([
 		{ id: 1 },
@@ -45,13 +45,13 @@ test("unmonitors one album", async () => {
 });
 
 test("searches for one album", async () => {
-	const { client, getLastBody } = connect();
+	const { client, getLastBody } = connectLidarr();
 	await client.searchNow({ type: "group", titleId: 1, groupId: 2 });
 	expect(getLastBody()).toEqual({ name: "AlbumSearch", albumIds: [2] });
 });
 
 test("does not preselect the metadata profile that admits no albums", async () => {
-	const field = (await connect().client.getAddOptions()).fields.find(
+	const field = (await connectLidarr().client.getAddOptions()).fields.find(
 		({ key }) => key === "metadataProfile",
 	);
 	expect(field?.options.find(({ value }) => value === field.defaultValue)?.name).toBe("Standard");
@@ -62,11 +62,11 @@ test("reads the protocol names of Lidarr 3.1.2", async () => {
 		"lidarr",
 		overrideFirstRecord("/queue", { protocol: "UsenetDownloadProtocol" }),
 	);
-	expect((await connect().client.listQueueItems())[0]?.protocol).toBe("usenet");
+	expect((await connectLidarr().client.listQueueItems())[0]?.protocol).toBe("usenet");
 });
 
 test("a calendar album has a date and its own cover", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectLidarr();
 	const releasesAt = Date.parse("2099-01-05T00:00:00Z");
 	const { id } = fake.library.addItem(fake.library.getByName("Sundial"), {
 		name: "Noon",

@@ -3,7 +3,7 @@ import { addByName, connectManager, overrideFirstRecord } from "../../../dev/tes
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 
 const fakes = setUpFakeStack();
-const connect = () => connectManager(fakes, "listenarr");
+const connectListenarr = () => connectManager(fakes, "listenarr");
 
 test("rejects a wrong key when login is required", async () => {
 	const { client, fake } = connectManager(fakes, "listenarr", {
@@ -15,14 +15,16 @@ test("rejects a wrong key when login is required", async () => {
 
 test("rejects another application", async () => {
 	fakes.stack.setFault("listenarr", { type: "rewrite", rewrite: () => ({ status: "ok" }) });
-	await expect(connect().client.getStatus()).rejects.toMatchObject({ kind: "wrong_application" });
+	await expect(connectListenarr().client.getStatus()).rejects.toMatchObject({
+		kind: "wrong_application",
+	});
 });
 
 test("reads an HTML description as text", async () => {
 	const description =
 		"<p>Salt &amp; <b>pepper</b></p> <p>1 &lt; 2<br/>Caf&#233; &#x2014; &quot;open&quot;</p>";
 	fakes.stack.setFault("listenarr", { type: "rewrite", rewrite: () => ({ id: 1, description }) });
-	expect((await connect().client.getTitle(1)).overview).toBe(
+	expect((await connectListenarr().client.getTitle(1)).overview).toBe(
 		'Salt & pepper\n\n1 < 2\nCafé — "open"',
 	);
 });
@@ -32,11 +34,11 @@ test("loads a third-party cover through the instance", async () => {
 		"listenarr",
 		overrideFirstRecord("/library", { asin: "B01", imageUrl: "https://images.example/1.jpg" }),
 	);
-	expect((await connect().client.listTitles())[0]?.poster).toBe("/api/v1/images/B01");
+	expect((await connectListenarr().client.listTitles())[0]?.poster).toBe("/api/v1/images/B01");
 });
 
 test("an unpublished book is not missing", async () => {
-	expect(await connect().client.getTitle(6)).toMatchObject({
+	expect(await connectListenarr().client.getTitle(6)).toMatchObject({
 		monitored: true,
 		hasFile: false,
 		isMissing: false,
@@ -44,7 +46,7 @@ test("an unpublished book is not missing", async () => {
 });
 
 test("converts a search result to the metadata that adding requires", async () => {
-	const { client, getLastBody } = connect();
+	const { client, getLastBody } = connectListenarr();
 	await addByName(client, "An Ocean of Stars");
 	expect(getLastBody()).toMatchObject({
 		destinationRoot: "/data/audiobooks",
@@ -59,14 +61,14 @@ test("converts a search result to the metadata that adding requires", async () =
 });
 
 test("reports a search that grabbed nothing", async () => {
-	expect(await connect().client.searchNow({ type: "title", titleId: 2 })).toEqual({
+	expect(await connectListenarr().client.searchNow({ type: "title", titleId: 2 })).toEqual({
 		succeeded: false,
 		message: "No acceptable results found",
 	});
 });
 
 test("reads the library once for many queue polls", async () => {
-	const { client } = connect();
+	const { client } = connectListenarr();
 	await client.listQueueItems();
 	await client.listQueueItems();
 	expect(
@@ -75,7 +77,7 @@ test("reads the library once for many queue polls", async () => {
 });
 
 test("a retry imports a blocked download", async () => {
-	const { client, fake, getQueueItem } = connect();
+	const { client, fake, getQueueItem } = connectListenarr();
 	fake.addDownload({
 		title: "Signal Fires",
 		state: "completed",
@@ -89,7 +91,7 @@ test("a retry imports a blocked download", async () => {
 });
 
 test("fills a history page from behind many records of other events", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectListenarr();
 	for (let index = 0; index < 250; index++)
 		await fake.addHistoryEvent({ event: "grabbed", title: "Signal Fires" });
 	const { items } = await client.listHistory({ page: 1, pageSize: 2, events: ["imported"] });
@@ -98,7 +100,7 @@ test("fills a history page from behind many records of other events", async () =
 
 test("builds the calendar from the publication dates", async () => {
 	const range = { start: "2022-03-01T00:00:00Z", end: "2022-04-01T00:00:00Z" };
-	expect(await connect().client.listCalendarEntries(range)).toMatchObject([
+	expect(await connectListenarr().client.listCalendarEntries(range)).toMatchObject([
 		{
 			parentTitle: "Signal Fires",
 			subject: { type: "book", authors: "Callum Drury" },

@@ -5,7 +5,7 @@ import { mapHealthIssues, mapHistoryEntry, mapTransfer, readInt64 } from "./mapp
 
 const fakes = setUpFakeStack();
 
-const connect = () => connectFakeClient(fakes, "nzbget");
+const connectNzbget = () => connectFakeClient(fakes, "nzbget");
 const addJob = () => fakes.stack.downloads.add({ client: "nzbget", name: "job", sizeBytes: 9e9 });
 
 test("rejects an account that may only add", async () => {
@@ -21,7 +21,7 @@ test("leaves the Authorization header to a proxy's credentials", async () => {
 });
 
 test("does not repeat the history call while no job ends", async () => {
-	const client = connect();
+	const client = connectNzbget();
 	await client.listDownloads();
 	await client.listDownloads();
 	expect(countRequests(fakes, "nzbget", '"history"')).toBe(1);
@@ -29,7 +29,7 @@ test("does not repeat the history call while no job ends", async () => {
 
 test("follows a job from the queue to the history", async () => {
 	const job = addJob();
-	const client = connect();
+	const client = connectNzbget();
 	await client.listDownloads();
 	job.state = "completed";
 	const { downloads } = await client.listDownloads();
@@ -38,7 +38,7 @@ test("follows a job from the queue to the history", async () => {
 
 test("deletes no files of a job that failed after the user chose to keep them", async () => {
 	const job = addJob();
-	const client = connect();
+	const client = connectNzbget();
 	const { downloads } = await client.listDownloads();
 	job.state = "failed";
 	await client.removeDownloads([downloads.find(({ name }) => name === "job")?.id as string], {

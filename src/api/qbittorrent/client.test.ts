@@ -6,7 +6,7 @@ import { setUpFakeStack } from "../../../dev/testing/node-stack";
 
 const fakes = setUpFakeStack();
 
-const connect = (secrets?: Partial<InstanceSecrets>) =>
+const connectQbittorrent = (secrets?: Partial<InstanceSecrets>) =>
 	connectFakeClient(fakes, "qbittorrent", secrets);
 const countLogins = () => countRequests(fakes, "qbittorrent", "auth/login");
 const listSyncPaths = () =>
@@ -30,7 +30,7 @@ function createBrowserTransport(): Transport {
 }
 
 test("shares one login between requests that find the session expired", async () => {
-	const client = connect();
+	const client = connectQbittorrent();
 	await client.getStatus();
 	fakes.stack.getService<FakeDownloadClient>("qbittorrent").restart();
 	await Promise.all([client.getStatus(), client.listDownloads(), client.listCategories()]);
@@ -38,31 +38,35 @@ test("shares one login between requests that find the session expired", async ()
 });
 
 test("sends a wrong password once for concurrent requests", async () => {
-	const client = connect({ password: "wrong" });
+	const client = connectQbittorrent({ password: "wrong" });
 	await Promise.allSettled([client.getStatus(), client.listDownloads(), client.listCategories()]);
 	expect(countLogins()).toBe(1);
 });
 
 test("spends no login attempt on empty credentials", async () => {
-	await expect(connect({ username: "", password: "" }).getStatus()).rejects.toMatchObject({
+	await expect(
+		connectQbittorrent({ username: "", password: "" }).getStatus(),
+	).rejects.toMatchObject({
 		kind: "auth_failed",
 	});
 	expect(countLogins()).toBe(0);
 });
 
 test("reports a ban", async () => {
-	await Promise.allSettled([1, 2, 3, 4, 5].map(() => connect({ password: "wrong" }).getStatus()));
-	await expect(connect().getStatus()).rejects.toMatchObject({ kind: "address_banned" });
+	await Promise.allSettled(
+		[1, 2, 3, 4, 5].map(() => connectQbittorrent({ password: "wrong" }).getStatus()),
+	);
+	await expect(connectQbittorrent().getStatus()).rejects.toMatchObject({ kind: "address_banned" });
 });
 
 test("sends a password with reserved characters intact", async () => {
 	fakes.stack.reset({ secrets: { qbittorrent: { password: " a&b=c+%é " } } });
-	await expect(connect().getStatus()).resolves.toEqual({ version: "5.1.0" });
+	await expect(connectQbittorrent().getStatus()).resolves.toEqual({ version: "5.1.0" });
 });
 
 test("keeps a separate session in each client object", async () => {
-	await connect().getStatus();
-	await expect(connect({ password: "wrong" }).getStatus()).rejects.toMatchObject({
+	await connectQbittorrent().getStatus();
+	await expect(connectQbittorrent({ password: "wrong" }).getStatus()).rejects.toMatchObject({
 		kind: "auth_failed",
 	});
 });
@@ -83,12 +87,12 @@ describe("with an API key", () => {
 	);
 
 	test("needs no login", async () => {
-		await connect().listDownloads();
+		await connectQbittorrent().listDownloads();
 		expect(countLogins()).toBe(0);
 	});
 
 	test("rejects a wrong key", async () => {
-		await expect(connect({ apiKey: "qbt_wrong" }).getStatus()).rejects.toMatchObject({
+		await expect(connectQbittorrent({ apiKey: "qbt_wrong" }).getStatus()).rejects.toMatchObject({
 			kind: "auth_failed",
 		});
 	});
@@ -96,11 +100,13 @@ describe("with an API key", () => {
 
 test("reports the Host check", async () => {
 	fakes.stack.setFault("qbittorrent", { type: "status", status: 401, body: "Unauthorized" });
-	await expect(connect().getStatus()).rejects.toMatchObject({ kind: "host_not_allowed" });
+	await expect(connectQbittorrent().getStatus()).rejects.toMatchObject({
+		kind: "host_not_allowed",
+	});
 });
 
 test("continues the delta sync across a status check", async () => {
-	const client = connect();
+	const client = connectQbittorrent();
 	await client.listDownloads();
 	await client.getStatus();
 	await client.listDownloads();
@@ -113,7 +119,7 @@ test("keeps the fields that a delta omits", async () => {
 		name: "delta",
 		sizeBytes: 9e9,
 	});
-	const client = connect();
+	const client = connectQbittorrent();
 	await client.listDownloads();
 	torrent.state = "paused";
 	const { downloads } = await client.listDownloads();
@@ -125,12 +131,12 @@ test("keeps the fields that a delta omits", async () => {
 });
 
 test("has no global pause before 5.3", async () => {
-	expect((await connect().listDownloads()).transfer.isPaused).toBeNull();
+	expect((await connectQbittorrent().listDownloads()).transfer.isPaused).toBeNull();
 });
 
 test("shows running torrents as paused while the 5.3 session is paused", async () => {
 	fakes.stack.reset({ versions: { qbittorrent: "5.3.0" } });
-	const client = connect();
+	const client = connectQbittorrent();
 	await client.setClientPaused?.(true);
 	const { downloads, transfer } = await client.listDownloads();
 	expect(transfer.isPaused).toBe(true);
@@ -146,7 +152,7 @@ test("reads the cause of an error from the log, once", async () => {
 		state: "failed",
 		errorMessage,
 	});
-	const client = connect();
+	const client = connectQbittorrent();
 	await client.listDownloads();
 	const { downloads } = await client.listDownloads();
 	expect(downloads.find((download) => download.id === id)).toMatchObject({ errorMessage });
@@ -156,5 +162,5 @@ test("reads the cause of an error from the log, once", async () => {
 test("reports a lost network interface as a health issue", async () => {
 	const rewrite = () => ({ connection_status: "disconnected" });
 	fakes.stack.setFault("qbittorrent", { type: "rewrite", rewrite, match: "transfer/info" });
-	expect(await connect().listHealthIssues?.()).toMatchObject([{ severity: "error" }]);
+	expect(await connectQbittorrent().listHealthIssues?.()).toMatchObject([{ severity: "error" }]);
 });

@@ -2,17 +2,17 @@ import { connectManager } from "../../../dev/testing/managers";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 
 const fakes = setUpFakeStack();
-const connect = () => connectManager(fakes, "radarr");
+const connectRadarr = () => connectManager(fakes, "radarr");
 
 function connectWithDigitalRelease(releasesAt: string) {
-	const fixture = connect();
+	const fixture = connectRadarr();
 	for (const item of fixture.fake.library.getByName("Low Tide").items)
 		item.releasesAt = Date.parse(releasesAt);
 	return fixture;
 }
 
 test("maps a film's detail", async () => {
-	expect(await connect().client.getTitle(6)).toMatchObject({
+	expect(await connectRadarr().client.getTitle(6)).toMatchObject({
 		title: "Low Tide",
 		year: 2020,
 		credit: "Bluewater Pictures",
@@ -23,7 +23,7 @@ test("maps a film's detail", async () => {
 });
 
 test("an unreleased film is not missing", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectRadarr();
 	const { id } = fake.library.getByName("Switchback");
 	expect(await client.getTitle(id)).toMatchObject({
 		monitored: true,
@@ -33,18 +33,18 @@ test("an unreleased film is not missing", async () => {
 });
 
 test("a film without images has no poster", async () => {
-	const titles = await connect().client.listTitles();
+	const titles = await connectRadarr().client.listTitles();
 	expect(titles.filter(({ poster }) => poster === null)).toMatchObject([{ title: "Home Movies" }]);
 });
 
 test("lists a library of 2,000 films", async () => {
 	fakes.stack.reset({ itemCounts: { radarr: 2000 } });
-	const titles = await connect().client.listTitles();
+	const titles = await connectRadarr().client.listTitles();
 	expect(new Set(titles.map(({ externalId }) => externalId)).size).toBe(2000);
 });
 
 test("a film in two instances has one external id and two library ids", async () => {
-	const first = await connect().client.getTitle(5);
+	const first = await connectRadarr().client.getTitle(5);
 	const second = await connectManager(fakes, "radarr4k").client.getTitle(1);
 	expect(second).toMatchObject({
 		instanceId: "radarr4k",
@@ -54,13 +54,13 @@ test("a film in two instances has one external id and two library ids", async ()
 });
 
 test("queues a search for several films as one command", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectRadarr();
 	await client.queueSearch([2, 3]);
 	expect(fake.commands).toMatchObject([{ body: { name: "MoviesSearch", movieIds: [2, 3] } }]);
 });
 
 test("finds nothing for an unknown TMDB id", async () => {
-	expect(await connect().client.lookupByExternalId("1")).toBeNull();
+	expect(await connectRadarr().client.lookupByExternalId("1")).toBeNull();
 });
 
 test("a release date stays on its day for a range in UTC-8", async () => {

@@ -5,7 +5,7 @@ import { mapHistorySlot, mapQueue } from "./mappers";
 
 const fakes = setUpFakeStack();
 
-const connect = () => connectFakeClient(fakes, "sabnzbd");
+const connectSabnzbd = () => connectFakeClient(fakes, "sabnzbd");
 
 test("recognizes the NZB key", async () => {
 	const client = connectFakeClient(fakes, "sabnzbd", { apiKey: SABNZBD_NZB_KEY });
@@ -18,25 +18,25 @@ test.each([
 	[200, '{"status":false,"error":"API Key Incorrect"}', "auth_failed"],
 ])("reports %d %s as %s", async (status, body, kind) => {
 	fakes.stack.setFault("sabnzbd", { type: "status", status, body });
-	await expect(connect().getStatus()).rejects.toMatchObject({ kind });
+	await expect(connectSabnzbd().getStatus()).rejects.toMatchObject({ kind });
 });
 
 test("keeps the API key out of URLs", async () => {
-	await connect().listDownloads();
+	await connectSabnzbd().listDownloads();
 	expect(new Set(fakes.stack.listRequests("sabnzbd").map(({ path }) => path))).toEqual(
 		new Set(["/api"]),
 	);
 });
 
 test("keeps the history while SABnzbd reports it as unchanged", async () => {
-	const client = connect();
+	const client = connectSabnzbd();
 	const { downloads } = await client.listDownloads();
 	expect((await client.listDownloads()).downloads).toHaveLength(downloads.length);
 	expect(fakes.stack.listRequests("sabnzbd").at(-1)?.body).toContain("last_history_update=1");
 });
 
 test("removes jobs from the queue and the history in one call", async () => {
-	const client = connect();
+	const client = connectSabnzbd();
 	const ids = (await client.listDownloads()).downloads.map(({ id }) => id);
 	await client.removeDownloads(ids, { deleteData: false });
 	expect(fakes.stack.downloads.list("sabnzbd")).toEqual([]);
@@ -48,7 +48,7 @@ test("lists a repeated warning once and without HTML", async () => {
 		text: 'Cannot connect.<br>See <a href="https://example.org">help</a>',
 	};
 	fakes.stack.getService<FakeSabnzbd>("sabnzbd").warnings.push(warning, warning);
-	expect(await connect().listHealthIssues?.()).toMatchObject([
+	expect(await connectSabnzbd().listHealthIssues?.()).toMatchObject([
 		{ severity: "error", message: "Cannot connect. See help" },
 	]);
 });

@@ -2,17 +2,17 @@ import { addByName, connectManager } from "../../../dev/testing/managers";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 
 const fakes = setUpFakeStack();
-const connect = () => connectManager(fakes, "sonarr");
+const connectSonarr = () => connectManager(fakes, "sonarr");
 
 test("lists the seasons newest first, with their file counts", async () => {
-	expect((await connect().client.getTitle(2)).groups).toMatchObject([
+	expect((await connectSonarr().client.getTitle(2)).groups).toMatchObject([
 		{ kind: "season", id: 2, fileCount: 2, partCount: 10 },
 		{ kind: "season", id: 1, fileCount: 0, partCount: 10 },
 	]);
 });
 
 test("lists the episodes of one season with their files", async () => {
-	expect((await connect().client.listParts(1, 2)).slice(5, 7)).toMatchObject([
+	expect((await connectSonarr().client.listParts(1, 2)).slice(5, 7)).toMatchObject([
 		{
 			number: "6",
 			title: "Skip Zone",
@@ -23,7 +23,7 @@ test("lists the episodes of one season with their files", async () => {
 });
 
 test("unmonitors the episodes of one season only", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectSonarr();
 	await client.setGroupMonitored(1, 1, false);
 	const { items } = fake.library.getByName("Night Signal");
 	expect(items.filter(({ monitored }) => !monitored)).toEqual(
@@ -32,13 +32,13 @@ test("unmonitors the episodes of one season only", async () => {
 });
 
 test("does not report an unknown season as changed", async () => {
-	await expect(connect().client.setGroupMonitored(1, 9, false)).rejects.toMatchObject({
+	await expect(connectSonarr().client.setGroupMonitored(1, 9, false)).rejects.toMatchObject({
 		kind: "not_found",
 	});
 });
 
 test("unmonitors one episode", async () => {
-	const { client } = connect();
+	const { client } = connectSonarr();
 	await client.setPartMonitored(3, false);
 	expect((await client.listParts(1, 1)).filter(({ monitored }) => !monitored)).toMatchObject([
 		{ id: 3 },
@@ -46,7 +46,7 @@ test("unmonitors one episode", async () => {
 });
 
 test("replaces the tags", async () => {
-	const { client } = connect();
+	const { client } = connectSonarr();
 	await client.editTitle(1, { qualityProfileId: 2, tagIds: [3] });
 	expect((await client.getTitle(1)).tagIds).toEqual([3]);
 });
@@ -65,23 +65,27 @@ test.each([
 		{ name: "EpisodeSearch", episodeIds: [3] },
 	],
 ] as const)("searches for %j", async (scope, command) => {
-	const { client, getLastBody } = connect();
+	const { client, getLastBody } = connectSonarr();
 	await client.searchNow(scope);
 	expect(getLastBody()).toEqual(command);
 });
 
 test("queues one search per series", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectSonarr();
 	await client.queueSearch([1, 2]);
 	expect(fake.commands.map(({ body }) => body.seriesId)).toEqual([1, 2]);
 });
 
 test("has no release search for a whole series", () => {
-	expect(connect().client.canListReleases({ type: "title", titleId: 1 })).toBe(false);
+	expect(connectSonarr().client.canListReleases({ type: "title", titleId: 1 })).toBe(false);
 });
 
 test("lists releases with their rejections and without their download URL", async () => {
-	const releases = await connect().client.listReleases({ type: "part", titleId: 1, partId: 3 });
+	const releases = await connectSonarr().client.listReleases({
+		type: "part",
+		titleId: 1,
+		partId: 3,
+	});
 	expect(releases[3]).toMatchObject({
 		title: "Night.Signal.S01E03.WEBDL.2160p-ORBIT",
 		protocol: "usenet",
@@ -93,14 +97,14 @@ test("lists releases with their rejections and without their download URL", asyn
 });
 
 test("finds a series by its TVDB id", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectSonarr();
 	const { externalId } = fake.library.getByName("Basalt").catalog;
 	expect(await client.lookupByExternalId(externalId)).toMatchObject({ title: "Basalt" });
 });
 
 test("adds a series to Sonarr 3 with its language profile", async () => {
 	fakes.stack.reset({ versions: { sonarr: "3.0.9.1549" } });
-	const { client, getLastBody } = connect();
+	const { client, getLastBody } = connectSonarr();
 	await addByName(client, "Ocean Avenue");
 	expect(getLastBody()).toMatchObject({
 		languageProfileId: 1,
@@ -110,7 +114,7 @@ test("adds a series to Sonarr 3 with its language profile", async () => {
 });
 
 test("a calendar episode keeps its UTC instant", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectSonarr();
 	fake.addEpisode({ title: "Northbound", name: "Whistle Stop", airsAt: "2099-01-31T23:30:00Z" });
 	const entries = await client.listCalendarEntries({
 		start: "2099-02-01T00:00:00+02:00",
@@ -128,7 +132,7 @@ test("a calendar episode keeps its UTC instant", async () => {
 });
 
 test("a pack has one history record per episode, with one download id", async () => {
-	const { client, fake } = connect();
+	const { client, fake } = connectSonarr();
 	await fake.addHistoryEvent({
 		event: "imported",
 		title: "Basalt",

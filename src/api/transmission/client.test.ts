@@ -9,7 +9,7 @@ import { mapTorrent } from "./mappers";
 
 const fakes = setUpFakeStack();
 
-const connect = () => connectFakeClient(fakes, "transmission");
+const connectTransmission = () => connectFakeClient(fakes, "transmission");
 const countActivePolls = () => countRequests(fakes, "transmission", "recently-active");
 
 afterEach(() => jest.restoreAllMocks());
@@ -24,14 +24,14 @@ test.each(["", "/transmission", "/transmission/rpc"])(
 );
 
 test("polls only recently active torrents after the first read", async () => {
-	const client = connect();
+	const client = connectTransmission();
 	await client.listDownloads();
 	await client.listDownloads();
 	expect(countActivePolls()).toBe(1);
 });
 
 test("reads the whole list after a gap longer than the activity window", async () => {
-	const client = connect();
+	const client = connectTransmission();
 	await client.listDownloads();
 	advanceClock(61_000);
 	await client.listDownloads();
@@ -39,7 +39,7 @@ test("reads the whole list after a gap longer than the activity window", async (
 });
 
 test("lists each torrent once after a restart reassigns the numeric ids", async () => {
-	const client = connect();
+	const client = connectTransmission();
 	await client.listDownloads();
 	fakes.stack.getService<FakeDownloadClient>("transmission").restart();
 	fakes.stack.downloads.add({ client: "transmission", name: "new", sizeBytes: 9e9 });
@@ -57,7 +57,7 @@ test("shows its own category change on an idle torrent", async () => {
 		state: "paused",
 		addedAt: 1,
 	});
-	const client = connect();
+	const client = connectTransmission();
 	await client.listDownloads();
 	await client.setCategory(id, "tv");
 	expect((await client.listDownloads()).downloads.find((row) => row.id === id)?.category).toBe(
@@ -66,7 +66,7 @@ test("shows its own category change on an idle torrent", async () => {
 });
 
 test("limits the alternative speed while that mode is on", async () => {
-	const client = connect();
+	const client = connectTransmission();
 	await client.setAlternativeSpeed?.(true);
 	await client.setSpeedLimit(3_000_000);
 	expect((await client.listDownloads()).transfer).toMatchObject({

@@ -1,0 +1,10 @@
+import type { AppDependencies } from "~/platform/dependencies";
+import { createRuntime } from "~/queries/create-runtime";
+import type { AppRuntime } from "~/queries/runtime";
+
+/** Resolves when the runtime has loaded its stores. The same `dependencies` again simulate a relaunch. */
+export async function launchRuntime(dependencies: AppDependencies): Promise<AppRuntime> {
+	const runtime = createRuntime(dependencies);
+	await runtime.ready;
+	return runtime;
+}
