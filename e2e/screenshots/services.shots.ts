@@ -38,6 +38,14 @@ test("discover", async ({ app, page }) => {
 	await captureScreen(page, "discover-request-sheet");
 });
 
+test("discover offline", async ({ app, page }) => {
+	await app.connect("radarr");
+	await page.context().setOffline(true);
+	await app.navigate("/discover");
+	await expect(app.getText("Discovery unavailable")).toBeVisible();
+	await captureScreen(page, "discover-offline");
+});
+
 test("discover states", async ({ app, page, stack }) => {
 	await app.connect("qbittorrent");
 	await app.navigate("/discover");
@@ -79,6 +87,10 @@ test("stats", async ({ app, page, stack }) => {
 	await page.getByTestId("play-chart-plot").click();
 	await captureAt(page, "Last 30 days", "stats-chart");
 	await captureAt(page, "Top films", "stats-history");
+	await page.context().setOffline(true);
+	await app.getText("You're offline").scrollIntoViewIfNeeded();
+	await captureScreen(page, "stats-offline");
+	await page.context().setOffline(false);
 
 	stack.getService<FakeTautulli>("tautulli").settings.isPlexReachable = false;
 	await app.launch("/stats");
@@ -96,6 +108,9 @@ test("indexers", async ({ app, page, stack }) => {
 	await app.getButton("Test all").click();
 	await expect(app.getText("4 passed, 1 failed")).toBeVisible();
 	await captureScreen(page, "indexers-tested");
+	await page.context().setOffline(true);
+	await captureScreen(page, "indexers-offline");
+	await page.context().setOffline(false);
 
 	stack.setFault("prowlarr", { type: "hang", match: "Driftwood" });
 	await app.getButton("Test all").click();
@@ -119,6 +134,27 @@ test("subtitles", async ({ app, page }) => {
 	await captureScreen(page, "subtitles-not-served");
 	await app.navigate(`/missing-subtitles/${ids.bazarr}`);
 	await captureScreen(page, "subtitles-missing");
+});
+
+test("subtitles states", async ({ app, page, stack }) => {
+	const { sonarr } = await app.connect("sonarr", "bazarr");
+	const path = `/subtitles/${sonarr}/1`;
+	stack.setFault("bazarr", { type: "hang", match: "/episodes" });
+	await app.navigate(path);
+	await captureScreen(page, "subtitles-loading");
+
+	stack.setFault("bazarr", SERVER_ERROR);
+	await app.launch(path);
+	await expect(page.getByRole("alert")).toBeVisible();
+	await captureScreen(page, "subtitles-failed");
+
+	stack.setFault("bazarr", { type: "hang", match: "PATCH" });
+	await app.launch(path);
+	await app.getButton("Search missing").click();
+	await captureScreen(page, "subtitles-searching");
+	await app.getButton("Cancel search").click();
+	await page.context().setOffline(true);
+	await captureScreen(page, "subtitles-offline");
 });
 
 for (const [screen, fake] of [

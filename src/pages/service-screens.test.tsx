@@ -92,4 +92,14 @@ describe("Subtitles", () => {
 		fireEvent.press(await screen.findByRole("button", { name: "Search automatically" }));
 		expect(await screen.findByText("English, French, Spanish")).toBeOnTheScreen();
 	});
+
+	test("cancels a series' automatic search", async () => {
+		await renderApp((ids) => `/subtitles/${ids.sonarr}/1`, { fakes: ["sonarr", "bazarr"] });
+		stack.setFault("bazarr", { type: "hang", match: "PATCH" });
+		fireEvent.press(await screen.findByRole("button", { name: "Search missing" }));
+		fireEvent.press(await screen.findByRole("button", { name: "Cancel search" }));
+		await waitFor(() =>
+			expect(screen.getByRole("button", { name: "Search missing" })).not.toBeBusy(),
+		);
+	});
 });

@@ -1,6 +1,7 @@
 import type { FakeBazarr } from "../../../dev/fake-servers/bazarr/server";
 import type { FakeVideo } from "../../../dev/fake-servers/bazarr/videos";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
+import { waitUntil } from "../../../dev/testing/wait-until";
 import { createBazarrClient } from "./client";
 
 const fakes = setUpFakeStack();
@@ -155,6 +156,22 @@ describe("searches", () => {
 	test("waits for the queued search before it reads the outcome", async () => {
 		getFake().settings.jobDurationMs = 300;
 		expect(await createClient().searchLanguages(getTarget(getEpisode()), [SPANISH])).toEqual([]);
+	});
+
+	test("sends no further language after a cancellation", async () => {
+		fakes.stack.setFault("bazarr", { type: "hang", match: "PATCH" });
+		const listSearches = () =>
+			fakes.stack.listRequests("bazarr").filter(({ method }) => method === "PATCH");
+		const controller = new AbortController();
+		const search = createClient().searchLanguages(
+			getTarget(getFilm()),
+			[SPANISH, GERMAN],
+			controller.signal,
+		);
+		await waitUntil(() => expect(listSearches()).toHaveLength(1));
+		controller.abort();
+		await expect(search).rejects.toMatchObject({ kind: "cancelled" });
+		expect(listSearches()).toHaveLength(1);
 	});
 
 	test("searches only the given series", async () => {

@@ -107,22 +107,23 @@ export function createBazarrClient(connection: Connection): SubtitleManager {
 			};
 		},
 
-		async searchLanguages(target, languages) {
+		async searchLanguages(target, languages, signal) {
 			const { resource, ids, filter } = describeTarget(target);
 			for (const { code, forced, hearingImpaired } of languages) {
 				const form = { ...ids, language: code, forced, hi: hearingImpaired };
-				await runJob(api, `/${resource}/subtitles`, { method: "PATCH", form });
+				await runJob(api, `/${resource}/subtitles`, { method: "PATCH", form, signal });
 			}
-			const [row] = (await api.requestRows(`/${resource}`, { query: filter })).rows;
+			const [row] = (await api.requestRows(`/${resource}`, { query: filter, signal })).rows;
 			if (!row) throw new ServiceError("not_found");
 			const missingKeys = new Set(mapLanguages(row).missing.map(getLanguageKey));
 			return languages.filter((language) => missingKeys.has(getLanguageKey(language)));
 		},
 
-		searchSeries: (seriesid) =>
+		searchSeries: (seriesid, signal) =>
 			runJob(api, "/series", {
 				method: "PATCH",
 				form: { seriesid, action: "search-missing" },
+				signal,
 			}),
 
 		async searchAllMissing(kind) {

@@ -6,9 +6,9 @@ import type { BazarrApi } from "./api";
 
 const POLL_INTERVAL_MS = 1_000;
 
-async function listJobs(api: BazarrApi): Promise<JsonObject[]> {
+async function listJobs(api: BazarrApi, signal?: AbortSignal): Promise<JsonObject[]> {
 	try {
-		return (await api.requestRows("/system/jobs")).rows;
+		return (await api.requestRows("/system/jobs", { signal })).rows;
 	} catch (error) {
 		// Versions without a job queue answer this route with their web page, or with 404.
 		if (["login_page", "not_found"].includes(toFailure(error).kind)) return [];
@@ -22,11 +22,14 @@ async function listJobs(api: BazarrApi): Promise<JsonObject[]> {
  */
 export async function runJob(api: BazarrApi, path: string, options: RequestOptions): Promise<void> {
 	const deadline = Date.now() + TIMEOUT_MS.search;
-	const lastJobId = Math.max(0, ...(await listJobs(api)).map((job) => readNumber(job.job_id)));
+	const lastJobId = Math.max(
+		0,
+		...(await listJobs(api, options.signal)).map((job) => readNumber(job.job_id)),
+	);
 	await api.request(path, { ...options, timeoutMs: TIMEOUT_MS.search });
 
 	while (Date.now() < deadline) {
-		const [job] = (await listJobs(api))
+		const [job] = (await listJobs(api, options.signal))
 			.filter((candidate) => readNumber(candidate.job_id) > lastJobId)
 			.sort((left, right) => readNumber(left.job_id) - readNumber(right.job_id));
 		if (job?.status === "failed" || job?.status === "canceled")

@@ -31,9 +31,10 @@ export interface SubtitleManager extends ServiceClient {
 	searchLanguages(
 		target: SubtitleTarget,
 		languages: SubtitleLanguage[],
+		signal?: AbortSignal,
 	): Promise<SubtitleLanguage[]>;
 	/** Runs the automatic search for everything that one series lacks, and resolves when it ends. */
-	searchSeries(seriesId: number): Promise<void>;
+	searchSeries(seriesId: number, signal?: AbortSignal): Promise<void>;
 	/** Starts the automatic search for every film or every episode. */
 	searchAllMissing(kind: SubtitleKind): Promise<void>;
 	/** The manual search. Best match first. */

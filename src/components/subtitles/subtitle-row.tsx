@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import type { SubtitleItem } from "~/models/subtitle";
 import { Icon } from "~/primitives/icon";
-import { ReleasesIcon, SearchIcon, SuccessIcon } from "~/primitives/icons";
+import { CloseIcon, ReleasesIcon, SearchIcon, SuccessIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -29,7 +29,7 @@ export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps)
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteBlock(item.instanceId);
-	const { isSearching, search } = useSubtitleSearch(item);
+	const { isSearching, search, cancelSearch } = useSubtitleSearch(item);
 	const isIncomplete = item.missing.length > 0;
 
 	const menu = (
@@ -37,6 +37,11 @@ export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps)
 			title={item.title}
 			subtitle={formatEpisode(item)}
 			actions={[
+				isSearching && {
+					label: t("subtitles.search.cancel"),
+					icon: CloseIcon,
+					onPress: cancelSearch,
+				},
 				isIncomplete &&
 					!isSearching && {
 						label: t("subtitles.search.automatic"),

@@ -1,4 +1,3 @@
-import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { t } from "~/i18n";
 import { joinFacts } from "~/i18n/format";
 import { getTargetKey, type SubtitleItem, type SubtitleLanguage } from "~/models/subtitle";
@@ -6,8 +5,13 @@ import { showToast } from "~/primitives/toast";
 import { useRuntime } from "~/queries/runtime";
 import { changeSubtitles } from "~/queries/subtitles";
 import { formatEpisode, formatLanguages } from "./format";
+import { useCancellableSearch } from "./use-cancellable-search";
 
-type SubtitleSearch = { isSearching: boolean; search(languages: SubtitleLanguage[]): void };
+type SubtitleSearch = {
+	isSearching: boolean;
+	search(languages: SubtitleLanguage[]): void;
+	cancelSearch(): void;
+};
 
 function showOutcome(
 	item: SubtitleItem,
@@ -38,14 +42,13 @@ function showOutcome(
 export function useSubtitleSearch(item: SubtitleItem): SubtitleSearch {
 	const runtime = useRuntime();
 	const mutationKey = [item.instanceId, "subtitleSearch", getTargetKey(item.target)];
-	const { mutate } = useMutation({
-		mutationKey,
-		mutationFn: async (languages: SubtitleLanguage[]) => {
+	const { isSearching, startSearch, cancelSearch } = useCancellableSearch(mutationKey);
+	const search = (languages: SubtitleLanguage[]) =>
+		startSearch(async (signal) => {
 			const missing = await changeSubtitles(runtime, item.instanceId, (client) =>
-				client.searchLanguages(item.target, languages),
+				client.searchLanguages(item.target, languages, signal),
 			);
 			showOutcome(item, languages, missing);
-		},
-	});
-	return { isSearching: useIsMutating({ mutationKey }) > 0, search: mutate };
+		});
+	return { isSearching, search, cancelSearch };
 }

@@ -17,7 +17,7 @@ export function FilmSubtitles({ item }: { item: SubtitleItem }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const isBlocked = useWriteBlock(item.instanceId) !== null;
-	const { isSearching, search } = useSubtitleSearch(item);
+	const { isSearching, search, cancelSearch } = useSubtitleSearch(item);
 	// A file can hold several tracks of one language.
 	const present = new Map(
 		item.present.map((subtitle) => [
@@ -38,14 +38,23 @@ export function FilmSubtitles({ item }: { item: SubtitleItem }) {
 						style={styles.button}
 					/>
 				)}
-				<Button
-					label={t("subtitles.manual.open")}
-					icon={ReleasesIcon}
-					variant="secondary"
-					disabled={isBlocked}
-					onPress={() => openSheet(<ManualSearchSheet item={item} />)}
-					style={styles.button}
-				/>
+				{isSearching ? (
+					<Button
+						label={t("subtitles.search.cancel")}
+						variant="secondary"
+						onPress={cancelSearch}
+						style={styles.button}
+					/>
+				) : (
+					<Button
+						label={t("subtitles.manual.open")}
+						icon={ReleasesIcon}
+						variant="secondary"
+						disabled={isBlocked}
+						onPress={() => openSheet(<ManualSearchSheet item={item} />)}
+						style={styles.button}
+					/>
+				)}
 			</View>
 			{item.missing.length > 0 && (
 				<RowGroup title={t("subtitles.missing")}>

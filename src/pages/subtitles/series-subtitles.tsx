@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { ScreenList } from "~/components/screen/screen-list";
 import { formatLanguages } from "~/components/subtitles/format";
 import { SubtitleRow } from "~/components/subtitles/subtitle-row";
+import { useCancellableSearch } from "~/components/subtitles/use-cancellable-search";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import {
 	getTargetKey,
@@ -69,19 +69,38 @@ function SearchSeriesButton({ instanceId, target }: SubtitleItem) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const isBlocked = useWriteBlock(instanceId) !== null;
-	const search = useMutation({
-		mutationFn: () =>
-			changeSubtitles(runtime, instanceId, (client) => client.searchSeries(target.titleId)),
-		onSuccess: () => showToast({ tone: "neutral", title: t("subtitles.search.finished") }),
-	});
+	const { isSearching, startSearch, cancelSearch } = useCancellableSearch([
+		instanceId,
+		"seriesSubtitleSearch",
+		target.titleId,
+	]);
+
+	async function searchSeries(signal: AbortSignal): Promise<void> {
+		await changeSubtitles(runtime, instanceId, (client) =>
+			client.searchSeries(target.titleId, signal),
+		);
+		showToast({ tone: "neutral", title: t("subtitles.search.finished") });
+	}
+
 	return (
-		<Button
-			label={t("subtitles.search.missing")}
-			icon={SearchIcon}
-			isBusy={search.isPending}
-			disabled={isBlocked}
-			onPress={() => search.mutate()}
-		/>
+		<View style={styles.buttons}>
+			<Button
+				label={t("subtitles.search.missing")}
+				icon={SearchIcon}
+				isBusy={isSearching}
+				disabled={isBlocked}
+				onPress={() => startSearch(searchSeries)}
+				style={styles.button}
+			/>
+			{isSearching && (
+				<Button
+					label={t("subtitles.search.cancel")}
+					variant="secondary"
+					onPress={cancelSearch}
+					style={styles.button}
+				/>
+			)}
+		</View>
 	);
 }
 
@@ -116,6 +135,8 @@ export function SeriesSubtitles({ items, hasProfile, header }: SeriesSubtitlesPr
 const styles = StyleSheet.create({
 	column: { width: "100%", maxWidth: READABLE_WIDTH, alignSelf: "center" },
 	header: { gap: 16 },
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	button: { flexGrow: 1, paddingHorizontal: 12 },
 	season: { paddingTop: 12, paddingBottom: 4 },
 	number: { minWidth: 20 },
 });
