@@ -33,6 +33,12 @@ function mockPickedFile(name: string, content: string) {
 }
 
 describe("client screen", () => {
+	test("opens the instance's detail", async () => {
+		await openClient("nzbget");
+		await pressButton("NZBGet status and settings");
+		expect(await screen.findByText(/^Online · NZBGet \d/)).toBeOnTheScreen();
+	});
+
 	test("sets a preset speed limit", async () => {
 		await openClient("nzbget");
 		await pressButton(/Speed limit/);

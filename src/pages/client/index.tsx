@@ -12,7 +12,7 @@ import { useWriteBlock } from "~/hooks/use-write-block";
 import type { Instance } from "~/models/instance";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
-import { ActivityIcon, AddIcon, SettingsIcon } from "~/primitives/icons";
+import { ActivityIcon, AddIcon, InfoIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useQueue } from "~/queries/queue";
 import { AddDownloadSheet } from "./add-download-sheet";
@@ -25,9 +25,9 @@ function ClientLinks({ instance }: { instance: Instance }) {
 	return (
 		<>
 			<IconButton
-				icon={SettingsIcon}
-				label={t("clients.client.edit", { name: instance.name })}
-				onPress={() => router.push({ pathname: "/connect", params })}
+				icon={InfoIcon}
+				label={t("clients.client.details", { name: instance.name })}
+				onPress={() => router.push({ pathname: "/instance/[instanceId]", params })}
 			/>
 			{SERVICES[instance.type].protocol === "usenet" && (
 				<IconButton
