@@ -1,24 +1,38 @@
 import { router } from "expo-router";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
 import type { ServiceType } from "~/models/instance";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
+import { instancesAtom } from "~/state/instances";
 import { ScreenScroll } from "./screen/screen-scroll";
 import { SERVICE_STYLES } from "./service-icon";
 
 type ConnectPromptProps = {
 	/** The type that the form opens with. */
 	type: ServiceType;
+	/** The screen has no use for the other types of the same capability. */
+	isTypeRequired?: boolean;
 	/** Replace the general text of the type's capability. */
 	title?: string;
 	message?: string;
 };
 
 /** The body of a screen whose service type is not connected. */
-export function ConnectPrompt({ type, title, message }: ConnectPromptProps) {
+export function ConnectPrompt({
+	type,
+	isTypeRequired = false,
+	title,
+	message,
+}: ConnectPromptProps) {
 	const { t } = useTranslation();
 	const { capability, label } = SERVICES[type];
+	const disabledInstance = useAtomValue(instancesAtom).find(
+		(instance) =>
+			!instance.enabled &&
+			(isTypeRequired ? instance.type === type : SERVICES[instance.type].capability === capability),
+	);
 	return (
 		<ScreenScroll>
 			<EmptyState
@@ -30,6 +44,13 @@ export function ConnectPrompt({ type, title, message }: ConnectPromptProps) {
 					label={t("common.connect.button", { service: label })}
 					onPress={() => router.push({ pathname: "/connect", params: { type } })}
 				/>
+				{disabledInstance && (
+					<Button
+						label={t("common.connect.disabledInstance", { name: disabledInstance.name })}
+						variant="secondary"
+						onPress={() => router.push("/instances")}
+					/>
+				)}
 			</EmptyState>
 		</ScreenScroll>
 	);

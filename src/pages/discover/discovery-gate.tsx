@@ -14,6 +14,7 @@ export function DiscoveryGate({ children }: { children: ReactNode }) {
 	return (
 		<Screen title={t("navigation.discover")}>
 			<ConnectPrompt
+				isTypeRequired
 				type="radarr"
 				title={t("discover.connect.title")}
 				message={t("discover.connect.message")}

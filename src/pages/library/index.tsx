@@ -130,6 +130,7 @@ export function LibraryPage() {
 			/>
 			{instances.length === 0 ? (
 				<ConnectPrompt
+					isTypeRequired
 					type={SERVICE_BY_SEGMENT[segment]}
 					title={t(`library.connect.${segment}.title`)}
 					message={t(`library.connect.${segment}.message`)}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { setInstanceEnabled } from "~/queries/instance-changes";
 import { getDownloadsQuery } from "~/queries/queue";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 
@@ -11,6 +12,13 @@ const findDownload = (name: string) =>
 test("asks for a download service when none is connected", async () => {
 	await renderApp("/queue", { fakes: ["prowlarr"] });
 	expect(await screen.findByText("Connect a download service")).toBeOnTheScreen();
+});
+
+test("leads to Instances when the only client is switched off", async () => {
+	const { runtime, instanceIds } = await renderApp("/queue", { fakes: ["deluge"] });
+	act(() => setInstanceEnabled(runtime, instanceIds.deluge, false));
+	await pressButton("Switch on Deluge in Instances");
+	expect(await screen.findByLabelText("Use Deluge")).toBeOnTheScreen();
 });
 
 test("pauses a download from its menu", async () => {
