@@ -13,7 +13,7 @@ import type { AppRuntime } from "./runtime";
 
 export type WebhookFailure = { instance: Instance; failure: Failure };
 
-export function supportsWebhooks({ type }: Instance): boolean {
+export function supportsWebhooks({ type }: Pick<Instance, "type">): boolean {
 	const { capability } = SERVICES[type];
 	return capability === "library" || capability === "indexers";
 }

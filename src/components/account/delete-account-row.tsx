@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { DeleteIcon } from "~/primitives/icons";
+import { Notice } from "~/primitives/notice";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
@@ -28,6 +29,9 @@ export function DeleteAccountRow({ account }: { account: Account }) {
 			onConfirm={() => deletion.mutate()}
 		>
 			<SubscriberNote account={account} />
+			{account.proExpiresAt !== null && (
+				<Notice tone="neutral" message={t("account.deletion.webhookNote")} />
+			)}
 		</ConfirmSheet>
 	);
 	return (

@@ -17,6 +17,8 @@ import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { deleteInstance } from "~/queries/instance-changes";
 import { useRuntime } from "~/queries/runtime";
+import { supportsWebhooks } from "~/queries/webhooks";
+import { accountAtom } from "~/state/account";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { hasInstancesAtom } from "~/state/instances";
 import { AddressField } from "./address-field";
@@ -39,6 +41,7 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 	const { openSheet } = useSheet();
 	const { from } = useLocalSearchParams<{ from?: string }>();
 	const hasInstances = useAtomValue(hasInstancesAtom);
+	const isPro = useAtomValue(accountAtom)?.isPro ?? false;
 	const { form, save, testOutcome, isTesting, isAdvancedOpen, ...actions } = useInstanceForm(
 		instanceId,
 		initialDraft,
@@ -62,13 +65,18 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 
 	function confirmDeletion(id: string): void {
 		const { name, type: savedType } = initialDraft.settings;
+		const service = SERVICES[savedType].label;
 		openSheet(
 			<ConfirmSheet
 				title={t("instances.delete.title", { name })}
-				message={t("instances.delete.message", { service: SERVICES[savedType].label })}
+				message={t("instances.delete.message", { service })}
 				confirmLabel={t("common.delete")}
 				onConfirm={() => deletion.mutate(id)}
-			/>,
+			>
+				{isPro && supportsWebhooks(initialDraft.settings) && (
+					<Notice tone="neutral" message={t("instances.delete.webhookNote", { service })} />
+				)}
+			</ConfirmSheet>,
 		);
 	}
 
