@@ -59,8 +59,10 @@ export function Row({
 		</>
 	);
 	if (!pressableProps.onPress) return <View style={styles.row}>{content}</View>;
+	// A label replaces the row's text for VoiceOver and TalkBack, so the subtitle becomes the hint.
+	const hint = (pressableProps["aria-label"] && subtitle) || undefined;
 	return (
-		<Pressable {...pressableProps} style={styles.row}>
+		<Pressable {...pressableProps} accessibilityHint={hint} style={styles.row}>
 			{content}
 		</Pressable>
 	);

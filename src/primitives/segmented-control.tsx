@@ -4,6 +4,8 @@ import { MIN_TARGET_SIZE } from "~/theme/tokens";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 
+const TRACK_PADDING = 4;
+
 type SegmentedControlProps<Value extends string> = {
 	segments: readonly { value: Value; label: string }[];
 	selectedValue: Value;
@@ -42,9 +44,9 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create((theme) => ({
 	track: { flexDirection: "row", borderRadius: 12, backgroundColor: theme.colors.surface },
-	target: { flex: 1, minHeight: MIN_TARGET_SIZE, padding: 4 },
+	target: { flex: 1, padding: TRACK_PADDING },
 	segment: (isSelected: boolean) => ({
-		flexGrow: 1,
+		minHeight: MIN_TARGET_SIZE - 2 * TRACK_PADDING,
 		alignItems: "center",
 		justifyContent: "center",
 		paddingHorizontal: 8,

@@ -23,6 +23,8 @@ export function Switch({ label, isOn, onChange, disabled }: SwitchProps) {
 			hitSlop={12}
 			trackColor={{ true: colors.success, false: colors.track }}
 			ios_backgroundColor={colors.track}
+			// On iOS the default is `flex-start`, which ignores the row's alignment.
+			style={{ alignSelf: "center" }}
 			{...thumbColors}
 		/>
 	);

@@ -50,6 +50,8 @@ const styles = StyleSheet.create((theme) => ({
 		isTabular: boolean,
 	) => ({
 		...TEXT_VARIANTS[variant],
+		// The default in CSS. Without it, long text in a row overflows on a phone.
+		flexShrink: 1,
 		color: theme.colors[color],
 		textAlign: align,
 		fontVariant: isTabular ? ["tabular-nums"] : undefined,

@@ -1,7 +1,8 @@
 import { BlurView } from "expo-blur";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
+import type { EdgeInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { Icon } from "~/primitives/icon";
 import { Pressable } from "~/primitives/pressable";
@@ -28,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 			tint={isDark ? "dark" : "light"}
 			style={{ position: "absolute", left: 0, right: 0, bottom: 0 }}
 		>
-			<View role="tablist" style={styles.bar(insets.bottom)}>
+			<View role="tablist" style={styles.bar(insets)}>
 				{TABS.map(({ group, destination }) => {
 					const isSelected = group === selectedGroup;
 					const color = isSelected ? "primary" : "secondary";
@@ -58,13 +59,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	bar: (bottomInset: number) => ({
+	bar: ({ bottom, left, right }: EdgeInsets) => ({
 		flexDirection: "row",
-		height: TAB_BAR_HEIGHT + bottomInset,
-		paddingBottom: bottomInset,
+		height: TAB_BAR_HEIGHT + bottom,
+		paddingBottom: bottom,
+		paddingLeft: left,
+		paddingRight: right,
 		borderTopWidth: StyleSheet.hairlineWidth,
 		borderTopColor: theme.colors.divider,
-		backgroundColor: theme.colors.bar,
+		// Android draws no blur, so rows would show through a translucent bar.
+		backgroundColor: Platform.OS === "android" ? theme.colors.background : theme.colors.bar,
 	}),
 	tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 3 },
 }));

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { useHasSidebar } from "~/hooks/use-has-sidebar";
 import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 import { BottomInsetContext, useBottomInset } from "./bottom-inset";
 import { type BackgroundProps, ScreenBackground } from "./screen-background";
@@ -32,6 +33,7 @@ export function Screen({
 	...header
 }: ScreenProps) {
 	const insets = useSafeAreaInsets();
+	const hasSidebar = useHasSidebar();
 	const bottomInset = useBottomInset();
 	const isFocused = useIsFocused();
 	const [isRefreshing, setIsRefreshing] = useState(false);
@@ -40,7 +42,7 @@ export function Screen({
 		onRefresh?.().finally(() => setIsRefreshing(false));
 	}
 	return (
-		<View aria-hidden={!isFocused} style={styles.screen(insets)}>
+		<View aria-hidden={!isFocused} style={styles.screen(insets, hasSidebar)}>
 			<ScreenBackground artwork={artwork} tint={tint} />
 			{backdrop}
 			<RefreshContext value={onRefresh ? { isRefreshing, startRefresh } : null}>
@@ -61,11 +63,12 @@ export function Screen({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	screen: ({ top, left, right }: EdgeInsets) => ({
+	screen: ({ top, left, right }: EdgeInsets, hasSidebar: boolean) => ({
 		flex: 1,
 		overflow: "hidden",
 		paddingTop: top,
-		paddingLeft: left,
+		// The sidebar covers the left inset.
+		paddingLeft: hasSidebar ? 0 : left,
 		paddingRight: right,
 		backgroundColor: theme.colors.background,
 	}),

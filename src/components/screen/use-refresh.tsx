@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, use } from "react";
-import { RefreshControl, type RefreshControlProps } from "react-native";
+import { Platform, RefreshControl, type RefreshControlProps } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 
 type Refresh = { isRefreshing: boolean; startRefresh(): void };
@@ -15,11 +15,13 @@ export function useRefresh(): Refresh | null {
 export function useRefreshControl(): ReactElement<RefreshControlProps> | undefined {
 	const { colors } = useUnistyles().theme;
 	const refresh = useRefresh();
-	if (!refresh) return undefined;
+	// On Android the control wraps the list, so removing it would remount the list at its top.
+	if (!refresh && Platform.OS !== "android") return undefined;
 	return (
 		<RefreshControl
-			refreshing={refresh.isRefreshing}
-			onRefresh={refresh.startRefresh}
+			enabled={refresh !== null}
+			refreshing={refresh?.isRefreshing ?? false}
+			onRefresh={refresh?.startRefresh}
 			tintColor={colors.secondary}
 			colors={[colors.primary]}
 			progressBackgroundColor={colors.elevated}

@@ -25,7 +25,7 @@ export function FormFooter({ isTesting, isSaving, onTest, onSave, children }: Fo
 	return (
 		<View style={styles.stack}>
 			{children && !isKeyboardVisible && (
-				<ScrollView style={{ maxHeight: height * MAX_NOTICE_HEIGHT_RATIO }} bounces={false}>
+				<ScrollView style={styles.notices(height)} bounces={false}>
 					<View style={styles.stack}>{children}</View>
 				</ScrollView>
 			)}
@@ -45,6 +45,11 @@ export function FormFooter({ isTesting, isSaving, onTest, onSave, children }: Fo
 
 const styles = StyleSheet.create({
 	stack: { gap: 8 },
+	notices: (windowHeight: number) => ({
+		// On a phone, a scroll view otherwise grows to its `maxHeight`.
+		flexGrow: 0,
+		maxHeight: windowHeight * MAX_NOTICE_HEIGHT_RATIO,
+	}),
 	buttons: { flexDirection: "row", gap: 8 },
 	button: { flex: 1 },
 });

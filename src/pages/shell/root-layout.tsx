@@ -7,7 +7,7 @@ import { CrashBoundary, renderScreenBoundary } from "~/components/crash-boundary
 import { Sidebar } from "~/components/navigation/sidebar";
 import { useCrashRecording } from "~/hooks/use-crash-recording";
 import { useFailureToasts } from "~/hooks/use-failure-toasts";
-import { useIsWide } from "~/hooks/use-is-wide";
+import { useHasSidebar } from "~/hooks/use-has-sidebar";
 import { useNotifications } from "~/hooks/use-notifications";
 import { useThemePreference } from "~/hooks/use-theme-preference";
 import { SheetHost } from "~/primitives/sheet/sheet-host";
@@ -19,7 +19,7 @@ import { hasInstancesAtom } from "~/state/instances";
 export function RootLayout() {
 	const { isDark, colors } = useUnistyles().theme;
 	const hasInstances = useAtomValue(hasInstancesAtom);
-	const isWide = useIsWide();
+	const hasSidebar = useHasSidebar();
 	useThemePreference();
 	useStatusChecks();
 	useFailureToasts();
@@ -35,7 +35,7 @@ export function RootLayout() {
 			<CrashBoundary routeName={null}>
 				<SheetHost>
 					<View style={styles.frame}>
-						{isWide && hasInstances && <Sidebar />}
+						{hasSidebar && <Sidebar />}
 						<View role="main" style={styles.main}>
 							<Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary}>
 								<Stack.Protected guard={hasInstances}>

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useDismissKey } from "~/hooks/use-dismiss-key";
 import { FADE_DURATION_MS, SCREEN_MARGIN } from "~/theme/tokens";
@@ -53,7 +53,7 @@ export function BottomSheetFrame({ isClosing, onClosed, children }: FrameProps) 
 				onClose={onClosed}
 			>
 				<BottomSheetScrollView keyboardShouldPersistTaps="handled">
-					<View style={styles.content(insets.bottom)}>
+					<View style={styles.content(insets)}>
 						<IsInBottomSheetContext value>{children}</IsInBottomSheetContext>
 					</View>
 				</BottomSheetScrollView>
@@ -77,9 +77,10 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: 2,
 		backgroundColor: theme.colors.track,
 	},
-	content: (bottomInset: number) => ({
-		paddingHorizontal: SCREEN_MARGIN,
+	content: ({ bottom, left, right }: EdgeInsets) => ({
+		paddingLeft: left + SCREEN_MARGIN,
+		paddingRight: right + SCREEN_MARGIN,
 		paddingTop: 4,
-		paddingBottom: bottomInset + SCREEN_MARGIN,
+		paddingBottom: bottom + SCREEN_MARGIN,
 	}),
 }));

@@ -17,7 +17,7 @@ export function DialogFrame({ isClosing, onClosed, children }: FrameProps) {
 				<View style={styles.center}>
 					<Scrim onPress={onClosed} />
 					<View style={styles.dialog}>
-						<ScrollView keyboardShouldPersistTaps="handled">
+						<ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
 							<View style={styles.content}>{children}</View>
 						</ScrollView>
 					</View>
@@ -37,5 +37,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: 24,
 		backgroundColor: theme.colors.elevated,
 	},
+	// On a phone or a tablet, a scroll view otherwise grows to the dialog's `maxHeight`.
+	scroller: { flexGrow: 0 },
 	content: { padding: 24 },
 }));

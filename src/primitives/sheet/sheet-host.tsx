@@ -13,7 +13,12 @@ export function SheetHost({ children }: { children: ReactNode }) {
 	const Frame = useIsWide() ? DialogFrame : BottomSheetFrame;
 	return (
 		<>
-			<View aria-hidden={sheet !== null && !sheet.isClosing} style={styles.content}>
+			{/* A collapsable view exists natively only while it is hidden, so each sheet would reattach every screen. */}
+			<View
+				collapsable={false}
+				aria-hidden={sheet !== null && !sheet.isClosing}
+				style={styles.content}
+			>
 				{children}
 			</View>
 			{sheet && (
