@@ -21,6 +21,17 @@ export function toMonth(day: Day): Month {
 	return day.slice(0, 7);
 }
 
+/** Inserts each day, in the device's time zone, before its first item. `items` is sorted by time. */
+export function insertDays<Item extends object>(
+	items: Item[],
+	getTime: (item: Item) => string | number,
+): (Day | Item)[] {
+	return [...groupBy(items, (item) => toDay(getTime(item)))].flatMap(([day, group]) => [
+		day,
+		...group,
+	]);
+}
+
 export function addDays(day: Day, dayCount: number): Day {
 	return dayjs(day).add(dayCount, "day").format("YYYY-MM-DD");
 }

@@ -1,4 +1,4 @@
-import { type Day, toDay } from "./calendar";
+import { type Day, insertDays } from "./calendar";
 import { isHistoryEntry } from "./download";
 import type { QueueRow } from "./queue-row";
 
@@ -13,9 +13,8 @@ export function selectHistoryRows(rows: QueueRow[]): QueueRow[] {
 		.sort((first, second) => getEndTime(second) - getEndTime(first));
 }
 
-/** Inserts each day, in the device's time zone, before the first row that ended on it. */
 export function groupHistoryByDay(rows: QueueRow[]): (Day | QueueRow)[] {
-	return [...new Set(rows.flatMap((row) => [toDay(getEndTime(row)), row]))];
+	return insertDays(rows, getEndTime);
 }
 
 export function sumRemainingBytes(rows: QueueRow[]): number {

@@ -1,4 +1,4 @@
-import { type Day, toDay } from "./calendar";
+import { type Day, insertDays } from "./calendar";
 import { HOUR_MS } from "./duration";
 import type { HistoryRecord, Page } from "./history";
 import type { CoveredPart } from "./queue-item";
@@ -71,15 +71,7 @@ export function mergeHistory(sources: HistorySource[]): MergedHistory {
 	return { records, nextInstanceId };
 }
 
-/** Inserts each day, in the device's time zone, before its entries. `entries` is newest first. */
+/** `entries` is newest first. */
 export function insertDayHeadings(entries: HistoryEntry[]): (Day | HistoryEntry)[] {
-	const items: (Day | HistoryEntry)[] = [];
-	let currentDay: Day | undefined;
-	for (const entry of entries) {
-		const day = toDay(entry.occurredAt);
-		if (day !== currentDay) items.push(day);
-		currentDay = day;
-		items.push(entry);
-	}
-	return items;
+	return insertDays(entries, ({ occurredAt }) => occurredAt);
 }

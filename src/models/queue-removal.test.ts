@@ -1,15 +1,15 @@
 import { createRow, LISTENARR, USENET_HISTORY } from "../../dev/testing/queue-records";
 import { canChooseDataRemoval, planRemoval } from "./queue-removal";
 
-const KEEP = { deleteData: false, blocklist: "none" } as const;
+const KEEP_DATA = { deleteData: false, blocklist: "none" } as const;
 const DELETE = { deleteData: true, blocklist: "none" } as const;
 
 test.each([
-	["a joined row", KEEP, "files_kept", {}, {}, false, { deleteData: false }],
+	["a joined row", KEEP_DATA, "files_kept", {}, {}, false, { deleteData: false }],
 	["a joined row", DELETE, "files_deleted", {}, {}, true, null],
-	["an unjoined item", KEEP, "stays_in_client", null, {}, false, null],
+	["an unjoined item", KEEP_DATA, "stays_in_client", null, {}, false, null],
 	["an unjoined item", DELETE, "files_deleted", null, {}, true, null],
-	["a joined Listenarr row", KEEP, "files_kept", {}, LISTENARR, true, null],
+	["a joined Listenarr row", KEEP_DATA, "files_kept", {}, LISTENARR, true, null],
 	["a joined Listenarr row", DELETE, "files_deleted", {}, LISTENARR, false, { deleteData: true }],
 	["an unjoined Listenarr item", DELETE, "files_kept", null, LISTENARR, true, null],
 	["a delayed release", DELETE, "nothing_downloaded", null, { stage: "delayed" }, false, null],
@@ -25,7 +25,7 @@ test.each([
 	["a tracked completed Usenet job", DELETE, "files_deleted", USENET_HISTORY, {}, true, null],
 	[
 		"a failed NZBGet job",
-		KEEP,
+		KEEP_DATA,
 		"files_deleted",
 		{ dataRemoval: "always" },
 		null,
@@ -45,7 +45,7 @@ test.each([
 );
 
 test("does not ask a manager without a blocklist to blocklist", () => {
-	const plan = planRemoval(createRow(null, LISTENARR), { ...KEEP, blocklist: "blocklist" });
+	const plan = planRemoval(createRow(null, LISTENARR), { ...KEEP_DATA, blocklist: "blocklist" });
 	expect(plan.manager?.blocklist).toBe("none");
 });
 

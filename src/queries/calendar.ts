@@ -1,14 +1,15 @@
 import { type Day, getMonthRange, groupEntriesByDay, type Month } from "~/models/calendar";
 import type { CalendarEntry } from "~/models/calendar-entry";
+import { MINUTE_MS } from "~/models/duration";
 import { useEnabledInstances } from "~/state/instances";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import type { AppRuntime } from "./runtime";
 import { type InstanceResults, useInstanceQueries } from "./use-instance-queries";
 
-const CALENDAR_STALE_TIME_MS = 5 * 60_000;
+const CALENDAR_STALE_TIME_MS = 5 * MINUTE_MS;
 const MAX_PERSISTED_MONTH_COUNT = 12;
 
-export function getCalendarQuery(
+function getCalendarQuery(
 	runtime: AppRuntime,
 	instanceId: string,
 	month: Month,

@@ -7,9 +7,6 @@ import { createClientCommands } from "./client-commands";
 import { getDownloadsQuery } from "./queue";
 import type { AppRuntime } from "./runtime";
 
-// The queue module also holds a hook, whose router cannot load in Node.
-jest.mock("expo-router", () => ({}));
-
 const fakes = setUpFakeStack();
 let runtime: AppRuntime;
 

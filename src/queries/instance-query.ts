@@ -6,12 +6,13 @@ import {
 } from "@tanstack/react-query";
 import { ServiceError } from "~/api/http/service-error";
 import { type Capability, type ClientByCapability, SERVICES } from "~/api/registry";
+import { MINUTE_MS } from "~/models/duration";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { findInstance } from "~/state/instances";
 import type { AppRuntime } from "./runtime";
 import { checkInstance } from "./status-check";
 
-const UNUSED_DATA_LIFETIME_MS = 5 * 60_000;
+const UNUSED_DATA_LIFETIME_MS = 5 * MINUTE_MS;
 const DEFAULT_STALE_TIME_MS = 30_000;
 
 /** Rejects when the instance is absent, disabled or lacks `capability`, as with an outdated link. */

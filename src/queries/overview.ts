@@ -21,11 +21,11 @@ import { instanceChecksAtom } from "~/state/instance-checks";
 import { filterEnabled, findInstance, useEnabledInstances } from "~/state/instances";
 import { getDisksQuery, getHealthIssuesQuery } from "./health";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
-import { type Queue, useQueue } from "./queue";
 import { type AppRuntime, useRuntime } from "./runtime";
 import { checkInstance } from "./status-check";
 import { getTitlesQuery } from "./titles";
 import { type InstanceResults, useInstanceQueries } from "./use-instance-queries";
+import { type Queue, useQueue } from "./use-queue";
 
 const SUMMARY_POLL_INTERVAL_MS = 30_000;
 const HEALTH_POLL_INTERVAL_MS = 120_000;

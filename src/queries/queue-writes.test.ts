@@ -15,9 +15,7 @@ import { getDownloadsQuery, getPauseAllIdsQuery, getQueueItemsQuery } from "./qu
 import { removeRows, retryRow, setAllPaused, setRowsPaused } from "./queue-writes";
 import type { AppRuntime } from "./runtime";
 
-jest.mock("expo-router", () => ({}));
-
-const KEEP = { deleteData: false, blocklist: "none" } as const;
+const KEEP_DATA = { deleteData: false, blocklist: "none" } as const;
 const fakes = setUpFakeStack();
 let runtime: AppRuntime;
 
@@ -220,13 +218,13 @@ describe("removal", () => {
 		["debian", true],
 	] as const)("removes %s once, with deleteData=%s", async (name, deleteData) => {
 		await connectInstances("sonarr", "radarr", "listenarr", "qbittorrent", "sabnzbd");
-		await removeRows(runtime, [getRow(name)], { ...KEEP, deleteData });
+		await removeRows(runtime, [getRow(name)], { ...KEEP_DATA, deleteData });
 		expect(listRemovals()).toEqual([deleteData]);
 	});
 
 	test("leaves an unjoined download in its client", async () => {
 		await connectInstances("sonarr");
-		await removeRows(runtime, [getRow("Night Signal")], KEEP);
+		await removeRows(runtime, [getRow("Night Signal")], KEEP_DATA);
 		expect([findRow("Night Signal"), listRemovals()]).toEqual([undefined, []]);
 	});
 
@@ -236,7 +234,7 @@ describe("removal", () => {
 	] as const)("%s blocklists the release", async (blocklist, hasReplacement) => {
 		await connectInstances("radarr", "qbittorrent");
 		const row = getRow("Whiteout");
-		await removeRows(runtime, [row], { ...KEEP, blocklist });
+		await removeRows(runtime, [row], { ...KEEP_DATA, blocklist });
 		await pollQueues();
 		expect([...fakes.stack.getService<FakeRadarr>("radarr").activity.blocklist]).toEqual([
 			row.item?.releaseName,
@@ -247,7 +245,7 @@ describe("removal", () => {
 	test("the row stays away while the manager's snapshot still lists it", async () => {
 		await connectInstances("sonarr");
 		ignoreWrite("sonarr", "DELETE");
-		await removeRows(runtime, [getRow("Northbound")], KEEP);
+		await removeRows(runtime, [getRow("Northbound")], KEEP_DATA);
 		advanceClock(60_000);
 		await pollQueues();
 		expect(findRow("Northbound")).toBeUndefined();
@@ -257,20 +255,22 @@ describe("removal", () => {
 		await connectInstances("sonarr", "qbittorrent");
 		const row = getRow("Night Signal");
 		fakes.stack.setFault("sonarr", { type: "status", status: 500, match: "DELETE" });
-		await expect(removeRows(runtime, [row], KEEP)).rejects.toMatchObject({ kind: "server_error" });
+		await expect(removeRows(runtime, [row], KEEP_DATA)).rejects.toMatchObject({
+			kind: "server_error",
+		});
 		expect([getRow("Night Signal"), listRemovals()]).toEqual([row, []]);
 	});
 
 	test("a refusal by the client leaves the download as a row without a manager", async () => {
 		await connectInstances("sonarr", "qbittorrent");
 		fakes.stack.setFault("qbittorrent", { type: "status", status: 500, match: "torrents/delete" });
-		await expect(removeRows(runtime, [getRow("Night Signal")], KEEP)).rejects.toThrow();
+		await expect(removeRows(runtime, [getRow("Night Signal")], KEEP_DATA)).rejects.toThrow();
 		expect(getRow("Night Signal")).toMatchObject({ item: null, state: "downloading" });
 	});
 
 	test("removes a selection of one client with one request", async () => {
 		await connectInstances("qbittorrent");
-		await removeRows(runtime, [getRow("debian"), getRow("ubuntu")], KEEP);
+		await removeRows(runtime, [getRow("debian"), getRow("ubuntu")], KEEP_DATA);
 		const requests = fakes.stack
 			.listRequests("qbittorrent")
 			.filter(({ path }) => path.includes("delete"));

@@ -1,21 +1,8 @@
 import { queryOptions, replaceEqualDeep } from "@tanstack/react-query";
-import { useAtomValue } from "jotai";
 import type { DownloadList } from "~/models/download";
-import type { Instance } from "~/models/instance";
-import type { ClientQueue } from "~/models/pause-all";
-import { overrideDownloads, overrideItems, selectActions } from "~/models/queue-override";
-import {
-	getItemKey,
-	isRowOfInstance,
-	joinQueue,
-	type ManagedItem,
-	type QueueRow,
-} from "~/models/queue-row";
-import { useEnabledInstances } from "~/state/instances";
-import { queueOverridesAtom } from "~/state/queue";
+import { getItemKey, type ManagedItem } from "~/models/queue-row";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import type { AppRuntime } from "./runtime";
-import { type InstanceLoadState, useInstanceQueries } from "./use-instance-queries";
 
 export const QUEUE_POLL_INTERVAL_MS = 5_000;
 
@@ -99,81 +86,4 @@ export async function refreshQueues(
 			await queryClient.invalidateQueries({ queryKey });
 		}),
 	);
-}
-
-export type Queue = {
-	/** Unsorted. A row keeps its identity until it changes. */
-	rows: QueueRow[];
-	/** The download clients that have data. */
-	clients: ClientQueue[];
-	states: InstanceLoadState[];
-	isLoading: boolean;
-	refetch(): Promise<unknown>;
-};
-
-type QueueOptions = {
-	refetchInterval?: number;
-	/** Limits the result to one client or manager. */
-	instanceId?: string;
-};
-
-/** The other instances of the selected one's kind are read only once, to detect an ambiguous join. */
-function limitPolling<Data>(
-	getQuery: (runtime: AppRuntime, instanceId: string) => InstanceQuery<Data>,
-	instances: Instance[],
-	selectedId: string | undefined,
-): typeof getQuery {
-	if (!instances.some(({ id }) => id === selectedId)) return getQuery;
-	return (runtime, id) => ({
-		...getQuery(runtime, id),
-		enabled: ({ state }) => id === selectedId || state.status === "pending",
-	});
-}
-
-/** The merged queue of all clients and managers, with the expected results of recent writes applied. */
-export function useQueue({
-	refetchInterval = QUEUE_POLL_INTERVAL_MS,
-	instanceId,
-}: QueueOptions = {}): Queue {
-	const clientInstances = useEnabledInstances("downloads");
-	const managerInstances = useEnabledInstances("library");
-	const overrides = useAtomValue(queueOverridesAtom);
-	const downloads = useInstanceQueries(
-		clientInstances,
-		limitPolling(getDownloadsQuery, clientInstances, instanceId),
-		{ refetchInterval },
-	);
-	const queueItems = useInstanceQueries(
-		managerInstances,
-		limitPolling(getQueueItemsQuery, managerInstances, instanceId),
-		{ refetchInterval },
-	);
-	const pauseAllIds = useInstanceQueries(clientInstances, (_runtime, id) =>
-		getPauseAllIdsQuery(id),
-	);
-
-	const clients = downloads.states.flatMap(({ instance: { id }, updatedAt }, index) => {
-		const list = downloads.data[index];
-		if (!list) return [];
-		const overridden = overrideDownloads(list, id, selectActions(overrides, id, updatedAt ?? 0));
-		return { ...overridden, instanceId: id, pauseAllIds: pauseAllIds.data[index] ?? [] };
-	});
-	const items = queueItems.states.flatMap(({ instance, updatedAt }, index) =>
-		overrideItems(
-			queueItems.data[index] ?? [],
-			selectActions(overrides, instance.id, updatedAt ?? 0),
-		),
-	);
-	const allRows = joinQueue(clients, items);
-	const rows = instanceId ? allRows.filter((row) => isRowOfInstance(row, instanceId)) : allRows;
-	const states = [...queueItems.states, ...downloads.states].filter(
-		({ instance }) => !instanceId || instance.id === instanceId,
-	);
-	return {
-		rows,
-		clients: clients.filter((client) => !instanceId || client.instanceId === instanceId),
-		states,
-		isLoading: rows.length === 0 && states.some(({ updatedAt, failure }) => !updatedAt && !failure),
-		refetch: () => Promise.all([downloads.refetch(), queueItems.refetch()]),
-	};
 }

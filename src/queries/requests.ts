@@ -1,5 +1,6 @@
 import { toFailure } from "~/api/http/service-error";
 import type { TmdbReference } from "~/models/discovery";
+import { DAY_MS } from "~/models/duration";
 import type { Page } from "~/models/history";
 import type {
 	MediaRequest,
@@ -15,7 +16,7 @@ import type { AppRuntime } from "./runtime";
 
 const LIST_RESOURCE = "requests";
 const TITLE_RESOURCE = "requestedTitle";
-const TITLE_STALE_TIME_MS = 7 * 24 * 60 * 60_000;
+const TITLE_STALE_TIME_MS = 7 * DAY_MS;
 const MAX_PERSISTED_TITLE_COUNT = 200;
 
 const EXPECTED_STATUSES = { approve: "approved", decline: "declined", retry: "approved" } as const;

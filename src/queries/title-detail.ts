@@ -1,5 +1,6 @@
 import { type QueryKey, queryOptions, type UseQueryOptions } from "@tanstack/react-query";
 import { toFailure } from "~/api/http/service-error";
+import { MINUTE_MS } from "~/models/duration";
 import type { HistoryRecord } from "~/models/history";
 import type { Release } from "~/models/release";
 import type { NamedOption, Title, TitleDetail, TitlePart, TitleScope } from "~/models/title";
@@ -15,7 +16,7 @@ export const TITLE_HISTORY_RESOURCE = "titleHistory";
 /** Per instance. A title's detail and each of its opened seasons or albums count as one. */
 export const MAX_PERSISTED_TITLE_QUERY_COUNT = 40;
 
-const OPTIONS_STALE_TIME_MS = 5 * 60_000;
+const OPTIONS_STALE_TIME_MS = 5 * MINUTE_MS;
 
 export type TitleId = Pick<Title, "instanceId" | "remoteId">;
 

@@ -15,7 +15,7 @@ import {
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { DownloadIcon, FilterIcon, SuccessIcon } from "~/primitives/icons";
-import type { Queue } from "~/queries/queue";
+import type { Queue } from "~/queries/use-queue";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { ScreenList } from "../screen/screen-list";

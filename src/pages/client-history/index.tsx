@@ -24,7 +24,7 @@ import { ActivityIcon } from "~/primitives/icons";
 import { SectionHeader } from "~/primitives/section";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Text } from "~/primitives/text";
-import { useQueue } from "~/queries/queue";
+import { useQueue } from "~/queries/use-queue";
 import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 
 const FILTERS = ["all", "completed", "failed"] as const;

@@ -9,7 +9,7 @@ import { splitBytes, splitSpeed } from "~/i18n/format";
 import { sumRemainingBytes } from "~/models/client-view";
 import type { Instance } from "~/models/instance";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import type { Queue } from "~/queries/queue";
+import type { Queue } from "~/queries/use-queue";
 import { SpeedLimitSheet } from "./speed-limit-sheet";
 
 export function ClientFigures({ instance, queue }: { instance: Instance; queue: Queue }) {

@@ -14,7 +14,7 @@ import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { ActivityIcon, AddIcon, InfoIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { useQueue } from "~/queries/queue";
+import { useQueue } from "~/queries/use-queue";
 import { AddDownloadSheet } from "./add-download-sheet";
 import { ClientFigures } from "./client-figures";
 import { ClientWarnings } from "./client-warnings";

@@ -11,7 +11,7 @@ import type { Instance } from "~/models/instance";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { FileIcon } from "~/primitives/icons";
-import { useQueue } from "~/queries/queue";
+import { useQueue } from "~/queries/use-queue";
 import { DownloadScreen } from "./download-screen";
 import { SummarySkeleton } from "./summary";
 

@@ -11,7 +11,7 @@ import { SwitchRow } from "~/primitives/switch";
 import { showToast } from "~/primitives/toast";
 import { useClientCommand } from "~/queries/client-commands";
 import type { LoadedDetail } from "~/queries/download-detail";
-import type { Queue } from "~/queries/queue";
+import type { Queue } from "~/queries/use-queue";
 import { CategorySheet } from "./category-sheet";
 import { MoveSheet } from "./move-sheet";
 

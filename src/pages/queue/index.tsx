@@ -13,7 +13,7 @@ import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { useQueue } from "~/queries/queue";
+import { useQueue } from "~/queries/use-queue";
 import { useEnabledInstances } from "~/state/instances";
 
 const QUEUE_TINT = "#4a90d9";

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
 import type { QueueRow } from "~/models/queue-row";
-import { useQueue } from "~/queries/queue";
 import { useRuntime } from "~/queries/runtime";
 import { refetchTitle, type TitleId } from "~/queries/title-detail";
+import { useQueue } from "~/queries/use-queue";
 
 /** The title's rows of the live queue. One that leaves it can have been imported, so the title reloads. */
 export function useTitleDownloads({ instanceId, remoteId }: TitleId): QueueRow[] {
