@@ -6,6 +6,7 @@ import { getTitlesQuery } from "~/queries/titles";
 import { type Account, accountAtom, readSessionToken, saveSession } from "~/state/account";
 import { themePreferenceAtom } from "~/state/appearance";
 import { instancesAtom } from "~/state/instances";
+import { linkDraftAtom } from "~/state/queue";
 import { connectFakes } from "../../dev/entry/connect-fakes";
 import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
@@ -67,6 +68,14 @@ const ERASED_DEVICE = {
 function countRadarrRequests() {
 	return fakes.stack.listRequests("radarr").length;
 }
+
+test("discards a typed download link", async () => {
+	runtime.store.set(linkDraftAtom, "https://tracker.example/get?passkey=secret");
+
+	await eraseDevice(runtime);
+
+	expect(runtime.store.get(linkDraftAtom)).toBe("");
+});
 
 test("leaves nothing in any store or in memory", async () => {
 	await waitUntil(async () => expect(await dependencies.cacheStore.listKeys()).not.toHaveLength(0));

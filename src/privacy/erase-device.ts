@@ -8,7 +8,7 @@ import { resetConnection } from "~/queries/status-check";
 import { readSessionToken, wasSessionRevokedAtom } from "~/state/account";
 import { instancesAtom } from "~/state/instances";
 import { hasPushTokenAtom } from "~/state/notifications";
-import { queueOverridesAtom, speedSamplesAtom } from "~/state/queue";
+import { linkDraftAtom, queueOverridesAtom, speedSamplesAtom } from "~/state/queue";
 import { clearSettingsAtom } from "~/state/stored-atom";
 
 export type EraseResult = {
@@ -49,6 +49,7 @@ async function clearLocalData(runtime: AppRuntime): Promise<void> {
 	store.set(wasSessionRevokedAtom, false);
 	store.set(queueOverridesAtom, []);
 	store.set(speedSamplesAtom, {});
+	store.set(linkDraftAtom, "");
 	store.set(clearSettingsAtom);
 	const results = await Promise.allSettled([
 		sessionEnd,

@@ -13,3 +13,6 @@ export type SpeedSample = { time: number; speedBps: number };
 
 /** Recent samples, oldest first, by the ids of the instances whose total they are. */
 export const speedSamplesAtom = atom<Record<string, SpeedSample[]>>({});
+
+/** The link in the Add download sheet. It outlives the sheet, and is never stored: it can hold a passkey. */
+export const linkDraftAtom = atom("");

@@ -1,4 +1,4 @@
-import { atom, useAtom } from "jotai";
+import { useAtom } from "jotai";
 import { useState } from "react";
 import {
 	type DownloadSource,
@@ -9,6 +9,7 @@ import {
 } from "~/models/download-source";
 import type { DownloadProtocol } from "~/models/release";
 import { pickFile } from "~/platform/file-picker";
+import { linkDraftAtom } from "~/state/queue";
 
 type FileRejection =
 	"file_too_large" | "file_unreadable" | "unknown_file" | `${DownloadProtocol}_file`;
@@ -17,12 +18,9 @@ export type SourceError = LinkRejection | FileRejection | "duplicate";
 
 type SourceFile = Extract<DownloadSource, { type: "file" }>;
 
-/** Outlives the sheet, so that dismissing it loses no text. It is never stored. */
-const linkTextAtom = atom("");
-
 /** The link or file that the user is about to add to a client for `protocol`. */
 export function useSourceDraft(protocol: DownloadProtocol) {
-	const [linkText, storeLinkText] = useAtom(linkTextAtom);
+	const [linkText, storeLinkText] = useAtom(linkDraftAtom);
 	const [file, setFile] = useState<SourceFile | null>(null);
 	const [error, setError] = useState<SourceError | null>(null);
 
