@@ -1,6 +1,7 @@
 import { type QueryClient, useQuery } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
 import pLimit from "p-limit";
+import { createContext, use } from "react";
 import type { ImageLocation } from "~/models/title";
 import type { ImageStore } from "~/platform/image-store/types";
 import { findInstance } from "~/state/instances";
@@ -33,17 +34,21 @@ export async function loadImageSource(
 	return { uri: await imageStore.saveImage(instanceId, path, image) };
 }
 
+/** While it is false, the images of instances stay in their loading state. */
+export const CanLoadImagesContext = createContext(true);
+
 /** The source for an image view: undefined while it loads, null when there is no image. */
 export function useImageSource(
 	instanceId: string | undefined,
 	location: ImageLocation | null | undefined,
 ): ImageSource | null | undefined {
 	const runtime = useRuntime();
+	const canLoadImages = use(CanLoadImagesContext);
 	const isOnInstance = location?.startsWith("/") ?? false;
 	const { data, isError } = useQuery({
 		queryKey: [instanceId, IMAGE_RESOURCE, location],
 		queryFn: ({ signal }) => loadImageSource(runtime, instanceId ?? "", location ?? "", signal),
-		enabled: isOnInstance,
+		enabled: isOnInstance && canLoadImages,
 		staleTime: Number.POSITIVE_INFINITY,
 		gcTime: UNUSED_IMAGE_LIFETIME_MS,
 	});

@@ -1,5 +1,6 @@
 import { type Ref, useLayoutEffect, useRef } from "react";
-import { View, type ViewProps } from "react-native";
+import type { View, ViewProps } from "react-native";
+import { PlainView } from "./plain-view";
 
 type ListCellProps = ViewProps & { ref?: Ref<View>; index?: number };
 
@@ -15,5 +16,5 @@ export function ListCell({ onLayout, index: _index, ...props }: ListCellProps) {
 			handlerRef.current = undefined;
 		};
 	}, [onLayout]);
-	return <View {...props} onLayout={(event) => handlerRef.current?.(event)} />;
+	return <PlainView {...props} onLayout={(event) => handlerRef.current?.(event)} />;
 }

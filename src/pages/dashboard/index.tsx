@@ -20,6 +20,7 @@ import { isConnectedAtom } from "~/state/instance-checks";
 import { CardGrid } from "./card-grid";
 import { ProblemsCard } from "./problems-card";
 import { UpcomingRow } from "./upcoming-row";
+import { useLibraryPreload } from "./use-library-preload";
 
 function Highlights({ queue, problems }: Pick<StackOverview, "queue" | "problems">) {
 	const isWide = useIsWide();
@@ -46,6 +47,7 @@ export function DashboardPage() {
 	const { t } = useTranslation();
 	const { overviews, problems, queue, refetch } = useStackOverview();
 	const calendar = useCalendar(toMonth(toDay(useNow())));
+	useLibraryPreload();
 	const openInstances = () => router.push("/instances");
 	return (
 		<Screen

@@ -1,5 +1,7 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { type Href, router } from "expo-router";
 import { useAtomValue } from "jotai";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -59,7 +61,7 @@ function CardFigures({
 	);
 }
 
-export function InstanceCard({ overview }: { overview: InstanceOverview }) {
+function OverviewCard({ overview }: { overview: InstanceOverview }) {
 	const { t } = useTranslation();
 	const { instance, status, failure, updatedAt } = overview;
 	const isConnected = useAtomValue(isConnectedAtom);
@@ -92,6 +94,12 @@ export function InstanceCard({ overview }: { overview: InstanceOverview }) {
 		</Card>
 	);
 }
+
+/** Each instance's poll builds every overview again, so a card renders only when its values differ. */
+export const InstanceCard = memo(
+	OverviewCard,
+	(previous, next) => replaceEqualDeep(previous, next) === previous,
+);
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, minHeight: 106, padding: 12 },

@@ -1,1 +1,1 @@
-export { LibraryPage as default } from "~/pages/library";
+export { LibraryTab as default } from "~/pages/library/library-tab";
