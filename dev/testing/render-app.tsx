@@ -25,6 +25,10 @@ type RenderedApp = {
 	instanceIds: InstanceIds;
 };
 
+const routes = getMockContext("./src/app");
+// Loading the screens here keeps their first transformation out of a test's timeout.
+for (const route of routes.keys()) routes(route);
+
 const runtimes: AppRuntime[] = [];
 
 beforeEach(() => stack.reset());
@@ -49,10 +53,7 @@ export async function renderApp(
 	// Not `renderRouter`: it installs fake timers, and requests to the fakes need real ones.
 	render(
 		<AppProviders runtime={runtime}>
-			<ExpoRoot
-				context={getMockContext("./src/app")}
-				location={typeof path === "string" ? path : path(instanceIds)}
-			/>
+			<ExpoRoot context={routes} location={typeof path === "string" ? path : path(instanceIds)} />
 		</AppProviders>,
 	);
 	return { runtime, dependencies, instanceIds };
