@@ -154,3 +154,16 @@ test("checks the status again after a minute", async ({ app, page, stack }) => {
 	await page.clock.fastForward("01:00");
 	await expect(app.getButton(/^Sonarr, Authentication failed/)).toBeVisible();
 });
+
+test("follows the device's theme until the user chooses one", async ({ app, page }) => {
+	await app.connect("sonarr");
+	await app.navigate("/appearance");
+	const heading = page.getByRole("heading", { name: "Appearance" });
+	await expect(heading).toHaveCSS("color", "rgb(255, 255, 255)");
+	await page.emulateMedia({ colorScheme: "light" });
+	await expect(heading).toHaveCSS("color", "rgb(31, 28, 27)");
+
+	await page.getByRole("radio", { name: "Dark" }).click();
+	await app.launch("/appearance");
+	await expect(heading).toHaveCSS("color", "rgb(255, 255, 255)");
+});

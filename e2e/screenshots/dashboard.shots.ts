@@ -39,6 +39,7 @@ test("dashboard while loading and offline", async ({ app, page, stack, context }
 	await app.launch();
 	await expect(app.getButton(/^Radarr 24 films/)).toBeVisible();
 	await expect(app.getText("Coming up")).toBeVisible();
+	await expect(app.getButton(/^qBittorrent .* active/)).toBeVisible();
 	await page.waitForLoadState("networkidle");
 	await context.setOffline(true);
 	await captureScreen(page, "dashboard-offline");

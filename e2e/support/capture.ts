@@ -34,10 +34,6 @@ function waitForStableLayout(page: Page): Promise<void> {
 async function applyVariant(page: Page, name: VariantName): Promise<void> {
 	const { width, height, colorScheme } = VARIANTS[name];
 	await page.emulateMedia({ colorScheme });
-	// A resize can mount a dialog, which would miss a theme change in the same frame.
-	await page.evaluate(
-		() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-	);
 	await page.setViewportSize({ width, height });
 	await waitForStableLayout(page);
 }

@@ -1,5 +1,6 @@
+import { Appearance } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { THEMES } from "./tokens";
+import { THEMES, toThemeName } from "./tokens";
 
 type AppThemes = typeof THEMES;
 
@@ -7,4 +8,7 @@ declare module "react-native-unistyles" {
 	export interface UnistylesThemes extends AppThemes {}
 }
 
-StyleSheet.configure({ themes: THEMES, settings: { adaptiveThemes: true } });
+StyleSheet.configure({
+	themes: THEMES,
+	settings: { initialTheme: toThemeName(Appearance.getColorScheme()) },
+});

@@ -71,3 +71,8 @@ export type StateColor = "success" | "warning" | "error" | "progress";
 
 /** The colours that text and icons can take. */
 export type ContentColor = "primary" | "secondary" | "inverted" | "onArtwork" | StateColor;
+
+/** A device can report no scheme. */
+export function toThemeName(colorScheme: string | null | undefined): keyof typeof THEMES {
+	return colorScheme === "dark" ? "dark" : "light";
+}
