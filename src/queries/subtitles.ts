@@ -19,6 +19,7 @@ import { type InstanceResults, useInstanceQueries } from "./use-instance-queries
 
 const TITLE_RESOURCE = "titleSubtitles";
 const MISSING_RESOURCE = "missingSubtitles";
+const MAX_PERSISTED_TITLE_COUNT = 10;
 
 /** Disabled managers count too: one of them can be the manager that Bazarr serves. */
 async function listManagerCandidates({
@@ -81,6 +82,8 @@ export function getTitleSubtitlesQuery(
 		key: [TITLE_RESOURCE, title.kind, title.remoteId, title.externalId, title.files[0]?.name],
 		fetchData: async (signal) =>
 			(await getClient(runtime, instanceId, "subtitles")).getTitleSubtitles(title, signal),
+		isPersisted: true,
+		maxPersistedCount: MAX_PERSISTED_TITLE_COUNT,
 	});
 }
 

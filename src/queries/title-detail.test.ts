@@ -29,18 +29,13 @@ function waitForStoredCount({ dependencies }: AppRuntime, count: number) {
 	);
 }
 
-async function relaunchApp({ dependencies }: AppRuntime) {
-	const runtime = await launchRuntime(dependencies);
-	return runtime;
-}
-
 test("restores an opened series and its episodes after a relaunch", async () => {
 	const { runtime, id, detail } = await setUpOpenedTitle("sonarr");
 	const partsQuery = getTitlePartsQuery(runtime, id, 1);
 	const parts = await runtime.queryClient.fetchQuery(partsQuery);
 	await waitForStoredCount(runtime, 2);
 
-	const { queryClient } = await relaunchApp(runtime);
+	const { queryClient } = await launchRuntime(runtime.dependencies);
 
 	expect(parts).not.toEqual([]);
 	expect(queryClient.getQueryData(getTitleDetailQuery(runtime, id).queryKey)).toEqual(detail);
@@ -51,7 +46,7 @@ test("stores a film's file without its directory", async () => {
 	const { runtime, id } = await setUpOpenedTitle("radarr");
 	await waitForStoredCount(runtime, 1);
 
-	const { queryClient } = await relaunchApp(runtime);
+	const { queryClient } = await launchRuntime(runtime.dependencies);
 
 	const detail = queryClient.getQueryData(getTitleDetailQuery(runtime, id).queryKey);
 	expect(detail?.files[0]?.name).toMatch(/^[^\\/]+$/);
@@ -60,12 +55,12 @@ test("stores a film's file without its directory", async () => {
 test("evicts the title of an earlier launch when the limit is exceeded", async () => {
 	const { runtime: firstRuntime, id } = await setUpOpenedTitle("sonarr");
 	await waitForStoredCount(firstRuntime, 1);
-	const runtime = await relaunchApp(firstRuntime);
+	const runtime = await launchRuntime(firstRuntime.dependencies);
 
 	for (let groupId = 1; groupId <= MAX_PERSISTED_TITLE_QUERY_COUNT; groupId += 1)
 		await runtime.queryClient.fetchQuery(getTitlePartsQuery(runtime, id, groupId));
 
 	await waitForStoredCount(runtime, MAX_PERSISTED_TITLE_QUERY_COUNT);
-	const { queryClient } = await relaunchApp(runtime);
+	const { queryClient } = await launchRuntime(runtime.dependencies);
 	expect(queryClient.getQueryData(getTitleDetailQuery(runtime, id).queryKey)).toBeUndefined();
 });
