@@ -11,7 +11,7 @@ import { type Account, saveSession } from "~/state/account";
 import { connectFakes } from "../../../dev/entry/connect-fakes";
 import { createMemoryDependencies } from "../../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
-import failureTexts from "../../../translations/en/failure.json";
+import translations from "../../../translations/en.json";
 import {
 	areDiagnosticsEnabledAtom,
 	diagnosticsLogAtom,
@@ -199,7 +199,7 @@ describe("content", () => {
 		for (let index = 0; index < 2 * MAX_CRASH_COUNT; index += 1)
 			recordCrash(runtime.store, Object.assign(new Error(), { stack }), "s".repeat(64));
 		for (const serviceType of [null, ...SERVICE_TYPES]) {
-			for (const kind of Object.keys(failureTexts.kind))
+			for (const kind of Object.keys(translations.failure.kind))
 				recordError(runtime.store, kind as FailureKind, serviceType);
 			for (const operation of TIMED_OPERATIONS)
 				recordTiming(runtime.store, operation, serviceType, 300_000);
