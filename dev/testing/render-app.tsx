@@ -31,7 +31,11 @@ for (const route of routes.keys()) routes(route);
 
 const runtimes: AppRuntime[] = [];
 
-beforeEach(() => stack.reset());
+beforeEach(() => {
+	stack.reset();
+	// Responses arrive over real HTTP at any time, so their updates cannot be wrapped in `act`.
+	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 afterEach(() => {
 	for (const runtime of runtimes.splice(0)) {
 		runtime.pendingChecks.clear();
