@@ -45,6 +45,8 @@ function createNativeProject(platform) {
 
 module.exports = {
 	testTimeout: 60_000,
+	// The default leaves one processor free, which halves the speed on two.
+	maxWorkers: "100%",
 	// Cache lifetimes and request timeouts leave timers of several minutes behind.
 	forceExit: true,
 	projects: [nodeProject, createNativeProject("ios"), createNativeProject("android")],

@@ -1,5 +1,5 @@
+import { createRuntime } from "~/create-runtime";
 import type { AppDependencies } from "~/platform/dependencies";
-import { createRuntime } from "~/queries/create-runtime";
 import type { AppRuntime } from "~/queries/runtime";
 
 /** Resolves when the runtime has loaded its stores. The same `dependencies` again simulate a relaunch. */

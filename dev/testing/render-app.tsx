@@ -2,7 +2,7 @@ import { render } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { AppProviders } from "~/app-providers";
-import { createRuntime } from "~/queries/create-runtime";
+import { createRuntime } from "~/create-runtime";
 import type { AppRuntime } from "~/queries/runtime";
 import { connectFakes, type InstanceIds } from "../entry/connect-fakes";
 import type { FakeStack } from "../fake-servers/stack";

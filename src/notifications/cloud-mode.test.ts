@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { QueryObserver } from "@tanstack/react-query";
 import NodeWebSocket from "ws";
+import { createRuntime } from "~/create-runtime";
 import { createSocketOpener } from "~/platform/socket";
 import { getAccountQuery, requestSignInCode, signIn, signOut } from "~/queries/account";
 import { callBackend, endSession } from "~/queries/backend";
 import { createBillingService } from "~/queries/billing";
-import { createRuntime } from "~/queries/create-runtime";
 import { getRelayQuery } from "~/queries/relay";
 import type { AppRuntime } from "~/queries/runtime";
 import { installWebhooks, rotateWebhookUrl } from "~/queries/webhooks";

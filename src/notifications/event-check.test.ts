@@ -1,5 +1,5 @@
+import { createRuntime } from "~/create-runtime";
 import { DAY_MS } from "~/models/duration";
-import { createRuntime } from "~/queries/create-runtime";
 import { deleteInstance, setInstanceEnabled } from "~/queries/instance-changes";
 import type { AppRuntime } from "~/queries/runtime";
 import { enabledEventsAtom } from "~/state/notifications";

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createRuntime } from "~/create-runtime";
 import { accountAtom, readSessionToken, wasSessionRevokedAtom } from "~/state/account";
 import { type Backend, startBackend } from "../../dev/backend/backend";
 import { signInTestAccount } from "../../dev/backend/test-account";
@@ -15,7 +16,6 @@ import {
 	signOut,
 } from "./account";
 import { callBackend, endSession } from "./backend";
-import { createRuntime } from "./create-runtime";
 import type { AppRuntime } from "./runtime";
 
 let backend: Backend;

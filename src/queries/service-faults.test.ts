@@ -1,4 +1,5 @@
 import { SERVICES } from "~/api/registry";
+import { createRuntime } from "~/create-runtime";
 import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { connectFakes } from "../../dev/entry/connect-fakes";
@@ -6,7 +7,6 @@ import type { Fault } from "../../dev/fake-servers/faults";
 import { ABSENT_FIELDS, UNKNOWN_ENUM_VALUES } from "../../dev/fake-servers/record-faults";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
-import { createRuntime } from "./create-runtime";
 import { getClient } from "./instance-query";
 import type { AppRuntime } from "./runtime";
 import { checkAllInstances, checkInstance, retryInstance } from "./status-check";

@@ -1,9 +1,9 @@
+import { createRuntime } from "~/create-runtime";
 import { SERVICE_TYPES } from "~/models/instance";
 import { getInstanceCheck, isConnectedAtom } from "~/state/instance-checks";
 import { removeInstanceSecrets } from "~/state/instance-secrets";
 import { setUpInstance } from "../../dev/testing/instance-setup";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
-import { createRuntime } from "./create-runtime";
 import { getClient } from "./instance-query";
 import { checkInstance, retryInstance, testInstance } from "./status-check";
 

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { ServiceError } from "~/api/http/service-error";
+import { createRuntime } from "~/create-runtime";
 import type { FailureKind } from "~/models/failure";
 import { EMPTY_SECRETS, SERVICE_TYPES } from "~/models/instance";
-import { createRuntime } from "~/queries/create-runtime";
 import { addInstance } from "~/queries/instance-changes";
 import type { AppRuntime } from "~/queries/runtime";
 import { checkInstance } from "~/queries/status-check";
