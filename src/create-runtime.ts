@@ -3,13 +3,13 @@ import { createStore } from "jotai";
 import { RequestGate } from "~/api/http/request-gate";
 import type { AppDependencies } from "~/platform/dependencies";
 import { startDiagnosticsCollector } from "~/privacy/diagnostics/collector";
+import { releaseUnusedImages } from "~/queries/images";
+import { startPersistence } from "~/queries/persistence";
+import type { AppRuntime } from "~/queries/runtime";
 import { ClientPool } from "~/state/client-pool";
 import { dependenciesAtom, type Store } from "~/state/dependencies";
 import { hasInstancesAtom } from "~/state/instances";
 import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/stored-atom";
-import { releaseUnusedImages } from "./images";
-import { startPersistence } from "./persistence";
-import type { AppRuntime } from "./runtime";
 
 declare module "@tanstack/react-query" {
 	interface Register {
