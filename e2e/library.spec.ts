@@ -262,6 +262,21 @@ test("mounts only the tiles near the viewport with 20,000 titles", async ({ app,
 	expect(await tiles.count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
 
+test("mounts no further tiles while another screen covers the library", async ({
+	app,
+	page,
+	stack,
+}) => {
+	stack.reset({ itemCounts: { radarr: 500 } });
+	await app.connect("radarr");
+	await app.navigate("/library");
+	await expect(app.getText("500 films")).toBeVisible();
+
+	await app.navigate("/search?term=ocean");
+	await expect(app.getText("The Silent Ocean")).toBeVisible();
+	expect(await page.getByTestId("library-tile").count()).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+});
+
 test("mounts only the episodes near the viewport in a season of 500", async ({
 	app,
 	page,

@@ -3,8 +3,9 @@ import { StatusBar } from "expo-status-bar";
 import { useAtomValue } from "jotai";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { CrashBoundary, renderScreenBoundary } from "~/components/crash-boundary";
+import { CrashBoundary } from "~/components/crash-boundary";
 import { Sidebar } from "~/components/navigation/sidebar";
+import { STACK_PROPS } from "~/components/navigation/stack-props";
 import { useCrashRecording } from "~/hooks/use-crash-recording";
 import { useFailureToasts } from "~/hooks/use-failure-toasts";
 import { useHasSidebar } from "~/hooks/use-has-sidebar";
@@ -37,7 +38,7 @@ export function RootLayout() {
 					<View style={styles.frame}>
 						{hasSidebar && <Sidebar />}
 						<View role="main" style={styles.main}>
-							<Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary}>
+							<Stack {...STACK_PROPS}>
 								<Stack.Protected guard={hasInstances}>
 									<Stack.Screen name="(tabs)" />
 								</Stack.Protected>

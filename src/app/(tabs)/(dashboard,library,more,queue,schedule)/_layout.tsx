@@ -1,5 +1,5 @@
 import { Stack } from "expo-router";
-import { renderScreenBoundary } from "~/components/crash-boundary";
+import { STACK_PROPS } from "~/components/navigation/stack-props";
 
 /** The first screen of each tab's stack, which a link to a deeper screen opens beneath it. */
 export const unstable_settings = {
@@ -11,5 +11,5 @@ export const unstable_settings = {
 };
 
 export default function TabStackLayout() {
-	return <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary} />;
+	return <Stack {...STACK_PROPS} />;
 }
