@@ -33,3 +33,14 @@ test.describe("in the United States", () => {
 		await expect(page.getByRole("radio").first()).toHaveAccessibleName(/^Sunday/);
 	});
 });
+
+test("the dashboard's upcoming row shows its later titles once it is scrolled", async ({
+	app,
+	page,
+}) => {
+	await app.connect("sonarr");
+	const tiles = page.getByRole("button", { name: / (Today|Tomorrow|\w{3},? \d+ \w+)/ });
+	await expect(tiles).toHaveCount(6);
+	await tiles.last().scrollIntoViewIfNeeded();
+	await expect.poll(() => tiles.count()).toBeGreaterThan(6);
+});

@@ -1,29 +1,36 @@
-import { Children, isValidElement, type ReactNode } from "react";
-import { FlatList, useWindowDimensions } from "react-native";
+import { Children, type ReactNode, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { useIsWide } from "~/hooks/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
-/** In screen widths: the visible one, and half of one to each side. */
-const MOUNTED_WIDTH_COUNT = 2;
+/** The tiles that are ready beyond the screen's edge before the first scroll. */
+const EXTRA_TILE_COUNT = 2;
 
 export function useRowTileWidth(): number {
 	return useIsWide() ? 140 : 108;
 }
 
-/** A horizontal row of tiles that scrolls to the screen's edges. A tile loads its poster as it nears the view. */
+/** A horizontal row of tiles that scrolls to the screen's edges. The far tiles load once it is scrolled. */
 export function PosterRow({ children }: { children: ReactNode }) {
-	const visibleTileCount = Math.ceil(useWindowDimensions().width / useRowTileWidth());
+	const [hasScrolled, setHasScrolled] = useState(false);
+	const initialTileCount =
+		Math.ceil(useWindowDimensions().width / useRowTileWidth()) + EXTRA_TILE_COUNT;
+	const tiles = Children.toArray(children);
 	return (
-		<FlatList
+		<ScrollView
 			horizontal
-			data={Children.toArray(children).filter(isValidElement)}
-			keyExtractor={(tile) => String(tile.key)}
-			renderItem={({ item }) => item}
-			initialNumToRender={visibleTileCount}
-			windowSize={MOUNTED_WIDTH_COUNT}
 			showsHorizontalScrollIndicator={false}
-			style={{ flexGrow: 0, marginHorizontal: -SCREEN_MARGIN }}
-			contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_MARGIN }}
-		/>
+			scrollEventThrottle={100}
+			onScroll={() => setHasScrolled(true)}
+			style={styles.scroller}
+		>
+			<View style={styles.row}>{hasScrolled ? tiles : tiles.slice(0, initialTileCount)}</View>
+		</ScrollView>
 	);
 }
+
+const styles = StyleSheet.create({
+	scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+	row: { flexDirection: "row", gap: 8, paddingHorizontal: SCREEN_MARGIN },
+});
