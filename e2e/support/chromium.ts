@@ -3,7 +3,8 @@ import path from "node:path";
 
 function findChromium(): string | undefined {
 	const directories = (process.env.PATH ?? "").split(path.delimiter);
-	return ["chromium", "chromium-browser", "google-chrome"]
+	// The headless shell comes first, because it opens a page in about two thirds of the time.
+	return ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"]
 		.flatMap((name) => directories.map((directory) => path.join(directory, name)))
 		.find(existsSync);
 }
