@@ -49,7 +49,7 @@ const styles = StyleSheet.create((theme) => ({
 		minHeight: MIN_TARGET_SIZE - 2 * TRACK_PADDING,
 		alignItems: "center",
 		justifyContent: "center",
-		paddingHorizontal: 8,
+		paddingHorizontal: 2,
 		borderRadius: theme.radius.control,
 		backgroundColor: isSelected ? theme.colors.primary : "transparent",
 	}),

@@ -23,6 +23,8 @@ export function ScreenScroll({ isNarrow = false, gap = 16, children }: ScreenScr
 		<KeyboardAwareScrollView
 			bottomOffset={KEYBOARD_CLEARANCE}
 			keyboardShouldPersistTaps="handled"
+			// A keyboard can then scroll a screen whose controls are all disabled.
+			tabIndex={0}
 			refreshControl={useRefreshControl()}
 			contentContainerStyle={{
 				flexGrow: 1,
