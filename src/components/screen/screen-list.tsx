@@ -21,6 +21,7 @@ export function ScreenList<Item>({
 		<FlashList
 			CellRendererComponent={ListCell}
 			keyboardShouldPersistTaps="handled"
+			tabIndex={0}
 			keyboardDismissMode="on-drag"
 			maintainVisibleContentPosition={{ disabled: true }}
 			refreshControl={useRefreshControl()}
