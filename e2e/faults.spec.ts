@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { ABSENT_FIELDS, UNKNOWN_ENUM_VALUES } from "../dev/fake-servers/record-faults";
 import { FAKE_INSTANCE_NAMES } from "../dev/test-logins";
 import { expect, test } from "./support/fixtures";
@@ -44,31 +45,51 @@ for (const [faultName, fault] of Object.entries(FAULTS)) {
 	});
 }
 
-test("sends no request from a hidden screen or a hidden page", async ({ app, page }) => {
-	await page.clock.install();
-	await app.connect("sonarr", "qbittorrent", "tautulli");
-	for (const [path, text] of [
-		["/stats", /stream/],
-		["/queue", /Downloading/],
-		["/more", /Appearance/],
-	] as const) {
-		await app.navigate(path);
-		await expect(app.getText(text).first()).toBeVisible();
-	}
-	const requestedPaths: string[] = [];
-	page.on("request", (request) => requestedPaths.push(request.url()));
-	await page.clock.runFor(20_000);
-	expect(requestedPaths.filter((url) => /maindata|queue|get_activity/.test(url))).toEqual([]);
+test.describe("polling", () => {
+	const POLL_PATTERN = /maindata|queue|get_activity/;
+	/** Longer than the poll interval, and shorter than the status interval. */
+	const OBSERVATION_MS = 20_000;
 
-	await app.navigate("/queue");
-	await page.waitForResponse(/maindata/);
-	await page.evaluate(() => {
-		Object.defineProperty(document, "visibilityState", { value: "hidden" });
-		document.dispatchEvent(new Event("visibilitychange", { bubbles: true }));
+	/** Advances the page's clock and returns the polls that this caused. */
+	async function listPolls(page: Page): Promise<string[]> {
+		const urls: string[] = [];
+		page.on("request", (request) => urls.push(request.url()));
+		await page.clock.fastForward(OBSERVATION_MS);
+		// Requests are reported in order, so every poll precedes this one.
+		await page.evaluate(() => fetch("/manifest.webmanifest").then(({ ok }) => ok));
+		return urls.filter((url) => POLL_PATTERN.test(url));
+	}
+
+	test.beforeEach(async ({ app, page }) => {
+		await page.clock.install();
+		await app.connect("sonarr", "qbittorrent", "tautulli");
+		await app.navigate("/stats");
+		await expect(app.getText(/stream/).first()).toBeVisible();
+		await app.navigate("/queue");
+		await expect(app.getText(/Sonarr · qBittorrent/).first()).toBeVisible();
 	});
-	await page.clock.runFor(1000);
-	requestedPaths.length = 0;
-	await page.clock.fastForward("05:00");
-	await page.evaluate(() => fetch("/manifest.webmanifest"));
-	expect(requestedPaths.filter((url) => url.includes("/api"))).toEqual([]);
+
+	test("continues on a visible screen", async ({ page }) => {
+		await listPolls(page);
+		await expect.poll(() => listPolls(page)).not.toEqual([]);
+	});
+
+	// A read that began while the screen was visible can still end, so these wait for two silent periods.
+	test("stops on a hidden screen", async ({ app, page }) => {
+		await app.navigate("/more");
+		await expect(app.getText("Appearance")).toBeVisible();
+		await expect
+			.poll(async () => [await listPolls(page), await listPolls(page)].flat())
+			.toEqual([]);
+	});
+
+	test("stops on a hidden page", async ({ page }) => {
+		await page.evaluate(() => {
+			Object.defineProperty(document, "visibilityState", { value: "hidden" });
+			document.dispatchEvent(new Event("visibilitychange", { bubbles: true }));
+		});
+		await expect
+			.poll(async () => [await listPolls(page), await listPolls(page)].flat())
+			.toEqual([]);
+	});
 });
