@@ -10,24 +10,34 @@ type EmptyStateProps = {
 	iconColor?: ContentColor;
 	title: string;
 	message?: string;
+	/** Content below the message that takes the full width. */
+	details?: ReactNode;
 	/** The button that says what to do next. */
 	children?: ReactNode;
 };
 
-export function EmptyState({ icon, iconColor, title, message, children }: EmptyStateProps) {
+export function EmptyState({
+	icon,
+	iconColor,
+	title,
+	message,
+	details,
+	children,
+}: EmptyStateProps) {
 	return (
 		<View style={styles.container}>
 			<View style={styles.iconTile}>
 				<Icon glyph={icon} size={32} color={iconColor} />
 			</View>
-			<Text variant="section" align="center" role="heading">
+			<Text variant="section" align="center" role="heading" style={styles.text}>
 				{title}
 			</Text>
 			{message && (
-				<Text color="secondary" align="center">
+				<Text color="secondary" align="center" style={styles.text}>
 					{message}
 				</Text>
 			)}
+			{details && <View style={styles.details}>{details}</View>}
 			{children && <View style={styles.actions}>{children}</View>}
 		</View>
 	);
@@ -36,12 +46,10 @@ export function EmptyState({ icon, iconColor, title, message, children }: EmptyS
 const styles = StyleSheet.create((theme) => ({
 	container: {
 		flexGrow: 1,
-		alignSelf: "center",
+		alignSelf: "stretch",
 		alignItems: "center",
 		justifyContent: "center",
 		gap: 6,
-		maxWidth: 360,
-		paddingHorizontal: 16,
 		paddingVertical: 48,
 	},
 	iconTile: {
@@ -53,5 +61,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: 22,
 		backgroundColor: theme.colors.surface,
 	},
-	actions: { gap: 8, marginTop: 16, minWidth: 200 },
+	text: { maxWidth: 360, paddingHorizontal: 16 },
+	details: { width: "100%", maxWidth: 520, marginTop: 16 },
+	actions: { gap: 8, marginTop: 16, minWidth: 200, maxWidth: 300 },
 }));

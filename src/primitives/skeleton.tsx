@@ -1,3 +1,4 @@
+import { cloneElement, type ReactElement } from "react";
 import { type DimensionValue, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { TEXT_VARIANTS, type TextVariant } from "./text";
@@ -23,6 +24,16 @@ export function SkeletonLine({
 			<Skeleton height={fontSize - 2} radius={4} />
 		</View>
 	);
+}
+
+/** Returns `count` copies of `skeleton`, each with a key. */
+export function repeatSkeleton(count: number, skeleton: ReactElement): ReactElement[] {
+	return Array.from({ length: count }, (_, key) => cloneElement(skeleton, { key }));
+}
+
+/** The `data` of a loading list whose `renderItem` draws a skeleton for null. */
+export function createSkeletonItems(count: number): null[] {
+	return Array<null>(count).fill(null);
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CARD_LIST_PADDING, CardCell, useCardColumnCount } from "~/components/card-grid";
 import { ConnectPrompt } from "~/components/connect-prompt";
+import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
@@ -11,7 +12,7 @@ import { getIndexerKey, type Indexer } from "~/models/indexer";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { IndexerIcon } from "~/primitives/icons";
-import { Skeleton } from "~/primitives/skeleton";
+import { createSkeletonItems, Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { getIndexersQuery, getIndexerUsageQuery } from "~/queries/indexers";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
@@ -19,8 +20,6 @@ import { useEnabledInstances } from "~/state/instances";
 import { IndexerCard, IndexerCardSkeleton } from "./indexer-card";
 import { SummaryCard } from "./summary-card";
 import { useIndexerTests } from "./use-indexer-tests";
-
-const SKELETON_ROWS = [null, null, null, null];
 
 export function IndexersPage() {
 	const { t } = useTranslation();
@@ -52,6 +51,17 @@ export function IndexersPage() {
 			</Screen>
 		);
 	}
+	if (hasLoadFailed(states)) {
+		return (
+			<Screen
+				title={t("navigation.indexers")}
+				tint={SERVICE_STYLES.prowlarr.color}
+				onRefresh={refetch}
+			>
+				<LoadFailure states={states} />
+			</Screen>
+		);
+	}
 	return (
 		<Screen
 			title={t("navigation.indexers")}
@@ -61,7 +71,7 @@ export function IndexersPage() {
 			<ScreenList<Indexer | null>
 				// The list keeps the row heights of its previous column count unless it is recreated.
 				key={columnCount}
-				data={isLoading ? SKELETON_ROWS : indexers}
+				data={isLoading ? createSkeletonItems(4) : indexers}
 				numColumns={columnCount}
 				horizontalPadding={CARD_LIST_PADDING}
 				keyExtractor={(indexer, index) => (indexer ? getIndexerKey(indexer) : `${index}`)}
@@ -76,15 +86,13 @@ export function IndexersPage() {
 					</CardCell>
 				}
 				ListEmptyComponent={
-					data.some(Boolean) ? (
-						<EmptyState
-							icon={IndexerIcon}
-							title={t("indexers.empty.title")}
-							message={t("indexers.empty.message")}
-						>
-							<Button label={t("indexers.empty.action")} onPress={refetch} />
-						</EmptyState>
-					) : null
+					<EmptyState
+						icon={IndexerIcon}
+						title={t("indexers.empty.title")}
+						message={t("indexers.empty.message")}
+					>
+						<Button label={t("indexers.empty.action")} onPress={refetch} />
+					</EmptyState>
 				}
 				ListFooterComponent={
 					usage.data.some((entries) => entries?.length) ? (

@@ -1,0 +1,130 @@
+import { useMutation } from "@tanstack/react-query";
+import { openSettings } from "expo-linking";
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { describeFailure } from "~/i18n/describe-failure";
+import { type Failure, type FailureKind, getStatusForFailure } from "~/models/failure";
+import type { Instance } from "~/models/instance";
+import { Button } from "~/primitives/button";
+import { EmptyState } from "~/primitives/empty-state";
+import { ErrorIcon, OfflineIcon } from "~/primitives/icons";
+import { useRuntime } from "~/queries/runtime";
+import { retryInstance } from "~/queries/status-check";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { LoadNotices } from "./load-notices";
+import { ScreenScroll } from "./screen/screen-scroll";
+
+/** Besides rejected credentials, these are corrected in the instance's form. */
+const MISCONFIGURATION_KINDS: ReadonlySet<FailureKind> = new Set([
+	"certificate_error",
+	"mixed_content",
+	"redirected",
+	"login_page",
+	"wrong_application",
+]);
+
+/** True when every instance failed and none has cached data. */
+export function hasLoadFailed(states: InstanceLoadState[]): boolean {
+	return (
+		states.length > 0 && states.every(({ failure, updatedAt }) => failure && updatedAt === null)
+	);
+}
+
+function RetryButton({ instances, isPrimary }: { instances: Instance[]; isPrimary: boolean }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const retry = useMutation({
+		mutationFn: () => Promise.all(instances.map(({ id }) => retryInstance(runtime, id))),
+	});
+	return (
+		<Button
+			label={t("common.retry")}
+			variant={isPrimary ? "primary" : "secondary"}
+			isBusy={retry.isPending}
+			onPress={() => retry.mutate()}
+		/>
+	);
+}
+
+function FixButtons({ instance, failure }: { instance: Instance; failure: Failure }) {
+	const { t } = useTranslation();
+	const editProps = {
+		label: t("common.loadFailure.edit"),
+		onPress: () => router.push({ pathname: "/connect", params: { instanceId: instance.id } }),
+	};
+	const isMisconfigured =
+		getStatusForFailure(failure) === "auth_failed" || MISCONFIGURATION_KINDS.has(failure.kind);
+	const isPermissionDenied = failure.kind === "local_network_denied";
+	const isRetryPrimary = !isMisconfigured && !isPermissionDenied;
+	return (
+		<>
+			{isMisconfigured && <Button {...editProps} />}
+			{isPermissionDenied && (
+				<Button label={t("common.openSettings")} onPress={() => openSettings()} />
+			)}
+			<RetryButton instances={[instance]} isPrimary={isRetryPrimary} />
+			{isRetryPrimary && <Button {...editProps} variant="secondary" />}
+		</>
+	);
+}
+
+/** The cause and its fix, centred in the remaining height. For use inside a list or a scroll view. */
+export function LoadFailureState({ states }: { states: InstanceLoadState[] }) {
+	const { t } = useTranslation();
+	const isConnected = useAtomValue(isConnectedAtom);
+	const [firstState] = states;
+	if (!isConnected) {
+		return (
+			<EmptyState
+				icon={OfflineIcon}
+				iconColor="warning"
+				title={t("common.offline.title")}
+				message={t("common.loadFailure.offline")}
+			>
+				<RetryButton instances={states.map(({ instance }) => instance)} isPrimary />
+			</EmptyState>
+		);
+	}
+	if (states.length === 1 && firstState?.failure) {
+		const { instance, failure } = firstState;
+		const { title, message } = describeFailure(failure, instance.name);
+		return (
+			<EmptyState
+				icon={ErrorIcon}
+				iconColor="error"
+				title={`${instance.name}: ${title}`}
+				message={message}
+			>
+				<FixButtons instance={instance} failure={failure} />
+			</EmptyState>
+		);
+	}
+	return (
+		<EmptyState
+			icon={ErrorIcon}
+			iconColor="error"
+			title={t("common.loadFailure.title")}
+			message={t("common.loadFailure.message")}
+			details={<LoadNotices states={states} />}
+		/>
+	);
+}
+
+type LoadFailureProps = {
+	states: InstanceLoadState[];
+	/** Controls that must stay usable, such as a filter whose other values can have cached data. */
+	header?: ReactNode;
+};
+
+/** The body of a screen for which `hasLoadFailed(states)` is true. */
+export function LoadFailure({ states, header }: LoadFailureProps) {
+	return (
+		<ScreenScroll>
+			{header}
+			<LoadFailureState states={states} />
+		</ScreenScroll>
+	);
+}
