@@ -1,13 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { pickFile } from "~/platform/file-picker";
 import { renderApp, stack } from "../../../dev/testing/render-app";
+import { pressButton } from "../../../dev/testing/user-actions";
 
 jest.mock("~/platform/file-picker", () => ({ pickFile: jest.fn() }));
-
-async function pressButton(name: string | RegExp) {
-	const button = await screen.findByRole("button", { name });
-	await act(async () => fireEvent.press(button));
-}
 
 const pressChoice = async (name: string) =>
 	fireEvent.press(await screen.findByRole("radio", { name }));

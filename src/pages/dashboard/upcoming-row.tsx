@@ -9,9 +9,9 @@ import { formatRelativeDay, formatShortDay, formatTime } from "~/i18n/format-dat
 import { type Day, getEntryDay, listDays, toDay, UPCOMING_DAY_COUNT } from "~/models/calendar";
 import type { CalendarEntry } from "~/models/calendar-entry";
 import { Section } from "~/primitives/section";
+import { repeatSkeleton } from "~/primitives/skeleton";
 
 const MAX_TILE_COUNT = 12;
-const SKELETON_KEYS = ["a", "b", "c", "d", "e", "f", "g"];
 
 /** The next release of each title. */
 function listNextEntries(entriesByDay: Map<Day, CalendarEntry[]>, today: Day): CalendarEntry[] {
@@ -50,7 +50,7 @@ export function UpcomingRow({
 			onPressDetail={() => router.navigate("/calendar?view=upcoming")}
 		>
 			<PosterRow>
-				{isLoading && SKELETON_KEYS.map((key) => <PosterTile key={key} width={width} />)}
+				{isLoading && repeatSkeleton(7, <PosterTile width={width} />)}
 				{entries.map((entry) => (
 					<PosterTile
 						key={`${entry.instanceId}/${entry.id}`}

@@ -8,11 +8,11 @@ import { joinFacts } from "~/i18n/format";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
 import { Icon } from "~/primitives/icon";
 import { SuccessIcon } from "~/primitives/icons";
+import { repeatSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery";
 
 const ROW_LENGTH = 12;
-const SKELETON_KEYS = [...Array(8).keys()];
 
 export function InLibraryBadge() {
 	const { t } = useTranslation();
@@ -61,11 +61,7 @@ export function TitleRow({
 	const width = useRowTileWidth();
 	if (!titles) {
 		return (
-			<View style={styles.skeletonRow}>
-				{SKELETON_KEYS.map((key) => (
-					<PosterTile key={key} width={width} />
-				))}
-			</View>
+			<View style={styles.skeletonRow}>{repeatSkeleton(8, <PosterTile width={width} />)}</View>
 		);
 	}
 	return (

@@ -6,6 +6,7 @@ import { MAX_INSTANCE_COUNT } from "~/queries/instance-changes";
 import { readInstanceSecrets, removeInstanceSecrets } from "~/state/instance-secrets";
 import { instancesAtom } from "~/state/instances";
 import { renderApp, stack } from "../../../dev/testing/render-app";
+import { pressButton } from "../../../dev/testing/user-actions";
 import { VirtualNetwork } from "../../../dev/testing/virtual-network";
 
 jest.mock("expo-linking", () => ({
@@ -17,10 +18,6 @@ const { nodeFetch } = globalThis as unknown as { nodeFetch: typeof fetch };
 
 async function fillField(label: string, text: string): Promise<void> {
 	fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-	fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function fillSonarr(): Promise<void> {

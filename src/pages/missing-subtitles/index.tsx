@@ -24,6 +24,7 @@ import { SuccessIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
+import { createSkeletonItems } from "~/primitives/skeleton";
 import { showToast } from "~/primitives/toast";
 import { getPagedQuery, useNextPage } from "~/queries/paged-query";
 import { useRuntime } from "~/queries/runtime";
@@ -39,7 +40,6 @@ import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const KINDS = ["series", "movie"] as const;
 const POSTER_WIDTH = 44;
-const SKELETON_ROWS = Array<null>(6).fill(null);
 
 /** Bazarr's own posters need its web login, so they come from the manager that it serves. */
 function useArtworkGetter(bazarr: Instance, kind: SubtitleKind): (item: SubtitleItem) => Artwork {
@@ -114,7 +114,7 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 			onRefresh={refetch}
 		>
 			<ScreenList<SubtitleItem | null>
-				data={isLoading ? SKELETON_ROWS : page?.items}
+				data={isLoading ? createSkeletonItems(6) : page?.items}
 				numColumns={columnCount}
 				horizontalPadding={0}
 				keyExtractor={(item, index) => (item ? getTargetKey(item.target) : `${index}`)}

@@ -1,6 +1,6 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import { areDiagnosticsEnabledAtom, diagnosticsLogAtom } from "~/privacy/diagnostics/log";
@@ -9,6 +9,7 @@ import { getTitlesQuery } from "~/queries/titles";
 import { accountAtom } from "~/state/account";
 import { instancesAtom } from "~/state/instances";
 import { renderApp } from "../../../dev/testing/render-app";
+import { pressButton } from "../../../dev/testing/user-actions";
 
 /** Any other route file shows content, and must lead to Welcome while there is no instance. */
 const OPEN_PATHS = ["/about", "/account", "/connect", "/diagnostics", "/licences", "/privacy"];
@@ -41,10 +42,6 @@ function createStubTransport(responses: Record<string, [status: number, body: un
 		return new Response(JSON.stringify(response[1]), { status: response[0] });
 	});
 	return { send, transport: createFetchTransport(send as typeof fetch, false) };
-}
-
-async function pressButton(name: string) {
-	await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 function findWelcome() {

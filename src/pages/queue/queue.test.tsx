@@ -3,9 +3,8 @@ import { router } from "expo-router";
 import { setInstanceEnabled } from "~/queries/instance-changes";
 import { getDownloadsQuery } from "~/queries/queue";
 import { renderApp, stack } from "../../../dev/testing/render-app";
+import { pressButton } from "../../../dev/testing/user-actions";
 
-const pressButton = async (name: string | RegExp) =>
-	fireEvent.press(await screen.findByRole("button", { name }));
 const findDownload = (name: string) =>
 	stack.downloads.list().find((download) => download.name.startsWith(name));
 

@@ -23,14 +23,13 @@ import { EmptyState } from "~/primitives/empty-state";
 import { ErrorIcon, ReleasesIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Row } from "~/primitives/row";
+import { repeatSkeleton } from "~/primitives/skeleton";
 import { Spinner } from "~/primitives/spinner";
 import { useRuntime } from "~/queries/runtime";
 import { getReleasesQuery } from "~/queries/title-detail";
 import { useTitle } from "~/queries/use-title";
 import { type ReleaseChoices, ReleaseControls } from "./release-controls";
 import { getReleaseKey, useReleaseGrabs } from "./use-release-grabs";
-
-const SKELETON_ROW_KEYS = [0, 1, 2, 3, 4];
 
 type ReleaseListProps = { instance: Instance; scope: TitleScope; scopeLabel: string | undefined };
 
@@ -111,11 +110,7 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 				}
 				ListEmptyComponent={
 					isFetching ? (
-						<View>
-							{SKELETON_ROW_KEYS.map((key) => (
-								<ReleaseRowSkeleton key={key} />
-							))}
-						</View>
+						<View>{repeatSkeleton(5, <ReleaseRowSkeleton />)}</View>
 					) : (
 						<EmptyState
 							icon={failureText ? ErrorIcon : ReleasesIcon}

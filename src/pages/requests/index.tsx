@@ -18,14 +18,13 @@ import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { RequestIcon, SuccessIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
+import { createSkeletonItems } from "~/primitives/skeleton";
 import { getPagedQuery, useNextPage } from "~/queries/paged-query";
 import { getRequestList } from "~/queries/requests";
 import { useRuntime } from "~/queries/runtime";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { RequestCard, RequestCardSkeleton } from "./request-card";
-
-const SKELETON_ROWS = [null, null, null, null];
 
 function NoRequests({ filter, onShowAll }: { filter: RequestFilter; onShowAll(): void }) {
 	const { t } = useTranslation();
@@ -75,7 +74,7 @@ export function RequestsPage() {
 			<ScreenList<MediaRequest | null>
 				// The list keeps the row heights of its previous column count unless it is recreated.
 				key={columnCount}
-				data={isLoading ? SKELETON_ROWS : mergeRequests(pages)}
+				data={isLoading ? createSkeletonItems(4) : mergeRequests(pages)}
 				numColumns={columnCount}
 				horizontalPadding={CARD_LIST_PADDING}
 				keyExtractor={(request, index) =>

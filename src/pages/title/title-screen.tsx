@@ -16,6 +16,7 @@ import type { Instance } from "~/models/instance";
 import { IconButton } from "~/primitives/icon-button";
 import { MenuIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
+import { repeatSkeleton } from "~/primitives/skeleton";
 import { useRuntime } from "~/queries/runtime";
 import { refetchTitle } from "~/queries/title-detail";
 import { useTitle, useTitleCopies } from "~/queries/use-title";
@@ -35,7 +36,6 @@ const MAX_CONTENT_WIDTH = 880;
 const MIN_WIDTH_FOR_TWO_COLUMNS = 720;
 /** Past this offset the hero's heading is out of view, so the header shows the name. */
 const HEADING_SCROLL_OFFSET = 250;
-const SKELETON_ROW_KEYS = [0, 1, 2, 3];
 
 export function TitleScreen({ instance, remoteId }: { instance: Instance; remoteId: number }) {
 	const { t } = useTranslation();
@@ -80,13 +80,7 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 					isStale={state.failure !== null}
 				/>
 			)}
-			{isLoading && (
-				<View>
-					{SKELETON_ROW_KEYS.map((key) => (
-						<StatusRowSkeleton key={key} />
-					))}
-				</View>
-			)}
+			{isLoading && <View>{repeatSkeleton(4, <StatusRowSkeleton />)}</View>}
 		</View>
 	);
 	const hasTwoColumns = contentWidth >= MIN_WIDTH_FOR_TWO_COLUMNS;

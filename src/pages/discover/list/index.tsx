@@ -19,6 +19,7 @@ import {
 import { EmptyState } from "~/primitives/empty-state";
 import { DiscoverIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
+import { createSkeletonItems } from "~/primitives/skeleton";
 import { useDiscoveryList, useTmdbImageUrl } from "~/queries/discovery";
 import { DiscoveryGate } from "../discovery-gate";
 import { TitleTile } from "../title-tile";
@@ -26,7 +27,6 @@ import { Unavailable } from "../unavailable";
 import { useLibraryKeys } from "../use-library";
 
 const MIN_COLUMN_WIDTH = 140;
-const SKELETON_ROWS = Array<null>(12).fill(null);
 
 const LIST_GROUPS = {
 	trending: ["trending", "trending-films", "trending-series"],
@@ -51,7 +51,7 @@ function ListScreen({ list }: { list: DiscoveryList }) {
 		>
 			<ScreenList<DiscoveryTitle | null>
 				key={list}
-				data={isPending ? SKELETON_ROWS : data}
+				data={isPending ? createSkeletonItems(12) : data}
 				numColumns={columnCount}
 				horizontalPadding={CARD_LIST_PADDING}
 				keyExtractor={(title, index) => (title ? getTmdbKey(title) : `${index}`)}
