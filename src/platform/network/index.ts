@@ -12,7 +12,7 @@ async function listSubnetHosts(): Promise<string[]> {
 
 export function createNetworkService(): NetworkService {
 	return {
-		watchConnection,
+		watchConnection: (listener) => watchConnection(listener, getIpAddressAsync),
 		listSubnetHosts,
 		isLocalNetworkDenied: (hostname, port) =>
 			// A URL has an IPv6 address in brackets.

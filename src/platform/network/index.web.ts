@@ -1,10 +1,10 @@
 import type { NetworkService } from "./types";
 import { watchConnection } from "./watch-connection";
 
+/** It never reads the IP address, which in a browser expo-network would request from a third party. */
 export function createNetworkService(): NetworkService {
 	return {
-		watchConnection,
-		// In a browser, expo-network would request the public address from a third party.
+		watchConnection: (listener) => watchConnection(listener, async () => ""),
 		listSubnetHosts: async () => [],
 		isLocalNetworkDenied: async () => false,
 	};
