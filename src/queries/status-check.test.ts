@@ -4,12 +4,13 @@ import { getInstanceCheck, isConnectedAtom } from "~/state/instance-checks";
 import { removeInstanceSecrets } from "~/state/instance-secrets";
 import { setUpInstance } from "../../dev/testing/instance-setup";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
+import { waitUntil } from "../../dev/testing/wait-until";
 import { getClient } from "./instance-query";
-import { checkInstance, retryInstance, testInstance } from "./status-check";
+import { checkInstance, discardNetworkState, retryInstance, testInstance } from "./status-check";
 
 const fakes = setUpFakeStack();
-const HOME = "http://nas:1000";
-const AWAY = "https://media.example.com";
+const BASE_URL = "http://nas:1000";
+const FALLBACK_URL = "https://media.example.com";
 const WRONG_PASSWORD = { secrets: { password: "wrong" } };
 
 function countLogins(): number {
@@ -41,6 +42,18 @@ test("shares one request between concurrent checks", async () => {
 	const { runtime, instance } = await setUpInstance(fakes.stack, "sonarr");
 	await Promise.all([checkInstance(runtime, instance.id), checkInstance(runtime, instance.id)]);
 	expect(fakes.stack.listRequests("sonarr")).toHaveLength(2);
+});
+
+test("does not share a check that started before a change of network", async () => {
+	const { runtime, settings, virtualNetwork, check } = await setUpInstance(fakes.stack, "sonarr");
+	const workingRoutes = virtualNetwork.routes;
+	virtualNetwork.routes = { [settings.baseUrl]: "silent" };
+	check();
+	await waitUntil(() => expect(virtualNetwork.requests).toHaveLength(2));
+
+	virtualNetwork.routes = workingRoutes;
+	discardNetworkState(runtime);
+	expect((await check()).status).toBe("online");
 });
 
 test("probes the instance whatever the device reports about its network", async () => {
@@ -135,45 +148,42 @@ describe("Test of unsaved credentials", () => {
 	});
 });
 
-describe("second address", () => {
-	async function setUpAtHome() {
+describe("fallbackUrl", () => {
+	async function setUpWithFallbackUrl() {
 		const fakeUrl = fakes.stack.getDirectUrl("sonarr");
 		return setUpInstance(fakes.stack, "sonarr", {
-			settings: { baseUrl: HOME, fallbackUrl: AWAY },
-			routes: { [HOME]: fakeUrl, [AWAY]: fakeUrl },
+			settings: { baseUrl: BASE_URL, fallbackUrl: FALLBACK_URL },
+			routes: { [BASE_URL]: fakeUrl, [FALLBACK_URL]: fakeUrl },
 		});
 	}
 
 	const respondAsRouter = () => new Response("<html>Router</html>");
 
-	test("is selected on leaving home and released on returning", async () => {
-		const { virtualNetwork, check } = await setUpAtHome();
-		const homeRoutes = virtualNetwork.routes;
-		virtualNetwork.routes = { [AWAY]: fakes.stack.getDirectUrl("sonarr") };
+	test("is selected only while baseUrl is unreachable", async () => {
+		const { virtualNetwork, check } = await setUpWithFallbackUrl();
+		const initialRoutes = virtualNetwork.routes;
+		virtualNetwork.routes = { [FALLBACK_URL]: fakes.stack.getDirectUrl("sonarr") };
 		expect(await check()).toMatchObject({ status: "online", usesFallbackUrl: true });
-		virtualNetwork.routes = homeRoutes;
+		virtualNetwork.routes = initialRoutes;
 		expect(await check()).toMatchObject({ status: "online", usesFallbackUrl: false });
 	});
 
 	test.each([
-		[
-			"a change of network",
-			(clients: { discardSelections(): void }) => clients.discardSelections(),
-		],
+		["a change of network", discardNetworkState],
 		["a suspension", () => jest.spyOn(Date, "now").mockReturnValue(Date.now() + 900_000)],
 	])("is probed before the first request after %s", async (_description, changeNetwork) => {
-		const { runtime, instance, virtualNetwork } = await setUpAtHome();
-		virtualNetwork.routes[HOME] = respondAsRouter;
+		const { runtime, instance, virtualNetwork } = await setUpWithFallbackUrl();
+		virtualNetwork.routes[BASE_URL] = respondAsRouter;
 		virtualNetwork.requests.length = 0;
-		changeNetwork(runtime.clients);
+		changeNetwork(runtime);
 		const titles = await (await getClient(runtime, instance.id, "library")).listTitles();
 		jest.restoreAllMocks();
 		expect(titles).not.toHaveLength(0);
-		expect(JSON.stringify(virtualNetwork.listRequests(HOME))).not.toContain("dev-sonarr-key");
+		expect(JSON.stringify(virtualNetwork.listRequests(BASE_URL))).not.toContain("dev-sonarr-key");
 	});
 
 	test("is not probed again for each request", async () => {
-		const { runtime, instance, virtualNetwork } = await setUpAtHome();
+		const { runtime, instance, virtualNetwork } = await setUpWithFallbackUrl();
 		virtualNetwork.requests.length = 0;
 		await (await runtime.clients.getClient(instance.id)).getStatus();
 		expect(virtualNetwork.requests).toHaveLength(1);

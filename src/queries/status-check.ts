@@ -60,7 +60,7 @@ export function checkInstance(runtime: AppRuntime, instanceId: string): Promise<
 			selectAddress: () => clients.reselectAddress(instanceId),
 			getClient: () => clients.getClient(instanceId),
 		}).then((result) => {
-			// An edit or a deletion removes the pending check, whose result is then out of date.
+			// An edit, a deletion or a change of network removes the pending check, whose result is then stale.
 			if (pendingChecks.get(instanceId) !== check) return;
 			pendingChecks.delete(instanceId);
 			recordStatus(runtime, instance, result);
@@ -79,6 +79,12 @@ export async function checkAllInstances(runtime: AppRuntime): Promise<void> {
 export function resetConnection({ clients, pendingChecks }: AppRuntime, instanceId: string): void {
 	clients.removeClient(instanceId);
 	pendingChecks.delete(instanceId);
+}
+
+/** After a change of network or a suspension, the selected addresses and the running checks are stale. */
+export function discardNetworkState({ clients, pendingChecks }: AppRuntime): void {
+	clients.discardSelections();
+	pendingChecks.clear();
 }
 
 /** The user's Retry: it permits one more login attempt and reloads the instance's data. */
@@ -110,16 +116,16 @@ export async function testInstance(
 	const { store, dependencies } = runtime;
 	if (!instanceId) return testConnection(dependencies, endpoint, secrets);
 
-	const readSaved = async () => {
+	const readSavedConnection = async () => {
 		const savedSecrets = await readInstanceSecrets(dependencies.secretStore, instanceId).catch(
 			() => EMPTY_SECRETS,
 		);
 		const instance = findInstance(store, instanceId);
 		return instance && { instance, connection: serializeConnection(instance, savedSecrets) };
 	};
-	const savedBefore = await readSaved();
+	const savedBefore = await readSavedConnection();
 	const result = await testConnection(dependencies, endpoint, secrets);
-	const saved = await readSaved();
+	const saved = await readSavedConnection();
 	// A Save or a Delete during the Test makes its result out of date.
 	if (!saved || saved.connection !== savedBefore?.connection) return result;
 

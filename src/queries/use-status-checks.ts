@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { useRuntime } from "./runtime";
-import { checkAllInstances } from "./status-check";
+import { checkAllInstances, discardNetworkState } from "./status-check";
 
 const STATUS_INTERVAL_MS = 60_000;
 
@@ -17,12 +17,12 @@ export function useStatusChecks(): void {
 		// The listener's first call is the launch check.
 		const stopWatching = runtime.dependencies.network.watchConnection((isConnected) => {
 			runtime.store.set(isConnectedAtom, isConnected);
-			runtime.clients.discardSelections();
+			discardNetworkState(runtime);
 			checkWhileOpen();
 		});
 		const subscription = AppState.addEventListener("change", (state) => {
 			// The network can change without an event while the app is suspended.
-			if (state === "background") runtime.clients.discardSelections();
+			if (state === "background") discardNetworkState(runtime);
 			focusManager.setFocused(state !== "background");
 			if (state === "active") checkWhileOpen();
 		});
