@@ -7,8 +7,8 @@ import { type Route, VirtualNetwork } from "../../../dev/testing/virtual-network
 import { testConnection } from "./connection-test";
 
 const fakes = setUpFakeStack();
-const HOME = "http://nas:1000";
-const AWAY = "https://media.example.com";
+const LAN_URL = "http://nas:1000";
+const PUBLIC_URL = "https://media.example.com";
 const WRONG_SECRETS = { apiKey: "wrong", password: "wrong" };
 
 let virtualNetwork: VirtualNetwork;
@@ -23,7 +23,7 @@ type Options = {
 };
 
 function runTest(type: ServiceType, routes: Record<string, Route>, options: Options = {}) {
-	const { baseUrl = HOME, fallbackUrl = null, isLocalNetworkDenied = false } = options;
+	const { baseUrl = LAN_URL, fallbackUrl = null, isLocalNetworkDenied = false } = options;
 	virtualNetwork = new VirtualNetwork(routes);
 	const { network } = createMemoryDependencies(fakes.stack.url, fetch);
 	return testConnection(
@@ -36,51 +36,51 @@ function runTest(type: ServiceType, routes: Record<string, Route>, options: Opti
 	);
 }
 
-const respond =
+const createStaticRoute =
 	(status: number, headers = {}, body = "") =>
 	() =>
 		new Response(body, { status, headers });
-const redirectTo = (base: string) => (url: URL) =>
+const createRedirectRoute = (base: string) => (url: URL) =>
 	new Response(null, { status: 307, headers: { Location: base + url.pathname } });
 const serializeRequests = (prefix: string) => JSON.stringify(virtualNetwork.listRequests(prefix));
 
 describe.each(SERVICE_TYPES)("%s", (type) => {
 	test("reports its version", async () => {
-		expect(await runTest(type, { [HOME]: getFakeUrl(type) })).toMatchObject({
+		expect(await runTest(type, { [LAN_URL]: getFakeUrl(type) })).toMatchObject({
 			version: expect.stringMatching(/^\d+\.\d+/),
 		});
 	});
 
 	test("reports wrong credentials and offers no correction", async () => {
-		const result = await runTest(type, { [HOME]: getFakeUrl(type) }, { secrets: WRONG_SECRETS });
+		const result = await runTest(type, { [LAN_URL]: getFakeUrl(type) }, { secrets: WRONG_SECRETS });
 		expect(result).toMatchObject({ failure: { kind: "auth_failed" }, correction: null });
 	});
 
 	test.each(["sonarr", "deluge"] as const)(
 		"is recognized when entered as %s",
 		async (enteredType) => {
-			const result = await runTest(enteredType, { [HOME]: getFakeUrl(type) });
+			const result = await runTest(enteredType, { [LAN_URL]: getFakeUrl(type) });
 			expect(result.correction).toEqual(type === enteredType ? undefined : { type });
 		},
 	);
 
-	test("names a login page that answers in its place", async () => {
+	test("names a login page that answers instead of it", async () => {
 		fakes.stack.setFault(type, { type: "html" });
-		const result = await runTest(type, { [HOME]: getFakeUrl(type) });
+		const result = await runTest(type, { [LAN_URL]: getFakeUrl(type) });
 		expect(result).toMatchObject({ failure: { kind: "login_page" } });
 	});
 
 	test("names a proxy that asks for Basic authentication", async () => {
-		const proxy = respond(401, { "WWW-Authenticate": 'Basic realm="Restricted"' });
-		expect(await runTest(type, { [HOME]: proxy })).toMatchObject({
+		const proxy = createStaticRoute(401, { "WWW-Authenticate": 'Basic realm="Restricted"' });
+		expect(await runTest(type, { [LAN_URL]: proxy })).toMatchObject({
 			failure: { kind: "proxy_auth_required" },
 		});
 	});
 
-	test("selects the home address by its fingerprint", async () => {
-		const routes = { [HOME]: getFakeUrl(type), [AWAY]: getFakeUrl(type) };
-		const result = await runTest(type, routes, { fallbackUrl: AWAY });
-		expect(result).toMatchObject({ address: HOME, version: expect.any(String) });
+	test("selects baseUrl by its fingerprint", async () => {
+		const routes = { [LAN_URL]: getFakeUrl(type), [PUBLIC_URL]: getFakeUrl(type) };
+		const result = await runTest(type, routes, { fallbackUrl: PUBLIC_URL });
+		expect(result).toMatchObject({ address: LAN_URL, version: expect.any(String) });
 	});
 });
 
@@ -94,52 +94,58 @@ describe("corrections", () => {
 	] as const)("finds the base of a page pasted from %s", async (type, path) => {
 		const { correction } = await runTest(
 			type,
-			{ [HOME]: getFakeUrl(type) },
-			{ baseUrl: HOME + path },
+			{ [LAN_URL]: getFakeUrl(type) },
+			{ baseUrl: LAN_URL + path },
 		);
 		const baseUrl = correction && "address" in correction ? correction.address : "";
-		expect(await runTest(type, { [HOME]: getFakeUrl(type) }, { baseUrl })).toHaveProperty(
+		expect(await runTest(type, { [LAN_URL]: getFakeUrl(type) }, { baseUrl })).toHaveProperty(
 			"version",
 		);
 	});
 
 	test("prefers the nearest parent path to another instance at the root", async () => {
 		const routes = {
-			[`${HOME}/4k`]: fakes.stack.getDirectUrl("radarr4k"),
-			[HOME]: getFakeUrl("radarr"),
+			[`${LAN_URL}/4k`]: fakes.stack.getDirectUrl("radarr4k"),
+			[LAN_URL]: getFakeUrl("radarr"),
 		};
-		const result = await runTest("radarr", routes, { baseUrl: `${HOME}/4k/movie/12` });
-		expect(result.correction).toEqual({ address: `${HOME}/4k` });
+		const result = await runTest("radarr", routes, { baseUrl: `${LAN_URL}/4k/movie/12` });
+		expect(result.correction).toEqual({ address: `${LAN_URL}/4k` });
 	});
 
 	test("offers the HTTPS address to which HTTP redirects", async () => {
 		const result = await runTest("sonarr", {
-			[HOME]: redirectTo(AWAY),
-			[AWAY]: getFakeUrl("sonarr"),
+			[LAN_URL]: createRedirectRoute(PUBLIC_URL),
+			[PUBLIC_URL]: getFakeUrl("sonarr"),
 		});
 		expect(result).toMatchObject({
 			failure: { kind: "redirected" },
-			correction: { address: AWAY },
+			correction: { address: PUBLIC_URL },
 		});
 	});
 
 	test("offers the URL base to which the server redirects", async () => {
-		const routes = { [`${HOME}/tv`]: getFakeUrl("sonarr"), [HOME]: redirectTo("/tv") };
-		expect((await runTest("sonarr", routes)).correction).toEqual({ address: `${HOME}/tv` });
+		const routes = {
+			[`${LAN_URL}/tv`]: getFakeUrl("sonarr"),
+			[LAN_URL]: createRedirectRoute("/tv"),
+		};
+		expect((await runTest("sonarr", routes)).correction).toEqual({ address: `${LAN_URL}/tv` });
 	});
 
 	test("sends no credentials to the target of a redirect", async () => {
 		const secrets = { headers: [{ name: "CF-Access-Client-Secret", value: "dev-secret" }] };
 		await runTest(
 			"sonarr",
-			{ [HOME]: redirectTo(AWAY), [AWAY]: getFakeUrl("sonarr") },
+			{ [LAN_URL]: createRedirectRoute(PUBLIC_URL), [PUBLIC_URL]: getFakeUrl("sonarr") },
 			{ secrets },
 		);
-		expect(virtualNetwork.listRequests(AWAY).map(({ headers }) => headers)).toEqual([{}]);
+		expect(virtualNetwork.listRequests(PUBLIC_URL).map(({ headers }) => headers)).toEqual([{}]);
 	});
 
 	test("offers no address for a redirect loop", async () => {
-		const routes = { [HOME]: redirectTo(AWAY), [AWAY]: redirectTo(HOME) };
+		const routes = {
+			[LAN_URL]: createRedirectRoute(PUBLIC_URL),
+			[PUBLIC_URL]: createRedirectRoute(LAN_URL),
+		};
 		expect((await runTest("sonarr", routes)).correction).toBeNull();
 	});
 
@@ -167,18 +173,26 @@ describe("corrections", () => {
 
 describe("diagnosis", () => {
 	test.each<[string, Route]>([
-		["login_page", respond(302, { Location: "https://team.example.com/cdn-cgi/access/login/nas" })],
-		["login_page", respond(302, { Location: "https://id.example.com/?rd=http%3A%2F%2Fnas" })],
-		["proxy_auth_required", respond(403, {}, "<html><h1>403 Forbidden</h1></html>")],
-		["wrong_application", respond(404)],
-		["server_error", respond(502)],
+		[
+			"login_page",
+			createStaticRoute(302, { Location: "https://team.example.com/cdn-cgi/access/login/nas" }),
+		],
+		[
+			"login_page",
+			createStaticRoute(302, { Location: "https://id.example.com/?rd=http%3A%2F%2Fnas" }),
+		],
+		["proxy_auth_required", createStaticRoute(403, {}, "<html><h1>403 Forbidden</h1></html>")],
+		["wrong_application", createStaticRoute(404)],
+		["server_error", createStaticRoute(502)],
 	])("gives %s for proxy response %#", async (kind, route) => {
-		expect(await runTest("sonarr", { [HOME]: route })).toMatchObject({ failure: { kind } });
+		expect(await runTest("sonarr", { [LAN_URL]: route })).toMatchObject({ failure: { kind } });
 	});
 
 	test("recognizes SABnzbd's NZB key", async () => {
 		const secrets = { apiKey: SABNZBD_NZB_KEY };
-		expect(await runTest("sabnzbd", { [HOME]: getFakeUrl("sabnzbd") }, { secrets })).toMatchObject({
+		expect(
+			await runTest("sabnzbd", { [LAN_URL]: getFakeUrl("sabnzbd") }, { secrets }),
+		).toMatchObject({
 			failure: { kind: "wrong_key_type" },
 		});
 	});
@@ -187,24 +201,24 @@ describe("diagnosis", () => {
 		"connects to %s without a login",
 		async (type) => {
 			fakes.stack.reset({ secrets: { [type]: { username: "", password: "" } } });
-			expect(await runTest(type, { [HOME]: getFakeUrl(type) })).toHaveProperty("version");
+			expect(await runTest(type, { [LAN_URL]: getFakeUrl(type) })).toHaveProperty("version");
 		},
 	);
 
 	test.each([
-		[HOME, "local_network_denied"],
-		[AWAY, "network_error"],
+		[LAN_URL, "local_network_denied"],
+		[PUBLIC_URL, "network_error"],
 	])("gives %s the failure %s without the local-network permission", async (baseUrl, kind) => {
 		const result = await runTest("sonarr", {}, { baseUrl, isLocalNetworkDenied: true });
 		expect(result).toMatchObject({ failure: { kind } });
 	});
 
 	test.each([
-		["https://app.example.com", HOME, "mixed_content"],
+		["https://app.example.com", LAN_URL, "mixed_content"],
 		["https://app.example.com", "http://localhost:1000", "network_error"],
-		["https://app.example.com", AWAY, "https_failed"],
-		["http://app.lan", HOME, "network_error"],
-		[AWAY, `${AWAY}/sonarr`, "network_error"],
+		["https://app.example.com", PUBLIC_URL, "https_failed"],
+		["http://app.lan", LAN_URL, "network_error"],
+		[PUBLIC_URL, `${PUBLIC_URL}/sonarr`, "network_error"],
 	])(
 		"gives a page at %s that cannot reach %s the failure %s",
 		async (pageOrigin, baseUrl, kind) => {
@@ -218,66 +232,84 @@ describe("diagnosis", () => {
 	);
 });
 
-describe("second address", () => {
-	const options = { fallbackUrl: AWAY };
+describe("fallbackUrl", () => {
+	const options = { fallbackUrl: PUBLIC_URL };
 
 	test.each<[string, Record<string, Route>]>([
 		["refuses", {}],
-		["does not answer", { [HOME]: "silent" }],
-	])("is used when the home address %s", async (_description, routes) => {
-		const result = await runTest("sonarr", { ...routes, [AWAY]: getFakeUrl("sonarr") }, options);
-		expect(result).toMatchObject({ address: AWAY, version: expect.any(String) });
+		["does not answer", { [LAN_URL]: "silent" }],
+	])("is used when baseUrl %s", async (_description, routes) => {
+		const result = await runTest(
+			"sonarr",
+			{ ...routes, [PUBLIC_URL]: getFakeUrl("sonarr") },
+			options,
+		);
+		expect(result).toMatchObject({ address: PUBLIC_URL, version: expect.any(String) });
 	});
 
-	test("sends no credentials to another device at the home address", async () => {
+	test("sends no credentials to another device at baseUrl", async () => {
 		const routes = {
-			[HOME]: respond(200, {}, "<html>Router</html>"),
-			[AWAY]: getFakeUrl("sonarr"),
+			[LAN_URL]: createStaticRoute(200, {}, "<html>Router</html>"),
+			[PUBLIC_URL]: getFakeUrl("sonarr"),
 		};
 		const secrets = { basicAuth: { username: "sam", password: "secret" } };
 		expect(await runTest("sonarr", routes, { ...options, secrets })).toMatchObject({
-			address: AWAY,
+			address: PUBLIC_URL,
 		});
-		expect(serializeRequests(HOME)).not.toMatch(/dev-sonarr-key|Basic/);
+		expect(serializeRequests(LAN_URL)).not.toMatch(/dev-sonarr-key|Basic/);
 	});
 
-	test("sends no credentials to another device when the second address is down too", async () => {
-		const result = await runTest("sonarr", { [HOME]: respond(200, {}, "{}") }, options);
+	test("sends no credentials to another device when fallbackUrl is down too", async () => {
+		const result = await runTest(
+			"sonarr",
+			{ [LAN_URL]: createStaticRoute(200, {}, "{}") },
+			options,
+		);
 		expect(result).toMatchObject({ failure: { kind: "wrong_application" } });
-		expect(serializeRequests(HOME)).not.toContain("dev-sonarr-key");
+		expect(serializeRequests(LAN_URL)).not.toContain("dev-sonarr-key");
 	});
 
 	test("counts a proxy's refusal of the probe as reachable", async () => {
 		const proxy: Route = (url, headers) =>
 			headers.has("X-Token")
 				? fetch(getFakeUrl("sonarr") + url.pathname, { headers })
-				: respond(403)();
+				: createStaticRoute(403)();
 		const secrets = { headers: [{ name: "X-Token", value: "token" }] };
-		expect(await runTest("sonarr", { [AWAY]: proxy }, { ...options, secrets })).toHaveProperty(
-			"version",
-		);
+		expect(
+			await runTest("sonarr", { [PUBLIC_URL]: proxy }, { ...options, secrets }),
+		).toHaveProperty("version");
 	});
 
-	test("is checked although the home address works", async () => {
-		expect(await runTest("sonarr", { [HOME]: getFakeUrl("sonarr") }, options)).toMatchObject({
+	test("is checked although baseUrl works", async () => {
+		expect(await runTest("sonarr", { [LAN_URL]: getFakeUrl("sonarr") }, options)).toMatchObject({
 			version: expect.any(String),
 			fallbackFailure: { kind: "network_error" },
 		});
 	});
 });
 
-describe("time limit", () => {
+describe("timeout", () => {
 	beforeEach(() => void jest.useFakeTimers());
 	afterEach(() => void jest.useRealTimers());
 
-	const respondAfter = (delayMs: number) => () =>
-		new Promise<Response>((resolve) => setTimeout(() => resolve(respond(404)()), delayMs));
+	const createDelayedRoute = (delayMs: number) => () =>
+		new Promise<Response>((resolve) =>
+			setTimeout(() => resolve(createStaticRoute(404)()), delayMs),
+		);
 
 	test.each<[string, Record<string, Route>, Options]>([
-		["one silent address", { [HOME]: "silent" }, {}],
-		["two silent addresses", { [HOME]: "silent", [AWAY]: "silent" }, { fallbackUrl: AWAY }],
-		["a slow probe and a slow status call", { [AWAY]: respondAfter(7000) }, { fallbackUrl: AWAY }],
-		["a slow search for a correction", { [HOME]: respondAfter(4500) }, {}],
+		["one unresponsive address", { [LAN_URL]: "silent" }, {}],
+		[
+			"two unresponsive addresses",
+			{ [LAN_URL]: "silent", [PUBLIC_URL]: "silent" },
+			{ fallbackUrl: PUBLIC_URL },
+		],
+		[
+			"a slow probe and a slow status call",
+			{ [PUBLIC_URL]: createDelayedRoute(7000) },
+			{ fallbackUrl: PUBLIC_URL },
+		],
+		["a slow search for a correction", { [LAN_URL]: createDelayedRoute(4500) }, {}],
 	])("ends after 10 s with %s", async (_description, routes, options) => {
 		const startTime = Date.now();
 		const duration = runTest("sonarr", routes, options).then(() => Date.now() - startTime);

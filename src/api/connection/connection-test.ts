@@ -57,7 +57,7 @@ export async function testConnection(
 	}
 	if (!fallbackUrl || result.address === fallbackUrl) return result;
 
-	// Otherwise a mistake in the second address would show only away from home.
+	// Otherwise a mistake in `fallbackUrl` would show only once `baseUrl` is unreachable.
 	const fallbackStatus = await requestStatus(
 		device,
 		{ ...endpoint, baseUrl: fallbackUrl },

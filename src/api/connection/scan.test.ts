@@ -50,7 +50,7 @@ function routeAllServices(): Record<string, Route> {
 	);
 }
 
-function routeSilentHosts(hosts: string[]): Record<string, Route> {
+function routeUnresponsiveHosts(hosts: string[]): Record<string, Route> {
 	return Object.fromEntries(
 		hosts.flatMap((host) => PORTS.map((port) => [`http://${host}:${port}`, "silent"])),
 	);
@@ -112,14 +112,14 @@ describe("on a subnet of unused addresses", () => {
 	afterEach(() => void jest.useRealTimers());
 
 	test("bounds the number of concurrent probes", async () => {
-		const { controller, requests } = startScan(routeSilentHosts(HOSTS), { hosts: HOSTS });
+		const { controller, requests } = startScan(routeUnresponsiveHosts(HOSTS), { hosts: HOSTS });
 		await jest.advanceTimersByTimeAsync(100);
 		controller.abort();
 		expect(requests).toHaveLength(MAX_CONCURRENT_PROBES);
 	});
 
 	test("starts no probe after it is cancelled", async () => {
-		const { completion, controller, requests } = startScan(routeSilentHosts(HOSTS), {
+		const { completion, controller, requests } = startScan(routeUnresponsiveHosts(HOSTS), {
 			hosts: HOSTS,
 		});
 		await jest.advanceTimersByTimeAsync(100);
@@ -130,13 +130,13 @@ describe("on a subnet of unused addresses", () => {
 
 	test("reports each percentage once", async () => {
 		const hosts = HOSTS.slice(0, 20);
-		const { percentages } = startScan(routeSilentHosts(hosts), { hosts });
+		const { percentages } = startScan(routeUnresponsiveHosts(hosts), { hosts });
 		await jest.runAllTimersAsync();
 		expect(percentages).toEqual(Array.from({ length: 100 }, (_, index) => index + 1));
 	});
 
 	test("probes every port of the last host within 10 s when that host refuses a connection", async () => {
-		const { controller, requests } = startScan(routeSilentHosts(HOSTS.slice(0, -1)), {
+		const { controller, requests } = startScan(routeUnresponsiveHosts(HOSTS.slice(0, -1)), {
 			hosts: HOSTS,
 		});
 		await jest.advanceTimersByTimeAsync(10_000);

@@ -72,12 +72,12 @@ export async function scanHosts(
 		Promise.all(otherPorts.map((port) => limit(probePort, host, port)));
 
 	// Most addresses are unused, so those that time out go last. A firewalled server is among them.
-	const silentHosts: string[] = [];
+	const timedOutHosts: string[] = [];
 	await Promise.all(
 		hosts.map(async (host) => {
 			if (await limit(probePort, host, firstPort)) await probeOtherPorts(host);
-			else silentHosts.push(host);
+			else timedOutHosts.push(host);
 		}),
 	);
-	await Promise.all(silentHosts.map(probeOtherPorts));
+	await Promise.all(timedOutHosts.map(probeOtherPorts));
 }

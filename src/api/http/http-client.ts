@@ -94,7 +94,7 @@ export class HttpClient {
 
 	/** Returns the response whatever its status. */
 	send(path: string, options: RequestOptions = {}): Promise<HttpResponse> {
-		return this.exchange(path, options, async (response) => ({
+		return this.sendAndRead(path, options, async (response) => ({
 			status: response.status,
 			getHeader: (name) => response.headers.get(name),
 			text: await readText(response, options.maxResponseBytes ?? MAX_RESPONSE_BYTES),
@@ -126,7 +126,7 @@ export class HttpClient {
 		path: string,
 		signal?: AbortSignal,
 	): Promise<{ bytes: ArrayBuffer; contentType: string }> {
-		return this.exchange(path, { signal, isBinary: true }, async (response) => {
+		return this.sendAndRead(path, { signal, isBinary: true }, async (response) => {
 			assertSuccess({
 				status: response.status,
 				getHeader: (name) => response.headers.get(name),
@@ -140,7 +140,7 @@ export class HttpClient {
 	}
 
 	/** The timeout covers `readResponse` too, so a body that stops arriving also fails. */
-	private async exchange<Result>(
+	private async sendAndRead<Result>(
 		path: string,
 		options: RequestOptions & Pick<TransportRequest, "isBinary">,
 		readResponse: (response: TransportResponse) => Promise<Result>,

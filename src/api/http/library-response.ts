@@ -1,5 +1,4 @@
-import type { JsonObject } from "./decode";
-import { isObject } from "./decode";
+import { isObject, type JsonObject } from "./decode";
 import { type HttpResponse, parseObjects, tryParseJson } from "./response";
 import { ServiceError } from "./service-error";
 

@@ -1,7 +1,7 @@
 import type { Transport } from "~/platform/transport/types";
 import { ServiceError } from "./service-error";
 
-/** Can stop every request of the app at once, whichever client sent it. */
+/** Can abort every request of the app at once, whichever client sent it. */
 export class RequestGate {
 	private controller = new AbortController();
 
