@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { router } from "expo-router";
+import { AppState } from "react-native";
 import type { Instance } from "~/models/instance";
 import { MAX_INSTANCE_COUNT } from "~/queries/instance-changes";
 import { readInstanceSecrets, removeInstanceSecrets } from "~/state/instance-secrets";
@@ -126,6 +127,20 @@ test("refuses to add an instance beyond the limit", async () => {
 	act(() => runtime.store.set(instancesAtom, instances));
 	act(() => router.push("/connect"));
 	expect(await screen.findByText("You have 100 instances")).toBeOnTheScreen();
+});
+
+test("tests again once the local-network permission is granted", async () => {
+	const { dependencies } = await renderApp("/connect");
+	dependencies.network.isLocalNetworkDenied = async () => true;
+	stack.setFault("sonarr", { type: "reset" });
+	await fillSonarr();
+	await pressButton("Test");
+	await screen.findByText("Local network is blocked");
+
+	stack.setFault("sonarr", null);
+	const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
+	act(() => onAppStateChange?.("active"));
+	expect(await screen.findByText("Connected")).toBeOnTheScreen();
 });
 
 describe("scan", () => {

@@ -4,6 +4,7 @@ import { useAtomValue } from "jotai";
 import { useRef, useState } from "react";
 import { type FieldErrors, useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
+import type { TestResult } from "~/api/connection/connection-test";
 import type { Correction } from "~/api/connection/corrections";
 import type { FoundService } from "~/api/connection/scan";
 import type { ServiceType } from "~/models/instance";
@@ -21,12 +22,19 @@ import {
 	toFormValues,
 	toInstanceDraft,
 } from "./form-values";
+import { usePermissionRetry } from "./use-permission-retry";
 
 /** Mutations hold their variables, which here are secrets, so they are dropped with the form. */
 const MUTATION_OPTIONS = { gcTime: 0, meta: { showsOwnError: true } };
 
 function serializeConnection(values: FormValues): string {
 	return JSON.stringify(toInstanceDraft({ ...values, name: "" }));
+}
+
+function isPermissionDenied(result: TestResult | undefined): boolean {
+	return (
+		result !== undefined && "failure" in result && result.failure.kind === "local_network_denied"
+	);
 }
 
 /** The state and the actions of the form. `instanceId` is undefined for a new instance. */
@@ -76,6 +84,9 @@ export function useInstanceForm(instanceId: string | undefined, initialDraft: In
 		}, revealErrors)();
 	}
 
+	const testOutcome = isTestCurrent ? test.data : undefined;
+	usePermissionRetry(isPermissionDenied(testOutcome?.result), startTest);
+
 	function startSave(): void {
 		handleSubmit((values) => {
 			// The second tap of a double tap arrives before the button is rendered as busy.
@@ -120,7 +131,7 @@ export function useInstanceForm(instanceId: string | undefined, initialDraft: In
 	return {
 		form,
 		save,
-		testOutcome: isTestCurrent ? test.data : undefined,
+		testOutcome,
 		isTesting: Boolean(isTestCurrent) && test.isPending,
 		isAdvancedOpen,
 		setIsAdvancedOpen,

@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 import { type FoundService, scanHosts } from "~/api/connection/scan";
 import type { ServiceType } from "~/models/instance";
 import { useRuntime } from "~/queries/runtime";
+import { usePermissionRetry } from "./use-permission-retry";
 
 type ScanStatus = "running" | "finished" | "denied";
 
@@ -35,14 +35,7 @@ export function useScan(hosts: string[], preferredType: ServiceType, isStopped: 
 		return () => controller.abort();
 	}, [dependencies, hosts, preferredType, isStopped, isDenied]);
 
-	// The permission reads as denied while iOS shows its prompt. Leaving the prompt or Settings activates the app.
-	useEffect(() => {
-		if (!isDenied) return;
-		const subscription = AppState.addEventListener("change", (state) => {
-			if (state === "active") setScan((current) => ({ ...current, status: "running" }));
-		});
-		return () => subscription.remove();
-	}, [isDenied]);
+	usePermissionRetry(isDenied, () => setScan((current) => ({ ...current, status: "running" })));
 
 	return isStopped ? { ...scan, status: "finished" } : scan;
 }
