@@ -1,3 +1,4 @@
+import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
 import { addMonths } from "../src/models/calendar";
 import { expect, test } from "./support/fixtures";
 
@@ -22,6 +23,23 @@ test("moves to the next month on a swipe, and back with Today", async ({ app, pa
 
 	await app.getButton("Today").click();
 	await expect(page.getByRole("heading", { name: formatMonthFromNow(0) })).toBeVisible();
+});
+
+test.describe("in UTC+2", () => {
+	test.use({ timezoneId: "Africa/Johannesburg" });
+
+	test("shows an episode at 02:00 UTC at 04:00", async ({ app, page, stack }) => {
+		const now = new Date(Date.now() + 2 * 3_600_000).toISOString();
+		stack.getService<FakeSonarr>("sonarr").addEpisode({
+			title: "Northbound",
+			name: "Early Start",
+			airsAt: `${now.slice(0, 7)}-15T02:00:00Z`,
+		});
+		await app.connect("sonarr");
+		await page.getByRole("tab", { name: "Calendar" }).click();
+		await page.getByRole("radio", { name: / 15 / }).click();
+		await expect(app.getButton(/Early Start/)).toContainText("04:00");
+	});
 });
 
 test.describe("in the United States", () => {

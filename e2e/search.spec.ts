@@ -1,5 +1,25 @@
-import type { FakeRadarr } from "../dev/fake-servers/radarr/server";
 import { expect, test } from "./support/fixtures";
+import { getLibrary } from "./support/library";
+
+test("groups results by source and adds a film with the chosen profile", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.connect("sonarr", "radarr");
+	await app.getButton("Search").click();
+	await page.getByRole("searchbox").fill("ocean");
+	await expect(page.getByRole("group", { name: "Sonarr" })).toContainText("Ocean Avenue");
+	await expect(page.getByRole("group", { name: "Radarr" })).toContainText("The Silent Ocean");
+
+	await app.getButton("Add The Silent Ocean to Radarr").click();
+	await app.getButton(/^Quality profile/).click();
+	await page.getByRole("radio", { name: "HD-1080p" }).click();
+	await app.getButton("Add to Radarr").click();
+
+	await expect(app.getButton(/^The Silent Ocean .* In library$/)).toBeVisible();
+	expect(getLibrary(stack, "radarr").getByName("The Silent Ocean").qualityProfileId).toBe(2);
+});
 
 test("remembers the choices of the last title added to an instance", async ({ app, page }) => {
 	await app.connect("radarr");
@@ -22,12 +42,8 @@ test("adds a film to the instance selected in the sheet", async ({ app, page, st
 	await app.getButton("Add to Radarr 4K").click();
 	await expect(app.sheet).toBeHidden();
 
-	expect(
-		stack.getService<FakeRadarr>("radarr4k").library.findByName("The Silent Ocean"),
-	).toBeDefined();
-	expect(
-		stack.getService<FakeRadarr>("radarr").library.findByName("The Silent Ocean"),
-	).toBeUndefined();
+	expect(getLibrary(stack, "radarr4k").findByName("The Silent Ocean")).toBeDefined();
+	expect(getLibrary(stack, "radarr").findByName("The Silent Ocean")).toBeUndefined();
 });
 
 test("cancels the lookup of a term that was replaced", async ({ app, page, stack }) => {
