@@ -83,6 +83,11 @@ export function formatEpisodeCode(seasonNumber: number, episodeNumber: number): 
 	return `S${String(seasonNumber).padStart(2, "0")}E${String(episodeNumber).padStart(2, "0")}`;
 }
 
+/** Adds a zero-width space after each dot and underscore, so that a line breaks between the name's words. */
+export function formatReleaseName(name: string): string {
+	return name.replace(/[._]/g, "$&\u200b");
+}
+
 /** Joins the facts of one line and omits the absent ones. */
 export function joinFacts(...facts: (string | number | false | null | undefined)[]): string {
 	return facts.filter(Boolean).join(" · ");

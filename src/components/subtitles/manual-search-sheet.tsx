@@ -14,11 +14,11 @@ import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
 import { useRuntime } from "~/queries/runtime";
 import { changeSubtitles, getSubtitleCandidatesQuery } from "~/queries/subtitles";
+import { SearchProgress } from "../search-progress";
 import { formatEpisode, formatLanguage } from "./format";
 
 const GOOD_SCORE_PERCENT = 90;
@@ -112,15 +112,7 @@ export function ManualSearchSheet({ item }: { item: SubtitleItem }) {
 	return (
 		<Sheet title={t("subtitles.manual.open")} subtitle={joinFacts(item.title, formatEpisode(item))}>
 			{isFetching ? (
-				<>
-					<View style={styles.progress}>
-						<Spinner />
-						<Text color="secondary" align="center">
-							{t("subtitles.manual.searching")}
-						</Text>
-					</View>
-					<Button label={t("common.cancel")} variant="secondary" onPress={closeSheet} />
-				</>
+				<SearchProgress source="subtitleProviders" onCancel={closeSheet} />
 			) : (
 				<>
 					{error ? (
@@ -143,5 +135,4 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },
 	text: { flex: 1, gap: 3 },
 	heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
-	progress: { alignItems: "center", gap: 12, paddingVertical: 32 },
 });

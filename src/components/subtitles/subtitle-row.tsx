@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import type { SubtitleItem } from "~/models/subtitle";
 import { Icon } from "~/primitives/icon";
 import { CloseIcon, ReleasesIcon, SearchIcon, SuccessIcon } from "~/primitives/icons";
-import { Pressable } from "~/primitives/pressable";
+import { ListRow } from "~/primitives/list-row";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SkeletonLine } from "~/primitives/skeleton";
@@ -61,58 +59,39 @@ export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps)
 		/>
 	);
 	const isComplete = !isIncomplete && item.present.length > 0;
+	const stateIcon = isSearching ? (
+		<Spinner />
+	) : (
+		<Icon
+			glyph={isComplete ? SuccessIcon : SearchIcon}
+			color={isComplete ? "success" : "secondary"}
+			isBold={isComplete}
+		/>
+	);
 	return (
-		<Pressable onPress={() => openSheet(menu)} style={styles.row}>
-			{leading}
-			<View style={styles.text}>
-				<Text variant="rowTitle" numberOfLines={1}>
-					{title}
+		<ListRow leading={leading} trailing={stateIcon} onPress={() => openSheet(menu)}>
+			<Text variant="rowTitle" numberOfLines={1}>
+				{title}
+			</Text>
+			{caption && (
+				<Text variant="caption" color="secondary" numberOfLines={2}>
+					{caption}
 				</Text>
-				{caption && (
-					<Text variant="caption" color="secondary" numberOfLines={2}>
-						{caption}
-					</Text>
-				)}
-				{isIncomplete && (
-					<Text variant="caption" color="warning">
-						{t("subtitles.missingLanguages", { languages: formatLanguages(item.missing) })}
-					</Text>
-				)}
-			</View>
-			{isSearching ? (
-				<Spinner />
-			) : (
-				<Icon
-					glyph={isComplete ? SuccessIcon : SearchIcon}
-					color={isComplete ? "success" : "secondary"}
-					isBold={isComplete}
-				/>
 			)}
-		</Pressable>
+			{isIncomplete && (
+				<Text variant="caption" color="warning">
+					{t("subtitles.missingLanguages", { languages: formatLanguages(item.missing) })}
+				</Text>
+			)}
+		</ListRow>
 	);
 }
 
 export function SubtitleRowSkeleton({ leading }: { leading?: ReactNode }) {
 	return (
-		<View style={styles.row}>
-			{leading}
-			<View style={styles.text}>
-				<SkeletonLine variant="rowTitle" width="50%" />
-				<SkeletonLine variant="caption" width="70%" />
-			</View>
-		</View>
+		<ListRow leading={leading}>
+			<SkeletonLine variant="rowTitle" width="50%" />
+			<SkeletonLine variant="caption" width="70%" />
+		</ListRow>
 	);
 }
-
-const styles = StyleSheet.create((theme) => ({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: 12,
-		minHeight: 58,
-		paddingVertical: 10,
-		borderBottomWidth: StyleSheet.hairlineWidth,
-		borderBottomColor: theme.colors.divider,
-	},
-	text: { flex: 1, gap: 1 },
-}));

@@ -6,6 +6,7 @@ import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
 import type { Download } from "~/models/download";
 import type { DownloadFile, FilePriority } from "~/models/download-detail";
 import { Chip } from "~/primitives/chip";
+import { ListRow } from "~/primitives/list-row";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -49,44 +50,31 @@ export function FileRow(props: FileRowProps) {
 	const isSkipped = file.priority === "skip";
 	const runningColor = file.progress === 100 ? "success" : "progress";
 	const priority = file.priority && t(`clients.detail.priority.${file.priority}`);
-	return (
-		<View style={styles.row}>
-			<View style={styles.text}>
-				<Text variant="label" color={isSkipped ? "secondary" : "primary"} numberOfLines={2}>
-					{name}
-				</Text>
-				<ProgressBar
-					key={file.index}
-					percent={file.progress}
-					color={isSkipped ? "secondary" : runningColor}
-				/>
-				<Text variant="caption" color="secondary" numberOfLines={1} isTabular>
-					{joinFacts(formatPercent(file.progress), formatBytes(file.sizeBytes), subdirectory)}
-				</Text>
-			</View>
-			{priority && (
-				<View style={styles.priority}>
-					<Chip
-						label={priority}
-						aria-label={t("clients.detail.priorityOf", { name, priority })}
-						disabled={writeBlock !== null}
-						onPress={() => openSheet(<PrioritySheet {...props} />)}
-					/>
-				</View>
-			)}
+	const priorityChip = priority && (
+		<View style={styles.priority}>
+			<Chip
+				label={priority}
+				aria-label={t("clients.detail.priorityOf", { name, priority })}
+				disabled={writeBlock !== null}
+				onPress={() => openSheet(<PrioritySheet {...props} />)}
+			/>
 		</View>
+	);
+	return (
+		<ListRow lineGap={6} trailing={priorityChip}>
+			<Text variant="label" color={isSkipped ? "secondary" : "primary"} numberOfLines={2}>
+				{name}
+			</Text>
+			<ProgressBar
+				key={file.index}
+				percent={file.progress}
+				color={isSkipped ? "secondary" : runningColor}
+			/>
+			<Text variant="caption" color="secondary" numberOfLines={1} isTabular>
+				{joinFacts(formatPercent(file.progress), formatBytes(file.sizeBytes), subdirectory)}
+			</Text>
+		</ListRow>
 	);
 }
 
-const styles = StyleSheet.create((theme) => ({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: 16,
-		paddingVertical: 12,
-		borderBottomWidth: StyleSheet.hairlineWidth,
-		borderColor: theme.colors.divider,
-	},
-	text: { flex: 1, gap: 6 },
-	priority: { minWidth: 88 },
-}));
+const styles = StyleSheet.create({ priority: { minWidth: 88 } });

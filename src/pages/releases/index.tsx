@@ -9,6 +9,7 @@ import { NotFoundScreen } from "~/components/not-found-screen";
 import { ReleaseRow, ReleaseRowSkeleton } from "~/components/release-row";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
+import { SearchProgress } from "~/components/search-progress";
 import { TitleThumbnail } from "~/components/title-actions/title-heading";
 import { parseRouteId, useTitleRoute } from "~/hooks/use-title-route";
 import { useWriteBlock } from "~/hooks/use-write-block";
@@ -18,13 +19,11 @@ import type { Instance } from "~/models/instance";
 import { sortReleases } from "~/models/release-order";
 import type { TitleScope } from "~/models/title";
 import { Button } from "~/primitives/button";
-import { Card } from "~/primitives/card";
 import { EmptyState } from "~/primitives/empty-state";
 import { ErrorIcon, ReleasesIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Row } from "~/primitives/row";
 import { repeatSkeleton } from "~/primitives/skeleton";
-import { Spinner } from "~/primitives/spinner";
 import { useRuntime } from "~/queries/runtime";
 import { getReleasesQuery } from "~/queries/title-detail";
 import { useTitle } from "~/queries/use-title";
@@ -32,22 +31,6 @@ import { type ReleaseChoices, ReleaseControls } from "./release-controls";
 import { getReleaseKey, useReleaseGrabs } from "./use-release-grabs";
 
 type ReleaseListProps = { instance: Instance; scope: TitleScope; scopeLabel: string | undefined };
-
-function SearchProgress({ onCancel }: { onCancel(): void }) {
-	const { t } = useTranslation();
-	return (
-		<Card role="status" style={styles.progress}>
-			<Row
-				leading={<Spinner />}
-				title={t("title.releases.searching")}
-				subtitle={t("title.releases.searchingMessage")}
-				trailing={
-					<Button label={t("common.cancel")} variant="secondary" isCompact onPress={onCancel} />
-				}
-			/>
-		</Card>
-	);
-}
 
 function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 	const { t } = useTranslation();
@@ -95,6 +78,7 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 						{failureText && releases.length > 0 && <Notice tone="error" {...failureText} />}
 						{isFetching && (
 							<SearchProgress
+								source="indexers"
 								onCancel={() => runtime.queryClient.cancelQueries({ queryKey: query.queryKey })}
 							/>
 						)}
@@ -146,4 +130,4 @@ export function ReleasesPage() {
 	return <ReleaseList instance={route.instance} scope={scope} scopeLabel={params.label} />;
 }
 
-const styles = StyleSheet.create({ header: { gap: 8 }, progress: { paddingVertical: 4 } });
+const styles = StyleSheet.create({ header: { gap: 8 } });

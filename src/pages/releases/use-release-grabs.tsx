@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { formatReleaseName } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
 import type { Release } from "~/models/release";
 import type { TitleScope } from "~/models/title";
@@ -60,7 +61,7 @@ export function useReleaseGrabs({ name }: Instance, scope: TitleScope): ReleaseG
 			openSheet(
 				<ConfirmSheet
 					title={t("title.releases.rejectedQuestion")}
-					subtitle={release.title}
+					subtitle={formatReleaseName(release.title)}
 					confirmLabel={t("title.releases.grabAnyway")}
 					isDestructive={false}
 					onConfirm={() => startGrab(release)}
@@ -68,7 +69,7 @@ export function useReleaseGrabs({ name }: Instance, scope: TitleScope): ReleaseG
 					<Notice
 						tone="warning"
 						title={t("title.releases.rejectedBy", { name })}
-						message={release.rejections.join("\n")}
+						message={[...new Set(release.rejections)].join("\n")}
 					/>
 				</ConfirmSheet>,
 			);

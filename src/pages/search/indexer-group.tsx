@@ -1,16 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { ReleaseRow } from "~/components/release-row";
+import { SearchProgress } from "~/components/search-progress";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import type { Instance } from "~/models/instance";
 import type { Release } from "~/models/release";
-import { Button } from "~/primitives/button";
 import { IndexerIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Spinner } from "~/primitives/spinner";
 import { showToast } from "~/primitives/toast";
 import { useRuntime } from "~/queries/runtime";
 import { getIndexerSearchQuery, useSendRelease } from "~/queries/search";
@@ -26,21 +25,23 @@ function IndexerRelease({
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const writeBlock = useWriteBlock(release.instanceId);
-	const sending = useSendRelease(() => showToast({ title: t("search.indexers.sent", { name }) }));
+	const sendMutation = useSendRelease(() =>
+		showToast({ title: t("search.indexers.sent", { name }) }),
+	);
 	const confirmation = (
 		<ConfirmSheet
 			title={release.title}
 			message={t("search.indexers.sendMessage", { name })}
 			confirmLabel={t("search.indexers.send")}
 			isDestructive={false}
-			onConfirm={() => sending.mutate(release)}
+			onConfirm={() => sendMutation.mutate(release)}
 		/>
 	);
 	return (
 		<ReleaseRow
 			release={release}
 			actionLabel={t("search.indexers.send")}
-			status={sending.status}
+			status={sendMutation.status}
 			disabled={writeBlock !== null}
 			onSend={() => openSheet(confirmation)}
 		/>
@@ -52,31 +53,19 @@ export function IndexerGroup({ instance, term }: { instance: Instance; term: str
 	const runtime = useRuntime();
 	const query = getIndexerSearchQuery(runtime, instance.id, term);
 	const search = useQuery(query);
-	const cancelButton = (
-		<Button
-			label={t("common.cancel")}
-			variant="secondary"
-			isCompact
-			onPress={() => runtime.queryClient.cancelQueries({ queryKey: query.queryKey })}
+	const placeholder = search.isFetching ? (
+		<SearchProgress
+			source="indexers"
+			onCancel={() => runtime.queryClient.cancelQueries({ queryKey: query.queryKey })}
 		/>
-	);
-	const prompt = (
+	) : (
 		<RowGroup>
-			{search.isFetching ? (
-				<Row
-					leading={<Spinner />}
-					title={t("search.indexers.searching")}
-					subtitle={t("search.indexers.searchingNote")}
-					trailing={cancelButton}
-				/>
-			) : (
-				<Row
-					icon={IndexerIcon}
-					title={t("search.indexers.prompt", { term })}
-					subtitle={t("search.indexers.quotaNote")}
-					onPress={() => search.refetch()}
-				/>
-			)}
+			<Row
+				icon={IndexerIcon}
+				title={t("search.indexers.prompt", { term })}
+				subtitle={t("search.indexers.quotaNote")}
+				onPress={() => search.refetch()}
+			/>
 		</RowGroup>
 	);
 	return (
@@ -85,7 +74,7 @@ export function IndexerGroup({ instance, term }: { instance: Instance; term: str
 			term={term}
 			items={search.data}
 			error={search.error}
-			placeholder={prompt}
+			placeholder={placeholder}
 			onRetry={search.refetch}
 			renderItem={(release) => (
 				<IndexerRelease

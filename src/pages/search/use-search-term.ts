@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 import { normalizeTerm } from "~/models/search-term";
 
-const TYPING_PAUSE_MS = 300;
+const DEBOUNCE_DELAY_MS = 300;
 
 type SearchTerm = {
 	text: string;
-	/** The normalized text, once typing has paused. */
+	/** The normalized and debounced text. */
 	term: string;
 	setText(text: string): void;
 	/** Applies the text without waiting, and returns the term. */
@@ -17,7 +17,7 @@ export function useSearchTerm(initialText: string): SearchTerm {
 	const typedTerm = normalizeTerm(text);
 	const [term, setTerm] = useState(typedTerm);
 	useEffect(() => {
-		const timer = setTimeout(() => setTerm(typedTerm), TYPING_PAUSE_MS);
+		const timer = setTimeout(() => setTerm(typedTerm), DEBOUNCE_DELAY_MS);
 		return () => clearTimeout(timer);
 	}, [typedTerm]);
 

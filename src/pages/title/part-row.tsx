@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { formatEpisodeCode, joinFacts } from "~/i18n/format";
 import type { Title, TitlePart } from "~/models/title";
 import { Icon, type IconGlyph } from "~/primitives/icon";
 import { AbsentIcon, ClockIcon, DownloadIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
-import { Pressable } from "~/primitives/pressable";
+import { ListRow } from "~/primitives/list-row";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
@@ -34,40 +33,36 @@ type StatusRowProps = {
 export function StatusRow({ number, name, status, note, onPress }: StatusRowProps) {
 	const { icon, color } = STATE_STYLES[status.state];
 	const isDownloaded = status.state === "downloaded";
-	const content = (
-		<>
-			{number !== undefined && (
-				<Text color="secondary" isTabular style={styles.number}>
-					{number}
-				</Text>
-			)}
-			<View style={styles.text}>
-				<Text variant="label" numberOfLines={2}>
-					{name}
-				</Text>
-				<Text variant="caption" color={isDownloaded ? "secondary" : color}>
-					{joinFacts(status.text, note)}
-				</Text>
-			</View>
-			<Icon glyph={icon} size={22} color={color} isBold={isDownloaded} />
-		</>
-	);
-	if (!onPress) return <View style={styles.row}>{content}</View>;
 	return (
-		<Pressable testID="episode-row" onPress={onPress} onLongPress={onPress} style={styles.row}>
-			{content}
-		</Pressable>
+		<ListRow
+			testID="status-row"
+			leading={
+				number !== undefined && (
+					<Text color="secondary" isTabular style={styles.number}>
+						{number}
+					</Text>
+				)
+			}
+			trailing={<Icon glyph={icon} size={22} color={color} isBold={isDownloaded} />}
+			onPress={onPress}
+			onLongPress={onPress}
+		>
+			<Text variant="label" numberOfLines={2}>
+				{name}
+			</Text>
+			<Text variant="caption" color={isDownloaded ? "secondary" : color}>
+				{joinFacts(status.text, note)}
+			</Text>
+		</ListRow>
 	);
 }
 
 export function StatusRowSkeleton() {
 	return (
-		<View style={styles.row}>
-			<View style={styles.text}>
-				<SkeletonLine variant="label" width="45%" />
-				<SkeletonLine variant="caption" width="30%" />
-			</View>
-		</View>
+		<ListRow>
+			<SkeletonLine variant="label" width="45%" />
+			<SkeletonLine variant="caption" width="30%" />
+		</ListRow>
 	);
 }
 
@@ -107,16 +102,4 @@ export function PartRow({ title, groupId, part, status }: PartRowProps) {
 	);
 }
 
-const styles = StyleSheet.create((theme) => ({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: 10,
-		minHeight: 54,
-		paddingVertical: 8,
-		borderBottomWidth: StyleSheet.hairlineWidth,
-		borderBottomColor: theme.colors.divider,
-	},
-	number: { minWidth: 20 },
-	text: { flex: 1, gap: 1 },
-}));
+const styles = StyleSheet.create({ number: { minWidth: 18 } });
