@@ -34,7 +34,7 @@ function EditForm({ detail, options }: { detail: TitleDetail; options: EditOptio
 	// What the user has not changed follows the detail, which can be refreshed while the sheet is open.
 	const [changes, setChanges] = useState<Partial<TitleEdit>>({});
 	const { qualityProfileId, tagIds } = { ...detail, ...changes };
-	const save = useMutation({
+	const saveMutation = useMutation({
 		scope: getWriteScope(detail),
 		mutationFn: (edit: TitleEdit) => editTitle(runtime, detail, edit),
 		onSuccess: () => showToast({ title: t("title.edit.saved", { title: detail.title, name }) }),
@@ -80,11 +80,11 @@ function EditForm({ detail, options }: { detail: TitleDetail; options: EditOptio
 			{disabledReason && <Notice tone="warning" message={disabledReason} />}
 			<Button
 				label={t("title.edit.save", { name })}
-				isBusy={save.isPending}
+				isBusy={saveMutation.isPending}
 				disabled={qualityProfileId === null || disabledReason !== null}
 				onPress={() => {
 					if (qualityProfileId !== null)
-						save.mutate({ qualityProfileId, tagIds }, { onSuccess: closeSheet });
+						saveMutation.mutate({ qualityProfileId, tagIds }, { onSuccess: closeSheet });
 				}}
 			/>
 		</>

@@ -24,14 +24,12 @@ export function TitleMenuSheet({ title, extraAction, onDelete }: TitleMenuSheetP
 	const { openSheet } = useSheet();
 	const name = useInstance(title.instanceId)?.name;
 	const disabledReason = useWriteBlock(title.instanceId);
-	const { search, chooseRelease, toggleMonitored } = useScopeActions(getTitleTarget(title));
+	const scopeActions = useScopeActions(getTitleTarget(title));
 	return (
 		<MenuSheet
 			{...getTitleHeading(title, name)}
 			actions={[
-				search,
-				chooseRelease,
-				toggleMonitored,
+				...scopeActions,
 				{
 					label: t("common.edit"),
 					icon: EditIcon,

@@ -27,14 +27,6 @@ export type ActionTarget = {
 	monitored: boolean;
 };
 
-type ScopeActions = {
-	search: MenuAction;
-	isSearching: boolean;
-	/** Null where the manager has no release search for the scope. */
-	chooseRelease: MenuAction | null;
-	toggleMonitored: MenuAction;
-};
-
 export function getTitleTarget(title: Title): ActionTarget {
 	return { title, scope: { type: "title", titleId: title.remoteId }, monitored: title.monitored };
 }
@@ -71,21 +63,22 @@ function openReleases({ title, scope, scopeLabel }: ActionTarget): void {
 	});
 }
 
-/** The actions that every scope has. */
-export function useScopeActions(target: ActionTarget): ScopeActions {
+/** Starts the manager's automatic search. */
+export function useSearchAction({
+	title,
+	scope,
+	scopeLabel,
+}: ActionTarget): MenuAction & { isSearching: boolean } {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const { title, scope, scopeLabel, monitored } = target;
 	const { instanceId } = title;
 	const name = useInstance(instanceId)?.name;
-	const disabledReason = useWriteBlock(instanceId);
-	const canListReleases = useQuery(getCanListReleasesQuery(runtime, instanceId, scope)).data;
-
-	const searchKey = [instanceId, "searchNow", scope];
-	const isSearching = useIsMutating({ mutationKey: searchKey }) > 0;
+	const writeBlock = useWriteBlock(instanceId);
+	const mutationKey = [instanceId, "searchNow", scope];
+	const isSearching = useIsMutating({ mutationKey }) > 0;
 	const subject = joinFacts(title.title, scopeLabel);
-	const search = useMutation({
-		mutationKey: searchKey,
+	const { mutate } = useMutation({
+		mutationKey,
 		mutationFn: () => searchNow(runtime, instanceId, scope),
 		onMutate: () =>
 			showToast({ tone: "progress", title: t("title.search.started", { name }), message: subject }),
@@ -96,36 +89,54 @@ export function useScopeActions(target: ActionTarget): ScopeActions {
 				message: message ?? undefined,
 			}),
 	});
+	return {
+		label: t("title.action.search"),
+		description: t("title.action.searchDescription", { name }),
+		icon: SearchIcon,
+		disabledReason: writeBlock ?? (isSearching ? t("title.search.started", { name }) : null),
+		isSearching,
+		onPress: () => mutate(),
+	};
+}
+
+/** Opens the interactive search. Null where the manager has none for the scope. */
+function useReleasesAction(target: ActionTarget): MenuAction | null {
+	const { t } = useTranslation();
+	const { instanceId } = target.title;
+	const disabledReason = useWriteBlock(instanceId);
+	const { data: canListReleases } = useQuery(
+		getCanListReleasesQuery(useRuntime(), instanceId, target.scope),
+	);
+	if (!canListReleases) return null;
+	return {
+		label: t("title.action.chooseRelease"),
+		description: t("title.action.chooseReleaseDescription"),
+		icon: ReleasesIcon,
+		disabledReason,
+		onPress: () => openReleases(target),
+	};
+}
+
+export function useMonitorAction(target: ActionTarget): MenuAction {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { title, monitored } = target;
+	const disabledReason = useWriteBlock(title.instanceId);
 	// The target is a variable because a queued mutation takes the options of the latest render.
-	const monitoring = useMutation({
+	const { mutate } = useMutation({
 		scope: getWriteScope(title),
 		mutationFn: (pressedTarget: ActionTarget) => invertMonitored(runtime, pressedTarget),
 		onMutate: playSelectionHaptic,
 	});
-
 	return {
-		isSearching,
-		search: {
-			label: t("title.action.search"),
-			description: t("title.action.searchDescription", { name }),
-			icon: SearchIcon,
-			disabledReason: disabledReason ?? (isSearching ? t("title.search.started", { name }) : null),
-			onPress: () => search.mutate(),
-		},
-		chooseRelease: canListReleases
-			? {
-					label: t("title.action.chooseRelease"),
-					description: t("title.action.chooseReleaseDescription"),
-					icon: ReleasesIcon,
-					disabledReason,
-					onPress: () => openReleases(target),
-				}
-			: null,
-		toggleMonitored: {
-			label: t(monitored ? "title.action.unmonitor" : "title.action.monitor"),
-			icon: monitored ? UnmonitoredIcon : MonitoredIcon,
-			disabledReason,
-			onPress: () => monitoring.mutate(target),
-		},
+		label: t(monitored ? "title.action.unmonitor" : "title.action.monitor"),
+		icon: monitored ? UnmonitoredIcon : MonitoredIcon,
+		disabledReason,
+		onPress: () => mutate(target),
 	};
+}
+
+/** The first actions of every scope's menu. */
+export function useScopeActions(target: ActionTarget): (MenuAction | null)[] {
+	return [useSearchAction(target), useReleasesAction(target), useMonitorAction(target)];
 }

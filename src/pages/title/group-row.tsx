@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Poster } from "~/components/poster";
-import { type ActionTarget, useScopeActions } from "~/components/title-actions/use-scope-actions";
+import { type ActionTarget, useMonitorAction } from "~/components/title-actions/use-scope-actions";
 import { formatBytes, formatCount, joinFacts } from "~/i18n/format";
 import type { Title, TitleGroup } from "~/models/title";
 import { Icon } from "~/primitives/icon";
@@ -35,7 +35,7 @@ export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) 
 		scopeLabel: label,
 		monitored,
 	};
-	const { toggleMonitored } = useScopeActions(target);
+	const monitorAction = useMonitorAction(target);
 	const openMenu = () => openSheet(<ScopeMenuSheet target={target} heading={label} />);
 	const facts = joinFacts(
 		group.year,
@@ -88,8 +88,8 @@ export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) 
 					isBold={monitored}
 					color={monitored ? "primary" : "secondary"}
 					label={t("title.action.monitorGroup", { label })}
-					disabled={Boolean(toggleMonitored.disabledReason)}
-					onPress={toggleMonitored.onPress}
+					disabled={Boolean(monitorAction.disabledReason)}
+					onPress={monitorAction.onPress}
 				/>
 				<IconButton
 					icon={MenuIcon}

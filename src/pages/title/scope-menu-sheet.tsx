@@ -6,14 +6,14 @@ import { useInstance } from "~/state/instances";
 
 /** The menu of a season, an album or an episode. */
 export function ScopeMenuSheet({ target, heading }: { target: ActionTarget; heading: string }) {
-	const { search, chooseRelease, toggleMonitored } = useScopeActions(target);
+	const actions = useScopeActions(target);
 	const instance = useInstance(target.title.instanceId);
 	return (
 		<MenuSheet
 			title={heading}
 			subtitle={joinFacts(target.title.title, instance?.name)}
 			leading={<TitleThumbnail title={target.title} />}
-			actions={[search, chooseRelease, toggleMonitored]}
+			actions={actions}
 		/>
 	);
 }

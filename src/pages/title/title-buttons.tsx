@@ -2,7 +2,11 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { getTitleTarget, useScopeActions } from "~/components/title-actions/use-scope-actions";
+import {
+	getTitleTarget,
+	useMonitorAction,
+	useSearchAction,
+} from "~/components/title-actions/use-scope-actions";
 import type { Instance } from "~/models/instance";
 import type { Title } from "~/models/title";
 import { Button } from "~/primitives/button";
@@ -12,20 +16,22 @@ import { useSubtitleInstance } from "~/queries/subtitles";
 
 export function TitleButtons({ title, instance: { name } }: { title: Title; instance: Instance }) {
 	const { t } = useTranslation();
-	const { search, isSearching, toggleMonitored } = useScopeActions(getTitleTarget(title));
+	const target = getTitleTarget(title);
+	const searchAction = useSearchAction(target);
+	const monitorAction = useMonitorAction(target);
 	const hasSubtitles = useSubtitleInstance(title) !== undefined;
-	const isDisabled = Boolean(toggleMonitored.disabledReason);
+	const isDisabled = Boolean(monitorAction.disabledReason);
 	const monitoredLabel = t(title.monitored ? "title.monitored" : "title.notMonitored");
 	return (
 		<View style={styles.buttons}>
 			<Button
-				label={search.label}
-				aria-label={t("title.action.onInstance", { label: search.label, name })}
-				icon={search.icon}
+				label={searchAction.label}
+				aria-label={t("title.action.onInstance", { label: searchAction.label, name })}
+				icon={searchAction.icon}
 				isCompact
-				isBusy={isSearching}
+				isBusy={searchAction.isSearching}
 				disabled={isDisabled}
-				onPress={search.onPress}
+				onPress={searchAction.onPress}
 				style={styles.searchButton}
 			/>
 			<Button
@@ -37,7 +43,7 @@ export function TitleButtons({ title, instance: { name } }: { title: Title; inst
 				variant="secondary"
 				isCompact
 				disabled={isDisabled}
-				onPress={toggleMonitored.onPress}
+				onPress={monitorAction.onPress}
 				style={styles.monitorButton}
 			/>
 			{hasSubtitles && (
