@@ -66,6 +66,10 @@ export function getMonthRange(month: Month): { start: string; end: string } {
 	};
 }
 
+export function getCalendarEntryKey({ instanceId, id }: CalendarEntry): string {
+	return `${instanceId}/${id}`;
+}
+
 export function getEntryDay({ time }: CalendarEntry): Day {
 	return time.type === "date" ? time.date : toDay(time.at);
 }
@@ -78,8 +82,9 @@ export function getEntryState({ hasFile, time, subject }: CalendarEntry, now: nu
 	return isReleased ? "missing" : "upcoming";
 }
 
-function getMergeKey({ instanceId, id, kind, externalId, subject, time }: CalendarEntry): string {
-	if (externalId === null) return `${instanceId}/${id}`;
+function getMergeKey(entry: CalendarEntry): string {
+	const { kind, externalId, subject, time } = entry;
+	if (externalId === null) return getCalendarEntryKey(entry);
 	const part =
 		subject.type === "episode" ? [subject.seasonNumber, subject.episodeNumber] : [subject, time];
 	return JSON.stringify([kind, externalId, part]);
@@ -101,11 +106,11 @@ export function groupEntriesByDay(
 	const uniqueEntries = new Map<string, CalendarEntry>();
 	for (const entry of entryLists.flatMap((entries) => entries ?? [])) {
 		const key = getMergeKey(entry);
-		const known = uniqueEntries.get(key);
-		if (!known || (entry.hasFile && !known.hasFile)) uniqueEntries.set(key, entry);
+		const existingEntry = uniqueEntries.get(key);
+		if (!existingEntry || (entry.hasFile && !existingEntry.hasFile)) uniqueEntries.set(key, entry);
 	}
-	const entries = [...uniqueEntries.values()].sort((a, b) =>
-		getSortKey(a) < getSortKey(b) ? -1 : 1,
+	const entries = [...uniqueEntries.values()].sort((first, second) =>
+		getSortKey(first) < getSortKey(second) ? -1 : 1,
 	);
 	return groupBy(entries, getEntryDay);
 }

@@ -28,8 +28,10 @@ function getCalendarQuery(
 	});
 }
 
-type CalendarResults = InstanceResults<CalendarEntry[]> & {
+export type CalendarResults = InstanceResults<CalendarEntry[]> & {
 	entriesByDay: Map<Day, CalendarEntry[]>;
+	/** An instance has neither data nor a failure, so a day without entries can still get some. */
+	hasPendingInstance: boolean;
 };
 
 /** Every manager's entries in and around `month`. */
@@ -38,5 +40,8 @@ export function useCalendar(month: Month): CalendarResults {
 		getCalendarQuery(runtime, instanceId, month),
 	);
 	const entriesByDay = groupEntriesByDay(results.data);
-	return { ...results, entriesByDay };
+	const hasPendingInstance = results.states.some(
+		({ failure, updatedAt }) => !failure && !updatedAt,
+	);
+	return { ...results, entriesByDay, hasPendingInstance };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { formatLongDay, formatRelativeDay } from "~/i18n/format-date";
-import { type Day, toDay } from "~/models/calendar";
+import { type Day, getCalendarEntryKey, toDay } from "~/models/calendar";
 import type { CalendarEntry } from "~/models/calendar-entry";
 import { Card } from "~/primitives/card";
 import { Section } from "~/primitives/section";
@@ -39,7 +39,7 @@ export function DayAgenda({ day, entries, now }: DayAgendaProps) {
 					</Card>
 				)}
 				{entries?.map((entry) => (
-					<EntryCard key={`${entry.instanceId}/${entry.id}`} entry={entry} now={now} />
+					<EntryCard key={getCalendarEntryKey(entry)} entry={entry} now={now} />
 				))}
 			</View>
 		</Section>

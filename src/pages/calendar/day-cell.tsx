@@ -3,7 +3,13 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useIsWide } from "~/hooks/use-is-wide";
 import { formatLongDay } from "~/i18n/format-date";
-import { type Day, type EntryState, getEntryState, toDay } from "~/models/calendar";
+import {
+	type Day,
+	type EntryState,
+	getCalendarEntryKey,
+	getEntryState,
+	toDay,
+} from "~/models/calendar";
 import type { CalendarEntry } from "~/models/calendar-entry";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
@@ -20,6 +26,40 @@ type DayCellProps = {
 	onPress(): void;
 };
 
+type EntryMarksProps = Pick<DayCellProps, "entries" | "now">;
+
+function EntryDots({ entries, now }: EntryMarksProps) {
+	return (
+		<View style={styles.dots}>
+			{entries.slice(0, MAX_MARK_COUNT).map((entry) => (
+				<View key={getCalendarEntryKey(entry)} style={styles.dot(getEntryState(entry, now))} />
+			))}
+		</View>
+	);
+}
+
+function EntryTitles({ entries, now }: EntryMarksProps) {
+	const { t } = useTranslation();
+	const omittedCount = entries.length - MAX_MARK_COUNT;
+	return (
+		<View style={styles.titles}>
+			{entries.slice(0, MAX_MARK_COUNT).map((entry) => (
+				<View key={getCalendarEntryKey(entry)} style={styles.titleRow}>
+					<View style={styles.dot(getEntryState(entry, now))} />
+					<Text variant="badge" numberOfLines={1} style={styles.title}>
+						{entry.parentTitle}
+					</Text>
+				</View>
+			))}
+			{omittedCount > 0 && (
+				<Text variant="badge" color="secondary" numberOfLines={1}>
+					{t("calendar.moreCount", { count: omittedCount })}
+				</Text>
+			)}
+		</View>
+	);
+}
+
 /** A day of the grid, with a dot per release. A wide screen names each title too. */
 export function DayCell({ day, entries, now, isInMonth, isSelected, onPress }: DayCellProps) {
 	const { t } = useTranslation();
@@ -32,7 +72,7 @@ export function DayCell({ day, entries, now, isInMonth, isSelected, onPress }: D
 			aria-checked={isSelected}
 			aria-label={t("calendar.dayLabel", { day: formatLongDay(day), count: entries.length })}
 			onPress={onPress}
-			style={styles.cell(isWide)}
+			style={isWide ? styles.tile(isInMonth, isSelected) : styles.cell}
 		>
 			<View style={styles.number(isSelected, isToday)}>
 				<Text
@@ -44,55 +84,46 @@ export function DayCell({ day, entries, now, isInMonth, isSelected, onPress }: D
 					{Number(day.slice(-2))}
 				</Text>
 			</View>
-			<View style={styles.marks(isWide)}>
-				{entries.slice(0, MAX_MARK_COUNT).map((entry) => (
-					<View key={`${entry.instanceId}/${entry.id}`} style={styles.mark}>
-						<View style={styles.dot(getEntryState(entry, now))} />
-						{isWide && (
-							<Text variant="badge" color="secondary" numberOfLines={1} style={styles.markTitle}>
-								{entry.parentTitle}
-							</Text>
-						)}
-					</View>
-				))}
-			</View>
+			{isWide ? (
+				<EntryTitles entries={entries} now={now} />
+			) : (
+				<EntryDots entries={entries} now={now} />
+			)}
 		</Pressable>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	cell: (isWide: boolean) => ({
+	cell: { flex: 1, alignItems: "center", gap: 2, minHeight: 48, paddingTop: 3 },
+	tile: (isInMonth: boolean, isSelected: boolean) => ({
 		flex: 1,
-		alignItems: "center",
-		gap: 3,
-		minHeight: isWide ? 104 : 46,
-		paddingTop: isWide ? 6 : 2,
-		borderTopWidth: isWide ? StyleSheet.hairlineWidth : 0,
-		borderTopColor: theme.colors.divider,
+		gap: 2,
+		minHeight: 108,
+		margin: 2,
+		padding: 3,
+		borderRadius: theme.radius.control,
+		borderWidth: 1.5,
+		borderColor: isSelected ? theme.colors.primary : "transparent",
+		backgroundColor: isInMonth ? theme.colors.surface : "transparent",
 	}),
 	number: (isSelected: boolean, isToday: boolean) => ({
-		width: 32,
-		height: 32,
+		width: 30,
+		height: 30,
 		alignItems: "center",
 		justifyContent: "center",
-		borderRadius: 16,
+		borderRadius: 15,
 		borderWidth: 1.5,
 		borderColor: isToday ? theme.colors.primary : "transparent",
 		backgroundColor: isSelected ? theme.colors.primary : "transparent",
 	}),
-	marks: (isWide: boolean) => ({
-		flexDirection: isWide ? "column" : "row",
-		justifyContent: "center",
-		alignSelf: "stretch",
-		gap: isWide ? 2 : 3,
-		paddingHorizontal: 3,
-	}),
-	mark: { flexDirection: "row", alignItems: "center", gap: 4 },
-	markTitle: { flex: 1 },
+	dots: { flexDirection: "row", gap: 3 },
 	dot: (state: EntryState) => ({
 		width: 5,
 		height: 5,
 		borderRadius: 3,
 		backgroundColor: theme.colors[STATE_COLORS[state]],
 	}),
+	titles: { gap: 2, paddingLeft: 3 },
+	titleRow: { flexDirection: "row", alignItems: "center", gap: 4 },
+	title: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { openTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
+import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
 import { formatTime } from "~/i18n/format-date";
 import { getEntryState } from "~/models/calendar";
 import type { CalendarEntry } from "~/models/calendar-entry";
@@ -31,9 +32,10 @@ export function EntryCard({ entry, now }: { entry: CalendarEntry; now: number })
 				location={entry.poster}
 				title={entry.parentTitle}
 				width={POSTER_WIDTH}
+				aspectRatio={getPosterAspectRatio(entry.kind)}
 			/>
 			<View style={styles.text}>
-				<Text variant="rowTitle" numberOfLines={1}>
+				<Text variant="rowTitle" numberOfLines={2}>
 					{entry.parentTitle}
 				</Text>
 				<Text variant="caption" color="secondary" numberOfLines={2}>
@@ -75,7 +77,14 @@ export function EntryCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
-	card: { flexDirection: "row", alignItems: "center", gap: 12, padding: 8, paddingRight: 14 },
+	card: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+		minHeight: 79,
+		padding: 8,
+		paddingRight: 14,
+	},
 	text: { flex: 1, gap: 2 },
 	trailing: { alignItems: "flex-end", gap: 2 },
 	state: { flexDirection: "row", alignItems: "center", gap: 4 },

@@ -28,17 +28,19 @@ export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: Month
 	const month = toMonth(selectedDay);
 	const weeks = listMonthWeeks(month, getFirstWeekday());
 
-	function moveMonth(monthCount: number): void {
+	function shiftMonth(monthCount: number): void {
 		const nextMonth = addMonths(month, monthCount);
 		playSelectionHaptic();
 		onSelectDay(nextMonth === toMonth(today) ? today : `${nextMonth}-01`);
 	}
 
-	const swipe = Gesture.Pan()
+	const swipeGesture = Gesture.Pan()
 		.runOnJS(true)
 		.activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
 		.failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-		.onEnd(({ translationX }) => moveMonth(translationX < 0 ? 1 : -1));
+		.onEnd(({ translationX }, isCompleted) => {
+			if (isCompleted) shiftMonth(translationX < 0 ? 1 : -1);
+		});
 
 	return (
 		<View>
@@ -52,12 +54,12 @@ export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: Month
 				<IconButton
 					icon={BackIcon}
 					label={t("calendar.previousMonth")}
-					onPress={() => moveMonth(-1)}
+					onPress={() => shiftMonth(-1)}
 				/>
 				<IconButton
 					icon={ChevronRightIcon}
 					label={t("calendar.nextMonth")}
-					onPress={() => moveMonth(1)}
+					onPress={() => shiftMonth(1)}
 				/>
 			</View>
 			<View aria-hidden style={styles.week}>
@@ -67,7 +69,7 @@ export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: Month
 					</Text>
 				))}
 			</View>
-			<GestureDetector gesture={swipe} touchAction="pan-y">
+			<GestureDetector gesture={swipeGesture} touchAction="pan-y">
 				<View role="radiogroup" aria-label={formatMonth(month)} collapsable={false}>
 					{weeks.map((week) => (
 						<View key={week[0]} style={styles.week}>
