@@ -29,6 +29,8 @@ type QueueOptions = {
 	refetchInterval?: number;
 	/** Limits the result to one client or manager. */
 	instanceId?: string;
+	/** False reads no instance and returns an empty queue. */
+	isEnabled?: boolean;
 };
 
 /** The other instances of the selected one's kind are read only once, to detect an ambiguous join. */
@@ -48,9 +50,12 @@ function limitPolling<Data>(
 export function useQueue({
 	refetchInterval = QUEUE_POLL_INTERVAL_MS,
 	instanceId,
+	isEnabled = true,
 }: QueueOptions = {}): Queue {
-	const clientInstances = useEnabledInstances("downloads");
-	const managerInstances = useEnabledInstances("library");
+	const allClients = useEnabledInstances("downloads");
+	const allManagers = useEnabledInstances("library");
+	const clientInstances = isEnabled ? allClients : [];
+	const managerInstances = isEnabled ? allManagers : [];
 	const overrides = useAtomValue(queueOverridesAtom);
 	const downloads = useInstanceQueries(
 		clientInstances,

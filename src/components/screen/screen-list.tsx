@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { Ref } from "react";
+import { useContentWidth } from "~/hooks/use-content-width";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { useBottomInset } from "./bottom-inset";
 import { ListCell } from "./list-cell";
@@ -9,14 +10,18 @@ type ScreenListProps<Item> = FlashListProps<Item> & {
 	ref?: Ref<FlashListRef<Item>>;
 	/** 0 for rows that reach the screen's edges. */
 	horizontalPadding?: number;
+	/** Limits and centres the rows on wide screens. The whole width still scrolls. */
+	maxContentWidth?: number;
 };
 
 /** The virtualized body of a `Screen`. */
 export function ScreenList<Item>({
 	horizontalPadding = SCREEN_MARGIN,
+	maxContentWidth = Number.POSITIVE_INFINITY,
 	...props
 }: ScreenListProps<Item>) {
 	const bottomInset = useBottomInset();
+	const excessWidth = Math.max(0, useContentWidth() - maxContentWidth);
 	return (
 		<FlashList
 			CellRendererComponent={ListCell}
@@ -26,7 +31,7 @@ export function ScreenList<Item>({
 			maintainVisibleContentPosition={{ disabled: true }}
 			refreshControl={useRefreshControl()}
 			contentContainerStyle={{
-				paddingHorizontal: horizontalPadding,
+				paddingHorizontal: horizontalPadding + excessWidth / 2,
 				paddingTop: 4,
 				paddingBottom: bottomInset + 24,
 			}}
