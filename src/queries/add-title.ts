@@ -1,5 +1,6 @@
 import type { AddChoices, AddOptions, LookupResult } from "~/models/lookup";
 import type { Title } from "~/models/title";
+import { upsertTitle } from "~/models/title-changes";
 import { lastAddChoicesAtom } from "~/state/add-choices";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import type { AppRuntime } from "./runtime";
@@ -50,10 +51,7 @@ export async function addTitle(
 		...lastChoices,
 		[instanceId]: choices,
 	}));
-	updateCachedTitles(runtime, instanceId, (titles) => [
-		...titles.filter(({ remoteId }) => remoteId !== title.remoteId),
-		title,
-	]);
+	updateCachedTitles(runtime, instanceId, (titles) => upsertTitle(titles, title));
 	runtime.queryClient.setQueriesData<LookupResult[]>(
 		{ queryKey: [instanceId, "lookup"] },
 		(results) =>

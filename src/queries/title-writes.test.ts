@@ -45,16 +45,16 @@ function refreshLibrary(name: Manager) {
 	return runtime.queryClient.fetchQuery({ ...getTitlesQuery(runtime, ids[name]), staleTime: 0 });
 }
 
-function findCached(name: Manager, title: string) {
+function findCachedTitle(name: Manager, title: string) {
 	return runtime.queryClient
 		.getQueryData(getTitlesQuery(runtime, ids[name]).queryKey)
 		?.find((other) => other.title === title);
 }
 
-function getCached(name: Manager, title: string) {
-	const cached = findCached(name, title);
-	if (!cached) throw new Error(`No cached title: name=${name}, title=${title}`);
-	return cached;
+function getCachedTitle(name: Manager, title: string) {
+	const cachedTitle = findCachedTitle(name, title);
+	if (!cachedTitle) throw new Error(`No cached title: name=${name}, title=${title}`);
+	return cachedTitle;
 }
 
 function getServerLibrary(name: Manager) {
@@ -65,113 +65,119 @@ function countLibraryDownloads() {
 	return fakes.stack.listRequests("radarr").filter(({ path }) => path === "/api/v3/movie").length;
 }
 
-/** Holds the next matching response. Resolves, once the fake has answered, with the release function. */
-function holdResponse(method: string, pathSuffix: string) {
-	return new Promise<() => void>((resolveHeld) => {
+/** Suspends matching responses. Resolves, once the fake has answered, with the function that resumes one. */
+function suspendResponse(method: string, pathSuffix: string) {
+	return new Promise<() => void>((resolveSuspension) => {
 		interceptResponse = async (requestMethod, path) => {
 			if (requestMethod === method && path.endsWith(pathSuffix))
-				await new Promise<void>((release) => resolveHeld(release));
+				await new Promise<void>((resume) => resolveSuspension(resume));
 		};
 	});
 }
 
-function refuseWrites(name: Manager, method = "PUT") {
+function rejectWrites(name: Manager, method = "PUT") {
 	fakes.stack.setFault(name, { type: "status", status: 500, match: `${method} ` });
 }
 
 describe("monitoring a title", () => {
 	test("changes the cached library before the instance answers", async () => {
-		const held = holdResponse("PUT", "/editor");
-		const write = setTitlesMonitored(runtime, [getCached("radarr", "Low Tide")], false);
-		const release = await held;
-		expect(getCached("radarr", "Low Tide").monitored).toBe(false);
-		release();
+		const suspension = suspendResponse("PUT", "/editor");
+		const write = setTitlesMonitored(runtime, [getCachedTitle("radarr", "Low Tide")], false);
+		const resumeResponse = await suspension;
+		expect(getCachedTitle("radarr", "Low Tide").monitored).toBe(false);
+		resumeResponse();
 		await write;
 	});
 
 	test("does not download the library again", async () => {
 		const observer = new QueryObserver(runtime.queryClient, getTitlesQuery(runtime, ids.radarr));
 		const unsubscribe = observer.subscribe(() => undefined);
-		await setTitlesMonitored(runtime, [getCached("radarr", "Low Tide")], false);
+		await setTitlesMonitored(runtime, [getCachedTitle("radarr", "Low Tide")], false);
 		expect([countLibraryDownloads(), observer.getCurrentResult().isStale]).toEqual([1, false]);
 		unsubscribe();
 	});
 
 	test("leaves the copy on another instance unchanged", async () => {
-		await setTitlesMonitored(runtime, [getCached("radarr4k", "Meridian")], false);
+		await setTitlesMonitored(runtime, [getCachedTitle("radarr4k", "Meridian")], false);
 		expect(getServerLibrary("radarr4k").getByName("Meridian").monitored).toBe(false);
 		expect(getServerLibrary("radarr").getByName("Meridian").monitored).toBe(true);
 	});
 
 	test("keeps the missing flag equal to the instance's", async () => {
 		for (const monitored of [false, true]) {
-			await setTitlesMonitored(runtime, [getCached("radarr", "Dust Choir")], monitored);
-			const predicted = getCached("radarr", "Dust Choir");
+			await setTitlesMonitored(runtime, [getCachedTitle("radarr", "Dust Choir")], monitored);
+			const optimisticTitle = getCachedTitle("radarr", "Dust Choir");
 			await refreshLibrary("radarr");
-			expect(predicted).toEqual({ ...getCached("radarr", "Dust Choir"), isMissing: monitored });
+			expect(optimisticTitle).toEqual({
+				...getCachedTitle("radarr", "Dust Choir"),
+				isMissing: monitored,
+			});
 		}
 	});
 
 	test("reverts only the titles of the instance that refused", async () => {
-		refuseWrites("radarr4k");
-		const titles = [getCached("radarr", "Meridian"), getCached("radarr4k", "Meridian")];
+		rejectWrites("radarr4k");
+		const titles = [getCachedTitle("radarr", "Meridian"), getCachedTitle("radarr4k", "Meridian")];
 		await expect(setTitlesMonitored(runtime, titles, false)).rejects.toThrow("server_error");
-		expect(getCached("radarr", "Meridian").monitored).toBe(false);
-		expect(getCached("radarr4k", "Meridian").monitored).toBe(true);
+		expect(getCachedTitle("radarr", "Meridian").monitored).toBe(false);
+		expect(getCachedTitle("radarr4k", "Meridian").monitored).toBe(true);
 	});
 
 	test("reverts each title of a mixed selection to its own flag", async () => {
-		refuseWrites("radarr");
-		const titles = [getCached("radarr", "Paper Moons"), getCached("radarr", "Low Tide")];
+		rejectWrites("radarr");
+		const titles = [getCachedTitle("radarr", "Paper Moons"), getCachedTitle("radarr", "Low Tide")];
 		await expect(setTitlesMonitored(runtime, titles, true)).rejects.toThrow();
-		expect(titles.map(({ title }) => getCached("radarr", title).monitored)).toEqual([false, true]);
+		expect(titles.map(({ title }) => getCachedTitle("radarr", title).monitored)).toEqual([
+			false,
+			true,
+		]);
 	});
 
 	test("asks the instance after a timeout instead of reverting", async () => {
-		const title = getCached("radarr", "Low Tide");
+		const title = getCachedTitle("radarr", "Low Tide");
 		jest
 			.spyOn(await getClient(runtime, ids.radarr, "library"), "setMonitored")
 			.mockRejectedValue(new ServiceError("timeout"));
-		const held = holdResponse("GET", `/movie/${title.remoteId}`);
+		const suspension = suspendResponse("GET", `/movie/${title.remoteId}`);
 		await expect(setTitlesMonitored(runtime, [title], false)).rejects.toThrow("timeout");
-		expect(getCached("radarr", "Low Tide").monitored).toBe(false);
-		(await held)();
+		expect(getCachedTitle("radarr", "Low Tide").monitored).toBe(false);
+		(await suspension)();
 		await runtime.queryClient.fetchQuery(getTitleDetailQuery(runtime, title));
-		expect(getCached("radarr", "Low Tide").monitored).toBe(true);
+		expect(getCachedTitle("radarr", "Low Tide").monitored).toBe(true);
 	});
 
 	test("survives a relaunch, also when no screen had opened the library", async () => {
 		runtime = await launchRuntime(runtime.dependencies);
-		await setTitlesMonitored(runtime, [getCached("radarr", "Low Tide")], false);
+		await setTitlesMonitored(runtime, [getCachedTitle("radarr", "Low Tide")], false);
 		runtime = await launchRuntime(runtime.dependencies);
-		expect(getCached("radarr", "Low Tide").monitored).toBe(false);
+		expect(getCachedTitle("radarr", "Low Tide").monitored).toBe(false);
 	});
 });
 
 describe("a running library refresh", () => {
 	test("does not undo a later write", async () => {
-		const held = holdResponse("GET", "/movie");
+		const suspension = suspendResponse("GET", "/movie");
 		const refresh = refreshLibrary("radarr");
-		const release = await held;
-		await setTitlesMonitored(runtime, [getCached("radarr", "Low Tide")], false);
-		await deleteTitle(runtime, getCached("radarr", "Meridian"), { deleteFiles: false });
-		release();
+		const resumeResponse = await suspension;
+		await setTitlesMonitored(runtime, [getCachedTitle("radarr", "Low Tide")], false);
+		await deleteTitle(runtime, getCachedTitle("radarr", "Meridian"), { deleteFiles: false });
+		resumeResponse();
 		await refresh;
-		expect(getCached("radarr", "Low Tide").monitored).toBe(false);
-		expect(findCached("radarr", "Meridian")).toBeUndefined();
+		expect(getCachedTitle("radarr", "Low Tide").monitored).toBe(false);
+		expect(findCachedTitle("radarr", "Meridian")).toBeUndefined();
 	});
 
 	test("completes after its screen has closed", async () => {
 		getServerLibrary("radarr").getByName("Low Tide").monitored = false;
 		const query = { ...getTitlesQuery(runtime, ids.radarr), staleTime: 0 };
-		const held = holdResponse("GET", "/movie");
+		const suspension = suspendResponse("GET", "/movie");
 		const unsubscribe = new QueryObserver(runtime.queryClient, query).subscribe(() => undefined);
-		const release = await held;
+		const resumeResponse = await suspension;
 		unsubscribe();
 		interceptResponse = async () => undefined;
-		release();
+		resumeResponse();
 		await refreshLibrary("radarr");
-		expect([countLibraryDownloads(), getCached("radarr", "Low Tide").monitored]).toEqual([
+		expect([countLibraryDownloads(), getCachedTitle("radarr", "Low Tide").monitored]).toEqual([
 			2,
 			false,
 		]);
@@ -180,38 +186,38 @@ describe("a running library refresh", () => {
 
 describe("deleting a title", () => {
 	test.each([false, true])("passes deleteFiles=%s", async (deleteFiles) => {
-		await deleteTitle(runtime, getCached("radarr", "Low Tide"), { deleteFiles });
+		await deleteTitle(runtime, getCachedTitle("radarr", "Low Tide"), { deleteFiles });
 		expect(getServerLibrary("radarr").deletions).toMatchObject([{ deletedFiles: deleteFiles }]);
 	});
 
 	test("restores the entry when the instance refuses", async () => {
-		refuseWrites("radarr", "DELETE");
-		const title = getCached("radarr", "Low Tide");
+		rejectWrites("radarr", "DELETE");
+		const title = getCachedTitle("radarr", "Low Tide");
 		await expect(deleteTitle(runtime, title, { deleteFiles: false })).rejects.toThrow();
-		expect(findCached("radarr", "Low Tide")).toEqual(title);
+		expect(findCachedTitle("radarr", "Low Tide")).toEqual(title);
 	});
 });
 
 describe("a title's detail", () => {
 	test("corrects its library entry without adding detail fields to it", async () => {
-		const title = getCached("radarr", "Low Tide");
+		const title = getCachedTitle("radarr", "Low Tide");
 		getServerLibrary("radarr").getByName("Low Tide").monitored = false;
 		await runtime.queryClient.fetchQuery(getTitleDetailQuery(runtime, title));
-		expect(getCached("radarr", "Low Tide")).toEqual({ ...title, monitored: false });
+		expect(getCachedTitle("radarr", "Low Tide")).toEqual({ ...title, monitored: false });
 	});
 
 	test("removes the library entry of a title that was deleted elsewhere", async () => {
-		const title = getCached("radarr", "Low Tide");
+		const title = getCachedTitle("radarr", "Low Tide");
 		const client = await getClient(runtime, ids.radarr, "library");
 		await client.deleteTitle(title.remoteId, { deleteFiles: false });
 		await runtime.queryClient.prefetchQuery(getTitleDetailQuery(runtime, title));
-		expect(findCached("radarr", "Low Tide")).toBeUndefined();
+		expect(findCachedTitle("radarr", "Low Tide")).toBeUndefined();
 	});
 
 	test("reverts a refused edit", async () => {
-		const query = getTitleDetailQuery(runtime, getCached("radarr", "Low Tide"));
+		const query = getTitleDetailQuery(runtime, getCachedTitle("radarr", "Low Tide"));
 		const detail = await runtime.queryClient.fetchQuery(query);
-		refuseWrites("radarr");
+		rejectWrites("radarr");
 		await expect(editTitle(runtime, detail, { qualityProfileId: 4, tagIds: [] })).rejects.toThrow();
 		expect(runtime.queryClient.getQueryData(query.queryKey)).toEqual(detail);
 	});
@@ -219,7 +225,7 @@ describe("a title's detail", () => {
 
 describe("seasons and episodes", () => {
 	async function loadSeason() {
-		const series = getCached("sonarr", "Night Signal");
+		const series = getCachedTitle("sonarr", "Night Signal");
 		const query = getTitlePartsQuery(runtime, series, 1);
 		const episodes = await runtime.queryClient.fetchQuery(query);
 		const listUnmonitoredIds = () =>
@@ -243,7 +249,7 @@ describe("seasons and episodes", () => {
 });
 
 test("a bulk search sends each instance only its own ids", async () => {
-	const titles = [getCached("radarr", "Dust Choir"), getCached("radarr4k", "Aurora Run")];
+	const titles = [getCachedTitle("radarr", "Dust Choir"), getCachedTitle("radarr4k", "Aurora Run")];
 	await queueSearches(runtime, titles);
 	const sentIds = (["radarr", "radarr4k"] as const).map((name) =>
 		fakes.stack

@@ -46,17 +46,19 @@ export function useTitle(instance: Instance, remoteId: number): TitleResult {
 /** Every instance that has `title`, its own included. It downloads only a library that was never cached. */
 export function useTitleCopies(instance: Instance, title: Title | undefined): TitleCopy[] {
 	const runtime = useRuntime();
-	const peers = useEnabledInstances("library").filter(({ type }) => type === instance.type);
+	const sameTypeInstances = useEnabledInstances("library").filter(
+		({ type }) => type === instance.type,
+	);
 	const results = useQueries({
-		queries: peers.map(({ id }) => ({
+		queries: sameTypeInstances.map(({ id }) => ({
 			...getTitlesQuery(runtime, id),
 			enabled: id !== instance.id,
 			staleTime: Number.POSITIVE_INFINITY,
 			select: (titles: Title[]) => title && titles.find((other) => isSameWork(other, title)),
 		})),
 	});
-	return peers.flatMap((peer, index) => {
-		const copy = peer.id === instance.id ? title : results[index]?.data;
-		return copy ? [{ instance: peer, remoteId: copy.remoteId }] : [];
+	return sameTypeInstances.flatMap((otherInstance, index) => {
+		const copy = otherInstance.id === instance.id ? title : results[index]?.data;
+		return copy ? [{ instance: otherInstance, remoteId: copy.remoteId }] : [];
 	});
 }

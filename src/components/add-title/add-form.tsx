@@ -30,7 +30,7 @@ export function AddForm({ instance: { id: instanceId, name }, result, options }:
 		useAtomValue(lastAddChoicesAtom)[instanceId],
 	);
 	const mutationKey = [instanceId, "addTitle", result.externalId];
-	const addition = useMutation({
+	const addMutation = useMutation({
 		mutationKey,
 		mutationFn: (choices: AddChoices) => addTitle(runtime, result, choices),
 		onSuccess: () =>
@@ -46,11 +46,11 @@ export function AddForm({ instance: { id: instanceId, name }, result, options }:
 		return <Notice tone="warning" title={t(`search.addSheet.${cause}`, { name })} />;
 	}
 
-	function submitChoices(submitted: AddChoices): void {
+	function submitChoices(submittedChoices: AddChoices): void {
 		// A second tap can arrive before the button renders as busy.
 		if (runtime.queryClient.isMutating({ mutationKey }) > 0) return;
 		playConfirmHaptic();
-		addition.mutate(submitted, { onSuccess: closeSheet });
+		addMutation.mutate(submittedChoices, { onSuccess: closeSheet });
 	}
 
 	return (
@@ -61,15 +61,15 @@ export function AddForm({ instance: { id: instanceId, name }, result, options }:
 				choices={choices}
 				onChange={setPreferredChoices}
 			/>
-			{addition.error && (
-				<Notice tone="error" {...describeWriteFailure(toFailure(addition.error), name)} />
+			{addMutation.error && (
+				<Notice tone="error" {...describeWriteFailure(toFailure(addMutation.error), name)} />
 			)}
 			{writeBlock && <Notice tone="warning" title={writeBlock} />}
 			<Button
 				label={t("search.addSheet.submit", { name })}
 				icon={AddIcon}
 				disabled={writeBlock !== null}
-				isBusy={addition.isPending || addition.isSuccess}
+				isBusy={addMutation.isPending || addMutation.isSuccess}
 				onPress={() => submitChoices(choices)}
 			/>
 		</>
