@@ -1,7 +1,7 @@
 import { type Context, Hono } from "hono";
+import { isVersionAtLeast } from "~/models/version";
 import { TEST_LOGINS } from "../../test-logins";
 import type { FakeContext, FakeService } from "../fake-service";
-import { isVersionAtLeast } from "../version";
 import {
 	type FakeVideo,
 	formatCandidates,

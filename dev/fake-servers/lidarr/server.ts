@@ -46,6 +46,7 @@ function createDefinition(context: FakeContext, library: FakeLibrary): ServarrDe
 		searchOnAddKey: "searchForMissingAlbums",
 		missingSearchCommand: "MissingAlbumSearch",
 		historyTypes: { ...VIDEO_HISTORY_TYPES, imported: { name: "downloadImported", code: 8 } },
+		historyFilterVersion: "2.1.3",
 		serializeMetadata,
 		serializeTitle: (title) => serializeArtist(context, title),
 		serializeReferences: (title, album, query) => ({

@@ -21,6 +21,8 @@ export type FakeEvent = {
 	release: FakeRelease;
 };
 
+export type FakeHistoryRecord = FakeEvent & { id: number; item: FakeItem };
+
 export type TrackedDownload = {
 	/** The queue row id of the first item; the following items count up from it. */
 	firstRowId: number;
@@ -196,7 +198,7 @@ export class FakeActivity {
 	}
 
 	/** Newest first, one record per item. */
-	listRecords(): (FakeEvent & { id: number; item: FakeItem })[] {
+	listRecords(): FakeHistoryRecord[] {
 		const titles = new Set(this.library.titles);
 		return this.events
 			.filter(({ release }) => titles.has(release.title))

@@ -37,6 +37,7 @@ export function createFakeRadarr(context: FakeContext): FakeRadarr {
 		searchOnAddKey: "searchForMovie",
 		missingSearchCommand: "MissingMoviesSearch",
 		historyTypes: VIDEO_HISTORY_TYPES,
+		historyFilterVersion: "5.3.1",
 		serializeMetadata,
 		serializeTitle,
 		serializeReferences: (title, _item, query) => ({

@@ -1,7 +1,7 @@
 import { Hono } from "hono";
+import { isVersionAtLeast } from "~/models/version";
 import type { FakeContext, FakeService } from "../fake-service";
 import { findTitle, getImagePath, listSeasons } from "../tmdb/titles";
-import { isVersionAtLeast } from "../version";
 import {
 	type FakeRequest,
 	formatMedia,

@@ -20,6 +20,8 @@ export type ServarrDefinition = {
 	searchOnAddKey: string;
 	missingSearchCommand: string;
 	historyTypes: Record<HistoryEvent, { name: string; code: number }>;
+	/** The first version whose history takes lists of event types and title ids. */
+	historyFilterVersion: string;
 	/** The fields that a lookup result and a library entry share. */
 	serializeMetadata(catalog: CatalogTitle): Resource;
 	serializeTitle(title: FakeTitle): Resource;

@@ -1,6 +1,7 @@
 import type { FakeContext } from "../fake-service";
 import type { ManagerState } from "../manager/fake-manager";
 import { createServarrBase, type ServarrBase } from "./base";
+import { createHistoryRoutes } from "./history-routes";
 import { createLibraryRoutes } from "./library-routes";
 import type { ServarrDefinition } from "./manager-definition";
 import { createQueueRoutes } from "./queue-routes";
@@ -21,6 +22,7 @@ export function createFakeServarrManager(
 	const commands: FakeCommand[] = [];
 	base.api.route("/", createLibraryRoutes(context, state, definition));
 	base.api.route("/", createQueueRoutes(state, definition));
+	base.api.route("/", createHistoryRoutes(state, definition, base.version));
 	base.api.route("/", createSearchRoutes(state, definition, commands));
 	state.activity.publishEvent = async (event) => {
 		for (const [flag, payload] of definition.createWebhookPayloads(event))

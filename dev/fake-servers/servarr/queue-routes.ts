@@ -1,6 +1,6 @@
 import { Hono } from "hono";
 import type { FakeDownloadState } from "../download-store";
-import { FAILURE_MESSAGE, formatDownloadId, type TrackedDownload } from "../manager/activity";
+import { formatDownloadId, type TrackedDownload } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
 import type { ManagerState } from "../manager/fake-manager";
 import type { FakeItem } from "../manager/library";
@@ -51,7 +51,7 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 		const { download, release, clientLabel, store } = tracked;
 		const sizeleft = download.sizeBytes - download.downloadedBytes;
 		const speedBps = store.getCurrentSpeed(download);
-		const isHeld = download.state === "downloading" && speedBps === 0;
+		const isClientPaused = download.state === "downloading" && speedBps === 0;
 		const isBlocked = download.state === "completed";
 		return {
 			id,
@@ -65,7 +65,7 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 			trackedDownloadStatus: "ok",
 			trackedDownloadState: "downloading",
 			errorMessage: download.errorMessage ?? undefined,
-			...STATUS_FIELDS[isHeld ? "paused" : download.state],
+			...STATUS_FIELDS[isClientPaused ? "paused" : download.state],
 			statusMessages: isBlocked
 				? [{ title: download.name, messages: [IMPORT_BLOCKED_MESSAGE] }]
 				: [],
@@ -82,6 +82,7 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 		const extension = definition.resource === "artist" ? "flac" : "mkv";
 		const createFile = (name: string, size: number) => ({
 			path: `/downloads/${download.name}/${name}.${extension}`,
+			folderName: download.name,
 			size: Math.round(size),
 			quality: serializeQuality(release.quality),
 			languages: LANGUAGES,
@@ -98,37 +99,6 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 		}));
 		const rejections = [{ reason: `Unknown ${definition.resource}`, type: "permanent" }];
 		return [...matchedFiles, { ...createFile("a7f3c91e", download.sizeBytes * 0.06), rejections }];
-	}
-
-	function listHistoryRecords(eventCodes: string[] | undefined) {
-		return activity
-			.listRecords()
-			.filter(
-				({ event }) => eventCodes?.includes(`${definition.historyTypes[event].code}`) ?? true,
-			);
-	}
-
-	function serializeHistoryRecord(
-		record: ReturnType<typeof listHistoryRecords>[number],
-		query: Query,
-	): Resource {
-		const { id, event, occurredAt, downloadId, release, item } = record;
-		return {
-			id,
-			...definition.serializeReferences(release.title, item, query),
-			date: formatInstant(occurredAt),
-			eventType: definition.historyTypes[event].name,
-			sourceTitle: release.name,
-			downloadId,
-			quality: serializeQuality(release.quality),
-			data:
-				event === "failed"
-					? { message: FAILURE_MESSAGE }
-					: {
-							indexer: release.indexer,
-							downloadUrl: "https://indexer.example/get?apikey=indexer-secret",
-						},
-		};
 	}
 
 	routes.get("/queue", ({ req, json }) =>
@@ -155,20 +125,6 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 				.listTracked()
 				.filter(({ download }) => formatDownloadId(download) === req.query("downloadId"))
 				.flatMap(listImportCandidates),
-		),
-	);
-	routes.get("/history", ({ req, json }) =>
-		json(
-			serializePage(listHistoryRecords(req.queries("eventType")), req.query(), (record) =>
-				serializeHistoryRecord(record, req.query()),
-			),
-		),
-	);
-	routes.get(`/history/${definition.resource}`, ({ req, json }) =>
-		json(
-			listHistoryRecords(req.queries("eventType"))
-				.filter(({ release }) => `${release.title.id}` === req.query(`${definition.resource}Id`))
-				.map((record) => serializeHistoryRecord(record, req.query())),
 		),
 	);
 	return routes;

@@ -1,3 +1,4 @@
+import { isVersionAtLeast } from "~/models/version";
 import type { FakeContext } from "../fake-service";
 import { createManagerState } from "../manager/fake-manager";
 import type { FakeItem, FakeLibrary, FakeTitle } from "../manager/library";
@@ -49,6 +50,7 @@ function createDefinition(context: FakeContext, library: FakeLibrary): ServarrDe
 		searchOnAddKey: "searchForMissingEpisodes",
 		missingSearchCommand: "MissingEpisodeSearch",
 		historyTypes: VIDEO_HISTORY_TYPES,
+		historyFilterVersion: "4.0.1",
 		serializeMetadata,
 		serializeTitle: (title) => serializeSeries(context, title),
 		serializeReferences: (title, item, query) => ({
@@ -83,7 +85,7 @@ export function createFakeSonarr(context: FakeContext): FakeSonarr {
 	const state = createManagerState(context, SERIES_LIBRARY, SERIES_DOWNLOADS);
 	const { library } = state;
 	const manager = createFakeServarrManager(context, state, createDefinition(context, library));
-	const { api } = manager;
+	const { api, version } = manager;
 
 	api.get("/languageprofile", ({ json }) => json([{ id: 1, name: "English" }]));
 	api.get("/episode", ({ req, json }) => {
@@ -91,15 +93,18 @@ export function createFakeSonarr(context: FakeContext): FakeSonarr {
 		const title = getById(library.titles, seriesId);
 		const episodes =
 			seasonNumber === undefined ? title.items : listSeasonEpisodes(title, seasonNumber);
+		const embedsFiles = includeEpisodeFile === "true" && isVersionAtLeast(version, "4.0.9");
 		return json(
 			episodes.map((item) => ({
 				...serializeEpisode(title, item),
-				episodeFile:
-					includeEpisodeFile === "true" && item.hasFile
-						? serializeEpisodeFile(title, item)
-						: undefined,
+				episodeFile: embedsFiles && item.hasFile ? serializeEpisodeFile(title, item) : undefined,
 			})),
 		);
+	});
+	api.get("/episodefile", ({ req, json }) => {
+		const title = getById(library.titles, req.query("seriesId"));
+		const episodes = title.items.filter(({ hasFile }) => hasFile);
+		return json(episodes.map((item) => serializeEpisodeFile(title, item)));
 	});
 	api.put("/episode/monitor", async ({ req, json }) => {
 		const { episodeIds, monitored } = await req.json();

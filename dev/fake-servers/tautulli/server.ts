@@ -1,9 +1,9 @@
 import dayjs from "dayjs";
 import { Hono } from "hono";
 import { cors } from "hono/cors";
+import { isVersionAtLeast } from "~/models/version";
 import { createArtworkResponse } from "../catalog/artwork";
 import type { FakeContext, FakeService } from "../fake-service";
-import { isVersionAtLeast } from "../version";
 import { type FakePlay, formatHistoryRow, formatSessions, getPlexPath, seedPlays } from "./plays";
 
 export type FakeTautulli = FakeService & {

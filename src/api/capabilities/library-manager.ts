@@ -6,6 +6,8 @@ import type { CommandOutcome, Release } from "~/models/release";
 import type { NamedOption, Title, TitleDetail, TitlePart, TitleScope } from "~/models/title";
 import type { ServiceClient } from "./service-client";
 
+export const MAX_TITLE_HISTORY_COUNT = 200;
+
 export type HistoryRequest = {
 	/** From 1. */
 	page: number;
@@ -72,8 +74,9 @@ export interface TimelineOperations {
 		range: { start: string; end: string },
 		signal?: AbortSignal,
 	): Promise<CalendarEntry[]>;
-	/** Newest first. */
+	/** Newest first. A page that is not the last can hold fewer than `pageSize` records. */
 	listHistory(request: HistoryRequest, signal?: AbortSignal): Promise<Page<HistoryRecord>>;
+	/** Newest first. Records beyond `MAX_TITLE_HISTORY_COUNT` can be omitted. */
 	listTitleHistory(titleId: number, signal?: AbortSignal): Promise<HistoryRecord[]>;
 }
 

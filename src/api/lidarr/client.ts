@@ -71,6 +71,7 @@ function createProfile(api: ServarrApi): ManagerProfile {
 				{ name: "downloadImported", code: 8, event: "imported" },
 				{ name: "albumImportIncomplete", code: 7, event: "failed" },
 			],
+			historyFilterVersion: "2.1.3",
 			readPart: ({ album }) => (isObject(album) ? mapCoveredPart(album) : null),
 		},
 		imports: {

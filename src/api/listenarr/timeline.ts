@@ -1,5 +1,5 @@
 import { HISTORY_EVENTS, type HistoryEvent, type HistoryRecord } from "~/models/history";
-import type { TimelineOperations } from "../capabilities/library-manager";
+import { MAX_TITLE_HISTORY_COUNT, type TimelineOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,
 	readEnum,
@@ -15,7 +15,6 @@ import { mapBook, readAuthors, readInstant } from "./book";
 import { type BookReferenceCache, listRawBooks, type ReferenceMap } from "./library";
 
 const HISTORY_BATCH_SIZE = 200;
-const MAX_TITLE_RECORD_COUNT = 200;
 const EVENTS: Record<string, HistoryEvent> = {
 	Grabbed: "grabbed",
 	Imported: "imported",
@@ -96,6 +95,6 @@ export function createTimelineOperations(
 			};
 		},
 		listTitleHistory: (audiobookId, signal) =>
-			collectRecords({ events: HISTORY_EVENTS, audiobookId }, MAX_TITLE_RECORD_COUNT, signal),
+			collectRecords({ events: HISTORY_EVENTS, audiobookId }, MAX_TITLE_HISTORY_COUNT, signal),
 	};
 }

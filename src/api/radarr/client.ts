@@ -37,6 +37,7 @@ function createProfile(instanceId: string): ManagerProfile {
 			embedFlags: { includeMovie: true },
 			unknownItemsFlag: "includeUnknownMovieItems",
 			historyTypes: VIDEO_HISTORY_TYPES,
+			historyFilterVersion: "5.3.1",
 			readPart: () => null,
 		},
 		imports: {

@@ -1,9 +1,11 @@
+import { isVersionAtLeast } from "~/models/version";
 import {
 	isObject,
 	type JsonObject,
 	readObject,
 	readObjects,
 	readOptionalString,
+	readString,
 	readStrings,
 } from "../http/decode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
@@ -32,6 +34,8 @@ export class ServarrApi {
 	readonly instanceId: string;
 	readonly prefix: string;
 	readonly http: HttpClient;
+	/** Empty until it is known. Each status check updates it. */
+	version = "";
 
 	constructor(
 		connection: Connection,
@@ -56,5 +60,10 @@ export class ServarrApi {
 
 	requestObjects(path: string, options?: RequestOptions): Promise<JsonObject[]> {
 		return this.http.requestObjects(this.prefix + path, options);
+	}
+
+	async hasMinimumVersion(minimum: string, signal?: AbortSignal): Promise<boolean> {
+		this.version ||= readString((await this.requestObject("/system/status", { signal })).version);
+		return isVersionAtLeast(this.version, minimum);
 	}
 }

@@ -39,6 +39,8 @@ export type ManagerProfile = {
 		/** Makes the queue include downloads that match no title. */
 		unknownItemsFlag: string;
 		historyTypes: { name: string; code: number; event: HistoryEvent }[];
+		/** The first version whose history filters by several event types and by title. */
+		historyFilterVersion: string;
 		readPart(record: JsonObject): CoveredPart | null;
 	};
 	imports: {

@@ -142,7 +142,7 @@ describe("manual import", () => {
 		]);
 	});
 
-	test("sends only the matched file, with its quality as received", async () => {
+	test("sends only the matched file, with its fields as received", async () => {
 		const { client, item, candidates, getLastBody } = await openBlockedImport();
 		await client.importFiles(item, candidates);
 		expect(getLastBody()).toMatchObject({
@@ -150,6 +150,7 @@ describe("manual import", () => {
 			files: [
 				{
 					path: candidates[0]?.path,
+					folderName: item.releaseName,
 					movieId: 4,
 					downloadId: item.downloadId,
 					quality: { revision: { version: 1 } },

@@ -20,6 +20,17 @@ import { readQualityName } from "./release";
 
 const PAGE_SIZE = 500;
 
+/** The fields of a candidate that `ManualImport` takes unchanged. Sonarr 3 has `language`. */
+const IMPORT_FILE_KEYS = [
+	"folderName",
+	"quality",
+	"language",
+	"languages",
+	"releaseGroup",
+	"releaseType",
+	"indexerFlags",
+];
+
 async function listQueueRows(
 	api: ServarrApi,
 	{ records }: ManagerProfile,
@@ -47,19 +58,18 @@ async function listQueueRows(
 function mapImportCandidate(profile: ManagerProfile, raw: JsonObject): ImportCandidate {
 	const reference = readTitleReference(profile, raw);
 	const matchedParts = profile.imports.readMatchedParts(raw);
-	const { quality, languages, releaseGroup, releaseType, indexerFlags, albumReleaseId } = raw;
 	return {
 		path: readString(raw.path),
 		name: readFileName(raw.path),
 		sizeBytes: readNumber(raw.size),
-		quality: readQualityName(quality),
+		quality: readQualityName(raw.quality),
 		rejections: readStrings(readObjects(raw.rejections).map(({ reason }) => reason)),
 		match: reference &&
 			matchedParts && { titleId: reference.titleId, title: reference.title, ...matchedParts },
 		importMetadata: {
-			fileFields: { quality, languages, releaseGroup, releaseType, indexerFlags },
+			fileFields: Object.fromEntries(IMPORT_FILE_KEYS.map((key) => [key, raw[key]])),
 			albumId: matchedParts?.groupId,
-			albumReleaseId,
+			albumReleaseId: raw.albumReleaseId,
 		},
 	};
 }

@@ -47,7 +47,8 @@ async function getStatus(api: ServarrApi, signal?: AbortSignal): Promise<{ versi
 	const status = parseObject(response);
 	const detectedType = readApplicationType(status);
 	if (detectedType !== api.type) throw new ServiceError("wrong_application", { detectedType });
-	return { version: readString(status.version) };
+	api.version = readString(status.version);
+	return { version: api.version };
 }
 
 function mapHealthIssue(instanceId: string, raw: JsonObject): HealthIssue {

@@ -1,6 +1,10 @@
 import { DAY_MS } from "~/models/duration";
-import type { HistoryRecord } from "~/models/history";
-import type { TimelineOperations } from "../capabilities/library-manager";
+import { HISTORY_EVENTS, type HistoryRecord, type Page } from "~/models/history";
+import {
+	type HistoryRequest,
+	MAX_TITLE_HISTORY_COUNT,
+	type TimelineOperations,
+} from "../capabilities/library-manager";
 import {
 	type JsonObject,
 	readNumber,
@@ -53,38 +57,48 @@ export function createTimelineOperations(
 		];
 	}
 
+	async function listHistory(
+		{ page, pageSize, events, titleId }: HistoryRequest & { titleId?: number },
+		signal?: AbortSignal,
+	): Promise<Page<HistoryRecord>> {
+		const eventType = records.historyTypes
+			.filter(({ event }) => events.includes(event))
+			.map(({ code }) => code);
+		if (eventType.length === 0) return { items: [], hasMore: false };
+		// An earlier version answers a repeated `eventType` with 500, or reads only its first value.
+		const canFilter = await api.hasMinimumVersion(records.historyFilterVersion, signal);
+		const query = {
+			...records.embedFlags,
+			...(canFilter && { eventType, [`${resource}Ids`]: titleId }),
+			page,
+			pageSize,
+			sortKey: "date",
+			sortDirection: "descending",
+		};
+		const { items, hasMore } = await requestPage(api, "/history", query, signal);
+		return {
+			items: items.flatMap(mapHistoryRecords).filter(({ event }) => events.includes(event)),
+			hasMore,
+		};
+	}
+
 	return {
+		listHistory,
 		async listCalendarEntries(requestedRange, signal) {
 			const range = widenRange(requestedRange);
 			const query = { ...range, ...calendar.embedFlags };
 			const resources = await api.requestObjects("/calendar", { query, signal });
 			return resources.flatMap((raw) => calendar.mapEntries(raw, range));
 		},
-		async listHistory({ page, pageSize, events }, signal) {
-			const eventType = records.historyTypes
-				.filter(({ event }) => events.includes(event))
-				.map(({ code }) => code);
-			if (eventType.length === 0) return { items: [], hasMore: false };
-			const query = {
-				...records.embedFlags,
-				page,
-				pageSize,
-				eventType,
-				sortKey: "date",
-				sortDirection: "descending",
-			};
-			const { items, hasMore } = await requestPage(api, "/history", query, signal);
-			// Sonarr 3 ignores the `eventType` filter.
-			return {
-				items: items.flatMap(mapHistoryRecords).filter(({ event }) => events.includes(event)),
-				hasMore,
-			};
-		},
 		async listTitleHistory(titleId, signal) {
+			if (await api.hasMinimumVersion(records.historyFilterVersion, signal)) {
+				const request = { page: 1, pageSize: MAX_TITLE_HISTORY_COUNT, events: HISTORY_EVENTS };
+				return (await listHistory({ ...request, titleId }, signal)).items;
+			}
+			// This route is unpaged and embeds no episode or album, whatever the flags say.
 			const query = { ...records.embedFlags, [`${resource}Id`]: titleId };
-			return (await api.requestObjects(`/history/${resource}`, { query, signal }))
-				.flatMap(mapHistoryRecords)
-				.sort((first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt));
+			const resources = await api.requestObjects(`/history/${resource}`, { query, signal });
+			return resources.flatMap(mapHistoryRecords);
 		},
 	};
 }

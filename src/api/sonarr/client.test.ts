@@ -11,16 +11,20 @@ test("lists the seasons newest first, with their file counts", async () => {
 	]);
 });
 
-test("lists the episodes of one season with their files", async () => {
-	expect((await connectSonarr().client.listParts(1, 2)).slice(5, 7)).toMatchObject([
-		{
-			number: "6",
-			title: "Skip Zone",
-			file: { quality: "WEBDL-1080p", name: "Night Signal - S02E06 - Skip Zone.mkv" },
-		},
-		{ number: "7", title: "Carrier Wave", file: null },
-	]);
-});
+test.each(["4.0.20.3012", "4.0.8.1874"])(
+	"Sonarr %s lists the episodes of one season with their files",
+	async (version) => {
+		fakes.stack.reset({ versions: { sonarr: version } });
+		expect((await connectSonarr().client.listParts(1, 2)).slice(5, 7)).toMatchObject([
+			{
+				number: "6",
+				title: "Skip Zone",
+				file: { quality: "WEBDL-1080p", name: "Night Signal - S02E06 - Skip Zone.mkv" },
+			},
+			{ number: "7", title: "Carrier Wave", file: null },
+		]);
+	},
+);
 
 test("unmonitors the episodes of one season only", async () => {
 	const { client, fake } = connectSonarr();

@@ -1,7 +1,7 @@
 import type { AddField } from "~/models/lookup";
-import type { TitleScope } from "~/models/title";
+import type { TitlePart, TitleScope } from "~/models/title";
 import type { LibraryManager } from "../capabilities/library-manager";
-import { isObject, readNumber, readObjects, readOptionalNumber, readString } from "../http/decode";
+import { isObject, readNumber, readObjects, readOptionalNumber } from "../http/decode";
 import type { Connection } from "../http/http-client";
 import { ServiceError } from "../http/service-error";
 import { ServarrApi } from "../servarr/api";
@@ -21,8 +21,7 @@ const MONITOR_OPTIONS = ["all", "future", "missing", "existing", "pilot", "first
 const SERIES_TYPE_FIELD = createEnumField("seriesType", ["standard", "daily", "anime"]);
 
 async function listAddFields(api: ServarrApi, signal?: AbortSignal): Promise<AddField[]> {
-	const { version } = await api.requestObject("/system/status", { signal });
-	if (!readString(version).startsWith("3.")) {
+	if (await api.hasMinimumVersion("4", signal)) {
 		return [
 			createEnumField("monitor", [...MONITOR_OPTIONS, "lastSeason", "recent", "none"]),
 			SERIES_TYPE_FIELD,
@@ -34,6 +33,25 @@ async function listAddFields(api: ServarrApi, signal?: AbortSignal): Promise<Add
 		SERIES_TYPE_FIELD,
 		createProfileField("languageProfile", languageProfiles.map(mapNamedOption)),
 	];
+}
+
+async function listEpisodes(
+	api: ServarrApi,
+	seriesId: number,
+	seasonNumber: number,
+	signal?: AbortSignal,
+): Promise<TitlePart[]> {
+	const query = { seriesId, seasonNumber, includeEpisodeFile: true };
+	const episodes = await api.requestObjects("/episode", { query, signal });
+	// Versions before 4.0.9 ignore `includeEpisodeFile`.
+	const lacksFiles = episodes.some(({ hasFile, episodeFile }) => hasFile && !episodeFile);
+	const files = lacksFiles
+		? await api.requestObjects("/episodefile", { query: { seriesId }, signal })
+		: [];
+	const filesById = new Map(files.map((file) => [file.id, file]));
+	return episodes
+		.sort((first, second) => readNumber(first.episodeNumber) - readNumber(second.episodeNumber))
+		.map((raw) => mapEpisode({ episodeFile: filesById.get(raw.episodeFileId), ...raw }));
 }
 
 function createSearchCommand(scope: TitleScope): Command {
@@ -81,6 +99,7 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			embedFlags: { includeSeries: true, includeEpisode: true },
 			unknownItemsFlag: "includeUnknownSeriesItems",
 			historyTypes: VIDEO_HISTORY_TYPES,
+			historyFilterVersion: "4.0.1",
 			readPart: ({ episode }) => (isObject(episode) ? mapCoveredEpisode(episode) : null),
 		},
 		imports: {
@@ -101,12 +120,8 @@ export function createSonarrClient(connection: Connection): LibraryManager {
 	const api = new ServarrApi(connection, "sonarr");
 	return {
 		...createServarrManager(api, createProfile(api)),
-		async listParts(seriesId, seasonNumber, signal) {
-			const query = { seriesId, seasonNumber, includeEpisodeFile: true };
-			return (await api.requestObjects("/episode", { query, signal }))
-				.sort((first, second) => readNumber(first.episodeNumber) - readNumber(second.episodeNumber))
-				.map(mapEpisode);
-		},
+		listParts: (seriesId, seasonNumber, signal) =>
+			listEpisodes(api, seriesId, seasonNumber, signal),
 		/** Only a PUT of the complete series also updates the season's episodes. */
 		async setGroupMonitored(seriesId, seasonNumber, monitored) {
 			const series = await api.requestObject(`/series/${seriesId}`);
