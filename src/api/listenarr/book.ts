@@ -67,7 +67,8 @@ export function readAuthors(raw: JsonObject): string {
 
 export function mapBook(instanceId: string, raw: JsonObject): Title {
 	const monitored = readBoolean(raw.monitored);
-	const hasFile = readNumber(raw.fileCount) > 0;
+	// A book from before Listenarr tracked files separately has only `filePath`.
+	const hasFile = readNumber(raw.fileCount) > 0 || readString(raw.filePath) !== "";
 	const isIncomplete = !hasFile && isPublished(raw);
 	return {
 		instanceId,
@@ -93,7 +94,7 @@ export function mapBookDetail(instanceId: string, raw: JsonObject): TitleDetail 
 		sizeBytes: readNumber(file.size),
 		name: readOptionalString(readFileName(file.path)),
 	}));
-	const fileSize = files.reduce((total, file) => total + file.sizeBytes, 0);
+	const fileSize = files.reduce((total, file) => total + file.sizeBytes, 0) || raw.fileSize;
 	const book = mapBook(instanceId, { ...raw, fileCount: files.length, fileSize });
 	return {
 		...book,
@@ -135,7 +136,7 @@ function createAddMetadata(raw: JsonObject): JsonObject {
 export function mapSearchResult(
 	instanceId: string,
 	raw: JsonObject,
-	owned: Title | undefined,
+	libraryBook: Title | undefined,
 ): LookupResult {
 	return {
 		instanceId,
@@ -146,8 +147,8 @@ export function mapSearchResult(
 		year: readYear(raw.releaseDate),
 		overview: readDescription(raw.description),
 		credit: readOptionalString(readNames(raw.authors).join(", ")),
-		poster: owned ? owned.poster : readOptionalString(raw.imageUrl),
-		libraryId: owned?.remoteId ?? null,
+		poster: libraryBook ? libraryBook.poster : readOptionalString(raw.imageUrl),
+		libraryId: libraryBook?.remoteId ?? null,
 		addMetadata: createAddMetadata(raw),
 	};
 }

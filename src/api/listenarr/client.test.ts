@@ -45,6 +45,23 @@ test("an unpublished book is not missing", async () => {
 	});
 });
 
+test("a book with only a file path is not missing", async () => {
+	const fields = { fileCount: 0, filePath: "/audiobooks/book.m4b" };
+	fakes.stack.setFault("listenarr", overrideFirstRecord("/library", fields));
+	expect((await connectListenarr().client.listTitles())[0]).toMatchObject({
+		hasFile: true,
+		isMissing: false,
+	});
+});
+
+test.each([{ status: "moved" }, { status: "completed", audiobookId: undefined }])(
+	"omits the queue item %j, which has nothing to import",
+	async (fields) => {
+		fakes.stack.setFault("listenarr", overrideFirstRecord("/queue", fields));
+		expect(await connectListenarr().client.listQueueItems()).toEqual([]);
+	},
+);
+
 test("converts a search result to the metadata that adding requires", async () => {
 	const { client, getLastBody } = connectListenarr();
 	await addByName(client, "An Ocean of Stars");

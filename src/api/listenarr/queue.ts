@@ -37,6 +37,11 @@ const CLIENT_PROTOCOLS: Record<string, DownloadProtocol> = {
 	nzbget: "usenet",
 };
 
+/** `moved` is already imported. A setting also lists the completed downloads of other programs. */
+function isPending({ status, audiobookId }: JsonObject): boolean {
+	return status === "completed" ? typeof audiobookId === "number" : status !== "moved";
+}
+
 function mapQueueItem(instanceId: string, raw: JsonObject, references: ReferenceMap): QueueItem {
 	const state = readEnum(raw.status, STATES, "queued");
 	const problemType = readEnum<QueueProblem["type"] | null>(raw.status, PROBLEM_TYPES, null);
@@ -67,8 +72,7 @@ export function createQueueOperations(
 	async function listRawItems(signal?: AbortSignal): Promise<JsonObject[]> {
 		const { items } = await api.requestObject("/download/queue", { signal });
 		if (!Array.isArray(items)) throw new ServiceError("invalid_response");
-		// `moved` is a download that is already imported.
-		return readObjects(items).filter(({ status }) => status !== "moved");
+		return readObjects(items).filter(isPending);
 	}
 
 	return {

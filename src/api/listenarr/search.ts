@@ -15,7 +15,11 @@ import { TIMEOUT_MS } from "../http/timeouts";
 import type { ListenarrApi } from "./api";
 import { readInstant } from "./book";
 
-const PROTOCOLS: Record<string, DownloadProtocol> = { torrent: "torrent", usenet: "usenet" };
+const PROTOCOLS: Record<string, DownloadProtocol> = {
+	torrent: "torrent",
+	usenet: "usenet",
+	nzb: "usenet",
+};
 
 function mapRelease(instanceId: string, raw: JsonObject): Release {
 	const ageMs = Date.now() - Date.parse(readInstant(raw.publishedDate));
