@@ -177,5 +177,8 @@ export const CONFIGURATIONS: Record<FakeClientName, Configuration> = {
 	transmission: { requiredPrograms: ["transmission-daemon"], configure: configureTransmission },
 	deluge: { requiredPrograms: ["deluged", "deluge-web"], configure: configureDeluge },
 	nzbget: { requiredPrograms: ["nzbget"], configure: configureNzbget },
-	sabnzbd: { requiredPrograms: ["sabnzbdplus", "nzbget"], configure: configureSabnzbd },
+	sabnzbd: {
+		requiredPrograms: ["sabnzbdplus", "nzbget", "par2", "unrar"],
+		configure: configureSabnzbd,
+	},
 };

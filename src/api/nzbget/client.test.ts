@@ -1,3 +1,4 @@
+import type { Transport } from "~/platform/transport/types";
 import { NZBGET_ADD_LOGIN } from "../../../dev/fake-servers/nzbget/server";
 import { connectFakeClient, countRequests } from "../../../dev/testing/fake-download-client";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
@@ -18,6 +19,31 @@ test("leaves the Authorization header to a proxy's credentials", async () => {
 		basicAuth: { username: "a", password: "b" },
 	}).getStatus();
 	expect(fakes.stack.listRequests("nzbget")[0]?.headers.authorization).toBe("Basic YTpi");
+});
+
+describe("in a browser on another origin", () => {
+	/** Fails like a browser for a response without CORS headers. */
+	const transport: Transport = {
+		isBrowser: true,
+		pageOrigin: "https://app.example",
+		async send({ url, method, headers, body }) {
+			const origin = "https://app.example";
+			const response = await fetch(url, { method, body, headers: { ...headers, origin } });
+			if (response.headers.has("access-control-allow-origin")) return response;
+			throw new TypeError("Failed to fetch");
+		},
+	};
+
+	test("recognizes a wrong password", async () => {
+		const client = connectFakeClient(fakes, "nzbget", { password: "wrong" }, { transport });
+		await expect(client.getStatus()).rejects.toMatchObject({ kind: "auth_failed" });
+	});
+
+	test("does not report one lost connection as a wrong password", async () => {
+		fakes.stack.setFault("nzbget", { type: "reset", match: '"status"' });
+		const client = connectFakeClient(fakes, "nzbget", {}, { transport });
+		await expect(client.getStatus()).rejects.toMatchObject({ kind: "network_error" });
+	});
 });
 
 test("does not repeat the history call while no job ends", async () => {

@@ -8,9 +8,10 @@ import {
 	HttpClient,
 	type RequestOptions,
 } from "../http/http-client";
-import { assertSuccess, parseObject } from "../http/response";
+import { assertSuccess, type HttpResponse, parseObject } from "../http/response";
 import { ServiceError, toFailure } from "../http/service-error";
 
+const RPC_PATH = "/jsonrpc";
 /** The error code for an account that may only add downloads. */
 const ACCESS_DENIED_CODE = 401;
 
@@ -30,11 +31,10 @@ export class NzbgetRpc {
 
 	async call(method: string, params: unknown[] = [], options?: CallOptions): Promise<unknown> {
 		this.gate.assertOpen();
-		// NZBGet scans the text, and reads anything after "params" as further parameters.
-		const json = { id: 1, method, params };
-		const response = await this.http
-			.send("/jsonrpc", { ...options, method: "POST", json })
-			.catch((error) => this.explainFailure(error, options?.signal));
+		const response = await this.sendCall(method, params, options).catch(async (error) => {
+			const isRejected = await this.isHiddenRejection(error, options?.signal);
+			throw isRejected ? new ServiceError("auth_failed") : error;
+		});
 		assertNoProxyChallenge(response, "NZBGet");
 		if (response.status === 401)
 			this.gate.close(new ServiceError("auth_failed", { httpStatus: 401 }));
@@ -59,12 +59,32 @@ export class NzbgetRpc {
 		return readObjects(result);
 	}
 
-	/** NZBGet's 401 has no CORS headers, so a browser hides it. OPTIONS has them and needs no login. */
-	private async explainFailure(error: unknown, signal?: AbortSignal): Promise<never> {
+	private sendCall(
+		method: string,
+		params: unknown[],
+		options?: CallOptions,
+	): Promise<HttpResponse> {
+		// NZBGet scans the text, and reads anything after "params" as further parameters.
+		return this.http.send(RPC_PATH, {
+			...options,
+			method: "POST",
+			json: { id: 1, method, params },
+		});
+	}
+
+	/**
+	 * NZBGet's 401 has no CORS headers, so a browser reports it as a network error. OPTIONS has them and
+	 * needs no login. A read that fails after it tells a rejection from one lost connection.
+	 */
+	private async isHiddenRejection(error: unknown, signal?: AbortSignal): Promise<boolean> {
 		const { transport, baseUrl } = this.connection;
 		const isCrossOrigin = transport.isBrowser && new URL(baseUrl).origin !== transport.pageOrigin;
-		if (!isCrossOrigin || toFailure(error).kind !== "network_error") throw error;
-		const response = await this.http.send("/jsonrpc", { method: "OPTIONS", signal });
-		throw response.status < 300 ? new ServiceError("auth_failed") : error;
+		if (!isCrossOrigin || toFailure(error).kind !== "network_error") return false;
+		const { status } = await this.http.send(RPC_PATH, { method: "OPTIONS", signal });
+		if (status >= 300) return false;
+		return this.sendCall("version", [], { signal }).then(
+			() => false,
+			(readError) => toFailure(readError).kind === "network_error",
+		);
 	}
 }
