@@ -1,4 +1,4 @@
-import { TRACKER_PASSKEY } from "../dev/fake-servers/download-seeds";
+import { TRACKER_PASSKEY } from "../dev/fake-servers/download-records";
 import { createTorrentFile } from "../dev/testing/torrent-file";
 import { expect, test } from "./support/fixtures";
 

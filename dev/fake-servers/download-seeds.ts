@@ -1,24 +1,9 @@
-import type { DownloadStore, FakeClientName, FakeDownload } from "./download-store";
-import type { FakeContext, FakeService } from "./fake-service";
-import { HOUR_MS } from "./manager/dates";
+import { HOUR_MS } from "~/models/duration";
+import type { FakeClientName, FakeDownload } from "./download-store";
+import type { FakeContext } from "./fake-service";
 
 const GIGABYTE = 1e9;
 const GENERATED_ACTIVE_COUNT = 10;
-
-export const FREE_BYTES = 1_840 * GIGABYTE;
-export const TOTAL_BYTES = 8_000 * GIGABYTE;
-export const DOWNLOAD_DIRECTORY = "/data/downloads";
-export const CATEGORIES = ["audiobooks", "linux", "movies", "music", "tv"];
-export const TRACKER_PASSKEY = "dev-tracker-passkey";
-export const TRACKER_URLS = [
-	`https://tracker.example.org/${TRACKER_PASSKEY}/announce`,
-	"udp://open.example.net:6969/announce",
-];
-
-export type FakeDownloadClient = FakeService & {
-	/** Loses what the real process loses when it restarts: sessions, connections and temporary ids. */
-	restart(): void;
-};
 
 type Seed = [name: string, gigabytes: number, progress: number, fields?: Partial<FakeDownload>];
 
@@ -79,75 +64,4 @@ export function seedDownloads(client: FakeClientName, context: FakeContext): voi
 			...fields,
 		});
 	}
-}
-
-export type FakeFile = { path: string; sizeBytes: number; downloadedBytes: number };
-
-export function listFiles({ name, sizeBytes, downloadedBytes, manager }: FakeDownload): FakeFile[] {
-	const sizesByName = {
-		[`${name}.${manager ? "mkv" : "iso"}`]: Math.max(0, sizeBytes - 6_000),
-		"README.txt": 5_000,
-		SHA256SUMS: 1_000,
-	};
-	return Object.entries(sizesByName).map(([fileName, fileSizeBytes]) => ({
-		path: `${name}/${fileName}`,
-		sizeBytes: fileSizeBytes,
-		downloadedBytes: Math.min(fileSizeBytes, downloadedBytes),
-	}));
-}
-
-export function getSwarm({ state, downloadedBytes, name }: FakeDownload) {
-	const ratio = state === "completed" ? 1 + name.length / 25 : 0.12;
-	return {
-		ratio,
-		uploadedBytes: Math.round(downloadedBytes * ratio),
-		seederCount: state === "downloading" ? 8 + (name.length % 30) : 0,
-		leecherCount: state === "downloading" || state === "completed" ? 1 + (name.length % 7) : 0,
-	};
-}
-
-export function toUnixSeconds(timeMs: number | null): number {
-	return Math.floor((timeMs ?? 0) / 1000);
-}
-
-/** The name in a magnet link, URL, torrent file or NZB file. Null when `source` is none of them. */
-export function readSourceName(source: string, fileName = ""): string | null {
-	if (/^(magnet|https?):/.test(source)) {
-		const url = new URL(source);
-		return url.searchParams.get("dn") ?? (url.pathname.split("/").at(-1) || source.slice(-40));
-	}
-	if (source.includes("<nzb")) return fileName.replace(/\.nzb$/, "");
-	const [, length, rest] = /^d.*?4:name(\d+):(.*)/s.exec(source) ?? [];
-	return rest?.slice(0, Number(length)) ?? null;
-}
-
-/** Returns null when `client` already has a download with this name. */
-export function addUserDownload(
-	store: DownloadStore,
-	client: FakeClientName,
-	name: string,
-	category = "",
-): FakeDownload | null {
-	if (store.list(client).some((download) => download.name === name)) return null;
-	return store.add({ client, name, category, sizeBytes: 3 * GIGABYTE, speedBps: 1_500_000 });
-}
-
-/** Gives each download the next integer id when it is first seen. */
-export function createNumericIds(firstId = 1): (download: FakeDownload) => number {
-	const ids = new Map<FakeDownload, number>();
-	return (download) => {
-		if (!ids.has(download)) ids.set(download, firstId + ids.size);
-		return ids.get(download) as number;
-	};
-}
-
-export function pickFields(
-	record: Record<string, unknown>,
-	keys: string[],
-): Record<string, unknown> {
-	return Object.fromEntries(keys.filter((key) => key in record).map((key) => [key, record[key]]));
-}
-
-export function decodeBase64(content: unknown): string {
-	return Buffer.from(String(content), "base64").toString("latin1");
 }

@@ -34,7 +34,7 @@ export type FakeDownload = {
 const USENET_CLIENTS: ReadonlySet<FakeClientName> = new Set(["sabnzbd", "nzbget"]);
 
 /** Varies by up to 15%, in steps of one second. */
-function varySpeed(meanBps: number, phase: number): number {
+function getJitteredSpeed(meanBps: number, phase: number): number {
 	const time = Math.floor(Date.now() / 1000) + (phase % 97);
 	return Math.round(meanBps * (1 + 0.1 * Math.sin(time / 7) + 0.05 * Math.sin(time / 2.3)));
 }
@@ -150,12 +150,12 @@ export class DownloadStore {
 	getCurrentSpeed(download: FakeDownload): number {
 		const isRunning = download.state === "downloading" && !this.pausedClients.has(download.client);
 		if (!isRunning) return 0;
-		const speedBps = varySpeed(download.speedBps, download.sizeBytes);
+		const speedBps = getJitteredSpeed(download.speedBps, download.sizeBytes);
 		const limitBps = this.speedLimits.get(download.client);
 		if (!limitBps) return speedBps;
 		const totalBps = this.downloads
 			.filter(({ client, state }) => client === download.client && state === "downloading")
-			.reduce((sum, other) => sum + varySpeed(other.speedBps, other.sizeBytes), 0);
+			.reduce((sum, other) => sum + getJitteredSpeed(other.speedBps, other.sizeBytes), 0);
 		return totalBps > limitBps ? Math.floor((speedBps * limitBps) / totalBps) : speedBps;
 	}
 
@@ -163,7 +163,7 @@ export class DownloadStore {
 		const isSeeding = download.state === "completed" && download.isSeeding;
 		const isRunning = isSeeding || download.state === "downloading";
 		if (!isRunning || this.pausedClients.has(download.client)) return 0;
-		return varySpeed(download.uploadSpeedBps, download.name.length);
+		return getJitteredSpeed(download.uploadSpeedBps, download.name.length);
 	}
 
 	getClientSpeeds(client: FakeClientName): { speedBps: number; uploadSpeedBps: number } {

@@ -29,3 +29,8 @@ export type FakeContext = {
 
 /** A fake holds its state in the closure of `app`; a reset creates it again. */
 export type FakeService = { app: Hono };
+
+export type FakeDownloadClient = FakeService & {
+	/** Loses what the real process loses when it restarts: sessions, connections and temporary ids. */
+	restart(): void;
+};

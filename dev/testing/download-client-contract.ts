@@ -106,6 +106,14 @@ export function defineContractTests(type: FakeClientName, target: ContractTarget
 		await waitForDownload(name, { state: "downloading" });
 	});
 
+	test("starts a paused download that is retried", async () => {
+		const { id, name } = await addProgressingDownload();
+		await client.pauseDownloads([id]);
+		await waitForDownload(name, { state: "paused" });
+		await client.retryDownload(id);
+		await waitForDownload(name, { state: "downloading" });
+	});
+
 	test("keeps the data of a removed download", async () => {
 		const { id, name } = await addProgressingDownload();
 		await client.removeDownloads([id], { deleteData: false });

@@ -63,7 +63,7 @@ function drawArtwork(title: string, shape: ArtworkShape): string {
 	const canvas: Canvas = {
 		...PALETTES[palette],
 		width,
-		vary: (key, min, max) => pickInteger(`${title}/${key}`, min, max),
+		pickNumber: (key, min, max) => pickInteger(`${title}/${key}`, min, max),
 	};
 	const { zenith, horizon, dark, light } = canvas;
 	return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${SCENE_HEIGHT}" font-family="Rubik">

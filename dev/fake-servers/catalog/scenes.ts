@@ -6,7 +6,7 @@ export const SCENE_HEIGHT = 600;
 export type Canvas = Palette & {
 	width: number;
 	/** A stable value from `min` to `max` for the element named `key`. */
-	vary(key: string, min: number, max: number): number;
+	pickNumber(key: string, min: number, max: number): number;
 };
 
 function repeatShape(count: number, drawShape: (index: number) => string): string {
@@ -17,11 +17,11 @@ function drawSun({ light }: Canvas, x: number, y: number, radius: number): strin
 	return `<circle cx="${x}" cy="${y}" r="${radius * 2.6}" fill="url(#glow)"/><circle cx="${x}" cy="${y}" r="${radius}" fill="${light}"/>`;
 }
 
-function drawStars({ width, vary }: Canvas, maxY: number): string {
+function drawStars({ width, pickNumber }: Canvas, maxY: number): string {
 	return repeatShape(
 		width / 8,
 		(index) =>
-			`<circle cx="${vary(`star-x${index}`, 0, width)}" cy="${vary(`star-y${index}`, 0, maxY)}" r="${vary(`star-r${index}`, 5, 16) / 10}" fill="#fff" opacity="${vary(`star-o${index}`, 25, 85) / 100}"/>`,
+			`<circle cx="${pickNumber(`star-x${index}`, 0, width)}" cy="${pickNumber(`star-y${index}`, 0, maxY)}" r="${pickNumber(`star-r${index}`, 5, 16) / 10}" fill="#fff" opacity="${pickNumber(`star-o${index}`, 25, 85) / 100}"/>`,
 	);
 }
 
@@ -40,7 +40,7 @@ function getRidgePath(width: number, step: number, getY: (index: number) => numb
 
 function drawSwells(canvas: Canvas, top: number, amplitude: number, wavelength: number): string {
 	return drawLayers(canvas, 5, (layer) => {
-		const phase = canvas.vary(`phase${layer}`, 0, 60) / 10;
+		const phase = canvas.pickNumber(`phase${layer}`, 0, 60) / 10;
 		const getY = (index: number) =>
 			top + layer * 36 + amplitude * Math.sin(phase + (index * 5 * 2 * Math.PI) / wavelength);
 		return getRidgePath(canvas.width, 5, getY);
@@ -50,19 +50,20 @@ function drawSwells(canvas: Canvas, top: number, amplitude: number, wavelength: 
 function drawPeaks(canvas: Canvas, top: number, layerCount: number, height: number): string {
 	return drawLayers(canvas, layerCount, (layer) =>
 		getRidgePath(canvas.width, 95 - layer * 14, (index) => {
-			const rise = (index + layer) % 2 ? canvas.vary(`peak${layer}/${index}`, 45, 100) / 100 : 0;
+			const rise =
+				(index + layer) % 2 ? canvas.pickNumber(`peak${layer}/${index}`, 45, 100) / 100 : 0;
 			return top + layer * 52 - (rise * height) / (1 + layer * 0.45);
 		}),
 	);
 }
 
 function drawSkyline(canvas: Canvas): string {
-	const { width, vary, light, land, dark } = canvas;
+	const { width, pickNumber, light, land, dark } = canvas;
 	const drawRow = (row: string, step: number, minY: number, fill: string) =>
 		repeatShape(width / step, (index) => {
-			const top = vary(`${row}${index}`, minY, minY + 130);
+			const top = pickNumber(`${row}${index}`, minY, minY + 130);
 			const windows = repeatShape(21, (cell) =>
-				vary(`${row}${index}/${cell}`, 0, 4) === 0
+				pickNumber(`${row}${index}/${cell}`, 0, 4) === 0
 					? `<rect x="${index * step + 8 + (cell % 3) * (step / 4)}" y="${top + 12 + Math.floor(cell / 3) * 16}" width="4" height="7" fill="${light}" opacity=".6"/>`
 					: "",
 			);
@@ -82,7 +83,7 @@ function drawForest(canvas: Canvas): string {
 		const step = 30 + layer * 15;
 		const base = 350 + layer * 52;
 		const row = repeatShape(canvas.width / step + 1, (index) => {
-			const height = canvas.vary(`tree${layer}/${index}`, 70, 125) + layer * 12;
+			const height = canvas.pickNumber(`tree${layer}/${index}`, 70, 125) + layer * 12;
 			return repeatShape(3, (tier) => {
 				const halfWidth = step * (0.3 + tier * 0.17);
 				const bottom = base - height * (0.54 - tier * 0.27);
@@ -97,7 +98,7 @@ function drawForest(canvas: Canvas): string {
 function drawPlanet(canvas: Canvas): string {
 	const { width, light, land, dark } = canvas;
 	const ring = `fill="none" stroke="${light}" stroke-width="9" opacity=".85"`;
-	return `${drawStars(canvas, 480)}<g transform="translate(${width / 2} 225) rotate(${canvas.vary("tilt", -28, -12)})"><circle r="240" fill="url(#glow)" opacity=".6"/><path d="M-172 0A172 40 0 0 1 172 0" ${ring}/><circle r="100" fill="${land}"/><circle r="100" fill="${light}" opacity=".55"/><path d="M0 -100A100 100 0 0 1 0 100A135 135 0 0 0 0 -100" fill="${dark}" opacity=".45"/><path d="M-172 0A172 40 0 0 0 172 0" ${ring}/></g><ellipse cx="${width / 2}" cy="690" rx="${width}" ry="250" fill="${dark}"/>`;
+	return `${drawStars(canvas, 480)}<g transform="translate(${width / 2} 225) rotate(${canvas.pickNumber("tilt", -28, -12)})"><circle r="240" fill="url(#glow)" opacity=".6"/><path d="M-172 0A172 40 0 0 1 172 0" ${ring}/><circle r="100" fill="${land}"/><circle r="100" fill="${light}" opacity=".55"/><path d="M0 -100A100 100 0 0 1 0 100A135 135 0 0 0 0 -100" fill="${dark}" opacity=".45"/><path d="M-172 0A172 40 0 0 0 172 0" ${ring}/></g><ellipse cx="${width / 2}" cy="690" rx="${width}" ry="250" fill="${dark}"/>`;
 }
 
 function drawArches({ width, light, land, dark, ...canvas }: Canvas): string {
@@ -109,7 +110,7 @@ function drawArches({ width, light, land, dark, ...canvas }: Canvas): string {
 			`fill="${index < 2 ? land : light}" opacity="${0.4 + index * 0.15}"`,
 		),
 	);
-	const x = width / 2 + canvas.vary("figure", -18, 18);
+	const x = width / 2 + canvas.pickNumber("figure", -18, 18);
 	return `${arches}<rect y="440" width="${width}" height="160" fill="${dark}"/><path d="M${width / 2 - 68} 440h136l90 160h-316Z" fill="${light}" opacity=".2"/><circle cx="${x}" cy="366" r="9" fill="${dark}"/><path d="M${x - 8} 378h16l7 42h-9v21h-12v-21h-9Z" fill="${dark}"/>`;
 }
 

@@ -1,12 +1,5 @@
-import {
-	addUserDownload,
-	CATEGORIES,
-	DOWNLOAD_DIRECTORY,
-	decodeBase64,
-	FREE_BYTES,
-	pickFields,
-	readSourceName,
-} from "../download-seeds";
+import { CATEGORIES, DOWNLOAD_DIRECTORY, FREE_BYTES, pickFields } from "../download-records";
+import { addUserDownload, decodeBase64, readSourceName } from "../download-sources";
 import type { DownloadStore, FakeDownload } from "../download-store";
 import { formatTorrents, STATES } from "./records";
 

@@ -4,7 +4,7 @@ import {
 	listFiles,
 	TRACKER_URLS,
 	toUnixSeconds,
-} from "../download-seeds";
+} from "../download-records";
 import type { DownloadStore, FakeDownload } from "../download-store";
 
 export const STATES = [

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { Hono } from "hono";
 import { getCookie } from "hono/cookie";
-import { type FakeDownloadClient, seedDownloads } from "../download-seeds";
-import type { FakeContext } from "../fake-service";
+import { seedDownloads } from "../download-seeds";
+import type { FakeContext, FakeDownloadClient } from "../fake-service";
 import { createDaemon, type Method } from "./daemon";
 
 const DEFAULT_VERSION = "2.2.0";

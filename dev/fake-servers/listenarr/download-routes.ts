@@ -1,6 +1,7 @@
 import { Hono } from "hono";
+import { HOUR_MS } from "~/models/duration";
 import { FAILURE_MESSAGE, type TrackedDownload } from "../manager/activity";
-import { formatInstant, HOUR_MS } from "../manager/dates";
+import { formatInstant } from "../manager/dates";
 import type { ManagerState } from "../manager/fake-manager";
 import type { FakeRelease } from "../manager/releases";
 import { createNotFoundError, getById } from "../servarr/errors";

@@ -1,7 +1,7 @@
+import { DAY_MS, MINUTE_MS } from "~/models/duration";
 import type { HistoryEvent } from "~/models/history";
 import { DownloadStore, type FakeDownload } from "../download-store";
 import type { FakeContext } from "../fake-service";
-import { DAY_MS, MINUTE_MS } from "./dates";
 import {
 	CURATED_TITLE_COUNT,
 	type FakeItem,

@@ -1,7 +1,3 @@
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 86_400_000;
-
 /** The instant at `hour` in this process's time zone, `dayOffset` days from today. */
 export function getLocalTime(dayOffset: number, hour: number): number {
 	const today = new Date();

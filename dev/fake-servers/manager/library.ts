@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from "~/models/duration";
 import {
 	type CatalogKind,
 	type CatalogTitle,
@@ -5,7 +6,6 @@ import {
 	searchCatalog,
 } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
-import { DAY_MS, HOUR_MS } from "./dates";
 
 /** What one download can deliver: an episode, a film, an album or a book. */
 export type FakeItem = {

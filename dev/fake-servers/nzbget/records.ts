@@ -4,7 +4,7 @@ import {
 	listFiles,
 	TOTAL_BYTES,
 	toUnixSeconds,
-} from "../download-seeds";
+} from "../download-records";
 import type { DownloadStore, FakeDownload } from "../download-store";
 
 /** The `errorMessage` of a job whose NZB could not be parsed. */

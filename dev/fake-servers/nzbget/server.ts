@@ -1,17 +1,11 @@
 import { Hono } from "hono";
 import { cors } from "hono/cors";
 import { formatBasicAuth } from "~/api/http/http-client";
-import {
-	addUserDownload,
-	CATEGORIES,
-	createNumericIds,
-	decodeBase64,
-	type FakeDownloadClient,
-	readSourceName,
-	seedDownloads,
-} from "../download-seeds";
+import { CATEGORIES, createNumericIds } from "../download-records";
+import { seedDownloads } from "../download-seeds";
+import { addUserDownload, decodeBase64, readSourceName } from "../download-sources";
 import type { FakeDownload } from "../download-store";
-import type { FakeContext } from "../fake-service";
+import type { FakeContext, FakeDownloadClient } from "../fake-service";
 import {
 	formatFiles,
 	formatGroup,

@@ -1,15 +1,9 @@
 import { type Context, Hono } from "hono";
-import {
-	addUserDownload,
-	CATEGORIES,
-	DOWNLOAD_DIRECTORY,
-	type FakeDownloadClient,
-	FREE_BYTES,
-	readSourceName,
-	seedDownloads,
-} from "../download-seeds";
+import { CATEGORIES, DOWNLOAD_DIRECTORY, FREE_BYTES } from "../download-records";
+import { seedDownloads } from "../download-seeds";
+import { addUserDownload, readSourceName } from "../download-sources";
 import type { FakeDownload } from "../download-store";
-import type { FakeContext } from "../fake-service";
+import type { FakeContext, FakeDownloadClient } from "../fake-service";
 import { createAuthentication, type SessionEnvironment } from "./authentication";
 import { diffSnapshots, type Fields, formatFiles, formatTorrents, formatTrackers } from "./records";
 

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from "~/models/duration";
 import {
 	type CatalogTitle,
 	formatReleaseTitle,
@@ -7,7 +8,7 @@ import {
 } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
 import type { FakeContext } from "../fake-service";
-import { DAY_MS, getCalendarDate, MINUTE_MS } from "../manager/dates";
+import { getCalendarDate } from "../manager/dates";
 import {
 	createManagerState,
 	type ManagerState,

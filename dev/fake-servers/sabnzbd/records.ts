@@ -4,7 +4,7 @@ import {
 	listFiles,
 	TOTAL_BYTES,
 	toUnixSeconds,
-} from "../download-seeds";
+} from "../download-records";
 import type { DownloadStore, FakeDownload } from "../download-store";
 
 const formatUnits = (bytes: number, power: number) => (bytes / 1024 ** power).toFixed(2);

@@ -1,13 +1,9 @@
 import { Hono } from "hono";
-import {
-	addUserDownload,
-	CATEGORIES,
-	type FakeDownloadClient,
-	readSourceName,
-	seedDownloads,
-} from "../download-seeds";
+import { CATEGORIES } from "../download-records";
+import { seedDownloads } from "../download-seeds";
+import { addUserDownload, readSourceName } from "../download-sources";
 import type { FakeDownload } from "../download-store";
-import type { FakeContext } from "../fake-service";
+import type { FakeContext, FakeDownloadClient } from "../fake-service";
 import { formatFiles, formatHistorySlot, formatQueue } from "./records";
 
 const DEFAULT_VERSION = "4.5.3";

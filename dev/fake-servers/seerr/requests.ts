@@ -1,5 +1,5 @@
+import { HOUR_MS } from "~/models/duration";
 import { type CatalogTitle, getCuratedTitle } from "../catalog/catalog";
-import { HOUR_MS } from "../manager/dates";
 import { getMediaType } from "../tmdb/titles";
 
 export const REQUEST_STATUS = { pending: 1, approved: 2, declined: 3, failed: 4, completed: 5 };

@@ -1,6 +1,7 @@
+import { DAY_MS } from "~/models/duration";
 import { type CatalogTitle, formatReleaseTitle, generateName } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
-import { DAY_MS, getLocalTime } from "../manager/dates";
+import { getLocalTime } from "../manager/dates";
 import type { SeededDownload } from "../manager/fake-manager";
 import type { FakeItem, ItemSeed, LibraryDefinition } from "../manager/library";
 

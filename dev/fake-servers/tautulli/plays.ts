@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { MINUTE_MS } from "~/models/duration";
 import {
 	type CatalogTitle,
 	generateName,
@@ -6,7 +7,6 @@ import {
 	listLibraryTitles,
 } from "../catalog/catalog";
 import { pickInteger, pickItem } from "../catalog/random";
-import { MINUTE_MS } from "../manager/dates";
 
 const USER_NAMES = [
 	"Maya",

@@ -1,13 +1,11 @@
 import {
-	addUserDownload,
 	createNumericIds,
 	DOWNLOAD_DIRECTORY,
-	decodeBase64,
 	FREE_BYTES,
 	pickFields,
-	readSourceName,
 	TOTAL_BYTES,
-} from "../download-seeds";
+} from "../download-records";
+import { addUserDownload, decodeBase64, readSourceName } from "../download-sources";
 import type { DownloadStore, FakeDownload } from "../download-store";
 import { formatTorrent, UNWANTED_PRIORITY } from "./records";
 

@@ -4,7 +4,7 @@ import {
 	listFiles,
 	TRACKER_URLS,
 	toUnixSeconds,
-} from "../download-seeds";
+} from "../download-records";
 import type { DownloadStore, FakeDownload } from "../download-store";
 
 /** Transmission's priorities are -1, 0 and 1. This value marks a file that is not wanted. */

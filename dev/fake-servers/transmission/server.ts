@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import { Hono } from "hono";
 import { cors } from "hono/cors";
 import { formatBasicAuth } from "~/api/http/http-client";
-import { type FakeDownloadClient, seedDownloads } from "../download-seeds";
-import type { FakeContext } from "../fake-service";
+import { seedDownloads } from "../download-seeds";
+import type { FakeContext, FakeDownloadClient } from "../fake-service";
 import { createMethods } from "./methods";
 
 const DEFAULT_VERSION = "4.0.6";

@@ -34,10 +34,8 @@ export function createDelugeClient(connection: Connection): DownloadClient {
 	}
 
 	/** Deluge finds a torrent only by its lower-case hash. */
-	function runForHashes(ids: string[], sendCommand: (hashes: string[]) => Promise<unknown>) {
-		return runForIds(ids, TORRENT_HASH_PATTERN, () =>
-			sendCommand(ids.map((id) => id.toLowerCase())),
-		);
+	function runForHashes(ids: string[], execute: (hashes: string[]) => Promise<unknown>) {
+		return runForIds(ids, TORRENT_HASH_PATTERN, () => execute(ids.map((id) => id.toLowerCase())));
 	}
 
 	function sendCommand(method: string, ids: string[], ...params: unknown[]): Promise<void> {

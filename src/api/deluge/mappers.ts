@@ -1,4 +1,4 @@
-import type { Download, DownloadActivity, DownloadState } from "~/models/download";
+import type { Download } from "~/models/download";
 import type {
 	DownloadDetail,
 	DownloadFile,
@@ -11,6 +11,7 @@ import {
 	readMessage,
 	readNonNegative,
 	readUnixTime,
+	type StateAndActivity,
 	toPercent,
 } from "../downloads/fields";
 import {
@@ -67,7 +68,7 @@ function readTrackerError(torrent: JsonObject): string | null {
 	return readMessage(/^Error: (.*)/s.exec(readString(torrent.tracker_status))?.[1]);
 }
 
-function readState(torrent: JsonObject): [DownloadState, DownloadActivity | null] {
+function readState(torrent: JsonObject): StateAndActivity {
 	const hasMetadata = readNumber(torrent.total_wanted) > 0;
 	const isFinished = torrent.is_finished === true;
 	const waitingState = isFinished ? "completed" : "queued";
@@ -135,13 +136,13 @@ function readFilePriority(value: unknown): FilePriority {
 }
 
 function mapFiles(torrent: JsonObject): DownloadFile[] {
-	const progresses = readArray(torrent.file_progress);
+	const progressFractions = readArray(torrent.file_progress);
 	const priorities = readArray(torrent.file_priorities);
 	return readObjects(torrent.files).map((file, index) => ({
 		index,
 		path: readString(file.path),
 		sizeBytes: readNumber(file.size),
-		progress: toPercent(readNumber(progresses[index]), 1),
+		progress: toPercent(readNumber(progressFractions[index]), 1),
 		priority: readFilePriority(priorities[index]),
 	}));
 }

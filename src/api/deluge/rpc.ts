@@ -1,6 +1,6 @@
 import { CookieSession } from "../downloads/cookie-session";
 import { readMessage } from "../downloads/fields";
-import { LoginGate } from "../downloads/login-gate";
+import { LoginGuard } from "../downloads/login-guard";
 import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
 import { isObject, readArray, readObject, readString } from "../http/decode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
@@ -40,7 +40,7 @@ function readResult(response: HttpResponse): unknown {
 /** Deluge's web process, which relays `core.*` and plugin calls to a separate daemon. */
 export class DelugeRpc {
 	private readonly session: CookieSession;
-	private readonly gate = new LoginGate();
+	private readonly loginGuard = new LoginGuard();
 	private hasLoggedIn = false;
 	private runningConnect: Promise<void> | null = null;
 
@@ -53,7 +53,7 @@ export class DelugeRpc {
 	}
 
 	async call(method: string, params: unknown[] = [], options?: CallOptions): Promise<unknown> {
-		this.gate.assertOpen();
+		this.loginGuard.assertNotRejected();
 		// A cookie that the browser already holds would not prove this password.
 		if (!this.hasLoggedIn) await this.session.renew();
 		return readResult(
@@ -88,10 +88,10 @@ export class DelugeRpc {
 	}
 
 	private async logIn(): Promise<void> {
-		this.gate.assertOpen();
+		this.loginGuard.assertNotRejected();
 		const request = this.createRequest("auth.login", [this.connection.secrets.password]);
 		const result = readResult(await this.session.sendOnce(RPC_PATH, request));
-		if (result === false) this.gate.close(new ServiceError("auth_failed"));
+		if (result === false) this.loginGuard.rejectLogin(new ServiceError("auth_failed"));
 		this.hasLoggedIn = true;
 	}
 

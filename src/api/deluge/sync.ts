@@ -1,8 +1,15 @@
 import type { DownloadList } from "~/models/download";
-import { KIBIBYTE, readNonNegative, readPositive } from "../downloads/fields";
+import { KIBIBYTE, readNonNegative } from "../downloads/fields";
 import type { FullReadSchedule } from "../downloads/full-read-schedule";
 import { memoizeByRecord } from "../downloads/list-poller";
-import { isObject, type JsonObject, readArray, readNumber, readObject } from "../http/decode";
+import {
+	isObject,
+	type JsonObject,
+	readArray,
+	readNumber,
+	readObject,
+	readPositiveNumber,
+} from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import { LIST_KEYS, mapTorrent } from "./mappers";
 import type { DelugeRpc } from "./rpc";
@@ -95,7 +102,7 @@ export function createActiveReader(
 		const isPaused = (await rpc.call("core.is_session_paused")) === true;
 		await updateTorrents(overview);
 		const stats = readObject(overview.stats);
-		const limitKibibytes = readPositive(stats.max_download);
+		const limitKibibytes = readPositiveNumber(stats.max_download);
 		const transfer = {
 			speedBps: isPaused ? 0 : Math.round(readNumber(stats.download_rate)),
 			uploadSpeedBps: isPaused ? 0 : Math.round(readNumber(stats.upload_rate)),

@@ -1,4 +1,4 @@
-import { TRACKER_PASSKEY } from "../../../dev/fake-servers/download-seeds";
+import { TRACKER_PASSKEY } from "../../../dev/fake-servers/download-records";
 import { connectFakeClient } from "../../../dev/testing/fake-download-client";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 

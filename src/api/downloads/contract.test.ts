@@ -1,6 +1,6 @@
 import { SERVICES } from "~/api/registry";
 import type { ServiceType } from "~/models/instance";
-import type { FakeDownloadClient } from "../../../dev/fake-servers/download-seeds";
+import type { FakeDownloadClient } from "../../../dev/fake-servers/fake-service";
 import { defineContractTests } from "../../../dev/testing/download-client-contract";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { createTorrentFile } from "../../../dev/testing/torrent-file";

@@ -1,4 +1,7 @@
+import type { DownloadActivity, DownloadState } from "~/models/download";
 import { readNumber, readOptionalNumber, readString } from "../http/decode";
+
+export type StateAndActivity = [state: DownloadState, activity: DownloadActivity | null];
 
 /** The number of history entries that a Usenet client's list includes. */
 export const HISTORY_LIMIT = 100;
@@ -34,10 +37,6 @@ export function readUnixTime(value: unknown): string | null {
 export function readNonNegative(value: unknown): number | null {
 	const parsed = readOptionalNumber(value);
 	return parsed !== null && parsed >= 0 ? parsed : null;
-}
-
-export function readPositive(value: unknown): number | null {
-	return readNonNegative(value) || null;
 }
 
 export function toPercent(part: number, total: number): number {

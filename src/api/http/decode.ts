@@ -41,6 +41,12 @@ export function readNumber(value: unknown): number {
 	return readOptionalNumber(value) ?? 0;
 }
 
+/** For fields in which 0 or a negative number stands for "unknown" or "unlimited". */
+export function readPositiveNumber(value: unknown): number | null {
+	const parsed = readNumber(value);
+	return parsed > 0 ? parsed : null;
+}
+
 /** Takes the year of a calendar date without converting it to a time zone. */
 export function readYear(date: unknown): number | null {
 	const year = readNumber(readString(date).slice(0, 4));

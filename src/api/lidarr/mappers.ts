@@ -7,16 +7,12 @@ import {
 	readNumber,
 	readObject,
 	readOptionalString,
+	readPositiveNumber,
 	readString,
 	readYear,
 } from "../http/decode";
-import {
-	createCalendarEntry,
-	getCoverPath,
-	mapMediaFile,
-	readCalendarDate,
-	readPositiveNumber,
-} from "../servarr/fields";
+import { createCalendarEntry, readCalendarDate } from "../managers/calendar";
+import { getCoverPath, mapMediaFile } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
 
 const ARTIST_COVER_DIRECTORY = "/api/v1/mediacover/artist";

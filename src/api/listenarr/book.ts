@@ -7,11 +7,11 @@ import {
 	readNumber,
 	readObjects,
 	readOptionalString,
+	readPositiveNumber,
 	readString,
 	readStrings,
 	readYear,
 } from "../http/decode";
-import { readPositiveNumber } from "../servarr/fields";
 import { API_PREFIX } from "./api";
 
 const MAX_CODE_POINT = 0x10ffff;

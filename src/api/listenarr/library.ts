@@ -9,7 +9,7 @@ import {
 } from "../http/decode";
 import { mapLibraryResponse } from "../http/library-response";
 import { TIMEOUT_MS } from "../http/timeouts";
-import { createEnumField, mapNamedOption } from "../servarr/fields";
+import { createEnumField, mapNamedOption } from "../managers/options";
 import type { ListenarrApi } from "./api";
 import { mapBook, mapBookDetail, mapSearchResult } from "./book";
 

@@ -8,8 +8,12 @@ import {
 	readOptionalString,
 	readString,
 } from "../http/decode";
-import { createCalendarEntry, readCalendarDate } from "../servarr/fields";
-import { isDateInRange, widenRange } from "../servarr/timeline";
+import {
+	createCalendarEntry,
+	isDateInRange,
+	readCalendarDate,
+	widenRange,
+} from "../managers/calendar";
 import type { ListenarrApi } from "./api";
 import { mapBook, readAuthors, readInstant } from "./book";
 import { type BookReferenceCache, listRawBooks, type ReferenceMap } from "./library";

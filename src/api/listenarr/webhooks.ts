@@ -14,7 +14,11 @@ const WEBHOOK_ID = "6f1d3c0e-52b7-4c4e-9a55-c0e57ac40001";
 const TRIGGER_BY_EVENT = { grab: "book-downloading", download: "book-completed" };
 const EVENTS = ["grab", "download"] as const;
 
-type WebhookSettings = { settings: JsonObject; own: JsonObject | undefined; others: JsonObject[] };
+type WebhookSettings = {
+	settings: JsonObject;
+	ownWebhook: JsonObject | undefined;
+	otherWebhooks: JsonObject[];
+};
 
 function readSentEvents(webhook: JsonObject | undefined, url: string): ("grab" | "download")[] {
 	if (webhook?.isEnabled !== true || !isSameWebhookUrl(webhook.url, url)) return [];
@@ -28,10 +32,14 @@ export function createWebhookOperations(api: ListenarrApi): WebhookOperations {
 		await api.verifyKey(signal);
 		const settings = await api.requestObject(SETTINGS_PATH, { signal });
 		const webhooks = readObjects(settings.webhooks);
-		const own =
+		const ownWebhook =
 			webhooks.find((webhook) => isSameWebhookUrl(webhook.url, url)) ??
 			webhooks.find(({ id, name }) => id === WEBHOOK_ID || name === WEBHOOK_NAME);
-		return { settings, own, others: webhooks.filter((webhook) => webhook !== own) };
+		return {
+			settings,
+			ownWebhook,
+			otherWebhooks: webhooks.filter((webhook) => webhook !== ownWebhook),
+		};
 	}
 
 	async function saveWebhooks(settings: JsonObject, webhooks: JsonObject[]): Promise<void> {
@@ -40,31 +48,31 @@ export function createWebhookOperations(api: ListenarrApi): WebhookOperations {
 
 	return {
 		async getState(url, signal) {
-			const { own } = await loadSettings(url, signal);
-			if (!own) return "absent";
-			return readSentEvents(own, url).length === EVENTS.length ? "installed" : "outdated";
+			const { ownWebhook } = await loadSettings(url, signal);
+			if (!ownWebhook) return "absent";
+			return readSentEvents(ownWebhook, url).length === EVENTS.length ? "installed" : "outdated";
 		},
-		listSentEvents: async (url) => readSentEvents((await loadSettings(url)).own, url),
+		listSentEvents: async (url) => readSentEvents((await loadSettings(url)).ownWebhook, url),
 		async install(url) {
-			const { settings, own, others } = await loadSettings(url);
-			const identity = own ?? { id: WEBHOOK_ID, name: WEBHOOK_NAME, type: "Zapier" };
+			const { settings, ownWebhook, otherWebhooks } = await loadSettings(url);
+			const identity = ownWebhook ?? { id: WEBHOOK_ID, name: WEBHOOK_NAME, type: "Zapier" };
 			await saveWebhooks(settings, [
-				...others,
+				...otherWebhooks,
 				{ ...identity, url, triggers: Object.values(TRIGGER_BY_EVENT), isEnabled: true },
 			]);
 		},
 		async test(url) {
-			const { own } = await loadSettings(url);
-			if (!own) throw new ServiceError("not_found");
+			const { ownWebhook } = await loadSettings(url);
+			if (!ownWebhook) throw new ServiceError("not_found");
 			await api.request("/diagnostics/test-notification", {
 				method: "POST",
-				json: { webhookId: own.id, trigger: "test" },
+				json: { webhookId: ownWebhook.id, trigger: "test" },
 				timeoutMs: TIMEOUT_MS.search,
 			});
 		},
 		async remove(url) {
-			const { settings, own, others } = await loadSettings(url);
-			if (own) await saveWebhooks(settings, others);
+			const { settings, ownWebhook, otherWebhooks } = await loadSettings(url);
+			if (ownWebhook) await saveWebhooks(settings, otherWebhooks);
 		},
 	};
 }

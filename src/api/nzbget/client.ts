@@ -60,7 +60,7 @@ export function createNzbgetClient(connection: Connection): DownloadClient {
 	const listGroups = (signal?: AbortSignal) => rpc.callForList("listgroups", [0], signal);
 	const findJob = (jobs: JsonObject[], id: string) => jobs.find((job) => String(job.NZBID) === id);
 
-	async function readHistory(): Promise<void> {
+	async function updateHistory(): Promise<void> {
 		const entries = await rpc.callForList("history", [false]);
 		historyEntries = entries.filter((entry) => !isRemovedEntry(entry)).slice(0, HISTORY_LIMIT);
 		history = historyEntries.map((entry) => mapHistoryEntry(instanceId, entry));
@@ -71,13 +71,13 @@ export function createNzbgetClient(connection: Connection): DownloadClient {
 		const queued = mapGroups(instanceId, await listGroups(), transfer);
 		const currentIds = new Set(queued.map(({ id }) => id));
 		const hasJobEnded = [...queuedIds].some((id) => !currentIds.has(id));
-		if (hasJobEnded || historySchedule.isDue()) await historySchedule.runFullRead(readHistory);
+		if (hasJobEnded || historySchedule.isDue()) await historySchedule.runFullRead(updateHistory);
 		queuedIds = currentIds;
 		return { downloads: [...queued, ...history.filter(({ id }) => !currentIds.has(id))], transfer };
 	}
 
 	async function getHistoryEntry(id: string): Promise<JsonObject> {
-		if (!findJob(historyEntries, id)) await historySchedule.runFullRead(readHistory);
+		if (!findJob(historyEntries, id)) await historySchedule.runFullRead(updateHistory);
 		const entry = findJob(historyEntries, id);
 		if (!entry) throw new ServiceError("not_found");
 		return entry;

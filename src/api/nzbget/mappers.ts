@@ -1,13 +1,14 @@
-import type { Download, DownloadActivity, DownloadState, TransferState } from "~/models/download";
+import type { Download, DownloadState, TransferState } from "~/models/download";
 import type { DownloadFile } from "~/models/download-detail";
 import type { HealthIssue } from "~/models/health";
-import { readMessage, readPositive, readUnixTime, toPercent } from "../downloads/fields";
+import { readMessage, readUnixTime, type StateAndActivity, toPercent } from "../downloads/fields";
 import {
 	type JsonObject,
 	readEnum,
 	readNumber,
 	readObjects,
 	readOptionalString,
+	readPositiveNumber,
 	readString,
 } from "../http/decode";
 
@@ -54,10 +55,7 @@ function mapJob(instanceId: string, job: JsonObject, name: unknown) {
 	};
 }
 
-function readGroupState(
-	group: JsonObject,
-	isClientPaused: boolean,
-): [DownloadState, DownloadActivity | null] {
+function readGroupState(group: JsonObject, isClientPaused: boolean): StateAndActivity {
 	const status = readString(group.Status);
 	if (status === "DOWNLOADING") {
 		const isBeyondRepair = readNumber(group.Health) < readNumber(group.CriticalHealth);
@@ -146,7 +144,7 @@ export function mapTransfer(status: JsonObject): TransferState {
 		speedBps: readInt64(status, "DownloadRate") || readNumber(status.DownloadRate),
 		uploadSpeedBps: null,
 		isPaused: status.DownloadPaused === true,
-		speedLimitBps: readPositive(status.DownloadLimit),
+		speedLimitBps: readPositiveNumber(status.DownloadLimit),
 		isAlternativeSpeedOn: null,
 		freeBytes: isSpaceKnown ? readInt64(status, "FreeDiskSpace") : null,
 	};

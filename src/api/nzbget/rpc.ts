@@ -1,5 +1,5 @@
 import { readMessage } from "../downloads/fields";
-import { LoginGate } from "../downloads/login-gate";
+import { LoginGuard } from "../downloads/login-guard";
 import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
 import { isObject, type JsonObject, readObjects } from "../http/decode";
 import {
@@ -19,7 +19,7 @@ type CallOptions = Pick<RequestOptions, "signal" | "timeoutMs">;
 
 export class NzbgetRpc {
 	private readonly http: HttpClient;
-	private readonly gate = new LoginGate();
+	private readonly loginGuard = new LoginGuard();
 
 	constructor(private readonly connection: Connection) {
 		// Empty credentials are sent too, or a browser's cookie would make them appear valid.
@@ -30,14 +30,14 @@ export class NzbgetRpc {
 	}
 
 	async call(method: string, params: unknown[] = [], options?: CallOptions): Promise<unknown> {
-		this.gate.assertOpen();
+		this.loginGuard.assertNotRejected();
 		const response = await this.sendCall(method, params, options).catch(async (error) => {
 			const isRejected = await this.isHiddenRejection(error, options?.signal);
 			throw isRejected ? new ServiceError("auth_failed") : error;
 		});
 		assertNoProxyChallenge(response, "NZBGet");
 		if (response.status === 401)
-			this.gate.close(new ServiceError("auth_failed", { httpStatus: 401 }));
+			this.loginGuard.rejectLogin(new ServiceError("auth_failed", { httpStatus: 401 }));
 		assertSuccess(response);
 
 		const { result, error } = parseObject(response);

@@ -1,5 +1,5 @@
 import { CookieSession } from "../downloads/cookie-session";
-import { LoginGate } from "../downloads/login-gate";
+import { LoginGuard } from "../downloads/login-guard";
 import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
 import type { RequestParameters } from "../http/encode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
@@ -31,7 +31,7 @@ function readLoginRejection({ status: httpStatus, text }: HttpResponse): Service
 export class QbittorrentApi {
 	private readonly http: HttpClient;
 	private readonly session: CookieSession;
-	private readonly gate = new LoginGate();
+	private readonly loginGuard = new LoginGuard();
 	private readonly usesPassword: boolean;
 	private passwordCheck: Promise<void> | null = null;
 
@@ -58,7 +58,7 @@ export class QbittorrentApi {
 
 	/** Returns any response that is not an authentication failure. */
 	async send(path: string, options: RequestOptions): Promise<HttpResponse> {
-		this.gate.assertOpen();
+		this.loginGuard.assertNotRejected();
 		if (this.usesPassword && this.connection.transport.isBrowser) await this.checkPasswordOnce();
 		const response = await this.session.send(API_PATH + path, {
 			...options,
@@ -76,7 +76,7 @@ export class QbittorrentApi {
 	private rejectUnauthorized(): never {
 		const details = { httpStatus: 401 };
 		if (this.connection.secrets.basicAuth)
-			this.gate.close(new ServiceError("auth_failed", details));
+			this.loginGuard.rejectLogin(new ServiceError("auth_failed", details));
 		throw new ServiceError("host_not_allowed", details);
 	}
 
@@ -86,11 +86,11 @@ export class QbittorrentApi {
 	}
 
 	private async logIn(): Promise<void> {
-		this.gate.assertOpen();
+		this.loginGuard.assertNotRejected();
 		const request = this.getLoginRequest("include");
 		const response = await this.session.sendOnce(`${API_PATH}auth/login`, request);
 		const rejection = readLoginRejection(response);
-		if (rejection) this.gate.close(rejection);
+		if (rejection) this.loginGuard.rejectLogin(rejection);
 		assertAccepted(response);
 	}
 
@@ -101,7 +101,7 @@ export class QbittorrentApi {
 			.then(
 				(response) => {
 					const rejection = readLoginRejection(response);
-					if (rejection) this.gate.close(rejection);
+					if (rejection) this.loginGuard.rejectLogin(rejection);
 				},
 				(error) => {
 					this.passwordCheck = null;

@@ -1,6 +1,6 @@
 import type { InstanceSecrets } from "~/models/instance";
 import type { Transport } from "~/platform/transport/types";
-import type { FakeDownloadClient } from "../../../dev/fake-servers/download-seeds";
+import type { FakeDownloadClient } from "../../../dev/fake-servers/fake-service";
 import { connectFakeClient, countRequests } from "../../../dev/testing/fake-download-client";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 

@@ -11,7 +11,7 @@ import { parseObject } from "../http/response";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { assertAccepted, QbittorrentApi } from "./api";
-import { readDetail } from "./detail";
+import { requestDetail } from "./detail";
 import { FILE_PRIORITIES } from "./mappers";
 import { createDeltaReader } from "./sync";
 
@@ -62,7 +62,7 @@ export function createQbittorrentClient(connection: Connection): DownloadClient 
 		listDownloads,
 		resumeDownloads,
 		filePriorities: Object.keys(FILE_PRIORITIES) as FilePriority[],
-		getDownloadDetail: (id, signal) => readDetail(api, id, signal),
+		getDownloadDetail: (id, signal) => requestDetail(api, id, signal),
 		pauseDownloads: (ids) => sendRenamedCommand("pause", "stop", ids),
 		removeDownloads: (ids, { deleteData }) =>
 			sendCommand("delete", ids, { deleteFiles: deleteData }),

@@ -8,7 +8,7 @@ import { ServiceError } from "../http/service-error";
 import type { QbittorrentApi } from "./api";
 import { mapFile, mapTrackers } from "./mappers";
 
-export async function readDetail(
+export async function requestDetail(
 	api: QbittorrentApi,
 	hash: string,
 	signal?: AbortSignal,

@@ -1,12 +1,12 @@
-import type { Download, DownloadActivity, DownloadState, TransferState } from "~/models/download";
+import type { Download, TransferState } from "~/models/download";
 import type { DownloadFile, FilePriority, Tracker, TrackerStatus } from "~/models/download-detail";
 import {
 	findKey,
 	readHost,
 	readMessage,
 	readNonNegative,
-	readPositive,
 	readUnixTime,
+	type StateAndActivity,
 	toPercent,
 } from "../downloads/fields";
 import {
@@ -15,10 +15,11 @@ import {
 	readEnum,
 	readNumber,
 	readOptionalString,
+	readPositiveNumber,
 	readString,
 } from "../http/decode";
 
-const STATES: Record<string, [DownloadState, DownloadActivity | null]> = {
+const STATES: Record<string, StateAndActivity> = {
 	downloading: ["downloading", null],
 	forcedDL: ["downloading", null],
 	metaDL: ["downloading", "fetching_metadata"],
@@ -77,7 +78,7 @@ export function mapTorrent(instanceId: string, torrent: JsonObject): Download {
 		speedBps: state === "downloading" ? readNumber(torrent.dlspeed) : 0,
 		uploadSpeedBps: isRunning ? readNumber(torrent.upspeed) : 0,
 		category: readOptionalString(torrent.category),
-		queuePosition: readPositive(torrent.priority),
+		queuePosition: readPositiveNumber(torrent.priority),
 		addedAt: readUnixTime(torrent.added_on),
 		completedAt: readUnixTime(torrent.completion_on),
 		errorMessage:
@@ -97,10 +98,10 @@ export function mapServerState(state: JsonObject): TransferState {
 		speedBps: readNumber(state.dl_info_speed),
 		uploadSpeedBps: readNumber(state.up_info_speed),
 		isPaused: typeof state.session_state === "boolean" ? state.session_state : null,
-		speedLimitBps: readPositive(state.dl_rate_limit),
+		speedLimitBps: readPositiveNumber(state.dl_rate_limit),
 		isAlternativeSpeedOn: readBoolean(state.use_alt_speed_limits),
 		// 4.x reports 0 or -1 until its first disk check has finished.
-		freeBytes: readPositive(state.free_space_on_disk),
+		freeBytes: readPositiveNumber(state.free_space_on_disk),
 	};
 }
 

@@ -1,8 +1,8 @@
 import type { LibraryManager } from "../capabilities/library-manager";
 import type { Connection } from "../http/http-client";
+import { createEnumField } from "../managers/options";
 import { ServarrApi } from "../servarr/api";
 import { startCommand } from "../servarr/commands";
-import { createEnumField } from "../servarr/fields";
 import { createServarrManager } from "../servarr/manager";
 import { type ManagerProfile, VIDEO_HISTORY_TYPES } from "../servarr/manager-profile";
 import { mapCalendarMovie, mapMovie, mapMovieDetail } from "./mappers";

@@ -1,15 +1,21 @@
 import type { CalendarEntry } from "~/models/calendar-entry";
 import type { Title } from "~/models/title";
-import { isObject, type JsonObject, readBoolean, readNumber, readString } from "../http/decode";
+import {
+	isObject,
+	type JsonObject,
+	readBoolean,
+	readNumber,
+	readPositiveNumber,
+	readString,
+} from "../http/decode";
 import {
 	createCalendarEntry,
-	getCoverPath,
-	mapMediaFile,
+	type InstantRange,
+	isDateInRange,
 	readCalendarDate,
-	readPositiveNumber,
-} from "../servarr/fields";
-import type { DetailFields, InstantRange } from "../servarr/manager-profile";
-import { isDateInRange } from "../servarr/timeline";
+} from "../managers/calendar";
+import { getCoverPath, mapMediaFile } from "../servarr/fields";
+import type { DetailFields } from "../servarr/manager-profile";
 
 const COVER_DIRECTORY = "/api/v3/mediacover";
 

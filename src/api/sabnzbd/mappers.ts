@@ -1,12 +1,12 @@
-import type { Download, DownloadActivity, DownloadState, TransferState } from "~/models/download";
+import type { Download, TransferState } from "~/models/download";
 import type { DownloadFile } from "~/models/download-detail";
 import type { Disk, HealthIssue } from "~/models/health";
 import {
 	KIBIBYTE,
 	readMessage,
 	readNonNegative,
-	readPositive,
 	readUnixTime,
+	type StateAndActivity,
 	toPercent,
 } from "../downloads/fields";
 import {
@@ -14,18 +14,17 @@ import {
 	readEnum,
 	readNumber,
 	readObjects,
+	readPositiveNumber,
 	readString,
 	readStrings,
 } from "../http/decode";
 
-type Status = [DownloadState, DownloadActivity | null];
-
 const MEBIBYTE = KIBIBYTE ** 2;
 const GIBIBYTE = KIBIBYTE ** 3;
-const POST_PROCESSING: Status = ["downloading", "post_processing"];
-const UNKNOWN: Status = ["warning", null];
+const POST_PROCESSING: StateAndActivity = ["downloading", "post_processing"];
+const UNKNOWN: StateAndActivity = ["warning", null];
 
-const QUEUE_STATUSES: Record<string, Status> = {
+const QUEUE_STATUSES: Record<string, StateAndActivity> = {
 	Downloading: ["queued", null],
 	Fetching: ["queued", null],
 	Queued: ["queued", null],
@@ -35,7 +34,7 @@ const QUEUE_STATUSES: Record<string, Status> = {
 	Paused: ["paused", null],
 };
 
-const HISTORY_STATUSES: Record<string, Status> = {
+const HISTORY_STATUSES: Record<string, StateAndActivity> = {
 	Completed: ["completed", null],
 	Failed: ["failed", null],
 	Queued: POST_PROCESSING,
@@ -145,7 +144,7 @@ export function mapTransfer(queue: JsonObject): TransferState {
 		speedBps: readBytes(queue.kbpersec, KIBIBYTE),
 		uploadSpeedBps: null,
 		isPaused: queue.paused === true,
-		speedLimitBps: readPositive(queue.speedlimit_abs),
+		speedLimitBps: readPositiveNumber(queue.speedlimit_abs),
 		isAlternativeSpeedOn: null,
 		freeBytes: freeByteCounts.length > 0 ? Math.min(...freeByteCounts) : null,
 	};

@@ -4,11 +4,13 @@ import {
 	type JsonObject,
 	readOptionalNumber,
 	readOptionalString,
+	readPositiveNumber,
 	readString,
 } from "../http/decode";
 import { TIMEOUT_MS } from "../http/timeouts";
+import { mapNamedOption } from "../managers/options";
 import type { ServarrApi } from "./api";
-import { findImage, mapNamedOption, readPositiveNumber } from "./fields";
+import { findImage } from "./fields";
 import type { ManagerProfile } from "./manager-profile";
 
 export function createLookupOperations(

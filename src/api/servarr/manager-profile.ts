@@ -5,9 +5,8 @@ import type { CoveredPart, ImportMatch, TitleReference } from "~/models/queue-it
 import type { Title, TitleDetail, TitleScope } from "~/models/title";
 import { type JsonObject, readObject } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
+import type { InstantRange } from "../managers/calendar";
 import type { Command } from "./commands";
-
-export type InstantRange = { start: string; end: string };
 
 export type DetailFields = Pick<TitleDetail, "largePoster" | "backdrop" | "groups" | "files">;
 

@@ -2,6 +2,7 @@ import type { LibraryManager } from "../capabilities/library-manager";
 import type { ServarrApi } from "./api";
 import { createLookupOperations } from "./lookup";
 import type { ManagerProfile } from "./manager-profile";
+import { createImportOperations } from "./manual-import";
 import { createQueueOperations } from "./queue";
 import { createSearchOperations } from "./search";
 import { createSystemOperations, listDisks } from "./system";
@@ -17,6 +18,7 @@ export function createServarrManager(api: ServarrApi, profile: ManagerProfile): 
 		...createLookupOperations(api, profile),
 		...createSearchOperations(api, profile),
 		...createQueueOperations(api, profile),
+		...createImportOperations(api, profile),
 		...createTimelineOperations(api, profile),
 	};
 }

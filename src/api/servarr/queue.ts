@@ -1,35 +1,14 @@
-import type { ImportCandidate } from "~/models/queue-item";
 import type { QueueOperations } from "../capabilities/library-manager";
-import {
-	type JsonObject,
-	readFileName,
-	readNumber,
-	readObject,
-	readObjects,
-	readString,
-	readStrings,
-} from "../http/decode";
+import type { JsonObject } from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import type { ServarrApi } from "./api";
 import { runCommand } from "./commands";
-import { type ManagerProfile, readTitleReference } from "./manager-profile";
+import type { ManagerProfile } from "./manager-profile";
 import { requestPage } from "./paging";
 import { groupQueueRows } from "./queue-item";
-import { readQualityName } from "./release";
 
 const PAGE_SIZE = 500;
-
-/** The fields of a candidate that `ManualImport` takes unchanged. Sonarr 3 has `language`. */
-const IMPORT_FILE_KEYS = [
-	"folderName",
-	"quality",
-	"language",
-	"languages",
-	"releaseGroup",
-	"releaseType",
-	"indexerFlags",
-];
 
 async function listQueueRows(
 	api: ServarrApi,
@@ -55,25 +34,6 @@ async function listQueueRows(
 	}
 }
 
-function mapImportCandidate(profile: ManagerProfile, raw: JsonObject): ImportCandidate {
-	const reference = readTitleReference(profile, raw);
-	const matchedParts = profile.imports.readMatchedParts(raw);
-	return {
-		path: readString(raw.path),
-		name: readFileName(raw.path),
-		sizeBytes: readNumber(raw.size),
-		quality: readQualityName(raw.quality),
-		rejections: readStrings(readObjects(raw.rejections).map(({ reason }) => reason)),
-		match: reference &&
-			matchedParts && { titleId: reference.titleId, title: reference.title, ...matchedParts },
-		importMetadata: {
-			fileFields: Object.fromEntries(IMPORT_FILE_KEYS.map((key) => [key, raw[key]])),
-			albumId: matchedParts?.groupId,
-			albumReleaseId: raw.albumReleaseId,
-		},
-	};
-}
-
 export function createQueueOperations(api: ServarrApi, profile: ManagerProfile): QueueOperations {
 	return {
 		canBlocklist: true,
@@ -95,30 +55,6 @@ export function createQueueOperations(api: ServarrApi, profile: ManagerProfile):
 			const { succeeded, message } = await runCommand(api, { name: "RefreshMonitoredDownloads" });
 			if (!succeeded)
 				throw new ServiceError("server_error", { serverMessage: message ?? undefined });
-		},
-		async listImportCandidates({ downloadId }, signal) {
-			if (downloadId === null) return [];
-			const candidates = await api.requestObjects("/manualimport", {
-				query: { downloadId, filterExistingFiles: false },
-				timeoutMs: TIMEOUT_MS.search,
-				signal,
-			});
-			return candidates.map((raw) => mapImportCandidate(profile, raw));
-		},
-		async importFiles({ downloadId }, candidates) {
-			const files: JsonObject[] = [];
-			for (const { path, match, importMetadata } of candidates) {
-				if (!match) continue;
-				files.push({
-					...readObject(importMetadata.fileFields),
-					...(await profile.imports.createPartFields(match, importMetadata)),
-					[`${profile.resource}Id`]: match.titleId,
-					path,
-					downloadId,
-				});
-			}
-			if (files.length === 0) return { succeeded: false, message: null };
-			return runCommand(api, { name: "ManualImport", importMode: "auto", files });
 		},
 	};
 }

@@ -1,4 +1,3 @@
-import { DAY_MS } from "~/models/duration";
 import { HISTORY_EVENTS, type HistoryRecord, type Page } from "~/models/history";
 import {
 	type HistoryRequest,
@@ -12,23 +11,11 @@ import {
 	readOptionalString,
 	readString,
 } from "../http/decode";
+import { widenRange } from "../managers/calendar";
 import type { ServarrApi } from "./api";
-import { type InstantRange, type ManagerProfile, readTitleReference } from "./manager-profile";
+import { type ManagerProfile, readTitleReference } from "./manager-profile";
 import { requestPage } from "./paging";
 import { readQualityName } from "./release";
-
-/** Calendar dates are stored as UTC midnight, which can be outside a range of local days. */
-export function widenRange({ start, end }: InstantRange): InstantRange {
-	return {
-		start: new Date(Date.parse(start) - DAY_MS).toISOString(),
-		end: new Date(Date.parse(end) + DAY_MS).toISOString(),
-	};
-}
-
-export function isDateInRange(date: string, { start, end }: InstantRange): boolean {
-	const midnight = `${date}T00:00:00.000Z`;
-	return midnight >= start && midnight <= end;
-}
 
 export function createTimelineOperations(
 	api: ServarrApi,

@@ -1,9 +1,16 @@
 import type { TitleOperations } from "../capabilities/library-manager";
-import { readArray, readNumber, readOptionalString, readString, readStrings } from "../http/decode";
+import {
+	readArray,
+	readNumber,
+	readOptionalString,
+	readPositiveNumber,
+	readString,
+	readStrings,
+} from "../http/decode";
 import { mapLibraryResponse } from "../http/library-response";
 import { TIMEOUT_MS } from "../http/timeouts";
+import { mapNamedOption } from "../managers/options";
 import type { ServarrApi } from "./api";
-import { mapNamedOption, readPositiveNumber } from "./fields";
 import type { ManagerProfile } from "./manager-profile";
 
 export function createTitleOperations(

@@ -4,9 +4,9 @@ import type { LibraryManager } from "../capabilities/library-manager";
 import { isObject, readNumber, readObjects, readOptionalNumber } from "../http/decode";
 import type { Connection } from "../http/http-client";
 import { ServiceError } from "../http/service-error";
+import { createEnumField, createProfileField, mapNamedOption } from "../managers/options";
 import { ServarrApi } from "../servarr/api";
 import type { Command } from "../servarr/commands";
-import { createEnumField, createProfileField, mapNamedOption } from "../servarr/fields";
 import { createServarrManager } from "../servarr/manager";
 import { type ManagerProfile, VIDEO_HISTORY_TYPES } from "../servarr/manager-profile";
 import {

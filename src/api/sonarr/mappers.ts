@@ -9,14 +9,11 @@ import {
 	readObjects,
 	readOptionalNumber,
 	readOptionalString,
+	readPositiveNumber,
 	readString,
 } from "../http/decode";
-import {
-	createCalendarEntry,
-	getCoverPath,
-	mapMediaFile,
-	readPositiveNumber,
-} from "../servarr/fields";
+import { createCalendarEntry } from "../managers/calendar";
+import { getCoverPath, mapMediaFile } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
 
 const COVER_DIRECTORY = "/api/v3/mediacover";

@@ -1,4 +1,4 @@
-import type { FakeDownloadClient } from "../../../dev/fake-servers/download-seeds";
+import type { FakeDownloadClient } from "../../../dev/fake-servers/fake-service";
 import {
 	advanceClock,
 	connectFakeClient,

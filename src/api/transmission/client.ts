@@ -10,7 +10,8 @@ import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { DETAIL_FIELDS, mapDetail } from "./mappers";
 import { TransmissionRpc } from "./rpc";
-import { createActiveReader, readFreeSpace, readSpeedSettings } from "./sync";
+import { requestFreeSpace, requestSpeedSettings } from "./session";
+import { createActiveReader } from "./sync";
 
 /** A label change or a stall does not make a torrent "recently active". */
 const FULL_READ_INTERVAL_MS = 300_000;
@@ -104,7 +105,7 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 				});
 				return;
 			}
-			const { isAlternativeSpeedOn, bytesPerUnit } = await readSpeedSettings(rpc);
+			const { isAlternativeSpeedOn, bytesPerUnit } = await requestSpeedSettings(rpc);
 			const limit = toLimitUnits(limitBps, bytesPerUnit);
 			await rpc.call(
 				"session-set",
@@ -119,7 +120,7 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 		},
 
 		async listDisks(signal) {
-			const { path, freeBytes, totalBytes } = await readFreeSpace(rpc, signal);
+			const { path, freeBytes, totalBytes } = await requestFreeSpace(rpc, signal);
 			return freeBytes === null ? [] : [{ label: path, freeBytes, totalBytes }];
 		},
 	};

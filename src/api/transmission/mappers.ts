@@ -1,10 +1,11 @@
-import type { Download, DownloadActivity, DownloadState } from "~/models/download";
+import type { Download } from "~/models/download";
 import type { DownloadDetail, DownloadFile, FilePriority, Tracker } from "~/models/download-detail";
 import {
 	readHost,
 	readMessage,
 	readNonNegative,
 	readUnixTime,
+	type StateAndActivity,
 	toPercent,
 } from "../downloads/fields";
 import {
@@ -63,7 +64,7 @@ const LOCAL_ERROR = 3;
 
 const FILE_PRIORITIES: Record<string, FilePriority> = { "-1": "low", 1: "high" };
 
-function readRunningState(torrent: JsonObject): [DownloadState, DownloadActivity | null] {
+function readRunningState(torrent: JsonObject): StateAndActivity {
 	// A torrent that still receives data works, whatever one of its trackers says.
 	const hasProblem = readNumber(torrent.error) > 0 || torrent.isStalled === true;
 	if (hasProblem && readNumber(torrent.rateDownload) === 0) return ["warning", "stalled"];
@@ -71,7 +72,7 @@ function readRunningState(torrent: JsonObject): [DownloadState, DownloadActivity
 	return ["downloading", hasMetadata ? null : "fetching_metadata"];
 }
 
-function readState(torrent: JsonObject): [DownloadState, DownloadActivity | null] {
+function readState(torrent: JsonObject): StateAndActivity {
 	if (torrent.error === LOCAL_ERROR) return ["failed", null];
 	switch (torrent.status) {
 		case STATUS.stopped: {

@@ -1,5 +1,5 @@
 import { readMessage } from "../downloads/fields";
-import { LoginGate } from "../downloads/login-gate";
+import { LoginGuard } from "../downloads/login-guard";
 import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
 import { type JsonObject, readObject } from "../http/decode";
 import {
@@ -33,7 +33,7 @@ export class TransmissionRpc {
 	/** Changes hourly and when the daemon restarts. */
 	sessionId = "";
 	private readonly http: HttpClient;
-	private readonly gate = new LoginGate();
+	private readonly loginGuard = new LoginGuard();
 	private rpcPaths: string[];
 
 	constructor(connection: Connection) {
@@ -46,7 +46,7 @@ export class TransmissionRpc {
 	}
 
 	async call(method: string, parameters: JsonObject, options?: CallOptions): Promise<JsonObject> {
-		this.gate.assertOpen();
+		this.loginGuard.assertNotRejected();
 		const request: RequestOptions = {
 			...options,
 			method: "POST",
@@ -84,9 +84,10 @@ export class TransmissionRpc {
 	private assertAuthorized(response: HttpResponse): void {
 		const { status: httpStatus, text } = response;
 		assertNoProxyChallenge(response, "Transmission");
-		if (httpStatus === 401) this.gate.close(new ServiceError("auth_failed", { httpStatus }));
+		if (httpStatus === 401)
+			this.loginGuard.rejectLogin(new ServiceError("auth_failed", { httpStatus }));
 		if (httpStatus === 403 && text.includes("Too many unsuccessful")) {
-			this.gate.close(new ServiceError("address_banned", { httpStatus }));
+			this.loginGuard.rejectLogin(new ServiceError("address_banned", { httpStatus }));
 		}
 		if (httpStatus === 421 || (httpStatus === 403 && /whitelist|403: Forbidden/.test(text))) {
 			throw new ServiceError("host_not_allowed", { httpStatus });

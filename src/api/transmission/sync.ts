@@ -1,49 +1,13 @@
 import type { Download, DownloadList } from "~/models/download";
-import { readNonNegative } from "../downloads/fields";
 import type { FullReadSchedule } from "../downloads/full-read-schedule";
-import { type JsonObject, readArray, readNumber, readObject, readObjects } from "../http/decode";
+import { type JsonObject, readArray, readObjects } from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import { LIST_FIELDS, mapTorrent } from "./mappers";
 import type { TransmissionRpc } from "./rpc";
+import { requestFreeSpace, requestSpeedSettings } from "./session";
 
 /** "recently-active" covers 60 s. The rest of that is a margin for the request's own duration. */
 const MAX_POLL_GAP_MS = 45_000;
-
-const SPEED_FIELDS = [
-	"speed-limit-down",
-	"speed-limit-down-enabled",
-	"alt-speed-down",
-	"alt-speed-enabled",
-	"units",
-];
-
-export async function readSpeedSettings(rpc: TransmissionRpc) {
-	const session = await rpc.call("session-get", { fields: SPEED_FIELDS });
-	const isAlternativeSpeedOn = session["alt-speed-enabled"] === true;
-	const bytesPerUnit = readNumber(readObject(session.units)["speed-bytes"]) || 1000;
-	const isLimited = isAlternativeSpeedOn || session["speed-limit-down-enabled"] === true;
-	const limit = readNumber(session[isAlternativeSpeedOn ? "alt-speed-down" : "speed-limit-down"]);
-	return {
-		isAlternativeSpeedOn,
-		bytesPerUnit,
-		speedLimitBps: isLimited ? limit * bytesPerUnit : null,
-	};
-}
-
-/** `freeBytes` is null when the download directory does not exist. */
-export async function readFreeSpace(rpc: TransmissionRpc, signal?: AbortSignal) {
-	const session = await rpc.call("session-get", { fields: ["download-dir"] }, { signal });
-	const path = String(session["download-dir"]);
-	const space = await rpc.call("free-space", { path }, { signal }).catch((error): JsonObject => {
-		if (error instanceof ServiceError && error.kind === "request_rejected") return {};
-		throw error;
-	});
-	return {
-		path,
-		freeBytes: readNonNegative(space["size-bytes"]),
-		totalBytes: readNonNegative(space.total_size),
-	};
-}
 
 /** Returns a reader that requests only recently active torrents between full reads. */
 export function createActiveReader(
@@ -70,7 +34,7 @@ export function createActiveReader(
 	}
 
 	async function readAll(): Promise<void> {
-		const [{ torrents }, space] = await Promise.all([requestTorrents({}), readFreeSpace(rpc)]);
+		const [{ torrents }, space] = await Promise.all([requestTorrents({}), requestFreeSpace(rpc)]);
 		downloadsById.clear();
 		storeTorrents(torrents);
 		syncedSessionId = rpc.sessionId;
@@ -92,7 +56,7 @@ export function createActiveReader(
 
 	return async () => {
 		// This small call comes first, so that rejected credentials are sent once.
-		const { isAlternativeSpeedOn, speedLimitBps } = await readSpeedSettings(rpc);
+		const { isAlternativeSpeedOn, speedLimitBps } = await requestSpeedSettings(rpc);
 		await updateTorrents();
 		const downloads = [...downloadsById.values()];
 		const transfer = {

@@ -4,14 +4,15 @@ import type { ServiceError } from "../http/service-error";
  * Remembers that the credentials were rejected, so that they are not sent again: qBittorrent bans an
  * address after 5 failures, and Transmission 3 locks out every user after 100.
  */
-export class LoginGate {
+export class LoginGuard {
 	private rejection: ServiceError | null = null;
 
-	assertOpen(): void {
+	assertNotRejected(): void {
 		if (this.rejection) throw this.rejection;
 	}
 
-	close(rejection: ServiceError): never {
+	/** Throws `rejection` now, and from every later `assertNotRejected`. */
+	rejectLogin(rejection: ServiceError): never {
 		this.rejection = rejection;
 		throw rejection;
 	}
