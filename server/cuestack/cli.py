@@ -6,7 +6,7 @@ import logging
 import sys
 
 import uvicorn
-from asyncpg import PostgresError
+from asyncpg import InterfaceError, PostgresError
 from fastapi import FastAPI
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
@@ -93,6 +93,6 @@ def main() -> None:
             f"{'__'.join(map(str, item['loc'])).upper()}: {item['msg']}" for item in error.errors()
         ]
         sys.exit("\n  ".join(["Invalid settings:", *problems]))
-    except (OSError, PostgresError, SQLAlchemyError) as error:
-        url = get_database_url(DatabaseSettings()).set(drivername="postgresql")
+    except (InterfaceError, OSError, PostgresError, SQLAlchemyError) as error:
+        url = get_database_url(DatabaseSettings()).difference_update_query(["password"])
         sys.exit(f"Cannot use PostgreSQL at DATABASE_URL={url}: {error}")

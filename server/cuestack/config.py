@@ -1,24 +1,58 @@
 import re
+from email.utils import parseaddr
+from ipaddress import ip_network
 from typing import Annotated, Literal
 
+from cryptography import x509
+from cryptography.exceptions import UnsupportedAlgorithm
+from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
+from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from pydantic import AfterValidator, BaseModel, BeforeValidator, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
-BaseUrl = Annotated[
-    str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
-]
-# Many hosting platforms accept single-line values only, so a PEM value may spell newlines as \n.
-Pem = Annotated[
-    SecretStr, AfterValidator(lambda pem: SecretStr(pem.get_secret_value().replace("\\n", "\n")))
-]
+
+def unescape_newlines(pem: SecretStr) -> SecretStr:
+    """Many hosting platforms accept single-line values only."""
+    return SecretStr(pem.get_secret_value().replace("\\n", "\n"))
+
+
+def require_private_key(key_type: type, algorithm: str) -> AfterValidator:
+    def validate_key(pem: SecretStr) -> SecretStr:
+        try:
+            key = load_pem_private_key(pem.get_secret_value().encode(), password=None)
+        except (TypeError, UnsupportedAlgorithm, ValueError) as error:
+            raise ValueError("must be an unencrypted private key in PEM format") from error
+        if not isinstance(key, key_type):
+            raise ValueError(f"must be an {algorithm} key")
+        return pem
+
+    return AfterValidator(validate_key)
+
+
+def validate_certificate(pem: SecretStr) -> SecretStr:
+    try:
+        x509.load_pem_x509_certificate(pem.get_secret_value().encode())
+    except ValueError as error:
+        raise ValueError("must be a certificate in PEM format") from error
+    return pem
 
 
 def split_list(value: str | list[str]) -> list[str]:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
+BaseUrl = Annotated[
+    str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
+]
+Pem = Annotated[SecretStr, AfterValidator(unescape_newlines)]
+EcKeyPem = Annotated[Pem, require_private_key(EllipticCurvePrivateKey, "EC")]
+RsaKeyPem = Annotated[Pem, require_private_key(RSAPrivateKey, "RSA")]
+CertificatePem = Annotated[Pem, AfterValidator(validate_certificate)]
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_list)]
 
 
@@ -30,11 +64,18 @@ class SmtpSettings(BaseModel):
     password: SecretStr | None = None
     sender: str
 
+    @field_validator("sender")
+    @classmethod
+    def require_address(cls, sender: str) -> str:
+        if "@" not in parseaddr(sender)[1]:
+            raise ValueError("must contain one email address")
+        return sender
+
 
 class ApnsSettings(BaseModel):
     team_id: str
     key_id: str
-    private_key: Pem
+    private_key: EcKeyPem
     bundle_id: str
     production_url: BaseUrl = "https://api.push.apple.com"
     sandbox_url: BaseUrl = "https://api.sandbox.push.apple.com"
@@ -42,7 +83,7 @@ class ApnsSettings(BaseModel):
 
 class GoogleAccountSettings(BaseModel):
     client_email: str
-    private_key: Pem
+    private_key: RsaKeyPem
     token_url: BaseUrl = "https://oauth2.googleapis.com/token"
 
 
@@ -54,10 +95,10 @@ class FcmSettings(GoogleAccountSettings):
 class AppStoreSettings(BaseModel):
     issuer_id: str
     key_id: str
-    private_key: Pem
+    private_key: EcKeyPem
     bundle_id: str
     app_apple_id: int
-    root_certificate: Pem
+    root_certificate: CertificatePem
     production_url: BaseUrl = "https://api.storekit.apple.com"
     sandbox_url: BaseUrl = "https://api.storekit-sandbox.apple.com"
 
@@ -92,8 +133,12 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def require_postgresql(cls, url: SecretStr) -> SecretStr:
-        if not re.match(r"postgres(ql)?(\+\w+)?://", url.get_secret_value()):
-            raise ValueError("must begin with postgresql://")
+        try:
+            backend_name = make_url(url.get_secret_value()).get_backend_name()
+        except (ArgumentError, ValueError):
+            backend_name = None
+        if backend_name not in ("postgres", "postgresql"):
+            raise ValueError("must have the form postgresql://user:password@host:port/database")
         return url
 
 
@@ -116,7 +161,20 @@ class Settings(DatabaseSettings):
     @field_validator("allowed_origins")
     @classmethod
     def normalize_origins(cls, origins: list[str]) -> list[str]:
-        return [origin.rstrip("/").lower() for origin in origins]
+        normalized_origins = [origin.rstrip("/").lower() for origin in origins]
+        for origin in normalized_origins:
+            if not re.fullmatch(r"\*|https?://[^/?#]+", origin):
+                raise ValueError(f"{origin} is not an origin such as https://app.example.com")
+        return normalized_origins
+
+    @field_validator("trusted_proxies")
+    @classmethod
+    def require_networks(cls, proxies: list[str]) -> list[str]:
+        """Uvicorn ignores any other value, which would give all users one rate limit."""
+        if proxies != ["*"]:
+            for proxy in proxies:
+                ip_network(proxy)
+        return proxies
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

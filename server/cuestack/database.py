@@ -40,20 +40,26 @@ class Base(DeclarativeBase):
 
 
 def get_database_url(settings: DatabaseSettings) -> URL:
-    """Convert a standard `postgres://` address to the form that the asyncpg dialect accepts."""
-    url = make_url(settings.database_url.get_secret_value())
-    query = {"ssl" if key == "sslmode" else key: value for key, value in url.query.items()}
-    return url.set(drivername="postgresql+asyncpg", query=query)
+    return make_url(settings.database_url.get_secret_value()).set(drivername="postgresql")
+
+
+def create_engine_for_url(url: URL, **options: object) -> AsyncEngine:
+    # The driver parses the URL: SQLAlchemy's dialect rejects libpq parameters such as sslrootcert.
+    connect_arguments = {
+        "dsn": url.render_as_string(hide_password=False),
+        "timeout": CONNECT_TIMEOUT_SECONDS,
+    }
+    return create_async_engine(
+        "postgresql+asyncpg://", connect_args=connect_arguments, hide_parameters=True, **options
+    )
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    engine = create_async_engine(
+    engine = create_engine_for_url(
         get_database_url(settings),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_recycle=MAX_CONNECTION_AGE_SECONDS,
-        hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine

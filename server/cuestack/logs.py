@@ -45,15 +45,23 @@ class AccessLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        start_time = time.perf_counter()
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
 
-        async def send_and_log(message: Message) -> None:
+        start_time = time.perf_counter()
+        # An outer middleware sends the response to an unhandled exception.
+        status = 500
+
+        async def send_and_record_status(message: Message) -> None:
+            nonlocal status
             if message["type"] == "http.response.start":
-                template = getattr(scope.get("route"), "path", "(no route)")
-                duration_ms = (time.perf_counter() - start_time) * 1000
-                access_logger.info(
-                    "%s %s %d %.0f ms", scope["method"], template, message["status"], duration_ms
-                )
+                status = message["status"]
             await send(message)
 
-        await self.app(scope, receive, send_and_log)
+        try:
+            await self.app(scope, receive, send_and_record_status)
+        finally:
+            template = getattr(scope.get("route"), "path", "(no route)")
+            duration_ms = (time.perf_counter() - start_time) * 1000
+            access_logger.info("%s %s %d %.0f ms", scope["method"], template, status, duration_ms)

@@ -5,21 +5,20 @@ from pathlib import Path
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import Connection, NullPool, func, select, text
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from cuestack.config import DatabaseSettings
-from cuestack.database import CONNECT_TIMEOUT_SECONDS, create_engine, get_database_url
+from cuestack.database import create_engine, create_engine_for_url, get_database_url
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MIGRATION_LOCK_ID = 1
 
 
 def create_maintenance_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    return create_engine_for_url(
         get_database_url(settings).set(database="postgres"),
         isolation_level="AUTOCOMMIT",
         poolclass=NullPool,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
     )
 
 
