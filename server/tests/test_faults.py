@@ -102,3 +102,10 @@ async def test_a_rejected_recipient_is_an_invalid_email(client, mail_server):
     mail_server.recipient_reply = "550 No such user"
 
     assert get_error(await post_email(client)) == (422, "invalid_email")
+
+
+@pytest.mark.parametrize("reply", ["530 Authentication required", "550 5.7.1 Relaying denied"])
+async def test_wrong_smtp_settings_are_not_an_invalid_email(client, mail_server, reply):
+    mail_server.recipient_reply = reply
+
+    assert get_error(await post_email(client)) == (503, "mail_unavailable")

@@ -5,6 +5,7 @@ from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
 
 import aiosmtplib
+from aiosmtplib import SMTPRecipientRefused, SMTPRecipientsRefused, SMTPResponseException
 from email_validator import validate_email
 
 from cuestack.config import Settings
@@ -15,6 +16,8 @@ logger = logging.getLogger(__name__)
 
 # Below the app's 10 s timeout, so that the app receives the specific error.
 SMTP_TIMEOUT_SECONDS = 8
+# Syntax error, no such mailbox, user not local, mailbox name not allowed.
+REJECTED_ADDRESS_REPLY_CODES = {501, 550, 551, 553}
 
 
 def build_code_mail(settings: Settings, email: str, code: str, lifetime: timedelta) -> EmailMessage:
@@ -49,13 +52,21 @@ async def send_code_mail(settings: Settings, email: str, code: str, lifetime: ti
                 start_tls=smtp.security == "starttls",
             )
     except (aiosmtplib.SMTPException, OSError) as error:
-        logger.error("Sending mail failed: %s", type(error).__name__)
-        if is_recipient_rejected(error):
+        cause = error.recipients[0] if isinstance(error, SMTPRecipientsRefused) else error
+        # The reply's text can quote the recipient, so only its code is logged.
+        reply_code = cause.code if isinstance(cause, SMTPResponseException) else "none"
+        logger.error("Sending mail failed: %s, reply code %s", type(cause).__name__, reply_code)
+        if is_address_rejected(cause):
             raise ApiError(
                 ErrorCode.INVALID_EMAIL, "The mail server rejected this address."
             ) from error
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The mail server is unavailable.") from error
 
 
-def is_recipient_rejected(error: Exception) -> bool:
-    return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and error.recipients[0].code >= 500
+def is_address_rejected(error: Exception) -> bool:
+    """Status 5.7.x (relaying denied, authentication required) concerns the operator's settings."""
+    return (
+        isinstance(error, SMTPRecipientRefused)
+        and error.code in REJECTED_ADDRESS_REPLY_CODES
+        and not error.message.startswith("5.7.")
+    )
