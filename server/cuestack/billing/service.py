@@ -2,7 +2,7 @@ import logging
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cuestack.accounts.models import Account
@@ -37,10 +37,17 @@ async def sync_purchase(
     await acquire_lock(db, purchase.id)
     stored = await db.get(Subscription, (store, purchase.id), populate_existing=True)
     previous_owner_uid = stored.account_uid if stored else None
-    owner_uid = await find_owner(db, purchase, previous_owner_uid, claimant_uid)
+    replaced_owner_uid = await db.scalar(
+        select(Subscription.account_uid).filter_by(store=store, purchase_id=purchase.replaced_id)
+    )
+    owner_uid = await lock_first_account(
+        db, purchase.buyer_uid, previous_owner_uid, replaced_owner_uid, claimant_uid
+    )
     if owner_uid is not None:
         await db.merge(create_subscription(purchase, owner_uid))
-    for account_uid in sorted(uid for uid in {previous_owner_uid, owner_uid} if uid):
+        if replaced_owner_uid is not None and purchase.is_entitled:
+            await end_replaced_subscription(db, purchase, replaced_owner_uid)
+    for account_uid in sorted(filter(None, {previous_owner_uid, replaced_owner_uid, owner_uid})):
         await update_entitlement(db, account_uid)
     await db.commit()
 
@@ -52,16 +59,24 @@ async def sync_purchase(
     return owner_uid
 
 
-async def find_owner(
-    db: AsyncSession, purchase: Purchase, previous_owner_uid: UUID | None, claimant_uid: UUID | None
-) -> UUID | None:
-    """Return the first of these that still exists: the buyer, an earlier owner, the claimant."""
-    replaced_owner_uid = await db.scalar(
-        select(Subscription.account_uid).filter_by(
-            store=purchase.store, purchase_id=purchase.replaced_id
+async def end_replaced_subscription(db: AsyncSession, purchase: Purchase, owner_uid: UUID) -> None:
+    """Play can report a replaced token as valid until its expiry, so it is not checked again."""
+    await lock_account(db, owner_uid)
+    await db.execute(
+        update(Subscription)
+        .filter_by(store=purchase.store, purchase_id=purchase.replaced_id)
+        .values(
+            is_entitled=False,
+            will_renew=False,
+            expires_at=func.least(Subscription.expires_at, func.now()),
+            next_check_at=None,
         )
     )
-    for uid in (purchase.buyer_uid, previous_owner_uid, replaced_owner_uid, claimant_uid):
+
+
+async def lock_first_account(db: AsyncSession, *account_uids: UUID | None) -> UUID | None:
+    """Return the first of `account_uids` whose account still exists."""
+    for uid in account_uids:
         if uid is not None and await lock_account(db, uid):
             return uid
     return None

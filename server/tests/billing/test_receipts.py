@@ -4,7 +4,12 @@ from datetime import datetime
 import pytest
 
 from tests.support.api import get_error, read_account, submit_purchase, submit_receipt
-from tests.support.keys import AppleSigner, generate_ec_key, issue_certificate, to_milliseconds
+from tests.support.keys import (
+    AppleSigner,
+    generate_ec_key,
+    get_epoch_milliseconds,
+    issue_certificate,
+)
 from tests.support.providers import refuse_connection
 from tests.support.stores import StorePurchase, get_time_from_now
 
@@ -73,7 +78,7 @@ async def test_refuses_a_malformed_receipt_without_a_request(
         {"signer": AppleSigner(intermediate_oid=None)},
         {"signer": AppleSigner(is_intermediate_authority=False)},
         {"signer": create_signer_with_foreign_key()},
-        {"signedDate": to_milliseconds(get_time_from_now(days=-31))},
+        {"signedDate": get_epoch_milliseconds(get_time_from_now(days=-31))},
         {"bundleId": "app.other"},
         {"environment": "Xcode"},
     ],
@@ -198,3 +203,44 @@ async def test_a_play_token_belongs_to_the_owner_of_the_token_that_it_replaces(
     response = await submit_purchase(client, await sign_in("kim@example.com"), second)
 
     assert response.status_code == 409
+
+
+@pytest.fixture
+async def cancelled_purchase(client, user, providers):
+    """A Play subscription of `user` that lasts until its expiry and does not renew."""
+    purchase = providers.create_purchase("google", user.uid, play_state="CANCELED")
+    (await submit_purchase(client, user, purchase)).raise_for_status()
+    return purchase
+
+
+@pytest.fixture
+def submit_resubscription(client, providers, cancelled_purchase):
+    def submit_for_buyer(buyer, **state):
+        purchase = providers.create_purchase(
+            "google",
+            buyer.uid,
+            expires_at=cancelled_purchase.expires_at,
+            play_fields={"linkedPurchaseToken": cancelled_purchase.id},
+            **state,
+        )
+        return submit_purchase(client, buyer, purchase)
+
+    return submit_for_buyer
+
+
+async def test_a_play_resubscription_before_expiry_renews(user, submit_resubscription):
+    account = (await submit_resubscription(user)).json()
+
+    assert account["subscription"] == {"store": "google", "willRenew": True}
+
+
+async def test_a_play_resubscription_for_another_account_moves_pro(
+    client, user, sign_in, submit_resubscription
+):
+    await submit_resubscription(await sign_in("kim@example.com"))
+
+    assert (await client.post("/billing/refresh", headers=user.headers)).json()["isPro"] is False
+
+
+async def test_a_pending_play_resubscription_keeps_pro(user, submit_resubscription):
+    assert (await submit_resubscription(user, play_state="PENDING")).json()["isPro"] is True

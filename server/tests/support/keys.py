@@ -19,8 +19,8 @@ def encode_private_key(key):
     return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
 
 
-def to_milliseconds(moment):
-    return int(moment.timestamp() * 1000)
+def get_epoch_milliseconds(value):
+    return int(value.timestamp() * 1000)
 
 
 def issue_certificate(name, issuer=None, *, is_authority=True, oid=None):
@@ -70,5 +70,5 @@ class AppleSigner:
         ]
 
     def sign_payload(self, payload):
-        claims = {"signedDate": to_milliseconds(datetime.now(UTC)), **payload}
+        claims = {"signedDate": get_epoch_milliseconds(datetime.now(UTC)), **payload}
         return jwt.encode(claims, jwt.Key.load(self.key, "ES256"), headers={"x5c": self.chain})

@@ -2,7 +2,7 @@ from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
-from tests.support.keys import AppleSigner, to_milliseconds
+from tests.support.keys import AppleSigner, get_epoch_milliseconds
 
 BUNDLE_ID = "app.cuestack"
 APP_APPLE_ID = 42
@@ -50,8 +50,8 @@ class StorePurchase:
                 "environment": self.environment,
                 "productId": self.product_id,
                 "appAccountToken": self.buyer_uid,
-                "expiresDate": to_milliseconds(self.expires_at),
-                "revocationDate": self.revoked_at and to_milliseconds(self.revoked_at),
+                "expiresDate": get_epoch_milliseconds(self.expires_at),
+                "revocationDate": self.revoked_at and get_epoch_milliseconds(self.revoked_at),
                 **changes,
             }
         )
@@ -69,7 +69,7 @@ class StorePurchase:
     def describe_for_apple(self):
         renewal = {
             "autoRenewStatus": 1,
-            "gracePeriodExpiresDate": self.grace_end and to_milliseconds(self.grace_end),
+            "gracePeriodExpiresDate": self.grace_end and get_epoch_milliseconds(self.grace_end),
         }
         last_transaction = {
             "originalTransactionId": self.id,
