@@ -82,12 +82,12 @@ def start_replica(client, settings, providers):
     """Start another server on the same database, and yield a client of it."""
 
     @asynccontextmanager
-    async def start(**changes):
+    async def serve_replica(**changes):
         replica = create_app(settings.model_copy(update=changes), providers.transport)
         async with serve_app(replica) as url, create_client(url) as replica_client:
             yield replica_client
 
-    return start
+    return serve_replica
 
 
 @pytest.fixture(scope="session")
@@ -107,12 +107,12 @@ async def engine(settings):
 def run_sql(engine):
     """Commit one statement and return the rows that it produces."""
 
-    async def run(statement, **parameters):
+    async def execute_statement(statement, **parameters):
         async with engine.begin() as connection:
             result = await connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else []
 
-    return run
+    return execute_statement
 
 
 @pytest.fixture(scope="session")
@@ -133,11 +133,11 @@ async def client(shared_client, run_sql, mail_server, providers):
 
 @pytest.fixture
 def request_code(client, mail_server):
-    async def request(email=EMAIL):
+    async def request_and_read_code(email=EMAIL):
         (await client.post("/auth/code", json={"email": email})).raise_for_status()
         return mail_server.get_last_code()
 
-    return request
+    return request_and_read_code
 
 
 @pytest.fixture
@@ -174,18 +174,18 @@ def post_webhook(client, subscriber):
 
 @pytest.fixture
 def run_job(app):
-    async def run(job, *arguments):
+    async def run_in_session(job, *arguments):
         async with app.state.session_factory() as db:
             await job(db, *arguments)
 
-    return run
+    return run_in_session
 
 
 @pytest.fixture
 def dump_database(run_sql):
     """Return the rows of each non-empty table, as text."""
 
-    async def dump():
+    async def read_tables():
         tables = await run_sql("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
         rows_by_table = {
             name: [row for (row,) in await run_sql(f"SELECT stored::text FROM {name} AS stored")]
@@ -194,4 +194,4 @@ def dump_database(run_sql):
         }
         return {name: rows for name, rows in rows_by_table.items() if rows}
 
-    return dump
+    return read_tables

@@ -16,7 +16,7 @@ async def fill_tables(client, post_webhook, providers, request_code):
 
 
 @pytest.mark.parametrize(
-    ("table", "column", "younger_age", "remaining_time"),
+    ("table", "column", "retained_age", "remaining_time"),
     [
         ("diagnostic_reports", "received_on", "29 days", "1 day"),
         ("sign_in_codes", "expires_at", "9 minutes", "1 minute"),
@@ -27,14 +27,14 @@ async def fill_tables(client, post_webhook, providers, request_code):
     ],
 )
 async def test_deletes_rows_at_the_end_of_their_retention(
-    run_sql, run_job, table, column, younger_age, remaining_time
+    run_sql, run_job, table, column, retained_age, remaining_time
 ):
     async def has_rows_after(duration):
         await run_sql(f"UPDATE {table} SET {column} = {column} - interval '{duration}'")
         await run_job(delete_expired_rows)
         return bool(await run_sql(f"SELECT {column} FROM {table}"))
 
-    assert await has_rows_after(younger_age)
+    assert await has_rows_after(retained_age)
     assert not await has_rows_after(remaining_time)
 
 

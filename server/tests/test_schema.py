@@ -20,5 +20,5 @@ async def test_the_data_inventory_covers_exactly_the_database_columns(run_sql):
         WHERE table_schema = 'public' AND table_name <> 'alembic_version'
     """)
 
-    covered = {column for datum in load_inventory() for column in datum.get("columns", [])}
+    covered = {column for entry in load_inventory() for column in entry.get("columns", [])}
     assert covered == {row.name for row in rows}

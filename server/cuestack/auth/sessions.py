@@ -45,13 +45,13 @@ async def create_session(
 
     The token has no `exp` claim: its row decides validity, so that use extends the session.
     """
-    surplus_ids = (
+    excess_session_ids = (
         select(DeviceSession.id)
         .where(DeviceSession.account_uid == account_uid)
         .order_by(DeviceSession.last_used_at.desc())
         .offset(MAX_SESSION_COUNT - 1)
     )
-    await db.execute(delete(DeviceSession).where(DeviceSession.id.in_(surplus_ids)))
+    await db.execute(delete(DeviceSession).where(DeviceSession.id.in_(excess_session_ids)))
 
     session = DeviceSession(account_uid=account_uid, device_name=device_name, platform=platform)
     db.add(session)

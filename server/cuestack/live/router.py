@@ -76,12 +76,14 @@ async def send_message(websocket: WebSocket, message: CamelModel) -> None:
     await websocket.send_text(message.model_dump_json(by_alias=True))
 
 
-async def run_until_disconnected(websocket: WebSocket, work: Coroutine[None, None, None]) -> None:
+async def run_until_disconnected(
+    websocket: WebSocket, coroutine: Coroutine[None, None, None]
+) -> None:
     async def wait_for_disconnect() -> None:
         while (await websocket.receive())["type"] != "websocket.disconnect":
             pass
 
-    tasks = [asyncio.create_task(work), asyncio.create_task(wait_for_disconnect())]
+    tasks = [asyncio.create_task(coroutine), asyncio.create_task(wait_for_disconnect())]
     try:
         finished, _pending = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
         finished.pop().result()

@@ -8,7 +8,7 @@ from pydantic import TypeAdapter
 from cuestack.schemas import CamelModel
 
 
-class Datum(CamelModel):
+class InventoryEntry(CamelModel):
     label: str
     purpose: str
     retention: str
@@ -16,6 +16,6 @@ class Datum(CamelModel):
     linked: bool
 
 
-INVENTORY = TypeAdapter(list[Datum]).validate_json(
+INVENTORY = TypeAdapter(list[InventoryEntry]).validate_json(
     Path(__file__).with_name("data-inventory.json").read_bytes()
 )

@@ -1,9 +1,9 @@
 """The privacy policy and the account deletion page, which work without the app or JavaScript."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from fastapi import APIRouter, Form
-from fastapi.responses import HTMLResponse
+from fastapi.responses import HTMLResponse, RedirectResponse
 
 from cuestack.accounts.service import erase_account, find_account
 from cuestack.auth.codes import consume_code, normalize_email, send_code
@@ -32,6 +32,7 @@ ERROR_TEXTS = {
 router = APIRouter(include_in_schema=False)
 
 FormText = Annotated[str, Form()]
+DeletionStep = Literal["email", "code", "code_resent", "deleted", "absent"]
 
 
 def render_page(
@@ -41,7 +42,7 @@ def render_page(
 
 
 def render_deletion_step(
-    settings: Settings, step: str, email: str, error: ApiError | None = None
+    settings: Settings, step: DeletionStep, email: str, error: ApiError | None = None
 ) -> HTMLResponse:
     status, text = (error.status, ERROR_TEXTS[error.code]) if error else (200, None)
     return render_page(settings, "delete-account.html", status, step=step, email=email, error=text)
@@ -57,6 +58,13 @@ async def show_deletion_form(settings: SettingsDep) -> HTMLResponse:
     return render_deletion_step(settings, "email", "")
 
 
+# A browser sends GET when it restores a tab that showed the result of a form.
+@router.get("/delete-account/resend")
+@router.get("/delete-account/confirm")
+async def redirect_to_deletion_form(settings: SettingsDep) -> RedirectResponse:
+    return RedirectResponse(f"{settings.public_url}/delete-account")
+
+
 @router.post("/delete-account")
 async def request_deletion_code(
     db: Database, settings: SettingsDep, client_network: ClientNetwork, email: FormText = ""
@@ -68,6 +76,20 @@ async def request_deletion_code(
         return render_deletion_step(settings, "email", email, error)
     await db.commit()
     return render_deletion_step(settings, "code", email)
+
+
+@router.post("/delete-account/resend")
+async def resend_deletion_code(
+    db: Database, settings: SettingsDep, client_network: ClientNetwork, email: FormText = ""
+) -> HTMLResponse:
+    """A failure keeps the code form, because the previous code stays valid."""
+    try:
+        email = normalize_email(email)
+        await send_code(db, settings, email, client_network)
+    except ApiError as error:
+        return render_deletion_step(settings, "code", email, error)
+    await db.commit()
+    return render_deletion_step(settings, "code_resent", email)
 
 
 @router.post("/delete-account/confirm")

@@ -10,8 +10,8 @@ from pydantic import ValidationError
 
 from cuestack.errors import ApiError, ErrorCode, create_validation_error
 from cuestack.push.schemas import EventType, Notification
+from cuestack.relay.notification_text import describe_health_check, describe_media
 from cuestack.relay.payloads import WebhookPayload
-from cuestack.relay.wording import describe_health_check, describe_media
 from cuestack.text import clean_text
 
 # These keep a notification within the 4096 bytes of APNs and FCM, whatever its script.

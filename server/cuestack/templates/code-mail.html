@@ -10,6 +10,7 @@
     @media (prefers-color-scheme: dark) {
       .page { background: #1f1c1b !important; }
       .card { background: #2f2c2b !important; }
+      .bar { background: #ffffff !important; }
       .primary { color: #ffffff !important; }
       .secondary { color: #b8b7b7 !important; }
     }
@@ -21,8 +22,19 @@
       <td align="center" style="padding:32px 16px">
         <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:440px">
           <tr>
-            <td class="primary" style="padding:0 8px 16px;color:#1f1c1b;font-size:18px;font-weight:600">
-              Cuestack <span aria-hidden="true" style="color:#4ad295;font-size:14px">&#9679;</span>
+            <td style="padding:0 8px 16px">
+              {# The logo is made of boxes, because mail clients block SVG and remote images. #}
+              <table role="presentation" cellpadding="0" cellspacing="0">
+                <tr>
+                  <td style="padding-right:8px;font-size:0;line-height:0">
+                    <div class="bar" style="display:inline-block;width:17px;height:6px;border-radius:3px;background:#1f1c1b"></div>
+                    <div style="display:inline-block;width:6px;height:6px;margin-left:3px;border-radius:3px;background:#4ad295"></div>
+                    <div style="width:26px;height:6px;margin-top:3px;border-radius:3px;background:#8c8988"></div>
+                    <div style="width:26px;height:6px;margin-top:3px;border-radius:3px;background:#8c8988;opacity:0.5"></div>
+                  </td>
+                  <td class="primary" style="color:#1f1c1b;font-size:18px;font-weight:600">Cuestack</td>
+                </tr>
+              </table>
             </td>
           </tr>
           <tr>

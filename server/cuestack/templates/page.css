@@ -31,6 +31,7 @@ body {
   font: 1rem/1.55 Rubik, system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
+body.narrow { max-width: 30rem; }
 
 header { display: flex; align-items: center; gap: 8px; font-size: 1.125rem; font-weight: 600; fill: currentColor; }
 footer { display: flex; flex-wrap: wrap; align-items: center; gap: 0 20px; margin-top: 48px; border-top: 1px solid var(--divider); color: var(--secondary); font-size: 0.875rem; }
@@ -41,6 +42,7 @@ h1 { margin: 40px 0 8px; font-size: 1.75rem; font-weight: 600; line-height: 1.2;
 h2 { margin: 36px 0 4px; font-size: 1.125rem; font-weight: 600; }
 p, ul { margin: 0 0 12px; color: var(--secondary); }
 ul { padding-left: 20px; }
+li + li { margin-top: 8px; }
 strong, main a { color: var(--primary); font-weight: 500; }
 a { color: inherit; text-underline-offset: 3px; }
 
@@ -55,7 +57,9 @@ dd.retention { margin-top: 6px; color: var(--primary); font-size: 0.8125rem; }
 label { display: block; margin-bottom: 8px; font-size: 0.875rem; font-weight: 500; }
 input, button { width: 100%; min-height: 48px; padding: 0 14px; border-radius: 8px; font: inherit; }
 input { border: 1px solid var(--secondary); background: transparent; color: inherit; }
-input[aria-invalid] { border-color: var(--error); }
+input:focus-visible { outline: 2px solid var(--primary); outline-offset: -1px; }
+input[aria-invalid] { border-color: var(--error); outline-color: var(--error); }
+input#code { font-size: 1.375rem; letter-spacing: 0.3em; text-align: center; }
 button { margin-top: 16px; border: 0; background: var(--primary); color: var(--background); font-weight: 500; cursor: pointer; }
 button:active { transform: scale(0.98); }
 button.destructive { background: var(--error); }

@@ -8,7 +8,7 @@
   <title>{% block title %}{% endblock %} · Cuestack</title>
   <style>{% include "page.css" %}</style>
 </head>
-<body>
+<body class="{% block body_class %}{% endblock %}">
   <header>
     <svg viewBox="0 0 54 54" width="26" height="26" aria-hidden="true">
       <rect y="3" width="36" height="12" rx="6"/>

@@ -7,11 +7,11 @@
   <h2>{{ heading }}</h2>
   <p>{{ caller() }}</p>
   <dl class="card">
-    {% for datum in data %}
+    {% for entry in data %}
     <div>
-      <dt>{{ datum.label }}</dt>
-      <dd>{{ datum.purpose }}</dd>
-      <dd class="retention">Kept: {{ datum.retention }}</dd>
+      <dt>{{ entry.label }}</dt>
+      <dd>{{ entry.purpose }}</dd>
+      <dd class="retention">Kept: {{ entry.retention }}</dd>
     </div>
     {% endfor %}
   </dl>

@@ -3,15 +3,11 @@ from collections import Counter
 
 import pytest
 
-from tests.support.api import EMAIL, get_error
+from tests.support.api import EMAIL, get_error, get_wrong_code
 
 
 def verify_code(client, code, email=EMAIL):
     return client.post("/auth/verify", json={"email": email, "code": code})
-
-
-def get_wrong_code(code):
-    return f"{(int(code) + 1) % 1_000_000:06d}"
 
 
 async def test_mails_the_code_as_text_and_html(request_code, mail_server):
@@ -29,9 +25,11 @@ async def test_the_first_sign_in_creates_a_free_account(client, request_code):
     assert (account["email"], account["isPro"], account["proExpiresAt"]) == (EMAIL, False, None)
 
 
-@pytest.mark.parametrize("typed", [" Sam@Example.com ", "SAM@EXAMPLE.COM\n", f"\u200b{EMAIL}\xa0"])
-async def test_a_differently_typed_email_opens_the_same_account(user, sign_in, typed):
-    assert (await sign_in(typed)).uid == user.uid
+@pytest.mark.parametrize(
+    "typed_email", [" Sam@Example.com ", "SAM@EXAMPLE.COM\n", f"\u200b{EMAIL}\xa0"]
+)
+async def test_a_differently_typed_email_opens_the_same_account(user, sign_in, typed_email):
+    assert (await sign_in(typed_email)).uid == user.uid
 
 
 @pytest.mark.parametrize(

@@ -15,41 +15,43 @@ def post_notification(client, signed_payload):
 
 
 @pytest.fixture
-def pass_stored_expiry(run_sql):
+def backdate_stored_expiry(run_sql):
     """Move the stored expiry into the past. The store's own state does not change."""
 
-    async def move(days=0):
+    async def move_expiry(days=0):
         expiry = get_time_from_now(days=-days, seconds=-1)
         await run_sql("UPDATE accounts SET pro_expires_at = :expiry", expiry=expiry)
         await run_sql(
             "UPDATE subscriptions SET expires_at = :expiry, next_check_at = :expiry", expiry=expiry
         )
 
-    return move
+    return move_expiry
 
 
 @pytest.fixture
 def run_daily_check(app, run_sql, run_job):
-    async def run():
+    async def run_check():
         await run_sql("UPDATE subscriptions SET next_check_at = next_check_at - interval '1 day'")
         await run_job(refresh_due_subscriptions, app.state.stores)
 
-    return run
+    return run_check
 
 
 async def test_a_lapsed_subscription_gets_402_and_no_push(
-    subscriber, pass_stored_expiry, post_webhook, providers
+    subscriber, backdate_stored_expiry, post_webhook, providers
 ):
     subscriber.purchase.expire()
-    await pass_stored_expiry()
+    await backdate_stored_expiry()
 
     assert get_error(await post_webhook(create_grab())) == (402, "subscription_required")
     assert providers.deliveries == []
 
 
-async def test_the_account_reports_a_lapse_with_its_date(client, subscriber, pass_stored_expiry):
+async def test_the_account_reports_a_lapse_with_its_date(
+    client, subscriber, backdate_stored_expiry
+):
     subscriber.purchase.expire()
-    await pass_stored_expiry()
+    await backdate_stored_expiry()
 
     account = await read_account(client, subscriber)
 
@@ -57,8 +59,8 @@ async def test_the_account_reports_a_lapse_with_its_date(client, subscriber, pas
     assert datetime.fromisoformat(account["proExpiresAt"]) == subscriber.purchase.expires_at
 
 
-async def test_a_renewal_found_at_expiry_is_not_a_lapse(pass_stored_expiry, post_webhook):
-    await pass_stored_expiry()
+async def test_a_renewal_found_at_expiry_is_not_a_lapse(backdate_stored_expiry, post_webhook):
+    await backdate_stored_expiry()
 
     assert (await post_webhook(create_grab())).json() == {"status": "delivered"}
 
@@ -71,19 +73,19 @@ async def test_does_not_ask_the_store_before_expiry(post_webhook, providers):
 
 @pytest.mark.parametrize(("days_since_expiry", "expected"), [(2, True), (3, False)])
 async def test_pro_outlasts_a_store_outage_by_three_days(
-    client, subscriber, pass_stored_expiry, providers, days_since_expiry, expected
+    client, subscriber, backdate_stored_expiry, providers, days_since_expiry, expected
 ):
     providers.overrides["apple"] = refuse_connection
-    await pass_stored_expiry(days_since_expiry)
+    await backdate_stored_expiry(days_since_expiry)
 
     assert (await read_account(client, subscriber))["isPro"] is expected
 
 
 async def test_asks_an_unreachable_store_once_for_many_webhooks(
-    pass_stored_expiry, post_webhook, providers
+    backdate_stored_expiry, post_webhook, providers
 ):
     providers.overrides["apple"] = refuse_connection
-    await pass_stored_expiry()
+    await backdate_stored_expiry()
 
     for number in range(3):
         await post_webhook(create_grab(number))

@@ -31,7 +31,7 @@ async def test_a_token_moves_to_the_account_that_registered_it_last(
 async def test_concurrent_registrations_leave_one_owner(client, user, sign_in, list_tokens):
     users = [user, await sign_in("kim@example.com")] * 3
 
-    responses = await asyncio.gather(*(register_token(client, each, "aa") for each in users))
+    responses = await asyncio.gather(*(register_token(client, owner, "aa") for owner in users))
 
     assert {response.status_code for response in responses} == {204}
     assert len(await list_tokens()) == 1

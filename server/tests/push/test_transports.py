@@ -25,11 +25,11 @@ def create_apns_error(reason, **fields):
 
 
 def fail_once(providers, host, response):
-    def respond(_request):
+    def respond_once(_request):
         del providers.overrides[host]
         return response
 
-    providers.overrides[host] = respond
+    providers.overrides[host] = respond_once
 
 
 @pytest.fixture

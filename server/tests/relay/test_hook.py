@@ -114,8 +114,9 @@ async def test_concurrent_repeats_on_two_servers_notify_once(
     client, subscriber, start_replica, providers
 ):
     async with start_replica() as replica:
+        servers = [client, replica] * 5
         await asyncio.gather(
-            *(each.post(subscriber.hook_path, json=create_grab()) for each in [client, replica] * 5)
+            *(server.post(subscriber.hook_path, json=create_grab()) for server in servers)
         )
 
     assert len(providers.deliveries) == 1

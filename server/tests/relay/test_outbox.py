@@ -19,11 +19,11 @@ def run_outbox(app, run_job):
 def retry_entries(run_sql, run_outbox):
     """Run the outbox job as if every delay had passed."""
 
-    async def retry():
+    async def retry_all_entries():
         await run_sql("UPDATE outbox_entries SET next_attempt_at = now()")
         await run_outbox()
 
-    return retry
+    return retry_all_entries
 
 
 @pytest.fixture

@@ -29,6 +29,10 @@ def get_error(response):
     return response.status_code, response.json()["code"]
 
 
+def get_wrong_code(code):
+    return f"{(int(code) + 1) % 1_000_000:06d}"
+
+
 def submit_receipt(client, user, store, receipt):
     body = {"store": store, "receipt": receipt}
     return client.post("/billing/receipts", json=body, headers=user.headers)
