@@ -4,6 +4,38 @@ import inventory from "./src/privacy/data-inventory.json";
 const DARK_BACKGROUND = "#1f1c1b";
 const LIGHT_BACKGROUND = "#f2f0ee";
 const APPLICATION_ID = "app.cuestack";
+/** Both stores refuse an upload whose build number they have already received. */
+const BUILD_NUMBER = 1;
+
+/** Android permissions that the template or a library declares for a feature that the app does not use. */
+const UNUSED_PERMISSIONS = [
+	// The template, expo-file-system and expo-image
+	"android.permission.READ_EXTERNAL_STORAGE",
+	"android.permission.WRITE_EXTERNAL_STORAGE",
+	"android.permission.SYSTEM_ALERT_WINDOW",
+	// expo-secure-store's `requireAuthentication`
+	"android.permission.USE_BIOMETRIC",
+	"android.permission.USE_FINGERPRINT",
+	// expo-application's install referrer
+	"com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+	// expo-notifications' launcher badges
+	"android.permission.READ_APP_BADGE",
+	"com.anddoes.launcher.permission.UPDATE_COUNT",
+	"com.htc.launcher.permission.READ_SETTINGS",
+	"com.htc.launcher.permission.UPDATE_SHORTCUT",
+	"com.huawei.android.launcher.permission.CHANGE_BADGE",
+	"com.huawei.android.launcher.permission.READ_SETTINGS",
+	"com.huawei.android.launcher.permission.WRITE_SETTINGS",
+	"com.majeur.launcher.permission.UPDATE_BADGE",
+	"com.oppo.launcher.permission.READ_SETTINGS",
+	"com.oppo.launcher.permission.WRITE_SETTINGS",
+	"com.sec.android.provider.badge.permission.READ",
+	"com.sec.android.provider.badge.permission.WRITE",
+	"com.sonyericsson.home.permission.BROADCAST_BADGE",
+	"com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+	"me.everything.badger.permission.BADGE_COUNT_READ",
+	"me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
 
 /** The required-reason APIs that React Native and the Expo modules call, with Apple's reason codes. */
 const ACCESSED_API_REASONS = {
@@ -44,6 +76,7 @@ const config: ExpoConfig = {
 	userInterfaceStyle: "automatic",
 	ios: {
 		bundleIdentifier: APPLICATION_ID,
+		buildNumber: String(BUILD_NUMBER),
 		supportsTablet: true,
 		// The app uses only the system's TLS and Keychain.
 		config: { usesNonExemptEncryption: false },
@@ -51,14 +84,10 @@ const config: ExpoConfig = {
 	},
 	android: {
 		package: APPLICATION_ID,
+		versionCode: BUILD_NUMBER,
 		// A backup would copy the instances and the cached library to Google Drive.
 		allowBackup: false,
-		// The template and expo-file-system declare these, and the app uses none of them.
-		blockedPermissions: [
-			"android.permission.READ_EXTERNAL_STORAGE",
-			"android.permission.WRITE_EXTERNAL_STORAGE",
-			"android.permission.SYSTEM_ALERT_WINDOW",
-		],
+		blockedPermissions: UNUSED_PERMISSIONS,
 		// Without this Firebase file, Android builds have in-app checks but no cloud push.
 		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 		adaptiveIcon: {
@@ -74,6 +103,7 @@ const config: ExpoConfig = {
 		"expo-image",
 		"./modules/cuestack-network/app.plugin.js",
 		"expo-background-task",
+		"./plugins/remove-background-fetch-mode.js",
 		["expo-notifications", { icon: "./assets/notification-icon.png", color: "#0f7a4a" }],
 		"./plugins/disable-firebase-auto-init.js",
 		["expo-secure-store", { faceIDPermission: false }],

@@ -1,0 +1,44 @@
+import { execFileSync } from "node:child_process";
+import path from "node:path";
+import type { AndroidConfig, InfoPlist } from "expo/config-plugins";
+
+type ModResults = {
+	ios: { infoPlist: InfoPlist };
+	android: { manifest: AndroidConfig.Manifest.AndroidManifest };
+};
+
+/** The native files after every config plugin, including those that libraries add by themselves. */
+let modResults: ModResults;
+
+beforeAll(() => {
+	const args = [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
+	const output = execFileSync(process.execPath, args, { cwd: path.resolve(__dirname, "..") });
+	modResults = JSON.parse(output.toString())._internal.modResults;
+});
+
+test("iOS declares only the background mode of the background check", () => {
+	expect(modResults.ios.infoPlist.UIBackgroundModes).toEqual(["processing"]);
+});
+
+test("iOS has a usage text for the local network and for nothing else", () => {
+	const usageTexts = Object.entries(modResults.ios.infoPlist).filter(([key]) =>
+		key.endsWith("UsageDescription"),
+	);
+
+	expect(usageTexts).toEqual([
+		["NSLocalNetworkUsageDescription", expect.stringContaining("Cuestack")],
+	]);
+});
+
+test("iOS allows plain HTTP to any host", () => {
+	expect(modResults.ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
+});
+
+test("the app's own Android manifest requests only the network and vibration", () => {
+	const permissions = modResults.android.manifest.manifest["uses-permission"] ?? [];
+	const requestedNames = permissions
+		.filter(({ $ }) => $["tools:node"] !== "remove")
+		.map(({ $ }) => $["android:name"]);
+
+	expect(requestedNames).toEqual(["android.permission.INTERNET", "android.permission.VIBRATE"]);
+});
