@@ -26,14 +26,21 @@ async function startStack(isLan: boolean): Promise<FakeStack> {
 	return stack;
 }
 
+/** Prints warnings and errors with their stacks, and omits the access log. */
+function printServerProblem(line: string): void {
+	if (!line.includes(" INFO ")) console.warn(`[server] ${line}`);
+}
+
 /** Everything except accounts and Pro works without the server, so a failure is only reported. */
 async function tryStartBackend(stack: FakeStack): Promise<Backend | null> {
 	try {
+		// Loopback with --lan too, because the fakes post their webhooks to this address.
 		const publicUrl = `http://127.0.0.1:${PROXY_PORT}/backend`;
 		const backend = await startBackend({
 			publicUrl,
 			proxy: stack.proxy,
 			databaseUrl: getDatabaseUrl(),
+			onLog: printServerProblem,
 		});
 		backend.mail.on("mail", ({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`));
 		return backend;

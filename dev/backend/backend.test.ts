@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { setTimeout } from "node:timers/promises";
+import { waitUntil } from "../testing/wait-until";
 import { type Backend, startBackend } from "./backend";
 import { signInTestAccount, subscribeTestAccount } from "./test-account";
 
@@ -67,9 +67,9 @@ test.each(["unavailable", "hang"] as const)(
 
 		const { status } = await postWebhook();
 		backend.push.fault = null;
-		while (backend.push.listDeliveries(pushToken).length === 0) await setTimeout(50);
 
 		expect(status).toBe(503);
+		await waitUntil(() => expect(backend.push.listDeliveries(pushToken)).toHaveLength(1));
 	},
 );
 
@@ -96,7 +96,7 @@ test("the process logs no email address, code, token or webhook secret", async (
 		await createSubscriber("apns");
 	await postWebhook();
 	await client.POST("/auth/sign-out");
-	while (!backend.logs.some((line) => line.includes("/auth/sign-out"))) await setTimeout(50);
+	await waitUntil(() => expect(backend.logs.join("\n")).toContain("/auth/sign-out"));
 
 	const log = backend.logs.join("\n");
 	const secrets = [email, backend.mail.mails.at(-1)?.code, token, pushToken, webhookUrl.slice(-32)];

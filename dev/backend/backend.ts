@@ -1,7 +1,7 @@
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import type { ReverseProxy } from "../fake-servers/reverse-proxy";
 import { FakePush } from "../fakePush";
-import { createThrowawayDatabaseUrl, dropDatabase, prepareDatabase } from "./database";
+import { createTemporaryDatabaseUrl, dropDatabase, prepareDatabase } from "./database";
 import { FakeMail } from "./fake-mail";
 import { FakeStore } from "./fake-store";
 import { type Environment, findPython } from "./python";
@@ -14,7 +14,7 @@ const DEVELOPMENT_SETTINGS = {
 	TRUSTED_PROXIES: LOOPBACK_ADDRESS,
 	ALLOWED_ORIGINS: "*",
 	DATABASE_POOL_SIZE: "5",
-	// Developers and tests sign in again and again from one address.
+	// Developers and tests sign in repeatedly from one IP address.
 	LIMITS__CODES_PER_EMAIL_PER_HOUR: "1000",
 	LIMITS__CODES_PER_EMAIL_PER_DAY: "1000",
 	LIMITS__CODES_PER_IP_PER_HOUR: "10000",
@@ -51,9 +51,9 @@ export type Backend = {
 export async function startBackend(options: BackendOptions): Promise<Backend> {
 	const cleanups: (() => Promise<void>)[] = [];
 	async function trackService<Service extends { stop(): Promise<void> }>(
-		starting: Promise<Service>,
+		pendingService: Promise<Service>,
 	) {
-		const service = await starting;
+		const service = await pendingService;
 		cleanups.push(() => service.stop());
 		return service;
 	}
@@ -63,7 +63,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
 	try {
 		const python = await findPython();
-		const databaseUrl = options.databaseUrl ?? createThrowawayDatabaseUrl();
+		const databaseUrl = options.databaseUrl ?? createTemporaryDatabaseUrl();
 		await prepareDatabase(python, databaseUrl);
 		if (!options.databaseUrl) cleanups.push(() => dropDatabase(python, databaseUrl));
 

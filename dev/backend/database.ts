@@ -3,14 +3,14 @@ import path from "node:path";
 import { runPython } from "./python";
 
 /** The server's own default: the local socket, as the operating system's user. */
-export const DEFAULT_DATABASE_URL = "postgresql:///cuestack";
+const DEFAULT_DATABASE_URL = "postgresql:///cuestack";
 
 export function getDatabaseUrl(): string {
 	return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
 /** Returns the address of a uniquely named database on the PostgreSQL server of DATABASE_URL. */
-export function createThrowawayDatabaseUrl(): string {
+export function createTemporaryDatabaseUrl(): string {
 	const url = new URL(getDatabaseUrl());
 	url.pathname = `/cuestack_test_${randomUUID().replaceAll("-", "")}`;
 	return url.href;

@@ -98,11 +98,9 @@ export class FakeMail extends EventEmitter<{ mail: [ReceivedMail] }> {
 	}
 
 	private createInboxApp(): Hono {
-		return new Hono()
-			.get("/mails", (context) => context.json(this.mails))
-			.get("/", (context) =>
-				context.html(renderInbox(this.mails.slice(-INBOX_PAGE_SIZE).reverse())),
-			);
+		return new Hono().get("/", (context) =>
+			context.html(renderInbox(this.mails.slice(-INBOX_PAGE_SIZE).reverse())),
+		);
 	}
 }
 

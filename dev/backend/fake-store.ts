@@ -13,13 +13,12 @@ import {
 } from "./store-subscription";
 
 const DEFAULT_STORE_USER = "dev";
-const MONTH_SECONDS = 30 * 24 * 60 * 60;
+const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
 export type PurchaseRequest = {
 	store: StoreName;
 	accountUid: string;
 	storeUser?: string;
-	durationSeconds?: number;
 };
 
 export type StoreReceipt = { store: StoreName; receipt: string; expiresAt: string };
@@ -76,7 +75,7 @@ export class FakeStore {
 			id: store === "apple" ? String(randomInt(2 ** 47)) : randomUUID(),
 			storeUser,
 			accountUid,
-			expiresAt: new Date(Date.now() + (request.durationSeconds ?? MONTH_SECONDS) * 1000),
+			expiresAt: new Date(Date.now() + SUBSCRIPTION_PERIOD_MS),
 			isRevoked: false,
 			isAcknowledged: false,
 		};
@@ -92,10 +91,6 @@ export class FakeStore {
 	/** Resolves after the server has handled Apple's notification. */
 	lapse(storeUser = DEFAULT_STORE_USER): Promise<void> {
 		return this.endSubscriptions(storeUser, false);
-	}
-
-	revoke(storeUser = DEFAULT_STORE_USER): Promise<void> {
-		return this.endSubscriptions(storeUser, true);
 	}
 
 	reset(): void {

@@ -103,6 +103,11 @@ function createPageFetch(page: Page): typeof fetch {
 		expect(await page.title()).toBe("Cuestack");
 	});
 
+	test("makes the browser revalidate the app's page", async () => {
+		const response = await page.reload();
+		expect(await response?.headerValue("Cache-Control")).toBe("no-cache");
+	});
+
 	test("gives a service's own page no access to the app's origin", async () => {
 		await page.goto(`${origin}/qbittorrent/`);
 		expect(await page.evaluate(() => window.origin)).toBe("null");
