@@ -26,6 +26,8 @@ export type DiscoveryTitle = TmdbReference & {
 	rating: number | null;
 };
 
+export const MAX_CAST_COUNT = 12;
+
 export type CastMember = { name: string; role: string; portraitPath: string | null };
 
 export type DiscoveryDetail = DiscoveryTitle & {
@@ -40,7 +42,7 @@ export type DiscoveryDetail = DiscoveryTitle & {
 	recommendations: DiscoveryTitle[];
 };
 
-export type TmdbImageSize = "w185" | "w342" | "w500" | "w780" | "w1280";
+export type TmdbImageSize = "w185" | "w342" | "w780";
 
 export function getTmdbKey({ kind, tmdbId }: { kind: string; tmdbId: number | null }): string {
 	return `${kind}:${tmdbId}`;
@@ -77,7 +79,7 @@ export function getExternalId({
 	return (kind === "movie" ? tmdbId : tvdbId)?.toString() ?? null;
 }
 
-/** Removes what comes along when a token is copied: line breaks, spaces and the header's scheme. */
+/** Removes whitespace and the `Bearer` scheme from a pasted token. */
 export function normalizeTmdbToken(input: string): string {
 	return input.replace(/^\s*Bearer\s/i, "").replace(/\s/g, "");
 }

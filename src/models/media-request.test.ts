@@ -10,7 +10,7 @@ test("merges the requests of several instances, newest first", () => {
 	expect(requests.map(({ id }) => id)).toEqual([9, 7, 4, 2]);
 });
 
-test("holds back requests that an unloaded page could precede", () => {
+test("omits requests that an unloaded page could precede", () => {
 	const requests = mergeRequests([createPage([9, 6], true), createPage([7, 2], false)]);
 	expect(requests.map(({ id }) => id)).toEqual([9, 7, 6]);
 });

@@ -31,7 +31,6 @@ export type RequestedTitle = {
 	title: string;
 	year: number | null;
 	posterPath: string | null;
-	backdropPath: string | null;
 };
 
 export type SeasonAvailability = {

@@ -1,5 +1,5 @@
 import { toFailure } from "~/api/http/service-error";
-import type { TmdbReference } from "~/models/discovery";
+import type { DiscoveryDetail, TmdbReference } from "~/models/discovery";
 import { DAY_MS } from "~/models/duration";
 import type { Page } from "~/models/history";
 import type {
@@ -16,6 +16,7 @@ import type { AppRuntime } from "./runtime";
 
 const LIST_RESOURCE = "requests";
 const TITLE_RESOURCE = "requestedTitle";
+const DETAIL_RESOURCE = "requestedTitleDetail";
 const TITLE_STALE_TIME_MS = 7 * DAY_MS;
 const MAX_PERSISTED_TITLE_COUNT = 200;
 
@@ -53,6 +54,19 @@ export function getRequestedTitleQuery(
 	});
 }
 
+export function getRequestedTitleDetailQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	{ kind, tmdbId }: TmdbReference,
+): InstanceQuery<DiscoveryDetail> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: [DETAIL_RESOURCE, kind, tmdbId],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "requests")).getTitleDetail({ kind, tmdbId }, signal),
+	});
+}
+
 export function getRequestOptionsQuery(
 	runtime: AppRuntime,
 	instanceId: string,
@@ -73,7 +87,7 @@ export function getRequestOptionsQuery(
 function invalidateRequests({ queryClient }: AppRuntime, instanceId: string): void {
 	queryClient.invalidateQueries({
 		queryKey: [instanceId],
-		predicate: ({ queryKey }) => queryKey[1] !== TITLE_RESOURCE,
+		predicate: ({ queryKey }) => queryKey[1] !== TITLE_RESOURCE && queryKey[1] !== DETAIL_RESOURCE,
 	});
 }
 

@@ -57,7 +57,7 @@ export function seedRequests(itemCount = SEEDS.length): FakeRequest[] {
 	});
 }
 
-/** The requests that stand in the way of another one for the same title and resolution. */
+/** The requests that conflict with a new one for the same title and resolution. */
 export function listOpenRequests(
 	requests: FakeRequest[],
 	title: CatalogTitle,

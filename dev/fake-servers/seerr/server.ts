@@ -1,7 +1,7 @@
 import { Hono } from "hono";
 import { isVersionAtLeast } from "~/models/version";
 import type { FakeContext, FakeService } from "../fake-service";
-import { findTitle, getImagePath, listSeasons } from "../tmdb/titles";
+import { findTitle } from "../tmdb/titles";
 import {
 	type FakeRequest,
 	formatMedia,
@@ -10,6 +10,7 @@ import {
 	REQUEST_STATUS,
 	seedRequests,
 } from "./requests";
+import { formatTitle } from "./titles";
 
 export type FakeSeerr = FakeService & {
 	requests: FakeRequest[];
@@ -135,20 +136,9 @@ export function createFakeSeerr({ secrets, itemCount, version = "3.5.2" }: FakeC
 	api.get("/:mediaType{movie|tv}/:id", (context) => {
 		const title = findTitle(context.req.param("mediaType"), Number(context.req.param("id")));
 		if (!title) return context.json({ message: "Unable to retrieve the title." }, 500);
-		const date = `${title.year}-01-01`;
 		const titleRequests = requests.filter((request) => request.title.tmdbId === title.tmdbId);
 		return context.json({
-			id: title.tmdbId,
-			posterPath: getImagePath(title, "poster"),
-			backdropPath: getImagePath(title, "backdrop"),
-			...(title.kind === "film"
-				? { title: title.title, releaseDate: date }
-				: {
-						name: title.title,
-						firstAirDate: date,
-						seasons: listSeasons(title),
-						externalIds: { tvdbId: title.tvdbId },
-					}),
+			...formatTitle(title),
 			...(titleRequests.length > 0 && {
 				mediaInfo: {
 					...formatMedia(requests, title),

@@ -2,14 +2,16 @@ import { type Context, Hono } from "hono";
 import { cors } from "hono/cors";
 import { createArtworkResponse } from "../catalog/artwork";
 import type { CatalogTitle } from "../catalog/catalog";
-import { pickInteger } from "../catalog/random";
 import type { FakeContext, FakeService } from "../fake-service";
 import {
 	findTitle,
-	generatePersonName,
 	getImagePath,
 	getMediaType,
+	getRating,
+	getRuntimeMinutes,
 	interleaveItems,
+	listCast,
+	listGenres,
 	listPopularTitles,
 	listSeasons,
 	listTrendingTitles,
@@ -32,7 +34,7 @@ function formatRow(title: CatalogTitle) {
 		overview: title.overview,
 		poster_path: getImagePath(title, "poster"),
 		backdrop_path: getImagePath(title, "backdrop"),
-		vote_average: pickInteger(`${title.title}/rating`, 6400, 8900) / 1000,
+		vote_average: getRating(title),
 	};
 }
 
@@ -47,22 +49,16 @@ function formatDetail(title: CatalogTitle, appendedNames: string[]) {
 	);
 	const appendable = {
 		external_ids: { tvdb_id: isFilm ? null : title.tvdbId },
-		credits: {
-			cast: Array.from({ length: 6 }, (_, index) => ({
-				name: generatePersonName(`${title.title}/actor/${index}`),
-				character: generatePersonName(`${title.title}/role/${index}`).split(" ")[0],
-				profile_path: null,
-			})),
-		},
+		credits: { cast: listCast(title) },
 		recommendations: { results: related.slice(0, 10).map(formatTypedRow) },
 	};
 	return {
 		...formatRow(title),
 		tagline: "",
-		genres: title.genres.map((name, id) => ({ id, name })),
+		genres: listGenres(title),
 		...(isFilm
 			? {
-					runtime: pickInteger(`${title.title}/runtime`, 88, 142),
+					runtime: getRuntimeMinutes(title),
 					production_companies: [{ name: title.credit }],
 				}
 			: { number_of_seasons: listSeasons(title).length - 1, networks: [{ name: title.credit }] }),

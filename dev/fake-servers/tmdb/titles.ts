@@ -52,6 +52,25 @@ export function listSeasons(title: CatalogTitle): { seasonNumber: number; episod
 	}));
 }
 
-export function generatePersonName(key: string): string {
+function generatePersonName(key: string): string {
 	return `${pickItem(`${key}/first`, FIRST_NAMES)} ${pickItem(`${key}/last`, LAST_NAMES)}`;
+}
+
+export function listCast({ title }: CatalogTitle): { name: string; character: string }[] {
+	return Array.from({ length: 6 }, (_, index) => ({
+		name: generatePersonName(`${title}/actor/${index}`),
+		character: pickItem(`${title}/role/${index}/first`, FIRST_NAMES),
+	}));
+}
+
+export function listGenres({ genres }: CatalogTitle): { id: number; name: string }[] {
+	return genres.map((name, id) => ({ id, name }));
+}
+
+export function getRating({ title }: CatalogTitle): number {
+	return pickInteger(`${title}/rating`, 6400, 8900) / 1000;
+}
+
+export function getRuntimeMinutes({ title }: CatalogTitle): number {
+	return pickInteger(`${title}/runtime`, 88, 142);
 }

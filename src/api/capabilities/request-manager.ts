@@ -1,4 +1,4 @@
-import type { TmdbReference } from "~/models/discovery";
+import type { DiscoveryDetail, TmdbReference } from "~/models/discovery";
 import type { Page } from "~/models/history";
 import type {
 	MediaRequest,
@@ -23,6 +23,8 @@ export interface RequestManager extends ServiceClient {
 		signal?: AbortSignal,
 	): Promise<Page<MediaRequest>>;
 	getRequestedTitle(reference: TmdbReference, signal?: AbortSignal): Promise<RequestedTitle>;
+	/** TMDB's details without a TMDB credential, and without recommendations. */
+	getTitleDetail(reference: TmdbReference, signal?: AbortSignal): Promise<DiscoveryDetail>;
 	updateRequest(requestId: number, action: RequestAction): Promise<MediaRequest>;
 	getRequestOptions(reference: TmdbReference, signal?: AbortSignal): Promise<RequestOptions>;
 	createRequest(request: NewRequest): Promise<MediaRequest>;

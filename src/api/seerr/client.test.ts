@@ -8,18 +8,18 @@ const fakes = setUpFakeStack();
 const createClient = (overrides = {}) =>
 	createSeerrClient(fakes.createConnection("seerr", overrides));
 const getFake = () => fakes.stack.getService<FakeSeerr>("seerr");
-const referToFilm = (title: string) => ({
+const getFilmReference = (title: string) => ({
 	kind: "movie" as const,
 	tmdbId: getCuratedTitle("film", title).tmdbId,
 });
-const referToSeries = (title: string) => ({
+const getSeriesReference = (title: string) => ({
 	kind: "series" as const,
 	tmdbId: getCuratedTitle("series", title).tmdbId,
 });
 const FIRST_PAGE = { offset: 0, limit: 20 };
 const NO_CHOICES = { is4k: false, seasonNumbers: [], tvdbId: null };
 
-async function getFirstRequest(filter: "pending" | "failed") {
+async function getFirstRequestId(filter: "pending" | "failed") {
 	return (await createClient().listRequests(filter, FIRST_PAGE)).items[0]?.id ?? 0;
 }
 
@@ -63,7 +63,7 @@ describe("requests", () => {
 	test("lists the requester, seasons and availability", async () => {
 		const { items } = await createClient().listRequests("pending", FIRST_PAGE);
 		expect(items[1]).toMatchObject({
-			...referToSeries("Wolf Hour"),
+			...getSeriesReference("Wolf Hour"),
 			status: "pending",
 			availability: "pending",
 			requesterName: "Jonas",
@@ -92,8 +92,27 @@ describe("requests", () => {
 	});
 
 	test("looks up the title of a request", async () => {
-		const title = await createClient().getRequestedTitle(referToSeries("Wolf Hour"));
+		const title = await createClient().getRequestedTitle(getSeriesReference("Wolf Hour"));
 		expect(title).toMatchObject({ title: "Wolf Hour", year: 2025 });
+	});
+
+	test("reads the details of a series without counting its specials", async () => {
+		const { tvdbId, overview } = getCuratedTitle("series", "Glasshouse");
+		const detail = await createClient().getTitleDetail(getSeriesReference("Glasshouse"));
+		expect(detail).toMatchObject({ overview, tvdbId, credit: "Parallax", seasonCount: 3 });
+	});
+
+	test("reads the runtime and the cast of a film", async () => {
+		const cast = [{ name: "Ada Falk", character: "Greta", profilePath: "/ada.jpg" }];
+		fakes.stack.setFault("seerr", {
+			type: "rewrite",
+			rewrite: () => ({ runtime: 97, credits: { cast } }),
+		});
+		expect(await createClient().getTitleDetail(getFilmReference("Marigold"))).toMatchObject({
+			runtimeMinutes: 97,
+			seasonCount: null,
+			cast: [{ name: "Ada Falk", role: "Greta", portraitPath: "/ada.jpg" }],
+		});
 	});
 
 	test.each([
@@ -101,30 +120,30 @@ describe("requests", () => {
 		["pending", "decline", "declined"],
 		["failed", "retry", "approved"],
 	] as const)("a %s request after %s is %s", async (filter, action, status) => {
-		const id = await getFirstRequest(filter);
+		const id = await getFirstRequestId(filter);
 		expect(await createClient().updateRequest(id, action)).toMatchObject({ id, status });
 	});
 
 	test("names CSRF protection when it refuses a write", async () => {
 		getFake().settings.csrfProtection = true;
-		const update = createClient().updateRequest(await getFirstRequest("pending"), "approve");
+		const update = createClient().updateRequest(await getFirstRequestId("pending"), "approve");
 		await expect(update).rejects.toMatchObject({ kind: "csrf_rejected" });
 	});
 });
 
 describe("new requests", () => {
 	test("requests only the selected seasons", async () => {
-		const request = { ...NO_CHOICES, ...referToSeries("Glasshouse"), seasonNumbers: [1, 3] };
+		const request = { ...NO_CHOICES, ...getSeriesReference("Glasshouse"), seasonNumbers: [1, 3] };
 		expect(await createClient().createRequest(request)).toMatchObject({ seasonNumbers: [1, 3] });
 	});
 
 	test("offers neither specials nor requested seasons", async () => {
-		const { standard } = await createClient().getRequestOptions(referToSeries("Wolf Hour"));
+		const { standard } = await createClient().getRequestOptions(getSeriesReference("Wolf Hour"));
 		expect(listRequestableSeasons(standard)).toEqual([3]);
 	});
 
 	test("offers the 4K copy of a film whose standard copy is requested", async () => {
-		const options = await createClient().getRequestOptions(referToFilm("Marigold"));
+		const options = await createClient().getRequestOptions(getFilmReference("Marigold"));
 		expect(options).toMatchObject({
 			standard: { availability: "pending" },
 			ultraHd: { availability: "not_requested" },
@@ -133,7 +152,9 @@ describe("new requests", () => {
 
 	test("offers no 4K when the server has it switched off", async () => {
 		getFake().settings.has4k = false;
-		expect((await createClient().getRequestOptions(referToFilm("Marigold"))).ultraHd).toBeNull();
+		expect(
+			(await createClient().getRequestOptions(getFilmReference("Marigold"))).ultraHd,
+		).toBeNull();
 	});
 
 	test.each([
@@ -146,12 +167,12 @@ describe("new requests", () => {
 			match: "/movie/",
 			rewrite: () => ({ mediaInfo: { status: 6 } }),
 		});
-		const { standard } = await createClient().getRequestOptions(referToFilm("Marigold"));
+		const { standard } = await createClient().getRequestOptions(getFilmReference("Marigold"));
 		expect(isRequestable("movie", standard)).toBe(expected);
 	});
 
 	test("fails when the server accepts the call but creates nothing", async () => {
-		const request = { ...NO_CHOICES, ...referToSeries("Wolf Hour"), seasonNumbers: [1] };
+		const request = { ...NO_CHOICES, ...getSeriesReference("Wolf Hour"), seasonNumbers: [1] };
 		await expect(createClient().createRequest(request)).rejects.toMatchObject({
 			failure: { kind: "request_rejected", serverMessage: "No seasons available to request" },
 		});
@@ -159,7 +180,7 @@ describe("new requests", () => {
 
 	test("does not report a quota refusal as a wrong key", async () => {
 		getFake().settings.quotaExceeded = true;
-		const request = { ...NO_CHOICES, ...referToFilm("Last Tram Home") };
+		const request = { ...NO_CHOICES, ...getFilmReference("Last Tram Home") };
 		await expect(createClient().createRequest(request)).rejects.toMatchObject({
 			failure: { kind: "request_rejected", serverMessage: "Quota exceeded." },
 		});

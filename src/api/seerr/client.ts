@@ -16,9 +16,15 @@ import { assertSuccess, type HttpResponse, parseObject, tryParseJson } from "../
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { MEDIA_TYPES } from "../tmdb/mappers";
-import { mapRequest, mapRequestedTitle, mapRequestTier } from "./mappers";
+import {
+	mapRequest,
+	mapRequestedTitle,
+	mapRequestTier,
+	mapTitleDetail,
+	readTvdbId,
+} from "./mappers";
 
-const API = "/api/v1";
+const API_PATH = "/api/v1";
 const MAX_CONCURRENT_TITLE_LOOKUPS = 4;
 
 /** Seerr asks each Sonarr and Radarr for profile names, and waits 10 s for an offline one. */
@@ -53,28 +59,28 @@ export function createSeerrClient(connection: Connection): RequestManager {
 	const getVersion = cacheVersion(async (options) => {
 		// The parameter prevents a slow update check. Versions before 3.4 refuse it.
 		const body = await http
-			.requestObject(`${API}/status`, { ...options, query: { checkUpdateAvailable: false } })
-			.catch(() => http.requestObject(`${API}/status`, options));
+			.requestObject(`${API_PATH}/status`, { ...options, query: { checkUpdateAvailable: false } })
+			.catch(() => http.requestObject(`${API_PATH}/status`, options));
 		return readString(body.version);
 	});
 
 	const requestTitle = ({ kind, tmdbId }: TmdbReference, signal?: AbortSignal) =>
-		http.requestObject(`${API}/${MEDIA_TYPES[kind]}/${tmdbId}`, { signal });
+		http.requestObject(`${API_PATH}/${MEDIA_TYPES[kind]}/${tmdbId}`, { signal });
 
 	async function postRequest(path: string, json?: unknown) {
-		const response = await http.send(`${API}${path}`, { method: "POST", json });
+		const response = await http.send(`${API_PATH}${path}`, { method: "POST", json });
 		return mapRequest(parseWriteResponse(response), instanceId);
 	}
 
 	return {
 		async getStatus(signal) {
-			const user = await http.requestObject(`${API}/auth/me`, { signal });
+			const user = await http.requestObject(`${API_PATH}/auth/me`, { signal });
 			if (typeof user.permissions !== "number") throw new ServiceError("wrong_application");
 			return { version: await getVersion(signal) };
 		},
 
 		async getSummary(signal) {
-			const counts = await http.requestObject(`${API}/request/count`, { signal });
+			const counts = await http.requestObject(`${API_PATH}/request/count`, { signal });
 			return {
 				pendingCount: readNumber(counts.pending),
 				approvedCount: readNumber(counts.approved),
@@ -82,7 +88,7 @@ export function createSeerrClient(connection: Connection): RequestManager {
 		},
 
 		async listRequests(filter, { offset, limit }, signal) {
-			const body = await http.requestObject(`${API}/request`, {
+			const body = await http.requestObject(`${API_PATH}/request`, {
 				query: { filter, sort: "added", take: limit, skip: offset },
 				timeoutMs: LIST_TIMEOUT_MS,
 				signal,
@@ -97,12 +103,15 @@ export function createSeerrClient(connection: Connection): RequestManager {
 		getRequestedTitle: (reference, signal) =>
 			limitLookups(async () => mapRequestedTitle(await requestTitle(reference, signal))),
 
+		getTitleDetail: async (reference, signal) =>
+			mapTitleDetail(await requestTitle(reference, signal), reference),
+
 		updateRequest: (requestId, action) => postRequest(`/request/${requestId}/${action}`),
 
 		async getRequestOptions(reference, signal) {
 			const [body, settings] = await Promise.all([
 				requestTitle(reference, signal),
-				http.requestObject(`${API}/settings/public`, { signal }),
+				http.requestObject(`${API_PATH}/settings/public`, { signal }),
 			]);
 			const hasBlocklist = "mediaServerType" in settings;
 			const has4k = reference.kind === "movie" ? settings.movie4kEnabled : settings.series4kEnabled;
@@ -110,7 +119,7 @@ export function createSeerrClient(connection: Connection): RequestManager {
 				standard: mapRequestTier(body, { is4k: false, hasBlocklist }),
 				ultraHd: readBoolean(has4k) ? mapRequestTier(body, { is4k: true, hasBlocklist }) : null,
 				canSelectSeasons: settings.partialRequestsEnabled !== false,
-				tvdbId: readNumber(readObject(body.externalIds).tvdbId) || null,
+				tvdbId: readTvdbId(body),
 			};
 		},
 

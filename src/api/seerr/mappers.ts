@@ -1,3 +1,4 @@
+import { type DiscoveryDetail, MAX_CAST_COUNT, type TmdbReference } from "~/models/discovery";
 import type {
 	Availability,
 	MediaRequest,
@@ -74,7 +75,37 @@ export function mapRequestedTitle(body: JsonObject): RequestedTitle {
 		title: readString(body.title ?? body.name),
 		year: readYear(body.releaseDate ?? body.firstAirDate),
 		posterPath: readOptionalString(body.posterPath),
+	};
+}
+
+export function readTvdbId(body: JsonObject): number | null {
+	return readNumber(readObject(body.externalIds).tvdbId) || null;
+}
+
+export function mapTitleDetail(body: JsonObject, { kind, tmdbId }: TmdbReference): DiscoveryDetail {
+	const [company] = readObjects(body.networks ?? body.productionCompanies);
+	const seasons = readObjects(body.seasons).filter((season) => readNumber(season.seasonNumber) > 0);
+	return {
+		...mapRequestedTitle(body),
+		kind,
+		tmdbId,
+		overview: readString(body.overview),
 		backdropPath: readOptionalString(body.backdropPath),
+		rating: readNumber(body.voteAverage) || null,
+		tagline: readOptionalString(body.tagline),
+		genres: readObjects(body.genres).map((genre) => readString(genre.name)),
+		runtimeMinutes: readNumber(body.runtime) || null,
+		seasonCount: seasons.length || null,
+		credit: readOptionalString(company?.name),
+		tvdbId: readTvdbId(body),
+		cast: readObjects(readObject(body.credits).cast)
+			.slice(0, MAX_CAST_COUNT)
+			.map((member) => ({
+				name: readString(member.name),
+				role: readString(member.character),
+				portraitPath: readOptionalString(member.profilePath),
+			})),
+		recommendations: [],
 	};
 }
 

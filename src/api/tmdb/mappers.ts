@@ -1,4 +1,9 @@
-import type { DiscoveryDetail, DiscoveryKind, DiscoveryTitle } from "~/models/discovery";
+import {
+	type DiscoveryDetail,
+	type DiscoveryKind,
+	type DiscoveryTitle,
+	MAX_CAST_COUNT,
+} from "~/models/discovery";
 import {
 	type JsonObject,
 	readEnum,
@@ -9,8 +14,6 @@ import {
 	readString,
 	readYear,
 } from "../http/decode";
-
-const MAX_CAST_COUNT = 12;
 
 /** TMDB's and Seerr's name for each kind. */
 export const MEDIA_TYPES = { movie: "movie", series: "tv" } as const;
