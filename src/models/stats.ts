@@ -50,6 +50,10 @@ export type PlayRecord = PlayedMedia & {
 
 export const STATS_PERIOD_DAYS = 30;
 
+export function sumBandwidthKbps(streams: Stream[]): number {
+	return streams.reduce((sum, stream) => sum + (stream.bandwidthKbps ?? 0), 0);
+}
+
 export function summarizePlays(days: DailyPlays[]): { total: number; peak: DailyPlays | null } {
 	let total = 0;
 	let peak: DailyPlays | null = null;

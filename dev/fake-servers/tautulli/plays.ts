@@ -47,12 +47,12 @@ export function seedPlays(seed: number): FakePlay[] {
 }
 
 /** The fake's Plex paths name the title, so that the image proxy can draw it. */
-export function getPlexPath({ title }: CatalogTitle, image: "thumb" | "art"): string {
-	return `/library/metadata/${encodeURIComponent(title)}/${image}`;
+export function getPlexPath({ title }: CatalogTitle): string {
+	return `/library/metadata/${encodeURIComponent(title)}/thumb`;
 }
 
 function formatMedia(title: CatalogTitle, episodeNumber: number) {
-	const thumb = getPlexPath(title, "thumb");
+	const thumb = getPlexPath(title);
 	if (title.kind === "film")
 		return {
 			media_type: "movie",
@@ -128,7 +128,6 @@ export function formatSessions(elapsedMs: number, streamCount = STREAM_SEEDS.len
 			...formatMedia(seed.title, 4),
 			...seed.fields,
 			session_key: index + 21,
-			art: getPlexPath(seed.title, "art"),
 			duration: durationMs,
 			view_offset: (seed.positionMinutes * MINUTE_MS + advanceMs) % durationMs,
 			live: 0,

@@ -47,7 +47,7 @@ function rankPlays(plays: FakePlay[], getGroup: (play: FakePlay) => string, rowC
 				title: title.title,
 				friendly_name: userName,
 				total_plays: groupPlays.length,
-				thumb: getPlexPath(title, "thumb"),
+				thumb: getPlexPath(title),
 			};
 		});
 }
@@ -109,11 +109,8 @@ export function createFakeTautulli({
 			return context.json(formatError("Invalid apikey"), hasStatusCodes ? 401 : 400);
 
 		if (parameters.cmd === "pms_image_proxy") {
-			const [title = "", image] = (parameters.img ?? "").split("/").slice(-2);
-			return createArtworkResponse(
-				decodeURIComponent(title),
-				image === "art" ? "backdrop" : "poster",
-			);
+			const title = parameters.img?.split("/").at(-2) ?? "";
+			return createArtworkResponse(decodeURIComponent(title), "poster");
 		}
 		const runCommand = commands[parameters.cmd ?? ""];
 		if (!runCommand) return context.json(formatError(`Unknown command: ${parameters.cmd}`), 400);

@@ -17,7 +17,7 @@ async function listJobs(api: BazarrApi, signal?: AbortSignal): Promise<JsonObjec
 }
 
 /**
- * Sends a write and resolves when Bazarr has carried it out. Old versions answer only then. From
+ * Sends a write and resolves when Bazarr has executed it. Old versions answer only then. From
  * 1.5.4 the answer means "queued" and names no job, so the first job that is new is awaited.
  */
 export async function runJob(api: BazarrApi, path: string, options: RequestOptions): Promise<void> {

@@ -75,11 +75,23 @@ describe("streams", () => {
 		});
 	});
 
-	test("tells an unreachable Plex from no streams", async () => {
+	test("reports Plex as reachable when nothing is streamed", async () => {
 		fakes.stack.reset({ itemCounts: { tautulli: 0 } });
 		expect(await createClient().getActivity()).toEqual({ isPlexReachable: true, streams: [] });
+	});
+
+	test("reports an empty object as an unreachable Plex", async () => {
 		getFake().settings.isPlexReachable = false;
 		expect(await createClient().getActivity()).toEqual({ isPlexReachable: false, streams: [] });
+	});
+
+	test.each([
+		[{ stream_video_full_resolution: "4k" }, "4K"],
+		[{ stream_video_full_resolution: "1080p" }, "1080p"],
+		[{ stream_video_full_resolution: "", quality_profile: "320 kbps" }, "320 kbps"],
+	])("reads the quality of %j as %s", async (session, expected) => {
+		respondWith({ sessions: [session] });
+		expect((await createClient().getActivity()).streams[0]?.quality).toBe(expected);
 	});
 
 	test("gives live TV no progress", async () => {

@@ -1,4 +1,4 @@
-import { STATS_PERIOD_DAYS, type StreamActivity } from "~/models/stats";
+import { STATS_PERIOD_DAYS, type StreamActivity, sumBandwidthKbps } from "~/models/stats";
 import type { StatsProvider } from "../capabilities/stats-provider";
 import { isObject, readObject, readObjects, readOptionalString, readString } from "../http/decode";
 import { encodeParameters, type RequestParameters } from "../http/encode";
@@ -73,7 +73,7 @@ export function createTautulliClient(connection: Connection): StatsProvider {
 			return {
 				streamCount: streams.length,
 				transcodeCount: streams.filter((stream) => stream.method === "transcode").length,
-				bandwidthKbps: streams.reduce((sum, stream) => sum + (stream.bandwidthKbps ?? 0), 0),
+				bandwidthKbps: sumBandwidthKbps(streams),
 				isPlexReachable,
 			};
 		},

@@ -67,6 +67,13 @@ function mapPlayedMedia(row: JsonObject): PlayedMedia {
 	};
 }
 
+/** Plex spells a resolution as "4k" or "sd". Music has none, only a profile such as "320 kbps". */
+function readQuality(row: JsonObject): string | null {
+	const resolution = readOptionalString(row.stream_video_full_resolution);
+	if (!resolution) return readOptionalString(row.quality_profile);
+	return /^(\dk|sd)$/.test(resolution) ? resolution.toUpperCase() : resolution;
+}
+
 export function mapStream(row: JsonObject, instanceId: string): Stream {
 	const durationSeconds = readNumber(row.duration) / 1000;
 	const hasProgress = durationSeconds > 0 && readNumber(row.live) === 0;
@@ -87,9 +94,7 @@ export function mapStream(row: JsonObject, instanceId: string): Stream {
 					durationSeconds,
 				}
 			: null,
-		quality:
-			readOptionalString(row.stream_video_full_resolution) ??
-			readOptionalString(row.quality_profile),
+		quality: readQuality(row),
 		method: readEnum(row.transcode_decision, PLAYBACK_METHODS, "direct_play"),
 		bandwidthKbps: readOptionalNumber(row.bandwidth),
 		isRemote: row.location === "wan" || row.location === "cellular",
