@@ -8,7 +8,7 @@ export function LoadMoreButton({ isLoading, load }: NextPage) {
 	const { t } = useTranslation();
 	return (
 		<Button
-			label={t("requests.loadMore")}
+			label={t("common.loadMore")}
 			variant="secondary"
 			isCompact
 			isBusy={isLoading}

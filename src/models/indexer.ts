@@ -21,25 +21,36 @@ export type IndexerUsage = {
 /** A passed test has a `message` when it produced a warning. */
 export type IndexerTestResult = { passed: boolean; message: string | null };
 
-export type IndexerTest = "queued" | "testing" | IndexerTestResult;
+/** `untested` means that Prowlarr itself failed, which says nothing about the indexer. */
+export type IndexerTest = {
+	state: "queued" | "testing" | "passed" | "warned" | "failed" | "untested";
+	message?: string | null;
+};
 
-export type IndexerState =
-	"ready" | "disabled" | "backoff" | "queued" | "testing" | "passed" | "warned" | "failed";
+export type IndexerState = "ready" | "disabled" | "backoff" | IndexerTest["state"];
 
 export function getIndexerKey({ instanceId, id }: Indexer): string {
 	return `${instanceId}/${id}`;
 }
 
+export function toIndexerTest({ passed, message }: IndexerTestResult): IndexerTest {
+	if (!passed) return { state: "failed", message };
+	return { state: message ? "warned" : "passed", message };
+}
+
+export function hasPassed(test: IndexerTest | undefined): boolean {
+	return test?.state === "passed" || test?.state === "warned";
+}
+
 /** A test is newer than the listed state, so it takes precedence. */
 export function getIndexerState(indexer: Indexer, test: IndexerTest | undefined): IndexerState {
-	if (typeof test === "string") return test;
-	if (test?.passed) return test.message ? "warned" : "passed";
-	if (test) return "failed";
+	if (test) return test.state;
 	if (!indexer.enabled) return "disabled";
 	return indexer.backoffUntil ? "backoff" : "ready";
 }
 
-/** A running test changes nothing until it has a result. */
+/** The backoff decides unless a test has passed or failed. */
 export function isFailing(indexer: Indexer, test: IndexerTest | undefined): boolean {
-	return typeof test === "object" ? !test.passed : indexer.backoffUntil !== null;
+	if (hasPassed(test)) return false;
+	return test?.state === "failed" || indexer.backoffUntil !== null;
 }

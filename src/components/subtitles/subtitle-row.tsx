@@ -27,7 +27,7 @@ export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps)
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteBlock(item.instanceId);
-	const { isSearching, search, cancelSearch } = useSubtitleSearch(item);
+	const { isSearching, searchLanguages, cancelSearch } = useSubtitleSearch(item);
 	const isIncomplete = item.missing.length > 0;
 
 	const menu = (
@@ -46,7 +46,7 @@ export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps)
 						description: t("subtitles.search.automaticDescription"),
 						icon: SearchIcon,
 						disabledReason,
-						onPress: () => search(item.missing),
+						onPress: () => searchLanguages(item.missing),
 					},
 				{
 					label: t("subtitles.manual.open"),

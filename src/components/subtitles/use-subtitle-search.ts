@@ -9,7 +9,7 @@ import { useCancellableSearch } from "./use-cancellable-search";
 
 type SubtitleSearch = {
 	isSearching: boolean;
-	search(languages: SubtitleLanguage[]): void;
+	searchLanguages(languages: SubtitleLanguage[]): void;
 	cancelSearch(): void;
 };
 
@@ -43,12 +43,12 @@ export function useSubtitleSearch(item: SubtitleItem): SubtitleSearch {
 	const runtime = useRuntime();
 	const mutationKey = [item.instanceId, "subtitleSearch", getTargetKey(item.target)];
 	const { isSearching, startSearch, cancelSearch } = useCancellableSearch(mutationKey);
-	const search = (languages: SubtitleLanguage[]) =>
+	const searchLanguages = (languages: SubtitleLanguage[]) =>
 		startSearch(async (signal) => {
 			const missing = await changeSubtitles(runtime, item.instanceId, (client) =>
 				client.searchLanguages(item.target, languages, signal),
 			);
 			showOutcome(item, languages, missing);
 		});
-	return { isSearching, search, cancelSearch };
+	return { isSearching, searchLanguages, cancelSearch };
 }

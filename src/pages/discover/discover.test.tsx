@@ -3,13 +3,18 @@ import { createDevOverrides } from "../../../dev/entry/dev-dependencies";
 import { getCuratedTitle } from "../../../dev/fake-servers/catalog/catalog";
 import { TEST_TMDB_TOKEN } from "../../../dev/test-logins";
 import { renderApp, stack } from "../../../dev/testing/render-app";
+import { pressButton } from "../../../dev/testing/user-actions";
+
+function renderWithoutToken(path: string) {
+	const tmdb = { ...createDevOverrides(stack.url).tmdb, token: null };
+	return renderApp(path, { fakes: ["seerr"], overrides: { tmdb } });
+}
 
 async function submitToken(token: string) {
-	const tmdb = { ...createDevOverrides(stack.url).tmdb, token: null };
-	const app = await renderApp("/discover", { fakes: ["seerr"], overrides: { tmdb } });
-	fireEvent.press(await screen.findByRole("button", { name: "Enter TMDB token" }));
+	const app = await renderWithoutToken("/discover");
+	await pressButton("Enter TMDB token");
 	fireEvent.changeText(await screen.findByLabelText("API Read Access Token or API Key"), token);
-	fireEvent.press(screen.getByRole("button", { name: "Save" }));
+	await pressButton("Save");
 	return app;
 }
 
@@ -22,8 +27,12 @@ test("contacts TMDB only when a service can act on a title", async () => {
 test("loads titles with the token that the user pastes", async () => {
 	await submitToken(`Bearer ${TEST_TMDB_TOKEN}\n`);
 	expect(await screen.findByText("No. 1 this week")).toBeOnTheScreen();
+});
+
+test("shows the notice that TMDB's terms require", async () => {
+	await renderApp("/discover", { fakes: ["seerr"] });
 	expect(
-		screen.getByText(
+		await screen.findByText(
 			"This application uses TMDB and the TMDB APIs but is not endorsed, certified, or otherwise approved by TMDB.",
 		),
 	).toBeOnTheScreen();
@@ -45,4 +54,10 @@ test("explains why a series without a TVDB id cannot be added", async () => {
 	});
 	expect(await screen.findByText(/TheTVDB doesn't list this series/)).toBeOnTheScreen();
 	expect(screen.getByRole("button", { name: "Add to library" })).toBeDisabled();
+});
+
+test("opens the details of a request without a TMDB token", async () => {
+	await renderWithoutToken("/requests");
+	fireEvent.press(await screen.findByRole("link", { name: /Marigold/ }));
+	expect(await screen.findByText(getCuratedTitle("film", "Marigold").overview)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { useNow } from "~/hooks/use-now";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import { formatCount, formatDuration, joinFacts } from "~/i18n/format";
@@ -39,21 +40,21 @@ const STATE_STYLES: Record<IndexerState, { icon: IconGlyph; color: ContentColor 
 	passed: { icon: SuccessIcon, color: "success" },
 	warned: { icon: WarningIcon, color: "warning" },
 	failed: { icon: ErrorIcon, color: "error" },
+	untested: { icon: WarningIcon, color: "secondary" },
 };
 
 type IndexerCardProps = {
 	indexer: Indexer;
 	usage: IndexerUsage | undefined;
 	test: IndexerTest | undefined;
-	/** Given when several instances are listed. */
-	instanceName: string | undefined;
 	onTest(): void;
 };
 
-export function IndexerCard({ indexer, usage, test, instanceName, onTest }: IndexerCardProps) {
+export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const now = useNow();
+	const instanceLabel = useInstanceLabel(indexer.instanceId);
 	const isBlocked = useWriteBlock(indexer.instanceId) !== null;
 	const { mutate: setEnabled } = useMutation({
 		mutationFn: (enabled: boolean) => setIndexerEnabled(runtime, indexer, enabled),
@@ -66,13 +67,13 @@ export function IndexerCard({ indexer, usage, test, instanceName, onTest }: Inde
 	const hasBackoff =
 		indexer.enabled && backoffSeconds > 0 && (state === "backoff" || state === "failed");
 	const explanation = [
-		typeof test === "object" && test.message,
+		test?.message,
 		hasBackoff && t("indexers.backoff", { duration: formatDuration(backoffSeconds) }),
 	]
 		.filter(Boolean)
 		.join("\n");
 	const facts = joinFacts(
-		instanceName,
+		instanceLabel,
 		protocol && t(`indexers.protocol.${protocol}`),
 		privacy && t(`indexers.privacy.${privacy}`),
 		usage &&
@@ -104,7 +105,7 @@ export function IndexerCard({ indexer, usage, test, instanceName, onTest }: Inde
 					aria-label={t("indexers.testLabel", { name })}
 					variant="secondary"
 					isCompact
-					isBusy={typeof test === "string"}
+					isBusy={state === "queued" || state === "testing"}
 					disabled={isBlocked}
 					onPress={onTest}
 				/>

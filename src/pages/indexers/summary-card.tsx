@@ -3,14 +3,14 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
 import { formatCount } from "~/i18n/format";
-import { getIndexerKey, type Indexer, isFailing } from "~/models/indexer";
+import { getIndexerKey, hasPassed, type Indexer, isFailing } from "~/models/indexer";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { IndexerIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
 import type { ContentColor } from "~/theme/tokens";
-import type { IndexerTests } from "./use-indexer-tests";
+import type { IndexerTests, TestBatch } from "./use-indexer-tests";
 
 function Figure({ label, count, color }: { label: string; count: number; color?: ContentColor }) {
 	return (
@@ -25,10 +25,41 @@ function Figure({ label, count, color }: { label: string; count: number; color?:
 	);
 }
 
+function BatchProgress({ batch, onCancel }: { batch: TestBatch; onCancel(): void }) {
+	const { t } = useTranslation();
+	const { totalCount } = batch;
+	const doneCount = batch.finishedTests.length;
+	return (
+		<View style={styles.progressRow}>
+			<View style={styles.progress}>
+				<Text variant="label" role="status" isTabular>
+					{t("indexers.progress", { doneCount, totalCount })}
+				</Text>
+				<ProgressBar percent={(doneCount / totalCount) * 100} />
+			</View>
+			<Button label={t("common.cancel")} variant="secondary" onPress={onCancel} />
+		</View>
+	);
+}
+
+function BatchOutcome({ batch: { totalCount, finishedTests } }: { batch: TestBatch }) {
+	const { t } = useTranslation();
+	const passedCount = finishedTests.filter(hasPassed).length;
+	const failedCount = finishedTests.filter(({ state }) => state === "failed").length;
+	const untestedCount = totalCount - passedCount - failedCount;
+	return (
+		<Text variant="caption" color="secondary" align="center" role="status">
+			{untestedCount > 0
+				? t("indexers.partialOutcome", { passedCount, failedCount, untestedCount })
+				: t("indexers.outcome", { passedCount, failedCount })}
+		</Text>
+	);
+}
+
 export function SummaryCard({
 	indexers,
 	tests,
-	batchKeys,
+	batch,
 	startBatch,
 	cancelTests,
 }: IndexerTests & { indexers: Indexer[] }) {
@@ -39,12 +70,7 @@ export function SummaryCard({
 	const failingCount = enabledIndexers.filter((indexer) =>
 		isFailing(indexer, tests[getIndexerKey(indexer)]),
 	).length;
-	const results = batchKeys.map((key) => tests[key]).filter((test) => typeof test === "object");
-	const passedCount = results.filter((result) => result.passed).length;
-	const isRunning = results.length < batchKeys.length;
-	const outcome =
-		results.length > 0 &&
-		t("indexers.outcome", { passedCount, failedCount: results.length - passedCount });
+	const isRunning = batch !== null && batch.finishedTests.length < batch.totalCount;
 
 	return (
 		<Card style={styles.card}>
@@ -61,15 +87,7 @@ export function SummaryCard({
 				/>
 			</View>
 			{isRunning ? (
-				<View style={styles.progressRow}>
-					<View style={styles.progress}>
-						<Text variant="label" role="status" isTabular>
-							{t("indexers.progress", { doneCount: results.length, totalCount: batchKeys.length })}
-						</Text>
-						<ProgressBar percent={(results.length / batchKeys.length) * 100} />
-					</View>
-					<Button label={t("common.cancel")} variant="secondary" onPress={cancelTests} />
-				</View>
+				<BatchProgress batch={batch} onCancel={cancelTests} />
 			) : (
 				<View style={styles.action}>
 					<Button
@@ -78,11 +96,7 @@ export function SummaryCard({
 						disabled={testableIndexers.length === 0}
 						onPress={() => startBatch(testableIndexers)}
 					/>
-					{outcome && (
-						<Text variant="caption" color="secondary" align="center" role="status">
-							{outcome}
-						</Text>
-					)}
+					{batch && <BatchOutcome batch={batch} />}
 				</View>
 			)}
 		</Card>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
-import { useCardColumnCount } from "~/components/card-grid";
+import { useCardColumnCount } from "~/components/card-list";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";

@@ -1,24 +1,18 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { CARD_LIST_PADDING, CardCell, useCardColumnCount } from "~/components/card-grid";
+import { CardList } from "~/components/card-list";
 import { ConnectPrompt } from "~/components/connect-prompt";
+import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
-import { ScreenList } from "~/components/screen/screen-list";
 import { SERVICE_STYLES } from "~/components/service-icon";
-import {
-	type MediaRequest,
-	mergeRequests,
-	REQUEST_FILTERS,
-	type RequestFilter,
-} from "~/models/media-request";
+import { mergeRequests, REQUEST_FILTERS, type RequestFilter } from "~/models/media-request";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { RequestIcon, SuccessIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
-import { createSkeletonItems } from "~/primitives/skeleton";
 import { getPagedQuery, useNextPage } from "~/queries/paged-query";
 import { getRequestList } from "~/queries/requests";
 import { useRuntime } from "~/queries/runtime";
@@ -46,7 +40,6 @@ function NoRequests({ filter, onShowAll }: { filter: RequestFilter; onShowAll():
 export function RequestsPage() {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const columnCount = useCardColumnCount();
 	const [filter, setFilter] = useState<RequestFilter>("pending");
 	const instances = useEnabledInstances("requests");
 	const { data, states, isLoading, refetch } = useInstanceQueries(instances, (_runtime, id) =>
@@ -54,13 +47,18 @@ export function RequestsPage() {
 	);
 	const nextPage = useNextPage(instances.map(({ id }) => getRequestList(runtime, id, filter)));
 
-	// A failed instance cannot deliver its next page, so it must not hold back the rows of the others.
+	// A failed instance cannot deliver its next page, so it must not limit the rows of the others.
 	const pages = data.flatMap((page, index) =>
 		page ? { ...page, hasMore: page.hasMore && !states[index]?.failure } : [],
 	);
 	const hasMore = pages.some((page) => page.hasMore);
-	const getInstanceName = ({ instanceId }: MediaRequest) =>
-		instances.length > 1 ? instances.find(({ id }) => id === instanceId)?.name : undefined;
+	const filterControl = (
+		<SegmentedControl<RequestFilter>
+			segments={REQUEST_FILTERS.map((value) => ({ value, label: t(`requests.filter.${value}`) }))}
+			selectedValue={filter}
+			onChange={setFilter}
+		/>
+	);
 
 	if (instances.length === 0) {
 		return (
@@ -71,45 +69,25 @@ export function RequestsPage() {
 	}
 	return (
 		<Screen title={t("navigation.requests")} tint={SERVICE_STYLES.seerr.color} onRefresh={refetch}>
-			<ScreenList<MediaRequest | null>
-				// The list keeps the row heights of its previous column count unless it is recreated.
-				key={columnCount}
-				data={isLoading ? createSkeletonItems(4) : mergeRequests(pages)}
-				numColumns={columnCount}
-				horizontalPadding={CARD_LIST_PADDING}
-				keyExtractor={(request, index) =>
-					request ? `${request.instanceId}/${request.id}` : `${index}`
-				}
-				renderItem={({ item }) => (
-					<CardCell>
-						{item ? (
-							<RequestCard request={item} instanceName={getInstanceName(item)} />
-						) : (
-							<RequestCardSkeleton />
-						)}
-					</CardCell>
-				)}
-				onEndReached={hasMore ? nextPage.load : undefined}
-				ListHeaderComponent={
-					<CardCell isHeader>
-						<SegmentedControl<RequestFilter>
-							segments={REQUEST_FILTERS.map((value) => ({
-								value,
-								label: t(`requests.filter.${value}`),
-							}))}
-							selectedValue={filter}
-							onChange={setFilter}
-						/>
-						<LoadNotices states={states} />
-					</CardCell>
-				}
-				ListEmptyComponent={
-					pages.length > 0 ? (
-						<NoRequests filter={filter} onShowAll={() => setFilter("all")} />
-					) : null
-				}
-				ListFooterComponent={hasMore ? <LoadMoreButton {...nextPage} /> : null}
-			/>
+			{hasLoadFailed(states) ? (
+				<LoadFailure states={states} header={filterControl} />
+			) : (
+				<CardList
+					items={isLoading ? undefined : mergeRequests(pages)}
+					getKey={({ instanceId, id }) => `${instanceId}/${id}`}
+					renderCard={(request) => <RequestCard request={request} />}
+					skeleton={<RequestCardSkeleton />}
+					header={
+						<>
+							{filterControl}
+							<LoadNotices states={states} />
+						</>
+					}
+					emptyState={<NoRequests filter={filter} onShowAll={() => setFilter("all")} />}
+					footer={hasMore ? <LoadMoreButton {...nextPage} /> : null}
+					onEndReached={hasMore ? nextPage.load : undefined}
+				/>
+			)}
 		</Screen>
 	);
 }

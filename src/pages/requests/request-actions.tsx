@@ -20,16 +20,16 @@ const ACTIONS: Partial<Record<RequestStatus, RequestAction[]>> = {
 
 const ACTION_ICONS = { approve: SuccessIcon, decline: CloseIcon, retry: RefreshIcon };
 
-type Subject = { request: MediaRequest; title: string };
+type RequestActionsProps = { request: MediaRequest; title: string };
 
-export function RequestActions({ request, title }: Subject) {
+export function RequestActions({ request, title }: RequestActionsProps) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const writeBlock = useWriteBlock(request.instanceId);
-	// The subject is a variable, because the list can reuse this component for another request meanwhile.
+	// `request` and `title` are mutation variables, because the list can recycle this component.
 	const { mutate } = useMutation({
-		mutationFn: (change: Subject & { action: RequestAction }) =>
+		mutationFn: (change: RequestActionsProps & { action: RequestAction }) =>
 			updateRequest(runtime, change.request, change.action),
 		onSuccess: (_result, change) =>
 			showToast({ title: t(`requests.done.${change.action}`, { title: change.title }) }),

@@ -3,8 +3,9 @@ import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { openDiscoveryTitle } from "~/components/navigation/title-links";
+import { openRequestedTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
+import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { useNow } from "~/hooks/use-now";
 import { formatAge, joinFacts } from "~/i18n/format";
 import { formatNumberRanges, type MediaRequest } from "~/models/media-request";
@@ -48,15 +49,10 @@ function RequestBadges({ request: { status, availability, is4k } }: { request: M
 	);
 }
 
-type RequestCardProps = {
-	request: MediaRequest;
-	/** Given when several instances are listed. */
-	instanceName?: string;
-};
-
-export function RequestCard({ request, instanceName }: RequestCardProps) {
+export function RequestCard({ request }: { request: MediaRequest }) {
 	const { t } = useTranslation();
 	const now = useNow();
+	const instanceLabel = useInstanceLabel(request.instanceId);
 	const { kind, tmdbId, seasonNumbers } = request;
 	const { data, isPending } = useQuery({
 		...getRequestedTitleQuery(useRuntime(), request),
@@ -64,7 +60,7 @@ export function RequestCard({ request, instanceName }: RequestCardProps) {
 	});
 	const posterUrl = useTmdbImageUrl("w185", data?.posterPath);
 	const title = data?.title || t("requests.unknownTitle", { tmdbId });
-	const scope =
+	const contentLabel =
 		seasonNumbers.length > 0
 			? t("requests.seasons", {
 					count: seasonNumbers.length,
@@ -75,11 +71,7 @@ export function RequestCard({ request, instanceName }: RequestCardProps) {
 
 	return (
 		<Card role="group" aria-label={title} style={styles.card}>
-			<Pressable
-				role="link"
-				onPress={() => openDiscoveryTitle({ kind, tmdbId })}
-				style={styles.summary}
-			>
+			<Pressable role="link" onPress={() => openRequestedTitle(request)} style={styles.summary}>
 				<Poster location={posterUrl} title={isPending ? undefined : title} width={POSTER_WIDTH} />
 				<View style={styles.text}>
 					{isPending ? (
@@ -90,10 +82,10 @@ export function RequestCard({ request, instanceName }: RequestCardProps) {
 						</Text>
 					)}
 					<Text variant="caption" color="secondary">
-						{joinFacts(scope, data?.year)}
+						{joinFacts(contentLabel, data?.year)}
 					</Text>
 					<Text variant="caption" color="secondary" numberOfLines={2}>
-						{joinFacts(request.requesterName, age, instanceName)}
+						{joinFacts(request.requesterName, age, instanceLabel)}
 					</Text>
 					<RequestBadges request={request} />
 				</View>

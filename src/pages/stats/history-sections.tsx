@@ -57,8 +57,8 @@ export function TopTitlesSection({ instanceId, category, entries }: TopTitlesPro
 
 export function TopUsersSection({ entries }: { entries: RankedEntry[] }) {
 	const { t } = useTranslation();
-	const [leader] = entries;
-	if (!leader) return null;
+	const [topEntry] = entries;
+	if (!topEntry) return null;
 	return (
 		<Section title={t("stats.top.users")}>
 			<Card style={styles.users}>
@@ -74,7 +74,7 @@ export function TopUsersSection({ entries }: { entries: RankedEntry[] }) {
 									{formatPlayCount(playCount)}
 								</Text>
 							</View>
-							<ProgressBar percent={(playCount / leader.playCount) * 100} />
+							<ProgressBar percent={(playCount / topEntry.playCount) * 100} />
 						</View>
 					</View>
 				))}

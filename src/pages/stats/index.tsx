@@ -1,10 +1,10 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useCardColumnCount } from "~/components/card-grid";
+import { useCardColumnCount } from "~/components/card-list";
 import { ConnectPrompt } from "~/components/connect-prompt";
-import { InstanceChips } from "~/components/instance-chips";
+import { InstanceChips, useSelectedInstance } from "~/components/instance-chips";
+import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
@@ -33,12 +33,12 @@ function HistorySections({
 	const isSideBySide = useCardColumnCount() > 1;
 	return (
 		<>
-			<View style={styles.pair(isSideBySide)}>
-				<View style={styles.half(isSideBySide)}>
+			<View style={styles.columns(isSideBySide)}>
+				<View style={styles.column(isSideBySide)}>
 					<PlaysSection days={days} />
 				</View>
 				{rankings.users.length > 0 && (
-					<View style={styles.half(isSideBySide)}>
+					<View style={styles.column(isSideBySide)}>
 						<TopUsersSection entries={rankings.users} />
 					</View>
 				)}
@@ -60,14 +60,14 @@ function HistorySections({
 export function StatsPage() {
 	const { t } = useTranslation();
 	const instances = useEnabledInstances("stats");
-	const [selectedId, setSelectedId] = useState<string>();
-	const selected = instances.find(({ id }) => id === selectedId) ?? instances[0];
+	const [selected, selectInstance] = useSelectedInstance(instances);
 	const activity = useInstanceQueries(instances, getStreamActivityQuery, {
 		refetchInterval: STREAM_POLL_INTERVAL_MS,
 	});
 	const histories = useInstanceQueries(selected ? [selected] : [], getPlayHistoryQuery);
 	const [history] = histories.data;
 	const [historyState] = histories.states;
+	// Each instance gets one notice, whichever of its two queries failed.
 	const states = activity.states.map((state) =>
 		!state.failure && historyState?.failure && state.instance.id === selected?.id
 			? historyState
@@ -89,24 +89,33 @@ export function StatsPage() {
 			artwork={firstStream && { instanceId: firstStream.instanceId, location: firstStream.poster }}
 			onRefresh={() => Promise.all([activity.refetch(), histories.refetch()])}
 		>
-			<ScreenScroll gap={12}>
-				<LoadNotices states={states} />
-				<StreamsSection {...activity} />
-				<InstanceChips instances={instances} selectedId={selected.id} onSelect={setSelectedId} />
-				{histories.isLoading && <PlaysSection days={undefined} />}
-				{history && (
-					<HistorySections key={selected.id} instanceId={selected.id} history={history} />
-				)}
-			</ScreenScroll>
+			{hasLoadFailed([...activity.states, ...histories.states]) ? (
+				<LoadFailure states={states} />
+			) : (
+				<ScreenScroll gap={12}>
+					<LoadNotices states={states} />
+					<StreamsSection {...activity} />
+					<InstanceChips
+						label={t("stats.instance")}
+						instances={instances}
+						selectedId={selected.id}
+						onSelect={selectInstance}
+					/>
+					{histories.isLoading && <PlaysSection days={undefined} />}
+					{history && (
+						<HistorySections key={selected.id} instanceId={selected.id} history={history} />
+					)}
+				</ScreenScroll>
+			)}
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
-	pair: (isSideBySide: boolean) => ({
+	columns: (isSideBySide: boolean) => ({
 		flexDirection: isSideBySide ? "row" : "column",
 		columnGap: 24,
 		rowGap: 12,
 	}),
-	half: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),
+	column: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),
 });

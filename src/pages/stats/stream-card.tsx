@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Poster } from "~/components/poster";
+import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { formatDuration, formatPercent, joinFacts } from "~/i18n/format";
 import type { Stream } from "~/models/stats";
 import { Badge } from "~/primitives/badge";
@@ -17,14 +18,9 @@ const METHOD_TONES = {
 	transcode: "warning",
 } as const;
 
-type StreamCardProps = {
-	stream: Stream;
-	/** Given when several instances are listed. */
-	instanceName: string | undefined;
-};
-
-export function StreamCard({ stream, instanceName }: StreamCardProps) {
+export function StreamCard({ stream }: { stream: Stream }) {
 	const { t } = useTranslation();
+	const instanceLabel = useInstanceLabel(stream.instanceId);
 	const { title, state, method, progress, quality, bandwidthKbps } = stream;
 	const percent = progress && (progress.positionSeconds / progress.durationSeconds) * 100;
 	const timeLeft =
@@ -50,13 +46,13 @@ export function StreamCard({ stream, instanceName }: StreamCardProps) {
 							stream.userName,
 							stream.playerName,
 							stream.isRemote && t("stats.streams.remote"),
-							instanceName,
+							instanceLabel,
 						)}
 					</Text>
 				</View>
 				<View style={styles.badges}>
 					<Badge label={t(`stats.streams.method.${method}`)} tone={METHOD_TONES[method]} />
-					{quality && <Badge label={quality.replace(/^(\d)k$/, "$1K")} />}
+					{quality && <Badge label={quality} />}
 					{bandwidthKbps !== null && <Badge label={formatBandwidth(bandwidthKbps)} />}
 				</View>
 				<View style={styles.progress}>

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useCardColumnCount } from "~/components/card-grid";
+import { useCardColumnCount } from "~/components/card-list";
 import { joinFacts } from "~/i18n/format";
-import type { StreamActivity } from "~/models/stats";
+import { type StreamActivity, sumBandwidthKbps } from "~/models/stats";
 import { ChartIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Section } from "~/primitives/section";
@@ -15,12 +15,11 @@ import { StreamCard } from "./stream-card";
 export function StreamsSection({ data, states, isLoading }: InstanceResults<StreamActivity>) {
 	const { t } = useTranslation();
 	const columnCount = useCardColumnCount();
-	const instances = states.map((state) => state.instance);
 	const streams = data.flatMap((activity) => activity?.streams ?? []);
-	const disconnectedInstances = instances.filter(
-		(_, index) => data[index]?.isPlexReachable === false,
-	);
-	const bandwidthKbps = streams.reduce((sum, stream) => sum + (stream.bandwidthKbps ?? 0), 0);
+	const disconnectedInstances = states
+		.map(({ instance }) => instance)
+		.filter((_, index) => data[index]?.isPlexReachable === false);
+	const bandwidthKbps = sumBandwidthKbps(streams);
 	const totals = joinFacts(
 		t("stats.streams.count", { count: streams.length }),
 		bandwidthKbps && formatBandwidth(bandwidthKbps),
@@ -46,14 +45,7 @@ export function StreamsSection({ data, states, isLoading }: InstanceResults<Stre
 					<View style={styles.grid}>
 						{streams.map((stream) => (
 							<View key={`${stream.instanceId}/${stream.id}`} style={styles.cell(columnCount)}>
-								<StreamCard
-									stream={stream}
-									instanceName={
-										instances.length > 1
-											? instances.find(({ id }) => id === stream.instanceId)?.name
-											: undefined
-									}
-								/>
+								<StreamCard stream={stream} />
 							</View>
 						))}
 					</View>

@@ -17,7 +17,7 @@ export function FilmSubtitles({ item }: { item: SubtitleItem }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const isBlocked = useWriteBlock(item.instanceId) !== null;
-	const { isSearching, search, cancelSearch } = useSubtitleSearch(item);
+	const { isSearching, searchLanguages, cancelSearch } = useSubtitleSearch(item);
 	// A file can hold several tracks of one language.
 	const present = new Map(
 		item.present.map((subtitle) => [
@@ -34,7 +34,7 @@ export function FilmSubtitles({ item }: { item: SubtitleItem }) {
 						icon={SearchIcon}
 						isBusy={isSearching}
 						disabled={isBlocked}
-						onPress={() => search(item.missing)}
+						onPress={() => searchLanguages(item.missing)}
 						style={styles.button}
 					/>
 				)}
@@ -72,7 +72,7 @@ export function FilmSubtitles({ item }: { item: SubtitleItem }) {
 									variant="secondary"
 									isCompact
 									disabled={isBlocked || isSearching}
-									onPress={() => search([language])}
+									onPress={() => searchLanguages([language])}
 								/>
 							}
 						/>

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ConnectPrompt } from "~/components/connect-prompt";
 import { LoadNotices } from "~/components/load-notices";
@@ -6,6 +5,7 @@ import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { SubtitleRowSkeleton } from "~/components/subtitles/subtitle-row";
+import { useTitleRoute } from "~/hooks/use-title-route";
 import { t as translate } from "~/i18n";
 import type { Instance } from "~/models/instance";
 import type { TitleSubtitles } from "~/models/subtitle";
@@ -17,12 +17,11 @@ import { Notice } from "~/primitives/notice";
 import { getTitleSubtitlesQuery, useSubtitleMatch } from "~/queries/subtitles";
 import { getTitleDetailQuery } from "~/queries/title-detail";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
-import { useEnabledInstances } from "~/state/instances";
 import { FilmSubtitles } from "./film-subtitles";
 import { SeriesSubtitles } from "./series-subtitles";
 import { TitleHeader } from "./title-header";
 
-function getStatus(title: TitleDetail, { hasProfile, items }: TitleSubtitles) {
+function describeCompleteness(title: TitleDetail, { hasProfile, items }: TitleSubtitles) {
 	if (!hasProfile) return undefined;
 	const incompleteItems = items.filter((item) => item.missing.length > 0);
 	const [firstItem] = incompleteItems;
@@ -49,7 +48,7 @@ function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
 		<TitleHeader
 			title={title}
 			instanceName={bazarr.name}
-			status={subtitles && firstItem ? getStatus(title, subtitles) : undefined}
+			status={subtitles && firstItem ? describeCompleteness(title, subtitles) : undefined}
 		>
 			<LoadNotices states={states} />
 			{subtitles?.hasProfile === false && (
@@ -125,11 +124,7 @@ function SubtitlesLoader({ manager, titleId }: { manager: Instance; titleId: num
 }
 
 export function SubtitlesPage() {
-	const { instanceId, titleId = "" } = useLocalSearchParams<{
-		instanceId: string;
-		titleId: string;
-	}>();
-	const manager = useEnabledInstances("library").find(({ id }) => id === instanceId);
-	if (!manager || !/^\d{1,10}$/.test(titleId)) return <NotFoundScreen />;
-	return <SubtitlesLoader manager={manager} titleId={Number(titleId)} />;
+	const route = useTitleRoute();
+	if (!route) return <NotFoundScreen />;
+	return <SubtitlesLoader manager={route.instance} titleId={route.remoteId} />;
 }

@@ -54,7 +54,7 @@ function EpisodeRow({ item }: { item: SubtitleItem }) {
 	return (
 		<SubtitleRow
 			item={item}
-			title={item.episode?.title ?? item.title}
+			title={item.episode?.title || item.title}
 			caption={formatLanguages(item.present) || t("subtitles.none")}
 			leading={
 				<Text color="secondary" isTabular style={styles.number}>

@@ -1,113 +1,58 @@
 import { useLocalSearchParams } from "expo-router";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { Avatar } from "~/components/avatar";
+import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { NotFoundScreen } from "~/components/not-found-screen";
-import { PosterRow } from "~/components/poster-row";
-import { Screen } from "~/components/screen/screen";
-import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { TmdbAttribution } from "~/components/tmdb-attribution";
-import { joinFacts } from "~/i18n/format";
-import type { CastMember, DiscoveryDetail, TmdbReference } from "~/models/discovery";
-import { Section } from "~/primitives/section";
-import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
-import { Text } from "~/primitives/text";
-import { useDiscoveryDetail, useTmdbImageUrl } from "~/queries/discovery";
+import { parseRouteId } from "~/hooks/use-title-route";
+import type { TmdbReference } from "~/models/discovery";
+import type { Instance } from "~/models/instance";
+import { useDiscoveryDetail } from "~/queries/discovery";
+import { getRequestedTitleDetailQuery } from "~/queries/requests";
+import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useEnabledInstances } from "~/state/instances";
 import { DiscoveryGate } from "../discovery-gate";
-import { TitleRow } from "../title-tile";
 import { Unavailable } from "../unavailable";
-import { useLibraryKeys } from "../use-library";
-import { TitleActions } from "./title-actions";
-import { TitleHero } from "./title-hero";
+import { DetailScreen } from "./detail-screen";
 
-function CastTile({ name, role, portraitPath }: CastMember) {
+function TmdbDetail({ reference }: { reference: TmdbReference }) {
+	const { data, error, refetch } = useDiscoveryDetail(reference);
 	return (
-		<View accessible tabIndex={0} style={styles.castTile}>
-			<Avatar name={name} size={64} imageUrl={useTmdbImageUrl("w185", portraitPath)} />
-			<View>
-				<Text variant="caption" align="center" numberOfLines={2}>
-					{name}
-				</Text>
-				<Text variant="caption" color="secondary" align="center" numberOfLines={1}>
-					{role}
-				</Text>
-			</View>
-		</View>
+		<DetailScreen
+			title={data}
+			fallback={error && <Unavailable error={error} />}
+			onRefresh={refetch}
+		/>
 	);
 }
 
-function TitleSummary({ title }: { title: DiscoveryDetail | undefined }) {
-	if (!title) {
-		return (
-			<View style={styles.summary}>
-				<Skeleton height={50} />
-				<SkeletonLine width="100%" />
-				<SkeletonLine width="70%" />
-			</View>
-		);
-	}
+function RequestedTitleDetail({
+	reference,
+	instance,
+}: {
+	reference: TmdbReference;
+	instance: Instance;
+}) {
+	const { data, states, refetch } = useInstanceQueries([instance], (runtime, id) =>
+		getRequestedTitleDetailQuery(runtime, id, reference),
+	);
 	return (
-		<View style={styles.summary}>
-			<TitleActions title={title} />
-			{title.tagline && <Text variant="rowTitle">{title.tagline}</Text>}
-			{title.overview !== "" && <Text variant="lead">{title.overview}</Text>}
-			<Text color="secondary">{joinFacts(title.genres.join(", "), title.credit)}</Text>
-		</View>
+		<DetailScreen
+			title={data[0]}
+			fallback={hasLoadFailed(states) && <LoadFailureState states={states} />}
+			onRefresh={refetch}
+		/>
 	);
 }
 
-function DetailScreen({ reference }: { reference: TmdbReference }) {
-	const { t } = useTranslation();
-	const libraryKeys = useLibraryKeys();
-	const { data: title, error } = useDiscoveryDetail(reference);
-	const tintUrl = useTmdbImageUrl("w185", title?.posterPath);
-	return (
-		<Screen
-			title={title?.title ?? t("navigation.discover")}
-			isTitleHidden
-			artwork={{ location: tintUrl }}
-		>
-			<ScreenScroll>
-				{error && !title ? (
-					<Unavailable error={error} />
-				) : (
-					<TitleHero title={title}>
-						<TitleSummary title={title} />
-					</TitleHero>
-				)}
-				{title && title.cast.length > 0 && (
-					<Section title={t("discover.cast")}>
-						<PosterRow>
-							{title.cast.map((member) => (
-								<CastTile key={`${member.name}/${member.role}`} {...member} />
-							))}
-						</PosterRow>
-					</Section>
-				)}
-				{title && title.recommendations.length > 0 && (
-					<Section title={t("discover.recommendations")}>
-						<TitleRow titles={title.recommendations} libraryKeys={libraryKeys} />
-					</Section>
-				)}
-				{(title || error) && <TmdbAttribution />}
-			</ScreenScroll>
-		</Screen>
-	);
-}
-
+/** The optional `instanceId` parameter names a request service that supplies the details instead of TMDB. */
 export function DiscoveryDetailPage() {
-	const { kind, tmdbId = "" } = useLocalSearchParams<{ kind: string; tmdbId: string }>();
-	if ((kind !== "movie" && kind !== "series") || !/^\d{1,10}$/.test(tmdbId))
-		return <NotFoundScreen />;
+	const params = useLocalSearchParams<{ kind: string; tmdbId: string; instanceId?: string }>();
+	const instance = useEnabledInstances("requests").find(({ id }) => id === params.instanceId);
+	const { kind } = params;
+	const tmdbId = parseRouteId(params.tmdbId);
+	if ((kind !== "movie" && kind !== "series") || tmdbId === null) return <NotFoundScreen />;
+	if (instance) return <RequestedTitleDetail reference={{ kind, tmdbId }} instance={instance} />;
 	return (
 		<DiscoveryGate>
-			<DetailScreen reference={{ kind, tmdbId: Number(tmdbId) }} />
+			<TmdbDetail reference={{ kind, tmdbId }} />
 		</DiscoveryGate>
 	);
 }
-
-const styles = StyleSheet.create({
-	summary: { gap: 6 },
-	castTile: { width: 84, alignItems: "center", gap: 6 },
-});

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
-import { InstanceChips } from "~/components/instance-chips";
+import { InstanceChips, useSelectedInstance } from "~/components/instance-chips";
 import { FailedInstanceNotice } from "~/components/load-notices";
 import { Poster } from "~/components/poster";
 import { useWriteBlock } from "~/hooks/use-write-block";
@@ -95,8 +95,7 @@ export function RequestSheet({
 	instances: [Instance, ...Instance[]];
 }) {
 	const { t } = useTranslation();
-	const [selectedId, setSelectedId] = useState<string>();
-	const instance = instances.find(({ id }) => id === selectedId) ?? instances[0];
+	const [instance = instances[0], selectInstance] = useSelectedInstance(instances);
 	const {
 		data: options,
 		error,
@@ -109,7 +108,12 @@ export function RequestSheet({
 			subtitle={t("requests.create.subtitle", { name: instance.name })}
 			leading={<Poster location={posterUrl} title={title.title} width={48} />}
 		>
-			<InstanceChips instances={instances} selectedId={instance.id} onSelect={setSelectedId} />
+			<InstanceChips
+				label={t("requests.create.instance")}
+				instances={instances}
+				selectedId={instance.id}
+				onSelect={selectInstance}
+			/>
 			{isPending && <Skeleton height={120} radius={16} />}
 			{error && !options && (
 				<FailedInstanceNotice instance={instance} failure={toFailure(error)} updatedAt={null} />

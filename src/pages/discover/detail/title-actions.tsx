@@ -9,7 +9,6 @@ import { useWriteBlockGetter } from "~/hooks/use-write-block";
 import { type DiscoveryDetail, findLibraryEntries, getExternalId } from "~/models/discovery";
 import type { Instance } from "~/models/instance";
 import { isRequestable } from "~/models/media-request";
-import { Badge } from "~/primitives/badge";
 import { Button } from "~/primitives/button";
 import { AddIcon, LibraryIcon, RequestIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -20,6 +19,7 @@ import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { useLibraryTitles, useVideoManagers } from "../use-library";
 import { RequestSheet } from "./request-sheet";
+import { StatusBadges } from "./status-badges";
 
 const MANAGER_TYPES = { movie: "radarr", series: "sonarr" } as const;
 
@@ -124,27 +124,13 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 						</Text>
 					),
 			)}
-			<View style={styles.badges}>
-				{managers.filter(hasTitle).map(({ id, name }) => (
-					<Badge key={id} label={t("discover.inInstance", { name })} tone="success" />
-				))}
-				{requestServices.map(({ id, name }, index) => {
-					const availability = requestOptions[index]?.standard.availability ?? "not_requested";
-					const label = t("discover.requestState", {
-						name,
-						state: t(`requests.availability.${availability}`),
-					});
-					return (
-						availability !== "not_requested" && (
-							<Badge
-								key={id}
-								label={label}
-								tone={availability === "available" ? "success" : "progress"}
-							/>
-						)
-					);
-				})}
-			</View>
+			<StatusBadges
+				managers={managers.filter(hasTitle)}
+				requestStates={requestServices.map((instance, index) => ({
+					instance,
+					availability: requestOptions[index]?.standard.availability ?? "not_requested",
+				}))}
+			/>
 		</View>
 	);
 }
@@ -153,5 +139,4 @@ const styles = StyleSheet.create({
 	actions: { gap: 12, marginBottom: 4 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	button: { flexGrow: 1 },
-	badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
 });

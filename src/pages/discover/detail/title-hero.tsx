@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useCardColumnCount } from "~/components/card-grid";
+import { useCardColumnCount } from "~/components/card-list";
 import { Poster } from "~/components/poster";
 import { formatDuration, joinFacts } from "~/i18n/format";
 import type { DiscoveryDetail } from "~/models/discovery";

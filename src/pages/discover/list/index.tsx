@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { CARD_LIST_PADDING, CardCell } from "~/components/card-grid";
+import { CARD_LIST_PADDING, CardCell } from "~/components/card-list";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { PosterTile } from "~/components/poster-tile";

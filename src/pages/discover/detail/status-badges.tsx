@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import type { Instance } from "~/models/instance";
+import type { Availability } from "~/models/media-request";
+import { Badge } from "~/primitives/badge";
+
+const AVAILABILITY_TONES = {
+	not_requested: "neutral",
+	pending: "warning",
+	processing: "progress",
+	partially_available: "success",
+	available: "success",
+	blocklisted: "error",
+} as const;
+
+type StatusBadgesProps = {
+	/** The managers that have the title. */
+	managers: Instance[];
+	requestStates: { instance: Instance; availability: Availability }[];
+};
+
+/** One badge for each service that has a record of the title. */
+export function StatusBadges({ managers, requestStates }: StatusBadgesProps) {
+	const { t } = useTranslation();
+	const knownStates = requestStates.filter(({ availability }) => availability !== "not_requested");
+	if (managers.length + knownStates.length === 0) return null;
+	return (
+		<View style={styles.badges}>
+			{managers.map(({ id, name }) => (
+				<Badge key={id} label={t("discover.inInstance", { name })} tone="success" />
+			))}
+			{knownStates.map(({ instance, availability }) => (
+				<Badge
+					key={instance.id}
+					label={t("discover.requestState", {
+						name: instance.name,
+						state: t(`requests.availability.${availability}`),
+					})}
+					tone={AVAILABILITY_TONES[availability]}
+				/>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 } });
