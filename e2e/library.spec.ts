@@ -17,7 +17,7 @@ test("merges two film managers and shows a shared title once with two chips", as
 	await expect(page.getByTestId("library-tile")).toHaveCount(1);
 	await expect(getTile(page, "Meridian").getByTestId("instance-chip")).toHaveText([
 		"Radarr",
-		"Radarr 4K",
+		"4K",
 	]);
 });
 

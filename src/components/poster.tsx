@@ -18,6 +18,8 @@ const PLACEHOLDER_COLORS = [
 	"#6e3157",
 ];
 
+const DEFAULT_ASPECT_RATIO = 2 / 3;
+
 /** A narrower placeholder shows only the title's first character. */
 const MIN_WIDTH_FOR_TITLE = 72;
 
@@ -80,7 +82,7 @@ export function Poster({
 	title,
 	placeholderIcon,
 	width = "100%",
-	aspectRatio = 2 / 3,
+	aspectRatio = DEFAULT_ASPECT_RATIO,
 	children,
 }: PosterProps) {
 	const source = useImageSource(instanceId, location);

@@ -82,14 +82,26 @@ function findData<Data>(
 	return data[states.findIndex(({ instance }) => instance.id === instanceId)];
 }
 
+/** A hook of its own, so that the compiler keeps the lists, and all that derives from them, between renders. */
+function useSelectedInstances(
+	instanceId: string | undefined,
+): Record<"instances" | "managers" | "companions", Instance[]> {
+	const instances = useEnabledInstances().filter(({ id }) => !instanceId || id === instanceId);
+	return {
+		instances,
+		managers: filterEnabled(instances, "library"),
+		companions: instances.filter(hasSummary),
+	};
+}
+
 /** The figures and problems of every enabled instance, or only of `instanceId`. Each part loads on its own. */
 export function useStackOverview(instanceId?: string): StackOverview {
 	const runtime = useRuntime();
 	const checks = useAtomValue(instanceChecksAtom);
-	const instances = useEnabledInstances().filter(({ id }) => !instanceId || id === instanceId);
+	const { instances, managers, companions } = useSelectedInstances(instanceId);
 	const queue = useQueue({ instanceId });
-	const titles = useInstanceQueries(filterEnabled(instances, "library"), getTitlesQuery);
-	const summaries = useInstanceQueries(instances.filter(hasSummary), getSummaryQuery, {
+	const titles = useInstanceQueries(managers, getTitlesQuery);
+	const summaries = useInstanceQueries(companions, getSummaryQuery, {
 		refetchInterval: SUMMARY_POLL_INTERVAL_MS,
 	});
 	const health = useInstanceQueries(instances, getHealthIssuesQuery, {

@@ -2,14 +2,14 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
-import { FilterIcon, LibraryIcon, OfflineIcon, SuccessIcon } from "~/primitives/icons";
+import { FilterIcon, LibraryIcon, SuccessIcon } from "~/primitives/icons";
 import type { LibraryView } from "./use-library-view";
 
 type EmptyLibraryProps = {
 	view: LibraryView;
 	text: string;
-	/** The number of titles before filtering. Null when no instance has delivered its library. */
-	totalCount: number | null;
+	/** The number of titles before filtering. */
+	totalCount: number;
 	canAdd: boolean;
 	onClearFilters(): void;
 };
@@ -23,15 +23,6 @@ export function EmptyLibrary({
 }: EmptyLibraryProps) {
 	const { t } = useTranslation();
 	const term = text.trim();
-	if (totalCount === null) {
-		return (
-			<EmptyState
-				icon={OfflineIcon}
-				title={t("library.empty.unavailable")}
-				message={t("library.empty.unavailableMessage")}
-			/>
-		);
-	}
 	if (totalCount === 0) {
 		return (
 			<EmptyState

@@ -3,6 +3,7 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectPrompt } from "~/components/connect-prompt";
+import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { openTitle } from "~/components/navigation/title-links";
 import { Screen } from "~/components/screen/screen";
@@ -124,6 +125,7 @@ export function LibraryPage() {
 		>
 			<LibraryControls
 				view={view}
+				hasFilters={isAwaitingTitles || totalCount > 0}
 				entryCount={hasData ? entries.length : null}
 				text={text}
 				onChangeText={setText}
@@ -135,6 +137,8 @@ export function LibraryPage() {
 					title={t(`library.connect.${segment}.title`)}
 					message={t(`library.connect.${segment}.message`)}
 				/>
+			) : hasLoadFailed(states) ? (
+				<LoadFailure states={states} />
 			) : (
 				<LibraryGrid
 					key={segment}
@@ -148,7 +152,7 @@ export function LibraryPage() {
 							<EmptyLibrary
 								view={view}
 								text={text}
-								totalCount={hasData ? totalCount : null}
+								totalCount={totalCount}
 								canAdd={canAdd}
 								onClearFilters={clearFilters}
 							/>

@@ -18,6 +18,8 @@ import type { LibraryView } from "./use-library-view";
 
 type LibraryControlsProps = {
 	view: LibraryView;
+	/** False where there is nothing to filter or sort. */
+	hasFilters: boolean;
 	/** Null while there is no list to count. */
 	entryCount: number | null;
 	text: string;
@@ -28,12 +30,12 @@ function FilterChip({ view }: { view: LibraryView }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { status, instanceId, kind } = view.filter;
-	const label =
-		joinFacts(
-			status !== "all" && t(`library.status.${status}`),
-			kind && t(`library.kind.${kind}`),
-			view.instances.find(({ id }) => id === instanceId)?.name,
-		) || t("library.status.all");
+	const choices = joinFacts(
+		status !== "all" && t(`library.status.${status}`),
+		kind && t(`library.kind.${kind}`),
+		view.instances.find(({ id }) => id === instanceId)?.name,
+	);
+	const label = choices || t("library.status.all");
 	return (
 		<View style={styles.shrinkable}>
 			<Chip
@@ -77,14 +79,19 @@ function SortChip({ view: { sort, setSort } }: { view: LibraryView }) {
 }
 
 /** A phone shows the text filter on request; a wide screen has room for it beside the segments. */
-export function LibraryControls({ view, entryCount, text, onChangeText }: LibraryControlsProps) {
+export function LibraryControls({
+	view,
+	hasFilters,
+	entryCount,
+	text,
+	onChangeText,
+}: LibraryControlsProps) {
 	const { t } = useTranslation();
 	const isWide = useIsWide();
 	const [isFieldRequested, setIsFieldRequested] = useState(false);
-	const hasInstances = view.instances.length > 0;
 	const isFieldOpen = isFieldRequested || text !== "";
 	const countedKind = view.filter.kind ?? (view.kinds.length === 1 ? view.kinds[0] : undefined);
-	const field = hasInstances && (
+	const field = hasFilters && (
 		<SearchField
 			label={t("library.filter.byName")}
 			value={text}
@@ -114,7 +121,7 @@ export function LibraryControls({ view, entryCount, text, onChangeText }: Librar
 				</View>
 				{isWide && <View style={styles.column}>{field}</View>}
 			</View>
-			{hasInstances && (
+			{hasFilters && (
 				<View style={styles.chipRow}>
 					<FilterChip view={view} />
 					<SortChip view={view} />

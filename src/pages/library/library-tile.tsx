@@ -6,6 +6,7 @@ import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
 import { formatBytes, joinFacts } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
 import { type LibraryEntry, type LibraryFilter, listMatchingCopies } from "~/models/library";
+import { shortenNames } from "~/models/short-names";
 import { Icon } from "~/primitives/icon";
 import { MonitoredIcon, SuccessIcon, UnmonitoredIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
@@ -22,20 +23,27 @@ type LibraryTileProps = {
 	onLongPress(entry: LibraryEntry): void;
 };
 
-function InstanceBadges({ names }: { names: string[] }) {
-	const labels =
-		names.length > MAX_CHIP_COUNT
-			? [...names.slice(0, MAX_CHIP_COUNT - 1), `+${names.length - MAX_CHIP_COUNT + 1}`]
-			: names;
+function InstanceBadge({ label }: { label: string | undefined }) {
+	return (
+		<View testID="instance-chip" style={styles.chip}>
+			<Text variant="badge" color="onArtwork" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+				{label}
+			</Text>
+		</View>
+	);
+}
+
+function InstanceBadges({ instances }: { instances: Instance[] }) {
+	const labels = shortenNames(instances.map(({ name }) => name));
+	const namedCount = instances.length > MAX_CHIP_COUNT ? MAX_CHIP_COUNT - 1 : instances.length;
 	return (
 		<View style={styles.chips}>
-			{labels.map((label) => (
-				<View key={label} testID="instance-chip" style={styles.chip}>
-					<Text variant="badge" color="onArtwork" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-						{label}
-					</Text>
-				</View>
+			{instances.slice(0, namedCount).map(({ id }, index) => (
+				<InstanceBadge key={id} label={labels[index]} />
 			))}
+			{instances.length > namedCount && (
+				<InstanceBadge label={`+${instances.length - namedCount}`} />
+			)}
 		</View>
 	);
 }
@@ -63,11 +71,9 @@ export function LibraryTile({
 	const { instanceId, title, poster, year, kind, sizeBytes } = copies[0] ?? entry.copies[0];
 	const isMonitored = copies.some((copy) => copy.monitored);
 	const missingLabel = copies.some((copy) => copy.isMissing) && t("library.status.missing");
-	const instanceNames =
+	const sharingInstances =
 		entry.copies.length > 1
-			? entry.copies.flatMap(
-					(copy) => instances.find(({ id }) => id === copy.instanceId)?.name ?? [],
-				)
+			? instances.filter(({ id }) => entry.copies.some((copy) => copy.instanceId === id))
 			: [];
 	const facts = joinFacts(
 		kind === "audiobook" && t("library.audiobook"),
@@ -81,7 +87,13 @@ export function LibraryTile({
 			testID="library-tile"
 			role={isSelected === undefined ? "button" : "checkbox"}
 			aria-checked={isSelected}
-			aria-label={[title, facts, monitoredLabel, missingLabel, ...instanceNames]
+			aria-label={[
+				title,
+				facts,
+				monitoredLabel,
+				missingLabel,
+				...sharingInstances.map(({ name }) => name),
+			]
 				.filter(Boolean)
 				.join(", ")}
 			instanceId={instanceId}
@@ -104,7 +116,7 @@ export function LibraryTile({
 			onLongPress={() => onLongPress(entry)}
 		>
 			{isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
-			{instanceNames.length > 0 && <InstanceBadges names={instanceNames} />}
+			{sharingInstances.length > 0 && <InstanceBadges instances={sharingInstances} />}
 			<View style={styles.monitoredBadge}>
 				<Icon
 					glyph={isMonitored ? MonitoredIcon : UnmonitoredIcon}
@@ -118,18 +130,26 @@ export function LibraryTile({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	chips: { position: "absolute", top: 5, left: 5, right: 29, gap: 3, alignItems: "flex-start" },
+	chips: {
+		position: "absolute",
+		top: 4,
+		left: 4,
+		right: 28,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		gap: 2,
+	},
 	chip: {
 		maxWidth: "100%",
-		paddingHorizontal: 6,
-		paddingVertical: 2,
-		borderRadius: theme.radius.full,
+		paddingHorizontal: 4,
+		paddingVertical: 3.5,
+		borderRadius: 6,
 		backgroundColor: theme.colors.artworkScrim,
 	},
 	monitoredBadge: {
 		position: "absolute",
-		top: 5,
-		right: 5,
+		top: 4,
+		right: 4,
 		padding: 4,
 		borderRadius: 6,
 		backgroundColor: theme.colors.artworkScrim,

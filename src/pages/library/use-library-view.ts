@@ -48,11 +48,12 @@ function restrictFilter(
 
 /** The remembered choices. A link's `instanceId` and `filter` override them until the user chooses again. */
 export function useLibraryView(): LibraryView {
-	const params = useLocalSearchParams<{ instanceId?: string; filter?: string }>();
+	// The parameters are a new object at each render, and depending on it would render every tile again.
+	const { instanceId: instanceParameter, filter: filterParameter } = useLocalSearchParams();
 	const [choices, setChoices] = useAtom(libraryChoicesAtom);
 	const managers = useEnabledInstances("library");
-	const linkedInstance = managers.find(({ id }) => id === params.instanceId);
-	const linkedStatus = STATUS_FILTERS.find((status) => status === params.filter);
+	const linkedInstance = managers.find(({ id }) => id === instanceParameter);
+	const linkedStatus = STATUS_FILTERS.find((status) => status === filterParameter);
 	const isLinked = linkedInstance !== undefined || linkedStatus !== undefined;
 
 	const segment =
