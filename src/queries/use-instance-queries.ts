@@ -1,4 +1,4 @@
-import { type UseQueryResult, useQueries } from "@tanstack/react-query";
+import { useQueries } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { toFailure } from "~/api/http/service-error";
@@ -7,6 +7,7 @@ import type { Instance } from "~/models/instance";
 import { instanceChecksAtom } from "~/state/instance-checks";
 import type { InstanceQuery } from "./instance-query";
 import { type AppRuntime, useRuntime } from "./runtime";
+import { useStableArray } from "./use-stable-array";
 
 /** How one instance's part of a screen stands. */
 export type InstanceLoadState = {
@@ -26,14 +27,6 @@ export type InstanceResults<Data> = {
 	refetch(): Promise<unknown>;
 };
 
-function combineResults<Data>(results: UseQueryResult<Data>[]) {
-	return {
-		data: results.map(({ data }) => data),
-		failures: results.map(({ error }) => error && toFailure(error)),
-		updateTimes: results.map(({ dataUpdatedAt }) => dataUpdatedAt || null),
-	};
-}
-
 /** Runs one query per instance, and only while the screen is visible. */
 export function useInstanceQueries<Data>(
 	instances: Instance[],
@@ -43,15 +36,15 @@ export function useInstanceQueries<Data>(
 	const runtime = useRuntime();
 	const checks = useAtomValue(instanceChecksAtom);
 	const queries = instances.map(({ id }) => ({ ...getQuery(runtime, id), refetchInterval }));
-	const { data, failures, updateTimes } = useQueries({
-		queries,
-		subscribed: useIsFocused(),
-		combine: combineResults<Data>,
-	});
+	// The `combine` option would compare and copy every title and torrent at each change of any query.
+	const results = useQueries({ queries, subscribed: useIsFocused() });
+	const data = useStableArray(results.map((result) => result.data));
+	const errors = useStableArray(results.map(({ error }) => error));
+	const updateTimes = useStableArray(results.map(({ dataUpdatedAt }) => dataUpdatedAt));
 	const states = instances.map((instance, index) => ({
 		instance,
-		failure: failures[index] ?? checks[instance.id]?.failure ?? null,
-		updatedAt: updateTimes[index] ?? null,
+		failure: errors[index] ? toFailure(errors[index]) : (checks[instance.id]?.failure ?? null),
+		updatedAt: updateTimes[index] || null,
 	}));
 	return {
 		data,

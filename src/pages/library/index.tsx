@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectPrompt } from "~/components/connect-prompt";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
@@ -63,6 +63,19 @@ export function LibraryPage() {
 		const toggleEntry = () => selection.toggleEntry(entry);
 		if (selection.isActive) toggleEntry();
 		else openSheet(<EntryMenuSheet entry={entry} instances={instances} onSelect={toggleEntry} />);
+	}
+
+	function renderTile(entry: LibraryEntry): ReactElement {
+		return (
+			<LibraryTile
+				entry={entry}
+				filter={filter}
+				instances={instances}
+				isSelected={selection.selectedKeys?.has(getEntryKey(entry))}
+				onPress={pressEntry}
+				onLongPress={openEntryMenu}
+			/>
+		);
 	}
 
 	function clearFilters(): void {
@@ -158,16 +171,7 @@ export function LibraryPage() {
 							/>
 						)
 					}
-					renderTile={(entry) => (
-						<LibraryTile
-							entry={entry}
-							filter={filter}
-							instances={instances}
-							isSelected={selection.selectedKeys?.has(getEntryKey(entry))}
-							onPress={pressEntry}
-							onLongPress={openEntryMenu}
-						/>
-					)}
+					renderTile={renderTile}
 				/>
 			)}
 		</Screen>

@@ -1,0 +1,12 @@
+import { useState } from "react";
+
+/** Returns the same array for as long as the elements of `array` keep their identity and order. */
+export function useStableArray<Element>(array: Element[]): Element[] {
+	const [stableArray, setStableArray] = useState(array);
+	const isUnchanged =
+		array.length === stableArray.length &&
+		array.every((element, index) => Object.is(element, stableArray[index]));
+	if (isUnchanged) return stableArray;
+	setStableArray(array);
+	return array;
+}
