@@ -5,20 +5,24 @@ import { Pressable } from "./pressable";
 import { Text } from "./text";
 
 const TRACK_PADDING = 4;
+const NARROW_WIDTH = 480;
 
 type SegmentedControlProps<Value extends string> = {
 	segments: readonly { value: Value; label: string }[];
 	selectedValue: Value;
 	onChange(value: Value): void;
+	/** Limits the width, for a control above a list that fills a wide screen. */
+	isNarrow?: boolean;
 };
 
 export function SegmentedControl<Value extends string>({
 	segments,
 	selectedValue,
 	onChange,
+	isNarrow = false,
 }: SegmentedControlProps<Value>) {
 	return (
-		<View role="tablist" style={styles.track}>
+		<View role="tablist" style={[styles.track, isNarrow && styles.narrowTrack]}>
 			{segments.map(({ value, label }) => (
 				<Pressable
 					key={value}
@@ -44,6 +48,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create((theme) => ({
 	track: { flexDirection: "row", borderRadius: 12, backgroundColor: theme.colors.surface },
+	narrowTrack: { maxWidth: NARROW_WIDTH },
 	target: { flex: 1, padding: TRACK_PADDING },
 	segment: (isSelected: boolean) => ({
 		minHeight: MIN_TARGET_SIZE - 2 * TRACK_PADDING,
