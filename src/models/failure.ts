@@ -53,3 +53,8 @@ const REJECTED_CREDENTIAL_KINDS: ReadonlySet<FailureKind> = new Set([
 export function getStatusForFailure(failure: Failure): InstanceStatus {
 	return REJECTED_CREDENTIAL_KINDS.has(failure.kind) ? "auth_failed" : "offline";
 }
+
+/** Whether no response arrived, as when the device is outside the server's network. */
+export function isUnreachable({ kind }: Failure): boolean {
+	return kind === "timeout" || kind === "network_error" || kind === "https_failed";
+}

@@ -1,6 +1,6 @@
 import { atom, useAtomValue } from "jotai";
 import type { Failure } from "~/models/failure";
-import type { InstanceStatus } from "~/models/instance";
+import type { Instance, InstanceStatus } from "~/models/instance";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 
@@ -37,6 +37,11 @@ export const isConnectedAtom = atom(true);
 
 export function getInstanceCheck(store: Store, instanceId: string): InstanceCheck {
 	return store.get(instanceChecksAtom)[instanceId] ?? UNCHECKED;
+}
+
+/** The address that the instance's requests go to. */
+export function getActiveUrl({ baseUrl, fallbackUrl }: Instance, check: InstanceCheck): string {
+	return check.usesFallbackUrl && fallbackUrl ? fallbackUrl : baseUrl;
 }
 
 export function updateInstanceCheck(

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setInstanceEnabled } from "~/queries/instance-changes";
 import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 
@@ -29,6 +30,28 @@ test("shows the banner and the age of the cached values when offline", async () 
 	act(() => dependencies.network.setConnected(false));
 	expect(screen.getByText("You're offline")).toBeOnTheScreen();
 	expect(screen.getByText("Cached just now")).toBeOnTheScreen();
+});
+
+test("states the cause of a health warning", async () => {
+	await renderApp("/", { fakes: ["radarr"] });
+	expect(await screen.findByText(/^Radarr: Indexers unavailable/)).toBeOnTheScreen();
+});
+
+test("shows one notice instead of a problem per instance when none is reachable", async () => {
+	stack.setFault("seerr", { type: "reset" });
+	stack.setFault("tautulli", { type: "reset" });
+	await renderApp("/", { fakes: ["seerr", "tautulli"] });
+	expect(await screen.findByText("Can't reach your server")).toBeOnTheScreen();
+	expect(screen.queryByText(/things need you/)).toBeNull();
+});
+
+test("enables a disabled instance from its detail", async () => {
+	const { runtime, instanceIds } = await renderApp(({ seerr }) => `/instance/${seerr}`, {
+		fakes: ["seerr"],
+	});
+	act(() => setInstanceEnabled(runtime, instanceIds.seerr, false));
+	fireEvent.press(await screen.findByRole("button", { name: "Switch on" }));
+	expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
 });
 
 test("lists pending requests as a problem", async () => {

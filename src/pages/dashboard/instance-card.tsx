@@ -24,20 +24,16 @@ function getTarget({ instance: { id, type }, status }: InstanceOverview): Href {
 	return SERVICES[type].capability === "downloads" ? `/client/${id}` : `/instance/${id}`;
 }
 
-function CardFigures({
-	overview: { instance, figures, healthIssues },
-	isLive,
-}: {
-	overview: InstanceOverview;
-	isLive: boolean;
-}) {
+type CardFiguresProps = { overview: InstanceOverview; isLive: boolean };
+
+function CardFigures({ overview: { instance, figures, healthIssues }, isLive }: CardFiguresProps) {
 	const { t } = useTranslation();
 	const mainFigure = figures && getMainFigure(instance.type, figures);
 	const warningCount = filterWarnings(healthIssues).length;
 	return (
 		<>
 			{mainFigure && (
-				<Text variant="figure" isTabular>
+				<Text variant="figure" color={isLive ? "primary" : "secondary"} isTabular>
 					{mainFigure.value}
 					<Text variant="caption" color="secondary">
 						{" "}
@@ -46,31 +42,53 @@ function CardFigures({
 				</Text>
 			)}
 			{!mainFigure && isLive && <SkeletonLine variant="figure" width="55%" />}
-			{figures && (
-				<Text variant="caption" color="secondary" isTabular>
-					{describeFacts(figures)}
-				</Text>
-			)}
-			{!figures && isLive && <SkeletonLine variant="caption" width="85%" />}
-			{warningCount > 0 && (
-				<Text variant="caption" color="warning">
-					{t("dashboard.fact.warnings", { count: warningCount })}
-				</Text>
-			)}
+			<View style={styles.captions}>
+				{figures && (
+					<Text variant="caption" color="secondary" isTabular>
+						{describeFacts(figures)}
+					</Text>
+				)}
+				{!figures && isLive && <SkeletonLine variant="caption" width="85%" />}
+				{warningCount > 0 && (
+					<Text variant="caption" color="warning">
+						{t("dashboard.fact.warnings", { count: warningCount })}
+					</Text>
+				)}
+			</View>
 		</>
 	);
 }
 
-function OverviewCard({ overview }: { overview: InstanceOverview }) {
+/** Why the card's values are not live, and their age or the next step. */
+function CardStatus({ overview: { status, failure, updatedAt } }: { overview: InstanceOverview }) {
 	const { t } = useTranslation();
-	const { instance, status, failure, updatedAt } = overview;
 	const isConnected = useAtomValue(isConnectedAtom);
 	const cachedLabel = useCachedLabel(updatedAt);
+	if (!isConnected || !failure) {
+		return (
+			<Text variant="caption" color="secondary">
+				{cachedLabel ?? t("common.status.offline")}
+			</Text>
+		);
+	}
+	// A read can fail before the status check has ended, or although it passes.
+	const hasCheckFailed = status === "offline" || status === "auth_failed";
+	return (
+		<View style={cachedLabel ? styles.captions : undefined}>
+			<Text variant={cachedLabel ? "caption" : "label"} color="error">
+				{hasCheckFailed ? t(`common.status.${status}`) : describeFailure(failure).title}
+			</Text>
+			<Text variant="caption" color="secondary">
+				{cachedLabel ?? t(status === "auth_failed" ? "dashboard.tapToEdit" : "dashboard.tapToFix")}
+			</Text>
+		</View>
+	);
+}
+
+function OverviewCard({ overview }: { overview: InstanceOverview }) {
+	const { instance, status, failure } = overview;
+	const isConnected = useAtomValue(isConnectedAtom);
 	const isLive = isConnected && !failure;
-	const failureTitle =
-		failure &&
-		(status === "online" ? describeFailure(failure).title : t(`common.status.${status}`));
-	const hint = t(status === "auth_failed" ? "dashboard.tapToEdit" : "dashboard.tapToFix");
 	return (
 		<Card onPress={() => router.push(getTarget(overview))} style={styles.card}>
 			<View style={styles.header}>
@@ -80,17 +98,8 @@ function OverviewCard({ overview }: { overview: InstanceOverview }) {
 				</Text>
 				<StatusDot status={isConnected ? status : "unknown"} />
 			</View>
-			{isConnected && failureTitle && (
-				<Text variant="label" color="error">
-					{failureTitle}
-				</Text>
-			)}
 			<CardFigures overview={overview} isLive={isLive} />
-			{!isLive && (
-				<Text variant="caption" color="secondary">
-					{cachedLabel ?? (isConnected ? hint : t("common.status.offline"))}
-				</Text>
-			)}
+			{!isLive && <CardStatus overview={overview} />}
 		</Card>
 	);
 }
@@ -105,4 +114,5 @@ const styles = StyleSheet.create({
 	card: { flexGrow: 1, minHeight: 106, padding: 12 },
 	header: { flexDirection: "row", alignItems: "center", gap: 8, marginBottom: 8 },
 	name: { flex: 1 },
+	captions: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
 });

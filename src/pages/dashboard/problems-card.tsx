@@ -3,20 +3,23 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { describeProblem } from "~/components/overview/problem-text";
-import { joinFacts } from "~/i18n/format";
 import type { StackProblem } from "~/models/stack-problem";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
 import { ChevronRightIcon, WarningIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 
-const NAMED_PROBLEM_COUNT = 3;
+/** A health problem's title names only the instance, so the service's message is shown instead. */
+function summarizeProblem(problem: StackProblem): string {
+	const { title, message } = describeProblem(problem);
+	return problem.type === "health" ? `${problem.instance.name}: ${message}` : title;
+}
 
-export function ProblemsCard({ problems }: { problems: StackProblem[] }) {
+type ProblemsCardProps = { problems: StackProblem[]; maxLineCount: number };
+
+/** The number of problems, and one line for each of the most urgent. */
+export function ProblemsCard({ problems, maxLineCount }: ProblemsCardProps) {
 	const { t } = useTranslation();
-	const titles = new Set(
-		problems.slice(0, NAMED_PROBLEM_COUNT).map((problem) => describeProblem(problem).title),
-	);
 	return (
 		<Card onPress={() => router.push("/problems")} style={styles.card}>
 			<Icon glyph={WarningIcon} size={22} color="warning" isBold />
@@ -24,9 +27,17 @@ export function ProblemsCard({ problems }: { problems: StackProblem[] }) {
 				<Text variant="rowTitle">
 					{t("dashboard.problems.summary", { count: problems.length })}
 				</Text>
-				<Text variant="caption" color="secondary" numberOfLines={2}>
-					{joinFacts(...titles)}
-				</Text>
+				{problems.slice(0, maxLineCount).map((problem) => (
+					<Text
+						key={problem.key}
+						variant="caption"
+						color="secondary"
+						ellipsizeMode={problem.type === "download" ? "middle" : "tail"}
+						numberOfLines={1}
+					>
+						{summarizeProblem(problem)}
+					</Text>
+				))}
 			</View>
 			<Icon glyph={ChevronRightIcon} size={16} color="secondary" />
 		</Card>
@@ -35,5 +46,5 @@ export function ProblemsCard({ problems }: { problems: StackProblem[] }) {
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 12 },
-	text: { flex: 1 },
+	text: { flex: 1, gap: 1 },
 });

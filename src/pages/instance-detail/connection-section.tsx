@@ -7,28 +7,26 @@ import { Icon } from "~/primitives/icon";
 import { ExternalLinkIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
-import { useInstanceCheck } from "~/state/instance-checks";
+import { getActiveUrl, useInstanceCheck } from "~/state/instance-checks";
 
-export function ConnectionSection({
-	instance: { id, baseUrl, fallbackUrl },
-}: {
-	instance: Instance;
-}) {
+export function ConnectionSection({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const now = useNow();
-	const { checkedAt, usesFallbackUrl } = useInstanceCheck(id);
-	const activeUrl = (usesFallbackUrl && fallbackUrl) || baseUrl;
+	const check = useInstanceCheck(instance.id);
+	const activeUrl = getActiveUrl(instance, check);
 	return (
 		<RowGroup title={t("instanceDetail.connection")}>
 			<Row
-				title={t(activeUrl === baseUrl ? "instanceDetail.address" : "instanceDetail.awayAddress")}
+				title={t(
+					activeUrl === instance.baseUrl ? "instanceDetail.address" : "instanceDetail.awayAddress",
+				)}
 				subtitle={activeUrl}
 				trailing={<Icon glyph={ExternalLinkIcon} size={18} color="secondary" />}
 				onPress={createLinkHandler(activeUrl)}
 			/>
 			<Row
 				title={t("instanceDetail.lastCheck")}
-				value={checkedAt === null ? t("common.noValue") : formatAge(checkedAt, now)}
+				value={check.checkedAt === null ? t("common.noValue") : formatAge(check.checkedAt, now)}
 			/>
 		</RowGroup>
 	);

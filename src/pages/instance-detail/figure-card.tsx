@@ -1,7 +1,7 @@
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { getMainFigure, toMegabits } from "~/components/overview/figure-text";
-import { t } from "~/i18n";
 import { formatBytes, formatCount, type Quantity } from "~/i18n/format";
 import { Card } from "~/primitives/card";
 import { Skeleton } from "~/primitives/skeleton";
@@ -46,6 +46,7 @@ export function FigureCard({
 }: {
 	overview: InstanceOverview;
 }) {
+	const { t } = useTranslation();
 	if (!figures) return failure ? null : <Skeleton height={74} radius={16} />;
 	const otherFigures = listOtherCounts(figures).flatMap(([name, count]): Quantity[] =>
 		count === undefined

@@ -19,6 +19,7 @@ import { useInstanceCheck } from "~/state/instance-checks";
 import { useInstance } from "~/state/instances";
 import { CommandSection } from "./command-section";
 import { ConnectionSection } from "./connection-section";
+import { DisabledNotice } from "./disabled-notice";
 import { FigureCard } from "./figure-card";
 import { DiskSection, HealthSection } from "./health-sections";
 import { ScreenLinks } from "./screen-links";
@@ -71,7 +72,7 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 		>
 			<ScreenScroll isNarrow>
 				<InstanceHeading instance={instance} />
-				{overview && (
+				{overview ? (
 					<>
 						<LoadNotices states={[overview]} />
 						<FigureCard overview={overview} />
@@ -80,6 +81,8 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 						<DiskSection disks={overview.disks} />
 						{SERVICES[type].capability === "library" && <CommandSection instance={instance} />}
 					</>
+				) : (
+					<DisabledNotice instanceId={instanceId} />
 				)}
 				<ConnectionSection instance={instance} />
 			</ScreenScroll>

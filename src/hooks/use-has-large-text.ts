@@ -1,0 +1,8 @@
+import { useWindowDimensions } from "react-native";
+
+const LARGE_FONT_SCALE = 1.5;
+
+/** Whether the system's text size leaves no room for two columns of text on a phone. */
+export function useHasLargeText(): boolean {
+	return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
