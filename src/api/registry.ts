@@ -152,3 +152,8 @@ export const SERVICES: Record<ServiceType, ServiceDefinition> = {
 		createClient: createDelugeClient,
 	},
 };
+
+/** In the order in which the form shows them. */
+export function listCredentialFields(type: ServiceType): CredentialField[] {
+	return Object.keys(SERVICES[type].credentialFields) as CredentialField[];
+}

@@ -63,6 +63,7 @@ function HeaderFields() {
 					<View key={id} style={styles.header}>
 						<FormField
 							name={`headers.${index}.name`}
+							nextField={`headers.${index}.value`}
 							label={t("instances.advanced.headers.name", { number })}
 							placeholder={t("instances.form.example", {
 								value: index === 1 ? "CF-Access-Client-Secret" : "CF-Access-Client-Id",
@@ -109,10 +110,12 @@ export function AdvancedSection({ isOpen, onToggle }: { isOpen: boolean; onToggl
 				onPress={onToggle}
 				style={styles.toggle}
 			>
-				<Text variant="rowTitle">{t("instances.advanced.title")}</Text>
-				<Text variant="caption" color="secondary" align="right" style={styles.summary}>
-					{t("instances.advanced.summary")}
-				</Text>
+				<View style={styles.toggleText}>
+					<Text variant="rowTitle">{t("instances.advanced.title")}</Text>
+					<Text variant="caption" color="secondary">
+						{t("instances.advanced.summary")}
+					</Text>
+				</View>
 				<Icon glyph={isOpen ? ChevronUpIcon : ChevronDownIcon} size={18} />
 			</Pressable>
 			{isOpen && (
@@ -128,7 +131,11 @@ export function AdvancedSection({ isOpen, onToggle }: { isOpen: boolean; onToggl
 						title={t("instances.advanced.proxy.title")}
 						message={t("instances.advanced.proxy.message")}
 					/>
-					<FormField name="proxyUsername" label={t("instances.advanced.proxy.username")} />
+					<FormField
+						name="proxyUsername"
+						nextField="proxyPassword"
+						label={t("instances.advanced.proxy.username")}
+					/>
 					<FormField name="proxyPassword" label={t("instances.advanced.proxy.password")} isSecret />
 					<GroupHeading
 						title={t("instances.advanced.headers.title")}
@@ -146,13 +153,12 @@ const styles = StyleSheet.create((theme) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 10,
-		minHeight: 52,
 		paddingHorizontal: 14,
-		paddingVertical: 8,
+		paddingVertical: 10,
 		borderRadius: theme.radius.card,
 		backgroundColor: theme.colors.surface,
 	},
-	summary: { flex: 1 },
+	toggleText: { flex: 1, gap: 1 },
 	heading: { gap: 2, marginTop: 8 },
 	header: { gap: 12 },
 }));

@@ -4,8 +4,10 @@ import { router } from "expo-router";
 import { AppState } from "react-native";
 import type { Instance } from "~/models/instance";
 import { MAX_INSTANCE_COUNT } from "~/queries/instance-changes";
+import { type Account, saveSession } from "~/state/account";
 import { readInstanceSecrets, removeInstanceSecrets } from "~/state/instance-secrets";
 import { instancesAtom } from "~/state/instances";
+import { selectedModeAtom } from "~/state/notifications";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 import { pressButton } from "../../../dev/testing/user-actions";
 import { VirtualNetwork } from "../../../dev/testing/virtual-network";
@@ -113,6 +115,21 @@ test("opens Welcome after the last instance is deleted", async () => {
 test("switches an instance off", async () => {
 	await renderApp("/instances", { fakes: ["sonarr"] });
 	fireEvent(await screen.findByLabelText("Use Sonarr"), "valueChange", false);
+	expect(await screen.findByRole("button", { name: "Sonarr, Switched off" })).toBeOnTheScreen();
+});
+
+test("warns about the webhook before it switches an instance off in cloud mode", async () => {
+	const { runtime } = await renderApp("/instances", {
+		fakes: ["sonarr"],
+		overrides: { backend: { url: null } },
+	});
+	await act(async () => {
+		await saveSession(runtime.store, "token", { isPro: true } as Account);
+		runtime.store.set(selectedModeAtom, "cloud");
+	});
+	fireEvent(await screen.findByLabelText("Use Sonarr"), "valueChange", false);
+	expect(await screen.findByText(/webhook in Sonarr keeps sending/)).toBeOnTheScreen();
+	await pressButton("Switch off");
 	expect(await screen.findByRole("button", { name: "Sonarr, Switched off" })).toBeOnTheScreen();
 });
 

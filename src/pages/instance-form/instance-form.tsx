@@ -6,24 +6,23 @@ import { FormProvider, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { SERVICES } from "~/api/registry";
+import { listCredentialFields, SERVICES } from "~/api/registry";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { SERVICE_STYLES } from "~/components/service-icon";
 import { Button } from "~/primitives/button";
+import { IconButton } from "~/primitives/icon-button";
 import { DeleteIcon, ScanIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
-import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { deleteInstance } from "~/queries/instance-changes";
 import { useRuntime } from "~/queries/runtime";
-import { supportsWebhooks } from "~/queries/webhooks";
-import { accountAtom } from "~/state/account";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { hasInstancesAtom } from "~/state/instances";
 import { AddressField } from "./address-field";
 import { AdvancedSection } from "./advanced-section";
 import { CredentialFields } from "./credential-fields";
+import { DeleteSheet } from "./delete-sheet";
 import { FormField } from "./form-field";
 import { FormFooter } from "./form-footer";
 import type { InstanceDraft } from "./form-values";
@@ -41,7 +40,6 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 	const { openSheet } = useSheet();
 	const { from } = useLocalSearchParams<{ from?: string }>();
 	const hasInstances = useAtomValue(hasInstancesAtom);
-	const isPro = useAtomValue(accountAtom)?.isPro ?? false;
 	const { form, save, testOutcome, isTesting, isAdvancedOpen, ...actions } = useInstanceForm(
 		instanceId,
 		initialDraft,
@@ -62,23 +60,6 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 		else if (from === "instances" && router.canGoBack()) router.back();
 		else router.dismissTo("/instances", { withAnchor: true });
 	}, [isFinished, hasInstances, from]);
-
-	function confirmDeletion(id: string): void {
-		const { name, type: savedType } = initialDraft.settings;
-		const service = SERVICES[savedType].label;
-		openSheet(
-			<ConfirmSheet
-				title={t("instances.delete.title", { name })}
-				message={t("instances.delete.message", { service })}
-				confirmLabel={t("common.delete")}
-				onConfirm={() => deletion.mutate(id)}
-			>
-				{isPro && supportsWebhooks(initialDraft.settings) && (
-					<Notice tone="neutral" message={t("instances.delete.webhookNote", { service })} />
-				)}
-			</ConfirmSheet>,
-		);
-	}
 
 	function renderNotice() {
 		if (save.isError) {
@@ -106,6 +87,22 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 		);
 	}
 
+	const deleteButton = instanceId && (
+		<IconButton
+			icon={DeleteIcon}
+			label={t("common.delete")}
+			color="error"
+			isBusy={deletion.isPending}
+			onPress={() =>
+				openSheet(
+					<DeleteSheet
+						settings={initialDraft.settings}
+						onConfirm={() => deletion.mutate(instanceId)}
+					/>,
+				)
+			}
+		/>
+	);
 	const footer = (
 		<FormFooter
 			isTesting={isTesting}
@@ -122,14 +119,21 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 			<Screen
 				title={t(instanceId ? "instances.form.editTitle" : "instances.form.addTitle")}
 				tint={SERVICE_STYLES[type].color}
+				actions={deleteButton}
 				footer={footer}
 			>
 				<ScreenScroll isNarrow>
 					<TypePicker type={type} onChange={actions.changeType} />
-					<FormField name="name" label={t("instances.form.name")} autoCapitalize="words" />
+					<FormField
+						name="name"
+						nextField="baseUrl"
+						label={t("instances.form.name")}
+						autoCapitalize="words"
+					/>
 					<View style={styles.address}>
 						<AddressField
 							name="baseUrl"
+							nextField={listCredentialFields(type)[0]}
 							label={t("instances.form.address")}
 							placeholder={t("instances.form.example", {
 								value: `http://192.168.1.10:${SERVICES[type].defaultPort}`,
@@ -157,15 +161,6 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 						isOpen={isAdvancedOpen}
 						onToggle={() => actions.setIsAdvancedOpen(!isAdvancedOpen)}
 					/>
-					{instanceId && (
-						<Button
-							label={t("common.delete")}
-							icon={DeleteIcon}
-							variant="plainDestructive"
-							isBusy={deletion.isPending}
-							onPress={() => confirmDeletion(instanceId)}
-						/>
-					)}
 				</ScreenScroll>
 			</Screen>
 		</FormProvider>

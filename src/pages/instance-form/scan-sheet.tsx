@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { parseHostname } from "~/models/base-url";
 import { Button } from "~/primitives/button";
 import { ScanIcon } from "~/primitives/icons";
@@ -19,7 +20,10 @@ function SingleHostScan(props: ScanSheetProps) {
 	function startScan(): void {
 		const hostname = parseHostname(text);
 		setError(hostname ? undefined : t("instances.scan.host.error"));
-		if (hostname) setRequest({ id: (request?.id ?? 0) + 1, hosts: [hostname] });
+		if (!hostname) return;
+		// The results appear where the keyboard is.
+		Keyboard.dismiss();
+		setRequest({ id: (request?.id ?? 0) + 1, hosts: [hostname] });
 	}
 	return (
 		<>

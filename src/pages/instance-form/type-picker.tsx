@@ -1,26 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
 import { ServiceIcon } from "~/components/service-icon";
-import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import type { ServiceType } from "~/models/instance";
 import { Icon } from "~/primitives/icon";
 import { ChevronDownIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
-import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
+import { TypeSheet } from "./type-sheet";
 
 type TypePickerProps = { type: ServiceType; onChange(type: ServiceType): void };
 
 export function TypePicker({ type, onChange }: TypePickerProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const options = SERVICE_TYPES.map((value) => ({
-		value,
-		label: SERVICES[value].label,
-		description:
-			value === "seerr" ? t("instances.form.seerrRole") : t(`common.serviceRole.${value}`),
-		leading: <ServiceIcon type={value} />,
-	}));
 	return (
 		<RowGroup>
 			<Row
@@ -29,16 +22,7 @@ export function TypePicker({ type, onChange }: TypePickerProps) {
 				aria-label={t("instances.form.typeLabel", { service: SERVICES[type].label })}
 				leading={<ServiceIcon type={type} size={36} />}
 				trailing={<Icon glyph={ChevronDownIcon} size={18} />}
-				onPress={() =>
-					openSheet(
-						<SelectSheet
-							title={t("instances.form.type")}
-							options={options}
-							selectedValue={type}
-							onSelect={onChange}
-						/>,
-					)
-				}
+				onPress={() => openSheet(<TypeSheet selectedType={type} onSelect={onChange} />)}
 			/>
 		</RowGroup>
 	);

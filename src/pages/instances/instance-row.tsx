@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,20 +8,14 @@ import { describeFailure } from "~/i18n/describe-failure";
 import { formatAge, joinFacts } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
 import { Pressable } from "~/primitives/pressable";
-import { Switch } from "~/primitives/switch";
 import { Text } from "~/primitives/text";
-import { setInstanceEnabled } from "~/queries/instance-changes";
-import { useRuntime } from "~/queries/runtime";
-import { useInstanceCheck } from "~/state/instance-checks";
+import { getActiveUrl, useInstanceCheck } from "~/state/instance-checks";
+import { EnabledSwitch } from "./enabled-switch";
 
 export function InstanceRow({ instance, now }: { instance: Instance; now: number }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const { id, type, name, enabled, baseUrl, fallbackUrl } = instance;
+	const { id, type, name, enabled } = instance;
 	const check = useInstanceCheck(id);
-	const toggle = useMutation({
-		mutationFn: async (isOn: boolean) => setInstanceEnabled(runtime, id, isOn),
-	});
 
 	const status = enabled ? check.status : "unknown";
 	const statusText = t(`common.status.${enabled ? status : "disabled"}`);
@@ -31,14 +24,12 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 		check.checkedAt !== null &&
 		t("instances.list.checked", { age: formatAge(check.checkedAt, now) });
 	const failure = enabled ? check.failure : null;
-	const cause = failure && describeFailure(failure).title;
-	const address = (check.usesFallbackUrl && fallbackUrl) || baseUrl;
+	const failureTitle = failure && describeFailure(failure).title;
+	const cause = failureTitle !== statusText && failureTitle;
 	return (
 		<View style={styles.row}>
 			<Pressable
-				aria-label={[name, statusText, cause !== statusText && cause, checkText]
-					.filter(Boolean)
-					.join(", ")}
+				aria-label={[name, statusText, cause, checkText].filter(Boolean).join(", ")}
 				onPress={() =>
 					router.push({ pathname: "/connect", params: { instanceId: id, from: "instances" } })
 				}
@@ -50,7 +41,7 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 						{name}
 					</Text>
 					<Text variant="caption" color="secondary" numberOfLines={1}>
-						{joinFacts(address.replace(/^https?:\/\//, ""), check.version)}
+						{getActiveUrl(instance, check).replace(/^https?:\/\//, "")}
 					</Text>
 					<View style={styles.status}>
 						<StatusDot status={status} />
@@ -63,16 +54,12 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 					</View>
 					{failure && (
 						<Text variant="caption" color="secondary">
-							{joinFacts(cause !== statusText && cause, checkText)}
+							{joinFacts(cause, checkText)}
 						</Text>
 					)}
 				</View>
 			</Pressable>
-			<Switch
-				label={t("instances.list.enable", { name })}
-				isOn={enabled}
-				onChange={toggle.mutate}
-			/>
+			<EnabledSwitch instance={instance} />
 		</View>
 	);
 }

@@ -1,0 +1,93 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import { ServiceIcon } from "~/components/service-icon";
+import { useHasLargeText } from "~/hooks/use-has-large-text";
+import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { Grid } from "~/primitives/grid";
+import { Pressable } from "~/primitives/pressable";
+import { Sheet } from "~/primitives/sheet/sheet";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { Text } from "~/primitives/text";
+
+const GROUPS = ["library", "downloads", "other"] as const;
+
+function getGroup(type: ServiceType): (typeof GROUPS)[number] {
+	const { capability } = SERVICES[type];
+	return capability === "library" || capability === "downloads" ? capability : "other";
+}
+
+type TypeTileProps = { type: ServiceType; isSelected: boolean; onPress(): void };
+
+function TypeTile({ type, isSelected, onPress }: TypeTileProps) {
+	const { t } = useTranslation();
+	const { label, protocol } = SERVICES[type];
+	return (
+		<Pressable
+			role="radio"
+			aria-checked={isSelected}
+			onPress={onPress}
+			style={styles.tile(isSelected)}
+		>
+			<ServiceIcon type={type} />
+			<View style={styles.text}>
+				<Text variant="label">{label}</Text>
+				<Text variant="caption" color="secondary">
+					{t(protocol ? `instances.types.${protocol}` : `common.serviceRole.${type}`)}
+				</Text>
+			</View>
+		</Pressable>
+	);
+}
+
+type TypeSheetProps = { selectedType: ServiceType; onSelect(type: ServiceType): void };
+
+export function TypeSheet({ selectedType, onSelect }: TypeSheetProps) {
+	const { t } = useTranslation();
+	const { closeSheet } = useSheet();
+	const columnCount = useHasLargeText() ? 1 : 2;
+	return (
+		<Sheet title={t("instances.form.type")}>
+			{GROUPS.map((group) => (
+				<View key={group} style={styles.group}>
+					<Text variant="label" color="secondary" role="heading">
+						{t(`instances.types.group.${group}`)}
+					</Text>
+					<Grid columnCount={columnCount}>
+						{SERVICE_TYPES.filter((type) => getGroup(type) === group).map((type) => (
+							<TypeTile
+								key={type}
+								type={type}
+								isSelected={type === selectedType}
+								onPress={() => {
+									closeSheet();
+									onSelect(type);
+								}}
+							/>
+						))}
+					</Grid>
+				</View>
+			))}
+			<Text variant="caption" color="secondary">
+				{t("instances.types.seerrNote")}
+			</Text>
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	group: { gap: 8 },
+	tile: (isSelected: boolean) => ({
+		flexGrow: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 8,
+		padding: 8,
+		borderWidth: 2,
+		borderColor: isSelected ? theme.colors.primary : "transparent",
+		borderRadius: theme.radius.card,
+		backgroundColor: theme.colors.surface,
+	}),
+	text: { flex: 1 },
+}));
