@@ -10,10 +10,13 @@ import { Icon } from "~/primitives/icon";
 import { InstancesIcon, LockIcon, NoMediaIcon } from "~/primitives/icons";
 import { Logo } from "~/primitives/logo";
 import { Text } from "~/primitives/text";
+import { SupportedServices } from "./supported-services";
 
 const TINT = "#3fbf6f";
+const NARROW_CONTENT_WIDTH = 460;
+const WIDE_CONTENT_WIDTH = 940;
 
-const PROMISES = [
+const FEATURES = [
 	{ key: "server", icon: InstancesIcon },
 	{ key: "noMedia", icon: NoMediaIcon },
 	{ key: "keys", icon: LockIcon },
@@ -26,74 +29,111 @@ const LINKS = [
 	{ label: "navigation.about", path: "/about" },
 ] as const;
 
-export function WelcomePage() {
+function Introduction() {
 	const { t } = useTranslation();
+	return (
+		<View style={styles.introduction}>
+			<Logo size={48} />
+			<Text variant="display" role="heading" style={styles.title}>
+				{t("welcome.title")}
+			</Text>
+			<Text variant="lead" color="secondary">
+				{t("welcome.subtitle")}
+			</Text>
+			<View style={styles.features}>
+				{FEATURES.map(({ key, icon }) => (
+					<View key={key} style={styles.feature}>
+						<View style={styles.iconTile}>
+							<Icon glyph={icon} />
+						</View>
+						<View style={styles.featureText}>
+							<Text variant="rowTitle">{t(`welcome.${key}.title`)}</Text>
+							<Text color="secondary">{t(`welcome.${key}.message`)}</Text>
+						</View>
+					</View>
+				))}
+			</View>
+		</View>
+	);
+}
+
+function Actions() {
+	const { t } = useTranslation();
+	return (
+		<View style={styles.actions}>
+			<Button label={t("welcome.addService")} onPress={() => router.push("/connect")} />
+			<View style={styles.links}>
+				{LINKS.map(({ label, path }) => (
+					<Button
+						key={path}
+						label={t(label)}
+						variant="plain"
+						isCompact
+						onPress={() => router.push(path)}
+					/>
+				))}
+			</View>
+		</View>
+	);
+}
+
+/** On a narrow screen the actions stay visible below the scrolling content. */
+export function WelcomePage() {
 	const insets = useSafeAreaInsets();
 	const isWide = useIsWide();
 	return (
-		<View style={styles.screen}>
+		<View style={styles.screen(insets)}>
 			<ScreenBackground tint={TINT} />
-			<ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-				<View style={styles.content(insets, isWide)}>
-					<View style={styles.introduction}>
-						<Logo size={56} />
-						<Text variant="display" role="heading" style={styles.title}>
-							{t("welcome.title")}
-						</Text>
-						<Text variant="lead" color="secondary">
-							{t("welcome.subtitle")}
-						</Text>
-						<View style={styles.promises}>
-							{PROMISES.map(({ key, icon }) => (
-								<View key={key} style={styles.promise}>
-									<View style={styles.iconTile}>
-										<Icon glyph={icon} />
-									</View>
-									<View style={styles.promiseText}>
-										<Text variant="rowTitle">{t(`welcome.${key}.title`)}</Text>
-										<Text color="secondary">{t(`welcome.${key}.message`)}</Text>
-									</View>
-								</View>
-							))}
-						</View>
+			<ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1, justifyContent: "center" }}>
+				<View style={styles.content(isWide)}>
+					<View style={styles.column(isWide)}>
+						<Introduction />
+						{isWide && <Actions />}
 					</View>
-					<View style={styles.actions}>
-						<Button label={t("welcome.addService")} onPress={() => router.push("/connect")} />
-						<View style={styles.links}>
-							{LINKS.map(({ label, path }) => (
-								<Button
-									key={path}
-									label={t(label)}
-									variant="plain"
-									isCompact
-									onPress={() => router.push(path)}
-								/>
-							))}
-						</View>
+					<View style={styles.column(isWide)}>
+						<SupportedServices isLarge={isWide} />
 					</View>
 				</View>
 			</ScrollView>
+			{!isWide && (
+				<View style={styles.footer}>
+					<Actions />
+				</View>
+			)}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	screen: { flex: 1, backgroundColor: theme.colors.background },
-	content: ({ top, bottom }: EdgeInsets, isWide: boolean) => ({
-		flexGrow: 1,
-		justifyContent: isWide ? "center" : "space-between",
-		gap: 40,
+	screen: ({ top, right, bottom, left }: EdgeInsets) => ({
+		flex: 1,
+		paddingTop: top,
+		paddingRight: right,
+		paddingBottom: bottom,
+		paddingLeft: left,
+		backgroundColor: theme.colors.background,
+	}),
+	content: (isWide: boolean) => ({
+		flexDirection: isWide ? "row" : "column",
+		alignItems: isWide ? "center" : "stretch",
+		gap: isWide ? 72 : 24,
 		width: "100%",
-		maxWidth: 460,
+		maxWidth: isWide ? WIDE_CONTENT_WIDTH : NARROW_CONTENT_WIDTH,
+		alignSelf: "center",
+		padding: 24,
+	}),
+	column: (isWide: boolean) => ({ flex: isWide ? 1 : undefined, gap: 32 }),
+	footer: {
+		width: "100%",
+		maxWidth: NARROW_CONTENT_WIDTH,
 		alignSelf: "center",
 		paddingHorizontal: 24,
-		paddingTop: top + 72,
-		paddingBottom: bottom + 16,
-	}),
-	introduction: { gap: 12 },
-	title: { marginTop: 16 },
-	promises: { gap: 20, marginTop: 24 },
-	promise: { flexDirection: "row", gap: 14 },
+		paddingVertical: 8,
+	},
+	introduction: { gap: 8 },
+	title: { marginTop: 8 },
+	features: { gap: 16, marginTop: 16 },
+	feature: { flexDirection: "row", gap: 14 },
 	iconTile: {
 		width: 40,
 		height: 40,
@@ -102,7 +142,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: 12,
 		backgroundColor: theme.colors.surface,
 	},
-	promiseText: { flex: 1 },
+	featureText: { flex: 1 },
 	actions: { gap: 4 },
 	links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 8 },
 }));
