@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { type CredentialField, SERVICES } from "../../src/api/registry";
+import { listCredentialFields } from "../../src/api/registry";
 import type { InstanceSecrets, ServiceType } from "../../src/models/instance";
 
 const CREDENTIAL_LABELS = { apiKey: "API key", username: "Username", password: "Password" };
@@ -14,7 +14,7 @@ export async function fillCredentials(
 	type: ServiceType,
 	secrets: InstanceSecrets,
 ): Promise<void> {
-	for (const field of Object.keys(SERVICES[type].credentialFields) as CredentialField[])
+	for (const field of listCredentialFields(type))
 		await fillField(page, CREDENTIAL_LABELS[field], secrets[field]);
 }
 

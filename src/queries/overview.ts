@@ -24,7 +24,11 @@ import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-q
 import { type AppRuntime, useRuntime } from "./runtime";
 import { checkInstance } from "./status-check";
 import { getTitlesQuery } from "./titles";
-import { type InstanceResults, useInstanceQueries } from "./use-instance-queries";
+import {
+	type InstanceLoadState,
+	type InstanceResults,
+	useInstanceQueries,
+} from "./use-instance-queries";
 import { type Queue, useQueue } from "./use-queue";
 
 const SUMMARY_POLL_INTERVAL_MS = 30_000;
@@ -73,6 +77,10 @@ function getSummaryQuery(runtime: AppRuntime, instanceId: string): InstanceQuery
 		},
 		isPersisted: true,
 	});
+}
+
+function findState(states: InstanceLoadState[], instanceId: string): InstanceLoadState | undefined {
+	return states.find(({ instance }) => instance.id === instanceId);
 }
 
 function findData<Data>(
@@ -129,9 +137,8 @@ export function useStackOverview(instanceId?: string): StackOverview {
 
 	const overviews = instances.map((instance): InstanceOverview => {
 		const { id } = instance;
-		const [state, titlesState] = [...queue.states, ...summaries.states, ...titles.states].filter(
-			(entry) => entry.instance.id === id,
-		);
+		const state = findState(queue.states, id) ?? findState(summaries.states, id);
+		const titlesState = findState(titles.states, id);
 		const figures = getFigures(instance, Boolean(state?.updatedAt));
 		const firstLibraryFailure = titlesState?.updatedAt ? null : titlesState?.failure;
 		return {

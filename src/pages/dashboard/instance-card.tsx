@@ -92,7 +92,7 @@ function OverviewCard({ overview }: { overview: InstanceOverview }) {
 	return (
 		<Card onPress={() => router.push(getTarget(overview))} style={styles.card}>
 			<View style={styles.header}>
-				<ServiceIcon type={instance.type} size={28} />
+				<ServiceIcon type={instance.type} size={24} />
 				<Text variant="label" numberOfLines={1} style={styles.name}>
 					{instance.name}
 				</Text>
@@ -112,7 +112,7 @@ export const InstanceCard = memo(
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, minHeight: 106, padding: 12 },
-	header: { flexDirection: "row", alignItems: "center", gap: 8, marginBottom: 8 },
+	header: { flexDirection: "row", alignItems: "center", gap: 6, marginBottom: 10 },
 	name: { flex: 1 },
 	captions: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
 });

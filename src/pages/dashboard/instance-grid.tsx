@@ -13,7 +13,7 @@ import type { InstanceOverview } from "~/queries/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { InstanceCard } from "./instance-card";
 
-const MIN_WIDE_CARD_WIDTH = 190;
+const MIN_WIDE_CARD_WIDTH = 220;
 
 /** The fewest columns that need no further row, so six cards are 3 + 3 instead of 5 + 1. */
 function useColumnCount(cardCount: number): number {
