@@ -1,5 +1,30 @@
-/** Calls `listener` before the platform's own handler, which ends the app for a fatal error. */
-export function watchUncaughtErrors(listener: (error: unknown) => void): () => void {
+type ErrorListener = (error: unknown) => void;
+
+/** React Native declares `HermesInternal` without its members. */
+type RejectionTracking = {
+	enablePromiseRejectionTracker?(options: {
+		allRejections: boolean;
+		onUnhandled(id: number, reason: unknown): void;
+		onHandled(): void;
+	}): void;
+};
+
+/** Hermes has one tracker. React Native sets it in development only, where it feeds LogBox. */
+function setRejectionListener(listener: ErrorListener): void {
+	if (__DEV__) return;
+	const hermes: RejectionTracking | null = HermesInternal;
+	hermes?.enablePromiseRejectionTracker?.({
+		allRejections: true,
+		onUnhandled: (_id, reason) => listener(reason),
+		onHandled: () => undefined,
+	});
+}
+
+/**
+ * Calls `listener` for an unhandled rejection, and for an uncaught error before the platform's own
+ * handler, which ends the app for a fatal one. Returns the function that stops it.
+ */
+export function watchUncaughtErrors(listener: ErrorListener): () => void {
 	const defaultHandler = ErrorUtils.getGlobalHandler();
 	ErrorUtils.setGlobalHandler((error, isFatal) => {
 		try {
@@ -8,5 +33,9 @@ export function watchUncaughtErrors(listener: (error: unknown) => void): () => v
 			defaultHandler(error, isFatal);
 		}
 	});
-	return () => ErrorUtils.setGlobalHandler(defaultHandler);
+	setRejectionListener(listener);
+	return () => {
+		ErrorUtils.setGlobalHandler(defaultHandler);
+		setRejectionListener(() => undefined);
+	};
 }
