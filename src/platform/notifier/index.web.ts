@@ -15,6 +15,25 @@ function toPermission(permission: globalThis.NotificationPermission): Notificati
 	return permission === "default" ? "undetermined" : permission;
 }
 
+/**
+ * Listens at once and keeps the taps for `watchTaps`: a browser delivers the worker's message when the
+ * document has loaded, which is before the first screen.
+ */
+function createTapWatcher(serviceWorker: ServiceWorkerContainer): Notifier["watchTaps"] {
+	const pendingTaps: unknown[] = [];
+	const keepTap = (data: unknown): void => void pendingTaps.push(data);
+	let handleTap = keepTap;
+	serviceWorker.addEventListener("message", ({ data }) => handleTap(data));
+	serviceWorker.startMessages();
+	return (listener) => {
+		handleTap = listener;
+		for (const data of pendingTaps.splice(0)) listener(data);
+		return () => {
+			handleTap = keepTap;
+		};
+	};
+}
+
 export function createNotifier(): Notifier {
 	// Both are absent outside a secure context, and in Safari on iOS outside a Home Screen app.
 	if (!("serviceWorker" in navigator && "Notification" in window)) return UNSUPPORTED_NOTIFIER;
@@ -33,11 +52,6 @@ export function createNotifier(): Notifier {
 			for (const notification of (await registration?.getNotifications()) ?? [])
 				notification.close();
 		},
-		watchTaps(listener) {
-			const reportTap = ({ data }: MessageEvent) => listener(data);
-			serviceWorker.addEventListener("message", reportTap);
-			serviceWorker.startMessages();
-			return () => serviceWorker.removeEventListener("message", reportTap);
-		},
+		watchTaps: createTapWatcher(serviceWorker),
 	};
 }
