@@ -55,7 +55,6 @@ async function clearLocalData(runtime: AppRuntime): Promise<void> {
 		sessionEnd,
 		clearCaches(runtime),
 		dependencies.secretStore.clear(),
-		dependencies.exportFiles.clear(),
 		dependencies.notifier.dismissNotifications(),
 		dependencies.notifier.background?.setScheduled(false),
 	]);

@@ -159,10 +159,13 @@ test("the export is the server's complete JSON", async () => {
 	expect(JSON.parse(text)).toEqual({ ...expected, exportedAt: expect.any(String) });
 });
 
-test("deleting the account also removes the exported file", async () => {
+test.each([
+	["deleting the account", deleteAccount],
+	["signing out", signOut],
+])("%s also removes the exported file", async (_name, leaveAccount) => {
 	await exportAccount(runtime);
 
-	await deleteAccount(runtime);
+	await leaveAccount(runtime);
 
 	expect(runtime.store.get(accountAtom)).toBeNull();
 	expect(dependencies.exportFiles.files.size).toBe(0);

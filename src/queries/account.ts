@@ -90,7 +90,6 @@ export async function revokeSession(runtime: AppRuntime, sessionId: string): Pro
 export async function deleteAccount(runtime: AppRuntime): Promise<void> {
 	await callBackend(runtime, (api) => api.DELETE("/account"));
 	await endSession(runtime);
-	await runtime.dependencies.exportFiles.clear();
 }
 
 /** Downloads the account's data and hands it to the user as a JSON file. */

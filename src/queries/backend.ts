@@ -12,11 +12,11 @@ import type { AppRuntime } from "./runtime";
 /** The first element of every query key that holds account data. Signing out removes those queries. */
 export const ACCOUNT_QUERY_ROOT = "account";
 
-/** Signs this device out without telling the server. */
-export async function endSession({ store, queryClient }: AppRuntime): Promise<void> {
+/** Signs this device out without telling the server, and removes its copies of the account's data. */
+export async function endSession({ store, queryClient, dependencies }: AppRuntime): Promise<void> {
 	const removal = removeSession(store);
 	queryClient.removeQueries({ queryKey: [ACCOUNT_QUERY_ROOT] });
-	await removal;
+	await Promise.all([removal, dependencies.exportFiles.clear()]);
 }
 
 /** Calls the account server without the session token, whether or not the user is signed in. */
