@@ -2,6 +2,8 @@ import type { Query } from "@tanstack/react-query";
 import { BackendError } from "~/api/backend/backend-error";
 import { toFailure } from "~/api/http/service-error";
 import type { ServiceType } from "~/models/instance";
+import { PushTokenError } from "~/notifications/push-registration";
+import { BillingError } from "~/platform/billing/types";
 import type { AppRuntime } from "~/queries/runtime";
 import type { Store } from "~/state/dependencies";
 import { instanceChecksAtom } from "~/state/instance-checks";
@@ -12,11 +14,13 @@ function findServiceType(store: Store, instanceId: unknown): ServiceType | null 
 	return findInstance(store, String(instanceId))?.type ?? null;
 }
 
-/** Failures of the account server are left out: they would show that the sender has an account. */
+/** These are left out of the log: they would show that the sender has an account. */
+const ACCOUNT_ERROR_TYPES = [BackendError, BillingError, PushTokenError];
+
 function recordFailure(store: Store, error: unknown, serviceType: ServiceType | null): void {
+	if (ACCOUNT_ERROR_TYPES.some((errorType) => error instanceof errorType)) return;
 	const { kind } = toFailure(error);
-	if (kind !== "cancelled" && !(error instanceof BackendError))
-		recordError(store, kind, serviceType);
+	if (kind !== "cancelled") recordError(store, kind, serviceType);
 }
 
 function watchQueries({ store, queryClient }: AppRuntime): void {
@@ -52,11 +56,11 @@ function watchMutations({ store, queryClient }: AppRuntime): void {
 function watchStatusChecks({ store }: AppRuntime): void {
 	let previousChecks = store.get(instanceChecksAtom);
 	store.sub(instanceChecksAtom, () => {
-		const lastChecks = previousChecks;
-		previousChecks = store.get(instanceChecksAtom);
-		for (const [instanceId, { failure, checkedAt }] of Object.entries(previousChecks))
-			if (failure && checkedAt !== lastChecks[instanceId]?.checkedAt)
+		const checks = store.get(instanceChecksAtom);
+		for (const [instanceId, { failure, checkedAt }] of Object.entries(checks))
+			if (failure && checkedAt !== previousChecks[instanceId]?.checkedAt)
 				recordError(store, failure.kind, findServiceType(store, instanceId));
+		previousChecks = checks;
 	});
 }
 

@@ -1,14 +1,17 @@
 import fc from "fast-check";
+import { BackendError } from "~/api/backend/backend-error";
 import { ServiceError } from "~/api/http/service-error";
-import { createRuntime } from "~/create-runtime";
 import type { FailureKind } from "~/models/failure";
 import { EMPTY_SECRETS, SERVICE_TYPES } from "~/models/instance";
+import { PushTokenError } from "~/notifications/push-registration";
+import { BillingError } from "~/platform/billing/types";
 import { addInstance } from "~/queries/instance-changes";
 import type { AppRuntime } from "~/queries/runtime";
 import { checkInstance } from "~/queries/status-check";
 import { getTitlesQuery } from "~/queries/titles";
 import { type Account, saveSession } from "~/state/account";
 import { connectFakes } from "../../../dev/entry/connect-fakes";
+import { launchRuntime } from "../../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import translations from "../../../translations/en.json";
@@ -34,9 +37,8 @@ afterEach(() => {
 });
 
 async function startRuntime(dependencies = createMemoryDependencies(fakes.stack.url, fetch)) {
-	const runtime = createRuntime(dependencies);
+	const runtime = await launchRuntime(dependencies);
 	runtimes.push(runtime);
-	await runtime.ready;
 	return runtime;
 }
 
@@ -107,6 +109,21 @@ describe("collection", () => {
 		expect(getReport(runtime).errors).toEqual([
 			{ kind: "server_error", serviceType: "radarr", count: 1 },
 		]);
+	});
+
+	test.each([
+		new BackendError("unavailable"),
+		new BillingError("cancelled"),
+		new PushTokenError(null),
+	])("does not count a $name", async (error) => {
+		const runtime = await startOptedInRuntime();
+
+		await runtime.queryClient.prefetchQuery({
+			queryKey: ["failure"],
+			queryFn: () => Promise.reject(error),
+		});
+
+		expect(getReport(runtime).errors).toEqual([]);
 	});
 
 	test("counts each failed status check once", async () => {
