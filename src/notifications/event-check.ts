@@ -7,7 +7,7 @@ import { filterEnabled, findInstance, instancesAtom } from "~/state/instances";
 import { enabledEventsAtom } from "~/state/notifications";
 import { claimEvents, type EventSource } from "~/state/seen-events";
 import { createNotifications, EVENT_BY_KIND } from "./create-notifications";
-import { loadManagedDownloadTest } from "./managed-downloads";
+import { loadManagedDownloadPredicate } from "./managed-downloads";
 import { EVENT_READERS, type InstanceEvent, listInstanceSources } from "./read-events";
 
 /** False once the user has removed, disabled or redirected the instance, or switched the source off. */
@@ -38,7 +38,7 @@ async function dropCoveredEvents(
 ): Promise<InstanceEvent[]> {
 	const relayedEvents = await listRelayedEvents(runtime, instance.id);
 	const hasClientDownloads = events.some(({ kind }) => kind === "client_download");
-	const isManaged = hasClientDownloads ? await loadManagedDownloadTest(runtime) : null;
+	const isManaged = hasClientDownloads ? await loadManagedDownloadPredicate(runtime) : null;
 	return events.filter((event) => {
 		if (event.kind === "client_download") return !isManaged?.(event.download);
 		// No webhook reports a failed download.

@@ -17,10 +17,10 @@ async function listManagedKeys(runtime: AppRuntime, instanceId: string): Promise
 }
 
 /**
- * Returns a test of whether a manager reports a download itself, once it is imported. An unreachable
+ * The predicate tells whether a manager reports a download itself, once it is imported. An unreachable
  * manager reports nothing, so its downloads count as unmanaged.
  */
-export async function loadManagedDownloadTest(
+export async function loadManagedDownloadPredicate(
 	runtime: AppRuntime,
 ): Promise<(download: Download) => boolean> {
 	const managers = filterEnabled(runtime.store.get(instancesAtom), "library");

@@ -12,7 +12,7 @@ import { activeModeAtom } from "~/state/notifications";
 import { openLiveConnection } from "./live-connection";
 import { syncPushRegistration } from "./push-registration";
 
-const isForeground = () => focusManager.isFocused();
+const readFocusState = () => focusManager.isFocused();
 
 /**
  * Keeps the account, its purchases and this device's push token current. Without an instance it only
@@ -25,7 +25,7 @@ export function useAccountSync(): void {
 	const isSynced = useAtomValue(hasInstancesAtom) && accountUid !== undefined;
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
 	const isConnected = useAtomValue(isConnectedAtom);
-	const isInForeground = useSyncExternalStore(focusManager.subscribe, isForeground);
+	const isInForeground = useSyncExternalStore(focusManager.subscribe, readFocusState);
 	const isActive = isInForeground && isConnected;
 
 	// These observers make the WebSocket's invalidations reload both.

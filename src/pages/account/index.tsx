@@ -29,9 +29,9 @@ export function AccountPage() {
 	const { t } = useTranslation();
 	const { queryClient } = useRuntime();
 	const isSignedIn = useAtomValue(accountAtom) !== null;
-	const refresh = () => queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_ROOT] });
+	const refreshAccount = () => queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_ROOT] });
 	return (
-		<Screen title={t("navigation.account")} onRefresh={isSignedIn ? refresh : undefined}>
+		<Screen title={t("navigation.account")} onRefresh={isSignedIn ? refreshAccount : undefined}>
 			<ScreenScroll isNarrow gap={20}>
 				<AccountBody />
 			</ScreenScroll>

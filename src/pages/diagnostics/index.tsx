@@ -1,6 +1,5 @@
 import { useAtom } from "jotai";
-import type { ReactNode } from "react";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";

@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useMutationState } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { NOTIFICATION_EVENTS, type NotificationEvent } from "~/models/notification";
@@ -9,7 +9,11 @@ import { SwitchRow } from "~/primitives/switch";
 import { useRuntime } from "~/queries/runtime";
 import { activeModeAtom, enabledEventsAtom } from "~/state/notifications";
 
+type EventChange = { event: NotificationEvent; isOn: boolean };
+
 const EVENT_ICONS = { grab: ReleasesIcon, download: DownloadIcon, health: HealthIcon };
+
+const MUTATION_KEY = "notificationEvents";
 
 export function EventSwitches({ isBlocked }: { isBlocked: boolean }) {
 	const { t } = useTranslation();
@@ -17,14 +21,17 @@ export function EventSwitches({ isBlocked }: { isBlocked: boolean }) {
 	const enabledEvents = useAtomValue(enabledEventsAtom);
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
 	const change = useMutation({
-		mutationFn: ({ event, isOn }: { event: NotificationEvent; isOn: boolean }) =>
-			setEventEnabled(runtime, event, isOn),
+		mutationKey: [MUTATION_KEY],
+		mutationFn: ({ event, isOn }: EventChange) => setEventEnabled(runtime, event, isOn),
 		// Each change sends all three values, so changes run in order.
-		scope: { id: "notificationEvents" },
+		scope: { id: MUTATION_KEY },
 	});
-	const shownEvents = change.isPending
-		? { ...enabledEvents, [change.variables.event]: change.variables.isOn }
-		: enabledEvents;
+	const pendingChanges = useMutationState({
+		filters: { mutationKey: [MUTATION_KEY], status: "pending" },
+		select: ({ state }) => state.variables as EventChange,
+	});
+	const shownEvents = { ...enabledEvents };
+	for (const { event, isOn } of pendingChanges) shownEvents[event] = isOn;
 	return (
 		<RowGroup
 			title={t("notifications.events")}

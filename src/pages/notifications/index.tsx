@@ -16,7 +16,7 @@ import { ModeChoice } from "./mode-choice";
 import { PermissionNotice } from "./permission-notice";
 import { TestButton } from "./test-button";
 import { WebhookAddress } from "./webhook-address";
-import { LeftoverWebhooks, WebhookSetup } from "./webhook-list";
+import { RemainingWebhooks, WebhookSetup } from "./webhook-list";
 
 export function NotificationsPage() {
 	const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function NotificationsPage() {
 					(isCloud ? (
 						<WebhookSetup webhookUrl={webhookUrl} />
 					) : (
-						<LeftoverWebhooks webhookUrl={webhookUrl} />
+						<RemainingWebhooks webhookUrl={webhookUrl} />
 					))}
 				{isCloud && (webhookUrl || !relay.error) && <WebhookAddress webhookUrl={webhookUrl} />}
 				<TestButton isBlocked={isBlocked} />

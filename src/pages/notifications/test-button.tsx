@@ -12,7 +12,7 @@ export function TestButton({ isBlocked }: { isBlocked: boolean }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
-	const test = useMutation({
+	const testSend = useMutation({
 		mutationFn: () => sendTestNotification(runtime),
 		onSuccess: (wasSent) => {
 			if (wasSent && isCloud) showToast({ title: t("notifications.test.sent") });
@@ -24,8 +24,8 @@ export function TestButton({ isBlocked }: { isBlocked: boolean }) {
 			variant="secondary"
 			icon={SendIcon}
 			disabled={isBlocked}
-			isBusy={test.isPending}
-			onPress={() => test.mutate()}
+			isBusy={testSend.isPending}
+			onPress={() => testSend.mutate()}
 		/>
 	);
 }

@@ -61,7 +61,7 @@ export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
 }
 
 /** The webhooks that remain after a lapse or a return to in-app checks. */
-export function LeftoverWebhooks({ webhookUrl }: { webhookUrl: string }) {
+export function RemainingWebhooks({ webhookUrl }: { webhookUrl: string }) {
 	const { t } = useTranslation();
 	const statuses = useWebhookStatuses(webhookUrl).filter(({ state }) => state === "installed");
 	if (statuses.length === 0) return null;

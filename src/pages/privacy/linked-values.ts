@@ -1,10 +1,9 @@
 import { t } from "~/i18n";
 import { formatCount, joinFacts } from "~/i18n/format";
 import { formatLongDate } from "~/i18n/format-date";
+import { NOTIFICATION_EVENTS } from "~/models/notification";
 import type { AccountExport } from "~/queries/account";
 import type { Account } from "~/state/account";
-
-const EVENTS = ["grab", "download", "health"] as const;
 
 function describeCount(records: unknown[]): string {
 	return records.length > 0 ? formatCount(records.length) : t("privacy.value.none");
@@ -17,7 +16,7 @@ function describeSubscription({ isPro, proExpiresAt }: Account): string {
 }
 
 function describePreferences({ relay }: AccountExport): string {
-	const events = EVENTS.filter((event) => relay.preferences[event]);
+	const events = NOTIFICATION_EVENTS.filter((event) => relay.preferences[event]);
 	const labels = events.map((event) => t(`privacy.value.event.${event}`));
 	return joinFacts(...labels) || t("privacy.value.allEventsOff");
 }

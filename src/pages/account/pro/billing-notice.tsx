@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { BackendErrorNotice } from "~/components/account/backend-error-notice";
+import { RetryNotice, type RetryProps } from "~/components/account/retry-notice";
 import { BillingError } from "~/platform/billing/types";
-import { Button } from "~/primitives/button";
-import { Notice } from "~/primitives/notice";
 
 const TONES = {
 	store_absent: "progress",
@@ -12,29 +11,19 @@ const TONES = {
 	verification_deferred: "warning",
 } as const;
 
-type BillingNoticeProps = { error: Error; onRetry?: () => void; isRetrying?: boolean };
-
 /** Explains an error of the store or of the account server. A cancellation needs no explanation. */
-export function BillingNotice({ error, onRetry, isRetrying }: BillingNoticeProps) {
+export function BillingNotice({ error, onRetry, isRetrying }: RetryProps & { error: Error }) {
 	const { t } = useTranslation();
 	if (!(error instanceof BillingError)) return <BackendErrorNotice error={error} />;
 	const { code } = error;
 	if (code === "cancelled" || code === "already_owned") return null;
-	const retryButton = onRetry && code === "store_unreachable" && (
-		<Button
-			label={t("common.retry")}
-			variant="secondary"
-			isCompact
-			isBusy={isRetrying}
-			onPress={() => onRetry()}
-		/>
-	);
 	return (
-		<Notice
+		<RetryNotice
 			tone={TONES[code]}
 			title={t(`pro.error.${code}.title`)}
 			message={t(`pro.error.${code}.message`)}
-			trailing={retryButton}
+			onRetry={code === "store_unreachable" ? onRetry : undefined}
+			isRetrying={isRetrying}
 		/>
 	);
 }
