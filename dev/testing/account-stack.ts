@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import { requestSignInCode, signIn } from "~/queries/account";
+import { createBillingService } from "~/queries/billing";
+import { getRelayQuery } from "~/queries/relay";
+import type { AppRuntime } from "~/queries/runtime";
+import { type Backend, startBackend } from "../backend/backend";
+import { connectFakes } from "../entry/connect-fakes";
+import type { FakeRadarr } from "../fake-servers/radarr/server";
+import type { FakeStack } from "../fake-servers/stack";
+import { launchRuntime } from "./launch-runtime";
+import { createMemoryDependencies, type MemoryDependencies } from "./memory-dependencies";
+import { setUpFakeStack } from "./node-stack";
+
+const BACKEND_START_TIMEOUT_MS = 120_000;
+
+export type SignedInDevice = {
+	runtime: AppRuntime;
+	dependencies: MemoryDependencies;
+	email: string;
+};
+
+export type AccountStack = {
+	readonly stack: FakeStack;
+	readonly backend: Backend;
+	/** Signs a new device in. The default address is a new one, and is also the store user. */
+	launchDevice(email?: string): Promise<SignedInDevice>;
+	/** Connects Radarr and Sonarr, and buys Pro. */
+	subscribeWithInstances(runtime: AppRuntime): Promise<void>;
+	/** Makes Radarr grab a release, which calls its webhooks. */
+	grabFilm(): Promise<unknown>;
+};
+
+/** Starts the fake stack and the real server for the current Jest file. */
+export function setUpAccountStack(): AccountStack {
+	const fakes = setUpFakeStack();
+	const runtimes: AppRuntime[] = [];
+	let backend: Backend;
+	beforeAll(async () => {
+		const { url, proxy } = fakes.stack;
+		backend = await startBackend({ publicUrl: `${url}/backend`, proxy });
+	}, BACKEND_START_TIMEOUT_MS);
+	beforeEach(() => {
+		backend.push.reset();
+		backend.store.reset();
+	});
+	afterEach(() => {
+		for (const { queryClient } of runtimes.splice(0)) queryClient.clear();
+	});
+	afterAll(() => backend.stop());
+	return {
+		get stack() {
+			return fakes.stack;
+		},
+		get backend() {
+			return backend;
+		},
+		async launchDevice(email = `${randomUUID()}@example.com`) {
+			const dependencies = createMemoryDependencies(fakes.stack.url, fetch);
+			dependencies.billing.storeUser = email;
+			const runtime = await launchRuntime(dependencies);
+			runtimes.push(runtime);
+			await requestSignInCode(runtime, email);
+			await signIn(runtime, email, await backend.mail.waitForCode(email));
+			return { runtime, dependencies, email };
+		},
+		async subscribeWithInstances(runtime) {
+			await connectFakes(runtime, fakes.stack.url, ["radarr", "sonarr"]);
+			await createBillingService(runtime).purchase();
+		},
+		grabFilm: () =>
+			fakes.stack
+				.getService<FakeRadarr>("radarr")
+				.addHistoryEvent({ event: "grabbed", title: "Low Tide" }),
+	};
+}
+
+export async function fetchWebhookUrl(runtime: AppRuntime): Promise<string> {
+	return (await runtime.queryClient.fetchQuery(getRelayQuery(runtime))).webhookUrl;
+}
+
+/** Fails each request whose URL contains `urlPart`, until the returned function is called. */
+export function blockRequests({ transport }: MemoryDependencies, urlPart: string): () => void {
+	const { send } = transport;
+	transport.send = (request) =>
+		request.url.includes(urlPart) ? Promise.reject(new TypeError("Network")) : send(request);
+	return () => {
+		transport.send = send;
+	};
+}
