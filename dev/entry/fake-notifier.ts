@@ -22,7 +22,6 @@ export class FakeNotifier implements Notifier {
 	/** Null while the device is not registered for push. */
 	pushToken: string | null = null;
 	isPushAvailable = true;
-	isBackgroundAvailable = true;
 	isTaskScheduled = false;
 	private readonly tapListeners = new Set<(data: unknown) => void>();
 
@@ -43,7 +42,6 @@ export class FakeNotifier implements Notifier {
 		setScheduled: async (isScheduled) => {
 			this.isTaskScheduled = isScheduled;
 		},
-		isAvailable: async () => this.isBackgroundAvailable,
 	};
 
 	async getPermission(): Promise<NotificationPermission> {

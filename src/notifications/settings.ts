@@ -23,13 +23,6 @@ export function getPermissionQuery({ dependencies }: AppRuntime) {
 	});
 }
 
-export function getBackgroundAvailabilityQuery({ dependencies }: AppRuntime) {
-	return queryOptions({
-		queryKey: ["notifier", "backgroundAvailability"],
-		queryFn: async () => (await dependencies.notifier.background?.isAvailable()) ?? false,
-	});
-}
-
 /** Prompts if the user has not decided yet, and returns whether notifications are allowed. */
 export async function requestPermission(runtime: AppRuntime): Promise<boolean> {
 	const permission = await runtime.dependencies.notifier.requestPermission({

@@ -1,11 +1,11 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
-import { router, useIsFocused } from "expo-router";
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { describeBackendError } from "~/i18n/describe-backend-error";
 import type { NotificationMode } from "~/models/notification";
 import { PushTokenError } from "~/notifications/push-registration";
-import { getBackgroundAvailabilityQuery, selectMode } from "~/notifications/settings";
+import { selectMode } from "~/notifications/settings";
 import { ChoiceMark, ChoiceRow } from "~/primitives/choice-row";
 import { CloudIcon, DeviceIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
@@ -16,23 +16,14 @@ import { useRuntime } from "~/queries/runtime";
 import { accountAtom } from "~/state/account";
 import { activeModeAtom } from "~/state/notifications";
 
-function useDeliveryNote(mode: NotificationMode): string {
-	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const subscribed = useIsFocused();
-	const background = useQuery({ ...getBackgroundAvailabilityQuery(runtime), subscribed });
-	if (runtime.dependencies.transport.isBrowser) return t(`notifications.note.${mode}Browser`);
-	if (mode === "local" && background.data === false)
-		return t("notifications.note.localWithoutBackground");
-	return t(`notifications.note.${mode}`);
-}
-
 export function ModeChoice({ isBlocked }: { isBlocked: boolean }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const mode = useAtomValue(activeModeAtom);
 	const isPro = useAtomValue(accountAtom)?.isPro ?? false;
-	const hasBackend = runtime.dependencies.backend.url !== null;
+	const { backend, transport } = runtime.dependencies;
+	const hasBackend = backend.url !== null;
+	const deliveryNote = t(`notifications.note.${mode}${transport.isBrowser ? "Browser" : ""}`);
 	const selection = useMutation({
 		mutationFn: (selectedMode: NotificationMode) => selectMode(runtime, selectedMode),
 		meta: { showsOwnError: true },
@@ -53,7 +44,7 @@ export function ModeChoice({ isBlocked }: { isBlocked: boolean }) {
 		"aria-label": t("notifications.mode.cloud"),
 	};
 	return (
-		<RowGroup title={t("notifications.delivery")} footnote={useDeliveryNote(mode)}>
+		<RowGroup title={t("notifications.delivery")} footnote={deliveryNote}>
 			<ChoiceRow
 				icon={DeviceIcon}
 				title={t("notifications.mode.local")}

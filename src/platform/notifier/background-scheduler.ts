@@ -20,7 +20,5 @@ export function createBackgroundScheduler(): BackgroundScheduler {
 			isScheduled
 				? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES })
 				: BackgroundTask.unregisterTaskAsync(TASK_NAME),
-		isAvailable: async () =>
-			(await BackgroundTask.getStatusAsync()) === BackgroundTask.BackgroundTaskStatus.Available,
 	};
 }

@@ -22,8 +22,6 @@ export type BackgroundScheduler = {
 	/** Call it while the bundle loads: a background launch mounts no view. */
 	defineTask(task: () => Promise<void>): void;
 	setScheduled(isScheduled: boolean): Promise<void>;
-	/** False when the system forbids background work, as with Background App Refresh off. */
-	isAvailable(): Promise<boolean>;
 };
 
 /** The device's notifications. A browser has none of the optional members. */
