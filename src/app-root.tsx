@@ -4,14 +4,18 @@ import { Rubik_600SemiBold } from "@expo-google-fonts/rubik/600SemiBold";
 import { useFonts } from "expo-font";
 import { ExpoRoot } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ComponentProps, type ReactNode, useEffect, useState } from "react";
 import { AppProviders } from "./app-providers";
 import type { AppRuntime } from "./queries/runtime";
 
-const routes = require.context("./app");
+type AppRootProps = {
+	runtime: AppRuntime;
+	routes: ComponentProps<typeof ExpoRoot>["context"];
+	overlay?: ReactNode;
+};
 
 /** Keeps the splash screen until the fonts and the cache are loaded, so the first frame has real content. */
-export function AppRoot({ runtime, overlay }: { runtime: AppRuntime; overlay: ReactNode }) {
+export function AppRoot({ runtime, routes, overlay }: AppRootProps) {
 	const [areFontsLoaded, fontError] = useFonts({
 		Rubik_400Regular,
 		Rubik_500Medium,

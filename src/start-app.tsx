@@ -10,11 +10,13 @@ import { defineBackgroundCheck } from "./notifications/event-check";
 import { installBrowserGuard } from "./platform/browser-guard";
 import type { AppDependencies } from "./platform/dependencies";
 
+const routes = require.context("./app");
+
 /** `overlay` is drawn above every screen. */
 export function startApp(dependencies: AppDependencies, overlay?: ReactNode): void {
 	preventAutoHideAsync();
 	const runtime = createRuntime(dependencies);
 	defineBackgroundCheck(runtime);
 	installBrowserGuard();
-	registerRootComponent(() => <AppRoot runtime={runtime} overlay={overlay} />);
+	registerRootComponent(() => <AppRoot runtime={runtime} routes={routes} overlay={overlay} />);
 }

@@ -1,7 +1,9 @@
 import { render } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
+import { Linking } from "react-native";
 import { AppProviders } from "~/app-providers";
+import { AppRoot } from "~/app-root";
 import { createRuntime } from "~/create-runtime";
 import type { AppRuntime } from "~/queries/runtime";
 import { connectFakes, type InstanceIds } from "../entry/connect-fakes";
@@ -19,7 +21,7 @@ export const stack = fakeStack;
 
 type RenderOptions = { fakes?: FakeInstanceName[]; overrides?: Partial<MemoryDependencies> };
 
-type RenderedApp = {
+type TestDevice = {
 	runtime: AppRuntime;
 	dependencies: MemoryDependencies;
 	instanceIds: InstanceIds;
@@ -43,17 +45,36 @@ afterEach(() => {
 	}
 });
 
-/** Renders the whole app at `path`, with the named fakes already added as instances. */
-export async function renderApp(
-	path: string | ((instanceIds: InstanceIds) => string),
-	{ fakes = [], overrides }: RenderOptions = {},
-): Promise<RenderedApp> {
+/** A device on which the app has run, without a view, and has added the named fakes as instances. */
+export async function prepareDevice({ fakes = [], overrides }: RenderOptions): Promise<TestDevice> {
 	const dependencies = { ...createMemoryDependencies(stack.url, nodeFetch), ...overrides };
 	const runtime = createRuntime(dependencies);
 	runtimes.push(runtime);
 	await runtime.ready;
 	const instanceIds = await connectFakes(runtime, stack.url, fakes);
 	await Promise.all(runtime.pendingChecks.values());
+	return { runtime, dependencies, instanceIds };
+}
+
+/** Starts the app again as the system does: its view mounts before the stores have loaded. */
+export function renderColdStart(
+	dependencies: MemoryDependencies,
+	launchUrl = "cuestack:///",
+): void {
+	// expo-router reads the URL from expo-linking on iOS, and from React Native on Android.
+	jest.spyOn(jest.requireActual("expo-linking"), "getLinkingURL").mockReturnValue(launchUrl);
+	jest.mocked(Linking.getInitialURL).mockResolvedValue(launchUrl);
+	const runtime = createRuntime(dependencies);
+	runtimes.push(runtime);
+	render(<AppRoot runtime={runtime} routes={routes} />);
+}
+
+/** Renders the whole app at `path`, with the named fakes already added as instances. */
+export async function renderApp(
+	path: string | ((instanceIds: InstanceIds) => string),
+	options: RenderOptions = {},
+): Promise<TestDevice> {
+	const { runtime, dependencies, instanceIds } = await prepareDevice(options);
 	// Not `renderRouter`: it installs fake timers, and requests to the fakes need real ones.
 	render(
 		<AppProviders runtime={runtime}>
