@@ -7,14 +7,14 @@ import { SCREEN_MARGIN } from "~/theme/tokens";
 import { ScreenList } from "./screen/screen-list";
 
 const CELL_PADDING = 4;
-const SKELETON_COUNT = 4;
-const TWO_COLUMN_MIN_WIDTH = 720;
+const SKELETON_COUNT = 6;
+const MIN_CARD_WIDTH = 360;
 
 /** The `horizontalPadding` that aligns a `ScreenList` of `CardCell`s with the screen's margin. */
 export const CARD_LIST_PADDING = SCREEN_MARGIN - CELL_PADDING;
 
-export function useCardColumnCount(): number {
-	return useContentWidth() >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+export function useFitsTwoColumns(): boolean {
+	return useContentWidth() >= 2 * MIN_CARD_WIDTH;
 }
 
 /** Spaces one card of a list, or the controls above the list. */
@@ -40,7 +40,7 @@ type CardListProps<Item> = {
 	onEndReached?: () => void;
 };
 
-/** The body of a `Screen` that lists cards in one column, or in two on a wide screen. */
+/** The body of a `Screen` that lists cards in as many columns as fit. */
 export function CardList<Item>({
 	items,
 	getKey,
@@ -51,7 +51,7 @@ export function CardList<Item>({
 	footer,
 	onEndReached,
 }: CardListProps<Item>) {
-	const columnCount = useCardColumnCount();
+	const columnCount = Math.max(1, Math.floor(useContentWidth() / MIN_CARD_WIDTH));
 	return (
 		<ScreenList<Item | null>
 			// The list keeps the row heights of its previous column count unless it is recreated.

@@ -71,7 +71,6 @@ export { default as PrivacyIcon } from "iconsax-react-nativejs/dist/esm/ShieldTi
 export { default as MailIcon } from "iconsax-react-nativejs/dist/esm/Sms";
 export { default as SortIcon } from "iconsax-react-nativejs/dist/esm/Sort";
 export { default as SpeedIcon } from "iconsax-react-nativejs/dist/esm/Speedometer";
-export { default as StarIcon } from "iconsax-react-nativejs/dist/esm/Star1";
 export { default as SubtitleIcon } from "iconsax-react-nativejs/dist/esm/Subtitle";
 export { default as TagIcon } from "iconsax-react-nativejs/dist/esm/Tag";
 export { default as SelectIcon } from "iconsax-react-nativejs/dist/esm/TaskSquare";
@@ -82,3 +81,4 @@ export { default as UserIcon } from "iconsax-react-nativejs/dist/esm/User";
 export { default as FilmIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
 export { default as NoMediaIcon } from "iconsax-react-nativejs/dist/esm/VideoSlash";
 export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Warning2";
+export { StarGlyph as StarIcon } from "./star-glyph";

@@ -8,7 +8,7 @@ import { ServiceError } from "../http/service-error";
 import { API_PATH, mapDailyPlays, mapPlayRecord, mapRankings, mapStream } from "./mappers";
 
 const RANKING_LENGTH = 10;
-const RECENT_PLAY_COUNT = 15;
+const RECENT_PLAY_COUNT = 16;
 
 /** The status code of these refusals differs between versions; the message does not. */
 const KEY_REFUSAL_PATTERN = /apikey|api key|API not enabled/i;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import type { SubtitleItem } from "~/models/subtitle";
 import { Icon } from "~/primitives/icon";
-import { CloseIcon, ReleasesIcon, SearchIcon, SuccessIcon } from "~/primitives/icons";
+import { CloseIcon, MenuIcon, ReleasesIcon, SearchIcon, SuccessIcon } from "~/primitives/icons";
 import { ListRow } from "~/primitives/list-row";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -63,7 +63,7 @@ export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps)
 		<Spinner />
 	) : (
 		<Icon
-			glyph={isComplete ? SuccessIcon : SearchIcon}
+			glyph={isComplete ? SuccessIcon : MenuIcon}
 			color={isComplete ? "success" : "secondary"}
 			isBold={isComplete}
 		/>

@@ -7,7 +7,7 @@ import { joinFacts } from "~/i18n/format";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
 import { Badge } from "~/primitives/badge";
 import { Pressable } from "~/primitives/pressable";
-import { Skeleton } from "~/primitives/skeleton";
+import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery";
 import { SCREEN_MARGIN } from "~/theme/tokens";
@@ -19,7 +19,7 @@ const CARD_GAP = 8;
 const CARD_HEIGHT = 270;
 const MAX_CARD_WIDTH = 520;
 /** Leaves the edge of the next card visible. */
-const SIDE_SPACE = 24;
+const NEXT_CARD_SPACE = 24;
 
 type FeaturedCardProps = {
 	title: DiscoveryTitle;
@@ -61,8 +61,19 @@ export function FeaturedRow({
 	titles: DiscoveryTitle[] | undefined;
 	libraryKeys: Set<string>;
 }) {
-	const width = Math.min(MAX_CARD_WIDTH, useContentWidth() - SIDE_SPACE);
-	if (!titles) return <Skeleton height={CARD_HEIGHT} radius={16} />;
+	const width = Math.min(MAX_CARD_WIDTH, useContentWidth() - NEXT_CARD_SPACE);
+	if (!titles) {
+		return (
+			<View style={[styles.scroller, styles.row, styles.skeletonRow]}>
+				{repeatSkeleton(
+					3,
+					<View style={styles.card(width)}>
+						<Skeleton height={CARD_HEIGHT} radius={16} />
+					</View>,
+				)}
+			</View>
+		);
+	}
 	return (
 		<ScrollView
 			horizontal
@@ -89,6 +100,7 @@ export function FeaturedRow({
 const styles = StyleSheet.create({
 	scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
 	row: { flexDirection: "row", gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN },
+	skeletonRow: { overflow: "hidden" },
 	card: (width: number) => ({ width }),
 	badges: { flexGrow: 1, flexDirection: "row", alignItems: "flex-start", gap: 6 },
 	facts: { flexDirection: "row", alignItems: "center", gap: 10 },

@@ -13,7 +13,7 @@ export function Rating({ value, isOnArtwork = false }: { value: number; isOnArtw
 	});
 	return (
 		<View accessible role="img" aria-label={t("discover.rating", { rating })} style={styles.rating}>
-			<Icon glyph={StarIcon} size={14} color={isOnArtwork ? "onArtwork" : "warning"} isBold />
+			<Icon glyph={StarIcon} size={14} color={isOnArtwork ? "onArtwork" : "warning"} />
 			<Text variant="label" color={isOnArtwork ? "onArtwork" : "primary"}>
 				{rating}
 			</Text>

@@ -11,6 +11,7 @@ import { SuccessIcon } from "~/primitives/icons";
 import { repeatSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery";
+import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const ROW_LENGTH = 12;
 
@@ -61,7 +62,9 @@ export function TitleRow({
 	const width = useRowTileWidth();
 	if (!titles) {
 		return (
-			<View style={styles.skeletonRow}>{repeatSkeleton(8, <PosterTile width={width} />)}</View>
+			<View style={styles.skeletonRow}>
+				{repeatSkeleton(ROW_LENGTH, <PosterTile width={width} />)}
+			</View>
 		);
 	}
 	return (
@@ -90,5 +93,5 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: theme.colors.artworkScrim,
 	},
 	corner: { position: "absolute", top: 6, left: 6 },
-	skeletonRow: { flexDirection: "row", gap: 8, overflow: "hidden" },
+	skeletonRow: { flexDirection: "row", gap: 8, marginRight: -SCREEN_MARGIN, overflow: "hidden" },
 }));

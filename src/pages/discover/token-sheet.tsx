@@ -1,5 +1,6 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useMutation } from "@tanstack/react-query";
+import { openURL } from "expo-linking";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
@@ -12,6 +13,8 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { TextField } from "~/primitives/text-field";
 import { removeOwnToken, saveOwnToken, useHasOwnToken } from "~/queries/discovery";
 import { useRuntime } from "~/queries/runtime";
+
+const API_SETTINGS_URL = "https://www.themoviedb.org/settings/api";
 
 const TOKEN_SCHEMA = object({
 	token: string()
@@ -69,11 +72,17 @@ export function TokenSheet() {
 				)}
 			/>
 			<Button label={t("common.save")} isBusy={save.isPending} onPress={() => submitToken()} />
-			{hasOwnToken && (
+			{hasOwnToken ? (
 				<Button
 					label={t("discover.token.remove")}
 					variant="plainDestructive"
 					onPress={() => remove.mutate(undefined, { onSuccess: closeSheet })}
+				/>
+			) : (
+				<Button
+					label={t("discover.token.openSettings")}
+					variant="plain"
+					onPress={() => openURL(API_SETTINGS_URL)}
 				/>
 			)}
 		</Sheet>

@@ -10,13 +10,12 @@ import { getIndexerKey, type Indexer } from "~/models/indexer";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { IndexerIcon } from "~/primitives/icons";
-import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { getIndexersQuery, getIndexerUsageQuery } from "~/queries/indexers";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { IndexerCard, IndexerCardSkeleton } from "./indexer-card";
-import { SummaryCard } from "./summary-card";
+import { SummaryCard, SummaryCardSkeleton } from "./summary-card";
 import { useIndexerTests } from "./use-indexer-tests";
 
 export function IndexersPage() {
@@ -64,7 +63,7 @@ export function IndexersPage() {
 					header={
 						<>
 							<LoadNotices states={states} />
-							{isLoading && <Skeleton height={143} radius={16} />}
+							{isLoading && <SummaryCardSkeleton />}
 							{indexers.length > 0 && <SummaryCard indexers={indexers} {...indexerTests} />}
 						</>
 					}

@@ -32,7 +32,7 @@ import { useRuntime } from "~/queries/runtime";
 import type { ContentColor } from "~/theme/tokens";
 
 const STATE_STYLES: Record<IndexerState, { icon: IconGlyph; color: ContentColor }> = {
-	ready: { icon: IndexerIcon, color: "secondary" },
+	ready: { icon: SuccessIcon, color: "secondary" },
 	disabled: { icon: BlockIcon, color: "secondary" },
 	backoff: { icon: WarningIcon, color: "warning" },
 	queued: { icon: ClockIcon, color: "secondary" },
@@ -116,10 +116,14 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 					onChange={(enabled) => setEnabled(enabled)}
 				/>
 			</View>
-			{explanation !== "" && <Text variant="caption">{explanation}</Text>}
 			<Text variant="caption" color="secondary">
 				{facts}
 			</Text>
+			{explanation !== "" && (
+				<View style={styles.explanation}>
+					<Text variant="caption">{explanation}</Text>
+				</View>
+			)}
 		</Card>
 	);
 }
@@ -134,10 +138,17 @@ export function IndexerCardSkeleton() {
 	);
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
 	card: { flexGrow: 1, gap: 4, paddingVertical: 12 },
 	row: { flexDirection: "row", alignItems: "center", gap: 12 },
 	text: { flex: 1, gap: 2 },
 	state: { flexDirection: "row", alignItems: "center", gap: 5 },
 	stateText: { flexShrink: 1 },
-});
+	explanation: {
+		marginTop: 4,
+		paddingHorizontal: 12,
+		paddingVertical: 8,
+		borderRadius: theme.radius.control,
+		backgroundColor: theme.colors.fill,
+	},
+}));

@@ -8,6 +8,7 @@ import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { IndexerIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
+import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { ContentColor } from "~/theme/tokens";
 import type { IndexerTests, TestBatch } from "./use-indexer-tests";
@@ -103,9 +104,28 @@ export function SummaryCard({
 	);
 }
 
+export function SummaryCardSkeleton() {
+	return (
+		<Card style={styles.card}>
+			<View style={styles.figures}>
+				{repeatSkeleton(
+					3,
+					<View style={styles.figure}>
+						<Skeleton width={56} height={50} />
+					</View>,
+				)}
+			</View>
+			<View style={styles.action}>
+				<Skeleton height={50} />
+			</View>
+		</Card>
+	);
+}
+
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 14 },
-	figures: { flexGrow: 1, flexBasis: 280, flexDirection: "row" },
+	// On one line with the action, the figures take nearly all of the spare width.
+	figures: { flexGrow: 20, flexBasis: 280, flexDirection: "row" },
 	figure: { flex: 1, alignItems: "center" },
 	action: { flexGrow: 1, flexBasis: 280, gap: 8 },
 	progressRow: { flexGrow: 1, flexBasis: 280, flexDirection: "row", alignItems: "center", gap: 16 },

@@ -1,11 +1,11 @@
-import { useMutation } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
-import { useCardColumnCount } from "~/components/card-list";
+import { useFitsTwoColumns } from "~/components/card-list";
+import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
@@ -15,28 +15,21 @@ import { ScreenList } from "~/components/screen/screen-list";
 import { SERVICE_STYLES } from "~/components/service-icon";
 import { formatEpisode } from "~/components/subtitles/format";
 import { SubtitleRow, SubtitleRowSkeleton } from "~/components/subtitles/subtitle-row";
-import { useWriteBlock } from "~/hooks/use-write-block";
 import type { Instance } from "~/models/instance";
 import { getTargetKey, type SubtitleItem, type SubtitleKind } from "~/models/subtitle";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { SuccessIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
-import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
-import { useSheet } from "~/primitives/sheet/sheet-state";
 import { createSkeletonItems } from "~/primitives/skeleton";
-import { showToast } from "~/primitives/toast";
 import { getPagedQuery, useNextPage } from "~/queries/paged-query";
 import { useRuntime } from "~/queries/runtime";
-import {
-	changeSubtitles,
-	getMissingSubtitleList,
-	getServedManagersQuery,
-} from "~/queries/subtitles";
+import { getMissingSubtitleList, getServedManagersQuery } from "~/queries/subtitles";
 import { getTitlesQuery } from "~/queries/titles";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { SCREEN_MARGIN } from "~/theme/tokens";
+import { SearchAllButton } from "./search-all-button";
 
 const KINDS = ["series", "movie"] as const;
 const POSTER_WIDTH = 44;
@@ -57,45 +50,10 @@ function useArtworkGetter(bazarr: Instance, kind: SubtitleKind): (item: Subtitle
 	};
 }
 
-function SearchAllButton({ instanceId, kind }: { instanceId: string; kind: SubtitleKind }) {
-	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const { openSheet } = useSheet();
-	const writeBlock = useWriteBlock(instanceId);
-	const search = useMutation({
-		mutationFn: () =>
-			changeSubtitles(runtime, instanceId, (client) => client.searchAllMissing(kind)),
-		onSuccess: () =>
-			showToast({
-				title: t("subtitles.search.allStarted"),
-				message: t("subtitles.search.allStartedMessage"),
-			}),
-	});
-	const confirmation = (
-		<ConfirmSheet
-			title={t(`subtitles.search.confirmAll.${kind}`)}
-			message={t("subtitles.search.confirmAll.message")}
-			confirmLabel={t("subtitles.search.all")}
-			isDestructive={false}
-			onConfirm={() => search.mutate()}
-		/>
-	);
-	return (
-		<Button
-			label={t("subtitles.search.all")}
-			variant="secondary"
-			isCompact
-			isBusy={search.isPending}
-			disabled={writeBlock !== null}
-			onPress={() => openSheet(confirmation)}
-		/>
-	);
-}
-
 function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const columnCount = useCardColumnCount();
+	const columnCount = useFitsTwoColumns() ? 2 : 1;
 	const [kind, setKind] = useState<SubtitleKind>("series");
 	const list = getMissingSubtitleList(runtime, instance.id, kind);
 	const {
@@ -106,6 +64,23 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 	} = useInstanceQueries([instance], () => getPagedQuery(runtime, list));
 	const nextPage = useNextPage([list]);
 	const getArtwork = useArtworkGetter(instance, kind);
+	const controls = (
+		<View style={styles.controls}>
+			<View style={styles.segments}>
+				<SegmentedControl<SubtitleKind>
+					segments={KINDS.map((value) => ({ value, label: t(`subtitles.kind.${value}`) }))}
+					selectedValue={kind}
+					onChange={setKind}
+					isNarrow
+				/>
+			</View>
+			<SearchAllButton
+				instanceId={instance.id}
+				kind={kind}
+				hasMissing={Boolean(page?.items.length)}
+			/>
+		</View>
+	);
 
 	return (
 		<Screen
@@ -113,57 +88,52 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 			tint={SERVICE_STYLES.bazarr.color}
 			onRefresh={refetch}
 		>
-			<ScreenList<SubtitleItem | null>
-				data={isLoading ? createSkeletonItems(6) : page?.items}
-				numColumns={columnCount}
-				horizontalPadding={0}
-				keyExtractor={(item, index) => (item ? getTargetKey(item.target) : `${index}`)}
-				renderItem={({ item }) => (
-					<View style={styles.cell}>
-						{item ? (
-							<SubtitleRow
-								item={item}
-								title={item.title}
-								caption={formatEpisode(item)}
-								leading={<Poster {...getArtwork(item)} title={item.title} width={POSTER_WIDTH} />}
-							/>
-						) : (
-							<SubtitleRowSkeleton
-								leading={<Poster location={null} title={undefined} width={POSTER_WIDTH} />}
-							/>
-						)}
-					</View>
-				)}
-				onEndReached={page?.hasMore ? nextPage.load : undefined}
-				ListHeaderComponent={
-					<View style={styles.header}>
-						<View style={styles.controls}>
-							<View style={styles.segments}>
-								<SegmentedControl<SubtitleKind>
-									segments={KINDS.map((value) => ({ value, label: t(`subtitles.kind.${value}`) }))}
-									selectedValue={kind}
-									onChange={setKind}
+			{hasLoadFailed(states) ? (
+				<LoadFailure states={states} header={controls} />
+			) : (
+				<ScreenList<SubtitleItem | null>
+					data={isLoading ? createSkeletonItems(8) : page?.items}
+					numColumns={columnCount}
+					horizontalPadding={0}
+					keyExtractor={(item, index) => (item ? getTargetKey(item.target) : `${index}`)}
+					renderItem={({ item }) => (
+						<View style={styles.cell}>
+							{item ? (
+								<SubtitleRow
+									item={item}
+									title={item.title}
+									caption={formatEpisode(item)}
+									leading={<Poster {...getArtwork(item)} title={item.title} width={POSTER_WIDTH} />}
 								/>
-							</View>
-							<SearchAllButton instanceId={instance.id} kind={kind} />
+							) : (
+								<SubtitleRowSkeleton
+									leading={<Poster location={null} title={undefined} width={POSTER_WIDTH} />}
+								/>
+							)}
 						</View>
-						<LoadNotices states={states} />
-					</View>
-				}
-				ListEmptyComponent={
-					page && (
-						<EmptyState
-							icon={SuccessIcon}
-							iconColor="success"
-							title={t("subtitles.empty.title")}
-							message={t(`subtitles.empty.${kind}`)}
-						>
-							<Button label={t("common.refresh")} onPress={refetch} />
-						</EmptyState>
-					)
-				}
-				ListFooterComponent={page?.hasMore ? <LoadMoreButton {...nextPage} /> : null}
-			/>
+					)}
+					onEndReached={page?.hasMore ? nextPage.load : undefined}
+					ListHeaderComponent={
+						<View style={styles.header}>
+							{controls}
+							<LoadNotices states={states} />
+						</View>
+					}
+					ListEmptyComponent={
+						page && (
+							<EmptyState
+								icon={SuccessIcon}
+								iconColor="success"
+								title={t("subtitles.empty.title")}
+								message={t(`subtitles.empty.${kind}`)}
+							>
+								<Button label={t("common.refresh")} onPress={refetch} />
+							</EmptyState>
+						)
+					}
+					ListFooterComponent={page?.hasMore ? <LoadMoreButton {...nextPage} /> : null}
+				/>
+			)}
 		</Screen>
 	);
 }

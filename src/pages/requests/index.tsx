@@ -26,6 +26,7 @@ function NoRequests({ filter, onShowAll }: { filter: RequestFilter; onShowAll():
 	return (
 		<EmptyState
 			icon={isAll ? RequestIcon : SuccessIcon}
+			iconColor={isAll ? undefined : "success"}
 			title={t(`requests.empty.${filter}.title`)}
 			message={t(`requests.empty.${filter}.message`)}
 		>
@@ -57,6 +58,7 @@ export function RequestsPage() {
 			segments={REQUEST_FILTERS.map((value) => ({ value, label: t(`requests.filter.${value}`) }))}
 			selectedValue={filter}
 			onChange={setFilter}
+			isNarrow
 		/>
 	);
 

@@ -11,6 +11,8 @@ import { formatAge, joinFacts } from "~/i18n/format";
 import { formatNumberRanges, type MediaRequest } from "~/models/media-request";
 import { Badge } from "~/primitives/badge";
 import { Card } from "~/primitives/card";
+import { Icon } from "~/primitives/icon";
+import { ChevronRightIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
@@ -84,11 +86,12 @@ export function RequestCard({ request }: { request: MediaRequest }) {
 					<Text variant="caption" color="secondary">
 						{joinFacts(contentLabel, data?.year)}
 					</Text>
-					<Text variant="caption" color="secondary" numberOfLines={2}>
+					<Text variant="caption" numberOfLines={2}>
 						{joinFacts(request.requesterName, age, instanceLabel)}
 					</Text>
 					<RequestBadges request={request} />
 				</View>
+				<Icon glyph={ChevronRightIcon} size={16} color="secondary" />
 			</Pressable>
 			<RequestActions request={request} title={title} />
 		</Card>

@@ -10,11 +10,14 @@ import { type DailyPlays, getAxisTicks } from "~/models/stats";
 import { Text } from "~/primitives/text";
 import { Bars } from "./bars";
 
-export const PLOT_HEIGHT = 140;
+const PLOT_HEIGHT = 140;
 const AXIS_LINE_HEIGHT = 17;
+const DAY_AXIS_GAP = 6;
 const DAY_LABEL_WIDTH = 56;
 const DAY_LABEL_INTERVAL = 7;
 const DRAG_THRESHOLD = 8;
+
+export const CHART_HEIGHT = AXIS_LINE_HEIGHT / 2 + PLOT_HEIGHT + DAY_AXIS_GAP + AXIS_LINE_HEIGHT;
 
 type BarChartProps = {
 	days: DailyPlays[];
@@ -111,7 +114,7 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		height: PLOT_HEIGHT + AXIS_LINE_HEIGHT,
 	},
-	plotColumn: { flex: 1, gap: 6, paddingTop: AXIS_LINE_HEIGHT / 2 },
+	plotColumn: { flex: 1, gap: DAY_AXIS_GAP, paddingTop: AXIS_LINE_HEIGHT / 2 },
 	dayAxis: { height: AXIS_LINE_HEIGHT },
 	dayLabel: (center: number) => ({
 		position: "absolute",

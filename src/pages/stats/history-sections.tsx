@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "~/components/avatar";
+import { useFitsTwoColumns } from "~/components/card-list";
 import { Poster } from "~/components/poster";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { useNow } from "~/hooks/use-now";
@@ -13,6 +14,7 @@ import { ProgressBar } from "~/primitives/progress-bar";
 import { RowGroup } from "~/primitives/row-group";
 import { Section } from "~/primitives/section";
 import { Text } from "~/primitives/text";
+import { Columns } from "./columns";
 import { formatPlayCount, formatSubtitle } from "./format";
 
 type TopTitlesProps = {
@@ -83,42 +85,52 @@ export function TopUsersSection({ entries }: { entries: RankedEntry[] }) {
 	);
 }
 
-export function RecentPlaysSection({ plays }: { plays: PlayRecord[] }) {
+function PlayRow({ play }: { play: PlayRecord }) {
 	const { t } = useTranslation();
 	const now = useNow();
+	return (
+		<View accessible style={[styles.row, styles.play]}>
+			<Poster instanceId={play.instanceId} location={play.poster} title={play.title} width={36} />
+			<View style={styles.text}>
+				<Text variant="rowTitle" numberOfLines={1}>
+					{play.title}
+				</Text>
+				<Text variant="caption" color="secondary" numberOfLines={1}>
+					{joinFacts(play.userName, formatSubtitle(play))}
+				</Text>
+			</View>
+			<View>
+				<Text variant="caption" align="right" isTabular>
+					{formatAge(Date.parse(play.startedAt), now)}
+				</Text>
+				<Text variant="caption" color="secondary" align="right" isTabular>
+					{t("stats.recent.percentComplete", { percent: formatPercent(play.percentComplete) })}
+				</Text>
+			</View>
+		</View>
+	);
+}
+
+function PlayGroup({ plays }: { plays: PlayRecord[] }) {
+	return (
+		<RowGroup>
+			{plays.map((play) => (
+				<PlayRow key={play.id} play={play} />
+			))}
+		</RowGroup>
+	);
+}
+
+export function RecentPlaysSection({ plays }: { plays: PlayRecord[] }) {
+	const { t } = useTranslation();
+	const firstColumnLength = useFitsTwoColumns() ? Math.ceil(plays.length / 2) : plays.length;
 	if (plays.length === 0) return null;
 	return (
 		<Section title={t("stats.recent.title")}>
-			<RowGroup>
-				{plays.map((play) => (
-					<View key={play.id} accessible style={[styles.row, styles.play]}>
-						<Poster
-							instanceId={play.instanceId}
-							location={play.poster}
-							title={play.title}
-							width={36}
-						/>
-						<View style={styles.text}>
-							<Text variant="rowTitle" numberOfLines={1}>
-								{play.title}
-							</Text>
-							<Text variant="caption" color="secondary" numberOfLines={1}>
-								{joinFacts(play.userName, formatSubtitle(play))}
-							</Text>
-						</View>
-						<View>
-							<Text variant="caption" align="right" isTabular>
-								{formatAge(Date.parse(play.startedAt), now)}
-							</Text>
-							<Text variant="caption" color="secondary" align="right" isTabular>
-								{t("stats.recent.percentComplete", {
-									percent: formatPercent(play.percentComplete),
-								})}
-							</Text>
-						</View>
-					</View>
-				))}
-			</RowGroup>
+			<Columns>
+				<PlayGroup plays={plays.slice(0, firstColumnLength)} />
+				{plays.length > firstColumnLength && <PlayGroup plays={plays.slice(firstColumnLength)} />}
+			</Columns>
 		</Section>
 	);
 }

@@ -1,7 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { useCardColumnCount } from "~/components/card-list";
 import { ConnectPrompt } from "~/components/connect-prompt";
 import { InstanceChips, useSelectedInstance } from "~/components/instance-chips";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
@@ -17,6 +14,7 @@ import {
 } from "~/queries/stats";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
+import { Columns } from "./columns";
 import { RecentPlaysSection, TopTitlesSection, TopUsersSection } from "./history-sections";
 import { PlaysSection } from "./plays-section";
 import { StreamsSection } from "./streams-section";
@@ -30,19 +28,12 @@ function HistorySections({
 	instanceId: string;
 	history: PlayHistory;
 }) {
-	const isSideBySide = useCardColumnCount() > 1;
 	return (
 		<>
-			<View style={styles.columns(isSideBySide)}>
-				<View style={styles.column(isSideBySide)}>
-					<PlaysSection days={days} />
-				</View>
-				{rankings.users.length > 0 && (
-					<View style={styles.column(isSideBySide)}>
-						<TopUsersSection entries={rankings.users} />
-					</View>
-				)}
-			</View>
+			<Columns>
+				<PlaysSection days={days} />
+				{rankings.users.length > 0 && <TopUsersSection entries={rankings.users} />}
+			</Columns>
 			{TITLE_CATEGORIES.map((category) => (
 				<TopTitlesSection
 					key={category}
@@ -101,7 +92,11 @@ export function StatsPage() {
 						selectedId={selected.id}
 						onSelect={selectInstance}
 					/>
-					{histories.isLoading && <PlaysSection days={undefined} />}
+					{histories.isLoading && (
+						<Columns>
+							<PlaysSection days={undefined} />
+						</Columns>
+					)}
 					{history && (
 						<HistorySections key={selected.id} instanceId={selected.id} history={history} />
 					)}
@@ -110,12 +105,3 @@ export function StatsPage() {
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	columns: (isSideBySide: boolean) => ({
-		flexDirection: isSideBySide ? "row" : "column",
-		columnGap: 24,
-		rowGap: 12,
-	}),
-	column: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),
-});

@@ -7,14 +7,16 @@ import { formatShortDay } from "~/i18n/format-date";
 import { type DailyPlays, summarizePlays } from "~/models/stats";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
+import { EmptyState } from "~/primitives/empty-state";
+import { ChartIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Section } from "~/primitives/section";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Skeleton } from "~/primitives/skeleton";
+import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { BarChart, PLOT_HEIGHT } from "./bar-chart";
+import { BarChart, CHART_HEIGHT } from "./bar-chart";
 import { formatPlayCount } from "./format";
 
 /** The chart's text alternative, latest day first. */
@@ -39,6 +41,17 @@ function ChartCard({ days }: { days: DailyPlays[] }) {
 	const { total, peak } = summarizePlays(days);
 	const selectedDay = selectedIndex === null ? undefined : days[selectedIndex];
 	const count = selectedDay?.playCount ?? total;
+	if (total === 0) {
+		return (
+			<Card>
+				<EmptyState
+					icon={ChartIcon}
+					title={t("stats.chart.empty.title")}
+					message={t("stats.chart.empty.message")}
+				/>
+			</Card>
+		);
+	}
 	return (
 		<Card style={styles.card}>
 			<View style={styles.heading}>
@@ -66,6 +79,18 @@ function ChartCard({ days }: { days: DailyPlays[] }) {
 	);
 }
 
+function ChartCardSkeleton() {
+	return (
+		<Card style={styles.card}>
+			<View>
+				<SkeletonLine variant="caption" width="15%" />
+				<SkeletonLine variant="title" width="35%" />
+			</View>
+			<Skeleton height={CHART_HEIGHT} />
+		</Card>
+	);
+}
+
 /** A skeleton while `days` is undefined. */
 export function PlaysSection({ days }: { days: DailyPlays[] | undefined }) {
 	const { t } = useTranslation();
@@ -76,7 +101,7 @@ export function PlaysSection({ days }: { days: DailyPlays[] | undefined }) {
 			detail={days && t("stats.chart.showList")}
 			onPressDetail={days && (() => openSheet(<DailyPlaysSheet days={days} />))}
 		>
-			{days ? <ChartCard days={days} /> : <Skeleton height={PLOT_HEIGHT + 118} radius={16} />}
+			{days ? <ChartCard days={days} /> : <ChartCardSkeleton />}
 		</Section>
 	);
 }

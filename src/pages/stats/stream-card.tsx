@@ -8,8 +8,11 @@ import type { Stream } from "~/models/stats";
 import { Badge } from "~/primitives/badge";
 import { Card } from "~/primitives/card";
 import { ProgressBar } from "~/primitives/progress-bar";
+import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { formatBandwidth, formatSubtitle } from "./format";
+
+const POSTER_WIDTH = 80;
 
 const STATE_COLORS = { playing: "progress", paused: "secondary", buffering: "warning" } as const;
 const METHOD_TONES = {
@@ -30,7 +33,12 @@ export function StreamCard({ stream }: { stream: Stream }) {
 		});
 	return (
 		<Card role="group" aria-label={title} style={styles.card}>
-			<Poster instanceId={stream.instanceId} location={stream.poster} title={title} width={80} />
+			<Poster
+				instanceId={stream.instanceId}
+				location={stream.poster}
+				title={title}
+				width={POSTER_WIDTH}
+			/>
 			<View style={styles.body}>
 				<View>
 					<Text variant="rowTitle" numberOfLines={1}>
@@ -69,6 +77,19 @@ export function StreamCard({ stream }: { stream: Stream }) {
 						</Text>
 					</View>
 				</View>
+			</View>
+		</Card>
+	);
+}
+
+export function StreamCardSkeleton() {
+	return (
+		<Card style={styles.card}>
+			<Poster location={null} title={undefined} width={POSTER_WIDTH} />
+			<View style={styles.body}>
+				<SkeletonLine variant="rowTitle" width="60%" />
+				<SkeletonLine variant="caption" width="40%" />
+				<SkeletonLine variant="caption" width="75%" />
 			</View>
 		</Card>
 	);

@@ -1,20 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useCardColumnCount } from "~/components/card-list";
 import { joinFacts } from "~/i18n/format";
 import { type StreamActivity, sumBandwidthKbps } from "~/models/stats";
-import { ChartIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Section } from "~/primitives/section";
-import { Skeleton } from "~/primitives/skeleton";
 import type { InstanceResults } from "~/queries/use-instance-queries";
+import { Columns } from "./columns";
 import { formatBandwidth } from "./format";
-import { StreamCard } from "./stream-card";
+import { StreamCard, StreamCardSkeleton } from "./stream-card";
 
 export function StreamsSection({ data, states, isLoading }: InstanceResults<StreamActivity>) {
 	const { t } = useTranslation();
-	const columnCount = useCardColumnCount();
 	const streams = data.flatMap((activity) => activity?.streams ?? []);
 	const disconnectedInstances = states
 		.map(({ instance }) => instance)
@@ -29,7 +26,11 @@ export function StreamsSection({ data, states, isLoading }: InstanceResults<Stre
 	return (
 		<Section title={t("stats.streams.title")} detail={streams.length > 0 ? totals : undefined}>
 			<View style={styles.content}>
-				{isLoading && <Skeleton height={144} radius={16} />}
+				{isLoading && (
+					<Columns>
+						<StreamCardSkeleton />
+					</Columns>
+				)}
 				{disconnectedInstances.map(({ id, name }) => (
 					<Notice
 						key={id}
@@ -39,24 +40,18 @@ export function StreamsSection({ data, states, isLoading }: InstanceResults<Stre
 					/>
 				))}
 				{streams.length === 0 && data.some((activity) => activity?.isPlexReachable) && (
-					<Notice tone="neutral" icon={ChartIcon} title={t("stats.streams.none")} />
+					<Notice tone="neutral" title={t("stats.streams.none")} />
 				)}
 				{streams.length > 0 && (
-					<View style={styles.grid}>
+					<Columns>
 						{streams.map((stream) => (
-							<View key={`${stream.instanceId}/${stream.id}`} style={styles.cell(columnCount)}>
-								<StreamCard stream={stream} />
-							</View>
+							<StreamCard key={`${stream.instanceId}/${stream.id}`} stream={stream} />
 						))}
-					</View>
+					</Columns>
 				)}
 			</View>
 		</Section>
 	);
 }
 
-const styles = StyleSheet.create({
-	content: { gap: 8 },
-	grid: { flexDirection: "row", flexWrap: "wrap", margin: -4 },
-	cell: (columnCount: number) => ({ width: `${100 / columnCount}%`, padding: 4 }),
-});
+const styles = StyleSheet.create({ content: { gap: 8 } });

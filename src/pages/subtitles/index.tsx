@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ConnectPrompt } from "~/components/connect-prompt";
+import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
@@ -14,6 +16,7 @@ import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { SubtitleIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
+import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
 import { getTitleSubtitlesQuery, useSubtitleMatch } from "~/queries/subtitles";
 import { getTitleDetailQuery } from "~/queries/title-detail";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
@@ -33,6 +36,15 @@ function describeCompleteness(title: TitleDetail, { hasProfile, items }: TitleSu
 	return { label, isComplete: false };
 }
 
+function SubtitlesSkeleton() {
+	return (
+		<>
+			<Skeleton height={50} />
+			<View>{repeatSkeleton(6, <SubtitleRowSkeleton />)}</View>
+		</>
+	);
+}
+
 type BodyProps = { manager: Instance; bazarr: Instance; title: TitleDetail };
 
 function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
@@ -44,13 +56,14 @@ function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
 		refetch,
 	} = useInstanceQueries([bazarr], (runtime, id) => getTitleSubtitlesQuery(runtime, id, title));
 	const [firstItem] = subtitles?.items ?? [];
+	const hasFailed = hasLoadFailed(states);
 	const header = (
 		<TitleHeader
 			title={title}
 			instanceName={bazarr.name}
 			status={subtitles && firstItem ? describeCompleteness(title, subtitles) : undefined}
 		>
-			<LoadNotices states={states} />
+			{!hasFailed && <LoadNotices states={states} />}
 			{subtitles?.hasProfile === false && (
 				<Notice
 					tone="warning"
@@ -72,7 +85,8 @@ function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
 			) : (
 				<ScreenScroll isNarrow>
 					{header}
-					{isLoading && <SubtitleRowSkeleton />}
+					{isLoading && <SubtitlesSkeleton />}
+					{hasFailed && <LoadFailureState states={states} />}
 					{firstItem && <FilmSubtitles item={firstItem} />}
 					{subtitles !== undefined && !firstItem && (
 						<EmptyState
@@ -100,7 +114,11 @@ function SubtitlesLoader({ manager, titleId }: { manager: Instance; titleId: num
 	if (match.instance && title)
 		return <SubtitlesBody manager={manager} bazarr={match.instance} title={title} />;
 
-	const states = [...detail.states, ...match.states];
+	// Only a query whose result is still missing can block the screen.
+	const failedStates = [
+		...(title ? [] : detail.states),
+		...(match.instance ? [] : match.states),
+	].filter(({ failure }) => failure);
 	const isUnserved = !match.instance && match.data.every(Boolean);
 	return (
 		<Screen title={t("subtitles.title")}>
@@ -115,8 +133,11 @@ function SubtitlesLoader({ manager, titleId }: { manager: Instance; titleId: num
 			) : (
 				<ScreenScroll isNarrow>
 					{(title || detail.isLoading) && <TitleHeader title={title} />}
-					<LoadNotices states={states} />
-					{!states.some(({ failure }) => failure) && <SubtitleRowSkeleton />}
+					{failedStates.length > 0 ? (
+						<LoadFailureState states={failedStates} />
+					) : (
+						<SubtitlesSkeleton />
+					)}
 				</ScreenScroll>
 			)}
 		</Screen>

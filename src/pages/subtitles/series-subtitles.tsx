@@ -113,17 +113,16 @@ export function SeriesSubtitles({ items, hasProfile, header }: SeriesSubtitlesPr
 			data={groupBySeason(items).flatMap((season) => [season, ...season.items])}
 			getItemType={(row) => ("target" in row ? "episode" : "season")}
 			keyExtractor={(row) => ("target" in row ? getTargetKey(row.target) : `${row.seasonNumber}`)}
-			renderItem={({ item: row }) => (
-				<View style={styles.column}>
-					{"target" in row ? (
-						<EpisodeRow item={row} />
-					) : (
-						<SeasonHeader {...row} hasProfile={hasProfile} />
-					)}
-				</View>
-			)}
+			renderItem={({ item: row }) =>
+				"target" in row ? (
+					<EpisodeRow item={row} />
+				) : (
+					<SeasonHeader {...row} hasProfile={hasProfile} />
+				)
+			}
+			maxContentWidth={READABLE_WIDTH}
 			ListHeaderComponent={
-				<View style={[styles.column, styles.header]}>
+				<View style={styles.header}>
 					{header}
 					{incompleteItem && <SearchSeriesButton {...incompleteItem} />}
 				</View>
@@ -133,7 +132,6 @@ export function SeriesSubtitles({ items, hasProfile, header }: SeriesSubtitlesPr
 }
 
 const styles = StyleSheet.create({
-	column: { width: "100%", maxWidth: READABLE_WIDTH, alignSelf: "center" },
 	header: { gap: 16 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	button: { flexGrow: 1, paddingHorizontal: 12 },

@@ -2,20 +2,28 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useCardColumnCount } from "~/components/card-list";
+import { useFitsTwoColumns } from "~/components/card-list";
 import { Poster } from "~/components/poster";
 import { formatDuration, joinFacts } from "~/i18n/format";
 import type { DiscoveryDetail } from "~/models/discovery";
+import { DiscoverIcon } from "~/primitives/icons";
 import { SkeletonLine } from "~/primitives/skeleton";
-import { Text } from "~/primitives/text";
+import { Text, type TextVariant } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery";
 import { Rating } from "../rating";
 
 const POSTER_WIDTH = 104;
 const POSTER_OVERLAP = 64;
+const MAX_SHORT_TITLE_LENGTH = 36;
+
+function getHeadingVariant(title: string, isSideBySide: boolean): TextVariant {
+	if (title.length > MAX_SHORT_TITLE_LENGTH) return isSideBySide ? "figure" : "section";
+	return isSideBySide ? "display" : "figure";
+}
 
 function TitleHeading({ title }: { title: DiscoveryDetail | undefined }) {
 	const { t } = useTranslation();
+	const isSideBySide = useFitsTwoColumns();
 	if (!title) {
 		return (
 			<View style={styles.heading}>
@@ -26,7 +34,7 @@ function TitleHeading({ title }: { title: DiscoveryDetail | undefined }) {
 	}
 	return (
 		<View style={styles.heading}>
-			<Text variant="figure" role="heading">
+			<Text variant={getHeadingVariant(title.title, isSideBySide)} role="heading">
 				{title.title}
 			</Text>
 			<Text color="secondary">
@@ -50,12 +58,17 @@ type TitleHeroProps = {
 
 /** On a phone the poster overlaps the backdrop. On a wide screen the text stands beside the backdrop. */
 export function TitleHero({ title, children }: TitleHeroProps) {
-	const isSideBySide = useCardColumnCount() > 1;
+	const isSideBySide = useFitsTwoColumns();
 	const posterUrl = useTmdbImageUrl("w342", title?.posterPath);
 	const backdropUrl = useTmdbImageUrl("w780", title?.backdropPath ?? title?.posterPath);
 	const backdrop = (
 		<View style={styles.backdrop}>
-			<Poster location={backdropUrl} title={undefined} aspectRatio={16 / 9} />
+			<Poster
+				location={backdropUrl}
+				title={title?.title}
+				placeholderIcon={DiscoverIcon}
+				aspectRatio={16 / 9}
+			/>
 		</View>
 	);
 
@@ -63,7 +76,7 @@ export function TitleHero({ title, children }: TitleHeroProps) {
 		return (
 			<View style={styles.columns}>
 				<View style={styles.column}>{backdrop}</View>
-				<View style={styles.column}>
+				<View style={styles.textColumn}>
 					<View style={styles.headingRow}>
 						<TitleHeading title={title} />
 					</View>
@@ -89,6 +102,7 @@ export function TitleHero({ title, children }: TitleHeroProps) {
 const styles = StyleSheet.create((theme) => ({
 	columns: { flexDirection: "row", gap: 24 },
 	column: { flex: 1 },
+	textColumn: { flex: 1, justifyContent: "center" },
 	backdrop: { overflow: "hidden", borderRadius: theme.radius.card },
 	headingRow: { flexDirection: "row", alignItems: "flex-start", gap: 14, marginBottom: 16 },
 	poster: {

@@ -75,6 +75,7 @@ function ListScreen({ list }: { list: DiscoveryList }) {
 							}))}
 							selectedValue={list}
 							onChange={(value) => router.setParams({ list: value })}
+							isNarrow
 						/>
 					</CardCell>
 				}
