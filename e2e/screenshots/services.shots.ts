@@ -84,7 +84,11 @@ test("requests", async ({ app, page }) => {
 	await captureScreen(page, "requests-decline-sheet");
 	await page.keyboard.press("Escape");
 	await page.getByRole("link", { name: /Wolf Hour/ }).click();
+	await expect(app.getText("Cast")).toBeVisible();
 	await captureScreen(page, "requests-detail");
+	await app.getButton("Approve Wolf Hour").click();
+	await expect(app.getText("On its way")).toBeVisible();
+	await captureScreen(page, "requests-detail-approved");
 	await app.getButton("Back").click();
 	await page.getByRole("tab", { name: "Approved" }).click();
 	await captureScreen(page, "requests-approved");

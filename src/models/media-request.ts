@@ -1,4 +1,4 @@
-import type { TmdbReference } from "./discovery";
+import type { DiscoveryDetail, TmdbReference } from "./discovery";
 import type { Page } from "./history";
 
 export type RequestStatus =
@@ -32,6 +32,8 @@ export type RequestedTitle = {
 	year: number | null;
 	posterPath: string | null;
 };
+
+export type RequestDetail = { request: MediaRequest; title: DiscoveryDetail };
 
 export type SeasonAvailability = {
 	seasonNumber: number;

@@ -5,7 +5,7 @@ import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
 import { getPagedQuery, loadNextPage } from "./paged-query";
-import { getRequestList, updateRequest } from "./requests";
+import { getRequestDetailQuery, getRequestList, updateRequest } from "./requests";
 
 const fakes = setUpFakeStack();
 
@@ -57,4 +57,15 @@ test("reverts an approval that Seerr refuses", async () => {
 	fakes.stack.setFault("seerr", { type: "status", status: 500, match: "POST" });
 	await expect(updateRequest(runtime, firstRequest, "approve")).rejects.toThrow();
 	expect(listCached()[0]?.status).toBe("pending");
+});
+
+test("shows an approval in the details of the request", async () => {
+	const { runtime, firstRequest } = await loadRequests();
+	const query = getRequestDetailQuery(runtime, firstRequest.instanceId, firstRequest.id);
+	await runtime.queryClient.fetchQuery(query);
+	await updateRequest(runtime, firstRequest, "approve");
+	expect(runtime.queryClient.getQueryData(query.queryKey)).toMatchObject({
+		request: { status: "approved" },
+		title: { title: "Marigold" },
+	});
 });

@@ -1,11 +1,12 @@
 import { toFailure } from "~/api/http/service-error";
-import type { DiscoveryDetail, TmdbReference } from "~/models/discovery";
+import type { TmdbReference } from "~/models/discovery";
 import { DAY_MS } from "~/models/duration";
 import type { Page } from "~/models/history";
 import type {
 	MediaRequest,
 	NewRequest,
 	RequestAction,
+	RequestDetail,
 	RequestedTitle,
 	RequestFilter,
 	RequestOptions,
@@ -15,8 +16,8 @@ import type { PagedList } from "./paged-query";
 import type { AppRuntime } from "./runtime";
 
 const LIST_RESOURCE = "requests";
+const DETAIL_RESOURCE = "requestDetail";
 const TITLE_RESOURCE = "requestedTitle";
-const DETAIL_RESOURCE = "requestedTitleDetail";
 const TITLE_STALE_TIME_MS = 7 * DAY_MS;
 const MAX_PERSISTED_TITLE_COUNT = 200;
 
@@ -54,16 +55,19 @@ export function getRequestedTitleQuery(
 	});
 }
 
-export function getRequestedTitleDetailQuery(
+export function getRequestDetailQuery(
 	runtime: AppRuntime,
 	instanceId: string,
-	{ kind, tmdbId }: TmdbReference,
-): InstanceQuery<DiscoveryDetail> {
+	requestId: number,
+): InstanceQuery<RequestDetail> {
 	return createInstanceQuery(runtime, {
 		instanceId,
-		key: [DETAIL_RESOURCE, kind, tmdbId],
-		fetchData: async (signal) =>
-			(await getClient(runtime, instanceId, "requests")).getTitleDetail({ kind, tmdbId }, signal),
+		key: [DETAIL_RESOURCE, requestId],
+		fetchData: async (signal) => {
+			const client = await getClient(runtime, instanceId, "requests");
+			const request = await client.getRequest(requestId, signal);
+			return { request, title: await client.getTitleDetail(request, signal) };
+		},
 	});
 }
 
@@ -87,11 +91,16 @@ export function getRequestOptionsQuery(
 function invalidateRequests({ queryClient }: AppRuntime, instanceId: string): void {
 	queryClient.invalidateQueries({
 		queryKey: [instanceId],
-		predicate: ({ queryKey }) => queryKey[1] !== TITLE_RESOURCE && queryKey[1] !== DETAIL_RESOURCE,
+		predicate: ({ queryKey }) => queryKey[1] !== TITLE_RESOURCE,
 	});
 }
 
-function replaceCachedRequest({ queryClient }: AppRuntime, request: MediaRequest): void {
+function replaceCachedRequest(runtime: AppRuntime, request: MediaRequest): void {
+	const { queryClient } = runtime;
+	queryClient.setQueryData(
+		getRequestDetailQuery(runtime, request.instanceId, request.id).queryKey,
+		(detail) => detail && { ...detail, request },
+	);
 	queryClient.setQueriesData<Page<MediaRequest>>(
 		{ queryKey: [request.instanceId, LIST_RESOURCE] },
 		(page) =>
@@ -108,7 +117,8 @@ export async function updateRequest(
 	action: RequestAction,
 ): Promise<void> {
 	const { instanceId, id } = request;
-	await runtime.queryClient.cancelQueries({ queryKey: [instanceId, LIST_RESOURCE] });
+	for (const resource of [LIST_RESOURCE, DETAIL_RESOURCE])
+		await runtime.queryClient.cancelQueries({ queryKey: [instanceId, resource] });
 	replaceCachedRequest(runtime, { ...request, status: EXPECTED_STATUSES[action] });
 	try {
 		const client = await getClient(runtime, instanceId, "requests");

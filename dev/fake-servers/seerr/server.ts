@@ -89,9 +89,17 @@ export function createFakeSeerr({ secrets, itemCount, version = "3.5.2" }: FakeC
 		});
 	});
 
+	const findRequest = (id: string) => requests.find((request) => request.id === Number(id));
+
+	api.get("/request/:id", (context) => {
+		const request = findRequest(context.req.param("id"));
+		if (!request) return context.json({ message: "Request not found." }, 404);
+		return context.json(formatRequest(requests, request));
+	});
+
 	for (const [action, { from, to }] of Object.entries(TRANSITIONS)) {
 		api.post(`/request/:id/${action}`, (context) => {
-			const request = requests.find(({ id }) => id === Number(context.req.param("id")));
+			const request = findRequest(context.req.param("id"));
 			if (!request) return context.json({ message: "Request not found." }, 404);
 			if (request.status !== from && isVersionAtLeast(version, "3.5.0"))
 				return context.json({ message: "The request has already been handled." }, 409);

@@ -22,6 +22,7 @@ export interface RequestManager extends ServiceClient {
 		range: ItemRange,
 		signal?: AbortSignal,
 	): Promise<Page<MediaRequest>>;
+	getRequest(requestId: number, signal?: AbortSignal): Promise<MediaRequest>;
 	getRequestedTitle(reference: TmdbReference, signal?: AbortSignal): Promise<RequestedTitle>;
 	/** TMDB's details without a TMDB credential, and without recommendations. */
 	getTitleDetail(reference: TmdbReference, signal?: AbortSignal): Promise<DiscoveryDetail>;

@@ -100,6 +100,12 @@ export function createSeerrClient(connection: Connection): RequestManager {
 			};
 		},
 
+		getRequest: async (requestId, signal) =>
+			mapRequest(
+				await http.requestObject(`${API_PATH}/request/${requestId}`, { signal }),
+				instanceId,
+			),
+
 		getRequestedTitle: (reference, signal) =>
 			limitLookups(async () => mapRequestedTitle(await requestTitle(reference, signal))),
 

@@ -5,13 +5,9 @@ import { TEST_TMDB_TOKEN } from "../../../dev/test-logins";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 import { pressButton } from "../../../dev/testing/user-actions";
 
-function renderWithoutToken(path: string) {
-	const tmdb = { ...createDevOverrides(stack.url).tmdb, token: null };
-	return renderApp(path, { fakes: ["seerr"], overrides: { tmdb } });
-}
-
 async function submitToken(token: string) {
-	const app = await renderWithoutToken("/discover");
+	const tmdb = { ...createDevOverrides(stack.url).tmdb, token: null };
+	const app = await renderApp("/discover", { fakes: ["seerr"], overrides: { tmdb } });
 	await pressButton("Enter TMDB token");
 	fireEvent.changeText(await screen.findByLabelText("API Read Access Token or API Key"), token);
 	await pressButton("Save");
@@ -54,10 +50,4 @@ test("explains why a series without a TVDB id cannot be added", async () => {
 	});
 	expect(await screen.findByText(/TheTVDB doesn't list this series/)).toBeOnTheScreen();
 	expect(screen.getByRole("button", { name: "Add to library" })).toBeDisabled();
-});
-
-test("opens the details of a request without a TMDB token", async () => {
-	await renderWithoutToken("/requests");
-	fireEvent.press(await screen.findByRole("link", { name: /Marigold/ }));
-	expect(await screen.findByText(getCuratedTitle("film", "Marigold").overview)).toBeOnTheScreen();
 });

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectPrompt } from "~/components/connect-prompt";
 import { Screen } from "~/components/screen/screen";
+import { useVideoManagers } from "~/hooks/use-video-library";
 import { useEnabledInstances } from "~/state/instances";
-import { useVideoManagers } from "./use-library";
 
 /** TMDB is contacted only when a service is connected that can act on a title. */
 export function DiscoveryGate({ children }: { children: ReactNode }) {

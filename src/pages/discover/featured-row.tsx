@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { openDiscoveryTitle } from "~/components/navigation/title-links";
+import { Rating } from "~/components/tmdb-title/rating";
 import { useContentWidth } from "~/hooks/use-content-width";
 import { joinFacts } from "~/i18n/format";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
@@ -12,7 +13,6 @@ import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { BackdropCard } from "./backdrop-card";
-import { Rating } from "./rating";
 import { InLibraryBadge } from "./title-tile";
 
 const CARD_GAP = 8;

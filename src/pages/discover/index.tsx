@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { TmdbAttribution } from "~/components/tmdb-attribution";
+import { useLibraryKeys } from "~/hooks/use-video-library";
 import { IconButton } from "~/primitives/icon-button";
 import { KeyIcon, SearchIcon } from "~/primitives/icons";
 import { Section } from "~/primitives/section";
@@ -21,7 +22,6 @@ import { FeaturedRow } from "./featured-row";
 import { TitleRow } from "./title-tile";
 import { TokenSheet } from "./token-sheet";
 import { Unavailable } from "./unavailable";
-import { useLibraryKeys } from "./use-library";
 
 const FEATURED_COUNT = 4;
 

@@ -1,15 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { openRequestedTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
-import { useInstanceLabel } from "~/hooks/use-instance-label";
-import { useNow } from "~/hooks/use-now";
-import { formatAge, joinFacts } from "~/i18n/format";
-import { formatNumberRanges, type MediaRequest } from "~/models/media-request";
-import { Badge } from "~/primitives/badge";
+import { joinFacts } from "~/i18n/format";
+import type { MediaRequest } from "~/models/media-request";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
 import { ChevronRightIcon } from "~/primitives/icons";
@@ -20,60 +16,30 @@ import { useTmdbImageUrl } from "~/queries/discovery";
 import { getRequestedTitleQuery } from "~/queries/requests";
 import { useRuntime } from "~/queries/runtime";
 import { RequestActions } from "./request-actions";
+import { RequestBadges, useRequestLabels } from "./request-facts";
 
 const POSTER_WIDTH = 64;
 
-const STATUS_TONES = {
-	pending: "warning",
-	approved: "progress",
-	completed: "success",
-	failed: "error",
-	declined: "neutral",
-	unknown: "neutral",
-} as const;
-
-function RequestBadges({ request: { status, availability, is4k } }: { request: MediaRequest }) {
-	const { t } = useTranslation();
-	const isOnServer = availability === "available" || availability === "partially_available";
-	// "Awaiting approval" repeats the status, and "On its way" would contradict a failure.
-	const hasAvailability = isOnServer || (status === "approved" && availability === "processing");
-	return (
-		<View style={styles.badges}>
-			<Badge label={t(`requests.status.${status}`)} tone={STATUS_TONES[status]} />
-			{hasAvailability && (
-				<Badge
-					label={t(`requests.availability.${availability}`)}
-					tone={isOnServer ? "success" : "neutral"}
-				/>
-			)}
-			{is4k && <Badge label={t("requests.ultraHd")} />}
-		</View>
-	);
+function openRequest({ instanceId, id }: MediaRequest): void {
+	router.push({
+		pathname: "/requests/[instanceId]/[requestId]",
+		params: { instanceId, requestId: id },
+	});
 }
 
 export function RequestCard({ request }: { request: MediaRequest }) {
 	const { t } = useTranslation();
-	const now = useNow();
-	const instanceLabel = useInstanceLabel(request.instanceId);
-	const { kind, tmdbId, seasonNumbers } = request;
+	const labels = useRequestLabels(request);
 	const { data, isPending } = useQuery({
 		...getRequestedTitleQuery(useRuntime(), request),
 		subscribed: useIsFocused(),
 	});
 	const posterUrl = useTmdbImageUrl("w185", data?.posterPath);
-	const title = data?.title || t("requests.unknownTitle", { tmdbId });
-	const contentLabel =
-		seasonNumbers.length > 0
-			? t("requests.seasons", {
-					count: seasonNumbers.length,
-					numbers: formatNumberRanges(seasonNumbers),
-				})
-			: t(`discover.kind.${kind}`);
-	const age = request.createdAt && formatAge(Date.parse(request.createdAt), now);
+	const title = data?.title || t("requests.unknownTitle", { tmdbId: request.tmdbId });
 
 	return (
 		<Card role="group" aria-label={title} style={styles.card}>
-			<Pressable role="link" onPress={() => openRequestedTitle(request)} style={styles.summary}>
+			<Pressable role="link" onPress={() => openRequest(request)} style={styles.summary}>
 				<Poster location={posterUrl} title={isPending ? undefined : title} width={POSTER_WIDTH} />
 				<View style={styles.text}>
 					{isPending ? (
@@ -84,10 +50,10 @@ export function RequestCard({ request }: { request: MediaRequest }) {
 						</Text>
 					)}
 					<Text variant="caption" color="secondary">
-						{joinFacts(contentLabel, data?.year)}
+						{joinFacts(labels.content, data?.year)}
 					</Text>
 					<Text variant="caption" numberOfLines={2}>
-						{joinFacts(request.requesterName, age, instanceLabel)}
+						{labels.origin}
 					</Text>
 					<RequestBadges request={request} />
 				</View>
@@ -118,5 +84,4 @@ const styles = StyleSheet.create({
 	card: { flexGrow: 1, justifyContent: "space-between", gap: 12, padding: 12 },
 	summary: { flexDirection: "row", alignItems: "center", gap: 12 },
 	text: { flex: 1, gap: 2 },
-	badges: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
 import { AddTitleSheet } from "~/components/add-title";
 import { openTitle } from "~/components/navigation/title-links";
+import { useLibraryTitles, useVideoManagers } from "~/hooks/use-video-library";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
 import { type DiscoveryDetail, findLibraryEntries, getExternalId } from "~/models/discovery";
 import type { Instance } from "~/models/instance";
@@ -17,7 +18,6 @@ import { useTmdbImageUrl } from "~/queries/discovery";
 import { getRequestOptionsQuery } from "~/queries/requests";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
-import { useLibraryTitles, useVideoManagers } from "../use-library";
 import { RequestSheet } from "./request-sheet";
 import { StatusBadges } from "./status-badges";
 

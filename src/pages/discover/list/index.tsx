@@ -10,6 +10,7 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
 import { TmdbAttribution } from "~/components/tmdb-attribution";
 import { usePosterColumnCount } from "~/hooks/use-content-width";
+import { useLibraryKeys } from "~/hooks/use-video-library";
 import {
 	DISCOVERY_LISTS,
 	type DiscoveryList,
@@ -24,7 +25,6 @@ import { useDiscoveryList, useTmdbImageUrl } from "~/queries/discovery";
 import { DiscoveryGate } from "../discovery-gate";
 import { TitleTile } from "../title-tile";
 import { Unavailable } from "../unavailable";
-import { useLibraryKeys } from "../use-library";
 
 const MIN_COLUMN_WIDTH = 140;
 

@@ -6,11 +6,11 @@ import { useFitsTwoColumns } from "~/components/card-list";
 import { Poster } from "~/components/poster";
 import { formatDuration, joinFacts } from "~/i18n/format";
 import type { DiscoveryDetail } from "~/models/discovery";
-import { DiscoverIcon } from "~/primitives/icons";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text, type TextVariant } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery";
-import { Rating } from "../rating";
+import { READABLE_WIDTH } from "~/theme/tokens";
+import { Rating } from "./rating";
 
 const POSTER_WIDTH = 104;
 const POSTER_OVERLAP = 64;
@@ -63,15 +63,22 @@ export function TitleHero({ title, children }: TitleHeroProps) {
 	const backdropUrl = useTmdbImageUrl("w780", title?.backdropPath ?? title?.posterPath);
 	const backdrop = (
 		<View style={styles.backdrop}>
-			<Poster
-				location={backdropUrl}
-				title={title?.title}
-				placeholderIcon={DiscoverIcon}
-				aspectRatio={16 / 9}
-			/>
+			<Poster location={backdropUrl} title={undefined} aspectRatio={16 / 9} />
 		</View>
 	);
+	const poster = <Poster location={posterUrl} title={title?.title} width={POSTER_WIDTH} />;
 
+	if (title && !backdropUrl) {
+		return (
+			<View style={styles.plainHero}>
+				<View style={styles.headingRow}>
+					{poster}
+					<TitleHeading title={title} />
+				</View>
+				{children}
+			</View>
+		);
+	}
 	if (isSideBySide) {
 		return (
 			<View style={styles.columns}>
@@ -89,9 +96,7 @@ export function TitleHero({ title, children }: TitleHeroProps) {
 		<View>
 			{backdrop}
 			<View style={styles.headingRow}>
-				<View style={styles.poster}>
-					<Poster location={posterUrl} title={title?.title} width={POSTER_WIDTH} />
-				</View>
+				<View style={styles.poster}>{poster}</View>
 				<TitleHeading title={title} />
 			</View>
 			{children}
@@ -100,6 +105,7 @@ export function TitleHero({ title, children }: TitleHeroProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
+	plainHero: { maxWidth: READABLE_WIDTH },
 	columns: { flexDirection: "row", gap: 24 },
 	column: { flex: 1 },
 	textColumn: { flex: 1, justifyContent: "center" },
@@ -109,6 +115,7 @@ const styles = StyleSheet.create((theme) => ({
 		marginTop: -POSTER_OVERLAP,
 		marginLeft: 12,
 		borderRadius: theme.radius.control,
+		backgroundColor: theme.colors.background,
 		boxShadow: "0 6px 18px rgba(0, 0, 0, 0.35)",
 	},
 	heading: { flex: 1, alignItems: "flex-start", gap: 2, paddingTop: 12 },

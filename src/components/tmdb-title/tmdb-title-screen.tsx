@@ -13,9 +13,6 @@ import { Section } from "~/primitives/section";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery";
-import { TitleRow } from "../title-tile";
-import { useLibraryKeys } from "../use-library";
-import { TitleActions } from "./title-actions";
 import { TitleHero } from "./title-hero";
 
 function CastTile({ name, role, portraitPath }: CastMember) {
@@ -34,7 +31,13 @@ function CastTile({ name, role, portraitPath }: CastMember) {
 	);
 }
 
-function TitleSummary({ title }: { title: DiscoveryDetail | undefined }) {
+function TitleSummary({
+	title,
+	actions,
+}: {
+	title: DiscoveryDetail | undefined;
+	actions: ReactNode;
+}) {
 	if (!title) {
 		return (
 			<View style={styles.summary}>
@@ -46,7 +49,7 @@ function TitleSummary({ title }: { title: DiscoveryDetail | undefined }) {
 	}
 	return (
 		<View style={styles.summary}>
-			<TitleActions title={title} />
+			{actions}
 			{title.tagline && <Text variant="rowTitle">{title.tagline}</Text>}
 			{title.overview !== "" && <Text variant="lead">{title.overview}</Text>}
 			<Text color="secondary">{joinFacts(title.genres.join(", "), title.credit)}</Text>
@@ -54,30 +57,40 @@ function TitleSummary({ title }: { title: DiscoveryDetail | undefined }) {
 	);
 }
 
-type DetailScreenProps = {
-	/** While it is undefined the screen shows `fallback`, or else a skeleton. */
+type TmdbTitleScreenProps = {
+	/** While it is undefined the screen shows `failureState`, or else a skeleton. */
 	title: DiscoveryDetail | undefined;
-	fallback: ReactNode;
+	failureState: ReactNode;
+	/** Goes between the heading and the overview. */
+	actions: ReactNode;
 	onRefresh(): Promise<unknown>;
+	/** Sections below the cast. */
+	children?: ReactNode;
 };
 
-export function DetailScreen({ title, fallback, onRefresh }: DetailScreenProps) {
+/** The details of a film or series that no library needs to have. */
+export function TmdbTitleScreen({
+	title,
+	failureState,
+	actions,
+	onRefresh,
+	children,
+}: TmdbTitleScreenProps) {
 	const { t } = useTranslation();
-	const libraryKeys = useLibraryKeys();
 	const tintUrl = useTmdbImageUrl("w185", title?.posterPath);
 	return (
 		<Screen
-			title={title?.title ?? t("navigation.discover")}
+			title={title?.title ?? ""}
 			isTitleHidden
 			artwork={{ location: tintUrl }}
 			onRefresh={onRefresh}
 		>
 			<ScreenScroll>
-				{!title && fallback ? (
-					fallback
+				{!title && failureState ? (
+					failureState
 				) : (
 					<TitleHero title={title}>
-						<TitleSummary title={title} />
+						<TitleSummary title={title} actions={actions} />
 					</TitleHero>
 				)}
 				{title && title.cast.length > 0 && (
@@ -89,12 +102,8 @@ export function DetailScreen({ title, fallback, onRefresh }: DetailScreenProps) 
 						</PosterRow>
 					</Section>
 				)}
-				{title && title.recommendations.length > 0 && (
-					<Section title={t("discover.recommendations")}>
-						<TitleRow titles={title.recommendations} libraryKeys={libraryKeys} />
-					</Section>
-				)}
-				{(title || fallback) && <TmdbAttribution />}
+				{children}
+				{(title || failureState) && <TmdbAttribution />}
 			</ScreenScroll>
 		</Screen>
 	);

@@ -1,0 +1,1 @@
+export { RequestDetailPage as default } from "~/pages/requests/detail";

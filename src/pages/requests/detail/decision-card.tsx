@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Avatar } from "~/components/avatar";
+import { openTitle } from "~/components/navigation/title-links";
+import { useLibraryTitles } from "~/hooks/use-video-library";
+import { findLibraryEntries } from "~/models/discovery";
+import type { RequestDetail } from "~/models/media-request";
+import { Button } from "~/primitives/button";
+import { Card } from "~/primitives/card";
+import { LibraryIcon } from "~/primitives/icons";
+import { Text } from "~/primitives/text";
+import { RequestActions } from "../request-actions";
+import { RequestBadges, useRequestLabels } from "../request-facts";
+
+export function DecisionCard({ request, title }: RequestDetail) {
+	const { t } = useTranslation();
+	const labels = useRequestLabels(request);
+	const [entry] = findLibraryEntries(useLibraryTitles(), title);
+	return (
+		<Card style={styles.card}>
+			<View style={styles.summary}>
+				<Avatar name={request.requesterName} size={44} />
+				<View style={styles.text}>
+					<Text variant="rowTitle">{labels.content}</Text>
+					<Text variant="caption" color="secondary">
+						{labels.origin}
+					</Text>
+					<RequestBadges request={request} />
+				</View>
+			</View>
+			<RequestActions request={request} title={title.title} />
+			{entry && (
+				<Button
+					label={t("discover.openInLibrary")}
+					icon={LibraryIcon}
+					variant="secondary"
+					isCompact
+					onPress={() => openTitle(entry.instanceId, entry.remoteId)}
+				/>
+			)}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { gap: 12, padding: 12 },
+	summary: { flexDirection: "row", alignItems: "center", gap: 12 },
+	text: { flex: 1, gap: 2 },
+});
