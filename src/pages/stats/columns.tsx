@@ -3,25 +3,34 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFitsTwoColumns } from "~/components/card-list";
 
-const CELL_PADDING = 4;
+const HORIZONTAL_PADDING = 8;
+const VERTICAL_PADDING = 4;
 
-/** Stacks its children on a phone, and puts two on each line of a wide screen. */
+/** Puts two children on each line of a wide screen. A single child takes the full width. */
 export function Columns({ children }: { children: ReactNode }) {
-	const fitsTwoColumns = useFitsTwoColumns();
+	const cells = Children.toArray(children).filter(isValidElement);
+	const hasTwoColumns = useFitsTwoColumns() && cells.length > 1;
 	return (
 		<View style={styles.columns}>
-			{Children.toArray(children)
-				.filter(isValidElement)
-				.map((child) => (
-					<View key={child.key} style={styles.cell(fitsTwoColumns)}>
-						{child}
-					</View>
-				))}
+			{cells.map((child) => (
+				<View key={child.key} style={styles.cell(hasTwoColumns)}>
+					{child}
+				</View>
+			))}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	columns: { flexDirection: "row", flexWrap: "wrap", margin: -CELL_PADDING },
-	cell: (isHalfWidth: boolean) => ({ width: isHalfWidth ? "50%" : "100%", padding: CELL_PADDING }),
+	columns: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		marginHorizontal: -HORIZONTAL_PADDING,
+		marginVertical: -VERTICAL_PADDING,
+	},
+	cell: (isHalfWidth: boolean) => ({
+		width: isHalfWidth ? "50%" : "100%",
+		paddingHorizontal: HORIZONTAL_PADDING,
+		paddingVertical: VERTICAL_PADDING,
+	}),
 });

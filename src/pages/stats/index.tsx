@@ -92,11 +92,7 @@ export function StatsPage() {
 						selectedId={selected.id}
 						onSelect={selectInstance}
 					/>
-					{histories.isLoading && (
-						<Columns>
-							<PlaysSection days={undefined} />
-						</Columns>
-					)}
+					{histories.isLoading && <PlaysSection days={undefined} />}
 					{history && (
 						<HistorySections key={selected.id} instanceId={selected.id} history={history} />
 					)}

@@ -41,17 +41,6 @@ function ChartCard({ days }: { days: DailyPlays[] }) {
 	const { total, peak } = summarizePlays(days);
 	const selectedDay = selectedIndex === null ? undefined : days[selectedIndex];
 	const count = selectedDay?.playCount ?? total;
-	if (total === 0) {
-		return (
-			<Card>
-				<EmptyState
-					icon={ChartIcon}
-					title={t("stats.chart.empty.title")}
-					message={t("stats.chart.empty.message")}
-				/>
-			</Card>
-		);
-	}
 	return (
 		<Card style={styles.card}>
 			<View style={styles.heading}>
@@ -95,13 +84,34 @@ function ChartCardSkeleton() {
 export function PlaysSection({ days }: { days: DailyPlays[] | undefined }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
+	const title = t("stats.chart.title");
+	if (!days) {
+		return (
+			<Section title={title}>
+				<ChartCardSkeleton />
+			</Section>
+		);
+	}
+	if (summarizePlays(days).total === 0) {
+		return (
+			<Section title={title}>
+				<Card>
+					<EmptyState
+						icon={ChartIcon}
+						title={t("stats.chart.empty.title")}
+						message={t("stats.chart.empty.message")}
+					/>
+				</Card>
+			</Section>
+		);
+	}
 	return (
 		<Section
-			title={t("stats.chart.title")}
-			detail={days && t("stats.chart.showList")}
-			onPressDetail={days && (() => openSheet(<DailyPlaysSheet days={days} />))}
+			title={title}
+			detail={t("stats.chart.showList")}
+			onPressDetail={() => openSheet(<DailyPlaysSheet days={days} />)}
 		>
-			{days ? <ChartCard days={days} /> : <ChartCardSkeleton />}
+			<ChartCard days={days} />
 		</Section>
 	);
 }

@@ -26,11 +26,7 @@ export function StreamsSection({ data, states, isLoading }: InstanceResults<Stre
 	return (
 		<Section title={t("stats.streams.title")} detail={streams.length > 0 ? totals : undefined}>
 			<View style={styles.content}>
-				{isLoading && (
-					<Columns>
-						<StreamCardSkeleton />
-					</Columns>
-				)}
+				{isLoading && <StreamCardSkeleton />}
 				{disconnectedInstances.map(({ id, name }) => (
 					<Notice
 						key={id}

@@ -20,7 +20,7 @@ export function DecisionCard({ request, title }: RequestDetail) {
 	return (
 		<Card style={styles.card}>
 			<View style={styles.summary}>
-				<Avatar name={request.requesterName} size={44} />
+				<Avatar name={request.requesterName} size={52} />
 				<View style={styles.text}>
 					<Text variant="rowTitle">{labels.content}</Text>
 					<Text variant="caption" color="secondary">
