@@ -37,15 +37,9 @@ Our server stores this to provide the account and Pro. You can use the app witho
 Diagnostics are off until you turn them on, and you can read a report before it is sent. It carries no account, device identifier, address, title or path, and we store it with its date only.
 {% endcall %}
 
-{% call data_section("third_party", "Sent to others by the app", inventory | selectattr("storage", "eq", "third_party") | list) %}
-These go from your device to another company, under that company's privacy policy.
+{% call data_section("third_party", "Seen by others", inventory | selectattr("storage", "eq", "third_party") | list) %}
+Another company receives this only while you use the feature, under that company's privacy policy.
 {% endcall %}
-
-<h2>Who processes data for us</h2>
-<ul>
-  <li><strong>Apple and Google</strong> deliver cloud push, so they receive the push token and the notification's text. They also sell the subscription, and receive your account ID with the purchase.</li>
-  <li><strong>Our mail provider</strong> receives your email address and the sign-in code.</li>
-</ul>
 
 <h2>Your choices</h2>
 <ul>

@@ -26,6 +26,9 @@ const ICONS_BY_DATUM_ID: Record<string, IconGlyph> = {
 	timings: icons.SpeedIcon,
 	tmdb_requests: icons.DiscoverIcon,
 	remote_posters: icons.WebIcon,
+	push_services: icons.CloudIcon,
+	store_purchases: icons.ProIcon,
+	mail_provider: icons.MailIcon,
 };
 
 export function getDatumIcon(datumId: string): IconGlyph {
