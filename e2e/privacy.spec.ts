@@ -228,9 +228,9 @@ test("no secret reaches our server, another host, plain storage or a log", async
 		expect(listSecretOwners([...consoleLines, ...backend.logs].join("\n"))).toEqual([]);
 	});
 
-	await test.step("Erase this device removes the rest", async () => {
-		await app.getButton("Erase this device").click();
-		await app.sheet.getByRole("button", { name: "Erase this device" }).click();
+	await test.step("Erase app data removes the rest", async () => {
+		await app.getButton("Erase app data").click();
+		await app.sheet.getByRole("button", { name: "Erase app data" }).click();
 		await expect(app.getButton("Add a service")).toBeVisible();
 		const storedWords = (await readBrowserStorage(page)).match(/[a-z]+/gi);
 		expect(storedWords).toEqual(["settings", "formatVersion"]);

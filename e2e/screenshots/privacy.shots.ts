@@ -4,7 +4,7 @@ import { AppDriver } from "../support/app-driver";
 import { expect, signInByMail, test } from "../support/backend-fixtures";
 import { captureScreen } from "../support/capture";
 
-async function captureFrom(page: Page, heading: string, name: string) {
+async function captureSection(page: Page, heading: string, name: string) {
 	await page
 		.getByRole("heading", { name: heading })
 		.evaluate((element) => element.scrollIntoView());
@@ -12,9 +12,14 @@ async function captureFrom(page: Page, heading: string, name: string) {
 }
 
 test("sign-in and account", async ({ app, page, backend }) => {
-	const email = "samantha.okafor@example.com";
+	const email = "samantha.okafor-lindqvist@home-server.example.com";
 	await app.launch("/account");
 	await captureScreen(page, "account-sign-in");
+
+	await page.getByRole("textbox", { name: "Email address" }).fill("samantha");
+	await app.getButton("Email me a code").click();
+	await expect(page.getByRole("alert")).toBeVisible();
+	await captureScreen(page, "account-email-wrong");
 
 	await page.getByRole("textbox", { name: "Email address" }).fill(email);
 	await app.getButton("Email me a code").click();
@@ -39,11 +44,22 @@ test("sign-in and account", async ({ app, page, backend }) => {
 	await app.launch("/account");
 	await expect(app.getText("Account unavailable")).toBeVisible();
 	await captureScreen(page, "account-unavailable");
+	await app.getButton("Sign out").click();
+	await expect(app.getButton("Sign out anyway")).toBeVisible();
+	await captureScreen(page, "account-sign-out-locally");
+	await app.launch("/privacy");
+	await expect(app.getText("Account unavailable")).toBeVisible();
+	await captureSection(page, "Linked to your account", "privacy-unavailable");
+
+	await page.route(/\/(backend|store)\//, () => undefined);
+	await app.launch("/account");
+	await expect(page.getByTestId("skeleton").first()).toBeVisible();
+	await captureScreen(page, "account-loading");
 });
 
 test("privacy and diagnostics", async ({ app, page, stack, backend }) => {
 	await app.launch("/privacy");
-	await captureFrom(page, "Linked to your account", "privacy-signed-out");
+	await captureSection(page, "Linked to your account", "privacy-signed-out");
 	await app.navigate("/diagnostics");
 	await captureScreen(page, "diagnostics-off");
 	await app.getButton("Turn on diagnostics").click();
@@ -61,13 +77,13 @@ test("privacy and diagnostics", async ({ app, page, stack, backend }) => {
 	);
 	await app.launch("/privacy");
 	await captureScreen(page, "privacy");
-	await captureFrom(page, "Linked to your account", "privacy-linked");
-	await captureFrom(page, "Not linked to you", "privacy-unlinked");
+	await captureSection(page, "Linked to your account", "privacy-linked");
+	await captureSection(page, "Not linked to you", "privacy-unlinked");
 
 	await app.getButton(/^Account ID/).click();
 	await captureScreen(page, "privacy-datum");
 	await app.getButton("Done").click();
-	await app.getButton("Erase this device").click();
+	await app.getButton("Erase app data").click();
 	await captureScreen(page, "privacy-erase");
 	await app.getButton("Cancel").click();
 
@@ -75,16 +91,24 @@ test("privacy and diagnostics", async ({ app, page, stack, backend }) => {
 	await captureScreen(page, "diagnostics");
 	await page.getByRole("tab", { name: "Exact file" }).click();
 	await captureScreen(page, "diagnostics-file");
+	await page.route("**/backend/diagnostics", (route) => route.abort());
+	await app.getButton(/^Send report/).click();
+	await expect(app.getText("Report not sent")).toBeVisible();
+	await captureScreen(page, "diagnostics-failed");
 });
 
 test("about and licences", async ({ app, page }) => {
 	await app.launch("/about");
 	await captureScreen(page, "about");
-	await captureFrom(page, "Credits", "about-credits");
+	await captureSection(page, "Credits", "about-credits");
 	await app.getButton("Open-source licences").click();
 	await captureScreen(page, "licences");
 	await app.getButton(/^@babel\/code-frame/).click();
 	await captureScreen(page, "licence-text");
+	await page.keyboard.press("Escape");
+	await page.getByRole("searchbox").fill("cuestack");
+	await expect(app.getText("No package matches")).toBeVisible();
+	await captureScreen(page, "licences-no-match");
 });
 
 // It takes no `app` fixture, which would fail the test for the logged error.

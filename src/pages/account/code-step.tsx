@@ -14,6 +14,7 @@ import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
 import { requestSignInCode, signIn } from "~/queries/account";
 import { useRuntime } from "~/queries/runtime";
+import { MIN_TARGET_SIZE } from "~/theme/tokens";
 import { CodeField } from "./code-field";
 import { useCountdown } from "./use-countdown";
 
@@ -57,7 +58,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 
 	const { error } = verification;
 	return (
-		<View style={styles.form}>
+		<>
 			<Hero icon={MailIcon} title={t("account.code.title")} message={t("account.code.message")}>
 				<Text variant="rowTitle" align="center" style={styles.email}>
 					{email}
@@ -76,18 +77,21 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 				onPress={() => verification.mutate(code)}
 			/>
 			<View>
-				<Button
-					label={
-						remainingSeconds > 0
-							? t("account.code.resendIn", { seconds: remainingSeconds })
-							: t("account.code.resend")
-					}
-					variant="plain"
-					isCompact
-					disabled={remainingSeconds > 0}
-					isBusy={resend.isPending}
-					onPress={() => resend.mutate()}
-				/>
+				{remainingSeconds > 0 ? (
+					<View style={styles.countdown}>
+						<Text variant="caption" color="secondary" align="center" isTabular>
+							{t("account.code.resendIn", { seconds: remainingSeconds })}
+						</Text>
+					</View>
+				) : (
+					<Button
+						label={t("account.code.resend")}
+						variant="plain"
+						isCompact
+						isBusy={resend.isPending}
+						onPress={() => resend.mutate()}
+					/>
+				)}
 				<Button
 					label={t("account.code.changeEmail")}
 					variant="plain"
@@ -95,11 +99,11 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 					onPress={onChangeEmail}
 				/>
 			</View>
-		</View>
+		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	form: { gap: 16, width: "100%", maxWidth: 420, alignSelf: "center" },
+	countdown: { minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
 	email: { maxWidth: "100%" },
 });

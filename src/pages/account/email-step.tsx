@@ -5,7 +5,6 @@ import { useAtomValue } from "jotai";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { hasBackendCode } from "~/api/backend/backend-error";
 import { BackendErrorNotice } from "~/components/account/backend-error-notice";
 import { Hero } from "~/components/hero";
@@ -18,6 +17,7 @@ import { TextField } from "~/primitives/text-field";
 import { requestSignInCode } from "~/queries/account";
 import { useRuntime } from "~/queries/runtime";
 import { wasSessionRevokedAtom } from "~/state/account";
+import { ProCard } from "./pro/pro-card";
 
 type EmailStepProps = { defaultEmail: string; onCodeSent(email: string): void };
 
@@ -41,7 +41,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
 		if (!codeRequest.isPending) codeRequest.mutate(email);
 	});
 	return (
-		<View style={styles.form}>
+		<>
 			<Hero
 				icon={AccountIcon}
 				title={t("account.signIn.title")}
@@ -92,10 +92,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
 					onPress={() => router.navigate("/privacy")}
 				/>
 			</View>
-		</View>
+			<ProCard />
+		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	form: { gap: 16, width: "100%", maxWidth: 420, alignSelf: "center" },
-});

@@ -1,18 +1,36 @@
 import { useState } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useIsWide } from "~/hooks/use-is-wide";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
 
 export function SignInForm() {
+	const isWide = useIsWide();
 	const [email, setEmail] = useState("");
 	const [isCodeSent, setIsCodeSent] = useState(false);
-	if (isCodeSent) return <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />;
+	function showCodeStep(recipient: string): void {
+		setEmail(recipient);
+		setIsCodeSent(true);
+	}
 	return (
-		<EmailStep
-			defaultEmail={email}
-			onCodeSent={(recipient) => {
-				setEmail(recipient);
-				setIsCodeSent(true);
-			}}
-		/>
+		<View style={styles.form(isWide)}>
+			{isCodeSent ? (
+				<CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
+			) : (
+				<EmailStep defaultEmail={email} onCodeSent={showCodeStep} />
+			)}
+		</View>
 	);
 }
+
+const styles = StyleSheet.create({
+	form: (isWide: boolean) => ({
+		flexGrow: 1,
+		justifyContent: isWide ? "center" : "flex-start",
+		gap: 16,
+		width: "100%",
+		maxWidth: 420,
+		alignSelf: "center",
+	}),
+});

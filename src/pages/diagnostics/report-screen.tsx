@@ -66,8 +66,8 @@ export function ReportScreen({ report }: { report: DiagnosticReport }) {
 				<Notice
 					tone="success"
 					icon={PrivacyIcon}
-					title={t("privacy.diagnostics.promiseTitle")}
-					message={t("privacy.diagnostics.promise")}
+					title={t("privacy.diagnostics.scopeTitle")}
+					message={t("privacy.diagnostics.scopeMessage")}
 				/>
 				<SegmentedControl<ReportView>
 					segments={VIEWS.map((value) => ({ value, label: t(`privacy.diagnostics.${value}`) }))}

@@ -1,13 +1,18 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
+import { Button } from "~/primitives/button";
 import { Divider } from "~/primitives/divider";
+import { EmptyState } from "~/primitives/empty-state";
+import { SearchIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
+import { SearchField } from "~/primitives/text-field";
 import { READABLE_WIDTH } from "~/theme/tokens";
 import licences from "./licences.json";
 
@@ -29,19 +34,41 @@ function LicenceSheet({ name, licence, copyright, textIndex }: LicensedPackage) 
 export function LicencesPage() {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
+	const [searchText, setSearchText] = useState("");
+	const searchTerm = searchText.trim().toLowerCase();
 	return (
 		<Screen title={t("about.licences.title")}>
 			<ScreenList
-				data={licences.packages}
+				data={licences.packages.filter(({ name }) => name.toLowerCase().includes(searchTerm))}
 				keyExtractor={({ name }) => name}
 				ListHeaderComponent={
-					<Text color="secondary" style={[styles.column, styles.introduction]}>
-						{t("about.licences.introduction", { count: licences.packages.length })}
-					</Text>
+					<View style={[styles.column, styles.header]}>
+						<Text color="secondary">
+							{t("about.licences.introduction", { count: licences.packages.length })}
+						</Text>
+						<SearchField
+							label={t("about.licences.search")}
+							value={searchText}
+							onChangeText={setSearchText}
+						/>
+					</View>
 				}
-				renderItem={({ item }) => (
+				ListEmptyComponent={
+					<EmptyState
+						icon={SearchIcon}
+						title={t("about.licences.noMatch")}
+						message={t("about.licences.noMatchMessage")}
+					>
+						<Button
+							label={t("about.licences.showAll")}
+							variant="secondary"
+							onPress={() => setSearchText("")}
+						/>
+					</EmptyState>
+				}
+				renderItem={({ item, index }) => (
 					<View style={styles.column}>
-						<Divider />
+						{index > 0 && <Divider />}
 						<Row
 							title={item.name}
 							subtitle={item.licence}
@@ -56,5 +83,5 @@ export function LicencesPage() {
 
 const styles = StyleSheet.create({
 	column: { width: "100%", maxWidth: READABLE_WIDTH, alignSelf: "center" },
-	introduction: { paddingBottom: 14 },
+	header: { gap: 14, paddingBottom: 8 },
 });

@@ -5,7 +5,9 @@ import { showToast } from "~/primitives/toast";
 import type { WebhookFailure } from "~/queries/webhooks";
 
 export async function copyWebhookUrl(url: string): Promise<void> {
-	if (await setStringAsync(url)) showToast({ title: t("notifications.webhook.copied") });
+	const isCopied = await setStringAsync(url).catch(() => false);
+	if (isCopied) showToast({ title: t("notifications.webhook.copied") });
+	else showToast({ tone: "error", title: t("notifications.webhook.copyFailed") });
 }
 
 /** Names every instance that failed, with the reason of the first. */

@@ -8,6 +8,7 @@ import { Button } from "~/primitives/button";
 import { AddIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
+import { Text } from "~/primitives/text";
 import { useRuntime } from "~/queries/runtime";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { getWebhookStateQuery, installWebhooks, supportsWebhooks } from "~/queries/webhooks";
@@ -37,6 +38,7 @@ export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
 		<RowGroup title={t("notifications.webhook.servers")} footnote={offlineReason}>
 			{needsSetup && (
 				<View style={styles.action}>
+					<Text color="secondary">{t("notifications.webhook.setUpNote")}</Text>
 					<Button
 						label={t("notifications.webhook.setUp")}
 						disabled={offlineReason !== null}
@@ -67,8 +69,8 @@ export function RemainingWebhooks({ webhookUrl }: { webhookUrl: string }) {
 	if (statuses.length === 0) return null;
 	return (
 		<RowGroup
-			title={t("notifications.webhook.leftover")}
-			footnote={t("notifications.webhook.leftoverNote")}
+			title={t("notifications.webhook.remaining")}
+			footnote={t("notifications.webhook.remainingNote")}
 		>
 			{statuses.map((status) => (
 				<WebhookRow key={status.instance.id} {...status} webhookUrl={webhookUrl} isCloud={false} />
@@ -77,4 +79,4 @@ export function RemainingWebhooks({ webhookUrl }: { webhookUrl: string }) {
 	);
 }
 
-const styles = StyleSheet.create({ action: { paddingVertical: 14 } });
+const styles = StyleSheet.create({ action: { gap: 12, paddingVertical: 14 } });

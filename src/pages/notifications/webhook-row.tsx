@@ -55,9 +55,11 @@ export function WebhookRow({ instance, state, failure, webhookUrl, isCloud }: We
 			showToast({ title: t(`notifications.webhook.done.${outcome}`, { name }) });
 		},
 	});
+	const stateKey = isCloud ? (state ?? "loading") : "remaining";
 	const status = failure
 		? describeFailure(failure, name).title
-		: t(`notifications.webhook.state.${state ?? "loading"}`);
+		: t(`notifications.webhook.state.${stateKey}`);
+	const mark = isCloud ? renderMark({ state, failure }) : undefined;
 	const isPresent = state === "installed" || state === "outdated";
 	const menu = (
 		<MenuSheet
@@ -100,7 +102,7 @@ export function WebhookRow({ instance, state, failure, webhookUrl, isCloud }: We
 			subtitle={status}
 			aria-label={`${name}, ${status}`}
 			disabled={mutation.isPending}
-			trailing={mutation.isPending ? <Spinner /> : renderMark({ state, failure })}
+			trailing={mutation.isPending ? <Spinner /> : mark}
 			onPress={() => openSheet(menu)}
 		/>
 	);

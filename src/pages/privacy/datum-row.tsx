@@ -12,7 +12,7 @@ import { Text } from "~/primitives/text";
 import { type Datum, getDataGroup } from "~/privacy/data-inventory";
 import { getDatumIcon } from "./datum-icons";
 
-/** A longer value replaces the retention below the label. */
+/** A longer value goes below the label. */
 const MAX_INLINE_VALUE_LENGTH = 12;
 
 /** Null while it loads. */
@@ -60,7 +60,7 @@ export function DatumRow({ datum, value }: DatumProps) {
 			icon={getDatumIcon(datum.id)}
 			title={datum.label}
 			value={isInline ? value : null}
-			subtitle={isInline ? datum.retention : value}
+			subtitle={isInline ? null : value}
 			trailing={value === null ? <Skeleton width={64} height={12} radius={4} /> : undefined}
 			onPress={() => openSheet(<DatumSheet datum={datum} value={value} />)}
 		/>

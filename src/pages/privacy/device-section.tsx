@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { formatCount } from "~/i18n/format";
 import { RowGroup } from "~/primitives/row-group";
 import { areDiagnosticsEnabledAtom } from "~/privacy/diagnostics/log";
+import { useRuntime } from "~/queries/runtime";
 import { accountAtom } from "~/state/account";
 import { instancesAtom } from "~/state/instances";
 import { DataSection } from "./data-section";
@@ -11,18 +12,19 @@ import { EraseDeviceRow } from "./erase-device-row";
 export function DeviceSection() {
 	const { t } = useTranslation();
 	const instanceCount = useAtomValue(instancesAtom).length;
-	const isSignedIn = useAtomValue(accountAtom) !== null;
+	const account = useAtomValue(accountAtom);
+	const { isPersistent } = useRuntime().dependencies.secretStore;
 	const areDiagnosticsEnabled = useAtomValue(areDiagnosticsEnabledAtom);
 	const values = {
 		instances: instanceCount > 0 ? formatCount(instanceCount) : t("privacy.value.none"),
-		credentials: t("privacy.value.encrypted"),
-		local_session: t(isSignedIn ? "privacy.value.signedIn" : "privacy.value.signedOut"),
+		credentials: t(isPersistent ? "privacy.value.encrypted" : "privacy.value.inMemory"),
+		local_session: t(account ? "privacy.value.signedIn" : "privacy.value.signedOut"),
 		diagnostics_log: t(areDiagnosticsEnabled ? "privacy.value.on" : "privacy.value.off"),
 	};
 	return (
 		<DataSection group="device" values={values}>
 			<RowGroup>
-				<EraseDeviceRow isSignedIn={isSignedIn} />
+				<EraseDeviceRow account={account} />
 			</RowGroup>
 		</DataSection>
 	);

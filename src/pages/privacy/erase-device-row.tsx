@@ -9,8 +9,9 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
 import { type EraseResult, eraseDevice } from "~/privacy/erase-device";
 import { useRuntime } from "~/queries/runtime";
+import type { Account } from "~/state/account";
 
-export function EraseDeviceRow({ isSignedIn }: { isSignedIn: boolean }) {
+export function EraseDeviceRow({ account }: { account: Account | null }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
@@ -27,7 +28,7 @@ export function EraseDeviceRow({ isSignedIn }: { isSignedIn: boolean }) {
 		const message = t("privacy.erase.failedMessage");
 		showToast({ tone: "error", title: t("privacy.erase.failed"), message });
 	}
-	function startErasing(): void {
+	function runErase(): void {
 		setIsErasing(true);
 		eraseDevice(runtime)
 			.then(showResult, showFailure)
@@ -39,9 +40,10 @@ export function EraseDeviceRow({ isSignedIn }: { isSignedIn: boolean }) {
 			title={t("privacy.erase.title")}
 			message={t("privacy.erase.message")}
 			confirmLabel={t("privacy.erase.action")}
-			onConfirm={startErasing}
+			onConfirm={runErase}
 		>
-			{isSignedIn && <Notice tone="neutral" message={t("privacy.erase.accountNote")} />}
+			{account && <Notice tone="neutral" message={t("privacy.erase.accountNote")} />}
+			{account?.isPro && <Notice tone="warning" message={t("privacy.erase.webhookNote")} />}
 		</ConfirmSheet>
 	);
 	return (

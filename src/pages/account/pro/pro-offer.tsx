@@ -1,27 +1,20 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { hasBillingCode, type StoreProduct } from "~/platform/billing/types";
 import { Button } from "~/primitives/button";
-import { Card } from "~/primitives/card";
-import { Icon } from "~/primitives/icon";
-import { ForceStartIcon, LockIcon, WebIcon } from "~/primitives/icons";
+import { Divider } from "~/primitives/divider";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
 import { createBillingService, getProductQuery } from "~/queries/billing";
 import { useRuntime } from "~/queries/runtime";
 import { BillingNotice } from "./billing-notice";
-import { ProHeading } from "./pro-heading";
+import { ProCard } from "./pro-card";
 import { ProTerms } from "./pro-terms";
-
-const BENEFITS = [
-	{ name: "instant", icon: ForceStartIcon },
-	{ name: "anywhere", icon: WebIcon },
-	{ name: "private", icon: LockIcon },
-] as const;
 
 const PERIOD_UNITS = ["D", "W", "M", "Y"] as const;
 
@@ -42,10 +35,16 @@ export function ProOffer() {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const product = useQuery({ ...getProductQuery(runtime), subscribed: useIsFocused() });
+	// Once the store has taken the payment, Subscribe is not offered again.
+	const [isUnconfirmed, setIsUnconfirmed] = useState(false);
 	const billing = useMutation({
 		mutationFn: (action: "purchase" | "restore") => createBillingService(runtime)[action](),
 		meta: { showsOwnError: true },
+		onError: (error) => {
+			if (hasBillingCode(error, "verification_deferred")) setIsUnconfirmed(true);
+		},
 		onSuccess: ({ isPro }, action) => {
+			setIsUnconfirmed(false);
 			if (!isPro) {
 				const message = t("pro.result.nothingToRestoreMessage");
 				showToast({ tone: "neutral", title: t("pro.result.nothingToRestore"), message });
@@ -58,16 +57,8 @@ export function ProOffer() {
 	const runningAction = billing.isPending ? billing.variables : null;
 	const hasStore = !hasBillingCode(product.error, "store_absent");
 	return (
-		<Card style={styles.card}>
-			<ProHeading subtitle={t("pro.tagline")} />
-			<View style={styles.benefits}>
-				{BENEFITS.map(({ name, icon }) => (
-					<View key={name} style={styles.benefit}>
-						<Icon glyph={icon} color="secondary" />
-						<Text style={styles.benefitText}>{t(`pro.benefit.${name}`)}</Text>
-					</View>
-				))}
-			</View>
+		<ProCard>
+			<Divider />
 			{product.error ? (
 				<BillingNotice
 					error={product.error}
@@ -78,14 +69,21 @@ export function ProOffer() {
 				<Price product={product.data} />
 			)}
 			{billing.error && !product.error && <BillingNotice error={billing.error} />}
-			<View style={styles.buttons}>
+			{isUnconfirmed && (
 				<Button
-					label={t("pro.subscribe")}
-					disabled={!product.isSuccess || runningAction === "restore"}
-					isBusy={runningAction === "purchase"}
-					onPress={() => billing.mutate("purchase")}
+					label={t("pro.confirmPurchase")}
+					isBusy={runningAction === "restore"}
+					onPress={() => billing.mutate("restore")}
 				/>
-				{hasStore && (
+			)}
+			{hasStore && !isUnconfirmed && (
+				<View style={styles.buttons}>
+					<Button
+						label={t("pro.subscribe")}
+						disabled={!product.isSuccess || runningAction === "restore"}
+						isBusy={runningAction === "purchase"}
+						onPress={() => billing.mutate("purchase")}
+					/>
 					<Button
 						label={t("pro.restore")}
 						variant="plain"
@@ -94,18 +92,14 @@ export function ProOffer() {
 						isBusy={runningAction === "restore"}
 						onPress={() => billing.mutate("restore")}
 					/>
-				)}
-			</View>
+				</View>
+			)}
 			{hasStore && <ProTerms />}
-		</Card>
+		</ProCard>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { gap: 14 },
-	benefits: { gap: 10 },
-	benefit: { flexDirection: "row", alignItems: "center", gap: 10 },
-	benefitText: { flex: 1 },
 	price: { lineHeight: 39 },
 	buttons: { gap: 4 },
 });
