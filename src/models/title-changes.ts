@@ -34,7 +34,6 @@ export function upsertTitle(titles: Title[], title: Title): Title[] {
 /** Drops the fields that a library list does not hold. */
 export function toListTitle({
 	overview,
-	largePoster,
 	backdrop,
 	genres,
 	credit,

@@ -56,8 +56,6 @@ export type TitleGroup = {
 
 export type TitleDetail = Title & {
 	overview: string;
-	/** The poster at detail size. */
-	largePoster: ImageLocation | null;
 	backdrop: ImageLocation | null;
 	genres: string[];
 	/** Network, studio or authors. */

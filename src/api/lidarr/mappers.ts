@@ -58,7 +58,6 @@ function mapAlbum(raw: JsonObject): TitleGroup {
 
 export function mapArtistDetail(raw: JsonObject, albums: JsonObject[]): DetailFields {
 	return {
-		largePoster: getCoverPath(ARTIST_COVER_DIRECTORY, raw, "poster"),
 		backdrop: getCoverPath(ARTIST_COVER_DIRECTORY, raw, "fanart"),
 		groups: [...albums]
 			.sort((first, second) =>

@@ -99,7 +99,6 @@ export function mapBookDetail(instanceId: string, raw: JsonObject): TitleDetail 
 	return {
 		...book,
 		overview: readDescription(raw.description),
-		largePoster: book.poster,
 		backdrop: null,
 		genres: readStrings(raw.genres),
 		credit: readOptionalString(readAuthors(raw)),

@@ -50,7 +50,6 @@ export function mapMovie(instanceId: string, raw: JsonObject): Title {
 
 export function mapMovieDetail(raw: JsonObject): DetailFields {
 	return {
-		largePoster: getCoverPath(COVER_DIRECTORY, raw, "poster"),
 		backdrop: getCoverPath(COVER_DIRECTORY, raw, "fanart"),
 		groups: [],
 		files: isObject(raw.movieFile) ? [mapMediaFile(raw.movieFile)] : [],

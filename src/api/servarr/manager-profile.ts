@@ -8,7 +8,7 @@ import type { RequestParameters } from "../http/encode";
 import type { InstantRange } from "../managers/calendar";
 import type { Command } from "./commands";
 
-export type DetailFields = Pick<TitleDetail, "largePoster" | "backdrop" | "groups" | "files">;
+export type DetailFields = Pick<TitleDetail, "backdrop" | "groups" | "files">;
 
 /** Everything in which the APIs of Sonarr, Radarr and Lidarr differ. */
 export type ManagerProfile = {

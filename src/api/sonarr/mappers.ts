@@ -58,7 +58,6 @@ function mapSeason(raw: JsonObject): TitleGroup {
 
 export function mapSeriesDetail(raw: JsonObject): DetailFields {
 	return {
-		largePoster: getCoverPath(COVER_DIRECTORY, raw, "poster"),
 		backdrop: getCoverPath(COVER_DIRECTORY, raw, "fanart"),
 		groups: readObjects(raw.seasons)
 			.map(mapSeason)
