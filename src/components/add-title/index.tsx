@@ -1,20 +1,18 @@
 import { router } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
 import { joinFacts } from "~/i18n/format";
 import { SERVICE_TYPES } from "~/models/instance";
 import type { LookupResult } from "~/models/lookup";
 import type { ImageLocation, TitleKind } from "~/models/title";
 import { Button } from "~/primitives/button";
-import { Chip } from "~/primitives/chip";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { useEnabledInstances } from "~/state/instances";
+import { InstanceChips, useSelectedInstance } from "../instance-chips";
 import { Poster } from "../poster";
+import { getPosterAspectRatio } from "../title-actions/title-heading";
 import { InstanceSection } from "./instance-section";
 
 type AddTitleSheetProps = {
@@ -51,14 +49,19 @@ export function AddTitleSheet({ kind, externalId, title, poster, result }: AddTi
 	const instances = useEnabledInstances("library").filter(
 		({ type }) => SERVICES[type].titleKind === kind,
 	);
-	const [selectedId, setSelectedId] = useState(result?.instanceId);
-	const instance = instances.find(({ id }) => id === selectedId) ?? instances[0];
+	const [instance, selectInstance] = useSelectedInstance(instances, result?.instanceId);
 	return (
 		<Sheet
 			title={title}
 			subtitle={joinFacts(result?.year, result?.credit)}
 			leading={
-				<Poster instanceId={result?.instanceId} location={poster} title={title} width={48} />
+				<Poster
+					instanceId={result?.instanceId}
+					location={poster}
+					title={title}
+					width={48}
+					aspectRatio={getPosterAspectRatio(kind)}
+				/>
 			}
 		>
 			{result?.overview ? (
@@ -66,18 +69,12 @@ export function AddTitleSheet({ kind, externalId, title, poster, result }: AddTi
 					{result.overview}
 				</Text>
 			) : null}
-			{instances.length > 1 && (
-				<View role="radiogroup" aria-label={t("search.addSheet.instance")} style={styles.instances}>
-					{instances.map(({ id, name }) => (
-						<Chip
-							key={id}
-							label={name}
-							isSelected={id === instance?.id}
-							onPress={() => setSelectedId(id)}
-						/>
-					))}
-				</View>
-			)}
+			<InstanceChips
+				label={t("search.addSheet.instance")}
+				instances={instances}
+				selectedId={instance?.id}
+				onSelect={selectInstance}
+			/>
 			{instance ? (
 				<InstanceSection
 					key={instance.id}
@@ -92,7 +89,3 @@ export function AddTitleSheet({ kind, externalId, title, poster, result }: AddTi
 		</Sheet>
 	);
 }
-
-const styles = StyleSheet.create({
-	instances: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginVertical: -6 },
-});

@@ -1,8 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { toFailure } from "~/api/http/service-error";
-import { describeFailure } from "~/i18n/describe-failure";
 import type { Instance } from "~/models/instance";
 import type { LookupResult } from "~/models/lookup";
 import { Button } from "~/primitives/button";
@@ -11,6 +8,8 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton } from "~/primitives/skeleton";
 import { getAddCandidateQuery, getAddOptionsQuery } from "~/queries/add-title";
 import { useRuntime } from "~/queries/runtime";
+import { openTitle } from "../navigation/title-links";
+import { QueryFailureNotice } from "../query-failure-notice";
 import { AddForm } from "./add-form";
 
 type InstanceSectionProps = {
@@ -37,7 +36,7 @@ export function InstanceSection({
 		candidate.data ?? (knownResult?.instanceId === instanceId ? knownResult : candidate.data);
 
 	if (result?.libraryId) {
-		const path = `/title/${instanceId}/${result.libraryId}` as const;
+		const { libraryId } = result;
 		return (
 			<>
 				<Notice tone="success" title={t("search.addSheet.alreadyAdded", { name })} />
@@ -45,7 +44,7 @@ export function InstanceSection({
 					label={t("search.addSheet.open")}
 					onPress={() => {
 						closeSheet();
-						router.push(path);
+						openTitle(instanceId, libraryId);
 					}}
 				/>
 			</>
@@ -57,17 +56,14 @@ export function InstanceSection({
 		return <Notice tone="warning" title={t("search.addSheet.notFound", { name })} />;
 
 	const failedQuery = [options, candidate].find(({ error }) => error);
-	if (!failedQuery)
-		return (
-			<>
-				<Skeleton height={280} radius={16} />
-				<Skeleton height={50} />
-			</>
-		);
+	if (failedQuery?.error) {
+		const { error, refetch } = failedQuery;
+		return <QueryFailureNotice error={error} instanceName={name} onRetry={refetch} />;
+	}
 	return (
 		<>
-			<Notice tone="error" {...describeFailure(toFailure(failedQuery.error), name)} />
-			<Button label={t("common.retry")} variant="secondary" onPress={() => failedQuery.refetch()} />
+			<Skeleton height={280} radius={16} />
+			<Skeleton height={50} />
 		</>
 	);
 }

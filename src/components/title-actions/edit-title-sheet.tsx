@@ -3,9 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { toFailure } from "~/api/http/service-error";
 import { useWriteBlock } from "~/hooks/use-write-block";
-import { describeFailure } from "~/i18n/describe-failure";
 import type { Title, TitleDetail } from "~/models/title";
 import { Button } from "~/primitives/button";
 import { Chip } from "~/primitives/chip";
@@ -22,6 +20,7 @@ import { useRuntime } from "~/queries/runtime";
 import { type EditOptions, getEditOptionsQuery, getTitleDetailQuery } from "~/queries/title-detail";
 import { editTitle, type TitleEdit } from "~/queries/title-writes";
 import { useInstance } from "~/state/instances";
+import { QueryFailureNotice } from "../query-failure-notice";
 import { getTitleHeading } from "./title-heading";
 import { getWriteScope } from "./use-scope-actions";
 
@@ -92,7 +91,6 @@ function EditForm({ detail, options }: { detail: TitleDetail; options: EditOptio
 }
 
 export function EditTitleSheet({ title }: { title: Title }) {
-	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const name = useInstance(title.instanceId)?.name;
 	const detail = useQuery(getTitleDetailQuery(runtime, title));
@@ -103,13 +101,11 @@ export function EditTitleSheet({ title }: { title: Title }) {
 			{detail.data && options.data ? (
 				<EditForm detail={detail.data} options={options.data} />
 			) : error ? (
-				<Notice tone="error" {...describeFailure(toFailure(error), name)}>
-					<Button
-						label={t("common.retry")}
-						variant="secondary"
-						onPress={() => Promise.all([detail.refetch(), options.refetch()])}
-					/>
-				</Notice>
+				<QueryFailureNotice
+					error={error}
+					instanceName={name}
+					onRetry={() => Promise.all([detail.refetch(), options.refetch()])}
+				/>
 			) : (
 				<>
 					<Skeleton height={236} radius={16} />

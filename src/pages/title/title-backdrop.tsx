@@ -3,6 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useUnistyles } from "react-native-unistyles";
 import type { Artwork } from "~/components/poster";
+import { useIsWide } from "~/hooks/use-is-wide";
 import { useImageSource } from "~/queries/images";
 import { FADE_DURATION_MS } from "~/theme/tokens";
 
@@ -26,6 +27,8 @@ export function TitleBackdrop({
 }: Artwork & { scrollOffset: SharedValue<number> }) {
 	const { background } = useUnistyles().theme.colors;
 	const source = useImageSource(instanceId, location);
+	// On a wide screen the name and the overview are drawn on the image, so it is dimmed more.
+	const [upperAlpha, lowerAlpha] = useIsWide() ? ["bf", "e0"] : ["80", "bf"];
 	const fadeStyle = useAnimatedStyle(() => ({
 		opacity: interpolate(scrollOffset.get(), [0, FADE_DISTANCE], [1, 0], "clamp"),
 	}));
@@ -39,7 +42,7 @@ export function TitleBackdrop({
 				style={{ height: IMAGE_HEIGHT }}
 			/>
 			<LinearGradient
-				colors={[`${background}a6`, `${background}80`, `${background}bf`, background]}
+				colors={[`${background}a6`, background + upperAlpha, background + lowerAlpha, background]}
 				locations={[0, 0.3, 0.65, 1]}
 				style={{ ...FRAME, height: IMAGE_HEIGHT + 1 }}
 			/>

@@ -14,12 +14,30 @@ import { IconButton } from "~/primitives/icon-button";
 import { MonitoredIcon, SubtitleIcon, UnmonitoredIcon } from "~/primitives/icons";
 import { useSubtitleInstance } from "~/queries/subtitles";
 
+/** Absent unless a Bazarr serves the title's manager. */
+function SubtitlesButton({ title }: { title: Title }) {
+	const { t } = useTranslation();
+	if (!useSubtitleInstance(title)) return null;
+	return (
+		<IconButton
+			icon={SubtitleIcon}
+			shape="square"
+			label={t("title.action.subtitles")}
+			onPress={() =>
+				router.push({
+					pathname: "/subtitles/[instanceId]/[titleId]",
+					params: { instanceId: title.instanceId, titleId: title.remoteId },
+				})
+			}
+		/>
+	);
+}
+
 export function TitleButtons({ title, instance: { name } }: { title: Title; instance: Instance }) {
 	const { t } = useTranslation();
 	const target = getTitleTarget(title);
 	const searchAction = useSearchAction(target);
 	const monitorAction = useMonitorAction(target);
-	const hasSubtitles = useSubtitleInstance(title) !== undefined;
 	const isDisabled = Boolean(monitorAction.disabledReason);
 	const monitoredLabel = t(title.monitored ? "title.monitored" : "title.notMonitored");
 	return (
@@ -46,25 +64,13 @@ export function TitleButtons({ title, instance: { name } }: { title: Title; inst
 				onPress={monitorAction.onPress}
 				style={styles.monitorButton}
 			/>
-			{hasSubtitles && (
-				<IconButton
-					icon={SubtitleIcon}
-					shape="square"
-					label={t("title.action.subtitles")}
-					onPress={() =>
-						router.push({
-							pathname: "/subtitles/[instanceId]/[titleId]",
-							params: { instanceId: title.instanceId, titleId: title.remoteId },
-						})
-					}
-				/>
-			)}
+			{(title.kind === "series" || title.kind === "movie") && <SubtitlesButton title={title} />}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	buttons: { flexDirection: "row", gap: 8 },
-	searchButton: { flexGrow: 3, flexShrink: 1 },
-	monitorButton: { flexGrow: 1, flexShrink: 1 },
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	searchButton: { flexGrow: 3, paddingHorizontal: 8 },
+	monitorButton: { flexGrow: 1, paddingHorizontal: 8 },
 });

@@ -3,21 +3,21 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { InstanceChips } from "~/components/instance-chips";
 import { Poster } from "~/components/poster";
 import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
 import { useIsWide } from "~/hooks/use-is-wide";
 import { formatBytes, formatDuration, joinFacts } from "~/i18n/format";
 import type { Title, TitleDetail, TitleKind } from "~/models/title";
 import { Badge } from "~/primitives/badge";
-import { Chip } from "~/primitives/chip";
 import { Pressable } from "~/primitives/pressable";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { TitleCopy } from "~/queries/use-title";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 
-/** A longer overview starts collapsed. */
-const MAX_UNCOLLAPSED_LENGTH = 260;
+/** A longer overview starts collapsed to four lines, which hold fewer characters than this. */
+const MAX_UNCOLLAPSED_LENGTHS = { narrow: 260, wide: 440 };
 const MAX_LARGE_HEADING_LENGTH = 36;
 
 type TitleHeroProps = {
@@ -33,7 +33,8 @@ type TitleHeroProps = {
 function Overview({ text }: { text: string }) {
 	const { t } = useTranslation();
 	const [isExpanded, setIsExpanded] = useState(false);
-	if (text.length <= MAX_UNCOLLAPSED_LENGTH) return <Text color="secondary">{text}</Text>;
+	const maxLength = MAX_UNCOLLAPSED_LENGTHS[useIsWide() ? "wide" : "narrow"];
+	if (text.length <= maxLength) return <Text color="secondary">{text}</Text>;
 	return (
 		<Pressable
 			aria-expanded={isExpanded}
@@ -53,41 +54,46 @@ function CopyChips({ copies, selectedId }: { copies: TitleCopy[]; selectedId: st
 	const isWide = useIsWide();
 	if (copies.length === 1) {
 		return (
-			<View style={[styles.chips(isWide), styles.singleChip]}>
+			<View style={styles.instanceBadge(isWide)}>
 				<Badge label={copies[0]?.instance.name ?? ""} />
 			</View>
 		);
 	}
+
+	function openCopy(instanceId: string): void {
+		const copy = copies.find(({ instance }) => instance.id === instanceId);
+		if (copy) router.setParams({ instanceId, titleId: String(copy.remoteId) });
+	}
+
 	return (
-		<View role="radiogroup" aria-label={t("library.filter.instance")} style={styles.chips(isWide)}>
-			{copies.map(({ instance, remoteId }) => (
-				<Chip
-					key={instance.id}
-					label={instance.name}
-					isSelected={instance.id === selectedId}
-					onPress={() => router.setParams({ instanceId: instance.id, titleId: String(remoteId) })}
-				/>
-			))}
-		</View>
+		<InstanceChips
+			label={t("library.filter.instance")}
+			instances={copies.map(({ instance }) => instance)}
+			selectedId={selectedId}
+			isCentered={!isWide}
+			onSelect={openCopy}
+		/>
 	);
 }
 
 function FactsLine({ title, detail }: { title: Title; detail: TitleDetail | undefined }) {
 	const { t } = useTranslation();
+	const isWide = useIsWide();
 	const groups = detail?.groups ?? [];
 	const seasonCount = groups.filter(({ kind, id }) => kind === "season" && id > 0).length;
 	const albumCount = groups.filter(({ kind }) => kind === "album").length;
 	const runtimeMinutes = title.kind === "series" ? null : detail?.runtimeMinutes;
+	const facts = joinFacts(
+		title.kind === "audiobook" && detail?.credit,
+		title.year,
+		seasonCount > 0 && t("title.seasonCount", { count: seasonCount }),
+		albumCount > 0 && t("title.albumCount", { count: albumCount }),
+		runtimeMinutes && formatDuration(runtimeMinutes * 60),
+		title.sizeBytes > 0 && formatBytes(title.sizeBytes),
+	);
 	return (
-		<Text color="secondary" align={useIsWide() ? undefined : "center"}>
-			{joinFacts(
-				title.kind === "audiobook" && detail?.credit,
-				title.year,
-				seasonCount > 0 && t("title.seasonCount", { count: seasonCount }),
-				albumCount > 0 && t("title.albumCount", { count: albumCount }),
-				runtimeMinutes && formatDuration(runtimeMinutes * 60),
-				title.sizeBytes > 0 && formatBytes(title.sizeBytes),
-			) || " "}
+		<Text color="secondary" align={isWide ? undefined : "center"}>
+			{facts || " "}
 		</Text>
 	);
 }
@@ -129,7 +135,9 @@ export function TitleHero({ kind, title, detail, isLoading, copies, children }: 
 						<SkeletonLine width="40%" />
 					</View>
 				)}
-				{title ? children : <Skeleton height={MIN_TARGET_SIZE} />}
+				<View style={styles.buttons(isWide)}>
+					{title ? children : <Skeleton height={MIN_TARGET_SIZE} />}
+				</View>
 				{detail?.overview ? <Overview text={detail.overview} /> : null}
 				{isLoading && (
 					<View>
@@ -146,12 +154,13 @@ const styles = StyleSheet.create((theme) => ({
 	hero: (isWide: boolean) => ({
 		flexDirection: isWide ? "row" : "column",
 		gap: isWide ? 28 : 14,
-		paddingTop: isWide ? 24 : 0,
+		paddingTop: isWide ? 24 : 4,
+		paddingBottom: isWide ? 16 : 0,
 	}),
 	poster: (isWide: boolean) => ({
 		alignSelf: isWide ? "flex-start" : "center",
 		borderRadius: theme.radius.control,
-		boxShadow: "0 10px 28px rgba(0, 0, 0, 0.35)",
+		boxShadow: "0 12px 20px rgba(0, 0, 0, 0.3)",
 	}),
 	body: (isWide: boolean) => ({
 		flexGrow: isWide ? 1 : 0,
@@ -160,18 +169,16 @@ const styles = StyleSheet.create((theme) => ({
 		gap: 12,
 		maxWidth: isWide ? 620 : undefined,
 	}),
+	buttons: (isWide: boolean) => ({ maxWidth: isWide ? 420 : undefined }),
 	heading: { gap: 2, marginBottom: -2 },
 	headingSkeleton: (isWide: boolean) => ({
 		gap: 2,
 		paddingBottom: 32,
 		alignItems: isWide ? "flex-start" : "center",
 	}),
-	chips: (isWide: boolean) => ({
-		flexDirection: "row",
-		flexWrap: "wrap",
-		columnGap: 8,
-		justifyContent: isWide ? "flex-start" : "center",
+	instanceBadge: (isWide: boolean) => ({
+		alignItems: isWide ? "flex-start" : "center",
+		paddingVertical: 6,
 	}),
-	singleChip: { paddingVertical: 6 },
 	overview: { gap: 2, minHeight: MIN_TARGET_SIZE },
 }));

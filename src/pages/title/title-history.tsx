@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { QueryFailureNotice } from "~/components/query-failure-notice";
 import { TitleHistoryRow } from "~/components/queue/history-row";
 import { groupHistoryRecords } from "~/models/history-merge";
 import type { Instance } from "~/models/instance";
@@ -10,7 +11,6 @@ import { Section } from "~/primitives/section";
 import { Text } from "~/primitives/text";
 import { useRuntime } from "~/queries/runtime";
 import { getTitleHistoryQuery } from "~/queries/title-detail";
-import { LoadFailure } from "./load-failure";
 import { StatusRowSkeleton } from "./part-row";
 
 const INITIAL_ENTRY_COUNT = 5;
@@ -33,7 +33,7 @@ export function TitleHistory({ instance, remoteId }: { instance: Instance; remot
 		<Section title={t("title.history.heading")}>
 			{!entries &&
 				(error ? (
-					<LoadFailure error={error} instanceName={instance.name} onRetry={() => refetch()} />
+					<QueryFailureNotice error={error} instanceName={instance.name} onRetry={refetch} />
 				) : (
 					<StatusRowSkeleton />
 				))}

@@ -1,22 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { QueryFailureNotice } from "~/components/query-failure-notice";
 import type { Instance } from "~/models/instance";
 import type { QueueRow } from "~/models/queue-row";
-import type { TitleDetail } from "~/models/title";
+import type { Title } from "~/models/title";
 import { Notice } from "~/primitives/notice";
 import { SectionHeader } from "~/primitives/section";
 import { useRuntime } from "~/queries/runtime";
 import { getTitlePartsQuery } from "~/queries/title-detail";
 import { GroupRow } from "./group-row";
-import { LoadFailure } from "./load-failure";
 import { PartRow, StatusRow, StatusRowSkeleton } from "./part-row";
 import { describeAbsentFile, describeFile, describePart } from "./part-status";
 import type { TitleRow } from "./title-rows";
 
 type TitleRowViewProps = {
 	row: TitleRow;
-	detail: TitleDetail;
+	title: Title;
 	instance: Instance;
 	downloads: QueueRow[];
 	now: number;
@@ -25,7 +25,7 @@ type TitleRowViewProps = {
 
 export function TitleRowView({
 	row,
-	detail,
+	title,
 	instance,
 	downloads,
 	now,
@@ -37,7 +37,7 @@ export function TitleRowView({
 		case "group":
 			return (
 				<GroupRow
-					title={detail}
+					title={title}
 					group={row.group}
 					isExpanded={row.isExpanded}
 					onToggle={() => onToggleGroup(row.group.id)}
@@ -49,13 +49,13 @@ export function TitleRowView({
 			const coveredId = group.kind === "album" ? group.id : part.id;
 			const download = downloads.find(({ item }) => item?.parts.some(({ id }) => id === coveredId));
 			const status = describePart(part, download, now);
-			return <PartRow title={detail} groupId={group.id} part={part} status={status} />;
+			return <PartRow title={title} groupId={group.id} part={part} status={status} />;
 		}
 		case "partsFailure": {
-			const query = getTitlePartsQuery(runtime, detail, row.group.id);
+			const query = getTitlePartsQuery(runtime, title, row.group.id);
 			return (
 				<View style={styles.block}>
-					<LoadFailure
+					<QueryFailureNotice
 						error={row.error}
 						instanceName={instance.name}
 						onRetry={() => runtime.queryClient.prefetchQuery(query)}
@@ -66,16 +66,16 @@ export function TitleRowView({
 		case "filesHeading":
 			return (
 				<View style={styles.heading}>
-					<SectionHeader title={t("title.files", { count: Math.max(1, detail.files.length) })} />
+					<SectionHeader title={t("title.files", { count: Math.max(1, row.fileCount) })} />
 				</View>
 			);
 		case "file":
-			return <StatusRow name={row.file.name ?? detail.title} status={describeFile(row.file)} />;
+			return <StatusRow name={row.file.name ?? title.title} status={describeFile(row.file)} />;
 		case "noFile":
 			return (
 				<StatusRow
 					name={t("title.status.noFile")}
-					status={describeAbsentFile(detail, downloads[0])}
+					status={describeAbsentFile(title, downloads[0])}
 				/>
 			);
 		case "noGroups":

@@ -1,4 +1,4 @@
-import type { MediaFile, TitleDetail, TitleGroup, TitlePart } from "~/models/title";
+import type { MediaFile, Title, TitleDetail, TitleGroup, TitlePart } from "~/models/title";
 
 const MAX_SKELETON_ROW_COUNT = 8;
 
@@ -7,7 +7,7 @@ export type TitleRow = { key: string } & (
 	| { type: "group"; group: TitleGroup; isExpanded: boolean }
 	| { type: "part"; group: TitleGroup; part: TitlePart }
 	| { type: "partsFailure"; group: TitleGroup; error: Error }
-	| { type: "filesHeading" }
+	| { type: "filesHeading"; fileCount: number }
 	| { type: "file"; file: MediaFile }
 	| { type: "noFile" }
 	| { type: "noGroups" }
@@ -34,7 +34,7 @@ function createPartRows(group: TitleGroup, { parts, error }: PartsResult): Title
 }
 
 function createFileRows(files: MediaFile[]): TitleRow[] {
-	const heading: TitleRow = { type: "filesHeading", key: "filesHeading" };
+	const heading: TitleRow = { type: "filesHeading", key: "filesHeading", fileCount: files.length };
 	if (files.length === 0) return [heading, { type: "noFile", key: "noFile" }];
 	return [
 		heading,
@@ -42,12 +42,24 @@ function createFileRows(files: MediaFile[]): TitleRow[] {
 	];
 }
 
+function hasGroups({ kind }: Title): boolean {
+	return kind === "series" || kind === "artist";
+}
+
+/** Until the detail has loaded: the library entry tells whether a film or a book is on disk. */
+export function createEntryRows(title: Title): TitleRow[] {
+	if (hasGroups(title)) return [];
+	const { hasFile, sizeBytes } = title;
+	return createFileRows(hasFile ? [{ name: null, quality: null, sizeBytes }] : []);
+}
+
 /** `partsByGroupId` has an entry for each expanded group. */
 export function createTitleRows(
-	{ kind, groups, files }: TitleDetail,
+	detail: TitleDetail,
 	partsByGroupId: ReadonlyMap<number, PartsResult>,
 ): TitleRow[] {
-	if (kind === "movie" || kind === "audiobook") return createFileRows(files);
+	const { groups, files } = detail;
+	if (!hasGroups(detail)) return createFileRows(files);
 	if (groups.length === 0) return [{ type: "noGroups", key: "noGroups" }];
 	return groups.flatMap((group): TitleRow[] => {
 		const result = partsByGroupId.get(group.id);

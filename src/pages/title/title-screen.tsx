@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
+import { LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
@@ -18,9 +19,8 @@ import { MenuIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { repeatSkeleton } from "~/primitives/skeleton";
 import { useRuntime } from "~/queries/runtime";
-import { refetchTitle } from "~/queries/title-detail";
+import { getEditOptionsQuery, getTitleHistoryQuery, refetchTitle } from "~/queries/title-detail";
 import { useTitle, useTitleCopies } from "~/queries/use-title";
-import { SCREEN_MARGIN } from "~/theme/tokens";
 import { StatusRowSkeleton } from "./part-row";
 import { TitleBackdrop } from "./title-backdrop";
 import { TitleButtons } from "./title-buttons";
@@ -46,13 +46,25 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 	const id = { instanceId: instance.id, remoteId };
 	const { title, detail, state, isDeleted } = useTitle(instance, remoteId);
 	const copies = useTitleCopies(instance, title);
-	const downloads = useTitleDownloads(id);
-	const { rows, toggleGroup } = useTitleRows(id, detail);
+	const isLoading = !detail && !state.failure;
+	const { rows, toggleGroup } = useTitleRows(id, title, detail);
+	const downloads = useTitleDownloads(id, isLoading);
+	// The footer mounts after the detail has loaded, but its requests do not depend on it.
+	useEffect(() => {
+		const instanceId = instance.id;
+		runtime.queryClient.prefetchQuery(getTitleHistoryQuery(runtime, { instanceId, remoteId }));
+		runtime.queryClient.prefetchQuery(getEditOptionsQuery(runtime, instanceId));
+	}, [runtime, instance.id, remoteId]);
 	const scrollOffset = useSharedValue(0);
 	const [isHeadingVisible, setIsHeadingVisible] = useState(true);
 	if (isDeleted) return <NotFoundScreen />;
-
-	const isLoading = !detail && !state.failure;
+	if (!title && !isLoading) {
+		return (
+			<Screen title={instance.name}>
+				<LoadFailure states={[state]} />
+			</Screen>
+		);
+	}
 
 	function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
 		scrollOffset.set(nativeEvent.contentOffset.y);
@@ -61,17 +73,15 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 
 	const header = (
 		<View style={styles.header}>
-			{(title || isLoading) && (
-				<TitleHero
-					kind={SERVICES[instance.type].titleKind ?? "movie"}
-					title={title}
-					detail={detail}
-					isLoading={isLoading}
-					copies={copies}
-				>
-					{title && <TitleButtons title={title} instance={instance} />}
-				</TitleHero>
-			)}
+			<TitleHero
+				kind={SERVICES[instance.type].titleKind ?? "movie"}
+				title={title}
+				detail={detail}
+				isLoading={isLoading}
+				copies={copies}
+			>
+				{title && <TitleButtons title={title} instance={instance} />}
+			</TitleHero>
 			<LoadNotices states={[state]} />
 			{downloads.length > 0 && (
 				<TitleDownloads
@@ -80,7 +90,7 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 					isStale={state.failure !== null}
 				/>
 			)}
-			{isLoading && <View>{repeatSkeleton(4, <StatusRowSkeleton />)}</View>}
+			{isLoading && rows.length === 0 && <View>{repeatSkeleton(4, <StatusRowSkeleton />)}</View>}
 		</View>
 	);
 	const hasTwoColumns = contentWidth >= MIN_WIDTH_FOR_TWO_COLUMNS;
@@ -121,17 +131,17 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 			<ScreenList
 				testID="title-list"
 				data={rows}
-				horizontalPadding={SCREEN_MARGIN + Math.max(0, contentWidth - MAX_CONTENT_WIDTH) / 2}
+				maxContentWidth={MAX_CONTENT_WIDTH}
 				keyExtractor={({ key }) => key}
 				getItemType={({ type }) => type}
 				onScroll={handleScroll}
 				ListHeaderComponent={header}
 				ListFooterComponent={footer}
 				renderItem={({ item }) =>
-					detail ? (
+					title ? (
 						<TitleRowView
 							row={item}
-							detail={detail}
+							title={title}
 							instance={instance}
 							downloads={downloads}
 							now={now}

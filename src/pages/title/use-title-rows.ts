@@ -1,10 +1,10 @@
 import { type UseQueryResult, useQueries } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
-import type { TitleDetail, TitlePart } from "~/models/title";
+import type { Title, TitleDetail, TitlePart } from "~/models/title";
 import { useRuntime } from "~/queries/runtime";
 import { getTitlePartsQuery, type TitleId } from "~/queries/title-detail";
-import { createTitleRows, type PartsResult, type TitleRow } from "./title-rows";
+import { createEntryRows, createTitleRows, type PartsResult, type TitleRow } from "./title-rows";
 
 function combineParts(results: UseQueryResult<TitlePart[]>[]): PartsResult[] {
 	return results.map(({ data, error }) => ({ parts: data, error }));
@@ -13,15 +13,16 @@ function combineParts(results: UseQueryResult<TitlePart[]>[]): PartsResult[] {
 /** Only expanded groups are loaded. At first that is the newest season, or an artist's only album. */
 export function useTitleRows(
 	id: TitleId,
+	title: Title | undefined,
 	detail: TitleDetail | undefined,
 ): { rows: TitleRow[]; toggleGroup(groupId: number): void } {
 	const runtime = useRuntime();
-	const [chosenIds, setChosenIds] = useState<number[]>();
+	const [userExpandedIds, setUserExpandedIds] = useState<number[]>();
 	const groups = detail?.groups ?? [];
 	const newestGroup = groups.find(
 		({ kind, partCount }) => partCount > 0 && (kind === "season" || groups.length === 1),
 	);
-	const expandedIds = chosenIds ?? (newestGroup ? [newestGroup.id] : []);
+	const expandedIds = userExpandedIds ?? (newestGroup ? [newestGroup.id] : []);
 	const results = useQueries({
 		queries: expandedIds.map((groupId) => getTitlePartsQuery(runtime, id, groupId)),
 		subscribed: useIsFocused(),
@@ -33,10 +34,11 @@ export function useTitleRows(
 			results[index] ?? { parts: undefined, error: null },
 		]),
 	);
+	const entryRows = title ? createEntryRows(title) : [];
 	return {
-		rows: detail ? createTitleRows(detail, partsByGroupId) : [],
+		rows: detail ? createTitleRows(detail, partsByGroupId) : entryRows,
 		toggleGroup: (groupId) =>
-			setChosenIds(
+			setUserExpandedIds(
 				expandedIds.includes(groupId)
 					? expandedIds.filter((otherId) => otherId !== groupId)
 					: [...expandedIds, groupId],

@@ -4,17 +4,17 @@ import { describeFailure } from "~/i18n/describe-failure";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 
-type LoadFailureProps = { error: Error; instanceName: string; onRetry(): void };
+type QueryFailureNoticeProps = { error: Error; instanceName: string | undefined; onRetry(): void };
 
-/** For one section that failed while the rest of the title loaded. */
-export function LoadFailure({ error, instanceName, onRetry }: LoadFailureProps) {
+/** For one section or sheet whose query failed. Retry repeats only that query. */
+export function QueryFailureNotice({ error, instanceName, onRetry }: QueryFailureNoticeProps) {
 	const { t } = useTranslation();
 	return (
 		<Notice
-			tone="neutral"
+			tone="error"
 			{...describeFailure(toFailure(error), instanceName)}
 			trailing={
-				<Button label={t("common.retry")} variant="secondary" isCompact onPress={onRetry} />
+				<Button label={t("common.retry")} variant="secondary" isCompact onPress={() => onRetry()} />
 			}
 		/>
 	);
