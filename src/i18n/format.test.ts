@@ -1,4 +1,4 @@
-import { formatAge, formatBytes, formatDuration, formatPercent } from "./format";
+import { formatAge, formatBytes, formatDuration, formatPercent, formatReleaseName } from "./format";
 
 test.each([
 	[0, "0 B"],
@@ -26,4 +26,8 @@ test("does not round an incomplete download up to 100%", () => {
 
 test("formats an age in minutes", () => {
 	expect(formatAge(0, 12 * 60_000)).toBe("12 min ago");
+});
+
+test("lets a release name break after its separators", () => {
+	expect(formatReleaseName("Low_Tide.2020-MOTH")).toBe("Low_\u200bTide.\u200b2020-MOTH");
 });

@@ -16,4 +16,9 @@ export type Release = {
 	rejections: string[];
 };
 
+/** Unique within one instance's results. */
+export function getReleaseKey({ indexerId, guid }: Release): string {
+	return `${indexerId}/${guid}`;
+}
+
 export type CommandOutcome = { succeeded: boolean; message: string | null };

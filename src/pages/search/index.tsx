@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
-import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ConnectPrompt } from "~/components/connect-prompt";
-import { OfflineBanner } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { MAX_TERM_LENGTH } from "~/models/search-term";
@@ -14,26 +12,21 @@ import { Notice } from "~/primitives/notice";
 import { SearchField } from "~/primitives/text-field";
 import { useRuntime } from "~/queries/runtime";
 import { getIndexerSearchQuery } from "~/queries/search";
-import { isConnectedAtom } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
 import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
-import { IndexerGroup } from "./indexer-group";
-import { ManagerGroup } from "./manager-group";
+import { SearchResults } from "./search-results";
 import { useSearchTerm } from "./use-search-term";
 
 function isSearchable(term: string): boolean {
 	return term !== "" && term.length <= MAX_TERM_LENGTH;
 }
 
-export function SearchPage() {
+function SearchScreen({ initialText }: { initialText: string }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const isConnected = useAtomValue(isConnectedAtom);
 	const managers = useEnabledInstances("library");
 	const indexers = useEnabledInstances("indexers");
-	const { text, term, setText, submitText } = useSearchTerm(
-		String(useLocalSearchParams().term ?? ""),
-	);
+	const { text, term, setText, submitText } = useSearchTerm(initialText);
 
 	function searchIndexers(): void {
 		const submittedTerm = submitText();
@@ -60,31 +53,32 @@ export function SearchPage() {
 					autoFocus={text === ""}
 				/>
 			</View>
-			<ScreenScroll isNarrow>
-				{!isConnected && <OfflineBanner />}
-				{term === "" && (
-					<EmptyState
-						icon={SearchIcon}
-						title={t("search.intro.title")}
-						message={t("search.intro.message")}
-					/>
-				)}
-				{term.length > MAX_TERM_LENGTH && (
-					<Notice tone="warning" title={t("search.tooLong", { count: MAX_TERM_LENGTH })} />
-				)}
-				{isSearchable(term) && (
-					<>
-						{managers.map((instance) => (
-							<ManagerGroup key={instance.id + term} instance={instance} term={term} />
-						))}
-						{indexers.map((instance) => (
-							<IndexerGroup key={instance.id + term} instance={instance} term={term} />
-						))}
-					</>
-				)}
-			</ScreenScroll>
+			{isSearchable(term) ? (
+				<SearchResults key={term} managers={managers} indexers={indexers} term={term} />
+			) : (
+				<ScreenScroll isNarrow>
+					{term === "" ? (
+						// The wrapper keeps the text at the top, where the keyboard does not cover it.
+						<View>
+							<EmptyState
+								icon={SearchIcon}
+								title={t("search.intro.title")}
+								message={t("search.intro.message")}
+							/>
+						</View>
+					) : (
+						<Notice tone="warning" title={t("search.tooLong", { count: MAX_TERM_LENGTH })} />
+					)}
+				</ScreenScroll>
+			)}
 		</Screen>
 	);
+}
+
+export function SearchPage() {
+	const initialText = String(useLocalSearchParams().term ?? "");
+	// A link to the open screen changes only its parameter.
+	return <SearchScreen key={initialText} initialText={initialText} />;
 }
 
 const styles = StyleSheet.create({

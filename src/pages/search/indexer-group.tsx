@@ -1,10 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { QueryFailureNotice } from "~/components/query-failure-notice";
 import { ReleaseRow } from "~/components/release-row";
 import { SearchProgress } from "~/components/search-progress";
 import { useWriteBlock } from "~/hooks/use-write-block";
+import { formatReleaseName } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
-import type { Release } from "~/models/release";
+import { getReleaseKey, type Release } from "~/models/release";
 import { IndexerIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
@@ -13,7 +16,7 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
 import { useRuntime } from "~/queries/runtime";
 import { getIndexerSearchQuery, useSendRelease } from "~/queries/search";
-import { ResultGroup } from "./result-group";
+import { INITIAL_ROW_COUNT, ResultGroup } from "./result-group";
 
 function IndexerRelease({
 	release,
@@ -30,7 +33,8 @@ function IndexerRelease({
 	);
 	const confirmation = (
 		<ConfirmSheet
-			title={release.title}
+			title={t("search.indexers.send")}
+			subtitle={formatReleaseName(release.title)}
 			message={t("search.indexers.sendMessage", { name })}
 			confirmLabel={t("search.indexers.send")}
 			isDestructive={false}
@@ -52,33 +56,40 @@ export function IndexerGroup({ instance, term }: { instance: Instance; term: str
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const query = getIndexerSearchQuery(runtime, instance.id, term);
-	const search = useQuery(query);
-	const placeholder = search.isFetching ? (
-		<SearchProgress
-			source="indexers"
-			onCancel={() => runtime.queryClient.cancelQueries({ queryKey: query.queryKey })}
-		/>
-	) : (
-		<RowGroup>
-			<Row
-				icon={IndexerIcon}
-				title={t("search.indexers.prompt", { term })}
-				subtitle={t("search.indexers.quotaNote")}
-				onPress={() => search.refetch()}
-			/>
-		</RowGroup>
-	);
+	const { data: releases, error, isFetching, refetch } = useQuery(query);
+	const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+
+	function renderPlaceholder(): ReactNode {
+		if (isFetching) {
+			const cancelSearch = () => runtime.queryClient.cancelQueries({ queryKey: query.queryKey });
+			return <SearchProgress source="indexers" onCancel={cancelSearch} />;
+		}
+		if (error)
+			return <QueryFailureNotice error={error} instanceName={instance.name} onRetry={refetch} />;
+		return (
+			<RowGroup>
+				<Row
+					icon={IndexerIcon}
+					title={t("search.indexers.prompt", { term })}
+					subtitle={t("search.indexers.quotaNote")}
+					onPress={() => refetch()}
+				/>
+			</RowGroup>
+		);
+	}
+
 	return (
 		<ResultGroup
 			instance={instance}
 			term={term}
-			items={search.data}
-			error={search.error}
-			placeholder={placeholder}
-			onRetry={search.refetch}
+			// A repeated search shows its progress or its failure instead of the earlier releases.
+			items={isFetching || error ? undefined : releases}
+			placeholder={renderPlaceholder()}
+			rowCount={rowCount}
+			onChangeRowCount={setRowCount}
 			renderItem={(release) => (
 				<IndexerRelease
-					key={`${release.indexerId}/${release.guid}`}
+					key={getReleaseKey(release)}
 					release={release}
 					instanceName={instance.name}
 				/>

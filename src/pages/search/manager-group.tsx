@@ -1,29 +1,38 @@
-import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import { FixButton } from "~/components/fix-button";
+import { describeFailure } from "~/i18n/describe-failure";
+import type { Failure } from "~/models/failure";
 import type { Instance } from "~/models/instance";
-import { useRuntime } from "~/queries/runtime";
-import { getLookupQuery } from "~/queries/search";
+import type { LookupResult } from "~/models/lookup";
+import { Notice } from "~/primitives/notice";
+import { repeatSkeleton } from "~/primitives/skeleton";
 import { ResultGroup } from "./result-group";
 import { ResultRow, ResultRowSkeleton } from "./result-row";
 
-export function ManagerGroup({ instance, term }: { instance: Instance; term: string }) {
-	const lookup = useQuery({
-		...getLookupQuery(useRuntime(), instance.id, term),
-		subscribed: useIsFocused(),
-	});
+type ManagerGroupProps = {
+	instance: Instance;
+	term: string;
+	results: LookupResult[] | undefined;
+	failure: Failure | null;
+	rowCount: number;
+	onChangeRowCount(rowCount: number): void;
+};
+
+export function ManagerGroup({ instance, results, failure, ...props }: ManagerGroupProps) {
+	const placeholder = failure ? (
+		<Notice
+			tone="error"
+			{...describeFailure(failure, instance.name)}
+			trailing={<FixButton instanceId={instance.id} failure={failure} />}
+		/>
+	) : (
+		repeatSkeleton(2, <ResultRowSkeleton />)
+	);
 	return (
 		<ResultGroup
+			{...props}
 			instance={instance}
-			term={term}
-			items={lookup.data}
-			error={lookup.error}
-			onRetry={lookup.refetch}
-			placeholder={
-				<>
-					<ResultRowSkeleton />
-					<ResultRowSkeleton />
-				</>
-			}
+			items={results}
+			placeholder={placeholder}
 			renderItem={(result) => (
 				<ResultRow key={result.externalId} result={result} instanceName={instance.name} />
 			)}

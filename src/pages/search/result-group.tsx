@@ -1,27 +1,24 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { toFailure } from "~/api/http/service-error";
 import { ServiceIcon } from "~/components/service-icon";
-import { describeFailure } from "~/i18n/describe-failure";
 import type { Instance } from "~/models/instance";
 import { Button } from "~/primitives/button";
-import { Notice } from "~/primitives/notice";
 import { Text } from "~/primitives/text";
 
-const INITIAL_ROW_COUNT = 4;
+export const INITIAL_ROW_COUNT = 4;
 const ADDITIONAL_ROW_COUNT = 20;
 
 type ResultGroupProps<Item> = {
 	instance: Instance;
 	term: string;
 	items: Item[] | undefined;
-	error: Error | null;
-	/** Shown while there are neither items nor an error. */
+	/** Shown while `items` is undefined. */
 	placeholder: ReactNode;
 	renderItem(item: Item): ReactNode;
-	onRetry(): void;
+	rowCount: number;
+	onChangeRowCount(rowCount: number): void;
 };
 
 /** One source's results. It shows the first few, so that the sources below it stay in view. */
@@ -29,19 +26,15 @@ export function ResultGroup<Item>({
 	instance,
 	term,
 	items,
-	error,
 	placeholder,
 	renderItem,
-	onRetry,
+	rowCount,
+	onChangeRowCount,
 }: ResultGroupProps<Item>) {
 	const { t } = useTranslation();
-	const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 	const nextRowCount = Math.min(ADDITIONAL_ROW_COUNT, (items?.length ?? 0) - rowCount);
-	const retryButton = (
-		<Button label={t("common.retry")} variant="secondary" isCompact onPress={onRetry} />
-	);
 	return (
-		<View role="group" aria-label={instance.name}>
+		<View role="group" aria-label={instance.name} style={styles.group}>
 			<View style={styles.header}>
 				<ServiceIcon type={instance.type} size={26} />
 				<Text variant="section" role="heading" numberOfLines={1} style={styles.name}>
@@ -53,16 +46,7 @@ export function ResultGroup<Item>({
 					</Text>
 				)}
 			</View>
-			{!items &&
-				(error ? (
-					<Notice
-						tone="error"
-						{...describeFailure(toFailure(error), instance.name)}
-						trailing={retryButton}
-					/>
-				) : (
-					placeholder
-				))}
+			{!items && placeholder}
 			{items?.length === 0 && <Text color="secondary">{t("search.noResults", { term })}</Text>}
 			{items?.slice(0, rowCount).map(renderItem)}
 			{nextRowCount > 0 && (
@@ -70,7 +54,7 @@ export function ResultGroup<Item>({
 					label={t("search.showMore", { count: nextRowCount })}
 					variant="plain"
 					isCompact
-					onPress={() => setRowCount(rowCount + nextRowCount)}
+					onPress={() => onChangeRowCount(rowCount + nextRowCount)}
 				/>
 			)}
 		</View>
@@ -78,6 +62,7 @@ export function ResultGroup<Item>({
 }
 
 const styles = StyleSheet.create({
-	header: { flexDirection: "row", alignItems: "center", gap: 10, minHeight: 40 },
+	group: { paddingBottom: 12 },
+	header: { flexDirection: "row", alignItems: "center", gap: 10, minHeight: 44 },
 	name: { flex: 1 },
 });

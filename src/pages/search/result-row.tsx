@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { AddTitleSheet } from "~/components/add-title";
 import { openTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
+import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import { joinFacts } from "~/i18n/format";
 import type { LookupResult } from "~/models/lookup";
@@ -12,7 +13,7 @@ import { Icon } from "~/primitives/icon";
 import { SuccessIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { SkeletonLine } from "~/primitives/skeleton";
+import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 
 const POSTER_WIDTH = 48;
@@ -49,7 +50,7 @@ export function ResultRow({
 					location={poster}
 					title={title}
 					width={POSTER_WIDTH}
-					aspectRatio={kind === "series" || kind === "movie" ? undefined : 1}
+					aspectRatio={getPosterAspectRatio(kind)}
 				/>
 				<View style={styles.text}>
 					<Text variant="rowTitle" numberOfLines={2}>
@@ -85,7 +86,7 @@ export function ResultRow({
 export function ResultRowSkeleton() {
 	return (
 		<View style={styles.row}>
-			<Poster location={null} title={undefined} width={POSTER_WIDTH} />
+			<Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH * 1.5} />
 			<View style={styles.text}>
 				<SkeletonLine variant="rowTitle" width="55%" />
 				<SkeletonLine variant="caption" width="30%" />

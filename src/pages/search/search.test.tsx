@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { renderApp, stack } from "../../../dev/testing/render-app";
+import { pressButton } from "../../../dev/testing/user-actions";
 
 function listRequestPaths(name: "radarr" | "prowlarr", method: string, prefix: string) {
 	return stack
@@ -47,4 +49,24 @@ test("shows the server's validation message", async () => {
 	await renderApp("/search?term=ocean", { fakes: ["radarr"] });
 	fireEvent.press(await openAddSheet("The Silent Ocean"));
 	expect((await screen.findAllByText("Folder is not writable"))[0]).toBeOnTheScreen();
+});
+
+test("shows the failure of a repeated indexer search", async () => {
+	const { runtime } = await renderApp("/search?term=ocean", { fakes: ["prowlarr"] });
+	await pressButton(/^Search indexers/);
+	await screen.findByRole("button", { name: /: Ocean\.of\.Glass/ });
+	// A submit repeats only a search whose results are stale.
+	await runtime.queryClient.invalidateQueries({ refetchType: "none" });
+	stack.setFault("prowlarr", { type: "status", status: 500, match: "/search" });
+
+	fireEvent(screen.getByRole("searchbox"), "submitEditing");
+
+	expect(await screen.findByText("Server error")).toBeOnTheScreen();
+});
+
+test("searches for the term of a link that arrives while the screen is open", async () => {
+	await renderApp("/search?term=night", { fakes: ["radarr"] });
+	await screen.findByDisplayValue("night");
+	act(() => router.navigate("/search?term=ocean"));
+	expect(await screen.findByText("The Silent Ocean")).toBeOnTheScreen();
 });
