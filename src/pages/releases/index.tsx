@@ -16,19 +16,19 @@ import { useWriteBlock } from "~/hooks/use-write-block";
 import { describeFailure } from "~/i18n/describe-failure";
 import { joinFacts } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
+import { getReleaseKey } from "~/models/release";
 import { sortReleases } from "~/models/release-order";
 import type { TitleScope } from "~/models/title";
-import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
-import { ErrorIcon, ReleasesIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Row } from "~/primitives/row";
 import { repeatSkeleton } from "~/primitives/skeleton";
 import { useRuntime } from "~/queries/runtime";
 import { getReleasesQuery } from "~/queries/title-detail";
 import { useTitle } from "~/queries/use-title";
+import { READABLE_WIDTH } from "~/theme/tokens";
+import { NoReleases } from "./no-releases";
 import { type ReleaseChoices, ReleaseControls } from "./release-controls";
-import { getReleaseKey, useReleaseGrabs } from "./use-release-grabs";
+import { useReleaseGrabs } from "./use-release-grabs";
 
 type ReleaseListProps = { instance: Instance; scope: TitleScope; scopeLabel: string | undefined };
 
@@ -43,9 +43,9 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 	const [choices, setChoices] = useState<ReleaseChoices>({ isApprovedOnly: false, sort: "best" });
 
 	const releases = data ?? [];
-	const approved = releases.filter(({ rejections }) => rejections.length === 0);
-	const failureText = error && !isFetching && describeFailure(toFailure(error), instance.name);
-	const emptyReason = !data ? "cancelled" : releases.length === 0 ? "none" : "noneApproved";
+	const approvedReleases = releases.filter(({ rejections }) => rejections.length === 0);
+	const failureText =
+		error && !isFetching ? describeFailure(toFailure(error), instance.name) : null;
 
 	return (
 		<Screen
@@ -54,7 +54,8 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 			onRefresh={data ? refetch : undefined}
 		>
 			<ScreenList
-				data={sortReleases(choices.isApprovedOnly ? approved : releases, choices.sort)}
+				data={sortReleases(choices.isApprovedOnly ? approvedReleases : releases, choices.sort)}
+				maxContentWidth={READABLE_WIDTH}
 				keyExtractor={getReleaseKey}
 				renderItem={({ item }) => (
 					<ReleaseRow
@@ -86,7 +87,7 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 							<ReleaseControls
 								choices={choices}
 								totalCount={releases.length}
-								approvedCount={approved.length}
+								approvedCount={approvedReleases.length}
 								onChange={setChoices}
 							/>
 						)}
@@ -96,15 +97,12 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 					isFetching ? (
 						<View>{repeatSkeleton(5, <ReleaseRowSkeleton />)}</View>
 					) : (
-						<EmptyState
-							icon={failureText ? ErrorIcon : ReleasesIcon}
-							{...(failureText || {
-								title: t(`title.releases.empty.${emptyReason}.title`),
-								message: t(`title.releases.empty.${emptyReason}.message`),
-							})}
-						>
-							<Button label={t("title.releases.searchAgain")} onPress={() => refetch()} />
-						</EmptyState>
+						<NoReleases
+							releases={data}
+							failureText={failureText}
+							onSearch={() => refetch()}
+							onShowAll={() => setChoices({ ...choices, isApprovedOnly: false })}
+						/>
 					)
 				}
 			/>

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatReleaseName } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
-import type { Release } from "~/models/release";
+import { getReleaseKey, type Release } from "~/models/release";
 import type { TitleScope } from "~/models/title";
 import { playConfirmHaptic } from "~/primitives/haptics";
 import { Notice } from "~/primitives/notice";
@@ -21,10 +21,6 @@ type ReleaseGrabs = {
 	requestGrab(release: Release): void;
 };
 
-export function getReleaseKey({ indexerId, guid }: Release): string {
-	return `${indexerId}/${guid}`;
-}
-
 /** The statuses are held for the whole list, because its rows are recycled. */
 export function useReleaseGrabs({ name }: Instance, scope: TitleScope): ReleaseGrabs {
 	const { t } = useTranslation();
@@ -33,7 +29,8 @@ export function useReleaseGrabs({ name }: Instance, scope: TitleScope): ReleaseG
 	const [statuses, setStatuses] = useState<Record<string, GrabStatus>>({});
 
 	function setStatus(release: Release, status: GrabStatus): void {
-		setStatuses((current) => ({ ...current, [getReleaseKey(release)]: status }));
+		const key = getReleaseKey(release);
+		setStatuses((current) => ({ ...current, [key]: status }));
 	}
 
 	const { mutate } = useMutation({
