@@ -25,3 +25,17 @@ test("calendar", async ({ app, page, stack, context }) => {
 	await context.setOffline(true);
 	await captureScreen(page, "calendar-offline");
 });
+
+test("calendar without entries", async ({ app, page, stack }) => {
+	stack.reset({ itemCounts: { radarr: 0 } });
+	await app.connect("radarr");
+	await app.navigate("/calendar?view=upcoming");
+	await expect(app.getText("Nothing coming up")).toBeVisible();
+	await captureScreen(page, "calendar-empty");
+
+	stack.setFault("radarr", { type: "status", status: 500, match: "calendar" });
+	await page.getByRole("tab", { name: "Month" }).click();
+	await app.getButton("Next month").click();
+	await expect(app.getText("Radarr: Server error")).toBeVisible();
+	await captureScreen(page, "calendar-failed-without-cache");
+});

@@ -1,5 +1,6 @@
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
+import { scrollList } from "../support/library";
 
 test("search and the add sheet", async ({ app, page, stack, context }) => {
 	await app.connect("tautulli");
@@ -19,6 +20,7 @@ test("search and the add sheet", async ({ app, page, stack, context }) => {
 
 	await page.getByRole("searchbox").press("Enter");
 	await page.getByTestId("release-row").last().scrollIntoViewIfNeeded();
+	await scrollList(page.getByTestId("search-results"), 5000);
 	await captureScreen(page, "search-releases");
 
 	stack.setFault("sonarr", { type: "status", status: 503, match: "lookup" });
@@ -27,5 +29,7 @@ test("search and the add sheet", async ({ app, page, stack, context }) => {
 	await app.getText("Server error").scrollIntoViewIfNeeded();
 	await captureScreen(page, "search-failed-and-loading");
 	await context.setOffline(true);
+	await page.getByRole("searchbox").fill("tide");
+	await expect(page.getByRole("heading", { name: "You're offline" })).toBeVisible();
 	await captureScreen(page, "search-offline");
 });
