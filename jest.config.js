@@ -34,7 +34,7 @@ function createNativeProject(platform) {
 		roots: ["<rootDir>/src"],
 		testMatch: ["**/*.test.tsx"],
 		moduleNameMapper,
-		resolver: "react-native-worklets/jest/resolver.js",
+		resolver: "<rootDir>/dev/testing/jest-resolver.js",
 		setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.js"],
 		transformIgnorePatterns: [
 			untransformedPattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
