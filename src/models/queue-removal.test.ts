@@ -2,27 +2,35 @@ import { createRow, LISTENARR, USENET_HISTORY } from "../../dev/testing/queue-re
 import { canChooseDataRemoval, planRemoval } from "./queue-removal";
 
 const KEEP_DATA = { deleteData: false, blocklist: "none" } as const;
-const DELETE = { deleteData: true, blocklist: "none" } as const;
+const DELETE_DATA = { deleteData: true, blocklist: "none" } as const;
 
 test.each([
 	["a joined row", KEEP_DATA, "files_kept", {}, {}, false, { deleteData: false }],
-	["a joined row", DELETE, "files_deleted", {}, {}, true, null],
+	["a joined row", DELETE_DATA, "files_deleted", {}, {}, true, null],
 	["an unjoined item", KEEP_DATA, "stays_in_client", null, {}, false, null],
-	["an unjoined item", DELETE, "files_deleted", null, {}, true, null],
+	["an unjoined item", DELETE_DATA, "files_deleted", null, {}, true, null],
 	["a joined Listenarr row", KEEP_DATA, "files_kept", {}, LISTENARR, true, null],
-	["a joined Listenarr row", DELETE, "files_deleted", {}, LISTENARR, false, { deleteData: true }],
-	["an unjoined Listenarr item", DELETE, "files_kept", null, LISTENARR, true, null],
-	["a delayed release", DELETE, "nothing_downloaded", null, { stage: "delayed" }, false, null],
+	[
+		"a joined Listenarr row",
+		DELETE_DATA,
+		"files_deleted",
+		{},
+		LISTENARR,
+		false,
+		{ deleteData: true },
+	],
+	["an unjoined Listenarr item", DELETE_DATA, "files_kept", null, LISTENARR, true, null],
+	["a delayed release", DELETE_DATA, "nothing_downloaded", null, { stage: "delayed" }, false, null],
 	[
 		"a completed Usenet job",
-		DELETE,
+		DELETE_DATA,
 		"files_kept",
 		USENET_HISTORY,
 		null,
 		undefined,
 		{ deleteData: false },
 	],
-	["a tracked completed Usenet job", DELETE, "files_deleted", USENET_HISTORY, {}, true, null],
+	["a tracked completed Usenet job", DELETE_DATA, "files_deleted", USENET_HISTORY, {}, true, null],
 	[
 		"a failed NZBGet job",
 		KEEP_DATA,

@@ -111,7 +111,7 @@ describe("pause", () => {
 		await write;
 	});
 
-	test("stays through a stale poll", async () => {
+	test("is still shown after a stale poll", async () => {
 		await connectInstances("qbittorrent");
 		ignoreWrite("qbittorrent", "torrents/stop");
 		await setRowsPaused(runtime, [getRow("debian")], "pause");
@@ -122,7 +122,7 @@ describe("pause", () => {
 		]);
 	});
 
-	test("gives way to the client's state once the client has had time to apply it", async () => {
+	test("is replaced by the client's state once the client has had time to apply it", async () => {
 		await connectInstances("qbittorrent");
 		ignoreWrite("qbittorrent", "torrents/stop");
 		await setRowsPaused(runtime, [getRow("debian")], "pause");
@@ -179,7 +179,7 @@ describe("pause all", () => {
 		},
 	);
 
-	test("pauses the running downloads by id and leaves seeding alone", async () => {
+	test("pauses the running downloads by id and not the seeding ones", async () => {
 		await connectInstances("transmission");
 		await setAllPaused(runtime, listClients(), "pause");
 		expect(listStates()).toEqual([
@@ -196,6 +196,15 @@ describe("pause all", () => {
 		await pollQueues();
 		await setAllPaused(runtime, listClients(), "resume");
 		expect(listStates()).toEqual(initialStates);
+	});
+
+	test("does not resume a download that the user resumed and paused again", async () => {
+		await connectInstances("transmission");
+		await setAllPaused(runtime, listClients(), "pause");
+		await setRowsPaused(runtime, [getRow("Fedora")], "resume");
+		await setRowsPaused(runtime, [getRow("Fedora")], "pause");
+		await setAllPaused(runtime, listClients(), "resume");
+		expect(getDownload("Fedora").state).toBe("paused");
 	});
 
 	test("resumes no download when it paused none", async () => {
@@ -242,7 +251,7 @@ describe("removal", () => {
 		expect(findRow("Whiteout") !== undefined).toBe(hasReplacement);
 	});
 
-	test("the row stays away while the manager's snapshot still lists it", async () => {
+	test("the row stays hidden while the manager's snapshot still lists it", async () => {
 		await connectInstances("sonarr");
 		ignoreWrite("sonarr", "DELETE");
 		await removeRows(runtime, [getRow("Northbound")], KEEP_DATA);

@@ -116,6 +116,13 @@ export function setRowsPaused(
 	action: PauseAction,
 ): Promise<void> {
 	const groups = groupIdsByInstance(rows.flatMap(({ download }) => download ?? []));
+	// "Resume all" must not undo what the user has since chosen for a single download.
+	for (const [instanceId, ids] of groups) {
+		const changedIds = new Set(ids);
+		runtime.queryClient.setQueryData(getPauseAllIdsQuery(instanceId).queryKey, (pauseAllIds) =>
+			pauseAllIds?.filter((id) => !changedIds.has(id)),
+		);
+	}
 	const pausedClientIds = new Set(
 		rows.filter((row) => action === "resume" && row.isClientPaused).map((row) => row.sourceId),
 	);
