@@ -1,12 +1,15 @@
 import { useMutation } from "@tanstack/react-query";
+import { toFailure } from "~/api/http/service-error";
+import type { Failure } from "~/models/failure";
 import type { Page } from "~/models/history";
 import type { ItemRange } from "~/models/paging";
+import { getInstanceCheck } from "~/state/instance-checks";
 import { createInstanceQuery, type InstanceQuery } from "./instance-query";
 import { type AppRuntime, useRuntime } from "./runtime";
 
 const PAGE_SIZE = 20;
 
-/** A list of one instance that the service pages by offset. */
+/** A list of one instance that the service pages by offset. History pages by number, in `history.ts`. */
 export type PagedList<Item> = {
 	instanceId: string;
 	key: readonly unknown[];
@@ -39,22 +42,43 @@ export async function loadNextPage<Item>(
 	const loaded = runtime.queryClient.getQueryData(queryKey);
 	if (!loaded?.hasMore) return;
 	const next = await list.fetchRange({ offset: loaded.items.length, limit: PAGE_SIZE });
-	runtime.queryClient.setQueryData(queryKey, (current) => {
-		if (!current) return undefined;
-		// An item that was added meanwhile shifts the offsets, so the page can repeat a loaded one.
-		const itemsByKey = new Map(
-			[...current.items, ...next.items].map((item) => [list.getItemKey(item), item]),
-		);
-		return { items: [...itemsByKey.values()], hasMore: next.hasMore };
-	});
+	// The age of the list stays that of its first rows.
+	const updatedAt = runtime.queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+	runtime.queryClient.setQueryData(
+		queryKey,
+		(current) => {
+			if (!current) return undefined;
+			// An item that was added meanwhile shifts the offsets, so the page can repeat a loaded one.
+			const itemsByKey = new Map(
+				[...current.items, ...next.items].map((item) => [list.getItemKey(item), item]),
+			);
+			return { items: [...itemsByKey.values()], hasMore: next.hasMore };
+		},
+		{ updatedAt },
+	);
 }
 
-export type NextPage = { isLoading: boolean; load(): void };
+export type NextPage = {
+	isLoading: boolean /** The failure of the last load. */;
+	failure: Failure | null;
+	load(): void;
+};
 
+/** Skips an instance whose status check failed, because the screen already has its notice. */
 export function useNextPage<Item>(lists: PagedList<Item>[]): NextPage {
 	const runtime = useRuntime();
-	const { isPending, mutate } = useMutation({
-		mutationFn: () => Promise.allSettled(lists.map((list) => loadNextPage(runtime, list))),
+	const { isPending, error, mutate } = useMutation({
+		meta: { showsOwnError: true },
+		mutationFn: () =>
+			Promise.all(
+				lists
+					.filter(({ instanceId }) => !getInstanceCheck(runtime.store, instanceId).failure)
+					.map((list) => loadNextPage(runtime, list)),
+			),
 	});
-	return { isLoading: isPending, load: () => isPending || mutate() };
+	return {
+		isLoading: isPending,
+		failure: error && toFailure(error),
+		load: () => isPending || mutate(),
+	};
 }
