@@ -13,13 +13,23 @@ export function selectHistoryRows(rows: QueueRow[]): QueueRow[] {
 		.sort((first, second) => getEndTime(second) - getEndTime(first));
 }
 
+export const HISTORY_FILTERS = ["all", "completed", "failed"] as const;
+
+export type HistoryFilter = (typeof HISTORY_FILTERS)[number];
+
+/** A job that finished with a warning counts as completed, as it does in the queue's views. */
+export function filterHistoryRows(rows: QueueRow[], filter: HistoryFilter): QueueRow[] {
+	if (filter === "all") return rows;
+	return rows.filter(({ state }) => (state === "failed" ? "failed" : "completed") === filter);
+}
+
 export function groupHistoryByDay(rows: QueueRow[]): (Day | QueueRow)[] {
 	return insertDays(rows, getEndTime);
 }
 
 export function sumRemainingBytes(rows: QueueRow[]): number {
 	return rows
-		.filter(({ state }) => state !== "failed")
+		.filter(({ state }) => state !== "failed" && state !== "completed")
 		.reduce((sum, row) => sum + Math.max(0, row.sizeBytes - row.downloadedBytes), 0);
 }
 

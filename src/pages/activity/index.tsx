@@ -4,15 +4,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ConnectPrompt } from "~/components/connect-prompt";
+import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
+import { DayHeading } from "~/components/queue/day-heading";
 import { HistoryRow, HistorySkeleton } from "~/components/queue/history-row";
 import { InstanceChip } from "~/components/queue/instance-chip";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
-import { useNow } from "~/hooks/use-now";
 import { describeFailure } from "~/i18n/describe-failure";
-import { formatLongDay, formatRelativeDay } from "~/i18n/format-date";
-import { type Day, toDay } from "~/models/calendar";
 import { HISTORY_EVENTS, type HistoryEvent } from "~/models/history";
 import { insertDayHeadings } from "~/models/history-merge";
 import { Button } from "~/primitives/button";
@@ -21,28 +20,12 @@ import { Divider } from "~/primitives/divider";
 import { EmptyState } from "~/primitives/empty-state";
 import { ActivityIcon, FilterIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
-import { SectionHeader } from "~/primitives/section";
 import { Spinner } from "~/primitives/spinner";
 import { type History, useHistory } from "~/queries/history";
 import { useEnabledInstances } from "~/state/instances";
 
 /** How many entries beyond the end of the list are loaded when the user approaches it. */
 const ENTRY_BATCH_SIZE = 25;
-
-function DayHeading({ day }: { day: Day }) {
-	const today = toDay(useNow());
-	const relativeDay = formatRelativeDay(day, today);
-	const year = day.slice(0, 4);
-	const isThisYear = today.startsWith(year);
-	return (
-		<View style={styles.dayHeading}>
-			<SectionHeader
-				title={relativeDay ?? formatLongDay(day)}
-				detail={isThisYear ? undefined : year}
-			/>
-		</View>
-	);
-}
 
 function EntryDivider({ leadingItem, trailingItem }: Record<string, unknown>) {
 	return typeof leadingItem === "string" || typeof trailingItem === "string" ? null : <Divider />;
@@ -124,13 +107,20 @@ export function ActivityPage() {
 	}
 
 	const newestEntry = entries.find(({ title }) => title?.poster);
-	const hasData = states.some(({ updatedAt }) => updatedAt !== null);
-	const emptyState = hasData && !history.hasMore && (
-		<EmptyActivity
-			hasFilter={event !== null || (selectedManager !== undefined && managers.length > 1)}
-			onClearFilter={() => setFilter(null, null)}
-		/>
-	);
+	const hasFailed = hasLoadFailed(states);
+
+	function renderEmptyList() {
+		if (hasFailed) return <LoadFailureState states={states} />;
+		if (isLoading) return <HistorySkeleton />;
+		if (history.hasMore) return null;
+		return (
+			<EmptyActivity
+				hasFilter={event !== null || (selectedManager !== undefined && managers.length > 1)}
+				onClearFilter={() => setFilter(null, null)}
+			/>
+		);
+	}
+
 	return (
 		<Screen
 			title={t("navigation.activity")}
@@ -171,10 +161,10 @@ export function ActivityPage() {
 								/>
 							))}
 						</ChipRow>
-						<LoadNotices states={states} />
+						{!hasFailed && <LoadNotices states={states} />}
 					</View>
 				}
-				ListEmptyComponent={isLoading ? <HistorySkeleton /> : emptyState || null}
+				ListEmptyComponent={renderEmptyList()}
 				ListFooterComponent={<PagingFooter history={history} />}
 			/>
 		</Screen>
@@ -182,8 +172,7 @@ export function ActivityPage() {
 }
 
 const styles = StyleSheet.create({
-	header: { gap: 10 },
+	header: { gap: 10, paddingBottom: 4 },
 	instanceChip: { maxWidth: "45%", paddingLeft: 4, paddingRight: 10 },
-	dayHeading: { paddingTop: 4 },
 	footer: { paddingVertical: 16 },
 });

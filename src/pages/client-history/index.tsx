@@ -4,46 +4,40 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { HISTORY_LIMIT } from "~/api/downloads/fields";
-import { ClientUnavailable } from "~/components/download/client-unavailable";
 import { useClientInstance } from "~/components/download/use-client-instance";
+import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
+import { DayHeading } from "~/components/queue/day-heading";
 import { QueueListRow, QueueSkeleton } from "~/components/queue/queue-row";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenList } from "~/components/screen/screen-list";
 import { SERVICE_STYLES } from "~/components/service-icon";
-import { useNow } from "~/hooks/use-now";
-import { formatLongDay, formatRelativeDay } from "~/i18n/format-date";
-import { toDay } from "~/models/calendar";
-import { groupHistoryByDay, selectHistoryRows } from "~/models/client-view";
+import {
+	filterHistoryRows,
+	groupHistoryByDay,
+	HISTORY_FILTERS,
+	type HistoryFilter,
+	selectHistoryRows,
+} from "~/models/client-view";
 import type { Instance } from "~/models/instance";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { ActivityIcon } from "~/primitives/icons";
-import { SectionHeader } from "~/primitives/section";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Text } from "~/primitives/text";
 import { useQueue } from "~/queries/use-queue";
 import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 
-const FILTERS = ["all", "completed", "failed"] as const;
-
-type Filter = (typeof FILTERS)[number];
-
 function HistoryScreen({ instance: { id, name, type } }: { instance: Instance }) {
 	const { t } = useTranslation();
-	const today = toDay(useNow());
 	const queue = useQueue({ instanceId: id });
-	const [filter, setFilter] = useState<Filter>("all");
+	const [filter, setFilter] = useState<HistoryFilter>("all");
 	const historyRows = selectHistoryRows(queue.rows);
-	const rows = historyRows.filter(
-		({ state }) => filter === "all" || (state === "completed") === (filter === "completed"),
-	);
 
 	function renderEmptyList() {
 		if (queue.isLoading) return <QueueSkeleton />;
-		if (queue.clients.length === 0) return <ClientUnavailable name={name} />;
 		return (
 			<EmptyState
 				icon={ActivityIcon}
@@ -61,44 +55,48 @@ function HistoryScreen({ instance: { id, name, type } }: { instance: Instance })
 			tint={SERVICE_STYLES[type].color}
 			onRefresh={queue.refetch}
 		>
-			<ScreenList
-				data={groupHistoryByDay(rows)}
-				horizontalPadding={0}
-				keyExtractor={(item) => (typeof item === "string" ? item : item.key)}
-				getItemType={(item) => typeof item}
-				renderItem={({ item }) =>
-					typeof item === "string" ? (
-						<View style={styles.dayHeading}>
-							<SectionHeader title={formatRelativeDay(item, today) ?? formatLongDay(item)} />
+			{hasLoadFailed(queue.states) ? (
+				<LoadFailure states={queue.states} />
+			) : (
+				<ScreenList
+					data={groupHistoryByDay(filterHistoryRows(historyRows, filter))}
+					horizontalPadding={0}
+					keyExtractor={(item) => (typeof item === "string" ? item : item.key)}
+					getItemType={(item) => typeof item}
+					renderItem={({ item }) =>
+						typeof item === "string" ? (
+							<View style={styles.dayHeading}>
+								<DayHeading day={item} />
+							</View>
+						) : (
+							<QueueListRow row={item} />
+						)
+					}
+					ListHeaderComponent={
+						<View style={styles.header}>
+							<View style={styles.segments}>
+								<SegmentedControl<HistoryFilter>
+									segments={HISTORY_FILTERS.map((value) => ({
+										value,
+										label: t(`clients.history.filter.${value}`),
+									}))}
+									selectedValue={filter}
+									onChange={setFilter}
+								/>
+							</View>
+							<LoadNotices states={queue.states} />
 						</View>
-					) : (
-						<QueueListRow row={item} />
-					)
-				}
-				ListHeaderComponent={
-					<View style={styles.header}>
-						<View style={styles.segments}>
-							<SegmentedControl<Filter>
-								segments={FILTERS.map((value) => ({
-									value,
-									label: t(`clients.history.filter.${value}`),
-								}))}
-								selectedValue={filter}
-								onChange={setFilter}
-							/>
-						</View>
-						<LoadNotices states={queue.states} />
-					</View>
-				}
-				ListEmptyComponent={renderEmptyList()}
-				ListFooterComponent={
-					historyRows.length >= HISTORY_LIMIT ? (
-						<Text variant="caption" color="secondary" align="center" style={styles.footer}>
-							{t("clients.history.limit", { count: HISTORY_LIMIT, name })}
-						</Text>
-					) : null
-				}
-			/>
+					}
+					ListEmptyComponent={renderEmptyList()}
+					ListFooterComponent={
+						historyRows.length >= HISTORY_LIMIT ? (
+							<Text variant="caption" color="secondary" align="center" style={styles.footer}>
+								{t("clients.history.limit", { count: HISTORY_LIMIT, name })}
+							</Text>
+						) : null
+					}
+				/>
+			)}
 		</Screen>
 	);
 }
