@@ -3,6 +3,7 @@ import type { Instance } from "~/models/instance";
 import type { ClientQueue } from "~/models/pause-all";
 import { overrideDownloads, overrideItems, selectActions } from "~/models/queue-override";
 import { isRowOfInstance, joinQueue, type QueueRow } from "~/models/queue-row";
+import { isConnectedAtom } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
 import { queueOverridesAtom } from "~/state/queue";
 import type { InstanceQuery } from "./instance-query";
@@ -21,17 +22,20 @@ export type Queue = {
 	/** The download clients that have data. */
 	clients: ClientQueue[];
 	states: InstanceLoadState[];
+	/** The instances that cannot be reached, whose rows show cached figures. */
+	staleIds: ReadonlySet<string>;
 	isLoading: boolean;
 	refetch(): Promise<unknown>;
 };
 
 type QueueOptions = {
-	refetchInterval?: number;
 	/** Limits the result to one client or manager. */
 	instanceId?: string;
 	/** False reads no instance and returns an empty queue. */
 	isEnabled?: boolean;
 };
+
+const POLLING = { refetchInterval: QUEUE_POLL_INTERVAL_MS };
 
 /** The other instances of the selected one's kind are read only once, to detect an ambiguous join. */
 function limitPolling<Data>(
@@ -47,25 +51,22 @@ function limitPolling<Data>(
 }
 
 /** The merged queue of all clients and managers, with the expected results of recent writes applied. */
-export function useQueue({
-	refetchInterval = QUEUE_POLL_INTERVAL_MS,
-	instanceId,
-	isEnabled = true,
-}: QueueOptions = {}): Queue {
+export function useQueue({ instanceId, isEnabled = true }: QueueOptions = {}): Queue {
 	const allClients = useEnabledInstances("downloads");
 	const allManagers = useEnabledInstances("library");
 	const clientInstances = isEnabled ? allClients : [];
 	const managerInstances = isEnabled ? allManagers : [];
+	const isConnected = useAtomValue(isConnectedAtom);
 	const overrides = useAtomValue(queueOverridesAtom);
 	const downloads = useInstanceQueries(
 		clientInstances,
 		limitPolling(getDownloadsQuery, clientInstances, instanceId),
-		{ refetchInterval },
+		POLLING,
 	);
 	const queueItems = useInstanceQueries(
 		managerInstances,
 		limitPolling(getQueueItemsQuery, managerInstances, instanceId),
-		{ refetchInterval },
+		POLLING,
 	);
 	const pauseAllIds = useInstanceQueries(clientInstances, (_runtime, id) =>
 		getPauseAllIdsQuery(id),
@@ -92,6 +93,9 @@ export function useQueue({
 		rows,
 		clients: clients.filter((client) => !instanceId || client.instanceId === instanceId),
 		states,
+		staleIds: new Set(
+			states.filter(({ failure }) => failure || !isConnected).map(({ instance }) => instance.id),
+		),
 		isLoading: rows.length === 0 && states.some(({ updatedAt, failure }) => !updatedAt && !failure),
 		refetch: () => Promise.all([downloads.refetch(), queueItems.refetch()]),
 	};

@@ -1,5 +1,4 @@
-import { router, useIsFocused } from "expo-router";
-import { useAtomValue } from "jotai";
+import { router } from "expo-router";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,12 +15,11 @@ import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { DownloadIcon, FilterIcon, SuccessIcon } from "~/primitives/icons";
 import type { Queue } from "~/queries/use-queue";
-import { isConnectedAtom } from "~/state/instance-checks";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { ScreenList } from "../screen/screen-list";
 import { QueueControls } from "./queue-controls";
 import { QueueListRow, QueueSkeleton } from "./queue-row";
-import { SELECTION_BAR_CLEARANCE, SelectionBar } from "./selection-bar";
+import { QueueSelectionBar } from "./queue-selection-bar";
 import { useSortedRows } from "./use-sorted-rows";
 
 type EmptyQueueProps = {
@@ -75,9 +73,7 @@ export function QueueList({
 	initialView = "active",
 	initialInstanceId,
 }: QueueListProps) {
-	const { rows, states, isLoading } = queue;
-	const isConnected = useAtomValue(isConnectedAtom);
-	const isFocused = useIsFocused();
+	const { rows, states, staleIds, isLoading } = queue;
 	const [view, setView] = useState(initialView);
 	const [chosenFilter, setFilter] = useState<QueueFilter>({
 		...EMPTY_QUEUE_FILTER,
@@ -97,13 +93,6 @@ export function QueueList({
 	const filter = isInstanceListed ? chosenFilter : { ...chosenFilter, instanceId: null };
 	const rowsByView = groupRowsByView(filterRows(rows, filter));
 	const visibleRows = useSortedRows(rowsByView[view], states);
-	// A row that a filter or a poll has hidden is never acted on.
-	const selectedRows = selectedKeys && visibleRows.filter(({ key }) => selectedKeys.has(key));
-	const areAllSelected = selectedRows?.length === visibleRows.length;
-	const failedIds = new Set(
-		states.flatMap(({ instance, failure }) => (failure ? instance.id : [])),
-	);
-	const hasData = states.some(({ updatedAt }) => updatedAt !== null);
 	const { active, problems, done } = rowsByView;
 
 	const controls = (
@@ -139,7 +128,7 @@ export function QueueList({
 				renderItem={({ item: row }) => (
 					<QueueListRow
 						row={row}
-						isStale={!isConnected || failedIds.has(row.sourceId)}
+						isStale={staleIds.has(row.sourceId)}
 						isSelected={selectedKeys?.has(row.key)}
 						onToggleSelection={toggleSelection}
 					/>
@@ -147,20 +136,16 @@ export function QueueList({
 				ListHeaderComponent={
 					<View style={styles.header}>
 						{header}
-						{(hasData || isLoading) && controls}
+						{controls}
 					</View>
 				}
-				ListEmptyComponent={isLoading ? <QueueSkeleton /> : hasData ? emptyState : null}
-				ListFooterComponent={selectedRows && <View style={styles.clearance} />}
+				ListEmptyComponent={isLoading ? <QueueSkeleton /> : emptyState}
 			/>
-			{selectedRows && isFocused && (
-				<SelectionBar
-					selectedRows={selectedRows}
-					areAllSelected={areAllSelected}
-					onToggleAll={() =>
-						setSelectedKeys(new Set(areAllSelected ? [] : visibleRows.map(({ key }) => key)))
-					}
-					onClose={() => setSelectedKeys(null)}
+			{selectedKeys && (
+				<QueueSelectionBar
+					visibleRows={visibleRows}
+					selectedKeys={selectedKeys}
+					onChange={setSelectedKeys}
 				/>
 			)}
 		</>
@@ -169,5 +154,4 @@ export function QueueList({
 
 const styles = StyleSheet.create({
 	header: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
-	clearance: { height: SELECTION_BAR_CLEARANCE },
 });

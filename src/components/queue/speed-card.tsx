@@ -1,12 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
-import { useAtom, useAtomValue } from "jotai";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
 import { formatDuration, joinFacts, splitSpeed } from "~/i18n/format";
-import { MINUTE_MS } from "~/models/duration";
 import { getPauseAllAction } from "~/models/pause-all";
 import { type PauseAction, summarizeRows } from "~/models/queue-row";
 import { Card } from "~/primitives/card";
@@ -18,32 +15,14 @@ import { Text } from "~/primitives/text";
 import { setAllPaused } from "~/queries/queue-writes";
 import { useRuntime } from "~/queries/runtime";
 import type { Queue } from "~/queries/use-queue";
-import { isConnectedAtom } from "~/state/instance-checks";
-import { speedSamplesAtom } from "~/state/queue";
 import { PAUSE_ICONS } from "./row-menu";
 import { Sparkline } from "./sparkline";
+import { useSpeedHistory } from "./use-speed-history";
 
-const MAX_SAMPLE_COUNT = 24;
-const MAX_SAMPLE_AGE_MS = 10 * MINUTE_MS;
-/** The responses of one poll arrive separately and make one sample. */
-const MIN_SAMPLE_INTERVAL_MS = 2_500;
-
-/** Records `speedBps` at `time`, unless `time` is null, and returns the recent values of `scope`. */
-function useSpeedHistory(scope: string, speedBps: number, time: number | null): number[] {
-	const [samplesByScope, setSamplesByScope] = useAtom(speedSamplesAtom);
-	useEffect(() => {
-		if (time === null) return;
-		setSamplesByScope((current) => {
-			const samples = (current[scope] ?? []).filter((old) => time - old.time < MAX_SAMPLE_AGE_MS);
-			const lastTime = samples.at(-1)?.time ?? 0;
-			const nextSamples =
-				time - lastTime < MIN_SAMPLE_INTERVAL_MS
-					? [...samples.slice(0, -1), { time: lastTime, speedBps }]
-					: [...samples, { time, speedBps }];
-			return { ...current, [scope]: nextSamples.slice(-MAX_SAMPLE_COUNT) };
-		});
-	}, [scope, speedBps, time, setSamplesByScope]);
-	return samplesByScope[scope]?.map((sample) => sample.speedBps) ?? [speedBps];
+function getSpeedStatus({ states, staleIds, clients }: Queue, downloadingCount: number) {
+	if (staleIds.size === states.length) return "cached";
+	if (getPauseAllAction(clients) === "resume") return "paused";
+	return downloadingCount > 0 ? "downloading" : "idle";
 }
 
 function PauseAllButton({ queue }: { queue: Queue }) {
@@ -81,31 +60,19 @@ type SpeedCardProps = {
 /** The total speed with its recent history, and Pause all. */
 export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 	const { t } = useTranslation();
-	const isConnected = useAtomValue(isConnectedAtom);
-	const { rows, states, clients, isLoading } = queue;
-	const liveStates = states.filter(({ failure }) => isConnected && !failure);
+	const { rows, states, staleIds, clients, isLoading } = queue;
+	const liveStates = states.filter(({ instance }) => !staleIds.has(instance.id));
 	const isCached = liveStates.length === 0;
 	// The cached speed of a failed instance is not part of a live total.
-	const liveIds = new Set(liveStates.map(({ instance }) => instance.id));
-	const failedIds = new Set(
-		states.map(({ instance }) => instance.id).filter((id) => !liveIds.has(id)),
-	);
 	const { speedBps, downloadingCount, waitingCount, etaSeconds } = summarizeRows(
-		isCached ? rows : rows.filter(({ sourceId }) => !failedIds.has(sourceId)),
+		isCached ? rows : rows.filter(({ sourceId }) => !staleIds.has(sourceId)),
 	);
 	const speeds = useSpeedHistory(
 		states.map(({ instance }) => instance.id).join(),
 		speedBps,
 		isCached || isLoading ? null : Math.max(...liveStates.map(({ updatedAt }) => updatedAt ?? 0)),
 	);
-	const isPaused = getPauseAllAction(clients) === "resume";
-	const status = isCached
-		? "cached"
-		: isPaused
-			? "paused"
-			: downloadingCount > 0
-				? "downloading"
-				: "idle";
+	const status = getSpeedStatus(queue, downloadingCount);
 	const { value, unit } = splitSpeed(speedBps);
 
 	const figures = isLoading ? (

@@ -9,7 +9,7 @@ import { queueSortAtom } from "~/state/queue";
 import { useRefresh } from "../screen/use-refresh";
 
 /**
- * Sorts again when the screen opens, when an instance's cached data gives way to live data, on pull
+ * Sorts again when the screen opens, when an instance's cached data is replaced by live data, on pull
  * to refresh, and when the sort changes. Any other poll leaves the order as it is.
  */
 export function useSortedRows(rows: QueueRow[], states: InstanceLoadState[]): QueueRow[] {

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
-import { ClientUnavailable } from "~/components/download/client-unavailable";
 import { useClientInstance } from "~/components/download/use-client-instance";
+import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { QueueList } from "~/components/queue/queue-list";
@@ -12,7 +12,7 @@ import { useWriteBlock } from "~/hooks/use-write-block";
 import type { Instance } from "~/models/instance";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
-import { ActivityIcon, AddIcon, InfoIcon } from "~/primitives/icons";
+import { ActivityIcon, AddIcon, SettingsIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useQueue } from "~/queries/use-queue";
 import { AddDownloadSheet } from "./add-download-sheet";
@@ -25,7 +25,7 @@ function ClientLinks({ instance }: { instance: Instance }) {
 	return (
 		<>
 			<IconButton
-				icon={InfoIcon}
+				icon={SettingsIcon}
 				label={t("clients.client.details", { name: instance.name })}
 				onPress={() => router.push({ pathname: "/instance/[instanceId]", params })}
 			/>
@@ -51,7 +51,6 @@ function ClientScreen({ instance }: { instance: Instance }) {
 		onPress: () => openSheet(<AddDownloadSheet instance={instance} />),
 	};
 	const queue = useQueue({ instanceId: instance.id });
-	const isUnavailable = queue.clients.length === 0 && !queue.isLoading;
 	return (
 		<Screen
 			title={instance.name}
@@ -64,21 +63,21 @@ function ClientScreen({ instance }: { instance: Instance }) {
 				</>
 			}
 		>
-			<QueueList
-				queue={queue}
-				idleAction={<Button {...addButtonProps} />}
-				header={
-					<>
-						<LoadNotices states={queue.states} />
-						<ClientWarnings instance={instance} />
-						{isUnavailable ? (
-							<ClientUnavailable name={instance.name} />
-						) : (
+			{hasLoadFailed(queue.states) ? (
+				<LoadFailure states={queue.states} />
+			) : (
+				<QueueList
+					queue={queue}
+					idleAction={<Button {...addButtonProps} />}
+					header={
+						<>
+							<LoadNotices states={queue.states} />
+							<ClientWarnings instance={instance} />
 							<ClientFigures instance={instance} queue={queue} />
-						)}
-					</>
-				}
-			/>
+						</>
+					}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -9,11 +9,10 @@ import { openTitle } from "~/components/navigation/title-links";
 import { Screen } from "~/components/screen/screen";
 import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
-import { formatCount } from "~/i18n/format";
 import { getEntryKey, type LibraryEntry, listMatchingCopies, NO_FILTER } from "~/models/library";
 import { playSelectionHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
-import { AddIcon, CheckedIcon, CloseIcon, SelectIcon } from "~/primitives/icons";
+import { AddIcon, SelectIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { getTitlesQuery } from "~/queries/titles";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
@@ -22,8 +21,8 @@ import { EmptyLibrary } from "./empty-library";
 import { EntryMenuSheet } from "./entry-menu-sheet";
 import { LibraryControls } from "./library-controls";
 import { GridSkeleton, LibraryGrid } from "./library-grid";
+import { LibrarySelectionBar } from "./library-selection-bar";
 import { LibraryTile } from "./library-tile";
-import { SelectionBar } from "./selection-bar";
 import { useLibraryEntries } from "./use-library-entries";
 import { useLibraryView } from "./use-library-view";
 import { useSelection } from "./use-selection";
@@ -83,58 +82,30 @@ export function LibraryPage() {
 		view.setFilter(NO_FILTER);
 	}
 
-	const selectedCount = selection.selectedEntries.length;
-	const areAllSelected = selectedCount > 0 && selectedCount === entries.length;
-	const actions = selection.isActive ? (
+	const actions = instances.length > 0 && !selection.isActive && (
 		<>
 			<IconButton
-				icon={CheckedIcon}
-				isBold={areAllSelected}
-				label={t(areAllSelected ? "library.selection.none" : "library.selection.all")}
-				onPress={() => selection.selectEntries(areAllSelected ? [] : entries)}
+				icon={SelectIcon}
+				label={t("library.selection.start")}
+				disabled={entries.length === 0}
+				onPress={() => selection.selectEntries([])}
 			/>
-			<IconButton icon={CloseIcon} label={t("library.selection.end")} onPress={selection.end} />
+			<IconButton
+				icon={AddIcon}
+				label={t("library.add")}
+				disabled={!canAdd}
+				onPress={() => router.push("/search")}
+			/>
 		</>
-	) : (
-		instances.length > 0 && (
-			<>
-				<IconButton
-					icon={SelectIcon}
-					label={t("library.selection.start")}
-					disabled={entries.length === 0}
-					onPress={() => selection.selectEntries([])}
-				/>
-				<IconButton
-					icon={AddIcon}
-					label={t("library.add")}
-					disabled={!canAdd}
-					onPress={() => router.push("/search")}
-				/>
-			</>
-		)
 	);
 
 	return (
 		<Screen
 			isRoot
-			title={
-				selection.isActive
-					? t("library.selection.count", { formattedCount: formatCount(selectedCount) })
-					: t("navigation.library")
-			}
+			title={t("navigation.library")}
 			actions={actions}
 			artwork={firstTitle && { instanceId: firstTitle.instanceId, location: firstTitle.poster }}
 			onRefresh={instances.length > 0 && !selection.isActive ? refetch : undefined}
-			footer={
-				selection.isActive && (
-					<SelectionBar
-						titles={selection.selectedEntries.flatMap((entry) => listMatchingCopies(entry, filter))}
-						selectedCount={selectedCount}
-						instances={instances}
-						onDone={selection.end}
-					/>
-				)
-			}
 		>
 			<LibraryControls
 				view={view}
@@ -172,6 +143,14 @@ export function LibraryPage() {
 						)
 					}
 					renderTile={renderTile}
+				/>
+			)}
+			{selection.isActive && (
+				<LibrarySelectionBar
+					selection={selection}
+					entries={entries}
+					filter={filter}
+					instances={instances}
 				/>
 			)}
 		</Screen>

@@ -1,9 +1,7 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState } from "react";
 import { getEntryKey, type LibraryEntry, type LibrarySegment } from "~/models/library";
 
-type Selection = {
+export type Selection = {
 	isActive: boolean;
 	/** Undefined outside selection mode. */
 	selectedKeys: ReadonlySet<string> | undefined;
@@ -15,23 +13,12 @@ type Selection = {
 	end(): void;
 };
 
-/** Multi-select within one segment. Another segment or Android's back button ends it. */
+/** Multi-select within one segment. A change of segment ends it. */
 export function useSelection(entries: LibraryEntry[], segment: LibrarySegment): Selection {
 	const [state, setState] = useState<{ segment: LibrarySegment; keys: Set<string> } | null>(null);
 	if (state && state.segment !== segment) setState(null);
 	const selectedKeys = state?.keys;
 	const isActive = state !== null;
-
-	useFocusEffect(
-		useCallback(() => {
-			if (!isActive || Platform.OS !== "android") return;
-			const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-				setState(null);
-				return true;
-			});
-			return () => subscription.remove();
-		}, [isActive]),
-	);
 
 	return {
 		isActive,

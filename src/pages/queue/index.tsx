@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ConnectPrompt } from "~/components/connect-prompt";
+import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { QueueList } from "~/components/queue/queue-list";
 import { SpeedCard } from "~/components/queue/speed-card";
@@ -65,7 +66,6 @@ export function QueuePage() {
 			</Screen>
 		);
 
-	const hasData = queue.states.some(({ updatedAt }) => updatedAt !== null);
 	return (
 		<Screen
 			title={t("navigation.queue")}
@@ -83,18 +83,22 @@ export function QueuePage() {
 				</>
 			}
 		>
-			<QueueList
-				key={`${view}/${instanceId}`}
-				queue={queue}
-				initialView={QUEUE_VIEWS.find((value) => value === view)}
-				initialInstanceId={instanceId}
-				header={
-					<>
-						<LoadNotices states={queue.states} />
-						{(hasData || queue.isLoading) && <SpeedCard queue={queue} />}
-					</>
-				}
-			/>
+			{hasLoadFailed(queue.states) ? (
+				<LoadFailure states={queue.states} />
+			) : (
+				<QueueList
+					key={`${view}/${instanceId}`}
+					queue={queue}
+					initialView={QUEUE_VIEWS.find((value) => value === view)}
+					initialInstanceId={instanceId}
+					header={
+						<>
+							<LoadNotices states={queue.states} />
+							<SpeedCard queue={queue} />
+						</>
+					}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -1,24 +1,24 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { SelectionBar } from "~/components/selection-bar";
 import { useWriteBlockGetter } from "~/hooks/use-write-block";
 import { formatCount } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
+import { type LibraryEntry, type LibraryFilter, listMatchingCopies } from "~/models/library";
 import type { Title } from "~/models/title";
-import { Button } from "~/primitives/button";
-import { SearchIcon } from "~/primitives/icons";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
 import { useRuntime } from "~/queries/runtime";
 import { queueSearches, setTitlesMonitored } from "~/queries/title-writes";
+import type { Selection } from "./use-selection";
 
 /** A larger search asks first, because indexers limit requests per day. */
 const MAX_UNCONFIRMED_SEARCH_COUNT = 10;
 
-type BulkAction = "monitor" | "unmonitor" | "search";
+const BULK_ACTIONS = ["monitor", "unmonitor", "search"] as const;
+
+type BulkAction = (typeof BULK_ACTIONS)[number];
 
 /** Captured at the press, because the action can remove its titles from the filtered grid. */
 type BulkRequest = {
@@ -27,20 +27,26 @@ type BulkRequest = {
 	toast: { title: string; message: string };
 };
 
-type SelectionBarProps = {
-	/** The selected tiles' copies that pass the filter. */
-	titles: Title[];
-	selectedCount: number;
+type LibrarySelectionBarProps = {
+	selection: Selection;
+	entries: LibraryEntry[];
+	filter: LibraryFilter;
 	instances: Instance[];
-	/** Runs after a successful action. A failed one keeps the selection. */
-	onDone(): void;
 };
 
-export function SelectionBar({ titles, selectedCount, instances, onDone }: SelectionBarProps) {
+/** An action applies to the selected tiles' copies that pass `filter`. A failed one keeps the selection. */
+export function LibrarySelectionBar({
+	selection,
+	entries,
+	filter,
+	instances,
+}: LibrarySelectionBarProps) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const getWriteBlock = useWriteBlockGetter();
+	const selectedCount = selection.selectedEntries.length;
+	const titles = selection.selectedEntries.flatMap((entry) => listMatchingCopies(entry, filter));
 	const affected = instances.filter(({ id }) => titles.some(({ instanceId }) => instanceId === id));
 	const names = affected.map(({ name }) => name).join(", ");
 	const disabledReason = affected.map(({ id }) => getWriteBlock(id)).find(Boolean);
@@ -56,7 +62,7 @@ export function SelectionBar({ titles, selectedCount, instances, onDone }: Selec
 
 	function startAction(action: BulkAction): void {
 		const toast = { title: t(`library.selection.done.${action}`, counts), message: names };
-		mutation.mutate({ action, titles, toast }, { onSuccess: onDone });
+		mutation.mutate({ action, titles, toast }, { onSuccess: selection.end });
 	}
 
 	function requestAction(action: BulkAction): void {
@@ -75,32 +81,23 @@ export function SelectionBar({ titles, selectedCount, instances, onDone }: Selec
 	}
 
 	return (
-		<View style={styles.bar}>
-			<Text variant="caption" color={disabledReason ? "warning" : "secondary"} align="center">
-				{disabledReason ??
-					(names ? t("library.selection.appliesTo", { names }) : t("library.selection.hint"))}
-			</Text>
-			<View style={styles.buttons}>
-				{(["monitor", "unmonitor", "search"] as const).map((action) => (
-					<Button
-						key={action}
-						label={t(`library.selection.${action}`)}
-						icon={action === "search" ? SearchIcon : undefined}
-						variant={action === "search" ? "primary" : "secondary"}
-						isCompact
-						isBusy={mutation.isPending && mutation.variables.action === action}
-						disabled={titles.length === 0 || Boolean(disabledReason) || mutation.isPending}
-						onPress={() => requestAction(action)}
-						style={styles.button}
-					/>
-				))}
-			</View>
-		</View>
+		<SelectionBar
+			selectedCount={selectedCount}
+			totalCount={entries.length}
+			description={
+				names ? t("library.selection.appliesTo", { names }) : t("library.selection.hint")
+			}
+			disabledReason={disabledReason}
+			actions={BULK_ACTIONS.map((action) => ({
+				label: t(`library.selection.${action}`),
+				variant: action === "search" ? "primary" : "secondary",
+				isBusy: mutation.isPending && mutation.variables.action === action,
+				disabled: titles.length === 0 || Boolean(disabledReason) || mutation.isPending,
+				onPress: () => requestAction(action),
+			}))}
+			onSelectAll={() => selection.selectEntries(entries)}
+			onDeselectAll={() => selection.selectEntries([])}
+			onClose={selection.end}
+		/>
 	);
 }
-
-const styles = StyleSheet.create({
-	bar: { gap: 8 },
-	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	button: { flexGrow: 1 },
-});
