@@ -15,6 +15,7 @@ import { Text } from "~/primitives/text";
 import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
 import { openTitle } from "../navigation/title-links";
+import { RowColumns, useHasRowColumns } from "./row-columns";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
 
 const EVENT_STYLES: Record<HistoryEvent, { glyph: IconGlyph; color: StateColor }> = {
@@ -28,30 +29,58 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 	const { t } = useTranslation();
 	const { instanceId, title, event, parts, releaseName } = entry;
 	const instance = useInstance(instanceId);
+	const hasColumns = useHasRowColumns();
+	const heading = (
+		<Text variant="rowTitle" numberOfLines={1} style={styles.shrink}>
+			{title ? joinFacts(title.title, describeParts(parts)) : releaseName}
+		</Text>
+	);
+	const time = (
+		<Text variant="caption" color="secondary" isTabular>
+			{formatTime(entry.occurredAt)}
+		</Text>
+	);
+	const facts = (
+		<View style={styles.event}>
+			<Icon {...EVENT_STYLES[event]} size={14} isBold />
+			<Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrink}>
+				<Text variant="caption" color={EVENT_STYLES[event].color}>
+					{t(`activity.event.${event}`)}
+				</Text>
+				{" · "}
+				{joinFacts(instance?.name, describePackSize(parts), entry.quality)}
+			</Text>
+		</View>
+	);
+	const detail = <EventDetail entry={entry} />;
 	const content = (
 		<>
 			<RowPoster instanceId={instanceId} title={title} />
-			<View style={styles.text}>
-				<View style={styles.line}>
-					<Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
-						{title ? joinFacts(title.title, describeParts(parts)) : releaseName}
-					</Text>
-					<Text variant="caption" color="secondary" isTabular>
-						{formatTime(entry.occurredAt)}
-					</Text>
+			{hasColumns ? (
+				<RowColumns
+					first={
+						<>
+							{heading}
+							{facts}
+						</>
+					}
+					second={
+						<View style={styles.line}>
+							{detail}
+							{time}
+						</View>
+					}
+				/>
+			) : (
+				<View style={styles.text}>
+					<View style={styles.line}>
+						{heading}
+						{time}
+					</View>
+					{facts}
+					{detail}
 				</View>
-				<View style={styles.event}>
-					<Icon {...EVENT_STYLES[event]} size={14} isBold />
-					<Text variant="caption" color="secondary" numberOfLines={1} style={styles.fill}>
-						<Text variant="caption" color={EVENT_STYLES[event].color}>
-							{t(`activity.event.${event}`)}
-						</Text>
-						{" · "}
-						{joinFacts(instance?.name, describePackSize(parts), entry.quality)}
-					</Text>
-				</View>
-				<EventDetail entry={entry} />
-			</View>
+			)}
 		</>
 	);
 	if (!title) return <View style={styles.row}>{content}</View>;
@@ -71,7 +100,7 @@ export function TitleHistoryRow({ entry }: { entry: HistoryEntry }) {
 			<Icon {...EVENT_STYLES[entry.event]} size={22} isBold />
 			<View style={styles.text}>
 				<View style={styles.line}>
-					<Text variant="label" numberOfLines={1} style={styles.fill}>
+					<Text variant="label" numberOfLines={1} style={styles.shrink}>
 						{joinFacts(
 							t(`activity.event.${entry.event}`),
 							describeParts(entry.parts),
@@ -90,7 +119,7 @@ export function TitleHistoryRow({ entry }: { entry: HistoryEntry }) {
 
 function EventDetail({ entry: { message, releaseName } }: { entry: HistoryEntry }) {
 	return (
-		<Text variant="caption" color="secondary" numberOfLines={message ? 3 : 1}>
+		<Text variant="caption" color="secondary" numberOfLines={message ? 3 : 1} style={styles.shrink}>
 			{message ?? releaseName}
 		</Text>
 	);
@@ -121,8 +150,8 @@ export function HistorySkeleton() {
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8 },
 	text: { flex: 1, gap: 2 },
-	line: { flexDirection: "row", alignItems: "baseline", gap: 12 },
+	line: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: 12 },
 	event: { flexDirection: "row", alignItems: "center", gap: 5 },
-	fill: { flex: 1 },
+	shrink: { flexShrink: 1 },
 	skeletonHeading: { paddingTop: 14, paddingBottom: 10 },
 });

@@ -17,6 +17,7 @@ import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { ProblemSheet } from "./problem-sheet";
+import { RowColumns, useHasRowColumns } from "./row-columns";
 import { openDownload } from "./row-links";
 import { RowMenu } from "./row-menu";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
@@ -35,50 +36,80 @@ type QueueListRowProps = {
 	onToggleSelection?: (key: string) => void;
 };
 
-function RowContent({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
+function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 	const { t } = useTranslation();
 	const { manager, client } = useRowNames(row);
+	const hasColumns = useHasRowColumns();
 	const { item, download, problem } = row;
 	const status = getRowStatus(row);
 	const color = isStale ? "secondary" : status.color;
-	return (
+	const title = (
+		<Text variant="rowTitle" numberOfLines={1} style={styles.shrink}>
+			{getRowTitle(row)}
+		</Text>
+	);
+	const percent = (
+		<Text variant="label" isTabular>
+			{formatPercent(row.progress)}
+		</Text>
+	);
+	const sources = (
+		<Text variant="caption" color="secondary" numberOfLines={1}>
+			{joinFacts(
+				item && describePackSize(item.parts),
+				manager,
+				(download || item?.clientLabel) && client,
+				!item && download?.category,
+			)}
+		</Text>
+	);
+	const progress = (
 		<>
-			<RowPoster instanceId={item?.instanceId} title={item?.title} />
-			<View style={styles.text}>
-				<View style={styles.line}>
-					<Text variant="rowTitle" numberOfLines={1} style={styles.lineStart}>
-						{getRowTitle(row)}
-					</Text>
-					<Text variant="label" isTabular>
-						{formatPercent(row.progress)}
-					</Text>
-				</View>
-				<Text variant="caption" color="secondary" numberOfLines={1}>
+			<View style={styles.bar}>
+				{/* The key stops a recycled row from animating from another download's progress. */}
+				<ProgressBar key={row.key} percent={row.progress} color={color} />
+			</View>
+			<View style={styles.line}>
+				<Text variant="caption" color={color} isTabular style={styles.shrink}>
 					{joinFacts(
-						item && describePackSize(item.parts),
-						manager,
-						(download || item?.clientLabel) && client,
-						!item && download?.category,
+						isStale && t("queue.cached"),
+						status.label,
+						problem && !isStale && t("queue.tapToFix"),
 					)}
 				</Text>
-				<View style={styles.bar}>
-					{/* The key stops a recycled row from animating from another download's progress. */}
-					<ProgressBar key={row.key} percent={row.progress} color={color} />
-				</View>
-				<View style={styles.line}>
-					<Text variant="caption" color={color} isTabular style={styles.lineStart}>
-						{joinFacts(
-							isStale && t("queue.cached"),
-							status.label,
-							problem && !isStale && t("queue.tapToFix"),
-						)}
-					</Text>
-					<Text variant="caption" color="secondary" isTabular>
-						{status.figure}
-					</Text>
-				</View>
+				<Text variant="caption" color="secondary" isTabular>
+					{status.figure}
+				</Text>
 			</View>
 		</>
+	);
+
+	if (hasColumns)
+		return (
+			<RowColumns
+				first={
+					<>
+						{title}
+						{sources}
+					</>
+				}
+				second={
+					<>
+						{percent}
+						{progress}
+					</>
+				}
+			/>
+		);
+	return (
+		<View style={styles.text}>
+			<View style={styles.line}>
+				{title}
+				{percent}
+			</View>
+			{sources}
+			{progress}
+		</View>
 	);
 }
 
@@ -133,7 +164,8 @@ export const QueueListRow = memo(function QueueListRow({
 						onLongPress={handleLongPress}
 						style={styles.content}
 					>
-						<RowContent row={row} isStale={isStale} />
+						<RowPoster instanceId={row.item?.instanceId} title={row.item?.title} />
+						<RowText row={row} isStale={isStale} />
 						{isSelecting && (
 							<View style={styles.mark}>
 								<ChoiceMark role="checkbox" isSelected={isSelected} />
@@ -160,19 +192,36 @@ export const QueueListRow = memo(function QueueListRow({
 const SKELETON_TITLE_WIDTHS = ["52%", "68%", "44%", "60%", "48%"] as const;
 
 export function QueueSkeleton() {
-	return SKELETON_TITLE_WIDTHS.map((width) => (
-		<View key={width} style={[styles.content, styles.skeleton]}>
-			<Skeleton width={ROW_POSTER_WIDTH} height={ROW_POSTER_WIDTH * 1.5} />
-			<View style={styles.text}>
+	const hasColumns = useHasRowColumns();
+	const progress = (
+		<>
+			<View style={styles.bar}>
+				<Skeleton height={4} />
+			</View>
+			<SkeletonLine variant="caption" width="44%" />
+		</>
+	);
+	return SKELETON_TITLE_WIDTHS.map((width) => {
+		const heading = (
+			<>
 				<SkeletonLine variant="rowTitle" width={width} />
 				<SkeletonLine variant="caption" width="36%" />
-				<View style={styles.bar}>
-					<Skeleton height={4} />
-				</View>
-				<SkeletonLine variant="caption" width="44%" />
+			</>
+		);
+		return (
+			<View key={width} style={[styles.content, styles.skeleton]}>
+				<Skeleton width={ROW_POSTER_WIDTH} height={ROW_POSTER_WIDTH * 1.5} />
+				{hasColumns ? (
+					<RowColumns first={heading} second={progress} />
+				) : (
+					<View style={styles.text}>
+						{heading}
+						{progress}
+					</View>
+				)}
 			</View>
-		</View>
-	));
+		);
+	});
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -188,8 +237,8 @@ const styles = StyleSheet.create((theme) => ({
 	skeleton: { flex: 0, flexBasis: "auto", paddingRight: SCREEN_MARGIN },
 	menuButton: { marginLeft: -4, transform: [{ rotate: "90deg" }] },
 	text: { flex: 1 },
-	line: { flexDirection: "row", alignItems: "baseline", gap: 12 },
-	lineStart: { flex: 1 },
+	line: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: 12 },
+	shrink: { flexShrink: 1 },
 	bar: { paddingVertical: 4 },
 	mark: { width: 38, marginLeft: -2 },
 	divider: {

@@ -23,6 +23,7 @@ import { openTitle } from "../navigation/title-links";
 import { ProblemSheet } from "./problem-sheet";
 import { openDownload } from "./row-links";
 import { getRowHeading } from "./row-poster";
+import { getPauseLabel } from "./row-text";
 import { useQueueActions } from "./use-queue-actions";
 import { useRowNames } from "./use-row-names";
 
@@ -76,7 +77,7 @@ export function RowMenu({ row, onSelect }: { row: QueueRow; onSelect?: () => voi
 					onPress: () => openSheet(<ProblemSheet row={row} />),
 				},
 				pauseAction && {
-					label: t(`queue.${row.state === "completed" ? "seeding" : "action"}.${pauseAction}`),
+					label: getPauseLabel(row, pauseAction),
 					icon: PAUSE_ICONS[pauseAction],
 					disabledReason: writeBlock,
 					onPress: () => actions.setPaused([row], pauseAction),

@@ -2,15 +2,20 @@ import type { TitleReference } from "~/models/queue-item";
 import type { QueueRow } from "~/models/queue-row";
 import { FileIcon } from "~/primitives/icons";
 import type { SheetHeading } from "~/primitives/sheet/sheet";
+import { insertLineBreakPoints } from "../download/release-name";
 import { Poster } from "../poster";
 import { getRowTitle } from "./row-text";
 
 export const ROW_POSTER_WIDTH = 44;
 
-type RowPosterProps = { instanceId?: string; title: TitleReference | null | undefined };
+type RowPosterProps = {
+	instanceId?: string;
+	title: TitleReference | null | undefined;
+	width?: number;
+};
 
-/** The poster of a queue or history row. A download without a library title gets a file icon. */
-export function RowPoster({ instanceId, title }: RowPosterProps) {
+/** The poster of a download or a history event. One without a library title gets a file icon. */
+export function RowPoster({ instanceId, title, width = ROW_POSTER_WIDTH }: RowPosterProps) {
 	return (
 		<Poster
 			instanceId={instanceId}
@@ -18,7 +23,7 @@ export function RowPoster({ instanceId, title }: RowPosterProps) {
 			title={title?.title ?? ""}
 			placeholderIcon={title ? undefined : FileIcon}
 			aspectRatio={title?.kind === "artist" || title?.kind === "audiobook" ? 1 : undefined}
-			width={ROW_POSTER_WIDTH}
+			width={width}
 		/>
 	);
 }
@@ -26,8 +31,8 @@ export function RowPoster({ instanceId, title }: RowPosterProps) {
 export function getRowHeading(row: QueueRow): SheetHeading {
 	const { item } = row;
 	return {
-		title: getRowTitle(row),
-		subtitle: item?.title && item.releaseName,
+		title: insertLineBreakPoints(getRowTitle(row)),
+		subtitle: item?.title && insertLineBreakPoints(item.releaseName),
 		leading: <RowPoster instanceId={item?.instanceId} title={item?.title} />,
 	};
 }

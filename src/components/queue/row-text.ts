@@ -1,11 +1,17 @@
 import { t } from "~/i18n";
 import { describeParts } from "~/i18n/describe-parts";
 import { formatBytes, formatDuration, formatSpeed, joinFacts } from "~/i18n/format";
-import { getEtaSeconds, type QueueRow } from "~/models/queue-row";
+import type { QueueProblem } from "~/models/queue-item";
+import { getEtaSeconds, type PauseAction, type QueueRow } from "~/models/queue-row";
 import type { ContentColor } from "~/theme/tokens";
+import type { RowNames } from "./use-row-names";
 
 export function getRowTitle({ name, item }: QueueRow): string {
 	return joinFacts(name, item?.title && describeParts(item.parts));
+}
+
+export function getPauseLabel({ state }: QueueRow, action: PauseAction): string {
+	return t(`queue.${state === "completed" ? "seeding" : "action"}.${action}`);
 }
 
 export type RowStatus = {
@@ -46,4 +52,14 @@ export function getRowStatus(row: QueueRow): RowStatus {
 		...describeState(row),
 		figure: hasEnded ? formatBytes(row.sizeBytes) : formatDuration(getEtaSeconds(row)),
 	};
+}
+
+/** One sentence that names the service that reports `problem`. */
+export function describeProblemCause(
+	{ download, item }: QueueRow,
+	problem: QueueProblem,
+	names: RowNames,
+): string {
+	const source = download && problem !== item?.problem ? names.client : names.manager;
+	return t(`queue.problem.${problem.type}.cause`, { ...names, source });
 }

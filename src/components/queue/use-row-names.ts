@@ -2,8 +2,10 @@ import { useTranslation } from "react-i18next";
 import type { QueueRow } from "~/models/queue-row";
 import { useInstance } from "~/state/instances";
 
+export type RowNames = { manager: string; client: string };
+
 /** For an unjoined row, `client` is the name that the manager has for the download client. */
-export function useRowNames(row: QueueRow | undefined): { manager: string; client: string } {
+export function useRowNames(row: QueueRow | undefined): RowNames {
 	const { t } = useTranslation();
 	const manager = useInstance(row?.item?.instanceId);
 	const client = useInstance(row?.download?.instanceId);

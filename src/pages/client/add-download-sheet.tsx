@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
+import { insertLineBreakPoints } from "~/components/download/release-name";
 import { ServiceIcon } from "~/components/service-icon";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import { formatBytes } from "~/i18n/format";
@@ -71,7 +72,7 @@ export function AddDownloadSheet({ instance: { id, name, type } }: { instance: I
 					<RowGroup>
 						<Row
 							icon={FileIcon}
-							title={draft.file.name}
+							title={insertLineBreakPoints(draft.file.name)}
 							subtitle={formatBytes(draft.file.bytes.length)}
 							trailing={
 								<IconButton

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { PAUSE_ICONS } from "~/components/queue/row-menu";
+import { getPauseLabel } from "~/components/queue/row-text";
 import { useQueueActions } from "~/components/queue/use-queue-actions";
 import { goBack } from "~/components/screen/screen-header";
 import { useWriteBlock } from "~/hooks/use-write-block";
@@ -22,7 +23,7 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 			<View style={styles.buttons}>
 				{pauseAction && (
 					<Button
-						label={t(`queue.${row.state === "completed" ? "seeding" : "action"}.${pauseAction}`)}
+						label={getPauseLabel(row, pauseAction)}
 						icon={PAUSE_ICONS[pauseAction]}
 						variant={row.problem ? "secondary" : "primary"}
 						isCompact

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { ClientUnavailable } from "~/components/download/client-unavailable";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
@@ -21,6 +20,8 @@ import { getDownloadDetailQuery } from "~/queries/download-detail";
 import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import type { Queue } from "~/queries/use-queue";
+import { READABLE_WIDTH } from "~/theme/tokens";
+import { DetailUnavailable } from "./detail-unavailable";
 import { FileRow } from "./file-row";
 import { InformationGroup } from "./information-group";
 import { OptionsGroup } from "./options-group";
@@ -107,7 +108,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 			);
 		}
 		if (detailResults.isLoading) return <Skeleton height={160} radius={16} />;
-		if (!detail) return <ClientUnavailable name={instance.name} />;
+		if (!detail) return <DetailUnavailable name={instance.name} />;
 		return tab === "files" ? (
 			renderFilesHeader()
 		) : (
@@ -124,6 +125,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 				row={row}
 				download={download}
 				detail={detailResults.isLoading ? undefined : (detail ?? null)}
+				isStale={queue.staleIds.has(instance.id)}
 			/>
 			<View style={styles.tabs}>
 				<SegmentedControl<Tab>
@@ -160,7 +162,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 
 const styles = StyleSheet.create({
 	header: { gap: 12 },
-	tabs: { marginTop: 8 },
+	tabs: { marginTop: 8, maxWidth: READABLE_WIDTH },
 	overview: (isWide: boolean) => ({
 		flexDirection: isWide ? "row" : "column",
 		flexWrap: isWide ? "wrap" : "nowrap",

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { insertLineBreakPoints } from "~/components/download/release-name";
+import { RowColumns, useHasRowColumns } from "~/components/queue/row-columns";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
 import type { Download } from "~/models/download";
@@ -44,6 +46,7 @@ function PrioritySheet({ download, file, priorities }: FileRowProps) {
 export function FileRow(props: FileRowProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
+	const hasColumns = useHasRowColumns();
 	const { download, file } = props;
 	const writeBlock = useWriteBlock(download.instanceId);
 	const { name, subdirectory } = splitPath(file.path);
@@ -60,11 +63,13 @@ export function FileRow(props: FileRowProps) {
 			/>
 		</View>
 	);
-	return (
-		<ListRow lineGap={6} trailing={priorityChip}>
-			<Text variant="label" color={isSkipped ? "secondary" : "primary"} numberOfLines={2}>
-				{name}
-			</Text>
+	const title = (
+		<Text variant="label" color={isSkipped ? "secondary" : "primary"} numberOfLines={2}>
+			{insertLineBreakPoints(name)}
+		</Text>
+	);
+	const progress = (
+		<View style={styles.progress}>
 			<ProgressBar
 				key={file.index}
 				percent={file.progress}
@@ -73,8 +78,23 @@ export function FileRow(props: FileRowProps) {
 			<Text variant="caption" color="secondary" numberOfLines={1} isTabular>
 				{joinFacts(formatPercent(file.progress), formatBytes(file.sizeBytes), subdirectory)}
 			</Text>
+		</View>
+	);
+	return (
+		<ListRow trailing={priorityChip}>
+			{hasColumns ? (
+				<RowColumns first={title} second={progress} />
+			) : (
+				<>
+					{title}
+					{progress}
+				</>
+			)}
 		</ListRow>
 	);
 }
 
-const styles = StyleSheet.create({ priority: { minWidth: 88 } });
+const styles = StyleSheet.create({
+	progress: { gap: 6, paddingTop: 4 },
+	priority: { minWidth: 88 },
+});

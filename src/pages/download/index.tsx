@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ClientUnavailable } from "~/components/download/client-unavailable";
 import { useClientInstance } from "~/components/download/use-client-instance";
-import { LoadNotices } from "~/components/load-notices";
+import { LoadFailureState } from "~/components/load-failure";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
@@ -27,7 +26,8 @@ function DownloadLoader({ instance, downloadId }: { instance: Instance; download
 	const { id: instanceId, name } = instance;
 	function renderBody() {
 		if (queue.isLoading) return <SummarySkeleton />;
-		if (queue.states.some(({ failure }) => failure)) return <ClientUnavailable name={name} />;
+		if (queue.states.some(({ failure }) => failure))
+			return <LoadFailureState states={queue.states} />;
 		return (
 			<EmptyState
 				icon={FileIcon}
@@ -49,10 +49,7 @@ function DownloadLoader({ instance, downloadId }: { instance: Instance; download
 			tint={SERVICE_STYLES[instance.type].color}
 			onRefresh={queue.refetch}
 		>
-			<ScreenScroll gap={12}>
-				<LoadNotices states={queue.states} />
-				{renderBody()}
-			</ScreenScroll>
+			<ScreenScroll gap={12}>{renderBody()}</ScreenScroll>
 		</Screen>
 	);
 }

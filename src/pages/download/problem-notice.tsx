@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ProblemSheet } from "~/components/queue/problem-sheet";
+import { describeProblemCause } from "~/components/queue/row-text";
+import { useRowNames } from "~/components/queue/use-row-names";
 import type { QueueRow } from "~/models/queue-row";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
@@ -8,6 +10,7 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 export function ProblemNotice({ row }: { row: QueueRow }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
+	const names = useRowNames(row);
 	const { problem, download } = row;
 	const message = problem?.messages[0] ?? download?.errorMessage ?? undefined;
 	if (!problem) return message ? <Notice tone="warning" title={message} /> : null;
@@ -15,7 +18,7 @@ export function ProblemNotice({ row }: { row: QueueRow }) {
 		<Notice
 			tone={problem.type === "failed" ? "error" : "warning"}
 			title={t(`queue.problem.${problem.type}.title`)}
-			message={message}
+			message={message ?? describeProblemCause(row, problem, names)}
 			trailing={
 				<Button
 					label={t("clients.detail.fix")}

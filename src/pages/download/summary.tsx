@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { FigureTiles } from "~/components/download/figure-tiles";
-import { Poster } from "~/components/poster";
+import { insertLineBreakPoints } from "~/components/download/release-name";
+import { RowPoster } from "~/components/queue/row-poster";
 import { getRowStatus, getRowTitle } from "~/components/queue/row-text";
 import { useRowNames } from "~/components/queue/use-row-names";
 import { useIsWide } from "~/hooks/use-is-wide";
@@ -12,9 +13,8 @@ import type { Download } from "~/models/download";
 import type { DownloadDetail } from "~/models/download-detail";
 import type { QueueRow } from "~/models/queue-row";
 import { Card } from "~/primitives/card";
-import { FileIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
-import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
+import { repeatSkeleton, Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { ActionButtons } from "./action-buttons";
 import { listFigures } from "./figures";
@@ -27,9 +27,11 @@ type SummaryProps = {
 	download: Download;
 	/** Undefined while it loads, and null when it could not be loaded. */
 	detail: DownloadDetail | null | undefined;
+	/** The figures are cached, because the client cannot be reached. */
+	isStale: boolean;
 };
 
-export function Summary({ row, download, detail }: SummaryProps) {
+export function Summary({ row, download, detail, isStale }: SummaryProps) {
 	const { t } = useTranslation();
 	const isWide = useIsWide();
 	const { manager, client } = useRowNames(row);
@@ -40,21 +42,16 @@ export function Summary({ row, download, detail }: SummaryProps) {
 		speedBps: 0,
 		download: { ...download, uploadSpeedBps: 0 },
 	});
+	const color = isStale ? "secondary" : status.color;
 	const sizes = { downloaded: formatBytes(downloadedBytes), size: formatBytes(sizeBytes) };
 	const actionButtons = <ActionButtons row={row} download={download} />;
 	return (
 		<>
 			<View style={styles.heading}>
-				<Poster
-					instanceId={item?.instanceId}
-					location={item?.title?.poster}
-					title={row.name}
-					placeholderIcon={item?.title ? undefined : FileIcon}
-					width={POSTER_WIDTH}
-				/>
+				<RowPoster instanceId={item?.instanceId} title={item?.title} width={POSTER_WIDTH} />
 				<View style={styles.headingText}>
 					<Text variant={item?.title ? "figure" : "section"} role="heading" numberOfLines={3}>
-						{getRowTitle(row)}
+						{insertLineBreakPoints(getRowTitle(row))}
 					</Text>
 					<Text color="secondary">
 						{joinFacts(item && describePackSize(item.parts), manager, client)}
@@ -70,19 +67,15 @@ export function Summary({ row, download, detail }: SummaryProps) {
 							{formatPercent(row.progress)}
 						</Text>
 						<View style={styles.progressText}>
-							<Text variant="label" color={status.color} align="right">
-								{status.label}
+							<Text variant="label" color={color} align="right">
+								{joinFacts(isStale && t("queue.cached"), status.label)}
 							</Text>
 							<Text variant="caption" color="secondary" align="right" isTabular>
-								{t("clients.detail.downloadedOfSize", sizes)}
+								{row.progress < 100 ? t("clients.detail.downloadedOfSize", sizes) : sizes.size}
 							</Text>
 						</View>
 					</View>
-					<ProgressBar
-						percent={row.progress}
-						color={status.color}
-						label={t("clients.detail.progress")}
-					/>
+					<ProgressBar percent={row.progress} color={color} label={t("clients.detail.progress")} />
 				</Card>
 				<FigureTiles figures={listFigures(download, detail)} style={isWide && styles.column} />
 			</View>
@@ -92,18 +85,32 @@ export function Summary({ row, download, detail }: SummaryProps) {
 }
 
 export function SummarySkeleton() {
+	const isWide = useIsWide();
 	return (
 		<>
 			<View style={styles.heading}>
 				<Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH * 1.5} />
 				<View style={styles.headingText}>
-					<SkeletonLine variant="figure" width="70%" />
-					<SkeletonLine width="40%" />
+					<SkeletonLine variant="figure" width={180} />
+					<SkeletonLine width={120} />
 				</View>
 			</View>
-			<Skeleton height={78} radius={16} />
-			<Skeleton height={66} radius={16} />
-			<Skeleton height={44} />
+			<View style={styles.figures(isWide)}>
+				<Card style={[styles.progress, isWide && styles.column]}>
+					<SkeletonLine variant="title" width={64} />
+					<Skeleton height={4} />
+				</Card>
+				<View style={[styles.skeletonTiles, isWide && styles.column]}>
+					{repeatSkeleton(
+						3,
+						<Card style={styles.skeletonTile}>
+							<SkeletonLine variant="caption" width="60%" />
+							<SkeletonLine variant="section" width="80%" />
+						</Card>,
+					)}
+				</View>
+			</View>
+			{!isWide && <Skeleton height={44} />}
 			<Skeleton height={220} radius={16} />
 		</>
 	);
@@ -122,4 +129,6 @@ const styles = StyleSheet.create({
 	progress: { gap: 10 },
 	progressLine: { flexDirection: "row", alignItems: "center", gap: 12 },
 	progressText: { flex: 1 },
+	skeletonTiles: { flexDirection: "row", gap: 8 },
+	skeletonTile: { flex: 1, justifyContent: "center", gap: 2, paddingVertical: 12 },
 });

@@ -1,10 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { insertLineBreakPoints } from "~/components/download/release-name";
+import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
-import { Poster } from "~/components/poster";
+import { RowPoster } from "~/components/queue/row-poster";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenList } from "~/components/screen/screen-list";
@@ -29,16 +32,11 @@ import { CandidateCard, CandidateSkeleton } from "./candidate-card";
 import { TitlePicker } from "./match-picker";
 
 function ItemSummary({ item }: { item: QueueItem }) {
-	const { title, releaseName, parts } = item;
+	const { title, parts } = item;
+	const releaseName = insertLineBreakPoints(item.releaseName);
 	return (
 		<View style={styles.summary}>
-			<Poster
-				instanceId={item.instanceId}
-				location={title?.poster}
-				title={title?.title ?? releaseName}
-				placeholderIcon={title ? undefined : FileIcon}
-				width={64}
-			/>
+			<RowPoster instanceId={item.instanceId} title={title} width={64} />
 			<View style={styles.summaryText}>
 				<Text variant="section" numberOfLines={3}>
 					{title ? joinFacts(title.title, describeParts(parts)) : releaseName}
@@ -56,6 +54,7 @@ function ItemSummary({ item }: { item: QueueItem }) {
 export function ImportReview({ instance, item }: { instance: Instance; item: QueueItem }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
+	const navigation = useNavigation();
 	const { openSheet } = useSheet();
 	const writeBlock = useWriteBlock(instance.id);
 	const { data, states, isLoading, refetch } = useInstanceQueries([instance], () =>
@@ -71,6 +70,11 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 		onSuccess: (_result, files) =>
 			showToast({ title: t("queue.import.done", { count: files.length }) }),
 	});
+
+	function startImport(): void {
+		// An import can take minutes, and going back would then close a screen of another tab.
+		mutate(selected, { onSuccess: () => navigation.isFocused() && goBack() });
+	}
 
 	function editCandidate(path: string, edit: CandidateEdit): void {
 		setEditsByPath((edits) => ({ ...edits, [path]: { ...edits[path], ...edit } }));
@@ -99,7 +103,7 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 				icon={ImportIcon}
 				isBusy={isPending}
 				disabled={selected.length === 0 || disabledReason !== null}
-				onPress={() => mutate(selected, { onSuccess: goBack })}
+				onPress={startImport}
 			/>
 		</View>
 	);
@@ -134,7 +138,11 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 				ListHeaderComponent={
 					<View style={styles.column}>
 						<ItemSummary item={item} />
-						<LoadNotices states={states} />
+						{hasLoadFailed(states) ? (
+							<LoadFailureState states={states} />
+						) : (
+							<LoadNotices states={states} />
+						)}
 						{(isLoading || candidates.length > 0) && (
 							<SectionHeader
 								title={t("queue.import.files")}

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { SERVICES } from "~/api/registry";
+import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
@@ -12,7 +12,7 @@ import { EmptyState } from "~/primitives/empty-state";
 import { SuccessIcon } from "~/primitives/icons";
 import { getQueueItemsQuery } from "~/queries/queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
-import { useInstance } from "~/state/instances";
+import { useEnabledInstances } from "~/state/instances";
 import { CandidateSkeleton } from "./candidate-card";
 import { ImportReview } from "./import-review";
 
@@ -24,7 +24,11 @@ function ItemLoader({ instance, downloadId }: { instance: Instance; downloadId: 
 	return (
 		<Screen title={t("queue.import.title")}>
 			<ScreenScroll isNarrow>
-				<LoadNotices states={states} />
+				{hasLoadFailed(states) ? (
+					<LoadFailureState states={states} />
+				) : (
+					<LoadNotices states={states} />
+				)}
 				{isLoading && <CandidateSkeleton />}
 				{data[0] && (
 					<EmptyState
@@ -45,8 +49,7 @@ export function ManualImportPage() {
 		instanceId: string;
 		downloadId: string;
 	}>();
-	const instance = useInstance(instanceId);
-	if (!instance?.enabled || SERVICES[instance.type].capability !== "library")
-		return <NotFoundScreen />;
+	const instance = useEnabledInstances("library").find(({ id }) => id === instanceId);
+	if (!instance) return <NotFoundScreen />;
 	return <ItemLoader instance={instance} downloadId={downloadId} />;
 }
