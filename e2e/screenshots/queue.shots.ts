@@ -128,4 +128,25 @@ test("activity", async ({ app, page }) => {
 	await page.getByRole("radio", { name: "Failed" }).click();
 	await expect(app.getText(/Repair failed/).first()).toBeVisible();
 	await captureScreen(page, "activity-failed");
+	await page.context().setOffline(true);
+	await expect(app.getText("You're offline")).toBeVisible();
+	await captureScreen(page, "activity-offline");
+});
+
+test("queue and activity without data", async ({ app, page, stack }) => {
+	await app.connect("prowlarr");
+	await app.navigate("/activity");
+	await captureScreen(page, "activity-connect");
+
+	stack.setFault("radarr", { type: "status", status: 500 });
+	await app.connect("radarr");
+	await expect(app.getButton("Edit connection")).toBeVisible();
+	await captureScreen(page, "activity-unavailable");
+	await app.navigate("/queue");
+	await captureScreen(page, "queue-unavailable");
+
+	await app.navigate("/problems");
+	await page.context().setOffline(true);
+	await expect(app.getText("You're offline")).toBeVisible();
+	await captureScreen(page, "problems-offline");
 });

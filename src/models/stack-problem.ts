@@ -1,6 +1,7 @@
 import type { Failure } from "./failure";
 import type { Disk, HealthIssue } from "./health";
 import type { Instance } from "./instance";
+import type { QueueProblem } from "./queue-item";
 import type { QueueRow } from "./queue-row";
 import { isRowInView } from "./queue-view";
 
@@ -11,7 +12,7 @@ const LOW_SPACE_BYTES_OF_UNKNOWN_TOTAL = 10e9;
 
 export type StackProblem = { key: string } & (
 	| { type: "instance_failed"; instance: Instance; failure: Failure }
-	| { type: "download"; row: QueueRow }
+	| { type: "download"; row: QueueRow; cause: QueueProblem }
 	| { type: "low_disk"; instance: Instance; disk: Disk }
 	| { type: "health"; instance: Instance; issue: HealthIssue }
 	| { type: "pending_requests"; instance: Instance; pendingCount: number }
@@ -47,8 +48,10 @@ export function listStackProblems(
 			failure ? { type: "instance_failed" as const, key: instance.id, instance, failure } : [],
 		),
 		...rows
-			.filter((row) => row.problem && isRowInView(row, "active") && reachableIds.has(row.sourceId))
-			.map((row) => ({ type: "download" as const, key: row.key, row })),
+			.filter((row) => isRowInView(row, "active") && reachableIds.has(row.sourceId))
+			.flatMap((row) =>
+				row.problem ? { type: "download" as const, key: row.key, row, cause: row.problem } : [],
+			),
 		// Several services usually report the same disk, which then has one key.
 		...reachable.flatMap(({ instance, disks }) =>
 			disks.filter(isLowOnSpace).map((disk) => ({

@@ -1,17 +1,58 @@
 import { t } from "~/i18n";
 import { describeFailure } from "~/i18n/describe-failure";
+import { describeParts } from "~/i18n/describe-parts";
 import { formatBytes } from "~/i18n/format";
+import { type Failure, type FailureKind, getStatusForFailure } from "~/models/failure";
+import type { HealthIssue } from "~/models/health";
 import type { StackProblem } from "~/models/stack-problem";
-import { getRowStatus, getRowTitle } from "../queue/row-text";
 
-export function describeProblem(problem: StackProblem): { title: string; message: string } {
+const UNREACHABLE_KINDS: ReadonlySet<FailureKind> = new Set([
+	"timeout",
+	"network_error",
+	"https_failed",
+]);
+
+function getFailureTitleKey(failure: Failure) {
+	if (getStatusForFailure(failure) === "auth_failed") return "rejected";
+	return UNREACHABLE_KINDS.has(failure.kind) ? "unreachable" : "unusable";
+}
+
+/** The common Servarr checks have their own title. */
+function getHealthTitleKey({ source, severity }: HealthIssue) {
+	switch (source) {
+		case "IndexerStatusCheck":
+		case "IndexerLongTermStatusCheck":
+			return "indexer";
+		case "DownloadClientCheck":
+		case "DownloadClientStatusCheck":
+			return "downloadClient";
+		case "RootFolderCheck":
+			return "rootFolder";
+		default:
+			return severity === "error" ? "error" : "warning";
+	}
+}
+
+/** `title` is a sentence that names what is affected. For a download, `message` is the service's own text. */
+export function describeProblem(problem: StackProblem): { title: string; message?: string } {
 	switch (problem.type) {
 		case "instance_failed": {
-			const { title, message } = describeFailure(problem.failure, problem.instance.name);
-			return { title: `${problem.instance.name}: ${title}`, message };
+			const { name } = problem.instance;
+			return {
+				title: t(`dashboard.problems.instance.${getFailureTitleKey(problem.failure)}`, { name }),
+				message: describeFailure(problem.failure, name).message,
+			};
 		}
-		case "download":
-			return { title: getRowStatus(problem.row).label, message: getRowTitle(problem.row) };
+		case "download": {
+			const { name, item } = problem.row;
+			const parts = item?.title && describeParts(item.parts);
+			return {
+				title: t(`dashboard.problems.download.${problem.cause.type}`, {
+					title: parts ? `${name} (${parts})` : name,
+				}),
+				message: problem.cause.messages[0],
+			};
+		}
 		case "low_disk": {
 			const { label, freeBytes } = problem.disk;
 			return {
@@ -19,15 +60,13 @@ export function describeProblem(problem: StackProblem): { title: string; message
 				message: t("dashboard.problems.lowDisk.message", { label, size: formatBytes(freeBytes) }),
 			};
 		}
-		case "health": {
-			const { severity, message } = problem.issue;
+		case "health":
 			return {
-				title: t(`dashboard.problems.health.${severity === "error" ? "error" : "warning"}`, {
+				title: t(`dashboard.problems.health.${getHealthTitleKey(problem.issue)}`, {
 					name: problem.instance.name,
 				}),
-				message,
+				message: problem.issue.message,
 			};
-		}
 		case "pending_requests":
 			return {
 				title: t("dashboard.problems.requests.title", { count: problem.pendingCount }),

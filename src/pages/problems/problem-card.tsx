@@ -1,24 +1,30 @@
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { insertLineBreakPoints } from "~/components/download/release-name";
 import { RetryButton } from "~/components/fix-button";
 import { createLinkHandler } from "~/components/overview/link-handler";
 import { describeProblem } from "~/components/overview/problem-text";
-import { Poster } from "~/components/poster";
 import { ProblemSheet } from "~/components/queue/problem-sheet";
+import { RowPoster } from "~/components/queue/row-poster";
+import { describeProblemCause } from "~/components/queue/row-text";
+import { useFixActions } from "~/components/queue/use-fix-actions";
+import { useRowNames } from "~/components/queue/use-row-names";
 import { ServiceIcon } from "~/components/service-icon";
 import type { HealthIssue } from "~/models/health";
 import type { Instance } from "~/models/instance";
 import type { StackProblem } from "~/models/stack-problem";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
-import { FileIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { useEnabledInstances } from "~/state/instances";
 
 const LEADING_SIZE = 40;
+
+type DownloadProblem = Extract<StackProblem, { type: "download" }>;
 
 function HealthFixes({ instance, issue }: { instance: Instance; issue: HealthIssue }) {
 	const { t } = useTranslation();
@@ -52,9 +58,8 @@ function HealthFixes({ instance, issue }: { instance: Instance; issue: HealthIss
 	);
 }
 
-function Fixes({ problem }: { problem: StackProblem }) {
+function InstanceFixes({ problem }: { problem: Exclude<StackProblem, DownloadProblem> }) {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
 	switch (problem.type) {
 		case "instance_failed": {
 			const { id: instanceId, name } = problem.instance;
@@ -69,14 +74,6 @@ function Fixes({ problem }: { problem: StackProblem }) {
 				</>
 			);
 		}
-		case "download":
-			return (
-				<Button
-					isCompact
-					label={t("dashboard.problems.download.action")}
-					onPress={() => openSheet(<ProblemSheet row={problem.row} />)}
-				/>
-			);
 		case "low_disk":
 			return (
 				<Button
@@ -98,54 +95,92 @@ function Fixes({ problem }: { problem: StackProblem }) {
 	}
 }
 
-function Leading({ problem }: { problem: StackProblem }) {
-	if (problem.type !== "download")
-		return <ServiceIcon type={problem.instance.type} size={LEADING_SIZE} />;
-	const { item, name } = problem.row;
+type CardLayoutProps = {
+	leading: ReactNode;
+	title: string;
+	message: string | undefined;
+	/** A line in the warning colour below `message`. */
+	detail?: string;
+	/** The buttons. */
+	children: ReactNode;
+};
+
+function CardLayout({ leading, title, message, detail, children }: CardLayoutProps) {
 	return (
-		<Poster
-			instanceId={item?.instanceId}
-			location={item?.title?.poster}
-			title={name}
-			placeholderIcon={FileIcon}
-			width={LEADING_SIZE}
-		/>
+		<Card style={styles.card}>
+			<View style={styles.heading}>
+				{leading}
+				<View style={styles.text}>
+					<Text variant="rowTitle" role="heading" numberOfLines={3}>
+						{insertLineBreakPoints(title)}
+					</Text>
+					<Text color="secondary" numberOfLines={5}>
+						{message}
+					</Text>
+					{detail ? (
+						<Text variant="caption" color="warning" numberOfLines={2}>
+							{detail}
+						</Text>
+					) : null}
+				</View>
+			</View>
+			<View style={styles.fixes}>{children}</View>
+		</Card>
+	);
+}
+
+function DownloadProblemCard({ problem }: { problem: DownloadProblem }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const { row, cause } = problem;
+	const names = useRowNames(row);
+	const [mainFix] = useFixActions(row);
+	const { title, message } = describeProblem(problem);
+	return (
+		<CardLayout
+			leading={
+				<RowPoster instanceId={row.item?.instanceId} title={row.item?.title} width={LEADING_SIZE} />
+			}
+			title={title}
+			message={describeProblemCause(row, cause, names)}
+			detail={mainFix?.disabledReason ?? message}
+		>
+			{mainFix && (
+				<Button
+					isCompact
+					label={mainFix.label}
+					disabled={mainFix.disabledReason !== null}
+					onPress={mainFix.onPress}
+				/>
+			)}
+			<Button
+				isCompact
+				variant="secondary"
+				label={t("dashboard.problems.download.otherFixes")}
+				onPress={() => openSheet(<ProblemSheet row={row} />)}
+			/>
+		</CardLayout>
 	);
 }
 
 /** States the cause, and offers the fix as its main button. */
 export function ProblemCard({ problem }: { problem: StackProblem }) {
+	if (problem.type === "download") return <DownloadProblemCard problem={problem} />;
 	const { title, message } = describeProblem(problem);
-	const detail = problem.type === "download" && problem.row.problem?.messages[0];
 	return (
-		<Card style={styles.card}>
-			<Leading problem={problem} />
-			<View style={styles.body}>
-				<Text
-					variant="rowTitle"
-					role="heading"
-					color={problem.type === "instance_failed" ? "error" : "primary"}
-				>
-					{title}
-				</Text>
-				<Text color="secondary" numberOfLines={5}>
-					{message}
-				</Text>
-				{detail ? (
-					<Text variant="caption" color="warning" numberOfLines={2}>
-						{detail}
-					</Text>
-				) : null}
-				<View style={styles.fixes}>
-					<Fixes problem={problem} />
-				</View>
-			</View>
-		</Card>
+		<CardLayout
+			leading={<ServiceIcon type={problem.instance.type} size={LEADING_SIZE} />}
+			title={title}
+			message={message}
+		>
+			<InstanceFixes problem={problem} />
+		</CardLayout>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { flexDirection: "row", alignItems: "flex-start", gap: 12, marginBottom: 8 },
-	body: { flex: 1, gap: 2 },
-	fixes: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 10 },
+	card: { flexGrow: 1, justifyContent: "space-between", gap: 12 },
+	heading: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
+	text: { flex: 1, gap: 2 },
+	fixes: { flexDirection: "row", flexWrap: "wrap", gap: 8, paddingLeft: LEADING_SIZE + 12 },
 });

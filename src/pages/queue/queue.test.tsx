@@ -63,6 +63,28 @@ test("filters the rows by text", async () => {
 	expect(screen.queryByText(/^Fedora/)).toBeNull();
 });
 
+test("pauses every selected download", async () => {
+	await renderApp("/queue", { fakes: ["transmission", "deluge"] });
+	await screen.findByText(/^Fedora/);
+	await pressButton(/^Actions for openSUSE/);
+	await pressButton("Select");
+	await pressButton("Select all");
+	await pressButton("Pause");
+	await waitFor(() =>
+		expect(["Fedora", "openSUSE"].map((name) => findDownload(name)?.state)).toEqual([
+			"paused",
+			"paused",
+		]),
+	);
+});
+
+test("a problem card starts its download's most likely fix", async () => {
+	await renderApp("/problems", { fakes: ["radarr", "qbittorrent"] });
+	await screen.findByText(/^Nobody is sending this torrent to qBittorrent/);
+	await pressButton("Retry the download");
+	await waitFor(() => expect(findDownload("Whiteout")?.state).toBe("downloading"));
+});
+
 test("polls every 5 s only while it is visible", async () => {
 	const { runtime, instanceIds } = await renderApp("/queue", { fakes: ["deluge"] });
 	await screen.findByText(/^openSUSE/);
