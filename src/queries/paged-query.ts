@@ -60,7 +60,7 @@ export async function loadNextPage<Item>(
 
 export type NextPage = {
 	isLoading: boolean /** The failure of the last load. */;
-	failure: Failure | null;
+	failure?: Failure;
 	load(): void;
 };
 
@@ -78,7 +78,7 @@ export function useNextPage<Item>(lists: PagedList<Item>[]): NextPage {
 	});
 	return {
 		isLoading: isPending,
-		failure: error && toFailure(error),
+		failure: error ? toFailure(error) : undefined,
 		load: () => isPending || mutate(),
 	};
 }

@@ -14,8 +14,9 @@ import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
+import { useFitsTwoColumns } from "../card-list";
 import { openTitle } from "../navigation/title-links";
-import { RowColumns, useHasRowColumns } from "./row-columns";
+import { RowColumns } from "./row-columns";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
 
 const EVENT_STYLES: Record<HistoryEvent, { glyph: IconGlyph; color: StateColor }> = {
@@ -29,7 +30,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 	const { t } = useTranslation();
 	const { instanceId, title, event, parts, releaseName } = entry;
 	const instance = useInstance(instanceId);
-	const hasColumns = useHasRowColumns();
+	const hasColumns = useFitsTwoColumns();
 	const heading = (
 		<Text variant="rowTitle" numberOfLines={1} style={styles.shrink}>
 			{title ? joinFacts(title.title, describeParts(parts)) : releaseName}

@@ -16,8 +16,9 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { SCREEN_MARGIN } from "~/theme/tokens";
+import { useFitsTwoColumns } from "../card-list";
 import { ProblemSheet } from "./problem-sheet";
-import { RowColumns, useHasRowColumns } from "./row-columns";
+import { RowColumns } from "./row-columns";
 import { openDownload } from "./row-links";
 import { RowMenu } from "./row-menu";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
@@ -39,7 +40,7 @@ type QueueListRowProps = {
 function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 	const { t } = useTranslation();
 	const { manager, client } = useRowNames(row);
-	const hasColumns = useHasRowColumns();
+	const hasColumns = useFitsTwoColumns();
 	const { item, download, problem } = row;
 	const status = getRowStatus(row);
 	const color = isStale ? "secondary" : status.color;
@@ -192,7 +193,7 @@ export const QueueListRow = memo(function QueueListRow({
 const SKELETON_TITLE_WIDTHS = ["52%", "68%", "44%", "60%", "48%"] as const;
 
 export function QueueSkeleton() {
-	const hasColumns = useHasRowColumns();
+	const hasColumns = useFitsTwoColumns();
 	const progress = (
 		<>
 			<View style={styles.bar}>

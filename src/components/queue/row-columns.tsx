@@ -1,14 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useContentWidth } from "~/hooks/use-content-width";
-
-const TWO_COLUMN_MIN_WIDTH = 720;
-
-/** True where one block of text per row would put a title and its figures too far apart. */
-export function useHasRowColumns(): boolean {
-	return useContentWidth() >= TWO_COLUMN_MIN_WIDTH;
-}
 
 /** Two blocks of equal width that fill the rest of a list row. */
 export function RowColumns({ first, second }: { first: ReactNode; second: ReactNode }) {

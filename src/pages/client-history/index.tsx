@@ -28,7 +28,7 @@ import { ActivityIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Text } from "~/primitives/text";
 import { useQueue } from "~/queries/use-queue";
-import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
+import { SCREEN_MARGIN } from "~/theme/tokens";
 
 function HistoryScreen({ instance: { id, name, type } }: { instance: Instance }) {
 	const { t } = useTranslation();
@@ -74,16 +74,15 @@ function HistoryScreen({ instance: { id, name, type } }: { instance: Instance })
 					}
 					ListHeaderComponent={
 						<View style={styles.header}>
-							<View style={styles.segments}>
-								<SegmentedControl<HistoryFilter>
-									segments={HISTORY_FILTERS.map((value) => ({
-										value,
-										label: t(`clients.history.filter.${value}`),
-									}))}
-									selectedValue={filter}
-									onChange={setFilter}
-								/>
-							</View>
+							<SegmentedControl<HistoryFilter>
+								segments={HISTORY_FILTERS.map((value) => ({
+									value,
+									label: t(`clients.history.filter.${value}`),
+								}))}
+								selectedValue={filter}
+								onChange={setFilter}
+								isNarrow
+							/>
 							<LoadNotices states={queue.states} />
 						</View>
 					}
@@ -109,7 +108,6 @@ export function ClientHistoryPage() {
 
 const styles = StyleSheet.create({
 	header: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
-	segments: { maxWidth: READABLE_WIDTH },
 	dayHeading: { paddingTop: 8, paddingHorizontal: SCREEN_MARGIN },
 	footer: { padding: SCREEN_MARGIN },
 });

@@ -20,7 +20,6 @@ import { getDownloadDetailQuery } from "~/queries/download-detail";
 import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import type { Queue } from "~/queries/use-queue";
-import { READABLE_WIDTH } from "~/theme/tokens";
 import { DetailUnavailable } from "./detail-unavailable";
 import { FileRow } from "./file-row";
 import { InformationGroup } from "./information-group";
@@ -135,6 +134,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 					}))}
 					selectedValue={tab}
 					onChange={setTab}
+					isNarrow
 				/>
 			</View>
 			{renderTab()}
@@ -162,7 +162,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 
 const styles = StyleSheet.create({
 	header: { gap: 12 },
-	tabs: { marginTop: 8, maxWidth: READABLE_WIDTH },
+	tabs: { marginTop: 8 },
 	overview: (isWide: boolean) => ({
 		flexDirection: isWide ? "row" : "column",
 		flexWrap: isWide ? "wrap" : "nowrap",

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useFitsTwoColumns } from "~/components/card-list";
 import { insertLineBreakPoints } from "~/components/download/release-name";
-import { RowColumns, useHasRowColumns } from "~/components/queue/row-columns";
+import { RowColumns } from "~/components/queue/row-columns";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
 import type { Download } from "~/models/download";
@@ -46,7 +47,7 @@ function PrioritySheet({ download, file, priorities }: FileRowProps) {
 export function FileRow(props: FileRowProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const hasColumns = useHasRowColumns();
+	const hasColumns = useFitsTwoColumns();
 	const { download, file } = props;
 	const writeBlock = useWriteBlock(download.instanceId);
 	const { name, subdirectory } = splitPath(file.path);

@@ -1,21 +1,18 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { CARD_LIST_PADDING, CardCell, useCardColumnCount } from "~/components/card-grid";
+import { CardList } from "~/components/card-list";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
-import { ScreenList } from "~/components/screen/screen-list";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import type { StackProblem } from "~/models/stack-problem";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { OfflineIcon, SuccessIcon } from "~/primitives/icons";
-import { createSkeletonItems, Skeleton } from "~/primitives/skeleton";
+import { Skeleton } from "~/primitives/skeleton";
 import { useStackOverview } from "~/queries/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { ProblemCard } from "./problem-card";
 
 const TINT = "#e0a030";
-const SKELETON_ITEMS = createSkeletonItems(4);
 
 function NoProblems() {
 	const { t } = useTranslation();
@@ -35,7 +32,6 @@ export function ProblemsPage() {
 	const { t } = useTranslation();
 	const { overviews, problems, refetch } = useStackOverview();
 	const isConnected = useAtomValue(isConnectedAtom);
-	const columnCount = useCardColumnCount();
 	const isLoading = problems.length === 0 && overviews.some(({ figures }) => !figures);
 
 	function renderBody() {
@@ -58,19 +54,14 @@ export function ProblemsPage() {
 				</ScreenScroll>
 			);
 		return (
-			<ScreenList<StackProblem | null>
-				// The list keeps the row heights of its previous column count unless it is recreated.
-				key={columnCount}
-				data={isLoading ? SKELETON_ITEMS : problems}
-				numColumns={columnCount}
-				horizontalPadding={CARD_LIST_PADDING}
-				keyExtractor={(problem, index) => problem?.key ?? String(index)}
-				getItemType={(problem) => problem?.type}
-				renderItem={({ item }) => (
-					<CardCell>
-						{item ? <ProblemCard problem={item} /> : <Skeleton height={140} radius={16} />}
-					</CardCell>
-				)}
+			<CardList
+				items={isLoading ? undefined : problems}
+				getKey={({ key }) => key}
+				renderCard={(problem) => <ProblemCard problem={problem} />}
+				skeleton={<Skeleton height={140} radius={16} />}
+				header={null}
+				emptyState={<NoProblems />}
+				footer={null}
 			/>
 		);
 	}
