@@ -95,6 +95,17 @@ test.each([
 	expect(mapHistoryEntry("id", entry).dataRemoval).toBe(dataRemoval);
 });
 
+test("removes the indexer's key from the name of a job that was added by URL", () => {
+	const entry = { Kind: "URL", Name: "indexer.example/api?t=get&apikey=KEY" };
+	expect(mapHistoryEntry("id", entry).name).toBe("indexer.example");
+});
+
+test("says why a fetched link was skipped", () => {
+	expect(mapHistoryEntry("id", { Status: "WARNING/SKIPPED" }).errorMessage).toBe(
+		"The link did not lead to an NZB file",
+	);
+});
+
 test("reports a reached quota and inactive news servers as health issues", () => {
 	const issues = mapHealthIssues("id", { QuotaReached: true, NewsServers: [{ Active: false }] });
 	expect(issues.map(({ source }) => source)).toEqual(["Quota", "NewsServers"]);

@@ -28,6 +28,7 @@ const PROBLEM_MESSAGES: Record<string, string> = {
 	BAD: "Marked as bad",
 	SCAN: "The NZB file is not valid",
 	FETCH: "The NZB file could not be fetched",
+	SKIPPED: "The link did not lead to an NZB file",
 	SCRIPT: "A post-processing script failed",
 	SPACE: "Not enough disk space to unpack",
 	PASSWORD: "The archive needs a password",
@@ -40,6 +41,11 @@ export function readInt64(record: JsonObject, name: string): number {
 	return readNumber(record[`${name}Hi`]) * 2 ** 32 + (readNumber(record[`${name}Lo`]) >>> 0);
 }
 
+/** A job whose NZB is not fetched yet is named `host/path?query`, which can contain an API key. */
+function readJobName(job: JsonObject, name: unknown): string | null {
+	return readMessage(job.Kind === "URL" ? readString(name).split(/[/?]/)[0] : name);
+}
+
 function mapJob(instanceId: string, job: JsonObject, name: unknown) {
 	const id = String(job.NZBID);
 	const drone = readObjects(job.Parameters).find((parameter) => parameter.Name === "drone");
@@ -48,7 +54,7 @@ function mapJob(instanceId: string, job: JsonObject, name: unknown) {
 		id,
 		joinKey: readOptionalString(drone?.Value)?.toLowerCase() ?? id,
 		protocol: "usenet" as const,
-		name: readMessage(name) ?? id,
+		name: readJobName(job, name) ?? id,
 		uploadSpeedBps: 0,
 		category: readOptionalString(job.Category),
 		addedAt: null,
