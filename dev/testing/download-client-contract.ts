@@ -98,6 +98,14 @@ export function defineContractTests(type: FakeClientName, target: ContractTarget
 		expect((await findDownload(other.name))?.state).not.toBe("paused");
 	});
 
+	test("pauses the other downloads when one of them is already removed", async () => {
+		const removed = await addDownload();
+		await client.removeDownloads([removed.id], { deleteData: true });
+		const { id, name } = await addProgressingDownload();
+		await client.pauseDownloads([removed.id, id]);
+		await waitForDownload(name, { state: "paused" });
+	});
+
 	test("resumes a paused download", async () => {
 		const { id, name } = await addProgressingDownload();
 		await client.pauseDownloads([id]);

@@ -38,8 +38,17 @@ export function createDelugeClient(connection: Connection): DownloadClient {
 		return runForIds(ids, TORRENT_HASH_PATTERN, () => execute(ids.map((id) => id.toLowerCase())));
 	}
 
+	/** Deluge stops at the first torrent that it no longer has, so those are left out. */
 	function sendCommand(method: string, ids: string[], ...params: unknown[]): Promise<void> {
-		return runForHashes(ids, (hashes) => callCommand(method, [hashes, ...params]));
+		return runForHashes(ids, async (requestedHashes) => {
+			const torrents = await rpc.callDaemon("core.get_torrents_status", [
+				{ id: requestedHashes },
+				["state"],
+			]);
+			await runForHashes(Object.keys(readObject(torrents)), (hashes) =>
+				callCommand(method, [hashes, ...params]),
+			);
+		});
 	}
 
 	async function getTorrent(id: string, keys: string[], signal?: AbortSignal) {
