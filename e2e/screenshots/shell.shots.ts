@@ -16,3 +16,23 @@ test("welcome, more and appearance", async ({ app, page }) => {
 	await app.navigate("/unknown");
 	await captureScreen(page, "not-found");
 });
+
+test("nothing could be loaded", async ({ app, page, stack }) => {
+	stack.setFault("prowlarr", { type: "reset" });
+	await app.connect("prowlarr");
+	await app.navigate("/indexers");
+	await expect(app.getButton("Edit connection")).toBeVisible();
+	await captureScreen(page, "load-failure");
+
+	await page.context().setOffline(true);
+	await expect(page.getByRole("heading", { name: "You're offline" })).toBeVisible();
+	await captureScreen(page, "load-failure-offline");
+});
+
+test("a sheet opened in a wide window", async ({ app, page }) => {
+	await page.setViewportSize({ width: 1180, height: 820 });
+	await app.connect("seerr");
+	await app.navigate("/requests");
+	await app.getButton("Decline Marigold").click();
+	await captureScreen(page, "dialog");
+});

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useDismissKey } from "~/hooks/use-dismiss-key";
-import { FADE_DURATION_MS, SCREEN_MARGIN } from "~/theme/tokens";
+import { FADE_DURATION_MS, READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 import type { FrameProps } from "./frame-props";
 import { Scrim } from "./scrim";
 import { IsInBottomSheetContext, useSheet } from "./sheet-state";
@@ -18,7 +18,7 @@ function SheetHandle() {
 export function BottomSheetFrame({ isClosing, onClosed, children }: FrameProps) {
 	const { colors } = useUnistyles().theme;
 	const insets = useSafeAreaInsets();
-	const { height } = useWindowDimensions();
+	const { width, height } = useWindowDimensions();
 	const { closeSheet } = useSheet();
 	const sheetRef = useRef<BottomSheet>(null);
 	useDismissKey(closeSheet);
@@ -46,6 +46,7 @@ export function BottomSheetFrame({ isClosing, onClosed, children }: FrameProps) 
 				backgroundComponent={null}
 				handleComponent={SheetHandle}
 				style={{
+					marginHorizontal: Math.max(0, (width - READABLE_WIDTH) / 2),
 					backgroundColor: colors.elevated,
 					borderTopLeftRadius: 24,
 					borderTopRightRadius: 24,

@@ -32,6 +32,7 @@ const styles = StyleSheet.create((theme) => ({
 	center: { flex: 1, alignItems: "center", justifyContent: "center" },
 	dialog: {
 		width: 480,
+		maxWidth: "92%",
 		maxHeight: "86%",
 		overflow: "hidden",
 		borderRadius: 24,

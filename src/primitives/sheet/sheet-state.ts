@@ -2,7 +2,7 @@ import { atom, useSetAtom } from "jotai";
 import { createContext, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 
-export type OpenSheet = { id: number; content: ReactElement; isClosing: boolean };
+type OpenSheet = { id: number; content: ReactElement; isClosing: boolean };
 
 export const openSheetAtom = atom<OpenSheet | null>(null);
 
