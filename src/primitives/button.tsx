@@ -20,30 +20,25 @@ type ButtonProps = PressableProps & {
 	variant?: ButtonVariant;
 	icon?: IconGlyph;
 	isCompact?: boolean;
-	/** Shows a spinner and ignores presses. */
-	isBusy?: boolean;
 };
 
+/** A spinner replaces the icon while `isBusy` is set. */
 export function Button({
 	label,
 	variant = "primary",
 	icon,
 	isCompact = false,
-	isBusy = false,
-	onPress,
 	style,
 	...props
 }: ButtonProps) {
 	const color = BUTTON_VARIANTS[variant].content;
 	return (
-		<Pressable
-			aria-label={label}
-			aria-busy={isBusy}
-			{...props}
-			onPress={isBusy ? undefined : onPress}
-			style={[styles.button(variant, isCompact), style]}
-		>
-			{isBusy ? <Spinner color={color} /> : icon && <Icon glyph={icon} size={18} color={color} />}
+		<Pressable aria-label={label} {...props} style={[styles.button(variant, isCompact), style]}>
+			{props.isBusy ? (
+				<Spinner color={color} />
+			) : (
+				icon && <Icon glyph={icon} size={18} color={color} />
+			)}
 			<Text
 				variant={isCompact ? "label" : "rowTitle"}
 				color={color}

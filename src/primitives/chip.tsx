@@ -6,7 +6,7 @@ import { Icon, type IconGlyph } from "./icon";
 import { Pressable, type PressableProps } from "./pressable";
 import { Text } from "./text";
 
-type ChipProps = PressableProps & {
+type ChipProps = Omit<PressableProps, "style"> & {
 	/** Omit it for a chip that shows only its icon, and pass `aria-label`. */
 	label?: string;
 	icon?: IconGlyph;

@@ -11,7 +11,6 @@ type IconButtonProps = PressableProps & {
 	shape?: "none" | "circle" | "square";
 	color?: ContentColor;
 	isBold?: boolean;
-	isBusy?: boolean;
 };
 
 export function IconButton({
@@ -20,20 +19,12 @@ export function IconButton({
 	shape = "none",
 	color,
 	isBold,
-	isBusy = false,
-	onPress,
 	style,
 	...props
 }: IconButtonProps) {
 	return (
-		<Pressable
-			aria-label={label}
-			aria-busy={isBusy}
-			{...props}
-			onPress={isBusy ? undefined : onPress}
-			style={[styles.button(shape), style]}
-		>
-			{isBusy ? (
+		<Pressable aria-label={label} {...props} style={[styles.button(shape), style]}>
+			{props.isBusy ? (
 				<Spinner />
 			) : (
 				<Icon glyph={icon} size={shape === "none" ? 22 : 20} color={color} isBold={isBold} />

@@ -43,7 +43,6 @@ export { default as BlockIcon } from "iconsax-react-nativejs/dist/esm/Forbidden2
 export { default as WebIcon } from "iconsax-react-nativejs/dist/esm/Global";
 export { default as HealthIcon } from "iconsax-react-nativejs/dist/esm/Health";
 export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/ImportCurve";
-export { default as InfoIcon } from "iconsax-react-nativejs/dist/esm/InfoCircle";
 export { default as KeyIcon } from "iconsax-react-nativejs/dist/esm/Key";
 export { default as LibraryIcon } from "iconsax-react-nativejs/dist/esm/Layer";
 export { default as LinkIcon } from "iconsax-react-nativejs/dist/esm/Link21";
@@ -81,4 +80,5 @@ export { default as UserIcon } from "iconsax-react-nativejs/dist/esm/User";
 export { default as FilmIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
 export { default as NoMediaIcon } from "iconsax-react-nativejs/dist/esm/VideoSlash";
 export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Warning2";
+export { InfoGlyph as InfoIcon } from "./info-glyph";
 export { StarGlyph as StarIcon } from "./star-glyph";

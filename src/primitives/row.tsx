@@ -9,7 +9,7 @@ import { Text } from "./text";
 
 export type RowProps = Pick<
 	PressableProps,
-	"onPress" | "disabled" | "role" | "aria-checked" | "aria-label"
+	"onPress" | "disabled" | "role" | "aria-checked" | "aria-expanded" | "aria-label"
 > & {
 	title: string;
 	subtitle?: string | null;
@@ -59,8 +59,8 @@ export function Row({
 		</>
 	);
 	if (!pressableProps.onPress) return <View style={styles.row}>{content}</View>;
-	// A label replaces the row's text for VoiceOver and TalkBack, so the subtitle becomes the hint.
-	const hint = (pressableProps["aria-label"] && subtitle) || undefined;
+	// A label replaces the row's text for VoiceOver and TalkBack, so its second text becomes the hint.
+	const hint = (pressableProps["aria-label"] && (subtitle || value)) || undefined;
 	return (
 		<Pressable {...pressableProps} accessibilityHint={hint} style={styles.row}>
 			{content}

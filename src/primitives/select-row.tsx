@@ -27,6 +27,7 @@ export function SelectRow<Value extends string | number>({
 		<View>
 			<Row
 				title={title}
+				aria-expanded={isExpanded}
 				subtitle={selectedOption?.description}
 				value={selectedOption?.label}
 				trailing={

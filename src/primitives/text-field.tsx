@@ -80,6 +80,7 @@ export function TextField({ label, hint, error, isSecret = false, ...props }: Te
 			</Text>
 			<InputBox
 				aria-label={label}
+				accessibilityHint={error ?? hint}
 				secureTextEntry={isSecret && !isRevealed}
 				hasError={Boolean(error)}
 				trailing={revealButton}

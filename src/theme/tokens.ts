@@ -58,6 +58,7 @@ export const FONTS = {
 export const SCREEN_MARGIN = 16;
 export const MIN_TARGET_SIZE = 44;
 export const READABLE_WIDTH = 640;
+export const DISABLED_OPACITY = 0.42;
 export const FADE_DURATION_MS = 200;
 
 const shared = { radius: { control: 8, card: 16, full: 999 } };
