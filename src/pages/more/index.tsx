@@ -1,5 +1,8 @@
 import { router } from "expo-router";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import {
 	DESTINATIONS,
 	type Destination,
@@ -8,24 +11,62 @@ import {
 } from "~/components/navigation/destinations";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { useIsWide } from "~/hooks/use-is-wide";
+import { formatCount } from "~/i18n/format";
+import { Card } from "~/primitives/card";
+import { Grid } from "~/primitives/grid";
+import { Icon } from "~/primitives/icon";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
+import { Text } from "~/primitives/text";
+import { accountAtom } from "~/state/account";
+import { themePreferenceAtom } from "~/state/appearance";
+import { instancesAtom } from "~/state/instances";
 
-function DestinationGroup({
-	title,
-	destinations,
-}: {
-	title: string;
-	destinations: readonly Destination[];
-}) {
+function DestinationCard({ destination }: { destination: (typeof STACK_DESTINATIONS)[number] }) {
 	const { t } = useTranslation();
+	const { icon, path } = DESTINATIONS[destination];
+	const title = t(`navigation.${destination}`);
+	const description = t(`more.${destination}`);
 	return (
-		<RowGroup title={title}>
-			{destinations.map((destination) => (
+		<Card
+			aria-label={title}
+			accessibilityHint={description}
+			onPress={() => router.push(path)}
+			style={styles.card}
+		>
+			<Icon glyph={icon} size={24} isBold />
+			<View>
+				<Text variant="rowTitle">{title}</Text>
+				<Text variant="caption" color="secondary">
+					{description}
+				</Text>
+			</View>
+		</Card>
+	);
+}
+
+function SettingsGroup() {
+	const { t } = useTranslation();
+	const account = useAtomValue(accountAtom);
+	const instances = useAtomValue(instancesAtom);
+	const themePreference = useAtomValue(themePreferenceAtom);
+	const values: Partial<Record<Destination, string>> = {
+		instances: formatCount(instances.length),
+		account: account
+			? t(account.isPro ? "account.profile.pro" : "account.profile.free")
+			: t("more.signedOut"),
+		appearance: t(`appearance.${themePreference}`),
+	};
+	return (
+		<RowGroup title={t("navigation.settings")}>
+			{SETTINGS_DESTINATIONS.map((destination) => (
 				<Row
 					key={destination}
 					icon={DESTINATIONS[destination].icon}
 					title={t(`navigation.${destination}`)}
+					aria-label={t(`navigation.${destination}`)}
+					value={values[destination]}
 					onPress={() => router.push(DESTINATIONS[destination].path)}
 				/>
 			))}
@@ -35,12 +76,19 @@ function DestinationGroup({
 
 export function MorePage() {
 	const { t } = useTranslation();
+	const columnCount = useIsWide() ? 3 : 2;
 	return (
 		<Screen title={t("navigation.more")} isRoot>
-			<ScreenScroll isNarrow>
-				<DestinationGroup title={t("navigation.explore")} destinations={STACK_DESTINATIONS} />
-				<DestinationGroup title={t("navigation.settings")} destinations={SETTINGS_DESTINATIONS} />
+			<ScreenScroll isNarrow gap={20}>
+				<Grid columnCount={columnCount}>
+					{STACK_DESTINATIONS.map((destination) => (
+						<DestinationCard key={destination} destination={destination} />
+					))}
+				</Grid>
+				<SettingsGroup />
 			</ScreenScroll>
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 10 } });
