@@ -21,14 +21,17 @@ export class VirtualNetwork {
 		public routes: Record<string, Route> = {},
 		private readonly fetchFunction: typeof fetch = fetch,
 	) {
-		this.transport = createFetchTransport((url, init) => this.route(String(url), init), false);
+		this.transport = createFetchTransport(
+			(url, init) => this.routeRequest(String(url), init),
+			false,
+		);
 	}
 
 	listRequests(prefix: string): VirtualRequest[] {
 		return this.requests.filter(({ url }) => url.startsWith(prefix));
 	}
 
-	private async route(url: string, init: RequestInit = {}): Promise<Response> {
+	private async routeRequest(url: string, init: RequestInit = {}): Promise<Response> {
 		const headers = (init.headers ?? {}) as Record<string, string>;
 		this.requests.push({ url, headers, body: init.body });
 		const entry = Object.entries(this.routes).find(([prefix]) => url.startsWith(`${prefix}/`));

@@ -19,8 +19,10 @@ export function useCachedLabel(updatedAt: number | null): string | null {
 	return updatedAt === null ? null : t("common.cached", { age: formatAge(updatedAt, now) });
 }
 
+/** `text` can be a service's own message, which may lack a full stop. */
 function appendSentence(text: string, sentence: string | null): string {
-	return sentence ? `${text} ${sentence}.` : text;
+	if (!sentence) return text;
+	return `${text}${/[.!?]$/.test(text) ? "" : "."} ${sentence}.`;
 }
 
 export function OfflineBanner({ updatedAt = null }: { updatedAt?: number | null }) {

@@ -13,6 +13,7 @@ test.each([
 	[null, []],
 	["S02E07", createEpisodes(2, 7)],
 	["S02E07, S02E08", createEpisodes(2, 8, 7)],
+	["S01E99, S01E100", createEpisodes(1, 99, 100)],
 	["Season 1", createEpisodes(1, 1, 2, 3)],
 	["Specials", createEpisodes(0, 1, 2, 3)],
 	["2 seasons", [...createEpisodes(1, 1, 2), ...createEpisodes(2, 3)]],

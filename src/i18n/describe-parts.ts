@@ -13,8 +13,9 @@ export function describeParts(parts: CoveredPart[]): string | null {
 		return parts.length === 1 ? firstPart.title : t("queue.albumCount", { count: parts.length });
 	if (parts.length <= MAX_LISTED_EPISODE_COUNT)
 		return parts
-			.map((part) => formatEpisodeCode(part.seasonNumber ?? 0, part.episodeNumber ?? 0))
-			.sort()
+			.map((part) => ({ season: part.seasonNumber ?? 0, episode: part.episodeNumber ?? 0 }))
+			.sort((left, right) => left.season - right.season || left.episode - right.episode)
+			.map(({ season, episode }) => formatEpisodeCode(season, episode))
 			.join(", ");
 	const seasonCount = new Set(parts.map((part) => part.seasonNumber)).size;
 	if (seasonCount > 1) return t("queue.seasonCount", { count: seasonCount });
