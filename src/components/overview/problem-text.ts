@@ -2,19 +2,13 @@ import { t } from "~/i18n";
 import { describeFailure } from "~/i18n/describe-failure";
 import { describeParts } from "~/i18n/describe-parts";
 import { formatBytes } from "~/i18n/format";
-import { type Failure, type FailureKind, getStatusForFailure } from "~/models/failure";
+import { type Failure, getStatusForFailure, isUnreachable } from "~/models/failure";
 import type { HealthIssue } from "~/models/health";
 import type { StackProblem } from "~/models/stack-problem";
 
-const UNREACHABLE_KINDS: ReadonlySet<FailureKind> = new Set([
-	"timeout",
-	"network_error",
-	"https_failed",
-]);
-
 function getFailureTitleKey(failure: Failure) {
 	if (getStatusForFailure(failure) === "auth_failed") return "rejected";
-	return UNREACHABLE_KINDS.has(failure.kind) ? "unreachable" : "unusable";
+	return isUnreachable(failure) ? "unreachable" : "unusable";
 }
 
 /** The common Servarr checks have their own title. */

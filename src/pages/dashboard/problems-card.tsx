@@ -9,7 +9,7 @@ import { Icon } from "~/primitives/icon";
 import { ChevronRightIcon, WarningIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 
-/** A health problem's title names only the instance, so the service's message is shown instead. */
+/** For a health problem, the service's own message states the cause more exactly than the title. */
 function summarizeProblem(problem: StackProblem): string {
 	const { title, message } = describeProblem(problem);
 	return problem.type === "health" ? `${problem.instance.name}: ${message}` : title;
