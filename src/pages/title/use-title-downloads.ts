@@ -6,6 +6,7 @@ import { getQueueItemsQuery, QUEUE_POLL_INTERVAL_MS } from "~/queries/queue";
 import { useRuntime } from "~/queries/runtime";
 import { refetchTitle, type TitleId } from "~/queries/title-detail";
 import { useQueue } from "~/queries/use-queue";
+import { useStableArray } from "~/queries/use-stable-array";
 
 /** Polls the manager's queue. An item that leaves it can have been imported, so the title then reloads. */
 function useHasQueueItem({ instanceId, remoteId }: TitleId): boolean {
@@ -33,5 +34,5 @@ function useHasQueueItem({ instanceId, remoteId }: TitleId): boolean {
 export function useTitleDownloads(id: TitleId, isTitleLoading: boolean): QueueRow[] {
 	const isEnabled = useHasQueueItem(id) && !isTitleLoading;
 	const { rows } = useQueue({ instanceId: id.instanceId, isEnabled });
-	return rows.filter(({ item }) => item?.title?.titleId === id.remoteId);
+	return useStableArray(rows.filter(({ item }) => item?.title?.titleId === id.remoteId));
 }
