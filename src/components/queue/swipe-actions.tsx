@@ -81,23 +81,34 @@ function SwipeButtons({ row, onClose }: SwipeButtonsProps) {
 	);
 }
 
-type SwipeActionsProps = SwipeButtonsProps & {
-	translation: SharedValue<number>;
-	/** The buttons are mounted only from the start of a swipe, which keeps closed rows cheap. */
-	isRevealed: boolean;
-};
+type SlidingButtonsProps = SwipeButtonsProps & { translation: SharedValue<number> };
+
+function getActionsWidth({ download }: QueueRow): number {
+	return BUTTON_WIDTH * (download && getPauseAction(download) ? 2 : 1);
+}
 
 /** Slides in beside the row, whose background is transparent and could not cover it. */
-export function SwipeActions({ translation, isRevealed, ...buttons }: SwipeActionsProps) {
-	const { download } = buttons.row;
-	const width = BUTTON_WIDTH * (download && getPauseAction(download) ? 2 : 1);
+function SlidingButtons({ translation, ...buttons }: SlidingButtonsProps) {
+	const width = getActionsWidth(buttons.row);
 	const slideStyle = useAnimatedStyle(() => ({
 		transform: [{ translateX: Math.max(0, width + translation.get()) }],
 	}));
 	return (
 		<Animated.View style={[{ width }, slideStyle]}>
-			{isRevealed && <SwipeButtons {...buttons} />}
+			<SwipeButtons {...buttons} />
 		</Animated.View>
+	);
+}
+
+/** A closed row mounts only an empty view, whose width the swipe measures at its start. */
+export function SwipeActions({
+	isRevealed,
+	...buttons
+}: SlidingButtonsProps & { isRevealed: boolean }) {
+	return isRevealed ? (
+		<SlidingButtons {...buttons} />
+	) : (
+		<View style={{ width: getActionsWidth(buttons.row) }} />
 	);
 }
 
