@@ -72,7 +72,7 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 	});
 
 	function startImport(): void {
-		// An import can take minutes, and going back would then close a screen of another tab.
+		// An import can take minutes, and going back would then close whichever screen the user has opened since.
 		mutate(selected, { onSuccess: () => navigation.isFocused() && goBack() });
 	}
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import * as rowText from "~/components/queue/row-text";
 import { setInstanceEnabled } from "~/queries/instance-changes";
 import { getDownloadsQuery } from "~/queries/queue";
 import { renderApp, stack } from "../../../dev/testing/render-app";
@@ -97,6 +98,19 @@ test("polls every 5 s only while it is visible", async () => {
 	await waitFor(() => expect(listIntervals()).toEqual([]));
 });
 
+test("a poll renders only the rows that changed", async () => {
+	const { runtime, instanceIds } = await renderApp("/queue", { fakes: ["transmission"] });
+	await screen.findByText(/^FreeBSD/);
+	const getRowStatus = jest.spyOn(rowText, "getRowStatus");
+	const listRenderedNames = () => getRowStatus.mock.calls.map(([row]) => row.name.split("-")[0]);
+	await act(() =>
+		runtime.queryClient.refetchQueries(getDownloadsQuery(runtime, instanceIds.transmission)),
+	);
+	await waitFor(() => expect(listRenderedNames()).toContain("Fedora"));
+	expect(listRenderedNames()).not.toContain("FreeBSD");
+	getRowStatus.mockRestore();
+});
+
 test("Activity shows only the chosen event of the linked instance", async () => {
 	await renderApp(({ radarr }) => `/activity?instanceId=${radarr}`, {
 		fakes: ["sonarr", "radarr"],
@@ -114,4 +128,14 @@ test("manual import refuses two files for one film", async () => {
 	fireEvent.changeText(await screen.findByLabelText("Filter your library"), "salt ember");
 	fireEvent.press(await screen.findByText("Salt & Ember"));
 	expect(await screen.findByRole("button", { name: "Import 2 files" })).toBeDisabled();
+});
+
+test("an import that ends in the background closes no other screen", async () => {
+	await renderApp("/queue?view=problems", { fakes: ["radarr"] });
+	fireEvent.press(await screen.findByText("Salt & Ember"));
+	await pressButton("Review and import");
+	fireEvent.press(await screen.findByRole("button", { name: "Import 1 file" }));
+	act(() => router.push("/activity"));
+	await screen.findByText("Imported 1 file");
+	expect(screen.getByRole("radio", { name: "Grabbed" })).toBeOnTheScreen();
 });
