@@ -1,6 +1,7 @@
 import { type Day, insertDays } from "./calendar";
 import { HOUR_MS } from "./duration";
-import type { HistoryRecord, Page } from "./history";
+import type { HistoryRecord } from "./history";
+import type { Page } from "./paging";
 import type { CoveredPart } from "./queue-item";
 
 /** One event of one download: the newest of its records, with the parts of all of them. */

@@ -20,5 +20,3 @@ export type HistoryRecord = {
 	/** The reason of a failure. */
 	message: string | null;
 };
-
-export type Page<Item> = { items: Item[]; hasMore: boolean };

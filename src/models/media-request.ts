@@ -1,5 +1,5 @@
 import type { DiscoveryDetail, TmdbReference } from "./discovery";
-import type { Page } from "./history";
+import type { Page } from "./paging";
 
 export type RequestStatus =
 	"pending" | "approved" | "declined" | "failed" | "completed" | "unknown";

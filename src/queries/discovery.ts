@@ -17,7 +17,7 @@ import {
 	type TmdbReference,
 } from "~/models/discovery";
 import { HOUR_MS, MINUTE_MS } from "~/models/duration";
-import type { Page } from "~/models/history";
+import type { Page } from "~/models/paging";
 import { type AppRuntime, useRuntime } from "./runtime";
 
 const TMDB_KEY = "tmdb";

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { toFailure } from "~/api/http/service-error";
 import type { Failure } from "~/models/failure";
-import { HISTORY_EVENTS, type HistoryEvent, type HistoryRecord, type Page } from "~/models/history";
+import { HISTORY_EVENTS, type HistoryEvent, type HistoryRecord } from "~/models/history";
 import {
 	groupHistoryRecords,
 	type HistoryEntry,
@@ -10,6 +10,7 @@ import {
 	mergeHistory,
 } from "~/models/history-merge";
 import type { Instance } from "~/models/instance";
+import type { Page } from "~/models/paging";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import { type AppRuntime, useRuntime } from "./runtime";
 import { type InstanceLoadState, useInstanceQueries } from "./use-instance-queries";

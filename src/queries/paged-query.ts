@@ -1,8 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { toFailure } from "~/api/http/service-error";
 import type { Failure } from "~/models/failure";
-import type { Page } from "~/models/history";
-import type { ItemRange } from "~/models/paging";
+import type { ItemRange, Page } from "~/models/paging";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { createInstanceQuery, type InstanceQuery } from "./instance-query";
 import { type AppRuntime, useRuntime } from "./runtime";

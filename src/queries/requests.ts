@@ -1,7 +1,6 @@
 import { toFailure } from "~/api/http/service-error";
 import type { TmdbReference } from "~/models/discovery";
 import { DAY_MS } from "~/models/duration";
-import type { Page } from "~/models/history";
 import type {
 	MediaRequest,
 	NewRequest,
@@ -11,6 +10,7 @@ import type {
 	RequestFilter,
 	RequestOptions,
 } from "~/models/media-request";
+import type { Page } from "~/models/paging";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import type { PagedList } from "./paged-query";
 import type { AppRuntime } from "./runtime";

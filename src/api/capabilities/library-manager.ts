@@ -1,6 +1,7 @@
 import type { CalendarEntry } from "~/models/calendar-entry";
-import type { HistoryEvent, HistoryRecord, Page } from "~/models/history";
+import type { HistoryEvent, HistoryRecord } from "~/models/history";
 import type { AddChoices, AddOptions, LookupResult } from "~/models/lookup";
+import type { Page } from "~/models/paging";
 import type { ImportCandidate, QueueItem, QueueRemoval } from "~/models/queue-item";
 import type { CommandOutcome, Release } from "~/models/release";
 import type { NamedOption, Title, TitleDetail, TitlePart, TitleScope } from "~/models/title";

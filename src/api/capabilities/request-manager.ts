@@ -1,5 +1,4 @@
 import type { DiscoveryDetail, TmdbReference } from "~/models/discovery";
-import type { Page } from "~/models/history";
 import type {
 	MediaRequest,
 	NewRequest,
@@ -8,7 +7,7 @@ import type {
 	RequestFilter,
 	RequestOptions,
 } from "~/models/media-request";
-import type { ItemRange } from "~/models/paging";
+import type { ItemRange, Page } from "~/models/paging";
 import type { ServiceClient } from "./service-client";
 
 export type RequestSummary = { pendingCount: number; approvedCount: number };

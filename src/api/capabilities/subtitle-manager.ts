@@ -1,5 +1,4 @@
-import type { Page } from "~/models/history";
-import type { ItemRange } from "~/models/paging";
+import type { ItemRange, Page } from "~/models/paging";
 import type {
 	ManagerCandidate,
 	SubtitleCandidate,

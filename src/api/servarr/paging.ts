@@ -1,4 +1,4 @@
-import type { Page } from "~/models/history";
+import type { Page } from "~/models/paging";
 import { type JsonObject, readNumber, readObjects } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
 import { ServiceError } from "../http/service-error";

@@ -1,4 +1,5 @@
-import { HISTORY_EVENTS, type HistoryRecord, type Page } from "~/models/history";
+import { HISTORY_EVENTS, type HistoryRecord } from "~/models/history";
+import type { Page } from "~/models/paging";
 import {
 	type HistoryRequest,
 	MAX_TITLE_HISTORY_COUNT,

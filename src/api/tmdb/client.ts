@@ -5,8 +5,8 @@ import type {
 	DiscoveryTitle,
 	TmdbReference,
 } from "~/models/discovery";
-import type { Page } from "~/models/history";
 import { EMPTY_SECRETS } from "~/models/instance";
+import type { Page } from "~/models/paging";
 import type { Transport } from "~/platform/transport/types";
 import { readNumber, readObject, readOptionalString } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
