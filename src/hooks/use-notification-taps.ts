@@ -1,20 +1,21 @@
-import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { readNotificationTarget } from "~/models/notification";
 import { getNotificationPath } from "~/notifications/notification-path";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useRuntime } from "~/queries/runtime";
 import { hasInstancesAtom } from "~/state/instances";
+import { useOpenInTabs } from "./use-open-in-tabs";
 
 /** Opens the screen of a tapped notification, including the one that launched the app. */
 export function useNotificationTaps(): void {
 	const { dependencies, store } = useRuntime();
 	const { closeSheet } = useSheet();
+	const openInTabs = useOpenInTabs();
 	const openTarget = useEffectEvent((data: unknown) => {
 		const target = readNotificationTarget(data);
 		if (!target || !store.get(hasInstancesAtom)) return;
 		closeSheet();
-		router.navigate(getNotificationPath(store, target));
+		openInTabs(getNotificationPath(store, target));
 	});
 	useEffect(() => dependencies.notifier.watchTaps((data) => openTarget(data)), [dependencies]);
 }

@@ -1,10 +1,11 @@
-import { router, usePathname, useSegments } from "expo-router";
+import { usePathname, useSegments } from "expo-router";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { SIDEBAR_WIDTH } from "~/hooks/use-content-width";
+import { useOpenInTabs } from "~/hooks/use-open-in-tabs";
 import { Icon } from "~/primitives/icon";
 import { Logo } from "~/primitives/logo";
 import { Pressable } from "~/primitives/pressable";
@@ -31,6 +32,7 @@ function useSelectedDestination(): Destination {
 export function Sidebar() {
 	const { t } = useTranslation();
 	const selectedDestination = useSelectedDestination();
+	const openInTabs = useOpenInTabs();
 	return (
 		<View role="navigation" style={styles.sidebar(useSafeAreaInsets())}>
 			<View style={styles.brand}>
@@ -49,7 +51,7 @@ export function Sidebar() {
 								<Pressable
 									key={destination}
 									role="link"
-									onPress={() => router.navigate(path)}
+									onPress={() => openInTabs(path)}
 									style={styles.entry(isSelected)}
 								>
 									<Icon glyph={icon} color={color} isBold={isSelected} />

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as BackgroundTask from "expo-background-task";
 import * as Notifications from "expo-notifications";
+import { router } from "expo-router";
 import * as TaskManager from "expo-task-manager";
 import { createRuntime } from "~/create-runtime";
 import type { NotificationTarget } from "~/models/notification";
@@ -158,4 +159,16 @@ test("a tap in the running app opens the instance of a health alert", async () =
 		dependencies.notifier.tapNotification({ event: "health", instanceId: instanceIds.radarr }),
 	);
 	expect(await screen.findByRole("heading", { name: "Radarr" })).toBeOnTheScreen();
+});
+
+test("a tap closes the screen that covers the tabs", async () => {
+	const { dependencies, instanceIds } = await renderApp("/about", { fakes: ["radarr"] });
+	await screen.findByText("Cuestack supplies no media");
+	act(() =>
+		dependencies.notifier.tapNotification({ event: "health", instanceId: instanceIds.radarr }),
+	);
+	await screen.findByRole("heading", { name: "Radarr" });
+	act(() => router.back());
+	expect(await screen.findByText("Your stack")).toBeOnTheScreen();
+	expect(router.canGoBack()).toBe(false);
 });
