@@ -62,7 +62,7 @@ test("privacy and diagnostics", async ({ app, page, stack, backend }) => {
 	await captureSection(page, "Linked to your account", "privacy-signed-out");
 	await app.navigate("/diagnostics");
 	await captureScreen(page, "diagnostics-off");
-	await app.getButton("Turn on diagnostics").click();
+	await app.getButton("Switch on diagnostics").click();
 	await captureScreen(page, "diagnostics-empty");
 
 	await app.launch("/account");

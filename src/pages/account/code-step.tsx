@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { hasBackendCode } from "~/api/backend/backend-error";
 import { BackendErrorNotice } from "~/components/account/backend-error-notice";
@@ -35,7 +35,10 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 		meta: { showsOwnError: true },
 		gcTime: 0,
 		onError: (error) => {
-			if (isCodeRejection(error)) setCode("");
+			if (!isCodeRejection(error)) return;
+			setCode("");
+			// The alert role is not spoken on a phone, and the focus stays in the emptied field.
+			AccessibilityInfo.announceForAccessibility(describeBackendError(error).message);
 		},
 	});
 	const resend = useMutation({
