@@ -2,26 +2,40 @@ import dayjs from "dayjs";
 import { addDays, type Day, type Month } from "~/models/calendar";
 import { t } from "./index";
 
-const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: "short" });
-const longDayFormat = new Intl.DateTimeFormat(undefined, {
+/** An `Intl.DateTimeFormat` keeps the time zone of its creation, so there is one per UTC offset. */
+function createDateFormat(options: Intl.DateTimeFormatOptions): { format(date: Date): string } {
+	const formatsByOffset = new Map<number, Intl.DateTimeFormat>();
+	return {
+		format(date) {
+			const offsetMinutes = date.getTimezoneOffset();
+			const format =
+				formatsByOffset.get(offsetMinutes) ?? new Intl.DateTimeFormat(undefined, options);
+			formatsByOffset.set(offsetMinutes, format);
+			return format.format(date);
+		},
+	};
+}
+
+const timeFormat = createDateFormat({ timeStyle: "short" });
+const longDayFormat = createDateFormat({
 	weekday: "long",
 	day: "numeric",
 	month: "long",
 });
-const shortDayFormat = new Intl.DateTimeFormat(undefined, {
+const shortDayFormat = createDateFormat({
 	weekday: "short",
 	day: "numeric",
 	month: "short",
 });
-const dayOfMonthFormat = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short" });
-const dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "medium" });
-const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
+const dayOfMonthFormat = createDateFormat({ day: "numeric", month: "short" });
+const dateFormat = createDateFormat({ dateStyle: "medium" });
+const dateTimeFormat = createDateFormat({
 	dateStyle: "medium",
 	timeStyle: "short",
 });
-const longDateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: "long" });
-const monthFormat = new Intl.DateTimeFormat(undefined, { month: "long", year: "numeric" });
-const weekdayInitialFormat = new Intl.DateTimeFormat(undefined, { weekday: "narrow" });
+const longDateFormat = createDateFormat({ dateStyle: "long" });
+const monthFormat = createDateFormat({ month: "long", year: "numeric" });
+const weekdayInitialFormat = createDateFormat({ weekday: "narrow" });
 
 /** `new Date("YYYY-MM-DD")` would be midnight UTC, which is the previous day west of it. */
 function toLocalDate(day: Day): Date {
