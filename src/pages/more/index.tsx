@@ -35,7 +35,7 @@ function DestinationCard({ destination }: { destination: (typeof STACK_DESTINATI
 			onPress={() => router.push(path)}
 			style={styles.card}
 		>
-			<Icon glyph={icon} size={24} isBold />
+			<Icon glyph={icon} size={24} />
 			<View>
 				<Text variant="rowTitle">{title}</Text>
 				<Text variant="caption" color="secondary">
