@@ -36,3 +36,12 @@ test("a sheet opened in a wide window", async ({ app, page }) => {
 	await app.getButton("Decline Marigold").click();
 	await captureScreen(page, "dialog");
 });
+
+test("several instances failed", async ({ app, page, stack }) => {
+	stack.setFault("sonarr", { type: "reset" });
+	stack.setFault("radarr", { type: "status", status: 401 });
+	await app.connect("sonarr", "radarr");
+	await app.navigate("/queue");
+	await expect(page.getByRole("heading", { name: "Nothing could be loaded" })).toBeVisible();
+	await captureScreen(page, "load-failure-several");
+});

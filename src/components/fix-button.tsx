@@ -2,36 +2,50 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { type Failure, getStatusForFailure } from "~/models/failure";
-import { Button } from "~/primitives/button";
+import { Button, type ButtonProps } from "~/primitives/button";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useRuntime } from "~/queries/runtime";
 import { retryInstance } from "~/queries/status-check";
 
-export function RetryButton({ instanceId }: { instanceId: string }) {
+type RetryButtonProps = Pick<ButtonProps, "variant" | "isCompact"> & { instanceIds: string[] };
+
+export function RetryButton({ instanceIds, ...props }: RetryButtonProps) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const retry = useMutation({ mutationFn: () => retryInstance(runtime, instanceId) });
+	const retry = useMutation({
+		mutationFn: () => Promise.all(instanceIds.map((id) => retryInstance(runtime, id))),
+	});
 	return (
 		<Button
+			{...props}
 			label={t("common.retry")}
-			variant="secondary"
-			isCompact
 			isBusy={retry.isPending}
 			onPress={() => retry.mutate()}
 		/>
 	);
 }
 
-/** Opens the form when the credentials are the cause, and retries otherwise. */
-export function FixButton({ instanceId, failure }: { instanceId: string; failure: Failure }) {
-	const { t } = useTranslation();
+export function EditInstanceButton({ instanceId, ...props }: ButtonProps & { instanceId: string }) {
 	const { closeSheet } = useSheet();
 	function openForm(): void {
 		// A sheet that contains this button would cover the form.
 		closeSheet();
 		router.push({ pathname: "/connect", params: { instanceId } });
 	}
+	return <Button {...props} onPress={openForm} />;
+}
+
+/** Opens the form when the credentials are the cause, and retries otherwise. */
+export function FixButton({ instanceId, failure }: { instanceId: string; failure: Failure }) {
+	const { t } = useTranslation();
 	if (getStatusForFailure(failure) !== "auth_failed")
-		return <RetryButton instanceId={instanceId} />;
-	return <Button label={t("common.edit")} variant="secondary" isCompact onPress={openForm} />;
+		return <RetryButton instanceIds={[instanceId]} variant="secondary" isCompact />;
+	return (
+		<EditInstanceButton
+			instanceId={instanceId}
+			label={t("common.edit")}
+			variant="secondary"
+			isCompact
+		/>
+	);
 }

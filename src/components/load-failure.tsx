@@ -1,6 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
 import { openSettings } from "expo-linking";
-import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,10 +8,9 @@ import type { Instance } from "~/models/instance";
 import { Button } from "~/primitives/button";
 import { EmptyState } from "~/primitives/empty-state";
 import { ErrorIcon, OfflineIcon } from "~/primitives/icons";
-import { useRuntime } from "~/queries/runtime";
-import { retryInstance } from "~/queries/status-check";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { isConnectedAtom } from "~/state/instance-checks";
+import { EditInstanceButton, RetryButton } from "./fix-button";
 import { LoadNotices } from "./load-notices";
 import { ScreenScroll } from "./screen/screen-scroll";
 
@@ -33,40 +30,21 @@ export function hasLoadFailed(states: InstanceLoadState[]): boolean {
 	);
 }
 
-function RetryButton({ instances, isPrimary }: { instances: Instance[]; isPrimary: boolean }) {
-	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const retry = useMutation({
-		mutationFn: () => Promise.all(instances.map(({ id }) => retryInstance(runtime, id))),
-	});
-	return (
-		<Button
-			label={t("common.retry")}
-			variant={isPrimary ? "primary" : "secondary"}
-			isBusy={retry.isPending}
-			onPress={() => retry.mutate()}
-		/>
-	);
-}
-
 function FixButtons({ instance, failure }: { instance: Instance; failure: Failure }) {
 	const { t } = useTranslation();
-	const editProps = {
-		label: t("common.loadFailure.edit"),
-		onPress: () => router.push({ pathname: "/connect", params: { instanceId: instance.id } }),
-	};
+	const editProps = { instanceId: instance.id, label: t("common.loadFailure.edit") };
 	const isMisconfigured =
 		getStatusForFailure(failure) === "auth_failed" || MISCONFIGURATION_KINDS.has(failure.kind);
 	const isPermissionDenied = failure.kind === "local_network_denied";
 	const isRetryPrimary = !isMisconfigured && !isPermissionDenied;
 	return (
 		<>
-			{isMisconfigured && <Button {...editProps} />}
+			{isMisconfigured && <EditInstanceButton {...editProps} />}
 			{isPermissionDenied && (
 				<Button label={t("common.openSettings")} onPress={() => openSettings()} />
 			)}
-			<RetryButton instances={[instance]} isPrimary={isRetryPrimary} />
-			{isRetryPrimary && <Button {...editProps} variant="secondary" />}
+			<RetryButton instanceIds={[instance.id]} variant={isRetryPrimary ? "primary" : "secondary"} />
+			{isRetryPrimary && <EditInstanceButton {...editProps} variant="secondary" />}
 		</>
 	);
 }
@@ -84,7 +62,7 @@ export function LoadFailureState({ states }: { states: InstanceLoadState[] }) {
 				title={t("common.offline.title")}
 				message={t("common.loadFailure.offline")}
 			>
-				<RetryButton instances={states.map(({ instance }) => instance)} isPrimary />
+				<RetryButton instanceIds={states.map(({ instance }) => instance.id)} />
 			</EmptyState>
 		);
 	}

@@ -15,7 +15,7 @@ const BUTTON_VARIANTS = {
 
 type ButtonVariant = keyof typeof BUTTON_VARIANTS;
 
-type ButtonProps = PressableProps & {
+export type ButtonProps = PressableProps & {
 	label: string;
 	variant?: ButtonVariant;
 	icon?: IconGlyph;

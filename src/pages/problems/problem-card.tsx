@@ -70,7 +70,7 @@ function InstanceFixes({ problem }: { problem: Exclude<StackProblem, DownloadPro
 						label={t("dashboard.problems.editInstance", { name })}
 						onPress={() => router.push({ pathname: "/connect", params: { instanceId } })}
 					/>
-					<RetryButton instanceId={instanceId} />
+					<RetryButton instanceIds={[instanceId]} variant="secondary" isCompact />
 				</>
 			);
 		}
