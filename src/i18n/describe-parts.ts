@@ -1,5 +1,5 @@
 import type { CoveredPart } from "~/models/queue-item";
-import { formatEpisodeCode } from "./format";
+import { formatEpisodeCode, formatSeasonName } from "./format";
 import { t } from "./index";
 
 const MAX_LISTED_EPISODE_COUNT = 2;
@@ -10,7 +10,7 @@ export function describeParts(parts: CoveredPart[]): string | null {
 	if (!firstPart) return null;
 	const { seasonNumber } = firstPart;
 	if (seasonNumber === null)
-		return parts.length === 1 ? firstPart.title : t("queue.albumCount", { count: parts.length });
+		return parts.length === 1 ? firstPart.title : t("common.albumCount", { count: parts.length });
 	if (parts.length <= MAX_LISTED_EPISODE_COUNT)
 		return parts
 			.map((part) => ({ season: part.seasonNumber ?? 0, episode: part.episodeNumber ?? 0 }))
@@ -18,12 +18,12 @@ export function describeParts(parts: CoveredPart[]): string | null {
 			.map(({ season, episode }) => formatEpisodeCode(season, episode))
 			.join(", ");
 	const seasonCount = new Set(parts.map((part) => part.seasonNumber)).size;
-	if (seasonCount > 1) return t("queue.seasonCount", { count: seasonCount });
-	return seasonNumber === 0 ? t("queue.specials") : t("queue.season", { seasonNumber });
+	if (seasonCount > 1) return t("common.seasonCount", { count: seasonCount });
+	return formatSeasonName(seasonNumber);
 }
 
 /** "10 episodes" for a pack, otherwise null. */
 export function describePackSize(parts: CoveredPart[]): string | null {
 	const isPack = parts.length > MAX_LISTED_EPISODE_COUNT && parts[0]?.seasonNumber !== null;
-	return isPack ? t("queue.episodeCount", { count: parts.length }) : null;
+	return isPack ? t("common.episodeCount", { count: parts.length }) : null;
 }

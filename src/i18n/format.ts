@@ -78,6 +78,11 @@ export function formatAge(time: number, now: number): string {
 	return t("common.age.days", { count: Math.floor(minutes / (24 * 60)) });
 }
 
+/** "Season 2", or "Specials" for season 0. */
+export function formatSeasonName(seasonNumber: number): string {
+	return seasonNumber === 0 ? t("common.specials") : t("common.season", { seasonNumber });
+}
+
 /** `S02E07`. */
 export function formatEpisodeCode(seasonNumber: number, episodeNumber: number): string {
 	return `S${String(seasonNumber).padStart(2, "0")}E${String(episodeNumber).padStart(2, "0")}`;

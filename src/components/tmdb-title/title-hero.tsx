@@ -41,7 +41,7 @@ function TitleHeading({ title }: { title: DiscoveryDetail | undefined }) {
 				{joinFacts(
 					title.year,
 					title.runtimeMinutes && formatDuration(title.runtimeMinutes * 60),
-					title.seasonCount && t("discover.seasonCount", { count: title.seasonCount }),
+					title.seasonCount && t("common.seasonCount", { count: title.seasonCount }),
 				)}
 			</Text>
 			{title.rating !== null && <Rating value={title.rating} />}

@@ -7,6 +7,7 @@ import { ScreenList } from "~/components/screen/screen-list";
 import { usePosterColumnCount } from "~/hooks/use-content-width";
 import { useIsWide } from "~/hooks/use-is-wide";
 import { getEntryKey, type LibraryEntry } from "~/models/library";
+import { repeatSkeleton } from "~/primitives/skeleton";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const CELL_PADDING = 4;
@@ -18,14 +19,14 @@ function useColumnCount(): number {
 
 export function GridSkeleton({ aspectRatio }: { aspectRatio: number }) {
 	const columnCount = useColumnCount();
-	const cellKeys = [...Array(columnCount * SKELETON_ROW_COUNT).keys()];
 	return (
 		<View style={styles.skeleton}>
-			{cellKeys.map((cellKey) => (
-				<View key={cellKey} style={[styles.cell, styles.skeletonCell(columnCount)]}>
+			{repeatSkeleton(
+				columnCount * SKELETON_ROW_COUNT,
+				<View style={[styles.cell, styles.skeletonCell(columnCount)]}>
 					<PosterTile aspectRatio={aspectRatio} />
-				</View>
-			))}
+				</View>,
+			)}
 		</View>
 	);
 }

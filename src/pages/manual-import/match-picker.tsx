@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
 import { Poster } from "~/components/poster";
 import { describeFailure } from "~/i18n/describe-failure";
-import { joinFacts } from "~/i18n/format";
+import { formatSeasonName, joinFacts } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
 import { mergeLibraries, searchEntries, sortEntries } from "~/models/library";
 import type { CoveredPart, ImportMatch } from "~/models/queue-item";
@@ -158,10 +158,7 @@ function GroupPicker({ title, ...picker }: PickerProps & { title: Title }) {
 				{groups.map((group) => (
 					<Row
 						key={group.id}
-						title={
-							group.title ??
-							(group.id === 0 ? t("queue.specials") : t("queue.season", { seasonNumber: group.id }))
-						}
+						title={group.title ?? formatSeasonName(group.id)}
 						value={joinFacts(group.year)}
 						onPress={() => openSheet(<PartPicker {...picker} title={title} group={group} />)}
 					/>

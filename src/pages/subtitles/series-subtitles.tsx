@@ -7,6 +7,7 @@ import { formatLanguages } from "~/components/subtitles/format";
 import { SubtitleRow } from "~/components/subtitles/subtitle-row";
 import { useCancellableSearch } from "~/components/subtitles/use-cancellable-search";
 import { useWriteBlock } from "~/hooks/use-write-block";
+import { formatSeasonName } from "~/i18n/format";
 import {
 	getTargetKey,
 	groupBySeason,
@@ -33,11 +34,7 @@ function SeasonHeader({
 	return (
 		<View style={styles.season}>
 			<SectionHeader
-				title={
-					seasonNumber === 0
-						? t("subtitles.specials")
-						: t("subtitles.season", { number: seasonNumber })
-				}
+				title={formatSeasonName(seasonNumber)}
 				detail={
 					hasProfile
 						? t("subtitles.seasonProgress", { completeCount, totalCount: items.length })

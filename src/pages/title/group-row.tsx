@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Poster } from "~/components/poster";
 import { type ActionTarget, useMonitorAction } from "~/components/title-actions/use-scope-actions";
-import { formatBytes, formatCount, joinFacts } from "~/i18n/format";
+import { formatBytes, formatCount, formatSeasonName, joinFacts } from "~/i18n/format";
 import type { Title, TitleGroup } from "~/models/title";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
@@ -28,7 +28,7 @@ export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) 
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { id, kind, monitored, fileCount, partCount, sizeBytes } = group;
-	const label = group.title ?? (id === 0 ? t("title.specials") : t("title.season", { number: id }));
+	const label = group.title ?? formatSeasonName(id);
 	const target: ActionTarget = {
 		title,
 		scope: { type: "group", titleId: title.remoteId, groupId: id },

@@ -86,8 +86,8 @@ function FactsLine({ title, detail }: { title: Title; detail: TitleDetail | unde
 	const facts = joinFacts(
 		title.kind === "audiobook" && detail?.credit,
 		title.year,
-		seasonCount > 0 && t("title.seasonCount", { count: seasonCount }),
-		albumCount > 0 && t("title.albumCount", { count: albumCount }),
+		seasonCount > 0 && t("common.seasonCount", { count: seasonCount }),
+		albumCount > 0 && t("common.albumCount", { count: albumCount }),
 		runtimeMinutes && formatDuration(runtimeMinutes * 60),
 		title.sizeBytes > 0 && formatBytes(title.sizeBytes),
 	);

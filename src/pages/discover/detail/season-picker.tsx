@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { formatSeasonName } from "~/i18n/format";
 import { listRequestableSeasons, type RequestTier } from "~/models/media-request";
 import { ChoiceRow } from "~/primitives/choice-row";
 import { Row } from "~/primitives/row";
@@ -28,8 +29,8 @@ export function SeasonPicker({ tier, canSelect, excludedSeasons, onChange }: Sea
 			)}
 			{tier.seasons.map(({ seasonNumber, episodeCount, availability }) => {
 				const text = {
-					title: t("requests.create.season", { number: seasonNumber }),
-					subtitle: t("requests.create.episodeCount", { count: episodeCount }),
+					title: formatSeasonName(seasonNumber),
+					subtitle: t("common.episodeCount", { count: episodeCount }),
 				};
 				if (!canSelect || !requestableSeasons.includes(seasonNumber)) {
 					const value =
