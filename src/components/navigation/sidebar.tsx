@@ -23,6 +23,7 @@ const SECTIONS: readonly (readonly Destination[])[] = [
 function useSelectedDestination(): Destination {
 	const pathname = usePathname();
 	const segments: string[] = useSegments();
+	if (pathname === "/connect") return "instances";
 	const openEntry = SECTIONS.flat().find(
 		(destination) => DESTINATIONS[destination].path === `/${pathname.split("/")[1]}`,
 	);

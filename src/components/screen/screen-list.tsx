@@ -31,6 +31,8 @@ export function ScreenList<Item>({
 			maintainVisibleContentPosition={{ disabled: true }}
 			refreshControl={useRefreshControl()}
 			contentContainerStyle={{
+				// An empty state then centres itself in the remaining height.
+				flexGrow: 1,
 				paddingHorizontal: horizontalPadding + excessWidth / 2,
 				paddingTop: 4,
 				paddingBottom: bottomInset + 24,

@@ -5,7 +5,7 @@ import { getTitlesQuery } from "~/queries/titles";
 import { filterEnabled, instancesAtom } from "~/state/instances";
 
 /** The dashboard's first frame and its first requests come first. */
-const PRELOAD_DELAY_MS = 300;
+const PRELOAD_DELAY_MS = 100;
 
 function hasCachedLibrary(runtime: AppRuntime): boolean {
 	return filterEnabled(runtime.store.get(instancesAtom), "library").some(({ id }) =>
