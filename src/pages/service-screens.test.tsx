@@ -80,7 +80,7 @@ describe("Subtitles", () => {
 		await renderApp((ids) => `/subtitles/${ids.radarr4k}/4`, {
 			fakes: ["radarr", "radarr4k", "bazarr"],
 		});
-		expect(await screen.findByText("No Bazarr serves Radarr 4K")).toBeOnTheScreen();
+		expect(await screen.findByText("Bazarr isn't linked to Radarr 4K")).toBeOnTheScreen();
 		expect(stack.listRequests("bazarr").filter(({ path }) => path.includes("radarrid"))).toEqual(
 			[],
 		);

@@ -34,7 +34,7 @@ async function requestCode() {
 test("says so in a build without an account server", async () => {
 	await renderApp("/account", { overrides: { backend: { url: null } } });
 
-	expect(await screen.findByText("No accounts in this build")).toBeOnTheScreen();
+	expect(await screen.findByText("No accounts in this version")).toBeOnTheScreen();
 });
 
 test("keeps the typed address when the server is unreachable", async () => {
