@@ -6,7 +6,7 @@ import {
 	type StoreReceipt,
 } from "~/platform/billing/types";
 
-export type FakePurchaseOutcome = "purchased" | "cancelled" | "purchase_failed" | "pending";
+type FakePurchaseOutcome = "purchased" | "cancelled" | "purchase_failed" | "pending";
 
 type IssuedReceipt = Omit<StoreReceipt, "transactionId">;
 

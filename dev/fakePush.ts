@@ -15,7 +15,7 @@ type Alert = { title: string; body: string };
 type ApnsPayload = { aps: { alert: Alert }; body: NotificationData };
 type FcmPayload = { message: { token: string; notification: Alert; data: { body: string } } };
 
-export type PushDelivery = Alert & {
+type PushDelivery = Alert & {
 	transport: "apns" | "fcm";
 	token: string;
 	/** What expo-notifications exposes as `content.data`. */
@@ -23,7 +23,7 @@ export type PushDelivery = Alert & {
 };
 
 /** "unavailable" answers 503; "hang" never answers. */
-export type PushFault = "unavailable" | "hang";
+type PushFault = "unavailable" | "hang";
 
 /** APNs (HTTP/2) and FCM on loopback. It checks the server's credentials and accepts any device. */
 export class FakePush {

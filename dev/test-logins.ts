@@ -1,6 +1,6 @@
 import { EMPTY_SECRETS, type InstanceSecrets, type ServiceType } from "~/models/instance";
 
-export type TestLogin = { type: ServiceType; name: string; secrets: InstanceSecrets };
+type TestLogin = { type: ServiceType; name: string; secrets: InstanceSecrets };
 
 function createLogin(
 	type: ServiceType,

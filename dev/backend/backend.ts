@@ -22,7 +22,7 @@ const DEVELOPMENT_SETTINGS = {
 	LIMITS__REPORTS_PER_IP_PER_HOUR: "10000",
 };
 
-export type BackendOptions = {
+type BackendOptions = {
 	/** The server's address as the app and the media services reach it. */
 	publicUrl: string;
 	/** A database that is kept. Without it, `stop` drops the uniquely named one that was used. */

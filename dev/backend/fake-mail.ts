@@ -9,7 +9,7 @@ import { type LoopbackServer, listenOnLoopback, serveOnLoopback } from "./loopba
 const MAIL_TIMEOUT_MS = 15_000;
 const INBOX_PAGE_SIZE = 10;
 
-export type ReceivedMail = {
+type ReceivedMail = {
 	to: string;
 	subject: string;
 	text: string;

@@ -15,7 +15,7 @@ import {
 const DEFAULT_STORE_USER = "dev";
 const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
-export type PurchaseRequest = {
+type PurchaseRequest = {
 	store: StoreName;
 	accountUid: string;
 	storeUser?: string;

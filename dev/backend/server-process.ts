@@ -10,7 +10,7 @@ const STARTUP_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 100;
 const MAX_LOG_LINE_COUNT = 10_000;
 
-export type ServerProcessOptions = {
+type ServerProcessOptions = {
 	python: string;
 	environment: Environment;
 	/** The interpreter's arguments before `--port`. The program must answer `GET /health`. */
@@ -18,7 +18,7 @@ export type ServerProcessOptions = {
 	onLog?: (line: string) => void;
 };
 
-export type ServerProcess = {
+type ServerProcess = {
 	url: string;
 	/** The latest lines that the process wrote. */
 	logs: string[];

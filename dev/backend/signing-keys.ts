@@ -2,7 +2,7 @@ import { generateKeyPairSync, type KeyObject } from "node:crypto";
 
 export const BUNDLE_ID = "app.cuestack";
 
-export type KeyPair = { publicKey: KeyObject; privateKey: KeyObject; privateKeyPem: string };
+type KeyPair = { publicKey: KeyObject; privateKey: KeyObject; privateKeyPem: string };
 
 export function generateKeyPair(algorithm: "ES256" | "RS256"): KeyPair {
 	const { publicKey, privateKey } =

@@ -4,7 +4,7 @@ import type { paths } from "../../src/api/backend/schema";
 import type { Backend } from "./backend";
 import type { StoreName } from "./store-subscription";
 
-export type TestAccount = {
+type TestAccount = {
 	uid: string;
 	email: string;
 	token: string;

@@ -12,7 +12,7 @@ import { ReverseProxy } from "./reverse-proxy";
 const FAKE_NAMES = Object.keys(FAKE_FACTORIES) as FakeName[];
 const DEFAULT_SCENARIO: Scenario = { seed: 1, itemCounts: {}, versions: {}, secrets: {} };
 
-export type StackOptions = {
+type StackOptions = {
 	/** The address that the proxy binds to. The fakes behind it always bind to loopback. */
 	host?: string;
 	/** The proxy's port. The default is a free one. */

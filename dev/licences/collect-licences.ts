@@ -9,7 +9,7 @@ type LockEntry = { license?: string; dev?: true; devOptional?: true; optional?: 
 
 type PackageLicence = { name: string; licence: string; copyright: string; text: string };
 
-export type Licences = {
+type Licences = {
 	packages: (Omit<PackageLicence, "text"> & { textIndex: number })[];
 	/** Without their copyright lines most texts are equal, so each is stored once. */
 	texts: string[];

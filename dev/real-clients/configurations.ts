@@ -6,7 +6,7 @@ import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import { type Command, findFreePort, writeFile } from "./processes";
 
 /** Every daemon binds to loopback and has peer discovery and update checks switched off. */
-export type Setup = {
+type Setup = {
 	root: string;
 	dataDirectory: string;
 	/** The port of the HTTP API. */

@@ -13,13 +13,13 @@ import { setUpFakeStack } from "./node-stack";
 
 const BACKEND_START_TIMEOUT_MS = 120_000;
 
-export type SignedInDevice = {
+type SignedInDevice = {
 	runtime: AppRuntime;
 	dependencies: MemoryDependencies;
 	email: string;
 };
 
-export type AccountStack = {
+type AccountStack = {
 	readonly stack: FakeStack;
 	readonly backend: Backend;
 	/** Signs a new device in. The default address is a new one, and is also the store user. */

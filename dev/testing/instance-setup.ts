@@ -37,7 +37,7 @@ export async function setUpInstance(
 	const instance = await addInstance(runtime, settings, secrets);
 
 	const getCheck = () => getInstanceCheck(runtime.store, instance.id);
-	const check = () => checkInstance(runtime, instance.id).then(getCheck);
-	await check();
-	return { runtime, instance, settings, secrets, virtualNetwork, getCheck, check };
+	const runCheck = () => checkInstance(runtime, instance.id).then(getCheck);
+	await runCheck();
+	return { runtime, instance, settings, secrets, virtualNetwork, getCheck, runCheck };
 }

@@ -31,7 +31,7 @@ const CLIENT_FACTORIES = {
 	listenarr: createListenarrClient,
 };
 
-export type ManagerFixture<Name extends keyof FakeByName> = {
+type ManagerFixture<Name extends keyof FakeByName> = {
 	/** Optional operations are typed as present, so a test fails when it calls an absent one. */
 	client: Required<LibraryManager>;
 	fake: FakeByName[Name];

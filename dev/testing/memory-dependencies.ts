@@ -31,7 +31,7 @@ function createMemoryCacheStore(): CacheStore {
 	};
 }
 
-export type FakeNetwork = NetworkService & { setConnected(isConnected: boolean): void };
+type FakeNetwork = NetworkService & { setConnected(isConnected: boolean): void };
 
 function createFakeNetwork(): FakeNetwork {
 	const listeners = new Set<(isConnected: boolean) => void>();

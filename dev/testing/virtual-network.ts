@@ -5,7 +5,7 @@ import type { Transport } from "~/platform/transport/types";
 export type Route =
 	string | ((url: URL, headers: Headers) => Response | Promise<Response>) | "silent";
 
-export type VirtualRequest = { url: string; headers: Record<string, string>; body: unknown };
+type VirtualRequest = { url: string; headers: Record<string, string>; body: unknown };
 
 function waitForAbort(signal?: AbortSignal | null): Promise<never> {
 	return new Promise((_resolve, reject) => signal?.addEventListener("abort", reject));

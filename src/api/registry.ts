@@ -48,7 +48,7 @@ type DefinitionOf<Kind extends Capability> = {
 	createClient(connection: Connection): ClientByCapability[Kind];
 };
 
-export type ServiceDefinition = { [Kind in Capability]: DefinitionOf<Kind> }[Capability];
+type ServiceDefinition = { [Kind in Capability]: DefinitionOf<Kind> }[Capability];
 
 export const SERVICES: Record<ServiceType, ServiceDefinition> = {
 	sonarr: {

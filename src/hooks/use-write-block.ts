@@ -4,7 +4,7 @@ import { instanceChecksAtom, isConnectedAtom } from "~/state/instance-checks";
 import { instancesAtom } from "~/state/instances";
 
 /** Returns why an instance cannot be changed now, as user text, or null when it can. */
-export type WriteBlockGetter = (instanceId?: string) => string | null;
+type WriteBlockGetter = (instanceId?: string) => string | null;
 
 export function useWriteBlockGetter(): WriteBlockGetter {
 	const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { BasicAuth } from "./instance";
 
 export const MAX_URL_LENGTH = 2000;
 
-export type BaseUrlError = "empty" | "too_long" | "missing_scheme" | "invalid";
+type BaseUrlError = "empty" | "too_long" | "missing_scheme" | "invalid";
 
-export type ParsedBaseUrl =
+type ParsedBaseUrl =
 	| { ok: true; baseUrl: string; isLocal: boolean; basicAuth?: BasicAuth }
 	| { ok: false; reason: BaseUrlError };
 

@@ -1,12 +1,12 @@
 import type { ImageLocation, TitleKind } from "./title";
 
-export type CalendarTime =
+type CalendarTime =
 	/** ISO 8601 instant in UTC, shown in the device's time zone. */
 	| { type: "instant"; at: string }
 	/** `YYYY-MM-DD`, never converted between time zones. */
 	| { type: "date"; date: string };
 
-export type CalendarSubject =
+type CalendarSubject =
 	| { type: "episode"; seasonNumber: number; episodeNumber: number; title: string }
 	| { type: "film"; release: "cinema" | "digital" | "physical" }
 	| { type: "album"; title: string }

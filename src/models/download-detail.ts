@@ -23,7 +23,7 @@ export type Tracker = {
 	seederCount: number | null;
 };
 
-export type Swarm = {
+type Swarm = {
 	uploadedBytes: number;
 	ratio: number;
 	/** Connected peers that have the whole torrent. */

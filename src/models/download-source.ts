@@ -12,7 +12,7 @@ export const MAX_SOURCE_FILE_BYTES = 32_000_000;
 export type LinkRejection =
 	"empty" | "several_links" | "not_a_link" | "invalid_magnet" | "magnet_needs_torrent_client";
 
-export type ParsedLink = { ok: true; url: string } | { ok: false; reason: LinkRejection };
+type ParsedLink = { ok: true; url: string } | { ok: false; reason: LinkRejection };
 
 const INFO_HASH_PATTERN = /^[0-9a-f]{40}$/i;
 const MAGNET_TOPIC_PATTERN =

@@ -11,7 +11,7 @@ export type DownloadActivity =
  * Whether removing a download deletes its files: on request, `never` (a completed Usenet job), or
  * `always` (NZBGet deletes the files of a failed job together with its history entry).
  */
-export type DataRemoval = "optional" | "never" | "always";
+type DataRemoval = "optional" | "never" | "always";
 
 /** One torrent or Usenet job in a download client. */
 export type Download = {

@@ -36,7 +36,7 @@ export type HistorySource = {
 	hasFailed: boolean;
 };
 
-export type MergedHistory = {
+type MergedHistory = {
 	/** Newest first. */
 	records: HistoryRecord[];
 	/** The instance whose next page extends `records`. Null at the end of the history. */

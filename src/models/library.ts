@@ -5,7 +5,7 @@ export const STATUS_FILTERS = ["all", "monitored", "missing"] as const;
 export const LIBRARY_SORTS = ["title", "titleDescending", "added", "addedAscending"] as const;
 
 export type LibrarySegment = (typeof LIBRARY_SEGMENTS)[number];
-export type StatusFilter = (typeof STATUS_FILTERS)[number];
+type StatusFilter = (typeof STATUS_FILTERS)[number];
 export type LibrarySort = (typeof LIBRARY_SORTS)[number];
 
 export const SEGMENT_BY_KIND: Record<TitleKind, LibrarySegment> = {

@@ -35,7 +35,7 @@ export type RequestedTitle = {
 
 export type RequestDetail = { request: MediaRequest; title: DiscoveryDetail };
 
-export type SeasonAvailability = {
+type SeasonAvailability = {
 	seasonNumber: number;
 	episodeCount: number;
 	availability: Availability;

@@ -4,10 +4,9 @@ import type { QueueRow } from "./queue-row";
 export type RemovalChoices = { deleteData: boolean; blocklist: QueueRemoval["blocklist"] };
 
 /** What a removal does to the download's files. */
-export type RemovalEffect =
-	"files_kept" | "files_deleted" | "stays_in_client" | "nothing_downloaded";
+type RemovalEffect = "files_kept" | "files_deleted" | "stays_in_client" | "nothing_downloaded";
 
-export type RemovalPlan = {
+type RemovalPlan = {
 	/** The request to the manager, which goes first. */
 	manager: QueueRemoval | null;
 	/** The request to the client, unless the manager removes the download from it. */

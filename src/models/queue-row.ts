@@ -3,7 +3,7 @@ import { groupBy } from "./group-by";
 import type { QueueItem, QueueProblem } from "./queue-item";
 
 /** What the manager of a queue item can do with it. */
-export type ManagerAbilities = {
+type ManagerAbilities = {
 	canBlocklist: boolean;
 	canImportManually: boolean;
 	/** Removing a download from its client through the manager also deletes the data. */
@@ -35,7 +35,7 @@ export type QueueRow = {
 	isAmbiguous: boolean;
 };
 
-export type RowClass = "active" | "problem" | "done";
+type RowClass = "active" | "problem" | "done";
 
 export function getDownloadKey({ instanceId, id }: Pick<Download, "instanceId" | "id">): string {
 	return `${instanceId}/${id}`;
@@ -199,7 +199,7 @@ export function getPauseAction(download: Download): PauseAction | null {
 	return state === "paused" ? "resume" : "pause";
 }
 
-export type QueueSummary = {
+type QueueSummary = {
 	speedBps: number;
 	downloadingCount: number;
 	/** Queued or paused. */

@@ -106,7 +106,7 @@ function compareSortKeys(first: SortKey, second: SortKey): number {
 	return 0;
 }
 
-export type RowSorter = (rows: QueueRow[], sort: QueueSort, revision: string) => QueueRow[];
+type RowSorter = (rows: QueueRow[], sort: QueueSort, revision: string) => QueueRow[];
 
 /**
  * The sorter orders each row by the values that it had when first seen, so that a poll moves no row.

@@ -1,4 +1,4 @@
-export type SocketHandlers = {
+type SocketHandlers = {
 	onOpen(): void;
 	onMessage(text: string): void;
 	/** Also called when the connection cannot be opened. */

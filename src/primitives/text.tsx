@@ -17,7 +17,7 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
 	variant?: TextVariant;
 	color?: ContentColor;
 	align?: "center" | "right";

@@ -7,7 +7,7 @@ import { ACCOUNT_QUERY_ROOT, callBackend } from "./backend";
 import type { AppRuntime } from "./runtime";
 
 /** As the account server reports it. `expiresAt` is an ISO 8601 instant. */
-export type BillingStatus = { isPro: boolean; expiresAt: string | null };
+type BillingStatus = { isPro: boolean; expiresAt: string | null };
 
 /** A method that fails throws a `BillingError` or a `BackendError`, and leaves the last status. */
 export type BillingService = {

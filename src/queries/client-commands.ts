@@ -126,7 +126,7 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 	};
 }
 
-export type ClientCommands = ReturnType<typeof createClientCommands>;
+type ClientCommands = ReturnType<typeof createClientCommands>;
 
 /** Returns a function that runs a command as a mutation, so that its failure is shown. */
 export function useClientCommand(

@@ -71,33 +71,37 @@ test.each([
 });
 
 test("sends no session cookie to a new host", async () => {
-	const { runtime, instance, settings, secrets, virtualNetwork, check } = await setUpInstance(
+	const { runtime, instance, settings, secrets, virtualNetwork, runCheck } = await setUpInstance(
 		fakes.stack,
 		"qbittorrent",
 	);
 	await updateInstance(runtime, instance.id, { ...settings, baseUrl: "http://other" }, secrets);
-	await check();
+	await runCheck();
 	expect(virtualNetwork.listRequests("http://other").map(({ headers }) => headers)).toEqual([{}]);
 });
 
 test("logs in again after a rejected password is corrected", async () => {
-	const { runtime, instance, settings, check } = await setUpInstance(fakes.stack, "qbittorrent", {
-		secrets: { password: "wrong" },
-	});
+	const { runtime, instance, settings, runCheck } = await setUpInstance(
+		fakes.stack,
+		"qbittorrent",
+		{
+			secrets: { password: "wrong" },
+		},
+	);
 	await updateInstance(runtime, instance.id, settings, fakes.stack.getSecrets("qbittorrent"));
-	expect((await check()).status).toBe("online");
+	expect((await runCheck()).status).toBe("online");
 });
 
 test("ignores a check that started before an edit", async () => {
-	const { runtime, instance, settings, secrets, check } = await setUpInstance(
+	const { runtime, instance, settings, secrets, runCheck } = await setUpInstance(
 		fakes.stack,
 		"sonarr",
 	);
 	fakes.stack.setFault("sonarr", { type: "slow", delayMs: 100 });
-	const earlierCheck = check();
+	const earlierCheck = runCheck();
 	await waitUntil(() => expect(fakes.stack.listRequests("sonarr")).toHaveLength(2));
 	await updateInstance(runtime, instance.id, { ...settings, baseUrl: "http://other" }, secrets);
-	await check();
+	await runCheck();
 	expect((await earlierCheck).status).toBe("offline");
 });
 
@@ -111,12 +115,16 @@ test("sends no request for a disabled instance", async () => {
 });
 
 test("does not repeat a rejected password when the instance is enabled again", async () => {
-	const { runtime, instance, virtualNetwork, check } = await setUpInstance(fakes.stack, "deluge", {
-		secrets: { password: "wrong" },
-	});
+	const { runtime, instance, virtualNetwork, runCheck } = await setUpInstance(
+		fakes.stack,
+		"deluge",
+		{
+			secrets: { password: "wrong" },
+		},
+	);
 	setInstanceEnabled(runtime, instance.id, false);
 	setInstanceEnabled(runtime, instance.id, true);
-	await check();
+	await runCheck();
 	expect(virtualNetwork.requests).toHaveLength(1);
 });
 

@@ -5,7 +5,7 @@ import { activeModeAtom, setEnabledEvents } from "~/state/notifications";
 import { ACCOUNT_QUERY_ROOT, callBackend } from "./backend";
 import type { AppRuntime } from "./runtime";
 
-export type RelayEndpoint = BackendSchemas["EndpointResponse"];
+type RelayEndpoint = BackendSchemas["EndpointResponse"];
 
 const RELAY_STALE_TIME_MS = 10_000;
 

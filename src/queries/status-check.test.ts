@@ -45,21 +45,24 @@ test("shares one request between concurrent checks", async () => {
 });
 
 test("does not share a check that started before a change of network", async () => {
-	const { runtime, settings, virtualNetwork, check } = await setUpInstance(fakes.stack, "sonarr");
+	const { runtime, settings, virtualNetwork, runCheck } = await setUpInstance(
+		fakes.stack,
+		"sonarr",
+	);
 	const workingRoutes = virtualNetwork.routes;
 	virtualNetwork.routes = { [settings.baseUrl]: "silent" };
-	check();
+	runCheck();
 	await waitUntil(() => expect(virtualNetwork.requests).toHaveLength(2));
 
 	virtualNetwork.routes = workingRoutes;
 	discardNetworkState(runtime);
-	expect((await check()).status).toBe("online");
+	expect((await runCheck()).status).toBe("online");
 });
 
 test("probes the instance whatever the device reports about its network", async () => {
-	const { runtime, check } = await setUpInstance(fakes.stack, "sonarr");
+	const { runtime, runCheck } = await setUpInstance(fakes.stack, "sonarr");
 	runtime.store.set(isConnectedAtom, false);
-	expect((await check()).status).toBe("online");
+	expect((await runCheck()).status).toBe("online");
 });
 
 test("reports secrets that are missing from the secure store", async () => {
@@ -71,22 +74,22 @@ test("reports secrets that are missing from the secure store", async () => {
 });
 
 test("stays online after a write is refused with 403", async () => {
-	const { runtime, instance, check } = await setUpInstance(fakes.stack, "qbittorrent");
+	const { runtime, instance, runCheck } = await setUpInstance(fakes.stack, "qbittorrent");
 	fakes.stack.setFault("qbittorrent", { type: "status", status: 403, match: "transfer/" });
 	const client = await getClient(runtime, instance.id, "downloads");
 	await expect(client.setSpeedLimit(1024)).rejects.toMatchObject({ failure: { httpStatus: 403 } });
-	expect((await check()).status).toBe("online");
+	expect((await runCheck()).status).toBe("online");
 });
 
 describe("a rejected password", () => {
 	test("is sent once in an hour of checks and polls", async () => {
-		const { runtime, instance, check } = await setUpInstance(
+		const { runtime, instance, runCheck } = await setUpInstance(
 			fakes.stack,
 			"qbittorrent",
 			WRONG_PASSWORD,
 		);
 		for (let minute = 0; minute < 60; minute += 1) {
-			await check();
+			await runCheck();
 			await expect(getClient(runtime, instance.id, "downloads")).rejects.toMatchObject({
 				kind: "auth_failed",
 			});
@@ -101,35 +104,35 @@ describe("a rejected password", () => {
 	});
 
 	test("is sent once more by Retry", async () => {
-		const { runtime, instance, check } = await setUpInstance(
+		const { runtime, instance, runCheck } = await setUpInstance(
 			fakes.stack,
 			"qbittorrent",
 			WRONG_PASSWORD,
 		);
 		await retryInstance(runtime, instance.id);
-		await check();
+		await runCheck();
 		expect(countLogins()).toBe(2);
 	});
 
 	test("works again after a Test shows that the server accepts it", async () => {
-		const { runtime, instance, secrets, check } = await setUpInstance(
+		const { runtime, instance, secrets, runCheck } = await setUpInstance(
 			fakes.stack,
 			"qbittorrent",
 			WRONG_PASSWORD,
 		);
 		fakes.stack.reset({ secrets: { qbittorrent: WRONG_PASSWORD.secrets } });
 		await testInstance(runtime, instance.id, instance, secrets);
-		expect(await check()).toMatchObject({ status: "online", isLoginBlocked: false });
+		expect(await runCheck()).toMatchObject({ status: "online", isLoginBlocked: false });
 	});
 
 	test("stays blocked after a Test that it fails", async () => {
-		const { runtime, instance, secrets, check } = await setUpInstance(
+		const { runtime, instance, secrets, runCheck } = await setUpInstance(
 			fakes.stack,
 			"qbittorrent",
 			WRONG_PASSWORD,
 		);
 		await testInstance(runtime, instance.id, instance, secrets);
-		await check();
+		await runCheck();
 		expect(countLogins()).toBe(2);
 	});
 });
@@ -142,9 +145,12 @@ describe("Test of unsaved credentials", () => {
 	});
 
 	test("does not stop an instance whose saved password works", async () => {
-		const { runtime, instance, secrets, check } = await setUpInstance(fakes.stack, "qbittorrent");
+		const { runtime, instance, secrets, runCheck } = await setUpInstance(
+			fakes.stack,
+			"qbittorrent",
+		);
 		await testInstance(runtime, instance.id, instance, { ...secrets, password: "typo" });
-		expect((await check()).status).toBe("online");
+		expect((await runCheck()).status).toBe("online");
 	});
 });
 
@@ -160,12 +166,12 @@ describe("fallbackUrl", () => {
 	const respondAsRouter = () => new Response("<html>Router</html>");
 
 	test("is selected only while baseUrl is unreachable", async () => {
-		const { virtualNetwork, check } = await setUpWithFallbackUrl();
+		const { virtualNetwork, runCheck } = await setUpWithFallbackUrl();
 		const initialRoutes = virtualNetwork.routes;
 		virtualNetwork.routes = { [FALLBACK_URL]: fakes.stack.getDirectUrl("sonarr") };
-		expect(await check()).toMatchObject({ status: "online", usesFallbackUrl: true });
+		expect(await runCheck()).toMatchObject({ status: "online", usesFallbackUrl: true });
 		virtualNetwork.routes = initialRoutes;
-		expect(await check()).toMatchObject({ status: "online", usesFallbackUrl: false });
+		expect(await runCheck()).toMatchObject({ status: "online", usesFallbackUrl: false });
 	});
 
 	test.each([

@@ -40,10 +40,10 @@ describe("a full store", () => {
 	});
 
 	test("still updates the status", async () => {
-		const { runtime, check } = await setUpInstance(fakes.stack, "radarr");
+		const { runtime, runCheck } = await setUpInstance(fakes.stack, "radarr");
 		jest.spyOn(runtime.dependencies.settingsStore, "set").mockImplementation(throwStorageError);
 		fakes.stack.setFault("radarr", { type: "status", status: 401 });
-		expect((await check()).status).toBe("auth_failed");
+		expect((await runCheck()).status).toBe("auth_failed");
 	});
 
 	test("refuses a change and keeps the instance as it was", async () => {

@@ -11,7 +11,7 @@ import { getTitleDetailQuery } from "./title-detail";
 import { getTitlesQuery } from "./titles";
 import type { InstanceLoadState } from "./use-instance-queries";
 
-export type TitleResult = {
+type TitleResult = {
 	/** The entry of the cached library, which is never older than the detail, or else the detail. */
 	title: Title | undefined;
 	detail: TitleDetail | undefined;

@@ -1,7 +1,7 @@
 import type { LibraryFilter, LibrarySegment, LibrarySort } from "~/models/library";
 import { createStoredAtom } from "./stored-atom";
 
-export type LibraryChoices = {
+type LibraryChoices = {
 	/** Null until the user has chosen one. */
 	segment: LibrarySegment | null;
 	filters: Partial<Record<LibrarySegment, LibraryFilter>>;

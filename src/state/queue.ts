@@ -9,7 +9,7 @@ export const queueSortAtom = createStoredAtom<QueueSort>("queueSort", "status", 
 	isRecoverable: true,
 });
 
-export type SpeedSample = { time: number; speedBps: number };
+type SpeedSample = { time: number; speedBps: number };
 
 /** Recent samples, oldest first, by the ids of the instances whose total they are. */
 export const speedSamplesAtom = atom<Record<string, SpeedSample[]>>({});

@@ -8,7 +8,7 @@ import { PALETTES, type PaletteName } from "./palettes";
 import { pickInteger, pickItem } from "./random";
 import { type Canvas, SCENE_HEIGHT, SCENES, type SceneName } from "./scenes";
 
-export type ArtworkShape = "poster" | "cover" | "backdrop";
+type ArtworkShape = "poster" | "cover" | "backdrop";
 
 const SCENE_WIDTHS: Record<ArtworkShape, number> = { poster: 400, cover: 600, backdrop: 1066 };
 const FONT_MODULE = "@expo-google-fonts/rubik/600SemiBold/Rubik_600SemiBold.ttf";

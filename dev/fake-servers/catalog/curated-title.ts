@@ -1,7 +1,7 @@
 import type { PaletteName } from "./palettes";
 import type { SceneName } from "./scenes";
 
-export type ArtworkStyle = `${SceneName}/${PaletteName}`;
+type ArtworkStyle = `${SceneName}/${PaletteName}`;
 
 /** `credit` is the network, studio, origin or author. A null `style` means that it has no artwork. */
 export type CuratedTitle = readonly [

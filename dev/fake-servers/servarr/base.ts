@@ -11,7 +11,7 @@ export type FakeHealthIssue = {
 	wikiUrl?: string;
 };
 
-export type FakeDisk = { path: string; label: string; freeSpace: number; totalSpace: number };
+type FakeDisk = { path: string; label: string; freeSpace: number; totalSpace: number };
 
 export type ServarrIdentity = {
 	appName: "Sonarr" | "Radarr" | "Lidarr" | "Prowlarr";

@@ -2,7 +2,7 @@ import { Hono } from "hono";
 import { createValidationError, getById } from "./errors";
 import { postWebhook } from "./webhook-delivery";
 
-export type FakeNotification = {
+type FakeNotification = {
 	id: number;
 	name: string;
 	implementation: string;

@@ -6,7 +6,7 @@ import type { components, paths } from "./schema";
 
 export type BackendSchemas = components["schemas"];
 
-export type BackendApi = Client<paths>;
+type BackendApi = Client<paths>;
 
 /** One openapi-fetch call, such as `(api) => api.GET("/account")`. */
 export type BackendCall<Data> = (

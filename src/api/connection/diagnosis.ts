@@ -3,7 +3,7 @@ import type { Failure, FailureKind } from "~/models/failure";
 import type { NetworkService } from "~/platform/network/types";
 import { assertReachable, type ProbeOptions } from "./probe";
 
-export type DiagnosisOptions = ProbeOptions & { network: NetworkService };
+type DiagnosisOptions = ProbeOptions & { network: NetworkService };
 
 const LOGIN_LOCATION_PATTERN = /log-?[io]n|sign[-_]?in|auth|sso|[?&](rd|redirect\w*|returnUrl)=/i;
 

@@ -4,7 +4,7 @@ import type { HttpResponse } from "../http/response";
 /** Matches the name and value of each cookie in comma-joined `Set-Cookie` headers. */
 const COOKIE_PATTERN = /(?:^|,)\s*([^=;,\s]+)=([^;,]*)/g;
 
-export type CookieSessionOptions = {
+type CookieSessionOptions = {
 	isBrowser: boolean;
 	isExpired(response: HttpResponse): boolean;
 	logIn(): Promise<void>;

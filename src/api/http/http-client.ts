@@ -45,7 +45,7 @@ export type RequestOptions = {
 	maxResponseBytes?: number;
 };
 
-export type HttpClientOptions = {
+type HttpClientOptions = {
 	/** Sent with every request, such as the API key. */
 	headers?: Record<string, string>;
 	readErrorMessage?: ErrorMessageReader;

@@ -28,7 +28,7 @@ const LIST_ROUTES: Record<DiscoveryList, { path: string; kind: DiscoveryKind | n
 	"popular-series": { path: "/tv/popular", kind: "series" },
 };
 
-export type TmdbConnection = {
+type TmdbConnection = {
 	transport: Transport;
 	apiUrl: string;
 	/** A read access token or an API key: TMDB's settings page shows both. */

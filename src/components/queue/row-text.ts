@@ -14,7 +14,7 @@ export function getPauseLabel({ state }: QueueRow, action: PauseAction): string 
 	return t(`queue.${state === "completed" ? "seeding" : "action"}.${action}`);
 }
 
-export type RowStatus = {
+type RowStatus = {
 	label: string;
 	color: ContentColor;
 	/** The ETA, or the size once the transfer has ended. */

@@ -10,7 +10,7 @@ import { useRuntime } from "~/queries/runtime";
 import { findInstance } from "~/state/instances";
 import { RemoveSheet } from "./remove-sheet";
 
-export type QueueActions = {
+type QueueActions = {
 	/** Skips the rows to which `action` does not apply. Resuming asks first when a whole client is paused. */
 	setPaused(rows: QueueRow[], action: PauseAction): void;
 	/** `onConfirm` runs when the user confirms the removal, before the requests finish. */

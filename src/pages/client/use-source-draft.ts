@@ -14,7 +14,7 @@ import { linkDraftAtom } from "~/state/queue";
 type FileRejection =
 	"file_too_large" | "file_unreadable" | "unknown_file" | `${DownloadProtocol}_file`;
 
-export type SourceError = LinkRejection | FileRejection | "duplicate";
+type SourceError = LinkRejection | FileRejection | "duplicate";
 
 type SourceFile = Extract<DownloadSource, { type: "file" }>;
 

@@ -24,7 +24,7 @@ const RESERVED_HEADER_PATTERN =
 /** Browsers drop these without an error. */
 const BROWSER_HEADER_PATTERN = /^(cookie|date|dnt|origin|referer|user-agent|via|(proxy|sec)-.*)$/i;
 
-export type FormContext = { otherInstances: Instance[]; isBrowser: boolean };
+type FormContext = { otherInstances: Instance[]; isBrowser: boolean };
 
 /** Returns the error text for a field, or null when it is valid. */
 type Rule<Parent> = (text: string, parent: Parent, values: FormValues) => string | null;

@@ -1,4 +1,4 @@
-export type PickedFile =
+type PickedFile =
 	| { status: "picked"; name: string; bytes: Uint8Array<ArrayBuffer> }
 	| { status: "too_large" }
 	| { status: "cancelled" };

@@ -26,7 +26,7 @@ export const TIMED_OPERATIONS = [
 	"streamActivity",
 ] as const;
 
-export type TimedOperation = (typeof TIMED_OPERATIONS)[number];
+type TimedOperation = (typeof TIMED_OPERATIONS)[number];
 
 export type ErrorEntry = { kind: FailureKind; serviceType: ServiceType | null; count: number };
 
