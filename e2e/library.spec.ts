@@ -15,10 +15,7 @@ test("merges two film managers and shows a shared title once with two chips", as
 	await app.getButton("Filter by name").click();
 	await page.getByRole("searchbox").fill("MÉRIDIAN");
 	await expect(page.getByTestId("library-tile")).toHaveCount(1);
-	await expect(getTile(page, "Meridian").getByTestId("instance-chip")).toHaveText([
-		"Radarr",
-		"4K",
-	]);
+	await expect(getTile(page, "Meridian").getByTestId("instance-chip")).toHaveText(["Radarr", "4K"]);
 });
 
 test("shows the remembered view from the cache after a relaunch", async ({ app, page, stack }) => {
