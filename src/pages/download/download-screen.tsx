@@ -134,7 +134,6 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 					}))}
 					selectedValue={tab}
 					onChange={setTab}
-					isNarrow
 				/>
 			</View>
 			{renderTab()}
