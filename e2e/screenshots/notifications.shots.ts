@@ -78,6 +78,8 @@ test("cloud push", async ({ app, page, context, stack, backend }) => {
 	await page.keyboard.press("Escape");
 
 	await context.setOffline(true);
+	await expect(app.getButton("Replace the address")).toBeDisabled();
+	await expect(app.getButton("Sonarr, Webhook active")).toBeVisible();
 	await captureScreen(page, "notifications-offline");
 	await context.setOffline(false);
 

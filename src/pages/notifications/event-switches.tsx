@@ -1,6 +1,7 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { useWriteBlock } from "~/hooks/use-write-block";
 import { NOTIFICATION_EVENTS, type NotificationEvent } from "~/models/notification";
 import { setEventEnabled } from "~/notifications/settings";
 import { DownloadIcon, HealthIcon, ReleasesIcon } from "~/primitives/icons";
@@ -20,6 +21,7 @@ export function EventSwitches({ isBlocked }: { isBlocked: boolean }) {
 	const runtime = useRuntime();
 	const enabledEvents = useAtomValue(enabledEventsAtom);
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
+	const offlineReason = useWriteBlock();
 	const change = useMutation({
 		mutationKey: [MUTATION_KEY],
 		mutationFn: ({ event, isOn }: EventChange) => setEventEnabled(runtime, event, isOn),
@@ -35,7 +37,7 @@ export function EventSwitches({ isBlocked }: { isBlocked: boolean }) {
 	return (
 		<RowGroup
 			title={t("notifications.events")}
-			footnote={isCloud ? t("notifications.sharedEvents") : null}
+			footnote={isCloud ? (offlineReason ?? t("notifications.sharedEvents")) : null}
 		>
 			{NOTIFICATION_EVENTS.map((event) => (
 				<SwitchRow
@@ -44,7 +46,7 @@ export function EventSwitches({ isBlocked }: { isBlocked: boolean }) {
 					title={t(`notifications.event.${event}.title`)}
 					subtitle={t(`notifications.event.${event}.description`)}
 					isOn={!isBlocked && shownEvents[event]}
-					disabled={isBlocked}
+					disabled={isBlocked || (isCloud && offlineReason !== null)}
 					onChange={(isOn) => change.mutate({ event, isOn })}
 				/>
 			))}

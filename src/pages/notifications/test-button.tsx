@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { useWriteBlock } from "~/hooks/use-write-block";
 import { sendTestNotification } from "~/notifications/settings";
 import { Button } from "~/primitives/button";
 import { SendIcon } from "~/primitives/icons";
@@ -12,6 +13,7 @@ export function TestButton({ isBlocked }: { isBlocked: boolean }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
+	const isOffline = useWriteBlock() !== null;
 	const testSend = useMutation({
 		mutationFn: () => sendTestNotification(runtime),
 		onSuccess: (wasSent) => {
@@ -23,7 +25,7 @@ export function TestButton({ isBlocked }: { isBlocked: boolean }) {
 			label={t("notifications.test.action")}
 			variant="secondary"
 			icon={SendIcon}
-			disabled={isBlocked}
+			disabled={isBlocked || (isCloud && isOffline)}
 			isBusy={testSend.isPending}
 			onPress={() => testSend.mutate()}
 		/>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ActionRow } from "~/components/account/action-row";
+import { useWriteBlock } from "~/hooks/use-write-block";
 import { IconButton } from "~/primitives/icon-button";
 import { CopyIcon, RefreshIcon } from "~/primitives/icons";
 import { RowGroup } from "~/primitives/row-group";
@@ -19,6 +20,7 @@ export function WebhookAddress({ webhookUrl }: { webhookUrl: string | undefined 
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
+	const isOffline = useWriteBlock() !== null;
 	const rotation = useMutation({
 		mutationFn: () => rotateWebhookUrl(runtime),
 		onSuccess: (failures) => showSetupResult(failures, t("notifications.webhook.rotated")),
@@ -51,6 +53,7 @@ export function WebhookAddress({ webhookUrl }: { webhookUrl: string | undefined 
 			<ActionRow
 				icon={RefreshIcon}
 				title={t("notifications.webhook.rotate")}
+				disabled={isOffline}
 				isBusy={rotation.isPending}
 				onPress={() => openSheet(confirmation)}
 			/>

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -12,6 +13,7 @@ import { Text } from "~/primitives/text";
 import { useRuntime } from "~/queries/runtime";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { getWebhookStateQuery, installWebhooks, supportsWebhooks } from "~/queries/webhooks";
+import { isConnectedAtom } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
 import { showSetupResult } from "./webhook-feedback";
 import { WebhookRow, type WebhookStatus } from "./webhook-row";
@@ -21,7 +23,12 @@ function useWebhookStatuses(webhookUrl: string): WebhookStatus[] {
 		useEnabledInstances().filter(supportsWebhooks),
 		(runtime, instanceId) => getWebhookStateQuery(runtime, instanceId, webhookUrl),
 	);
-	return states.map(({ instance, failure }, index) => ({ instance, failure, state: data[index] }));
+	const isConnected = useAtomValue(isConnectedAtom);
+	return states.map(({ instance, failure }, index) => {
+		const state = data[index];
+		// A webhook keeps working while this device is offline, so its last known state stays.
+		return { instance, state, failure: isConnected || state === undefined ? failure : null };
+	});
 }
 
 export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
