@@ -1,21 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useContentWidth } from "~/hooks/use-content-width";
+import { useCardColumnCount } from "~/hooks/use-content-width";
 import { createSkeletonItems } from "~/primitives/skeleton";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { ScreenList } from "./screen/screen-list";
 
 const CELL_PADDING = 4;
 const SKELETON_COUNT = 6;
-const MIN_CARD_WIDTH = 360;
 
 /** The `horizontalPadding` that aligns a `ScreenList` of `CardCell`s with the screen's margin. */
 export const CARD_LIST_PADDING = SCREEN_MARGIN - CELL_PADDING;
-
-export function useFitsTwoColumns(): boolean {
-	return useContentWidth() >= 2 * MIN_CARD_WIDTH;
-}
 
 /** Spaces one card of a list, or the controls above the list. */
 export function CardCell({
@@ -51,7 +46,7 @@ export function CardList<Item>({
 	footer,
 	onEndReached,
 }: CardListProps<Item>) {
-	const columnCount = Math.max(1, Math.floor(useContentWidth() / MIN_CARD_WIDTH));
+	const columnCount = useCardColumnCount();
 	return (
 		<ScreenList<Item | null>
 			// The list keeps the row heights of its previous column count unless it is recreated.

@@ -5,6 +5,7 @@ import { useIsWide } from "./use-is-wide";
 
 export const SIDEBAR_WIDTH = 224;
 const MIN_POSTER_COLUMN_COUNT = 3;
+const MIN_CARD_WIDTH = 360;
 
 /** The width between a tab screen's margins. It is known on the first render, unlike a measured one. */
 export function useContentWidth(): number {
@@ -15,4 +16,12 @@ export function useContentWidth(): number {
 
 export function usePosterColumnCount(minColumnWidth: number): number {
 	return Math.max(MIN_POSTER_COLUMN_COUNT, Math.floor(useContentWidth() / minColumnWidth));
+}
+
+export function useCardColumnCount(): number {
+	return Math.max(1, Math.floor(useContentWidth() / MIN_CARD_WIDTH));
+}
+
+export function useFitsTwoColumns(): boolean {
+	return useCardColumnCount() >= 2;
 }

@@ -28,6 +28,10 @@ test("formats an age in minutes", () => {
 	expect(formatAge(0, 12 * 60_000)).toBe("12 min ago");
 });
 
-test("lets a release name break after its separators", () => {
-	expect(formatReleaseName("Low_Tide.2020-MOTH")).toBe("Low_\u200bTide.\u200b2020-MOTH");
+test.each([
+	["Night.Signal.S02E07.DDP5.1-LUMEN.mkv", "Night.|Signal.|S02E07.|DDP5.1-LUMEN.|mkv"],
+	["README.txt", "README.txt"],
+	["Mr. Tide and the U.S.S. Meridian", "Mr. Tide and the U.S.S. Meridian"],
+])("the line break points of %s are %s", (name, expected) => {
+	expect(formatReleaseName(name).replaceAll("\u200B", "|")).toBe(expected);
 });

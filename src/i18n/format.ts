@@ -88,9 +88,14 @@ export function formatEpisodeCode(seasonNumber: number, episodeNumber: number): 
 	return `S${String(seasonNumber).padStart(2, "0")}E${String(episodeNumber).padStart(2, "0")}`;
 }
 
-/** Adds a zero-width space after each dot and underscore, so that a line breaks between the name's words. */
+const ZERO_WIDTH_SPACE = "\u200B";
+const LONG_WORD_PATTERN = /\S{25,}/g;
+
+/** Lets a dotted release or file name wrap between its words. For display only, never for copying. */
 export function formatReleaseName(name: string): string {
-	return name.replace(/[._]/g, "$&\u200b");
+	return name.replace(LONG_WORD_PATTERN, (word) =>
+		word.replace(/[._](?=\w{2})/g, `$&${ZERO_WIDTH_SPACE}`),
+	);
 }
 
 /** Joins the facts of one line and omits the absent ones. */

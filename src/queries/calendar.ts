@@ -4,7 +4,11 @@ import { MINUTE_MS } from "~/models/duration";
 import { useEnabledInstances } from "~/state/instances";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import type { AppRuntime } from "./runtime";
-import { type InstanceResults, useInstanceQueries } from "./use-instance-queries";
+import {
+	type InstanceResults,
+	isAnyInstancePending,
+	useInstanceQueries,
+} from "./use-instance-queries";
 
 const CALENDAR_STALE_TIME_MS = 5 * MINUTE_MS;
 const MAX_PERSISTED_MONTH_COUNT = 12;
@@ -40,8 +44,6 @@ export function useCalendar(month: Month): CalendarResults {
 		getCalendarQuery(runtime, instanceId, month),
 	);
 	const entriesByDay = groupEntriesByDay(results.data);
-	const hasPendingInstance = results.states.some(
-		({ failure, updatedAt }) => !failure && !updatedAt,
-	);
+	const hasPendingInstance = isAnyInstancePending(results.states);
 	return { ...results, entriesByDay, hasPendingInstance };
 }

@@ -13,7 +13,11 @@ import type { Instance } from "~/models/instance";
 import type { Page } from "~/models/paging";
 import { createInstanceQuery, getClient, type InstanceQuery } from "./instance-query";
 import { type AppRuntime, useRuntime } from "./runtime";
-import { type InstanceLoadState, useInstanceQueries } from "./use-instance-queries";
+import {
+	type InstanceLoadState,
+	isAnyInstancePending,
+	useInstanceQueries,
+} from "./use-instance-queries";
 
 const HISTORY_RESOURCE = "history";
 
@@ -128,7 +132,7 @@ export function useHistory(
 	});
 	useEffect(() => () => discardLaterPages(runtime), [runtime]);
 
-	const isAwaitingInstance = states.some(({ updatedAt, failure }) => !updatedAt && !failure);
+	const isAwaitingInstance = isAnyInstancePending(states);
 	return {
 		entries,
 		states,

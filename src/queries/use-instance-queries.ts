@@ -27,6 +27,11 @@ export type InstanceResults<Data> = {
 	refetch(): Promise<unknown>;
 };
 
+/** Whether an instance has neither data nor a failure yet, so that an empty list can still get rows. */
+export function isAnyInstancePending(states: InstanceLoadState[]): boolean {
+	return states.some(({ failure, updatedAt }) => !failure && updatedAt === null);
+}
+
 /** Runs one query per instance, and only while the screen is visible. */
 export function useInstanceQueries<Data>(
 	instances: Instance[],

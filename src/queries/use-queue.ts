@@ -14,7 +14,11 @@ import {
 	QUEUE_POLL_INTERVAL_MS,
 } from "./queue";
 import type { AppRuntime } from "./runtime";
-import { type InstanceLoadState, useInstanceQueries } from "./use-instance-queries";
+import {
+	type InstanceLoadState,
+	isAnyInstancePending,
+	useInstanceQueries,
+} from "./use-instance-queries";
 
 export type Queue = {
 	/** Unsorted. A row keeps its identity until it changes. */
@@ -96,7 +100,7 @@ export function useQueue({ instanceId, isEnabled = true }: QueueOptions = {}): Q
 		staleIds: new Set(
 			states.filter(({ failure }) => failure || !isConnected).map(({ instance }) => instance.id),
 		),
-		isLoading: rows.length === 0 && states.some(({ updatedAt, failure }) => !updatedAt && !failure),
+		isLoading: rows.length === 0 && isAnyInstancePending(states),
 		refetch: () => Promise.all([downloads.refetch(), queueItems.refetch()]),
 	};
 }

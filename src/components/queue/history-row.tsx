@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { useNow } from "~/hooks/use-now";
 import { describePackSize, describeParts } from "~/i18n/describe-parts";
 import { formatAge, joinFacts } from "~/i18n/format";
@@ -14,7 +15,6 @@ import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
-import { useFitsTwoColumns } from "../card-list";
 import { openTitle } from "../navigation/title-links";
 import { RowColumns } from "./row-columns";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";

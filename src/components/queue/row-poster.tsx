@@ -1,8 +1,8 @@
+import { formatReleaseName } from "~/i18n/format";
 import type { TitleReference } from "~/models/queue-item";
 import type { QueueRow } from "~/models/queue-row";
 import { FileIcon } from "~/primitives/icons";
 import type { SheetHeading } from "~/primitives/sheet/sheet";
-import { insertLineBreakPoints } from "../download/release-name";
 import { Poster } from "../poster";
 import { getRowTitle } from "./row-text";
 
@@ -31,8 +31,8 @@ export function RowPoster({ instanceId, title, width = ROW_POSTER_WIDTH }: RowPo
 export function getRowHeading(row: QueueRow): SheetHeading {
 	const { item } = row;
 	return {
-		title: insertLineBreakPoints(getRowTitle(row)),
-		subtitle: item?.title && insertLineBreakPoints(item.releaseName),
+		title: formatReleaseName(getRowTitle(row)),
+		subtitle: item?.title && formatReleaseName(item.releaseName),
 		leading: <RowPoster instanceId={item?.instanceId} title={item?.title} />,
 	};
 }

@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
-import { insertLineBreakPoints } from "~/components/download/release-name";
 import { ServiceIcon } from "~/components/service-icon";
 import { useWriteBlock } from "~/hooks/use-write-block";
-import { formatBytes } from "~/i18n/format";
+import { formatBytes, formatReleaseName } from "~/i18n/format";
 import { type DownloadSource, MAX_SOURCE_FILE_BYTES } from "~/models/download-source";
 import type { Instance } from "~/models/instance";
 import { Button } from "~/primitives/button";
@@ -72,7 +71,7 @@ export function AddDownloadSheet({ instance: { id, name, type } }: { instance: I
 					<RowGroup>
 						<Row
 							icon={FileIcon}
-							title={insertLineBreakPoints(draft.file.name)}
+							title={formatReleaseName(draft.file.name)}
 							subtitle={formatBytes(draft.file.bytes.length)}
 							trailing={
 								<IconButton

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useFitsTwoColumns } from "~/components/card-list";
-import { insertLineBreakPoints } from "~/components/download/release-name";
+
 import { RowColumns } from "~/components/queue/row-columns";
+import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { useWriteBlock } from "~/hooks/use-write-block";
-import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import { formatBytes, formatPercent, formatReleaseName, joinFacts } from "~/i18n/format";
 import type { Download } from "~/models/download";
 import type { DownloadFile, FilePriority } from "~/models/download-detail";
 import { Chip } from "~/primitives/chip";
@@ -66,7 +66,7 @@ export function FileRow(props: FileRowProps) {
 	);
 	const title = (
 		<Text variant="label" color={isSkipped ? "secondary" : "primary"} numberOfLines={2}>
-			{insertLineBreakPoints(name)}
+			{formatReleaseName(name)}
 		</Text>
 	);
 	const progress = (

@@ -2,13 +2,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { FigureTiles } from "~/components/download/figure-tiles";
-import { insertLineBreakPoints } from "~/components/download/release-name";
 import { RowPoster } from "~/components/queue/row-poster";
 import { getRowStatus, getRowTitle } from "~/components/queue/row-text";
 import { useRowNames } from "~/components/queue/use-row-names";
 import { useIsWide } from "~/hooks/use-is-wide";
 import { describePackSize } from "~/i18n/describe-parts";
-import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import { formatBytes, formatPercent, formatReleaseName, joinFacts } from "~/i18n/format";
 import type { Download } from "~/models/download";
 import type { DownloadDetail } from "~/models/download-detail";
 import type { QueueRow } from "~/models/queue-row";
@@ -51,7 +50,7 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 				<RowPoster instanceId={item?.instanceId} title={item?.title} width={POSTER_WIDTH} />
 				<View style={styles.headingText}>
 					<Text variant={item?.title ? "figure" : "section"} role="heading" numberOfLines={3}>
-						{insertLineBreakPoints(getRowTitle(row))}
+						{formatReleaseName(getRowTitle(row))}
 					</Text>
 					<Text color="secondary">
 						{joinFacts(item && describePackSize(item.parts), manager, client)}

@@ -15,7 +15,7 @@ import { IconButton } from "~/primitives/icon-button";
 import { AddIcon, SelectIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { getTitlesQuery } from "~/queries/titles";
-import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { isAnyInstancePending, useInstanceQueries } from "~/queries/use-instance-queries";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { EmptyLibrary } from "./empty-library";
 import { EntryMenuSheet } from "./entry-menu-sheet";
@@ -42,7 +42,7 @@ export function LibraryPage() {
 	const selection = useSelection(entries, segment);
 
 	const hasData = data.some((titles) => titles !== undefined);
-	const isAwaitingTitles = states.some(({ failure, updatedAt }) => !failure && updatedAt === null);
+	const isAwaitingTitles = isAnyInstancePending(states);
 	const hasNotices = !isConnected || states.some(({ failure }) => failure);
 	const canAdd = instances.some(({ id }) => getWriteBlock(id) === null);
 	// The tint ignores the filters, so typing never draws the blur again.

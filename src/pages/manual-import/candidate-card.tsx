@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { insertLineBreakPoints } from "~/components/download/release-name";
 import { describeParts } from "~/i18n/describe-parts";
-import { formatBytes, joinFacts } from "~/i18n/format";
+import { formatBytes, formatReleaseName, joinFacts } from "~/i18n/format";
 import type { ReviewedCandidate } from "~/models/manual-import";
 import type { ImportMatch } from "~/models/queue-item";
 import { Card } from "~/primitives/card";
@@ -34,7 +33,7 @@ export function CandidateCard({ candidate, onToggle, onChangeMatch }: CandidateC
 		<Card testID="import-candidate" style={styles.card}>
 			<ChoiceRow
 				role="checkbox"
-				title={insertLineBreakPoints(name)}
+				title={formatReleaseName(name)}
 				subtitle={joinFacts(formatBytes(candidate.sizeBytes), candidate.quality)}
 				isSelected={candidate.isSelected}
 				onPress={match ? onToggle : onChangeMatch}

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { insertLineBreakPoints } from "~/components/download/release-name";
 import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { RowPoster } from "~/components/queue/row-poster";
@@ -13,7 +12,7 @@ import { goBack } from "~/components/screen/screen-header";
 import { ScreenList } from "~/components/screen/screen-list";
 import { useWriteBlock } from "~/hooks/use-write-block";
 import { describeParts } from "~/i18n/describe-parts";
-import { joinFacts } from "~/i18n/format";
+import { formatReleaseName, joinFacts } from "~/i18n/format";
 import type { Instance } from "~/models/instance";
 import { type CandidateEdit, reviewCandidates } from "~/models/manual-import";
 import type { ImportCandidate, QueueItem } from "~/models/queue-item";
@@ -33,7 +32,7 @@ import { TitlePicker } from "./match-picker";
 
 function ItemSummary({ item }: { item: QueueItem }) {
 	const { title, parts } = item;
-	const releaseName = insertLineBreakPoints(item.releaseName);
+	const releaseName = formatReleaseName(item.releaseName);
 	return (
 		<View style={styles.summary}>
 			<RowPoster instanceId={item.instanceId} title={title} width={64} />

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { insertLineBreakPoints } from "~/components/download/release-name";
 import { RetryButton } from "~/components/fix-button";
 import { createLinkHandler } from "~/components/overview/link-handler";
 import { describeProblem } from "~/components/overview/problem-text";
@@ -13,6 +12,7 @@ import { describeProblemCause } from "~/components/queue/row-text";
 import { useFixActions } from "~/components/queue/use-fix-actions";
 import { useRowNames } from "~/components/queue/use-row-names";
 import { ServiceIcon } from "~/components/service-icon";
+import { formatReleaseName } from "~/i18n/format";
 import type { HealthIssue } from "~/models/health";
 import type { Instance } from "~/models/instance";
 import type { StackProblem } from "~/models/stack-problem";
@@ -112,7 +112,7 @@ function CardLayout({ leading, title, message, detail, children }: CardLayoutPro
 				{leading}
 				<View style={styles.text}>
 					<Text variant="rowTitle" role="heading" numberOfLines={3}>
-						{insertLineBreakPoints(title)}
+						{formatReleaseName(title)}
 					</Text>
 					<Text color="secondary" numberOfLines={5}>
 						{message}

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useFitsTwoColumns } from "~/components/card-list";
+import { useFitsTwoColumns } from "~/hooks/use-content-width";
 
 const HORIZONTAL_PADDING = 8;
 const VERTICAL_PADDING = 4;

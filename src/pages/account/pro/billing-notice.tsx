@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { BackendErrorNotice } from "~/components/account/backend-error-notice";
-import { RetryNotice, type RetryProps } from "~/components/account/retry-notice";
+import { RetryNotice, type RetryProps } from "~/components/retry-notice";
 import { BillingError } from "~/platform/billing/types";
 
 const TONES = {

@@ -95,7 +95,8 @@ export function RequestSheet({
 	instances: [Instance, ...Instance[]];
 }) {
 	const { t } = useTranslation();
-	const [instance = instances[0], selectInstance] = useSelectedInstance(instances);
+	const [selectedInstance, selectInstance] = useSelectedInstance(instances);
+	const instance = selectedInstance ?? instances[0];
 	const {
 		data: options,
 		error,
