@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
 import { ReleaseRow } from "~/components/release-row";
@@ -16,7 +16,7 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
 import { useRuntime } from "~/queries/runtime";
 import { getIndexerSearchQuery, useSendRelease } from "~/queries/search";
-import { INITIAL_ROW_COUNT, ResultGroup } from "./result-group";
+import { ResultGroup } from "./result-group";
 
 function IndexerRelease({
 	release,
@@ -57,7 +57,6 @@ export function IndexerGroup({ instance, term }: { instance: Instance; term: str
 	const runtime = useRuntime();
 	const query = getIndexerSearchQuery(runtime, instance.id, term);
 	const { data: releases, error, isFetching, refetch } = useQuery(query);
-	const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
 	function renderPlaceholder(): ReactNode {
 		if (isFetching) {
@@ -85,8 +84,6 @@ export function IndexerGroup({ instance, term }: { instance: Instance; term: str
 			// A repeated search shows its progress or its failure instead of the earlier releases.
 			items={isFetching || error ? undefined : releases}
 			placeholder={renderPlaceholder()}
-			rowCount={rowCount}
-			onChangeRowCount={setRowCount}
 			renderItem={(release) => (
 				<IndexerRelease
 					key={getReleaseKey(release)}

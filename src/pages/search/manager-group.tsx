@@ -13,11 +13,9 @@ type ManagerGroupProps = {
 	term: string;
 	results: LookupResult[] | undefined;
 	failure: Failure | null;
-	rowCount: number;
-	onChangeRowCount(rowCount: number): void;
 };
 
-export function ManagerGroup({ instance, results, failure, ...props }: ManagerGroupProps) {
+export function ManagerGroup({ instance, term, results, failure }: ManagerGroupProps) {
 	const placeholder = failure ? (
 		<Notice
 			tone="error"
@@ -29,8 +27,8 @@ export function ManagerGroup({ instance, results, failure, ...props }: ManagerGr
 	);
 	return (
 		<ResultGroup
-			{...props}
 			instance={instance}
+			term={term}
 			items={results}
 			placeholder={placeholder}
 			renderItem={(result) => (

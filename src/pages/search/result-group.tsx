@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,7 +7,7 @@ import type { Instance } from "~/models/instance";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
 
-export const INITIAL_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 4;
 const ADDITIONAL_ROW_COUNT = 20;
 
 type ResultGroupProps<Item> = {
@@ -17,8 +17,6 @@ type ResultGroupProps<Item> = {
 	/** Shown while `items` is undefined. */
 	placeholder: ReactNode;
 	renderItem(item: Item): ReactNode;
-	rowCount: number;
-	onChangeRowCount(rowCount: number): void;
 };
 
 /** One source's results. It shows the first few, so that the sources below it stay in view. */
@@ -28,13 +26,12 @@ export function ResultGroup<Item>({
 	items,
 	placeholder,
 	renderItem,
-	rowCount,
-	onChangeRowCount,
 }: ResultGroupProps<Item>) {
 	const { t } = useTranslation();
+	const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 	const nextRowCount = Math.min(ADDITIONAL_ROW_COUNT, (items?.length ?? 0) - rowCount);
 	return (
-		<View role="group" aria-label={instance.name} style={styles.group}>
+		<View role="group" aria-label={instance.name}>
 			<View style={styles.header}>
 				<ServiceIcon type={instance.type} size={26} />
 				<Text variant="section" role="heading" numberOfLines={1} style={styles.name}>
@@ -54,7 +51,7 @@ export function ResultGroup<Item>({
 					label={t("search.showMore", { count: nextRowCount })}
 					variant="plain"
 					isCompact
-					onPress={() => onChangeRowCount(rowCount + nextRowCount)}
+					onPress={() => setRowCount(rowCount + nextRowCount)}
 				/>
 			)}
 		</View>
@@ -62,7 +59,6 @@ export function ResultGroup<Item>({
 }
 
 const styles = StyleSheet.create({
-	group: { paddingBottom: 12 },
 	header: { flexDirection: "row", alignItems: "center", gap: 10, minHeight: 44 },
 	name: { flex: 1 },
 });
