@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
@@ -11,7 +11,6 @@ import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenList } from "~/components/screen/screen-list";
 import { TitleMenuSheet } from "~/components/title-actions/title-menu-sheet";
-import { useContentWidth } from "~/hooks/use-content-width";
 import { useNow } from "~/hooks/use-now";
 import type { Instance } from "~/models/instance";
 import { IconButton } from "~/primitives/icon-button";
@@ -19,21 +18,19 @@ import { MenuIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { repeatSkeleton } from "~/primitives/skeleton";
 import { useRuntime } from "~/queries/runtime";
-import { getEditOptionsQuery, getTitleHistoryQuery, refetchTitle } from "~/queries/title-detail";
+import { refetchTitle } from "~/queries/title-detail";
 import { useTitle, useTitleCopies } from "~/queries/use-title";
 import { StatusRowSkeleton } from "./part-row";
 import { TitleBackdrop } from "./title-backdrop";
 import { TitleButtons } from "./title-buttons";
 import { TitleDownloads } from "./title-downloads";
-import { TitleFacts } from "./title-facts";
+import { TitleFooter } from "./title-footer";
 import { TitleHero } from "./title-hero";
-import { TitleHistory } from "./title-history";
 import { TitleRowView } from "./title-row-view";
 import { useTitleDownloads } from "./use-title-downloads";
 import { useTitleRows } from "./use-title-rows";
 
 const MAX_CONTENT_WIDTH = 880;
-const MIN_WIDTH_FOR_TWO_COLUMNS = 720;
 /** Past this offset the hero's heading is out of view, so the header shows the name. */
 const HEADING_SCROLL_OFFSET = 250;
 
@@ -42,19 +39,12 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const now = useNow();
-	const contentWidth = useContentWidth();
 	const id = { instanceId: instance.id, remoteId };
 	const { title, detail, state, isDeleted } = useTitle(instance, remoteId);
 	const copies = useTitleCopies(instance, title);
 	const isLoading = !detail && !state.failure;
 	const { rows, toggleGroup } = useTitleRows(id, title, detail);
 	const downloads = useTitleDownloads(id, isLoading);
-	// The footer mounts after the detail has loaded, but its requests do not depend on it.
-	useEffect(() => {
-		const instanceId = instance.id;
-		runtime.queryClient.prefetchQuery(getTitleHistoryQuery(runtime, { instanceId, remoteId }));
-		runtime.queryClient.prefetchQuery(getEditOptionsQuery(runtime, instanceId));
-	}, [runtime, instance.id, remoteId]);
 	const scrollOffset = useSharedValue(0);
 	const [isHeadingVisible, setIsHeadingVisible] = useState(true);
 	if (isDeleted) return <NotFoundScreen />;
@@ -93,17 +83,6 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 			{isLoading && rows.length === 0 && <View>{repeatSkeleton(4, <StatusRowSkeleton />)}</View>}
 		</View>
 	);
-	const hasTwoColumns = contentWidth >= MIN_WIDTH_FOR_TWO_COLUMNS;
-	const footer = detail && (
-		<View style={styles.footer(hasTwoColumns)}>
-			<View style={hasTwoColumns && styles.column}>
-				<TitleFacts detail={detail} instance={instance} />
-			</View>
-			<View style={hasTwoColumns && styles.column}>
-				<TitleHistory instance={instance} remoteId={remoteId} />
-			</View>
-		</View>
-	);
 
 	return (
 		<Screen
@@ -136,7 +115,9 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 				getItemType={({ type }) => type}
 				onScroll={handleScroll}
 				ListHeaderComponent={header}
-				ListFooterComponent={footer}
+				ListFooterComponent={
+					<TitleFooter instance={instance} remoteId={remoteId} detail={detail} />
+				}
 				renderItem={({ item }) =>
 					title ? (
 						<TitleRowView
@@ -154,13 +135,4 @@ export function TitleScreen({ instance, remoteId }: { instance: Instance; remote
 	);
 }
 
-const styles = StyleSheet.create({
-	header: { gap: 12 },
-	footer: (hasTwoColumns: boolean) => ({
-		flexDirection: hasTwoColumns ? "row" : "column",
-		columnGap: 32,
-		rowGap: 16,
-		paddingTop: 20,
-	}),
-	column: { flex: 1 },
-});
+const styles = StyleSheet.create({ header: { gap: 12 } });
