@@ -51,7 +51,7 @@ export function MonthView({ calendar, selectedDay, now, onSelectDay }: MonthView
 const styles = StyleSheet.create({
 	panes: (isSideBySide: boolean) => ({
 		flexDirection: isSideBySide ? "row" : "column",
-		columnGap: 24,
+		columnGap: 16,
 		rowGap: 4,
 	}),
 	grid: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),

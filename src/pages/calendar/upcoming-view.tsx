@@ -45,6 +45,8 @@ export function UpcomingView({ calendar, now }: { calendar: CalendarResults; now
 	}
 	return (
 		<ScreenList
+			// FlashList keeps a grid row's height when the column count changes.
+			key={columnCount}
 			// While the first entries load, each column has one day of skeletons.
 			data={days.length > 0 ? days : listDays(today, columnCount)}
 			numColumns={columnCount}
