@@ -101,7 +101,7 @@ export function TitleHistoryRow({ entry }: { entry: HistoryEntry }) {
 			<Icon {...EVENT_STYLES[entry.event]} size={22} isBold />
 			<View style={styles.text}>
 				<View style={styles.line}>
-					<Text variant="label" numberOfLines={1} style={styles.shrink}>
+					<Text variant="label" numberOfLines={2} style={styles.shrink}>
 						{joinFacts(
 							t(`activity.event.${entry.event}`),
 							describeParts(entry.parts),
