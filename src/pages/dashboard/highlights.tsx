@@ -6,42 +6,32 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { OfflineBanner } from "~/components/load-notices";
 import { SpeedCard } from "~/components/queue/speed-card";
-import { useContentWidth } from "~/hooks/use-content-width";
+import { RetryNotice } from "~/components/retry-notice";
+import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { isUnreachable } from "~/models/failure";
-import { Button } from "~/primitives/button";
 import { OfflineIcon } from "~/primitives/icons";
-import { Notice } from "~/primitives/notice";
 import type { StackOverview } from "~/queries/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { ProblemsCard } from "./problems-card";
-
-const SIDE_BY_SIDE_MIN_WIDTH = 720;
 
 function UnreachableNotice({ refetch }: Pick<StackOverview, "refetch">) {
 	const { t } = useTranslation();
 	const retry = useMutation({ mutationFn: refetch });
 	return (
-		<Notice
+		<RetryNotice
 			tone="warning"
 			icon={OfflineIcon}
 			title={t("dashboard.unreachable.title")}
 			message={t("dashboard.unreachable.message")}
-			trailing={
-				<Button
-					label={t("common.retry")}
-					variant="secondary"
-					isCompact
-					isBusy={retry.isPending}
-					onPress={() => retry.mutate()}
-				/>
-			}
+			isRetrying={retry.isPending}
+			onRetry={() => retry.mutate()}
 		/>
 	);
 }
 
 /** The total speed and the problems, or the one cause for which no instance has live values. */
 export function Highlights({ overviews, queue, problems, refetch }: StackOverview) {
-	const isSideBySide = useContentWidth() >= SIDE_BY_SIDE_MIN_WIDTH;
+	const isSideBySide = useFitsTwoColumns();
 	if (!useAtomValue(isConnectedAtom)) return <OfflineBanner />;
 	if (overviews.length > 1 && overviews.every(({ failure }) => failure && isUnreachable(failure)))
 		return <UnreachableNotice refetch={refetch} />;

@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useContentWidth } from "~/hooks/use-content-width";
+import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import type { Instance } from "~/models/instance";
 import type { TitleDetail } from "~/models/title";
 import { useRuntime } from "~/queries/runtime";
@@ -9,14 +9,12 @@ import { getEditOptionsQuery, getTitleHistoryQuery } from "~/queries/title-detai
 import { TitleFacts } from "./title-facts";
 import { TitleHistory } from "./title-history";
 
-const MIN_WIDTH_FOR_TWO_COLUMNS = 720;
-
 type TitleFooterProps = { instance: Instance; remoteId: number; detail: TitleDetail | undefined };
 
 /** The facts and the history. They start below the viewport, so they render after the rest. */
 export function TitleFooter({ instance, remoteId, detail }: TitleFooterProps) {
 	const runtime = useRuntime();
-	const hasTwoColumns = useContentWidth() >= MIN_WIDTH_FOR_TWO_COLUMNS;
+	const hasTwoColumns = useFitsTwoColumns();
 	const deferredDetail = useDeferredValue<TitleDetail | null>(detail ?? null, null);
 	const instanceId = instance.id;
 	// Neither request depends on the detail, so they do not wait for it.
