@@ -10,6 +10,8 @@ type EmptyStateProps = {
 	iconColor?: ContentColor;
 	title: string;
 	message?: string;
+	/** For a state that typing causes: at the top, the keyboard does not cover it. */
+	isAtTop?: boolean;
 	/** Content below the message that takes the full width. */
 	details?: ReactNode;
 	/** The button that says what to do next. */
@@ -21,11 +23,12 @@ export function EmptyState({
 	iconColor,
 	title,
 	message,
+	isAtTop = false,
 	details,
 	children,
 }: EmptyStateProps) {
 	return (
-		<View style={styles.container}>
+		<View style={styles.container(isAtTop)}>
 			<View style={styles.iconTile}>
 				<Icon glyph={icon} size={32} color={iconColor} />
 			</View>
@@ -44,14 +47,14 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	container: {
-		flexGrow: 1,
+	container: (isAtTop: boolean) => ({
+		flexGrow: isAtTop ? 0 : 1,
 		alignSelf: "stretch",
 		alignItems: "center",
 		justifyContent: "center",
 		gap: 6,
-		paddingVertical: 48,
-	},
+		paddingVertical: isAtTop ? 32 : 48,
+	}),
 	iconTile: {
 		width: 72,
 		height: 72,

@@ -41,6 +41,7 @@ function EmptyQueue({ view, hasFilter, onClearFilter, onShowActive, idleAction }
 	}[cause];
 	return (
 		<EmptyState
+			isAtTop={hasFilter}
 			icon={icon}
 			title={t(`queue.empty.${cause}.title`)}
 			message={t(`queue.empty.${cause}.message`)}

@@ -41,6 +41,7 @@ export function EmptyLibrary({
 	const isNothingMissing = term === "" && view.filter.status === "missing";
 	return (
 		<EmptyState
+			isAtTop={term !== ""}
 			icon={isNothingMissing ? SuccessIcon : FilterIcon}
 			iconColor={isNothingMissing ? "success" : undefined}
 			title={t(isNothingMissing ? "library.empty.nothingMissing" : "library.empty.noMatch")}

@@ -55,6 +55,7 @@ export function LicencesPage() {
 				}
 				ListEmptyComponent={
 					<EmptyState
+						isAtTop
 						icon={SearchIcon}
 						title={t("about.licences.noMatch")}
 						message={t("about.licences.noMatchMessage")}

@@ -58,14 +58,12 @@ function SearchScreen({ initialText }: { initialText: string }) {
 			) : (
 				<ScreenScroll isNarrow>
 					{term === "" ? (
-						// The wrapper keeps the text at the top, where the keyboard does not cover it.
-						<View>
-							<EmptyState
-								icon={SearchIcon}
-								title={t("search.intro.title")}
-								message={t("search.intro.message")}
-							/>
-						</View>
+						<EmptyState
+							isAtTop
+							icon={SearchIcon}
+							title={t("search.intro.title")}
+							message={t("search.intro.message")}
+						/>
 					) : (
 						<Notice tone="warning" title={t("search.tooLong", { count: MAX_TERM_LENGTH })} />
 					)}
