@@ -91,10 +91,13 @@ export function formatEpisodeCode(seasonNumber: number, episodeNumber: number): 
 const ZERO_WIDTH_SPACE = "\u200B";
 const LONG_WORD_PATTERN = /\S{25,}/g;
 
-/** Lets a dotted release or file name wrap between its words. For display only, never for copying. */
+/**
+ * Lets a dotted release or file name wrap between its words, but not before a short ending such as "mkv".
+ * For display only, never for copying.
+ */
 export function formatReleaseName(name: string): string {
 	return name.replace(LONG_WORD_PATTERN, (word) =>
-		word.replace(/[._](?=\w{2})/g, `$&${ZERO_WIDTH_SPACE}`),
+		word.replace(/[._](?=\w{2}\S{3})/g, `$&${ZERO_WIDTH_SPACE}`),
 	);
 }
 
