@@ -41,9 +41,9 @@ export class FakeHost {
 		this.requests.push({ method, path, headers: Object.fromEntries(headers), body });
 
 		const replay = new Request(url, { method, headers, body: bytes.byteLength > 0 ? bytes : null });
-		const respond = async () => this.service.app.fetch(replay, bindings);
+		const createResponse = async () => this.service.app.fetch(replay, bindings);
 		const { fault } = this;
 		const isAffected = fault && `${method} ${path} ${body}`.includes(fault.match ?? "");
-		return isAffected ? applyFault(fault, bindings.incoming, respond) : respond();
+		return isAffected ? applyFault(fault, bindings.incoming, createResponse) : createResponse();
 	}
 }

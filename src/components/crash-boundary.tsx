@@ -25,7 +25,7 @@ function CrashScreen({
 	const runtime = useRuntime();
 	const insets = { ...useSafeAreaInsets(), bottom: useBottomInset() };
 	const isRecorded = useAtomValue(areDiagnosticsEnabledAtom);
-	const retry = () => resetErrorBoundary();
+	const retryRender = () => resetErrorBoundary();
 	return (
 		<View style={styles.screen(insets)}>
 			<ScrollView contentContainerStyle={{ flexGrow: 1 }}>
@@ -35,11 +35,11 @@ function CrashScreen({
 					title={t("privacy.crash.title")}
 					message={t("privacy.crash.message")}
 				>
-					<Button label={t("privacy.crash.retry")} onPress={retry} />
+					<Button label={t("privacy.crash.retry")} onPress={retryRender} />
 					<Button
 						label={t("privacy.crash.clearCaches")}
 						variant="secondary"
-						onPress={() => clearCaches(runtime).then(retry, retry)}
+						onPress={() => clearCaches(runtime).then(retryRender, retryRender)}
 					/>
 					{hasNavigator && router.canGoBack() && (
 						<Button label={t("privacy.crash.back")} variant="plain" onPress={() => router.back()} />

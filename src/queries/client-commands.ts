@@ -10,7 +10,7 @@ import { getDownloadsQuery, refreshQueues } from "./queue";
 import { type AppRuntime, useRuntime } from "./runtime";
 
 /** The expected effect of a command on one query. */
-type CacheUpdate<Data> = { queryKey: QueryKey; update(data: Data): Data };
+type CacheUpdate<Data> = { queryKey: QueryKey; updateData(data: Data): Data };
 
 /**
  * Shows `expected` at once. After a success the next poll confirms it: an immediate read could still
@@ -18,7 +18,7 @@ type CacheUpdate<Data> = { queryKey: QueryKey; update(data: Data): Data };
  */
 async function sendOptimistically<Data>(
 	{ queryClient }: AppRuntime,
-	{ queryKey, update }: CacheUpdate<Data>,
+	{ queryKey, updateData }: CacheUpdate<Data>,
 	sendCommand: () => Promise<unknown>,
 ): Promise<void> {
 	async function setData(getData: (data: Data) => Data): Promise<void> {
@@ -27,10 +27,10 @@ async function sendOptimistically<Data>(
 		queryClient.setQueryData<Data>(queryKey, (data) => data && getData(data), { updatedAt });
 	}
 	const previous = queryClient.getQueryData<Data>(queryKey);
-	await setData(update);
+	await setData(updateData);
 	try {
 		await sendCommand();
-		await setData(update);
+		await setData(updateData);
 	} catch (error) {
 		if (previous && toFailure(error).kind !== "timeout") await setData(() => previous);
 		queryClient.invalidateQueries({ queryKey });
@@ -49,21 +49,21 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 	}
 
 	function changeTransfer(changes: Partial<TransferState>, command: Command): Promise<void> {
-		const update = (list: DownloadList) => ({
+		const updateData = (list: DownloadList) => ({
 			...list,
 			transfer: { ...list.transfer, ...changes },
 		});
-		return sendCommand({ queryKey: listKey, update }, command);
+		return sendCommand({ queryKey: listKey, updateData }, command);
 	}
 
 	function changeDownload(id: string, changes: Partial<Download>, command: Command): Promise<void> {
-		const update = (list: DownloadList) => ({
+		const updateData = (list: DownloadList) => ({
 			...list,
 			downloads: list.downloads.map((download) =>
 				download.id === id ? { ...download, ...changes } : download,
 			),
 		});
-		return sendCommand({ queryKey: listKey, update }, command);
+		return sendCommand({ queryKey: listKey, updateData }, command);
 	}
 
 	async function changeDetail(
@@ -72,8 +72,8 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 		command: Command,
 	): Promise<void> {
 		const { queryKey } = getDownloadDetailQuery(runtime, instanceId, id);
-		const update = (detail: LoadedDetail) => ({ ...detail, ...getChanges(detail) });
-		await sendCommand({ queryKey, update }, command);
+		const updateData = (detail: LoadedDetail) => ({ ...detail, ...getChanges(detail) });
+		await sendCommand({ queryKey, updateData }, command);
 		refreshQueues(runtime, [instanceId]);
 	}
 

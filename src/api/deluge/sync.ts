@@ -37,12 +37,12 @@ export function createActiveReader(
 	const toDownload = memoizeByRecord((torrent: JsonObject) => mapTorrent(instanceId, torrent));
 
 	async function requestOverview(): Promise<JsonObject> {
-		const request = async () =>
+		const requestUpdate = async () =>
 			readObject(await rpc.call("web.update_ui", [LIST_KEYS, ACTIVE_FILTER]));
-		const overview = await request();
+		const overview = await requestUpdate();
 		if (overview.connected === true) return overview;
 		await rpc.connectDaemon();
-		return request();
+		return requestUpdate();
 	}
 
 	async function requestTorrents(filter: JsonObject): Promise<JsonObject> {

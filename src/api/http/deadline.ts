@@ -15,11 +15,11 @@ export async function runWithDeadline<Result>(
 	const controller = new AbortController();
 	const interruption = new Promise<never>((_resolve, reject) => {
 		const timer = setTimeout(() => reject(new ServiceError("timeout")), timeoutMs);
-		const cancel = () => reject(new ServiceError("cancelled"));
-		cancelSignal?.addEventListener("abort", cancel);
+		const rejectAsCancelled = () => reject(new ServiceError("cancelled"));
+		cancelSignal?.addEventListener("abort", rejectAsCancelled);
 		controller.signal.addEventListener("abort", () => {
 			clearTimeout(timer);
-			cancelSignal?.removeEventListener("abort", cancel);
+			cancelSignal?.removeEventListener("abort", rejectAsCancelled);
 		});
 	});
 	try {
