@@ -29,7 +29,7 @@ import { useSelection } from "./use-selection";
 
 const SERVICE_BY_SEGMENT = { tv: "sonarr", films: "radarr", music: "lidarr" } as const;
 
-export function LibraryPage() {
+export function LibraryPage({ isPreloaded }: { isPreloaded: boolean }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const getWriteBlock = useWriteBlockGetter();
@@ -126,6 +126,7 @@ export function LibraryPage() {
 			) : (
 				<LibraryGrid
 					key={segment}
+					isPreloaded={isPreloaded}
 					entries={entries}
 					scrollResetKey={JSON.stringify([filter, sort, text])}
 					notices={hasNotices ? <LoadNotices states={states} /> : null}

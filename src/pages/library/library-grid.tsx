@@ -12,6 +12,8 @@ import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const CELL_PADDING = 4;
 const SKELETON_ROW_COUNT = 4;
+/** How far beyond the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
 
 function useColumnCount(): number {
 	return usePosterColumnCount(useIsWide() ? 148 : 116);
@@ -33,6 +35,8 @@ export function GridSkeleton({ aspectRatio }: { aspectRatio: number }) {
 
 type LibraryGridProps = {
 	entries: LibraryEntry[];
+	/** The grid is still hidden, so it mounts no row beyond its viewport. */
+	isPreloaded: boolean;
 	/** The grid returns to its first row when this changes. */
 	scrollResetKey: string;
 	notices: ReactElement | null;
@@ -42,6 +46,7 @@ type LibraryGridProps = {
 
 export function LibraryGrid({
 	entries,
+	isPreloaded,
 	scrollResetKey,
 	notices,
 	emptyContent,
@@ -59,6 +64,7 @@ export function LibraryGrid({
 			ref={listRef}
 			testID="library-grid"
 			data={entries}
+			drawDistance={isPreloaded ? 0 : DRAW_DISTANCE}
 			numColumns={useColumnCount()}
 			horizontalPadding={SCREEN_MARGIN - CELL_PADDING}
 			keyExtractor={getEntryKey}
