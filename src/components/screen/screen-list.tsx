@@ -6,6 +6,9 @@ import { useBottomInset } from "./bottom-inset";
 import { ListCell } from "./list-cell";
 import { useRefreshControl } from "./use-refresh";
 
+/** How far beyond the viewport rows are mounted, in points. FlashList's default for the web is twice this. */
+const DEFAULT_DRAW_DISTANCE = 250;
+
 type ScreenListProps<Item> = FlashListProps<Item> & {
 	ref?: Ref<FlashListRef<Item>>;
 	/** 0 for rows that reach the screen's edges. */
@@ -18,6 +21,7 @@ type ScreenListProps<Item> = FlashListProps<Item> & {
 export function ScreenList<Item>({
 	horizontalPadding = SCREEN_MARGIN,
 	maxContentWidth = Number.POSITIVE_INFINITY,
+	drawDistance = DEFAULT_DRAW_DISTANCE,
 	...props
 }: ScreenListProps<Item>) {
 	const bottomInset = useBottomInset();
@@ -25,6 +29,7 @@ export function ScreenList<Item>({
 	return (
 		<FlashList
 			CellRendererComponent={ListCell}
+			drawDistance={drawDistance}
 			keyboardShouldPersistTaps="handled"
 			tabIndex={0}
 			keyboardDismissMode="on-drag"

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { openDiscoveryTitle } from "~/components/navigation/title-links";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { PosterTile } from "~/components/poster-tile";
+import { useContentWidth } from "~/hooks/use-content-width";
 import { joinFacts } from "~/i18n/format";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
 import { Icon } from "~/primitives/icon";
@@ -60,10 +61,11 @@ export function TitleRow({
 	libraryKeys: Set<string>;
 }) {
 	const width = useRowTileWidth();
+	const visibleTileCount = Math.ceil(useContentWidth() / width);
 	if (!titles) {
 		return (
 			<View style={styles.skeletonRow}>
-				{repeatSkeleton(ROW_LENGTH, <PosterTile width={width} />)}
+				{repeatSkeleton(visibleTileCount, <PosterTile width={width} />)}
 			</View>
 		);
 	}

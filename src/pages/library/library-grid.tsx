@@ -12,8 +12,6 @@ import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const CELL_PADDING = 4;
 const SKELETON_ROW_COUNT = 4;
-/** How far beyond the viewport rows are mounted, in points. */
-const DRAW_DISTANCE = 250;
 
 function useColumnCount(): number {
 	return usePosterColumnCount(useIsWide() ? 148 : 116);
@@ -64,7 +62,7 @@ export function LibraryGrid({
 			ref={listRef}
 			testID="library-grid"
 			data={entries}
-			drawDistance={isPreloaded ? 0 : DRAW_DISTANCE}
+			drawDistance={isPreloaded ? 0 : undefined}
 			numColumns={useColumnCount()}
 			horizontalPadding={SCREEN_MARGIN - CELL_PADDING}
 			keyExtractor={getEntryKey}
