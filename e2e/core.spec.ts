@@ -80,8 +80,9 @@ test("offline, the dashboard shows cached values with their age", async ({
 	await expect(app.getButton(/^Radarr 24 films .* in queue/)).toBeVisible();
 
 	await context.setOffline(true);
-	await page.clock.fastForward("12:10");
 	await expect(app.getText("You're offline")).toBeVisible();
+	await expect(app.getButton(/^Radarr 24 films .* Cached just now$/)).toBeVisible();
+	await page.clock.fastForward("12:10");
 	await expect(app.getButton(/^Radarr 24 films .* Cached 12 min ago$/)).toBeVisible();
 });
 
