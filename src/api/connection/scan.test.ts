@@ -107,7 +107,7 @@ test("sends nothing when the local-network permission is denied", async () => {
 	expect(requests).toEqual([]);
 });
 
-describe("on a subnet of unused addresses", () => {
+describe("with hosts that do not answer", () => {
 	beforeEach(() => void jest.useFakeTimers());
 	afterEach(() => void jest.useRealTimers());
 
@@ -126,6 +126,14 @@ describe("on a subnet of unused addresses", () => {
 		controller.abort();
 		await completion;
 		expect(requests).toHaveLength(MAX_CONCURRENT_PROBES);
+	});
+
+	test("waits longer for a slow server when it scans a single host", async () => {
+		const hosts = HOSTS.slice(0, 1);
+		const { controller, percentages } = startScan(routeUnresponsiveHosts(hosts), { hosts });
+		await jest.advanceTimersByTimeAsync(4_000);
+		controller.abort();
+		expect(percentages).toEqual([]);
 	});
 
 	test("reports each percentage once", async () => {

@@ -21,7 +21,8 @@ export type ScanRequest = {
 
 /** Android's HTTP client queues requests above 64, and a queued probe would time out unsent. */
 export const MAX_CONCURRENT_PROBES = 40;
-const CONNECT_TIMEOUT_MS = 1200;
+/** On a subnet, each unused address holds up the probes queued behind it for the whole timeout. */
+const CONNECT_TIMEOUT_MS = { queuedProbes: 1200, concurrentProbes: 5000 };
 
 function listTypesOnPort(port: number): ServiceType[] {
 	return SERVICE_TYPES.filter((type) => SERVICES[type].defaultPort === port);
@@ -43,14 +44,17 @@ export async function scanHosts(
 
 	const options = { transport, allowInsecure: false, signal };
 	const limit = pLimit(MAX_CONCURRENT_PROBES);
+	const probeCount = hosts.length * allPorts.size;
+	const timeoutMs =
+		CONNECT_TIMEOUT_MS[probeCount > MAX_CONCURRENT_PROBES ? "queuedProbes" : "concurrentProbes"];
 	let probedCount = 0;
-	const getPercent = () => Math.floor((100 * probedCount) / (hosts.length * allPorts.size));
+	const getPercent = () => Math.floor((100 * probedCount) / probeCount);
 
 	/** Returns false when the port neither answers nor refuses, as on an unused address. */
 	async function probePort(host: string, port: number): Promise<boolean> {
 		if (signal.aborted) return false;
 		try {
-			await assertReachable(`http://${host}:${port}`, options, CONNECT_TIMEOUT_MS);
+			await assertReachable(`http://${host}:${port}`, options, timeoutMs);
 			const address = await followRedirects(
 				`http://${host}:${port}`,
 				options,
