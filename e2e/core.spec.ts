@@ -1,23 +1,9 @@
-import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 import { fillField } from "./support/instance-form";
 import { getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
+import { listStoredKeys } from "./support/stored-keys";
 
 /** The keys of one of the app's IndexedDB databases. */
-function listStoredKeys(page: Page, databaseName: string): Promise<string[]> {
-	return page.evaluate(
-		(name) =>
-			new Promise<string[]>((resolve) => {
-				const opening = indexedDB.open(name);
-				opening.onsuccess = () => {
-					const request = opening.result.transaction("entries").objectStore("entries").getAllKeys();
-					request.onsuccess = () => resolve(request.result.map(String));
-				};
-			}),
-		databaseName,
-	);
-}
-
 test("a fresh install shows Welcome and no data", async ({ app, page }) => {
 	await app.launch();
 	await expect(app.getText("Supplies no media")).toBeVisible();
