@@ -65,17 +65,31 @@ async def redirect_to_deletion_form(settings: SettingsDep) -> RedirectResponse:
     return RedirectResponse(f"{settings.public_url}/delete-account")
 
 
-@router.post("/delete-account")
-async def request_deletion_code(
-    db: Database, settings: SettingsDep, client_network: ClientNetwork, email: FormText = ""
+async def send_deletion_code(
+    db: Database,
+    settings: Settings,
+    client_network: ClientNetwork,
+    email: str,
+    *,
+    success_step: DeletionStep,
+    failure_step: DeletionStep,
 ) -> HTMLResponse:
     try:
         email = normalize_email(email)
         await send_code(db, settings, email, client_network)
     except ApiError as error:
-        return render_deletion_step(settings, "email", email, error)
+        return render_deletion_step(settings, failure_step, email, error)
     await db.commit()
-    return render_deletion_step(settings, "code", email)
+    return render_deletion_step(settings, success_step, email)
+
+
+@router.post("/delete-account")
+async def request_deletion_code(
+    db: Database, settings: SettingsDep, client_network: ClientNetwork, email: FormText = ""
+) -> HTMLResponse:
+    return await send_deletion_code(
+        db, settings, client_network, email, success_step="code", failure_step="email"
+    )
 
 
 @router.post("/delete-account/resend")
@@ -83,13 +97,9 @@ async def resend_deletion_code(
     db: Database, settings: SettingsDep, client_network: ClientNetwork, email: FormText = ""
 ) -> HTMLResponse:
     """A failure keeps the code form, because the previous code stays valid."""
-    try:
-        email = normalize_email(email)
-        await send_code(db, settings, email, client_network)
-    except ApiError as error:
-        return render_deletion_step(settings, "code", email, error)
-    await db.commit()
-    return render_deletion_step(settings, "code_resent", email)
+    return await send_deletion_code(
+        db, settings, client_network, email, success_step="code_resent", failure_step="code"
+    )
 
 
 @router.post("/delete-account/confirm")
