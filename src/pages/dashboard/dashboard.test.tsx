@@ -37,6 +37,12 @@ test("states the cause of a health warning", async () => {
 	expect(await screen.findByText(/^Radarr: Indexers unavailable/)).toBeOnTheScreen();
 });
 
+test("keeps the health warning listed below two stuck downloads", async () => {
+	await renderApp("/", { fakes: ["radarr"] });
+	await screen.findByText("3 things need you");
+	expect(screen.getByText(/^Radarr: Indexers unavailable/)).toBeOnTheScreen();
+});
+
 test("shows one notice instead of a problem per instance when none is reachable", async () => {
 	stack.setFault("seerr", { type: "reset" });
 	stack.setFault("tautulli", { type: "reset" });

@@ -47,7 +47,7 @@ export function Highlights({ overviews, queue, problems, refetch }: StackOvervie
 			)}
 			{problems.length > 0 && (
 				<View style={styles.cell(isSideBySide)}>
-					<ProblemsCard problems={problems} maxLineCount={isSideBySide ? 3 : 2} />
+					<ProblemsCard problems={problems} />
 				</View>
 			)}
 		</View>

@@ -9,16 +9,16 @@ import { Icon } from "~/primitives/icon";
 import { ChevronRightIcon, WarningIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 
+const MAX_LINE_COUNT = 3;
+
 /** For a health problem, the service's own message states the cause more exactly than the title. */
 function summarizeProblem(problem: StackProblem): string {
 	const { title, message } = describeProblem(problem);
 	return problem.type === "health" ? `${problem.instance.name}: ${message}` : title;
 }
 
-type ProblemsCardProps = { problems: StackProblem[]; maxLineCount: number };
-
 /** The number of problems, and one line for each of the most urgent. */
-export function ProblemsCard({ problems, maxLineCount }: ProblemsCardProps) {
+export function ProblemsCard({ problems }: { problems: StackProblem[] }) {
 	const { t } = useTranslation();
 	return (
 		<Card onPress={() => router.push("/problems")} style={styles.card}>
@@ -27,7 +27,7 @@ export function ProblemsCard({ problems, maxLineCount }: ProblemsCardProps) {
 				<Text variant="rowTitle">
 					{t("dashboard.problems.summary", { count: problems.length })}
 				</Text>
-				{problems.slice(0, maxLineCount).map((problem) => (
+				{problems.slice(0, MAX_LINE_COUNT).map((problem) => (
 					<Text
 						key={problem.key}
 						variant="caption"
