@@ -128,6 +128,30 @@ function EventDetail({ entry: { message, releaseName } }: { entry: HistoryEntry 
 
 const SKELETON_TITLE_WIDTHS = ["52%", "68%", "44%", "60%", "48%", "64%"] as const;
 
+function SkeletonRow({ titleWidth }: { titleWidth: `${number}%` }) {
+	const hasColumns = useFitsTwoColumns();
+	const heading = (
+		<>
+			<SkeletonLine variant="rowTitle" width={titleWidth} />
+			<SkeletonLine variant="caption" width="40%" />
+		</>
+	);
+	const detail = <SkeletonLine variant="caption" width="76%" />;
+	return (
+		<View style={styles.row}>
+			<Skeleton width={ROW_POSTER_WIDTH} height={ROW_POSTER_WIDTH * 1.5} />
+			{hasColumns ? (
+				<RowColumns first={heading} second={detail} />
+			) : (
+				<View style={styles.text}>
+					{heading}
+					{detail}
+				</View>
+			)}
+		</View>
+	);
+}
+
 export function HistorySkeleton() {
 	return (
 		<View>
@@ -135,14 +159,7 @@ export function HistorySkeleton() {
 				<SkeletonLine variant="section" width={80} />
 			</View>
 			{SKELETON_TITLE_WIDTHS.map((width) => (
-				<View key={width} style={styles.row}>
-					<Skeleton width={ROW_POSTER_WIDTH} height={ROW_POSTER_WIDTH * 1.5} />
-					<View style={styles.text}>
-						<SkeletonLine variant="rowTitle" width={width} />
-						<SkeletonLine variant="caption" width="40%" />
-						<SkeletonLine variant="caption" width="76%" />
-					</View>
-				</View>
+				<SkeletonRow key={width} titleWidth={width} />
 			))}
 		</View>
 	);
