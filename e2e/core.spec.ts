@@ -44,6 +44,8 @@ test("a download pauses within 5 s, and resumes", async ({ app, page, stack }) =
 	await page.getByRole("tab", { name: "Queue" }).click();
 	const row = getQueueRow(page, "Night Signal");
 	await expect(row).toContainText("qBittorrent");
+	// Only the client lists this download, and the rows are sorted again when its list arrives.
+	await expect(getQueueRow(page, "debian")).toBeVisible();
 
 	await swipeRow(page, "Night Signal");
 	await row.getByRole("button", { name: "Pause" }).click();
