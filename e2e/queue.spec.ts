@@ -1,8 +1,9 @@
+import type { Route } from "@playwright/test";
 import type { FakeRadarr } from "../dev/fake-servers/radarr/server";
 import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
 import type { FakeStack } from "../dev/fake-servers/stack";
 import { expect, test } from "./support/fixtures";
-import { getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
+import { dragRow, getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
 
 function getDownloadState(stack: FakeStack, name: string): string | undefined {
 	return stack.downloads.list().find((download) => download.name.startsWith(name))?.state;
@@ -67,6 +68,27 @@ test("a recycled row does not inherit an open swipe", async ({ app, page, stack 
 		.getByText(/^archive-volume/)
 		.evaluateAll((titles) => titles.map((title) => title.getBoundingClientRect().x));
 	expect(new Set(offsets).size).toBe(1);
+});
+
+test("a row that is recycled during a swipe ignores the rest of it", async ({ app, page }) => {
+	const heldRoutes: Route[] = [];
+	await page.route(/maindata/, (route) => heldRoutes.push(route));
+	await app.connect("sonarr", "qbittorrent");
+	await app.navigate("/queue");
+	await dragRow(page, "Night Signal");
+	await expect(app.getButton("Remove")).toBeVisible();
+
+	await page.route(/maindata/, (route) => route.continue());
+	for (const route of heldRoutes) await route.continue();
+	await expect(getQueueRow(page, "debian")).toBeVisible();
+	await page.mouse.move(60, 260);
+	await page.mouse.up();
+
+	const offsets = await page
+		.getByRole("button", { name: /^Actions for/ })
+		.evaluateAll((buttons) => buttons.map((button) => button.getBoundingClientRect().x));
+	expect(new Set(offsets).size).toBe(1);
+	await expect(app.sheet).toHaveCount(0);
 });
 
 test("deletes the data of a selection after a second confirmation", async ({

@@ -10,8 +10,8 @@ export async function openRowMenu(page: Page, title: string): Promise<void> {
 		.click();
 }
 
-/** Drags the row to the left until its actions show. */
-export async function swipeRow(page: Page, title: string): Promise<void> {
+/** Drags the row to the left and keeps the pointer down. */
+export async function dragRow(page: Page, title: string): Promise<void> {
 	const row = getQueueRow(page, title);
 	await row.hover();
 	const box = await row.boundingBox();
@@ -20,6 +20,12 @@ export async function swipeRow(page: Page, title: string): Promise<void> {
 	await page.mouse.move(box.x + 300, y);
 	await page.mouse.down();
 	await page.mouse.move(box.x + 100, y, { steps: 8 });
+}
+
+/** Drags the row to the left until its actions show. */
+export async function swipeRow(page: Page, title: string): Promise<void> {
+	await dragRow(page, title);
 	await page.mouse.up();
-	await expect(row.getByRole("button", { name: "Remove" })).toBeInViewport({ ratio: 0.95 });
+	const removeButton = getQueueRow(page, title).getByRole("button", { name: "Remove" });
+	await expect(removeButton).toBeInViewport({ ratio: 0.95 });
 }

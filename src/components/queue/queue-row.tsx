@@ -124,7 +124,9 @@ export const QueueListRow = memo(function QueueListRow({
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const isSelecting = isSelected !== undefined;
-	const { isRevealed, close, swipeableProps } = useRowSwipe(`${row.key}/${isSelecting}`);
+	const { isRevealed, close, swipeableKey, swipeableProps } = useRowSwipe(
+		`${row.key}/${isSelecting}`,
+	);
 	const toggleSelection = onToggleSelection && (() => onToggleSelection(row.key));
 	const openMenu = () => openSheet(<RowMenu row={row} onSelect={toggleSelection} />);
 
@@ -146,6 +148,7 @@ export const QueueListRow = memo(function QueueListRow({
 	return (
 		<View testID="queue-row">
 			<ReanimatedSwipeable
+				key={swipeableKey}
 				{...swipeableProps}
 				enabled={!isSelecting}
 				renderRightActions={(_progress, translation) => (

@@ -17,6 +17,8 @@ type RowSwipe = {
 	/** True from the start of a swipe until the row has closed. */
 	isRevealed: boolean;
 	close(): void;
+	/** The swipeable's React key. Mounting it again also ends a drag that is in progress. */
+	swipeableKey: number;
 	swipeableProps: SwipeableProps & { ref: RefObject<SwipeableMethods | null> };
 };
 
@@ -24,20 +26,24 @@ type RowSwipe = {
 export function useRowSwipe(resetKey: string): RowSwipe {
 	const ref = useRef<SwipeableMethods>(null);
 	const [revealedKey, setRevealedKey] = useState<string | null>(null);
+	const [swipeableKey, setSwipeableKey] = useState(0);
 	const isRevealed = revealedKey === resetKey;
-	if (revealedKey !== null && !isRevealed) setRevealedKey(null);
+	if (revealedKey !== null && !isRevealed) {
+		setRevealedKey(null);
+		setSwipeableKey(swipeableKey + 1);
+	}
 	useLayoutEffect(() => {
 		if (!isRevealed) return;
 		const swipeable = ref.current;
 		replaceOpenRow(swipeable);
 		return () => {
-			swipeable?.reset();
 			if (openRow.current === swipeable) openRow.current = null;
 		};
 	}, [isRevealed]);
 	return {
 		isRevealed,
 		close: () => ref.current?.close(),
+		swipeableKey,
 		swipeableProps: {
 			ref,
 			overshootRight: false,
