@@ -22,7 +22,7 @@ export type ButtonProps = PressableProps & {
 	isCompact?: boolean;
 };
 
-/** A spinner replaces the icon while `isBusy` is set. */
+/** The icon is bold while `aria-checked` is set, and a spinner replaces it while `isBusy` is set. */
 export function Button({
 	label,
 	variant = "primary",
@@ -37,7 +37,7 @@ export function Button({
 			{props.isBusy ? (
 				<Spinner color={color} />
 			) : (
-				icon && <Icon glyph={icon} size={18} color={color} />
+				icon && <Icon glyph={icon} size={18} color={color} isBold={props["aria-checked"] === true} />
 			)}
 			<Text
 				variant={isCompact ? "label" : "rowTitle"}
