@@ -101,6 +101,13 @@ test.describe("Stats", () => {
 		await expect(page.getByRole("status").filter({ hasText: "2 plays" })).toBeVisible();
 	});
 
+	test("shows a skeleton while the chart's renderer loads", async ({ app, page }) => {
+		await page.route(/canvaskit.*\.wasm/, () => undefined);
+		await app.connect("tautulli");
+		await app.navigate("/stats");
+		await expect(page.getByTestId("play-chart-plot").getByTestId("skeleton")).toBeVisible();
+	});
+
 	test("replaces the streams with a notice when Tautulli loses Plex", async ({
 		app,
 		page,

@@ -1,4 +1,5 @@
 import { WithSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+import { Skeleton } from "~/primitives/skeleton";
 import type { BarCanvasProps } from "./bar-canvas";
 
 const SKIA_OPTIONS = {
@@ -11,5 +12,12 @@ async function importCanvas() {
 
 /** In a browser Skia can be imported only after CanvasKit has loaded. */
 export function Bars(props: BarCanvasProps) {
-	return <WithSkiaWeb getComponent={importCanvas} componentProps={props} opts={SKIA_OPTIONS} />;
+	return (
+		<WithSkiaWeb
+			getComponent={importCanvas}
+			componentProps={props}
+			opts={SKIA_OPTIONS}
+			fallback={<Skeleton height={props.height} />}
+		/>
+	);
 }
