@@ -51,6 +51,20 @@ test("pauses, resumes and removes by swipe", async ({ app, page, stack }) => {
 	await expect.poll(() => listRemovals(stack)).toEqual([["Night", false]]);
 });
 
+test("a swipe that starts on a row's menu button does not open the menu", async ({ app, page }) => {
+	await app.connect("deluge");
+	await app.navigate("/queue");
+	await page.getByRole("button", { name: /^Actions for openSUSE/ }).hover();
+	await page.mouse.down();
+	await page.mouse.move(215, 260, { steps: 8 });
+	await page.mouse.up();
+
+	await expect(
+		getQueueRow(page, "openSUSE").getByRole("button", { name: "Remove" }),
+	).toBeInViewport({ ratio: 0.95 });
+	await expect(app.sheet).toHaveCount(0);
+});
+
 test("a recycled row does not inherit an open swipe", async ({ app, page, stack }) => {
 	stack.reset({ itemCounts: { transmission: 200 } });
 	await app.connect("transmission");

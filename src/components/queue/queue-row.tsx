@@ -182,7 +182,7 @@ export const QueueListRow = memo(function QueueListRow({
 								icon={MenuIcon}
 								color="secondary"
 								label={t("queue.action.menu", { title: getRowTitle(row) })}
-								onPress={openMenu}
+								onPress={isRevealed ? undefined : openMenu}
 							/>
 						</View>
 					)}
