@@ -2,6 +2,7 @@ import { test as base, expect } from "@playwright/test";
 import sirv from "sirv";
 import { FakeStack } from "../../dev/fake-servers/stack";
 import { AppDriver } from "./app-driver";
+import { installTapClock } from "./double-tap";
 import { DEV_EXPORT_DIRECTORY } from "./export-app";
 
 /** The browser itself logs each failed request, which tests cause on purpose. */
@@ -18,6 +19,11 @@ export const test = base.extend<{ stack: FakeStack; app: AppDriver }, { workerSt
 		},
 		{ scope: "worker" },
 	],
+
+	context: async ({ context }, use) => {
+		await installTapClock(context);
+		await use(context);
+	},
 
 	stack: async ({ workerStack }, use) => {
 		workerStack.reset();

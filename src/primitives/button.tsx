@@ -37,7 +37,9 @@ export function Button({
 			{props.isBusy ? (
 				<Spinner color={color} />
 			) : (
-				icon && <Icon glyph={icon} size={18} color={color} isBold={props["aria-checked"] === true} />
+				icon && (
+					<Icon glyph={icon} size={18} color={color} isBold={props["aria-checked"] === true} />
+				)
 			)}
 			<Text
 				variant={isCompact ? "label" : "rowTitle"}

@@ -1,17 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { formatBytes } from "~/i18n/format";
 import type { Title } from "~/models/title";
-import { Button } from "~/primitives/button";
 import { ChoiceRow } from "~/primitives/choice-row";
-import { playConfirmHaptic } from "~/primitives/haptics";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
-import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
 import { useRuntime } from "~/queries/runtime";
@@ -19,9 +14,6 @@ import { deleteTitle } from "~/queries/title-writes";
 import { useInstance } from "~/state/instances";
 import { TitleThumbnail } from "./title-heading";
 import { getWriteScope } from "./use-scope-actions";
-
-/** The second confirmation appears where the first one was, so one double tap must not answer both. */
-const DOUBLE_TAP_GUARD_MS = 600;
 
 type DeleteTitleSheetProps = { title: Title; onDelete?(): void };
 
@@ -51,43 +43,23 @@ function useDeleteTitle({
 
 function DeleteFilesSheet(props: DeleteTitleSheetProps) {
 	const { t } = useTranslation();
-	const { closeSheet } = useSheet();
 	const { title } = props;
 	const name = useInstance(title.instanceId)?.name;
 	const startDeletion = useDeleteTitle(props);
-	const [isEnabled, setIsEnabled] = useState(false);
-	useEffect(() => {
-		const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_GUARD_MS);
-		return () => clearTimeout(timer);
-	}, []);
-
-	function confirmDeletion(): void {
-		playConfirmHaptic();
-		closeSheet();
-		startDeletion(true);
-	}
-
 	return (
-		<Sheet
+		<ConfirmSheet
 			title={t("title.delete.filesQuestion", { title: title.title })}
 			subtitle={t("title.delete.filesSize", { size: formatBytes(title.sizeBytes) })}
 			leading={<TitleThumbnail title={title} />}
+			confirmLabel={t("title.delete.confirmFiles")}
+			onConfirm={() => startDeletion(true)}
 		>
 			<Notice
 				tone="error"
 				title={t("title.delete.irreversible")}
 				message={t("title.delete.filesWarning", { name })}
 			/>
-			<View style={styles.buttons}>
-				<Button
-					label={t("title.delete.confirmFiles")}
-					variant="destructive"
-					disabled={!isEnabled}
-					onPress={confirmDeletion}
-				/>
-				<Button label={t("common.cancel")} variant="secondary" onPress={closeSheet} />
-			</View>
-		</Sheet>
+		</ConfirmSheet>
 	);
 }
 
@@ -124,5 +96,3 @@ export function DeleteTitleSheet(props: DeleteTitleSheetProps) {
 		</ConfirmSheet>
 	);
 }
-
-const styles = StyleSheet.create({ buttons: { gap: 8 } });
