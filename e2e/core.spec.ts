@@ -3,7 +3,6 @@ import { fillField } from "./support/instance-form";
 import { getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
 import { listStoredKeys } from "./support/stored-keys";
 
-/** The keys of one of the app's IndexedDB databases. */
 test("a fresh install shows Welcome and no data", async ({ app, page }) => {
 	await app.launch();
 	await expect(app.getText("Supplies no media")).toBeVisible();
