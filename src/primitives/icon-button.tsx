@@ -23,7 +23,7 @@ export function IconButton({
 	...props
 }: IconButtonProps) {
 	return (
-		<Pressable aria-label={label} isRepeatable {...props} style={[styles.button(shape), style]}>
+		<Pressable aria-label={label} {...props} style={[styles.button(shape), style]}>
 			{props.isBusy ? (
 				<Spinner />
 			) : (

@@ -43,7 +43,9 @@ export function ScreenHeader({
 	);
 	return (
 		<View style={styles.header(isRoot)}>
-			{!isRoot && <IconButton icon={BackIcon} label={t("common.back")} onPress={goBack} />}
+			{!isRoot && (
+				<IconButton icon={BackIcon} label={t("common.back")} isRepeatable onPress={goBack} />
+			)}
 			<View style={styles.title}>
 				{!isTitleHidden && (
 					<Text

@@ -54,11 +54,13 @@ export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: Month
 				<IconButton
 					icon={BackIcon}
 					label={t("calendar.previousMonth")}
+					isRepeatable
 					onPress={() => shiftMonth(-1)}
 				/>
 				<IconButton
 					icon={ChevronRightIcon}
 					label={t("calendar.nextMonth")}
+					isRepeatable
 					onPress={() => shiftMonth(1)}
 				/>
 			</View>
