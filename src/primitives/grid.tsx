@@ -4,13 +4,15 @@ import { StyleSheet } from "react-native-unistyles";
 
 const GAP = 8;
 
+type GridProps = { columnCount: number; columnGap?: number; children: ReactNode };
+
 /** Equal columns for a bounded number of cards. A card with `flexGrow` fills its row's height. */
-export function Grid({ columnCount, children }: { columnCount: number; children: ReactNode }) {
+export function Grid({ columnCount, columnGap = GAP, children }: GridProps) {
 	const cells = Children.toArray(children).filter(isValidElement);
 	return (
-		<View style={styles.grid}>
+		<View style={styles.grid(columnGap)}>
 			{cells.map((cell) => (
-				<View key={cell.key} style={styles.cell(columnCount)}>
+				<View key={cell.key} style={styles.cell(columnCount, columnGap)}>
 					{cell}
 				</View>
 			))}
@@ -19,10 +21,16 @@ export function Grid({ columnCount, children }: { columnCount: number; children:
 }
 
 const styles = StyleSheet.create({
-	grid: { flexDirection: "row", flexWrap: "wrap", margin: -GAP / 2 },
-	cell: (columnCount: number) => ({
+	grid: (columnGap: number) => ({
+		flexDirection: "row",
+		flexWrap: "wrap",
+		marginHorizontal: -columnGap / 2,
+		marginVertical: -GAP / 2,
+	}),
+	cell: (columnCount: number, columnGap: number) => ({
 		// Rounded down, so that the last cell of a row does not wrap.
 		width: `${Math.floor(10_000 / columnCount) / 100}%`,
-		padding: GAP / 2,
+		paddingHorizontal: columnGap / 2,
+		paddingVertical: GAP / 2,
 	}),
 });
