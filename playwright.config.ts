@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { CHROMIUM_LAUNCH_OPTIONS } from "./e2e/support/chromium";
 
@@ -5,7 +6,8 @@ export default defineConfig({
 	globalSetup: "./e2e/support/export-app.ts",
 	fullyParallel: true,
 	forbidOnly: true,
-	workers: 2,
+	// The default of half the processors leaves them idle while the tests wait for the app.
+	workers: Math.max(2, availableParallelism() - 1),
 	timeout: 90_000,
 	expect: { timeout: 15_000 },
 	reporter: "list",

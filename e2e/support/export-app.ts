@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
@@ -9,10 +10,14 @@ export const RELEASE_EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
 /** `REUSE_EXPORT=1` keeps the last build, for changes to tests only. */
 function exportForWeb(projectDirectory: string): void {
 	if (process.env.REUSE_EXPORT) return;
-	execFileSync("npx", ["expo", "export", "--platform", "web", "--max-workers", "2"], {
-		cwd: projectDirectory,
-		stdio: ["ignore", "ignore", "inherit"],
-	});
+	execFileSync(
+		"npx",
+		["expo", "export", "--platform", "web", "--max-workers", String(availableParallelism())],
+		{
+			cwd: projectDirectory,
+			stdio: ["ignore", "ignore", "inherit"],
+		},
+	);
 }
 
 export function exportRelease(): void {
