@@ -1,6 +1,6 @@
 import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
-import { CHROMIUM_LAUNCH_OPTIONS } from "./e2e/support/chromium";
+import { CHROMIUM_LAUNCH_OPTIONS } from "./dev/testing/chromium";
 
 export default defineConfig({
 	globalSetup: "./e2e/support/export-app.ts",

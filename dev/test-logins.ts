@@ -1,4 +1,4 @@
-import { EMPTY_SECRETS, type InstanceSecrets, type ServiceType } from "~/models/instance";
+import { EMPTY_SECRETS, type InstanceSecrets, type ServiceType } from "~/models/instances/instance";
 
 type TestLogin = { type: ServiceType; name: string; secrets: InstanceSecrets };
 

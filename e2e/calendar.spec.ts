@@ -1,5 +1,5 @@
+import { addMonths } from "~/models/calendar/calendar";
 import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
-import { addMonths } from "../src/models/calendar";
 import { expect, test } from "./support/fixtures";
 
 const monthFormat = new Intl.DateTimeFormat("en-GB", {

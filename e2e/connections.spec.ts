@@ -1,5 +1,5 @@
+import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import { SERVICES } from "../src/api/registry";
-import { SERVICE_TYPES, type ServiceType } from "../src/models/instance";
 import { expect, test } from "./support/fixtures";
 import { fillCredentials, fillField, routeHostPorts } from "./support/instance-form";
 

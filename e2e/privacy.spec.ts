@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
+import { type InstanceSecrets, SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import { signInTestAccount } from "../dev/backend/test-account";
 import type { FakeStack } from "../dev/fake-servers/stack";
 import { TEST_LOGINS } from "../dev/test-logins";
-import { type InstanceSecrets, SERVICE_TYPES, type ServiceType } from "../src/models/instance";
 import type { AppDriver } from "./support/app-driver";
 import { expect, signInByMail, test } from "./support/backend-fixtures";
 import { fillCredentials, fillField } from "./support/instance-form";

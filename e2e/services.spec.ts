@@ -6,7 +6,7 @@ import type { FakeTautulli } from "../dev/fake-servers/tautulli/server";
 import { expect, test } from "./support/fixtures";
 
 const GLASSHOUSE = getCuratedTitle("series", "Glasshouse");
-const INCOMPLETE_FILM = getCuratedTitle("film", "The Last Orchard");
+const INCOMPLETE_MOVIE = getCuratedTitle("film", "The Last Orchard");
 
 test.describe("Discover", () => {
 	test("adds a series to Sonarr and then marks it as in the library", async ({
@@ -157,14 +157,14 @@ test.describe("Indexers", () => {
 test.describe("Subtitles", () => {
 	test("completes a film with the automatic and the manual search", async ({ app, stack }) => {
 		const { radarr } = await app.connect("radarr", "bazarr");
-		await app.navigate(`/subtitles/${radarr}/${INCOMPLETE_FILM.libraryId}`);
+		await app.navigate(`/subtitles/${radarr}/${INCOMPLETE_MOVIE.libraryId}`);
 		await app.getButton("Search missing").click();
 		await expect(app.getText("1 language missing")).toBeVisible();
 
 		await app.getButton("Manual search").click();
 		await app.getButton("Download German from captionhub to the server").click();
 		await expect(app.getText("Nothing is missing")).toBeVisible();
-		expect(stack.getService<FakeBazarr>("bazarr").films[0]?.presentCodes).toEqual([
+		expect(stack.getService<FakeBazarr>("bazarr").movies[0]?.presentCodes).toEqual([
 			"en",
 			"fr",
 			"es",

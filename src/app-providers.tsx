@@ -3,7 +3,7 @@ import { Provider as JotaiProvider } from "jotai";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { type AppRuntime, RuntimeContext } from "./queries/runtime";
+import { type AppRuntime, RuntimeContext } from "./runtime/app-runtime";
 
 export function AppProviders({ runtime, children }: { runtime: AppRuntime; children: ReactNode }) {
 	return (

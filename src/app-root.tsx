@@ -6,7 +6,7 @@ import { ExpoRoot } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ComponentProps, type ReactNode, useEffect, useState } from "react";
 import { AppProviders } from "./app-providers";
-import type { AppRuntime } from "./queries/runtime";
+import type { AppRuntime } from "./runtime/app-runtime";
 
 type AppRootProps = {
 	runtime: AppRuntime;

@@ -5,10 +5,10 @@ import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
 import { AppRoot } from "./app-root";
-import { createRuntime } from "./create-runtime";
 import { defineBackgroundCheck } from "./notifications/event-check";
 import { installBrowserGuard } from "./platform/browser-guard";
 import type { AppDependencies } from "./platform/dependencies";
+import { createRuntime } from "./runtime/create-runtime";
 
 const routes = require.context("./app");
 

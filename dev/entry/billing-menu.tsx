@@ -1,8 +1,8 @@
 import { ClockIcon, CloseIcon, ErrorIcon, SuccessIcon } from "~/primitives/icons";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
-import { callBackend } from "~/queries/backend";
-import { createBillingService } from "~/queries/billing";
-import { useRuntime } from "~/queries/runtime";
+import { callBackend } from "~/queries/account/backend";
+import { createBillingService } from "~/queries/account/billing";
+import { useRuntime } from "~/runtime/app-runtime";
 
 const OUTCOMES = [
 	{ outcome: "purchased", label: "Purchases succeed", icon: SuccessIcon },

@@ -1,5 +1,5 @@
-import { addInstance } from "~/queries/instance-changes";
-import type { AppRuntime } from "~/queries/runtime";
+import { addInstance } from "~/queries/instances/instance-changes";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { instancesAtom } from "~/state/instances";
 import { type FakeInstanceName, TEST_LOGINS } from "../test-logins";
 

@@ -5,7 +5,7 @@ import { Icon } from "~/primitives/icon";
 import { InstancesIcon, ProIcon, SettingsIcon } from "~/primitives/icons";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { FAKE_INSTANCE_NAMES, type FakeInstanceName } from "../test-logins";
 import { BillingMenu } from "./billing-menu";
 import { connectFakes, type InstanceIds } from "./connect-fakes";

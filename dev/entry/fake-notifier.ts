@@ -1,4 +1,4 @@
-import type { AppNotification } from "~/models/notification";
+import type { AppNotification } from "~/models/account/notification";
 import type {
 	BackgroundScheduler,
 	NotificationPermission,

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
-import type { QueueMove } from "~/models/download-detail";
+import type { QueueMove } from "~/models/queue/download-detail";
 import type { FakeInstanceName } from "../test-logins";
+import { FakeDisk } from "./disk";
 
 export type FakeClientName = "qbittorrent" | "sabnzbd" | "nzbget" | "transmission" | "deluge";
 
@@ -49,6 +50,7 @@ function createDownloadId(client: FakeClientName, name: string): string {
 
 /** The downloads of all fake clients. Progress advances with the clock whenever they are read. */
 export class DownloadStore {
+	readonly disk = new FakeDisk();
 	/** Every removal, so that tests can tell whether data was deleted. */
 	readonly removals: { download: FakeDownload; deletedData: boolean }[] = [];
 	readonly pausedClients = new Set<FakeClientName>();

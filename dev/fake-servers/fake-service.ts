@@ -1,5 +1,5 @@
 import type { Hono } from "hono";
-import type { InstanceSecrets } from "~/models/instance";
+import type { InstanceSecrets } from "~/models/instances/instance";
 import type { FakeInstanceName, FakeName } from "../test-logins";
 import type { DownloadStore } from "./download-store";
 

@@ -4,6 +4,8 @@ import { setTimeout as delay } from "node:timers/promises";
 export type Fault = (
 	| { type: "hang" | "reset" | "html" | "truncated" | "no_cors" }
 	| { type: "status"; status: number; body?: string; headers?: Record<string, string> }
+	/** Executes the request, then resets the connection, or answers with `status` as a proxy would. */
+	| { type: "lost_response"; status?: number }
 	| { type: "slow"; delayMs: number }
 	/** Rewrites each JSON response, for absent fields and unknown enum values. */
 	| { type: "rewrite"; rewrite(body: unknown): unknown }
@@ -33,6 +35,10 @@ export async function applyFault(
 		case "reset":
 			incoming.socket.resetAndDestroy();
 			return new Response(null, { status: 502 });
+		case "lost_response":
+			await respond();
+			if (!fault.status) incoming.socket.resetAndDestroy();
+			return new Response(null, { status: fault.status ?? 502 });
 		case "html":
 			return new Response(LOGIN_PAGE, { headers: { "Content-Type": "text/html" } });
 		case "status":

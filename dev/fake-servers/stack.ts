@@ -1,6 +1,7 @@
-import { EMPTY_SECRETS, type InstanceSecrets } from "~/models/instance";
+import { EMPTY_SECRETS, type InstanceSecrets } from "~/models/instances/instance";
 import { type FakeName, TEST_LOGINS, TEST_TMDB_TOKEN } from "../test-logins";
 import { createControlApi, type StackControl } from "./control-api";
+import type { FakeDisk } from "./disk";
 import { DownloadStore } from "./download-store";
 import { FAKE_FACTORIES } from "./factories";
 import { FakeHost, type RecordedRequest } from "./fake-host";
@@ -58,6 +59,10 @@ export class FakeStack implements StackControl {
 			});
 			this.hosts[name].reset(service);
 		}
+	}
+
+	get disk(): FakeDisk {
+		return this.downloads.disk;
 	}
 
 	/** The address behind the reverse proxy, which a browser can use. */

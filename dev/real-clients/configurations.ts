@@ -1,6 +1,6 @@
 import { createHash, pbkdf2Sync, randomBytes } from "node:crypto";
 import { join } from "node:path";
-import type { InstanceSecrets } from "~/models/instance";
+import type { InstanceSecrets } from "~/models/instances/instance";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import { type Command, findFreePort, writeFile } from "./processes";

@@ -1,7 +1,7 @@
 import { identifyService } from "~/api/connection/fingerprints";
 import { SERVICES } from "~/api/registry";
-import type { Download } from "~/models/download";
-import { SERVICE_TYPES } from "~/models/instance";
+import { SERVICE_TYPES } from "~/models/instances/instance";
+import type { Download } from "~/models/queue/download";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { createDownloadClient, defineContractTests } from "../testing/download-client-contract";
 import { waitUntil } from "../testing/wait-until";

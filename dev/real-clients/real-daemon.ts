@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join, relative } from "node:path";
 import type { Connection } from "~/api/http/http-client";
 import { SERVICES } from "~/api/registry";
-import type { DownloadSource } from "~/models/download-source";
+import type { DownloadSource } from "~/models/queue/download-source";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { requestSignInCode, signIn } from "~/queries/account";
-import { createBillingService } from "~/queries/billing";
-import { getRelayQuery } from "~/queries/relay";
-import type { AppRuntime } from "~/queries/runtime";
+import { requestSignInCode, signIn } from "~/queries/account/account";
+import { createBillingService } from "~/queries/account/billing";
+import { getRelayQuery } from "~/queries/account/relay";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { type Backend, startBackend } from "../backend/backend";
 import { connectFakes } from "../entry/connect-fakes";
 import type { FakeRadarr } from "../fake-servers/radarr/server";
@@ -27,7 +27,7 @@ type AccountStack = {
 	/** Connects Radarr and Sonarr, and buys Pro. */
 	subscribeWithInstances(runtime: AppRuntime): Promise<void>;
 	/** Makes Radarr grab a release, which calls its webhooks. */
-	grabFilm(): Promise<unknown>;
+	grabMovie(): Promise<unknown>;
 };
 
 /** Starts the fake stack and the real server for the current Jest file. */
@@ -67,7 +67,7 @@ export function setUpAccountStack(): AccountStack {
 			await connectFakes(runtime, fakes.stack.url, ["radarr", "sonarr"]);
 			await createBillingService(runtime).purchase();
 		},
-		grabFilm: () =>
+		grabMovie: () =>
 			fakes.stack
 				.getService<FakeRadarr>("radarr")
 				.addHistoryEvent({ event: "grabbed", title: "Low Tide" }),

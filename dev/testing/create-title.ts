@@ -1,4 +1,4 @@
-import type { Title } from "~/models/title";
+import type { Title } from "~/models/library/title";
 
 /** A monitored film that is on disk, with `overrides` applied. */
 export function createTitle(overrides: Partial<Title> = {}): Title {

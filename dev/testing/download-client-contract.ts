@@ -1,8 +1,8 @@
 import type { DownloadClient } from "~/api/capabilities/download-client";
 import type { Connection } from "~/api/http/http-client";
 import { SERVICES } from "~/api/registry";
-import type { Download } from "~/models/download";
-import type { DownloadSource } from "~/models/download-source";
+import type { Download } from "~/models/queue/download";
+import type { DownloadSource } from "~/models/queue/download-source";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { waitUntil } from "./wait-until";
 

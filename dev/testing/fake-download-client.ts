@@ -1,5 +1,5 @@
 import type { Connection } from "~/api/http/http-client";
-import type { InstanceSecrets } from "~/models/instance";
+import type { InstanceSecrets } from "~/models/instances/instance";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { createDownloadClient } from "./download-client-contract";
 import type { NodeStack } from "./node-stack";

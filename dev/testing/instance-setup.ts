@@ -1,6 +1,6 @@
-import type { InstanceSecrets, ServiceType } from "~/models/instance";
-import { addInstance, type InstanceSettings } from "~/queries/instance-changes";
-import { checkInstance } from "~/queries/status-check";
+import type { InstanceSecrets, ServiceType } from "~/models/instances/instance";
+import { addInstance, type InstanceSettings } from "~/queries/instances/instance-changes";
+import { checkInstance } from "~/queries/instances/status-check";
 import { getInstanceCheck } from "~/state/instance-checks";
 import type { FakeStack } from "../fake-servers/stack";
 import { launchRuntime } from "./launch-runtime";

@@ -1,6 +1,6 @@
-import { createRuntime } from "~/create-runtime";
 import type { AppDependencies } from "~/platform/dependencies";
-import type { AppRuntime } from "~/queries/runtime";
+import type { AppRuntime } from "~/runtime/app-runtime";
+import { createRuntime } from "~/runtime/create-runtime";
 
 /** Resolves when the runtime has loaded its stores. The same `dependencies` again simulate a relaunch. */
 export async function launchRuntime(dependencies: AppDependencies): Promise<AppRuntime> {

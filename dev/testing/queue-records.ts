@@ -1,5 +1,5 @@
-import type { Download, DownloadList, TransferState } from "~/models/download";
-import { joinQueue, type ManagedItem, type QueueRow } from "~/models/queue-row";
+import type { Download, DownloadList, TransferState } from "~/models/queue/download";
+import { joinQueue, type ManagedItem, type QueueRow } from "~/models/queue/queue-row";
 
 /** A torrent that `createItem()` joins. */
 export function createDownload(fields: Partial<Download> = {}): Download {

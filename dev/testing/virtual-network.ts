@@ -3,7 +3,7 @@ import type { Transport } from "~/platform/transport/types";
 
 /** The address of a fake that serves the requests, a handler, or a host that never answers. */
 export type Route =
-	string | ((url: URL, headers: Headers) => Response | Promise<Response>) | "silent";
+	string | ((url: URL, headers: Headers) => Response | Promise<Response>) | "hang";
 
 type VirtualRequest = { url: string; headers: Record<string, string>; body: unknown };
 
@@ -37,7 +37,7 @@ export class VirtualNetwork {
 		const entry = Object.entries(this.routes).find(([prefix]) => url.startsWith(`${prefix}/`));
 		if (!entry) throw new TypeError(`No route for url=${url}`);
 		const [prefix, route] = entry;
-		if (route === "silent") return waitForAbort(init.signal);
+		if (route === "hang") return waitForAbort(init.signal);
 		if (typeof route === "function") return route(new URL(url), new Headers(headers));
 		return this.fetchFunction(route + url.slice(prefix.length), init);
 	}

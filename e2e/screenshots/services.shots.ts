@@ -5,7 +5,7 @@ import type { FakeTautulli } from "../../dev/fake-servers/tautulli/server";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 
-const LONG_FILM = "A Brief and Largely Accurate Account of the Great Marmalade Robbery of 1926";
+const LONG_MOVIE = "A Brief and Largely Accurate Account of the Great Marmalade Robbery of 1926";
 const SERVER_ERROR = { type: "status", status: 500 } as const;
 
 // Without a GPU, a screen with blurred artwork takes several seconds for each capture.
@@ -28,7 +28,7 @@ test("discover", async ({ app, page }) => {
 	await app.navigate("/discover/list/popular-films");
 	await captureScreen(page, "discover-grid");
 
-	await app.navigate(`/discover/movie/${getCuratedTitle("film", LONG_FILM).tmdbId}`);
+	await app.navigate(`/discover/movie/${getCuratedTitle("film", LONG_MOVIE).tmdbId}`);
 	await expect(app.getButton("Open in library")).toBeVisible();
 	await captureScreen(page, "discover-detail-in-library");
 

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
+import type { InstanceSecrets, ServiceType } from "~/models/instances/instance";
 import { listCredentialFields } from "../../src/api/registry";
-import type { InstanceSecrets, ServiceType } from "../../src/models/instance";
 
 const CREDENTIAL_LABELS = { apiKey: "API key", username: "Username", password: "Password" };
 

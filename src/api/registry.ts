@@ -1,6 +1,6 @@
-import type { ServiceType } from "~/models/instance";
-import type { DownloadProtocol } from "~/models/release";
-import type { TitleKind } from "~/models/title";
+import type { ServiceType } from "~/models/instances/instance";
+import type { DownloadProtocol } from "~/models/library/release";
+import type { TitleKind } from "~/models/library/title";
 import { createBazarrClient } from "./bazarr/client";
 import type { DownloadClient } from "./capabilities/download-client";
 import type { IndexerManager } from "./capabilities/indexer-manager";

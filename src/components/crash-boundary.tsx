@@ -7,13 +7,13 @@ import { ScrollView, View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { ErrorIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { openSheetAtom } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { areDiagnosticsEnabledAtom, recordCrash } from "~/privacy/diagnostics/log";
 import { clearCaches } from "~/privacy/erase-device";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useBottomInset } from "./screen/bottom-inset";
 
 /** Uses no navigation hook, because it also replaces the root navigator. */
@@ -29,7 +29,7 @@ function CrashScreen({
 	return (
 		<View style={styles.screen(insets)}>
 			<ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-				<EmptyState
+				<MessagePanel
 					icon={ErrorIcon}
 					iconColor="error"
 					title={t("privacy.crash.title")}
@@ -49,7 +49,7 @@ function CrashScreen({
 							{t("privacy.crash.recorded")}
 						</Text>
 					)}
-				</EmptyState>
+				</MessagePanel>
 			</ScrollView>
 		</View>
 	);

@@ -13,7 +13,7 @@ export function Hero({ icon, title, message, children }: HeroProps) {
 			<View style={styles.iconTile}>
 				<Icon glyph={icon} size={32} />
 			</View>
-			<Text variant="figure" align="center" role="heading">
+			<Text variant="metric" align="center" role="heading">
 				{title}
 			</Text>
 			<Text color="secondary" align="center">

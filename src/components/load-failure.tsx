@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "~/i18n/describe-failure";
 import { type Failure, type FailureKind, getStatusForFailure } from "~/models/failure";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { ErrorIcon, OfflineIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { isConnectedAtom } from "~/state/instance-checks";
-import { EditInstanceButton, RetryButton } from "./fix-button";
+import { EditInstanceButton, RetryButton } from "./instances/fix-button";
 import { LoadNotices } from "./load-notices";
 import { ScreenScroll } from "./screen/screen-scroll";
 
@@ -56,32 +56,32 @@ export function LoadFailureState({ states }: { states: InstanceLoadState[] }) {
 	const [firstState] = states;
 	if (!isConnected) {
 		return (
-			<EmptyState
+			<MessagePanel
 				icon={OfflineIcon}
 				iconColor="warning"
 				title={t("common.offline.title")}
 				message={t("common.loadFailure.offline")}
 			>
 				<RetryButton instanceIds={states.map(({ instance }) => instance.id)} />
-			</EmptyState>
+			</MessagePanel>
 		);
 	}
 	if (states.length === 1 && firstState?.failure) {
 		const { instance, failure } = firstState;
 		const { title, message } = describeFailure(failure, instance.name);
 		return (
-			<EmptyState
+			<MessagePanel
 				icon={ErrorIcon}
 				iconColor="error"
 				title={`${instance.name}: ${title}`}
 				message={message}
 			>
 				<FixButtons instance={instance} failure={failure} />
-			</EmptyState>
+			</MessagePanel>
 		);
 	}
 	return (
-		<EmptyState
+		<MessagePanel
 			icon={ErrorIcon}
 			iconColor="error"
 			title={t("common.loadFailure.title")}

@@ -8,9 +8,10 @@ import { formatAge } from "~/i18n/format";
 import type { Failure } from "~/models/failure";
 import { OfflineIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
-import type { InstanceLoadState } from "~/queries/use-instance-queries";
+import { Text } from "~/primitives/text";
+import { type InstanceLoadState, MAX_UNLABELLED_AGE_MS } from "~/queries/use-instance-queries";
 import { isConnectedAtom } from "~/state/instance-checks";
-import { FixButton } from "./fix-button";
+import { FixButton } from "./instances/fix-button";
 
 /** "Cached 12 min ago", or null without cached data. */
 export function useCachedLabel(updatedAt: number | null): string | null {
@@ -49,14 +50,27 @@ export function FailedInstanceNotice({
 	);
 }
 
-/** Goes above a list: the offline banner, or one notice per failed instance. Nothing when all is well. */
+/** "Updated 12 min ago" for the oldest data of `states`, once it exceeds `MAX_UNLABELLED_AGE_MS`. */
+export function AgeLabel({ states }: { states: InstanceLoadState[] }) {
+	const { t } = useTranslation();
+	const now = useNow();
+	const updatedAt = Math.min(...states.flatMap((state) => state.updatedAt ?? []));
+	if (now - updatedAt <= MAX_UNLABELLED_AGE_MS) return null;
+	return (
+		<Text variant="caption" color="secondary">
+			{t("common.updated", { age: formatAge(updatedAt, now) })}
+		</Text>
+	);
+}
+
+/** Goes above a list: the offline banner, one notice per failed instance, or the age of old data. */
 export function LoadNotices({ states }: { states: InstanceLoadState[] }) {
 	const isConnected = useAtomValue(isConnectedAtom);
 	if (!isConnected) {
 		const updateTimes = states.flatMap(({ updatedAt }) => updatedAt ?? []);
 		return <OfflineBanner updatedAt={updateTimes.length > 0 ? Math.min(...updateTimes) : null} />;
 	}
-	if (!states.some(({ failure }) => failure)) return null;
+	if (!states.some(({ failure }) => failure)) return <AgeLabel states={states} />;
 	return (
 		<View style={styles.list}>
 			{states.map(

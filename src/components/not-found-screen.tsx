@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { LinkIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Screen } from "./screen/screen";
 import { ScreenScroll } from "./screen/screen-scroll";
 
@@ -12,13 +12,13 @@ export function NotFoundScreen() {
 	return (
 		<Screen title={t("common.notFound.title")} isTitleHidden>
 			<ScreenScroll>
-				<EmptyState
+				<MessagePanel
 					icon={LinkIcon}
 					title={t("common.notFound.title")}
 					message={t("common.notFound.message")}
 				>
 					<Button label={t("common.notFound.action")} onPress={() => router.dismissTo("/")} />
-				</EmptyState>
+				</MessagePanel>
 			</ScreenScroll>
 		</Screen>
 	);

@@ -1,7 +1,7 @@
 import { Children, type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsWide } from "~/hooks/use-is-wide";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 /** The tiles that are ready beyond the screen's edge before the first scroll. */

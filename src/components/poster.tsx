@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { type DimensionValue, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import type { ImageLocation } from "~/models/title";
+import type { ImageLocation } from "~/models/library/title";
 import { Icon, type IconGlyph } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
 import { useImageSource } from "~/queries/images";

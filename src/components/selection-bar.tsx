@@ -4,13 +4,13 @@ import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useDismissKey } from "~/hooks/use-dismiss-key";
 import { formatCount } from "~/i18n/format";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { CloseIcon } from "~/primitives/icons";
 import { openSheetAtom } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
+import { useDismissKey } from "~/primitives/use-dismiss-key";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { useBottomInset } from "./screen/bottom-inset";
 

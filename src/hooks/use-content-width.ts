@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
-import { useIsWide } from "./use-is-wide";
 
 export const SIDEBAR_WIDTH = 224;
 const MIN_POSTER_COLUMN_COUNT = 3;

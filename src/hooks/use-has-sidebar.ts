@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { hasInstancesAtom } from "~/state/instances";
-import { useIsWide } from "./use-is-wide";
 
 export function useHasSidebar(): boolean {
 	const hasInstances = useAtomValue(hasInstancesAtom);

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { t } from "~/i18n";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { activeModeAtom, lapsedAtAtom } from "~/state/notifications";
 
 /** Tells the user, on whichever screen, when a lapse ends cloud mode. */

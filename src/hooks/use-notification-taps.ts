@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
-import { readNotificationTarget } from "~/models/notification";
+import { readNotificationTarget } from "~/models/account/notification";
 import { getNotificationPath } from "~/notifications/notification-path";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { hasInstancesAtom } from "~/state/instances";
 import { useOpenInTabs } from "./use-open-in-tabs";
 

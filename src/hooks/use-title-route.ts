@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import { useEnabledInstances } from "~/state/instances";
 
 /** Reads an id from a route parameter. Null for anything but digits. */

@@ -1,8 +1,8 @@
 import { SERVICES } from "~/api/registry";
-import { getTmdbKey } from "~/models/discovery";
-import type { Instance } from "~/models/instance";
-import type { Title } from "~/models/title";
-import { getTitlesQuery } from "~/queries/titles";
+import { getTmdbKey } from "~/models/discovery/discovery";
+import type { Instance } from "~/models/instances/instance";
+import type { Title } from "~/models/library/title";
+import { getTitlesQuery } from "~/queries/library/titles";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 

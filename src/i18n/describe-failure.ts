@@ -1,5 +1,6 @@
 import { SERVICES } from "~/api/registry";
 import type { Failure, FailureKind } from "~/models/failure";
+import { getFailureOutcome } from "~/models/write-outcome";
 import { t } from "./index";
 
 export type FailureText = { title: string; message: string };
@@ -9,6 +10,7 @@ const SERVER_EXPLAINED_KINDS: ReadonlySet<FailureKind> = new Set([
 	"request_rejected",
 	"server_error",
 	"not_found",
+	"no_effect",
 ]);
 
 const MAX_SERVER_MESSAGE_LENGTH = 300;
@@ -19,25 +21,28 @@ function capitalizeSentence(text: string): string {
 
 /** The one place that turns a failure into user text: what is wrong, and how to fix it. */
 export function describeFailure(
-	{ kind, serverMessage, detectedType }: Failure,
+	{ kind, reason, serverMessage, detectedType }: Failure,
 	instanceName?: string,
 ): FailureText {
+	const textKey = reason ? (`failureReason.${reason}` as const) : (`failure.kind.${kind}` as const);
 	const title = detectedType
 		? t("failure.detectedApplication", { application: SERVICES[detectedType].label })
-		: t(`failure.kind.${kind}.title`);
-	if (serverMessage && SERVER_EXPLAINED_KINDS.has(kind))
+		: t(`${textKey}.title`);
+	if (!reason && serverMessage && SERVER_EXPLAINED_KINDS.has(kind))
 		return { title, message: serverMessage.slice(0, MAX_SERVER_MESSAGE_LENGTH) };
-	const message = t(`failure.kind.${kind}.message`, {
+	const message = t(`${textKey}.message`, {
 		name: instanceName ?? t("failure.unnamedService"),
 	});
 	return { title, message: instanceName ? message : capitalizeSentence(message) };
 }
 
 export function describeWriteFailure(failure: Failure, instanceName?: string): FailureText {
-	if (failure.kind === "timeout")
+	if (!failure.reason && getFailureOutcome(failure) === "unknown")
 		return {
-			title: t("failure.unknownOutcome.title"),
-			message: t("failure.unknownOutcome.message"),
+			title: t("writes.unconfirmed.title"),
+			message: t("writes.unconfirmed.message", {
+				name: instanceName ?? t("failure.unnamedService"),
+			}),
 		};
 	// A 403 on a write is a quota or a permission: the credentials still pass the status check.
 	const isRefusedWrite =

@@ -1,4 +1,4 @@
-import type { CoveredPart } from "~/models/queue-item";
+import type { CoveredPart } from "~/models/queue/queue-item";
 import { formatEpisodeCode, formatSeasonName } from "./format";
 import { t } from "./index";
 

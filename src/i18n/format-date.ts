@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { addDays, type Day, type Month } from "~/models/calendar";
+import { addDays, type Day, type Month } from "~/models/calendar/calendar";
 import { t } from "./index";
 
 /** An `Intl.DateTimeFormat` keeps the time zone of its creation, so there is one per UTC offset. */

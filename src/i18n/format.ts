@@ -102,6 +102,6 @@ export function formatReleaseName(name: string): string {
 }
 
 /** Joins the facts of one line and omits the absent ones. */
-export function joinFacts(...facts: (string | number | false | null | undefined)[]): string {
-	return facts.filter(Boolean).join(" · ");
+export function joinLabels(...labels: (string | number | false | null | undefined)[]): string {
+	return labels.filter(Boolean).join(" · ");
 }

@@ -1,7 +1,7 @@
 import "intl-pluralrules";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
-import en from "../../translations/en.json";
+import { en } from "../../translations/en";
 
 declare module "i18next" {
 	interface CustomTypeOptions {

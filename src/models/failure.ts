@@ -1,4 +1,5 @@
-import type { InstanceStatus, ServiceType } from "./instance";
+import type { failureReason as reasonTexts } from "../../translations/en/failure-reasons";
+import type { InstanceStatus, ServiceType } from "./instances/instance";
 
 export type FailureKind =
 	| "auth_failed"
@@ -26,8 +27,14 @@ export type FailureKind =
 	| "invalid_response"
 	| "response_too_large"
 	| "too_many_titles"
+	/** The service accepted a write, and reading it back shows that nothing changed. */
+	| "no_effect"
+	/** The service accepted a write, and its result could not be read back. */
+	| "unconfirmed"
 	| "cancelled"
 	| "unexpected";
+
+export type FailureReason = keyof typeof reasonTexts;
 
 /** Why a request failed, as plain data that can be stored and turned into user text. */
 export type Failure = {
@@ -35,6 +42,8 @@ export type Failure = {
 	httpStatus?: number;
 	/** The service's own explanation. It can name titles and paths, so it never leaves the device. */
 	serverMessage?: string;
+	/** A known cause, whose text replaces the general text of `kind`. */
+	reason?: FailureReason;
 	/** For `wrong_application`: the application that answered, when it is a supported one. */
 	detectedType?: ServiceType;
 	/** For `redirected`: the target address, when the platform reveals it. */

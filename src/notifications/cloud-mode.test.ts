@@ -1,8 +1,8 @@
-import { signOut } from "~/queries/account";
-import { callBackend, endSession } from "~/queries/backend";
-import { createBillingService } from "~/queries/billing";
-import type { AppRuntime } from "~/queries/runtime";
-import { installWebhooks, rotateWebhookUrl } from "~/queries/webhooks";
+import { signOut } from "~/queries/account/account";
+import { callBackend, endSession } from "~/queries/account/backend";
+import { createBillingService } from "~/queries/account/billing";
+import { installWebhooks, rotateWebhookUrl } from "~/queries/account/webhooks";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { activeModeAtom, enabledEventsAtom, lapsedAtAtom } from "~/state/notifications";
 import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
 import { blockRequests, fetchWebhookUrl, setUpAccountStack } from "../../dev/testing/account-stack";
@@ -69,7 +69,7 @@ describe("the mode", () => {
 	test("cloud keeps the events that the device has chosen", async () => {
 		await setEventEnabled(runtime, "health", true);
 		await setUpWebhooks();
-		await servers.grabFilm();
+		await servers.grabMovie();
 		expect(runtime.store.get(enabledEventsAtom)).toEqual({
 			grab: false,
 			download: false,
@@ -108,7 +108,7 @@ describe("the push token", () => {
 	test("receives nothing after signing out", async () => {
 		await setUpWebhooks();
 		await signOut(runtime);
-		await servers.grabFilm();
+		await servers.grabMovie();
 		expect(listPushTitles()).toEqual([]);
 	});
 
@@ -130,7 +130,7 @@ describe("the push token", () => {
 describe("with webhooks", () => {
 	test("the local check does not repeat a relayed event", async () => {
 		await setUpWebhooks();
-		await servers.grabFilm();
+		await servers.grabMovie();
 		await checkEvents(runtime);
 		expect([listPushTitles(), listLocalTitles()]).toEqual([["Grabbed by Radarr"], []]);
 	});
@@ -138,7 +138,7 @@ describe("with webhooks", () => {
 	test("the local check covers an instance without a webhook", async () => {
 		await setUpWebhooks();
 		getRadarr().notifications.items.length = 0;
-		await servers.grabFilm();
+		await servers.grabMovie();
 		await checkEvents(runtime);
 		expect([listPushTitles(), listLocalTitles()]).toEqual([[], ["Grabbed by Radarr"]]);
 	});
@@ -146,7 +146,7 @@ describe("with webhooks", () => {
 	test("the local check covers an event type that the webhook omits", async () => {
 		await setUpWebhooks();
 		Object.assign(getRadarr().notifications.items[0] ?? {}, { onGrab: false });
-		await servers.grabFilm();
+		await servers.grabMovie();
 		await getRadarr().addHistoryEvent({ event: "imported", title: "Low Tide" });
 		await checkEvents(runtime);
 		expect(listLocalTitles()).toEqual(["Grabbed by Radarr"]);
@@ -155,7 +155,7 @@ describe("with webhooks", () => {
 	test("the local check takes over after a lapse that the app has not seen", async () => {
 		await setUpWebhooks();
 		await dependencies.billing.lapseSubscription();
-		await servers.grabFilm();
+		await servers.grabMovie();
 		await checkEvents(runtime);
 		expect([listPushTitles(), listLocalTitles()]).toEqual([[], ["Grabbed by Radarr"]]);
 	});
@@ -163,7 +163,7 @@ describe("with webhooks", () => {
 	test("the local check takes over while the server is unreachable", async () => {
 		await setUpWebhooks();
 		blockRequests(dependencies, "/backend");
-		await servers.grabFilm();
+		await servers.grabMovie();
 		await checkEvents(runtime);
 		expect(listLocalTitles()).toEqual(["Grabbed by Radarr"]);
 	});
@@ -171,7 +171,7 @@ describe("with webhooks", () => {
 	test("a switch that is turned off mutes the relay", async () => {
 		await setUpWebhooks();
 		await setEventEnabled(runtime, "grab", false);
-		await servers.grabFilm();
+		await servers.grabMovie();
 		expect(listPushTitles()).toEqual([]);
 	});
 
@@ -179,7 +179,7 @@ describe("with webhooks", () => {
 		await setUpWebhooks();
 		const previousUrl = await fetchWebhookUrl(runtime);
 		await rotateWebhookUrl(runtime);
-		await servers.grabFilm();
+		await servers.grabMovie();
 		expect(await fetchWebhookUrl(runtime)).not.toBe(previousUrl);
 		expect(listPushTitles()).toEqual(["Grabbed by Radarr"]);
 	});

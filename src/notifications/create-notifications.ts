@@ -1,13 +1,13 @@
 import { t } from "~/i18n";
 import { describePackSize, describeParts } from "~/i18n/describe-parts";
-import { joinFacts } from "~/i18n/format";
-import type { HistoryRecord } from "~/models/history";
-import type { Instance } from "~/models/instance";
+import { joinLabels } from "~/i18n/format";
 import {
 	type AppNotification,
 	NOTIFICATION_EVENTS,
 	type NotificationEvent,
-} from "~/models/notification";
+} from "~/models/account/notification";
+import type { Instance } from "~/models/instances/instance";
+import type { HistoryRecord } from "~/models/queue/history";
 import type { InstanceEvent } from "./read-events";
 
 /** More events of one type from one instance become a single summary. */
@@ -33,7 +33,7 @@ function getSubject(event: InstanceEvent): string {
 function describeCoverage(records: HistoryRecord[]): string {
 	const partsById = new Map(records.flatMap(({ part }) => (part ? [[part.id, part]] : [])));
 	const parts = [...partsById.values()];
-	return joinFacts(describeParts(parts), describePackSize(parts));
+	return joinLabels(describeParts(parts), describePackSize(parts));
 }
 
 function createNotification(instance: Instance, event: InstanceEvent): AppNotification {
@@ -52,7 +52,7 @@ function createNotification(instance: Instance, event: InstanceEvent): AppNotifi
 	return {
 		...common,
 		title: t(`notifications.message.${event.kind}`, { name }),
-		body: joinFacts(subject, describeCoverage(event.records), message ?? quality),
+		body: joinLabels(subject, describeCoverage(event.records), message ?? quality),
 		titleId: title?.titleId,
 	};
 }

@@ -1,7 +1,7 @@
-import { createRuntime } from "~/create-runtime";
 import { DAY_MS } from "~/models/duration";
-import { deleteInstance, setInstanceEnabled } from "~/queries/instance-changes";
-import type { AppRuntime } from "~/queries/runtime";
+import { deleteInstance, setInstanceEnabled } from "~/queries/instances/instance-changes";
+import type { AppRuntime } from "~/runtime/app-runtime";
+import { createRuntime } from "~/runtime/create-runtime";
 import { enabledEventsAtom } from "~/state/notifications";
 import { seenEventsAtom } from "~/state/seen-events";
 import { connectFakes } from "../../dev/entry/connect-fakes";
@@ -32,7 +32,7 @@ afterEach(() => {
 });
 
 const getManager = (name: FakeInstanceName) => fakes.stack.getService<FakeSonarr>(name);
-const grabFilm = (title = "Low Tide") =>
+const grabMovie = (title = "Low Tide") =>
 	getManager("radarr").addHistoryEvent({ event: "grabbed", title });
 const listTitles = () => dependencies.notifier.notifications.map(({ title }) => title);
 
@@ -75,7 +75,7 @@ describe("before the user turns notifications on", () => {
 
 describe("existing events are recorded without a notification", () => {
 	test("when notifications are enabled", async () => {
-		await grabFilm();
+		await grabMovie();
 		await startEventChecks("radarr", "sonarr", "sabnzbd", "qbittorrent", "prowlarr");
 		await checkEvents(runtime);
 		expect(listTitles()).toEqual([]);
@@ -83,7 +83,7 @@ describe("existing events are recorded without a notification", () => {
 
 	test("when an instance is added", async () => {
 		await startEventChecks("sonarr");
-		await grabFilm();
+		await grabMovie();
 		await connectInstances("radarr");
 		await checkEvents(runtime);
 		expect(listTitles()).toEqual([]);
@@ -101,14 +101,14 @@ describe("existing events are recorded without a notification", () => {
 	test("when an instance is enabled again", async () => {
 		const { radarr } = await startEventChecks("radarr");
 		setInstanceEnabled(runtime, radarr, false);
-		await grabFilm();
+		await grabMovie();
 		setInstanceEnabled(runtime, radarr, true);
 		await checkEvents(runtime);
 		expect(listTitles()).toEqual([]);
 	});
 
 	test("when the instance was unreachable at the first check", async () => {
-		await grabFilm();
+		await grabMovie();
 		fakes.stack.setFault("radarr", { type: "reset" });
 		await startEventChecks("radarr");
 		fakes.stack.setFault("radarr", null);
@@ -135,7 +135,7 @@ test.each([
 
 test("a grab's notification names its instance and title", async () => {
 	const { radarr } = await startEventChecks("radarr");
-	await grabFilm("Ocean of Glass");
+	await grabMovie("Ocean of Glass");
 	await checkEvents(runtime);
 	expect(dependencies.notifier.notifications).toMatchObject([{ instanceId: radarr, titleId: 1 }]);
 });
@@ -168,7 +168,7 @@ test("a grab behind several pages of pack records still notifies", async () => {
 test("a muted event type does not notify", async () => {
 	await startEventChecks("radarr");
 	await setEventEnabled(runtime, "grab", false);
-	await grabFilm();
+	await grabMovie();
 	await checkEvents(runtime);
 	expect(listTitles()).toEqual([]);
 });
@@ -185,14 +185,14 @@ test("a health warning notifies with the service's message, and a notice does no
 
 test("overlapping checks notify once", async () => {
 	await startEventChecks("radarr");
-	await grabFilm();
+	await grabMovie();
 	await Promise.all([checkEvents(runtime), checkEvents(runtime), checkEvents(runtime)]);
 	expect(listTitles()).toEqual(["Grabbed by Radarr"]);
 });
 
 test("a relaunch does not repeat a notification", async () => {
 	await startEventChecks("radarr");
-	await grabFilm();
+	await grabMovie();
 	await checkEvents(runtime);
 	await checkEvents(createRuntime(dependencies));
 	expect(listTitles()).toEqual(["Grabbed by Radarr"]);
@@ -201,7 +201,7 @@ test("a relaunch does not repeat a notification", async () => {
 test("a failed instance does not stop the others", async () => {
 	await startEventChecks("sonarr", "radarr");
 	fakes.stack.setFault("sonarr", { type: "reset" });
-	await grabFilm();
+	await grabMovie();
 	await checkEvents(runtime);
 	expect(listTitles()).toEqual(["Grabbed by Radarr"]);
 });
@@ -209,7 +209,7 @@ test("a failed instance does not stop the others", async () => {
 test("a failed health read does not stop the history", async () => {
 	await startEventChecks("radarr");
 	fakes.stack.setFault("radarr", { type: "status", status: 500, match: "/health" });
-	await grabFilm();
+	await grabMovie();
 	await checkEvents(runtime);
 	expect(listTitles()).toEqual(["Grabbed by Radarr"]);
 });
@@ -226,7 +226,7 @@ describe("after a long time without a check", () => {
 	test("many events become one summary", async () => {
 		await startEventChecks("radarr");
 		const titles = getManager("radarr").library.titles.slice(0, 12);
-		for (const { catalog } of titles) await grabFilm(catalog.title);
+		for (const { catalog } of titles) await grabMovie(catalog.title);
 		await checkEvents(runtime);
 		expect(dependencies.notifier.notifications).toMatchObject([
 			{ title: "12 releases grabbed by Radarr", body: expect.stringMatching(/ and 9 more$/) },
@@ -235,7 +235,7 @@ describe("after a long time without a check", () => {
 
 	test("events older than a day do not notify", async () => {
 		await startEventChecks("radarr");
-		await grabFilm();
+		await grabMovie();
 		jest.spyOn(Date, "now").mockReturnValue(Date.now() + 3 * DAY_MS);
 		await checkEvents(runtime);
 		expect(dependencies.notifier.notifications).not.toContainEqual(

@@ -1,7 +1,7 @@
-import type { Instance } from "~/models/instance";
-import type { AppRuntime } from "~/queries/runtime";
-import { checkInstance } from "~/queries/status-check";
-import { listRelayedEvents } from "~/queries/webhooks";
+import type { Instance } from "~/models/instances/instance";
+import { listRelayedEvents } from "~/queries/account/webhooks";
+import { checkInstance } from "~/queries/instances/status-check";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { filterEnabled, findInstance, instancesAtom } from "~/state/instances";
 import { enabledEventsAtom } from "~/state/notifications";
@@ -31,7 +31,7 @@ async function claimNewEvents(
 }
 
 /** Drops the events that reach the user another way: through the relay, or as a manager's import. */
-async function dropCoveredEvents(
+async function removeDuplicateEvents(
 	runtime: AppRuntime,
 	instance: Instance,
 	events: InstanceEvent[],
@@ -61,7 +61,7 @@ async function checkInstanceEvents(runtime: AppRuntime, instance: Instance): Pro
 	const newEvents = eventLists.flat().filter(({ kind }) => enabledEvents[EVENT_BY_KIND[kind]]);
 	if (newEvents.length === 0) return;
 
-	const events = await dropCoveredEvents(runtime, instance, newEvents);
+	const events = await removeDuplicateEvents(runtime, instance, newEvents);
 	for (const notification of createNotifications(instance, events))
 		await dependencies.notifier.showNotification(notification);
 }

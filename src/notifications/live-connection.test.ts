@@ -1,9 +1,9 @@
 import { QueryObserver } from "@tanstack/react-query";
 import NodeWebSocket from "ws";
 import { createSocketOpener } from "~/platform/socket";
-import { getAccountQuery } from "~/queries/account";
-import type { AppRuntime } from "~/queries/runtime";
-import { installWebhooks } from "~/queries/webhooks";
+import { getAccountQuery } from "~/queries/account/account";
+import { installWebhooks } from "~/queries/account/webhooks";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { activeModeAtom } from "~/state/notifications";
 import { signInTestAccount } from "../../dev/backend/test-account";
@@ -83,7 +83,7 @@ test.each([
 	await installWebhooks(runtime, await fetchWebhookUrl(runtime));
 	await openConnection();
 	runtime.dependencies.transport.isBrowser = isBrowser;
-	await servers.grabFilm();
+	await servers.grabMovie();
 	await waitUntil(() => expect(messageCount).toBe(2));
 	expect(dependencies.notifier.notifications.map(({ title }) => title)).toEqual(expectedTitles);
 });

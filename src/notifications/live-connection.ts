@@ -1,8 +1,8 @@
 import type { BackendSchemas } from "~/api/backend/client";
 import { getLiveSocketUrl } from "~/api/backend/urls";
 import type { Socket } from "~/platform/socket";
-import { ACCOUNT_QUERY_ROOT } from "~/queries/backend";
-import type { AppRuntime } from "~/queries/runtime";
+import { ACCOUNT_QUERY_ROOT } from "~/queries/account/backend";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { readSessionToken } from "~/state/account";
 import { activeModeAtom } from "~/state/notifications";
 

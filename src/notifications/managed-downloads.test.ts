@@ -1,5 +1,5 @@
-import { NOTIFICATION_EVENTS } from "~/models/notification";
-import type { AppRuntime } from "~/queries/runtime";
+import { NOTIFICATION_EVENTS } from "~/models/account/notification";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { connectFakes } from "../../dev/entry/connect-fakes";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import type { FakeInstanceName } from "../../dev/test-logins";

@@ -1,7 +1,7 @@
-import type { Download } from "~/models/download";
+import type { Download } from "~/models/queue/download";
 import { getClient } from "~/queries/instance-query";
-import type { AppRuntime } from "~/queries/runtime";
-import { checkInstance } from "~/queries/status-check";
+import { checkInstance } from "~/queries/instances/status-check";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { filterEnabled, instancesAtom } from "~/state/instances";
 import { readRecentHistory } from "./read-events";
 

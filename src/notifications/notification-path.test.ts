@@ -1,4 +1,4 @@
-import type { AppRuntime } from "~/queries/runtime";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { connectFakes } from "../../dev/entry/connect-fakes";
 import { launchRuntime } from "../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";

@@ -1,4 +1,4 @@
-import type { NotificationTarget } from "~/models/notification";
+import type { NotificationTarget } from "~/models/account/notification";
 import type { Store } from "~/state/dependencies";
 import { findInstance } from "~/state/instances";
 

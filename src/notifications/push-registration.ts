@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
-import { callBackend } from "~/queries/backend";
-import type { AppRuntime } from "~/queries/runtime";
+import { callBackend } from "~/queries/account/backend";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { activeModeAtom, hasPushTokenAtom, selectedModeAtom } from "~/state/notifications";
 

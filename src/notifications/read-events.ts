@@ -1,13 +1,13 @@
 import { type Capability, SERVICES } from "~/api/registry";
-import type { Download } from "~/models/download";
+import type { EnabledEvents } from "~/models/account/notification";
 import { DAY_MS } from "~/models/duration";
 import { groupBy } from "~/models/group-by";
-import type { HealthIssue } from "~/models/health";
-import { HISTORY_EVENTS, type HistoryRecord } from "~/models/history";
-import type { Instance } from "~/models/instance";
-import type { EnabledEvents } from "~/models/notification";
+import type { HealthIssue } from "~/models/instances/health";
+import type { Instance } from "~/models/instances/instance";
+import type { Download } from "~/models/queue/download";
+import { HISTORY_EVENTS, type HistoryRecord } from "~/models/queue/history";
 import { getClient } from "~/queries/instance-query";
-import type { AppRuntime } from "~/queries/runtime";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { type EventSource, getSeenKeys, listRequiredSources } from "~/state/seen-events";
 
 /** Older events are never announced, as with the relay. */

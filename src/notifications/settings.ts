@@ -1,11 +1,11 @@
 import { queryOptions } from "@tanstack/react-query";
 import { BackendError } from "~/api/backend/backend-error";
 import { t } from "~/i18n";
-import type { NotificationEvent, NotificationMode } from "~/models/notification";
-import { getAccountQuery } from "~/queries/account";
-import { callBackend } from "~/queries/backend";
-import { getRelayQuery, saveRelayPreferences } from "~/queries/relay";
-import type { AppRuntime } from "~/queries/runtime";
+import type { NotificationEvent, NotificationMode } from "~/models/account/notification";
+import { getAccountQuery } from "~/queries/account/account";
+import { callBackend } from "~/queries/account/backend";
+import { getRelayQuery, saveRelayPreferences } from "~/queries/account/relay";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import {
 	activeModeAtom,
 	enabledEventsAtom,

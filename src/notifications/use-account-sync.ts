@@ -1,10 +1,10 @@
 import { focusManager, useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect, useSyncExternalStore } from "react";
-import { getAccountQuery } from "~/queries/account";
-import { createBillingService } from "~/queries/billing";
-import { getRelayQuery } from "~/queries/relay";
-import { useRuntime } from "~/queries/runtime";
+import { getAccountQuery } from "~/queries/account/account";
+import { createBillingService } from "~/queries/account/billing";
+import { getRelayQuery } from "~/queries/account/relay";
+import { useRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { hasInstancesAtom } from "~/state/instances";

@@ -1,7 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useEnabledInstances } from "~/state/instances";
 import { enabledEventsAtom } from "~/state/notifications";
 import { checkEvents } from "./event-check";

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { addInstance } from "~/queries/instance-changes";
+import { addInstance } from "~/queries/instances/instance-changes";
 import type { FakeProwlarr } from "../../dev/fake-servers/prowlarr/server";
 import type { FakeSeerr } from "../../dev/fake-servers/seerr/server";
 import { renderApp, stack } from "../../dev/testing/render-app";

@@ -77,7 +77,7 @@ export { default as SuccessIcon } from "iconsax-react-nativejs/dist/esm/TickCirc
 export { default as CheckedIcon } from "iconsax-react-nativejs/dist/esm/TickSquare";
 export { default as DeleteIcon } from "iconsax-react-nativejs/dist/esm/Trash";
 export { default as UserIcon } from "iconsax-react-nativejs/dist/esm/User";
-export { default as FilmIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
+export { default as MovieIcon } from "iconsax-react-nativejs/dist/esm/VideoPlay";
 export { default as NoMediaIcon } from "iconsax-react-nativejs/dist/esm/VideoSlash";
 export { default as ErrorIcon } from "iconsax-react-nativejs/dist/esm/Warning2";
 export { InfoGlyph as InfoIcon } from "./info-glyph";

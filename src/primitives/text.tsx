@@ -5,7 +5,7 @@ import { type ContentColor, FONTS } from "~/theme/tokens";
 export const TEXT_VARIANTS = {
 	display: { fontFamily: FONTS.semiBold, fontSize: 32, lineHeight: 39 },
 	title: { fontFamily: FONTS.semiBold, fontSize: 28, lineHeight: 34 },
-	figure: { fontFamily: FONTS.semiBold, fontSize: 22, lineHeight: 28 },
+	metric: { fontFamily: FONTS.semiBold, fontSize: 22, lineHeight: 28 },
 	section: { fontFamily: FONTS.medium, fontSize: 18, lineHeight: 24 },
 	lead: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
 	rowTitle: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20 },

@@ -10,7 +10,7 @@ export function showToast({ tone = "success", title, message }: ToastContent): v
 	Toast.show({
 		type: "notice",
 		props: { tone, title, message },
-		visibilityTime: tone === "error" ? 6000 : 3000,
+		visibilityTime: tone === "error" || tone === "warning" ? 6000 : 3000,
 	});
 	AccessibilityInfo.announceForAccessibility(`${title}. ${message ?? ""}`);
 }

@@ -1,8 +1,8 @@
 import { MutationObserver } from "@tanstack/react-query";
 import { getClient } from "~/queries/instance-query";
-import type { AppRuntime } from "~/queries/runtime";
-import { checkAllInstances, checkInstance } from "~/queries/status-check";
-import { getTitlesQuery } from "~/queries/titles";
+import { checkAllInstances, checkInstance } from "~/queries/instances/status-check";
+import { getTitlesQuery } from "~/queries/library/titles";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { type Account, accountAtom, readSessionToken, saveSession } from "~/state/account";
 import { themePreferenceAtom } from "~/state/appearance";
 import { instancesAtom } from "~/state/instances";

@@ -1,4 +1,4 @@
-import { checkInstance } from "~/queries/status-check";
+import { checkInstance } from "~/queries/instances/status-check";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { connectFakes } from "../../dev/entry/connect-fakes";
 import { launchRuntime } from "../../dev/testing/launch-runtime";

@@ -2,12 +2,12 @@ import { type QueryClient, useQuery } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
 import pLimit from "p-limit";
 import { createContext, use } from "react";
-import type { ImageLocation } from "~/models/title";
+import type { ImageLocation } from "~/models/library/title";
 import type { ImageStore } from "~/platform/image-store/types";
+import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 import { findInstance } from "~/state/instances";
-import { type AppRuntime, useRuntime } from "./runtime";
+import { createQueryKey, parseQueryKey } from "./query-keys";
 
-const IMAGE_RESOURCE = "image";
 const UNUSED_IMAGE_LIFETIME_MS = 60_000;
 
 /** Browsers open six connections per origin. This leaves some for status checks and polls. */
@@ -46,7 +46,7 @@ export function useImageSource(
 	const canLoadImages = use(CanLoadImagesContext);
 	const isOnInstance = location?.startsWith("/") ?? false;
 	const { data, isError } = useQuery({
-		queryKey: [instanceId, IMAGE_RESOURCE, location],
+		queryKey: createQueryKey(instanceId ?? "", "image", location ?? ""),
 		queryFn: ({ signal }) => loadImageSource(runtime, instanceId ?? "", location ?? "", signal),
 		enabled: isOnInstance && canLoadImages,
 		staleTime: Number.POSITIVE_INFINITY,
@@ -59,14 +59,14 @@ export function useImageSource(
 /** Discards the sources that hold the instance's address and credentials, which an edit changes. */
 export function resetImageSources(queryClient: QueryClient, instanceId: string): void {
 	queryClient.resetQueries({
-		queryKey: [instanceId, IMAGE_RESOURCE],
+		queryKey: createQueryKey(instanceId, "image"),
 		predicate: ({ state }) => Boolean((state.data as ImageSource | null | undefined)?.headers),
 	});
 }
 
 export function releaseUnusedImages(queryClient: QueryClient, imageStore: ImageStore): void {
 	queryClient.getQueryCache().subscribe(({ type, query }) => {
-		if (type !== "removed" || query.queryKey[1] !== IMAGE_RESOURCE) return;
+		if (type !== "removed" || parseQueryKey(query.queryKey).resourceName !== "image") return;
 		const uri = (query.state.data as ImageSource | null | undefined)?.uri;
 		if (uri) imageStore.releaseUri(uri);
 	});

@@ -7,10 +7,12 @@ import {
 import { ServiceError } from "~/api/http/service-error";
 import { type Capability, type ClientByCapability, SERVICES } from "~/api/registry";
 import { MINUTE_MS } from "~/models/duration";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { findInstance } from "~/state/instances";
-import type { AppRuntime } from "./runtime";
-import { checkInstance } from "./status-check";
+import { applyCommittedUpdates } from "./data-updates";
+import { checkInstance } from "./instances/status-check";
+import { createQueryKey, type Resource } from "./query-keys";
 
 const UNUSED_DATA_LIFETIME_MS = 5 * MINUTE_MS;
 const DEFAULT_STALE_TIME_MS = 30_000;
@@ -34,7 +36,7 @@ export type InstanceQuery<Data> = UseQueryOptions<Data> & {
 type InstanceQueryDefinition<Data> = {
 	instanceId: string;
 	/** The query key after the instance id: the resource, then its parameters. */
-	key: readonly unknown[];
+	key: Resource;
 	fetchData(signal: AbortSignal): Promise<Data>;
 	/** Keeps the data across launches. Only for mapped models, never for a raw response. */
 	isPersisted?: boolean;
@@ -59,15 +61,17 @@ export function createInstanceQuery<Data>(
 	}: InstanceQueryDefinition<Data>,
 ): InstanceQuery<Data> {
 	const getStatus = () => getInstanceCheck(runtime.store, instanceId).status;
+	const queryKey = createQueryKey(instanceId, ...key);
 	return queryOptions<Data>({
-		queryKey: [instanceId, ...key],
+		queryKey,
 		queryFn: async (context) => {
 			// Reading `context.signal` is what makes TanStack Query abort a request without observers.
 			const { signal } = isAbortable ? context : new AbortController();
+			const startedAt = performance.now();
 			try {
 				const data = await fetchData(signal);
 				if (getStatus() === "offline") checkInstance(runtime, instanceId);
-				return data;
+				return applyCommittedUpdates(runtime, queryKey, data, startedAt);
 			} catch (error) {
 				if (!signal.aborted && getStatus() === "online") checkInstance(runtime, instanceId);
 				throw error;

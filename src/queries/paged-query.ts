@@ -2,16 +2,17 @@ import { useMutation } from "@tanstack/react-query";
 import { toFailure } from "~/api/http/service-error";
 import type { Failure } from "~/models/failure";
 import type { ItemRange, Page } from "~/models/paging";
+import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { createInstanceQuery, type InstanceQuery } from "./instance-query";
-import { type AppRuntime, useRuntime } from "./runtime";
+import type { Resource } from "./query-keys";
 
 const PAGE_SIZE = 20;
 
 /** A list of one instance that the service pages by offset. History pages by number, in `history.ts`. */
 export type PagedList<Item> = {
 	instanceId: string;
-	key: readonly unknown[];
+	key: Resource;
 	fetchRange(range: ItemRange, signal?: AbortSignal): Promise<Page<Item>>;
 	getItemKey(item: Item): string | number;
 };

@@ -1,6 +1,7 @@
 import { SERVICES } from "~/api/registry";
-import { createRuntime } from "~/create-runtime";
-import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
+import type { AppRuntime } from "~/runtime/app-runtime";
+import { createRuntime } from "~/runtime/create-runtime";
 import { getInstanceCheck } from "~/state/instance-checks";
 import { connectFakes } from "../../dev/entry/connect-fakes";
 import type { Fault } from "../../dev/fake-servers/faults";
@@ -8,8 +9,7 @@ import { ABSENT_FIELDS, UNKNOWN_ENUM_VALUES } from "../../dev/fake-servers/recor
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
 import { getClient } from "./instance-query";
-import type { AppRuntime } from "./runtime";
-import { checkAllInstances, checkInstance, retryInstance } from "./status-check";
+import { checkAllInstances, checkInstance, retryInstance } from "./instances/status-check";
 
 const fakes = setUpFakeStack();
 

@@ -1,7 +1,7 @@
 import { setUpInstance } from "../../dev/testing/instance-setup";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
-import { getReleasesQuery } from "./title-detail";
-import { getTitlesQuery } from "./titles";
+import { getReleasesQuery } from "./library/title-detail";
+import { getTitlesQuery } from "./library/titles";
 
 const fakes = setUpFakeStack();
 

@@ -1,12 +1,15 @@
-import { useQueries } from "@tanstack/react-query";
+import { type UseQueryResult, useQueries, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { toFailure } from "~/api/http/service-error";
+import { MINUTE_MS } from "~/models/duration";
 import type { Failure } from "~/models/failure";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
+import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 import { instanceChecksAtom } from "~/state/instance-checks";
+import { overlaysAtom } from "~/state/overlays";
+import { applyUpdates } from "./data-updates";
 import type { InstanceQuery } from "./instance-query";
-import { type AppRuntime, useRuntime } from "./runtime";
 import { useStableArray } from "./use-stable-array";
 
 /** How one instance's part of a screen stands. */
@@ -16,7 +19,12 @@ export type InstanceLoadState = {
 	failure: Failure | null;
 	/** When the shown data was downloaded, in milliseconds since the epoch. Null without data. */
 	updatedAt: number | null;
+	/** The shown data is older than `MAX_UNLABELLED_AGE_MS`, and a read of newer data is running. */
+	isRevalidating?: boolean;
 };
+
+/** Older data shows its age, and supports no empty state while it is being read again. */
+export const MAX_UNLABELLED_AGE_MS = 5 * MINUTE_MS;
 
 export type InstanceResults<Data> = {
 	/** One entry per instance, undefined until it has data. Its identity changes only with the data. */
@@ -27,9 +35,32 @@ export type InstanceResults<Data> = {
 	refetch(): Promise<unknown>;
 };
 
-/** Whether an instance has neither data nor a failure yet, so that an empty list can still get rows. */
+/** Whether the instance has neither current data nor a failure yet, so an empty list can still get rows. */
+export function isInstancePending({
+	failure,
+	updatedAt,
+	isRevalidating,
+}: InstanceLoadState): boolean {
+	return !failure && (updatedAt === null || isRevalidating === true);
+}
+
 export function isAnyInstancePending(states: InstanceLoadState[]): boolean {
-	return states.some(({ failure, updatedAt }) => !failure && updatedAt === null);
+	return states.some(isInstancePending);
+}
+
+/** `fetchStatus` is read only for old data: TanStack Query would otherwise render twice for each poll. */
+function isRevalidating(result: UseQueryResult): boolean {
+	const isOld = Date.now() - result.dataUpdatedAt > MAX_UNLABELLED_AGE_MS;
+	return result.dataUpdatedAt > 0 && isOld && result.fetchStatus === "fetching";
+}
+
+/** One query with the overlays of the writes in progress. Use it for data that a write changes. */
+export function useInstanceQuery<Data>(query: InstanceQuery<Data>): {
+	data: Data | undefined;
+	result: UseQueryResult<Data>;
+} {
+	const result = useQuery(query);
+	return { data: applyUpdates(useAtomValue(overlaysAtom), query.queryKey, result.data), result };
 }
 
 /** Runs one query per instance, and only while the screen is visible. */
@@ -43,13 +74,18 @@ export function useInstanceQueries<Data>(
 	const queries = instances.map(({ id }) => ({ ...getQuery(runtime, id), refetchInterval }));
 	// The `combine` option would compare and copy every title and torrent at each change of any query.
 	const results = useQueries({ queries, subscribed: useIsFocused() });
-	const data = useStableArray(results.map((result) => result.data));
+	const overlays = useAtomValue(overlaysAtom);
+	const data = useStableArray(
+		queries.map(({ queryKey }, index) => applyUpdates(overlays, queryKey, results[index]?.data)),
+	);
 	const errors = useStableArray(results.map(({ error }) => error));
 	const updateTimes = useStableArray(results.map(({ dataUpdatedAt }) => dataUpdatedAt));
+	const revalidations = useStableArray(results.map(isRevalidating));
 	const states = instances.map((instance, index) => ({
 		instance,
 		failure: errors[index] ? toFailure(errors[index]) : (checks[instance.id]?.failure ?? null),
 		updatedAt: updateTimes[index] || null,
+		isRevalidating: revalidations[index],
 	}));
 	return {
 		data,

@@ -1,4 +1,4 @@
-import type { AddChoices } from "~/models/lookup";
+import type { AddChoices } from "~/models/library/lookup";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 

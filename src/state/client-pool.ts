@@ -2,7 +2,7 @@ import type { ServiceClient } from "~/api/capabilities/service-client";
 import { selectAddress } from "~/api/connection/address-selection";
 import { ServiceError } from "~/api/http/service-error";
 import { SERVICES } from "~/api/registry";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import { dependenciesAtom, type Store } from "./dependencies";
 import { getInstanceCheck } from "./instance-checks";
 import { readInstanceSecrets } from "./instance-secrets";

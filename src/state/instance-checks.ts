@@ -1,6 +1,6 @@
 import { atom, useAtomValue } from "jotai";
 import type { Failure } from "~/models/failure";
-import type { Instance, InstanceStatus } from "~/models/instance";
+import type { Instance, InstanceStatus } from "~/models/instances/instance";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 

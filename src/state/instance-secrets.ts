@@ -1,5 +1,5 @@
 import { ServiceError } from "~/api/http/service-error";
-import type { InstanceSecrets } from "~/models/instance";
+import type { InstanceSecrets } from "~/models/instances/instance";
 import type { SecretStore } from "~/platform/secret-store/types";
 
 function getSecretKey(instanceId: string): string {

@@ -1,6 +1,6 @@
 import { atom, useAtomValue } from "jotai";
 import { type Capability, SERVICES } from "~/api/registry";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 

@@ -1,4 +1,4 @@
-import type { LibraryFilter, LibrarySegment, LibrarySort } from "~/models/library";
+import type { LibraryFilter, LibrarySegment, LibrarySort } from "~/models/library/library";
 import { createStoredAtom } from "./stored-atom";
 
 type LibraryChoices = {

@@ -1,5 +1,5 @@
 import { atom } from "jotai";
-import type { EnabledEvents, NotificationMode } from "~/models/notification";
+import type { EnabledEvents, NotificationMode } from "~/models/account/notification";
 import { accountAtom } from "./account";
 import type { Store } from "./dependencies";
 import { hasInstancesAtom } from "./instances";

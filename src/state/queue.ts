@@ -1,6 +1,6 @@
 import { atom } from "jotai";
-import type { QueueOverride } from "~/models/queue-override";
-import type { QueueSort } from "~/models/queue-view";
+import type { QueueOverride } from "~/models/queue/queue-override";
+import type { QueueSort } from "~/models/queue/queue-view";
 import { createStoredAtom } from "./stored-atom";
 
 export const queueOverridesAtom = atom<QueueOverride[]>([]);

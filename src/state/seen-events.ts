@@ -1,5 +1,5 @@
+import type { EnabledEvents } from "~/models/account/notification";
 import { HOUR_MS } from "~/models/duration";
-import type { EnabledEvents } from "~/models/notification";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 

@@ -1,13 +1,13 @@
 import { type Context, Hono } from "hono";
-import { isVersionAtLeast } from "~/models/version";
+import { isVersionAtLeast } from "~/models/instances/version";
 import { TEST_LOGINS } from "../../test-logins";
 import type { FakeContext, FakeService } from "../fake-service";
 import {
 	type FakeVideo,
 	formatCandidates,
 	formatEpisode,
-	formatFilm,
 	formatMissingEpisode,
+	formatMovie,
 	formatSeries,
 	listMissingCodes,
 	SEARCHABLE_CODES,
@@ -15,7 +15,7 @@ import {
 } from "./videos";
 
 export type FakeBazarr = FakeService & {
-	films: FakeVideo[];
+	movies: FakeVideo[];
 	episodes: FakeVideo[];
 	settings: { isHostAllowed: boolean; jobDurationMs: number };
 };
@@ -51,7 +51,7 @@ async function readParameters({ req }: Context): Promise<Record<string, string>>
 /** It serves the fakes `sonarr` and `radarr`, and not `radarr4k`. */
 export function createFakeBazarr(context: FakeContext): FakeBazarr {
 	const { secrets, version = "1.6.3" } = context;
-	const { films, episodes } = seedVideos(context);
+	const { movies, episodes } = seedVideos(context);
 	const settings = { isHostAllowed: true, jobDurationMs: 0 };
 	const jobs: FakeJob[] = [];
 	const hasJobQueue = isVersionAtLeast(version, "1.5.4");
@@ -108,7 +108,7 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 	api.get("/badges", ({ json }) =>
 		json({
 			episodes: countMissingLanguages(episodes),
-			movies: countMissingLanguages(films),
+			movies: countMissingLanguages(movies),
 			providers: 0,
 			status: 1,
 		}),
@@ -137,10 +137,10 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 
 	const isIncomplete = (video: FakeVideo) => listMissingCodes(video).length > 0;
 	api.get("/movies", (request) =>
-		sendPage(request, filterVideos(request, films, "radarrid[]", "id").map(formatFilm)),
+		sendPage(request, filterVideos(request, movies, "radarrid[]", "id").map(formatMovie)),
 	);
 	api.get("/movies/wanted", (request) =>
-		sendPage(request, films.filter(isIncomplete).map(formatFilm)),
+		sendPage(request, movies.filter(isIncomplete).map(formatMovie)),
 	);
 	api.get("/episodes/wanted", (request) =>
 		sendPage(request, episodes.filter(isIncomplete).map(formatMissingEpisode)),
@@ -163,7 +163,7 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 	});
 
 	for (const [path, videos, idName] of [
-		["/movies", films, "radarrid"],
+		["/movies", movies, "radarrid"],
 		["/series", episodes, "seriesid"],
 	] as const) {
 		api.patch(path, async (request) => {
@@ -175,7 +175,7 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 	}
 
 	for (const [resource, videos, idName] of [
-		["movies", films, "radarrid"],
+		["movies", movies, "radarrid"],
 		["episodes", episodes, "episodeid"],
 	] as const) {
 		const findVideo = (parameters: Record<string, string>) =>
@@ -203,5 +203,5 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 		});
 	}
 
-	return { app, films, episodes, settings };
+	return { app, movies, episodes, settings };
 }

@@ -3,7 +3,7 @@ import { DownloadStore } from "../download-store";
 import type { FakeContext } from "../fake-service";
 import { createManagerState } from "../manager/fake-manager";
 import type { FakeLibrary } from "../manager/library";
-import { createFilmState } from "../radarr/seed";
+import { createMovieState } from "../radarr/seed";
 import { SERIES_DOWNLOADS, SERIES_LIBRARY } from "../sonarr/seed";
 
 const LANGUAGE_NAMES: Record<string, string> = {
@@ -39,12 +39,12 @@ function listVideos(library: FakeLibrary, incompleteInterval: number): FakeVideo
 		.listItems()
 		.filter(({ item }) => item.hasFile)
 		.map(({ title: { id: titleId, catalog }, item }, index) => {
-			const isFilm = catalog.kind === "film";
+			const isMovie = catalog.kind === "film";
 			return {
-				id: isFilm ? titleId : item.id,
+				id: isMovie ? titleId : item.id,
 				titleId,
 				title: catalog,
-				episode: isFilm
+				episode: isMovie
 					? null
 					: { season: item.seasonNumber, episode: item.number, title: item.name },
 				fileName: `${catalog.title} (${catalog.year}) ${item.quality}.mkv`,
@@ -55,17 +55,20 @@ function listVideos(library: FakeLibrary, incompleteInterval: number): FakeVideo
 
 /** The files with which the fakes `radarr` and `sonarr` start. */
 export function seedVideos(bazarrContext: FakeContext): {
-	films: FakeVideo[];
+	movies: FakeVideo[];
 	episodes: FakeVideo[];
 } {
 	const context = { ...bazarrContext, downloads: new DownloadStore() };
-	const filmState = createFilmState({ ...context, name: "radarr" });
+	const movieState = createMovieState({ ...context, name: "radarr" });
 	const seriesState = createManagerState(
 		{ ...context, name: "sonarr" },
 		SERIES_LIBRARY,
 		SERIES_DOWNLOADS,
 	);
-	return { films: listVideos(filmState.library, 3), episodes: listVideos(seriesState.library, 11) };
+	return {
+		movies: listVideos(movieState.library, 3),
+		episodes: listVideos(seriesState.library, 11),
+	};
 }
 
 export function listMissingCodes(video: FakeVideo): string[] {
@@ -88,7 +91,7 @@ function formatSubtitles(video: FakeVideo) {
 	};
 }
 
-export function formatFilm(video: FakeVideo) {
+export function formatMovie(video: FakeVideo) {
 	const { title, year } = video.title;
 	return { radarrId: video.id, title, year: `${year}`, profileId: 1, ...formatSubtitles(video) };
 }

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { Hono } from "hono";
 import type { FakeContext } from "../fake-service";
 import { CURATED_TITLES } from "./catalog";
-import { FOUR_K_ONLY_FILMS } from "./curated-films";
+import { FOUR_K_ONLY_MOVIES } from "./curated-movies";
 import { PALETTES, type PaletteName } from "./palettes";
 import { pickInteger, pickItem } from "./random";
 import { type Canvas, SCENE_HEIGHT, SCENES, type SceneName } from "./scenes";
@@ -17,7 +17,7 @@ const LETTER_WIDTH_EM = 0.78;
 const CURATED_STYLES = new Map(
 	Object.values(CURATED_TITLES)
 		.flatMap(({ library, external }) => [...library, ...external])
-		.concat(FOUR_K_ONLY_FILMS)
+		.concat(FOUR_K_ONLY_MOVIES)
 		.map(([title, , , , style]) => [title, style]),
 );
 

@@ -1,5 +1,5 @@
 import { CURATED_ARTISTS, CURATED_BOOKS } from "./curated-audio";
-import { CURATED_FILMS, FOUR_K_ONLY_FILMS } from "./curated-films";
+import { CURATED_MOVIES, FOUR_K_ONLY_MOVIES } from "./curated-movies";
 import { CURATED_SERIES } from "./curated-series";
 import type { CuratedTitle, CuratedTitles } from "./curated-title";
 import { pickInteger, pickItem } from "./random";
@@ -26,7 +26,7 @@ export type CatalogTitle = {
 
 export const CURATED_TITLES: Record<CatalogKind, CuratedTitles> = {
 	series: CURATED_SERIES,
-	film: CURATED_FILMS,
+	film: CURATED_MOVIES,
 	artist: CURATED_ARTISTS,
 	book: CURATED_BOOKS,
 };
@@ -103,8 +103,8 @@ export function listExternalTitles(kind: CatalogKind): CatalogTitle[] {
 }
 
 /** The films that `radarr4k` has and `radarr` does not. */
-export function listFourKOnlyFilms(): CatalogTitle[] {
-	return FOUR_K_ONLY_FILMS.map((row, index) =>
+export function listFourKOnlyMovies(): CatalogTitle[] {
+	return FOUR_K_ONLY_MOVIES.map((row, index) =>
 		createTitle("film", row, FOUR_K_ID_OFFSET + index + 1),
 	);
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from "~/models/duration";
-import type { HistoryEvent } from "~/models/history";
+import type { HistoryEvent } from "~/models/queue/history";
 import { DownloadStore, type FakeDownload } from "../download-store";
 import type { FakeContext } from "../fake-service";
 import {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { MINUTE_MS } from "~/models/duration";
-import type { HistoryEvent } from "~/models/history";
+import type { HistoryEvent } from "~/models/queue/history";
 import { type CatalogTitle, listLibraryTitles } from "../catalog/catalog";
 import type { FakeContext } from "../fake-service";
 import { type DownloadOptions, FakeActivity, type TrackedDownload } from "./activity";

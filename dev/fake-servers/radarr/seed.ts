@@ -3,7 +3,7 @@ import {
 	type CatalogTitle,
 	formatReleaseTitle,
 	getCuratedTitle,
-	listFourKOnlyFilms,
+	listFourKOnlyMovies,
 	listLibraryTitles,
 } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
@@ -34,7 +34,7 @@ export const RELEASE_DATE_OFFSETS_MS = {
 	physicalRelease: 21 * DAY_MS,
 };
 
-const SHARED_FOUR_K_FILMS = [
+const SHARED_FOUR_K_MOVIES = [
 	"Meridian",
 	"Ocean of Glass",
 	"Perihelion",
@@ -67,19 +67,19 @@ function createDefinition(isFourK: boolean): LibraryDefinition {
 }
 
 /** Shared films have other ids than in `radarr`, and ids 1 to 7 are other films there. */
-function listFourKFilms(context: FakeContext): CatalogTitle[] {
+function listFourKMovies(context: FakeContext): CatalogTitle[] {
 	const curated = [
-		...SHARED_FOUR_K_FILMS.map((title) => getCuratedTitle("film", title)),
-		...listFourKOnlyFilms(),
+		...SHARED_FOUR_K_MOVIES.map((title) => getCuratedTitle("film", title)),
+		...listFourKOnlyMovies(),
 	];
 	if (context.itemCount === undefined) return curated;
 	const others = listLibraryTitles("film", context).filter(
-		({ title }) => !SHARED_FOUR_K_FILMS.includes(title),
+		({ title }) => !SHARED_FOUR_K_MOVIES.includes(title),
 	);
 	return [...curated, ...others].slice(0, context.itemCount);
 }
 
-function listFilmDownloads(): SeededDownload[] {
+function listMovieDownloads(): SeededDownload[] {
 	return [
 		{
 			title: "Salt & Ember",
@@ -101,14 +101,14 @@ function listFilmDownloads(): SeededDownload[] {
 	];
 }
 
-export function createFilmState(context: FakeContext): ManagerState {
+export function createMovieState(context: FakeContext): ManagerState {
 	if (context.name !== "radarr4k")
-		return createManagerState(context, createDefinition(false), listFilmDownloads());
+		return createManagerState(context, createDefinition(false), listMovieDownloads());
 	const download: SeededDownload = {
 		title: "Meridian",
 		client: "sabnzbd",
 		state: "queued",
 		speedBps: 24.6e6,
 	};
-	return createManagerState(context, createDefinition(true), [download], listFourKFilms(context));
+	return createManagerState(context, createDefinition(true), [download], listFourKMovies(context));
 }

@@ -9,7 +9,7 @@ import {
 	serializeMetadata,
 	serializeMovie,
 } from "./resources";
-import { createFilmState } from "./seed";
+import { createMovieState } from "./seed";
 
 export type FakeRadarr = FakeServarrManager;
 
@@ -21,7 +21,7 @@ const INDEXER_WARNING: FakeHealthIssue = {
 };
 
 export function createFakeRadarr(context: FakeContext): FakeRadarr {
-	const state = createFilmState(context);
+	const state = createMovieState(context);
 	const { library } = state;
 	const serializeTitle = (title: FakeTitle) => serializeMovie(context, title);
 	const manager = createFakeServarrManager(context, state, {

@@ -1,5 +1,5 @@
 import { Hono } from "hono";
-import { isVersionAtLeast } from "~/models/version";
+import { isVersionAtLeast } from "~/models/instances/version";
 import type { FakeContext, FakeService } from "../fake-service";
 import { findTitle } from "../tmdb/titles";
 import {

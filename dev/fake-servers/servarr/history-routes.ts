@@ -1,5 +1,5 @@
 import { Hono } from "hono";
-import { isVersionAtLeast } from "~/models/version";
+import { isVersionAtLeast } from "~/models/instances/version";
 import { FAILURE_MESSAGE, type FakeHistoryRecord } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
 import type { ManagerState } from "../manager/fake-manager";

@@ -1,4 +1,4 @@
-import type { HistoryEvent } from "~/models/history";
+import type { HistoryEvent } from "~/models/queue/history";
 import type { CatalogTitle } from "../catalog/catalog";
 import type { FakeEvent } from "../manager/activity";
 import type { FakeItem, FakeTitle } from "../manager/library";

@@ -1,4 +1,4 @@
-import { isVersionAtLeast } from "~/models/version";
+import { isVersionAtLeast } from "~/models/instances/version";
 import type { FakeContext } from "../fake-service";
 import { createManagerState } from "../manager/fake-manager";
 import type { FakeItem, FakeLibrary, FakeTitle } from "../manager/library";

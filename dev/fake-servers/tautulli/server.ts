@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import { Hono } from "hono";
 import { cors } from "hono/cors";
-import { isVersionAtLeast } from "~/models/version";
+import { isVersionAtLeast } from "~/models/instances/version";
 import { createArtworkResponse } from "../catalog/artwork";
 import type { FakeContext, FakeService } from "../fake-service";
 import { type FakePlay, formatHistoryRow, formatSessions, getPlexPath, seedPlays } from "./plays";

@@ -43,12 +43,12 @@ function formatTypedRow(title: CatalogTitle) {
 }
 
 function formatDetail(title: CatalogTitle, appendedNames: string[]) {
-	const isFilm = title.kind === "film";
+	const isMovie = title.kind === "film";
 	const related = listPopularTitles(getMediaType(title)).filter(
 		(other) => other.tmdbId !== title.tmdbId,
 	);
 	const appendable = {
-		external_ids: { tvdb_id: isFilm ? null : title.tvdbId },
+		external_ids: { tvdb_id: isMovie ? null : title.tvdbId },
 		credits: { cast: listCast(title) },
 		recommendations: { results: related.slice(0, 10).map(formatTypedRow) },
 	};
@@ -56,7 +56,7 @@ function formatDetail(title: CatalogTitle, appendedNames: string[]) {
 		...formatRow(title),
 		tagline: "",
 		genres: listGenres(title),
-		...(isFilm
+		...(isMovie
 			? {
 					runtime: getRuntimeMinutes(title),
 					production_companies: [{ name: title.credit }],

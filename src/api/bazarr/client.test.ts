@@ -18,7 +18,7 @@ const SPANISH = createLanguage("es", "Spanish");
 const GERMAN = createLanguage("de", "German");
 
 /** The first film and the first episode lack Spanish and German. */
-const getFilm = () => getFake().films[0] as FakeVideo;
+const getMovie = () => getFake().movies[0] as FakeVideo;
 const getEpisode = () => getFake().episodes[0] as FakeVideo;
 const getTarget = (video: FakeVideo) => ({
 	titleId: video.titleId,
@@ -55,7 +55,7 @@ describe("status", () => {
 	});
 
 	test("counts titles and not languages", async () => {
-		getFake().films.splice(1);
+		getFake().movies.splice(1);
 		expect((await createClient().getSummary()).missingFilmCount).toBe(1);
 	});
 
@@ -101,7 +101,7 @@ describe("matching", () => {
 		["file", { files: [{ name: "Film.2160p.mkv", quality: null, sizeBytes: 0 }] }],
 	])("does not return a film with an equal id and another %s", async (_field, changes) => {
 		expect(
-			await createClient().getTitleSubtitles({ ...getIdentity(getFilm()), ...changes }),
+			await createClient().getTitleSubtitles({ ...getIdentity(getMovie()), ...changes }),
 		).toBeNull();
 	});
 
@@ -114,7 +114,7 @@ describe("matching", () => {
 
 describe("lists", () => {
 	test("gives the present and missing languages of a film", async () => {
-		expect((await createClient().getTitleSubtitles(getIdentity(getFilm())))?.items).toMatchObject([
+		expect((await createClient().getTitleSubtitles(getIdentity(getMovie())))?.items).toMatchObject([
 			{
 				present: [
 					{ name: "English", isEmbedded: false },
@@ -147,9 +147,9 @@ describe("searches", () => {
 		"returns the languages that version %s did not find",
 		async (version) => {
 			fakes.stack.reset({ versions: { bazarr: version } });
-			expect(await createClient().searchLanguages(getTarget(getFilm()), [SPANISH, GERMAN])).toEqual(
-				[GERMAN],
-			);
+			expect(
+				await createClient().searchLanguages(getTarget(getMovie()), [SPANISH, GERMAN]),
+			).toEqual([GERMAN]);
 		},
 	);
 
@@ -164,7 +164,7 @@ describe("searches", () => {
 			fakes.stack.listRequests("bazarr").filter(({ method }) => method === "PATCH");
 		const controller = new AbortController();
 		const search = createClient().searchLanguages(
-			getTarget(getFilm()),
+			getTarget(getMovie()),
 			[SPANISH, GERMAN],
 			controller.signal,
 		);
@@ -186,7 +186,7 @@ describe("searches", () => {
 	});
 
 	test("lists manual results, best first", async () => {
-		const candidates = await createClient().listCandidates(getTarget(getFilm()));
+		const candidates = await createClient().listCandidates(getTarget(getMovie()));
 		expect(candidates[0]).toMatchObject({ scorePercent: 96, hearingImpaired: true, forced: false });
 	});
 
@@ -199,7 +199,7 @@ describe("searches", () => {
 	});
 
 	test("fails a download whose job fails after it was accepted", async () => {
-		const target = getTarget(getFilm());
+		const target = getTarget(getMovie());
 		const [candidate] = await createClient().listCandidates(target);
 		const download =
 			candidate && createClient().downloadCandidate(target, { ...candidate, key: "expired" });

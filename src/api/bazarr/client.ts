@@ -1,4 +1,8 @@
-import { getLanguageKey, type SubtitleTarget, type TitleIdentity } from "~/models/subtitle";
+import {
+	getLanguageKey,
+	type SubtitleTarget,
+	type TitleIdentity,
+} from "~/models/subtitles/subtitle";
 import { cacheVersion } from "../cached-version";
 import type { SubtitleManager } from "../capabilities/subtitle-manager";
 import { readNumber, readObject, readString } from "../http/decode";
@@ -10,12 +14,12 @@ import { runJob } from "./jobs";
 import {
 	mapCandidate,
 	mapEpisode,
-	mapFilm,
 	mapHealthIssue,
 	mapLanguages,
 	mapMissingEpisode,
+	mapMovie,
 } from "./mappers";
-import { findServedManager, isSameFilm, isSameSeries } from "./matching";
+import { findServedManager, isSameMovie, isSameSeries } from "./matching";
 
 const MISSING_PATHS = { movie: "/movies/wanted", series: "/episodes/wanted" } as const;
 
@@ -43,13 +47,13 @@ export function createBazarrClient(connection: Connection): SubtitleManager {
 		return readNumber((await api.requestRows(path, { query: { length: 1 }, signal })).total);
 	}
 
-	async function getFilmSubtitles(film: TitleIdentity, signal?: AbortSignal) {
+	async function getMovieSubtitles(movie: TitleIdentity, signal?: AbortSignal) {
 		const { rows } = await api.requestRows("/movies", {
-			query: { "radarrid[]": film.remoteId },
+			query: { "radarrid[]": movie.remoteId },
 			signal,
 		});
-		const row = rows.find((candidate) => isSameFilm(candidate, film));
-		return row ? { hasProfile: Boolean(row.profileId), items: [mapFilm(row, instanceId)] } : null;
+		const row = rows.find((candidate) => isSameMovie(candidate, movie));
+		return row ? { hasProfile: Boolean(row.profileId), items: [mapMovie(row, instanceId)] } : null;
 	}
 
 	async function getSeriesSubtitles(series: TitleIdentity, signal?: AbortSignal) {
@@ -95,12 +99,12 @@ export function createBazarrClient(connection: Connection): SubtitleManager {
 		},
 
 		getTitleSubtitles: (title, signal) =>
-			title.kind === "movie" ? getFilmSubtitles(title, signal) : getSeriesSubtitles(title, signal),
+			title.kind === "movie" ? getMovieSubtitles(title, signal) : getSeriesSubtitles(title, signal),
 
 		async listMissing(kind, { offset, limit }, signal) {
 			const query = { start: offset, length: limit };
 			const { rows, total } = await api.requestRows(MISSING_PATHS[kind], { query, signal });
-			const mapRow = kind === "movie" ? mapFilm : mapMissingEpisode;
+			const mapRow = kind === "movie" ? mapMovie : mapMissingEpisode;
 			return {
 				items: rows.map((row) => mapRow(row, instanceId)),
 				hasMore: offset + limit < readNumber(total),

@@ -1,5 +1,9 @@
-import type { HealthIssue } from "~/models/health";
-import type { SubtitleCandidate, SubtitleItem, SubtitleLanguage } from "~/models/subtitle";
+import type { HealthIssue } from "~/models/instances/health";
+import type {
+	SubtitleCandidate,
+	SubtitleItem,
+	SubtitleLanguage,
+} from "~/models/subtitles/subtitle";
 import {
 	type JsonObject,
 	readBoolean,
@@ -31,7 +35,7 @@ export function mapLanguages(row: JsonObject): Pick<SubtitleItem, "present" | "m
 	};
 }
 
-export function mapFilm(row: JsonObject, instanceId: string): SubtitleItem {
+export function mapMovie(row: JsonObject, instanceId: string): SubtitleItem {
 	return {
 		instanceId,
 		target: { titleId: readNumber(row.radarrId), episodeId: null },

@@ -1,4 +1,4 @@
-import type { ManagerCandidate, SubtitleKind, TitleIdentity } from "~/models/subtitle";
+import type { ManagerCandidate, SubtitleKind, TitleIdentity } from "~/models/subtitles/subtitle";
 import { type JsonObject, readFileName, readNumber, readObject, readString } from "../http/decode";
 
 const SETTINGS_SECTIONS = { movie: "radarr", series: "sonarr" } as const;
@@ -33,12 +33,12 @@ export function findServedManager(
 }
 
 /** The file name separates the HD and the 4K copy of one film. Directories differ by path mapping. */
-export function isSameFilm(row: JsonObject, film: TitleIdentity): boolean {
-	const fileName = film.files[0]?.name;
+export function isSameMovie(row: JsonObject, movie: TitleIdentity): boolean {
+	const fileName = movie.files[0]?.name;
 	return (
-		readNumber(row.radarrId) === film.remoteId &&
-		row.title === film.title &&
-		readNumber(row.year) === (film.year ?? 0) &&
+		readNumber(row.radarrId) === movie.remoteId &&
+		row.title === movie.title &&
+		readNumber(row.year) === (movie.year ?? 0) &&
 		(!fileName || readFileName(fileName) === readFileName(row.path))
 	);
 }

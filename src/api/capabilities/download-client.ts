@@ -1,6 +1,6 @@
-import type { DownloadList } from "~/models/download";
-import type { DownloadDetail, FilePriority, QueueMove } from "~/models/download-detail";
-import type { AddOutcome, DownloadSource } from "~/models/download-source";
+import type { DownloadList } from "~/models/queue/download";
+import type { DownloadDetail, FilePriority, QueueMove } from "~/models/queue/download-detail";
+import type { AddOutcome, DownloadSource } from "~/models/queue/download-source";
 import type { ServiceClient } from "./service-client";
 
 /** The five download clients. A call with an empty `ids` list sends no request. */

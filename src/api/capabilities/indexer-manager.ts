@@ -1,5 +1,5 @@
-import type { Indexer, IndexerTestResult, IndexerUsage } from "~/models/indexer";
-import type { Release } from "~/models/release";
+import type { Indexer, IndexerTestResult, IndexerUsage } from "~/models/indexers/indexer";
+import type { Release } from "~/models/library/release";
 import type { ServiceClient } from "./service-client";
 
 export type IndexerSummary = { indexerCount: number; enabledCount: number; failingCount: number };

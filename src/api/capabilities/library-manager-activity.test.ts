@@ -1,4 +1,4 @@
-import { HISTORY_EVENTS } from "~/models/history";
+import { HISTORY_EVENTS } from "~/models/queue/history";
 import { MANAGER_CASES } from "../../../dev/testing/manager-cases";
 import { connectManager, overrideFirstRecord } from "../../../dev/testing/managers";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";

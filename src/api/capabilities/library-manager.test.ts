@@ -1,4 +1,4 @@
-import { EMPTY_SECRETS } from "~/models/instance";
+import { EMPTY_SECRETS } from "~/models/instances/instance";
 import { MANAGER_CASES } from "../../../dev/testing/manager-cases";
 import { addByName, connectManager, overrideFirstRecord } from "../../../dev/testing/managers";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";

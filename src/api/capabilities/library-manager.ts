@@ -1,10 +1,16 @@
-import type { CalendarEntry } from "~/models/calendar-entry";
-import type { HistoryEvent, HistoryRecord } from "~/models/history";
-import type { AddChoices, AddOptions, LookupResult } from "~/models/lookup";
+import type { CalendarEntry } from "~/models/calendar/calendar-entry";
+import type { AddChoices, AddOptions, LookupResult } from "~/models/library/lookup";
+import type { CommandOutcome, Release } from "~/models/library/release";
+import type {
+	NamedOption,
+	Title,
+	TitleDetail,
+	TitlePart,
+	TitleScope,
+} from "~/models/library/title";
 import type { Page } from "~/models/paging";
-import type { ImportCandidate, QueueItem, QueueRemoval } from "~/models/queue-item";
-import type { CommandOutcome, Release } from "~/models/release";
-import type { NamedOption, Title, TitleDetail, TitlePart, TitleScope } from "~/models/title";
+import type { HistoryEvent, HistoryRecord } from "~/models/queue/history";
+import type { ImportCandidate, QueueItem, QueueRemoval } from "~/models/queue/queue-item";
 import type { ServiceClient } from "./service-client";
 
 export const MAX_TITLE_HISTORY_COUNT = 200;

@@ -1,4 +1,5 @@
-import type { DiscoveryDetail, TmdbReference } from "~/models/discovery";
+import type { DiscoveryDetail, TmdbReference } from "~/models/discovery/discovery";
+import type { ItemRange, Page } from "~/models/paging";
 import type {
 	MediaRequest,
 	NewRequest,
@@ -6,8 +7,7 @@ import type {
 	RequestedTitle,
 	RequestFilter,
 	RequestOptions,
-} from "~/models/media-request";
-import type { ItemRange, Page } from "~/models/paging";
+} from "~/models/requests/media-request";
 import type { ServiceClient } from "./service-client";
 
 export type RequestSummary = { pendingCount: number; approvedCount: number };

@@ -1,4 +1,4 @@
-import type { Disk, HealthIssue } from "~/models/health";
+import type { Disk, HealthIssue } from "~/models/instances/health";
 import type { HttpClient } from "../http/http-client";
 import type { WebhookOperations } from "./webhook-operations";
 

@@ -1,4 +1,4 @@
-import type { DailyPlays, PlayRecord, Rankings, StreamActivity } from "~/models/stats";
+import type { DailyPlays, PlayRecord, Rankings, StreamActivity } from "~/models/stats/stats";
 import type { ServiceClient } from "./service-client";
 
 export type StatsSummary = {

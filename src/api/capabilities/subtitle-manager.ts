@@ -8,7 +8,7 @@ import type {
 	SubtitleTarget,
 	TitleIdentity,
 	TitleSubtitles,
-} from "~/models/subtitle";
+} from "~/models/subtitles/subtitle";
 import type { ServiceClient } from "./service-client";
 
 export type SubtitleSummary = { missingEpisodeCount: number; missingFilmCount: number };

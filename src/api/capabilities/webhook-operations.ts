@@ -1,4 +1,4 @@
-import type { NotificationEvent } from "~/models/notification";
+import type { NotificationEvent } from "~/models/account/notification";
 
 /** The name under which a service lists the webhook. It identifies the webhook after a URL change. */
 export const WEBHOOK_NAME = "Cuestack";

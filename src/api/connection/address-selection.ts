@@ -1,5 +1,5 @@
-import { isLanHost } from "~/models/base-url";
-import type { Instance } from "~/models/instance";
+import { isLanHost } from "~/models/instances/base-url";
+import type { Instance } from "~/models/instances/instance";
 import type { Transport } from "~/platform/transport/types";
 import { runWithDeadline } from "../http/deadline";
 import { ServiceError } from "../http/service-error";

@@ -1,4 +1,4 @@
-import { type InstanceSecrets, SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { type InstanceSecrets, SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import type { Transport } from "~/platform/transport/types";
 import { SABNZBD_NZB_KEY } from "../../../dev/fake-servers/sabnzbd/server";
 import { createMemoryDependencies } from "../../../dev/testing/memory-dependencies";
@@ -237,7 +237,7 @@ describe("fallbackUrl", () => {
 
 	test.each<[string, Record<string, Route>]>([
 		["refuses", {}],
-		["does not answer", { [LAN_URL]: "silent" }],
+		["does not answer", { [LAN_URL]: "hang" }],
 	])("is used when baseUrl %s", async (_description, routes) => {
 		const result = await runTest(
 			"sonarr",
@@ -298,10 +298,10 @@ describe("timeout", () => {
 		);
 
 	test.each<[string, Record<string, Route>, Options]>([
-		["one unresponsive address", { [LAN_URL]: "silent" }, {}],
+		["one unresponsive address", { [LAN_URL]: "hang" }, {}],
 		[
 			"two unresponsive addresses",
-			{ [LAN_URL]: "silent", [PUBLIC_URL]: "silent" },
+			{ [LAN_URL]: "hang", [PUBLIC_URL]: "hang" },
 			{ fallbackUrl: PUBLIC_URL },
 		],
 		[

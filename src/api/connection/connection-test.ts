@@ -1,5 +1,5 @@
 import type { Failure, FailureKind } from "~/models/failure";
-import type { InstanceSecrets } from "~/models/instance";
+import type { InstanceSecrets } from "~/models/instances/instance";
 import { runWithDeadline } from "../http/deadline";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { SERVICES } from "../registry";

@@ -1,6 +1,6 @@
-import { isPublicPlainHttp } from "~/models/base-url";
 import { type Failure, getStatusForFailure } from "~/models/failure";
-import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { isPublicPlainHttp } from "~/models/instances/base-url";
+import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import { SERVICES } from "../registry";
 import { identifyService } from "./fingerprints";
 import type { ProbeOptions } from "./probe";

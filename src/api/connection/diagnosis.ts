@@ -1,5 +1,5 @@
-import { isLanHost, isLoopbackHost, tryParseUrl } from "~/models/base-url";
 import type { Failure, FailureKind } from "~/models/failure";
+import { isLanHost, isLoopbackHost, tryParseUrl } from "~/models/instances/base-url";
 import type { NetworkService } from "~/platform/network/types";
 import { assertReachable, type ProbeOptions } from "./probe";
 

@@ -1,4 +1,4 @@
-import type { ServiceType } from "~/models/instance";
+import type { ServiceType } from "~/models/instances/instance";
 import { type JsonObject, readObject, readString } from "../http/decode";
 import { type HttpResponse, tryParseJson } from "../http/response";
 import { type ProbeOptions, sendProbe } from "./probe";

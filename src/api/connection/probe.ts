@@ -1,4 +1,4 @@
-import { EMPTY_SECRETS } from "~/models/instance";
+import { EMPTY_SECRETS } from "~/models/instances/instance";
 import type { Transport } from "~/platform/transport/types";
 import { HttpClient, type RequestOptions } from "../http/http-client";
 import type { HttpResponse } from "../http/response";

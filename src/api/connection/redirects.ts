@@ -1,4 +1,4 @@
-import { tryParseUrl } from "~/models/base-url";
+import { tryParseUrl } from "~/models/instances/base-url";
 import { type ProbeOptions, sendProbe } from "./probe";
 
 const PROBE_PATH = "/ping";

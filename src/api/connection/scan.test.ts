@@ -1,5 +1,5 @@
 import { setMaxListeners } from "node:events";
-import { SERVICE_TYPES } from "~/models/instance";
+import { SERVICE_TYPES } from "~/models/instances/instance";
 import { createMemoryDependencies } from "../../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { type Route, VirtualNetwork } from "../../../dev/testing/virtual-network";
@@ -52,7 +52,7 @@ function routeAllServices(): Record<string, Route> {
 
 function routeUnresponsiveHosts(hosts: string[]): Record<string, Route> {
 	return Object.fromEntries(
-		hosts.flatMap((host) => PORTS.map((port) => [`http://${host}:${port}`, "silent"])),
+		hosts.flatMap((host) => PORTS.map((port) => [`http://${host}:${port}`, "hang"])),
 	);
 }
 

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import { ServiceError, toFailure } from "../http/service-error";
 import { SERVICES } from "../registry";
 import { identifyService } from "./fingerprints";

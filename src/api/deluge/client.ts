@@ -1,6 +1,6 @@
 import { fromUint8Array } from "js-base64";
-import type { FilePriority } from "~/models/download-detail";
-import type { DownloadSource } from "~/models/download-source";
+import type { FilePriority } from "~/models/queue/download-detail";
+import type { DownloadSource } from "~/models/queue/download-source";
 import type { DownloadClient } from "../capabilities/download-client";
 import { KIBIBYTE, readMessage, readNonNegative, toLimitUnits } from "../downloads/fields";
 import { FullReadSchedule } from "../downloads/full-read-schedule";

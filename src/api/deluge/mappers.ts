@@ -1,11 +1,11 @@
-import type { Download } from "~/models/download";
+import type { Download } from "~/models/queue/download";
 import type {
 	DownloadDetail,
 	DownloadFile,
 	FilePriority,
 	Tracker,
 	TrackerStatus,
-} from "~/models/download-detail";
+} from "~/models/queue/download-detail";
 import {
 	readHost,
 	readMessage,

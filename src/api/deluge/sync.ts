@@ -1,4 +1,4 @@
-import type { DownloadList } from "~/models/download";
+import type { DownloadList } from "~/models/queue/download";
 import { KIBIBYTE, readNonNegative } from "../downloads/fields";
 import type { FullReadSchedule } from "../downloads/full-read-schedule";
 import { memoizeByRecord } from "../downloads/list-poller";

@@ -1,5 +1,5 @@
 import { SERVICES } from "~/api/registry";
-import type { ServiceType } from "~/models/instance";
+import type { ServiceType } from "~/models/instances/instance";
 import type { FakeDownloadClient } from "../../../dev/fake-servers/fake-service";
 import { defineContractTests } from "../../../dev/testing/download-client-contract";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";

@@ -1,4 +1,4 @@
-import type { DownloadActivity, DownloadState } from "~/models/download";
+import type { DownloadActivity, DownloadState } from "~/models/queue/download";
 import { readNumber, readOptionalNumber, readString } from "../http/decode";
 
 export type StateAndActivity = [state: DownloadState, activity: DownloadActivity | null];

@@ -1,4 +1,4 @@
-import type { DownloadList } from "~/models/download";
+import type { DownloadList } from "~/models/queue/download";
 import { createListPoller } from "./list-poller";
 
 function createManualReader() {

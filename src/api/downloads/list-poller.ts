@@ -1,4 +1,4 @@
-import type { Download, DownloadList } from "~/models/download";
+import type { Download, DownloadList } from "~/models/queue/download";
 
 function hasEqualFields(left: Download, right: Download): boolean {
 	if (left === right) return true;

@@ -2,11 +2,17 @@
 
 export type JsonObject = Record<string, unknown>;
 
+/**
+ * A response object whose field names are those of the wire type `Wire`, so that a misspelt field does
+ * not compile. Its values are unknown until a reader has checked them.
+ */
+export type Unverified<Wire> = { [Field in keyof Wire]?: unknown };
+
 export function isObject(value: unknown): value is JsonObject {
 	return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
-export function readObject(value: unknown): JsonObject {
+export function readObject<Wire = JsonObject>(value: unknown): Unverified<Wire> {
 	return isObject(value) ? value : {};
 }
 
@@ -14,7 +20,7 @@ export function readArray(value: unknown): unknown[] {
 	return Array.isArray(value) ? value : [];
 }
 
-export function readObjects(value: unknown): JsonObject[] {
+export function readObjects<Wire = JsonObject>(value: unknown): Unverified<Wire>[] {
 	return readArray(value).filter(isObject);
 }
 

@@ -1,4 +1,4 @@
-import { EMPTY_SECRETS } from "~/models/instance";
+import { EMPTY_SECRETS } from "~/models/instances/instance";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { HttpClient } from "./http-client";

@@ -1,5 +1,5 @@
 import { encode as encodeBase64 } from "js-base64";
-import type { BasicAuth, InstanceSecrets } from "~/models/instance";
+import type { BasicAuth, InstanceSecrets } from "~/models/instances/instance";
 import type {
 	HttpMethod,
 	Transport,

@@ -1,5 +1,5 @@
-import type { AddField } from "~/models/lookup";
-import type { ImportMatch } from "~/models/queue-item";
+import type { AddField } from "~/models/library/lookup";
+import type { ImportMatch } from "~/models/queue/queue-item";
 import type { LibraryManager } from "../capabilities/library-manager";
 import { isObject, type JsonObject, readNumber, readObjects } from "../http/decode";
 import type { Connection } from "../http/http-client";

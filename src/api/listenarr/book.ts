@@ -1,5 +1,5 @@
-import type { LookupResult } from "~/models/lookup";
-import type { ImageLocation, Title, TitleDetail } from "~/models/title";
+import type { LookupResult } from "~/models/library/lookup";
+import type { ImageLocation, Title, TitleDetail } from "~/models/library/title";
 import {
 	type JsonObject,
 	readBoolean,

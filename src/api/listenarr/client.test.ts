@@ -1,4 +1,4 @@
-import { EMPTY_SECRETS } from "~/models/instance";
+import { EMPTY_SECRETS } from "~/models/instances/instance";
 import { addByName, connectManager, overrideFirstRecord } from "../../../dev/testing/managers";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 

@@ -1,4 +1,4 @@
-import type { TitleReference } from "~/models/queue-item";
+import type { TitleReference } from "~/models/queue/queue-item";
 import type { LookupOperations, TitleOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,

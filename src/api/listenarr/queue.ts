@@ -1,6 +1,6 @@
-import type { DownloadState } from "~/models/download";
-import type { QueueItem, QueueProblem } from "~/models/queue-item";
-import type { DownloadProtocol } from "~/models/release";
+import type { DownloadProtocol } from "~/models/library/release";
+import type { DownloadState } from "~/models/queue/download";
+import type { QueueItem, QueueProblem } from "~/models/queue/queue-item";
 import type { QueueOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,

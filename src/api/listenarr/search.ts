@@ -1,5 +1,5 @@
 import { HOUR_MS } from "~/models/duration";
-import type { CommandOutcome, DownloadProtocol, Release } from "~/models/release";
+import type { CommandOutcome, DownloadProtocol, Release } from "~/models/library/release";
 import type { SearchOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,

@@ -1,4 +1,4 @@
-import { HISTORY_EVENTS, type HistoryEvent, type HistoryRecord } from "~/models/history";
+import { HISTORY_EVENTS, type HistoryEvent, type HistoryRecord } from "~/models/queue/history";
 import { MAX_TITLE_HISTORY_COUNT, type TimelineOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,

@@ -1,6 +1,6 @@
-import type { CalendarEntry } from "~/models/calendar-entry";
+import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import { DAY_MS } from "~/models/duration";
-import type { Title } from "~/models/title";
+import type { Title } from "~/models/library/title";
 import { readString } from "../http/decode";
 
 /** ISO 8601 instants. */

@@ -1,5 +1,5 @@
-import type { AddField, AddFieldKey } from "~/models/lookup";
-import type { NamedOption } from "~/models/title";
+import type { AddField, AddFieldKey } from "~/models/library/lookup";
+import type { NamedOption } from "~/models/library/title";
 import { type JsonObject, readNumber, readString } from "../http/decode";
 
 export function mapNamedOption(raw: JsonObject): NamedOption {

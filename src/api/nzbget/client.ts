@@ -1,6 +1,6 @@
 import { fromUint8Array } from "js-base64";
-import type { Download, DownloadList } from "~/models/download";
-import type { DownloadDetail, QueueMove } from "~/models/download-detail";
+import type { Download, DownloadList } from "~/models/queue/download";
+import type { DownloadDetail, QueueMove } from "~/models/queue/download-detail";
 import type { DownloadClient } from "../capabilities/download-client";
 import { HISTORY_LIMIT, KIBIBYTE, readNonNegative, toLimitUnits } from "../downloads/fields";
 import { FullReadSchedule } from "../downloads/full-read-schedule";

@@ -1,6 +1,6 @@
-import type { Download, DownloadState, TransferState } from "~/models/download";
-import type { DownloadFile } from "~/models/download-detail";
-import type { HealthIssue } from "~/models/health";
+import type { HealthIssue } from "~/models/instances/health";
+import type { Download, DownloadState, TransferState } from "~/models/queue/download";
+import type { DownloadFile } from "~/models/queue/download-detail";
 import { readMessage, readUnixTime, type StateAndActivity, toPercent } from "../downloads/fields";
 import {
 	type JsonObject,

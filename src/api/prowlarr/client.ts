@@ -1,4 +1,4 @@
-import type { Indexer } from "~/models/indexer";
+import type { Indexer } from "~/models/indexers/indexer";
 import type { IndexerManager } from "../capabilities/indexer-manager";
 import { readObjects } from "../http/decode";
 import type { Connection } from "../http/http-client";

@@ -1,4 +1,4 @@
-import type { Indexer, IndexerUsage } from "~/models/indexer";
+import type { Indexer, IndexerUsage } from "~/models/indexers/indexer";
 import {
 	type JsonObject,
 	readBoolean,

@@ -1,4 +1,4 @@
-import type { InstanceSecrets } from "~/models/instance";
+import type { InstanceSecrets } from "~/models/instances/instance";
 import type { Transport } from "~/platform/transport/types";
 import type { FakeDownloadClient } from "../../../dev/fake-servers/fake-service";
 import { connectFakeClient, countRequests } from "../../../dev/testing/fake-download-client";

@@ -1,5 +1,5 @@
-import type { FilePriority, QueueMove } from "~/models/download-detail";
-import type { DownloadSource } from "~/models/download-source";
+import type { FilePriority, QueueMove } from "~/models/queue/download-detail";
+import type { DownloadSource } from "~/models/queue/download-source";
 import type { DownloadClient } from "../capabilities/download-client";
 import { KIBIBYTE, toLimitUnits } from "../downloads/fields";
 import { runForIds, TORRENT_HASH_PATTERN } from "../downloads/ids";

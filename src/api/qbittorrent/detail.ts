@@ -1,4 +1,4 @@
-import type { DownloadDetail } from "~/models/download-detail";
+import type { DownloadDetail } from "~/models/queue/download-detail";
 import { readNonNegative } from "../downloads/fields";
 import { assertValidId, TORRENT_HASH_PATTERN } from "../downloads/ids";
 import { readBoolean, readNumber, readOptionalString } from "../http/decode";

@@ -1,5 +1,10 @@
-import type { Download, TransferState } from "~/models/download";
-import type { DownloadFile, FilePriority, Tracker, TrackerStatus } from "~/models/download-detail";
+import type { Download, TransferState } from "~/models/queue/download";
+import type {
+	DownloadFile,
+	FilePriority,
+	Tracker,
+	TrackerStatus,
+} from "~/models/queue/download-detail";
 import {
 	findKey,
 	readHost,

@@ -1,4 +1,4 @@
-import type { DownloadList } from "~/models/download";
+import type { DownloadList } from "~/models/queue/download";
 import { memoizeByRecord } from "../downloads/list-poller";
 import { type JsonObject, readObject, readString, readStrings } from "../http/decode";
 import { parseObject, parseObjects } from "../http/response";

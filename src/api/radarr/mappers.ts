@@ -1,5 +1,5 @@
-import type { CalendarEntry } from "~/models/calendar-entry";
-import type { Title } from "~/models/title";
+import type { CalendarEntry } from "~/models/calendar/calendar-entry";
+import type { Title } from "~/models/library/title";
 import {
 	isObject,
 	type JsonObject,

@@ -1,5 +1,5 @@
-import type { Download } from "~/models/download";
-import type { DownloadDetail } from "~/models/download-detail";
+import type { Download } from "~/models/queue/download";
+import type { DownloadDetail } from "~/models/queue/download-detail";
 import type { DownloadClient } from "../capabilities/download-client";
 import { HISTORY_LIMIT, KIBIBYTE, toLimitUnits, toPercent } from "../downloads/fields";
 import { assertValidId, runForIds } from "../downloads/ids";

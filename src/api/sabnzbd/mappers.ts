@@ -1,6 +1,6 @@
-import type { Download, TransferState } from "~/models/download";
-import type { DownloadFile } from "~/models/download-detail";
-import type { Disk, HealthIssue } from "~/models/health";
+import type { Disk, HealthIssue } from "~/models/instances/health";
+import type { Download, TransferState } from "~/models/queue/download";
+import type { DownloadFile } from "~/models/queue/download-detail";
 import {
 	KIBIBYTE,
 	readMessage,

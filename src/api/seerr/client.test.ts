@@ -1,4 +1,4 @@
-import { isRequestable, listRequestableSeasons } from "~/models/media-request";
+import { isRequestable, listRequestableSeasons } from "~/models/requests/media-request";
 import { getCuratedTitle } from "../../../dev/fake-servers/catalog/catalog";
 import type { FakeSeerr } from "../../../dev/fake-servers/seerr/server";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
@@ -8,7 +8,7 @@ const fakes = setUpFakeStack();
 const createClient = (overrides = {}) =>
 	createSeerrClient(fakes.createConnection("seerr", overrides));
 const getFake = () => fakes.stack.getService<FakeSeerr>("seerr");
-const getFilmReference = (title: string) => ({
+const getMovieReference = (title: string) => ({
 	kind: "movie" as const,
 	tmdbId: getCuratedTitle("film", title).tmdbId,
 });
@@ -108,7 +108,7 @@ describe("requests", () => {
 			type: "rewrite",
 			rewrite: () => ({ runtime: 97, credits: { cast } }),
 		});
-		expect(await createClient().getTitleDetail(getFilmReference("Marigold"))).toMatchObject({
+		expect(await createClient().getTitleDetail(getMovieReference("Marigold"))).toMatchObject({
 			runtimeMinutes: 97,
 			seasonCount: null,
 			cast: [{ name: "Ada Falk", role: "Greta", portraitPath: "/ada.jpg" }],
@@ -143,7 +143,7 @@ describe("new requests", () => {
 	});
 
 	test("offers the 4K copy of a film whose standard copy is requested", async () => {
-		const options = await createClient().getRequestOptions(getFilmReference("Marigold"));
+		const options = await createClient().getRequestOptions(getMovieReference("Marigold"));
 		expect(options).toMatchObject({
 			standard: { availability: "pending" },
 			ultraHd: { availability: "not_requested" },
@@ -153,7 +153,7 @@ describe("new requests", () => {
 	test("offers no 4K when the server has it switched off", async () => {
 		getFake().settings.has4k = false;
 		expect(
-			(await createClient().getRequestOptions(getFilmReference("Marigold"))).ultraHd,
+			(await createClient().getRequestOptions(getMovieReference("Marigold"))).ultraHd,
 		).toBeNull();
 	});
 
@@ -167,7 +167,7 @@ describe("new requests", () => {
 			match: "/movie/",
 			rewrite: () => ({ mediaInfo: { status: 6 } }),
 		});
-		const { standard } = await createClient().getRequestOptions(getFilmReference("Marigold"));
+		const { standard } = await createClient().getRequestOptions(getMovieReference("Marigold"));
 		expect(isRequestable("movie", standard)).toBe(expected);
 	});
 
@@ -180,7 +180,7 @@ describe("new requests", () => {
 
 	test("does not report a quota refusal as a wrong key", async () => {
 		getFake().settings.quotaExceeded = true;
-		const request = { ...NO_CHOICES, ...getFilmReference("Last Tram Home") };
+		const request = { ...NO_CHOICES, ...getMovieReference("Last Tram Home") };
 		await expect(createClient().createRequest(request)).rejects.toMatchObject({
 			failure: { kind: "request_rejected", serverMessage: "Quota exceeded." },
 		});

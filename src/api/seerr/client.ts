@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import type { TmdbReference } from "~/models/discovery";
+import type { TmdbReference } from "~/models/discovery/discovery";
 import { cacheVersion } from "../cached-version";
 import type { RequestManager } from "../capabilities/request-manager";
 import {

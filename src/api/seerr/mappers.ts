@@ -1,11 +1,15 @@
-import { type DiscoveryDetail, MAX_CAST_COUNT, type TmdbReference } from "~/models/discovery";
+import {
+	type DiscoveryDetail,
+	MAX_CAST_COUNT,
+	type TmdbReference,
+} from "~/models/discovery/discovery";
 import type {
 	Availability,
 	MediaRequest,
 	RequestedTitle,
 	RequestStatus,
 	RequestTier,
-} from "~/models/media-request";
+} from "~/models/requests/media-request";
 import {
 	type JsonObject,
 	readBoolean,

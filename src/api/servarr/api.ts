@@ -1,4 +1,4 @@
-import { isVersionAtLeast } from "~/models/version";
+import { isVersionAtLeast } from "~/models/instances/version";
 import {
 	isObject,
 	type JsonObject,

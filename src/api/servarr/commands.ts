@@ -1,4 +1,4 @@
-import type { CommandOutcome } from "~/models/release";
+import type { CommandOutcome } from "~/models/library/release";
 import { type JsonObject, readNumber, readOptionalString } from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";

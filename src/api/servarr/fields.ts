@@ -1,4 +1,4 @@
-import type { ImageLocation, MediaFile } from "~/models/title";
+import type { ImageLocation, MediaFile } from "~/models/library/title";
 import {
 	isObject,
 	type JsonObject,

@@ -1,4 +1,4 @@
-import type { LookupResult } from "~/models/lookup";
+import type { LookupResult } from "~/models/library/lookup";
 import type { LookupOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,

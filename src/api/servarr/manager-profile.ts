@@ -1,8 +1,8 @@
-import type { CalendarEntry } from "~/models/calendar-entry";
-import type { HistoryEvent } from "~/models/history";
-import type { AddChoices, AddField, LookupResult } from "~/models/lookup";
-import type { CoveredPart, ImportMatch, TitleReference } from "~/models/queue-item";
-import type { Title, TitleDetail, TitleScope } from "~/models/title";
+import type { CalendarEntry } from "~/models/calendar/calendar-entry";
+import type { AddChoices, AddField, LookupResult } from "~/models/library/lookup";
+import type { Title, TitleDetail, TitleScope } from "~/models/library/title";
+import type { HistoryEvent } from "~/models/queue/history";
+import type { CoveredPart, ImportMatch, TitleReference } from "~/models/queue/queue-item";
 import { type JsonObject, readObject } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
 import type { InstantRange } from "../managers/calendar";

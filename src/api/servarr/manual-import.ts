@@ -1,4 +1,4 @@
-import type { ImportCandidate } from "~/models/queue-item";
+import type { ImportCandidate } from "~/models/queue/queue-item";
 import type { QueueOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,

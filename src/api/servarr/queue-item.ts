@@ -1,5 +1,5 @@
-import type { DownloadState } from "~/models/download";
-import type { QueueItem, QueueProblem } from "~/models/queue-item";
+import type { DownloadState } from "~/models/queue/download";
+import type { QueueItem, QueueProblem } from "~/models/queue/queue-item";
 import {
 	type JsonObject,
 	readEnum,

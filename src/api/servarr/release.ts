@@ -1,4 +1,4 @@
-import type { DownloadProtocol, Release } from "~/models/release";
+import type { DownloadProtocol, Release } from "~/models/library/release";
 import {
 	type JsonObject,
 	readEnum,

@@ -1,4 +1,4 @@
-import type { Disk, HealthIssue, HealthSeverity } from "~/models/health";
+import type { Disk, HealthIssue, HealthSeverity } from "~/models/instances/health";
 import type { ServiceClient } from "../capabilities/service-client";
 import {
 	type JsonObject,

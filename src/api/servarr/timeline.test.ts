@@ -1,4 +1,4 @@
-import { HISTORY_EVENTS } from "~/models/history";
+import { HISTORY_EVENTS } from "~/models/queue/history";
 import { connectManager } from "../../../dev/testing/managers";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 

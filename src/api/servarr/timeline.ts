@@ -1,5 +1,5 @@
-import { HISTORY_EVENTS, type HistoryRecord } from "~/models/history";
 import type { Page } from "~/models/paging";
+import { HISTORY_EVENTS, type HistoryRecord } from "~/models/queue/history";
 import {
 	type HistoryRequest,
 	MAX_TITLE_HISTORY_COUNT,

@@ -1,4 +1,4 @@
-import { NOTIFICATION_EVENTS } from "~/models/notification";
+import { NOTIFICATION_EVENTS } from "~/models/account/notification";
 import {
 	isSameWebhookUrl,
 	WEBHOOK_NAME,

@@ -1,5 +1,5 @@
-import type { AddField } from "~/models/lookup";
-import type { TitlePart, TitleScope } from "~/models/title";
+import type { AddField } from "~/models/library/lookup";
+import type { TitlePart, TitleScope } from "~/models/library/title";
 import type { LibraryManager } from "../capabilities/library-manager";
 import { isObject, readNumber, readObjects, readOptionalNumber } from "../http/decode";
 import type { Connection } from "../http/http-client";

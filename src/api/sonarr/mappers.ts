@@ -1,6 +1,6 @@
-import type { CalendarEntry } from "~/models/calendar-entry";
-import type { CoveredPart } from "~/models/queue-item";
-import type { Title, TitleGroup, TitlePart } from "~/models/title";
+import type { CalendarEntry } from "~/models/calendar/calendar-entry";
+import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
+import type { CoveredPart } from "~/models/queue/queue-item";
 import {
 	type JsonObject,
 	readBoolean,

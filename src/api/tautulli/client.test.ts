@@ -1,4 +1,4 @@
-import { summarizePlays } from "~/models/stats";
+import { summarizePlays } from "~/models/stats/stats";
 import type { FakeTautulli } from "../../../dev/fake-servers/tautulli/server";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { createTautulliClient } from "./client";

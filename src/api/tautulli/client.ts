@@ -1,4 +1,4 @@
-import { STATS_PERIOD_DAYS, type StreamActivity, sumBandwidthKbps } from "~/models/stats";
+import { STATS_PERIOD_DAYS, type StreamActivity, sumBandwidthKbps } from "~/models/stats/stats";
 import type { StatsProvider } from "../capabilities/stats-provider";
 import { isObject, readObject, readObjects, readOptionalString, readString } from "../http/decode";
 import { encodeParameters, type RequestParameters } from "../http/encode";

@@ -1,3 +1,4 @@
+import type { ImageLocation } from "~/models/library/title";
 import type {
 	DailyPlays,
 	PlaybackMethod,
@@ -6,8 +7,7 @@ import type {
 	RankedEntry,
 	Rankings,
 	Stream,
-} from "~/models/stats";
-import type { ImageLocation } from "~/models/title";
+} from "~/models/stats/stats";
 import {
 	type JsonObject,
 	readArray,

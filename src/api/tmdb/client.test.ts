@@ -1,4 +1,4 @@
-import { removeDuplicateTitles } from "~/models/discovery";
+import { removeDuplicateTitles } from "~/models/discovery/discovery";
 import { getCuratedTitle } from "../../../dev/fake-servers/catalog/catalog";
 import { TEST_TMDB_API_KEY } from "../../../dev/fake-servers/tmdb/server";
 import { TEST_TMDB_TOKEN } from "../../../dev/test-logins";

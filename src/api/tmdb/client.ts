@@ -4,8 +4,8 @@ import type {
 	DiscoveryList,
 	DiscoveryTitle,
 	TmdbReference,
-} from "~/models/discovery";
-import { EMPTY_SECRETS } from "~/models/instance";
+} from "~/models/discovery/discovery";
+import { EMPTY_SECRETS } from "~/models/instances/instance";
 import type { Page } from "~/models/paging";
 import type { Transport } from "~/platform/transport/types";
 import { readNumber, readObject, readOptionalString } from "../http/decode";

@@ -3,7 +3,7 @@ import {
 	type DiscoveryKind,
 	type DiscoveryTitle,
 	MAX_CAST_COUNT,
-} from "~/models/discovery";
+} from "~/models/discovery/discovery";
 import {
 	type JsonObject,
 	readEnum,

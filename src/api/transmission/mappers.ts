@@ -1,5 +1,10 @@
-import type { Download } from "~/models/download";
-import type { DownloadDetail, DownloadFile, FilePriority, Tracker } from "~/models/download-detail";
+import type { Download } from "~/models/queue/download";
+import type {
+	DownloadDetail,
+	DownloadFile,
+	FilePriority,
+	Tracker,
+} from "~/models/queue/download-detail";
 import {
 	readHost,
 	readMessage,

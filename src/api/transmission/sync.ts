@@ -1,4 +1,4 @@
-import type { Download, DownloadList } from "~/models/download";
+import type { Download, DownloadList } from "~/models/queue/download";
 import type { FullReadSchedule } from "../downloads/full-read-schedule";
 import { type JsonObject, readArray, readObjects } from "../http/decode";
 import { ServiceError } from "../http/service-error";

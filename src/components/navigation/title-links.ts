@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { TmdbReference } from "~/models/discovery";
+import type { TmdbReference } from "~/models/discovery/discovery";
 
 export function openTitle(instanceId: string, titleId: number): void {
 	router.push({ pathname: "/title/[instanceId]/[titleId]", params: { instanceId, titleId } });

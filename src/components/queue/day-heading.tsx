@@ -1,6 +1,6 @@
 import { useNow } from "~/hooks/use-now";
 import { formatLongDay, formatRelativeDay } from "~/i18n/format-date";
-import { type Day, toDay } from "~/models/calendar";
+import { type Day, toDay } from "~/models/calendar/calendar";
 import { SectionHeader } from "~/primitives/section";
 
 /** Starts a day in a history list. It shows the year unless that is the current one. */

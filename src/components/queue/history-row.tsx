@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native-unistyles";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { useNow } from "~/hooks/use-now";
 import { describePackSize, describeParts } from "~/i18n/describe-parts";
-import { formatAge, joinFacts } from "~/i18n/format";
+import { formatAge, joinLabels } from "~/i18n/format";
 import { formatTime } from "~/i18n/format-date";
-import type { HistoryEvent } from "~/models/history";
-import type { HistoryEntry } from "~/models/history-merge";
+import type { HistoryEvent } from "~/models/queue/history";
+import type { HistoryEntry } from "~/models/queue/history-merge";
 import { Icon, type IconGlyph } from "~/primitives/icon";
 import { DownloadIcon, ErrorIcon, SuccessIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
@@ -33,7 +33,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 	const hasColumns = useFitsTwoColumns();
 	const heading = (
 		<Text variant="rowTitle" numberOfLines={1} style={styles.shrink}>
-			{title ? joinFacts(title.title, describeParts(parts)) : releaseName}
+			{title ? joinLabels(title.title, describeParts(parts)) : releaseName}
 		</Text>
 	);
 	const time = (
@@ -41,7 +41,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 			{formatTime(entry.occurredAt)}
 		</Text>
 	);
-	const facts = (
+	const labels = (
 		<View style={styles.event}>
 			<Icon {...EVENT_STYLES[event]} size={14} isBold />
 			<Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrink}>
@@ -49,7 +49,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 					{t(`activity.event.${event}`)}
 				</Text>
 				{" · "}
-				{joinFacts(instance?.name, describePackSize(parts), entry.quality)}
+				{joinLabels(instance?.name, describePackSize(parts), entry.quality)}
 			</Text>
 		</View>
 	);
@@ -62,7 +62,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 					first={
 						<>
 							{heading}
-							{facts}
+							{labels}
 						</>
 					}
 					second={
@@ -78,7 +78,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 						{heading}
 						{time}
 					</View>
-					{facts}
+					{labels}
 					{detail}
 				</View>
 			)}
@@ -102,7 +102,7 @@ export function TitleHistoryRow({ entry }: { entry: HistoryEntry }) {
 			<View style={styles.text}>
 				<View style={styles.line}>
 					<Text variant="label" numberOfLines={2} style={styles.shrink}>
-						{joinFacts(
+						{joinLabels(
 							t(`activity.event.${entry.event}`),
 							describeParts(entry.parts),
 							entry.quality,

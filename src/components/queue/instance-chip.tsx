@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import type { Instance } from "~/models/instance";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import type { Instance } from "~/models/instances/instance";
 import { Chip } from "~/primitives/chip";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { ServiceIcon } from "../service-icon";
 
 type InstanceChipProps = {
 	instances: Instance[];

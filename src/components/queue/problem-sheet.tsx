@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import type { QueueRow } from "~/models/queue-row";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { Button } from "~/primitives/button";
 import { InfoIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";

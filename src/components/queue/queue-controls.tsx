@@ -3,9 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsWide } from "~/hooks/use-is-wide";
 import { formatCount } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import {
 	EMPTY_QUEUE_FILTER,
 	isFiltered,
@@ -15,12 +14,13 @@ import {
 	type QueueView,
 	STATE_FILTERS,
 	type StateFilter,
-} from "~/models/queue-view";
+} from "~/models/queue/queue-view";
 import { Chip, ChipRow } from "~/primitives/chip";
 import { CloseIcon, FilterIcon, SelectIcon, SortIcon } from "~/primitives/icons";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SearchField } from "~/primitives/text-field";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { queueSortAtom } from "~/state/queue";
 import { InstanceChip } from "./instance-chip";
 

@@ -10,11 +10,11 @@ import {
 	isFiltered,
 	type QueueFilter,
 	type QueueView,
-} from "~/models/queue-view";
+} from "~/models/queue/queue-view";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { DownloadIcon, FilterIcon, SuccessIcon } from "~/primitives/icons";
-import type { Queue } from "~/queries/use-queue";
+import { MessagePanel } from "~/primitives/message-panel";
+import type { Queue } from "~/queries/queue/use-queue";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { ScreenList } from "../screen/screen-list";
 import { QueueControls } from "./queue-controls";
@@ -40,7 +40,7 @@ function EmptyQueue({ view, hasFilter, onClearFilter, onShowActive, idleAction }
 		done: { icon: DownloadIcon, onPress: onShowActive },
 	}[cause];
 	return (
-		<EmptyState
+		<MessagePanel
 			isAtTop={hasFilter}
 			icon={icon}
 			title={t(`queue.empty.${cause}.title`)}
@@ -51,7 +51,7 @@ function EmptyQueue({ view, hasFilter, onClearFilter, onShowActive, idleAction }
 			) : (
 				<Button label={t(`queue.empty.${cause}.action`)} variant="secondary" onPress={onPress} />
 			)}
-		</EmptyState>
+		</MessagePanel>
 	);
 }
 

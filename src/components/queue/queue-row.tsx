@@ -5,8 +5,8 @@ import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeabl
 import { StyleSheet } from "react-native-unistyles";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { describePackSize } from "~/i18n/describe-parts";
-import { formatPercent, joinFacts } from "~/i18n/format";
-import type { QueueRow } from "~/models/queue-row";
+import { formatPercent, joinLabels } from "~/i18n/format";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { ChoiceMark } from "~/primitives/choice-row";
 import { playSelectionHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
@@ -56,7 +56,7 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 	);
 	const sources = (
 		<Text variant="caption" color="secondary" numberOfLines={1}>
-			{joinFacts(
+			{joinLabels(
 				item && describePackSize(item.parts),
 				manager,
 				(download || item?.clientLabel) && client,
@@ -72,14 +72,14 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 			</View>
 			<View style={styles.line}>
 				<Text variant="caption" color={color} isTabular style={styles.shrink}>
-					{joinFacts(
+					{joinLabels(
 						isStale && t("queue.cached"),
 						status.label,
 						problem && !isStale && t("queue.tapToFix"),
 					)}
 				</Text>
 				<Text variant="caption" color="secondary" isTabular>
-					{status.figure}
+					{status.metric}
 				</Text>
 			</View>
 		</>

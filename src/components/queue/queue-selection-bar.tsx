@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useWriteBlockGetter } from "~/hooks/use-write-block";
-import type { PauseAction, QueueRow } from "~/models/queue-row";
+import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
+import type { PauseAction, QueueRow } from "~/models/queue/queue-row";
 import { SelectionBar } from "../selection-bar";
 import { filterByPauseAction, useQueueActions } from "./use-queue-actions";
 
@@ -14,10 +14,10 @@ type QueueSelectionBarProps = {
 export function QueueSelectionBar({ visibleRows, selectedKeys, onChange }: QueueSelectionBarProps) {
 	const { t } = useTranslation();
 	const actions = useQueueActions();
-	const getWriteBlock = useWriteBlockGetter();
+	const getDisabledReason = useWriteDisabledReasonGetter();
 	// A row that a filter or a poll has hidden is never acted on.
 	const selectedRows = visibleRows.filter(({ key }) => selectedKeys.has(key));
-	const writableRows = selectedRows.filter(({ sourceId }) => !getWriteBlock(sourceId));
+	const writableRows = selectedRows.filter(({ sourceId }) => !getDisabledReason(sourceId));
 	const removalBlock = actions.getRemovalBlock(selectedRows);
 	const endSelection = () => onChange(null);
 

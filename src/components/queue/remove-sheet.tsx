@@ -2,16 +2,20 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatBytes } from "~/i18n/format";
-import { canChooseDataRemoval, planRemoval, type RemovalChoices } from "~/models/queue-removal";
-import type { QueueRow } from "~/models/queue-row";
+import {
+	canChooseDataRemoval,
+	planRemoval,
+	type RemovalChoices,
+} from "~/models/queue/queue-removal";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { ChoiceRow } from "~/primitives/choice-row";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
-import { removeRows } from "~/queries/queue-writes";
-import { useRuntime } from "~/queries/runtime";
+import { removeRows } from "~/queries/queue/queue-writes";
+import { useRuntime } from "~/runtime/app-runtime";
 import { getRowHeading } from "./row-poster";
 import { getRowTitle } from "./row-text";
 import { useRowNames } from "./use-row-names";

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
-import type { Download } from "~/models/download";
-import type { ManagedItem } from "~/models/queue-row";
+import type { Download } from "~/models/queue/download";
+import type { ManagedItem } from "~/models/queue/queue-row";
 
 export function openDownload({ instanceId, id }: Download): void {
 	router.push({

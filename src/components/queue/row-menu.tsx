@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import { SERVICE_TYPES, type ServiceType } from "~/models/instance";
-import type { QueueItem } from "~/models/queue-item";
-import { getPauseAction, type QueueRow } from "~/models/queue-row";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
+import type { QueueItem } from "~/models/queue/queue-item";
+import { getPauseAction, type QueueRow } from "~/models/queue/queue-row";
 import {
 	DeleteIcon,
 	DownloadIcon,
@@ -61,7 +61,7 @@ export function RowMenu({ row, onSelect }: { row: QueueRow; onSelect?: () => voi
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const actions = useQueueActions();
-	const writeBlock = useWriteBlock(row.sourceId);
+	const disabledReason = useWriteDisabledReason(row.sourceId);
 	const unjoinedAction = useUnjoinedAction(row);
 	const { download, item, problem } = row;
 	const title = item?.title;
@@ -79,14 +79,14 @@ export function RowMenu({ row, onSelect }: { row: QueueRow; onSelect?: () => voi
 				pauseAction && {
 					label: getPauseLabel(row, pauseAction),
 					icon: PAUSE_ICONS[pauseAction],
-					disabledReason: writeBlock,
+					disabledReason: disabledReason,
 					onPress: () => actions.setPaused([row], pauseAction),
 				},
 				unjoinedAction,
 				item?.stage === "delayed" && {
 					label: t("queue.fix.grab"),
 					icon: DownloadIcon,
-					disabledReason: writeBlock,
+					disabledReason: disabledReason,
 					onPress: () => actions.retry(row, "grab"),
 				},
 				download && {

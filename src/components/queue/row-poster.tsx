@@ -1,6 +1,6 @@
 import { formatReleaseName } from "~/i18n/format";
-import type { TitleReference } from "~/models/queue-item";
-import type { QueueRow } from "~/models/queue-row";
+import type { TitleReference } from "~/models/queue/queue-item";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { FileIcon } from "~/primitives/icons";
 import type { SheetHeading } from "~/primitives/sheet/sheet";
 import { Poster } from "../poster";

@@ -1,13 +1,13 @@
 import { t } from "~/i18n";
 import { describeParts } from "~/i18n/describe-parts";
-import { formatBytes, formatDuration, formatSpeed, joinFacts } from "~/i18n/format";
-import type { QueueProblem } from "~/models/queue-item";
-import { getEtaSeconds, type PauseAction, type QueueRow } from "~/models/queue-row";
+import { formatBytes, formatDuration, formatSpeed, joinLabels } from "~/i18n/format";
+import type { QueueProblem } from "~/models/queue/queue-item";
+import { getEtaSeconds, type PauseAction, type QueueRow } from "~/models/queue/queue-row";
 import type { ContentColor } from "~/theme/tokens";
 import type { RowNames } from "./use-row-names";
 
 export function getRowTitle({ name, item }: QueueRow): string {
-	return joinFacts(name, item?.title && describeParts(item.parts));
+	return joinLabels(name, item?.title && describeParts(item.parts));
 }
 
 export function getPauseLabel({ state }: QueueRow, action: PauseAction): string {
@@ -18,18 +18,18 @@ type RowStatus = {
 	label: string;
 	color: ContentColor;
 	/** The ETA, or the size once the transfer has ended. */
-	figure: string;
+	metric: string;
 };
 
-function describeCompletedRow({ item, download }: QueueRow): Omit<RowStatus, "figure"> {
+function describeCompletedRow({ item, download }: QueueRow): Omit<RowStatus, "metric"> {
 	if (item) return { label: t("queue.state.importing"), color: "success" };
 	if (!download?.activity) return { label: t("queue.state.completed"), color: "success" };
 	const { activity, uploadSpeedBps } = download;
 	const uploadSpeed = uploadSpeedBps > 0 && `↑ ${formatSpeed(uploadSpeedBps)}`;
-	return { label: joinFacts(t(`queue.state.${activity}`), uploadSpeed), color: "success" };
+	return { label: joinLabels(t(`queue.state.${activity}`), uploadSpeed), color: "success" };
 }
 
-function describeState(row: QueueRow): Omit<RowStatus, "figure"> {
+function describeState(row: QueueRow): Omit<RowStatus, "metric"> {
 	const { problem, state, download, item } = row;
 	if (problem) {
 		const color = problem.type === "failed" ? "error" : "warning";
@@ -41,7 +41,7 @@ function describeState(row: QueueRow): Omit<RowStatus, "figure"> {
 		return { label: t(`queue.state.${download.activity}`), color: "progress" };
 	if (state !== "downloading") return { label: t(`queue.state.${state}`), color: "secondary" };
 	return {
-		label: joinFacts(t("queue.state.downloading"), row.speedBps > 0 && formatSpeed(row.speedBps)),
+		label: joinLabels(t("queue.state.downloading"), row.speedBps > 0 && formatSpeed(row.speedBps)),
 		color: "progress",
 	};
 }
@@ -50,7 +50,7 @@ export function getRowStatus(row: QueueRow): RowStatus {
 	const hasEnded = row.progress >= 100 || row.state === "failed";
 	return {
 		...describeState(row),
-		figure: hasEnded ? formatBytes(row.sizeBytes) : formatDuration(getEtaSeconds(row)),
+		metric: hasEnded ? formatBytes(row.sizeBytes) : formatDuration(getEtaSeconds(row)),
 	};
 }
 

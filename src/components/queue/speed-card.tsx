@@ -2,19 +2,19 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useWriteBlockGetter } from "~/hooks/use-write-block";
-import { formatDuration, joinFacts, splitSpeed } from "~/i18n/format";
-import { getPauseAllAction } from "~/models/pause-all";
-import { type PauseAction, summarizeRows } from "~/models/queue-row";
+import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
+import { formatDuration, joinLabels, splitSpeed } from "~/i18n/format";
+import { getPauseAllAction } from "~/models/queue/pause-all";
+import { type PauseAction, summarizeRows } from "~/models/queue/queue-row";
 import { Card } from "~/primitives/card";
 import { playConfirmHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
 import { Pressable } from "~/primitives/pressable";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { setAllPaused } from "~/queries/queue-writes";
-import { useRuntime } from "~/queries/runtime";
-import type { Queue } from "~/queries/use-queue";
+import { setAllPaused } from "~/queries/queue/queue-writes";
+import type { Queue } from "~/queries/queue/use-queue";
+import { useRuntime } from "~/runtime/app-runtime";
 import { PAUSE_ICONS } from "./row-menu";
 import { Sparkline } from "./sparkline";
 import { useSpeedHistory } from "./use-speed-history";
@@ -28,8 +28,8 @@ function getSpeedStatus({ states, staleIds, clients }: Queue, downloadingCount: 
 function PauseAllButton({ queue }: { queue: Queue }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const getWriteBlock = useWriteBlockGetter();
-	const clients = queue.clients.filter(({ instanceId }) => !getWriteBlock(instanceId));
+	const getDisabledReason = useWriteDisabledReasonGetter();
+	const clients = queue.clients.filter(({ instanceId }) => !getDisabledReason(instanceId));
 	const action = getPauseAllAction(clients);
 	const { mutate } = useMutation({
 		mutationFn: (chosenAction: PauseAction) => setAllPaused(runtime, clients, chosenAction),
@@ -75,7 +75,7 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 	const status = getSpeedStatus(queue, downloadingCount);
 	const { value, unit } = splitSpeed(speedBps);
 
-	const figures = isLoading ? (
+	const metrics = isLoading ? (
 		<View style={styles.skeleton}>
 			<SkeletonLine variant="caption" width={80} />
 			<SkeletonLine variant="title" width={110} />
@@ -83,7 +83,7 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 		</View>
 	) : (
 		<>
-			<View style={styles.figures}>
+			<View style={styles.metrics}>
 				<Text variant="caption" color={status === "paused" ? "warning" : "secondary"}>
 					{t(`queue.speed.${status}`)}
 				</Text>
@@ -94,7 +94,7 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 				<Text variant="caption" color="secondary" isTabular>
 					{downloadingCount === 0
 						? t("queue.speed.waitingCount", { count: waitingCount })
-						: joinFacts(
+						: joinLabels(
 								t("queue.speed.downloadingCount", { count: downloadingCount }),
 								etaSeconds !== null &&
 									t("queue.speed.eta", { duration: formatDuration(etaSeconds) }),
@@ -108,10 +108,10 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 		<Card style={[styles.card, style]}>
 			{onPress && !isLoading ? (
 				<Pressable onPress={onPress} style={styles.content}>
-					{figures}
+					{metrics}
 				</Pressable>
 			) : (
-				<View style={styles.content}>{figures}</View>
+				<View style={styles.content}>{metrics}</View>
 			)}
 			{clients.length > 0 && <PauseAllButton queue={queue} />}
 		</Card>
@@ -121,7 +121,7 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", alignItems: "center", gap: 12 },
 	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
-	figures: { flexShrink: 1, minWidth: 144 },
+	metrics: { flexShrink: 1, minWidth: 144 },
 	skeleton: { flex: 1 },
 	chart: { flex: 1, minWidth: 48 },
 });

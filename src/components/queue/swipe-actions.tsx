@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import { getPauseAction, type QueueRow } from "~/models/queue-row";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { getPauseAction, type QueueRow } from "~/models/queue/queue-row";
 import { Icon, type IconGlyph } from "~/primitives/icon";
 import { DeleteIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
@@ -56,7 +56,7 @@ type SwipeButtonsProps = { row: QueueRow; onClose(): void };
 function SwipeButtons({ row, onClose }: SwipeButtonsProps) {
 	const { t } = useTranslation();
 	const actions = useQueueActions();
-	const writeBlock = useWriteBlock(row.sourceId);
+	const disabledReason = useWriteDisabledReason(row.sourceId);
 	const pauseAction = row.download && getPauseAction(row.download);
 	return (
 		<View style={styles.buttons}>
@@ -64,7 +64,7 @@ function SwipeButtons({ row, onClose }: SwipeButtonsProps) {
 				<SwipeButton
 					label={t(`queue.action.${pauseAction}`)}
 					icon={PAUSE_ICONS[pauseAction]}
-					disabledReason={writeBlock}
+					disabledReason={disabledReason}
 					onPress={() => actions.setPaused([row], pauseAction)}
 					onClose={onClose}
 				/>

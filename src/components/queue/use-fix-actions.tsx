@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useWriteBlockGetter } from "~/hooks/use-write-block";
-import { listFixes, type ProblemFix } from "~/models/queue-fixes";
-import type { QueueRow } from "~/models/queue-row";
+import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
+import { listFixes, type ProblemFix } from "~/models/queue/queue-fixes";
+import type { QueueRow } from "~/models/queue/queue-row";
 import type { IconGlyph } from "~/primitives/icon";
 import { BlockIcon, DeleteIcon, DownloadIcon, ImportIcon, RefreshIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -31,12 +31,12 @@ export function useFixActions(row: QueueRow): FixAction[] {
 	const { t } = useTranslation();
 	const { openSheet, closeSheet } = useSheet();
 	const actions = useQueueActions();
-	const getWriteBlock = useWriteBlockGetter();
+	const getDisabledReason = useWriteDisabledReasonGetter();
 	const { item, download } = row;
 
-	function getDisabledReason(fix: ProblemFix): string | null {
+	function getFixDisabledReason(fix: ProblemFix): string | null {
 		if (fix === "remove" || fix === "blocklist_and_search") return actions.getRemovalBlock([row]);
-		return getWriteBlock(fix === "retry_download" ? download?.instanceId : item?.instanceId);
+		return getDisabledReason(fix === "retry_download" ? download?.instanceId : item?.instanceId);
 	}
 
 	function applyFix(fix: ProblemFix): void {
@@ -52,7 +52,7 @@ export function useFixActions(row: QueueRow): FixAction[] {
 		fix,
 		label: t(`queue.fix.${fix}`),
 		icon: FIX_ICONS[fix],
-		disabledReason: getDisabledReason(fix),
+		disabledReason: getFixDisabledReason(fix),
 		onPress: () => applyFix(fix),
 	}));
 }

@@ -1,12 +1,17 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useWriteBlockGetter } from "~/hooks/use-write-block";
-import { getPauseAction, type PauseAction, type QueueRow } from "~/models/queue-row";
+import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
+import { getPauseAction, type PauseAction, type QueueRow } from "~/models/queue/queue-row";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
-import { listInstanceIds, type RetryAction, retryRow, setRowsPaused } from "~/queries/queue-writes";
-import { useRuntime } from "~/queries/runtime";
+import {
+	listInstanceIds,
+	type RetryAction,
+	retryRow,
+	setRowsPaused,
+} from "~/queries/queue/queue-writes";
+import { useRuntime } from "~/runtime/app-runtime";
 import { findInstance } from "~/state/instances";
 import { RemoveSheet } from "./remove-sheet";
 
@@ -28,7 +33,7 @@ export function useQueueActions(): QueueActions {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
-	const getWriteBlock = useWriteBlockGetter();
+	const getDisabledReason = useWriteDisabledReasonGetter();
 	const { mutate: runWrite } = useMutation({ mutationFn: (write: () => Promise<void>) => write() });
 
 	function setPaused(selectedRows: QueueRow[], action: PauseAction): void {
@@ -64,7 +69,7 @@ export function useQueueActions(): QueueActions {
 			}),
 		getRemovalBlock: (rows) =>
 			listInstanceIds(rows)
-				.map((id) => getWriteBlock(id))
+				.map((id) => getDisabledReason(id))
 				.find(Boolean) ?? null,
 	};
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { QueueRow } from "~/models/queue-row";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { useInstance } from "~/state/instances";
 
 export type RowNames = { manager: string; client: string };

@@ -1,9 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
-import type { QueueRow } from "~/models/queue-row";
-import { createRowSorter } from "~/models/queue-view";
-import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue";
+import type { QueueRow } from "~/models/queue/queue-row";
+import { createRowSorter } from "~/models/queue/queue-view";
+import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { queueSortAtom } from "~/state/queue";
 import { useRefresh } from "../screen/use-refresh";

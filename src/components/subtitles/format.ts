@@ -1,6 +1,6 @@
 import { t } from "~/i18n";
-import { formatEpisodeCode, joinFacts } from "~/i18n/format";
-import type { SubtitleItem, SubtitleLanguage } from "~/models/subtitle";
+import { formatEpisodeCode, joinLabels } from "~/i18n/format";
+import type { SubtitleItem, SubtitleLanguage } from "~/models/subtitles/subtitle";
 
 export function formatLanguage({
 	name,
@@ -19,6 +19,6 @@ export function formatLanguages(languages: SubtitleLanguage[]): string {
 export function formatEpisode({ episode }: SubtitleItem): string | null {
 	return (
 		episode &&
-		joinFacts(formatEpisodeCode(episode.seasonNumber, episode.episodeNumber), episode.title)
+		joinLabels(formatEpisodeCode(episode.seasonNumber, episode.episodeNumber), episode.title)
 	);
 }

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { toFailure } from "~/api/http/service-error";
 import { describeFailure } from "~/i18n/describe-failure";
-import { formatPercent, joinFacts } from "~/i18n/format";
-import type { SubtitleCandidate, SubtitleItem } from "~/models/subtitle";
+import { formatPercent, joinLabels } from "~/i18n/format";
+import type { SubtitleCandidate, SubtitleItem } from "~/models/subtitles/subtitle";
 import { Badge } from "~/primitives/badge";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
@@ -16,8 +16,8 @@ import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
-import { changeSubtitles, getSubtitleCandidatesQuery } from "~/queries/subtitles";
+import { changeSubtitles, getSubtitleCandidatesQuery } from "~/queries/subtitles/subtitles";
+import { useRuntime } from "~/runtime/app-runtime";
 import { SearchProgress } from "../search-progress";
 import { formatEpisode, formatLanguage } from "./format";
 
@@ -110,7 +110,10 @@ export function ManualSearchSheet({ item }: { item: SubtitleItem }) {
 		refetchOnWindowFocus: false,
 	});
 	return (
-		<Sheet title={t("subtitles.manual.open")} subtitle={joinFacts(item.title, formatEpisode(item))}>
+		<Sheet
+			title={t("subtitles.manual.open")}
+			subtitle={joinLabels(item.title, formatEpisode(item))}
+		>
 			{isFetching ? (
 				<SearchProgress source="subtitleProviders" onCancel={closeSheet} />
 			) : (

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import type { SubtitleItem } from "~/models/subtitle";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { SubtitleItem } from "~/models/subtitles/subtitle";
 import { Icon } from "~/primitives/icon";
 import { CloseIcon, MenuIcon, ReleasesIcon, SearchIcon, SuccessIcon } from "~/primitives/icons";
 import { ListRow } from "~/primitives/list-row";
@@ -26,7 +26,7 @@ type SubtitleRowProps = {
 export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const disabledReason = useWriteBlock(item.instanceId);
+	const disabledReason = useWriteDisabledReason(item.instanceId);
 	const { isSearching, searchLanguages, cancelSearch } = useSubtitleSearch(item);
 	const isIncomplete = item.missing.length > 0;
 

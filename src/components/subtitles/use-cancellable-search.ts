@@ -1,7 +1,7 @@
 import { type MutationKey, useIsMutating, useMutation } from "@tanstack/react-query";
 import { t } from "~/i18n";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 
 type SearchTask = (signal: AbortSignal) => Promise<void>;
 

@@ -1,9 +1,13 @@
 import { t } from "~/i18n";
-import { joinFacts } from "~/i18n/format";
-import { getTargetKey, type SubtitleItem, type SubtitleLanguage } from "~/models/subtitle";
+import { joinLabels } from "~/i18n/format";
+import {
+	getTargetKey,
+	type SubtitleItem,
+	type SubtitleLanguage,
+} from "~/models/subtitles/subtitle";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
-import { changeSubtitles } from "~/queries/subtitles";
+import { changeSubtitles } from "~/queries/subtitles/subtitles";
+import { useRuntime } from "~/runtime/app-runtime";
 import { formatEpisode, formatLanguages } from "./format";
 import { useCancellableSearch } from "./use-cancellable-search";
 
@@ -19,7 +23,7 @@ function showOutcome(
 	missing: SubtitleLanguage[],
 ): void {
 	const found = searched.filter((language) => !missing.includes(language));
-	const subject = joinFacts(item.title, formatEpisode(item));
+	const subject = joinLabels(item.title, formatEpisode(item));
 	const notFoundText =
 		missing.length > 0
 			? t("subtitles.search.notFound", { languages: formatLanguages(missing) })

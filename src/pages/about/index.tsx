@@ -4,16 +4,16 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
 import { PolicyRow } from "~/components/account/policy-row";
+import { TmdbAttribution } from "~/components/discovery/tmdb-attribution";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { TmdbAttribution } from "~/components/tmdb-attribution";
-import { SERVICE_TYPES } from "~/models/instance";
+import { SERVICE_TYPES } from "~/models/instances/instance";
 import { BlockIcon, BookIcon, InstancesIcon, NoMediaIcon, PrivacyIcon } from "~/primitives/icons";
 import { Logo } from "~/primitives/logo";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Text } from "~/primitives/text";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 
 const STANCE_POINTS = [
 	{ key: "control", icon: InstancesIcon },

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { CODE_LENGTH } from "~/models/sign-in";
+import { CODE_LENGTH } from "~/models/account/sign-in";
 import { Text } from "~/primitives/text";
 
 const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
@@ -23,7 +23,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps) {
 							key={index}
 							style={styles.cell(Boolean(error), isFocused && index === code.length)}
 						>
-							<Text variant="figure" maxFontSizeMultiplier={1.5} isTabular>
+							<Text variant="metric" maxFontSizeMultiplier={1.5} isTabular>
 								{code[index]}
 							</Text>
 						</View>

@@ -15,8 +15,8 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
-import { revokeSession, type Session } from "~/queries/account";
-import { useRuntime } from "~/queries/runtime";
+import { revokeSession, type Session } from "~/queries/account/account";
+import { useRuntime } from "~/runtime/app-runtime";
 
 function RevokeButton({ sessionId, name }: { sessionId: string; name: string }) {
 	const { t } = useTranslation();

@@ -8,14 +8,14 @@ import { View } from "react-native";
 import { hasBackendCode } from "~/api/backend/backend-error";
 import { BackendErrorNotice } from "~/components/account/backend-error-notice";
 import { Hero } from "~/components/hero";
-import { EMAIL_FORM_SCHEMA } from "~/models/sign-in";
+import { EMAIL_FORM_SCHEMA } from "~/models/account/sign-in";
 import { Button } from "~/primitives/button";
 import { AccountIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Text } from "~/primitives/text";
 import { TextField } from "~/primitives/text-field";
-import { requestSignInCode } from "~/queries/account";
-import { useRuntime } from "~/queries/runtime";
+import { requestSignInCode } from "~/queries/account/account";
+import { useRuntime } from "~/runtime/app-runtime";
 import { wasSessionRevokedAtom } from "~/state/account";
 import { ProCard } from "./pro/pro-card";
 

@@ -2,10 +2,10 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { EmptyState } from "~/primitives/empty-state";
 import { OfflineIcon } from "~/primitives/icons";
-import { ACCOUNT_QUERY_ROOT } from "~/queries/backend";
-import { useRuntime } from "~/queries/runtime";
+import { MessagePanel } from "~/primitives/message-panel";
+import { ACCOUNT_QUERY_ROOT } from "~/queries/account/backend";
+import { useRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { AccountDetails } from "./account-details";
 import { SignInForm } from "./sign-in-form";
@@ -16,7 +16,7 @@ function AccountBody() {
 	const account = useAtomValue(accountAtom);
 	if (backend.url === null)
 		return (
-			<EmptyState
+			<MessagePanel
 				icon={OfflineIcon}
 				title={t("account.error.not_configured.title")}
 				message={t("account.error.not_configured.message")}

@@ -19,7 +19,7 @@ export function ProfileHeader({ account }: { account: Account }) {
 			<Text variant="section" align="center" selectable style={styles.email}>
 				{account.email}
 			</Text>
-			<View style={styles.facts}>
+			<View style={styles.labels}>
 				<Badge
 					label={t(account.isPro ? "account.profile.pro" : "account.profile.free")}
 					tone={account.isPro ? "success" : "neutral"}
@@ -44,7 +44,7 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: theme.colors.primary,
 	},
 	email: { maxWidth: "100%" },
-	facts: {
+	labels: {
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsWide } from "~/hooks/use-is-wide";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
 

@@ -5,9 +5,9 @@ import { SignOutIcon } from "~/primitives/icons";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
-import { signOut } from "~/queries/account";
-import { endSession } from "~/queries/backend";
-import { useRuntime } from "~/queries/runtime";
+import { signOut } from "~/queries/account/account";
+import { endSession } from "~/queries/account/backend";
+import { useRuntime } from "~/runtime/app-runtime";
 
 export function SignOutRow() {
 	const { t } = useTranslation();

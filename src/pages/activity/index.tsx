@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { ConnectPrompt } from "~/components/connect-prompt";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { DayHeading } from "~/components/queue/day-heading";
@@ -12,16 +12,16 @@ import { InstanceChip } from "~/components/queue/instance-chip";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
 import { describeFailure } from "~/i18n/describe-failure";
-import { HISTORY_EVENTS, type HistoryEvent } from "~/models/history";
-import { insertDayHeadings } from "~/models/history-merge";
+import { HISTORY_EVENTS, type HistoryEvent } from "~/models/queue/history";
+import { insertDayHeadings } from "~/models/queue/history-merge";
 import { Button } from "~/primitives/button";
 import { Chip, ChipRow } from "~/primitives/chip";
 import { Divider } from "~/primitives/divider";
-import { EmptyState } from "~/primitives/empty-state";
 import { ActivityIcon, FilterIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
 import { Spinner } from "~/primitives/spinner";
-import { type History, useHistory } from "~/queries/history";
+import { type History, useHistory } from "~/queries/queue/history";
 import { useEnabledInstances } from "~/state/instances";
 
 /** How many entries beyond the end of the list are loaded when the user approaches it. */
@@ -66,7 +66,7 @@ function EmptyActivity({
 	const { t } = useTranslation();
 	const cause = hasFilter ? "noMatch" : "empty";
 	return (
-		<EmptyState
+		<MessagePanel
 			icon={hasFilter ? FilterIcon : ActivityIcon}
 			title={t(`activity.${cause}.title`)}
 			message={t(`activity.${cause}.message`)}
@@ -76,7 +76,7 @@ function EmptyActivity({
 				variant="secondary"
 				onPress={hasFilter ? onClearFilter : () => router.push("/search")}
 			/>
-		</EmptyState>
+		</MessagePanel>
 	);
 }
 

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsWide } from "~/hooks/use-is-wide";
 import { formatLongDay } from "~/i18n/format-date";
 import {
 	type Day,
@@ -9,10 +8,11 @@ import {
 	getCalendarEntryKey,
 	getEntryState,
 	toDay,
-} from "~/models/calendar";
-import type { CalendarEntry } from "~/models/calendar-entry";
+} from "~/models/calendar/calendar";
+import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { STATE_COLORS } from "./entry-card";
 
 const MAX_MARK_COUNT = 3;

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { getPosterAspectRatio } from "~/components/library/title-heading";
 import { openTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
-import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
 import { formatTime } from "~/i18n/format-date";
-import { getEntryState } from "~/models/calendar";
-import type { CalendarEntry } from "~/models/calendar-entry";
+import { getEntryState } from "~/models/calendar/calendar";
+import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
 import { SuccessIcon, WarningIcon } from "~/primitives/icons";

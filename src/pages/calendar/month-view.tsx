@@ -4,8 +4,8 @@ import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { useContentWidth } from "~/hooks/use-content-width";
-import type { Day } from "~/models/calendar";
-import type { CalendarResults } from "~/queries/calendar";
+import type { Day } from "~/models/calendar/calendar";
+import type { CalendarResults } from "~/queries/calendar/calendar";
 import { DayAgenda } from "./day-agenda";
 import { MonthGrid } from "./month-grid";
 

@@ -7,11 +7,11 @@ import { LoadNotices } from "~/components/load-notices";
 import { ScreenList } from "~/components/screen/screen-list";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { useContentWidth } from "~/hooks/use-content-width";
-import { listDays, toDay, UPCOMING_DAY_COUNT } from "~/models/calendar";
+import { listDays, toDay, UPCOMING_DAY_COUNT } from "~/models/calendar/calendar";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { CalendarIcon } from "~/primitives/icons";
-import type { CalendarResults } from "~/queries/calendar";
+import { MessagePanel } from "~/primitives/message-panel";
+import type { CalendarResults } from "~/queries/calendar/calendar";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { DayAgenda } from "./day-agenda";
 
@@ -30,7 +30,7 @@ export function UpcomingView({ calendar, now }: { calendar: CalendarResults; now
 		return (
 			<ScreenScroll>
 				<LoadNotices states={states} />
-				<EmptyState
+				<MessagePanel
 					icon={CalendarIcon}
 					title={t("calendar.emptyUpcoming.title")}
 					message={t("calendar.emptyUpcoming.message", { count: UPCOMING_DAY_COUNT })}
@@ -39,7 +39,7 @@ export function UpcomingView({ calendar, now }: { calendar: CalendarResults; now
 						label={t("calendar.emptyUpcoming.action")}
 						onPress={() => router.push("/search")}
 					/>
-				</EmptyState>
+				</MessagePanel>
 			</ScreenScroll>
 		);
 	}

@@ -4,30 +4,30 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { HISTORY_LIMIT } from "~/api/downloads/fields";
-import { useClientInstance } from "~/components/download/use-client-instance";
+import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { DayHeading } from "~/components/queue/day-heading";
 import { QueueListRow, QueueSkeleton } from "~/components/queue/queue-row";
+import { useClientInstance } from "~/components/queue/use-client-instance";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenList } from "~/components/screen/screen-list";
-import { SERVICE_STYLES } from "~/components/service-icon";
+import type { Instance } from "~/models/instances/instance";
 import {
 	filterHistoryRows,
 	groupHistoryByDay,
 	HISTORY_FILTERS,
 	type HistoryFilter,
 	selectHistoryRows,
-} from "~/models/client-view";
-import type { Instance } from "~/models/instance";
+} from "~/models/queue/client-view";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { ActivityIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Text } from "~/primitives/text";
-import { useQueue } from "~/queries/use-queue";
+import { useQueue } from "~/queries/queue/use-queue";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 function HistoryScreen({ instance: { id, name, type } }: { instance: Instance }) {
@@ -39,13 +39,13 @@ function HistoryScreen({ instance: { id, name, type } }: { instance: Instance })
 	function renderEmptyList() {
 		if (queue.isLoading) return <QueueSkeleton />;
 		return (
-			<EmptyState
+			<MessagePanel
 				icon={ActivityIcon}
 				title={t(`clients.history.empty.${filter}`)}
 				message={t("clients.history.empty.message")}
 			>
 				<Button label={t("clients.history.empty.action")} variant="secondary" onPress={goBack} />
-			</EmptyState>
+			</MessagePanel>
 		);
 	}
 

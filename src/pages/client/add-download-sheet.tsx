@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
-import { ServiceIcon } from "~/components/service-icon";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatBytes, formatReleaseName } from "~/i18n/format";
-import { type DownloadSource, MAX_SOURCE_FILE_BYTES } from "~/models/download-source";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
+import { type DownloadSource, MAX_SOURCE_FILE_BYTES } from "~/models/queue/download-source";
 import { Button } from "~/primitives/button";
 import { Chip } from "~/primitives/chip";
 import { IconButton } from "~/primitives/icon-button";
@@ -22,16 +22,16 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { TextField } from "~/primitives/text-field";
 import { showToast } from "~/primitives/toast";
-import { createClientCommands } from "~/queries/client-commands";
-import { getCategoriesQuery } from "~/queries/download-detail";
-import { useRuntime } from "~/queries/runtime";
+import { createClientCommands } from "~/queries/queue/client-commands";
+import { getCategoriesQuery } from "~/queries/queue/download-detail";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useSourceDraft } from "./use-source-draft";
 
 export function AddDownloadSheet({ instance: { id, name, type } }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { closeSheet } = useSheet();
-	const writeBlock = useWriteBlock(id);
+	const disabledReason = useWriteDisabledReason(id);
 	const protocol = SERVICES[type].protocol ?? "torrent";
 	const draft = useSourceDraft(protocol);
 	const [category, setCategory] = useState<string | null>(null);
@@ -47,7 +47,7 @@ export function AddDownloadSheet({ instance: { id, name, type } }: { instance: I
 	});
 
 	function submitSource(): void {
-		const source = isPending || writeBlock ? null : draft.validateSource();
+		const source = isPending || disabledReason ? null : draft.validateSource();
 		// This callback runs only while the sheet is open, so it never closes a later one.
 		if (source) mutate(source, { onSuccess: (outcome) => outcome === "added" && closeSheet() });
 	}
@@ -136,11 +136,11 @@ export function AddDownloadSheet({ instance: { id, name, type } }: { instance: I
 					</View>
 				</View>
 			)}
-			{writeBlock && <Notice tone="warning" message={writeBlock} />}
+			{disabledReason && <Notice tone="warning" message={disabledReason} />}
 			<Button
 				label={t("clients.add.submit", { name })}
 				isBusy={isPending}
-				disabled={writeBlock !== null}
+				disabled={disabledReason !== null}
 				onPress={submitSource}
 			/>
 		</Sheet>

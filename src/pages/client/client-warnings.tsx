@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
-import { getHealthIssuesQuery } from "~/queries/health";
+import { getHealthIssuesQuery } from "~/queries/instances/health";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 
 export function ClientWarnings({ instance }: { instance: Instance }) {

@@ -1,22 +1,22 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
-import { useClientInstance } from "~/components/download/use-client-instance";
+import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { QueueList } from "~/components/queue/queue-list";
+import { useClientInstance } from "~/components/queue/use-client-instance";
 import { Screen } from "~/components/screen/screen";
-import { SERVICE_STYLES } from "~/components/service-icon";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import type { Instance } from "~/models/instance";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { ActivityIcon, AddIcon, SettingsIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { useQueue } from "~/queries/use-queue";
+import { useQueue } from "~/queries/queue/use-queue";
 import { AddDownloadSheet } from "./add-download-sheet";
-import { ClientFigures } from "./client-figures";
+import { ClientMetrics } from "./client-metrics";
 import { ClientWarnings } from "./client-warnings";
 
 function ClientLinks({ instance }: { instance: Instance }) {
@@ -43,11 +43,11 @@ function ClientLinks({ instance }: { instance: Instance }) {
 function ClientScreen({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const writeBlock = useWriteBlock(instance.id);
+	const disabledReason = useWriteDisabledReason(instance.id);
 	const addButtonProps = {
 		icon: AddIcon,
 		label: t("clients.add.title"),
-		disabled: writeBlock !== null,
+		disabled: disabledReason !== null,
 		onPress: () => openSheet(<AddDownloadSheet instance={instance} />),
 	};
 	const queue = useQueue({ instanceId: instance.id });
@@ -73,7 +73,7 @@ function ClientScreen({ instance }: { instance: Instance }) {
 						<>
 							<LoadNotices states={queue.states} />
 							<ClientWarnings instance={instance} />
-							<ClientFigures instance={instance} queue={queue} />
+							<ClientMetrics instance={instance} queue={queue} />
 						</>
 					}
 				/>

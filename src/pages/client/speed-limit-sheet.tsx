@@ -2,25 +2,25 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatSpeed } from "~/i18n/format";
-import { isSameSpeedLimit, SPEED_LIMIT_PRESETS_BPS } from "~/models/client-view";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
+import { isSameSpeedLimit, SPEED_LIMIT_PRESETS_BPS } from "~/models/queue/client-view";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SwitchRow } from "~/primitives/switch";
-import { useClientCommand } from "~/queries/client-commands";
-import { getDownloadsQuery } from "~/queries/queue";
-import { useRuntime } from "~/queries/runtime";
+import { useClientCommand } from "~/queries/queue/client-commands";
+import { getDownloadsQuery } from "~/queries/queue/queue";
+import { useRuntime } from "~/runtime/app-runtime";
 
 export function SpeedLimitSheet({ instance: { id, name } }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	const runCommand = useClientCommand(id);
-	const writeBlock = useWriteBlock(id);
+	const disabledReason = useWriteDisabledReason(id);
 	// The screen beneath the sheet polls this query.
 	const { data } = useQuery({ ...getDownloadsQuery(useRuntime(), id), enabled: false });
 	const { speedLimitBps = null, isAlternativeSpeedOn = null } = data?.transfer ?? {};
@@ -37,7 +37,7 @@ export function SpeedLimitSheet({ instance: { id, name } }: { instance: Instance
 			title={t(isAlternativeSpeedOn ? "clients.limit.alternativeTitle" : "clients.limit.title")}
 			subtitle={t("clients.limit.subtitle", { name, limit: formatLimit(speedLimitBps) })}
 		>
-			{writeBlock && <Notice tone="warning" message={writeBlock} />}
+			{disabledReason && <Notice tone="warning" message={disabledReason} />}
 			<View role="radiogroup" aria-label={t("clients.limit.title")} style={styles.presets}>
 				{[null, ...SPEED_LIMIT_PRESETS_BPS].map((limitBps) => {
 					const isSelected = isSameSpeedLimit(limitBps, speedLimitBps);
@@ -49,7 +49,7 @@ export function SpeedLimitSheet({ instance: { id, name } }: { instance: Instance
 							label={formatLimit(limitBps)}
 							variant={isSelected ? "primary" : "secondary"}
 							isCompact
-							disabled={writeBlock !== null}
+							disabled={disabledReason !== null}
 							onPress={() => selectLimit(limitBps)}
 							style={styles.preset}
 						/>
@@ -62,7 +62,7 @@ export function SpeedLimitSheet({ instance: { id, name } }: { instance: Instance
 						title={t("clients.limit.alternative")}
 						subtitle={t("clients.limit.alternativeHint")}
 						isOn={isAlternativeSpeedOn}
-						disabled={writeBlock !== null}
+						disabled={disabledReason !== null}
 						onChange={(isOn) => runCommand((commands) => commands.setAlternativeSpeed(isOn))}
 					/>
 				</RowGroup>

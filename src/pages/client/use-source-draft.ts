@@ -1,13 +1,13 @@
 import { useAtom } from "jotai";
 import { useState } from "react";
+import type { DownloadProtocol } from "~/models/library/release";
 import {
 	type DownloadSource,
 	detectFileProtocol,
 	type LinkRejection,
 	MAX_SOURCE_FILE_BYTES,
 	parseDownloadLink,
-} from "~/models/download-source";
-import type { DownloadProtocol } from "~/models/release";
+} from "~/models/queue/download-source";
 import { pickFile } from "~/platform/file-picker";
 import { linkDraftAtom } from "~/state/queue";
 

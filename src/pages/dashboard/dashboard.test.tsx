@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { setInstanceEnabled } from "~/queries/instance-changes";
+import { setInstanceEnabled } from "~/queries/instances/instance-changes";
 import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 

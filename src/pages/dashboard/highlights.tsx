@@ -10,7 +10,7 @@ import { RetryNotice } from "~/components/retry-notice";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { isUnreachable } from "~/models/failure";
 import { OfflineIcon } from "~/primitives/icons";
-import type { StackOverview } from "~/queries/overview";
+import type { StackOverview } from "~/queries/instances/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { ProblemsCard } from "./problems-card";
 

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { useNow } from "~/hooks/use-now";
-import { toDay, toMonth } from "~/models/calendar";
+import { toDay, toMonth } from "~/models/calendar/calendar";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { InstancesIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Section } from "~/primitives/section";
-import { useCalendar } from "~/queries/calendar";
-import { useStackOverview } from "~/queries/overview";
+import { useCalendar } from "~/queries/calendar/calendar";
+import { useStackOverview } from "~/queries/instances/overview";
 import { Highlights } from "./highlights";
 import { InstanceGrid } from "./instance-grid";
 import { UpcomingRow } from "./upcoming-row";
@@ -29,13 +29,13 @@ export function DashboardPage() {
 		>
 			<ScreenScroll gap={8}>
 				{stack.overviews.length === 0 ? (
-					<EmptyState
+					<MessagePanel
 						icon={InstancesIcon}
 						title={t("dashboard.allDisabled.title")}
 						message={t("dashboard.allDisabled.message")}
 					>
 						<Button label={t("dashboard.allDisabled.action")} onPress={openInstances} />
-					</EmptyState>
+					</MessagePanel>
 				) : (
 					<>
 						<Highlights {...stack} />

@@ -6,49 +6,49 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
+import { getMainMetric } from "~/components/instances/metric-text";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import { StatusDot } from "~/components/instances/status-dot";
 import { useCachedLabel } from "~/components/load-notices";
-import { getMainFigure } from "~/components/overview/figure-text";
-import { ServiceIcon } from "~/components/service-icon";
-import { StatusDot } from "~/components/status-dot";
 import { describeFailure } from "~/i18n/describe-failure";
-import { filterWarnings } from "~/models/stack-problem";
+import { filterWarnings } from "~/models/instances/stack-problem";
 import { Card } from "~/primitives/card";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import type { InstanceOverview } from "~/queries/overview";
+import type { InstanceOverview } from "~/queries/instances/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
-import { describeFacts } from "./card-facts";
+import { describeLabels } from "./card-labels";
 
 function getTarget({ instance: { id, type }, status }: InstanceOverview): Href {
 	if (status === "auth_failed") return { pathname: "/connect", params: { instanceId: id } };
 	return SERVICES[type].capability === "downloads" ? `/client/${id}` : `/instance/${id}`;
 }
 
-type CardFiguresProps = { overview: InstanceOverview; isLive: boolean };
+type CardMetricsProps = { overview: InstanceOverview; isLive: boolean };
 
-function CardFigures({ overview: { instance, figures, healthIssues }, isLive }: CardFiguresProps) {
+function CardMetrics({ overview: { instance, metrics, healthIssues }, isLive }: CardMetricsProps) {
 	const { t } = useTranslation();
-	const mainFigure = figures && getMainFigure(instance.type, figures);
+	const mainMetric = metrics && getMainMetric(instance.type, metrics);
 	const warningCount = filterWarnings(healthIssues).length;
 	return (
 		<>
-			{mainFigure && (
-				<Text variant="figure" color={isLive ? "primary" : "secondary"} isTabular>
-					{mainFigure.value}
+			{mainMetric && (
+				<Text variant="metric" color={isLive ? "primary" : "secondary"} isTabular>
+					{mainMetric.value}
 					<Text variant="caption" color="secondary">
 						{" "}
-						{mainFigure.unit}
+						{mainMetric.unit}
 					</Text>
 				</Text>
 			)}
-			{!mainFigure && isLive && <SkeletonLine variant="figure" width="55%" />}
+			{!mainMetric && isLive && <SkeletonLine variant="metric" width="55%" />}
 			<View style={styles.captions}>
-				{figures && (
+				{metrics && (
 					<Text variant="caption" color="secondary" isTabular>
-						{describeFacts(figures)}
+						{describeLabels(metrics)}
 					</Text>
 				)}
-				{!figures && isLive && <SkeletonLine variant="caption" width="85%" />}
+				{!metrics && isLive && <SkeletonLine variant="caption" width="85%" />}
 				{warningCount > 0 && (
 					<Text variant="caption" color="warning">
 						{t("dashboard.fact.warnings", { count: warningCount })}
@@ -98,7 +98,7 @@ function OverviewCard({ overview }: { overview: InstanceOverview }) {
 				</Text>
 				<StatusDot status={isConnected ? status : "unknown"} />
 			</View>
-			<CardFigures overview={overview} isLive={isLive} />
+			<CardMetrics overview={overview} isLive={isLive} />
 			{!isLive && <CardStatus overview={overview} />}
 		</Card>
 	);

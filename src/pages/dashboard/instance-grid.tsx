@@ -9,7 +9,7 @@ import { Icon } from "~/primitives/icon";
 import { AddIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
-import type { InstanceOverview } from "~/queries/overview";
+import type { InstanceOverview } from "~/queries/instances/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { InstanceCard } from "./instance-card";
 

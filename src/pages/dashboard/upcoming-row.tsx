@@ -4,10 +4,16 @@ import { openTitle } from "~/components/navigation/title-links";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { PosterTile } from "~/components/poster-tile";
 import { useNow } from "~/hooks/use-now";
-import { joinFacts } from "~/i18n/format";
+import { joinLabels } from "~/i18n/format";
 import { formatRelativeDay, formatShortDay, formatTime } from "~/i18n/format-date";
-import { type Day, getEntryDay, listDays, toDay, UPCOMING_DAY_COUNT } from "~/models/calendar";
-import type { CalendarEntry } from "~/models/calendar-entry";
+import {
+	type Day,
+	getEntryDay,
+	listDays,
+	toDay,
+	UPCOMING_DAY_COUNT,
+} from "~/models/calendar/calendar";
+import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import { Section } from "~/primitives/section";
 import { repeatSkeleton } from "~/primitives/skeleton";
 
@@ -27,7 +33,7 @@ function listNextEntries(entriesByDay: Map<Day, CalendarEntry[]>, today: Day): C
 function describeDate(entry: CalendarEntry, today: Day): string {
 	const day = getEntryDay(entry);
 	const time = day === today && entry.time.type === "instant" && formatTime(entry.time.at);
-	return joinFacts(formatRelativeDay(day, today) ?? formatShortDay(day), time);
+	return joinLabels(formatRelativeDay(day, today) ?? formatShortDay(day), time);
 }
 
 /** The dashboard's "Coming up" section. It is absent when nothing is due. */

@@ -1,7 +1,7 @@
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
-import { type AppRuntime, useRuntime } from "~/queries/runtime";
-import { getTitlesQuery } from "~/queries/titles";
+import { getTitlesQuery } from "~/queries/library/titles";
+import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 import { filterEnabled, instancesAtom } from "~/state/instances";
 
 /** The dashboard's first frame and its first requests come first. */

@@ -5,15 +5,15 @@ import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { DiagnosticsIcon, SuccessIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import {
 	areDiagnosticsEnabledAtom,
 	diagnosticsLogAtom,
 	EMPTY_LOG,
 } from "~/privacy/diagnostics/log";
 import { buildReport, isReportEmpty } from "~/privacy/diagnostics/report";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { ReportScreen } from "./report-screen";
 
 function MessageScreen({ children }: { children: ReactNode }) {
@@ -37,26 +37,26 @@ export function DiagnosticsPage() {
 	if (!isEnabled)
 		return (
 			<MessageScreen>
-				<EmptyState
+				<MessagePanel
 					icon={DiagnosticsIcon}
 					title={t("privacy.diagnostics.off.title")}
 					message={t("privacy.diagnostics.off.message")}
 				>
 					<Button label={t("privacy.diagnostics.off.action")} onPress={() => setIsEnabled(true)} />
-				</EmptyState>
+				</MessagePanel>
 			</MessageScreen>
 		);
 	if (isReportEmpty(report))
 		return (
 			<MessageScreen>
-				<EmptyState
+				<MessagePanel
 					icon={SuccessIcon}
 					iconColor="success"
 					title={t("privacy.diagnostics.empty.title")}
 					message={t("privacy.diagnostics.empty.message")}
 				>
 					<Button label={t("common.done")} variant="secondary" onPress={goBack} />
-				</EmptyState>
+				</MessagePanel>
 			</MessageScreen>
 		);
 	return <ReportScreen report={report} />;

@@ -17,7 +17,7 @@ import { SegmentedControl } from "~/primitives/segmented-control";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
 import { type DiagnosticReport, formatReport, sendReport } from "~/privacy/diagnostics/report";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { ReportSummary } from "./report-summary";
 
 const VIEWS = ["summary", "file"] as const;

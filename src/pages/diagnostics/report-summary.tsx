@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
 import { describeFailure } from "~/i18n/describe-failure";
-import { formatCount, joinFacts } from "~/i18n/format";
-import type { ServiceType } from "~/models/instance";
+import { formatCount, joinLabels } from "~/i18n/format";
+import type { ServiceType } from "~/models/instances/instance";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import type { DiagnosticReport } from "~/privacy/diagnostics/report";
@@ -30,7 +30,7 @@ export function ReportSummary({ report }: { report: DiagnosticReport }) {
 							// biome-ignore lint/suspicious/noArrayIndexKey: crashes have no id, and the list never changes.
 							key={index}
 							title={errorName}
-							subtitle={joinFacts(
+							subtitle={joinLabels(
 								screen && t("privacy.diagnostics.screen", { screen }),
 								t("privacy.diagnostics.frames", { count: frames.length }),
 							)}
@@ -56,7 +56,7 @@ export function ReportSummary({ report }: { report: DiagnosticReport }) {
 						<Row
 							key={`${operation} ${serviceType}`}
 							title={t(`privacy.diagnostics.operation.${operation}`)}
-							subtitle={joinFacts(
+							subtitle={joinLabels(
 								getServiceLabel(serviceType),
 								t("privacy.diagnostics.times", { count }),
 								count > 1 && t("privacy.diagnostics.slowest", { duration: formatCount(maxMs) }),

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ConnectPrompt } from "~/components/connect-prompt";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { Screen } from "~/components/screen/screen";
 import { useVideoManagers } from "~/hooks/use-video-library";
 import { useEnabledInstances } from "~/state/instances";

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { Rating } from "~/components/discovery/rating";
 import { openDiscoveryTitle } from "~/components/navigation/title-links";
-import { Rating } from "~/components/tmdb-title/rating";
 import { useContentWidth } from "~/hooks/use-content-width";
-import { joinFacts } from "~/i18n/format";
-import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
+import { joinLabels } from "~/i18n/format";
+import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery/discovery";
 import { Badge } from "~/primitives/badge";
 import { Pressable } from "~/primitives/pressable";
 import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { useTmdbImageUrl } from "~/queries/discovery";
+import { useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { BackdropCard } from "./backdrop-card";
 import { InLibraryBadge } from "./title-tile";
@@ -41,9 +41,9 @@ function FeaturedCard({ title, rank, isInLibrary, width }: FeaturedCardProps) {
 				<Text variant="title" color="onArtwork" numberOfLines={2}>
 					{title.title}
 				</Text>
-				<View style={styles.facts}>
+				<View style={styles.labels}>
 					{title.rating !== null && <Rating value={title.rating} isOnArtwork />}
-					<Text color="onArtwork">{joinFacts(title.year, t(`discover.kind.${title.kind}`))}</Text>
+					<Text color="onArtwork">{joinLabels(title.year, t(`discover.kind.${title.kind}`))}</Text>
 				</View>
 				<Text variant="caption" color="onArtwork" numberOfLines={2}>
 					{title.overview}
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
 	skeletonRow: { overflow: "hidden" },
 	card: (width: number) => ({ width }),
 	badges: { flexGrow: 1, flexDirection: "row", alignItems: "flex-start", gap: 6 },
-	facts: { flexDirection: "row", alignItems: "center", gap: 10 },
+	labels: { flexDirection: "row", alignItems: "center", gap: 10 },
 });

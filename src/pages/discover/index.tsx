@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { TmdbAttribution } from "~/components/discovery/tmdb-attribution";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { TmdbAttribution } from "~/components/tmdb-attribution";
 import { useLibraryKeys } from "~/hooks/use-video-library";
 import { IconButton } from "~/primitives/icon-button";
 import { KeyIcon, SearchIcon } from "~/primitives/icons";
@@ -15,8 +15,8 @@ import {
 	useDiscoveryList,
 	useHasOwnToken,
 	useTmdbImageUrl,
-} from "~/queries/discovery";
-import { useRuntime } from "~/queries/runtime";
+} from "~/queries/discovery/discovery";
+import { useRuntime } from "~/runtime/app-runtime";
 import { DiscoveryGate } from "./discovery-gate";
 import { FeaturedRow } from "./featured-row";
 import { TitleRow } from "./title-tile";
@@ -32,11 +32,11 @@ function DiscoverScreen() {
 	const hasOwnToken = useHasOwnToken();
 	const libraryKeys = useLibraryKeys();
 	const trending = useDiscoveryList("trending");
-	const films = useDiscoveryList("popular-films");
+	const movies = useDiscoveryList("popular-films");
 	const series = useDiscoveryList("popular-series");
 	const tintUrl = useTmdbImageUrl("w185", trending.data?.[0]?.posterPath);
 
-	const error = trending.error ?? films.error ?? series.error;
+	const error = trending.error ?? movies.error ?? series.error;
 	const rows = (
 		[
 			{
@@ -44,7 +44,7 @@ function DiscoverScreen() {
 				titles: trending.data?.slice(FEATURED_COUNT),
 				isPending: trending.isPending,
 			},
-			{ list: "popular-films", titles: films.data, isPending: films.isPending },
+			{ list: "popular-films", titles: movies.data, isPending: movies.isPending },
 			{ list: "popular-series", titles: series.data, isPending: series.isPending },
 		] as const
 	).filter(({ titles, isPending }) => isPending || titles?.length);

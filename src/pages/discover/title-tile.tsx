@@ -5,13 +5,13 @@ import { openDiscoveryTitle } from "~/components/navigation/title-links";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { PosterTile } from "~/components/poster-tile";
 import { useContentWidth } from "~/hooks/use-content-width";
-import { joinFacts } from "~/i18n/format";
-import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery";
+import { joinLabels } from "~/i18n/format";
+import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery/discovery";
 import { Icon } from "~/primitives/icon";
 import { SuccessIcon } from "~/primitives/icons";
 import { repeatSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { useTmdbImageUrl } from "~/queries/discovery";
+import { useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const ROW_LENGTH = 12;
@@ -32,11 +32,11 @@ type TitleTileProps = { title: DiscoveryTitle; isInLibrary: boolean; width?: Dim
 
 export function TitleTile({ title, isInLibrary, width }: TitleTileProps) {
 	const { t } = useTranslation();
-	const caption = joinFacts(title.year, t(`discover.kind.${title.kind}`));
+	const caption = joinLabels(title.year, t(`discover.kind.${title.kind}`));
 	return (
 		<PosterTile
 			role="link"
-			aria-label={joinFacts(title.title, caption, isInLibrary && t("discover.inLibrary"))}
+			aria-label={joinLabels(title.title, caption, isInLibrary && t("discover.inLibrary"))}
 			location={useTmdbImageUrl("w342", title.posterPath)}
 			title={title.title}
 			caption={caption}

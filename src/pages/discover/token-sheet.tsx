@@ -6,13 +6,13 @@ import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
 import { toFailure } from "~/api/http/service-error";
 import { t as translate } from "~/i18n";
-import { normalizeTmdbToken } from "~/models/discovery";
+import { normalizeTmdbToken } from "~/models/discovery/discovery";
 import { Button } from "~/primitives/button";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { TextField } from "~/primitives/text-field";
-import { removeOwnToken, saveOwnToken, useHasOwnToken } from "~/queries/discovery";
-import { useRuntime } from "~/queries/runtime";
+import { removeOwnToken, saveOwnToken, useHasOwnToken } from "~/queries/discovery/discovery";
+import { useRuntime } from "~/runtime/app-runtime";
 
 const API_SETTINGS_URL = "https://www.themoviedb.org/settings/api";
 

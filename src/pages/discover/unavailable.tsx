@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
 import type { FailureKind } from "~/models/failure";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { DiscoverIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { refetchDiscovery } from "~/queries/discovery";
-import { useRuntime } from "~/queries/runtime";
+import { refetchDiscovery } from "~/queries/discovery/discovery";
+import { useRuntime } from "~/runtime/app-runtime";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { TokenSheet } from "./token-sheet";
 
@@ -51,11 +51,11 @@ export function Unavailable({ error, isInline = false }: UnavailableProps) {
 
 	if (isInline) return <Notice tone="error" {...text} trailing={retryButton} />;
 	return (
-		<EmptyState icon={DiscoverIcon} {...text}>
+		<MessagePanel icon={DiscoverIcon} {...text}>
 			{needsToken && (
 				<Button label={t("discover.token.enter")} onPress={() => openSheet(<TokenSheet />)} />
 			)}
 			{reason !== "noToken" && retryButton}
-		</EmptyState>
+		</MessagePanel>
 	);
 }

@@ -5,9 +5,9 @@ import { PAUSE_ICONS } from "~/components/queue/row-menu";
 import { getPauseLabel } from "~/components/queue/row-text";
 import { useQueueActions } from "~/components/queue/use-queue-actions";
 import { goBack } from "~/components/screen/screen-header";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import type { Download } from "~/models/download";
-import { getPauseAction, type QueueRow } from "~/models/queue-row";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { Download } from "~/models/queue/download";
+import { getPauseAction, type QueueRow } from "~/models/queue/queue-row";
 import { Button } from "~/primitives/button";
 import { DeleteIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
@@ -15,7 +15,7 @@ import { Text } from "~/primitives/text";
 export function ActionButtons({ row, download }: { row: QueueRow; download: Download }) {
 	const { t } = useTranslation();
 	const actions = useQueueActions();
-	const writeBlock = useWriteBlock(download.instanceId);
+	const disabledReason = useWriteDisabledReason(download.instanceId);
 	const removalBlock = actions.getRemovalBlock([row]);
 	const pauseAction = getPauseAction(download);
 	return (
@@ -27,7 +27,7 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 						icon={PAUSE_ICONS[pauseAction]}
 						variant={row.problem ? "secondary" : "primary"}
 						isCompact
-						disabled={writeBlock !== null}
+						disabled={disabledReason !== null}
 						onPress={() => actions.setPaused([row], pauseAction)}
 						style={styles.button}
 					/>

@@ -2,16 +2,16 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
 import { describeFailure } from "~/i18n/describe-failure";
-import type { Download } from "~/models/download";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
+import type { Download } from "~/models/queue/download";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { Skeleton } from "~/primitives/skeleton";
-import { useClientCommand } from "~/queries/client-commands";
-import { getCategoriesQuery } from "~/queries/download-detail";
-import { useRuntime } from "~/queries/runtime";
+import { useClientCommand } from "~/queries/queue/client-commands";
+import { getCategoriesQuery } from "~/queries/queue/download-detail";
+import { useRuntime } from "~/runtime/app-runtime";
 
 export function CategorySheet({ instance, download }: { instance: Instance; download: Download }) {
 	const { t } = useTranslation();

@@ -2,24 +2,24 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
-import { SERVICE_STYLES } from "~/components/service-icon";
-import { useIsWide } from "~/hooks/use-is-wide";
-import type { Download } from "~/models/download";
-import type { Instance } from "~/models/instance";
-import { createSearchKey } from "~/models/library";
-import type { QueueRow } from "~/models/queue-row";
-import { EmptyState } from "~/primitives/empty-state";
+import type { Instance } from "~/models/instances/instance";
+import { createSearchKey } from "~/models/library/library";
+import type { Download } from "~/models/queue/download";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { DocumentIcon, SearchIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Skeleton } from "~/primitives/skeleton";
 import { SearchField } from "~/primitives/text-field";
-import { getDownloadDetailQuery } from "~/queries/download-detail";
-import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue";
+import { useIsWide } from "~/primitives/use-is-wide";
+import { getDownloadDetailQuery } from "~/queries/queue/download-detail";
+import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
+import type { Queue } from "~/queries/queue/use-queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
-import type { Queue } from "~/queries/use-queue";
 import { DetailUnavailable } from "./detail-unavailable";
 import { FileRow } from "./file-row";
 import { InformationGroup } from "./information-group";
@@ -64,7 +64,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 		if (allFiles.length === 0) {
 			const message = t(`clients.detail.noFiles.${download.protocol}`, { name: instance.name });
 			return (
-				<EmptyState
+				<MessagePanel
 					icon={DocumentIcon}
 					title={t("clients.detail.noFiles.title")}
 					message={message}
@@ -80,7 +80,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 					onChangeText={setFilterText}
 				/>
 				{files.length === 0 && (
-					<EmptyState icon={SearchIcon} title={t("queue.empty.filtered.title")} />
+					<MessagePanel icon={SearchIcon} title={t("queue.empty.filtered.title")} />
 				)}
 			</>
 		);

@@ -4,17 +4,17 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { RowColumns } from "~/components/queue/row-columns";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import { formatBytes, formatPercent, formatReleaseName, joinFacts } from "~/i18n/format";
-import type { Download } from "~/models/download";
-import type { DownloadFile, FilePriority } from "~/models/download-detail";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { formatBytes, formatPercent, formatReleaseName, joinLabels } from "~/i18n/format";
+import type { Download } from "~/models/queue/download";
+import type { DownloadFile, FilePriority } from "~/models/queue/download-detail";
 import { Chip } from "~/primitives/chip";
 import { ListRow } from "~/primitives/list-row";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
-import { useClientCommand } from "~/queries/client-commands";
+import { useClientCommand } from "~/queries/queue/client-commands";
 
 type FileRowProps = { download: Download; file: DownloadFile; priorities: readonly FilePriority[] };
 
@@ -49,7 +49,7 @@ export function FileRow(props: FileRowProps) {
 	const { openSheet } = useSheet();
 	const hasColumns = useFitsTwoColumns();
 	const { download, file } = props;
-	const writeBlock = useWriteBlock(download.instanceId);
+	const disabledReason = useWriteDisabledReason(download.instanceId);
 	const { name, subdirectory } = splitPath(file.path);
 	const isSkipped = file.priority === "skip";
 	const runningColor = file.progress === 100 ? "success" : "progress";
@@ -59,7 +59,7 @@ export function FileRow(props: FileRowProps) {
 			<Chip
 				label={priority}
 				aria-label={t("clients.detail.priorityOf", { name, priority })}
-				disabled={writeBlock !== null}
+				disabled={disabledReason !== null}
 				onPress={() => openSheet(<PrioritySheet {...props} />)}
 			/>
 		</View>
@@ -77,7 +77,7 @@ export function FileRow(props: FileRowProps) {
 				color={isSkipped ? "secondary" : runningColor}
 			/>
 			<Text variant="caption" color="secondary" numberOfLines={1} isTabular>
-				{joinFacts(formatPercent(file.progress), formatBytes(file.sizeBytes), subdirectory)}
+				{joinLabels(formatPercent(file.progress), formatBytes(file.sizeBytes), subdirectory)}
 			</Text>
 		</View>
 	);

@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useClientInstance } from "~/components/download/use-client-instance";
+import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { LoadFailureState } from "~/components/load-failure";
 import { NotFoundScreen } from "~/components/not-found-screen";
+import { useClientInstance } from "~/components/queue/use-client-instance";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { SERVICE_STYLES } from "~/components/service-icon";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { FileIcon } from "~/primitives/icons";
-import { useQueue } from "~/queries/use-queue";
+import { MessagePanel } from "~/primitives/message-panel";
+import { useQueue } from "~/queries/queue/use-queue";
 import { DownloadScreen } from "./download-screen";
 import { SummarySkeleton } from "./summary";
 
@@ -29,7 +29,7 @@ function DownloadLoader({ instance, downloadId }: { instance: Instance; download
 		if (queue.states.some(({ failure }) => failure))
 			return <LoadFailureState states={queue.states} />;
 		return (
-			<EmptyState
+			<MessagePanel
 				icon={FileIcon}
 				title={t("clients.detail.gone.title", { name })}
 				message={t("clients.detail.gone.message")}
@@ -40,7 +40,7 @@ function DownloadLoader({ instance, downloadId }: { instance: Instance; download
 						router.dismissTo({ pathname: "/client/[instanceId]", params: { instanceId } })
 					}
 				/>
-			</EmptyState>
+			</MessagePanel>
 		);
 	}
 	return (

@@ -2,17 +2,17 @@ import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { openTitle } from "~/components/navigation/title-links";
-import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import { formatBytes, formatPercent, joinLabels } from "~/i18n/format";
 import { formatDateTime } from "~/i18n/format-date";
-import { type Download, isHistoryEntry } from "~/models/download";
-import type { DownloadDetail } from "~/models/download-detail";
-import type { QueueRow } from "~/models/queue-row";
+import { type Download, isHistoryEntry } from "~/models/queue/download";
+import type { DownloadDetail } from "~/models/queue/download-detail";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { Icon } from "~/primitives/icon";
 import { CopyIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { showToast } from "~/primitives/toast";
-import { formatRatio } from "./figures";
+import { formatRatio } from "./metrics";
 
 function CopyRow({ label, text }: { label: string; text: string }) {
 	const { t } = useTranslation();
@@ -65,7 +65,7 @@ export function InformationGroup({
 				{swarm && (
 					<Row
 						title={t("clients.detail.peers")}
-						value={joinFacts(
+						value={joinLabels(
 							t("clients.detail.seederCount", { count: swarm.seederCount }),
 							t("clients.detail.leecherCount", { count: swarm.leecherCount }),
 						)}
@@ -74,7 +74,7 @@ export function InformationGroup({
 				{swarm && download.state !== "completed" && (
 					<Row
 						title={t("clients.detail.ratio")}
-						value={joinFacts(
+						value={joinLabels(
 							formatRatio(swarm.ratio),
 							t("clients.detail.uploadedSize", { size: formatBytes(swarm.uploadedBytes) }),
 						)}

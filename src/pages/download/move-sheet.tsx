@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import type { Download } from "~/models/download";
-import type { QueueMove } from "~/models/download-detail";
+import type { Download } from "~/models/queue/download";
+import type { QueueMove } from "~/models/queue/download-detail";
 import type { IconGlyph } from "~/primitives/icon";
 import { ArrowDownIcon, ArrowUpIcon, ChevronDownIcon, ChevronUpIcon } from "~/primitives/icons";
 import { type MenuAction, MenuSheet } from "~/primitives/sheet/menu-sheet";
-import { useClientCommand } from "~/queries/client-commands";
+import { useClientCommand } from "~/queries/queue/client-commands";
 
 type MoveSheetProps = { download: Download; position: number; lastPosition: number };
 

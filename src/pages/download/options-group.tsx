@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import { type Download, isHistoryEntry } from "~/models/download";
-import type { Instance } from "~/models/instance";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { Instance } from "~/models/instances/instance";
+import { type Download, isHistoryEntry } from "~/models/queue/download";
 import { CategoryIcon, ForceStartIcon, RefreshIcon, SortIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SwitchRow } from "~/primitives/switch";
 import { showToast } from "~/primitives/toast";
-import { useClientCommand } from "~/queries/client-commands";
-import type { LoadedDetail } from "~/queries/download-detail";
-import type { Queue } from "~/queries/use-queue";
+import { useClientCommand } from "~/queries/queue/client-commands";
+import type { LoadedDetail } from "~/queries/queue/download-detail";
+import type { Queue } from "~/queries/queue/use-queue";
 import { CategorySheet } from "./category-sheet";
 import { MoveSheet } from "./move-sheet";
 
@@ -28,7 +28,7 @@ export function OptionsGroup({ instance, queue, download, detail, style }: Optio
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const runCommand = useClientCommand(instance.id);
-	const isBlocked = useWriteBlock(instance.id) !== null;
+	const isBlocked = useWriteDisabledReason(instance.id) !== null;
 	if (isHistoryEntry(download) || download.activity === "post_processing") return null;
 
 	const { id, queuePosition: position } = download;

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ProblemSheet } from "~/components/queue/problem-sheet";
 import { describeProblemCause } from "~/components/queue/row-text";
 import { useRowNames } from "~/components/queue/use-row-names";
-import type { QueueRow } from "~/models/queue-row";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 import { useSheet } from "~/primitives/sheet/sheet-state";

@@ -1,22 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { FigureTiles } from "~/components/download/figure-tiles";
+import { MetricTiles } from "~/components/queue/metric-tiles";
 import { RowPoster } from "~/components/queue/row-poster";
 import { getRowStatus, getRowTitle } from "~/components/queue/row-text";
 import { useRowNames } from "~/components/queue/use-row-names";
-import { useIsWide } from "~/hooks/use-is-wide";
 import { describePackSize } from "~/i18n/describe-parts";
-import { formatBytes, formatPercent, formatReleaseName, joinFacts } from "~/i18n/format";
-import type { Download } from "~/models/download";
-import type { DownloadDetail } from "~/models/download-detail";
-import type { QueueRow } from "~/models/queue-row";
+import { formatBytes, formatPercent, formatReleaseName, joinLabels } from "~/i18n/format";
+import type { Download } from "~/models/queue/download";
+import type { DownloadDetail } from "~/models/queue/download-detail";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { Card } from "~/primitives/card";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { repeatSkeleton, Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { ActionButtons } from "./action-buttons";
-import { listFigures } from "./figures";
+import { listMetrics } from "./metrics";
 import { ProblemNotice } from "./problem-notice";
 
 const POSTER_WIDTH = 64;
@@ -49,17 +49,17 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 			<View style={styles.heading}>
 				<RowPoster instanceId={item?.instanceId} title={item?.title} width={POSTER_WIDTH} />
 				<View style={styles.headingText}>
-					<Text variant={item?.title ? "figure" : "section"} role="heading" numberOfLines={3}>
+					<Text variant={item?.title ? "metric" : "section"} role="heading" numberOfLines={3}>
 						{formatReleaseName(getRowTitle(row))}
 					</Text>
 					<Text color="secondary">
-						{joinFacts(item && describePackSize(item.parts), manager, client)}
+						{joinLabels(item && describePackSize(item.parts), manager, client)}
 					</Text>
 				</View>
 				{isWide && <View style={styles.wideActions}>{actionButtons}</View>}
 			</View>
 			<ProblemNotice row={row} />
-			<View style={styles.figures(isWide)}>
+			<View style={styles.metrics(isWide)}>
 				<Card style={[styles.progress, isWide && styles.column]}>
 					<View style={styles.progressLine}>
 						<Text variant="title" isTabular>
@@ -67,7 +67,7 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 						</Text>
 						<View style={styles.progressText}>
 							<Text variant="label" color={color} align="right">
-								{joinFacts(isStale && t("queue.cached"), status.label)}
+								{joinLabels(isStale && t("queue.cached"), status.label)}
 							</Text>
 							<Text variant="caption" color="secondary" align="right" isTabular>
 								{row.progress < 100 ? t("clients.detail.downloadedOfSize", sizes) : sizes.size}
@@ -76,7 +76,7 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 					</View>
 					<ProgressBar percent={row.progress} color={color} label={t("clients.detail.progress")} />
 				</Card>
-				<FigureTiles figures={listFigures(download, detail)} style={isWide && styles.column} />
+				<MetricTiles metrics={listMetrics(download, detail)} style={isWide && styles.column} />
 			</View>
 			{!isWide && actionButtons}
 		</>
@@ -90,11 +90,11 @@ export function SummarySkeleton() {
 			<View style={styles.heading}>
 				<Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH * 1.5} />
 				<View style={styles.headingText}>
-					<SkeletonLine variant="figure" width={180} />
+					<SkeletonLine variant="metric" width={180} />
 					<SkeletonLine width={120} />
 				</View>
 			</View>
-			<View style={styles.figures(isWide)}>
+			<View style={styles.metrics(isWide)}>
 				<Card style={[styles.progress, isWide && styles.column]}>
 					<SkeletonLine variant="title" width={64} />
 					<Skeleton height={4} />
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
 	heading: { flexDirection: "row", alignItems: "center", gap: 14 },
 	headingText: { flex: 1, gap: 2 },
 	wideActions: { width: 300, maxWidth: "55%", gap: 8 },
-	figures: (isWide: boolean) => ({
+	metrics: (isWide: boolean) => ({
 		flexDirection: isWide ? "row" : "column",
 		flexWrap: isWide ? "wrap" : "nowrap",
 		gap: 8,

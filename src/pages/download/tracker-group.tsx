@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { joinFacts } from "~/i18n/format";
-import type { Tracker } from "~/models/download-detail";
-import { EmptyState } from "~/primitives/empty-state";
+import { joinLabels } from "~/i18n/format";
+import type { Tracker } from "~/models/queue/download-detail";
 import { Icon } from "~/primitives/icon";
 import { ClockIcon, ErrorIcon, PeersIcon, SuccessIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 
@@ -17,7 +17,7 @@ export function TrackerGroup({ trackers }: { trackers: Tracker[] }) {
 	const { t } = useTranslation();
 	if (trackers.length === 0) {
 		return (
-			<EmptyState
+			<MessagePanel
 				icon={PeersIcon}
 				title={t("clients.detail.noTrackers.title")}
 				message={t("clients.detail.noTrackers.message")}
@@ -32,7 +32,7 @@ export function TrackerGroup({ trackers }: { trackers: Tracker[] }) {
 					key={index}
 					leading={<Icon {...STATUS_ICONS[status]} size={22} isBold />}
 					title={host}
-					subtitle={joinFacts(t(`clients.detail.tracker.${status}`), message)}
+					subtitle={joinLabels(t(`clients.detail.tracker.${status}`), message)}
 					value={
 						seederCount === null ? null : t("clients.detail.seederCount", { count: seederCount })
 					}

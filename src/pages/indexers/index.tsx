@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { CardList } from "~/components/card-list";
-import { ConnectPrompt } from "~/components/connect-prompt";
+import { EmptyState } from "~/components/empty-state";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
+import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
-import { SERVICE_STYLES } from "~/components/service-icon";
-import { getIndexerKey, type Indexer } from "~/models/indexer";
+import { getIndexerKey, type Indexer } from "~/models/indexers/indexer";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { IndexerIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
-import { getIndexersQuery, getIndexerUsageQuery } from "~/queries/indexers";
+import { getIndexersQuery, getIndexerUsageQuery } from "~/queries/indexers/indexers";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { IndexerCard, IndexerCardSkeleton } from "./indexer-card";
@@ -69,6 +69,7 @@ export function IndexersPage() {
 					}
 					emptyState={
 						<EmptyState
+							states={states}
 							icon={IndexerIcon}
 							title={t("indexers.empty.title")}
 							message={t("indexers.empty.message")}

@@ -1,18 +1,18 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { useNow } from "~/hooks/use-now";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import { formatCount, formatDuration, joinFacts } from "~/i18n/format";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { formatCount, formatDuration, joinLabels } from "~/i18n/format";
 import {
 	getIndexerState,
 	type Indexer,
 	type IndexerState,
 	type IndexerTest,
 	type IndexerUsage,
-} from "~/models/indexer";
+} from "~/models/indexers/indexer";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { Icon, type IconGlyph } from "~/primitives/icon";
@@ -27,8 +27,9 @@ import {
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Switch } from "~/primitives/switch";
 import { Text } from "~/primitives/text";
-import { setIndexerEnabled } from "~/queries/indexers";
-import { useRuntime } from "~/queries/runtime";
+import { getIndexerItemKey, setIndexerEnabledWrite } from "~/queries/indexers/indexer-writes";
+import { createQueryKey } from "~/queries/query-keys";
+import { useWrite } from "~/queries/use-write";
 import type { ContentColor } from "~/theme/tokens";
 
 const STATE_STYLES: Record<IndexerState, { icon: IconGlyph; color: ContentColor }> = {
@@ -52,13 +53,10 @@ type IndexerCardProps = {
 
 export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const now = useNow();
 	const instanceLabel = useInstanceLabel(indexer.instanceId);
-	const isBlocked = useWriteBlock(indexer.instanceId) !== null;
-	const { mutate: setEnabled } = useMutation({
-		mutationFn: (enabled: boolean) => setIndexerEnabled(runtime, indexer, enabled),
-	});
+	const isBlocked = useWriteDisabledReason(indexer.instanceId) !== null;
+	const { send: setEnabled } = useWrite(setIndexerEnabledWrite);
 	const { name, protocol, privacy, backoffUntil } = indexer;
 	const state = getIndexerState(indexer, test);
 	const { icon, color } = STATE_STYLES[state];
@@ -72,7 +70,7 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 	]
 		.filter(Boolean)
 		.join("\n");
-	const facts = joinFacts(
+	const labels = joinLabels(
 		instanceLabel,
 		protocol && t(`indexers.protocol.${protocol}`),
 		privacy && t(`indexers.privacy.${privacy}`),
@@ -98,6 +96,10 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 						<Text variant="caption" color={color} style={styles.stateText}>
 							{t(`indexers.state.${state}`)}
 						</Text>
+						<UnconfirmedBadge
+							queryKey={createQueryKey(indexer.instanceId, "indexers")}
+							itemKey={getIndexerItemKey(indexer)}
+						/>
 					</View>
 				</View>
 				<Button
@@ -113,11 +115,11 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 					label={t("indexers.switchLabel", { name })}
 					isOn={indexer.enabled}
 					disabled={isBlocked}
-					onChange={(enabled) => setEnabled(enabled)}
+					onChange={(enabled) => setEnabled({ indexer, enabled })}
 				/>
 			</View>
 			<Text variant="caption" color="secondary">
-				{facts}
+				{labels}
 			</Text>
 			{explanation !== "" && (
 				<View style={styles.explanation}>

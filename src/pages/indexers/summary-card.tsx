@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useWriteBlockGetter } from "~/hooks/use-write-block";
+import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
 import { formatCount } from "~/i18n/format";
-import { getIndexerKey, hasPassed, type Indexer, isFailing } from "~/models/indexer";
+import { getIndexerKey, hasPassed, type Indexer, isFailing } from "~/models/indexers/indexer";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { IndexerIcon } from "~/primitives/icons";
@@ -13,9 +13,9 @@ import { Text } from "~/primitives/text";
 import type { ContentColor } from "~/theme/tokens";
 import type { IndexerTests, TestBatch } from "./use-indexer-tests";
 
-function Figure({ label, count, color }: { label: string; count: number; color?: ContentColor }) {
+function Metric({ label, count, color }: { label: string; count: number; color?: ContentColor }) {
 	return (
-		<View accessible style={styles.figure}>
+		<View accessible style={styles.metric}>
 			<Text variant="title" color={color} isTabular>
 				{formatCount(count)}
 			</Text>
@@ -65,9 +65,11 @@ export function SummaryCard({
 	cancelTests,
 }: IndexerTests & { indexers: Indexer[] }) {
 	const { t } = useTranslation();
-	const getWriteBlock = useWriteBlockGetter();
+	const getDisabledReason = useWriteDisabledReasonGetter();
 	const enabledIndexers = indexers.filter((indexer) => indexer.enabled);
-	const testableIndexers = enabledIndexers.filter(({ instanceId }) => !getWriteBlock(instanceId));
+	const testableIndexers = enabledIndexers.filter(
+		({ instanceId }) => !getDisabledReason(instanceId),
+	);
 	const failingCount = enabledIndexers.filter((indexer) =>
 		isFailing(indexer, tests[getIndexerKey(indexer)]),
 	).length;
@@ -75,14 +77,14 @@ export function SummaryCard({
 
 	return (
 		<Card style={styles.card}>
-			<View style={styles.figures}>
-				<Figure label={t("indexers.summary.enabled")} count={enabledIndexers.length} />
-				<Figure
+			<View style={styles.metrics}>
+				<Metric label={t("indexers.summary.enabled")} count={enabledIndexers.length} />
+				<Metric
 					label={t("indexers.summary.failing")}
 					count={failingCount}
 					color={failingCount > 0 ? "warning" : "primary"}
 				/>
-				<Figure
+				<Metric
 					label={t("indexers.summary.disabled")}
 					count={indexers.length - enabledIndexers.length}
 				/>
@@ -107,10 +109,10 @@ export function SummaryCard({
 export function SummaryCardSkeleton() {
 	return (
 		<Card style={styles.card}>
-			<View style={styles.figures}>
+			<View style={styles.metrics}>
 				{repeatSkeleton(
 					3,
-					<View style={styles.figure}>
+					<View style={styles.metric}>
 						<Skeleton width={56} height={50} />
 					</View>,
 				)}
@@ -125,8 +127,8 @@ export function SummaryCardSkeleton() {
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 14 },
 	// On one line with the action, the figures take nearly all of the spare width.
-	figures: { flexGrow: 20, flexBasis: 280, flexDirection: "row" },
-	figure: { flex: 1, alignItems: "center" },
+	metrics: { flexGrow: 20, flexBasis: 280, flexDirection: "row" },
+	metric: { flex: 1, alignItems: "center" },
 	action: { flexGrow: 1, flexBasis: 280, gap: 8 },
 	progressRow: { flexGrow: 1, flexBasis: 280, flexDirection: "row", alignItems: "center", gap: 16 },
 	progress: { flex: 1, gap: 8 },

@@ -2,9 +2,16 @@ import pLimit from "p-limit";
 import { useEffect, useRef, useState } from "react";
 import { toFailure } from "~/api/http/service-error";
 import { describeFailure } from "~/i18n/describe-failure";
-import { getIndexerKey, type Indexer, type IndexerTest, toIndexerTest } from "~/models/indexer";
-import { invalidateIndexers, testIndexer } from "~/queries/indexers";
-import { useRuntime } from "~/queries/runtime";
+import {
+	getIndexerKey,
+	type Indexer,
+	type IndexerTest,
+	toIndexerTest,
+} from "~/models/indexers/indexer";
+import { listIndexerQueryKeys } from "~/queries/indexers/indexer-writes";
+import { testIndexer } from "~/queries/indexers/indexers";
+import { invalidateQueryKey } from "~/queries/invalidation";
+import { useRuntime } from "~/runtime/app-runtime";
 
 /** Prowlarr's own "test all" is sequential and reports nothing until the end, so each is tested singly. */
 const MAX_CONCURRENT_TESTS = 3;
@@ -59,7 +66,8 @@ export function useIndexerTests(): IndexerTests {
 	async function runTests(indexers: Indexer[], onFinish?: (test: IndexerTest) => void) {
 		await Promise.all(indexers.map((indexer) => runTest(indexer, onFinish)));
 		for (const instanceId of new Set(indexers.map((indexer) => indexer.instanceId)))
-			invalidateIndexers(runtime, instanceId);
+			for (const queryKey of listIndexerQueryKeys(instanceId))
+				invalidateQueryKey(runtime, queryKey);
 	}
 
 	function startTest(indexer: Indexer): void {

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import type { Instance } from "~/models/instance";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { Instance } from "~/models/instances/instance";
 import { RefreshIcon, SearchIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
@@ -13,8 +13,8 @@ import {
 	getManagerCommandsQuery,
 	type ManagerCommand,
 	runManagerCommand,
-} from "~/queries/manager-commands";
-import { useRuntime } from "~/queries/runtime";
+} from "~/queries/instances/manager-commands";
+import { useRuntime } from "~/runtime/app-runtime";
 
 const COMMAND_ICONS = { syncRss: RefreshIcon, searchAllMissing: SearchIcon };
 
@@ -22,7 +22,7 @@ export function CommandSection({ instance: { id, name } }: { instance: Instance 
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
-	const writeBlock = useWriteBlock(id);
+	const disabledReason = useWriteDisabledReason(id);
 	const commands = useQuery(getManagerCommandsQuery(runtime, id)).data ?? [];
 	const execution = useMutation({
 		mutationFn: (command: ManagerCommand) => runManagerCommand(runtime, id, command),
@@ -48,7 +48,7 @@ export function CommandSection({ instance: { id, name } }: { instance: Instance 
 
 	if (commands.length === 0) return null;
 	return (
-		<RowGroup title={t("instanceDetail.commands")} footnote={writeBlock}>
+		<RowGroup title={t("instanceDetail.commands")} footnote={disabledReason}>
 			{commands.map((command) => (
 				<Row
 					key={command}
@@ -56,7 +56,7 @@ export function CommandSection({ instance: { id, name } }: { instance: Instance 
 					title={t(`instanceDetail.command.${command}.title`)}
 					subtitle={t(`instanceDetail.command.${command}.description`)}
 					trailing={execution.isPending && execution.variables === command ? <Spinner /> : null}
-					disabled={writeBlock !== null || execution.isPending}
+					disabled={disabledReason !== null || execution.isPending}
 					onPress={() => startCommand(command)}
 				/>
 			))}

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { createLinkHandler } from "~/components/overview/link-handler";
+import { createLinkHandler } from "~/components/instances/link-handler";
 import { useNow } from "~/hooks/use-now";
 import { formatAge } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import { Icon } from "~/primitives/icon";
 import { ExternalLinkIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";

@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
-import { setInstanceEnabled } from "~/queries/instance-changes";
-import { useRuntime } from "~/queries/runtime";
+import { setInstanceEnabled } from "~/queries/instances/instance-changes";
+import { useRuntime } from "~/runtime/app-runtime";
 
 /** A link or a cloud push can open the detail of a disabled instance. */
 export function DisabledNotice({ instanceId }: { instanceId: string }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { createLinkHandler } from "~/components/overview/link-handler";
-import { formatBytes, joinFacts } from "~/i18n/format";
-import type { Disk, HealthIssue } from "~/models/health";
-import { isLowOnSpace } from "~/models/stack-problem";
+import { createLinkHandler } from "~/components/instances/link-handler";
+import { formatBytes, joinLabels } from "~/i18n/format";
+import type { Disk, HealthIssue } from "~/models/instances/health";
+import { isLowOnSpace } from "~/models/instances/stack-problem";
 import { Icon } from "~/primitives/icon";
 import { ExternalLinkIcon } from "~/primitives/icons";
 import { TONE_ICONS } from "~/primitives/notice";
@@ -53,7 +53,7 @@ function DiskRow({ disk }: { disk: Disk }) {
 					{label}
 				</Text>
 				<Text variant="caption" color={isLow ? "warning" : "secondary"} isTabular>
-					{joinFacts(isLow && t("instanceDetail.almostFull"), space)}
+					{joinLabels(isLow && t("instanceDetail.almostFull"), space)}
 				</Text>
 			</View>
 			{totalBytes ? (

@@ -3,25 +3,25 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
+import { SERVICE_STYLES, ServiceIcon } from "~/components/instances/service-icon";
+import { StatusDot } from "~/components/instances/status-dot";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { SERVICE_STYLES, ServiceIcon } from "~/components/service-icon";
-import { StatusDot } from "~/components/status-dot";
-import { joinFacts } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
+import { joinLabels } from "~/i18n/format";
+import type { Instance } from "~/models/instances/instance";
 import { IconButton } from "~/primitives/icon-button";
 import { EditIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
-import { useStackOverview } from "~/queries/overview";
+import { useStackOverview } from "~/queries/instances/overview";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { useInstance } from "~/state/instances";
 import { CommandSection } from "./command-section";
 import { ConnectionSection } from "./connection-section";
 import { DisabledNotice } from "./disabled-notice";
-import { FigureCard } from "./figure-card";
 import { DiskSection, HealthSection } from "./health-sections";
+import { MetricCard } from "./metric-card";
 import { ScreenLinks } from "./screen-links";
 
 function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: Instance }) {
@@ -37,7 +37,7 @@ function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: 
 				<View style={styles.status}>
 					<StatusDot status={enabled ? status : "unknown"} />
 					<Text color="secondary" style={styles.headingText}>
-						{joinFacts(
+						{joinLabels(
 							t(`common.status.${enabled ? status : "disabled"}`),
 							`${SERVICES[type].label} ${version ?? ""}`,
 						)}
@@ -75,7 +75,7 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 				{overview ? (
 					<>
 						<LoadNotices states={[overview]} />
-						<FigureCard overview={overview} />
+						<MetricCard overview={overview} />
 						<HealthSection issues={overview.healthIssues} />
 						<ScreenLinks instance={instance} />
 						<DiskSection disks={overview.disks} />

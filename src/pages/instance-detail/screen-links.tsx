@@ -2,7 +2,7 @@ import { type Href, router } from "expo-router";
 import { SERVICES } from "~/api/registry";
 import { DESTINATIONS, type Destination } from "~/components/navigation/destinations";
 import { t } from "~/i18n";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import type { IconGlyph } from "~/primitives/icon";
 import { DownloadIcon, SubtitleIcon, WarningIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";

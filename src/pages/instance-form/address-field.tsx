@@ -2,7 +2,7 @@ import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { addScheme, isPublicPlainHttp, parseBaseUrl } from "~/models/base-url";
+import { addScheme, isPublicPlainHttp, parseBaseUrl } from "~/models/instances/base-url";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 import { FormField, type FormFieldProps } from "./form-field";

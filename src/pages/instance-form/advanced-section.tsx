@@ -9,7 +9,7 @@ import { Pressable } from "~/primitives/pressable";
 import { RowGroup } from "~/primitives/row-group";
 import { SwitchRow } from "~/primitives/switch";
 import { Text } from "~/primitives/text";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { AddressField } from "./address-field";
 import { FormField } from "./form-field";
 import { MAX_HEADER_COUNT } from "./form-schema";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { listCredentialFields } from "~/api/registry";
-import type { ServiceType } from "~/models/instance";
+import type { ServiceType } from "~/models/instances/instance";
 import { FormField } from "./form-field";
 
 /** The hint on where to find the credentials follows the last field. */

@@ -1,11 +1,11 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
-import { ServiceIcon } from "~/components/service-icon";
+import { ServiceIcon } from "~/components/instances/service-icon";
 import { Notice } from "~/primitives/notice";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
-import type { InstanceSettings } from "~/queries/instance-changes";
-import { supportsWebhooks } from "~/queries/webhooks";
+import { supportsWebhooks } from "~/queries/account/webhooks";
+import type { InstanceSettings } from "~/queries/instances/instance-changes";
 import { accountAtom } from "~/state/account";
 
 type DeleteSheetProps = { settings: InstanceSettings; onConfirm(): void };

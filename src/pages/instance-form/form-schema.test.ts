@@ -1,5 +1,5 @@
 import { ValidationError } from "yup";
-import { EMPTY_SECRETS, type Instance } from "~/models/instance";
+import { EMPTY_SECRETS, type Instance } from "~/models/instances/instance";
 import { createFormSchema } from "./form-schema";
 import { type FormValues, getDefaultName, toFormValues, toInstanceDraft } from "./form-values";
 

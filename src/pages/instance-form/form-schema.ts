@@ -1,8 +1,13 @@
 import { array, boolean, mixed, type ObjectSchema, object, type StringSchema, string } from "yup";
 import { type CredentialField, SERVICES } from "~/api/registry";
 import { t } from "~/i18n";
-import { cleanPastedText, MAX_URL_LENGTH, parseBaseUrl } from "~/models/base-url";
-import type { CustomHeader, Instance, InstanceSecrets, ServiceType } from "~/models/instance";
+import { cleanPastedText, MAX_URL_LENGTH, parseBaseUrl } from "~/models/instances/base-url";
+import type {
+	CustomHeader,
+	Instance,
+	InstanceSecrets,
+	ServiceType,
+} from "~/models/instances/instance";
 import {
 	type FormValues,
 	isNameTaken,

@@ -1,13 +1,13 @@
 import { type CredentialField, SERVICES } from "~/api/registry";
-import { cleanPastedText, parseBaseUrl } from "~/models/base-url";
+import { cleanPastedText, parseBaseUrl } from "~/models/instances/base-url";
 import type {
 	BasicAuth,
 	CustomHeader,
 	Instance,
 	InstanceSecrets,
 	ServiceType,
-} from "~/models/instance";
-import type { InstanceSettings } from "~/queries/instance-changes";
+} from "~/models/instances/instance";
+import type { InstanceSettings } from "~/queries/instances/instance-changes";
 
 /** The fields as typed. */
 export type FormValues = Record<CredentialField, string> & {

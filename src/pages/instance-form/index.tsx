@@ -6,13 +6,13 @@ import { useTranslation } from "react-i18next";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { EMPTY_SECRETS, SERVICE_TYPES, type ServiceType } from "~/models/instance";
+import { EMPTY_SECRETS, SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { InstancesIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Skeleton } from "~/primitives/skeleton";
-import { MAX_INSTANCE_COUNT } from "~/queries/instance-changes";
-import { useRuntime } from "~/queries/runtime";
+import { MAX_INSTANCE_COUNT } from "~/queries/instances/instance-changes";
+import { useRuntime } from "~/runtime/app-runtime";
 import { readInstanceSecrets } from "~/state/instance-secrets";
 import { instancesAtom, useInstance } from "~/state/instances";
 import { getDefaultName } from "./form-values";
@@ -26,7 +26,7 @@ function AddInstance({ type }: { type: ServiceType }) {
 		return (
 			<Screen title={t("instances.form.addTitle")}>
 				<ScreenScroll>
-					<EmptyState
+					<MessagePanel
 						icon={InstancesIcon}
 						title={t("instances.limit.title", { limit: MAX_INSTANCE_COUNT })}
 						message={t("instances.limit.message")}
@@ -35,7 +35,7 @@ function AddInstance({ type }: { type: ServiceType }) {
 							label={t("instances.limit.action")}
 							onPress={() => router.dismissTo("/instances")}
 						/>
-					</EmptyState>
+					</MessagePanel>
 				</ScreenScroll>
 			</Screen>
 		);

@@ -2,13 +2,13 @@ import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { parseHostname } from "~/models/base-url";
+import { parseHostname } from "~/models/instances/base-url";
 import { Button } from "~/primitives/button";
 import { ScanIcon } from "~/primitives/icons";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { Skeleton } from "~/primitives/skeleton";
 import { TextField } from "~/primitives/text-field";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { ScanResults, type ScanSheetProps } from "./scan-results";
 
 /** Where no subnet is known, the user names the one host to scan. */

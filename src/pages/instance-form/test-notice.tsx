@@ -7,7 +7,7 @@ import { describeFailure } from "~/i18n/describe-failure";
 import type { Failure } from "~/models/failure";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
-import type { InstanceSettings } from "~/queries/instance-changes";
+import type { InstanceSettings } from "~/queries/instances/instance-changes";
 
 function SuggestionButton({ label, onPress }: { label: string; onPress(): void }) {
 	return <Button label={label} variant="secondary" isCompact onPress={onPress} />;

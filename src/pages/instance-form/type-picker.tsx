@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
-import { ServiceIcon } from "~/components/service-icon";
-import type { ServiceType } from "~/models/instance";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import type { ServiceType } from "~/models/instances/instance";
 import { Icon } from "~/primitives/icon";
 import { ChevronDownIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { type FoundService, scanHosts } from "~/api/connection/scan";
-import type { ServiceType } from "~/models/instance";
-import { useRuntime } from "~/queries/runtime";
+import type { ServiceType } from "~/models/instances/instance";
+import { useRuntime } from "~/runtime/app-runtime";
 import { usePermissionRetry } from "./use-permission-retry";
 
 type ScanStatus = "running" | "finished" | "denied";

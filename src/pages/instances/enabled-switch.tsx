@@ -2,15 +2,15 @@ import { useMutation } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
-import { ServiceIcon } from "~/components/service-icon";
-import type { Instance } from "~/models/instance";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import type { Instance } from "~/models/instances/instance";
 import { Notice } from "~/primitives/notice";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Switch } from "~/primitives/switch";
-import { setInstanceEnabled } from "~/queries/instance-changes";
-import { useRuntime } from "~/queries/runtime";
-import { supportsWebhooks } from "~/queries/webhooks";
+import { supportsWebhooks } from "~/queries/account/webhooks";
+import { setInstanceEnabled } from "~/queries/instances/instance-changes";
+import { useRuntime } from "~/runtime/app-runtime";
 import { activeModeAtom } from "~/state/notifications";
 
 /** In cloud mode it asks before disabling an instance, because the instance's webhook keeps sending. */

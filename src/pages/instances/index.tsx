@@ -6,14 +6,14 @@ import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { useNow } from "~/hooks/use-now";
-import { joinFacts } from "~/i18n/format";
-import { SERVICE_TYPES } from "~/models/instance";
+import { joinLabels } from "~/i18n/format";
+import { SERVICE_TYPES } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { AddIcon } from "~/primitives/icons";
 import { RowGroup } from "~/primitives/row-group";
-import { useRuntime } from "~/queries/runtime";
-import { checkAllInstances } from "~/queries/status-check";
+import { checkAllInstances } from "~/queries/instances/status-check";
+import { useRuntime } from "~/runtime/app-runtime";
 import { instancesAtom } from "~/state/instances";
 import { InstanceRow } from "./instance-row";
 
@@ -44,7 +44,7 @@ export function InstancesPage() {
 				{groups.map(({ type, members }) => (
 					<RowGroup
 						key={type}
-						title={joinFacts(SERVICES[type].label, t(`common.serviceRole.${type}`))}
+						title={joinLabels(SERVICES[type].label, t(`common.serviceRole.${type}`))}
 					>
 						{members.map((instance) => (
 							<InstanceRow key={instance.id} instance={instance} now={now} />

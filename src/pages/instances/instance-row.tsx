@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { ServiceIcon } from "~/components/service-icon";
-import { STATUS_COLORS, StatusDot } from "~/components/status-dot";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import { STATUS_COLORS, StatusDot } from "~/components/instances/status-dot";
 import { describeFailure } from "~/i18n/describe-failure";
-import { formatAge, joinFacts } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
+import { formatAge, joinLabels } from "~/i18n/format";
+import type { Instance } from "~/models/instances/instance";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { getActiveUrl, useInstanceCheck } from "~/state/instance-checks";
@@ -54,7 +54,7 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 					</View>
 					{failure && (
 						<Text variant="caption" color="secondary">
-							{joinFacts(cause, checkText)}
+							{joinLabels(cause, checkText)}
 						</Text>
 					)}
 				</View>

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { FilterIcon, LibraryIcon, SuccessIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import type { LibraryView } from "./use-library-view";
 
 type EmptyLibraryProps = {
@@ -25,7 +25,7 @@ export function EmptyLibrary({
 	const term = text.trim();
 	if (totalCount === 0) {
 		return (
-			<EmptyState
+			<MessagePanel
 				icon={LibraryIcon}
 				title={t(`library.empty.${view.segment}`)}
 				message={t("library.empty.message")}
@@ -35,12 +35,12 @@ export function EmptyLibrary({
 					disabled={!canAdd}
 					onPress={() => router.push("/search")}
 				/>
-			</EmptyState>
+			</MessagePanel>
 		);
 	}
 	const isNothingMissing = term === "" && view.filter.status === "missing";
 	return (
-		<EmptyState
+		<MessagePanel
 			isAtTop={term !== ""}
 			icon={isNothingMissing ? SuccessIcon : FilterIcon}
 			iconColor={isNothingMissing ? "success" : undefined}
@@ -56,6 +56,6 @@ export function EmptyLibrary({
 				/>
 			)}
 			<Button label={t("library.empty.showAll")} variant="secondary" onPress={onClearFilters} />
-		</EmptyState>
+		</MessagePanel>
 	);
 }

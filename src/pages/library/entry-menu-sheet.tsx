@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { getTitleHeading } from "~/components/title-actions/title-heading";
-import { TitleMenuSheet } from "~/components/title-actions/title-menu-sheet";
-import { formatBytes, joinFacts } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
-import type { LibraryEntry } from "~/models/library";
+import { getTitleHeading } from "~/components/library/title-heading";
+import { TitleMenuSheet } from "~/components/library/title-menu-sheet";
+import { formatBytes, joinLabels } from "~/i18n/format";
+import type { Instance } from "~/models/instances/instance";
+import type { LibraryEntry } from "~/models/library/library";
 import { InstancesIcon, SelectIcon } from "~/primitives/icons";
 import { type MenuAction, MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -23,7 +23,7 @@ export function EntryMenuSheet({ entry: { copies }, instances, onSelect }: Entry
 
 	const instanceActions = copies.map((copy) => ({
 		label: instances.find(({ id }) => id === copy.instanceId)?.name ?? "",
-		description: joinFacts(
+		description: joinLabels(
 			t(copy.monitored ? "title.monitored" : "title.notMonitored"),
 			copy.isMissing && t("library.status.missing"),
 			copy.sizeBytes > 0 && formatBytes(copy.sizeBytes),

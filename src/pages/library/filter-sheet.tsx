@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { type LibraryFilter, STATUS_FILTERS } from "~/models/library";
+import { type LibraryFilter, STATUS_FILTERS } from "~/models/library/library";
 import { Button } from "~/primitives/button";
 import { Chip } from "~/primitives/chip";
 import type { SelectOption } from "~/primitives/sheet/select-sheet";

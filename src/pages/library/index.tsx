@@ -2,19 +2,24 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConnectPrompt } from "~/components/connect-prompt";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
+import { getPosterAspectRatio } from "~/components/library/title-heading";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { openTitle } from "~/components/navigation/title-links";
 import { Screen } from "~/components/screen/screen";
-import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
-import { useWriteBlockGetter } from "~/hooks/use-write-block";
-import { getEntryKey, type LibraryEntry, listMatchingCopies, NO_FILTER } from "~/models/library";
+import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
+import {
+	getEntryKey,
+	type LibraryEntry,
+	listMatchingCopies,
+	NO_FILTER,
+} from "~/models/library/library";
 import { playSelectionHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
 import { AddIcon, SelectIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { getTitlesQuery } from "~/queries/titles";
+import { getTitlesQuery } from "~/queries/library/titles";
 import { isAnyInstancePending, useInstanceQueries } from "~/queries/use-instance-queries";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { EmptyLibrary } from "./empty-library";
@@ -32,7 +37,7 @@ const SERVICE_BY_SEGMENT = { tv: "sonarr", films: "radarr", music: "lidarr" } as
 export function LibraryPage({ isPreloaded }: { isPreloaded: boolean }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const getWriteBlock = useWriteBlockGetter();
+	const getDisabledReason = useWriteDisabledReasonGetter();
 	const isConnected = useAtomValue(isConnectedAtom);
 	const view = useLibraryView();
 	const { segment, instances, filter, sort } = view;
@@ -44,7 +49,7 @@ export function LibraryPage({ isPreloaded }: { isPreloaded: boolean }) {
 	const hasData = data.some((titles) => titles !== undefined);
 	const isAwaitingTitles = isAnyInstancePending(states);
 	const hasNotices = !isConnected || states.some(({ failure }) => failure);
-	const canAdd = instances.some(({ id }) => getWriteBlock(id) === null);
+	const canAdd = instances.some(({ id }) => getDisabledReason(id) === null);
 	// The tint ignores the filters, so typing never draws the blur again.
 	const firstTitle = data.find((titles) => titles?.length)?.[0];
 

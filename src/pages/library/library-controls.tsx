@@ -2,9 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsWide } from "~/hooks/use-is-wide";
-import { formatCount, joinFacts } from "~/i18n/format";
-import { LIBRARY_SEGMENTS, LIBRARY_SORTS } from "~/models/library";
+import { formatCount, joinLabels } from "~/i18n/format";
+import { LIBRARY_SEGMENTS, LIBRARY_SORTS } from "~/models/library/library";
 import { Chip } from "~/primitives/chip";
 import { ArrowDownIcon, ArrowUpIcon, CloseIcon, FilterIcon, SearchIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
@@ -12,6 +11,7 @@ import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { SearchField } from "~/primitives/text-field";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { FilterSheet } from "./filter-sheet";
 import type { LibraryView } from "./use-library-view";
@@ -30,7 +30,7 @@ function FilterChip({ view }: { view: LibraryView }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { status, instanceId, kind } = view.filter;
-	const choices = joinFacts(
+	const choices = joinLabels(
 		status !== "all" && t(`library.status.${status}`),
 		kind && t(`library.kind.${kind}`),
 		view.instances.find(({ id }) => id === instanceId)?.name,

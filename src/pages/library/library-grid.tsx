@@ -5,9 +5,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { PosterTile } from "~/components/poster-tile";
 import { ScreenList } from "~/components/screen/screen-list";
 import { usePosterColumnCount } from "~/hooks/use-content-width";
-import { useIsWide } from "~/hooks/use-is-wide";
-import { getEntryKey, type LibraryEntry } from "~/models/library";
+import { getEntryKey, type LibraryEntry } from "~/models/library/library";
 import { repeatSkeleton } from "~/primitives/skeleton";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const CELL_PADDING = 4;

@@ -1,16 +1,20 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { SelectionBar } from "~/components/selection-bar";
-import { useWriteBlockGetter } from "~/hooks/use-write-block";
+import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
 import { formatCount } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
-import { type LibraryEntry, type LibraryFilter, listMatchingCopies } from "~/models/library";
-import type { Title } from "~/models/title";
+import type { Instance } from "~/models/instances/instance";
+import {
+	type LibraryEntry,
+	type LibraryFilter,
+	listMatchingCopies,
+} from "~/models/library/library";
+import type { Title } from "~/models/library/title";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
-import { queueSearches, setTitlesMonitored } from "~/queries/title-writes";
+import { queueSearches, setTitlesMonitored } from "~/queries/library/title-writes";
+import { useRuntime } from "~/runtime/app-runtime";
 import type { Selection } from "./use-selection";
 
 /** A larger search asks first, because indexers limit requests per day. */
@@ -44,12 +48,12 @@ export function LibrarySelectionBar({
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
-	const getWriteBlock = useWriteBlockGetter();
+	const getDisabledReason = useWriteDisabledReasonGetter();
 	const selectedCount = selection.selectedEntries.length;
 	const titles = selection.selectedEntries.flatMap((entry) => listMatchingCopies(entry, filter));
 	const affected = instances.filter(({ id }) => titles.some(({ instanceId }) => instanceId === id));
 	const names = affected.map(({ name }) => name).join(", ");
-	const disabledReason = affected.map(({ id }) => getWriteBlock(id)).find(Boolean);
+	const disabledReason = affected.map(({ id }) => getDisabledReason(id)).find(Boolean);
 	const counts = { count: selectedCount, formattedCount: formatCount(selectedCount) };
 
 	const mutation = useMutation({

@@ -1,12 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { getPosterAspectRatio } from "~/components/library/title-heading";
 import { PosterTile } from "~/components/poster-tile";
-import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
-import { formatBytes, joinFacts } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
-import { type LibraryEntry, type LibraryFilter, listMatchingCopies } from "~/models/library";
-import { shortenNames } from "~/models/short-names";
+import { formatBytes, joinLabels } from "~/i18n/format";
+import type { Instance } from "~/models/instances/instance";
+import { shortenNames } from "~/models/instances/short-names";
+import {
+	type LibraryEntry,
+	type LibraryFilter,
+	listMatchingCopies,
+} from "~/models/library/library";
 import { Icon } from "~/primitives/icon";
 import { MonitoredIcon, SuccessIcon, UnmonitoredIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
@@ -75,7 +79,7 @@ export function LibraryTile({
 		entry.copies.length > 1
 			? instances.filter(({ id }) => entry.copies.some((copy) => copy.instanceId === id))
 			: [];
-	const facts = joinFacts(
+	const labels = joinLabels(
 		kind === "audiobook" && t("library.audiobook"),
 		kind === "artist" && t("library.artist"),
 		!(kind === "audiobook" && missingLabel) && year,
@@ -89,7 +93,7 @@ export function LibraryTile({
 			aria-checked={isSelected}
 			aria-label={[
 				title,
-				facts,
+				labels,
 				monitoredLabel,
 				missingLabel,
 				...sharingInstances.map(({ name }) => name),
@@ -103,13 +107,13 @@ export function LibraryTile({
 			caption={
 				missingLabel ? (
 					<>
-						{facts && `${facts} · `}
+						{labels && `${labels} · `}
 						<Text variant="caption" color="warning">
 							{missingLabel}
 						</Text>
 					</>
 				) : (
-					facts
+					labels
 				)
 			}
 			onPress={() => onPress(entry)}

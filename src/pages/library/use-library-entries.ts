@@ -5,8 +5,8 @@ import {
 	mergeLibraries,
 	searchEntries,
 	sortEntries,
-} from "~/models/library";
-import type { Title } from "~/models/title";
+} from "~/models/library/library";
+import type { Title } from "~/models/library/title";
 import type { LibraryView } from "./use-library-view";
 
 /** Each stage is memoized on its own inputs, so typing neither merges nor sorts again. */

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtom } from "jotai";
 import { SERVICES } from "~/api/registry";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import {
 	LIBRARY_SEGMENTS,
 	type LibraryFilter,
@@ -10,8 +10,8 @@ import {
 	NO_FILTER,
 	SEGMENT_BY_KIND,
 	STATUS_FILTERS,
-} from "~/models/library";
-import type { TitleKind } from "~/models/title";
+} from "~/models/library/library";
+import type { TitleKind } from "~/models/library/title";
 import { useEnabledInstances } from "~/state/instances";
 import { libraryChoicesAtom } from "~/state/library-choices";
 

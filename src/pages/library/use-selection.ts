@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { getEntryKey, type LibraryEntry, type LibrarySegment } from "~/models/library";
+import { getEntryKey, type LibraryEntry, type LibrarySegment } from "~/models/library/library";
 
 export type Selection = {
 	isActive: boolean;

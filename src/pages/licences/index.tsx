@@ -6,8 +6,8 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
 import { Button } from "~/primitives/button";
 import { Divider } from "~/primitives/divider";
-import { EmptyState } from "~/primitives/empty-state";
 import { SearchIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Row } from "~/primitives/row";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -54,7 +54,7 @@ export function LicencesPage() {
 					</View>
 				}
 				ListEmptyComponent={
-					<EmptyState
+					<MessagePanel
 						isAtTop
 						icon={SearchIcon}
 						title={t("about.licences.noMatch")}
@@ -65,7 +65,7 @@ export function LicencesPage() {
 							variant="secondary"
 							onPress={() => setSearchText("")}
 						/>
-					</EmptyState>
+					</MessagePanel>
 				}
 				renderItem={({ item, index }) => (
 					<View style={styles.column}>

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { describeParts } from "~/i18n/describe-parts";
-import { formatBytes, formatReleaseName, joinFacts } from "~/i18n/format";
-import type { ReviewedCandidate } from "~/models/manual-import";
-import type { ImportMatch } from "~/models/queue-item";
+import { formatBytes, formatReleaseName, joinLabels } from "~/i18n/format";
+import type { ReviewedCandidate } from "~/models/library/manual-import";
+import type { ImportMatch } from "~/models/queue/queue-item";
 import { Card } from "~/primitives/card";
 import { ChoiceRow } from "~/primitives/choice-row";
 import { Divider } from "~/primitives/divider";
@@ -22,7 +22,7 @@ type CandidateCardProps = {
 
 /** Names every part, because the user is checking exactly this. */
 function describeMatch({ title, parts }: ImportMatch): string {
-	return joinFacts(title, parts.map((part) => describeParts([part])).join(", "));
+	return joinLabels(title, parts.map((part) => describeParts([part])).join(", "));
 }
 
 export function CandidateCard({ candidate, onToggle, onChangeMatch }: CandidateCardProps) {
@@ -34,7 +34,7 @@ export function CandidateCard({ candidate, onToggle, onChangeMatch }: CandidateC
 			<ChoiceRow
 				role="checkbox"
 				title={formatReleaseName(name)}
-				subtitle={joinFacts(formatBytes(candidate.sizeBytes), candidate.quality)}
+				subtitle={joinLabels(formatBytes(candidate.sizeBytes), candidate.quality)}
 				isSelected={candidate.isSelected}
 				onPress={match ? onToggle : onChangeMatch}
 			/>

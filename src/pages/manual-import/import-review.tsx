@@ -10,22 +10,22 @@ import { RowPoster } from "~/components/queue/row-poster";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenList } from "~/components/screen/screen-list";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { describeParts } from "~/i18n/describe-parts";
-import { formatReleaseName, joinFacts } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
-import { type CandidateEdit, reviewCandidates } from "~/models/manual-import";
-import type { ImportCandidate, QueueItem } from "~/models/queue-item";
+import { formatReleaseName, joinLabels } from "~/i18n/format";
+import type { Instance } from "~/models/instances/instance";
+import { type CandidateEdit, reviewCandidates } from "~/models/library/manual-import";
+import type { ImportCandidate, QueueItem } from "~/models/queue/queue-item";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { FileIcon, ImportIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { SectionHeader } from "~/primitives/section";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
-import { getImportCandidatesQuery, importCandidates } from "~/queries/manual-import";
-import { useRuntime } from "~/queries/runtime";
+import { getImportCandidatesQuery, importCandidates } from "~/queries/library/manual-import";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useRuntime } from "~/runtime/app-runtime";
 import { READABLE_WIDTH } from "~/theme/tokens";
 import { CandidateCard, CandidateSkeleton } from "./candidate-card";
 import { TitlePicker } from "./match-picker";
@@ -38,7 +38,7 @@ function ItemSummary({ item }: { item: QueueItem }) {
 			<RowPoster instanceId={item.instanceId} title={title} width={64} />
 			<View style={styles.summaryText}>
 				<Text variant="section" numberOfLines={3}>
-					{title ? joinFacts(title.title, describeParts(parts)) : releaseName}
+					{title ? joinLabels(title.title, describeParts(parts)) : releaseName}
 				</Text>
 				{title && (
 					<Text variant="caption" color="secondary" numberOfLines={2}>
@@ -55,7 +55,7 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 	const runtime = useRuntime();
 	const navigation = useNavigation();
 	const { openSheet } = useSheet();
-	const writeBlock = useWriteBlock(instance.id);
+	const offlineReason = useWriteDisabledReason(instance.id);
 	const { data, states, isLoading, refetch } = useInstanceQueries([instance], () =>
 		getImportCandidatesQuery(runtime, item),
 	);
@@ -63,7 +63,7 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 	const candidates = reviewCandidates(data[0] ?? [], editsByPath);
 	const selected = candidates.filter(({ isSelected }) => isSelected);
 	const hasConflict = candidates.some((candidate) => candidate.hasConflict);
-	const disabledReason = writeBlock ?? (hasConflict ? t("queue.import.conflictHint") : null);
+	const disabledReason = offlineReason ?? (hasConflict ? t("queue.import.conflictHint") : null);
 	const { mutate, isPending } = useMutation({
 		mutationFn: (files: ImportCandidate[]) => importCandidates(runtime, item, files),
 		onSuccess: (_result, files) =>
@@ -107,13 +107,13 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 		</View>
 	);
 	const emptyState = data[0] && (
-		<EmptyState
+		<MessagePanel
 			icon={FileIcon}
 			title={t("queue.import.noFiles.title")}
 			message={t("queue.import.noFiles.message", { manager: instance.name })}
 		>
 			<Button label={t("queue.import.noFiles.action")} variant="secondary" onPress={refetch} />
-		</EmptyState>
+		</MessagePanel>
 	);
 	return (
 		<Screen

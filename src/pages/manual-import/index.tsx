@@ -6,11 +6,11 @@ import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { SuccessIcon } from "~/primitives/icons";
-import { getQueueItemsQuery } from "~/queries/queue";
+import { MessagePanel } from "~/primitives/message-panel";
+import { getQueueItemsQuery } from "~/queries/queue/queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { CandidateSkeleton } from "./candidate-card";
@@ -31,13 +31,13 @@ function ItemLoader({ instance, downloadId }: { instance: Instance; downloadId: 
 				)}
 				{isLoading && <CandidateSkeleton />}
 				{data[0] && (
-					<EmptyState
+					<MessagePanel
 						icon={SuccessIcon}
 						title={t("queue.import.gone.title")}
 						message={t("queue.import.gone.message")}
 					>
 						<Button label={t("queue.import.gone.action")} onPress={goBack} />
-					</EmptyState>
+					</MessagePanel>
 				)}
 			</ScreenScroll>
 		</Screen>

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
 import { Poster } from "~/components/poster";
 import { describeFailure } from "~/i18n/describe-failure";
-import { formatSeasonName, joinFacts } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
-import { mergeLibraries, searchEntries, sortEntries } from "~/models/library";
-import type { CoveredPart, ImportMatch } from "~/models/queue-item";
-import type { Title, TitleGroup, TitlePart } from "~/models/title";
+import { formatSeasonName, joinLabels } from "~/i18n/format";
+import type { Instance } from "~/models/instances/instance";
+import { mergeLibraries, searchEntries, sortEntries } from "~/models/library/library";
+import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
+import type { CoveredPart, ImportMatch } from "~/models/queue/queue-item";
 import { Button } from "~/primitives/button";
 import { ChoiceRow } from "~/primitives/choice-row";
 import { Notice } from "~/primitives/notice";
@@ -19,9 +19,9 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
 import { SearchField } from "~/primitives/text-field";
-import { useRuntime } from "~/queries/runtime";
-import { getTitleDetailQuery, getTitlePartsQuery } from "~/queries/title-detail";
-import { getTitlesQuery } from "~/queries/titles";
+import { getTitleDetailQuery, getTitlePartsQuery } from "~/queries/library/title-detail";
+import { getTitlesQuery } from "~/queries/library/titles";
+import { useRuntime } from "~/runtime/app-runtime";
 
 /** The sheet is not virtualized, and the text field finds any other title. */
 const MAX_TITLE_COUNT = 5;
@@ -159,7 +159,7 @@ function GroupPicker({ title, ...picker }: PickerProps & { title: Title }) {
 					<Row
 						key={group.id}
 						title={group.title ?? formatSeasonName(group.id)}
-						value={joinFacts(group.year)}
+						value={joinLabels(group.year)}
 						onPress={() => openSheet(<PartPicker {...picker} title={title} group={group} />)}
 					/>
 				))}
@@ -211,7 +211,7 @@ export function TitlePicker({ instance, suggestedTitleId, ...picker }: TitlePick
 					<Row
 						key={title.remoteId}
 						title={title.title}
-						subtitle={joinFacts(
+						subtitle={joinLabels(
 							title.year,
 							title.kind === "movie" && title.hasFile && t("queue.import.picker.hasFile"),
 						)}

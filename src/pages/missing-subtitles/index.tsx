@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
+import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
@@ -11,22 +12,21 @@ import { NotFoundScreen } from "~/components/not-found-screen";
 import { type Artwork, Poster } from "~/components/poster";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
-import { SERVICE_STYLES } from "~/components/service-icon";
 import { formatEpisode } from "~/components/subtitles/format";
 import { SubtitleRow, SubtitleRowSkeleton } from "~/components/subtitles/subtitle-row";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
-import type { Instance } from "~/models/instance";
-import { getTargetKey, type SubtitleItem, type SubtitleKind } from "~/models/subtitle";
+import type { Instance } from "~/models/instances/instance";
+import { getTargetKey, type SubtitleItem, type SubtitleKind } from "~/models/subtitles/subtitle";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { SuccessIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { createSkeletonItems } from "~/primitives/skeleton";
+import { getTitlesQuery } from "~/queries/library/titles";
 import { getPagedQuery, useNextPage } from "~/queries/paged-query";
-import { useRuntime } from "~/queries/runtime";
-import { getMissingSubtitleList, getServedManagersQuery } from "~/queries/subtitles";
-import { getTitlesQuery } from "~/queries/titles";
+import { getMissingSubtitleList, getServedManagersQuery } from "~/queries/subtitles/subtitles";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useEnabledInstances } from "~/state/instances";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { SearchAllButton } from "./search-all-button";
@@ -121,14 +121,14 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 					}
 					ListEmptyComponent={
 						page && (
-							<EmptyState
+							<MessagePanel
 								icon={SuccessIcon}
 								iconColor="success"
 								title={t("subtitles.empty.title")}
 								message={t(`subtitles.empty.${kind}`)}
 							>
 								<Button label={t("common.refresh")} onPress={refetch} />
-							</EmptyState>
+							</MessagePanel>
 						)
 					}
 					ListFooterComponent={page?.hasMore ? <LoadMoreButton {...nextPage} /> : null}

@@ -1,13 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import type { SubtitleKind } from "~/models/subtitle";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { SubtitleKind } from "~/models/subtitles/subtitle";
 import { Button } from "~/primitives/button";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
-import { changeSubtitles } from "~/queries/subtitles";
+import { changeSubtitles } from "~/queries/subtitles/subtitles";
+import { useRuntime } from "~/runtime/app-runtime";
 
 type SearchAllButtonProps = { instanceId: string; kind: SubtitleKind; hasMissing: boolean };
 
@@ -15,7 +15,7 @@ export function SearchAllButton({ instanceId, kind, hasMissing }: SearchAllButto
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
-	const writeBlock = useWriteBlock(instanceId);
+	const disabledReason = useWriteDisabledReason(instanceId);
 	const search = useMutation({
 		mutationFn: () =>
 			changeSubtitles(runtime, instanceId, (client) => client.searchAllMissing(kind)),
@@ -40,7 +40,7 @@ export function SearchAllButton({ instanceId, kind, hasMissing }: SearchAllButto
 			variant="secondary"
 			isCompact
 			isBusy={search.isPending}
-			disabled={!hasMissing || writeBlock !== null}
+			disabled={!hasMissing || disabledReason !== null}
 			onPress={() => openSheet(confirmation)}
 		/>
 	);

@@ -11,7 +11,6 @@ import {
 } from "~/components/navigation/destinations";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { useIsWide } from "~/hooks/use-is-wide";
 import { formatCount } from "~/i18n/format";
 import { Card } from "~/primitives/card";
 import { Grid } from "~/primitives/grid";
@@ -19,6 +18,7 @@ import { Icon } from "~/primitives/icon";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Text } from "~/primitives/text";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { accountAtom } from "~/state/account";
 import { themePreferenceAtom } from "~/state/appearance";
 import { instancesAtom } from "~/state/instances";

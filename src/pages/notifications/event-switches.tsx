@@ -1,13 +1,13 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import { NOTIFICATION_EVENTS, type NotificationEvent } from "~/models/notification";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { NOTIFICATION_EVENTS, type NotificationEvent } from "~/models/account/notification";
 import { setEventEnabled } from "~/notifications/settings";
 import { DownloadIcon, HealthIcon, ReleasesIcon } from "~/primitives/icons";
 import { RowGroup } from "~/primitives/row-group";
 import { SwitchRow } from "~/primitives/switch";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { activeModeAtom, enabledEventsAtom } from "~/state/notifications";
 
 type EventChange = { event: NotificationEvent; isOn: boolean };
@@ -21,7 +21,7 @@ export function EventSwitches({ isBlocked }: { isBlocked: boolean }) {
 	const runtime = useRuntime();
 	const enabledEvents = useAtomValue(enabledEventsAtom);
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
-	const offlineReason = useWriteBlock();
+	const offlineReason = useWriteDisabledReason();
 	const change = useMutation({
 		mutationKey: [MUTATION_KEY],
 		mutationFn: ({ event, isOn }: EventChange) => setEventEnabled(runtime, event, isOn),

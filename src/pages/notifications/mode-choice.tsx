@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { describeBackendError } from "~/i18n/describe-backend-error";
-import type { NotificationMode } from "~/models/notification";
+import type { NotificationMode } from "~/models/account/notification";
 import { PushTokenError } from "~/notifications/push-registration";
 import { selectMode } from "~/notifications/settings";
 import { ChoiceMark, ChoiceRow } from "~/primitives/choice-row";
@@ -12,7 +12,7 @@ import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Spinner } from "~/primitives/spinner";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { activeModeAtom } from "~/state/notifications";
 

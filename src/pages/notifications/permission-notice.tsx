@@ -4,7 +4,7 @@ import { requestPermission } from "~/notifications/settings";
 import type { NotificationPermission } from "~/platform/notifier/types";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { hasEnabledEventsAtom } from "~/state/notifications";
 
 export function PermissionNotice({ permission }: { permission?: NotificationPermission }) {

@@ -1,19 +1,19 @@
 import { useMutation } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { sendTestNotification } from "~/notifications/settings";
 import { Button } from "~/primitives/button";
 import { SendIcon } from "~/primitives/icons";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { activeModeAtom } from "~/state/notifications";
 
 export function TestButton({ isBlocked }: { isBlocked: boolean }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
-	const isOffline = useWriteBlock() !== null;
+	const isOffline = useWriteDisabledReason() !== null;
 	const testSend = useMutation({
 		mutationFn: () => sendTestNotification(runtime),
 		onSuccess: (wasSent) => {

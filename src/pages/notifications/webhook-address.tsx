@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ActionRow } from "~/components/account/action-row";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { IconButton } from "~/primitives/icon-button";
 import { CopyIcon, RefreshIcon } from "~/primitives/icons";
 import { RowGroup } from "~/primitives/row-group";
@@ -11,8 +11,8 @@ import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { useRuntime } from "~/queries/runtime";
-import { rotateWebhookUrl } from "~/queries/webhooks";
+import { rotateWebhookUrl } from "~/queries/account/webhooks";
+import { useRuntime } from "~/runtime/app-runtime";
 import { copyWebhookUrl, showSetupResult } from "./webhook-feedback";
 
 /** `webhookUrl` is undefined while it loads. */
@@ -20,7 +20,7 @@ export function WebhookAddress({ webhookUrl }: { webhookUrl: string | undefined 
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
-	const isOffline = useWriteBlock() !== null;
+	const isOffline = useWriteDisabledReason() !== null;
 	const rotation = useMutation({
 		mutationFn: () => rotateWebhookUrl(runtime),
 		onSuccess: (failures) => showSetupResult(failures, t("notifications.webhook.rotated")),

@@ -2,7 +2,7 @@ import { setStringAsync } from "expo-clipboard";
 import { t } from "~/i18n";
 import { describeWriteFailure } from "~/i18n/describe-failure";
 import { showToast } from "~/primitives/toast";
-import type { WebhookFailure } from "~/queries/webhooks";
+import type { WebhookFailure } from "~/queries/account/webhooks";
 
 export async function copyWebhookUrl(url: string): Promise<void> {
 	const isCopied = await setStringAsync(url).catch(() => false);

@@ -4,15 +4,19 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { Button } from "~/primitives/button";
 import { AddIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Text } from "~/primitives/text";
-import { useRuntime } from "~/queries/runtime";
+import {
+	getWebhookStateQuery,
+	installWebhooks,
+	supportsWebhooks,
+} from "~/queries/account/webhooks";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
-import { getWebhookStateQuery, installWebhooks, supportsWebhooks } from "~/queries/webhooks";
+import { useRuntime } from "~/runtime/app-runtime";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
 import { showSetupResult } from "./webhook-feedback";
@@ -35,7 +39,7 @@ export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const statuses = useWebhookStatuses(webhookUrl);
-	const offlineReason = useWriteBlock();
+	const offlineReason = useWriteDisabledReason();
 	const setup = useMutation({
 		mutationFn: () => installWebhooks(runtime, webhookUrl),
 		onSuccess: (failures) => showSetupResult(failures, t("notifications.webhook.setUpDone")),

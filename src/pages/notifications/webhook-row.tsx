@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import type { WebhookState } from "~/api/capabilities/webhook-operations";
-import { ServiceIcon } from "~/components/service-icon";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { describeFailure } from "~/i18n/describe-failure";
 import type { Failure } from "~/models/failure";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
 import { Icon } from "~/primitives/icon";
 import {
 	CopyIcon,
@@ -21,8 +21,12 @@ import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Spinner } from "~/primitives/spinner";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
-import { getInstanceWebhookUrl, runWebhookAction, type WebhookAction } from "~/queries/webhooks";
+import {
+	getInstanceWebhookUrl,
+	runWebhookAction,
+	type WebhookAction,
+} from "~/queries/account/webhooks";
+import { useRuntime } from "~/runtime/app-runtime";
 import { copyWebhookUrl } from "./webhook-feedback";
 
 export type WebhookStatus = {
@@ -47,7 +51,7 @@ export function WebhookRow({ instance, state, failure, webhookUrl, isCloud }: We
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const { id, name, type } = instance;
-	const disabledReason = useWriteBlock(id);
+	const disabledReason = useWriteDisabledReason(id);
 	const mutation = useMutation({
 		mutationFn: (action: WebhookAction) => runWebhookAction(runtime, id, webhookUrl, action),
 		onSuccess: (_result, action) => {

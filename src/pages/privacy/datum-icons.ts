@@ -5,7 +5,7 @@ const ICONS_BY_DATUM_ID: Record<string, IconGlyph> = {
 	instances: icons.InstancesIcon,
 	credentials: icons.KeyIcon,
 	cache: icons.LibraryIcon,
-	images: icons.FilmIcon,
+	images: icons.MovieIcon,
 	preferences: icons.SettingsIcon,
 	seen_events: icons.NotificationIcon,
 	local_session: icons.AccountIcon,

@@ -20,9 +20,9 @@ export type DatumValue = string | null;
 
 type DatumProps = { datum: Datum; value?: DatumValue };
 
-function Fact({ label, text }: { label: string; text: string }) {
+function Label({ label, text }: { label: string; text: string }) {
 	return (
-		<View style={styles.fact}>
+		<View style={styles.label}>
 			<Text variant="caption" color="secondary">
 				{label}
 			</Text>
@@ -40,12 +40,12 @@ function DatumSheet({ datum, value }: DatumProps) {
 		<Sheet title={datum.label} leading={<Icon glyph={getDatumIcon(datum.id)} size={26} />}>
 			<Text color="secondary">{datum.purpose}</Text>
 			<RowGroup>
-				{value ? <Fact label={t("privacy.detail.value")} text={value} /> : null}
-				<Fact
+				{value ? <Label label={t("privacy.detail.value")} text={value} /> : null}
+				<Label
 					label={t("privacy.detail.location")}
 					text={t(`privacy.group.${getDataGroup(datum)}.location`)}
 				/>
-				<Fact label={t("privacy.detail.retention")} text={datum.retention} />
+				<Label label={t("privacy.detail.retention")} text={datum.retention} />
 			</RowGroup>
 			<Button label={t("common.done")} variant="secondary" onPress={closeSheet} />
 		</Sheet>
@@ -67,4 +67,4 @@ export function DatumRow({ datum, value }: DatumProps) {
 	);
 }
 
-const styles = StyleSheet.create({ fact: { gap: 1, paddingVertical: 10 } });
+const styles = StyleSheet.create({ label: { gap: 1, paddingVertical: 10 } });

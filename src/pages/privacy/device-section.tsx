@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { formatCount } from "~/i18n/format";
 import { RowGroup } from "~/primitives/row-group";
 import { areDiagnosticsEnabledAtom } from "~/privacy/diagnostics/log";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { instancesAtom } from "~/state/instances";
 import { DataSection } from "./data-section";

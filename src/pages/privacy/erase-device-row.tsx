@@ -8,7 +8,7 @@ import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
 import { type EraseResult, eraseDevice } from "~/privacy/erase-device";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import type { Account } from "~/state/account";
 
 export function EraseDeviceRow({ account }: { account: Account | null }) {

@@ -7,7 +7,7 @@ import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { InfoIcon, PrivacyIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { DataSection } from "./data-section";
 import { DeviceSection } from "./device-section";
 import { LinkedSection } from "./linked-section";

@@ -1,8 +1,8 @@
 import { t } from "~/i18n";
-import { formatCount, joinFacts } from "~/i18n/format";
+import { formatCount, joinLabels } from "~/i18n/format";
 import { formatLongDate } from "~/i18n/format-date";
-import { NOTIFICATION_EVENTS } from "~/models/notification";
-import type { AccountExport } from "~/queries/account";
+import { NOTIFICATION_EVENTS } from "~/models/account/notification";
+import type { AccountExport } from "~/queries/account/account";
 import type { Account } from "~/state/account";
 
 function describeCount(records: unknown[]): string {
@@ -18,11 +18,11 @@ function describeSubscription({ isPro, proExpiresAt }: Account): string {
 function describePreferences({ relay }: AccountExport): string {
 	const events = NOTIFICATION_EVENTS.filter((event) => relay.preferences[event]);
 	const labels = events.map((event) => t(`privacy.value.event.${event}`));
-	return joinFacts(...labels) || t("privacy.value.allEventsOff");
+	return joinLabels(...labels) || t("privacy.value.allEventsOff");
 }
 
 function describeSessions({ sessions }: AccountExport): string {
-	return joinFacts(
+	return joinLabels(
 		...sessions.map(
 			({ deviceName, platform }) => deviceName || t(`account.devices.platform.${platform}`),
 		),

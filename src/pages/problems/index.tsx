@@ -5,10 +5,10 @@ import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { OfflineIcon, SuccessIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Skeleton } from "~/primitives/skeleton";
-import { useStackOverview } from "~/queries/overview";
+import { useStackOverview } from "~/queries/instances/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { ProblemCard } from "./problem-card";
 
@@ -17,14 +17,14 @@ const TINT = "#e0a030";
 function NoProblems() {
 	const { t } = useTranslation();
 	return (
-		<EmptyState
+		<MessagePanel
 			icon={SuccessIcon}
 			iconColor="success"
 			title={t("dashboard.problems.empty.title")}
 			message={t("dashboard.problems.empty.message")}
 		>
 			<Button label={t("dashboard.problems.empty.action")} variant="secondary" onPress={goBack} />
-		</EmptyState>
+		</MessagePanel>
 	);
 }
 
@@ -32,14 +32,14 @@ export function ProblemsPage() {
 	const { t } = useTranslation();
 	const { overviews, problems, refetch } = useStackOverview();
 	const isConnected = useAtomValue(isConnectedAtom);
-	const isLoading = problems.length === 0 && overviews.some(({ figures }) => !figures);
+	const isLoading = problems.length === 0 && overviews.some(({ metrics }) => !metrics);
 
 	function renderBody() {
 		// Without a network every instance fails, which is one problem and not one per instance.
 		if (!isConnected)
 			return (
 				<ScreenScroll>
-					<EmptyState
+					<MessagePanel
 						icon={OfflineIcon}
 						iconColor="warning"
 						title={t("common.offline.title")}

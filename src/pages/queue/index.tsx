@@ -1,20 +1,20 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ConnectPrompt } from "~/components/connect-prompt";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
+import { ServiceIcon } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { QueueList } from "~/components/queue/queue-list";
 import { SpeedCard } from "~/components/queue/speed-card";
 import { Screen } from "~/components/screen/screen";
-import { ServiceIcon } from "~/components/service-icon";
-import { QUEUE_VIEWS } from "~/models/queue-view";
+import { QUEUE_VIEWS } from "~/models/queue/queue-view";
 import { IconButton } from "~/primitives/icon-button";
 import { ActivityIcon, SpeedIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { useQueue } from "~/queries/use-queue";
+import { useQueue } from "~/queries/queue/use-queue";
 import { useEnabledInstances } from "~/state/instances";
 
 const QUEUE_TINT = "#4a90d9";

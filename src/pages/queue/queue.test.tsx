@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import * as rowText from "~/components/queue/row-text";
-import { setInstanceEnabled } from "~/queries/instance-changes";
-import { getDownloadsQuery } from "~/queries/queue";
+import { setInstanceEnabled } from "~/queries/instances/instance-changes";
+import { getDownloadsQuery } from "~/queries/queue/queue";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 import { pressButton } from "../../../dev/testing/user-actions";
 

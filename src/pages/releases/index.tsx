@@ -5,26 +5,26 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { toFailure } from "~/api/http/service-error";
+import { ReleaseRow, ReleaseRowSkeleton } from "~/components/library/release-row";
+import { TitleThumbnail } from "~/components/library/title-heading";
 import { NotFoundScreen } from "~/components/not-found-screen";
-import { ReleaseRow, ReleaseRowSkeleton } from "~/components/release-row";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
 import { SearchProgress } from "~/components/search-progress";
-import { TitleThumbnail } from "~/components/title-actions/title-heading";
 import { parseRouteId, useTitleRoute } from "~/hooks/use-title-route";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { describeFailure } from "~/i18n/describe-failure";
-import { joinFacts } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
-import { getReleaseKey } from "~/models/release";
-import { sortReleases } from "~/models/release-order";
-import type { TitleScope } from "~/models/title";
+import { joinLabels } from "~/i18n/format";
+import type { Instance } from "~/models/instances/instance";
+import { getReleaseKey } from "~/models/library/release";
+import { sortReleases } from "~/models/library/release-order";
+import type { TitleScope } from "~/models/library/title";
 import { Notice } from "~/primitives/notice";
 import { Row } from "~/primitives/row";
 import { repeatSkeleton } from "~/primitives/skeleton";
-import { useRuntime } from "~/queries/runtime";
-import { getReleasesQuery } from "~/queries/title-detail";
-import { useTitle } from "~/queries/use-title";
+import { getReleasesQuery } from "~/queries/library/title-detail";
+import { useTitle } from "~/queries/library/use-title";
+import { useRuntime } from "~/runtime/app-runtime";
 import { READABLE_WIDTH } from "~/theme/tokens";
 import { NoReleases } from "./no-releases";
 import { type ReleaseChoices, ReleaseControls } from "./release-controls";
@@ -36,7 +36,7 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { title } = useTitle(instance, scope.titleId);
-	const disabledReason = useWriteBlock(instance.id);
+	const disabledReason = useWriteDisabledReason(instance.id);
 	const query = getReleasesQuery(runtime, instance.id, scope);
 	const { data, error, isFetching, refetch } = useQuery(query);
 	const { getStatus, requestGrab } = useReleaseGrabs(instance, scope);
@@ -72,7 +72,7 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 							<Row
 								leading={<TitleThumbnail title={title} />}
 								title={title.title}
-								subtitle={joinFacts(scopeLabel ?? title.year, instance.name)}
+								subtitle={joinLabels(scopeLabel ?? title.year, instance.name)}
 							/>
 						)}
 						{disabledReason && <Notice tone="warning" title={disabledReason} />}

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import type { FailureText } from "~/i18n/describe-failure";
-import type { Release } from "~/models/release";
+import type { Release } from "~/models/library/release";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { ErrorIcon, ReleasesIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 
 type NoReleasesProps = {
 	/** The unfiltered result. Undefined when the search failed or was cancelled. */
@@ -18,31 +18,31 @@ export function NoReleases({ releases, failureText, onSearch, onShowAll }: NoRel
 	const { t } = useTranslation();
 	if (releases?.length) {
 		return (
-			<EmptyState
+			<MessagePanel
 				icon={ReleasesIcon}
 				title={t("title.releases.empty.noneApproved.title")}
 				message={t("title.releases.empty.noneApproved.message")}
 			>
 				<Button label={t("title.releases.showAll")} onPress={onShowAll} />
-			</EmptyState>
+			</MessagePanel>
 		);
 	}
 	const searchButton = <Button label={t("title.releases.searchAgain")} onPress={onSearch} />;
 	if (failureText) {
 		return (
-			<EmptyState icon={ErrorIcon} iconColor="error" {...failureText}>
+			<MessagePanel icon={ErrorIcon} iconColor="error" {...failureText}>
 				{searchButton}
-			</EmptyState>
+			</MessagePanel>
 		);
 	}
 	const reason = releases ? "none" : "cancelled";
 	return (
-		<EmptyState
+		<MessagePanel
 			icon={ReleasesIcon}
 			title={t(`title.releases.empty.${reason}.title`)}
 			message={t(`title.releases.empty.${reason}.message`)}
 		>
 			{searchButton}
-		</EmptyState>
+		</MessagePanel>
 	);
 }

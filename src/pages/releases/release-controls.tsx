@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatCount } from "~/i18n/format";
-import { RELEASE_SORTS, type ReleaseSort } from "~/models/release-order";
+import { RELEASE_SORTS, type ReleaseSort } from "~/models/library/release-order";
 import { Chip, ChipRow } from "~/primitives/chip";
 import { SortIcon } from "~/primitives/icons";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";

@@ -2,16 +2,16 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatReleaseName } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
-import { getReleaseKey, type Release } from "~/models/release";
-import type { TitleScope } from "~/models/title";
+import type { Instance } from "~/models/instances/instance";
+import { getReleaseKey, type Release } from "~/models/library/release";
+import type { TitleScope } from "~/models/library/title";
 import { playConfirmHaptic } from "~/primitives/haptics";
 import { Notice } from "~/primitives/notice";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
-import { grabRelease } from "~/queries/title-writes";
+import { grabRelease } from "~/queries/library/title-writes";
+import { useRuntime } from "~/runtime/app-runtime";
 
 type GrabStatus = "idle" | "pending" | "success" | "error";
 

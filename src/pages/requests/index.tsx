@@ -2,21 +2,25 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CardList } from "~/components/card-list";
-import { ConnectPrompt } from "~/components/connect-prompt";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
+import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
-import { SERVICE_STYLES } from "~/components/service-icon";
-import { mergeRequests, REQUEST_FILTERS, type RequestFilter } from "~/models/media-request";
+import {
+	mergeRequests,
+	REQUEST_FILTERS,
+	type RequestFilter,
+} from "~/models/requests/media-request";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { RequestIcon, SuccessIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { getPagedQuery, useNextPage } from "~/queries/paged-query";
-import { getRequestList } from "~/queries/requests";
-import { useRuntime } from "~/queries/runtime";
+import { getRequestList } from "~/queries/requests/requests";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useEnabledInstances } from "~/state/instances";
 import { RequestCard, RequestCardSkeleton } from "./request-card";
 
@@ -24,7 +28,7 @@ function NoRequests({ filter, onShowAll }: { filter: RequestFilter; onShowAll():
 	const { t } = useTranslation();
 	const isAll = filter === "all";
 	return (
-		<EmptyState
+		<MessagePanel
 			icon={isAll ? RequestIcon : SuccessIcon}
 			iconColor={isAll ? undefined : "success"}
 			title={t(`requests.empty.${filter}.title`)}
@@ -34,7 +38,7 @@ function NoRequests({ filter, onShowAll }: { filter: RequestFilter; onShowAll():
 				label={t(isAll ? "requests.empty.discover" : "requests.empty.showAll")}
 				onPress={isAll ? () => router.push("/discover") : onShowAll}
 			/>
-		</EmptyState>
+		</MessagePanel>
 	);
 }
 

@@ -2,16 +2,16 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import type { MediaRequest, RequestAction, RequestStatus } from "~/models/media-request";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { MediaRequest, RequestAction, RequestStatus } from "~/models/requests/media-request";
 import { Button } from "~/primitives/button";
 import { playConfirmHaptic } from "~/primitives/haptics";
 import { CloseIcon, RefreshIcon, SuccessIcon } from "~/primitives/icons";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
-import { updateRequest } from "~/queries/requests";
-import { useRuntime } from "~/queries/runtime";
+import { updateRequest } from "~/queries/requests/requests";
+import { useRuntime } from "~/runtime/app-runtime";
 
 const ACTIONS: Partial<Record<RequestStatus, RequestAction[]>> = {
 	pending: ["decline", "approve"],
@@ -26,7 +26,7 @@ export function RequestActions({ request, title }: RequestActionsProps) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
-	const writeBlock = useWriteBlock(request.instanceId);
+	const disabledReason = useWriteDisabledReason(request.instanceId);
 	// `request` and `title` are mutation variables, because the list can recycle this component.
 	const { mutate } = useMutation({
 		mutationFn: (change: RequestActionsProps & { action: RequestAction }) =>
@@ -64,7 +64,7 @@ export function RequestActions({ request, title }: RequestActionsProps) {
 					icon={ACTION_ICONS[action]}
 					variant={action === "approve" ? "primary" : "secondary"}
 					isCompact
-					disabled={writeBlock !== null}
+					disabled={disabledReason !== null}
 					onPress={() => startAction(action)}
 					style={styles.button}
 				/>

@@ -4,19 +4,19 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Poster } from "~/components/poster";
-import { joinFacts } from "~/i18n/format";
-import type { MediaRequest } from "~/models/media-request";
+import { joinLabels } from "~/i18n/format";
+import type { MediaRequest } from "~/models/requests/media-request";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
 import { ChevronRightIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { useTmdbImageUrl } from "~/queries/discovery";
-import { getRequestedTitleQuery } from "~/queries/requests";
-import { useRuntime } from "~/queries/runtime";
+import { useTmdbImageUrl } from "~/queries/discovery/discovery";
+import { getRequestedTitleQuery } from "~/queries/requests/requests";
+import { useRuntime } from "~/runtime/app-runtime";
 import { RequestActions } from "./request-actions";
-import { RequestBadges, useRequestLabels } from "./request-facts";
+import { RequestBadges, useRequestLabels } from "./request-labels";
 
 const POSTER_WIDTH = 64;
 
@@ -50,7 +50,7 @@ export function RequestCard({ request }: { request: MediaRequest }) {
 						</Text>
 					)}
 					<Text variant="caption" color="secondary">
-						{joinFacts(labels.content, data?.year)}
+						{joinLabels(labels.content, data?.year)}
 					</Text>
 					<Text variant="caption" numberOfLines={2}>
 						{labels.origin}

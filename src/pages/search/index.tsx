@@ -2,16 +2,16 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { ConnectPrompt } from "~/components/connect-prompt";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { MAX_TERM_LENGTH } from "~/models/search-term";
-import { EmptyState } from "~/primitives/empty-state";
+import { MAX_TERM_LENGTH } from "~/models/library/search-term";
 import { SearchIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
 import { SearchField } from "~/primitives/text-field";
-import { useRuntime } from "~/queries/runtime";
-import { getIndexerSearchQuery } from "~/queries/search";
+import { getIndexerSearchQuery } from "~/queries/library/search";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useEnabledInstances } from "~/state/instances";
 import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 import { SearchResults } from "./search-results";
@@ -58,7 +58,7 @@ function SearchScreen({ initialText }: { initialText: string }) {
 			) : (
 				<ScreenScroll isNarrow>
 					{term === "" ? (
-						<EmptyState
+						<MessagePanel
 							isAtTop
 							icon={SearchIcon}
 							title={t("search.intro.title")}

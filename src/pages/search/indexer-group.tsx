@@ -1,21 +1,21 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ReleaseRow } from "~/components/library/release-row";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
-import { ReleaseRow } from "~/components/release-row";
 import { SearchProgress } from "~/components/search-progress";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatReleaseName } from "~/i18n/format";
-import type { Instance } from "~/models/instance";
-import { getReleaseKey, type Release } from "~/models/release";
+import type { Instance } from "~/models/instances/instance";
+import { getReleaseKey, type Release } from "~/models/library/release";
 import { IndexerIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
-import { getIndexerSearchQuery, useSendRelease } from "~/queries/search";
+import { getIndexerSearchQuery, useSendRelease } from "~/queries/library/search";
+import { useRuntime } from "~/runtime/app-runtime";
 import { ResultGroup } from "./result-group";
 
 function IndexerRelease({
@@ -27,7 +27,7 @@ function IndexerRelease({
 }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const writeBlock = useWriteBlock(release.instanceId);
+	const disabledReason = useWriteDisabledReason(release.instanceId);
 	const sendMutation = useSendRelease(() =>
 		showToast({ title: t("search.indexers.sent", { name }) }),
 	);
@@ -46,7 +46,7 @@ function IndexerRelease({
 			release={release}
 			actionLabel={t("search.indexers.send")}
 			status={sendMutation.status}
-			disabled={writeBlock !== null}
+			disabled={disabledReason !== null}
 			onSend={() => openSheet(confirmation)}
 		/>
 	);

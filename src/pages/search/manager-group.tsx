@@ -1,8 +1,8 @@
-import { FixButton } from "~/components/fix-button";
+import { FixButton } from "~/components/instances/fix-button";
 import { describeFailure } from "~/i18n/describe-failure";
 import type { Failure } from "~/models/failure";
-import type { Instance } from "~/models/instance";
-import type { LookupResult } from "~/models/lookup";
+import type { Instance } from "~/models/instances/instance";
+import type { LookupResult } from "~/models/library/lookup";
 import { Notice } from "~/primitives/notice";
 import { repeatSkeleton } from "~/primitives/skeleton";
 import { ResultGroup } from "./result-group";

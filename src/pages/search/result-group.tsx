@@ -2,8 +2,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { ServiceIcon } from "~/components/service-icon";
-import type { Instance } from "~/models/instance";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
 

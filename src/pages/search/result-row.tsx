@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { AddTitleSheet } from "~/components/add-title";
+import { AddTitleSheet } from "~/components/library/add-title";
+import { getPosterAspectRatio } from "~/components/library/title-heading";
 import { openTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
-import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import { joinFacts } from "~/i18n/format";
-import type { LookupResult } from "~/models/lookup";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { joinLabels } from "~/i18n/format";
+import type { LookupResult } from "~/models/library/lookup";
 import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
 import { SuccessIcon } from "~/primitives/icons";
@@ -28,7 +28,7 @@ export function ResultRow({
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { instanceId, kind, externalId, title, poster, libraryId } = result;
-	const writeBlock = useWriteBlock(instanceId);
+	const disabledReason = useWriteDisabledReason(instanceId);
 	const openAddSheet = () =>
 		openSheet(
 			<AddTitleSheet
@@ -57,7 +57,7 @@ export function ResultRow({
 						{title}
 					</Text>
 					<Text variant="caption" color="secondary" numberOfLines={1}>
-						{joinFacts(result.year, result.credit)}
+						{joinLabels(result.year, result.credit)}
 					</Text>
 				</View>
 				{libraryId !== null && (
@@ -75,7 +75,7 @@ export function ResultRow({
 					aria-label={t("search.addLabel", { title, name: instanceName })}
 					variant="secondary"
 					isCompact
-					disabled={writeBlock !== null}
+					disabled={disabledReason !== null}
 					onPress={openAddSheet}
 				/>
 			)}

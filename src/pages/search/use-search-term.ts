@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { normalizeTerm } from "~/models/search-term";
+import { normalizeTerm } from "~/models/library/search-term";
 
 const DEBOUNCE_DELAY_MS = 300;
 

@@ -7,13 +7,13 @@ import { CrashBoundary } from "~/components/crash-boundary";
 import { Sidebar } from "~/components/navigation/sidebar";
 import { STACK_PROPS } from "~/components/navigation/stack-props";
 import { useCrashRecording } from "~/hooks/use-crash-recording";
-import { useFailureToasts } from "~/hooks/use-failure-toasts";
 import { useHasSidebar } from "~/hooks/use-has-sidebar";
 import { useNotifications } from "~/hooks/use-notifications";
 import { useThemePreference } from "~/hooks/use-theme-preference";
+import { useWriteToasts } from "~/hooks/use-write-toasts";
 import { SheetHost } from "~/primitives/sheet/sheet-host";
 import { ToastHost } from "~/primitives/toast";
-import { useStatusChecks } from "~/queries/use-status-checks";
+import { useStatusChecks } from "~/queries/instances/use-status-checks";
 import { hasInstancesAtom } from "~/state/instances";
 
 /** Without an instance the tabs do not exist, so every content route and link leads to Welcome. */
@@ -23,7 +23,7 @@ export function RootLayout() {
 	const hasSidebar = useHasSidebar();
 	useThemePreference();
 	useStatusChecks();
-	useFailureToasts();
+	useWriteToasts();
 	useCrashRecording();
 	useNotifications();
 

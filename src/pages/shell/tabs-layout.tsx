@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TABS } from "~/components/navigation/destinations";
 import { TAB_BAR_HEIGHT, TabBar } from "~/components/navigation/tab-bar";
 import { BottomInsetContext } from "~/components/screen/bottom-inset";
-import { useIsWide } from "~/hooks/use-is-wide";
+import { useIsWide } from "~/primitives/use-is-wide";
 
 export function TabsLayout() {
 	const isWide = useIsWide();

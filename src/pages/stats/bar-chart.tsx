@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { formatCount } from "~/i18n/format";
 import { formatDayOfMonth } from "~/i18n/format-date";
-import { type DailyPlays, getAxisTicks } from "~/models/stats";
+import { type DailyPlays, getAxisTicks } from "~/models/stats/stats";
 import { Text } from "~/primitives/text";
 import { Bars } from "./bars";
 

@@ -1,9 +1,9 @@
 import { t } from "~/i18n";
-import { formatCount, formatEpisodeCode, joinFacts } from "~/i18n/format";
-import type { PlayedMedia } from "~/models/stats";
+import { formatCount, formatEpisodeCode, joinLabels } from "~/i18n/format";
+import type { PlayedMedia } from "~/models/stats/stats";
 
 export function formatSubtitle({ episode, subtitle }: PlayedMedia): string {
-	return joinFacts(
+	return joinLabels(
 		episode && formatEpisodeCode(episode.seasonNumber, episode.episodeNumber),
 		subtitle,
 	);

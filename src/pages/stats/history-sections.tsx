@@ -6,8 +6,8 @@ import { Poster } from "~/components/poster";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { useNow } from "~/hooks/use-now";
-import { formatAge, formatPercent, joinFacts } from "~/i18n/format";
-import type { PlayRecord, RankedEntry } from "~/models/stats";
+import { formatAge, formatPercent, joinLabels } from "~/i18n/format";
+import type { PlayRecord, RankedEntry } from "~/models/stats/stats";
 import { Badge } from "~/primitives/badge";
 import { Card } from "~/primitives/card";
 import { ProgressBar } from "~/primitives/progress-bar";
@@ -96,7 +96,7 @@ function PlayRow({ play }: { play: PlayRecord }) {
 					{play.title}
 				</Text>
 				<Text variant="caption" color="secondary" numberOfLines={1}>
-					{joinFacts(play.userName, formatSubtitle(play))}
+					{joinLabels(play.userName, formatSubtitle(play))}
 				</Text>
 			</View>
 			<View>

@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { ConnectPrompt } from "~/components/connect-prompt";
-import { InstanceChips, useSelectedInstance } from "~/components/instance-chips";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
+import { InstanceChips, useSelectedInstance } from "~/components/instances/instance-chips";
+import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { SERVICE_STYLES } from "~/components/service-icon";
 import {
 	getPlayHistoryQuery,
 	getStreamActivityQuery,
 	type PlayHistory,
 	STREAM_POLL_INTERVAL_MS,
-} from "~/queries/stats";
+} from "~/queries/stats/stats";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { Columns } from "./columns";

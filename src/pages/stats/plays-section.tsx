@@ -4,11 +4,11 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { formatCount } from "~/i18n/format";
 import { formatShortDay } from "~/i18n/format-date";
-import { type DailyPlays, summarizePlays } from "~/models/stats";
+import { type DailyPlays, summarizePlays } from "~/models/stats/stats";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
-import { EmptyState } from "~/primitives/empty-state";
 import { ChartIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Section } from "~/primitives/section";
@@ -96,7 +96,7 @@ export function PlaysSection({ days }: { days: DailyPlays[] | undefined }) {
 		return (
 			<Section title={title}>
 				<Card>
-					<EmptyState
+					<MessagePanel
 						icon={ChartIcon}
 						title={t("stats.chart.empty.title")}
 						message={t("stats.chart.empty.message")}

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Poster } from "~/components/poster";
 import { useInstanceLabel } from "~/hooks/use-instance-label";
-import { formatDuration, formatPercent, joinFacts } from "~/i18n/format";
-import type { Stream } from "~/models/stats";
+import { formatDuration, formatPercent, joinLabels } from "~/i18n/format";
+import type { Stream } from "~/models/stats/stats";
 import { Badge } from "~/primitives/badge";
 import { Card } from "~/primitives/card";
 import { ProgressBar } from "~/primitives/progress-bar";
@@ -50,7 +50,7 @@ export function StreamCard({ stream }: { stream: Stream }) {
 						</Text>
 					)}
 					<Text variant="caption" numberOfLines={2}>
-						{joinFacts(
+						{joinLabels(
 							stream.userName,
 							stream.playerName,
 							stream.isRemote && t("stats.streams.remote"),
@@ -67,7 +67,7 @@ export function StreamCard({ stream }: { stream: Stream }) {
 					{percent !== null && <ProgressBar percent={percent} color={STATE_COLORS[state]} />}
 					<View style={styles.progressText}>
 						<Text variant="caption" color={STATE_COLORS[state]} isTabular>
-							{joinFacts(
+							{joinLabels(
 								t(`stats.streams.state.${state}`),
 								percent !== null && formatPercent(percent),
 							)}

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { joinFacts } from "~/i18n/format";
-import { type StreamActivity, sumBandwidthKbps } from "~/models/stats";
+import { joinLabels } from "~/i18n/format";
+import { type StreamActivity, sumBandwidthKbps } from "~/models/stats/stats";
 import { Notice } from "~/primitives/notice";
 import { Section } from "~/primitives/section";
 import type { InstanceResults } from "~/queries/use-instance-queries";
@@ -17,7 +17,7 @@ export function StreamsSection({ data, states, isLoading }: InstanceResults<Stre
 		.map(({ instance }) => instance)
 		.filter((_, index) => data[index]?.isPlexReachable === false);
 	const bandwidthKbps = sumBandwidthKbps(streams);
-	const totals = joinFacts(
+	const totals = joinLabels(
 		t("stats.streams.count", { count: streams.length }),
 		bandwidthKbps && formatBandwidth(bandwidthKbps),
 	);

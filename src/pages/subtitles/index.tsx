@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ConnectPrompt } from "~/components/connect-prompt";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
@@ -9,18 +9,18 @@ import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { SubtitleRowSkeleton } from "~/components/subtitles/subtitle-row";
 import { useTitleRoute } from "~/hooks/use-title-route";
 import { t as translate } from "~/i18n";
-import type { Instance } from "~/models/instance";
-import type { TitleSubtitles } from "~/models/subtitle";
-import type { TitleDetail } from "~/models/title";
+import type { Instance } from "~/models/instances/instance";
+import type { TitleDetail } from "~/models/library/title";
+import type { TitleSubtitles } from "~/models/subtitles/subtitle";
 import { Button } from "~/primitives/button";
-import { EmptyState } from "~/primitives/empty-state";
 import { SubtitleIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
 import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
-import { getTitleSubtitlesQuery, useSubtitleMatch } from "~/queries/subtitles";
-import { getTitleDetailQuery } from "~/queries/title-detail";
+import { getTitleDetailQuery } from "~/queries/library/title-detail";
+import { getTitleSubtitlesQuery, useSubtitleMatch } from "~/queries/subtitles/subtitles";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
-import { FilmSubtitles } from "./film-subtitles";
+import { MovieSubtitles } from "./movie-subtitles";
 import { SeriesSubtitles } from "./series-subtitles";
 import { TitleHeader } from "./title-header";
 
@@ -87,15 +87,15 @@ function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
 					{header}
 					{isLoading && <SubtitlesSkeleton />}
 					{hasFailed && <LoadFailureState states={states} />}
-					{firstItem && <FilmSubtitles item={firstItem} />}
+					{firstItem && <MovieSubtitles item={firstItem} />}
 					{subtitles !== undefined && !firstItem && (
-						<EmptyState
+						<MessagePanel
 							icon={SubtitleIcon}
 							title={t("subtitles.notListed.title")}
 							message={t("subtitles.notListed.message", { name: manager.name })}
 						>
 							<Button label={t("common.refresh")} onPress={refetch} />
-						</EmptyState>
+						</MessagePanel>
 					)}
 				</ScreenScroll>
 			)}

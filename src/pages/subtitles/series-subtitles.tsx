@@ -6,22 +6,22 @@ import { ScreenList } from "~/components/screen/screen-list";
 import { formatLanguages } from "~/components/subtitles/format";
 import { SubtitleRow } from "~/components/subtitles/subtitle-row";
 import { useCancellableSearch } from "~/components/subtitles/use-cancellable-search";
-import { useWriteBlock } from "~/hooks/use-write-block";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatSeasonName } from "~/i18n/format";
 import {
 	getTargetKey,
 	groupBySeason,
 	type SeasonSubtitles,
 	type SubtitleItem,
-} from "~/models/subtitle";
+} from "~/models/subtitles/subtitle";
 import { Button } from "~/primitives/button";
 import { SearchIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { SectionHeader } from "~/primitives/section";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
-import { useRuntime } from "~/queries/runtime";
-import { changeSubtitles } from "~/queries/subtitles";
+import { changeSubtitles } from "~/queries/subtitles/subtitles";
+import { useRuntime } from "~/runtime/app-runtime";
 import { READABLE_WIDTH } from "~/theme/tokens";
 
 function SeasonHeader({
@@ -65,7 +65,7 @@ function EpisodeRow({ item }: { item: SubtitleItem }) {
 function SearchSeriesButton({ instanceId, target }: SubtitleItem) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const isBlocked = useWriteBlock(instanceId) !== null;
+	const isBlocked = useWriteDisabledReason(instanceId) !== null;
 	const { isSearching, startSearch, cancelSearch } = useCancellableSearch([
 		instanceId,
 		"seriesSubtitleSearch",

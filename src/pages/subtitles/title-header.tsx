@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Poster } from "~/components/poster";
-import { joinFacts } from "~/i18n/format";
-import type { TitleDetail } from "~/models/title";
+import { joinLabels } from "~/i18n/format";
+import type { TitleDetail } from "~/models/library/title";
 import { Badge } from "~/primitives/badge";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
@@ -30,13 +30,13 @@ export function TitleHeader({ title, instanceName, status, children }: TitleHead
 				/>
 				<View style={styles.text}>
 					{title ? (
-						<Text variant="figure" role="heading" numberOfLines={3}>
+						<Text variant="metric" role="heading" numberOfLines={3}>
 							{title.title}
 						</Text>
 					) : (
-						<SkeletonLine variant="figure" width="70%" />
+						<SkeletonLine variant="metric" width="70%" />
 					)}
-					<Text color="secondary">{joinFacts(title?.year, instanceName)}</Text>
+					<Text color="secondary">{joinLabels(title?.year, instanceName)}</Text>
 					{status && (
 						<View style={styles.status}>
 							<Badge label={status.label} tone={status.isComplete ? "success" : "warning"} />

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { type ActionTarget, useMonitorAction } from "~/components/library/use-scope-actions";
 import { Poster } from "~/components/poster";
-import { type ActionTarget, useMonitorAction } from "~/components/title-actions/use-scope-actions";
-import { formatBytes, formatCount, formatSeasonName, joinFacts } from "~/i18n/format";
-import type { Title, TitleGroup } from "~/models/title";
+import { formatBytes, formatCount, formatSeasonName, joinLabels } from "~/i18n/format";
+import type { Title, TitleGroup } from "~/models/library/title";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
 import {
@@ -37,7 +37,7 @@ export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) 
 	};
 	const monitorAction = useMonitorAction(target);
 	const openMenu = () => openSheet(<ScopeMenuSheet target={target} heading={label} />);
-	const facts = joinFacts(
+	const labels = joinLabels(
 		group.year,
 		t(`title.fileCount.${kind}`, { count: partCount, fileCount: formatCount(fileCount) }),
 		sizeBytes > 0 && formatBytes(sizeBytes),
@@ -46,7 +46,7 @@ export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) 
 		<View style={styles.group}>
 			<View style={styles.row}>
 				<Pressable
-					aria-label={`${label}, ${facts}`}
+					aria-label={`${label}, ${labels}`}
 					aria-expanded={isExpanded}
 					onPress={onToggle}
 					onLongPress={openMenu}
@@ -77,7 +77,7 @@ export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) 
 							/>
 						</View>
 						<Text variant="caption" color="secondary" isTabular>
-							{facts}
+							{labels}
 						</Text>
 					</View>
 				</Pressable>

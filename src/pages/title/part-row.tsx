@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { formatEpisodeCode, joinFacts } from "~/i18n/format";
-import type { Title, TitlePart } from "~/models/title";
+import { formatEpisodeCode, joinLabels } from "~/i18n/format";
+import type { Title, TitlePart } from "~/models/library/title";
 import { Icon, type IconGlyph } from "~/primitives/icon";
 import { AbsentIcon, ClockIcon, DownloadIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { ListRow } from "~/primitives/list-row";
@@ -51,7 +51,7 @@ export function StatusRow({ number, name, status, note, onPress }: StatusRowProp
 				{name}
 			</Text>
 			<Text variant="caption" color={isDownloaded ? "secondary" : color}>
-				{joinFacts(status.text, note)}
+				{joinLabels(status.text, note)}
 			</Text>
 		</ListRow>
 	);
@@ -94,7 +94,7 @@ export function PartRow({ title, groupId, part, status }: PartRowProps) {
 				openSheet(
 					<ScopeMenuSheet
 						target={{ title, scope, scopeLabel, monitored }}
-						heading={joinFacts(scopeLabel, name)}
+						heading={joinLabels(scopeLabel, name)}
 					/>,
 				)
 			}

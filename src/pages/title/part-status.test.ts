@@ -1,4 +1,4 @@
-import type { TitlePart } from "~/models/title";
+import type { TitlePart } from "~/models/library/title";
 import { createTitle } from "../../../dev/testing/create-title";
 import { describeAbsentFile, describePart } from "./part-status";
 
@@ -40,6 +40,6 @@ test.each([
 	[{ isIncomplete: true, monitored: false }, "Not monitored"],
 	[{ isIncomplete: false }, "Not released yet"],
 ])("explains the absent file of %j as %s", (overrides, expected) => {
-	const film = createTitle({ hasFile: false, ...overrides });
-	expect(describeAbsentFile(film, undefined).text).toBe(expected);
+	const movie = createTitle({ hasFile: false, ...overrides });
+	expect(describeAbsentFile(movie, undefined).text).toBe(expected);
 });

@@ -1,17 +1,17 @@
 import dayjs from "dayjs";
 import { getRowStatus } from "~/components/queue/row-text";
 import { t } from "~/i18n";
-import { formatBytes, formatPercent, joinFacts } from "~/i18n/format";
+import { formatBytes, formatPercent, joinLabels } from "~/i18n/format";
 import { formatDate, formatTime } from "~/i18n/format-date";
-import type { QueueRow } from "~/models/queue-row";
-import type { MediaFile, Title, TitlePart } from "~/models/title";
+import type { MediaFile, Title, TitlePart } from "~/models/library/title";
+import type { QueueRow } from "~/models/queue/queue-row";
 
 export type PartState = "downloaded" | "downloading" | "upcoming" | "missing" | "absent";
 
 export type PartStatus = { state: PartState; text: string };
 
 export function describeFile({ quality, sizeBytes }: MediaFile): PartStatus {
-	const text = joinFacts(quality, sizeBytes > 0 && formatBytes(sizeBytes));
+	const text = joinLabels(quality, sizeBytes > 0 && formatBytes(sizeBytes));
 	return { state: "downloaded", text: text || t("title.status.downloaded") };
 }
 
@@ -19,7 +19,7 @@ function describeDownload(row: QueueRow): PartStatus {
 	// Without a speed the label is only the state. The title's download rows show the speed.
 	const { label } = getRowStatus({ ...row, speedBps: 0 });
 	if (row.problem) return { state: "missing", text: label };
-	return { state: "downloading", text: joinFacts(label, formatPercent(row.progress)) };
+	return { state: "downloading", text: joinLabels(label, formatPercent(row.progress)) };
 }
 
 function describeAirTime(airTime: number, now: number): string {
@@ -44,7 +44,7 @@ export function describePart(
 	if (airTime > now) return { state: "upcoming", text: describeAirTime(airTime, now) };
 	const aired = t("title.status.airedOn", { date: formatDate(airTime) });
 	if (!monitored) return { state: "absent", text: aired };
-	return { state: "missing", text: joinFacts(t("library.status.missing"), aired) };
+	return { state: "missing", text: joinLabels(t("library.status.missing"), aired) };
 }
 
 /** Why a film or a book has no file. */

@@ -1,6 +1,6 @@
-import { TitleThumbnail } from "~/components/title-actions/title-heading";
-import { type ActionTarget, useScopeActions } from "~/components/title-actions/use-scope-actions";
-import { joinFacts } from "~/i18n/format";
+import { TitleThumbnail } from "~/components/library/title-heading";
+import { type ActionTarget, useScopeActions } from "~/components/library/use-scope-actions";
+import { joinLabels } from "~/i18n/format";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useInstance } from "~/state/instances";
 
@@ -11,7 +11,7 @@ export function ScopeMenuSheet({ target, heading }: { target: ActionTarget; head
 	return (
 		<MenuSheet
 			title={heading}
-			subtitle={joinFacts(target.title.title, instance?.name)}
+			subtitle={joinLabels(target.title.title, instance?.name)}
 			leading={<TitleThumbnail title={target.title} />}
 			actions={actions}
 		/>

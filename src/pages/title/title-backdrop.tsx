@@ -3,7 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useUnistyles } from "react-native-unistyles";
 import type { Artwork } from "~/components/poster";
-import { useIsWide } from "~/hooks/use-is-wide";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { useImageSource } from "~/queries/images";
 import { FADE_DURATION_MS } from "~/theme/tokens";
 

@@ -6,13 +6,13 @@ import {
 	getTitleTarget,
 	useMonitorAction,
 	useSearchAction,
-} from "~/components/title-actions/use-scope-actions";
-import type { Instance } from "~/models/instance";
-import type { Title } from "~/models/title";
+} from "~/components/library/use-scope-actions";
+import type { Instance } from "~/models/instances/instance";
+import type { Title } from "~/models/library/title";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { MonitoredIcon, SubtitleIcon, UnmonitoredIcon } from "~/primitives/icons";
-import { useSubtitleInstance } from "~/queries/subtitles";
+import { useSubtitleInstance } from "~/queries/subtitles/subtitles";
 
 /** Absent unless a Bazarr serves the title's manager. */
 function SubtitlesButton({ title }: { title: Title }) {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { QueueListRow } from "~/components/queue/queue-row";
-import type { QueueRow } from "~/models/queue-row";
+import type { QueueRow } from "~/models/queue/queue-row";
 import { Section } from "~/primitives/section";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 

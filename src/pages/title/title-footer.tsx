@@ -2,12 +2,12 @@ import { useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
-import type { Instance } from "~/models/instance";
-import type { TitleDetail } from "~/models/title";
-import { useRuntime } from "~/queries/runtime";
-import { getEditOptionsQuery, getTitleHistoryQuery } from "~/queries/title-detail";
-import { TitleFacts } from "./title-facts";
+import type { Instance } from "~/models/instances/instance";
+import type { TitleDetail } from "~/models/library/title";
+import { getEditOptionsQuery, getTitleHistoryQuery } from "~/queries/library/title-detail";
+import { useRuntime } from "~/runtime/app-runtime";
 import { TitleHistory } from "./title-history";
+import { TitleLabels } from "./title-labels";
 
 type TitleFooterProps = { instance: Instance; remoteId: number; detail: TitleDetail | undefined };
 
@@ -27,7 +27,7 @@ export function TitleFooter({ instance, remoteId, detail }: TitleFooterProps) {
 	return (
 		<View style={styles.footer(hasTwoColumns)}>
 			<View style={hasTwoColumns && styles.column}>
-				<TitleFacts detail={deferredDetail} instance={instance} />
+				<TitleLabels detail={deferredDetail} instance={instance} />
 			</View>
 			<View style={hasTwoColumns && styles.column}>
 				<TitleHistory instance={instance} remoteId={remoteId} />

@@ -3,17 +3,17 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { InstanceChips } from "~/components/instance-chips";
+import { InstanceChips } from "~/components/instances/instance-chips";
+import { getPosterAspectRatio } from "~/components/library/title-heading";
 import { Poster } from "~/components/poster";
-import { getPosterAspectRatio } from "~/components/title-actions/title-heading";
-import { useIsWide } from "~/hooks/use-is-wide";
-import { formatBytes, formatDuration, joinFacts } from "~/i18n/format";
-import type { Title, TitleDetail, TitleKind } from "~/models/title";
+import { formatBytes, formatDuration, joinLabels } from "~/i18n/format";
+import type { Title, TitleDetail, TitleKind } from "~/models/library/title";
 import { Badge } from "~/primitives/badge";
 import { Pressable } from "~/primitives/pressable";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import type { TitleCopy } from "~/queries/use-title";
+import { useIsWide } from "~/primitives/use-is-wide";
+import type { TitleCopy } from "~/queries/library/use-title";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 
 /** A longer overview starts collapsed to four lines, which hold fewer characters than this. */
@@ -76,14 +76,14 @@ function CopyChips({ copies, selectedId }: { copies: TitleCopy[]; selectedId: st
 	);
 }
 
-function FactsLine({ title, detail }: { title: Title; detail: TitleDetail | undefined }) {
+function LabelsLine({ title, detail }: { title: Title; detail: TitleDetail | undefined }) {
 	const { t } = useTranslation();
 	const isWide = useIsWide();
 	const groups = detail?.groups ?? [];
 	const seasonCount = groups.filter(({ kind, id }) => kind === "season" && id > 0).length;
 	const albumCount = groups.filter(({ kind }) => kind === "album").length;
 	const runtimeMinutes = title.kind === "series" ? null : detail?.runtimeMinutes;
-	const facts = joinFacts(
+	const labels = joinLabels(
 		title.kind === "audiobook" && detail?.credit,
 		title.year,
 		seasonCount > 0 && t("common.seasonCount", { count: seasonCount }),
@@ -93,7 +93,7 @@ function FactsLine({ title, detail }: { title: Title; detail: TitleDetail | unde
 	);
 	return (
 		<Text color="secondary" align={isWide ? undefined : "center"}>
-			{facts || " "}
+			{labels || " "}
 		</Text>
 	);
 }
@@ -103,7 +103,7 @@ export function TitleHero({ kind, title, detail, isLoading, copies, children }: 
 	const isWide = useIsWide();
 	const aspectRatio = getPosterAspectRatio(kind);
 	const phoneHeadingVariant =
-		title && title.title.length > MAX_LARGE_HEADING_LENGTH ? "figure" : "title";
+		title && title.title.length > MAX_LARGE_HEADING_LENGTH ? "metric" : "title";
 	return (
 		<View style={styles.hero(isWide)}>
 			<View style={styles.poster(isWide)}>
@@ -126,7 +126,7 @@ export function TitleHero({ kind, title, detail, isLoading, copies, children }: 
 						>
 							{title.title}
 						</Text>
-						<FactsLine title={title} detail={detail} />
+						<LabelsLine title={title} detail={detail} />
 						<CopyChips copies={copies} selectedId={title.instanceId} />
 					</View>
 				) : (

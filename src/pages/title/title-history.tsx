@@ -4,13 +4,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
 import { TitleHistoryRow } from "~/components/queue/history-row";
-import { groupHistoryRecords } from "~/models/history-merge";
-import type { Instance } from "~/models/instance";
+import type { Instance } from "~/models/instances/instance";
+import { groupHistoryRecords } from "~/models/queue/history-merge";
 import { Button } from "~/primitives/button";
 import { Section } from "~/primitives/section";
 import { Text } from "~/primitives/text";
-import { useRuntime } from "~/queries/runtime";
-import { getTitleHistoryQuery } from "~/queries/title-detail";
+import { getTitleHistoryQuery } from "~/queries/library/title-detail";
+import { useRuntime } from "~/runtime/app-runtime";
 import { StatusRowSkeleton } from "./part-row";
 
 const INITIAL_ENTRY_COUNT = 5;

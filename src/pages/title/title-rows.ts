@@ -1,4 +1,4 @@
-import type { MediaFile, Title, TitleDetail, TitleGroup, TitlePart } from "~/models/title";
+import type { MediaFile, Title, TitleDetail, TitleGroup, TitlePart } from "~/models/library/title";
 
 const MAX_SKELETON_ROW_COUNT = 8;
 

@@ -1,12 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef } from "react";
-import type { QueueRow } from "~/models/queue-row";
-import { getQueueItemsQuery, QUEUE_POLL_INTERVAL_MS } from "~/queries/queue";
-import { useRuntime } from "~/queries/runtime";
-import { refetchTitle, type TitleId } from "~/queries/title-detail";
-import { useQueue } from "~/queries/use-queue";
+import type { QueueRow } from "~/models/queue/queue-row";
+import { refetchTitle, type TitleId } from "~/queries/library/title-detail";
+import { getQueueItemsQuery, QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
+import { useQueue } from "~/queries/queue/use-queue";
 import { useStableArray } from "~/queries/use-stable-array";
+import { useRuntime } from "~/runtime/app-runtime";
 
 /** Polls the manager's queue. An item that leaves it can have been imported, so the title then reloads. */
 function useHasQueueItem({ instanceId, remoteId }: TitleId): boolean {

@@ -1,9 +1,9 @@
 import { type UseQueryResult, useQueries } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
-import type { Title, TitleDetail, TitlePart } from "~/models/title";
-import { useRuntime } from "~/queries/runtime";
-import { getTitlePartsQuery, type TitleId } from "~/queries/title-detail";
+import type { Title, TitleDetail, TitlePart } from "~/models/library/title";
+import { getTitlePartsQuery, type TitleId } from "~/queries/library/title-detail";
+import { useRuntime } from "~/runtime/app-runtime";
 import { createEntryRows, createTitleRows, type PartsResult, type TitleRow } from "./title-rows";
 
 function combineParts(results: UseQueryResult<TitlePart[]>[]): PartsResult[] {

@@ -4,12 +4,12 @@ import { ScrollView, View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { ScreenBackground } from "~/components/screen/screen-background";
-import { useIsWide } from "~/hooks/use-is-wide";
 import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
 import { InstancesIcon, LockIcon, NoMediaIcon } from "~/primitives/icons";
 import { Logo } from "~/primitives/logo";
 import { Text } from "~/primitives/text";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { SupportedServices } from "./supported-services";
 
 const TINT = "#3fbf6f";

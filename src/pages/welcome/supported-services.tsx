@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
-import { ServiceIcon } from "~/components/service-icon";
-import { SERVICE_TYPES } from "~/models/instance";
+import { ServiceIcon } from "~/components/instances/service-icon";
+import { SERVICE_TYPES } from "~/models/instances/instance";
 import { Text } from "~/primitives/text";
 
 export function SupportedServices({ isLarge }: { isLarge: boolean }) {

@@ -1,4 +1,4 @@
-import { isPrivateIpv4 } from "~/models/base-url";
+import { isPrivateIpv4 } from "~/models/instances/base-url";
 
 const HOST_COUNT = 254;
 

@@ -1,6 +1,6 @@
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
-import { NOTIFICATION_EVENTS } from "~/models/notification";
+import { NOTIFICATION_EVENTS } from "~/models/account/notification";
 import { createBackgroundScheduler } from "./background-scheduler";
 import { createPushTokenSource } from "./push-token-source";
 import type { NotificationPermission, Notifier } from "./types";

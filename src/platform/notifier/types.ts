@@ -1,4 +1,4 @@
-import type { AppNotification, NotificationEvent } from "~/models/notification";
+import type { AppNotification, NotificationEvent } from "~/models/account/notification";
 
 /** `undetermined`: the app may still ask. `denied`: only the system's settings can change it. */
 export type NotificationPermission = "granted" | "undetermined" | "denied" | "unsupported";

@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { useDismissKey } from "~/hooks/use-dismiss-key";
+import { useDismissKey } from "~/primitives/use-dismiss-key";
 import { FADE_DURATION_MS, READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 import type { FrameProps } from "./frame-props";
 import { Scrim } from "./scrim";

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
-import { useDismissKey } from "~/hooks/use-dismiss-key";
+import { useDismissKey } from "~/primitives/use-dismiss-key";
 import type { FrameProps } from "./frame-props";
 import { Scrim } from "./scrim";
 

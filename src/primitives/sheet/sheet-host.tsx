@@ -2,7 +2,7 @@ import { useAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useIsWide } from "~/hooks/use-is-wide";
+import { useIsWide } from "~/primitives/use-is-wide";
 import { BottomSheetFrame } from "./bottom-sheet-frame";
 import { DialogFrame } from "./dialog-frame";
 import type { FrameProps } from "./frame-props";

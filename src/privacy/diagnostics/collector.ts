@@ -1,10 +1,12 @@
 import type { Query } from "@tanstack/react-query";
 import { BackendError } from "~/api/backend/backend-error";
 import { toFailure } from "~/api/http/service-error";
-import type { ServiceType } from "~/models/instance";
+import type { ServiceType } from "~/models/instances/instance";
 import { PushTokenError } from "~/notifications/push-registration";
 import { BillingError } from "~/platform/billing/types";
-import type { AppRuntime } from "~/queries/runtime";
+import { parseQueryKey } from "~/queries/query-keys";
+import type { WriteReport } from "~/queries/write-report";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import type { Store } from "~/state/dependencies";
 import { instanceChecksAtom } from "~/state/instance-checks";
 import { findInstance } from "~/state/instances";
@@ -28,13 +30,13 @@ function watchQueries({ store, queryClient }: AppRuntime): void {
 	queryClient.getQueryCache().subscribe((event) => {
 		if (event.type !== "updated") return;
 		const { query, action } = event;
-		const [instanceId, resource] = query.queryKey;
+		const { instanceId, resourceName } = parseQueryKey(query.queryKey);
 		if (action.type === "fetch") startTimes.set(query, performance.now());
 		if (action.type === "error")
 			recordFailure(store, action.error, findServiceType(store, instanceId));
 		if (action.type !== "success" || action.manual) return;
 
-		const operation = TIMED_OPERATIONS.find((name) => name === resource);
+		const operation = TIMED_OPERATIONS.find((name) => name === resourceName);
 		const startTime = startTimes.get(query);
 		if (operation && startTime !== undefined)
 			recordTiming(
@@ -48,8 +50,12 @@ function watchQueries({ store, queryClient }: AppRuntime): void {
 
 function watchMutations({ store, queryClient }: AppRuntime): void {
 	queryClient.getMutationCache().subscribe((event) => {
-		if (event.type === "updated" && event.action.type === "error")
-			recordFailure(store, event.action.error, null);
+		if (event.type !== "updated") return;
+		if (event.action.type === "error") recordFailure(store, event.action.error, null);
+		if (event.action.type === "success" && event.mutation.meta?.write) {
+			const [failure] = (event.action.data as WriteReport).failures;
+			if (failure) recordFailure(store, failure.error, findServiceType(store, failure.instanceId));
+		}
 	});
 }
 

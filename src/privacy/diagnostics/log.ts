@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 import type { FailureKind } from "~/models/failure";
-import type { ServiceType } from "~/models/instance";
+import type { ServiceType } from "~/models/instances/instance";
 import type { Store } from "~/state/dependencies";
 import { createStoredAtom } from "~/state/stored-atom";
 import { type CrashRecord, createCrashRecord } from "./crash-record";

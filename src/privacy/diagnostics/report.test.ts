@@ -2,19 +2,19 @@ import fc from "fast-check";
 import { BackendError } from "~/api/backend/backend-error";
 import { ServiceError } from "~/api/http/service-error";
 import type { FailureKind } from "~/models/failure";
-import { EMPTY_SECRETS, SERVICE_TYPES } from "~/models/instance";
+import { EMPTY_SECRETS, SERVICE_TYPES } from "~/models/instances/instance";
 import { PushTokenError } from "~/notifications/push-registration";
 import { BillingError } from "~/platform/billing/types";
-import { addInstance } from "~/queries/instance-changes";
-import type { AppRuntime } from "~/queries/runtime";
-import { checkInstance } from "~/queries/status-check";
-import { getTitlesQuery } from "~/queries/titles";
+import { addInstance } from "~/queries/instances/instance-changes";
+import { checkInstance } from "~/queries/instances/status-check";
+import { getTitlesQuery } from "~/queries/library/titles";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { type Account, saveSession } from "~/state/account";
 import { connectFakes } from "../../../dev/entry/connect-fakes";
 import { launchRuntime } from "../../../dev/testing/launch-runtime";
 import { createMemoryDependencies } from "../../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
-import translations from "../../../translations/en.json";
+import { en as translations } from "../../../translations/en";
 import {
 	areDiagnosticsEnabledAtom,
 	diagnosticsLogAtom,

@@ -1,8 +1,8 @@
 import type { BackendSchemas } from "~/api/backend/client";
 import { encodeMultipart } from "~/api/http/multipart";
 import type { DeviceInfo } from "~/platform/device/types";
-import { callBackendAnonymously } from "~/queries/backend";
-import type { AppRuntime } from "~/queries/runtime";
+import { callBackendAnonymously } from "~/queries/account/backend";
+import type { AppRuntime } from "~/runtime/app-runtime";
 import { clearLog, type DiagnosticsLog, type ErrorEntry, type TimingEntry } from "./log";
 
 /** The server's schema, with the closed sets of values that the app puts in its text fields. */

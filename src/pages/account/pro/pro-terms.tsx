@@ -6,7 +6,7 @@ import { getPrivacyPolicyUrl } from "~/api/backend/urls";
 import { STORE_LINKS } from "~/components/account/store-links";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
-import { useRuntime } from "~/queries/runtime";
+import { useRuntime } from "~/runtime/app-runtime";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 
 /** What both stores require to be visible before a purchase. */

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { TmdbTitleScreen } from "~/components/discovery/tmdb-title-screen";
 import { NotFoundScreen } from "~/components/not-found-screen";
-import { TmdbTitleScreen } from "~/components/tmdb-title/tmdb-title-screen";
 import { parseRouteId } from "~/hooks/use-title-route";
 import { useLibraryKeys } from "~/hooks/use-video-library";
-import type { TmdbReference } from "~/models/discovery";
+import type { TmdbReference } from "~/models/discovery/discovery";
 import { Section } from "~/primitives/section";
-import { useDiscoveryDetail } from "~/queries/discovery";
+import { useDiscoveryDetail } from "~/queries/discovery/discovery";
 import { DiscoveryGate } from "../discovery-gate";
 import { TitleRow } from "../title-tile";
 import { Unavailable } from "../unavailable";

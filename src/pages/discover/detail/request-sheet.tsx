@@ -2,18 +2,18 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
-import { InstanceChips, useSelectedInstance } from "~/components/instance-chips";
+import { InstanceChips, useSelectedInstance } from "~/components/instances/instance-chips";
 import { FailedInstanceNotice } from "~/components/load-notices";
 import { Poster } from "~/components/poster";
-import { useWriteBlock } from "~/hooks/use-write-block";
-import type { DiscoveryDetail } from "~/models/discovery";
-import type { Instance } from "~/models/instance";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { DiscoveryDetail } from "~/models/discovery/discovery";
+import type { Instance } from "~/models/instances/instance";
 import {
 	isRequestable,
 	listRequestableSeasons,
 	type NewRequest,
 	type RequestOptions,
-} from "~/models/media-request";
+} from "~/models/requests/media-request";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
@@ -22,9 +22,9 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton } from "~/primitives/skeleton";
 import { SwitchRow } from "~/primitives/switch";
 import { showToast } from "~/primitives/toast";
-import { useTmdbImageUrl } from "~/queries/discovery";
-import { createRequest, getRequestOptionsQuery } from "~/queries/requests";
-import { useRuntime } from "~/queries/runtime";
+import { useTmdbImageUrl } from "~/queries/discovery/discovery";
+import { createRequest, getRequestOptionsQuery } from "~/queries/requests/requests";
+import { useRuntime } from "~/runtime/app-runtime";
 import { SeasonPicker } from "./season-picker";
 
 type RequestFormProps = { title: DiscoveryDetail; instance: Instance; options: RequestOptions };
@@ -34,7 +34,7 @@ function RequestForm({ title, instance, options }: RequestFormProps) {
 	const { closeSheet } = useSheet();
 	const { kind, tmdbId } = title;
 	const { standard, ultraHd } = options;
-	const writeBlock = useWriteBlock(instance.id);
+	const disabledReason = useWriteDisabledReason(instance.id);
 	const runtime = useRuntime();
 	const creation = useMutation({
 		mutationFn: (request: NewRequest) => createRequest(runtime, instance.id, request),
@@ -50,7 +50,7 @@ function RequestForm({ title, instance, options }: RequestFormProps) {
 	const tvdbId = options.tvdbId ?? title.tvdbId;
 	const isSeries = kind === "series";
 	const blockReason =
-		writeBlock ?? (isSeries && tvdbId === null ? t("requests.create.noTvdbId") : null);
+		disabledReason ?? (isSeries && tvdbId === null ? t("requests.create.noTvdbId") : null);
 	const submitLabel = isSeries
 		? t("requests.create.submitSeasons", { count: seasonNumbers.length })
 		: t("requests.create.submitFilm");

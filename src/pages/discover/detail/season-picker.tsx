@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatSeasonName } from "~/i18n/format";
-import { listRequestableSeasons, type RequestTier } from "~/models/media-request";
+import { listRequestableSeasons, type RequestTier } from "~/models/requests/media-request";
 import { ChoiceRow } from "~/primitives/choice-row";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import type { Instance } from "~/models/instance";
-import type { Availability } from "~/models/media-request";
+import type { Instance } from "~/models/instances/instance";
+import type { Availability } from "~/models/requests/media-request";
 import { Badge } from "~/primitives/badge";
 
 const AVAILABILITY_TONES = {

@@ -3,19 +3,23 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
-import { AddTitleSheet } from "~/components/add-title";
+import { AddTitleSheet } from "~/components/library/add-title";
 import { openTitle } from "~/components/navigation/title-links";
 import { useLibraryTitles, useVideoManagers } from "~/hooks/use-video-library";
-import { useWriteBlockGetter } from "~/hooks/use-write-block";
-import { type DiscoveryDetail, findLibraryEntries, getExternalId } from "~/models/discovery";
-import type { Instance } from "~/models/instance";
-import { isRequestable } from "~/models/media-request";
+import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
+import {
+	type DiscoveryDetail,
+	findLibraryEntries,
+	getExternalId,
+} from "~/models/discovery/discovery";
+import type { Instance } from "~/models/instances/instance";
+import { isRequestable } from "~/models/requests/media-request";
 import { Button } from "~/primitives/button";
 import { AddIcon, LibraryIcon, RequestIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
-import { useTmdbImageUrl } from "~/queries/discovery";
-import { getRequestOptionsQuery } from "~/queries/requests";
+import { useTmdbImageUrl } from "~/queries/discovery/discovery";
+import { getRequestOptionsQuery } from "~/queries/requests/requests";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { RequestSheet } from "./request-sheet";
@@ -26,7 +30,7 @@ const MANAGER_TYPES = { movie: "radarr", series: "sonarr" } as const;
 export function TitleActions({ title }: { title: DiscoveryDetail }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const getWriteBlock = useWriteBlockGetter();
+	const getDisabledReason = useWriteDisabledReasonGetter();
 	const posterUrl = useTmdbImageUrl("w342", title.posterPath);
 	const { kind } = title;
 	const managerType = MANAGER_TYPES[kind];
@@ -54,7 +58,7 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 
 	/** A reason applies only when it blocks every instance that the action could use. */
 	function getCommonBlock(instances: Instance[]): string | null {
-		const reasons = instances.map(({ id }) => getWriteBlock(id));
+		const reasons = instances.map(({ id }) => getDisabledReason(id));
 		return reasons.every(Boolean) ? (reasons[0] ?? null) : null;
 	}
 	const addBlock =

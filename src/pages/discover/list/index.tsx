@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CARD_LIST_PADDING, CardCell } from "~/components/card-list";
+import { TmdbAttribution } from "~/components/discovery/tmdb-attribution";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { PosterTile } from "~/components/poster-tile";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
-import { TmdbAttribution } from "~/components/tmdb-attribution";
 import { usePosterColumnCount } from "~/hooks/use-content-width";
 import { useLibraryKeys } from "~/hooks/use-video-library";
 import {
@@ -16,12 +16,12 @@ import {
 	type DiscoveryList,
 	type DiscoveryTitle,
 	getTmdbKey,
-} from "~/models/discovery";
-import { EmptyState } from "~/primitives/empty-state";
+} from "~/models/discovery/discovery";
 import { DiscoverIcon } from "~/primitives/icons";
+import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { createSkeletonItems } from "~/primitives/skeleton";
-import { useDiscoveryList, useTmdbImageUrl } from "~/queries/discovery";
+import { useDiscoveryList, useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { DiscoveryGate } from "../discovery-gate";
 import { TitleTile } from "../title-tile";
 import { Unavailable } from "../unavailable";
@@ -81,7 +81,7 @@ function ListScreen({ list }: { list: DiscoveryList }) {
 				}
 				ListEmptyComponent={
 					error ? null : (
-						<EmptyState
+						<MessagePanel
 							icon={DiscoverIcon}
 							title={t("discover.empty.title")}
 							message={t("discover.empty.message")}

@@ -4,14 +4,14 @@ import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "~/components/avatar";
 import { openTitle } from "~/components/navigation/title-links";
 import { useLibraryTitles } from "~/hooks/use-video-library";
-import { findLibraryEntries } from "~/models/discovery";
-import type { RequestDetail } from "~/models/media-request";
+import { findLibraryEntries } from "~/models/discovery/discovery";
+import type { RequestDetail } from "~/models/requests/media-request";
+import { RequestBadges, useRequestLabels } from "~/pages/requests/request-labels";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { LibraryIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { RequestActions } from "../request-actions";
-import { RequestBadges, useRequestLabels } from "../request-facts";
 
 export function DecisionCard({ request, title }: RequestDetail) {
 	const { t } = useTranslation();

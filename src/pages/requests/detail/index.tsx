@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { TmdbTitleScreen } from "~/components/discovery/tmdb-title-screen";
 import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
-import { TmdbTitleScreen } from "~/components/tmdb-title/tmdb-title-screen";
 import { parseRouteId } from "~/hooks/use-title-route";
-import type { Instance } from "~/models/instance";
-import { getRequestDetailQuery } from "~/queries/requests";
+import type { Instance } from "~/models/instances/instance";
+import { getRequestDetailQuery } from "~/queries/requests/requests";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { DecisionCard } from "./decision-card";

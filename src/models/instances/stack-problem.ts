@@ -1,0 +1,82 @@
+import type { Failure } from "~/models/failure";
+import type { QueueProblem } from "~/models/queue/queue-item";
+import type { QueueRow } from "~/models/queue/queue-row";
+import { isRowInView } from "~/models/queue/queue-view";
+import type { Disk, HealthIssue } from "./health";
+import type { Instance } from "./instance";
+
+const LOW_SPACE_FRACTION = 0.05;
+/** A large array that is 95% full still has room for a long time. */
+const AMPLE_SPACE_BYTES = 200e9;
+const LOW_SPACE_BYTES_OF_UNKNOWN_TOTAL = 10e9;
+
+export type StackProblem = { key: string } & (
+	| { type: "instance_failed"; instance: Instance; failure: Failure }
+	| { type: "download"; row: QueueRow; cause: QueueProblem }
+	| { type: "low_disk"; instance: Instance; disk: Disk }
+	| { type: "health"; instance: Instance; issue: HealthIssue }
+	| { type: "pending_requests"; instance: Instance; pendingCount: number }
+);
+
+export type InstanceCondition = {
+	instance: Instance;
+	failure: Failure | null;
+	healthIssues: HealthIssue[];
+	disks: Disk[];
+	pendingRequestCount: number;
+};
+
+export function isLowOnSpace({ freeBytes, totalBytes }: Disk): boolean {
+	if (totalBytes === null) return freeBytes < LOW_SPACE_BYTES_OF_UNKNOWN_TOTAL;
+	return freeBytes < Math.min(totalBytes * LOW_SPACE_FRACTION, AMPLE_SPACE_BYTES);
+}
+
+/** A notice, such as an available update, is no warning. */
+export function filterWarnings(issues: HealthIssue[]): HealthIssue[] {
+	return issues.filter(({ severity }) => severity !== "notice");
+}
+
+/** Most urgent first. A failed instance is one problem: its cached warnings may no longer hold. */
+export function listStackProblems(
+	conditions: InstanceCondition[],
+	rows: QueueRow[],
+): StackProblem[] {
+	const reachable = conditions.filter(({ failure }) => !failure);
+	const reachableIds = new Set(reachable.map(({ instance }) => instance.id));
+	const problems: StackProblem[] = [
+		...conditions.flatMap(({ instance, failure }) =>
+			failure ? { type: "instance_failed" as const, key: instance.id, instance, failure } : [],
+		),
+		...rows
+			.filter((row) => isRowInView(row, "active") && reachableIds.has(row.sourceId))
+			.flatMap((row) =>
+				row.problem ? { type: "download" as const, key: row.key, row, cause: row.problem } : [],
+			),
+		// Several services usually report the same disk, which then has one key.
+		...reachable.flatMap(({ instance, disks }) =>
+			disks.filter(isLowOnSpace).map((disk) => ({
+				type: "low_disk" as const,
+				key: `${disk.label}/${disk.totalBytes ?? instance.id}`,
+				instance,
+				disk,
+			})),
+		),
+		...reachable.flatMap(({ instance, healthIssues }) =>
+			filterWarnings(healthIssues).map((issue) => ({
+				type: "health" as const,
+				key: `${instance.id}/${issue.source}/${issue.message}`,
+				instance,
+				issue,
+			})),
+		),
+		...reachable
+			.filter(({ pendingRequestCount }) => pendingRequestCount > 0)
+			.map(({ instance, pendingRequestCount }) => ({
+				type: "pending_requests" as const,
+				key: `${instance.id}/requests`,
+				instance,
+				pendingCount: pendingRequestCount,
+			})),
+	];
+	return [...new Map(problems.map((problem) => [problem.key, problem])).values()];
+}

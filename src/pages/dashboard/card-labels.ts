@@ -1,0 +1,42 @@
+import { toMegabits } from "~/components/instances/metric-text";
+import { t } from "~/i18n";
+import { joinLabels } from "~/i18n/format";
+import type { InstanceMetrics } from "~/queries/instances/overview";
+
+/** The line beneath a card's main figure. */
+export function describeLabels(metrics: InstanceMetrics): string {
+	switch (metrics.capability) {
+		case "library": {
+			const { titles, queueCount } = metrics;
+			return joinLabels(
+				titles && t("dashboard.fact.missing", { count: titles.missingCount }),
+				queueCount !== undefined && t("dashboard.fact.queued", { count: queueCount }),
+			);
+		}
+		case "downloads":
+			return joinLabels(
+				metrics.isPaused && t("dashboard.fact.paused"),
+				t("dashboard.fact.active", { count: metrics.activeCount }),
+				metrics.seedingCount > 0 && t("dashboard.fact.seeding", { count: metrics.seedingCount }),
+			);
+		case "indexers":
+			return joinLabels(
+				t("dashboard.fact.enabled", { count: metrics.enabledCount }),
+				metrics.failingCount > 0 && t("dashboard.fact.failing", { count: metrics.failingCount }),
+			);
+		case "subtitles":
+			return joinLabels(
+				t("dashboard.fact.episodes", { count: metrics.missingEpisodeCount }),
+				t("dashboard.fact.films", { count: metrics.missingFilmCount }),
+			);
+		case "requests":
+			return t("dashboard.fact.approved", { count: metrics.approvedCount });
+		case "stats":
+			if (!metrics.isPlexReachable) return t("dashboard.fact.plexUnreachable");
+			if (metrics.streamCount === 0) return t("dashboard.fact.noStreams");
+			return joinLabels(
+				t("dashboard.fact.transcodes", { count: metrics.transcodeCount }),
+				t("dashboard.fact.bandwidth", { count: toMegabits(metrics.bandwidthKbps) }),
+			);
+	}
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { getMainMetric, toMegabits } from "~/components/instances/metric-text";
+import { formatBytes, formatCount, type Quantity } from "~/i18n/format";
+import { Card } from "~/primitives/card";
+import { Skeleton } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import type { InstanceMetrics, InstanceOverview } from "~/queries/instances/overview";
+
+function listOtherCounts(metrics: InstanceMetrics) {
+	switch (metrics.capability) {
+		case "library":
+			return [
+				["missing", metrics.titles?.missingCount],
+				["queued", metrics.queueCount],
+				["onDisk", metrics.titles?.sizeBytes],
+			] as const;
+		case "downloads":
+			return [
+				["active", metrics.activeCount],
+				["seeding", metrics.seedingCount || undefined],
+			] as const;
+		case "indexers":
+			return [
+				["enabled", metrics.enabledCount],
+				["failing", metrics.failingCount],
+			] as const;
+		case "subtitles":
+			return [
+				["episodes", metrics.missingEpisodeCount],
+				["films", metrics.missingFilmCount],
+			] as const;
+		case "requests":
+			return [["approved", metrics.approvedCount]] as const;
+		case "stats":
+			return [
+				["transcodes", metrics.transcodeCount],
+				["bandwidth", toMegabits(metrics.bandwidthKbps)],
+			] as const;
+	}
+}
+
+export function MetricCard({
+	overview: { instance, metrics, failure },
+}: {
+	overview: InstanceOverview;
+}) {
+	const { t } = useTranslation();
+	if (!metrics) return failure ? null : <Skeleton height={74} radius={16} />;
+	const otherMetrics = listOtherCounts(metrics).flatMap(([name, count]): Quantity[] =>
+		count === undefined
+			? []
+			: [
+					{
+						value: name === "onDisk" ? formatBytes(count) : formatCount(count),
+						unit: t(`instanceDetail.figure.${name}`),
+					},
+				],
+	);
+	const quantities = [getMainMetric(instance.type, metrics) ?? [], otherMetrics].flat();
+	return (
+		<Card style={styles.card}>
+			{quantities.map(({ value, unit }) => (
+				<View key={unit} accessible style={styles.tile}>
+					<Text variant="metric" isTabular>
+						{value}
+					</Text>
+					<Text variant="caption" color="secondary">
+						{unit}
+					</Text>
+				</View>
+			))}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
+	tile: { flexGrow: 1, alignItems: "center" },
+});

@@ -1,0 +1,100 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { formatLanguage } from "~/components/subtitles/format";
+import { ManualSearchSheet } from "~/components/subtitles/manual-search-sheet";
+import { useSubtitleSearch } from "~/components/subtitles/use-subtitle-search";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { getLanguageKey, type SubtitleItem } from "~/models/subtitles/subtitle";
+import { Button } from "~/primitives/button";
+import { Icon } from "~/primitives/icon";
+import { ReleasesIcon, SearchIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
+import { Row } from "~/primitives/row";
+import { RowGroup } from "~/primitives/row-group";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+
+export function MovieSubtitles({ item }: { item: SubtitleItem }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const isBlocked = useWriteDisabledReason(item.instanceId) !== null;
+	const { isSearching, searchLanguages, cancelSearch } = useSubtitleSearch(item);
+	// A file can hold several tracks of one language.
+	const present = new Map(
+		item.present.map((subtitle) => [
+			`${getLanguageKey(subtitle)}:${subtitle.isEmbedded}`,
+			subtitle,
+		]),
+	);
+	return (
+		<>
+			<View style={styles.buttons}>
+				{item.missing.length > 0 && (
+					<Button
+						label={t("subtitles.search.missing")}
+						icon={SearchIcon}
+						isBusy={isSearching}
+						disabled={isBlocked}
+						onPress={() => searchLanguages(item.missing)}
+						style={styles.button}
+					/>
+				)}
+				{isSearching ? (
+					<Button
+						label={t("subtitles.search.cancel")}
+						variant="secondary"
+						onPress={cancelSearch}
+						style={styles.button}
+					/>
+				) : (
+					<Button
+						label={t("subtitles.manual.open")}
+						icon={ReleasesIcon}
+						variant="secondary"
+						disabled={isBlocked}
+						onPress={() => openSheet(<ManualSearchSheet item={item} />)}
+						style={styles.button}
+					/>
+				)}
+			</View>
+			{item.missing.length > 0 && (
+				<RowGroup title={t("subtitles.missing")}>
+					{item.missing.map((language) => (
+						<Row
+							key={getLanguageKey(language)}
+							title={formatLanguage(language)}
+							leading={<Icon glyph={WarningIcon} size={22} color="warning" isBold />}
+							trailing={
+								<Button
+									label={t("subtitles.search.one")}
+									aria-label={t("subtitles.search.oneLabel", {
+										language: formatLanguage(language),
+									})}
+									variant="secondary"
+									isCompact
+									disabled={isBlocked || isSearching}
+									onPress={() => searchLanguages([language])}
+								/>
+							}
+						/>
+					))}
+				</RowGroup>
+			)}
+			<RowGroup title={t("subtitles.present")}>
+				{present.size === 0 && <Row title={t("subtitles.none")} color="secondary" />}
+				{[...present].map(([key, subtitle]) => (
+					<Row
+						key={key}
+						title={formatLanguage(subtitle)}
+						value={t(subtitle.isEmbedded ? "subtitles.embedded" : "subtitles.external")}
+						leading={<Icon glyph={SuccessIcon} size={22} color="success" isBold />}
+					/>
+				))}
+			</RowGroup>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	button: { flexGrow: 1, paddingHorizontal: 12 },
+});

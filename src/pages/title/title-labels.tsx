@@ -1,0 +1,49 @@
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { EditTitleSheet } from "~/components/library/edit-title-sheet";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import type { Instance } from "~/models/instances/instance";
+import type { TitleDetail } from "~/models/library/title";
+import { Row } from "~/primitives/row";
+import { RowGroup } from "~/primitives/row-group";
+import { Section } from "~/primitives/section";
+import { useSheet } from "~/primitives/sheet/sheet-state";
+import { getEditOptionsQuery } from "~/queries/library/title-detail";
+import { useRuntime } from "~/runtime/app-runtime";
+
+export function TitleLabels({ detail, instance }: { detail: TitleDetail; instance: Instance }) {
+	const { t } = useTranslation();
+	const runtime = useRuntime();
+	const { openSheet } = useSheet();
+	const canEdit = useWriteDisabledReason(instance.id) === null;
+	const { data: options } = useQuery({
+		...getEditOptionsQuery(runtime, instance.id),
+		subscribed: useIsFocused(),
+	});
+	const { kind, credit, genres, qualityProfileId, tagIds } = detail;
+	const profile = options?.qualityProfiles.find(({ id }) => id === qualityProfileId);
+	const tagNames = options?.tags?.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
+	const openEditor = canEdit ? () => openSheet(<EditTitleSheet title={detail} />) : undefined;
+	return (
+		<Section title={t("title.facts.heading")}>
+			<RowGroup>
+				<Row title={t("library.filter.instance")} value={instance.name} />
+				<Row
+					title={t("title.facts.qualityProfile")}
+					value={profile?.name ?? t("common.noValue")}
+					onPress={openEditor}
+				/>
+				{tagNames && (
+					<Row
+						title={t("title.facts.tags")}
+						value={tagNames.join(", ") || t("title.facts.noTags")}
+						onPress={openEditor}
+					/>
+				)}
+				{credit && <Row title={t(`title.facts.credit.${kind}`)} value={credit} />}
+				{genres.length > 0 && <Row title={t("title.facts.genres")} value={genres.join(", ")} />}
+			</RowGroup>
+		</Section>
+	);
+}

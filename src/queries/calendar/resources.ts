@@ -1,0 +1,2 @@
+/** The query keys of the calendar domain, after the instance id. */
+export type CalendarResource = ["calendar", month: string];

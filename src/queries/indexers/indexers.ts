@@ -1,0 +1,45 @@
+import dayjs from "dayjs";
+import { MINUTE_MS } from "~/models/duration";
+import type { Indexer, IndexerTestResult, IndexerUsage } from "~/models/indexers/indexer";
+import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
+import type { AppRuntime } from "~/runtime/app-runtime";
+
+const USAGE_PERIOD_DAYS = 30;
+const USAGE_STALE_TIME_MS = 10 * MINUTE_MS;
+
+export function getIndexersQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+): InstanceQuery<Indexer[]> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["indexers"],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "indexers")).listIndexers(signal),
+		isPersisted: true,
+	});
+}
+
+export function getIndexerUsageQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+): InstanceQuery<IndexerUsage[]> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["indexerUsage"],
+		fetchData: async (signal) => {
+			const start = dayjs().subtract(USAGE_PERIOD_DAYS, "day").toISOString();
+			return (await getClient(runtime, instanceId, "indexers")).listIndexerUsage(start, signal);
+		},
+		isPersisted: true,
+		staleTime: USAGE_STALE_TIME_MS,
+	});
+}
+
+export async function testIndexer(
+	runtime: AppRuntime,
+	{ instanceId, id }: Indexer,
+	signal: AbortSignal,
+): Promise<IndexerTestResult> {
+	return (await getClient(runtime, instanceId, "indexers")).testIndexer(id, signal);
+}

@@ -1,0 +1,130 @@
+import uuid from "react-native-uuid";
+import { ServiceError } from "~/api/http/service-error";
+import type { Instance, InstanceSecrets } from "~/models/instances/instance";
+import { resetImageSources } from "~/queries/images";
+import type { AppRuntime } from "~/runtime/app-runtime";
+import { removeInstanceQueries } from "~/runtime/persistence";
+import { removeAddChoices } from "~/state/add-choices";
+import { getInstanceCheck, removeInstanceCheck } from "~/state/instance-checks";
+import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-secrets";
+import { findInstance, instancesAtom } from "~/state/instances";
+import { removeSeenEvents } from "~/state/seen-events";
+import { checkInstance, resetConnection } from "./status-check";
+
+export type InstanceSettings = Pick<
+	Instance,
+	"type" | "name" | "baseUrl" | "fallbackUrl" | "allowInsecure"
+>;
+
+export const MAX_INSTANCE_COUNT = 100;
+
+/** Removes everything that refers to the ids or paths of the instance's server. */
+async function removeServerData(
+	{ store, queryClient, dependencies }: AppRuntime,
+	instanceId: string,
+): Promise<void> {
+	removeSeenEvents(store, instanceId);
+	removeAddChoices(store, instanceId);
+	await removeInstanceQueries(queryClient, dependencies.cacheStore, instanceId);
+	await dependencies.imageStore.removeImages(instanceId);
+}
+
+function replaceInstance(
+	{ store }: AppRuntime,
+	instanceId: string,
+	changes: Partial<Instance>,
+): void {
+	store.set(instancesAtom, (instances) =>
+		instances.map((instance) =>
+			instance.id === instanceId ? { ...instance, ...changes } : instance,
+		),
+	);
+}
+
+export async function addInstance(
+	runtime: AppRuntime,
+	settings: InstanceSettings,
+	secrets: InstanceSecrets,
+): Promise<Instance> {
+	const { store, dependencies } = runtime;
+	if (store.get(instancesAtom).length >= MAX_INSTANCE_COUNT)
+		throw new Error(`The instance count has reached MAX_INSTANCE_COUNT=${MAX_INSTANCE_COUNT}`);
+	const instance: Instance = {
+		...settings,
+		id: uuid.v4(),
+		enabled: true,
+		createdAt: new Date().toISOString(),
+	};
+	await writeInstanceSecrets(dependencies.secretStore, instance.id, secrets);
+	try {
+		store.set(instancesAtom, (instances) => [...instances, instance]);
+	} catch (error) {
+		await removeInstanceSecrets(dependencies.secretStore, instance.id);
+		throw error;
+	}
+	checkInstance(runtime, instance.id);
+	return instance;
+}
+
+/** Only the scheme may differ: behind another host, port or sub-path, the same ids can mean other titles. */
+function isSameServer(previous: InstanceSettings, next: InstanceSettings): boolean {
+	const [previousLocation, nextLocation] = [previous, next].map(({ baseUrl }) =>
+		baseUrl.replace(/^https?:/, ""),
+	);
+	return previous.type === next.type && previousLocation === nextLocation;
+}
+
+export async function updateInstance(
+	runtime: AppRuntime,
+	instanceId: string,
+	settings: InstanceSettings,
+	secrets: InstanceSecrets,
+): Promise<void> {
+	const { store, queryClient, dependencies } = runtime;
+	const previous = findInstance(store, instanceId);
+	if (!previous) throw new ServiceError("not_found");
+	// The instance is disabled between the two writes, so that no secret goes to the other address.
+	replaceInstance(runtime, instanceId, { enabled: false });
+	try {
+		await writeInstanceSecrets(dependencies.secretStore, instanceId, secrets);
+	} catch (error) {
+		replaceInstance(runtime, instanceId, previous);
+		throw error;
+	}
+	replaceInstance(runtime, instanceId, { ...settings, enabled: previous.enabled });
+	resetConnection(runtime, instanceId);
+	removeInstanceCheck(store, instanceId);
+	if (isSameServer(previous, settings)) {
+		resetImageSources(queryClient, instanceId);
+	} else {
+		await removeServerData(runtime, instanceId);
+	}
+	checkInstance(runtime, instanceId);
+}
+
+export function setInstanceEnabled(
+	runtime: AppRuntime,
+	instanceId: string,
+	enabled: boolean,
+): void {
+	replaceInstance(runtime, instanceId, { enabled });
+	resetConnection(runtime, instanceId);
+	if (!enabled) {
+		removeSeenEvents(runtime.store, instanceId);
+		runtime.queryClient.cancelQueries({ queryKey: [instanceId] });
+		return;
+	}
+	// The status from before the instance was switched off says nothing now, but a rejected login stands.
+	if (!getInstanceCheck(runtime.store, instanceId).isLoginBlocked)
+		removeInstanceCheck(runtime.store, instanceId);
+	checkInstance(runtime, instanceId);
+}
+
+/** The secret goes first: if that fails, the instance stays and the user can delete it again. */
+export async function deleteInstance(runtime: AppRuntime, instanceId: string): Promise<void> {
+	await removeInstanceSecrets(runtime.dependencies.secretStore, instanceId);
+	runtime.store.set(instancesAtom, (instances) => instances.filter(({ id }) => id !== instanceId));
+	resetConnection(runtime, instanceId);
+	removeInstanceCheck(runtime.store, instanceId);
+	await removeServerData(runtime, instanceId);
+}

@@ -1,0 +1,15 @@
+import type { TitleScope } from "~/models/library/title";
+
+/** The query keys of the library domain, after the instance id. */
+export type LibraryResource =
+	| ["titles"]
+	| ["title", titleId: number, "detail"]
+	| ["title", titleId: number, "parts", groupId: number]
+	| ["titleHistory", titleId: number]
+	| ["titleReleases", TitleScope]
+	| ["editOptions"]
+	| ["addOptions"]
+	| ["addCandidate", externalId: string]
+	| ["lookup", term: string]
+	| ["indexerSearch", term: string]
+	| ["importCandidates", downloadId: string | null];

@@ -1,0 +1,64 @@
+import { useQueries, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { toFailure } from "~/api/http/service-error";
+import type { Instance } from "~/models/instances/instance";
+import { isSameWork } from "~/models/library/library";
+import type { Title, TitleDetail } from "~/models/library/title";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
+import { useRuntime } from "~/runtime/app-runtime";
+import { useInstanceCheck } from "~/state/instance-checks";
+import { useEnabledInstances } from "~/state/instances";
+import { getTitleDetailQuery } from "./title-detail";
+import { getTitlesQuery } from "./titles";
+
+type TitleResult = {
+	/** The entry of the cached library, which is never older than the detail, or else the detail. */
+	title: Title | undefined;
+	detail: TitleDetail | undefined;
+	state: InstanceLoadState;
+	isDeleted: boolean;
+};
+
+export type TitleCopy = { instance: Instance; remoteId: number };
+
+export function useTitle(instance: Instance, remoteId: number): TitleResult {
+	const runtime = useRuntime();
+	const check = useInstanceCheck(instance.id);
+	const detail = useQuery({
+		...getTitleDetailQuery(runtime, { instanceId: instance.id, remoteId }),
+		subscribed: useIsFocused(),
+	});
+	const entry = useQuery({
+		...getTitlesQuery(runtime, instance.id),
+		enabled: false,
+		select: (titles) => titles.find((title) => title.remoteId === remoteId),
+	});
+	const failure = detail.error ? toFailure(detail.error) : check.failure;
+	const updatedAt = detail.dataUpdatedAt || (entry.data ? entry.dataUpdatedAt : null);
+	return {
+		title: entry.data ?? detail.data,
+		detail: detail.data,
+		state: { instance, failure, updatedAt },
+		isDeleted: failure?.kind === "not_found" && check.status === "online",
+	};
+}
+
+/** Every instance that has `title`, its own included. It downloads only a library that was never cached. */
+export function useTitleCopies(instance: Instance, title: Title | undefined): TitleCopy[] {
+	const runtime = useRuntime();
+	const sameTypeInstances = useEnabledInstances("library").filter(
+		({ type }) => type === instance.type,
+	);
+	const results = useQueries({
+		queries: sameTypeInstances.map(({ id }) => ({
+			...getTitlesQuery(runtime, id),
+			enabled: id !== instance.id,
+			staleTime: Number.POSITIVE_INFINITY,
+			select: (titles: Title[]) => title && titles.find((other) => isSameWork(other, title)),
+		})),
+	});
+	return sameTypeInstances.flatMap((otherInstance, index) => {
+		const copy = otherInstance.id === instance.id ? title : results[index]?.data;
+		return copy ? [{ instance: otherInstance, remoteId: copy.remoteId }] : [];
+	});
+}

@@ -1,0 +1,106 @@
+import { useAtomValue } from "jotai";
+import type { Instance } from "~/models/instances/instance";
+import type { ClientQueue } from "~/models/queue/pause-all";
+import { overrideDownloads, overrideItems, selectActions } from "~/models/queue/queue-override";
+import { isRowOfInstance, joinQueue, type QueueRow } from "~/models/queue/queue-row";
+import type { InstanceQuery } from "~/queries/instance-query";
+import {
+	type InstanceLoadState,
+	isAnyInstancePending,
+	useInstanceQueries,
+} from "~/queries/use-instance-queries";
+import type { AppRuntime } from "~/runtime/app-runtime";
+import { isConnectedAtom } from "~/state/instance-checks";
+import { useEnabledInstances } from "~/state/instances";
+import { queueOverridesAtom } from "~/state/queue";
+import {
+	getDownloadsQuery,
+	getPauseAllIdsQuery,
+	getQueueItemsQuery,
+	QUEUE_POLL_INTERVAL_MS,
+} from "./queue";
+
+export type Queue = {
+	/** Unsorted. A row keeps its identity until it changes. */
+	rows: QueueRow[];
+	/** The download clients that have data. */
+	clients: ClientQueue[];
+	states: InstanceLoadState[];
+	/** The instances that cannot be reached, whose rows show cached figures. */
+	staleIds: ReadonlySet<string>;
+	isLoading: boolean;
+	refetch(): Promise<unknown>;
+};
+
+type QueueOptions = {
+	/** Limits the result to one client or manager. */
+	instanceId?: string;
+	/** False reads no instance and returns an empty queue. */
+	isEnabled?: boolean;
+};
+
+const POLLING = { refetchInterval: QUEUE_POLL_INTERVAL_MS };
+
+/** The other instances of the selected one's kind are read only once, to detect an ambiguous join. */
+function limitPolling<Data>(
+	getQuery: (runtime: AppRuntime, instanceId: string) => InstanceQuery<Data>,
+	instances: Instance[],
+	selectedId: string | undefined,
+): typeof getQuery {
+	if (!instances.some(({ id }) => id === selectedId)) return getQuery;
+	return (runtime, id) => ({
+		...getQuery(runtime, id),
+		enabled: ({ state }) => id === selectedId || state.status === "pending",
+	});
+}
+
+/** The merged queue of all clients and managers, with the expected results of recent writes applied. */
+export function useQueue({ instanceId, isEnabled = true }: QueueOptions = {}): Queue {
+	const allClients = useEnabledInstances("downloads");
+	const allManagers = useEnabledInstances("library");
+	const clientInstances = isEnabled ? allClients : [];
+	const managerInstances = isEnabled ? allManagers : [];
+	const isConnected = useAtomValue(isConnectedAtom);
+	const overrides = useAtomValue(queueOverridesAtom);
+	const downloads = useInstanceQueries(
+		clientInstances,
+		limitPolling(getDownloadsQuery, clientInstances, instanceId),
+		POLLING,
+	);
+	const queueItems = useInstanceQueries(
+		managerInstances,
+		limitPolling(getQueueItemsQuery, managerInstances, instanceId),
+		POLLING,
+	);
+	const pauseAllIds = useInstanceQueries(clientInstances, (_runtime, id) =>
+		getPauseAllIdsQuery(id),
+	);
+
+	const clients = downloads.states.flatMap(({ instance: { id }, updatedAt }, index) => {
+		const list = downloads.data[index];
+		if (!list) return [];
+		const overridden = overrideDownloads(list, id, selectActions(overrides, id, updatedAt ?? 0));
+		return { ...overridden, instanceId: id, pauseAllIds: pauseAllIds.data[index] ?? [] };
+	});
+	const items = queueItems.states.flatMap(({ instance, updatedAt }, index) =>
+		overrideItems(
+			queueItems.data[index] ?? [],
+			selectActions(overrides, instance.id, updatedAt ?? 0),
+		),
+	);
+	const allRows = joinQueue(clients, items);
+	const rows = instanceId ? allRows.filter((row) => isRowOfInstance(row, instanceId)) : allRows;
+	const states = [...queueItems.states, ...downloads.states].filter(
+		({ instance }) => !instanceId || instance.id === instanceId,
+	);
+	return {
+		rows,
+		clients: clients.filter((client) => !instanceId || client.instanceId === instanceId),
+		states,
+		staleIds: new Set(
+			states.filter(({ failure }) => failure || !isConnected).map(({ instance }) => instance.id),
+		),
+		isLoading: rows.length === 0 && isAnyInstancePending(states),
+		refetch: () => Promise.all([downloads.refetch(), queueItems.refetch()]),
+	};
+}

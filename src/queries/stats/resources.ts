@@ -1,0 +1,2 @@
+/** The query keys of the stats domain, after the instance id. */
+export type StatsResource = ["streamActivity"] | ["playHistory"];

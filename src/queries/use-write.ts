@@ -1,0 +1,43 @@
+import { partialMatchKey, type QueryKey, useMutation } from "@tanstack/react-query";
+import { useAtomValue } from "jotai";
+import { useRuntime } from "~/runtime/app-runtime";
+import { staleMarksAtom } from "~/state/stale-marks";
+import type { Write } from "./create-write";
+import type { WriteReport } from "./write-report";
+
+export type WriteControls<Input, Value> = {
+	/** Resolves with the outcome, also after the component has unmounted. */
+	send(input: Input): Promise<WriteReport<Value>>;
+	isPending: boolean;
+	/** The input of the latest `send`. */
+	input: Input | undefined;
+	/** The report of the latest `send`, once it has ended. */
+	report: WriteReport<Value> | undefined;
+	/** The first error of `report`, for a write with `showsOwnError`. */
+	error: unknown;
+	reset(): void;
+};
+
+export function useWrite<Input, Value>(write: Write<Input, Value>): WriteControls<Input, Value> {
+	const { mutateAsync, isPending, variables, data, reset } = useMutation(
+		write.getOptions(useRuntime()),
+	);
+	return {
+		send: mutateAsync,
+		isPending,
+		input: variables,
+		report: data,
+		error: data?.failures[0]?.error,
+		reset,
+	};
+}
+
+/** Whether a write to `itemKey` has an unknown outcome that no read of `queryKey` has decided yet. */
+export function useIsUnconfirmed(queryKey: QueryKey, itemKey: string): boolean {
+	return useAtomValue(staleMarksAtom).some(
+		(mark) =>
+			!mark.isSending &&
+			partialMatchKey(mark.queryKey, queryKey) &&
+			mark.itemKeys.includes(itemKey),
+	);
+}

@@ -1,0 +1,75 @@
+import { QueryClient } from "@tanstack/react-query";
+import { createStore } from "jotai";
+import { RequestGate } from "~/api/http/request-gate";
+import type { AppDependencies } from "~/platform/dependencies";
+import { startDiagnosticsCollector } from "~/privacy/diagnostics/collector";
+import type { WriteDefinition } from "~/queries/create-write";
+import { releaseUnusedImages } from "~/queries/images";
+import { ClientPool } from "~/state/client-pool";
+import { dependenciesAtom, type Store } from "~/state/dependencies";
+import { hasInstancesAtom } from "~/state/instances";
+import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/stored-atom";
+import type { AppRuntime } from "./app-runtime";
+import { startPersistence } from "./persistence";
+import { restoreStaleMarks, startStaleTracking } from "./stale-tracking";
+
+declare module "@tanstack/react-query" {
+	interface Register {
+		queryMeta: { isPersisted?: boolean; maxPersistedCount?: number };
+		mutationMeta: {
+			/** Set by `createWrite`. The mutation's data is then a `WriteReport`. */
+			write?: WriteDefinition<unknown, unknown>;
+			/** A mutation that rejects shows a toast, unless its screen shows the error itself. */
+			showsOwnError?: boolean;
+		};
+	}
+}
+
+/** The library's defaults would replay an offline write, multiply timeouts and repeat rejected logins. */
+function createQueryClient(): QueryClient {
+	return new QueryClient({
+		defaultOptions: {
+			queries: { networkMode: "always", retry: false, gcTime: Number.POSITIVE_INFINITY },
+			mutations: { networkMode: "always", retry: false },
+		},
+	});
+}
+
+/** The iOS Keychain outlives an uninstall, so the first launch removes what an earlier install left. */
+async function prepareFirstLaunch(store: Store): Promise<void> {
+	if (store.get(formatVersionAtom) !== null) return;
+	if (!store.get(hasInstancesAtom)) await store.get(dependenciesAtom).secretStore.clear();
+	store.set(formatVersionAtom, STORAGE_FORMAT_VERSION);
+}
+
+export function createRuntime(providedDependencies: AppDependencies): AppRuntime {
+	const requestGate = new RequestGate();
+	const transport = requestGate.wrapTransport(providedDependencies.transport);
+	const dependencies = { ...providedDependencies, transport };
+	const store = createStore();
+	store.set(dependenciesAtom, dependencies);
+	const queryClient = createQueryClient();
+	releaseUnusedImages(queryClient, dependencies.imageStore);
+	// The app opens even when the secure store or the cache is unavailable.
+	const preparation = Promise.allSettled([
+		prepareFirstLaunch(store),
+		startPersistence(queryClient, dependencies.cacheStore).then(() =>
+			restoreStaleMarks({ store, queryClient }),
+		),
+		dependencies.exportFiles.clear(),
+	]);
+	const runtime: AppRuntime = {
+		dependencies,
+		store,
+		queryClient,
+		clients: new ClientPool(store),
+		requestGate,
+		pendingChecks: new Map(),
+		lastStepsByItem: new Map(),
+		committedUpdates: [],
+		ready: preparation.then(() => undefined),
+	};
+	startStaleTracking(runtime);
+	startDiagnosticsCollector(runtime);
+	return runtime;
+}

@@ -1,0 +1,94 @@
+import type { Query, QueryClient } from "@tanstack/react-query";
+import {
+	experimental_createQueryPersister,
+	PERSISTER_KEY_PREFIX,
+} from "@tanstack/react-query-persist-client";
+import type { CacheStore } from "~/platform/cache-store/types";
+import { createQueryKey, parseQueryKey } from "~/queries/query-keys";
+
+/** Increase it when a persisted model changes: entries of another version are discarded. */
+const CACHE_FORMAT_VERSION = "1";
+
+/** A polled query is written at most this often. */
+const POLL_WRITE_INTERVAL_MS = 60_000;
+
+/** A restored query has no `meta` until a screen observes it. */
+const restoredQueries = new WeakSet<Query>();
+
+export function isPersistedQuery(query: Query): boolean {
+	return query.meta?.isPersisted ?? restoredQueries.has(query);
+}
+
+/** Removes the least recently updated queries of the instance and resource of `query`, unless in use. */
+function evictExcessQueries(queryClient: QueryClient, cacheStore: CacheStore, query: Query): void {
+	const maxCount = query.meta?.maxPersistedCount;
+	if (maxCount === undefined) return;
+	const queryCache = queryClient.getQueryCache();
+	const { instanceId, resourceName } = parseQueryKey(query.queryKey);
+	const excessQueries = queryCache
+		.findAll({ queryKey: createQueryKey(instanceId, resourceName), fetchStatus: "idle" })
+		.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+		.slice(maxCount)
+		.filter((other) => other.getObserversCount() === 0);
+	for (const excessQuery of excessQueries) {
+		queryCache.remove(excessQuery);
+		// An entry that stays in the store is restored at the next launch and evicted again.
+		cacheStore
+			.removeItem(`${PERSISTER_KEY_PREFIX}-${excessQuery.queryHash}`)
+			.catch(() => undefined);
+	}
+}
+
+/** Restores the persisted queries, then writes each query with `meta.isPersisted` when its data changes. */
+export async function startPersistence(
+	queryClient: QueryClient,
+	cacheStore: CacheStore,
+): Promise<void> {
+	const persister = experimental_createQueryPersister({
+		// With a full store the data stays in memory and is downloaded again after a relaunch.
+		storage: {
+			...cacheStore,
+			setItem: (key, value) => cacheStore.setItem(key, value).catch(() => undefined),
+		},
+		buster: CACHE_FORMAT_VERSION,
+		maxAge: Number.POSITIVE_INFINITY,
+	});
+	const writeTimes = new WeakMap<Query, number>();
+	const invalidatedQueries = new WeakSet<Query>();
+
+	function isWriteDue(query: Query): boolean {
+		const isPolled = query.observers.some(({ options }) => options.refetchInterval);
+		return !isPolled || Date.now() - (writeTimes.get(query) ?? 0) >= POLL_WRITE_INTERVAL_MS;
+	}
+
+	queryClient.getQueryCache().subscribe((event) => {
+		if (event.type !== "updated") return;
+		const { query, action } = event;
+		if (action.type === "invalidate") invalidatedQueries.add(query);
+		if (action.type !== "success") return;
+		const isInCache = queryClient.getQueryCache().get(query.queryHash) === query;
+		if (!isInCache || !isPersistedQuery(query)) return;
+		// `action.manual` marks a confirmed change, and a read that follows an invalidation can hold one.
+		const isChange = action.manual || invalidatedQueries.has(query);
+		if (!action.manual) invalidatedQueries.delete(query);
+		if (!isChange && !isWriteDue(query)) return;
+		writeTimes.set(query, Date.now());
+		persister.persistQuery(query);
+		evictExcessQueries(queryClient, cacheStore, query);
+	});
+	await persister.restoreQueries(queryClient);
+	const storedKeys = new Set(await cacheStore.listKeys());
+	for (const query of queryClient.getQueryCache().getAll())
+		if (storedKeys.has(`${PERSISTER_KEY_PREFIX}-${query.queryHash}`)) restoredQueries.add(query);
+}
+
+/** Removes the queries whose key starts with `instanceId`, from memory and from storage. */
+export async function removeInstanceQueries(
+	queryClient: QueryClient,
+	cacheStore: CacheStore,
+	instanceId: string,
+): Promise<void> {
+	queryClient.removeQueries({ queryKey: createQueryKey(instanceId) });
+	const keys = (await cacheStore.listKeys()).filter((key) => key.includes(`["${instanceId}"`));
+	await Promise.all(keys.map((key) => cacheStore.removeItem(key)));
+}
