@@ -1,6 +1,6 @@
 import type { Title } from "~/models/library/title";
 
-/** A monitored film that is on disk, with `overrides` applied. */
+/** A monitored movie that is on disk, with `overrides` applied. */
 export function createTitle(overrides: Partial<Title> = {}): Title {
 	return {
 		instanceId: "main",
@@ -17,6 +17,16 @@ export function createTitle(overrides: Partial<Title> = {}): Title {
 		isMissing: false,
 		sizeBytes: 1e9,
 		addedAt: "2026-01-01T00:00:00Z",
+		searchAlias: null,
+		rating: null,
+		status: "released",
+		nextReleaseAt: null,
+		genres: [],
+		qualityProfileId: 1,
+		tagIds: [],
+		rootFolderPath: null,
+		fileQuality: null,
+		isCutoffUnmet: false,
 		...overrides,
 	};
 }

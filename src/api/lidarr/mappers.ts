@@ -3,16 +3,18 @@ import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
 import type { CoveredPart } from "~/models/queue/queue-item";
 import {
 	type JsonObject,
+	readArray,
 	readBoolean,
 	readNumber,
 	readObject,
 	readOptionalString,
 	readPositiveNumber,
 	readString,
+	readStrings,
 	readYear,
 } from "../http/decode";
 import { createCalendarEntry, readCalendarDate } from "../managers/calendar";
-import { getCoverPath, mapMediaFile } from "../servarr/fields";
+import { getCoverPath, mapMediaFile, readTitleStatus } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
 
 const ARTIST_COVER_DIRECTORY = "/api/v1/mediacover/artist";
@@ -38,6 +40,16 @@ export function mapArtist(instanceId: string, raw: JsonObject): Title {
 		isMissing: monitored && isIncomplete,
 		sizeBytes: readNumber(statistics.sizeOnDisk),
 		addedAt: readString(raw.added),
+		searchAlias: null,
+		rating: readPositiveNumber(readObject(raw.ratings).value),
+		status: readTitleStatus(raw.status),
+		nextReleaseAt: readOptionalString(readObject(raw.nextAlbum).releaseDate),
+		genres: readStrings(raw.genres),
+		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
+		tagIds: readArray(raw.tags).map(readNumber),
+		rootFolderPath: readOptionalString(raw.rootFolderPath),
+		fileQuality: null,
+		isCutoffUnmet: false,
 	};
 }
 

@@ -85,6 +85,16 @@ export function mapBook(instanceId: string, raw: JsonObject): Title {
 		isMissing: monitored && isIncomplete,
 		sizeBytes: readNumber(raw.fileSize),
 		addedAt: readInstant(raw.added),
+		searchAlias: readOptionalString(readAuthors(raw)),
+		rating: null,
+		status: null,
+		nextReleaseAt: null,
+		genres: readStrings(raw.genres),
+		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
+		tagIds: [],
+		rootFolderPath: null,
+		fileQuality: null,
+		isCutoffUnmet: raw.status === "quality-mismatch",
 	};
 }
 
@@ -100,11 +110,8 @@ export function mapBookDetail(instanceId: string, raw: JsonObject): TitleDetail 
 		...book,
 		overview: readDescription(raw.description),
 		backdrop: null,
-		genres: readStrings(raw.genres),
 		credit: readOptionalString(readAuthors(raw)),
 		runtimeMinutes: readPositiveNumber(raw.runtime),
-		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
-		tagIds: [],
 		groups: [],
 		files,
 	};

@@ -3,10 +3,14 @@ import type { Title } from "~/models/library/title";
 import {
 	isObject,
 	type JsonObject,
+	readArray,
 	readBoolean,
 	readNumber,
+	readObject,
+	readOptionalString,
 	readPositiveNumber,
 	readString,
+	readStrings,
 } from "../http/decode";
 import {
 	createCalendarEntry,
@@ -14,8 +18,9 @@ import {
 	isDateInRange,
 	readCalendarDate,
 } from "../managers/calendar";
-import { getCoverPath, mapMediaFile } from "../servarr/fields";
+import { getCoverPath, mapMediaFile, readTitleStatus } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
+import { readQualityName } from "../servarr/release";
 
 const COVER_DIRECTORY = "/api/v3/mediacover";
 
@@ -29,7 +34,10 @@ export function mapMovie(instanceId: string, raw: JsonObject): Title {
 	const tmdbId = readPositiveNumber(raw.tmdbId);
 	const monitored = readBoolean(raw.monitored);
 	const hasFile = readBoolean(raw.hasFile) || readNumber(raw.movieFileId) > 0;
-	const isIncomplete = !hasFile && readBoolean(raw.isAvailable);
+	const isAvailable = readBoolean(raw.isAvailable);
+	const isIncomplete = !hasFile && isAvailable;
+	const ratings = readObject(raw.ratings);
+	const file = readObject(raw.movieFile);
 	return {
 		instanceId,
 		remoteId: readNumber(raw.id),
@@ -45,6 +53,16 @@ export function mapMovie(instanceId: string, raw: JsonObject): Title {
 		isMissing: monitored && isIncomplete,
 		sizeBytes: readNumber(raw.sizeOnDisk),
 		addedAt: readString(raw.added),
+		searchAlias: raw.originalTitle === raw.title ? null : readOptionalString(raw.originalTitle),
+		rating: readPositiveNumber(readObject(ratings.imdb ?? ratings.tmdb).value),
+		status: readTitleStatus(raw.status),
+		nextReleaseAt: isAvailable ? null : readOptionalString(raw.releaseDate ?? raw.digitalRelease),
+		genres: readStrings(raw.genres),
+		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
+		tagIds: readArray(raw.tags).map(readNumber),
+		rootFolderPath: readOptionalString(raw.rootFolderPath),
+		fileQuality: readQualityName(file.quality),
+		isCutoffUnmet: readBoolean(file.qualityCutoffNotMet),
 	};
 }
 

@@ -1,4 +1,9 @@
-import type { ImageLocation, MediaFile } from "~/models/library/title";
+import {
+	type ImageLocation,
+	type MediaFile,
+	TITLE_STATUSES,
+	type TitleStatus,
+} from "~/models/library/title";
 import {
 	isObject,
 	type JsonObject,
@@ -33,6 +38,11 @@ export function getCoverPath(
 	const queryIndex = url.indexOf("?");
 	const extension = typeof image.extension === "string" ? image.extension : ".jpg";
 	return `${directory}/${readNumber(raw.id)}/${fileName}${extension}${queryIndex < 0 ? "" : url.slice(queryIndex)}`;
+}
+
+export function readTitleStatus(value: unknown): TitleStatus | null {
+	const status = value as TitleStatus;
+	return TITLE_STATUSES.includes(status) ? status : null;
 }
 
 export function mapMediaFile(raw: JsonObject): MediaFile {

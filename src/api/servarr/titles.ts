@@ -1,12 +1,5 @@
 import type { TitleOperations } from "../capabilities/library-manager";
-import {
-	readArray,
-	readNumber,
-	readOptionalString,
-	readPositiveNumber,
-	readString,
-	readStrings,
-} from "../http/decode";
+import { readOptionalString, readPositiveNumber, readString } from "../http/decode";
 import { mapLibraryResponse } from "../http/library-response";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { mapNamedOption } from "../managers/options";
@@ -37,11 +30,8 @@ export function createTitleOperations(
 			return {
 				...mapTitle(api.instanceId, raw),
 				overview: readString(raw.overview),
-				genres: readStrings(raw.genres),
 				credit: readOptionalString(raw[creditKey]),
 				runtimeMinutes: readPositiveNumber(raw.runtime),
-				qualityProfileId: readPositiveNumber(raw.qualityProfileId),
-				tagIds: readArray(raw.tags).map(readNumber),
 				...(await loadDetailFields(raw, signal)),
 			};
 		},

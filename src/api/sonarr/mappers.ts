@@ -3,6 +3,7 @@ import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
 import type { CoveredPart } from "~/models/queue/queue-item";
 import {
 	type JsonObject,
+	readArray,
 	readBoolean,
 	readNumber,
 	readObject,
@@ -11,9 +12,10 @@ import {
 	readOptionalString,
 	readPositiveNumber,
 	readString,
+	readStrings,
 } from "../http/decode";
 import { createCalendarEntry } from "../managers/calendar";
-import { getCoverPath, mapMediaFile } from "../servarr/fields";
+import { getCoverPath, mapMediaFile, readTitleStatus } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
 
 const COVER_DIRECTORY = "/api/v3/mediacover";
@@ -38,6 +40,16 @@ export function mapSeries(instanceId: string, raw: JsonObject): Title {
 		isMissing: monitored && isIncomplete,
 		sizeBytes: readNumber(statistics.sizeOnDisk),
 		addedAt: readString(raw.added),
+		searchAlias: null,
+		rating: readPositiveNumber(readObject(raw.ratings).value),
+		status: readTitleStatus(raw.status),
+		nextReleaseAt: readOptionalString(raw.nextAiring),
+		genres: readStrings(raw.genres),
+		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
+		tagIds: readArray(raw.tags).map(readNumber),
+		rootFolderPath: readOptionalString(raw.rootFolderPath),
+		fileQuality: null,
+		isCutoffUnmet: false,
 	};
 }
 

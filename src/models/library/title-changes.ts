@@ -27,7 +27,9 @@ export function upsertTitle(titles: Title[], title: Title): Title[] {
 	const existing = titles.find(({ remoteId }) => remoteId === title.remoteId);
 	if (!existing) return [...titles, title];
 	const fields = Object.keys(title) as (keyof Title)[];
-	if (fields.every((field) => existing[field] === title[field])) return titles;
+	const isFieldEqual = (field: keyof Title) =>
+		JSON.stringify(existing[field]) === JSON.stringify(title[field]);
+	if (fields.every(isFieldEqual)) return titles;
 	return titles.map((other) => (other === existing ? title : other));
 }
 
@@ -35,11 +37,8 @@ export function upsertTitle(titles: Title[], title: Title): Title[] {
 export function toListTitle({
 	overview,
 	backdrop,
-	genres,
 	credit,
 	runtimeMinutes,
-	qualityProfileId,
-	tagIds,
 	groups,
 	files,
 	...title

@@ -3,12 +3,23 @@ export type TitleKind = "series" | "movie" | "artist" | "audiobook";
 /** A path on the instance (it starts with "/" and follows the base URL) or an absolute third-party URL. */
 export type ImageLocation = string;
 
+export const TITLE_STATUSES = [
+	"continuing",
+	"upcoming",
+	"ended",
+	"announced",
+	"inCinemas",
+	"released",
+] as const;
+
+export type TitleStatus = (typeof TITLE_STATUSES)[number];
+
 /** One library entry of one instance. Lists of these are persisted, so it stays small. */
 export type Title = {
 	instanceId: string;
 	remoteId: number;
 	kind: TitleKind;
-	/** TVDB id of a series, TMDB id of a film, MusicBrainz id of an artist or ASIN of a book. */
+	/** TVDB id of a series, TMDB id of a movie, MusicBrainz id of an artist or ASIN of a book. */
 	externalId: string | null;
 	tmdbId: number | null;
 	title: string;
@@ -23,6 +34,21 @@ export type Title = {
 	sizeBytes: number;
 	/** ISO 8601 instant in UTC, or the empty string when the service has none. */
 	addedAt: string;
+	/** Other text that finds the title: a movie's original title when it differs, or a book's authors. */
+	searchAlias: string | null;
+	/** From 0 to 10. */
+	rating: number | null;
+	status: TitleStatus | null;
+	/** ISO 8601 instant of the next episode or album, or of an unavailable movie's release. */
+	nextReleaseAt: string | null;
+	genres: string[];
+	qualityProfileId: number | null;
+	tagIds: number[];
+	rootFolderPath: string | null;
+	/** The quality name of a movie's file. */
+	fileQuality: string | null;
+	/** The file of a movie or a book is below its profile's cutoff. False for series and artists. */
+	isCutoffUnmet: boolean;
 };
 
 export type MediaFile = { quality: string | null; sizeBytes: number; name: string | null };
@@ -57,12 +83,9 @@ export type TitleGroup = {
 export type TitleDetail = Title & {
 	overview: string;
 	backdrop: ImageLocation | null;
-	genres: string[];
 	/** Network, studio or authors. */
 	credit: string | null;
 	runtimeMinutes: number | null;
-	qualityProfileId: number | null;
-	tagIds: number[];
 	/** Seasons or albums, newest first. Empty for a film or a book. */
 	groups: TitleGroup[];
 	/** The files of a film or a book. */
