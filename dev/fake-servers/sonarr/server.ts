@@ -101,6 +101,14 @@ export function createFakeSonarr(context: FakeContext): FakeSonarr {
 			})),
 		);
 	});
+	api.get("/episode/:id", ({ req, json }) => {
+		const { title, item } = getItem(library, req.param("id"));
+		return json({
+			...serializeEpisode(title, item),
+			series: serializeSeries(context, title),
+			episodeFile: item.hasFile ? serializeEpisodeFile(title, item) : undefined,
+		});
+	});
 	api.get("/episodefile", ({ req, json }) => {
 		const title = getById(library.titles, req.query("seriesId"));
 		const episodes = title.items.filter(({ hasFile }) => hasFile);

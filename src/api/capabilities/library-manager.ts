@@ -1,4 +1,5 @@
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
+import type { Episode } from "~/models/library/episode";
 import type { AddChoices, AddOptions, LookupResult } from "~/models/library/lookup";
 import type { CommandOutcome, Release } from "~/models/library/release";
 import type {
@@ -27,6 +28,7 @@ export interface TitleOperations {
 	getTitle(titleId: number, signal?: AbortSignal): Promise<TitleDetail>;
 	/** The episodes of a season or the tracks of an album. */
 	listParts?(titleId: number, groupId: number, signal?: AbortSignal): Promise<TitlePart[]>;
+	getEpisode?(episodeId: number, signal?: AbortSignal): Promise<Episode>;
 	setMonitored(titleIds: number[], monitored: boolean): Promise<void>;
 	setGroupMonitored?(titleId: number, groupId: number, monitored: boolean): Promise<void>;
 	setPartMonitored?(partId: number, monitored: boolean): Promise<void>;

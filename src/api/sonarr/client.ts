@@ -9,6 +9,7 @@ import { ServarrApi } from "../servarr/api";
 import type { Command } from "../servarr/commands";
 import { createServarrManager } from "../servarr/manager";
 import { type ManagerProfile, VIDEO_HISTORY_TYPES } from "../servarr/manager-profile";
+import { mapEpisodeDetail } from "./episodes";
 import {
 	mapCalendarEpisode,
 	mapCoveredEpisode,
@@ -122,6 +123,8 @@ export function createSonarrClient(connection: Connection): LibraryManager {
 		...createServarrManager(api, createProfile(api)),
 		listParts: (seriesId, seasonNumber, signal) =>
 			listEpisodes(api, seriesId, seasonNumber, signal),
+		getEpisode: async (episodeId, signal) =>
+			mapEpisodeDetail(await api.requestObject(`/episode/${episodeId}`, { signal })),
 		/** Only a PUT of the complete series also updates the season's episodes. */
 		async setGroupMonitored(seriesId, seasonNumber, monitored) {
 			const series = await api.requestObject(`/series/${seriesId}`);

@@ -1,6 +1,6 @@
 import { useIsMutating, useMutation, useQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { openReleases } from "~/components/navigation/title-links";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { joinLabels } from "~/i18n/format";
 import type { Title, TitleScope } from "~/models/library/title";
@@ -48,19 +48,6 @@ function invertMonitored(
 		case "part":
 			return setPartMonitored(runtime, title, scope.partId, !monitored);
 	}
-}
-
-function openReleases({ title, scope, scopeLabel }: ActionTarget): void {
-	router.push({
-		pathname: "/releases/[instanceId]/[titleId]",
-		params: {
-			instanceId: title.instanceId,
-			titleId: title.remoteId,
-			...(scope.type === "group" && { groupId: scope.groupId }),
-			...(scope.type === "part" && { partId: scope.partId }),
-			...(scopeLabel && { label: scopeLabel }),
-		},
-	});
 }
 
 /** Starts the manager's automatic search. */
@@ -113,7 +100,7 @@ function useReleasesAction(target: ActionTarget): MenuAction | null {
 		description: t("title.action.chooseReleaseDescription"),
 		icon: ReleasesIcon,
 		disabledReason,
-		onPress: () => openReleases(target),
+		onPress: () => openReleases(instanceId, target.scope, target.scopeLabel),
 	};
 }
 

@@ -5,6 +5,7 @@ export type LibraryResource =
 	| ["titles"]
 	| ["title", titleId: number, "detail"]
 	| ["title", titleId: number, "parts", groupId: number]
+	| ["title", titleId: number, "episode", episodeId: number]
 	| ["titleHistory", titleId: number]
 	| ["titleReleases", TitleScope]
 	| ["editOptions"]
