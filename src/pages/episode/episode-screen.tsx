@@ -1,4 +1,4 @@
-import { LoadFailure } from "~/components/load-failure";
+import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { openTitle } from "~/components/navigation/title-links";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
@@ -21,7 +21,7 @@ export function EpisodeScreen({ instance, remoteId, episodeId }: EpisodeScreenPr
 	return (
 		<Screen title={episode?.title ?? ""}>
 			<ScreenScroll isNarrow>
-				<LoadFailure states={states} />
+				{hasLoadFailed(states) && <LoadFailureState states={states} />}
 				{title && episode && (
 					<Row
 						title={title.title}
