@@ -156,16 +156,16 @@ export function defineContractTests(type: FakeClientName, target: ContractTarget
 	test("removes the category", async () => {
 		const { id, name } = await addDownload("file", "tv");
 		await waitForDownload(name, { category: "tv" });
-		await client.setCategory(id, null);
+		await client.setCategory?.([id], null);
 		await waitForDownload(name, { category: null });
 	});
 
 	test("moves a download in the queue", async () => {
 		await addDownload();
 		const { id, name } = await addDownload();
-		await client.moveInQueue(id, "top");
+		await client.moveInQueue([id], "top");
 		await waitForDownload(name, { queuePosition: 1 });
-		await client.moveInQueue(id, "down");
+		await client.moveInQueue([id], "down");
 		await waitForDownload(name, { queuePosition: 2 });
 	});
 
@@ -173,7 +173,7 @@ export function defineContractTests(type: FakeClientName, target: ContractTarget
 		const { id, name } = await addProgressingDownload();
 		await client.pauseDownloads([id]);
 		await waitForDownload(name, { state: "paused" });
-		await client.setForceStart(id, true);
+		await client.setForceStart([id], true);
 		await waitForDownload(name, { state: "downloading" });
 	});
 
@@ -213,7 +213,7 @@ export function defineContractTests(type: FakeClientName, target: ContractTarget
 
 		test("changes the priority of a file", async () => {
 			const { id } = await addProgressingDownload();
-			await client.setFilePriority?.(id, 0, "high");
+			await client.setFilePriority?.(id, [0], "high");
 			await waitUntil(async () =>
 				expect((await client.getDownloadDetail(id)).files[0]?.priority).toBe("high"),
 			);
@@ -221,7 +221,7 @@ export function defineContractTests(type: FakeClientName, target: ContractTarget
 
 		test("continues a download after a recheck", async () => {
 			const { id, name } = await addProgressingDownload();
-			await client.recheckDownload?.(id);
+			await client.recheckDownloads?.([id]);
 			await waitForDownload(name, { state: "downloading" });
 		});
 	}

@@ -1,10 +1,17 @@
-import type { Download, DownloadList, TransferState } from "~/models/queue/download";
+import {
+	DOWNLOAD_DEFAULTS,
+	type Download,
+	type DownloadList,
+	TRANSFER_DEFAULTS,
+	type TransferState,
+} from "~/models/queue/download";
 import { joinQueue, type ManagedItem, type QueueRow } from "~/models/queue/queue-row";
 
 /** A torrent that `createItem()` joins. */
 export function createDownload(fields: Partial<Download> = {}): Download {
 	const id = fields.id ?? "abc";
 	return {
+		...DOWNLOAD_DEFAULTS,
 		instanceId: "client",
 		id,
 		joinKey: id,
@@ -75,6 +82,7 @@ export function createList(
 	return {
 		downloads,
 		transfer: {
+			...TRANSFER_DEFAULTS,
 			speedBps: 0,
 			uploadSpeedBps: null,
 			isPaused: null,

@@ -83,7 +83,7 @@ test("reports the real progress of a torrent in the error state", async () => {
 
 test("reduces a daemon traceback to its message", async () => {
 	const { id } = fakes.stack.downloads.add({ client: "deluge", name: "label", sizeBytes: 9e9 });
-	await expect(connectDeluge().setCategory(id, "unknown")).rejects.toMatchObject({
+	await expect(connectDeluge().setCategory?.([id], "unknown")).rejects.toMatchObject({
 		failure: { serverMessage: "Unknown Label" },
 	});
 });

@@ -66,13 +66,15 @@ export function createDelugeClient(connection: Connection): DownloadClient {
 
 	return {
 		resumeDownloads,
-		setCategory,
+		async setCategory(ids, category) {
+			for (const id of ids) await setCategory(id, category);
+		},
 		listDownloads: createListPoller(createActiveReader(connection.instanceId, rpc, schedule)),
 		filePriorities: Object.keys(FILE_PRIORITIES) as FilePriority[],
 		getDownloadDetail: async (id, signal) => mapDetail(await getTorrent(id, DETAIL_KEYS, signal)),
 		pauseDownloads: (ids) => sendCommand("core.pause_torrents", ids),
-		recheckDownload: (id) => sendCommand("core.force_recheck", [id]),
-		moveInQueue: (id, move) => sendCommand(`core.queue_${move}`, [id]),
+		recheckDownloads: (ids) => sendCommand("core.force_recheck", ids),
+		moveInQueue: (ids, move) => sendCommand(`core.queue_${move}`, ids),
 
 		async getStatus(signal) {
 			const version = readString(await rpc.callDaemon("daemon.get_version", [], { signal }));
@@ -95,15 +97,15 @@ export function createDelugeClient(connection: Connection): DownloadClient {
 			await sendCommand("core.force_reannounce", [id]);
 		},
 
-		async setForceStart(id, isForced) {
-			await sendCommand("core.set_torrent_options", [id], { auto_managed: !isForced });
-			if (isForced) await resumeDownloads([id]);
+		async setForceStart(ids, isForced) {
+			await sendCommand("core.set_torrent_options", ids, { auto_managed: !isForced });
+			if (isForced) await resumeDownloads(ids);
 		},
 
-		async setFilePriority(id, fileIndex, priority) {
+		async setFilePriority(id, fileIndexes, priority) {
 			const torrent = await getTorrent(id, ["file_priorities"]);
 			const priorities = readArray(torrent.file_priorities).map((current, index) =>
-				index === fileIndex ? FILE_PRIORITIES[priority] : current,
+				fileIndexes.includes(index) ? FILE_PRIORITIES[priority] : current,
 			);
 			await sendCommand("core.set_torrent_options", [id], { file_priorities: priorities });
 		},

@@ -1,11 +1,12 @@
 import type { Download } from "~/models/queue/download";
+import { DOWNLOAD_DEFAULTS } from "~/models/queue/download";
 import type {
 	DownloadDetail,
 	DownloadFile,
 	FilePriority,
 	Tracker,
-	TrackerStatus,
 } from "~/models/queue/download-detail";
+import type { TrackerStatus } from "~/models/queue/download-torrent";
 import {
 	readHost,
 	readMessage,
@@ -105,6 +106,7 @@ export function mapTorrent(instanceId: string, torrent: JsonObject): Download {
 	const queueIndex = readNonNegative(torrent.queue);
 	const trackerError = activity === "stalled" ? readTrackerError(torrent) : null;
 	return {
+		...DOWNLOAD_DEFAULTS,
 		instanceId,
 		id: hash,
 		joinKey: hash,
@@ -175,6 +177,9 @@ export function mapDetail(torrent: JsonObject): DownloadDetail {
 			seederCount: readNumber(torrent.num_seeds),
 			leecherCount: readNumber(torrent.num_peers),
 			trackers: mapTrackers(torrent),
+			speedLimits: { downloadBps: null, uploadBps: null },
+			isSequential: null,
+			shareLimitAction: "stop",
 		},
 		articleHealth: null,
 	};

@@ -1,4 +1,5 @@
 import type { DownloadList } from "~/models/queue/download";
+import { TRANSFER_DEFAULTS } from "~/models/queue/download";
 import { KIBIBYTE, readNonNegative } from "../downloads/fields";
 import type { FullReadSchedule } from "../downloads/full-read-schedule";
 import { memoizeByRecord } from "../downloads/list-poller";
@@ -104,6 +105,8 @@ export function createActiveReader(
 		const stats = readObject(overview.stats);
 		const limitKibibytes = readPositiveNumber(stats.max_download);
 		const transfer = {
+			...TRANSFER_DEFAULTS,
+			pauseScope: "all_transfers" as const,
 			speedBps: isPaused ? 0 : Math.round(readNumber(stats.download_rate)),
 			uploadSpeedBps: isPaused ? 0 : Math.round(readNumber(stats.upload_rate)),
 			isPaused,

@@ -114,7 +114,9 @@ export function createNzbgetClient(connection: Connection): DownloadClient {
 	return {
 		getDownloadDetail,
 		listDownloads: createListPoller(readList),
-		setCategory: (id, category) => editJob("GroupApplyCategory", id, category ?? ""),
+		async setCategory(ids, category) {
+			for (const id of ids) await editJob("GroupApplyCategory", id, category ?? "");
+		},
 
 		async getStatus(signal) {
 			// An account that may only add downloads passes "version" but not "status".
@@ -154,14 +156,16 @@ export function createNzbgetClient(connection: Connection): DownloadClient {
 			await historySchedule.runCommand(() => editJob(command, id));
 		},
 
-		moveInQueue(id, move) {
+		async moveInQueue(ids, move) {
 			const [command, parameter] = MOVE_COMMANDS[move];
-			return editJob(command, id, parameter);
+			for (const id of ids) await editJob(command, id, parameter);
 		},
 
-		async setForceStart(id, isForced) {
-			await editJob("GroupSetPriority", id, String(isForced ? FORCE_PRIORITY : 0));
-			if (isForced) await editJob("GroupResume", id);
+		async setForceStart(ids, isForced) {
+			for (const id of ids) {
+				await editJob("GroupSetPriority", id, String(isForced ? FORCE_PRIORITY : 0));
+				if (isForced) await editJob("GroupResume", id);
+			}
 		},
 
 		async addDownload(source, { category }) {

@@ -1,5 +1,6 @@
 import type { HealthIssue } from "~/models/instances/health";
 import type { Download, DownloadState, TransferState } from "~/models/queue/download";
+import { DOWNLOAD_DEFAULTS, TRANSFER_DEFAULTS } from "~/models/queue/download";
 import type { DownloadFile } from "~/models/queue/download-detail";
 import { readMessage, readUnixTime, type StateAndActivity, toPercent } from "../downloads/fields";
 import {
@@ -50,6 +51,7 @@ function mapJob(instanceId: string, job: JsonObject, name: unknown) {
 	const id = String(job.NZBID);
 	const drone = readObjects(job.Parameters).find((parameter) => parameter.Name === "drone");
 	return {
+		...DOWNLOAD_DEFAULTS,
 		instanceId,
 		id,
 		joinKey: readOptionalString(drone?.Value)?.toLowerCase() ?? id,
@@ -147,6 +149,8 @@ export function mapTransfer(status: JsonObject): TransferState {
 		status.FreeDiskSpaceHi !== undefined &&
 		readNumber(status.FreeDiskSpaceHi) >>> 0 !== UNKNOWN_WORD;
 	return {
+		...TRANSFER_DEFAULTS,
+		pauseScope: "downloads",
 		speedBps: readInt64(status, "DownloadRate") || readNumber(status.DownloadRate),
 		uploadSpeedBps: null,
 		isPaused: status.DownloadPaused === true,

@@ -66,21 +66,21 @@ export function createQbittorrentClient(connection: Connection): DownloadClient 
 		pauseDownloads: (ids) => sendRenamedCommand("pause", "stop", ids),
 		removeDownloads: (ids, { deleteData }) =>
 			sendCommand("delete", ids, { deleteFiles: deleteData }),
-		recheckDownload: (id) => sendCommand("recheck", [id]),
-		setCategory: (id, category) => sendCommand("setCategory", [id], { category: category ?? "" }),
-		moveInQueue: (id, move) => sendCommand(MOVE_ENDPOINTS[move], [id]),
-		setForceStart: (id, isForced) => sendCommand("setForceStart", [id], { value: isForced }),
+		recheckDownloads: (ids) => sendCommand("recheck", ids),
+		setCategory: (ids, category) => sendCommand("setCategory", ids, { category: category ?? "" }),
+		moveInQueue: (ids, move) => sendCommand(MOVE_ENDPOINTS[move], ids),
+		setForceStart: (ids, isForced) => sendCommand("setForceStart", ids, { value: isForced }),
 
 		async retryDownload(id) {
 			await resumeDownloads([id]);
 			await sendCommand("reannounce", [id]);
 		},
 
-		setFilePriority: (id, fileIndex, priority) =>
+		setFilePriority: (id, fileIndexes, priority) =>
 			runForIds([id], TORRENT_HASH_PATTERN, () =>
 				api.post("torrents/filePrio", {
 					hash: id,
-					id: fileIndex,
+					id: fileIndexes.join("|"),
 					priority: FILE_PRIORITIES[priority],
 				}),
 			),

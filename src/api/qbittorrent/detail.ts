@@ -33,6 +33,9 @@ export async function requestDetail(
 			seederCount: readNumber(torrent.num_seeds),
 			leecherCount: readNumber(torrent.num_leechs),
 			trackers: mapTrackers(trackers),
+			speedLimits: { downloadBps: null, uploadBps: null },
+			isSequential: null,
+			shareLimitAction: "stop",
 		},
 		articleHealth: null,
 	};

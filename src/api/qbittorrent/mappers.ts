@@ -1,10 +1,7 @@
 import type { Download, TransferState } from "~/models/queue/download";
-import type {
-	DownloadFile,
-	FilePriority,
-	Tracker,
-	TrackerStatus,
-} from "~/models/queue/download-detail";
+import { DOWNLOAD_DEFAULTS, TRANSFER_DEFAULTS } from "~/models/queue/download";
+import type { DownloadFile, FilePriority, Tracker } from "~/models/queue/download-detail";
+import type { TrackerStatus } from "~/models/queue/download-torrent";
 import {
 	findKey,
 	readHost,
@@ -70,6 +67,7 @@ export function mapTorrent(instanceId: string, torrent: JsonObject): Download {
 	const sizeBytes = readNonNegative(torrent.size) ?? 0;
 	const isRunning = state === "downloading" || activity === "stalled" || activity === "seeding";
 	return {
+		...DOWNLOAD_DEFAULTS,
 		instanceId,
 		id: hash,
 		joinKey: hash,
@@ -100,6 +98,8 @@ export function applySessionPause(download: Download): Download {
 
 export function mapServerState(state: JsonObject): TransferState {
 	return {
+		...TRANSFER_DEFAULTS,
+		pauseScope: typeof state.session_state === "boolean" ? "all_transfers" : null,
 		speedBps: readNumber(state.dl_info_speed),
 		uploadSpeedBps: readNumber(state.up_info_speed),
 		isPaused: typeof state.session_state === "boolean" ? state.session_state : null,

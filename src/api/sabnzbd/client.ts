@@ -92,7 +92,7 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 		getDownloadDetail,
 		resumeDownloads,
 		pauseDownloads: (ids) => sendCommand("queue", ids, { name: "pause" }),
-		setCategory: (id, category) => sendCommand("change_cat", [id], { value2: category ?? "*" }),
+		setCategory: (ids, category) => sendCommand("change_cat", ids, { value2: category ?? "*" }),
 
 		async getStatus(signal) {
 			// "mode=version" answers any key.
@@ -128,19 +128,21 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 			await (queued ? resumeDownloads([id]) : sendCommand("retry", [id]));
 		},
 
-		async moveInQueue(id, move) {
-			assertValidId(id, JOB_ID_PATTERN);
-			const ids = readObjects((await getQueue()).slots).map((slot) => slot.nzo_id);
-			const index = ids.indexOf(id);
-			if (index === -1) throw new ServiceError("not_found");
-			const target = { top: 0, up: index - 1, down: index + 1, bottom: ids.length - 1 }[move];
-			if (ids[target] !== undefined) await sendCommand("switch", [id], { value2: target });
+		async moveInQueue(movedIds, move) {
+			for (const id of movedIds) {
+				assertValidId(id, JOB_ID_PATTERN);
+				const ids = readObjects((await getQueue()).slots).map((slot) => slot.nzo_id);
+				const index = ids.indexOf(id);
+				if (index === -1) throw new ServiceError("not_found");
+				const target = { top: 0, up: index - 1, down: index + 1, bottom: ids.length - 1 }[move];
+				if (ids[target] !== undefined) await sendCommand("switch", [id], { value2: target });
+			}
 		},
 
-		async setForceStart(id, isForced) {
+		async setForceStart(ids, isForced) {
 			const priority = isForced ? PRIORITY.force : PRIORITY.normal;
-			await sendCommand("queue", [id], { name: "priority", value2: priority });
-			if (isForced) await resumeDownloads([id]);
+			await sendCommand("queue", ids, { name: "priority", value2: priority });
+			if (isForced) await resumeDownloads(ids);
 		},
 
 		async addDownload(source, { category }) {

@@ -1,5 +1,6 @@
 import type { Disk, HealthIssue } from "~/models/instances/health";
 import type { Download, TransferState } from "~/models/queue/download";
+import { DOWNLOAD_DEFAULTS, TRANSFER_DEFAULTS } from "~/models/queue/download";
 import type { DownloadFile } from "~/models/queue/download-detail";
 import {
 	KIBIBYTE,
@@ -63,6 +64,7 @@ function mapJob(instanceId: string, slot: JsonObject, name: unknown, category: u
 	const id = readString(slot.nzo_id);
 	const categoryName = readString(category);
 	return {
+		...DOWNLOAD_DEFAULTS,
 		instanceId,
 		id,
 		joinKey: id.toLowerCase(),
@@ -141,6 +143,8 @@ export function mapDisks(queue: JsonObject): Disk[] {
 export function mapTransfer(queue: JsonObject): TransferState {
 	const freeByteCounts = mapDisks(queue).map(({ freeBytes }) => freeBytes);
 	return {
+		...TRANSFER_DEFAULTS,
+		pauseScope: "downloads",
 		speedBps: readBytes(queue.kbpersec, KIBIBYTE),
 		uploadSpeedBps: null,
 		isPaused: queue.paused === true,

@@ -59,7 +59,7 @@ test("shows its own category change on an idle torrent", async () => {
 	});
 	const client = connectTransmission();
 	await client.listDownloads();
-	await client.setCategory(id, "tv");
+	await client.setCategory?.([id], "tv");
 	expect((await client.listDownloads()).downloads.find((row) => row.id === id)?.category).toBe(
 		"tv",
 	);

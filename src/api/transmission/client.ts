@@ -40,7 +40,9 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 	}
 
 	return {
-		setCategory,
+		async setCategory(ids, category) {
+			for (const id of ids) await setCategory(id, category);
+		},
 		listDownloads: createListPoller(createActiveReader(connection.instanceId, rpc, schedule)),
 		filePriorities: ["skip", "low", "normal", "high"],
 		getDownloadDetail: async (id, signal) => mapDetail(await getTorrent(id, DETAIL_FIELDS, signal)),
@@ -48,10 +50,10 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 		resumeDownloads: (ids) => sendCommand("torrent-start", ids),
 		removeDownloads: (ids, { deleteData }) =>
 			sendCommand("torrent-remove", ids, { "delete-local-data": deleteData }),
-		recheckDownload: (id) => sendCommand("torrent-verify", [id]),
-		moveInQueue: (id, move) => sendCommand(`queue-move-${move}`, [id]),
-		setForceStart: (id, isForced) =>
-			sendCommand(isForced ? "torrent-start-now" : "torrent-start", [id]),
+		recheckDownloads: (ids) => sendCommand("torrent-verify", ids),
+		moveInQueue: (ids, move) => sendCommand(`queue-move-${move}`, ids),
+		setForceStart: (ids, isForced) =>
+			sendCommand(isForced ? "torrent-start-now" : "torrent-start", ids),
 
 		async getStatus(signal) {
 			const session = await rpc.call("session-get", { fields: ["version"] }, { signal });
@@ -65,8 +67,7 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 			await sendCommand("torrent-reannounce", [id]);
 		},
 
-		setFilePriority(id, fileIndex, priority) {
-			const indexes = [fileIndex];
+		setFilePriority(id, indexes, priority) {
 			const parameters =
 				priority === "skip"
 					? { "files-unwanted": indexes }

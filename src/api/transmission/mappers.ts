@@ -1,4 +1,5 @@
 import type { Download } from "~/models/queue/download";
+import { DOWNLOAD_DEFAULTS } from "~/models/queue/download";
 import type {
 	DownloadDetail,
 	DownloadFile,
@@ -104,6 +105,7 @@ export function mapTorrent(instanceId: string, torrent: JsonObject): Download {
 	const [state, activity] = readState(torrent);
 	const sizeBytes = readNumber(torrent.sizeWhenDone);
 	return {
+		...DOWNLOAD_DEFAULTS,
 		instanceId,
 		id: hash,
 		joinKey: hash,
@@ -161,6 +163,9 @@ export function mapDetail(torrent: JsonObject): DownloadDetail {
 			seederCount: readNumber(torrent.peersSendingToUs),
 			leecherCount: readNumber(torrent.peersGettingFromUs),
 			trackers: readObjects(torrent.trackerStats).flatMap(mapTracker),
+			speedLimits: { downloadBps: null, uploadBps: null },
+			isSequential: null,
+			shareLimitAction: "stop",
 		},
 		articleHealth: null,
 	};

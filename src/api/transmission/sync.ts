@@ -1,4 +1,5 @@
 import type { Download, DownloadList } from "~/models/queue/download";
+import { TRANSFER_DEFAULTS } from "~/models/queue/download";
 import type { FullReadSchedule } from "../downloads/full-read-schedule";
 import { type JsonObject, readArray, readObjects } from "../http/decode";
 import { ServiceError } from "../http/service-error";
@@ -60,6 +61,8 @@ export function createActiveReader(
 		await updateTorrents();
 		const downloads = [...downloadsById.values()];
 		const transfer = {
+			...TRANSFER_DEFAULTS,
+			pauseScope: null,
 			speedBps: downloads.reduce((sum, download) => sum + download.speedBps, 0),
 			uploadSpeedBps: downloads.reduce((sum, download) => sum + download.uploadSpeedBps, 0),
 			isPaused: null,

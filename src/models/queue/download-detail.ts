@@ -1,3 +1,5 @@
+import type { ShareLimitAction, TrackerStatus } from "./download-torrent";
+
 export type FilePriority = "skip" | "low" | "normal" | "high" | "maximum";
 
 export type QueueMove = "top" | "up" | "down" | "bottom";
@@ -13,15 +15,16 @@ export type DownloadFile = {
 	priority: FilePriority | null;
 };
 
-export type TrackerStatus = "working" | "failing" | "waiting";
-
-/** It holds no announce URL, because those contain passkeys. */
+/** A tracker is identified by `host` alone, because its announce URL contains a passkey. */
 export type Tracker = {
 	host: string;
 	status: TrackerStatus;
 	message: string | null;
 	seederCount: number | null;
 };
+
+/** The limits of one torrent. Null is unlimited. */
+export type SpeedLimits = { downloadBps: number | null; uploadBps: number | null };
 
 type Swarm = {
 	uploadedBytes: number;
@@ -31,6 +34,11 @@ type Swarm = {
 	/** Other connected peers. */
 	leecherCount: number;
 	trackers: Tracker[];
+	speedLimits: SpeedLimits;
+	/** Null when this version of the client cannot download in order. */
+	isSequential: boolean | null;
+	/** A share limit that the torrent has already reached triggers this action at once. */
+	shareLimitAction: ShareLimitAction;
 };
 
 /** What a client knows about one download beyond its `Download` record. */

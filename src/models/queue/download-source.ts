@@ -4,7 +4,9 @@ import type { DownloadProtocol } from "~/models/library/release";
 export type DownloadSource =
 	{ type: "link"; url: string } | { type: "file"; name: string; bytes: Uint8Array<ArrayBuffer> };
 
-export type AddOutcome = "added" | "duplicate";
+export type AddOptions = { category: string | null; isPaused?: boolean };
+
+export type AddOutcome = "added" | "added_without_category" | "duplicate";
 
 /** An NZB of this size describes more than 150 GB. */
 export const MAX_SOURCE_FILE_BYTES = 32_000_000;

@@ -10,6 +10,7 @@ import { RowGroup } from "~/primitives/row-group";
 const STATUS_ICONS = {
 	working: { glyph: SuccessIcon, color: "success" },
 	failing: { glyph: ErrorIcon, color: "error" },
+	unregistered: { glyph: ErrorIcon, color: "error" },
 	waiting: { glyph: ClockIcon, color: "secondary" },
 } as const;
 

@@ -90,16 +90,16 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 		},
 
 		setCategory: (id: string, category: string | null) =>
-			changeDownload(id, { category }, (client) => client.setCategory(id, category)),
+			changeDownload(id, { category }, (client) => client.setCategory?.([id], category)),
 
 		moveInQueue: (id: string, move: QueueMove, queuePosition: number) =>
-			changeDownload(id, { queuePosition }, (client) => client.moveInQueue(id, move)),
+			changeDownload(id, { queuePosition }, (client) => client.moveInQueue([id], move)),
 
 		setForceStart: (id: string, isForced: boolean) =>
 			changeDetail(
 				id,
 				(detail) => (detail.isForced === null ? {} : { isForced }),
-				(client) => client.setForceStart(id, isForced),
+				(client) => client.setForceStart([id], isForced),
 			),
 
 		setFilePriority: (id: string, fileIndex: number, priority: FilePriority) =>
@@ -108,11 +108,11 @@ export function createClientCommands(runtime: AppRuntime, instanceId: string) {
 				({ files }) => ({
 					files: files.map((file) => (file.index === fileIndex ? { ...file, priority } : file)),
 				}),
-				(client) => client.setFilePriority?.(id, fileIndex, priority),
+				(client) => client.setFilePriority?.(id, [fileIndex], priority),
 			),
 
 		async recheckDownload(id: string): Promise<void> {
-			await (await getDownloadClient()).recheckDownload?.(id);
+			await (await getDownloadClient()).recheckDownloads?.([id]);
 			refreshQueues(runtime, [instanceId]);
 		},
 

@@ -22,7 +22,7 @@ export function getDownloadDetailQuery(
 			return {
 				...(await client.getDownloadDetail(downloadId, signal)),
 				filePriorities: client.filePriorities ?? [],
-				canRecheck: client.recheckDownload !== undefined,
+				canRecheck: client.recheckDownloads !== undefined,
 			};
 		},
 		staleTime: 0,
