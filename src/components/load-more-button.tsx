@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { describeFailure } from "~/i18n/describe-failure";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
-import type { NextPage } from "~/queries/paged-query";
+import type { NextPage } from "~/queries/use-paged-lists";
 
 /** Ends a list that has more rows. Scrolling loads them; the button repeats a load that failed. */
 export function LoadMoreButton({ isLoading, failure, load }: NextPage) {

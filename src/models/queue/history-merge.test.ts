@@ -1,11 +1,5 @@
-import fc from "fast-check";
 import type { HistoryRecord } from "./history";
-import {
-	groupHistoryRecords,
-	type HistorySource,
-	insertDayHeadings,
-	mergeHistory,
-} from "./history-merge";
+import { groupHistoryRecords, insertDayHeadings } from "./history-merge";
 
 function createRecord(
 	id: number,
@@ -29,74 +23,6 @@ function createRecord(
 }
 
 const listIds = (records: { id: number }[]) => records.map(({ id }) => id);
-const listTimes = (records: HistoryRecord[]) => records.map(({ occurredAt }) => occurredAt);
-
-describe("mergeHistory", () => {
-	const instanceArbitrary = fc.record({
-		minutes: fc.array(fc.integer({ min: 0, max: 40 }), { maxLength: 30 }),
-		pageSize: fc.integer({ min: 1, max: 8 }),
-	});
-
-	test("every step of paging shows a prefix of the complete history, and the last shows all of it", () => {
-		const property = fc.property(fc.array(instanceArbitrary, { maxLength: 4 }), (instances) => {
-			const sources = instances.map(({ minutes, pageSize }, index) => {
-				const instanceId = String(index);
-				const records = [...minutes]
-					.sort((first, second) => second - first)
-					.map((minute, id) => createRecord(id, minute, { instanceId }));
-				const pages: HistorySource["pages"] = [];
-				return { instanceId, pages, hasFailed: false, records, pageSize };
-			});
-			function loadPage(instanceId: string) {
-				for (const { pages, records, pageSize } of sources.filter(
-					(source) => source.instanceId === instanceId,
-				)) {
-					const end = (pages.length + 1) * pageSize;
-					pages.push({ items: records.slice(end - pageSize, end), hasMore: end < records.length });
-				}
-			}
-			const expectedTimes = listTimes(sources.flatMap(({ records }) => records))
-				.sort()
-				.reverse();
-			for (const { instanceId } of sources) loadPage(instanceId);
-			let merged = mergeHistory(sources);
-			while (merged.nextInstanceId !== null) {
-				expect(listTimes(merged.records)).toEqual(expectedTimes.slice(0, merged.records.length));
-				loadPage(merged.nextInstanceId);
-				merged = mergeHistory(sources);
-			}
-			expect(listTimes(merged.records)).toEqual(expectedTimes);
-		});
-		fc.assert(property, { seed: 1 });
-	});
-
-	test("shows a record once when a new event shifted it onto the next page", () => {
-		const pages = [
-			{ items: [createRecord(3, 3), createRecord(2, 2)], hasMore: true },
-			{ items: [createRecord(2, 2), createRecord(1, 1)], hasMore: false },
-		];
-		expect(listIds(mergeHistory([{ instanceId: "a", pages, hasFailed: false }]).records)).toEqual([
-			3, 2, 1,
-		]);
-	});
-
-	const complete = {
-		instanceId: "a",
-		pages: [{ items: [createRecord(1, 1)], hasMore: false }],
-		hasFailed: false,
-	};
-
-	test("waits for an instance whose loaded pages held no record of the chosen event", () => {
-		const filtered = { instanceId: "b", pages: [{ items: [], hasMore: true }], hasFailed: false };
-		expect(mergeHistory([complete, filtered])).toEqual({ records: [], nextInstanceId: "b" });
-	});
-
-	test("does not wait for a failed instance", () => {
-		const pages = [{ items: [createRecord(2, 9, { instanceId: "b" })], hasMore: true }];
-		const merged = mergeHistory([complete, { instanceId: "b", pages, hasFailed: true }]);
-		expect([listIds(merged.records), merged.nextInstanceId]).toEqual([[2, 1], null]);
-	});
-});
 
 describe("groupHistoryRecords", () => {
 	const createPart = (id: number, minute: number, fields: Partial<HistoryRecord> = {}) =>

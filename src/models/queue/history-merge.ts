@@ -1,6 +1,5 @@
 import { type Day, insertDays } from "~/models/calendar/calendar";
 import { HOUR_MS } from "~/models/duration";
-import type { Page } from "~/models/paging";
 import type { HistoryRecord } from "./history";
 import type { CoveredPart } from "./queue-item";
 
@@ -29,47 +28,9 @@ export function groupHistoryRecords(records: HistoryRecord[]): HistoryEntry[] {
 	return entries;
 }
 
-export type HistorySource = {
-	instanceId: string;
-	pages: Page<HistoryRecord>[];
-	/** A failed instance delivers no further page, so it holds no other instance's records back. */
-	hasFailed: boolean;
-};
-
-type MergedHistory = {
-	/** Newest first. */
-	records: HistoryRecord[];
-	/** The instance whose next page extends `records`. Null at the end of the history. */
-	nextInstanceId: string | null;
-};
-
-/** Unloaded records of the source are at most this old. */
-function getOldestLoadedTime({ pages }: HistorySource): number {
-	const oldestRecord = pages.flatMap(({ items }) => items).at(-1);
-	return oldestRecord ? Date.parse(oldestRecord.occurredAt) : Number.POSITIVE_INFINITY;
-}
-
-/** Omits every record that an unloaded page of any instance could precede, so the result has no gap. */
-export function mergeHistory(sources: HistorySource[]): MergedHistory {
-	let cutoffTime = Number.NEGATIVE_INFINITY;
-	let nextInstanceId: string | null = null;
-	for (const source of sources) {
-		if (source.hasFailed || !source.pages.at(-1)?.hasMore) continue;
-		const oldestTime = getOldestLoadedTime(source);
-		if (oldestTime <= cutoffTime) continue;
-		cutoffTime = oldestTime;
-		nextInstanceId = source.instanceId;
-	}
-	// Keyed by id, because a new record moves the end of one page to the start of the next.
-	const timedRecords = new Map<string, { record: HistoryRecord; time: number }>();
-	for (const record of sources.flatMap(({ pages }) => pages.flatMap(({ items }) => items))) {
-		const time = Date.parse(record.occurredAt);
-		if (time > cutoffTime) timedRecords.set(`${record.instanceId}/${record.id}`, { record, time });
-	}
-	const records = [...timedRecords.values()]
-		.sort((first, second) => second.time - first.time)
-		.map(({ record }) => record);
-	return { records, nextInstanceId };
+/** Newest first. */
+export function compareHistoryRecords(first: HistoryRecord, second: HistoryRecord): number {
+	return Date.parse(second.occurredAt) - Date.parse(first.occurredAt);
 }
 
 /** `entries` is newest first. */

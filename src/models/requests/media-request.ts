@@ -1,5 +1,4 @@
 import type { DiscoveryDetail, TmdbReference } from "~/models/discovery/discovery";
-import type { Page } from "~/models/paging";
 
 export type RequestStatus =
 	"pending" | "approved" | "declined" | "failed" | "completed" | "unknown";
@@ -82,18 +81,7 @@ export function formatNumberRanges(numbers: number[]): string {
 	return ranges.map(({ first, last }) => (first === last ? first : `${first}–${last}`)).join(", ");
 }
 
-/**
- * Newest first. Requests older than the loaded part of an instance that has more are left out, so
- * that a further page adds rows only at the end.
- */
-export function mergeRequests(pages: Page<MediaRequest>[]): MediaRequest[] {
-	const earliestCompleteTime = pages
-		.filter((page) => page.hasMore)
-		.map((page) => page.items.at(-1)?.createdAt ?? "")
-		.sort()
-		.at(-1);
-	return pages
-		.flatMap((page) => page.items)
-		.filter((request) => request.createdAt >= (earliestCompleteTime ?? ""))
-		.sort((left, right) => right.createdAt.localeCompare(left.createdAt));
+/** Newest first. */
+export function compareRequests(first: MediaRequest, second: MediaRequest): number {
+	return second.createdAt.localeCompare(first.createdAt);
 }

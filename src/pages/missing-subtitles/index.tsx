@@ -23,10 +23,9 @@ import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { createSkeletonItems } from "~/primitives/skeleton";
 import { getTitlesQuery } from "~/queries/library/titles";
-import { getPagedQuery, useNextPage } from "~/queries/paged-query";
 import { getMissingSubtitleList, getServedManagersQuery } from "~/queries/subtitles/subtitles";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
-import { useRuntime } from "~/runtime/app-runtime";
+import { usePagedLists } from "~/queries/use-paged-lists";
 import { useEnabledInstances } from "~/state/instances";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { SearchAllButton } from "./search-all-button";
@@ -52,17 +51,17 @@ function useArtworkGetter(bazarr: Instance, kind: SubtitleKind): (item: Subtitle
 
 function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const columnCount = useFitsTwoColumns() ? 2 : 1;
 	const [kind, setKind] = useState<SubtitleKind>("series");
-	const list = getMissingSubtitleList(runtime, instance.id, kind);
 	const {
-		data: [page],
+		pages: [page],
 		states,
 		isLoading,
+		nextPage,
 		refetch,
-	} = useInstanceQueries([instance], () => getPagedQuery(runtime, list));
-	const nextPage = useNextPage([list]);
+	} = usePagedLists([instance], (runtime, instanceId) =>
+		getMissingSubtitleList(runtime, instanceId, kind),
+	);
 	const getArtwork = useArtworkGetter(instance, kind);
 	const controls = (
 		<View style={styles.controls}>

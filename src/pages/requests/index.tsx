@@ -9,7 +9,7 @@ import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import {
-	mergeRequests,
+	compareRequests,
 	REQUEST_FILTERS,
 	type RequestFilter,
 } from "~/models/requests/media-request";
@@ -17,10 +17,8 @@ import { Button } from "~/primitives/button";
 import { RequestIcon, SuccessIcon } from "~/primitives/icons";
 import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
-import { getPagedQuery, useNextPage } from "~/queries/paged-query";
 import { getRequestList } from "~/queries/requests/requests";
-import { useInstanceQueries } from "~/queries/use-instance-queries";
-import { useRuntime } from "~/runtime/app-runtime";
+import { usePagedLists } from "~/queries/use-paged-lists";
 import { useEnabledInstances } from "~/state/instances";
 import { RequestCard, RequestCardSkeleton } from "./request-card";
 
@@ -44,19 +42,13 @@ function NoRequests({ filter, onShowAll }: { filter: RequestFilter; onShowAll():
 
 export function RequestsPage() {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const [filter, setFilter] = useState<RequestFilter>("pending");
 	const instances = useEnabledInstances("requests");
-	const { data, states, isLoading, refetch } = useInstanceQueries(instances, (_runtime, id) =>
-		getPagedQuery(runtime, getRequestList(runtime, id, filter)),
+	const { items, states, isLoading, hasMore, nextPage, refetch } = usePagedLists(
+		instances,
+		(runtime, instanceId) => getRequestList(runtime, instanceId, filter),
+		compareRequests,
 	);
-	const nextPage = useNextPage(instances.map(({ id }) => getRequestList(runtime, id, filter)));
-
-	// A failed instance cannot deliver its next page, so it must not limit the rows of the others.
-	const pages = data.flatMap((page, index) =>
-		page ? { ...page, hasMore: page.hasMore && !states[index]?.failure } : [],
-	);
-	const hasMore = pages.some((page) => page.hasMore);
 	const filterControl = (
 		<SegmentedControl<RequestFilter>
 			segments={REQUEST_FILTERS.map((value) => ({ value, label: t(`requests.filter.${value}`) }))}
@@ -79,7 +71,7 @@ export function RequestsPage() {
 				<LoadFailure states={states} header={filterControl} />
 			) : (
 				<CardList
-					items={isLoading ? undefined : mergeRequests(pages)}
+					items={isLoading ? undefined : items}
 					getKey={({ instanceId, id }) => `${instanceId}/${id}`}
 					renderCard={(request) => <RequestCard request={request} />}
 					skeleton={<RequestCardSkeleton />}

@@ -1,5 +1,5 @@
 import type { MediaRequest } from "~/models/requests/media-request";
-import { getPagedQuery, loadNextPage } from "~/queries/paged-query";
+import { getPagedQuery, loadNextPage } from "~/queries/paged-list";
 import { connectFakes } from "../../../dev/entry/connect-fakes";
 import type { FakeSeerr } from "../../../dev/fake-servers/seerr/server";
 import { launchRuntime } from "../../../dev/testing/launch-runtime";

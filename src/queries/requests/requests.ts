@@ -1,7 +1,7 @@
 import { toFailure } from "~/api/http/service-error";
 import type { TmdbReference } from "~/models/discovery/discovery";
 import { DAY_MS } from "~/models/duration";
-import type { Page } from "~/models/paging";
+import { type Page, toItemRange } from "~/models/paging";
 import type {
 	MediaRequest,
 	NewRequest,
@@ -12,9 +12,10 @@ import type {
 	RequestOptions,
 } from "~/models/requests/media-request";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
-import type { PagedList } from "~/queries/paged-query";
+import type { PagedList } from "~/queries/paged-list";
 import type { AppRuntime } from "~/runtime/app-runtime";
 
+const PAGE_SIZE = 20;
 const LIST_RESOURCE = "requests";
 const DETAIL_RESOURCE = "requestDetail";
 const TITLE_RESOURCE = "requestedTitle";
@@ -31,8 +32,13 @@ export function getRequestList(
 	return {
 		instanceId,
 		key: [LIST_RESOURCE, filter],
-		fetchRange: async (range, signal) =>
-			(await getClient(runtime, instanceId, "requests")).listRequests(filter, range, signal),
+		pageSize: PAGE_SIZE,
+		fetchPage: async (request, signal) =>
+			(await getClient(runtime, instanceId, "requests")).listRequests(
+				filter,
+				toItemRange(request),
+				signal,
+			),
 		getItemKey: (request) => request.id,
 	};
 }

@@ -1,6 +1,7 @@
 import type { SubtitleManager } from "~/api/capabilities/subtitle-manager";
 import { SERVICES } from "~/api/registry";
 import type { Instance } from "~/models/instances/instance";
+import { toItemRange } from "~/models/paging";
 import type {
 	ManagerCandidate,
 	SubtitleCandidate,
@@ -11,12 +12,13 @@ import type {
 } from "~/models/subtitles/subtitle";
 import { getTargetKey } from "~/models/subtitles/subtitle";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
-import type { PagedList } from "~/queries/paged-query";
+import type { PagedList } from "~/queries/paged-list";
 import { type InstanceResults, useInstanceQueries } from "~/queries/use-instance-queries";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { readInstanceSecrets } from "~/state/instance-secrets";
 import { instancesAtom, useEnabledInstances } from "~/state/instances";
 
+const PAGE_SIZE = 20;
 const TITLE_RESOURCE = "titleSubtitles";
 const MISSING_RESOURCE = "missingSubtitles";
 const MAX_PERSISTED_TITLE_COUNT = 10;
@@ -95,8 +97,13 @@ export function getMissingSubtitleList(
 	return {
 		instanceId,
 		key: [MISSING_RESOURCE, kind],
-		fetchRange: async (range, signal) =>
-			(await getClient(runtime, instanceId, "subtitles")).listMissing(kind, range, signal),
+		pageSize: PAGE_SIZE,
+		fetchPage: async (request, signal) =>
+			(await getClient(runtime, instanceId, "subtitles")).listMissing(
+				kind,
+				toItemRange(request),
+				signal,
+			),
 		getItemKey: (item) => getTargetKey(item.target),
 	};
 }

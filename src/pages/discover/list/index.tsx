@@ -92,7 +92,7 @@ function ListScreen({ list }: { list: DiscoveryList }) {
 					<View style={styles.footer}>
 						{error && <Unavailable error={error} isInline={data !== undefined} />}
 						{hasNextPage && !error && (
-							<LoadMoreButton isLoading={isFetchingNextPage} load={loadNextPage} />
+							<LoadMoreButton failure={null} isLoading={isFetchingNextPage} load={loadNextPage} />
 						)}
 						<TmdbAttribution />
 					</View>
