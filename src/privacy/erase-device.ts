@@ -5,11 +5,11 @@ import { TIMEOUT_MS } from "~/api/http/timeouts";
 import { endSession } from "~/queries/account/backend";
 import { resetConnection } from "~/queries/instances/status-check";
 import type { AppRuntime } from "~/runtime/app-runtime";
+import { eraseStoredValues } from "~/runtime/stored-values";
 import { readSessionToken, wasSessionRevokedAtom } from "~/state/account";
 import { instancesAtom } from "~/state/instances";
 import { hasPushTokenAtom } from "~/state/notifications";
 import { linkDraftAtom, queueOverridesAtom, speedSamplesAtom } from "~/state/queue";
-import { clearSettingsAtom } from "~/state/stored-atom";
 
 export type EraseResult = {
 	/** The server could not be told, so it still lists this device's session. */
@@ -50,7 +50,7 @@ async function clearLocalData(runtime: AppRuntime): Promise<void> {
 	store.set(queueOverridesAtom, []);
 	store.set(speedSamplesAtom, {});
 	store.set(linkDraftAtom, "");
-	store.set(clearSettingsAtom);
+	eraseStoredValues(store);
 	const results = await Promise.allSettled([
 		sessionEnd,
 		clearCaches(runtime),

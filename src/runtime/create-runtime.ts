@@ -7,8 +7,8 @@ import type { WriteDefinition } from "~/queries/create-write";
 import { releaseUnusedImages } from "~/queries/images";
 import { ClientPool } from "~/state/client-pool";
 import { dependenciesAtom, type Store } from "~/state/dependencies";
-import { hasInstancesAtom } from "~/state/instances";
-import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/stored-atom";
+import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/format-version";
+import { launchTextsAtom } from "~/state/stored-atom";
 import type { AppRuntime } from "./app-runtime";
 import { startPersistence } from "./persistence";
 import { restoreStaleMarks, startStaleTracking } from "./stale-tracking";
@@ -37,8 +37,11 @@ function createQueryClient(): QueryClient {
 
 /** The iOS Keychain outlives an uninstall, so the first launch removes what an earlier install left. */
 async function prepareFirstLaunch(store: Store): Promise<void> {
-	if (store.get(formatVersionAtom) !== null) return;
-	if (!store.get(hasInstancesAtom)) await store.get(dependenciesAtom).secretStore.clear();
+	if (store.get(formatVersionAtom) === STORAGE_FORMAT_VERSION) return;
+	// The texts decide, because a damaged value also decodes to its default.
+	const { formatVersion, instances } = store.get(launchTextsAtom);
+	if (formatVersion === undefined && instances === undefined)
+		await store.get(dependenciesAtom).secretStore.clear();
 	store.set(formatVersionAtom, STORAGE_FORMAT_VERSION);
 }
 
@@ -53,7 +56,7 @@ export function createRuntime(providedDependencies: AppDependencies): AppRuntime
 	// The app opens even when the secure store or the cache is unavailable.
 	const preparation = Promise.allSettled([
 		prepareFirstLaunch(store),
-		startPersistence(queryClient, dependencies.cacheStore).then(() =>
+		startPersistence(queryClient, dependencies.cacheStore, store).then(() =>
 			restoreStaleMarks({ store, queryClient }),
 		),
 		dependencies.exportFiles.clear(),

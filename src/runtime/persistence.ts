@@ -1,13 +1,14 @@
 import type { Query, QueryClient } from "@tanstack/react-query";
-import {
-	experimental_createQueryPersister,
-	PERSISTER_KEY_PREFIX,
-} from "@tanstack/react-query-persist-client";
+import { experimental_createQueryPersister } from "@tanstack/react-query-persist-client";
 import type { CacheStore } from "~/platform/cache-store/types";
 import { createQueryKey, parseQueryKey } from "~/queries/query-keys";
-
-/** Increase it when a persisted model changes: entries of another version are discarded. */
-const CACHE_FORMAT_VERSION = "1";
+import type { Store } from "~/state/dependencies";
+import {
+	CACHE_FORMAT_VERSION,
+	CACHE_KEY_PREFIX,
+	getStorageKey,
+	migrateCache,
+} from "./cache-format";
 
 /** A polled query is written at most this often. */
 const POLL_WRITE_INTERVAL_MS = 60_000;
@@ -33,9 +34,7 @@ function evictExcessQueries(queryClient: QueryClient, cacheStore: CacheStore, qu
 	for (const excessQuery of excessQueries) {
 		queryCache.remove(excessQuery);
 		// An entry that stays in the store is restored at the next launch and evicted again.
-		cacheStore
-			.removeItem(`${PERSISTER_KEY_PREFIX}-${excessQuery.queryHash}`)
-			.catch(() => undefined);
+		cacheStore.removeItem(getStorageKey(excessQuery.queryHash)).catch(() => undefined);
 	}
 }
 
@@ -43,6 +42,7 @@ function evictExcessQueries(queryClient: QueryClient, cacheStore: CacheStore, qu
 export async function startPersistence(
 	queryClient: QueryClient,
 	cacheStore: CacheStore,
+	store: Store,
 ): Promise<void> {
 	const persister = experimental_createQueryPersister({
 		// With a full store the data stays in memory and is downloaded again after a relaunch.
@@ -50,6 +50,7 @@ export async function startPersistence(
 			...cacheStore,
 			setItem: (key, value) => cacheStore.setItem(key, value).catch(() => undefined),
 		},
+		prefix: CACHE_KEY_PREFIX,
 		buster: CACHE_FORMAT_VERSION,
 		maxAge: Number.POSITIVE_INFINITY,
 	});
@@ -76,10 +77,13 @@ export async function startPersistence(
 		persister.persistQuery(query);
 		evictExcessQueries(queryClient, cacheStore, query);
 	});
+	const migratedKeys = await migrateCache(cacheStore, store).catch(() => []);
 	await persister.restoreQueries(queryClient);
+	// A migration fills new fields with defaults, which the next read replaces.
+	for (const queryKey of migratedKeys) queryClient.invalidateQueries({ queryKey, exact: true });
 	const storedKeys = new Set(await cacheStore.listKeys());
 	for (const query of queryClient.getQueryCache().getAll())
-		if (storedKeys.has(`${PERSISTER_KEY_PREFIX}-${query.queryHash}`)) restoredQueries.add(query);
+		if (storedKeys.has(getStorageKey(query.queryHash))) restoredQueries.add(query);
 }
 
 /** Removes the queries whose key starts with `instanceId`, from memory and from storage. */

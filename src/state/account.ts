@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import { boolean, object, string } from "yup";
 import type { BackendSchemas } from "~/api/backend/client";
 import { dependenciesAtom, type Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
@@ -8,7 +9,16 @@ const TOKEN_KEY = "session-token";
 export type Account = BackendSchemas["AccountResponse"];
 
 /** The last known state of the signed-in account. Null when signed out. */
-export const accountAtom = createStoredAtom<Account | null>("account", null, {
+export const accountAtom = createStoredAtom<Account | null>({
+	key: "account",
+	schema: object({
+		uid: string().required(),
+		email: string().required(),
+		isPro: boolean().required(),
+	}).nullable(),
+	defaultValue: null,
+	inventoryId: "local_session",
+	isCopied: false,
 	isRecoverable: true,
 });
 

@@ -1,8 +1,10 @@
 import { atom, useAtomValue } from "jotai";
+import { boolean, object, string } from "yup";
 import type { Failure } from "~/models/failure";
 import type { Instance, InstanceStatus } from "~/models/instances/instance";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
+import { createRecordSchema } from "./stored-value";
 
 /** The result of an instance's latest status check. */
 export type InstanceCheck = {
@@ -26,11 +28,20 @@ const UNCHECKED: InstanceCheck = {
 	isLoginBlocked: false,
 };
 
-export const instanceChecksAtom = createStoredAtom<Record<string, InstanceCheck>>(
-	"instanceChecks",
-	{},
-	{ isRecoverable: true },
-);
+export const instanceChecksAtom = createStoredAtom<Record<string, InstanceCheck>>({
+	key: "instanceChecks",
+	schema: createRecordSchema(
+		object({
+			status: string().required(),
+			failure: object({ kind: string().required() }).nullable(),
+			isLoginBlocked: boolean().required(),
+		}),
+	),
+	defaultValue: {},
+	inventoryId: "instances",
+	isCopied: false,
+	isRecoverable: true,
+});
 
 /** False when the device has no network at all. */
 export const isConnectedAtom = atom(true);

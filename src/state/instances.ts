@@ -1,11 +1,29 @@
 import { atom, useAtomValue } from "jotai";
+import { array, boolean, object, string } from "yup";
 import { type Capability, SERVICES } from "~/api/registry";
-import type { Instance } from "~/models/instances/instance";
+import { type Instance, SERVICE_TYPES } from "~/models/instances/instance";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 
+const INSTANCE_SCHEMA = object({
+	id: string().required(),
+	type: string().required().oneOf(SERVICE_TYPES),
+	name: string().defined(),
+	baseUrl: string().required(),
+	fallbackUrl: string().nullable(),
+	allowInsecure: boolean().required(),
+	enabled: boolean().required(),
+	createdAt: string().required(),
+});
+
 /** In the order in which the user added them. */
-export const instancesAtom = createStoredAtom<Instance[]>("instances", []);
+export const instancesAtom = createStoredAtom<Instance[]>({
+	key: "instances",
+	schema: array(INSTANCE_SCHEMA),
+	defaultValue: [],
+	inventoryId: "instances",
+	isCopied: true,
+});
 
 export const hasInstancesAtom = atom((get) => get(instancesAtom).length > 0);
 

@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import { boolean, object, string } from "yup";
 import type { EnabledEvents, NotificationMode } from "~/models/account/notification";
 import { accountAtom } from "./account";
 import type { Store } from "./dependencies";
@@ -7,10 +8,16 @@ import { keepSeenSources, listRequiredSources } from "./seen-events";
 import { createStoredAtom } from "./stored-atom";
 
 /** In cloud mode, a copy of the account's preferences. */
-export const enabledEventsAtom = createStoredAtom<EnabledEvents>("notificationEvents", {
-	grab: false,
-	download: false,
-	health: false,
+export const enabledEventsAtom = createStoredAtom<EnabledEvents>({
+	key: "notificationEvents",
+	schema: object({
+		grab: boolean().required(),
+		download: boolean().required(),
+		health: boolean().required(),
+	}),
+	defaultValue: { grab: false, download: false, health: false },
+	inventoryId: "preferences",
+	isCopied: false,
 });
 
 export const hasEnabledEventsAtom = atom((get) =>
@@ -24,7 +31,13 @@ export function setEnabledEvents(store: Store, events: EnabledEvents): void {
 }
 
 /** The user's choice. It outlasts a lapse, so that cloud push resumes when a payment recovers. */
-export const selectedModeAtom = createStoredAtom<NotificationMode>("notificationMode", "local");
+export const selectedModeAtom = createStoredAtom<NotificationMode>({
+	key: "notificationMode",
+	schema: string().oneOf(["local", "cloud"]),
+	defaultValue: "local",
+	inventoryId: "preferences",
+	isCopied: false,
+});
 
 export const activeModeAtom = atom(
 	(get): NotificationMode =>
@@ -32,7 +45,13 @@ export const activeModeAtom = atom(
 );
 
 /** Whether the server may hold a push token of this device. */
-export const hasPushTokenAtom = createStoredAtom("hasPushToken", false);
+export const hasPushTokenAtom = createStoredAtom<boolean>({
+	key: "hasPushToken",
+	schema: boolean(),
+	defaultValue: false,
+	inventoryId: "preferences",
+	isCopied: false,
+});
 
 /** The ISO 8601 instant at which the account's subscription ended. Null unless it has lapsed. */
 export const lapsedAtAtom = atom((get) => {
@@ -41,4 +60,10 @@ export const lapsedAtAtom = atom((get) => {
 });
 
 /** The `lapsedAt` of the lapse notice that the user dismissed. */
-export const dismissedLapseAtom = createStoredAtom<string | null>("dismissedLapse", null);
+export const dismissedLapseAtom = createStoredAtom<string | null>({
+	key: "dismissedLapse",
+	schema: string().nullable(),
+	defaultValue: null,
+	inventoryId: "preferences",
+	isCopied: false,
+});

@@ -1,11 +1,17 @@
 import { atom } from "jotai";
+import { string } from "yup";
 import type { QueueOverride } from "~/models/queue/queue-override";
-import type { QueueSort } from "~/models/queue/queue-view";
+import { QUEUE_SORTS, type QueueSort } from "~/models/queue/queue-view";
 import { createStoredAtom } from "./stored-atom";
 
 export const queueOverridesAtom = atom<QueueOverride[]>([]);
 
-export const queueSortAtom = createStoredAtom<QueueSort>("queueSort", "status", {
+export const queueSortAtom = createStoredAtom<QueueSort>({
+	key: "queueSort",
+	schema: string().oneOf(QUEUE_SORTS),
+	defaultValue: "status",
+	inventoryId: "preferences",
+	isCopied: true,
 	isRecoverable: true,
 });
 

@@ -1,7 +1,9 @@
+import { array } from "yup";
 import type { EnabledEvents } from "~/models/account/notification";
 import { HOUR_MS } from "~/models/duration";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
+import { createRecordSchema } from "./stored-value";
 
 const EVENT_SOURCES = ["history", "downloads", "health"] as const;
 
@@ -27,11 +29,14 @@ const RETENTION_MS: Record<EventSource, number> = {
 type RowsBySource = Partial<Record<EventSource, SeenEvent[]>>;
 
 /** By instance id. A source is absent until it has been read once. */
-export const seenEventsAtom = createStoredAtom<Record<string, RowsBySource>>(
-	"seenEvents",
-	{},
-	{ isRecoverable: true },
-);
+export const seenEventsAtom = createStoredAtom<Record<string, RowsBySource>>({
+	key: "seenEvents",
+	schema: createRecordSchema(createRecordSchema(array())),
+	defaultValue: {},
+	inventoryId: "seen_events",
+	isCopied: false,
+	isRecoverable: true,
+});
 
 /** The history also holds failed downloads, which count as health alerts. */
 export function listRequiredSources({ grab, download, health }: EnabledEvents): EventSource[] {

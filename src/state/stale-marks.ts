@@ -1,5 +1,6 @@
 import type { QueryKey } from "@tanstack/react-query";
 import { atom } from "jotai";
+import { array, object } from "yup";
 import { createStoredAtom } from "./stored-atom";
 
 /** A cached query that a write can have changed without confirmation. Its next successful read decides. */
@@ -12,11 +13,14 @@ export type StaleMark = {
 };
 
 /** The keys of the persisted queries that have a mark, and the items that the marks name. */
-export const storedStaleMarksAtom = createStoredAtom<Pick<StaleMark, "queryKey" | "itemKeys">[]>(
-	"staleMarks",
-	[],
-	{ isRecoverable: true },
-);
+export const storedStaleMarksAtom = createStoredAtom<Pick<StaleMark, "queryKey" | "itemKeys">[]>({
+	key: "staleMarks",
+	schema: array(object({ queryKey: array().required(), itemKeys: array().required() })),
+	defaultValue: [],
+	inventoryId: "cache",
+	isCopied: false,
+	isRecoverable: true,
+});
 
 const marksAtom = atom<StaleMark[]>([]);
 

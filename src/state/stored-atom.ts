@@ -1,56 +1,57 @@
-import { atom, type SetStateAction, type WritableAtom } from "jotai";
+import { type Atom, atom, type SetStateAction, type WritableAtom } from "jotai";
 import { atomWithDefault } from "jotai/utils";
 import { dependenciesAtom } from "./dependencies";
+import { type DecodedValue, decodeStoredValue, type StoredValue } from "./stored-value";
 
-/** The version of the settings and secrets formats. A change of either needs a migration. */
-export const STORAGE_FORMAT_VERSION = 1;
+export type StoredAtom<Value> = WritableAtom<Value, [SetStateAction<Value>], void> & {
+	definition: StoredValue<Value>;
+	/** What the settings store held when the app started. */
+	decodedAtom: Atom<DecodedValue<Value>>;
+};
 
-/** The JSON text of every settings key. */
-const storedTextsAtom = atomWithDefault((get): Record<string, string | undefined> => {
+type TextsByKey = Record<string, string | undefined>;
+
+/** The JSON text of every key of the settings store, as read at launch. */
+export const launchTextsAtom = atomWithDefault((get): TextsByKey => {
 	const { settingsStore } = get(dependenciesAtom);
 	return Object.fromEntries(
 		settingsStore.getAllKeys().map((key) => [key, settingsStore.getString(key)]),
 	);
 });
 
-type StoredAtomOptions = {
-	/** The value can be computed again, so it changes in memory even when the store is full. */
-	isRecoverable?: boolean;
-};
+/** The JSON texts written since launch. They need no migration and no validation. */
+const writtenTextsAtom = atom<TextsByKey>({});
 
-/** An atom kept as JSON in the settings store. A write that the store refuses throws and changes nothing. */
-export function createStoredAtom<Value>(
-	key: string,
-	defaultValue: Value,
-	{ isRecoverable = false }: StoredAtomOptions = {},
-): WritableAtom<Value, [SetStateAction<Value>], void> {
-	const textAtom = atom((get) => get(storedTextsAtom)[key]);
+/**
+ * An atom kept as JSON in the settings store. A write that the store refuses throws and changes nothing,
+ * unless `isRecoverable` is set. Add each one to `STORED_ATOMS` in runtime/stored-values.ts.
+ */
+export function createStoredAtom<Value>(definition: StoredValue<Value>): StoredAtom<Value> {
+	const { key, isRecoverable = false } = definition;
+	const decodedAtom = atom((get) => decodeStoredValue(definition, get(launchTextsAtom)[key]));
+	const writtenTextAtom = atom((get) => get(writtenTextsAtom)[key]);
 	const valueAtom = atom((get): Value => {
-		const text = get(textAtom);
-		return text === undefined ? defaultValue : JSON.parse(text);
+		const text = get(writtenTextAtom);
+		return text === undefined ? get(decodedAtom).value : JSON.parse(text);
 	});
-	return atom(
+	const storedAtom = atom(
 		(get) => get(valueAtom),
-		(get, set, update) => {
+		(get, set, update: SetStateAction<Value>) => {
 			const text = JSON.stringify(update instanceof Function ? update(get(valueAtom)) : update);
 			try {
 				get(dependenciesAtom).settingsStore.set(key, text);
 			} catch (error) {
 				if (!isRecoverable) throw error;
 			}
-			set(storedTextsAtom, { ...get(storedTextsAtom), [key]: text });
+			set(writtenTextsAtom, { ...get(writtenTextsAtom), [key]: text });
 		},
 	);
+	return Object.assign(storedAtom, { definition, decodedAtom });
 }
 
-/** Null until the first launch has completed. */
-export const formatVersionAtom = createStoredAtom<number | null>("formatVersion", null, {
-	isRecoverable: true,
-});
-
-/** Returns every stored atom to its default. */
+/** Empties the settings store and returns every stored atom to its default. */
 export const clearSettingsAtom = atom(null, (get, set) => {
 	get(dependenciesAtom).settingsStore.clearAll();
-	set(storedTextsAtom, {});
-	set(formatVersionAtom, STORAGE_FORMAT_VERSION);
+	set(launchTextsAtom, {});
+	set(writtenTextsAtom, {});
 });

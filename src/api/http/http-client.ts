@@ -7,7 +7,7 @@ import type {
 	TransportResponse,
 } from "~/platform/transport/types";
 import { runWithDeadline } from "./deadline";
-import type { JsonObject } from "./decode";
+import type { JsonObject, Unverified } from "./decode";
 import { encodeParameters, type RequestParameters } from "./encode";
 import { mergeHeaders } from "./headers";
 import {
@@ -109,11 +109,17 @@ export class HttpClient {
 		return response;
 	}
 
-	async requestObject(path: string, options?: RequestOptions): Promise<JsonObject> {
+	async requestObject<Wire = JsonObject>(
+		path: string,
+		options?: RequestOptions,
+	): Promise<Unverified<Wire>> {
 		return parseObject(await this.request(path, options));
 	}
 
-	async requestObjects(path: string, options?: RequestOptions): Promise<JsonObject[]> {
+	async requestObjects<Wire = JsonObject>(
+		path: string,
+		options?: RequestOptions,
+	): Promise<Unverified<Wire>[]> {
 		return parseObjects(await this.request(path, options));
 	}
 

@@ -1,4 +1,4 @@
-import { isObject, type JsonObject } from "./decode";
+import { isObject, type JsonObject, type Unverified } from "./decode";
 import { ServiceError } from "./service-error";
 
 export type HttpResponse = {
@@ -54,14 +54,14 @@ export function parseJson(response: HttpResponse): unknown {
 	});
 }
 
-export function parseObject(response: HttpResponse): JsonObject {
+export function parseObject<Wire = JsonObject>(response: HttpResponse): Unverified<Wire> {
 	const body = parseJson(response);
 	if (isObject(body)) return body;
 	throw new ServiceError("invalid_response", { httpStatus: response.status });
 }
 
 /** A body that is not an array is an error, so that it never replaces a cached list with an empty one. */
-export function parseObjects(response: HttpResponse): JsonObject[] {
+export function parseObjects<Wire = JsonObject>(response: HttpResponse): Unverified<Wire>[] {
 	const body = parseJson(response);
 	if (Array.isArray(body)) return body.filter(isObject);
 	throw new ServiceError("invalid_response", { httpStatus: response.status });

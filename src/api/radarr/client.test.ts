@@ -70,7 +70,7 @@ test("a release date stays on its day for a range in UTC-8", async () => {
 		end: "2099-01-06T00:00:00-08:00",
 	});
 	expect(entries).toMatchObject([
-		{ subject: { type: "film", release: "digital" }, time: { type: "date", date: "2099-01-05" } },
+		{ subject: { type: "movie", release: "digital" }, time: { type: "date", date: "2099-01-05" } },
 	]);
 });
 

@@ -86,7 +86,7 @@ export function mapCalendarMovie(
 		if (!date || !isDateInRange(date, range)) return [];
 		return createCalendarEntry(movie, {
 			id: `${release}-${movie.remoteId}`,
-			subject: { type: "film", release },
+			subject: { type: "movie", release },
 			time: { type: "date", date },
 			hasFile: movie.hasFile,
 		});

@@ -8,7 +8,7 @@ type CalendarTime =
 
 type CalendarSubject =
 	| { type: "episode"; seasonNumber: number; episodeNumber: number; title: string }
-	| { type: "film"; release: "cinema" | "digital" | "physical" }
+	| { type: "movie"; release: "cinema" | "digital" | "physical" }
 	| { type: "album"; title: string }
 	| { type: "book"; authors: string };
 

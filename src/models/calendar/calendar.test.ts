@@ -33,7 +33,7 @@ function createEpisode(at: string, overrides: Partial<CalendarEntry> = {}): Cale
 function createMovie(date: string): CalendarEntry {
 	return createEpisode(date, {
 		kind: "movie",
-		subject: { type: "film", release: "digital" },
+		subject: { type: "movie", release: "digital" },
 		time: { type: "date", date },
 	});
 }

@@ -77,7 +77,7 @@ export function getEntryDay({ time }: CalendarEntry): Day {
 /** An entry without a time is missing only once its day is over, and a cinema release never is. */
 export function getEntryState({ hasFile, time, subject }: CalendarEntry, now: number): EntryState {
 	if (hasFile) return "downloaded";
-	if (subject.type === "film" && subject.release === "cinema") return "upcoming";
+	if (subject.type === "movie" && subject.release === "cinema") return "upcoming";
 	const isReleased = time.type === "date" ? time.date < toDay(now) : Date.parse(time.at) <= now;
 	return isReleased ? "missing" : "upcoming";
 }

@@ -1,6 +1,6 @@
 import type { Title, TitleKind } from "./title";
 
-export const LIBRARY_SEGMENTS = ["tv", "films", "music"] as const;
+export const LIBRARY_SEGMENTS = ["tv", "movies", "music"] as const;
 export const STATUS_FILTERS = ["all", "monitored", "missing"] as const;
 export const LIBRARY_SORTS = ["title", "titleDescending", "added", "addedAscending"] as const;
 
@@ -10,7 +10,7 @@ export type LibrarySort = (typeof LIBRARY_SORTS)[number];
 
 export const SEGMENT_BY_KIND: Record<TitleKind, LibrarySegment> = {
 	series: "tv",
-	movie: "films",
+	movie: "movies",
 	artist: "music",
 	audiobook: "music",
 };

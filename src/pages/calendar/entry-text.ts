@@ -10,7 +10,7 @@ export function describeSubject({ subject }: CalendarEntry): string {
 				formatEpisodeCode(subject.seasonNumber, subject.episodeNumber),
 				subject.title,
 			);
-		case "film":
+		case "movie":
 			return t(`calendar.release.${subject.release}`);
 		case "album":
 			return joinLabels(t("calendar.album"), subject.title);

@@ -32,7 +32,7 @@ import { useLibraryEntries } from "./use-library-entries";
 import { useLibraryView } from "./use-library-view";
 import { useSelection } from "./use-selection";
 
-const SERVICE_BY_SEGMENT = { tv: "sonarr", films: "radarr", music: "lidarr" } as const;
+const SERVICE_BY_SEGMENT = { tv: "sonarr", movies: "radarr", music: "lidarr" } as const;
 
 export function LibraryPage({ isPreloaded }: { isPreloaded: boolean }) {
 	const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import { array, object } from "yup";
 import type { FailureKind } from "~/models/failure";
 import type { ServiceType } from "~/models/instances/instance";
 import type { Store } from "~/state/dependencies";
@@ -48,7 +49,16 @@ export type DiagnosticsLog = {
 export const EMPTY_LOG: DiagnosticsLog = { crashes: [], errors: [], timings: [] };
 
 /** Null while diagnostics are off. It is written synchronously, so it survives a fatal error. */
-export const diagnosticsLogAtom = createStoredAtom<DiagnosticsLog | null>("diagnostics", null, {
+export const diagnosticsLogAtom = createStoredAtom<DiagnosticsLog | null>({
+	key: "diagnostics",
+	schema: object({
+		crashes: array().required(),
+		errors: array().required(),
+		timings: array().required(),
+	}).nullable(),
+	defaultValue: null,
+	inventoryId: "diagnostics_log",
+	isCopied: false,
 	isRecoverable: true,
 });
 

@@ -1,0 +1,3 @@
+import type { CacheMigration } from "./cache-migration";
+
+export const SUBTITLE_MIGRATIONS: CacheMigration[] = [];

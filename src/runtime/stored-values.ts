@@ -1,0 +1,46 @@
+import { diagnosticsLogAtom } from "~/privacy/diagnostics/log";
+import { accountAtom } from "~/state/account";
+import { lastAddChoicesAtom } from "~/state/add-choices";
+import { themePreferenceAtom } from "~/state/appearance";
+import type { Store } from "~/state/dependencies";
+import { formatVersionAtom } from "~/state/format-version";
+import { instanceChecksAtom } from "~/state/instance-checks";
+import { instancesAtom } from "~/state/instances";
+import { libraryChoicesAtom } from "~/state/library-choices";
+import {
+	dismissedLapseAtom,
+	enabledEventsAtom,
+	hasPushTokenAtom,
+	selectedModeAtom,
+} from "~/state/notifications";
+import { queueSortAtom } from "~/state/queue";
+import { seenEventsAtom } from "~/state/seen-events";
+import { storedStaleMarksAtom } from "~/state/stale-marks";
+import { clearSettingsAtom, type StoredAtom } from "~/state/stored-atom";
+
+/** Every value of the settings store, in alphabetical order. A test fails when one is missing. */
+export const STORED_ATOMS = [
+	accountAtom,
+	diagnosticsLogAtom,
+	dismissedLapseAtom,
+	enabledEventsAtom,
+	formatVersionAtom,
+	hasPushTokenAtom,
+	instanceChecksAtom,
+	instancesAtom,
+	lastAddChoicesAtom,
+	libraryChoicesAtom,
+	queueSortAtom,
+	seenEventsAtom,
+	selectedModeAtom,
+	storedStaleMarksAtom,
+	themePreferenceAtom,
+] as StoredAtom<unknown>[];
+
+/** Empties the settings store, except for the values that set `isKeptOnErase`. */
+export function eraseStoredValues(store: Store): void {
+	const keptAtoms = STORED_ATOMS.filter(({ definition }) => definition.isKeptOnErase);
+	const keptValues = new Map(keptAtoms.map((keptAtom) => [keptAtom, store.get(keptAtom)]));
+	store.set(clearSettingsAtom);
+	for (const [keptAtom, value] of keptValues) store.set(keptAtom, value);
+}
