@@ -12,6 +12,12 @@ function createSignal(): { promise: Promise<void>; resolve(): void } {
 	return { promise, resolve };
 }
 
+/** The app counts a response of the account server only when it has that API's error body. */
+function createRejection(url: string): Response {
+	if (!url.includes("/backend/")) return new Response(null, { status: 500 });
+	return Response.json({ code: "rate_limited", message: "Too many requests" }, { status: 429 });
+}
+
 /**
  * Applies a fault to the requests that match a pattern. After `hang`, `reset` and `gateway_timeout`
  * every request times out until `recover`, so that no read decides the outcome before a test has looked.
@@ -48,7 +54,7 @@ export class FaultyTransport {
 		if (!fault?.pattern.test(`${init.method} ${url} ${body ?? ""}`)) return fetch(url, init);
 
 		this.arrival.resolve();
-		if (fault.type === "rejected") return new Response(null, { status: 500 });
+		if (fault.type === "rejected") return createRejection(url);
 		if (fault.type === "slow") return this.recovery.promise.then(() => fetch(url, init));
 		this.isUnreachable = true;
 		if (fault.type === "hang") throw new ServiceError("timeout");

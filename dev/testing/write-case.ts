@@ -1,11 +1,22 @@
 import type { InstanceQuery } from "~/queries/instance-query";
 import type { WriteReport } from "~/queries/write-report";
 import type { AppRuntime } from "~/runtime/app-runtime";
+import type { Backend } from "../backend/backend";
 import type { InstanceIds } from "../entry/connect-fakes";
 import type { FakeStack } from "../fake-servers/stack";
 import type { FakeInstanceName } from "../test-logins";
+import type { MemoryDependencies } from "./memory-dependencies";
 
-export type WriteCaseContext = { runtime: AppRuntime; stack: FakeStack; instanceIds: InstanceIds };
+export type WriteCaseContext = {
+	dependencies: MemoryDependencies;
+	/** Starts the real account server, once for all cases. */
+	getBackend(): Promise<Backend>;
+	/** The address of the account, for a case with `isSignedIn`. */
+	email: string;
+	runtime: AppRuntime;
+	stack: FakeStack;
+	instanceIds: InstanceIds;
+};
 
 /** The value that a write changes, as one query holds it. */
 export type ObservedValue = {
@@ -33,9 +44,24 @@ export type WriteCase = {
 	/** Tells apart several cases of one write. */
 	variant?: string;
 	fakes: FakeInstanceName[];
+	/** Signs the device in to a new account. Its `rejected` fault is an error of the account server. */
+	isSignedIn?: boolean;
 	/** Matches the `METHOD url body` text of the first request that changes the service. */
 	requestPattern: RegExp;
 	prepare(context: WriteCaseContext): Promise<PreparedWrite>;
+};
+
+/** A write that changes only the device. A file of cases exports these as `DEVICE_WRITE_CASES`. */
+export type DeviceWriteCase = Pick<WriteCase, "write" | "variant" | "fakes" | "isSignedIn"> & {
+	prepare(context: WriteCaseContext): Promise<{
+		send(): Promise<WriteReport>;
+		/** Called with the running app and with a relaunched one. */
+		readValue(device: AppRuntime): unknown;
+		before: unknown;
+		after: unknown;
+		/** The value when the stores refuse every change. The default is `before`. */
+		afterRefusal?: unknown;
+	}>;
 };
 
 export function observeValue<Data>(

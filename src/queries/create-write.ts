@@ -3,6 +3,9 @@ import type { AppRuntime } from "~/runtime/app-runtime";
 import type { WriteReport } from "./write-report";
 import { runSteps, type WriteStep } from "./write-steps";
 
+/** How long an ended mutation stays in memory. Its input can hold a password or a sign-in code. */
+const ENDED_WRITE_LIFETIME_MS = 1_000;
+
 export type WriteMessage = {
 	title: string;
 	message?: string;
@@ -40,6 +43,7 @@ export function createWrite<Input = void, Value = void>(
 				mutationKey: [definition.name],
 				mutationFn: (input: Input) =>
 					runSteps(runtime, definition.getSteps(runtime, input), definition),
+				gcTime: ENDED_WRITE_LIFETIME_MS,
 				meta: { write: definition },
 			}),
 	};

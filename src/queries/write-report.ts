@@ -1,6 +1,7 @@
 import { BackendError } from "~/api/backend/backend-error";
 import { ServiceError, toFailure } from "~/api/http/service-error";
 import { getFailureOutcome, type WriteOutcome } from "~/models/write-outcome";
+import { BillingError } from "~/platform/billing/types";
 
 export type StepFailure = {
 	outcome: "rejected" | "unknown";
@@ -26,6 +27,10 @@ export function toStepFailure(instanceId: string | null, error: unknown): StepFa
 	if (error instanceof BackendError) {
 		const isUnanswered = error.code === "unavailable" || error.code === "cancelled";
 		return { outcome: isUnanswered ? "unknown" : "rejected", instanceId, error };
+	}
+	if (error instanceof BillingError) {
+		const isUndecided = error.code === "pending" || error.code === "verification_deferred";
+		return { outcome: isUndecided ? "unknown" : "rejected", instanceId, error };
 	}
 	const isDeviceError = instanceId === null && !(error instanceof ServiceError);
 	const outcome = isDeviceError ? "rejected" : getFailureOutcome(toFailure(error));

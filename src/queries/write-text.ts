@@ -1,5 +1,5 @@
 import { BackendError } from "~/api/backend/backend-error";
-import { toFailure } from "~/api/http/service-error";
+import { ServiceError, toFailure } from "~/api/http/service-error";
 import { t } from "~/i18n";
 import { describeBackendError } from "~/i18n/describe-backend-error";
 import { describeWriteFailure, type FailureText } from "~/i18n/describe-failure";
@@ -20,8 +20,8 @@ export function describeStepFailure(
 	store: Store,
 	{ instanceId, error }: Omit<StepFailure, "outcome">,
 ): FailureText {
-	if (instanceId === null) return describeBackendError(error);
-	return describeWriteFailure(toFailure(error), findInstance(store, instanceId)?.name);
+	if (instanceId === null && !(error instanceof ServiceError)) return describeBackendError(error);
+	return describeWriteFailure(toFailure(error), findInstance(store, instanceId ?? "")?.name);
 }
 
 /** One line for each instance that failed, with its name and its first failure. */

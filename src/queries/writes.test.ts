@@ -1,17 +1,26 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { setUpFakeStack } from "../../dev/testing/node-stack";
-import type { WriteCase } from "../../dev/testing/write-case";
-import { setUpWriteDevice } from "../../dev/testing/write-device";
+import type { DeviceWriteCase, WriteCase } from "../../dev/testing/write-case";
+import {
+	launchWriteDevice,
+	setUpWriteDevice,
+	setUpWriteServices,
+} from "../../dev/testing/write-device";
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, "..");
 const CASE_DIRECTORY = path.resolve(__dirname, "../../dev/testing/write-cases");
 
-const fakes = setUpFakeStack();
+const services = setUpWriteServices();
 
-const cases: WriteCase[] = readdirSync(CASE_DIRECTORY).flatMap(
-	(fileName) => require(path.join(CASE_DIRECTORY, fileName)).WRITE_CASES,
+const caseFiles = readdirSync(CASE_DIRECTORY).map((fileName) =>
+	require(path.join(CASE_DIRECTORY, fileName)),
 );
+const cases: WriteCase[] = caseFiles.flatMap((file) => file.WRITE_CASES ?? []);
+const deviceCases: DeviceWriteCase[] = caseFiles.flatMap((file) => file.DEVICE_WRITE_CASES ?? []);
+
+function addTitle<Case extends WriteCase | DeviceWriteCase>(writeCase: Case): [string, Case] {
+	return [`${writeCase.write.name} ${writeCase.variant ?? ""}`, writeCase];
+}
 
 function listDeclaredWriteNames(): string[] {
 	return readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: "utf8" })
@@ -22,21 +31,17 @@ function listDeclaredWriteNames(): string[] {
 }
 
 test("every write has a case", () => {
-	const caseNames = new Set(cases.map(({ write }) => write.name));
+	const caseNames = new Set([...cases, ...deviceCases].map(({ write }) => write.name));
 
 	expect([...caseNames].sort()).toEqual(listDeclaredWriteNames().sort());
 });
 
-describe.each(
-	cases.map(
-		(writeCase) => [`${writeCase.write.name} ${writeCase.variant ?? ""}`, writeCase] as const,
-	),
-)("%s", (_name, writeCase) => {
+describe.each(cases.map(addTitle))("%s", (_name, writeCase) => {
 	type Device = Awaited<ReturnType<typeof setUpWriteDevice>>;
 	let device: Device;
 
 	beforeEach(async () => {
-		device = await setUpWriteDevice(fakes.stack, writeCase);
+		device = await setUpWriteDevice(services, writeCase);
 	});
 
 	async function expectEverywhere(expected: unknown): Promise<void> {
@@ -96,5 +101,33 @@ describe.each(
 		await Promise.all([firstReport, secondReport]);
 
 		await expectEverywhere(device.secondTap.after);
+	});
+});
+
+describe.each(deviceCases.map(addTitle))("%s", (_name, writeCase) => {
+	test("is confirmed and saved", async () => {
+		const { context, relaunch } = await launchWriteDevice(services, writeCase);
+		const { send, readValue, after } = await writeCase.prepare(context);
+
+		expect((await send()).outcome).toBe("confirmed");
+
+		expect(await readValue(context.runtime)).toEqual(after);
+		expect(await readValue(await relaunch())).toEqual(after);
+	});
+
+	test("is rejected when the stores refuse it", async () => {
+		const { context } = await launchWriteDevice(services, writeCase);
+		const { send, readValue, before, afterRefusal = before } = await writeCase.prepare(context);
+		const { settingsStore, secretStore } = context.dependencies;
+		const refusal = new Error("The store is unavailable");
+		jest.spyOn(secretStore, "setSecret").mockRejectedValue(refusal);
+		jest.spyOn(secretStore, "removeSecret").mockRejectedValue(refusal);
+		jest.spyOn(settingsStore, "set").mockImplementation(() => {
+			throw refusal;
+		});
+
+		expect((await send()).outcome).toBe("rejected");
+
+		expect(await readValue(context.runtime)).toEqual(afterRefusal);
 	});
 });

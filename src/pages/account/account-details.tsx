@@ -7,6 +7,7 @@ import { PrivacyIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { getAccountQuery, getSessionsQuery } from "~/queries/account/account";
+import { useInstanceQuery } from "~/queries/use-instance-queries";
 import { useRuntime } from "~/runtime/app-runtime";
 import type { Account } from "~/state/account";
 import { DeviceList } from "./device-list";
@@ -19,7 +20,10 @@ export function AccountDetails({ account }: { account: Account }) {
 	const runtime = useRuntime();
 	const subscribed = useIsFocused();
 	const profile = useQuery({ ...getAccountQuery(runtime), subscribed });
-	const sessions = useQuery({ ...getSessionsQuery(runtime), subscribed });
+	const { data: shownSessions, result: sessions } = useInstanceQuery({
+		...getSessionsQuery(runtime),
+		subscribed,
+	});
 	const error = profile.error ?? sessions.error;
 	return (
 		<>
@@ -32,7 +36,7 @@ export function AccountDetails({ account }: { account: Account }) {
 				/>
 			)}
 			<ProSection account={account} />
-			<DeviceList sessions={sessions.data} hasFailed={sessions.isError} />
+			<DeviceList sessions={shownSessions} hasFailed={sessions.isError} />
 			<RowGroup>
 				<Row
 					icon={PrivacyIcon}

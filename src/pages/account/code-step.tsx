@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
@@ -11,9 +10,8 @@ import { CODE_LENGTH, extractCode } from "~/models/account/sign-in";
 import { Button } from "~/primitives/button";
 import { MailIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
-import { showToast } from "~/primitives/toast";
-import { requestSignInCode, signIn } from "~/queries/account/account";
-import { useRuntime } from "~/runtime/app-runtime";
+import { requestCodeWrite, signInWrite } from "~/queries/account/account-writes";
+import { useWrite } from "~/queries/use-write";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 import { CodeField } from "./code-field";
 import { useCountdown } from "./use-countdown";
@@ -27,39 +25,36 @@ function isCodeRejection(error: unknown): boolean {
 
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail(): void }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const [code, setCode] = useState("");
 	const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
-	const verification = useMutation({
-		mutationFn: (enteredCode: string) => signIn(runtime, email, enteredCode),
-		meta: { showsOwnError: true },
-		gcTime: 0,
-		onError: (error) => {
-			if (!isCodeRejection(error)) return;
-			setCode("");
-			// The alert role is not spoken on a phone, and the focus stays in the emptied field.
-			AccessibilityInfo.announceForAccessibility(describeBackendError(error).message);
-		},
-	});
-	const resend = useMutation({
-		mutationFn: () => requestSignInCode(runtime, email),
-		onSuccess: () => {
-			setCode("");
-			verification.reset();
-			restartCountdown();
-			showToast({ title: t("account.code.resent") });
-		},
-	});
+	const verification = useWrite(signInWrite);
+	const resend = useWrite(requestCodeWrite);
+
+	async function verifyCode(enteredCode: string): Promise<void> {
+		resend.reset();
+		const error = (await verification.send({ email, code: enteredCode })).failures[0]?.error;
+		if (!isCodeRejection(error)) return;
+		setCode("");
+		// The alert role is not spoken on a phone, and the focus stays in the emptied field.
+		AccessibilityInfo.announceForAccessibility(describeBackendError(error).message);
+	}
+
+	async function resendCode(): Promise<void> {
+		if ((await resend.send({ email, isResend: true })).outcome !== "confirmed") return;
+		setCode("");
+		verification.reset();
+		restartCountdown();
+	}
 
 	function changeCode(text: string): void {
 		const enteredCode = extractCode(text);
 		if (verification.isPending || enteredCode === code) return;
 		setCode(enteredCode);
-		if (enteredCode.length === CODE_LENGTH) verification.mutate(enteredCode);
+		if (enteredCode.length === CODE_LENGTH) verifyCode(enteredCode);
 		else verification.reset();
 	}
 
-	const { error } = verification;
+	const error = resend.error ?? verification.error;
 	return (
 		<>
 			<Hero icon={MailIcon} title={t("account.code.title")} message={t("account.code.message")}>
@@ -72,12 +67,12 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 				onChangeText={changeCode}
 				error={isCodeRejection(error) ? describeBackendError(error).message : undefined}
 			/>
-			{error && !isCodeRejection(error) && <BackendErrorNotice error={error} />}
+			{error !== undefined && !isCodeRejection(error) && <BackendErrorNotice error={error} />}
 			<Button
 				label={t("account.code.submit")}
 				disabled={code.length < CODE_LENGTH}
 				isBusy={verification.isPending}
-				onPress={() => verification.mutate(code)}
+				onPress={() => verifyCode(code)}
 			/>
 			<View>
 				{remainingSeconds > 0 ? (
@@ -92,7 +87,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 						variant="plain"
 						isCompact
 						isBusy={resend.isPending}
-						onPress={() => resend.mutate()}
+						onPress={resendCode}
 					/>
 				)}
 				<Button

@@ -1,7 +1,7 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useNow } from "~/hooks/use-now";
 import { formatAge } from "~/i18n/format";
 import { formatLongDate } from "~/i18n/format-date";
@@ -14,24 +14,21 @@ import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { showToast } from "~/primitives/toast";
-import { revokeSession, type Session } from "~/queries/account/account";
-import { useRuntime } from "~/runtime/app-runtime";
+import type { Session } from "~/queries/account/account";
+import { getSessionItemKey, revokeSessionWrite } from "~/queries/account/account-writes";
+import { ACCOUNT_QUERY_KEY } from "~/queries/account/backend";
+import { useWrite } from "~/queries/use-write";
 
 function RevokeButton({ sessionId, name }: { sessionId: string; name: string }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const { openSheet } = useSheet();
-	const revocation = useMutation({
-		mutationFn: () => revokeSession(runtime, sessionId),
-		onSuccess: () => showToast({ title: t("account.devices.revoked", { name }) }),
-	});
+	const revocation = useWrite(revokeSessionWrite);
 	const confirmation = (
 		<ConfirmSheet
 			title={t("account.devices.revokeTitle", { name })}
 			message={t("account.devices.revokeMessage")}
 			confirmLabel={t("account.devices.revoke")}
-			onConfirm={() => revocation.mutate()}
+			onConfirm={() => revocation.send({ sessionId, name })}
 		/>
 	);
 	return (
@@ -40,7 +37,6 @@ function RevokeButton({ sessionId, name }: { sessionId: string; name: string }) 
 			aria-label={t("account.devices.revokeLabel", { name })}
 			variant="secondary"
 			isCompact
-			isBusy={revocation.isPending}
 			onPress={() => openSheet(confirmation)}
 		/>
 	);
@@ -66,7 +62,12 @@ function DeviceRow({ session }: { session: Session }) {
 			icon={icon}
 			title={name}
 			subtitle={t("account.devices.lastUsed", { age })}
-			trailing={<RevokeButton sessionId={session.id} name={name} />}
+			trailing={
+				<>
+					<UnconfirmedBadge queryKey={ACCOUNT_QUERY_KEY} itemKey={getSessionItemKey(session.id)} />
+					<RevokeButton sessionId={session.id} name={name} />
+				</>
+			}
 		/>
 	);
 }

@@ -1,5 +1,4 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { Controller, useForm } from "react-hook-form";
@@ -14,31 +13,29 @@ import { AccountIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Text } from "~/primitives/text";
 import { TextField } from "~/primitives/text-field";
-import { requestSignInCode } from "~/queries/account/account";
-import { useRuntime } from "~/runtime/app-runtime";
-import { wasSessionRevokedAtom } from "~/state/account";
+import { requestCodeWrite } from "~/queries/account/account-writes";
+import { useWrite } from "~/queries/use-write";
+import { isCodeValid, mailedCodeAtom, wasSessionRevokedAtom } from "~/state/account";
 import { ProCard } from "./pro/pro-card";
 
 type EmailStepProps = { defaultEmail: string; onCodeSent(email: string): void };
 
 export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const wasSessionRevoked = useAtomValue(wasSessionRevokedAtom);
 	const { control, handleSubmit, setError } = useForm({
 		defaultValues: { email: defaultEmail },
 		resolver: yupResolver(EMAIL_FORM_SCHEMA),
 	});
-	const codeRequest = useMutation({
-		mutationFn: (email: string) => requestSignInCode(runtime, email),
-		meta: { showsOwnError: true },
-		onSuccess: (_result, email) => onCodeSent(email),
-		onError: (error) => {
-			if (hasBackendCode(error, "invalid_email")) setError("email", { type: "server" });
-		},
-	});
-	const submitEmail = handleSubmit(({ email }) => {
-		if (!codeRequest.isPending) codeRequest.mutate(email);
+	const codeRequest = useWrite(requestCodeWrite);
+	const mailedCode = useAtomValue(mailedCodeAtom);
+	const submitEmail = handleSubmit(async ({ email }) => {
+		if (codeRequest.isPending) return;
+		// A new code would invalidate the one that is already in the inbox.
+		if (isCodeValid(mailedCode) && mailedCode.email === email) return onCodeSent(email);
+		const { outcome, failures } = await codeRequest.send({ email });
+		if (outcome === "confirmed") onCodeSent(email);
+		if (hasBackendCode(failures[0]?.error, "invalid_email")) setError("email", { type: "server" });
 	});
 	return (
 		<>
@@ -73,7 +70,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
 					/>
 				)}
 			/>
-			{codeRequest.error && !hasBackendCode(codeRequest.error, "invalid_email") && (
+			{codeRequest.error !== undefined && !hasBackendCode(codeRequest.error, "invalid_email") && (
 				<BackendErrorNotice error={codeRequest.error} />
 			)}
 			<Button

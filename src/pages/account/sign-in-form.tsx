@@ -1,14 +1,17 @@
+import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useIsWide } from "~/primitives/use-is-wide";
+import { isCodeValid, mailedCodeAtom } from "~/state/account";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
 
 export function SignInForm() {
 	const isWide = useIsWide();
-	const [email, setEmail] = useState("");
-	const [isCodeSent, setIsCodeSent] = useState(false);
+	const mailedCode = useAtomValue(mailedCodeAtom);
+	const [email, setEmail] = useState(mailedCode?.email ?? "");
+	const [isCodeSent, setIsCodeSent] = useState(() => isCodeValid(mailedCode));
 	function showCodeStep(recipient: string): void {
 		setEmail(recipient);
 		setIsCodeSent(true);

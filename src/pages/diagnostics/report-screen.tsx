@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
@@ -15,8 +15,9 @@ import { PrivacyIcon, SendIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Text } from "~/primitives/text";
-import { showToast } from "~/primitives/toast";
-import { type DiagnosticReport, formatReport, sendReport } from "~/privacy/diagnostics/report";
+import { type DiagnosticReport, formatReport } from "~/privacy/diagnostics/report";
+import { sendReportWrite } from "~/queries/account/account-writes";
+import { useWrite } from "~/queries/use-write";
 import { useRuntime } from "~/runtime/app-runtime";
 import { ReportSummary } from "./report-summary";
 
@@ -27,31 +28,29 @@ type ReportView = (typeof VIEWS)[number];
 function SendFooter({ report }: { report: DiagnosticReport }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const upload = useMutation({
-		mutationFn: () => sendReport(runtime, report),
-		meta: { showsOwnError: true },
-		onSuccess: () =>
-			showToast({
-				title: t("privacy.diagnostics.sent"),
-				message: t("privacy.diagnostics.sentMessage"),
-			}),
-	});
+	const navigation = useNavigation();
+	const upload = useWrite(sendReportWrite);
 	if (runtime.dependencies.backend.url === null)
 		return <Notice tone="neutral" title={t("privacy.diagnostics.notConfigured")} />;
+
+	async function uploadReport(): Promise<void> {
+		const { outcome } = await upload.send(report);
+		if (outcome === "confirmed" && navigation.isFocused()) goBack();
+	}
 
 	const failureMessage = hasBackendCode(upload.error, "rate_limited")
 		? describeBackendError(upload.error).message
 		: t("privacy.diagnostics.failedMessage");
 	return (
 		<View style={styles.footer}>
-			{upload.isError && (
+			{upload.error !== undefined && (
 				<Notice tone="error" title={t("privacy.diagnostics.failed")} message={failureMessage} />
 			)}
 			<Button
 				label={t("privacy.diagnostics.send", { size: formatBytes(formatReport(report).length) })}
 				icon={SendIcon}
 				isBusy={upload.isPending}
-				onPress={() => upload.mutate(undefined, { onSuccess: goBack })}
+				onPress={uploadReport}
 			/>
 		</View>
 	);

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
@@ -8,7 +8,8 @@ import { DeleteAccountRow } from "~/components/account/delete-account-row";
 import { AccountIcon, ExportIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
-import { exportAccount, getAccountExportQuery } from "~/queries/account/account";
+import { getAccountExportQuery } from "~/queries/account/account";
+import { useAccountExport } from "~/queries/account/use-account-export";
 import { useRuntime } from "~/runtime/app-runtime";
 import { type Account, accountAtom } from "~/state/account";
 import { DataSection } from "./data-section";
@@ -21,7 +22,7 @@ function SignedInSection({ account }: { account: Account }) {
 		...getAccountExportQuery(runtime),
 		subscribed: useIsFocused(),
 	});
-	const download = useMutation({ mutationFn: () => exportAccount(runtime) });
+	const { startExport, isExporting } = useAccountExport();
 	return (
 		<DataSection
 			group="linked"
@@ -35,8 +36,8 @@ function SignedInSection({ account }: { account: Account }) {
 					icon={ExportIcon}
 					title={t("privacy.export.action")}
 					subtitle={t("privacy.export.summary")}
-					isBusy={download.isPending}
-					onPress={() => download.mutate()}
+					isBusy={isExporting}
+					onPress={startExport}
 				/>
 				<DeleteAccountRow account={account} />
 			</RowGroup>

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { runWrite } from "~/queries/create-write";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { createRuntime } from "~/runtime/create-runtime";
 import { accountAtom, readSessionToken, wasSessionRevokedAtom } from "~/state/account";
@@ -12,10 +13,10 @@ import {
 	getAccountQuery,
 	getSessionsQuery,
 	requestSignInCode,
-	revokeSession,
 	signIn,
 	signOut,
 } from "./account";
+import { revokeSessionWrite } from "./account-writes";
 import { callBackend, endSession } from "./backend";
 
 let backend: Backend;
@@ -142,7 +143,10 @@ test("revoking a device invalidates only its token", async () => {
 	const otherDevice = await signInTestAccount(backend, email);
 	const [, otherSession] = await runtime.queryClient.fetchQuery(getSessionsQuery(runtime));
 
-	await revokeSession(runtime, String(otherSession?.id));
+	await runWrite(runtime, revokeSessionWrite, {
+		sessionId: String(otherSession?.id),
+		name: "Tablet",
+	});
 
 	expect(await getTokenStatus(otherDevice.token)).toBe(401);
 	expect(await getTokenStatus(await readSessionToken(runtime.store))).toBe(200);

@@ -1,6 +1,7 @@
 import { queryOptions } from "@tanstack/react-query";
 import { hasBackendCode } from "~/api/backend/backend-error";
 import type { BackendSchemas } from "~/api/backend/client";
+import type { InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { type Account, accountAtom, saveSession, wasSessionRevokedAtom } from "~/state/account";
 import { ACCOUNT_QUERY_ROOT, callBackend, callBackendAnonymously, endSession } from "./backend";
@@ -26,8 +27,8 @@ export function getAccountQuery(runtime: AppRuntime) {
 }
 
 /** This device first, then the most recently used. */
-export function getSessionsQuery(runtime: AppRuntime) {
-	return queryOptions({
+export function getSessionsQuery(runtime: AppRuntime): InstanceQuery<Session[]> {
+	return queryOptions<Session[]>({
 		queryKey: [ACCOUNT_QUERY_ROOT, "sessions"],
 		queryFn: async ({ signal }): Promise<Session[]> => {
 			const sessions = await callBackend(runtime, (api) =>
@@ -82,9 +83,6 @@ export async function revokeSession(runtime: AppRuntime, sessionId: string): Pro
 	).catch((error) => {
 		if (!hasBackendCode(error, "not_found")) throw error;
 	});
-	runtime.queryClient.setQueryData(getSessionsQuery(runtime).queryKey, (sessions) =>
-		sessions?.filter(({ id }) => id !== sessionId),
-	);
 }
 
 export async function deleteAccount(runtime: AppRuntime): Promise<void> {

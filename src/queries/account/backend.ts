@@ -12,10 +12,12 @@ import {
 /** The first element of every query key that holds account data. Signing out removes those queries. */
 export const ACCOUNT_QUERY_ROOT = "account";
 
+export const ACCOUNT_QUERY_KEY = [ACCOUNT_QUERY_ROOT];
+
 /** Signs this device out without telling the server, and removes its copies of the account's data. */
 export async function endSession({ store, queryClient, dependencies }: AppRuntime): Promise<void> {
 	const removal = removeSession(store);
-	queryClient.removeQueries({ queryKey: [ACCOUNT_QUERY_ROOT] });
+	queryClient.removeQueries({ queryKey: ACCOUNT_QUERY_KEY });
 	await Promise.all([removal, dependencies.exportFiles.clear()]);
 }
 

@@ -2,7 +2,7 @@ import { queryOptions } from "@tanstack/react-query";
 import { hasBackendCode } from "~/api/backend/backend-error";
 import { BillingError, hasBillingCode, type StoreReceipt } from "~/platform/billing/types";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import { type Account, accountAtom } from "~/state/account";
+import { type Account, accountAtom, unfinishedPurchaseAtom } from "~/state/account";
 import { getAccountQuery } from "./account";
 import { ACCOUNT_QUERY_ROOT, callBackend } from "./backend";
 
@@ -56,6 +56,7 @@ export function createBillingService(runtime: AppRuntime): BillingService {
 		});
 		// Returning from the store starts a read, which can still report the earlier status.
 		await queryClient.cancelQueries({ queryKey: accountQuery.queryKey });
+		runtime.store.set(unfinishedPurchaseAtom, null);
 		runtime.store.set(accountAtom, account);
 		queryClient.setQueryData(accountQuery.queryKey, account);
 		await billing.finishPurchase(storeReceipt);

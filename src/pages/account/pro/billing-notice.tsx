@@ -12,7 +12,7 @@ const TONES = {
 } as const;
 
 /** Explains an error of the store or of the account server. A cancellation needs no explanation. */
-export function BillingNotice({ error, onRetry, isRetrying }: RetryProps & { error: Error }) {
+export function BillingNotice({ error, onRetry, isRetrying }: RetryProps & { error: unknown }) {
 	const { t } = useTranslation();
 	if (!(error instanceof BillingError)) return <BackendErrorNotice error={error} />;
 	const { code } = error;

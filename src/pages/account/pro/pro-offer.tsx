@@ -1,17 +1,19 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useState } from "react";
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { hasBillingCode, type StoreProduct } from "~/platform/billing/types";
+import { BillingError, hasBillingCode, type StoreProduct } from "~/platform/billing/types";
 import { Button } from "~/primitives/button";
 import { Divider } from "~/primitives/divider";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { showToast } from "~/primitives/toast";
-import { createBillingService, getProductQuery } from "~/queries/account/billing";
+import { subscribeWrite } from "~/queries/account/account-writes";
+import { getProductQuery } from "~/queries/account/billing";
+import { useWrite } from "~/queries/use-write";
 import { useRuntime } from "~/runtime/app-runtime";
+import { unfinishedPurchaseAtom } from "~/state/account";
 import { BillingNotice } from "./billing-notice";
 import { ProCard } from "./pro-card";
 import { ProTerms } from "./pro-terms";
@@ -35,26 +37,13 @@ export function ProOffer() {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const product = useQuery({ ...getProductQuery(runtime), subscribed: useIsFocused() });
+	const billing = useWrite(subscribeWrite);
+	const unfinishedPurchase = useAtomValue(unfinishedPurchaseAtom);
 	// Once the store has taken the payment, Subscribe is not offered again.
-	const [isUnconfirmed, setIsUnconfirmed] = useState(false);
-	const billing = useMutation({
-		mutationFn: (action: "purchase" | "restore") => createBillingService(runtime)[action](),
-		meta: { showsOwnError: true },
-		onError: (error) => {
-			if (hasBillingCode(error, "verification_deferred")) setIsUnconfirmed(true);
-		},
-		onSuccess: ({ isPro }, action) => {
-			setIsUnconfirmed(false);
-			if (!isPro) {
-				const message = t("pro.result.nothingToRestoreMessage");
-				showToast({ tone: "neutral", title: t("pro.result.nothingToRestore"), message });
-				return;
-			}
-			const title = t(action === "purchase" ? "pro.result.subscribed" : "pro.result.restored");
-			showToast({ title, message: t("pro.result.subscribedMessage") });
-		},
-	});
-	const runningAction = billing.isPending ? billing.variables : null;
+	const isUnconfirmed = unfinishedPurchase === "verification_deferred";
+	const billingError =
+		billing.error ?? (unfinishedPurchase && new BillingError(unfinishedPurchase));
+	const runningAction = billing.isPending ? billing.input : null;
 	const hasStore = !hasBillingCode(product.error, "store_absent");
 	return (
 		<ProCard>
@@ -68,12 +57,12 @@ export function ProOffer() {
 			) : (
 				<Price product={product.data} />
 			)}
-			{billing.error && !product.error && <BillingNotice error={billing.error} />}
+			{billingError !== null && !product.error && <BillingNotice error={billingError} />}
 			{isUnconfirmed && (
 				<Button
 					label={t("pro.confirmPurchase")}
 					isBusy={runningAction === "restore"}
-					onPress={() => billing.mutate("restore")}
+					onPress={() => billing.send("restore")}
 				/>
 			)}
 			{hasStore && !isUnconfirmed && (
@@ -82,7 +71,7 @@ export function ProOffer() {
 						label={t("pro.subscribe")}
 						disabled={!product.isSuccess || runningAction === "restore"}
 						isBusy={runningAction === "purchase"}
-						onPress={() => billing.mutate("purchase")}
+						onPress={() => billing.send("purchase")}
 					/>
 					<Button
 						label={t("pro.restore")}
@@ -90,7 +79,7 @@ export function ProOffer() {
 						isCompact
 						disabled={runningAction === "purchase"}
 						isBusy={runningAction === "restore"}
-						onPress={() => billing.mutate("restore")}
+						onPress={() => billing.send("restore")}
 					/>
 				</View>
 			)}
