@@ -67,3 +67,8 @@ export function getStatusForFailure(failure: Failure): InstanceStatus {
 export function isUnreachable({ kind }: Failure): boolean {
 	return kind === "timeout" || kind === "network_error" || kind === "https_failed";
 }
+
+/** Whether the service itself rejected a password login, so that another attempt could lead to a ban. */
+export function isLoginRejection({ kind, reason }: Failure): boolean {
+	return kind === "address_banned" || reason === "login_rejected";
+}

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import type { Context, MiddlewareHandler } from "hono";
+import { formatBasicAuth } from "~/api/http/http-client";
 import type { InstanceSecrets } from "~/models/instances/instance";
 import type { Snapshot } from "./records";
 
@@ -54,6 +55,15 @@ export function createAuthentication(secrets: InstanceSecrets, supportsApiKey: b
 		const host = context.req.header("x-forwarded-host") ?? context.req.header("host");
 		if (origin && !origin.endsWith(`//${host}`)) return context.text("Unauthorized", 401);
 		const session = findSession(context);
+		const authorization = context.req.header("authorization") ?? "";
+		if (supportsApiKey && !session && authorization.startsWith("Basic ")) {
+			if (authorization !== formatBasicAuth(secrets)) {
+				failedLoginCount += 1;
+				return context.text("Unauthorized", 401);
+			}
+			context.set("session", startSession(context));
+			return next();
+		}
 		if (context.req.path === "/api/v2/auth/login") return logIn(context, session !== undefined);
 		if (!session) return context.text("Forbidden", 403);
 		context.set("session", session);

@@ -1,7 +1,7 @@
 import { CookieSession } from "../downloads/cookie-session";
 import { readMessage } from "../downloads/fields";
 import { LoginGuard } from "../downloads/login-guard";
-import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
+import { assertNoProxyRefusal } from "../downloads/proxy-challenge";
 import { isObject, readArray, readObject, readString } from "../http/decode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
 import { assertSuccess, type HttpResponse, parseObject, tryParseJson } from "../http/response";
@@ -28,7 +28,8 @@ function readErrorText(message: unknown): string | undefined {
 }
 
 function readResult(response: HttpResponse): unknown {
-	assertNoProxyChallenge(response);
+	// Deluge reports a rejection in the body of a 200 response.
+	assertNoProxyRefusal(response);
 	assertSuccess(response);
 	const body = parseObject(response);
 	if (!("result" in body)) throw new ServiceError("invalid_response");
@@ -91,7 +92,7 @@ export class DelugeRpc {
 		this.loginGuard.assertNotRejected();
 		const request = this.createRequest("auth.login", [this.connection.secrets.password]);
 		const result = readResult(await this.session.sendOnce(RPC_PATH, request));
-		if (result === false) this.loginGuard.rejectLogin(new ServiceError("auth_failed"));
+		if (result === false) this.loginGuard.rejectLogin();
 		this.hasLoggedIn = true;
 	}
 

@@ -8,3 +8,9 @@ export function assertNoProxyChallenge(response: HttpResponse, ownRealm?: string
 	if (ownRealm && challenge.includes(ownRealm)) return;
 	throw new ServiceError("proxy_auth_required", { httpStatus: response.status });
 }
+
+/** Throws for any 401 or 403. Call it after the application's own forms of rejection are handled. */
+export function assertNoProxyRefusal({ status: httpStatus }: HttpResponse): void {
+	if (httpStatus === 401 || httpStatus === 403)
+		throw new ServiceError("proxy_auth_required", { httpStatus });
+}

@@ -17,6 +17,12 @@ const ACCESS_DENIED_CODE = 401;
 
 type CallOptions = Pick<RequestOptions, "signal" | "timeoutMs">;
 
+/** With `FormAuth=yes` NZBGet sends no challenge, and only its `Server` header names it. */
+function isOwnRejection({ status, getHeader }: HttpResponse): boolean {
+	const sender = getHeader("www-authenticate") ?? getHeader("server") ?? "";
+	return status === 401 && /nzbget/i.test(sender);
+}
+
 export class NzbgetRpc {
 	private readonly http: HttpClient;
 	private readonly loginGuard = new LoginGuard();
@@ -33,11 +39,11 @@ export class NzbgetRpc {
 		this.loginGuard.assertNotRejected();
 		const response = await this.sendCall(method, params, options).catch(async (error) => {
 			const isRejected = await this.isHiddenRejection(error, options?.signal);
-			throw isRejected ? new ServiceError("auth_failed") : error;
+			if (isRejected) this.loginGuard.rejectLogin();
+			throw error;
 		});
 		assertNoProxyChallenge(response, "NZBGet");
-		if (response.status === 401)
-			this.loginGuard.rejectLogin(new ServiceError("auth_failed", { httpStatus: 401 }));
+		if (isOwnRejection(response)) this.loginGuard.rejectLogin(response.status);
 		assertSuccess(response);
 
 		const { result, error } = parseObject(response);

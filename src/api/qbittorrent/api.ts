@@ -1,6 +1,6 @@
 import { CookieSession } from "../downloads/cookie-session";
 import { LoginGuard } from "../downloads/login-guard";
-import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
+import { assertNoProxyChallenge, assertNoProxyRefusal } from "../downloads/proxy-challenge";
 import type { RequestParameters } from "../http/encode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
 import { assertSuccess, type HttpResponse, isHtml } from "../http/response";
@@ -18,13 +18,14 @@ export function assertAccepted(response: HttpResponse): HttpResponse {
 	return response;
 }
 
-/** Up to 5.1 a wrong password gives 200 "Fails."; later versions give 401. */
-function readLoginRejection({ status: httpStatus, text }: HttpResponse): ServiceError | null {
-	if (httpStatus === 403 && text.includes("banned")) {
-		return new ServiceError("address_banned", { httpStatus });
-	}
-	const isRejected = text === "Fails." || (httpStatus === 401 && text === "Unauthorized");
-	return isRejected ? new ServiceError("auth_failed", { httpStatus }) : null;
+/** The response to a failed Host or Origin check and, from 5.2, to wrong credentials. Some proxies send it too. */
+function isUnauthorized({ status, text, getHeader }: HttpResponse): boolean {
+	return status === 401 && text === "Unauthorized" && getHeader("www-authenticate") === null;
+}
+
+/** Sends a request without a cookie or a password, which does not count towards a ban. */
+function sendAnonymousRequest(http: HttpClient): Promise<HttpResponse> {
+	return http.send(`${API_PATH}app/version`, { browserCredentials: "omit" });
 }
 
 /** Authenticated access to qBittorrent's Web API: by API key, by password or without credentials. */
@@ -65,19 +66,37 @@ export class QbittorrentApi {
 			browserCredentials: this.usesPassword ? "include" : "same-origin",
 		});
 		assertNoProxyChallenge(response);
-		if (response.status === 401 && response.text === "Unauthorized") this.rejectUnauthorized();
+		if (isUnauthorized(response)) await this.rejectUnauthorized();
+		if (response.status === 401) assertNoProxyRefusal(response);
 		return response;
 	}
 
 	/**
-	 * Outside the login, 401 comes from the Host and Origin checks, or from a proxy's Basic header
-	 * that reached qBittorrent 5.2 or later, which counts it as a failed login.
+	 * Outside the login, 401 comes from the Host and Origin checks, or from a proxy's Basic header that
+	 * reached qBittorrent 5.2 or later, which counts it as a failed login. Only the second cause ends
+	 * when that header is left out.
 	 */
-	private rejectUnauthorized(): never {
-		const details = { httpStatus: 401 };
-		if (this.connection.secrets.basicAuth)
-			this.loginGuard.rejectLogin(new ServiceError("auth_failed", details));
-		throw new ServiceError("host_not_allowed", details);
+	private async rejectUnauthorized(): Promise<never> {
+		const { secrets } = this.connection;
+		if (secrets.basicAuth) {
+			const http = new HttpClient({ ...this.connection, secrets: { ...secrets, basicAuth: null } });
+			if (!isUnauthorized(await sendAnonymousRequest(http))) this.loginGuard.rejectLogin(401);
+		}
+		throw new ServiceError("host_not_allowed", { httpStatus: 401 });
+	}
+
+	/** Up to 5.1 a wrong password gives 200 "Fails.". Later versions give 401, but 403 to an anonymous request. */
+	private async assertLoginAccepted(response: HttpResponse): Promise<void> {
+		const { status, text } = response;
+		if (status === 403 && text.includes("IP address has been banned"))
+			this.loginGuard.rejectAddress(status);
+		if (text === "Fails.") this.loginGuard.rejectLogin(status);
+		if (isUnauthorized(response)) {
+			if (isUnauthorized(await sendAnonymousRequest(this.http))) await this.rejectUnauthorized();
+			this.loginGuard.rejectLogin(status);
+		}
+		assertNoProxyRefusal(response);
+		assertAccepted(response);
 	}
 
 	private getLoginRequest(browserCredentials: RequestCredentials): RequestOptions {
@@ -88,26 +107,18 @@ export class QbittorrentApi {
 	private async logIn(): Promise<void> {
 		this.loginGuard.assertNotRejected();
 		const request = this.getLoginRequest("include");
-		const response = await this.session.sendOnce(`${API_PATH}auth/login`, request);
-		const rejection = readLoginRejection(response);
-		if (rejection) this.loginGuard.rejectLogin(rejection);
-		assertAccepted(response);
+		await this.assertLoginAccepted(await this.session.sendOnce(`${API_PATH}auth/login`, request));
 	}
 
 	/** A browser may hold a valid cookie, with which any password passes, so this login sends none. */
 	private checkPasswordOnce(): Promise<void> {
 		this.passwordCheck ??= this.http
 			.send(`${API_PATH}auth/login`, this.getLoginRequest("omit"))
-			.then(
-				(response) => {
-					const rejection = readLoginRejection(response);
-					if (rejection) this.loginGuard.rejectLogin(rejection);
-				},
-				(error) => {
-					this.passwordCheck = null;
-					throw error;
-				},
-			);
+			.then((response) => this.assertLoginAccepted(response))
+			.catch((error) => {
+				this.passwordCheck = null;
+				throw error;
+			});
 		return this.passwordCheck;
 	}
 }

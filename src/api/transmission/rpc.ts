@@ -1,6 +1,6 @@
 import { readMessage } from "../downloads/fields";
 import { LoginGuard } from "../downloads/login-guard";
-import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
+import { assertNoProxyChallenge, assertNoProxyRefusal } from "../downloads/proxy-challenge";
 import { type JsonObject, readObject } from "../http/decode";
 import {
 	type Connection,
@@ -84,13 +84,15 @@ export class TransmissionRpc {
 	private assertAuthorized(response: HttpResponse): void {
 		const { status: httpStatus, text } = response;
 		assertNoProxyChallenge(response, "Transmission");
-		if (httpStatus === 401)
-			this.loginGuard.rejectLogin(new ServiceError("auth_failed", { httpStatus }));
-		if (httpStatus === 403 && text.includes("Too many unsuccessful")) {
-			this.loginGuard.rejectLogin(new ServiceError("address_banned", { httpStatus }));
-		}
+		// A browser hides the challenge of a cross-origin response, so Transmission's page identifies it too.
+		const isOwnChallenge =
+			response.getHeader("www-authenticate") !== null || text.includes("<h1>401: Unauthorized");
+		if (httpStatus === 401 && isOwnChallenge) this.loginGuard.rejectLogin(httpStatus);
+		if (httpStatus === 403 && text.includes("Too many unsuccessful"))
+			this.loginGuard.rejectAddress(httpStatus);
 		if (httpStatus === 421 || (httpStatus === 403 && /whitelist|403: Forbidden/.test(text))) {
 			throw new ServiceError("host_not_allowed", { httpStatus });
 		}
+		assertNoProxyRefusal(response);
 	}
 }

@@ -81,6 +81,17 @@ test("stays online after a write is refused with 403", async () => {
 	expect((await runCheck()).status).toBe("online");
 });
 
+test.each(["qbittorrent", "deluge", "transmission"] as const)(
+	"%s is online again by itself after a proxy's 403",
+	async (type) => {
+		const { runCheck } = await setUpInstance(fakes.stack, type);
+		fakes.stack.setFault(type, { type: "status", status: 403 });
+		await runCheck();
+		fakes.stack.setFault(type, null);
+		expect((await runCheck()).status).toBe("online");
+	},
+);
+
 describe("a rejected password", () => {
 	test("is sent once in an hour of checks and polls", async () => {
 		const { runtime, instance, runCheck } = await setUpInstance(

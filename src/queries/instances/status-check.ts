@@ -1,26 +1,20 @@
 import type { Endpoint } from "~/api/connection/address-selection";
 import { type TestResult, testConnection } from "~/api/connection/connection-test";
 import { requestStatus, type StatusResult } from "~/api/connection/status";
-import { SERVICES } from "~/api/registry";
-import { getStatusForFailure } from "~/models/failure";
+import { getStatusForFailure, isLoginRejection } from "~/models/failure";
 import { EMPTY_SECRETS, type Instance, type InstanceSecrets } from "~/models/instances/instance";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { getInstanceCheck, type InstanceCheck, updateInstanceCheck } from "~/state/instance-checks";
 import { readInstanceSecrets } from "~/state/instance-secrets";
 import { filterEnabled, findInstance, instancesAtom } from "~/state/instances";
 
-function isRejectedLogin({ type }: Instance, result: StatusResult): boolean {
-	if (!("failure" in result) || !SERVICES[type].credentialFields.password) return false;
-	return result.failure.kind === "auth_failed" || result.failure.kind === "address_banned";
-}
-
 function toCheck(result: StatusResult): Partial<InstanceCheck> {
 	const checkedAt = Date.now();
 	if (!("failure" in result))
 		return { status: "online", version: result.version, failure: null, checkedAt };
 	// A check is stored in plain text, and `serverMessage` or `redirectUrl` can repeat the API key.
-	const { kind, httpStatus, detectedType } = result.failure;
-	const failure = { kind, httpStatus, detectedType };
+	const { kind, reason, httpStatus, detectedType } = result.failure;
+	const failure = { kind, reason, httpStatus, detectedType };
 	return { status: getStatusForFailure(failure), failure, checkedAt };
 }
 
@@ -35,7 +29,7 @@ function recordStatus(
 	updateInstanceCheck(store, instance.id, {
 		...toCheck(result),
 		usesFallbackUrl,
-		isLoginBlocked: isRejectedLogin(instance, result),
+		isLoginBlocked: "failure" in result && isLoginRejection(result.failure),
 	});
 	if ("failure" in result) return;
 	const hasSwitchedAddress = usesFallbackUrl !== previous.usesFallbackUrl;
