@@ -3,6 +3,13 @@ import type { HistoryEvent } from "~/models/queue/history";
 import { DownloadStore, type FakeDownload } from "../download-store";
 import type { FakeContext } from "../fake-service";
 import {
+	CLIENT_LABELS,
+	DEFAULT_DOWNLOAD_SETTINGS,
+	EXTERNAL_CLIENT_LABEL,
+	isRemovable,
+	isUsenetDownload,
+} from "./download-settings";
+import {
 	CURATED_TITLE_COUNT,
 	type FakeItem,
 	type FakeLibrary,
@@ -32,7 +39,12 @@ export type TrackedDownload = {
 	store: DownloadStore;
 	/** It stays in the queue after it completes, until it is imported manually. */
 	isImportBlocked: boolean;
+	/** The manager matched the download to no title. */
+	isUnmatched: boolean;
 };
+
+/** A release that a delay profile holds back. */
+export type PendingRelease = { firstRowId: number; release: FakeRelease };
 
 export type DownloadOptions = Partial<FakeDownload> & {
 	/** 0 to 1. */
@@ -40,24 +52,20 @@ export type DownloadOptions = Partial<FakeDownload> & {
 	/** Puts the download in "Seedbox", a client that the stack does not have. */
 	isExternal?: boolean;
 	isImportBlocked?: boolean;
+	isUnmatched?: boolean;
+	/** False for a download that the user put in the manager's category, which has no grab record. */
+	isGrabbed?: boolean;
 };
 
 const SEEDED_HISTORY_MS = 45 * DAY_MS;
 const GRAB_DURATION_SECONDS = 1500;
-const CLIENT_LABELS = {
-	qbittorrent: "qBittorrent",
-	sabnzbd: "SABnzbd",
-	nzbget: "NZBGet",
-	transmission: "Transmission",
-	deluge: "Deluge",
-};
 const CATEGORIES = { series: "tv", film: "movies", artist: "music", book: "audiobooks" };
 
 export const FAILURE_MESSAGE = "Repair failed, not enough repair blocks (412 short)";
 
 /** Managers spell a torrent's hash in upper case. */
-export function formatDownloadId({ id, client }: FakeDownload): string {
-	return client === "sabnzbd" || client === "nzbget" ? id : id.toUpperCase();
+export function formatDownloadId(download: FakeDownload): string {
+	return isUsenetDownload(download) ? download.id : download.id.toUpperCase();
 }
 
 /** The queue and the history of one manager. */
@@ -65,6 +73,8 @@ export class FakeActivity {
 	readonly events: FakeEvent[] = [];
 	/** The names of the releases that an automatic search skips. */
 	readonly blocklist = new Set<string>();
+	readonly settings = { ...DEFAULT_DOWNLOAD_SETTINGS };
+	readonly pendingReleases = new Set<PendingRelease>();
 	/** Delivers the webhooks of an event. */
 	publishEvent: (event: FakeEvent) => Promise<void> = async () => {};
 	private readonly externalDownloads = new DownloadStore();
@@ -120,7 +130,14 @@ export class FakeActivity {
 
 	/** Sends `release` to a download client and records the grab. */
 	grabRelease(release: FakeRelease, options: DownloadOptions = {}): TrackedDownload {
-		const { progress = 0, isExternal = false, isImportBlocked = false, ...fields } = options;
+		const {
+			progress = 0,
+			isExternal = false,
+			isImportBlocked = false,
+			isUnmatched = false,
+			isGrabbed = !isUnmatched,
+			...fields
+		} = options;
 		const { name } = this.context;
 		const store = isExternal ? this.externalDownloads : this.context.downloads;
 		const sizeBytes = fields.sizeBytes ?? release.sizeBytes;
@@ -134,7 +151,7 @@ export class FakeActivity {
 			manager: name === "tmdb" ? null : name,
 			...fields,
 		});
-		const clientLabel = isExternal ? "Seedbox" : CLIENT_LABELS[download.client];
+		const clientLabel = isExternal ? EXTERNAL_CLIENT_LABEL : CLIENT_LABELS[download.client];
 		const tracked = {
 			firstRowId: this.nextRowId,
 			release,
@@ -142,13 +159,20 @@ export class FakeActivity {
 			clientLabel,
 			store,
 			isImportBlocked,
+			isUnmatched,
 		};
 		this.nextRowId += release.items.length;
 		this.tracked.push(tracked);
-		void this.publishEvent(
-			this.addEvent("grabbed", release, formatDownloadId(download), download.addedAt),
-		);
+		if (isGrabbed)
+			void this.publishEvent(
+				this.addEvent("grabbed", release, formatDownloadId(download), download.addedAt),
+			);
 		return tracked;
+	}
+
+	delayRelease(release: FakeRelease): void {
+		this.pendingReleases.add({ firstRowId: this.nextRowId, release });
+		this.nextRowId += release.items.length;
 	}
 
 	/** Grabs the best release of the missing items among `items`, one per season. Returns the grab count. */
@@ -181,12 +205,36 @@ export class FakeActivity {
 		return this.tracked;
 	}
 
-	/** `release` names what the files are, when a manual import corrected the match. */
+	/** The downloads as of the last `listTracked`, including those that have left their client since. */
+	listSnapshot(): TrackedDownload[] {
+		return this.tracked;
+	}
+
+	/**
+	 * `release` names what the files are, when a manual import corrected the match. With
+	 * `removeCompletedDownloads`, a removable download is then deleted with all its data.
+	 */
 	importDownload(tracked: TrackedDownload, release = tracked.release): void {
 		for (const item of release.items)
 			Object.assign(item, { hasFile: true, quality: release.quality });
 		this.tracked = this.tracked.filter((other) => other !== tracked);
 		void this.recordEvent("imported", release, formatDownloadId(tracked.download));
+		if (this.settings.removeCompletedDownloads && isRemovable(tracked.download, this.settings))
+			tracked.store.remove(tracked.download, true);
+	}
+
+	/** Blocklists the release of a grab record, and searches again unless a setting or `skipsSearch` prevents it. */
+	failGrab({ release, downloadId }: FakeEvent, skipsSearch = false): void {
+		this.blocklist.add(release.name);
+		void this.recordEvent("failed", release, downloadId);
+		if (this.settings.autoRedownloadFailed && !skipsSearch)
+			this.searchItems(release.title, release.items);
+	}
+
+	findGrab(download: FakeDownload): FakeEvent | undefined {
+		return this.events.find(
+			({ event, downloadId }) => event === "grabbed" && downloadId === formatDownloadId(download),
+		);
 	}
 
 	removeDownload(

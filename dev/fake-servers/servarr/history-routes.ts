@@ -3,6 +3,7 @@ import { isVersionAtLeast } from "~/models/instances/version";
 import { FAILURE_MESSAGE, type FakeHistoryRecord } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
 import type { ManagerState } from "../manager/fake-manager";
+import { getById } from "./errors";
 import type { Query, Resource, ServarrDefinition } from "./manager-definition";
 import { serializePage, serializeQuality } from "./resources";
 
@@ -40,11 +41,17 @@ export function createHistoryRoutes(
 		if (!hasFilterLists && eventCodes && eventCodes.length > 1)
 			return json({ message: "Input string was not in a correct format." }, 500);
 		const titleIds = hasFilterLists ? req.queries(`${resource}Ids`) : undefined;
+		const downloadId = req.query("downloadId");
 		const records = activity
 			.listRecords()
+			.filter((record) => !downloadId || record.downloadId === downloadId)
 			.filter(({ event }) => !eventCodes || eventCodes.includes(`${historyTypes[event].code}`))
 			.filter(({ release }) => !titleIds || titleIds.includes(`${release.title.id}`));
 		return json(serializePage(records, req.query(), (row) => serializeRecord(row, req.query())));
+	});
+	routes.post("/history/failed/:id", ({ req, json }) => {
+		activity.failGrab(getById(activity.listRecords(), req.param("id")));
+		return json({});
 	});
 	// Like the real route, it never embeds the episode or album.
 	routes.get(`/history/${resource}`, ({ req, json }) =>

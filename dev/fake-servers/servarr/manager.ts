@@ -1,6 +1,7 @@
 import type { FakeContext } from "../fake-service";
 import type { ManagerState } from "../manager/fake-manager";
 import { createServarrBase, type ServarrBase } from "./base";
+import { createDownloadClientRoutes } from "./download-client-routes";
 import { createHistoryRoutes } from "./history-routes";
 import { createLibraryRoutes } from "./library-routes";
 import type { ServarrDefinition } from "./manager-definition";
@@ -21,7 +22,8 @@ export function createFakeServarrManager(
 	const base = createServarrBase(context, definition.identity);
 	const commands: FakeCommand[] = [];
 	base.api.route("/", createLibraryRoutes(context, state, definition));
-	base.api.route("/", createQueueRoutes(state, definition));
+	base.app.route("/api", createQueueRoutes(state, definition, base.version));
+	base.api.route("/", createDownloadClientRoutes(state));
 	base.api.route("/", createHistoryRoutes(state, definition, base.version));
 	base.api.route("/", createSearchRoutes(state, definition, commands));
 	state.activity.publishEvent = async (event) => {

@@ -1,16 +1,24 @@
 import { Hono } from "hono";
+import type { QueueRowWire } from "~/api/servarr/queue-wire-types";
+import { isVersionAtLeast } from "~/models/instances/version";
 import type { FakeDownloadState } from "../download-store";
-import { formatDownloadId, type TrackedDownload } from "../manager/activity";
-import { formatInstant } from "../manager/dates";
+import { formatDownloadId, type PendingRelease, type TrackedDownload } from "../manager/activity";
+import { isRemovable, isUsenetDownload } from "../manager/download-settings";
 import type { ManagerState } from "../manager/fake-manager";
 import type { FakeItem } from "../manager/library";
-import { getById } from "./errors";
+import { createNotFoundError, getById } from "./errors";
 import type { Query, Resource, ServarrDefinition } from "./manager-definition";
 import { LANGUAGES, serializePage, serializeQuality } from "./resources";
 
-type QueueRow = { id: number; tracked: TrackedDownload; item: FakeItem };
+type QueueRow<Entry> = { id: number; entry: Entry; item: FakeItem };
 
-const STATUS_FIELDS: Record<FakeDownloadState, Resource> = {
+/** Sonarr 5 gives a queue entry another id in `/api/v5` than in `/api/v3`. */
+const V5_ID_OFFSET = 1_000_000;
+
+const STATUS_FIELDS: Record<
+	FakeDownloadState,
+	Pick<QueueRowWire, "status"> & Partial<QueueRowWire>
+> = {
 	queued: { status: "queued" },
 	downloading: { status: "downloading" },
 	paused: { status: "paused" },
@@ -34,20 +42,44 @@ function formatTimeSpan(totalSeconds: number): string {
 	return (days > 0 ? `${days}.` : "") + new Date(totalSeconds * 1000).toISOString().slice(11, 19);
 }
 
-export function createQueueRoutes({ activity }: ManagerState, definition: ServarrDefinition): Hono {
-	const routes = new Hono();
+/** One row per item of each entry. */
+function listRows<Entry extends PendingRelease>(entries: Iterable<Entry>): QueueRow<Entry>[] {
+	return [...entries].flatMap((entry) =>
+		entry.release.items.map((item, index) => ({ id: entry.firstRowId + index, entry, item })),
+	);
+}
 
-	function listRows(): QueueRow[] {
-		return activity.listTracked().flatMap((tracked) =>
-			tracked.release.items.map((item, index) => ({
-				id: tracked.firstRowId + index,
-				tracked,
-				item,
-			})),
-		);
+/** The routes start with the API version, because Sonarr 5 serves two. */
+export function createQueueRoutes(
+	{ activity }: ManagerState,
+	definition: ServarrDefinition,
+	version: string,
+): Hono {
+	const { settings, pendingReleases } = activity;
+	const isSonarr5 = definition.resource === "series" && isVersionAtLeast(version, "5");
+	const versionedRoutes = new Hono();
+	const routes = versionedRoutes.basePath(`/${definition.identity.apiVersion}`);
+
+	function serializePendingRow(
+		{ id, entry: { release }, item }: QueueRow<PendingRelease>,
+		query: Query,
+	): QueueRowWire {
+		return {
+			id,
+			...definition.serializeReferences(release.title, item, query),
+			title: release.name,
+			quality: serializeQuality(release.quality),
+			size: release.sizeBytes,
+			sizeleft: release.sizeBytes,
+			status: "delay",
+			protocol: release.protocol,
+		};
 	}
 
-	function serializeRow({ id, tracked, item }: QueueRow, query: Query): Resource {
+	function serializeTrackedRow(
+		{ id, entry: tracked, item }: QueueRow<TrackedDownload>,
+		query: Query,
+	): QueueRowWire {
 		const { download, release, clientLabel, store } = tracked;
 		const sizeleft = download.sizeBytes - download.downloadedBytes;
 		const speedBps = store.getCurrentSpeed(download);
@@ -55,13 +87,12 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 		const isBlocked = download.state === "completed";
 		return {
 			id,
-			...definition.serializeReferences(release.title, item, query),
+			...(!tracked.isUnmatched && definition.serializeReferences(release.title, item, query)),
 			title: download.name,
 			quality: serializeQuality(release.quality),
 			size: download.sizeBytes,
 			sizeleft,
 			timeleft: speedBps > 0 ? formatTimeSpan(Math.ceil(sizeleft / speedBps)) : undefined,
-			added: formatInstant(download.addedAt),
 			trackedDownloadStatus: "ok",
 			trackedDownloadState: "downloading",
 			errorMessage: download.errorMessage ?? undefined,
@@ -72,8 +103,8 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 			downloadId: formatDownloadId(download),
 			protocol: release.protocol,
 			downloadClient: clientLabel,
-			indexer: release.indexer,
-			outputPath: `/downloads/${download.name}`,
+			downloadClientHasPostImportCategory:
+				!isUsenetDownload(download) && settings.postImportCategory !== "",
 		};
 	}
 
@@ -101,24 +132,74 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 		return [...matchedFiles, { ...createFile("a7f3c91e", download.sizeBytes * 0.06), rejections }];
 	}
 
-	routes.get("/queue", ({ req, json }) =>
-		json(serializePage(listRows(), req.query(), (row) => serializeRow(row, req.query()))),
-	);
-	routes.delete("/queue/:id", ({ req, body }) => {
-		const { tracked } = getById(listRows(), req.param("id"));
-		const { release, download } = tracked;
+	/** Follows `QueueController.Remove`. Returns the message of the exception that the real one throws. */
+	function removeTracked(tracked: TrackedDownload, query: Query): string | null {
+		const { download } = tracked;
+		const removesFromClient = query.removeFromClient !== "false";
+		const changesCategory = !removesFromClient && query.changeCategory === "true";
+		const blocklists = query.blocklist === "true";
+		if (changesCategory && isUsenetDownload(download))
+			return "Marking as imported is not supported";
+		if (changesCategory && settings.postImportCategory === "") return null;
+		if (changesCategory) download.category = settings.postImportCategory;
+		if (!removesFromClient && !changesCategory && !blocklists && tracked.isUnmatched)
+			return definition.resource === "movie" || isSonarr5 ? null : "Object reference not set";
+
+		const grab = blocklists ? activity.findGrab(download) : undefined;
+		const isDeletedAsFailed =
+			grab !== undefined && settings.removeFailedDownloads && isRemovable(download, settings);
 		activity.removeDownload(tracked, {
-			fromClient: req.query("removeFromClient") !== "false",
+			fromClient: removesFromClient || isDeletedAsFailed,
 			deletesData: true,
 		});
-		if (req.query("blocklist") === "true") {
-			activity.blocklist.add(release.name);
-			void activity.recordEvent("failed", release, formatDownloadId(download));
-			if (req.query("skipRedownload") !== "true")
-				activity.searchItems(release.title, release.items);
-		}
-		return body(null, 200);
+		if (grab) activity.failGrab(grab, query.skipRedownload === "true");
+		return blocklists && !grab && isSonarr5 ? "No grabbed history available" : null;
+	}
+
+	function grabPendingRelease(rowId: number): void {
+		const { entry } = getById(listRows(pendingReleases), rowId);
+		pendingReleases.delete(entry);
+		activity.grabRelease(entry.release);
+	}
+
+	routes.get("/queue", ({ req, json }) => {
+		const rows = [
+			...listRows(activity.listTracked()).map((row) => serializeTrackedRow(row, req.query())),
+			...listRows(pendingReleases).map((row) => serializePendingRow(row, req.query())),
+		];
+		return json(serializePage(rows, req.query(), (row) => row));
 	});
+	routes.delete("/queue/:id", ({ req, body, json }) => {
+		const pendingRow = listRows(pendingReleases).find(({ id }) => `${id}` === req.param("id"));
+		if (pendingRow) {
+			pendingReleases.delete(pendingRow.entry);
+			if (req.query("blocklist") === "true") activity.blocklist.add(pendingRow.entry.release.name);
+			return body(null, 200);
+		}
+		const { entry } = getById(listRows(activity.listSnapshot()), req.param("id"));
+		const message = removeTracked(entry, req.query());
+		return message === null ? body(null, 200) : json({ message }, 500);
+	});
+	routes.post("/queue/grab/:id", ({ req, json }) => {
+		if (isSonarr5) throw createNotFoundError();
+		grabPendingRelease(Number(req.param("id")));
+		return json({});
+	});
+	if (isSonarr5) {
+		versionedRoutes.get("/v5/queue", ({ req, json }) =>
+			json(
+				serializePage([...pendingReleases], req.query(), ({ firstRowId, release }) => ({
+					id: firstRowId + V5_ID_OFFSET,
+					title: release.name,
+					status: "delay",
+				})),
+			),
+		);
+		versionedRoutes.post("/v5/queue/grab/:id", ({ req, body }) => {
+			grabPendingRelease(Number(req.param("id")) - V5_ID_OFFSET);
+			return body(null, 204);
+		});
+	}
 	routes.get("/manualimport", ({ req, json }) =>
 		json(
 			activity
@@ -127,5 +208,5 @@ export function createQueueRoutes({ activity }: ManagerState, definition: Servar
 				.flatMap(listImportCandidates),
 		),
 	);
-	return routes;
+	return versionedRoutes;
 }

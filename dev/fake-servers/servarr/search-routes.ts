@@ -8,7 +8,12 @@ import { serializeQuality } from "./resources";
 
 export type FakeCommand = { id: number; body: Resource; message: string };
 
-const COMMANDS_WITHOUT_EFFECT = ["RssSync", "RefreshMonitoredDownloads", "CheckHealth"];
+const COMMANDS_WITHOUT_EFFECT = [
+	"RssSync",
+	"RefreshMonitoredDownloads",
+	"ProcessMonitoredDownloads",
+	"CheckHealth",
+];
 
 function serializeRelease(release: FakeRelease): Resource {
 	const { guid, indexerId, indexer, protocol, ageHours, rejections } = release;

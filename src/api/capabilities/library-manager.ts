@@ -11,7 +11,12 @@ import type {
 } from "~/models/library/title";
 import type { Page } from "~/models/paging";
 import type { HistoryEvent, HistoryRecord } from "~/models/queue/history";
-import type { ImportCandidate, QueueItem, QueueRemoval } from "~/models/queue/queue-item";
+import type {
+	ImportCandidate,
+	QueueItem,
+	QueueRemoval,
+	RemovalSettings,
+} from "~/models/queue/queue-item";
 import type { ServiceClient } from "./service-client";
 
 export const MAX_TITLE_HISTORY_COUNT = 200;
@@ -68,6 +73,7 @@ export interface QueueOperations {
 	canBlocklist: boolean;
 	/** Whether `QueueRemoval.removeFromClient` also deletes the data. */
 	removalDeletesData: boolean;
+	getRemovalSettings?(signal?: AbortSignal): Promise<RemovalSettings>;
 	removeQueueItem(item: QueueItem, removal: QueueRemoval): Promise<void>;
 	/** Sends a delayed release to the download client now. */
 	grabQueueItem?(item: QueueItem): Promise<void>;

@@ -1,5 +1,6 @@
+import type { RemovalSettings } from "~/models/queue/queue-item";
 import type { QueueOperations } from "../capabilities/library-manager";
-import type { JsonObject } from "../http/decode";
+import { type JsonObject, readObject, readObjects, readString } from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import type { ServarrApi } from "./api";
@@ -7,6 +8,7 @@ import { runCommand } from "./commands";
 import type { ManagerProfile } from "./manager-profile";
 import { requestPage } from "./paging";
 import { groupQueueRows } from "./queue-item";
+import type { DownloadClientWire, DownloadConfigWire } from "./queue-wire-types";
 
 const PAGE_SIZE = 500;
 
@@ -34,12 +36,29 @@ async function listQueueRows(
 	}
 }
 
+/** An absent setting reads as on, which is its default and its most destructive value. */
+async function getRemovalSettings(api: ServarrApi, signal?: AbortSignal): Promise<RemovalSettings> {
+	const [clients, config] = await Promise.all([
+		api.requestObjects("/downloadclient", { signal }),
+		api.requestObject("/config/downloadclient", { signal }),
+	]);
+	return {
+		clients: readObjects<DownloadClientWire>(clients).map((client) => ({
+			name: readString(client.name),
+			removesCompleted: client.removeCompletedDownloads !== false,
+			removesFailed: client.removeFailedDownloads !== false,
+		})),
+		redownloadsFailed: readObject<DownloadConfigWire>(config).autoRedownloadFailed !== false,
+	};
+}
+
 export function createQueueOperations(api: ServarrApi, profile: ManagerProfile): QueueOperations {
 	return {
 		canBlocklist: true,
 		removalDeletesData: true,
 		listQueueItems: async (signal) =>
 			groupQueueRows(api.instanceId, profile, await listQueueRows(api, profile, signal)),
+		getRemovalSettings: (signal) => getRemovalSettings(api, signal),
 		removeQueueItem: (item, { removeFromClient, blocklist }) =>
 			api.request(`/queue/${item.id}`, {
 				method: "DELETE",

@@ -49,6 +49,14 @@ export type QueueItem = {
 	problem: QueueProblem | null;
 };
 
+/** The manager's settings that decide whether it deletes a download's data by itself. */
+export type RemovalSettings = {
+	/** By the name that `QueueItem.clientLabel` has. */
+	clients: { name: string; removesCompleted: boolean; removesFailed: boolean }[];
+	/** The manager searches for a replacement of every failed grab. */
+	redownloadsFailed: boolean;
+};
+
 export type QueueRemoval = {
 	/** Servarr also deletes the data when this is true. */
 	removeFromClient: boolean;
