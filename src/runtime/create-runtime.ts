@@ -5,6 +5,7 @@ import type { AppDependencies } from "~/platform/dependencies";
 import { startDiagnosticsCollector } from "~/privacy/diagnostics/collector";
 import type { WriteDefinition } from "~/queries/create-write";
 import { releaseUnusedImages } from "~/queries/images";
+import { resumeInstanceEdits } from "~/queries/instances/instance-changes";
 import { ClientPool } from "~/state/client-pool";
 import { dependenciesAtom, type Store } from "~/state/dependencies";
 import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/format-version";
@@ -12,6 +13,7 @@ import { launchTextsAtom } from "~/state/stored-atom";
 import type { AppRuntime } from "./app-runtime";
 import { startPersistence } from "./persistence";
 import { restoreStaleMarks, startStaleTracking } from "./stale-tracking";
+import { recoverDamagedValues } from "./stored-values";
 
 declare module "@tanstack/react-query" {
 	interface Register {
@@ -55,6 +57,7 @@ export function createRuntime(providedDependencies: AppDependencies): AppRuntime
 	releaseUnusedImages(queryClient, dependencies.imageStore);
 	// The app opens even when the secure store or the cache is unavailable.
 	const preparation = Promise.allSettled([
+		recoverDamagedValues(store),
 		prepareFirstLaunch(store),
 		startPersistence(queryClient, dependencies.cacheStore, store).then(() =>
 			restoreStaleMarks({ store, queryClient }),
@@ -70,7 +73,7 @@ export function createRuntime(providedDependencies: AppDependencies): AppRuntime
 		pendingChecks: new Map(),
 		lastStepsByItem: new Map(),
 		committedUpdates: [],
-		ready: preparation.then(() => undefined),
+		ready: preparation.then(() => resumeInstanceEdits(runtime)).catch(() => undefined),
 	};
 	startStaleTracking(runtime);
 	startDiagnosticsCollector(runtime);

@@ -2,9 +2,11 @@ import { diagnosticsLogAtom } from "~/privacy/diagnostics/log";
 import { accountAtom } from "~/state/account";
 import { lastAddChoicesAtom } from "~/state/add-choices";
 import { themePreferenceAtom } from "~/state/appearance";
+import { damagedValuesAtom } from "~/state/damaged-values";
 import type { Store } from "~/state/dependencies";
 import { formatVersionAtom } from "~/state/format-version";
 import { instanceChecksAtom } from "~/state/instance-checks";
+import { editedInstanceIdsAtom } from "~/state/instance-edits";
 import { instancesAtom } from "~/state/instances";
 import { libraryChoicesAtom } from "~/state/library-choices";
 import {
@@ -21,8 +23,10 @@ import { clearSettingsAtom, type StoredAtom } from "~/state/stored-atom";
 /** Every value of the settings store, in alphabetical order. A test fails when one is missing. */
 export const STORED_ATOMS = [
 	accountAtom,
+	damagedValuesAtom,
 	diagnosticsLogAtom,
 	dismissedLapseAtom,
+	editedInstanceIdsAtom,
 	enabledEventsAtom,
 	formatVersionAtom,
 	hasPushTokenAtom,
@@ -43,4 +47,16 @@ export function eraseStoredValues(store: Store): void {
 	const keptValues = new Map(keptAtoms.map((keptAtom) => [keptAtom, store.get(keptAtom)]));
 	store.set(clearSettingsAtom);
 	for (const [keptAtom, value] of keptValues) store.set(keptAtom, value);
+}
+
+/** Copies the text of each damaged value to `damagedValuesAtom`, then replaces it with its intact part. */
+export async function recoverDamagedValues(store: Store): Promise<void> {
+	for (const storedAtom of STORED_ATOMS.filter(({ definition }) => !definition.isRecoverable)) {
+		const { value, damagedText } = store.get(storedAtom.decodedAtom);
+		if (damagedText === null) continue;
+		const { key } = storedAtom.definition;
+		const damagedValue = { key, text: damagedText, isAcknowledged: false };
+		store.set(damagedValuesAtom, (damagedValues) => [...damagedValues, damagedValue]);
+		if (storedAtom !== damagedValuesAtom) store.set(storedAtom, value);
+	}
 }

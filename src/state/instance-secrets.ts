@@ -6,14 +6,17 @@ function getSecretKey(instanceId: string): string {
 	return `instance.${instanceId}`;
 }
 
-/** Throws `secrets_unavailable` when the store fails or lacks the entry, as after a device restore. */
+/** Throws `secrets_unavailable` when the store fails, or the entry is damaged or absent, as after a device restore. */
 export async function readInstanceSecrets(
 	secretStore: SecretStore,
 	instanceId: string,
 ): Promise<InstanceSecrets> {
-	const text = await secretStore.getSecret(getSecretKey(instanceId)).catch(() => null);
-	if (text === null) throw new ServiceError("secrets_unavailable");
-	return JSON.parse(text);
+	const secrets: InstanceSecrets | null = await secretStore
+		.getSecret(getSecretKey(instanceId))
+		.then((text) => JSON.parse(text ?? "null"))
+		.catch(() => null);
+	if (secrets === null) throw new ServiceError("secrets_unavailable");
+	return secrets;
 }
 
 export function writeInstanceSecrets(

@@ -7,6 +7,7 @@ const ICONS_BY_DATUM_ID: Record<string, IconGlyph> = {
 	cache: icons.LibraryIcon,
 	images: icons.MovieIcon,
 	preferences: icons.SettingsIcon,
+	damaged_settings: icons.WarningIcon,
 	seen_events: icons.NotificationIcon,
 	local_session: icons.AccountIcon,
 	diagnostics_log: icons.DiagnosticsIcon,

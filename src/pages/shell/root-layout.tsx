@@ -4,6 +4,7 @@ import { useAtomValue } from "jotai";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { CrashBoundary } from "~/components/crash-boundary";
+import { useDamagedSettingsPrompt } from "~/components/damaged-settings-sheet";
 import { Sidebar } from "~/components/navigation/sidebar";
 import { STACK_PROPS } from "~/components/navigation/stack-props";
 import { useCrashRecording } from "~/hooks/use-crash-recording";
@@ -26,6 +27,7 @@ export function RootLayout() {
 	useWriteToasts();
 	useCrashRecording();
 	useNotifications();
+	useDamagedSettingsPrompt();
 
 	const baseTheme = isDark ? DarkTheme : DefaultTheme;
 	return (

@@ -2,10 +2,18 @@ import uuid from "react-native-uuid";
 import { ServiceError } from "~/api/http/service-error";
 import type { Instance, InstanceSecrets } from "~/models/instances/instance";
 import { resetImageSources } from "~/queries/images";
+import { createQueryKey } from "~/queries/query-keys";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { removeInstanceQueries } from "~/runtime/persistence";
 import { removeAddChoices } from "~/state/add-choices";
 import { getInstanceCheck, removeInstanceCheck } from "~/state/instance-checks";
+import {
+	editedInstanceIdsAtom,
+	type InstanceEdit,
+	readInstanceEdit,
+	removeInstanceEdit,
+	writeInstanceEdit,
+} from "~/state/instance-edits";
 import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-secrets";
 import { findInstance, instancesAtom } from "~/state/instances";
 import { removeSeenEvents } from "~/state/seen-events";
@@ -74,32 +82,61 @@ function isSameServer(previous: InstanceSettings, next: InstanceSettings): boole
 	return previous.type === next.type && previousLocation === nextLocation;
 }
 
+/** The instance is disabled until `completeEdit`, so that no secret is sent to the other address. */
+async function storeEditedSecrets(
+	runtime: AppRuntime,
+	{ instance, secrets }: InstanceEdit,
+): Promise<void> {
+	replaceInstance(runtime, instance.id, { enabled: false });
+	await writeInstanceSecrets(runtime.dependencies.secretStore, instance.id, secrets);
+}
+
+async function completeEdit(runtime: AppRuntime, edit: InstanceEdit): Promise<void> {
+	const { id } = edit.instance;
+	replaceInstance(runtime, id, edit.instance);
+	resetConnection(runtime, id);
+	removeInstanceCheck(runtime.store, id);
+	if (edit.isSameServer) resetImageSources(runtime.queryClient, id);
+	else await removeServerData(runtime, id);
+	await removeInstanceEdit(runtime.store, id);
+}
+
 export async function updateInstance(
 	runtime: AppRuntime,
 	instanceId: string,
 	settings: InstanceSettings,
 	secrets: InstanceSecrets,
 ): Promise<void> {
-	const { store, queryClient, dependencies } = runtime;
-	const previous = findInstance(store, instanceId);
+	const previous = findInstance(runtime.store, instanceId);
 	if (!previous) throw new ServiceError("not_found");
-	// The instance is disabled between the two writes, so that no secret goes to the other address.
-	replaceInstance(runtime, instanceId, { enabled: false });
+	const edit = {
+		instance: { ...previous, ...settings, enabled: previous.enabled },
+		secrets,
+		isSameServer: isSameServer(previous, settings),
+	};
+	await writeInstanceEdit(runtime.store, edit);
 	try {
-		await writeInstanceSecrets(dependencies.secretStore, instanceId, secrets);
+		await storeEditedSecrets(runtime, edit);
 	} catch (error) {
 		replaceInstance(runtime, instanceId, previous);
+		await removeInstanceEdit(runtime.store, instanceId);
 		throw error;
 	}
-	replaceInstance(runtime, instanceId, { ...settings, enabled: previous.enabled });
-	resetConnection(runtime, instanceId);
-	removeInstanceCheck(store, instanceId);
-	if (isSameServer(previous, settings)) {
-		resetImageSources(queryClient, instanceId);
-	} else {
-		await removeServerData(runtime, instanceId);
-	}
+	await completeEdit(runtime, edit);
 	checkInstance(runtime, instanceId);
+}
+
+/** Repeats the edits during which the app was killed. */
+export async function resumeInstanceEdits(runtime: AppRuntime): Promise<void> {
+	for (const instanceId of runtime.store.get(editedInstanceIdsAtom)) {
+		const edit = await readInstanceEdit(runtime.store, instanceId);
+		if (edit && findInstance(runtime.store, instanceId)) {
+			await storeEditedSecrets(runtime, edit);
+			await completeEdit(runtime, edit);
+		} else {
+			await removeInstanceEdit(runtime.store, instanceId);
+		}
+	}
 }
 
 export function setInstanceEnabled(
@@ -111,10 +148,10 @@ export function setInstanceEnabled(
 	resetConnection(runtime, instanceId);
 	if (!enabled) {
 		removeSeenEvents(runtime.store, instanceId);
-		runtime.queryClient.cancelQueries({ queryKey: [instanceId] });
+		runtime.queryClient.cancelQueries({ queryKey: createQueryKey(instanceId) });
 		return;
 	}
-	// The status from before the instance was switched off says nothing now, but a rejected login stands.
+	// The stored check is outdated, but `isLoginBlocked` must survive: another failed login can ban the device.
 	if (!getInstanceCheck(runtime.store, instanceId).isLoginBlocked)
 		removeInstanceCheck(runtime.store, instanceId);
 	checkInstance(runtime, instanceId);
@@ -122,6 +159,7 @@ export function setInstanceEnabled(
 
 /** The secret goes first: if that fails, the instance stays and the user can delete it again. */
 export async function deleteInstance(runtime: AppRuntime, instanceId: string): Promise<void> {
+	await removeInstanceEdit(runtime.store, instanceId);
 	await removeInstanceSecrets(runtime.dependencies.secretStore, instanceId);
 	runtime.store.set(instancesAtom, (instances) => instances.filter(({ id }) => id !== instanceId));
 	resetConnection(runtime, instanceId);

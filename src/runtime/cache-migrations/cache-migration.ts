@@ -14,11 +14,12 @@ export type Format1Resource =
 	| "pauseAllIds"
 	| "playHistory"
 	| "queueItems"
+	| "requestedTitle"
 	| "requests"
+	| "servedManagers"
 	| "streamActivity"
 	| "summary"
 	| "title"
-	| "titleHistory"
 	| "titles"
 	| "titleSubtitles";
 
