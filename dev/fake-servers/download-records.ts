@@ -1,38 +1,132 @@
-import type { FakeDownload } from "./download-store";
+import type {
+	DownloadPriority,
+	DownloadProblemCode,
+	PostProcessingStage,
+} from "~/models/queue/download";
+import type { ShareLimit } from "~/models/queue/download-torrent";
+import type { FakeInstanceName } from "../test-logins";
 
 export const FREE_BYTES = 1_840e9;
 export const TOTAL_BYTES = 8_000e9;
 export const DOWNLOAD_DIRECTORY = "/data/downloads";
 export const CATEGORIES = ["audiobooks", "linux", "movies", "music", "tv"];
 export const TRACKER_PASSKEY = "dev-tracker-passkey";
-export const TRACKER_URLS = [
-	`https://tracker.example.org/${TRACKER_PASSKEY}/announce`,
-	"udp://open.example.net:6969/announce",
-];
+
+export type FakeClientName = "qbittorrent" | "sabnzbd" | "nzbget" | "transmission" | "deluge";
+
+export type FakeDownloadState =
+	"queued" | "downloading" | "paused" | "stalled" | "failed" | "completed";
+
+export type FakeDownload = {
+	client: FakeClientName;
+	/** The torrent hash, SABnzbd `nzo_id` or NZBGet `drone` parameter: a manager's `downloadId`. */
+	id: string;
+	name: string;
+	state: FakeDownloadState;
+	sizeBytes: number;
+	downloadedBytes: number;
+	/** The mean speed while the state is `downloading`. */
+	speedBps: number;
+	category: string;
+	addedAt: number;
+	completedAt: number | null;
+	errorMessage: string | null;
+	/** The cause that the client reports while the state is `failed` or, for SABnzbd, `paused`. */
+	problem: DownloadProblemCode | null;
+	/** The manager that grabbed it. */
+	manager: FakeInstanceName | null;
+	isForced: boolean;
+	priority: DownloadPriority;
+	/** The files are in `directory`/`contentName`. Cross-seeds have equal values. */
+	directory: string;
+	contentName: string;
+	/** The name of the largest file. */
+	mainFileName: string;
+
+	/** A completed torrent seeds until it is paused. */
+	isSeeding: boolean;
+	uploadSpeedBps: number;
+	/** The client's own priority values by file index. An absent one is the client's default. */
+	filePriorities: Record<number, number>;
+	/** False for a magnet link whose file list has not arrived. */
+	hasMetadata: boolean;
+	isPrivate: boolean;
+	trackerHost: string;
+	trackerStatus: "working" | "failing" | "unregistered";
+	ratio: number;
+	seedTimeSeconds: number;
+	ratioLimit: ShareLimit;
+	seedTimeLimitSeconds: ShareLimit;
+	/** On Transmission the labels are `category`, followed by `tags`. */
+	tags: string[];
+	isSequential: boolean;
+	downloadLimitBps: number | null;
+	uploadLimitBps: number | null;
+
+	/** A Usenet job in the state `downloading` stays at this stage until the field is null. */
+	postProcessingStage: PostProcessingStage | null;
+	password: string;
+	/** The part of `sizeBytes` that is repair files, which NZBGet pauses until it needs them. */
+	pausedRepairBytes: number;
+};
 
 type FakeFile = { path: string; sizeBytes: number; downloadedBytes: number };
 
-export function listFiles({ name, sizeBytes, downloadedBytes, manager }: FakeDownload): FakeFile[] {
+/** Each `path` is relative to `download.directory`. */
+export function listFiles(download: FakeDownload): FakeFile[] {
+	if (!download.hasMetadata) return [];
 	const sizesByName = {
-		[`${name}.${manager ? "mkv" : "iso"}`]: Math.max(0, sizeBytes - 6_000),
+		[download.mainFileName]: Math.max(0, download.sizeBytes - 6_000),
 		"README.txt": 5_000,
 		SHA256SUMS: 1_000,
 	};
-	return Object.entries(sizesByName).map(([fileName, fileSizeBytes]) => ({
-		path: `${name}/${fileName}`,
-		sizeBytes: fileSizeBytes,
-		downloadedBytes: Math.min(fileSizeBytes, downloadedBytes),
+	return Object.entries(sizesByName).map(([fileName, sizeBytes]) => ({
+		path: `${download.contentName}/${fileName}`,
+		sizeBytes,
+		downloadedBytes: Math.min(sizeBytes, download.downloadedBytes),
 	}));
 }
 
-export function getSwarm({ state, downloadedBytes, name }: FakeDownload) {
-	const ratio = state === "completed" ? 1 + name.length / 25 : 0.12;
+export function getSwarm({ state, downloadedBytes, name, ratio }: FakeDownload) {
 	return {
 		ratio,
 		uploadedBytes: Math.round(downloadedBytes * ratio),
 		seederCount: state === "downloading" ? 8 + (name.length % 30) : 0,
 		leecherCount: state === "downloading" || state === "completed" ? 1 + (name.length % 7) : 0,
 	};
+}
+
+export function listTrackerUrls({ trackerHost, isPrivate }: FakeDownload): string[] {
+	const mainUrl = `https://${trackerHost}/${TRACKER_PASSKEY}/announce`;
+	return isPrivate ? [mainUrl] : [mainUrl, "udp://open.example.net:6969/announce"];
+}
+
+/** The text of the last failed announce, or null while the trackers work. */
+export function getTrackerError({ trackerStatus, state }: FakeDownload): string | null {
+	if (trackerStatus === "unregistered") return "Unregistered torrent";
+	return trackerStatus === "failing" || state === "stalled" ? "Connection timed out" : null;
+}
+
+export function isTransferring({ state, isSeeding }: FakeDownload): boolean {
+	return state === "completed" ? isSeeding : state === "downloading" || state === "stalled";
+}
+
+/** The addresses are in 203.0.113.0/24, which is reserved for documentation. */
+export function listPeers(download: FakeDownload) {
+	if (!isTransferring(download)) return [];
+	const { seederCount, leecherCount } = getSwarm(download);
+	const clientNames = ["qBittorrent 5.1.0", "Transmission 4.0.6", "Deluge 2.2.0"];
+	return Array.from({ length: seederCount + leecherCount }, (_, index) => {
+		const isSeeder = index < seederCount;
+		return {
+			ip: `203.0.113.${index + 10}`,
+			port: 51_413 + index,
+			clientName: clientNames[index % clientNames.length] as string,
+			progress: isSeeder ? 1 : ((index * 37) % 100) / 100,
+			speedBps: isSeeder ? Math.round(download.speedBps / seederCount) : 0,
+			uploadSpeedBps: isSeeder ? 0 : Math.round(download.uploadSpeedBps / leecherCount),
+		};
+	});
 }
 
 export function toUnixSeconds(timeMs: number | null): number {
@@ -48,9 +142,6 @@ export function createNumericIds(firstId = 1): (download: FakeDownload) => numbe
 	};
 }
 
-export function pickFields(
-	record: Record<string, unknown>,
-	keys: string[],
-): Record<string, unknown> {
-	return Object.fromEntries(keys.filter((key) => key in record).map((key) => [key, record[key]]));
+export function pickFields(record: object, keys: string[]): Record<string, unknown> {
+	return Object.fromEntries(Object.entries(record).filter(([key]) => keys.includes(key)));
 }

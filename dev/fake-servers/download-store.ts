@@ -1,36 +1,15 @@
 import { createHash } from "node:crypto";
 import type { QueueMove } from "~/models/queue/download-detail";
-import type { FakeInstanceName } from "../test-logins";
+import type { ShareLimitAction } from "~/models/queue/download-torrent";
 import { FakeDisk } from "./disk";
+import {
+	DOWNLOAD_DIRECTORY,
+	type FakeClientName,
+	type FakeDownload,
+	listFiles,
+} from "./download-records";
 
-export type FakeClientName = "qbittorrent" | "sabnzbd" | "nzbget" | "transmission" | "deluge";
-
-export type FakeDownloadState =
-	"queued" | "downloading" | "paused" | "stalled" | "failed" | "completed";
-
-export type FakeDownload = {
-	client: FakeClientName;
-	/** The torrent hash, SABnzbd `nzo_id` or NZBGet `drone` parameter: a manager's `downloadId`. */
-	id: string;
-	name: string;
-	state: FakeDownloadState;
-	sizeBytes: number;
-	downloadedBytes: number;
-	/** The mean speed while the state is `downloading`. */
-	speedBps: number;
-	category: string;
-	addedAt: number;
-	completedAt: number | null;
-	errorMessage: string | null;
-	/** The manager that grabbed it. */
-	manager: FakeInstanceName | null;
-	/** A completed torrent seeds until it is paused. */
-	isSeeding: boolean;
-	uploadSpeedBps: number;
-	isForced: boolean;
-	/** The client's own priority values by file index. An absent one is the client's default. */
-	filePriorities: Record<number, number>;
-};
+export type { FakeClientName, FakeDownload, FakeDownloadState } from "./download-records";
 
 const USENET_CLIENTS: ReadonlySet<FakeClientName> = new Set(["sabnzbd", "nzbget"]);
 
@@ -48,6 +27,52 @@ function createDownloadId(client: FakeClientName, name: string): string {
 	return client === "nzbget" ? hash.slice(0, 32) : hash;
 }
 
+function createRecord(fields: NewDownload): FakeDownload {
+	const { client, name, category, manager, state, completedAt } = fields;
+	return {
+		id: createDownloadId(client, name),
+		state: "downloading",
+		downloadedBytes: 0,
+		speedBps: 4_000_000,
+		category: "",
+		addedAt: Date.now(),
+		completedAt: null,
+		errorMessage: null,
+		problem: null,
+		manager: null,
+		isForced: false,
+		priority: "normal",
+		directory: category ? `${DOWNLOAD_DIRECTORY}/${category}` : DOWNLOAD_DIRECTORY,
+		contentName: name,
+		mainFileName: `${name}.${manager ? "mkv" : "iso"}`,
+		isSeeding: true,
+		uploadSpeedBps: 0,
+		filePriorities: {},
+		hasMetadata: true,
+		isPrivate: false,
+		trackerHost: "tracker.example.org",
+		trackerStatus: "working",
+		ratio: state === "completed" ? 1 + name.length / 25 : 0.12,
+		seedTimeSeconds: completedAt ? Math.round((Date.now() - completedAt) / 1000) : 0,
+		ratioLimit: "global",
+		seedTimeLimitSeconds: "global",
+		tags: [],
+		isSequential: false,
+		downloadLimitBps: null,
+		uploadLimitBps: null,
+		postProcessingStage: null,
+		password: "",
+		pausedRepairBytes: 0,
+		...fields,
+	};
+}
+
+/** SABnzbd lists a job in its history during post-processing; NZBGet keeps it in the queue. */
+function isInHistory({ client, state, postProcessingStage }: FakeDownload): boolean {
+	if (client === "sabnzbd" && postProcessingStage !== null) return true;
+	return state === "completed" || (state === "failed" && USENET_CLIENTS.has(client));
+}
+
 /** The downloads of all fake clients. Progress advances with the clock whenever they are read. */
 export class DownloadStore {
 	readonly disk = new FakeDisk();
@@ -56,32 +81,49 @@ export class DownloadStore {
 	readonly pausedClients = new Set<FakeClientName>();
 	/** The download limit in effect, in bytes per second. */
 	readonly speedLimits = new Map<FakeClientName, number>();
+	/** The end of a timed pause, in Unix milliseconds. */
+	readonly resumeTimes = new Map<FakeClientName, number>();
+	/** What a torrent client does at a share limit. An absent client stops the torrent. */
+	readonly shareLimitActions = new Map<FakeClientName, ShareLimitAction>();
 	private downloads: FakeDownload[] = [];
 	private advancedAt = Date.now();
 
+	/** Also writes the download's files to `disk`, unless its `problem` is `missing_files`. */
 	add(fields: NewDownload): FakeDownload {
-		const download: FakeDownload = {
-			id: createDownloadId(fields.client, fields.name),
-			state: "downloading",
-			downloadedBytes: 0,
-			speedBps: 4_000_000,
-			category: "",
-			addedAt: Date.now(),
-			completedAt: null,
-			errorMessage: null,
-			manager: null,
-			isSeeding: true,
-			uploadSpeedBps: 0,
-			isForced: false,
-			filePriorities: {},
-			...fields,
-		};
+		const download = createRecord(fields);
 		this.downloads.push(download);
+		if (download.problem !== "missing_files") this.writeFiles(download);
 		return download;
+	}
+
+	/** Adds a torrent with another hash that seeds the files of `original`. */
+	addCrossSeed(original: FakeDownload, fields: Partial<FakeDownload> = {}): FakeDownload {
+		const client = fields.client ?? original.client;
+		const id = createDownloadId(client, `${original.id}/${this.downloads.length}`);
+		return this.add({ ...structuredClone(original), id, manager: null, ...fields });
+	}
+
+	getContentPath({ directory, contentName }: FakeDownload): string {
+		return `${directory}/${contentName}`;
+	}
+
+	listFilePaths(download: FakeDownload): string[] {
+		return listFiles(download).map(({ path }) => `${download.directory}/${path}`);
+	}
+
+	/** Moves or renames the files on `disk`. A cross-seed keeps the old path. */
+	moveContent(
+		download: FakeDownload,
+		target: Partial<Pick<FakeDownload, "directory" | "contentName">>,
+	): void {
+		const sourcePath = this.getContentPath(download);
+		Object.assign(download, target);
+		this.disk.movePath(sourcePath, this.getContentPath(download));
 	}
 
 	/** The records are live: changing one changes the store. */
 	list(client?: FakeClientName): FakeDownload[] {
+		this.endTimedPauses();
 		this.scheduleUsenetJobs();
 		this.advanceProgress();
 		return this.downloads.filter((download) => !client || download.client === client);
@@ -90,18 +132,18 @@ export class DownloadStore {
 	remove(download: FakeDownload, deletedData: boolean): void {
 		this.downloads = this.downloads.filter((other) => other !== download);
 		this.removals.push({ download, deletedData });
+		if (deletedData) for (const path of this.listFilePaths(download)) this.disk.deletePath(path);
 	}
 
 	/** The unfinished downloads of `client`, in queue order. */
 	listQueue(client: FakeClientName): FakeDownload[] {
-		const finishedStates = USENET_CLIENTS.has(client) ? ["completed", "failed"] : ["completed"];
-		return this.list(client).filter(({ state }) => !finishedStates.includes(state));
+		return this.list(client).filter((download) => !isInHistory(download));
 	}
 
 	/** The finished jobs of a Usenet client, newest first. */
 	listHistory(client: FakeClientName): FakeDownload[] {
 		return this.list(client)
-			.filter(({ state }) => state === "completed" || state === "failed")
+			.filter(isInHistory)
 			.sort(
 				(left, right) => (right.completedAt ?? right.addedAt) - (left.completedAt ?? left.addedAt),
 			);
@@ -109,6 +151,7 @@ export class DownloadStore {
 
 	setClientPaused(client: FakeClientName, isPaused: boolean): void {
 		this.advanceProgress();
+		this.resumeTimes.delete(client);
 		if (isPaused) this.pausedClients.add(client);
 		else this.pausedClients.delete(client);
 	}
@@ -117,16 +160,51 @@ export class DownloadStore {
 		if (download.state === "stalled") download.state = "downloading";
 	}
 
+	/** Compares the torrent's progress with `disk`. A torrent whose files are absent starts from 0. */
+	recheck(download: FakeDownload): void {
+		if (this.listFilePaths(download).every((path) => this.disk.hasFile(path))) {
+			if (download.problem !== "missing_files") return;
+			const isComplete = download.downloadedBytes === download.sizeBytes;
+			Object.assign(download, { state: isComplete ? "completed" : "downloading", problem: null });
+			return;
+		}
+		Object.assign(download, {
+			state: "downloading",
+			problem: null,
+			downloadedBytes: 0,
+			completedAt: null,
+		});
+		this.writeFiles(download);
+	}
+
+	/** Applies the client's share limit action when the torrent has reached one of its own limits. */
+	enforceShareLimits(download: FakeDownload): void {
+		const { ratio, ratioLimit, seedTimeSeconds, seedTimeLimitSeconds } = download;
+		const hasReachedLimit =
+			(typeof ratioLimit === "number" && ratio >= ratioLimit) ||
+			(typeof seedTimeLimitSeconds === "number" && seedTimeSeconds >= seedTimeLimitSeconds);
+		if (download.state !== "completed" || !hasReachedLimit) return;
+		const action = this.shareLimitActions.get(download.client) ?? "stop";
+		if (action === "stop") this.pause(download);
+		else if (action !== "continue") this.remove(download, action === "remove_with_data");
+	}
+
 	pause(download: FakeDownload): void {
 		if (download.state === "completed") download.isSeeding = false;
 		else if (download.state !== "failed") download.state = "paused";
 	}
 
-	/** Also restarts a failed download. */
+	/** Also restarts a failed download, except one whose files are missing, which needs `recheck`. */
 	resume(download: FakeDownload): void {
+		if (download.problem === "missing_files") return;
 		if (download.state === "completed") download.isSeeding = true;
 		else if (download.state === "paused" || download.state === "failed") {
-			Object.assign(download, { state: "downloading", errorMessage: null, completedAt: null });
+			Object.assign(download, {
+				state: "downloading",
+				errorMessage: null,
+				problem: null,
+				completedAt: null,
+			});
 		}
 	}
 
@@ -150,13 +228,15 @@ export class DownloadStore {
 	}
 
 	getCurrentSpeed(download: FakeDownload): number {
-		const isRunning = download.state === "downloading" && !this.pausedClients.has(download.client);
-		if (!isRunning) return 0;
+		const { state, client, isForced, hasMetadata, postProcessingStage } = download;
+		const ignoresPause = isForced && USENET_CLIENTS.has(client);
+		const isClientPaused = this.pausedClients.has(client) && !ignoresPause;
+		if (state !== "downloading" || isClientPaused || !hasMetadata || postProcessingStage) return 0;
 		const speedBps = getJitteredSpeed(download.speedBps, download.sizeBytes);
 		const limitBps = this.speedLimits.get(download.client);
 		if (!limitBps) return speedBps;
 		const totalBps = this.downloads
-			.filter(({ client, state }) => client === download.client && state === "downloading")
+			.filter((other) => other.client === client && other.state === "downloading")
 			.reduce((sum, other) => sum + getJitteredSpeed(other.speedBps, other.sizeBytes), 0);
 		return totalBps > limitBps ? Math.floor((speedBps * limitBps) / totalBps) : speedBps;
 	}
@@ -177,12 +257,25 @@ export class DownloadStore {
 		return totals;
 	}
 
+	private writeFiles(download: FakeDownload): void {
+		for (const { path, sizeBytes } of listFiles(download)) {
+			this.disk.writeFile(`${download.directory}/${path}`, sizeBytes);
+		}
+	}
+
+	private endTimedPauses(): void {
+		for (const [client, resumeTime] of this.resumeTimes) {
+			if (Date.now() >= resumeTime) this.setClientPaused(client, false);
+		}
+	}
+
 	/** A Usenet client downloads only the first unpaused job of its queue. */
 	private scheduleUsenetJobs(): void {
 		const busyClients = new Set<FakeClientName>();
 		for (const download of this.downloads) {
 			const isRunnable = download.state === "downloading" || download.state === "queued";
-			if (!isRunnable || !USENET_CLIENTS.has(download.client)) continue;
+			if (!isRunnable || download.postProcessingStage || !USENET_CLIENTS.has(download.client))
+				continue;
 			download.state = busyClients.has(download.client) ? "queued" : "downloading";
 			busyClients.add(download.client);
 		}

@@ -2,7 +2,7 @@ import {
 	DOWNLOAD_DIRECTORY,
 	getSwarm,
 	listFiles,
-	TRACKER_URLS,
+	listTrackerUrls,
 	toUnixSeconds,
 } from "../download-records";
 import type { DownloadStore, FakeDownload } from "../download-store";
@@ -56,8 +56,8 @@ export function formatTorrents(store: DownloadStore) {
 			files: files.map((file, index) => ({ index, path: file.path, size: file.sizeBytes })),
 			file_progress: files.map((file) => file.downloadedBytes / file.sizeBytes),
 			file_priorities: files.map((_, index) => download.filePriorities[index] ?? 4),
-			trackers: TRACKER_URLS.map((url, tier) => ({ url, tier })),
-			tracker: state === "stalled" ? "" : TRACKER_URLS[0],
+			trackers: listTrackerUrls(download).map((url, tier) => ({ url, tier })),
+			tracker: state === "stalled" ? "" : listTrackerUrls(download)[0],
 			tracker_status: state === "stalled" ? "Error: Connection timed out" : "Announce OK",
 		};
 	});

@@ -2,7 +2,7 @@ import {
 	DOWNLOAD_DIRECTORY,
 	getSwarm,
 	listFiles,
-	TRACKER_URLS,
+	listTrackerUrls,
 	toUnixSeconds,
 } from "../download-records";
 import type { DownloadStore, FakeDownload } from "../download-store";
@@ -51,7 +51,7 @@ export function formatTorrents(store: DownloadStore, isVersion4: boolean): Recor
 			num_seeds: swarm.seederCount,
 			num_leechs: swarm.leecherCount,
 			save_path: `${DOWNLOAD_DIRECTORY}/${download.category}`,
-			tracker: TRACKER_URLS[0],
+			tracker: listTrackerUrls(download)[0],
 			force_start: download.isForced,
 		};
 		return [download.id, fields];
@@ -69,11 +69,11 @@ export function formatFiles(download: FakeDownload): Fields[] {
 	}));
 }
 
-export function formatTrackers({ state }: FakeDownload): Fields[] {
-	const isStalled = state === "stalled";
+export function formatTrackers(download: FakeDownload): Fields[] {
+	const isStalled = download.state === "stalled";
 	return [
 		{ url: "** [DHT] **", tier: -1, status: 2, msg: "", num_seeds: 0 },
-		...TRACKER_URLS.map((url, tier) => ({
+		...listTrackerUrls(download).map((url, tier) => ({
 			url,
 			tier,
 			status: isStalled ? 4 : 2,

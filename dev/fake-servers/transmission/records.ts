@@ -2,7 +2,7 @@ import {
 	DOWNLOAD_DIRECTORY,
 	getSwarm,
 	listFiles,
-	TRACKER_URLS,
+	listTrackerUrls,
 	toUnixSeconds,
 } from "../download-records";
 import type { DownloadStore, FakeDownload } from "../download-store";
@@ -52,7 +52,7 @@ export function formatTorrent(
 			const wanted = priority !== UNWANTED_PRIORITY;
 			return { wanted, priority: wanted ? priority : 0 };
 		}),
-		trackerStats: TRACKER_URLS.map((announce, tier) => ({
+		trackerStats: listTrackerUrls(download).map((announce, tier) => ({
 			announce,
 			tier,
 			hasAnnounced: true,

@@ -3,10 +3,10 @@ import { useState } from "react";
 import type { DownloadProtocol } from "~/models/library/release";
 import {
 	type DownloadSource,
-	detectFileProtocol,
 	type LinkRejection,
 	MAX_SOURCE_FILE_BYTES,
-	parseDownloadLink,
+	parseDownloadLinks,
+	readSourceFile,
 } from "~/models/queue/download-source";
 import { pickFile } from "~/platform/file-picker";
 import { linkDraftAtom } from "~/state/queue";
@@ -14,7 +14,7 @@ import { linkDraftAtom } from "~/state/queue";
 type FileRejection =
 	"file_too_large" | "file_unreadable" | "unknown_file" | `${DownloadProtocol}_file`;
 
-type SourceError = LinkRejection | FileRejection | "duplicate";
+type SourceError = LinkRejection | FileRejection | "duplicate" | "several_links";
 
 type SourceFile = Extract<DownloadSource, { type: "file" }>;
 
@@ -29,19 +29,21 @@ export function useSourceDraft(protocol: DownloadProtocol) {
 		if (!picked) return setError("file_unreadable");
 		if (picked.status === "cancelled") return;
 		if (picked.status === "too_large") return setError("file_too_large");
-		const fileProtocol = detectFileProtocol(picked.bytes);
-		if (fileProtocol === null) return setError("unknown_file");
-		if (fileProtocol !== protocol) return setError(`${fileProtocol}_file`);
-		setFile({ type: "file", name: picked.name, bytes: picked.bytes });
+		const parsed = readSourceFile(picked.name, picked.bytes);
+		if (!parsed.ok) return setError(parsed.reason);
+		if (parsed.protocol !== protocol) return setError(`${parsed.protocol}_file`);
+		setFile(parsed.source);
 		setError(null);
 	}
 
 	/** Returns null and sets `error` when the draft is not valid. */
 	function validateSource(): DownloadSource | null {
 		if (file) return file;
-		const link = parseDownloadLink(linkText, protocol);
-		setError(link.ok ? null : link.reason);
-		return link.ok ? { type: "link", url: link.url } : null;
+		const links = parseDownloadLinks(linkText, protocol);
+		const [url, secondUrl] = links.ok ? links.urls : [];
+		if (links.ok) setError(secondUrl ? "several_links" : null);
+		else setError(links.reason);
+		return url && !secondUrl ? { type: "link", url } : null;
 	}
 
 	return {
