@@ -25,7 +25,7 @@ test("discover", async ({ app, page }) => {
 	await captureScreen(page, "discover");
 	await captureAt(page, "Popular series", "discover-footer");
 
-	await app.navigate("/discover/list/popular-films");
+	await app.navigate("/discover/list/popular-movies");
 	await captureScreen(page, "discover-grid");
 
 	await app.navigate(`/discover/movie/${getCuratedTitle("film", LONG_MOVIE).tmdbId}`);

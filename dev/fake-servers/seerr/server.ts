@@ -74,7 +74,9 @@ export function createFakeSeerr({ secrets, itemCount, version = "3.5.2" }: FakeC
 		const matches =
 			filter === "all"
 				? requests
-				: listByStatus(REQUEST_STATUS[filter as keyof typeof REQUEST_STATUS]);
+				: filter === "unavailable"
+					? [...listByStatus(REQUEST_STATUS.pending), ...listByStatus(REQUEST_STATUS.approved)]
+					: listByStatus(REQUEST_STATUS[filter as keyof typeof REQUEST_STATUS]);
 		const [pageSize, offset] = [Number(take), Number(skip)];
 		return context.json({
 			pageInfo: {

@@ -1,16 +1,17 @@
 import type { CatalogTitle } from "../catalog/catalog";
+import { listCast } from "../tmdb/people";
 import {
 	getImagePath,
 	getRating,
+	getReleaseDate,
 	getRuntimeMinutes,
-	listCast,
 	listGenres,
 	listSeasons,
 } from "../tmdb/titles";
 
 /** The values of the fake TMDB, under Seerr's field names. */
 export function formatTitle(title: CatalogTitle) {
-	const date = `${title.year}-01-01`;
+	const date = getReleaseDate(title);
 	return {
 		id: title.tmdbId,
 		overview: title.overview,

@@ -1,21 +1,26 @@
 import { type Context, Hono } from "hono";
 import { cors } from "hono/cors";
+import type { GenreListWire, PageWire, TmdbMediaType } from "~/api/tmdb/wire-types";
 import { createArtworkResponse } from "../catalog/artwork";
-import type { CatalogTitle } from "../catalog/catalog";
 import type { FakeContext, FakeService } from "../fake-service";
+import { PEOPLE } from "./people";
 import {
+	formatCollection,
+	formatDetail,
+	formatPersonDetail,
+	formatPersonRow,
+	formatRow,
+	formatTypedRow,
+} from "./responses";
+import {
+	COLLECTION,
 	findTitle,
-	getImagePath,
-	getMediaType,
-	getRating,
-	getRuntimeMinutes,
+	getReleaseDate,
 	interleaveItems,
-	listCast,
+	listAllGenres,
 	listGenres,
 	listPopularTitles,
-	listSeasons,
 	listTrendingTitles,
-	type MediaType,
 } from "./titles";
 
 /** The fake accepts this API key as well as the test token. */
@@ -24,48 +29,14 @@ export const TEST_TMDB_API_KEY = "0123456789abcdef0123456789abcdef";
 const PAGE_SIZE = 20;
 const PERSON_ROW = { id: 77, media_type: "person", name: "Ada Falk", profile_path: null };
 
-function formatRow(title: CatalogTitle) {
-	const date = `${title.year}-01-01`;
-	return {
-		id: title.tmdbId,
-		...(title.kind === "film"
-			? { title: title.title, release_date: date }
-			: { name: title.title, first_air_date: date }),
-		overview: title.overview,
-		poster_path: getImagePath(title, "poster"),
-		backdrop_path: getImagePath(title, "backdrop"),
-		vote_average: getRating(title),
-	};
+const RELEASE_DATE_PARAMETERS = { movie: "primary_release_date.gte", tv: "first_air_date.gte" };
+
+function sendNotFound(context: Context): Response {
+	return context.json({ success: false, status_code: 34, status_message: "Not found." }, 404);
 }
 
-function formatTypedRow(title: CatalogTitle) {
-	return { ...formatRow(title), media_type: getMediaType(title) };
-}
-
-function formatDetail(title: CatalogTitle, appendedNames: string[]) {
-	const isMovie = title.kind === "film";
-	const related = listPopularTitles(getMediaType(title)).filter(
-		(other) => other.tmdbId !== title.tmdbId,
-	);
-	const appendable = {
-		external_ids: { tvdb_id: isMovie ? null : title.tvdbId },
-		credits: { cast: listCast(title) },
-		recommendations: { results: related.slice(0, 10).map(formatTypedRow) },
-	};
-	return {
-		...formatRow(title),
-		tagline: "",
-		genres: listGenres(title),
-		...(isMovie
-			? {
-					runtime: getRuntimeMinutes(title),
-					production_companies: [{ name: title.credit }],
-				}
-			: { number_of_seasons: listSeasons(title).length - 1, networks: [{ name: title.credit }] }),
-		...Object.fromEntries(
-			Object.entries(appendable).filter(([name]) => appendedNames.includes(name)),
-		),
-	};
+function listAppendedNames(context: Context): string[] {
+	return context.req.query("append_to_response")?.split(",") ?? [];
 }
 
 /** Each later page repeats the last row of the page before, as the real lists can. */
@@ -75,8 +46,7 @@ function sendPage(context: Context, rows: unknown[]): Response {
 		page,
 		results: rows.slice(Math.max(0, (page - 1) * PAGE_SIZE - 1), page * PAGE_SIZE),
 		total_pages: Math.ceil(rows.length / PAGE_SIZE),
-		total_results: rows.length,
-	});
+	} satisfies PageWire<unknown>);
 }
 
 /** The API is under `/3` and the images are under `/t/p`. */
@@ -101,22 +71,46 @@ export function createFakeTmdb({ secrets }: FakeContext): FakeService {
 		return sendPage(context, [PERSON_ROW, ...titles.map(formatTypedRow)]);
 	});
 
-	for (const mediaType of ["movie", "tv"] satisfies MediaType[]) {
+	for (const mediaType of ["movie", "tv"] satisfies TmdbMediaType[]) {
 		app.get(`/3/trending/${mediaType}/week`, (context) =>
 			sendPage(context, listTrendingTitles(mediaType).map(formatTypedRow)),
 		);
 		app.get(`/3/${mediaType}/popular`, (context) =>
 			sendPage(context, listPopularTitles(mediaType).map(formatRow)),
 		);
+		app.get(`/3/genre/${mediaType}/list`, (context) =>
+			context.json({ genres: listAllGenres(mediaType) } satisfies GenreListWire),
+		);
+		app.get(`/3/discover/${mediaType}`, (context) => {
+			const genreId = Number(context.req.query("with_genres"));
+			const earliestDate = context.req.query(RELEASE_DATE_PARAMETERS[mediaType]) ?? "";
+			const titles = listTrendingTitles(mediaType)
+				.filter((title) => !genreId || listGenres(title).some(({ id }) => id === genreId))
+				.filter((title) => getReleaseDate(title) >= earliestDate);
+			return sendPage(context, titles.map(formatRow));
+		});
 	}
+
+	app.get("/3/person/popular", (context) => sendPage(context, PEOPLE.map(formatPersonRow)));
+
+	app.get("/3/search/person", (context) => {
+		const term = context.req.query("query")?.toLowerCase();
+		const people = PEOPLE.filter(({ name }) => term && name.toLowerCase().includes(term));
+		return sendPage(context, people.map(formatPersonRow));
+	});
+
+	app.get("/3/person/:id", (context) => {
+		const person = PEOPLE.find(({ id }) => id === Number(context.req.param("id")));
+		if (!person) return sendNotFound(context);
+		return context.json(formatPersonDetail(person, listAppendedNames(context)));
+	});
+
+	app.get(`/3/collection/${COLLECTION.id}`, (context) => context.json(formatCollection()));
 
 	app.get("/3/:mediaType/:id", (context) => {
 		const title = findTitle(context.req.param("mediaType"), Number(context.req.param("id")));
-		if (!title)
-			return context.json({ success: false, status_code: 34, status_message: "Not found." }, 404);
-		return context.json(
-			formatDetail(title, context.req.query("append_to_response")?.split(",") ?? []),
-		);
+		if (!title) return sendNotFound(context);
+		return context.json(formatDetail(title, listAppendedNames(context)));
 	});
 
 	app.get("/t/p/:size/:fileName", (context) => {

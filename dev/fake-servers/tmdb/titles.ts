@@ -1,23 +1,32 @@
+import dayjs from "dayjs";
+import type { GenreWire, TmdbMediaType } from "~/api/tmdb/wire-types";
 import {
 	type CatalogTitle,
 	listCuratedTitles,
 	listExternalTitles,
 	listLibraryTitles,
 } from "../catalog/catalog";
-import { pickInteger, pickItem } from "../catalog/random";
-
-export type MediaType = "movie" | "tv";
+import { pickInteger } from "../catalog/random";
 
 const CATALOG_KINDS = { movie: "film", tv: "series" } as const;
-const FIRST_NAMES = "Ada Bruno Chiara Dev Elin Femi Greta Hugo Ines Jonah Keiko Luca".split(" ");
-const LAST_NAMES = "Aldous Brandt Corvo Daneri Ekwe Falk Garland Holm Ishida Joubert".split(" ");
+const UPCOMING_YEAR = 2026;
 
-export function getMediaType(title: CatalogTitle): MediaType {
+/** TMDB numbers the genres of movies and of series separately. */
+const GENRE_ID_OFFSETS = { movie: 1, tv: 101 };
+
+const GENRE_NAMES =
+	"Action,Adventure,Animation,Comedy,Crime,Documentary,Drama,Family,Fantasy,History,Horror,Music,Mystery,Romance,Science Fiction,Thriller,War,Western".split(
+		",",
+	);
+
+export const COLLECTION = { id: 500, name: "The Ocean Collection" };
+
+export function getMediaType(title: CatalogTitle): TmdbMediaType {
 	return title.kind === "film" ? "movie" : "tv";
 }
 
 export function findTitle(mediaType: string, tmdbId: number): CatalogTitle | undefined {
-	const kind = CATALOG_KINDS[mediaType as MediaType];
+	const kind = CATALOG_KINDS[mediaType as TmdbMediaType];
 	return kind && listCuratedTitles(kind).find((title) => title.tmdbId === tmdbId);
 }
 
@@ -30,12 +39,12 @@ export function interleaveItems<Item>(first: Item[], second: Item[]): Item[] {
 }
 
 /** Titles outside and inside the library in turn, so that the first rows show both. */
-export function listTrendingTitles(mediaType: MediaType): CatalogTitle[] {
+export function listTrendingTitles(mediaType: TmdbMediaType): CatalogTitle[] {
 	const kind = CATALOG_KINDS[mediaType];
 	return interleaveItems(listExternalTitles(kind), listLibraryTitles(kind));
 }
 
-export function listPopularTitles(mediaType: MediaType): CatalogTitle[] {
+export function listPopularTitles(mediaType: TmdbMediaType): CatalogTitle[] {
 	const kind = CATALOG_KINDS[mediaType];
 	return interleaveItems(listLibraryTitles(kind).slice(3), listExternalTitles(kind).reverse());
 }
@@ -52,19 +61,29 @@ export function listSeasons(title: CatalogTitle): { seasonNumber: number; episod
 	}));
 }
 
-function generatePersonName(key: string): string {
-	return `${pickItem(`${key}/first`, FIRST_NAMES)} ${pickItem(`${key}/last`, LAST_NAMES)}`;
+export function listAllGenres(mediaType: TmdbMediaType): GenreWire[] {
+	return GENRE_NAMES.map((name, index) => ({ id: GENRE_ID_OFFSETS[mediaType] + index, name }));
 }
 
-export function listCast({ title }: CatalogTitle): { name: string; character: string }[] {
-	return Array.from({ length: 6 }, (_, index) => ({
-		name: generatePersonName(`${title}/actor/${index}`),
-		character: pickItem(`${title}/role/${index}/first`, FIRST_NAMES),
-	}));
+export function listGenres(title: CatalogTitle): GenreWire[] {
+	const allGenres = listAllGenres(getMediaType(title));
+	return title.genres.flatMap((name) => allGenres.filter((genre) => genre.name === name));
 }
 
-export function listGenres({ genres }: CatalogTitle): { id: number; name: string }[] {
-	return genres.map((name, id) => ({ id, name }));
+export function isInCollection({ title }: CatalogTitle): boolean {
+	return title.includes("Ocean");
+}
+
+export function listCollectionMovies(): CatalogTitle[] {
+	return listCuratedTitles(CATALOG_KINDS.movie).filter(isInCollection);
+}
+
+/** The newest titles outside the libraries are released in the coming months, whatever today's date is. */
+export function getReleaseDate({ title, year, libraryId }: CatalogTitle): string {
+	if (year < UPCOMING_YEAR || libraryId !== null) return `${year}-01-01`;
+	return dayjs()
+		.add(pickInteger(`${title}/release`, 7, 90), "day")
+		.format("YYYY-MM-DD");
 }
 
 export function getRating({ title }: CatalogTitle): number {

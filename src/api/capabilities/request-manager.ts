@@ -21,6 +21,8 @@ export interface RequestManager extends ServiceClient {
 		range: ItemRange,
 		signal?: AbortSignal,
 	): Promise<Page<MediaRequest>>;
+	/** The titles that are requested in either resolution and not available yet. */
+	listOpenRequests(signal?: AbortSignal): Promise<TmdbReference[]>;
 	getRequest(requestId: number, signal?: AbortSignal): Promise<MediaRequest>;
 	getRequestedTitle(reference: TmdbReference, signal?: AbortSignal): Promise<RequestedTitle>;
 	/** TMDB's details without a TMDB credential, and without recommendations. */

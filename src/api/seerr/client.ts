@@ -100,6 +100,16 @@ export function createSeerrClient(connection: Connection): RequestManager {
 			};
 		},
 
+		async listOpenRequests(signal) {
+			const query = { filter: "unavailable", take: 1000 };
+			const body = await http.requestObject(`${API_PATH}/request`, {
+				query,
+				timeoutMs: LIST_TIMEOUT_MS,
+				signal,
+			});
+			return readObjects(body.results).map((row) => mapRequest(row, instanceId));
+		},
+
 		getRequest: async (requestId, signal) =>
 			mapRequest(
 				await http.requestObject(`${API_PATH}/request/${requestId}`, { signal }),

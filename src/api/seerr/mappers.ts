@@ -21,6 +21,7 @@ import {
 	readString,
 	readYear,
 } from "../http/decode";
+import { mapGenres } from "../tmdb/mappers";
 
 const REQUEST_STATUSES: Record<string, RequestStatus> = {
 	1: "pending",
@@ -97,7 +98,9 @@ export function mapTitleDetail(body: JsonObject, { kind, tmdbId }: TmdbReference
 		backdropPath: readOptionalString(body.backdropPath),
 		rating: readNumber(body.voteAverage) || null,
 		tagline: readOptionalString(body.tagline),
-		genres: readObjects(body.genres).map((genre) => readString(genre.name)),
+		releaseDate: readOptionalString(body.releaseDate ?? body.firstAirDate),
+		genres: mapGenres(body.genres),
+		collection: null,
 		runtimeMinutes: readNumber(body.runtime) || null,
 		seasonCount: seasons.length || null,
 		credit: readOptionalString(company?.name),
@@ -105,6 +108,7 @@ export function mapTitleDetail(body: JsonObject, { kind, tmdbId }: TmdbReference
 		cast: readObjects(readObject(body.credits).cast)
 			.slice(0, MAX_CAST_COUNT)
 			.map((member) => ({
+				personId: readNumber(member.id),
 				name: readString(member.name),
 				role: readString(member.character),
 				portraitPath: readOptionalString(member.profilePath),

@@ -1,5 +1,5 @@
-import { removeDuplicateTitles } from "~/models/discovery/discovery";
-import { getCuratedTitle } from "../../../dev/fake-servers/catalog/catalog";
+import { getTmdbKey, removeDuplicates } from "~/models/discovery/discovery";
+import { getCuratedTitle, listCuratedTitles } from "../../../dev/fake-servers/catalog/catalog";
 import { TEST_TMDB_API_KEY } from "../../../dev/fake-servers/tmdb/server";
 import { TEST_TMDB_TOKEN } from "../../../dev/test-logins";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
@@ -16,7 +16,7 @@ function respondWith(body: unknown) {
 	fakes.stack.setFault("tmdb", { type: "rewrite", rewrite: () => body });
 }
 
-test("lists trending films and series without people", async () => {
+test("lists trending movies and series without people", async () => {
 	const { items } = await createClient().listTitles("trending", 1);
 	expect(items.slice(0, 2)).toMatchObject([
 		{ kind: "movie", title: "Ocean's Edge", year: 2025 },
@@ -31,9 +31,9 @@ test("takes the kind of a popular title from the route", async () => {
 
 test("lists each title once across pages", async () => {
 	const client = createClient();
-	const pages = await Promise.all([1, 2].map((page) => client.listTitles("trending-films", page)));
+	const pages = await Promise.all([1, 2].map((page) => client.listTitles("trending-movies", page)));
 	const titles = pages.flatMap((page) => page.items);
-	expect(removeDuplicateTitles(titles)).toHaveLength(titles.length - 1);
+	expect(removeDuplicates(titles, getTmdbKey)).toHaveLength(titles.length - 1);
 });
 
 test("ends a list at page 500", async () => {
@@ -44,7 +44,7 @@ test("ends a list at page 500", async () => {
 
 test("gives null for an absent date, poster and rating", async () => {
 	respondWith({ results: [{ id: 5, title: "Untitled", release_date: "", vote_average: 0 }] });
-	const { items } = await createClient().listTitles("popular-films", 1);
+	const { items } = await createClient().listTitles("popular-movies", 1);
 	expect(items).toMatchObject([{ year: null, posterPath: null, rating: null }]);
 });
 
@@ -63,4 +63,50 @@ test("reports a wrong token as auth_failed", async () => {
 	await expect(createClient("wrong").validateToken()).rejects.toMatchObject({
 		kind: "auth_failed",
 	});
+});
+
+test("lists only the movies of a genre", async () => {
+	const client = createClient();
+	const genre = (await client.listGenres("movie")).find(({ name }) => name === "Western");
+	const { items } = await client.listTitles({ kind: "movie", genreId: genre?.genreId ?? 0 }, 1);
+	const expectedTitles = listCuratedTitles("film").filter(({ genres }) =>
+		genres.includes("Western"),
+	);
+	expect(items.map(({ title }) => title).sort()).toEqual(
+		expectedTitles.map(({ title }) => title).sort(),
+	);
+});
+
+test("lists only unreleased series as upcoming", async () => {
+	const { items } = await createClient().listTitles("upcoming-series", 1);
+	expect(items.map(({ title }) => title)).toEqual(["Glasshouse", "Second Shift"]);
+});
+
+test("finds a person by a part of the name", async () => {
+	const { items } = await createClient().listPeople("ada fa", 1);
+	expect(items).toMatchObject([{ personId: 1, name: "Ada Falk" }]);
+});
+
+test("lists a title once with all jobs of a person", async () => {
+	const { crewCredits } = await createClient().getPerson(1);
+	expect(new Set(crewCredits.map(({ role }) => role))).toEqual(new Set(["Director, Writer"]));
+});
+
+test("lists the credits of a person newest first, and undated ones last", async () => {
+	const cast = ["", "2001-05-01", "2020-01-01"].map((date, index) => ({
+		id: index + 1,
+		media_type: "movie",
+		release_date: date,
+	}));
+	respondWith({ id: 1, combined_credits: { cast } });
+	const { castCredits } = await createClient().getPerson(1);
+	expect(castCredits.map(({ year }) => year)).toEqual([2020, 2001, null]);
+});
+
+test("lists the collection of a movie in the order of release", async () => {
+	const client = createClient();
+	const { tmdbId } = getCuratedTitle("film", "Ocean's Edge");
+	const { collection } = await client.getDetail({ kind: "movie", tmdbId });
+	const { movies } = await client.getCollection(collection?.collectionId ?? 0);
+	expect(movies.map(({ year }) => year)).toEqual([2018, 2022, 2024, 2025, 2026]);
 });

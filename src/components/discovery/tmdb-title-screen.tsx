@@ -2,34 +2,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Avatar } from "~/components/avatar";
-import { PosterRow } from "~/components/poster-row";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { joinLabels } from "~/i18n/format";
-import type { CastMember, DiscoveryDetail } from "~/models/discovery/discovery";
+import type { DiscoveryDetail } from "~/models/discovery/discovery";
 import { Section } from "~/primitives/section";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery/discovery";
+import { PersonRow } from "./person-row";
 import { TitleHero } from "./title-hero";
 import { TmdbAttribution } from "./tmdb-attribution";
-
-function CastTile({ name, role, portraitPath }: CastMember) {
-	return (
-		<View accessible tabIndex={0} style={styles.castTile}>
-			<Avatar name={name} size={64} imageUrl={useTmdbImageUrl("w185", portraitPath)} />
-			<View>
-				<Text variant="caption" align="center" numberOfLines={2}>
-					{name}
-				</Text>
-				<Text variant="caption" color="secondary" align="center" numberOfLines={1}>
-					{role}
-				</Text>
-			</View>
-		</View>
-	);
-}
 
 function TitleSummary({
 	title,
@@ -52,7 +35,9 @@ function TitleSummary({
 			{actions}
 			{title.tagline && <Text variant="rowTitle">{title.tagline}</Text>}
 			{title.overview !== "" && <Text variant="lead">{title.overview}</Text>}
-			<Text color="secondary">{joinLabels(title.genres.join(", "), title.credit)}</Text>
+			<Text color="secondary">
+				{joinLabels(title.genres.map(({ name }) => name).join(", "), title.credit)}
+			</Text>
 		</View>
 	);
 }
@@ -68,7 +53,7 @@ type TmdbTitleScreenProps = {
 	children?: ReactNode;
 };
 
-/** The details of a film or series that no library needs to have. */
+/** The details of a movie or series that no library needs to have. */
 export function TmdbTitleScreen({
 	title,
 	failureState,
@@ -95,11 +80,7 @@ export function TmdbTitleScreen({
 				)}
 				{title && title.cast.length > 0 && (
 					<Section title={t("discover.cast")}>
-						<PosterRow>
-							{title.cast.map((member) => (
-								<CastTile key={`${member.name}/${member.role}`} {...member} />
-							))}
-						</PosterRow>
+						<PersonRow people={title.cast} />
 					</Section>
 				)}
 				{children}
@@ -111,5 +92,4 @@ export function TmdbTitleScreen({
 
 const styles = StyleSheet.create({
 	summary: { gap: 6 },
-	castTile: { width: 84, alignItems: "center", gap: 6 },
 });

@@ -2,22 +2,33 @@ import type { Title } from "~/models/library/title";
 
 export type DiscoveryKind = "movie" | "series";
 
-/** Identifies a film or series in TMDB. The ids of the two kinds overlap. */
+/** Identifies a movie or series in TMDB. The ids of the two kinds overlap. */
 export type TmdbReference = { kind: DiscoveryKind; tmdbId: number };
 
 export const DISCOVERY_LISTS = [
 	"trending",
-	"trending-films",
+	"trending-movies",
 	"trending-series",
-	"popular-films",
+	"popular-movies",
 	"popular-series",
+	"upcoming-movies",
+	"upcoming-series",
 ] as const;
 
 export type DiscoveryList = (typeof DISCOVERY_LISTS)[number];
 
+export type Genre = { genreId: number; name: string };
+
+/** TMDB has separate genre ids for each kind. */
+export type GenreSelection = { kind: DiscoveryKind; genreId: number };
+
+export type TitleSelection = DiscoveryList | GenreSelection;
+
 export type DiscoveryTitle = TmdbReference & {
 	title: string;
 	year: number | null;
+	/** A calendar date, `YYYY-MM-DD`. */
+	releaseDate: string | null;
 	overview: string;
 	/** Paths on TMDB's image host. */
 	posterPath: string | null;
@@ -28,17 +39,35 @@ export type DiscoveryTitle = TmdbReference & {
 
 export const MAX_CAST_COUNT = 12;
 
-export type CastMember = { name: string; role: string; portraitPath: string | null };
+export type CastMember = {
+	personId: number;
+	name: string;
+	role: string;
+	portraitPath: string | null;
+};
+
+export type CollectionReference = {
+	collectionId: number;
+	name: string;
+	backdropPath: string | null;
+};
+
+export type Collection = CollectionReference & {
+	overview: string;
+	/** In the order of their release. */
+	movies: DiscoveryTitle[];
+};
 
 export type DiscoveryDetail = DiscoveryTitle & {
 	tagline: string | null;
-	genres: string[];
+	genres: Genre[];
 	runtimeMinutes: number | null;
 	seasonCount: number | null;
-	/** The network of a series or the studio of a film. */
+	/** The network of a series or the studio of a movie. */
 	credit: string | null;
 	tvdbId: number | null;
 	cast: CastMember[];
+	collection: CollectionReference | null;
 	recommendations: DiscoveryTitle[];
 };
 
@@ -48,19 +77,18 @@ export function getTmdbKey({ kind, tmdbId }: { kind: string; tmdbId: number | nu
 	return `${kind}:${tmdbId}`;
 }
 
-/** Keeps the first occurrence of each title, because TMDB repeats titles across pages. */
-export function removeDuplicateTitles(titles: DiscoveryTitle[]): DiscoveryTitle[] {
-	const titlesByKey = new Map<string, DiscoveryTitle>();
-	for (const title of titles) {
-		if (!titlesByKey.has(getTmdbKey(title))) titlesByKey.set(getTmdbKey(title), title);
-	}
-	return [...titlesByKey.values()];
+/** Keeps each key at its first index, because TMDB repeats rows across pages. */
+export function removeDuplicates<Item>(
+	items: Item[],
+	getKey: (item: Item) => string | number,
+): Item[] {
+	return [...new Map(items.map((item) => [getKey(item), item])).values()];
 }
 
 /** Older versions of Sonarr know a series only by its TVDB id. */
 export function findLibraryEntries(
 	titles: Title[],
-	{ kind, tmdbId, tvdbId }: DiscoveryDetail,
+	{ kind, tmdbId, tvdbId }: TmdbReference & { tvdbId: number | null },
 ): Title[] {
 	const externalId = getExternalId({ kind, tmdbId, tvdbId });
 	return titles.filter(

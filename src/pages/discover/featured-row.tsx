@@ -6,6 +6,7 @@ import { openDiscoveryTitle } from "~/components/navigation/title-links";
 import { useContentWidth } from "~/hooks/use-content-width";
 import { joinLabels } from "~/i18n/format";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery/discovery";
+import type { TitleState, TitleStates } from "~/models/discovery/title-state";
 import { Badge } from "~/primitives/badge";
 import { Pressable } from "~/primitives/pressable";
 import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
@@ -13,7 +14,7 @@ import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { BackdropCard } from "./backdrop-card";
-import { InLibraryBadge } from "./title-tile";
+import { TitleStateBadge } from "./title-tile";
 
 const CARD_GAP = 8;
 const CARD_HEIGHT = 270;
@@ -24,11 +25,11 @@ const NEXT_CARD_SPACE = 24;
 type FeaturedCardProps = {
 	title: DiscoveryTitle;
 	rank: number;
-	isInLibrary: boolean;
+	state: TitleState | undefined;
 	width: number;
 };
 
-function FeaturedCard({ title, rank, isInLibrary, width }: FeaturedCardProps) {
+function FeaturedCard({ title, rank, state, width }: FeaturedCardProps) {
 	const { t } = useTranslation();
 	const backdropUrl = useTmdbImageUrl("w780", title.backdropPath ?? title.posterPath);
 	return (
@@ -36,7 +37,7 @@ function FeaturedCard({ title, rank, isInLibrary, width }: FeaturedCardProps) {
 			<BackdropCard location={backdropUrl} minHeight={CARD_HEIGHT}>
 				<View style={styles.badges}>
 					<Badge label={t("discover.featured", { rank })} tone="artwork" />
-					{isInLibrary && <InLibraryBadge />}
+					{state && <TitleStateBadge state={state} />}
 				</View>
 				<Text variant="title" color="onArtwork" numberOfLines={2}>
 					{title.title}
@@ -56,10 +57,10 @@ function FeaturedCard({ title, rank, isInLibrary, width }: FeaturedCardProps) {
 /** A skeleton while `titles` is undefined. */
 export function FeaturedRow({
 	titles,
-	libraryKeys,
+	states,
 }: {
 	titles: DiscoveryTitle[] | undefined;
-	libraryKeys: Set<string>;
+	states: TitleStates;
 }) {
 	const width = Math.min(MAX_CARD_WIDTH, useContentWidth() - NEXT_CARD_SPACE);
 	if (!titles) {
@@ -88,7 +89,7 @@ export function FeaturedRow({
 						key={getTmdbKey(title)}
 						title={title}
 						rank={index + 1}
-						isInLibrary={libraryKeys.has(getTmdbKey(title))}
+						state={states.get(getTmdbKey(title))}
 						width={width}
 					/>
 				))}

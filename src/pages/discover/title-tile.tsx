@@ -1,3 +1,4 @@
+import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { type DimensionValue, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -5,10 +6,13 @@ import { openDiscoveryTitle } from "~/components/navigation/title-links";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { PosterTile } from "~/components/poster-tile";
 import { useContentWidth } from "~/hooks/use-content-width";
+import { useNow } from "~/hooks/use-now";
 import { joinLabels } from "~/i18n/format";
+import { formatDate } from "~/i18n/format-date";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery/discovery";
+import type { TitleState, TitleStates } from "~/models/discovery/title-state";
 import { Icon } from "~/primitives/icon";
-import { SuccessIcon } from "~/primitives/icons";
+import { ClockIcon, DownloadIcon, SuccessIcon } from "~/primitives/icons";
 import { repeatSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useTmdbImageUrl } from "~/queries/discovery/discovery";
@@ -16,36 +20,52 @@ import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const ROW_LENGTH = 12;
 
-export function InLibraryBadge() {
+const STATE_ICONS = { requested: ClockIcon, downloading: DownloadIcon, in_library: SuccessIcon };
+
+export function TitleStateBadge({ state }: { state: TitleState }) {
 	const { t } = useTranslation();
 	return (
 		<View style={styles.badge}>
-			<Icon glyph={SuccessIcon} size={13} color="onArtwork" isBold />
+			<Icon glyph={STATE_ICONS[state]} size={13} color="onArtwork" isBold />
 			<Text variant="badge" color="onArtwork" maxFontSizeMultiplier={1.2}>
-				{t("discover.inLibrary")}
+				{t(`discover.state.${state}`)}
 			</Text>
 		</View>
 	);
 }
 
-type TitleTileProps = { title: DiscoveryTitle; isInLibrary: boolean; width?: DimensionValue };
+type TitleTileProps = {
+	title: DiscoveryTitle;
+	state: TitleState | undefined;
+	/** Replaces the release and the kind. */
+	caption?: string;
+	width?: DimensionValue;
+};
 
-export function TitleTile({ title, isInLibrary, width }: TitleTileProps) {
+/** The day of a future release, and otherwise the year. */
+function formatRelease({ releaseDate, year }: DiscoveryTitle, now: number): string | number | null {
+	const releaseTime = releaseDate ? dayjs(releaseDate).valueOf() : 0;
+	return releaseTime > now ? formatDate(releaseTime) : year;
+}
+
+export function TitleTile({ title, state, caption, width }: TitleTileProps) {
 	const { t } = useTranslation();
-	const caption = joinLabels(title.year, t(`discover.kind.${title.kind}`));
+	const now = useNow();
+	const shownCaption =
+		caption ?? joinLabels(formatRelease(title, now), t(`discover.kind.${title.kind}`));
 	return (
 		<PosterTile
 			role="link"
-			aria-label={joinLabels(title.title, caption, isInLibrary && t("discover.inLibrary"))}
+			aria-label={joinLabels(title.title, shownCaption, state && t(`discover.state.${state}`))}
 			location={useTmdbImageUrl("w342", title.posterPath)}
 			title={title.title}
-			caption={caption}
+			caption={shownCaption}
 			width={width}
 			onPress={() => openDiscoveryTitle(title)}
 		>
-			{isInLibrary && (
+			{state && (
 				<View style={styles.corner}>
-					<InLibraryBadge />
+					<TitleStateBadge state={state} />
 				</View>
 			)}
 		</PosterTile>
@@ -55,10 +75,10 @@ export function TitleTile({ title, isInLibrary, width }: TitleTileProps) {
 /** A skeleton while `titles` is undefined. */
 export function TitleRow({
 	titles,
-	libraryKeys,
+	states,
 }: {
 	titles: DiscoveryTitle[] | undefined;
-	libraryKeys: Set<string>;
+	states: TitleStates;
 }) {
 	const width = useRowTileWidth();
 	const visibleTileCount = Math.ceil(useContentWidth() / width);
@@ -75,7 +95,7 @@ export function TitleRow({
 				<TitleTile
 					key={getTmdbKey(title)}
 					title={title}
-					isInLibrary={libraryKeys.has(getTmdbKey(title))}
+					state={states.get(getTmdbKey(title))}
 					width={width}
 				/>
 			))}

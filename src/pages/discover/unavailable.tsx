@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
@@ -8,8 +7,7 @@ import { DiscoverIcon } from "~/primitives/icons";
 import { MessagePanel } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { refetchDiscovery } from "~/queries/discovery/discovery";
-import { useRuntime } from "~/runtime/app-runtime";
+import { useDiscoveryRetry } from "~/queries/discovery/discovery";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { TokenSheet } from "./token-sheet";
 
@@ -29,10 +27,9 @@ type UnavailableProps = {
 
 export function Unavailable({ error, isInline = false }: UnavailableProps) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const isConnected = useAtomValue(isConnectedAtom);
-	const retry = useMutation({ mutationFn: () => refetchDiscovery(runtime) });
+	const { retry, isRetrying } = useDiscoveryRetry();
 	const reason = REASONS[toFailure(error).kind] ?? (isConnected ? "failed" : "offline");
 	const needsToken = reason === "noToken" || reason === "rejectedToken";
 	const text = {
@@ -44,17 +41,30 @@ export function Unavailable({ error, isInline = false }: UnavailableProps) {
 			label={t("common.retry")}
 			variant={isInline || needsToken ? "secondary" : "primary"}
 			isCompact={isInline}
-			isBusy={retry.isPending}
-			onPress={() => retry.mutate()}
+			isBusy={isRetrying}
+			onPress={retry}
 		/>
 	);
 
+	const tokenButton = needsToken && (
+		<Button
+			label={t("discover.token.enter")}
+			isCompact={isInline}
+			onPress={() => openSheet(<TokenSheet />)}
+		/>
+	);
+
+	if (isInline && needsToken)
+		return (
+			<Notice tone="error" {...text}>
+				{tokenButton}
+				{retryButton}
+			</Notice>
+		);
 	if (isInline) return <Notice tone="error" {...text} trailing={retryButton} />;
 	return (
 		<MessagePanel icon={DiscoverIcon} {...text}>
-			{needsToken && (
-				<Button label={t("discover.token.enter")} onPress={() => openSheet(<TokenSheet />)} />
-			)}
+			{tokenButton}
 			{reason !== "noToken" && retryButton}
 		</MessagePanel>
 	);

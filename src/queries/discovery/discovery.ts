@@ -1,104 +1,157 @@
 import {
 	type InfiniteData,
+	type QueryKey,
 	type UseInfiniteQueryResult,
 	type UseQueryResult,
 	useInfiniteQuery,
+	useMutation,
 	useQuery,
 } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { ServiceError } from "~/api/http/service-error";
-import { createTmdbClient, type TmdbClient } from "~/api/tmdb/client";
+import type { TmdbClient } from "~/api/tmdb/client";
 import {
+	type Collection,
 	type DiscoveryDetail,
-	type DiscoveryList,
+	type DiscoveryKind,
 	type DiscoveryTitle,
-	removeDuplicateTitles,
+	type Genre,
+	getTmdbKey,
+	removeDuplicates,
+	type TitleSelection,
 	type TmdbImageSize,
 	type TmdbReference,
 } from "~/models/discovery/discovery";
+import type { Person, PersonDetail } from "~/models/discovery/person";
 import { HOUR_MS, MINUTE_MS } from "~/models/duration";
 import type { Page } from "~/models/paging";
 import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
+import { createTmdbKey } from "./resources";
+import { createClientForToken, getTmdbClient, readOwnToken, TOKEN_SECRET_KEY } from "./tmdb-client";
 
-const TMDB_KEY = "tmdb";
-const TOKEN_SECRET_KEY = "tmdb.token";
-
-/** TMDB's data stays in memory only, and for this long. */
+/** TMDB's data is not persisted, because its terms limit caching. */
 const CACHE_TIMES = { staleTime: 30 * MINUTE_MS, gcTime: HOUR_MS };
 
-function createClient(
-	{ dependencies: { transport, tmdb } }: AppRuntime,
-	token: string,
-): TmdbClient {
-	return createTmdbClient({ transport, apiUrl: tmdb.apiUrl, token });
-}
-
-function readOwnToken({ dependencies }: AppRuntime): Promise<string | null> {
-	return dependencies.secretStore.getSecret(TOKEN_SECRET_KEY).catch(() => null);
-}
-
-/** The user's own token takes precedence over the build's. Without either it throws `secrets_unavailable`. */
-async function getTmdbClient(runtime: AppRuntime): Promise<TmdbClient> {
-	const token = (await readOwnToken(runtime)) ?? runtime.dependencies.tmdb.token;
-	if (!token) throw new ServiceError("secrets_unavailable");
-	return createClient(runtime, token);
-}
-
 export function refetchDiscovery({ queryClient }: AppRuntime): Promise<void> {
-	return queryClient.invalidateQueries({ queryKey: [TMDB_KEY] });
+	return queryClient.invalidateQueries({ queryKey: createTmdbKey() });
+}
+
+/** Reads everything of TMDB that is on screen again. */
+export function useDiscoveryRetry(): { retry(): void; isRetrying: boolean } {
+	const runtime = useRuntime();
+	const { mutate, isPending } = useMutation({ mutationFn: () => refetchDiscovery(runtime) });
+	return { retry: () => mutate(), isRetrying: isPending };
 }
 
 /** Saves the token only after TMDB has accepted it. */
 export async function saveOwnToken(runtime: AppRuntime, token: string): Promise<void> {
-	await createClient(runtime, token).validateToken();
+	await createClientForToken(runtime, token).validateToken();
 	await runtime.dependencies.secretStore.setSecret(TOKEN_SECRET_KEY, token);
-	runtime.queryClient.resetQueries({ queryKey: [TMDB_KEY] });
+	runtime.queryClient.resetQueries({ queryKey: createTmdbKey() });
 }
 
 export async function removeOwnToken(runtime: AppRuntime): Promise<void> {
 	await runtime.dependencies.secretStore.removeSecret(TOKEN_SECRET_KEY);
-	runtime.queryClient.resetQueries({ queryKey: [TMDB_KEY] });
+	runtime.queryClient.resetQueries({ queryKey: createTmdbKey() });
 }
 
 export function useHasOwnToken(): boolean {
 	const runtime = useRuntime();
 	const { data = false } = useQuery({
-		queryKey: [TMDB_KEY, "hasOwnToken"],
+		queryKey: createTmdbKey("hasOwnToken"),
 		queryFn: async () => (await readOwnToken(runtime)) !== null,
 	});
 	return data;
 }
 
-function selectTitles({ pages }: InfiniteData<Page<DiscoveryTitle>>): DiscoveryTitle[] {
-	return removeDuplicateTitles(pages.flatMap((page) => page.items));
-}
-
-export function useDiscoveryList(list: DiscoveryList): UseInfiniteQueryResult<DiscoveryTitle[]> {
+function useTmdbQuery<Data>(
+	queryKey: QueryKey,
+	fetchData: (client: TmdbClient, signal: AbortSignal) => Promise<Data>,
+): UseQueryResult<Data> {
 	const runtime = useRuntime();
-	return useInfiniteQuery({
-		queryKey: [TMDB_KEY, "list", list],
-		queryFn: async ({ pageParam, signal }) =>
-			(await getTmdbClient(runtime)).listTitles(list, pageParam, signal),
-		initialPageParam: 1,
-		getNextPageParam: (page, _pages, pageNumber) => (page.hasMore ? pageNumber + 1 : undefined),
-		select: selectTitles,
+	return useQuery({
+		queryKey,
+		queryFn: async ({ signal }) => fetchData(await getTmdbClient(runtime), signal),
 		subscribed: useIsFocused(),
 		...CACHE_TIMES,
 	});
+}
+
+function useTmdbPages<Item>(
+	queryKey: QueryKey,
+	fetchPage: (client: TmdbClient, page: number, signal: AbortSignal) => Promise<Page<Item>>,
+	selectItems: (data: InfiniteData<Page<Item>>) => Item[],
+): UseInfiniteQueryResult<Item[]> {
+	const runtime = useRuntime();
+	return useInfiniteQuery({
+		queryKey,
+		queryFn: async ({ pageParam, signal }) =>
+			fetchPage(await getTmdbClient(runtime), pageParam, signal),
+		initialPageParam: 1,
+		getNextPageParam: (page, _pages, pageNumber) => (page.hasMore ? pageNumber + 1 : undefined),
+		select: selectItems,
+		subscribed: useIsFocused(),
+		...CACHE_TIMES,
+	});
+}
+
+function selectTitles({ pages }: InfiniteData<Page<DiscoveryTitle>>): DiscoveryTitle[] {
+	return removeDuplicates(
+		pages.flatMap((page) => page.items),
+		getTmdbKey,
+	);
+}
+
+function selectPeople({ pages }: InfiniteData<Page<Person>>): Person[] {
+	return removeDuplicates(
+		pages.flatMap((page) => page.items),
+		({ personId }) => personId,
+	);
+}
+
+export function useDiscoveryList(
+	selection: TitleSelection,
+): UseInfiniteQueryResult<DiscoveryTitle[]> {
+	return useTmdbPages(
+		createTmdbKey("list", selection),
+		(client, page, signal) => client.listTitles(selection, page, signal),
+		selectTitles,
+	);
+}
+
+/** An empty `term` lists popular people. */
+export function usePeople(term: string): UseInfiniteQueryResult<Person[]> {
+	return useTmdbPages(
+		createTmdbKey("people", term),
+		(client, page, signal) => client.listPeople(term, page, signal),
+		selectPeople,
+	);
+}
+
+export function useGenres(kind: DiscoveryKind): UseQueryResult<Genre[]> {
+	return useTmdbQuery(createTmdbKey("genres", kind), (client, signal) =>
+		client.listGenres(kind, signal),
+	);
 }
 
 export function useDiscoveryDetail({
 	kind,
 	tmdbId,
 }: TmdbReference): UseQueryResult<DiscoveryDetail> {
-	const runtime = useRuntime();
-	return useQuery({
-		queryKey: [TMDB_KEY, "detail", kind, tmdbId],
-		queryFn: async ({ signal }) =>
-			(await getTmdbClient(runtime)).getDetail({ kind, tmdbId }, signal),
-		subscribed: useIsFocused(),
-		...CACHE_TIMES,
-	});
+	return useTmdbQuery(createTmdbKey("detail", kind, tmdbId), (client, signal) =>
+		client.getDetail({ kind, tmdbId }, signal),
+	);
+}
+
+export function useCollection(collectionId: number): UseQueryResult<Collection> {
+	return useTmdbQuery(createTmdbKey("collection", collectionId), (client, signal) =>
+		client.getCollection(collectionId, signal),
+	);
+}
+
+export function usePerson(personId: number): UseQueryResult<PersonDetail> {
+	return useTmdbQuery(createTmdbKey("person", personId), (client, signal) =>
+		client.getPerson(personId, signal),
+	);
 }
 
 export function useTmdbImageUrl(

@@ -43,6 +43,19 @@ export function getRequestList(
 	};
 }
 
+/** The titles that are requested in either resolution and not available yet. */
+export function getOpenRequestsQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+): InstanceQuery<TmdbReference[]> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["openRequests"],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "requests")).listOpenRequests(signal),
+	});
+}
+
 export function getRequestedTitleQuery(
 	runtime: AppRuntime,
 	{ instanceId, kind, tmdbId }: TmdbReference & { instanceId: string },

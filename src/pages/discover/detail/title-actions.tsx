@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
 import { AddTitleSheet } from "~/components/library/add-title";
 import { openTitle } from "~/components/navigation/title-links";
-import { useLibraryTitles, useVideoManagers } from "~/hooks/use-video-library";
+import { useVideoLibrary, useVideoManagers } from "~/hooks/use-video-library";
 import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
 import {
 	type DiscoveryDetail,
@@ -36,7 +36,7 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 	const managerType = MANAGER_TYPES[kind];
 
 	const managers = useVideoManagers().filter(({ type }) => type === managerType);
-	const entries = findLibraryEntries(useLibraryTitles(), title);
+	const entries = findLibraryEntries(useVideoLibrary().titles, title);
 	const hasTitle = (manager: Instance) =>
 		entries.some(({ instanceId }) => instanceId === manager.id);
 	const addTargets = managers.filter((manager) => !hasTitle(manager));

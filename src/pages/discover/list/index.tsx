@@ -1,119 +1,45 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
-import { CARD_LIST_PADDING, CardCell } from "~/components/card-list";
-import { TmdbAttribution } from "~/components/discovery/tmdb-attribution";
-import { LoadMoreButton } from "~/components/load-more-button";
 import { NotFoundScreen } from "~/components/not-found-screen";
-import { PosterTile } from "~/components/poster-tile";
-import { Screen } from "~/components/screen/screen";
-import { ScreenList } from "~/components/screen/screen-list";
-import { usePosterColumnCount } from "~/hooks/use-content-width";
-import { useLibraryKeys } from "~/hooks/use-video-library";
-import {
-	DISCOVERY_LISTS,
-	type DiscoveryList,
-	type DiscoveryTitle,
-	getTmdbKey,
-} from "~/models/discovery/discovery";
-import { DiscoverIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
+import { DISCOVERY_LISTS, type DiscoveryList } from "~/models/discovery/discovery";
 import { SegmentedControl } from "~/primitives/segmented-control";
-import { createSkeletonItems } from "~/primitives/skeleton";
-import { useDiscoveryList, useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { DiscoveryGate } from "../discovery-gate";
-import { TitleTile } from "../title-tile";
-import { Unavailable } from "../unavailable";
-
-const MIN_COLUMN_WIDTH = 140;
+import { SelectionScreen } from "../selection-screen";
 
 const LIST_GROUPS = {
-	trending: ["trending", "trending-films", "trending-series"],
-	popular: ["popular-films", "popular-series"],
-} as const;
-
-function ListScreen({ list }: { list: DiscoveryList }) {
-	const { t } = useTranslation();
-	const columnCount = usePosterColumnCount(MIN_COLUMN_WIDTH);
-	const libraryKeys = useLibraryKeys();
-	const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
-		useDiscoveryList(list);
-	const tintUrl = useTmdbImageUrl("w185", data?.[0]?.posterPath);
-	const group = list.startsWith("trending") ? "trending" : "popular";
-	const loadNextPage = () => fetchNextPage({ cancelRefetch: false });
-
-	return (
-		<Screen
-			title={t(`discover.group.${group}`)}
-			artwork={{ location: tintUrl }}
-			onRefresh={refetch}
-		>
-			<ScreenList<DiscoveryTitle | null>
-				key={list}
-				data={isPending ? createSkeletonItems(12) : data}
-				numColumns={columnCount}
-				horizontalPadding={CARD_LIST_PADDING}
-				keyExtractor={(title, index) => (title ? getTmdbKey(title) : `${index}`)}
-				renderItem={({ item }) => (
-					<View style={styles.cell}>
-						{item ? (
-							<TitleTile title={item} isInLibrary={libraryKeys.has(getTmdbKey(item))} />
-						) : (
-							<PosterTile />
-						)}
-					</View>
-				)}
-				onEndReached={hasNextPage ? loadNextPage : undefined}
-				onEndReachedThreshold={1}
-				ListHeaderComponent={
-					<CardCell isHeader>
-						<SegmentedControl<DiscoveryList>
-							segments={LIST_GROUPS[group].map((value) => ({
-								value,
-								label: t(`discover.segment.${value}`),
-							}))}
-							selectedValue={list}
-							onChange={(value) => router.setParams({ list: value })}
-							isNarrow
-						/>
-					</CardCell>
-				}
-				ListEmptyComponent={
-					error ? null : (
-						<MessagePanel
-							icon={DiscoverIcon}
-							title={t("discover.empty.title")}
-							message={t("discover.empty.message")}
-						/>
-					)
-				}
-				ListFooterComponent={
-					<View style={styles.footer}>
-						{error && <Unavailable error={error} isInline={data !== undefined} />}
-						{hasNextPage && !error && (
-							<LoadMoreButton failure={null} isLoading={isFetchingNextPage} load={loadNextPage} />
-						)}
-						<TmdbAttribution />
-					</View>
-				}
-			/>
-		</Screen>
-	);
-}
+	trending: "trending",
+	"trending-movies": "trending",
+	"trending-series": "trending",
+	"popular-movies": "popular",
+	"popular-series": "popular",
+	"upcoming-movies": "upcoming",
+	"upcoming-series": "upcoming",
+} as const satisfies Record<DiscoveryList, string>;
 
 export function DiscoveryListPage() {
+	const { t } = useTranslation();
 	const params = useLocalSearchParams<{ list: string }>();
 	const list = DISCOVERY_LISTS.find((name) => name === params.list);
 	if (!list) return <NotFoundScreen />;
+	const group = LIST_GROUPS[list];
+	const segments = DISCOVERY_LISTS.filter((value) => LIST_GROUPS[value] === group).map((value) => ({
+		value,
+		label: t(`discover.segment.${value}`),
+	}));
 	return (
 		<DiscoveryGate>
-			<ListScreen list={list} />
+			<SelectionScreen
+				title={t(`discover.group.${group}`)}
+				selection={list}
+				controls={
+					<SegmentedControl<DiscoveryList>
+						segments={segments}
+						selectedValue={list}
+						onChange={(value) => router.setParams({ list: value })}
+						isNarrow
+					/>
+				}
+			/>
 		</DiscoveryGate>
 	);
 }
-
-const styles = StyleSheet.create({
-	cell: { padding: 4, paddingBottom: 10 },
-	footer: { gap: 16, paddingHorizontal: 4, paddingTop: 8 },
-});

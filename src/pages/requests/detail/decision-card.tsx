@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "~/components/avatar";
 import { openTitle } from "~/components/navigation/title-links";
-import { useLibraryTitles } from "~/hooks/use-video-library";
+import { useVideoLibrary } from "~/hooks/use-video-library";
 import { findLibraryEntries } from "~/models/discovery/discovery";
 import type { RequestDetail } from "~/models/requests/media-request";
 import { RequestBadges, useRequestLabels } from "~/pages/requests/request-labels";
@@ -16,7 +16,7 @@ import { RequestActions } from "../request-actions";
 export function DecisionCard({ request, title }: RequestDetail) {
 	const { t } = useTranslation();
 	const labels = useRequestLabels(request);
-	const [entry] = findLibraryEntries(useLibraryTitles(), title);
+	const [entry] = findLibraryEntries(useVideoLibrary().titles, title);
 	return (
 		<Card style={styles.card}>
 			<View style={styles.summary}>

@@ -1,0 +1,1 @@
+export { GenrePage as default } from "~/pages/discover/genre";
