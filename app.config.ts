@@ -99,6 +99,8 @@ const config: ExpoConfig = {
 	web: { output: "single", favicon: "./assets/favicon.png" },
 	plugins: [
 		"expo-router",
+		// A build with the iOS 27 SDK stops at launch unless it adopts the scene life cycle.
+		["expo-build-properties", { ios: { enableSceneSupport: true } }],
 		"expo-font",
 		"expo-image",
 		"./modules/cuestack-network/app.plugin.js",

@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
 import { AppRoot } from "./app-root";
+import { applySavedTheme } from "./hooks/use-theme-preference";
 import { defineBackgroundCheck } from "./notifications/event-check";
 import { installBrowserGuard } from "./platform/browser-guard";
 import type { AppDependencies } from "./platform/dependencies";
@@ -17,6 +18,7 @@ export function startApp(dependencies: AppDependencies, overlay?: ReactNode): vo
 	preventAutoHideAsync();
 	const runtime = createRuntime(dependencies);
 	defineBackgroundCheck(runtime);
+	applySavedTheme(runtime.store);
 	installBrowserGuard();
 	registerRootComponent(() => <AppRoot runtime={runtime} routes={routes} overlay={overlay} />);
 }

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from "react";
 import { type DimensionValue, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ImageLocation } from "~/models/library/title";
+import { ARTWORK_TRANSITION_MS } from "~/primitives/artwork-transition";
 import { Icon, type IconGlyph } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
 import { useImageSource } from "~/queries/images";
-import { FADE_DURATION_MS } from "~/theme/tokens";
 
 const PLACEHOLDER_COLORS = [
 	"#4a3a78",
@@ -100,7 +100,7 @@ export function Poster({
 					recyclingKey={source.uri}
 					accessibilityLabel=""
 					accessible={false}
-					transition={FADE_DURATION_MS}
+					transition={ARTWORK_TRANSITION_MS}
 					style={{ width: "100%", height: "100%" }}
 					onError={() => setFailedUri(source.uri)}
 				/>

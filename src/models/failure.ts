@@ -11,6 +11,8 @@ export type FailureKind =
 	| "timeout"
 	| "network_error"
 	| "certificate_error"
+	/** The certificate is neither trusted by the system nor the pinned one. */
+	| "certificate_changed"
 	/** A browser does not say whether the host is down or its certificate is untrusted. */
 	| "https_failed"
 	| "local_network_denied"
@@ -57,6 +59,7 @@ const REJECTED_CREDENTIAL_KINDS: ReadonlySet<FailureKind> = new Set([
 	"wrong_key_type",
 	"proxy_auth_required",
 	"secrets_unavailable",
+	"certificate_changed",
 ]);
 
 export function getStatusForFailure(failure: Failure): InstanceStatus {

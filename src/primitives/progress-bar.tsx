@@ -25,11 +25,12 @@ export function ProgressBar({ percent, color = "progress", label }: ProgressBarP
 		>
 			<Animated.View
 				style={{
-					width: `${boundedPercent}%`,
+					// Animating the width would be a layout animation, during which expo-image can crash on Android.
+					transform: [{ translateX: `${boundedPercent - 100}%` }],
 					height: "100%",
 					borderRadius: 2,
 					backgroundColor: theme.colors[color],
-					transitionProperty: "width",
+					transitionProperty: "transform",
 					transitionDuration: isMotionReduced ? 0 : 400,
 				}}
 			/>

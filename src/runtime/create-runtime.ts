@@ -11,6 +11,7 @@ import { dependenciesAtom, type Store } from "~/state/dependencies";
 import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/format-version";
 import { launchTextsAtom } from "~/state/stored-atom";
 import type { AppRuntime } from "./app-runtime";
+import { addCertificatePinning, startPinRemoval } from "./certificate-pinning";
 import { startPersistence } from "./persistence";
 import { restoreStaleMarks, startStaleTracking } from "./stale-tracking";
 import { recoverDamagedValues } from "./stored-values";
@@ -48,10 +49,12 @@ async function prepareFirstLaunch(store: Store): Promise<void> {
 }
 
 export function createRuntime(providedDependencies: AppDependencies): AppRuntime {
-	const requestGate = new RequestGate();
-	const transport = requestGate.wrapTransport(providedDependencies.transport);
-	const dependencies = { ...providedDependencies, transport };
 	const store = createStore();
+	const requestGate = new RequestGate();
+	const transport = requestGate.wrapTransport(
+		addCertificatePinning(providedDependencies.transport, store),
+	);
+	const dependencies = { ...providedDependencies, transport };
 	store.set(dependenciesAtom, dependencies);
 	const queryClient = createQueryClient();
 	releaseUnusedImages(queryClient, dependencies.imageStore);
@@ -76,6 +79,7 @@ export function createRuntime(providedDependencies: AppDependencies): AppRuntime
 		ready: preparation.then(() => resumeInstanceEdits(runtime)).catch(() => undefined),
 	};
 	startStaleTracking(runtime);
+	startPinRemoval(store);
 	startDiagnosticsCollector(runtime);
 	return runtime;
 }

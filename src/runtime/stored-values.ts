@@ -2,6 +2,7 @@ import { diagnosticsLogAtom } from "~/privacy/diagnostics/log";
 import { accountAtom } from "~/state/account";
 import { lastAddChoicesAtom } from "~/state/add-choices";
 import { themePreferenceAtom } from "~/state/appearance";
+import { certificatePinsAtom } from "~/state/certificate-pins";
 import { damagedValuesAtom } from "~/state/damaged-values";
 import type { Store } from "~/state/dependencies";
 import { formatVersionAtom } from "~/state/format-version";
@@ -23,6 +24,7 @@ import { clearSettingsAtom, type StoredAtom } from "~/state/stored-atom";
 /** Every value of the settings store, in alphabetical order. A test fails when one is missing. */
 export const STORED_ATOMS = [
 	accountAtom,
+	certificatePinsAtom,
 	damagedValuesAtom,
 	diagnosticsLogAtom,
 	dismissedLapseAtom,

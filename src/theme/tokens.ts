@@ -1,3 +1,8 @@
+/**
+ * On a theme change Unistyles updates native views while React keeps the earlier colours, and React
+ * sends no update for a prop whose value seems unchanged. So no value of one theme may equal the value of
+ * another token in the other theme.
+ */
 const darkColors = {
 	background: "#1f1c1b",
 	/** Opaque, for sheets, dialogs and toasts. */
@@ -23,7 +28,7 @@ const darkColors = {
 	progressSurface: "rgba(108, 184, 255, 0.13)",
 	/** Badges and text on artwork are the same in both themes. */
 	artworkScrim: "rgba(0, 0, 0, 0.66)",
-	onArtwork: "#ffffff",
+	onArtwork: "#fffffe",
 };
 
 const lightColors: typeof darkColors = {
@@ -36,9 +41,9 @@ const lightColors: typeof darkColors = {
 	scrim: "rgba(0, 0, 0, 0.4)",
 	divider: "rgba(0, 0, 0, 0.1)",
 	track: "#b5b0ac",
-	primary: "#1f1c1b",
+	primary: "#201d1c",
 	secondary: "rgba(31, 28, 27, 0.68)",
-	inverted: "#ffffff",
+	inverted: "#fffefe",
 	success: "#0f7a4a",
 	warning: "#8a5a00",
 	error: "#c22f25",

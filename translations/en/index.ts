@@ -3,6 +3,7 @@ import account from "./account.json";
 import activity from "./activity.json";
 import appearance from "./appearance.json";
 import calendar from "./calendar.json";
+import certificate from "./certificate.json";
 import clients from "./clients.json";
 import common from "./common.json";
 import dashboard from "./dashboard.json";
@@ -41,6 +42,7 @@ export const en = {
 	activity,
 	appearance,
 	calendar,
+	certificate,
 	clients,
 	common,
 	dashboard,

@@ -207,7 +207,7 @@ describe("diagnosis", () => {
 
 	test.each([
 		[LAN_URL, "local_network_denied"],
-		[PUBLIC_URL, "network_error"],
+		[PUBLIC_URL, "local_network_denied"],
 	])("gives %s the failure %s without the local-network permission", async (baseUrl, kind) => {
 		const result = await runTest("sonarr", {}, { baseUrl, isLocalNetworkDenied: true });
 		expect(result).toMatchObject({ failure: { kind } });

@@ -21,6 +21,7 @@ const FOLLOW_UP_TIMEOUT_MS = 3000;
 const UNCORRECTABLE_KINDS: ReadonlySet<FailureKind> = new Set([
 	"timeout",
 	"certificate_error",
+	"certificate_changed",
 	"local_network_denied",
 	"address_banned",
 	"wrong_key_type",

@@ -1,5 +1,5 @@
 import type { Failure, FailureKind } from "~/models/failure";
-import { isLanHost, isLoopbackHost, tryParseUrl } from "~/models/instances/base-url";
+import { isLoopbackHost, tryParseUrl } from "~/models/instances/base-url";
 import type { NetworkService } from "~/platform/network/types";
 import { assertReachable, type ProbeOptions } from "./probe";
 
@@ -23,8 +23,8 @@ async function explainBrowserError(address: string, options: ProbeOptions): Prom
 async function explainNativeError(address: string, network: NetworkService): Promise<FailureKind> {
 	const { protocol, hostname, port } = new URL(address);
 	const portNumber = Number(port || (protocol === "https:" ? 443 : 80));
-	const isDenied =
-		isLanHost(hostname) && (await network.isLocalNetworkDenied(hostname, portNumber));
+	// A public `hostname` can resolve to a LAN address, so the system is asked about every host.
+	const isDenied = await network.isLocalNetworkDenied(hostname, portNumber);
 	return isDenied ? "local_network_denied" : "network_error";
 }
 

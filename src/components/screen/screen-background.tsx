@@ -4,8 +4,8 @@ import { useId } from "react";
 import { View } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { ARTWORK_TRANSITION_MS } from "~/primitives/artwork-transition";
 import { useImageSource } from "~/queries/images";
-import { FADE_DURATION_MS } from "~/theme/tokens";
 import type { Artwork } from "../poster";
 
 const DEFAULT_TINT = "#7c4dff";
@@ -46,7 +46,7 @@ export function ScreenBackground({ artwork, tint = DEFAULT_TINT }: BackgroundPro
 					source={source}
 					accessibilityLabel=""
 					blurRadius={60}
-					transition={FADE_DURATION_MS}
+					transition={ARTWORK_TRANSITION_MS}
 					style={[OVERSIZED_FILL, { opacity: isDark ? 0.22 : 0.18 }]}
 				/>
 			) : (

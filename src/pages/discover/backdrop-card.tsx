@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Artwork } from "~/components/poster";
+import { ARTWORK_TRANSITION_MS } from "~/primitives/artwork-transition";
 import { useImageSource } from "~/queries/images";
-import { FADE_DURATION_MS } from "~/theme/tokens";
 
 const FILL = { position: "absolute", inset: 0 } as const;
 const BASE_COLOR = "#26222b";
@@ -18,7 +18,12 @@ export function BackdropCard({ instanceId, location, minHeight, children }: Back
 	return (
 		<View style={styles.card(minHeight)}>
 			{source && (
-				<Image source={source} accessibilityLabel="" transition={FADE_DURATION_MS} style={FILL} />
+				<Image
+					source={source}
+					accessibilityLabel=""
+					transition={ARTWORK_TRANSITION_MS}
+					style={FILL}
+				/>
 			)}
 			<LinearGradient
 				colors={["rgba(0, 0, 0, 0)", "rgba(0, 0, 0, 0.58)", "rgba(0, 0, 0, 0.82)"]}

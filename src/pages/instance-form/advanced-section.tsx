@@ -14,6 +14,7 @@ import { AddressField } from "./address-field";
 import { FormField } from "./form-field";
 import { MAX_HEADER_COUNT } from "./form-schema";
 import type { FormValues } from "./form-values";
+import { PinnedCertificates } from "./pinned-certificates";
 
 export const ADVANCED_FIELDS = [
 	"fallbackUrl",
@@ -104,6 +105,7 @@ export function AdvancedSection({ isOpen, onToggle }: { isOpen: boolean; onToggl
 	const { t } = useTranslation();
 	return (
 		<>
+			<PinnedCertificates />
 			<Pressable
 				aria-label={t("instances.advanced.title")}
 				aria-expanded={isOpen}

@@ -3,9 +3,9 @@ import { LinearGradient } from "expo-linear-gradient";
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useUnistyles } from "react-native-unistyles";
 import type { Artwork } from "~/components/poster";
+import { ARTWORK_TRANSITION_MS } from "~/primitives/artwork-transition";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { useImageSource } from "~/queries/images";
-import { FADE_DURATION_MS } from "~/theme/tokens";
 
 const IMAGE_HEIGHT = 400;
 /** Covers the screen's blurred tint, which takes over as the backdrop fades. */
@@ -38,7 +38,7 @@ export function TitleBackdrop({
 			<Image
 				source={source}
 				accessibilityLabel=""
-				transition={FADE_DURATION_MS}
+				transition={ARTWORK_TRANSITION_MS}
 				style={{ height: IMAGE_HEIGHT }}
 			/>
 			<LinearGradient

@@ -6,8 +6,10 @@ export type TransportRequest = {
 	headers: Record<string, string>;
 	body?: string | Uint8Array<ArrayBuffer>;
 	signal: AbortSignal;
-	/** Accept an untrusted certificate for this request. Browsers cannot. */
+	/** The instance ignores certificate errors, so its certificate can be pinned. Browsers cannot. */
 	allowInsecure: boolean;
+	/** With `allowInsecure`, the certificate to accept although the system does not trust it. */
+	pinnedFingerprint?: string;
 	/** How a browser uses its cookie store. Native requests never use a shared cookie store. */
 	browserCredentials?: RequestCredentials;
 	/** A browser skips its CORS check and hides the response. Only for requests without credentials. */
@@ -15,6 +17,14 @@ export type TransportRequest = {
 	/** The response is read with `arrayBuffer` instead of `text`. */
 	isBinary?: boolean;
 };
+
+/** A request with `allowInsecure` met a certificate that is neither trusted nor pinned. Nothing was sent. */
+export class UntrustedCertificateError extends Error {
+	constructor(readonly fingerprint: string) {
+		super("The server's certificate is neither trusted by the system nor pinned");
+		this.name = "UntrustedCertificateError";
+	}
+}
 
 /** The part of `Response` that every transport provides. */
 export type TransportResponse = Pick<Response, "status" | "text" | "arrayBuffer"> & {
