@@ -2,10 +2,14 @@ const moduleNameMapper = { "^~/(.*)$": "<rootDir>/src/$1" };
 const ESM_PACKAGES =
 	"@shopify|@gorhom|iconsax-react-nativejs|p-limit|yocto-queue|react-error-boundary";
 
+/** Reading a global inside the `vm` context of Jest calls an interceptor. These become local variables. */
+const sandboxInjectedGlobals = ["Array", "JSON", "Math", "Number", "Object", "String"];
+
 /** `*.test.ts` files cover code that imports no React Native module, and run once in Node. */
 const nodeProject = {
 	displayName: "node",
-	testEnvironment: "node",
+	testEnvironment: "<rootDir>/dev/testing/node-environment.js",
+	sandboxInjectedGlobals,
 	roots: ["<rootDir>/src", "<rootDir>/dev"],
 	testMatch: ["**/*.test.ts"],
 	moduleNameMapper,
@@ -30,6 +34,7 @@ function createNativeProject(platform) {
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
+		sandboxInjectedGlobals,
 		testEnvironment: "<rootDir>/dev/testing/jest-environment.js",
 		roots: ["<rootDir>/src"],
 		testMatch: ["**/*.test.tsx"],
@@ -47,7 +52,5 @@ module.exports = {
 	testTimeout: 60_000,
 	// The default leaves one processor free, which halves the speed on two.
 	maxWorkers: "100%",
-	// Cache lifetimes and request timeouts leave timers of several minutes behind.
-	forceExit: true,
 	projects: [nodeProject, createNativeProject("ios"), createNativeProject("android")],
 };

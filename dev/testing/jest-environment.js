@@ -1,10 +1,12 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
 const tsx = require("tsx/cjs/api");
+const trackTimers = require("./timer-tracking");
 
 /** The preset replaces `fetch` and the stream classes, so the fakes and the transport come from Node's own realm. */
 module.exports = class extends ReactNativeEnvironment {
 	async setup() {
 		await super.setup();
+		this.cancelTimers = trackTimers(this.global);
 		const { FakeStack } = tsx.require("../fake-servers/stack.ts", __filename);
 		this.stack = await FakeStack.start();
 		this.global.fakeStack = this.stack;
@@ -13,6 +15,7 @@ module.exports = class extends ReactNativeEnvironment {
 
 	async teardown() {
 		await this.stack?.stop();
+		this.cancelTimers?.();
 		await super.teardown();
 	}
 };

@@ -1,7 +1,7 @@
-const { TestEnvironment } = require("jest-environment-node");
+const NodeEnvironment = require("./node-environment");
 
 /** Gives tests `setTimeZone`. They cannot set `TZ` themselves, because their `process.env` is a copy. */
-module.exports = class extends TestEnvironment {
+module.exports = class extends NodeEnvironment {
 	constructor(config, context) {
 		super(config, context);
 		this.originalTimeZone = process.env.TZ;

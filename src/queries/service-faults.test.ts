@@ -1,3 +1,4 @@
+import { TIMEOUT_MS } from "~/api/http/timeouts";
 import { SERVICES } from "~/api/registry";
 import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import type { AppRuntime } from "~/runtime/app-runtime";
@@ -8,6 +9,7 @@ import type { Fault } from "../../dev/fake-servers/faults";
 import { ABSENT_FIELDS, UNKNOWN_ENUM_VALUES } from "../../dev/fake-servers/record-faults";
 import { createMemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { setUpFakeStack } from "../../dev/testing/node-stack";
+import { waitUntil } from "../../dev/testing/wait-until";
 import { getClient } from "./instance-query";
 import { checkAllInstances, checkInstance, retryInstance } from "./instances/status-check";
 
@@ -108,15 +110,35 @@ describe.each(SERVICE_TYPES)("%s", (type) => {
 	});
 });
 
-// One test for all types, so that the 10 s timeout passes once.
-test("every type that hangs is offline, and recovers, while another instance stays online", async () => {
-	const { runtime, ids, getStatus } = await connectWithControlInstance(SERVICE_TYPES);
-	const listStatuses = () => [...new Set(SERVICE_TYPES.map((type) => getStatus(ids[type])))];
-	for (const type of SERVICE_TYPES) fakes.stack.setFault(type, { type: "hang" });
-	await checkAllInstances(runtime);
-	expect([listStatuses(), getStatus(ids.radarr4k)]).toEqual([["offline"], "online"]);
+describe("when every type hangs", () => {
+	afterEach(() => void jest.useRealTimers());
 
-	for (const type of SERVICE_TYPES) fakes.stack.setFault(type, null);
-	await checkAllInstances(runtime);
-	expect(listStatuses()).toEqual(["online"]);
+	/** Moves the clock past the timeout as soon as the control instance has answered. */
+	async function checkHangingInstances() {
+		const { runtime, ids, getStatus } = await connectWithControlInstance(SERVICE_TYPES);
+		for (const type of SERVICE_TYPES) fakes.stack.setFault(type, { type: "hang" });
+		jest.useFakeTimers({ advanceTimers: true, doNotFake: ["nextTick", "queueMicrotask"] });
+		const checks = checkAllInstances(runtime);
+		await waitUntil(() => expect(runtime.pendingChecks.has(ids.radarr4k)).toBe(false));
+		await jest.advanceTimersByTimeAsync(TIMEOUT_MS.default);
+		await checks;
+		const listStatuses = () => [...new Set(SERVICE_TYPES.map((type) => getStatus(ids[type])))];
+		return { runtime, listStatuses, controlStatus: getStatus(ids.radarr4k) };
+	}
+
+	test("each is offline while another instance stays online", async () => {
+		const { listStatuses, controlStatus } = await checkHangingInstances();
+
+		expect(listStatuses()).toEqual(["offline"]);
+		expect(controlStatus).toBe("online");
+	});
+
+	test("each recovers at the next check", async () => {
+		const { runtime, listStatuses } = await checkHangingInstances();
+		for (const type of SERVICE_TYPES) fakes.stack.setFault(type, null);
+
+		await checkAllInstances(runtime);
+
+		expect(listStatuses()).toEqual(["online"]);
+	});
 });

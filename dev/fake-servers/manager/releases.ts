@@ -73,11 +73,16 @@ export function listReleases(
 	items: FakeItem[],
 ): FakeRelease[] {
 	if (items.length === 0) return [];
-	return VARIANTS.map(({ group, qualityIndex, sizeFactor, ...variant }) => {
+	return VARIANTS.map((variant) => {
+		const { group, qualityIndex, sizeFactor } = variant;
 		const quality = definition.qualities[qualityIndex] ?? "";
 		const name = `${definition.formatReleaseName(title, items)}.${quality.replace(/[- ]/g, ".")}-${group}`;
 		return {
-			...variant,
+			protocol: variant.protocol,
+			indexerId: variant.indexerId,
+			indexer: variant.indexer,
+			score: variant.score,
+			rejections: variant.rejections,
 			guid: `release-${name}`,
 			name,
 			title,

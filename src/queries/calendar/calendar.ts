@@ -13,7 +13,7 @@ import { useEnabledInstances } from "~/state/instances";
 const CALENDAR_STALE_TIME_MS = 5 * MINUTE_MS;
 const MAX_PERSISTED_MONTH_COUNT = 12;
 
-function getCalendarQuery(
+export function getCalendarQuery(
 	runtime: AppRuntime,
 	instanceId: string,
 	month: Month,

@@ -65,7 +65,10 @@ function hasSummary({ type }: Instance): boolean {
 	return SERVICES[type].capability !== "library" && SERVICES[type].capability !== "downloads";
 }
 
-function getSummaryQuery(runtime: AppRuntime, instanceId: string): InstanceQuery<ServiceSummary> {
+export function getSummaryQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+): InstanceQuery<ServiceSummary> {
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["summary"],
