@@ -43,6 +43,8 @@ function createNativeProject(platform) {
 		setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.js"],
 		transformIgnorePatterns: [
 			untransformedPattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
+			// React's renderer is plain JavaScript, and a tenth of all the source that Babel would process.
+			"/Libraries/Renderer/implementations/",
 			...otherPatterns,
 		],
 	};

@@ -6,11 +6,9 @@ import { parseArgs } from "node:util";
 import { type Backend, startBackend } from "./backend/backend";
 import { getDatabaseUrl } from "./backend/database";
 import { FakeStack } from "./fake-servers/stack";
-import { EXPO_PORT, PROXY_PORT } from "./ports";
+import { type DevPorts, readDevPorts } from "./ports";
 import { FAKE_INSTANCE_NAMES, TEST_LOGINS } from "./test-logins";
 import { waitUntil } from "./testing/wait-until";
-
-const EXPO_URL = `http://localhost:${EXPO_PORT}`;
 
 function findLanAddress(): string {
 	const addresses = Object.values(networkInterfaces()).flat();
@@ -19,10 +17,10 @@ function findLanAddress(): string {
 	return address;
 }
 
-async function startStack(isLan: boolean): Promise<FakeStack> {
-	const stack = await FakeStack.start({ port: PROXY_PORT, host: isLan ? "0.0.0.0" : undefined });
-	stack.proxy.appTarget = EXPO_URL;
-	if (isLan) stack.url = `http://${findLanAddress()}:${PROXY_PORT}`;
+async function startStack({ proxyPort, expoPort }: DevPorts, isLan: boolean): Promise<FakeStack> {
+	const stack = await FakeStack.start({ port: proxyPort, host: isLan ? "0.0.0.0" : undefined });
+	stack.proxy.appTarget = `http://localhost:${expoPort}`;
+	if (isLan) stack.url = `http://${findLanAddress()}:${proxyPort}`;
 	return stack;
 }
 
@@ -32,10 +30,10 @@ function printServerProblem(line: string): void {
 }
 
 /** Everything except accounts and Pro works without the server, so a failure is only reported. */
-async function tryStartBackend(stack: FakeStack): Promise<Backend | null> {
+async function tryStartBackend(stack: FakeStack, proxyPort: number): Promise<Backend | null> {
 	try {
 		// Loopback with --lan too, because the fakes post their webhooks to this address.
-		const publicUrl = `http://127.0.0.1:${PROXY_PORT}/backend`;
+		const publicUrl = `http://127.0.0.1:${proxyPort}/backend`;
 		const backend = await startBackend({
 			publicUrl,
 			proxy: stack.proxy,
@@ -51,8 +49,8 @@ async function tryStartBackend(stack: FakeStack): Promise<Backend | null> {
 }
 
 /** The app's address answers only once Expo listens. */
-function waitForExpo(): Promise<Response> {
-	return waitUntil(() => fetch(`${EXPO_URL}/status`), Number.POSITIVE_INFINITY);
+function waitForExpo(expoPort: number): Promise<Response> {
+	return waitUntil(() => fetch(`http://localhost:${expoPort}/status`), Number.POSITIVE_INFINITY);
 }
 
 function printAddresses(stack: FakeStack, hasBackend: boolean): void {
@@ -75,23 +73,25 @@ async function main(): Promise<void> {
 	const { lan: isLan } = parseArgs({
 		options: { lan: { type: "boolean", default: false } },
 	}).values;
-	const stack = await startStack(isLan);
-	const backend = await tryStartBackend(stack);
+	const ports = await readDevPorts(process.env);
+	const stack = await startStack(ports, isLan);
+	const backend = await tryStartBackend(stack, ports.proxyPort);
 
 	const expoArguments = [
 		"start",
 		"--dev-client",
 		"--port",
-		String(EXPO_PORT),
+		String(ports.expoPort),
 		isLan ? "--lan" : "--localhost",
 	];
 	const expo = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
 		cwd: __dirname,
+		env: { ...process.env, EXPO_PUBLIC_PROXY_PORT: String(ports.proxyPort) },
 		stdio: "inherit",
 	});
 	for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => expo.kill(signal));
 
-	waitForExpo().then(() => printAddresses(stack, backend !== null));
+	waitForExpo(ports.expoPort).then(() => printAddresses(stack, backend !== null));
 
 	const [exitCode] = await once(expo, "exit");
 	await backend?.stop();
@@ -99,4 +99,7 @@ async function main(): Promise<void> {
 	process.exit(exitCode ?? 0);
 }
 
-main();
+main().catch((error: Error) => {
+	console.error(error.message);
+	process.exit(1);
+});

@@ -1,8 +1,7 @@
 import Constants from "expo-constants";
-import { PROXY_PORT } from "../ports";
 
-/** A phone reaches the proxy on the computer from which it loaded the bundle. */
+/** A phone reaches the proxy on the computer from which it loaded the bundle. dev/start.ts sets the port. */
 export function getStackUrl(): string {
 	const [host] = (Constants.expoConfig?.hostUri ?? "localhost").split(":");
-	return `http://${host}:${PROXY_PORT}`;
+	return `http://${host}:${process.env.EXPO_PUBLIC_PROXY_PORT}`;
 }

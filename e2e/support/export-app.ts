@@ -8,11 +8,19 @@ export const DEV_EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "dev/dist");
 export const RELEASE_EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist");
 
 /** `REUSE_EXPORT=1` keeps the last build, for changes to tests only. */
-function exportForWeb(projectDirectory: string): void {
+function exportForWeb(projectDirectory: string, ...options: string[]): void {
 	if (process.env.REUSE_EXPORT) return;
 	execFileSync(
 		"npx",
-		["expo", "export", "--platform", "web", "--max-workers", String(availableParallelism())],
+		[
+			"expo",
+			"export",
+			"--platform",
+			"web",
+			"--max-workers",
+			String(availableParallelism()),
+			...options,
+		],
 		{
 			cwd: projectDirectory,
 			stdio: ["ignore", "ignore", "inherit"],
@@ -20,8 +28,9 @@ function exportForWeb(projectDirectory: string): void {
 	);
 }
 
+/** dev/check-exports.ts reads the source maps of this export. */
 export function exportRelease(): void {
-	exportForWeb(ROOT_DIRECTORY);
+	exportForWeb(ROOT_DIRECTORY, "--source-maps");
 }
 
 /** Playwright's global setup: builds the dev entry. */

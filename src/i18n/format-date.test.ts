@@ -19,3 +19,10 @@ test("keeps a calendar date after the device's zone changes", () => {
 	setTimeZone(UTC_PLUS_2);
 	expect(formatDayOfMonth("2027-01-05")).toBe(expectedText);
 });
+
+test.each([
+	["en-GB", "5 Jan"],
+	["en-US", "Jan 5"],
+])("formats a day for the locale %s", (locale, expected) => {
+	expect(formatDayOfMonth("2027-01-05", locale)).toBe(expected);
+});

@@ -1,16 +1,18 @@
 import dayjs from "dayjs";
 import { addDays, type Day, type Month } from "~/models/calendar/calendar";
+import type { Locale } from "./format-number";
 import { t } from "./index";
 
-/** An `Intl.DateTimeFormat` keeps the time zone of its creation, so there is one per UTC offset. */
-function createDateFormat(options: Intl.DateTimeFormatOptions): { format(date: Date): string } {
-	const formatsByOffset = new Map<number, Intl.DateTimeFormat>();
+type DateFormat = { format(date: Date, locale: Locale): string };
+
+/** An `Intl.DateTimeFormat` keeps the time zone of its creation, so there is one per locale and UTC offset. */
+function createDateFormat(options: Intl.DateTimeFormatOptions): DateFormat {
+	const formats = new Map<string, Intl.DateTimeFormat>();
 	return {
-		format(date) {
-			const offsetMinutes = date.getTimezoneOffset();
-			const format =
-				formatsByOffset.get(offsetMinutes) ?? new Intl.DateTimeFormat(undefined, options);
-			formatsByOffset.set(offsetMinutes, format);
+		format(date, locale) {
+			const key = `${locale} ${date.getTimezoneOffset()}`;
+			const format = formats.get(key) ?? new Intl.DateTimeFormat(locale, options);
+			formats.set(key, format);
 			return format.format(date);
 		},
 	};
@@ -45,40 +47,40 @@ function toLocalDate(day: Day): Date {
 /** An ISO 8601 instant, or milliseconds since the epoch. It is shown in the device's time zone. */
 type Instant = string | number;
 
-export function formatTime(instant: Instant): string {
-	return timeFormat.format(new Date(instant));
+export function formatTime(instant: Instant, locale?: Locale): string {
+	return timeFormat.format(new Date(instant), locale);
 }
 
-export function formatDate(instant: Instant): string {
-	return dateFormat.format(new Date(instant));
+export function formatDate(instant: Instant, locale?: Locale): string {
+	return dateFormat.format(new Date(instant), locale);
 }
 
-export function formatDateTime(instant: Instant): string {
-	return dateTimeFormat.format(new Date(instant));
+export function formatDateTime(instant: Instant, locale?: Locale): string {
+	return dateTimeFormat.format(new Date(instant), locale);
 }
 
-export function formatLongDate(instant: Instant): string {
-	return longDateFormat.format(new Date(instant));
+export function formatLongDate(instant: Instant, locale?: Locale): string {
+	return longDateFormat.format(new Date(instant), locale);
 }
 
-export function formatLongDay(day: Day): string {
-	return longDayFormat.format(toLocalDate(day));
+export function formatLongDay(day: Day, locale?: Locale): string {
+	return longDayFormat.format(toLocalDate(day), locale);
 }
 
-export function formatShortDay(day: Day): string {
-	return shortDayFormat.format(toLocalDate(day));
+export function formatShortDay(day: Day, locale?: Locale): string {
+	return shortDayFormat.format(toLocalDate(day), locale);
 }
 
-export function formatDayOfMonth(day: Day): string {
-	return dayOfMonthFormat.format(toLocalDate(day));
+export function formatDayOfMonth(day: Day, locale?: Locale): string {
+	return dayOfMonthFormat.format(toLocalDate(day), locale);
 }
 
-export function formatWeekdayInitial(day: Day): string {
-	return weekdayInitialFormat.format(toLocalDate(day));
+export function formatWeekdayInitial(day: Day, locale?: Locale): string {
+	return weekdayInitialFormat.format(toLocalDate(day), locale);
 }
 
-export function formatMonth(month: Month): string {
-	return monthFormat.format(toLocalDate(`${month}-01`));
+export function formatMonth(month: Month, locale?: Locale): string {
+	return monthFormat.format(toLocalDate(`${month}-01`), locale);
 }
 
 /** "Today", "Tomorrow" or "Yesterday", and null for any other day. */

@@ -35,3 +35,11 @@ test.each([
 ])("the line break points of %s are %s", (name, expected) => {
 	expect(formatReleaseName(name).replaceAll("\u200B", "|")).toBe(expected);
 });
+
+test("formats a size for the given locale", () => {
+	expect(formatBytes(8_100_000_000, "de-DE")).toBe("8,1 GB");
+});
+
+test("formats the days of a long duration for the given locale", () => {
+	expect(formatDuration(1100 * 86_400, "de-DE")).toBe("1.100 d");
+});

@@ -1,23 +1,25 @@
 import { MINUTE_MS } from "~/models/duration";
+import { createNumberFormatter, formatTenths, type Locale } from "./format-number";
 import { t } from "./index";
 
-const BYTE_UNITS = ["B", "kB", "MB", "GB", "TB", "PB"];
+const BYTE_UNITS = [
+	"bytes",
+	"kilobytes",
+	"megabytes",
+	"gigabytes",
+	"terabytes",
+	"petabytes",
+] as const;
 
-const countFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
-const tenthsFormat = new Intl.NumberFormat(undefined, {
-	minimumFractionDigits: 1,
-	maximumFractionDigits: 1,
-});
+const formatFraction = createNumberFormatter({ style: "percent" });
 
 /** A number and its unit, for layouts that style them differently. */
 export type Quantity = { value: string; unit: string };
 
-export function formatCount(count: number): string {
-	return countFormat.format(count);
-}
+export const formatCount = createNumberFormatter({ maximumFractionDigits: 0 });
 
 /** Uses decimal units: 1 kB is 1,000 bytes. */
-export function splitBytes(bytes: number): Quantity {
+export function splitBytes(bytes: number, locale?: Locale): Quantity {
 	let amount = Math.max(0, bytes);
 	let unitIndex = 0;
 	while (amount >= 999.5 && unitIndex < BYTE_UNITS.length - 1) {
@@ -26,56 +28,57 @@ export function splitBytes(bytes: number): Quantity {
 	}
 	const hasTenths = unitIndex >= 2 && amount < 99.95;
 	return {
-		value: (hasTenths ? tenthsFormat : countFormat).format(amount),
-		unit: BYTE_UNITS[unitIndex] ?? "",
+		value: hasTenths ? formatTenths(amount, locale) : formatCount(amount, locale),
+		unit: t(`units.${BYTE_UNITS[unitIndex] ?? "bytes"}`),
 	};
 }
 
-export function splitSpeed(bytesPerSecond: number): Quantity {
-	const { value, unit } = splitBytes(bytesPerSecond);
-	return { value, unit: `${unit}/s` };
+export function splitSpeed(bytesPerSecond: number, locale?: Locale): Quantity {
+	const { value, unit } = splitBytes(bytesPerSecond, locale);
+	return { value, unit: t("units.perSecond", { unit }) };
 }
 
-export function formatBytes(bytes: number): string {
-	const { value, unit } = splitBytes(bytes);
+export function formatBytes(bytes: number, locale?: Locale): string {
+	const { value, unit } = splitBytes(bytes, locale);
 	return `${value} ${unit}`;
 }
 
-export function formatSpeed(bytesPerSecond: number): string {
-	return `${formatBytes(bytesPerSecond)}/s`;
+export function formatSpeed(bytesPerSecond: number, locale?: Locale): string {
+	const { value, unit } = splitSpeed(bytesPerSecond, locale);
+	return `${value} ${unit}`;
 }
 
 /** Rounds down, so that 100% means complete. */
-export function formatPercent(percent: number): string {
-	return `${Math.floor(percent)}%`;
+export function formatPercent(percent: number, locale?: Locale): string {
+	return formatFraction(Math.floor(percent) / 100, locale);
 }
 
 /** Null, an unknown duration, gives a dash. */
-export function formatDuration(totalSeconds: number | null): string {
+export function formatDuration(totalSeconds: number | null, locale?: Locale): string {
 	if (totalSeconds === null) return t("common.noValue");
 	if (totalSeconds < 59.5)
-		return t("common.duration.seconds", { seconds: Math.round(totalSeconds) });
+		return t("common.duration.seconds", { seconds: Math.round(totalSeconds), locale });
 	const totalMinutes = Math.round(totalSeconds / 60);
 	const minutes = totalMinutes % 60;
 	const hours = Math.floor(totalMinutes / 60) % 24;
 	const days = Math.floor(totalMinutes / (24 * 60));
 	if (days > 0)
 		return hours > 0
-			? t("common.duration.daysHours", { days, hours })
-			: t("common.duration.days", { days });
-	if (hours === 0) return t("common.duration.minutes", { minutes });
+			? t("common.duration.daysHours", { days, hours, locale })
+			: t("common.duration.days", { days, locale });
+	if (hours === 0) return t("common.duration.minutes", { minutes, locale });
 	return minutes > 0
-		? t("common.duration.hoursMinutes", { hours, minutes })
-		: t("common.duration.hours", { hours });
+		? t("common.duration.hoursMinutes", { hours, minutes, locale })
+		: t("common.duration.hours", { hours, locale });
 }
 
 /** Both arguments are milliseconds since the epoch. */
-export function formatAge(time: number, now: number): string {
+export function formatAge(time: number, now: number, locale?: Locale): string {
 	const minutes = Math.floor((now - time) / MINUTE_MS);
 	if (minutes < 1) return t("common.age.now");
-	if (minutes < 60) return t("common.age.minutes", { count: minutes });
-	if (minutes < 24 * 60) return t("common.age.hours", { count: Math.floor(minutes / 60) });
-	return t("common.age.days", { count: Math.floor(minutes / (24 * 60)) });
+	if (minutes < 60) return t("common.age.minutes", { count: minutes, locale });
+	if (minutes < 24 * 60) return t("common.age.hours", { count: Math.floor(minutes / 60), locale });
+	return t("common.age.days", { count: Math.floor(minutes / (24 * 60)), locale });
 }
 
 /** "Season 2", or "Specials" for season 0. */
@@ -85,7 +88,10 @@ export function formatSeasonName(seasonNumber: number): string {
 
 /** `S02E07`. */
 export function formatEpisodeCode(seasonNumber: number, episodeNumber: number): string {
-	return `S${String(seasonNumber).padStart(2, "0")}E${String(episodeNumber).padStart(2, "0")}`;
+	return t("units.episodeCode", {
+		season: String(seasonNumber).padStart(2, "0"),
+		episode: String(episodeNumber).padStart(2, "0"),
+	});
 }
 
 const ZERO_WIDTH_SPACE = "\u200B";
@@ -101,7 +107,7 @@ export function formatReleaseName(name: string): string {
 	);
 }
 
-/** Joins the facts of one line and omits the absent ones. */
+/** Joins the labels of one line, without the falsy ones. */
 export function joinLabels(...labels: (string | number | false | null | undefined)[]): string {
 	return labels.filter(Boolean).join(" · ");
 }

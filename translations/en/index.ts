@@ -31,6 +31,7 @@ import stats from "./stats.json";
 import storage from "./storage.json";
 import subtitles from "./subtitles.json";
 import title from "./title.json";
+import units from "./units.json";
 import upkeep from "./upkeep.json";
 import wanted from "./wanted.json";
 import welcome from "./welcome.json";
@@ -70,6 +71,7 @@ export const en = {
 	storage,
 	subtitles,
 	title,
+	units,
 	upkeep,
 	wanted,
 	welcome,
