@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setInstanceEnabled } from "~/queries/instances/instance-changes";
+import { invalidateResource } from "~/queries/invalidation";
 import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 
@@ -58,6 +59,22 @@ test("enables a disabled instance from its detail", async () => {
 	act(() => setInstanceEnabled(runtime, instanceIds.seerr, false));
 	fireEvent.press(await screen.findByRole("button", { name: "Switch on" }));
 	expect(await screen.findByText(/^Online/)).toBeOnTheScreen();
+});
+
+test("names an instance whose health cannot be read instead of saying that all is well", async () => {
+	stack.setFault("prowlarr", { type: "status", status: 500, match: "/health" });
+	await renderApp("/problems", { fakes: ["prowlarr"] });
+	expect(await screen.findByText(/^Prowlarr couldn't be read/)).toBeOnTheScreen();
+	expect(screen.queryByText("All is well")).toBeNull();
+});
+
+test("marks a card's counts as cached when the library cannot be read again", async () => {
+	const { runtime, instanceIds } = await renderApp("/", { fakes: ["radarr"] });
+	await screen.findByText(/24 films/);
+	stack.setFault("radarr", { type: "status", status: 500, match: "GET /api/v3/movie" });
+	await invalidateResource(runtime, instanceIds.radarr, "titles");
+	expect(await screen.findByText("Server error")).toBeOnTheScreen();
+	expect(screen.getByText("Cached just now")).toBeOnTheScreen();
 });
 
 test("lists pending requests as a problem", async () => {

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { CardList } from "~/components/card-list";
+import { EmptyState } from "~/components/empty-state";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
@@ -9,28 +10,30 @@ import { OfflineIcon, SuccessIcon } from "~/primitives/icons";
 import { MessagePanel } from "~/primitives/message-panel";
 import { Skeleton } from "~/primitives/skeleton";
 import { useStackOverview } from "~/queries/instances/overview";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { ProblemCard } from "./problem-card";
 
 const TINT = "#e0a030";
 
-function NoProblems() {
+function NoProblems({ states }: { states: InstanceLoadState[] }) {
 	const { t } = useTranslation();
 	return (
-		<MessagePanel
+		<EmptyState
+			states={states}
 			icon={SuccessIcon}
 			iconColor="success"
 			title={t("dashboard.problems.empty.title")}
 			message={t("dashboard.problems.empty.message")}
 		>
 			<Button label={t("dashboard.problems.empty.action")} variant="secondary" onPress={goBack} />
-		</MessagePanel>
+		</EmptyState>
 	);
 }
 
 export function ProblemsPage() {
 	const { t } = useTranslation();
-	const { overviews, problems, refetch } = useStackOverview();
+	const { overviews, problems, problemStates, refetch } = useStackOverview();
 	const isConnected = useAtomValue(isConnectedAtom);
 	const isLoading = problems.length === 0 && overviews.some(({ metrics }) => !metrics);
 
@@ -50,7 +53,7 @@ export function ProblemsPage() {
 		if (problems.length === 0 && !isLoading)
 			return (
 				<ScreenScroll>
-					<NoProblems />
+					<NoProblems states={problemStates} />
 				</ScreenScroll>
 			);
 		return (
@@ -60,7 +63,7 @@ export function ProblemsPage() {
 				renderCard={(problem) => <ProblemCard problem={problem} />}
 				skeleton={<Skeleton height={140} radius={16} />}
 				header={null}
-				emptyState={<NoProblems />}
+				emptyState={<NoProblems states={problemStates} />}
 				footer={null}
 			/>
 		);

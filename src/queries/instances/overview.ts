@@ -58,6 +58,8 @@ export type StackOverview = {
 	overviews: InstanceOverview[];
 	problems: StackProblem[];
 	queue: Queue;
+	/** Every read from which `problems` derives. */
+	problemStates: InstanceLoadState[];
 	refetch(): Promise<unknown>;
 };
 
@@ -143,13 +145,13 @@ export function useStackOverview(instanceId?: string): StackOverview {
 		const state = findState(queue.states, id) ?? findState(summaries.states, id);
 		const titlesState = findState(titles.states, id);
 		const metrics = getMetrics(instance, Boolean(state?.updatedAt));
-		const firstLibraryFailure = titlesState?.updatedAt ? null : titlesState?.failure;
+		const shownState = [state, titlesState].find((candidate) => candidate?.failure) ?? state;
 		return {
 			instance,
 			status: checks[id]?.status ?? "unknown",
-			failure: checks[id]?.failure ?? state?.failure ?? firstLibraryFailure ?? null,
+			failure: checks[id]?.failure ?? shownState?.failure ?? null,
 			metrics,
-			updatedAt: state?.updatedAt ?? titlesState?.updatedAt ?? null,
+			updatedAt: shownState?.updatedAt ?? state?.updatedAt ?? titlesState?.updatedAt ?? null,
 			healthIssues: findData(health, id) ?? [],
 			disks: findData(disks, id) ?? [],
 			pendingRequestCount: metrics?.capability === "requests" ? metrics.pendingCount : 0,
@@ -168,5 +170,11 @@ export function useStackOverview(instanceId?: string): StackOverview {
 			disks.refetch(),
 		]);
 	}
-	return { overviews, problems: listStackProblems(overviews, queue.rows), queue, refetch };
+	return {
+		overviews,
+		problems: listStackProblems(overviews, queue.rows),
+		problemStates: [...queue.states, ...summaries.states, ...health.states, ...disks.states],
+		queue,
+		refetch,
+	};
 }
