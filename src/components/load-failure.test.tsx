@@ -25,3 +25,11 @@ test("names the device's connection as the cause while it is offline", async () 
 	act(() => runtime.store.set(isConnectedAtom, false));
 	expect(await screen.findByRole("heading", { name: "You're offline" })).toBeOnTheScreen();
 });
+
+test("shows one notice for several services that cannot be reached", async () => {
+	const fakes = ["sonarr", "radarr", "qbittorrent"] as const;
+	for (const name of fakes) stack.setFault(name, { type: "reset" });
+	await renderApp("/queue", { fakes: [...fakes] });
+	await screen.findByText("Can't reach 3 services");
+	expect(screen.getAllByRole("button", { name: "Retry" })).toHaveLength(1);
+});

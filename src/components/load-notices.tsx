@@ -4,20 +4,23 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useNow } from "~/hooks/use-now";
 import { describeFailure } from "~/i18n/describe-failure";
-import { formatAge } from "~/i18n/format";
-import type { Failure } from "~/models/failure";
+import { formatStoredAge } from "~/i18n/format-stored-age";
+import { getAgeMs } from "~/models/clock";
+import { type Failure, isUnreachable } from "~/models/failure";
 import { OfflineIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Text } from "~/primitives/text";
 import { type InstanceLoadState, MAX_UNLABELLED_AGE_MS } from "~/queries/use-instance-queries";
 import { isConnectedAtom } from "~/state/instance-checks";
-import { FixButton } from "./instances/fix-button";
+import { FixButton, RetryButton } from "./instances/fix-button";
+
+const GATEWAY_STATUSES = [502, 503, 504];
 
 /** "Cached 12 min ago", or null without cached data. */
 export function useCachedLabel(updatedAt: number | null): string | null {
 	const { t } = useTranslation();
 	const now = useNow();
-	return updatedAt === null ? null : t("common.cached", { age: formatAge(updatedAt, now) });
+	return updatedAt === null ? null : t("common.cached", { age: formatStoredAge(updatedAt, now) });
 }
 
 /** `text` can be a service's own message, which may lack a full stop. */
@@ -50,32 +53,74 @@ export function FailedInstanceNotice({
 	);
 }
 
+/** The download time of the oldest data of `states`, or null when none has data. */
+function findOldestUpdate(states: InstanceLoadState[], now: number): number | null {
+	const updateTimes = states.flatMap(({ updatedAt }) => updatedAt ?? []);
+	return (
+		updateTimes.sort((first, second) => getAgeMs(second, now) - getAgeMs(first, now))[0] ?? null
+	);
+}
+
+/** One notice for several instances that give no usable answer, which usually has one cause. */
+function UnavailableInstancesNotice({ states }: { states: InstanceLoadState[] }) {
+	const { t } = useTranslation();
+	const cachedLabel = useCachedLabel(findOldestUpdate(states, useNow()));
+	const instances = states.map(({ instance }) => instance);
+	const names = instances.map(({ name }) => name).join(", ");
+	return (
+		<Notice
+			tone="error"
+			icon={OfflineIcon}
+			title={t("instances.unavailable.title", { count: instances.length })}
+			message={appendSentence(t("instances.unavailable.message", { names }), cachedLabel)}
+			trailing={
+				<RetryButton instanceIds={instances.map(({ id }) => id)} variant="secondary" isCompact />
+			}
+		/>
+	);
+}
+
 /** "Updated 12 min ago" for the oldest data of `states`, once it exceeds `MAX_UNLABELLED_AGE_MS`. */
 export function AgeLabel({ states }: { states: InstanceLoadState[] }) {
 	const { t } = useTranslation();
 	const now = useNow();
-	const updatedAt = Math.min(...states.flatMap((state) => state.updatedAt ?? []));
-	if (now - updatedAt <= MAX_UNLABELLED_AGE_MS) return null;
+	const updatedAt = findOldestUpdate(states, now);
+	if (updatedAt === null || getAgeMs(updatedAt, now) <= MAX_UNLABELLED_AGE_MS) return null;
 	return (
 		<Text variant="caption" color="secondary">
-			{t("common.updated", { age: formatAge(updatedAt, now) })}
+			{t("common.updated", { age: formatStoredAge(updatedAt, now) })}
 		</Text>
 	);
 }
 
-/** Goes above a list: the offline banner, one notice per failed instance, or the age of old data. */
+/** No response arrived, or a proxy answered that it cannot reach the service. */
+function isUnavailable({ failure }: InstanceLoadState): boolean {
+	if (!failure) return false;
+	return isUnreachable(failure) || GATEWAY_STATUSES.includes(failure.httpStatus ?? 0);
+}
+
+/** Goes above a list: the offline banner, the notices of the failed instances, or the age of old data. */
 export function LoadNotices({ states }: { states: InstanceLoadState[] }) {
 	const isConnected = useAtomValue(isConnectedAtom);
-	if (!isConnected) {
-		const updateTimes = states.flatMap(({ updatedAt }) => updatedAt ?? []);
-		return <OfflineBanner updatedAt={updateTimes.length > 0 ? Math.min(...updateTimes) : null} />;
-	}
-	if (!states.some(({ failure }) => failure)) return <AgeLabel states={states} />;
+	const now = useNow();
+	if (!isConnected) return <OfflineBanner updatedAt={findOldestUpdate(states, now)} />;
+
+	// A screen can pass several reads of one instance.
+	const failedStates = [
+		...new Map(
+			states.filter(({ failure }) => failure).map((state) => [state.instance.id, state]),
+		).values(),
+	];
+	if (failedStates.length === 0) return <AgeLabel states={states} />;
+	const unavailableStates = failedStates.filter(isUnavailable);
+	const groupedStates = unavailableStates.length > 1 ? unavailableStates : [];
 	return (
 		<View style={styles.list}>
-			{states.map(
+			{groupedStates.length > 0 && <UnavailableInstancesNotice states={groupedStates} />}
+			{failedStates.map(
 				(state) =>
-					state.failure && (
+					state.failure &&
+					!groupedStates.includes(state) && (
 						<FailedInstanceNotice key={state.instance.id} {...state} failure={state.failure} />
 					),
 			)}

@@ -61,9 +61,18 @@ type TextFieldProps = InputProps & {
 	error?: string;
 	/** Hides the text and adds a button that shows it. */
 	isSecret?: boolean;
+	/** A button at the end of the input, such as Paste. */
+	action?: ReactNode;
 };
 
-export function TextField({ label, hint, error, isSecret = false, ...props }: TextFieldProps) {
+export function TextField({
+	label,
+	hint,
+	error,
+	isSecret = false,
+	action,
+	...props
+}: TextFieldProps) {
 	const { t } = useTranslation();
 	const [isRevealed, setIsRevealed] = useState(false);
 	const revealButton = isSecret && (
@@ -83,7 +92,12 @@ export function TextField({ label, hint, error, isSecret = false, ...props }: Te
 				accessibilityHint={error ?? hint}
 				secureTextEntry={isSecret && !isRevealed}
 				hasError={Boolean(error)}
-				trailing={revealButton}
+				trailing={
+					<>
+						{action}
+						{revealButton}
+					</>
+				}
 				{...props}
 			/>
 			{error ? (

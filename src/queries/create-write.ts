@@ -23,6 +23,8 @@ export type WriteDefinition<Input, Value> = {
 	describeProgress?(confirmedCount: number, itemCount: number, input: Input): string;
 	/** The screen shows a failure itself, so no toast does. */
 	showsOwnError?: boolean;
+	/** The input holds credentials, so the mutation cache drops it as soon as no screen observes it. */
+	hasSecretInput?: boolean;
 	/** Runs all steps in order, and sends none after the first failure. */
 	stopsAtFailure?: boolean;
 };
@@ -45,6 +47,7 @@ export function createWrite<Input = void, Value = void>(
 					runSteps(runtime, definition.getSteps(runtime, input), definition),
 				gcTime: ENDED_WRITE_LIFETIME_MS,
 				meta: { write: definition },
+				...(definition.hasSecretInput && { gcTime: 0 }),
 			}),
 	};
 }

@@ -2,6 +2,7 @@ import { type UseQueryResult, useQueries, useQuery } from "@tanstack/react-query
 import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { toFailure } from "~/api/http/service-error";
+import { getAgeMs } from "~/models/clock";
 import { MINUTE_MS } from "~/models/duration";
 import type { Failure } from "~/models/failure";
 import type { Instance } from "~/models/instances/instance";
@@ -10,6 +11,7 @@ import { instanceChecksAtom } from "~/state/instance-checks";
 import { overlaysAtom } from "~/state/overlays";
 import { applyUpdates } from "./data-updates";
 import type { InstanceQuery } from "./instance-query";
+import { refreshQuery } from "./refresh";
 import { useStableArray } from "./use-stable-array";
 
 /** How one instance's part of a screen stands. */
@@ -50,7 +52,7 @@ export function isAnyInstancePending(states: InstanceLoadState[]): boolean {
 
 /** `fetchStatus` is read only for old data: TanStack Query would otherwise render twice for each poll. */
 function isRevalidating(result: UseQueryResult): boolean {
-	const isOld = Date.now() - result.dataUpdatedAt > MAX_UNLABELLED_AGE_MS;
+	const isOld = getAgeMs(result.dataUpdatedAt) > MAX_UNLABELLED_AGE_MS;
 	return result.dataUpdatedAt > 0 && isOld && result.fetchStatus === "fetching";
 }
 
@@ -91,11 +93,6 @@ export function useInstanceQueries<Data>(
 		data,
 		states,
 		isLoading: data.every((entry) => entry === undefined) && states.some(({ failure }) => !failure),
-		refetch: () =>
-			Promise.all(
-				queries.map(({ queryKey }) =>
-					runtime.queryClient.refetchQueries({ queryKey, exact: true }, { cancelRefetch: false }),
-				),
-			),
+		refetch: () => Promise.all(queries.map(({ queryKey }) => refreshQuery(runtime, queryKey))),
 	};
 }

@@ -12,6 +12,7 @@ import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/format-versio
 import { launchTextsAtom } from "~/state/stored-atom";
 import type { AppRuntime } from "./app-runtime";
 import { addCertificatePinning, startPinRemoval } from "./certificate-pinning";
+import { invalidateFutureQueries } from "./future-queries";
 import { startPersistence } from "./persistence";
 import { restoreStaleMarks, startStaleTracking } from "./stale-tracking";
 import { recoverDamagedValues } from "./stored-values";
@@ -62,9 +63,10 @@ export function createRuntime(providedDependencies: AppDependencies): AppRuntime
 	const preparation = Promise.allSettled([
 		recoverDamagedValues(store),
 		prepareFirstLaunch(store),
-		startPersistence(queryClient, dependencies.cacheStore, store).then(() =>
-			restoreStaleMarks({ store, queryClient }),
-		),
+		startPersistence(queryClient, dependencies.cacheStore, store).then(() => {
+			restoreStaleMarks({ store, queryClient });
+			invalidateFutureQueries(queryClient);
+		}),
 		dependencies.exportFiles.clear(),
 	]);
 	const runtime: AppRuntime = {

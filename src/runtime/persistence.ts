@@ -1,5 +1,6 @@
 import type { Query, QueryClient } from "@tanstack/react-query";
 import { experimental_createQueryPersister } from "@tanstack/react-query-persist-client";
+import { type ClockReading, getElapsedMs, readClock } from "~/models/clock";
 import type { CacheStore } from "~/platform/cache-store/types";
 import { createQueryKey, parseQueryKey } from "~/queries/query-keys";
 import type { Store } from "~/state/dependencies";
@@ -54,12 +55,13 @@ export async function startPersistence(
 		buster: CACHE_FORMAT_VERSION,
 		maxAge: Number.POSITIVE_INFINITY,
 	});
-	const writeTimes = new WeakMap<Query, number>();
+	const writeTimes = new WeakMap<Query, ClockReading>();
 	const invalidatedQueries = new WeakSet<Query>();
 
 	function isWriteDue(query: Query): boolean {
 		const isPolled = query.observers.some(({ options }) => options.refetchInterval);
-		return !isPolled || Date.now() - (writeTimes.get(query) ?? 0) >= POLL_WRITE_INTERVAL_MS;
+		const lastWrite = writeTimes.get(query);
+		return !isPolled || !lastWrite || getElapsedMs(lastWrite) >= POLL_WRITE_INTERVAL_MS;
 	}
 
 	queryClient.getQueryCache().subscribe((event) => {
@@ -73,7 +75,7 @@ export async function startPersistence(
 		const isChange = action.manual || invalidatedQueries.has(query);
 		if (!action.manual) invalidatedQueries.delete(query);
 		if (!isChange && !isWriteDue(query)) return;
-		writeTimes.set(query, Date.now());
+		writeTimes.set(query, readClock());
 		persister.persistQuery(query);
 		evictExcessQueries(queryClient, cacheStore, query);
 	});

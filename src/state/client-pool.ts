@@ -2,6 +2,7 @@ import type { ServiceClient } from "~/api/capabilities/service-client";
 import { selectAddress } from "~/api/connection/address-selection";
 import { ServiceError } from "~/api/http/service-error";
 import { SERVICES } from "~/api/registry";
+import { type ClockReading, getElapsedMs, readClock } from "~/models/clock";
 import type { Instance } from "~/models/instances/instance";
 import { dependenciesAtom, type Store } from "./dependencies";
 import { getInstanceCheck } from "./instance-checks";
@@ -11,7 +12,7 @@ import { findInstance } from "./instances";
 /** Status checks renew a selection every minute. An older one dates from before the app was suspended. */
 const SELECTION_LIFETIME_MS = 90_000;
 
-type AddressSelection = { address: Promise<string>; expiresAt: number };
+type AddressSelection = { address: Promise<string>; startedAt: ClockReading };
 
 type PoolEntry = {
 	selection?: AddressSelection;
@@ -27,35 +28,57 @@ export class ClientPool {
 
 	/** Rejects for a deleted or disabled instance and for a blocked login, so that those send no request. */
 	async getClient(instanceId: string): Promise<ServiceClient> {
-		const instance = this.getUsableInstance(instanceId);
+		this.getUsableInstance(instanceId);
 		const entry = this.getEntry(instanceId);
 		const address = await (this.findSelection(entry) ?? this.reselectAddress(instanceId));
 		// An edit during the selection replaces the entry.
 		if (this.entries.get(instanceId) !== entry) return this.getClient(instanceId);
 
-		const client = entry.clients.get(address) ?? this.createClient(instance, address);
-		entry.clients.set(address, client);
+		return this.getClientAt(instanceId, address);
+	}
+
+	/** For the status check, which has verified `address` itself. */
+	async getClientAt(instanceId: string, address: string): Promise<ServiceClient> {
+		const instance = this.getUsableInstance(instanceId);
+		// After an edit, the instance's new credentials must not reach its previous address.
+		if (address !== instance.baseUrl && address !== instance.fallbackUrl)
+			throw new ServiceError("cancelled");
+		const { clients } = this.getEntry(instanceId);
+		const client = clients.get(address) ?? this.createClient(instance, address);
+		clients.set(address, client);
 		return client.catch((error) => {
-			entry.clients.delete(address);
+			clients.delete(address);
 			throw error;
 		});
 	}
 
-	/** Probes the instance's addresses. Meanwhile requests use a valid earlier selection, or wait for this one. */
+	/**
+	 * Probes the instance's addresses. Meanwhile requests use a valid earlier selection, or wait for this
+	 * one. Requests return from `fallbackUrl` to `baseUrl` only through `confirmAddress`, because the API
+	 * at `baseUrl` can hang although its probe passes.
+	 */
 	async reselectAddress(instanceId: string): Promise<string> {
 		const instance = this.getUsableInstance(instanceId);
 		const entry = this.getEntry(instanceId);
 		const selection = {
 			address: selectAddress(instance, this.store.get(dependenciesAtom).transport),
-			expiresAt: Date.now() + SELECTION_LIFETIME_MS,
+			startedAt: readClock(),
 		};
 		if (!this.findSelection(entry)) entry.selection = selection;
 		const currentSelection = entry.selection;
-		const [{ status }] = await Promise.allSettled([selection.address]);
+		const address = await selection.address.catch(() => null);
 		// A change of network during the probes discards their result.
-		if (entry.selection === currentSelection)
-			entry.selection = status === "fulfilled" ? selection : undefined;
+		if (entry.selection === currentSelection && address !== instance.baseUrl)
+			entry.selection = address === null ? undefined : selection;
 		return selection.address;
+	}
+
+	/** Selects the address at which a status request has just succeeded. */
+	confirmAddress(instanceId: string, address: string): void {
+		this.getEntry(instanceId).selection = {
+			address: Promise.resolve(address),
+			startedAt: readClock(),
+		};
 	}
 
 	/** After a change of network, no credentials are sent until the addresses are probed again. */
@@ -83,7 +106,8 @@ export class ClientPool {
 	}
 
 	private findSelection({ selection }: PoolEntry): Promise<string> | undefined {
-		return selection && selection.expiresAt > Date.now() ? selection.address : undefined;
+		const isValid = selection && getElapsedMs(selection.startedAt) < SELECTION_LIFETIME_MS;
+		return isValid ? selection.address : undefined;
 	}
 
 	private async createClient(

@@ -3,12 +3,13 @@ import type { Instance } from "~/models/instances/instance";
 import type { Transport } from "~/platform/transport/types";
 import { runWithDeadline } from "../http/deadline";
 import { ServiceError } from "../http/service-error";
-import { identifyService } from "./fingerprints";
+import { identifyService, isBehindLogin } from "./fingerprints";
 import { assertReachable } from "./probe";
+import { waitAtMost } from "./wait-at-most";
 
 export type Endpoint = Pick<Instance, "type" | "baseUrl" | "fallbackUrl" | "allowInsecure">;
 
-/** How long `baseUrl` is awaited although `fallbackUrl` has answered. */
+/** `baseUrl` is selected when it is verified within this time, even if `fallbackUrl` is faster. */
 const PRIMARY_PREFERENCE_MS = 1000;
 
 /** On another network a LAN address can be a different device, unless a certificate proves the host. */
@@ -25,10 +26,14 @@ export async function verifyAddress(
 	signal: AbortSignal,
 ): Promise<string> {
 	const options = { transport, allowInsecure, signal };
-	if (!needsFingerprint(address, allowInsecure)) await assertReachable(address, options);
-	else if (!(await identifyService(address, [type], options)))
-		throw new ServiceError("wrong_application");
-	return address;
+	if (!needsFingerprint(address, allowInsecure)) {
+		await assertReachable(address, options);
+		return address;
+	}
+	if (await identifyService(address, [type], options)) return address;
+	if (await isBehindLogin(address, type, options))
+		throw new ServiceError("login_page", { reason: "identity_hidden" });
+	throw new ServiceError("wrong_application");
 }
 
 /**
@@ -39,10 +44,14 @@ export async function selectAddress(endpoint: Endpoint, transport: Transport): P
 	const { baseUrl, fallbackUrl } = endpoint;
 	if (!fallbackUrl) return baseUrl;
 	return runWithDeadline(async (signal) => {
-		const primary = verifyAddress(baseUrl, endpoint, transport, signal);
-		const fallback = verifyAddress(fallbackUrl, endpoint, transport, signal);
-		const preferredPrimary = runWithDeadline(() => primary, PRIMARY_PREFERENCE_MS);
-		const firstAvailable = Promise.any([primary, fallback]).catch(() => null);
-		return preferredPrimary.catch(async () => (await firstAvailable) ?? primary);
+		const primaryProbe = verifyAddress(baseUrl, endpoint, transport, signal);
+		const fallbackProbe = verifyAddress(fallbackUrl, endpoint, transport, signal);
+		const firstVerified = Promise.any([primaryProbe, fallbackProbe]).catch(() => null);
+
+		const isPrimaryPreferred = await waitAtMost(primaryProbe, PRIMARY_PREFERENCE_MS);
+		if (isPrimaryPreferred) return baseUrl;
+		const address = await firstVerified;
+		// Without a verified address, `primaryProbe` has rejected with the failure to report.
+		return address ?? primaryProbe;
 	});
 }

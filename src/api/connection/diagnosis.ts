@@ -1,11 +1,10 @@
 import type { Failure, FailureKind } from "~/models/failure";
-import { isLoopbackHost, tryParseUrl } from "~/models/instances/base-url";
+import { isLoopbackHost } from "~/models/instances/base-url";
 import type { NetworkService } from "~/platform/network/types";
 import { assertReachable, type ProbeOptions } from "./probe";
+import { isLoginRedirect } from "./redirects";
 
 type DiagnosisOptions = ProbeOptions & { network: NetworkService };
-
-const LOGIN_LOCATION_PATTERN = /log-?[io]n|sign[-_]?in|auth|sso|[?&](rd|redirect\w*|returnUrl)=/i;
 
 /** A browser reports mixed content, a CORS refusal and a closed port as the same error. */
 async function explainBrowserError(address: string, options: ProbeOptions): Promise<FailureKind> {
@@ -28,13 +27,6 @@ async function explainNativeError(address: string, network: NetworkService): Pro
 	return isDenied ? "local_network_denied" : "network_error";
 }
 
-function isLoginRedirect({ redirectUrl }: Failure, address: string): boolean {
-	const target = redirectUrl ? tryParseUrl(redirectUrl, address) : null;
-	// A redirect that keeps an API path is a moved address, even when that path is a login route.
-	if (!target || target.pathname.includes("/api/")) return false;
-	return LOGIN_LOCATION_PATTERN.test(target.pathname + target.search);
-}
-
 /** Replaces the failure of a status request to `address` with its cause, where that can be determined. */
 export async function diagnoseFailure(
 	failure: Failure,
@@ -49,8 +41,8 @@ export async function diagnoseFailure(
 				: await explainNativeError(address, options.network),
 		};
 	}
-	if (isLoginRedirect(failure, address)) return { kind: "login_page", httpStatus };
-	// Every supported version of an application serves its status route.
+	if (isLoginRedirect(failure.redirectUrl, address)) return { kind: "login_page", httpStatus };
+	// Every supported version serves the status route, so a bare 404 or 405 comes from another application.
 	const lacksStatusRoute = (httpStatus === 404 || httpStatus === 405) && !serverMessage;
 	return lacksStatusRoute ? { kind: "wrong_application", httpStatus } : failure;
 }

@@ -2,6 +2,7 @@ import type { ServiceType } from "~/models/instances/instance";
 import { type JsonObject, readObject, readString } from "../http/decode";
 import { type HttpResponse, tryParseJson } from "../http/response";
 import { type ProbeOptions, sendProbe } from "./probe";
+import { isLoginRedirect } from "./redirects";
 
 /** A request that needs no credentials, and the response by which it identifies an application. */
 type Fingerprint = { path: string; matches(response: HttpResponse): boolean };
@@ -23,7 +24,7 @@ function matchServerName(path: string, pattern: RegExp): Fingerprint {
 	};
 }
 
-/** The manifest holds the instance name, which contains the application's. Old versions lack it. */
+/** The manifest's `name` is the instance name, which must contain `application`. Old versions have only `/login`. */
 function matchServarr(application: string): Fingerprint[] {
 	return [
 		matchJson("/Content/manifest.json", ({ name }) =>
@@ -85,4 +86,15 @@ export async function identifyService(
 	}
 	if ([...responses.values()].every((response) => response === null)) throw firstError;
 	return null;
+}
+
+/** Whether a login refuses or redirects the anonymous request that would identify `type` at `baseUrl`. */
+export async function isBehindLogin(
+	baseUrl: string,
+	type: ServiceType,
+	options: ProbeOptions,
+): Promise<boolean> {
+	const path = FINGERPRINTS[type][0]?.path ?? "/";
+	const { status, getHeader } = await sendProbe(baseUrl, path, options);
+	return [401, 403, 407].includes(status) || isLoginRedirect(getHeader("location"), baseUrl);
 }

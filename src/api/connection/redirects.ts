@@ -3,6 +3,15 @@ import { type ProbeOptions, sendProbe } from "./probe";
 
 const PROBE_PATH = "/ping";
 const MAX_REDIRECT_COUNT = 4;
+const LOGIN_LOCATION_PATTERN = /log-?[io]n|sign[-_]?in|auth|sso|[?&](rd|redirect\w*|returnUrl)=/i;
+
+/** Whether the `Location` header of a response from `address` leads to a login page. */
+export function isLoginRedirect(location: string | null | undefined, address: string): boolean {
+	const target = location ? tryParseUrl(location, address) : null;
+	// A redirect that keeps an API path is a moved address, even when that path is a login route.
+	if (!target || target.pathname.includes("/api/")) return false;
+	return LOGIN_LOCATION_PATTERN.test(target.pathname + target.search);
+}
 
 /** A redirect to HTTPS or to a URL base keeps the request's path. One to a login page does not. */
 async function findRedirectTarget(baseUrl: string, options: ProbeOptions): Promise<URL | null> {

@@ -5,7 +5,7 @@ import { SERVICES } from "../registry";
 import { identifyService } from "./fingerprints";
 import { assertReachable } from "./probe";
 import { followRedirects } from "./redirects";
-import type { Device } from "./status";
+import type { NetworkDependencies } from "./status";
 
 export type FoundService = { type: ServiceType; address: string };
 
@@ -33,7 +33,7 @@ function listTypesOnPort(port: number): ServiceType[] {
  * aborts. Rejects with `local_network_denied` when the system blocks the scan.
  */
 export async function scanHosts(
-	{ transport, network }: Device,
+	{ transport, network }: NetworkDependencies,
 	{ hosts, preferredType, signal, onFound, onProgress }: ScanRequest,
 ): Promise<void> {
 	const firstPort = SERVICES[preferredType].defaultPort;
@@ -75,7 +75,8 @@ export async function scanHosts(
 	const probeOtherPorts = (host: string) =>
 		Promise.all(otherPorts.map((port) => limit(probePort, host, port)));
 
-	// Most addresses are unused, so those that time out go last. A firewalled server is among them.
+	// A host whose first port times out is usually unused, so its other ports are probed last. It can also
+	// be a server whose firewall drops connections to closed ports.
 	const timedOutHosts: string[] = [];
 	await Promise.all(
 		hosts.map(async (host) => {

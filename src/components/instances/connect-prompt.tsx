@@ -3,6 +3,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { ServiceType } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { MessagePanel } from "~/primitives/message-panel";
@@ -28,6 +29,7 @@ export function ConnectPrompt({
 }: ConnectPromptProps) {
 	const { t } = useTranslation();
 	const { capability, label } = SERVICES[type];
+	const disabledReason = useWriteDisabledReason();
 	const disabledInstance = useAtomValue(instancesAtom).find(
 		(instance) =>
 			!instance.enabled &&
@@ -38,10 +40,11 @@ export function ConnectPrompt({
 			<MessagePanel
 				icon={SERVICE_STYLES[type].glyph}
 				title={title ?? t(`common.connect.${capability}.title`)}
-				message={message ?? t(`common.connect.${capability}.message`)}
+				message={disabledReason ?? message ?? t(`common.connect.${capability}.message`)}
 			>
 				<Button
 					label={t("common.connect.button", { service: label })}
+					disabled={disabledReason !== null}
 					onPress={() => router.push({ pathname: "/connect", params: { type } })}
 				/>
 				{disabledInstance && (

@@ -1,28 +1,16 @@
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { type Failure, getStatusForFailure } from "~/models/failure";
 import { Button, type ButtonProps } from "~/primitives/button";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { retryInstance } from "~/queries/instances/status-check";
-import { useRuntime } from "~/runtime/app-runtime";
+import { useInstanceRetry } from "~/queries/instances/use-connection-checks";
 
 type RetryButtonProps = Pick<ButtonProps, "variant" | "isCompact"> & { instanceIds: string[] };
 
 export function RetryButton({ instanceIds, ...props }: RetryButtonProps) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const retry = useMutation({
-		mutationFn: () => Promise.all(instanceIds.map((id) => retryInstance(runtime, id))),
-	});
-	return (
-		<Button
-			{...props}
-			label={t("common.retry")}
-			isBusy={retry.isPending}
-			onPress={() => retry.mutate()}
-		/>
-	);
+	const { retry, isRetrying } = useInstanceRetry(instanceIds);
+	return <Button {...props} label={t("common.retry")} isBusy={isRetrying} onPress={retry} />;
 }
 
 export function EditInstanceButton({ instanceId, ...props }: ButtonProps & { instanceId: string }) {

@@ -1,20 +1,21 @@
 import { useEffect, useState } from "react";
+import { getElapsedMs, readClock } from "~/models/clock";
 
 const TICK_INTERVAL_MS = 1000;
 
 type Countdown = { remainingSeconds: number; restartCountdown(): void };
 
-/** Counts against the clock, because timers stop while the user is in their mail app. */
+/** Compares clock readings instead of counting ticks, because timers stop while the app is suspended. */
 export function useCountdown(durationSeconds: number): Countdown {
-	const [startTime, setStartTime] = useState(Date.now);
-	const [now, setNow] = useState(startTime);
-	const elapsedSeconds = Math.max(0, Math.floor((now - startTime) / 1000));
+	const [start, setStart] = useState(readClock);
+	const [now, setNow] = useState(start);
+	const elapsedSeconds = Math.max(0, Math.floor(getElapsedMs(start, now) / 1000));
 	const remainingSeconds = Math.max(0, durationSeconds - elapsedSeconds);
 	const isRunning = remainingSeconds > 0;
 	useEffect(() => {
 		if (!isRunning) return;
-		const timer = setInterval(() => setNow(Date.now()), TICK_INTERVAL_MS);
+		const timer = setInterval(() => setNow(readClock()), TICK_INTERVAL_MS);
 		return () => clearInterval(timer);
 	}, [isRunning]);
-	return { remainingSeconds, restartCountdown: () => setStartTime(Date.now()) };
+	return { remainingSeconds, restartCountdown: () => setStart(readClock()) };
 }

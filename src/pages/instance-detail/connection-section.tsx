@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { createLinkHandler } from "~/components/instances/link-handler";
 import { useNow } from "~/hooks/use-now";
-import { formatAge } from "~/i18n/format";
+import { formatStoredAge } from "~/i18n/format-stored-age";
 import type { Instance } from "~/models/instances/instance";
 import { Icon } from "~/primitives/icon";
 import { ExternalLinkIcon } from "~/primitives/icons";
@@ -26,7 +26,9 @@ export function ConnectionSection({ instance }: { instance: Instance }) {
 			/>
 			<Row
 				title={t("instanceDetail.lastCheck")}
-				value={check.checkedAt === null ? t("common.noValue") : formatAge(check.checkedAt, now)}
+				value={
+					check.checkedAt === null ? t("common.noValue") : formatStoredAge(check.checkedAt, now)
+				}
 			/>
 		</RowGroup>
 	);

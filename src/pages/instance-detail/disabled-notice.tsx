@@ -1,23 +1,22 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
-import { setInstanceEnabled } from "~/queries/instances/instance-changes";
-import { useRuntime } from "~/runtime/app-runtime";
+import { setInstanceEnabledWrite } from "~/queries/instances/instance-writes";
+import { useWrite } from "~/queries/use-write";
 
 /** A link or a cloud push can open the detail of a disabled instance. */
 export function DisabledNotice({ instanceId }: { instanceId: string }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const { mutate: enableInstance } = useMutation({
-		mutationFn: async () => setInstanceEnabled(runtime, instanceId, true),
-	});
+	const { send } = useWrite(setInstanceEnabledWrite);
+	const disabledReason = useWriteDisabledReason();
 	return (
-		<Notice tone="neutral" message={t("instanceDetail.disabled.message")}>
+		<Notice tone="neutral" message={disabledReason ?? t("instanceDetail.disabled.message")}>
 			<Button
 				label={t("instanceDetail.disabled.action")}
 				isCompact
-				onPress={() => enableInstance()}
+				disabled={disabledReason !== null}
+				onPress={() => send({ id: instanceId, enabled: true })}
 			/>
 		</Notice>
 	);

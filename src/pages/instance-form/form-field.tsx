@@ -1,5 +1,6 @@
 import type { ComponentProps } from "react";
 import { type FieldPathByValue, useController, useFormContext } from "react-hook-form";
+import { PasteButton } from "~/components/instances/paste-button";
 import { TextField } from "~/primitives/text-field";
 import type { FormValues } from "./form-values";
 
@@ -9,10 +10,12 @@ export type FormFieldProps = ComponentProps<typeof TextField> & {
 	name: FieldName;
 	/** Receives the focus on the keyboard's return key, which otherwise closes the keyboard. */
 	nextField?: FieldName;
+	/** Adds a Paste button, which replaces the value. */
+	canPaste?: boolean;
 };
 
 /** A `TextField` bound to the enclosing form. */
-export function FormField({ name, nextField, ...props }: FormFieldProps) {
+export function FormField({ name, nextField, canPaste = false, ...props }: FormFieldProps) {
 	const { setFocus } = useFormContext<FormValues>();
 	const { field, fieldState } = useController<FormValues, typeof name>({ name });
 	const { ref, value, onChange, onBlur } = field;
@@ -22,6 +25,7 @@ export function FormField({ name, nextField, ...props }: FormFieldProps) {
 			returnKeyType={nextField ? "next" : "done"}
 			submitBehavior={nextField ? "submit" : "blurAndSubmit"}
 			onSubmitEditing={nextField && (() => setFocus(nextField))}
+			action={canPaste && <PasteButton label={props.label} onPaste={onChange} />}
 			{...props}
 			ref={ref}
 			value={value}

@@ -11,13 +11,23 @@ const MAX_NOTICE_HEIGHT_RATIO = 0.4;
 type FormFooterProps = {
 	isTesting: boolean;
 	isSaving: boolean;
+	isSaveDisabled: boolean;
+	saveLabel: string;
 	onTest(): void;
 	onSave(): void;
 	/** Notices, which stay visible here at any scroll position. */
 	children: ReactNode;
 };
 
-export function FormFooter({ isTesting, isSaving, onTest, onSave, children }: FormFooterProps) {
+export function FormFooter({
+	isTesting,
+	isSaving,
+	isSaveDisabled,
+	saveLabel,
+	onTest,
+	onSave,
+	children,
+}: FormFooterProps) {
 	const { t } = useTranslation();
 	const { height } = useWindowDimensions();
 	// Above an open keyboard, a notice would cover the field that it asks the user to fix.
@@ -37,7 +47,13 @@ export function FormFooter({ isTesting, isSaving, onTest, onSave, children }: Fo
 					onPress={onTest}
 					style={styles.button}
 				/>
-				<Button label={t("common.save")} isBusy={isSaving} onPress={onSave} style={styles.button} />
+				<Button
+					label={saveLabel}
+					disabled={isSaveDisabled}
+					isBusy={isSaving}
+					onPress={onSave}
+					style={styles.button}
+				/>
 			</View>
 		</View>
 	);

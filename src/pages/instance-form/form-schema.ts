@@ -8,16 +8,14 @@ import type {
 	InstanceSecrets,
 	ServiceType,
 } from "~/models/instances/instance";
+import { isNameTaken, MAX_NAME_LENGTH, normalizeName } from "~/models/instances/instance-name";
 import {
 	type FormValues,
-	isNameTaken,
 	normalizeHeaderName,
-	normalizeName,
 	readSecrets,
 	readUrlCredentials,
 } from "./form-values";
 
-const MAX_NAME_LENGTH = 40;
 export const MAX_HEADER_COUNT = 10;
 const MAX_SECRET_LENGTH = 4000;
 
@@ -26,7 +24,7 @@ const HEADER_NAME_PATTERN = /^[\w!#$%&'*+.^`|~-]{1,100}$/;
 const HEADER_VALUE_PATTERN = /^[ -~]*$/;
 const RESERVED_HEADER_PATTERN =
 	/^(host|connection|content-(length|type)|accept-encoding|expect|keep-alive|te|trailer|transfer-encoding|upgrade)$/i;
-/** Browsers drop these without an error. */
+/** The forbidden request headers, which a browser drops without an error. */
 const BROWSER_HEADER_PATTERN = /^(cookie|date|dnt|origin|referer|user-agent|via|(proxy|sec)-.*)$/i;
 
 type FormContext = { otherInstances: Instance[]; isBrowser: boolean };

@@ -1,3 +1,4 @@
+import { suggestAddress } from "~/api/connection/suggested-address";
 import { type CredentialField, SERVICES } from "~/api/registry";
 import { cleanPastedText, parseBaseUrl } from "~/models/instances/base-url";
 import type {
@@ -7,7 +8,8 @@ import type {
 	InstanceSecrets,
 	ServiceType,
 } from "~/models/instances/instance";
-import type { InstanceSettings } from "~/queries/instances/instance-changes";
+import { createUniqueName, normalizeName } from "~/models/instances/instance-name";
+import type { InstanceDraft } from "~/queries/instances/instance-changes";
 
 /** The fields as typed. */
 export type FormValues = Record<CredentialField, string> & {
@@ -21,33 +23,22 @@ export type FormValues = Record<CredentialField, string> & {
 	headers: CustomHeader[];
 };
 
-export type InstanceDraft = { settings: InstanceSettings; secrets: InstanceSecrets };
-
-/** These servers take their own login as Basic authentication, so a login in their URL is theirs. */
+/** These types use Basic authentication themselves, so `user:password@` in the address is their login, not a proxy's. */
 const BASIC_LOGIN_TYPES: ReadonlySet<ServiceType> = new Set(["nzbget", "transmission"]);
-
-export function normalizeName(name: string): string {
-	return cleanPastedText(name).normalize().replace(/\s+/g, " ");
-}
 
 /** Also removes the colon that is copied with a header's name. */
 export function normalizeHeaderName(name: string): string {
 	return cleanPastedText(name).replace(/\s*:$/, "");
 }
 
-export function isNameTaken(name: string, type: ServiceType, otherInstances: Instance[]): boolean {
-	const comparableName = normalizeName(name).toLowerCase();
-	return otherInstances.some(
-		(other) => other.type === type && other.name.toLowerCase() === comparableName,
-	);
+export function getDefaultName(type: ServiceType, otherInstances: Instance[]): string {
+	return createUniqueName(SERVICES[type].label, type, otherInstances);
 }
 
-export function getDefaultName(type: ServiceType, otherInstances: Instance[]): string {
-	const { label } = SERVICES[type];
-	let name = label;
-	for (let number = 2; isNameTaken(name, type, otherInstances); number += 1)
-		name = `${label} ${number}`;
-	return name;
+/** The address of `type` on the server of the instance that was added last, or "" without one. */
+export function getDefaultAddress(type: ServiceType, otherInstances: Instance[]): string {
+	const lastInstance = otherInstances.at(-1);
+	return lastInstance ? suggestAddress(lastInstance.baseUrl, lastInstance.type, type) : "";
 }
 
 export function toFormValues({ settings, secrets }: InstanceDraft): FormValues {

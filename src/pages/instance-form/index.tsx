@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { useId, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
@@ -15,12 +15,12 @@ import { MAX_INSTANCE_COUNT } from "~/queries/instances/instance-changes";
 import { useRuntime } from "~/runtime/app-runtime";
 import { readInstanceSecrets } from "~/state/instance-secrets";
 import { instancesAtom, useInstance } from "~/state/instances";
-import { getDefaultName } from "./form-values";
+import { getDefaultAddress, getDefaultName } from "./form-values";
 import { InstanceForm } from "./instance-form";
 
 function AddInstance({ type }: { type: ServiceType }) {
 	const { t } = useTranslation();
-	// The list as it was on opening, so that saving the last permitted instance does not show the limit.
+	// `useState` keeps the initial list, so that saving the last permitted instance does not show the limit.
 	const [instances] = useState(useAtomValue(instancesAtom));
 	if (instances.length >= MAX_INSTANCE_COUNT) {
 		return (
@@ -41,18 +41,24 @@ function AddInstance({ type }: { type: ServiceType }) {
 		);
 	}
 	const name = getDefaultName(type, instances);
-	const settings = { type, name, baseUrl: "", fallbackUrl: null, allowInsecure: false };
+	const settings = {
+		type,
+		name,
+		baseUrl: getDefaultAddress(type, instances),
+		fallbackUrl: null,
+		allowInsecure: false,
+	};
 	return <InstanceForm initialDraft={{ settings, secrets: EMPTY_SECRETS }} />;
 }
 
 function EditInstance({ instanceId }: { instanceId: string }) {
 	const { t } = useTranslation();
 	const { secretStore } = useRuntime().dependencies;
-	// The instance as it was on opening, so that the form outlasts its deletion.
+	// `useState` keeps the initial instance, so that the form stays mounted after Delete and can navigate.
 	const [settings] = useState(useInstance(instanceId));
-	const [openedAt] = useState(Date.now);
+	const formId = useId();
 	const { data: secrets } = useQuery({
-		queryKey: ["formSecrets", instanceId, openedAt],
+		queryKey: ["formSecrets", instanceId, formId],
 		// Unavailable secrets, as after a device restore, are entered again.
 		queryFn: () => readInstanceSecrets(secretStore, instanceId).catch(() => EMPTY_SECRETS),
 		staleTime: Number.POSITIVE_INFINITY,

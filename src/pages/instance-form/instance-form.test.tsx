@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { openSettings } from "expo-linking";
+import { getStringAsync } from "expo-clipboard";
+import { openSettings, openURL } from "expo-linking";
 import { router } from "expo-router";
 import { AppState } from "react-native";
 import type { Instance } from "~/models/instances/instance";
@@ -15,7 +16,9 @@ import { VirtualNetwork } from "../../../dev/testing/virtual-network";
 jest.mock("expo-linking", () => ({
 	...jest.requireActual("expo-linking"),
 	openSettings: jest.fn(),
+	openURL: jest.fn(),
 }));
+jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
 const { nodeFetch } = globalThis as unknown as { nodeFetch: typeof fetch };
 
@@ -158,6 +161,102 @@ test("tests again once the local-network permission is granted", async () => {
 	const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
 	act(() => onAppStateChange?.("active"));
 	expect(await screen.findByText("Connected")).toBeOnTheScreen();
+});
+
+describe("a pasted page address", () => {
+	test("of another service changes the type and the address with one tap", async () => {
+		await renderApp("/connect");
+		await fillField("Address", `${stack.getUrl("radarr")}/settings/general`);
+		await fillField("API key", stack.getSecrets("radarr").apiKey);
+		await pressButton("Test");
+		await pressButton("Change to Radarr");
+		expect(await screen.findByText(/^Radarr \d\S+ answered/)).toBeOnTheScreen();
+		expect(screen.getByLabelText("Address")).toHaveDisplayValue(stack.getUrl("radarr"));
+	});
+
+	async function savePageAddress() {
+		const device = await renderApp("/connect");
+		await fillSonarr();
+		await fillField("Address", `${stack.getUrl("sonarr")}/settings/general`);
+		await pressButton("Save");
+		await screen.findByText("This is the address of a page");
+		return device;
+	}
+
+	test("is corrected before Save stores it", async () => {
+		const { runtime } = await savePageAddress();
+		await pressButton("Use this address");
+		await screen.findByText("Connected");
+		await pressButton("Save");
+		await screen.findByRole("button", { name: /^Sonarr, Online/ });
+		expect(runtime.store.get(instancesAtom)).toMatchObject([{ baseUrl: stack.getUrl("sonarr") }]);
+	});
+
+	test("can be saved as typed", async () => {
+		await savePageAddress();
+		await pressButton("Save anyway");
+		expect(await screen.findByRole("button", { name: /^Sonarr, Offline/ })).toBeOnTheScreen();
+	});
+});
+
+async function selectType(name: RegExp): Promise<void> {
+	await pressButton(/^Service type/);
+	fireEvent.press(await screen.findByRole("radio", { name }));
+}
+
+test("clears the key when the type changes", async () => {
+	await renderApp("/connect");
+	await fillSonarr();
+	await selectType(/^qBittorrent/);
+	await screen.findByLabelText("Username");
+	expect(screen.getByLabelText("API key")).toHaveDisplayValue("");
+});
+
+describe("with a connected service", () => {
+	test("suggests the address of the selected type on its server", async () => {
+		await renderApp("/connect?type=radarr", { fakes: ["sonarr"] });
+		await screen.findByDisplayValue(stack.getUrl("radarr"));
+		await selectType(/^Lidarr/);
+		expect(await screen.findByDisplayValue(stack.getUrl("lidarr"))).toBeOnTheScreen();
+	});
+
+	test("warns about an address that is already connected", async () => {
+		await renderApp("/connect?type=radarr", { fakes: ["sonarr"] });
+		await fillField("Address", `${stack.getUrl("sonarr")}/`);
+		expect(await screen.findByText(/^Sonarr has this address/)).toBeOnTheScreen();
+	});
+
+	test("links to the page that shows the key", async () => {
+		await renderApp("/connect?type=radarr", { fakes: ["sonarr"] });
+		fireEvent.press(await screen.findByRole("link", { name: "Find the key in Radarr" }));
+		expect(openURL).toHaveBeenCalledWith(`${stack.getUrl("radarr")}/settings/general`);
+	});
+});
+
+test("pastes the key from the clipboard", async () => {
+	jest.mocked(getStringAsync).mockResolvedValue("copied-key\n");
+	await renderApp("/connect");
+	await pressButton("Paste into API key");
+	expect(await screen.findByDisplayValue("copied-key")).toBeOnTheScreen();
+});
+
+describe("offline", () => {
+	async function openInstancesOffline(): Promise<void> {
+		const { dependencies } = await renderApp("/instances", { fakes: ["sonarr"] });
+		await screen.findByRole("button", { name: /^Sonarr, / });
+		act(() => dependencies.network.setConnected(false));
+	}
+
+	test.each(["Add a service", "Add another service"])("disables %s", async (name) => {
+		await openInstancesOffline();
+		expect(screen.getByRole("button", { name })).toBeDisabled();
+	});
+
+	test.each(["Delete", "Save"])("disables %s in the form", async (name) => {
+		await openInstancesOffline();
+		await pressButton(/^Sonarr, /);
+		expect(await screen.findByRole("button", { name })).toBeDisabled();
+	});
 });
 
 describe("scan", () => {

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
@@ -10,24 +9,26 @@ import { listCredentialFields, SERVICES } from "~/api/registry";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
-import { DeleteIcon, ScanIcon } from "~/primitives/icons";
+import { DeleteIcon, OfflineIcon, ScanIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { deleteInstance } from "~/queries/instances/instance-changes";
+import type { InstanceDraft } from "~/queries/instances/instance-changes";
+import { deleteInstanceWrite } from "~/queries/instances/instance-writes";
+import { useWrite } from "~/queries/use-write";
 import { useRuntime } from "~/runtime/app-runtime";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { hasInstancesAtom } from "~/state/instances";
-import { AddressField } from "./address-field";
+import { AddressField, OtherInstancesContext } from "./address-field";
 import { AdvancedSection } from "./advanced-section";
 import { CredentialFields } from "./credential-fields";
 import { DeleteSheet } from "./delete-sheet";
 import { FormField } from "./form-field";
 import { FormFooter } from "./form-footer";
-import type { InstanceDraft } from "./form-values";
 import { ScanSheet } from "./scan-sheet";
-import { FailureNotice, TestNotice } from "./test-notice";
+import { CorrectionNotice, FailureNotice, TestNotice } from "./test-notice";
 import { TypePicker } from "./type-picker";
 import { useInstanceForm } from "./use-instance-form";
 import { useLeaveGuard } from "./use-leave-guard";
@@ -40,29 +41,39 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 	const { openSheet } = useSheet();
 	const { from } = useLocalSearchParams<{ from?: string }>();
 	const hasInstances = useAtomValue(hasInstancesAtom);
-	const { form, save, testOutcome, isTesting, isAdvancedOpen, ...actions } = useInstanceForm(
-		instanceId,
-		initialDraft,
-	);
+	const {
+		form,
+		otherInstances,
+		saveOutcome,
+		testOutcome,
+		pastedPage,
+		isTesting,
+		isAdvancedOpen,
+		...actions
+	} = useInstanceForm(instanceId, initialDraft);
 	const type = useWatch({ control: form.control, name: "type" });
-	const { isDirty } = useFormState({ control: form.control });
-	const deletion = useMutation({ mutationFn: (id: string) => deleteInstance(runtime, id) });
-
+	const { isDirty, isSubmitting } = useFormState({ control: form.control });
+	const deletion = useWrite(deleteInstanceWrite);
+	const disabledReason = useWriteDisabledReason();
 	const { failure: recordedFailure } = useInstanceCheck(instanceId ?? "");
 
-	const isFinished = save.isSuccess || deletion.isSuccess;
+	const isDeleted = deletion.report?.outcome === "confirmed";
+	const isFinished = saveOutcome === "confirmed" || isDeleted;
 	useLeaveGuard(isDirty && !isFinished);
-	// An effect, so that the leave guard is off and the first instance has enabled the tabs.
+	// The navigation waits for the render in which the leave guard is off and the tabs' routes exist.
 	useEffect(() => {
 		if (!isFinished) return;
 		if (!hasInstances) router.dismissTo("/welcome");
 		// Every tab has its own Instances screen, and only going back is sure to reach the one that was open.
 		else if (from === "instances" && router.canGoBack()) router.back();
-		else router.dismissTo("/instances", { withAnchor: true });
-	}, [isFinished, hasInstances, from]);
+		// The screens beneath the form can belong to the deleted instance.
+		else router.dismissTo(isDeleted ? "/" : "/instances", { withAnchor: true });
+	}, [isFinished, isDeleted, hasInstances, from]);
 
 	function renderNotice() {
-		if (save.isError) {
+		if (disabledReason)
+			return <Notice tone="warning" icon={OfflineIcon} message={disabledReason} />;
+		if (saveOutcome && saveOutcome !== "confirmed") {
 			return (
 				<Notice
 					tone="error"
@@ -71,6 +82,14 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 				/>
 			);
 		}
+		if (pastedPage)
+			return (
+				<CorrectionNotice
+					{...pastedPage}
+					service={SERVICES[type].label}
+					onCorrect={actions.applyCorrection}
+				/>
+			);
 		const onOpenAdvanced = isAdvancedOpen ? undefined : () => actions.setIsAdvancedOpen(true);
 		if (testOutcome)
 			return (
@@ -93,11 +112,12 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 			label={t("common.delete")}
 			color="error"
 			isBusy={deletion.isPending}
+			disabled={disabledReason !== null}
 			onPress={() =>
 				openSheet(
 					<DeleteSheet
 						settings={initialDraft.settings}
-						onConfirm={() => deletion.mutate(instanceId)}
+						onConfirm={() => deletion.send({ id: instanceId })}
 					/>,
 				)
 			}
@@ -106,7 +126,9 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 	const footer = (
 		<FormFooter
 			isTesting={isTesting}
-			isSaving={save.isPending || isFinished}
+			isSaving={isSubmitting || isFinished}
+			isSaveDisabled={disabledReason !== null}
+			saveLabel={t(pastedPage ? "instances.form.saveAnyway" : "common.save")}
 			onTest={actions.startTest}
 			onSave={actions.startSave}
 		>
@@ -116,53 +138,55 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 
 	return (
 		<FormProvider {...form}>
-			<Screen
-				title={t(instanceId ? "instances.form.editTitle" : "instances.form.addTitle")}
-				tint={SERVICE_STYLES[type].color}
-				actions={deleteButton}
-				footer={footer}
-			>
-				<ScreenScroll isNarrow>
-					<TypePicker type={type} onChange={actions.changeType} />
-					<FormField
-						name="name"
-						nextField="baseUrl"
-						label={t("instances.form.name")}
-						autoCapitalize="words"
-					/>
-					<View style={styles.address}>
-						<AddressField
-							name="baseUrl"
-							nextField={listCredentialFields(type)[0]}
-							label={t("instances.form.address")}
-							placeholder={t("instances.form.example", {
-								value: `http://192.168.1.10:${SERVICES[type].defaultPort}`,
-							})}
+			<OtherInstancesContext value={otherInstances}>
+				<Screen
+					title={t(instanceId ? "instances.form.editTitle" : "instances.form.addTitle")}
+					tint={SERVICE_STYLES[type].color}
+					actions={deleteButton}
+					footer={footer}
+				>
+					<ScreenScroll isNarrow>
+						<TypePicker type={type} onChange={actions.changeType} />
+						<FormField
+							name="name"
+							nextField="baseUrl"
+							label={t("instances.form.name")}
+							autoCapitalize="words"
 						/>
-						<Button
-							label={t("instances.scan.title")}
-							icon={ScanIcon}
-							variant="secondary"
-							isCompact
-							onPress={() =>
-								openSheet(<ScanSheet preferredType={type} onSelect={actions.applyFoundService} />)
-							}
+						<View style={styles.address}>
+							<AddressField
+								name="baseUrl"
+								nextField={listCredentialFields(type)[0]}
+								label={t("instances.form.address")}
+								placeholder={t("instances.form.example", {
+									value: `http://192.168.1.10:${SERVICES[type].defaultPort}`,
+								})}
+							/>
+							<Button
+								label={t("instances.scan.title")}
+								icon={ScanIcon}
+								variant="secondary"
+								isCompact
+								onPress={() =>
+									openSheet(<ScanSheet preferredType={type} onSelect={actions.applyFoundService} />)
+								}
+							/>
+						</View>
+						<CredentialFields type={type} />
+						{!runtime.dependencies.secretStore.isPersistent && (
+							<Notice
+								tone="warning"
+								title={t("instances.form.temporarySecrets.title")}
+								message={t("instances.form.temporarySecrets.message")}
+							/>
+						)}
+						<AdvancedSection
+							isOpen={isAdvancedOpen}
+							onToggle={() => actions.setIsAdvancedOpen(!isAdvancedOpen)}
 						/>
-					</View>
-					<CredentialFields type={type} />
-					{!runtime.dependencies.secretStore.isPersistent && (
-						<Notice
-							tone="warning"
-							title={t("instances.form.temporarySecrets.title")}
-							message={t("instances.form.temporarySecrets.message")}
-						/>
-					)}
-					<AdvancedSection
-						isOpen={isAdvancedOpen}
-						onToggle={() => actions.setIsAdvancedOpen(!isAdvancedOpen)}
-					/>
-				</ScreenScroll>
-			</Screen>
+					</ScreenScroll>
+				</Screen>
+			</OtherInstancesContext>
 		</FormProvider>
 	);
 }

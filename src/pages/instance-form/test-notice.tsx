@@ -1,7 +1,6 @@
 import { openSettings } from "expo-linking";
 import { useTranslation } from "react-i18next";
-import type { TestResult } from "~/api/connection/connection-test";
-import type { Correction } from "~/api/connection/corrections";
+import type { AddressCorrection, TestResult } from "~/api/connection/connection-test";
 import { SERVICES } from "~/api/registry";
 import { describeFailure } from "~/i18n/describe-failure";
 import type { Failure } from "~/models/failure";
@@ -37,54 +36,72 @@ export function FailureNotice({ failure, service, onOpenAdvanced }: FailureNotic
 	);
 }
 
-type CorrectionNoticeProps = { correction: Correction; service: string; onAccept(): void };
+type CorrectionNoticeProps = AddressCorrection & {
+	service: string;
+	onCorrect(correction: AddressCorrection): void;
+};
 
-function CorrectionNotice({ correction, service, onAccept }: CorrectionNoticeProps) {
+export function CorrectionNotice({
+	enteredAddress,
+	correction,
+	service,
+	onCorrect,
+}: CorrectionNoticeProps) {
 	const { t } = useTranslation();
-	if ("address" in correction) {
-		const title = t("instances.test.otherAddress", { service });
+	const { type, address = enteredAddress } = correction;
+	const acceptCorrection = () => onCorrect({ enteredAddress, correction });
+	if (!type) {
+		const isPage = enteredAddress.startsWith(`${address}/`);
 		return (
-			<Notice tone="warning" title={title} message={correction.address}>
-				<SuggestionButton label={t("instances.test.useAddress")} onPress={onAccept} />
+			<Notice
+				tone="warning"
+				title={t(`instances.test.${isPage ? "pageAddress" : "otherAddress"}`, { service })}
+				message={isPage ? t("instances.test.pageAddressMessage", { service, address }) : address}
+			>
+				<SuggestionButton label={t("instances.test.useAddress")} onPress={acceptCorrection} />
 			</Notice>
 		);
 	}
-	const application = SERVICES[correction.type].label;
+	const application = SERVICES[type].label;
+	const messageKey = correction.address ? "otherTypeAndAddress" : "otherType";
 	return (
 		<Notice
 			tone="warning"
 			title={t("failure.detectedApplication", { application })}
-			message={t("instances.test.otherType", { application, service })}
+			message={t(`instances.test.${messageKey}`, { application, service, address })}
 		>
 			<SuggestionButton
 				label={t("instances.test.changeType", { application })}
-				onPress={onAccept}
+				onPress={acceptCorrection}
 			/>
 		</Notice>
 	);
 }
 
-type TestNoticeProps = Pick<FailureNoticeProps, "onOpenAdvanced"> & {
-	result: TestResult;
-	settings: InstanceSettings;
-	onCorrect(correction: Correction): void;
-};
+type TestNoticeProps = Pick<FailureNoticeProps, "onOpenAdvanced"> &
+	Pick<CorrectionNoticeProps, "onCorrect"> & { result: TestResult; settings: InstanceSettings };
 
 /** The outcome of Test: the version, or what is wrong and a button that fixes it. */
 export function TestNotice({ result, settings, onCorrect, onOpenAdvanced }: TestNoticeProps) {
 	const { t } = useTranslation();
 	const service = SERVICES[settings.type].label;
-	const { correction } = result;
-	if (correction) {
-		const onAccept = () => onCorrect(correction);
-		return <CorrectionNotice correction={correction} service={service} onAccept={onAccept} />;
-	}
+	const { correction, enteredAddress } = result;
+	if (correction && enteredAddress)
+		return (
+			<CorrectionNotice
+				correction={correction}
+				enteredAddress={enteredAddress}
+				service={service}
+				onCorrect={onCorrect}
+			/>
+		);
 	if ("failure" in result)
 		return (
 			<FailureNotice failure={result.failure} service={service} onOpenAdvanced={onOpenAdvanced} />
 		);
 
-	const { version, durationMs, address, fallbackFailure } = result;
+	const { version, durationMs, address, fallbackFailure, primaryFailure } = result;
+	const otherFailure = fallbackFailure ?? primaryFailure;
 	const titleKey = address === settings.fallbackUrl ? "connectedByFallback" : "connected";
 	return (
 		<>
@@ -93,11 +110,11 @@ export function TestNotice({ result, settings, onCorrect, onOpenAdvanced }: Test
 				title={t(`instances.test.${titleKey}`)}
 				message={t("instances.test.version", { service, version, durationMs })}
 			/>
-			{fallbackFailure && (
+			{otherFailure && (
 				<Notice
 					tone="warning"
-					title={t("instances.test.fallbackFailed")}
-					message={describeFailure(fallbackFailure, service).message}
+					title={t(`instances.test.${fallbackFailure ? "fallbackFailed" : "primaryFailed"}`)}
+					message={describeFailure(otherFailure, service).message}
 				/>
 			)}
 		</>

@@ -1,34 +1,33 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useMutation } from "@tanstack/react-query";
-import { useAtomValue } from "jotai";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { type FieldErrors, useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
-import type { TestResult } from "~/api/connection/connection-test";
-import type { Correction } from "~/api/connection/corrections";
+import uuid from "react-native-uuid";
+import type { AddressCorrection, TestResult } from "~/api/connection/connection-test";
 import type { FoundService } from "~/api/connection/scan";
+import { listCredentialFields } from "~/api/registry";
 import type { ServiceType } from "~/models/instances/instance";
-import { addInstance, updateInstance } from "~/queries/instances/instance-changes";
-import { testInstance } from "~/queries/instances/status-check";
+import type { InstanceDraft } from "~/queries/instances/instance-changes";
+import { saveInstanceWrite } from "~/queries/instances/instance-writes";
+import { useConnectionTest, usePastedPageSearch } from "~/queries/instances/use-connection-checks";
+import { useWrite } from "~/queries/use-write";
 import { useRuntime } from "~/runtime/app-runtime";
 import { instancesAtom } from "~/state/instances";
 import { ADVANCED_FIELDS } from "./advanced-section";
 import { createFormSchema } from "./form-schema";
 import {
 	type FormValues,
+	getDefaultAddress,
 	getDefaultName,
-	type InstanceDraft,
 	readUrlCredentials,
 	toFormValues,
 	toInstanceDraft,
 } from "./form-values";
 import { usePermissionRetry } from "./use-permission-retry";
 
-/** Mutations hold their variables, which here are secrets, so they are dropped with the form. */
-const MUTATION_OPTIONS = { gcTime: 0, meta: { showsOwnError: true } };
-
-function serializeConnection(values: FormValues): string {
-	return JSON.stringify(toInstanceDraft({ ...values, name: "" }));
+/** Equal for two drafts that differ only in their name. */
+function serializeConnection({ settings, secrets }: InstanceDraft): string {
+	return JSON.stringify([{ ...settings, name: "" }, secrets]);
 }
 
 function isPermissionDenied(result: TestResult | undefined): boolean {
@@ -39,38 +38,36 @@ function isPermissionDenied(result: TestResult | undefined): boolean {
 
 /** The state and the actions of the form. `instanceId` is undefined for a new instance. */
 export function useInstanceForm(instanceId: string | undefined, initialDraft: InstanceDraft) {
-	const runtime = useRuntime();
-	const otherInstances = useAtomValue(instancesAtom).filter(({ id }) => id !== instanceId);
-	const { isBrowser } = runtime.dependencies.transport;
+	const { store, dependencies } = useRuntime();
+	// `useState` keeps the initial list, so that the form does not take its own new instance for a duplicate.
+	const [otherInstances] = useState(() =>
+		store.get(instancesAtom).filter(({ id }) => id !== instanceId),
+	);
+	const { isBrowser } = dependencies.transport;
 	const form = useForm<FormValues>({
 		defaultValues: toFormValues(initialDraft),
 		resolver: yupResolver(createFormSchema({ otherInstances, isBrowser })),
 	});
 	const { control, getValues, setValue, handleSubmit } = form;
+	const [savedId] = useState(() => instanceId ?? uuid.v4());
 	const [isAdvancedOpen, setIsAdvancedOpen] = useState(false);
-	const isSaveStarted = useRef(false);
+	const { baseUrl, fallbackUrl } = initialDraft.settings;
+	const test = useConnectionTest(instanceId);
+	const pageSearch = usePastedPageSearch(instanceId ? [baseUrl, fallbackUrl] : []);
+	const save = useWrite(saveInstanceWrite);
 
-	const test = useMutation({
-		...MUTATION_OPTIONS,
-		mutationFn: async (values: FormValues) => {
-			const { settings, secrets } = toInstanceDraft(values);
-			return { settings, result: await testInstance(runtime, instanceId, settings, secrets) };
-		},
+	// The result of a Test or a search is hidden once the values differ from those that it checked.
+	const connection = useWatch({
+		control,
+		compute: (values: FormValues) => serializeConnection(toInstanceDraft(values)),
 	});
-	const save = useMutation({
-		...MUTATION_OPTIONS,
-		mutationFn: async (values: FormValues) => {
-			const { settings, secrets } = toInstanceDraft(values);
-			if (instanceId) await updateInstance(runtime, instanceId, settings, secrets);
-			else await addInstance(runtime, settings, secrets);
-		},
-		onError: () => {
-			isSaveStarted.current = false;
-		},
-	});
-	// A Test says nothing about values that were changed after it started.
-	const connection = useWatch({ control, compute: serializeConnection });
-	const isTestCurrent = test.variables && serializeConnection(test.variables) === connection;
+	const isCurrent = (draft?: InstanceDraft) =>
+		draft !== undefined && serializeConnection(draft) === connection;
+	const testOutcome =
+		test.data && isCurrent(test.variables)
+			? { settings: test.variables.settings, result: test.data }
+			: undefined;
+	const pastedPage = isCurrent(pageSearch.variables) ? pageSearch.data : null;
 
 	function revealErrors(errors: FieldErrors<FormValues>): void {
 		if (ADVANCED_FIELDS.some((field) => errors[field])) setIsAdvancedOpen(true);
@@ -79,32 +76,47 @@ export function useInstanceForm(instanceId: string | undefined, initialDraft: In
 	function startTest(): void {
 		handleSubmit((values) => {
 			Keyboard.dismiss();
-			if (save.isError) save.reset();
-			test.mutate(values);
+			save.reset();
+			pageSearch.reset();
+			test.mutate(toInstanceDraft(values));
 		}, revealErrors)();
 	}
 
-	const testOutcome = isTestCurrent ? test.data : undefined;
 	usePermissionRetry(isPermissionDenied(testOutcome?.result), startTest);
 
+	/** Stops once for the address of a page, unless a Test has already checked these values. */
 	function startSave(): void {
-		handleSubmit((values) => {
-			// The second tap of a double tap arrives before the button is rendered as busy.
-			if (isSaveStarted.current) return;
-			isSaveStarted.current = true;
+		handleSubmit(async (values) => {
 			Keyboard.dismiss();
-			save.mutate(values);
+			const draft = toInstanceDraft(values);
+			const isChecked = Boolean(testOutcome || pastedPage);
+			if (!isChecked && (await pageSearch.mutateAsync(draft))) return;
+			await save.send({ ...draft, instanceId: savedId });
 		}, revealErrors)();
 	}
 
 	/** The name follows the type until the user changes it. */
-	function changeType(type: ServiceType): void {
+	function setType(type: ServiceType): void {
 		const previous = getValues();
 		const options = { shouldDirty: instanceId !== undefined };
 		if (previous.name === getDefaultName(previous.type, otherInstances))
 			setValue("name", getDefaultName(type, otherInstances), options);
 		setValue("type", type, options);
 		form.clearErrors();
+	}
+
+	function clearCredentials(): void {
+		for (const field of listCredentialFields(getValues("type")))
+			setValue(field, "", { shouldDirty: true });
+	}
+
+	function changeType(type: ServiceType): void {
+		const previous = getValues();
+		if (type === previous.type) return;
+		if (!instanceId && previous.baseUrl === getDefaultAddress(previous.type, otherInstances))
+			setValue("baseUrl", getDefaultAddress(type, otherInstances));
+		clearCredentials();
+		setType(type);
 	}
 
 	/** A login that was typed as part of the old address stays in the new one. */
@@ -116,10 +128,20 @@ export function useInstanceForm(instanceId: string | undefined, initialDraft: In
 		setValue(field, address.replace("://", `://${userInfo}`), { shouldDirty: true });
 	}
 
-	function applyCorrection(correction: Correction): void {
-		const isFallback = test.data?.result.address === test.data?.settings.fallbackUrl;
-		if ("type" in correction) changeType(correction.type);
-		else replaceAddress(isFallback ? "fallbackUrl" : "baseUrl", correction.address);
+	function applyCorrection({
+		enteredAddress,
+		correction: { type, address },
+	}: AddressCorrection): void {
+		const { settings } = toInstanceDraft(getValues());
+		if (address)
+			replaceAddress(enteredAddress === settings.baseUrl ? "baseUrl" : "fallbackUrl", address);
+		if (type) {
+			// The credentials were entered for the service at this address, so they stay if it has the same fields.
+			const hasSameFields =
+				listCredentialFields(type).join() === listCredentialFields(settings.type).join();
+			if (!hasSameFields) clearCredentials();
+			setType(type);
+		}
 		startTest();
 	}
 
@@ -130,9 +152,11 @@ export function useInstanceForm(instanceId: string | undefined, initialDraft: In
 
 	return {
 		form,
-		save,
+		otherInstances,
+		saveOutcome: save.report?.outcome,
 		testOutcome,
-		isTesting: Boolean(isTestCurrent) && test.isPending,
+		pastedPage,
+		isTesting: test.isPending && isCurrent(test.variables),
 		isAdvancedOpen,
 		setIsAdvancedOpen,
 		startTest,

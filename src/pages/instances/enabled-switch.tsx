@@ -1,28 +1,27 @@
-import { useMutation } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
 import { ServiceIcon } from "~/components/instances/service-icon";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
 import { Notice } from "~/primitives/notice";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Switch } from "~/primitives/switch";
 import { supportsWebhooks } from "~/queries/account/webhooks";
-import { setInstanceEnabled } from "~/queries/instances/instance-changes";
-import { useRuntime } from "~/runtime/app-runtime";
+import { setInstanceEnabledWrite } from "~/queries/instances/instance-writes";
+import { useWrite } from "~/queries/use-write";
 import { activeModeAtom } from "~/state/notifications";
 
 /** In cloud mode it asks before disabling an instance, because the instance's webhook keeps sending. */
 export function EnabledSwitch({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
+	const disabledReason = useWriteDisabledReason();
 	const { openSheet } = useSheet();
 	const { id, type, name, enabled } = instance;
 	const canSendPush = useAtomValue(activeModeAtom) === "cloud" && supportsWebhooks(instance);
-	const { mutate: setEnabled } = useMutation({
-		mutationFn: async (isOn: boolean) => setInstanceEnabled(runtime, id, isOn),
-	});
+	const { send } = useWrite(setInstanceEnabledWrite);
+	const setEnabled = (isOn: boolean) => send({ id, enabled: isOn });
 
 	function confirmDisabling(): void {
 		openSheet(
@@ -46,6 +45,7 @@ export function EnabledSwitch({ instance }: { instance: Instance }) {
 		<Switch
 			label={t("instances.list.enable", { name })}
 			isOn={enabled}
+			disabled={disabledReason !== null}
 			onChange={(isOn) => (canSendPush && !isOn ? confirmDisabling() : setEnabled(isOn))}
 		/>
 	);

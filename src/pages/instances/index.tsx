@@ -6,13 +6,14 @@ import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { useNow } from "~/hooks/use-now";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { joinLabels } from "~/i18n/format";
 import { SERVICE_TYPES } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { AddIcon } from "~/primitives/icons";
 import { RowGroup } from "~/primitives/row-group";
-import { checkAllInstances } from "~/queries/instances/status-check";
+import { recheckAllInstances } from "~/queries/instances/status-check";
 import { useRuntime } from "~/runtime/app-runtime";
 import { instancesAtom } from "~/state/instances";
 import { InstanceRow } from "./instance-row";
@@ -26,6 +27,7 @@ export function InstancesPage() {
 	const runtime = useRuntime();
 	const instances = useAtomValue(instancesAtom);
 	const now = useNow();
+	const isOffline = useWriteDisabledReason() !== null;
 	const groups = SERVICE_TYPES.map((type) => ({
 		type,
 		members: instances.filter((instance) => instance.type === type),
@@ -34,9 +36,14 @@ export function InstancesPage() {
 	return (
 		<Screen
 			title={t("navigation.instances")}
-			onRefresh={() => checkAllInstances(runtime)}
+			onRefresh={() => recheckAllInstances(runtime)}
 			actions={
-				<IconButton icon={AddIcon} label={t("instances.form.addTitle")} onPress={openForm} />
+				<IconButton
+					icon={AddIcon}
+					label={t("instances.form.addTitle")}
+					disabled={isOffline}
+					onPress={openForm}
+				/>
 			}
 		>
 			<ScreenScroll isNarrow>
@@ -55,6 +62,7 @@ export function InstancesPage() {
 					label={t("instances.list.addAnother")}
 					icon={AddIcon}
 					variant="secondary"
+					disabled={isOffline}
 					onPress={openForm}
 				/>
 			</ScreenScroll>

@@ -5,7 +5,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { ServiceIcon } from "~/components/instances/service-icon";
 import { STATUS_COLORS, StatusDot } from "~/components/instances/status-dot";
 import { describeFailure } from "~/i18n/describe-failure";
-import { formatAge, joinLabels } from "~/i18n/format";
+import { joinLabels } from "~/i18n/format";
+import { formatStoredAge } from "~/i18n/format-stored-age";
 import type { Instance } from "~/models/instances/instance";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
@@ -22,7 +23,7 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 	const checkText =
 		enabled &&
 		check.checkedAt !== null &&
-		t("instances.list.checked", { age: formatAge(check.checkedAt, now) });
+		t("instances.list.checked", { age: formatStoredAge(check.checkedAt, now) });
 	const failure = enabled ? check.failure : null;
 	const failureTitle = failure && describeFailure(failure).title;
 	const cause = failureTitle !== statusText && failureTitle;

@@ -24,6 +24,9 @@ export type InstanceSettings = Pick<
 	"type" | "name" | "baseUrl" | "fallbackUrl" | "allowInsecure"
 >;
 
+/** An instance as it is tested and saved. */
+export type InstanceDraft = { settings: InstanceSettings; secrets: InstanceSecrets };
+
 export const MAX_INSTANCE_COUNT = 100;
 
 /** Removes everything that refers to the ids or paths of the instance's server. */
@@ -53,14 +56,15 @@ export async function addInstance(
 	runtime: AppRuntime,
 	settings: InstanceSettings,
 	secrets: InstanceSecrets,
+	{ id = uuid.v4(), enabled = true }: Partial<Pick<Instance, "id" | "enabled">> = {},
 ): Promise<Instance> {
 	const { store, dependencies } = runtime;
 	if (store.get(instancesAtom).length >= MAX_INSTANCE_COUNT)
 		throw new Error(`The instance count has reached MAX_INSTANCE_COUNT=${MAX_INSTANCE_COUNT}`);
 	const instance: Instance = {
 		...settings,
-		id: uuid.v4(),
-		enabled: true,
+		id,
+		enabled,
 		createdAt: new Date().toISOString(),
 	};
 	await writeInstanceSecrets(dependencies.secretStore, instance.id, secrets);
@@ -157,7 +161,7 @@ export function setInstanceEnabled(
 	checkInstance(runtime, instanceId);
 }
 
-/** The secret goes first: if that fails, the instance stays and the user can delete it again. */
+/** Removes the secrets before the instance, so that a failure leaves no secret without an instance to delete. */
 export async function deleteInstance(runtime: AppRuntime, instanceId: string): Promise<void> {
 	await removeInstanceEdit(runtime.store, instanceId);
 	await removeInstanceSecrets(runtime.dependencies.secretStore, instanceId);

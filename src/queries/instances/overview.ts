@@ -29,7 +29,7 @@ import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 import { instanceChecksAtom } from "~/state/instance-checks";
 import { filterEnabled, findInstance, useEnabledInstances } from "~/state/instances";
 import { getDisksQuery, getHealthIssuesQuery } from "./health";
-import { checkInstance } from "./status-check";
+import { recheckInstance } from "./status-check";
 
 const SUMMARY_POLL_INTERVAL_MS = 30_000;
 const HEALTH_POLL_INTERVAL_MS = 120_000;
@@ -161,7 +161,7 @@ export function useStackOverview(instanceId?: string): StackOverview {
 	function refetch(): Promise<unknown> {
 		// A library can take minutes, so the refresh indicator does not wait for it.
 		titles.refetch();
-		const statusChecks = instances.map(({ id }) => checkInstance(runtime, id));
+		const statusChecks = instances.map(({ id }) => recheckInstance(runtime, id));
 		return Promise.all([
 			...statusChecks,
 			queue.refetch(),

@@ -155,6 +155,13 @@ describe("Test of unsaved credentials", () => {
 		expect(getCheck().status).toBe("auth_failed");
 	});
 
+	test("leaves the status unchanged when the address is edited", async () => {
+		const { runtime, instance, secrets, getCheck } = await setUpInstance(fakes.stack, "sonarr");
+		const savedCheck = getCheck();
+		await testInstance(runtime, instance.id, { ...instance, baseUrl: "http://nas:2000" }, secrets);
+		expect(getCheck()).toEqual(savedCheck);
+	});
+
 	test("does not stop an instance whose saved password works", async () => {
 		const { runtime, instance, secrets, runCheck } = await setUpInstance(
 			fakes.stack,
@@ -197,6 +204,30 @@ describe("fallbackUrl", () => {
 		jest.restoreAllMocks();
 		expect(titles).not.toHaveLength(0);
 		expect(JSON.stringify(virtualNetwork.listRequests(BASE_URL))).not.toContain("dev-sonarr-key");
+	});
+
+	describe("while baseUrl serves its page but its API hangs", () => {
+		async function setUpHangingApi() {
+			const setup = await setUpWithFallbackUrl();
+			setup.virtualNetwork.routes = { [`${BASE_URL}/api`]: "hang", ...setup.virtualNetwork.routes };
+			return setup;
+		}
+
+		test("is selected", async () => {
+			const { runCheck } = await setUpHangingApi();
+			expect(await runCheck()).toMatchObject({ status: "online", usesFallbackUrl: true });
+		});
+
+		test("keeps serving reads during the next check", async () => {
+			const { runtime, instance, virtualNetwork, runCheck } = await setUpHangingApi();
+			await runCheck();
+			virtualNetwork.requests.length = 0;
+			runCheck();
+			await waitUntil(() => expect(virtualNetwork.listRequests(`${BASE_URL}/api`)).toHaveLength(1));
+			await expect(
+				(await runtime.clients.getClient(instance.id)).getStatus(),
+			).resolves.toHaveProperty("version");
+		});
 	});
 
 	test("is not probed again for each request", async () => {

@@ -2,6 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useRuntime } from "~/runtime/app-runtime";
+import { invalidateFutureQueries } from "~/runtime/future-queries";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { checkAllInstances, discardNetworkState } from "./status-check";
 
@@ -12,7 +13,9 @@ export function useStatusChecks(): void {
 	const runtime = useRuntime();
 	useEffect(() => {
 		function checkWhileOpen(): void {
-			if (focusManager.isFocused()) checkAllInstances(runtime);
+			if (!focusManager.isFocused()) return;
+			invalidateFutureQueries(runtime.queryClient);
+			checkAllInstances(runtime);
 		}
 		// The listener's first call is the launch check.
 		const stopWatching = runtime.dependencies.network.watchConnection((isConnected) => {
