@@ -1,4 +1,9 @@
-import { partialMatchKey, type QueryKey, useMutation } from "@tanstack/react-query";
+import {
+	partialMatchKey,
+	type QueryKey,
+	useMutation,
+	useMutationState,
+} from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useRuntime } from "~/runtime/app-runtime";
 import { staleMarksAtom } from "~/state/stale-marks";
@@ -30,6 +35,14 @@ export function useWrite<Input, Value>(write: Write<Input, Value>): WriteControl
 		error: data?.failures[0]?.error,
 		reset,
 	};
+}
+
+/** The inputs of the unfinished sends of `write`, also of those that another component has started. */
+export function usePendingInputs<Input, Value>({ name }: Write<Input, Value>): Input[] {
+	return useMutationState({
+		filters: { mutationKey: [name], status: "pending" },
+		select: ({ state }) => state.variables as Input,
+	});
 }
 
 /** Whether a write to `itemKey` has an unknown outcome that no read of `queryKey` has decided yet. */

@@ -15,7 +15,10 @@ describe.each(MANAGER_CASES)("$name", ({ name, kind, queued, missing, owned }) =
 				type: "title",
 				titleId: fake.library.getByName(missing).id,
 			});
-			expect(outcome.succeeded).toBe(true);
+			expect(outcome.grabCount).toBe(
+				fake.activity.listTracked().filter(({ release }) => release.title.catalog.title === missing)
+					.length,
+			);
 			expect(await getQueueItem(missing)).toMatchObject({
 				state: "downloading",
 				stage: "downloading",

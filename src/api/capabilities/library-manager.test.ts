@@ -61,7 +61,7 @@ describe.each(MANAGER_CASES)(
 				async (monitored) => {
 					const { client, fake } = connectFake();
 					const { id } = fake.library.getByName(missing);
-					await client.setMonitored([id], monitored);
+					await client.editTitles([id], { monitored });
 					expect(await client.getTitle(id)).toMatchObject({
 						monitored,
 						hasFile: false,
@@ -113,14 +113,14 @@ describe.each(MANAGER_CASES)(
 
 			test("sends no request for an empty id list", async () => {
 				const { client } = connectFake();
-				await client.setMonitored([], false);
+				await client.editTitles([], { monitored: false });
 				await client.queueSearch([]);
 				expect(fakes.stack.listRequests(name)).toEqual([]);
 			});
 
 			test("changes the quality profile of one title only", async () => {
 				const { client, fake } = connectFake();
-				await client.editTitle(2, { qualityProfileId: 1, tagIds: [] });
+				await client.editTitles([2], { qualityProfileId: 1 });
 				expect(
 					fake.library.titles.filter(({ qualityProfileId }) => qualityProfileId === 1),
 				).toMatchObject([{ id: 2 }]);
@@ -128,7 +128,7 @@ describe.each(MANAGER_CASES)(
 
 			test.each([false, true])("deletes a title with deleteFiles=%s", async (deleteFiles) => {
 				const { client, fake } = connectFake();
-				await client.deleteTitle(2, { deleteFiles });
+				await client.deleteTitle(2, { deleteFiles, addExclusion: false });
 				expect(fake.library.deletions).toMatchObject([
 					{ title: { id: 2 }, deletedFiles: deleteFiles },
 				]);

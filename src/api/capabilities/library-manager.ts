@@ -1,14 +1,6 @@
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
-import type { Episode } from "~/models/library/episode";
 import type { AddChoices, AddOptions, LookupResult } from "~/models/library/lookup";
-import type { CommandOutcome, Release } from "~/models/library/release";
-import type {
-	NamedOption,
-	Title,
-	TitleDetail,
-	TitlePart,
-	TitleScope,
-} from "~/models/library/title";
+import type { Title } from "~/models/library/title";
 import type { Page } from "~/models/paging";
 import type { HistoryEvent, HistoryRecord } from "~/models/queue/history";
 import type {
@@ -18,6 +10,12 @@ import type {
 	RemovalSettings,
 } from "~/models/queue/queue-item";
 import type { ServiceClient } from "./service-client";
+import type {
+	CommandStatus,
+	FileOperations,
+	SearchOperations,
+	TitleOperations,
+} from "./title-operations";
 
 export const MAX_TITLE_HISTORY_COUNT = 200;
 
@@ -28,43 +26,12 @@ export type HistoryRequest = {
 	events: readonly HistoryEvent[];
 };
 
-export interface TitleOperations {
-	listTitles(signal?: AbortSignal): Promise<Title[]>;
-	getTitle(titleId: number, signal?: AbortSignal): Promise<TitleDetail>;
-	/** The episodes of a season or the tracks of an album. */
-	listParts?(titleId: number, groupId: number, signal?: AbortSignal): Promise<TitlePart[]>;
-	getEpisode?(episodeId: number, signal?: AbortSignal): Promise<Episode>;
-	setMonitored(titleIds: number[], monitored: boolean): Promise<void>;
-	setGroupMonitored?(titleId: number, groupId: number, monitored: boolean): Promise<void>;
-	setPartMonitored?(partId: number, monitored: boolean): Promise<void>;
-	listQualityProfiles(signal?: AbortSignal): Promise<NamedOption[]>;
-	listTags?(signal?: AbortSignal): Promise<NamedOption[]>;
-	editTitle(
-		titleId: number,
-		changes: { qualityProfileId: number; tagIds: number[] },
-	): Promise<void>;
-	deleteTitle(titleId: number, options: { deleteFiles: boolean }): Promise<void>;
-}
-
 export interface LookupOperations {
 	lookupTitles(term: string, signal?: AbortSignal): Promise<LookupResult[]>;
 	/** Finds the title with this `Title.externalId`. */
 	lookupByExternalId?(externalId: string, signal?: AbortSignal): Promise<LookupResult | null>;
 	getAddOptions(signal?: AbortSignal): Promise<AddOptions>;
 	addTitle(result: LookupResult, choices: AddChoices): Promise<Title>;
-}
-
-export interface SearchOperations {
-	/** Starts the automatic search and resolves when the manager has finished it. */
-	searchNow(scope: TitleScope, signal?: AbortSignal): Promise<CommandOutcome>;
-	/** Starts the automatic search for several titles and resolves when the manager has accepted it. */
-	queueSearch(titleIds: number[]): Promise<void>;
-	/** Sonarr has no release search for a whole series. */
-	canListReleases(scope: TitleScope): boolean;
-	listReleases(scope: TitleScope, signal?: AbortSignal): Promise<Release[]>;
-	grabRelease(release: Release, scope: TitleScope): Promise<void>;
-	syncRss?(): Promise<void>;
-	searchAllMissing?(): Promise<void>;
 }
 
 export interface QueueOperations {
@@ -80,7 +47,7 @@ export interface QueueOperations {
 	retryImport(item: QueueItem): Promise<void>;
 	listImportCandidates?(item: QueueItem, signal?: AbortSignal): Promise<ImportCandidate[]>;
 	/** Imports each candidate as its `match`, and resolves when the manager has finished. */
-	importFiles?(item: QueueItem, candidates: ImportCandidate[]): Promise<CommandOutcome>;
+	importFiles?(item: QueueItem, candidates: ImportCandidate[]): Promise<CommandStatus>;
 }
 
 export interface TimelineOperations {
@@ -99,6 +66,7 @@ export interface TimelineOperations {
 export interface LibraryManager
 	extends ServiceClient,
 		TitleOperations,
+		FileOperations,
 		LookupOperations,
 		SearchOperations,
 		QueueOperations,

@@ -1,13 +1,17 @@
 import type { AddField } from "~/models/library/lookup";
+import type { TitleScope } from "~/models/library/title";
 import type { ImportMatch } from "~/models/queue/queue-item";
 import type { LibraryManager } from "../capabilities/library-manager";
 import { isObject, type JsonObject, readNumber, readObjects } from "../http/decode";
 import type { Connection } from "../http/http-client";
 import { createEnumField, createProfileField, mapNamedOption } from "../managers/options";
 import { ServarrApi } from "../servarr/api";
+import { type Command, startCommand } from "../servarr/commands";
 import { createServarrManager } from "../servarr/manager";
 import { GRAB_AND_FAILURE_TYPES, type ManagerProfile } from "../servarr/manager-profile";
 import { mapArtist, mapArtistDetail, mapCalendarAlbum, mapCoveredPart, mapTracks } from "./mappers";
+import { listTrackFiles } from "./track-files";
+import type { AlbumReleaseWire, AlbumWire, ArtistWire } from "./wire-types";
 
 async function listAddFields(api: ServarrApi, signal?: AbortSignal): Promise<AddField[]> {
 	const profiles = (await api.requestObjects("/metadataprofile", { signal })).map(mapNamedOption);
@@ -26,8 +30,17 @@ async function getAlbumReleaseId(
 	metadata: JsonObject,
 ): Promise<unknown> {
 	if (match.groupId === metadata.albumId) return metadata.albumReleaseId;
-	const album = await api.requestObject(`/album/${match.groupId}`);
-	return readObjects(album.releases).find((release) => release.monitored === true)?.id;
+	const album = await api.requestObject<AlbumWire>(`/album/${match.groupId}`);
+	return readObjects<AlbumReleaseWire>(album.releases).find((release) => release.monitored === true)
+		?.id;
+}
+
+function createSearchCommands(scopes: TitleScope[]): Command[] {
+	const albumIds = scopes.flatMap((scope) => (scope.type === "group" ? [scope.groupId] : []));
+	const commands = scopes
+		.filter(({ type }) => type !== "group")
+		.map(({ titleId }) => ({ name: "ArtistSearch", artistId: titleId }));
+	return albumIds.length > 0 ? [...commands, { name: "AlbumSearch", albumIds }] : commands;
 }
 
 function createProfile(api: ServarrApi): ManagerProfile {
@@ -40,6 +53,17 @@ function createProfile(api: ServarrApi): ManagerProfile {
 				const query = { artistId: readNumber(raw.id) };
 				return mapArtistDetail(raw, await api.requestObjects("/album", { query, signal }));
 			},
+			exclusionParameter: "addImportListExclusion",
+			createRefreshCommand: (artistId) => ({ name: "RefreshArtist", artistId }),
+			// Without `folders`, the command scans every root folder.
+			async createRescanCommand(artistId) {
+				const { path } = await api.requestObject<ArtistWire>(`/artist/${artistId}`);
+				return { name: "RescanFolders", folders: [path], artistIds: [artistId] };
+			},
+		},
+		files: {
+			resource: "trackfile",
+			listFiles: (scope, signal) => listTrackFiles(api, scope, signal),
 		},
 		lookup: {
 			externalIdPrefix: "lidarr",
@@ -53,11 +77,8 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			}),
 		},
 		search: {
-			createCommand: (scope) =>
-				scope.type === "group"
-					? { name: "AlbumSearch", albumIds: [scope.groupId] }
-					: { name: "ArtistSearch", artistId: scope.titleId },
-			missingCommandName: "MissingAlbumSearch",
+			createCommands: createSearchCommands,
+			requiresMonitoredTitle: ({ type }) => type !== "group",
 			getReleaseQuery(scope): Record<string, number> | null {
 				if (scope.type === "group") return { albumId: scope.groupId };
 				return scope.type === "title" ? { artistId: scope.titleId } : null;
@@ -98,6 +119,12 @@ export function createLidarrClient(connection: Connection): LibraryManager {
 	const api = new ServarrApi(connection, "lidarr");
 	return {
 		...createServarrManager(api, createProfile(api)),
+		async searchAllMissing() {
+			await startCommand(api, { name: "MissingAlbumSearch" });
+			return { isStarted: true };
+		},
+		listMetadataProfiles: async (signal) =>
+			(await api.requestObjects("/metadataprofile", { signal })).map(mapNamedOption),
 		async listParts(_artistId, albumId, signal) {
 			const options = { query: { albumId }, signal };
 			const [tracks, files] = await Promise.all([

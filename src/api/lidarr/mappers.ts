@@ -1,8 +1,8 @@
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
+import { EMPTY_TITLE_METADATA } from "~/models/library/title-metadata";
 import type { CoveredPart } from "~/models/queue/queue-item";
 import {
-	type JsonObject,
 	readArray,
 	readBoolean,
 	readNumber,
@@ -12,16 +12,25 @@ import {
 	readString,
 	readStrings,
 	readYear,
+	type Unverified,
 } from "../http/decode";
 import { createCalendarEntry, readCalendarDate } from "../managers/calendar";
-import { getCoverPath, mapMediaFile, readTitleStatus } from "../servarr/fields";
+import { getCoverPath, mapMediaFile, readRatings, readTitleStatus } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
+import type { RatingWire } from "../servarr/wire/common";
+import type {
+	AlbumWire,
+	ArtistWire,
+	TrackFileWire,
+	TrackStatisticsWire,
+	TrackWire,
+} from "./wire-types";
 
 const ARTIST_COVER_DIRECTORY = "/api/v1/mediacover/artist";
 const ALBUM_COVER_DIRECTORY = "/api/v1/mediacover/album";
 
-export function mapArtist(instanceId: string, raw: JsonObject): Title {
-	const statistics = readObject(raw.statistics);
+export function mapArtist(instanceId: string, raw: Unverified<ArtistWire>): Title {
+	const statistics = readObject<TrackStatisticsWire>(raw.statistics);
 	const fileCount = readNumber(statistics.trackFileCount);
 	const monitored = readBoolean(raw.monitored);
 	const isIncomplete = readNumber(statistics.trackCount) > fileCount;
@@ -41,9 +50,9 @@ export function mapArtist(instanceId: string, raw: JsonObject): Title {
 		sizeBytes: readNumber(statistics.sizeOnDisk),
 		addedAt: readString(raw.added),
 		searchAlias: null,
-		rating: readPositiveNumber(readObject(raw.ratings).value),
+		rating: readPositiveNumber(readObject<RatingWire>(raw.ratings).value),
 		status: readTitleStatus(raw.status),
-		nextReleaseAt: readOptionalString(readObject(raw.nextAlbum).releaseDate),
+		nextReleaseAt: readOptionalString(readObject<AlbumWire>(raw.nextAlbum).releaseDate),
 		genres: readStrings(raw.genres),
 		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
 		tagIds: readArray(raw.tags).map(readNumber),
@@ -53,8 +62,8 @@ export function mapArtist(instanceId: string, raw: JsonObject): Title {
 	};
 }
 
-function mapAlbum(raw: JsonObject): TitleGroup {
-	const statistics = readObject(raw.statistics);
+function mapAlbum(raw: Unverified<AlbumWire>): TitleGroup {
+	const statistics = readObject<TrackStatisticsWire>(raw.statistics);
 	return {
 		kind: "album",
 		id: readNumber(raw.id),
@@ -68,7 +77,10 @@ function mapAlbum(raw: JsonObject): TitleGroup {
 	};
 }
 
-export function mapArtistDetail(raw: JsonObject, albums: JsonObject[]): DetailFields {
+export function mapArtistDetail(
+	raw: Unverified<ArtistWire>,
+	albums: Unverified<AlbumWire>[],
+): DetailFields {
 	return {
 		backdrop: getCoverPath(ARTIST_COVER_DIRECTORY, raw, "fanart"),
 		groups: [...albums]
@@ -77,10 +89,19 @@ export function mapArtistDetail(raw: JsonObject, albums: JsonObject[]): DetailFi
 			)
 			.map(mapAlbum),
 		files: [],
+		metadata: {
+			...EMPTY_TITLE_METADATA,
+			ratings: readRatings([["musicBrainz", raw.ratings]]),
+			webPath: `/artist/${encodeURIComponent(readString(raw.foreignArtistId))}`,
+		},
+		settings: { metadataProfileId: readNumber(raw.metadataProfileId) },
 	};
 }
 
-export function mapTracks(tracks: JsonObject[], files: JsonObject[]): TitlePart[] {
+export function mapTracks(
+	tracks: Unverified<TrackWire>[],
+	files: Unverified<TrackFileWire>[],
+): TitlePart[] {
 	const filesById = new Map(files.map((file) => [file.id, file]));
 	const hasSeveralMedia = tracks.some(({ mediumNumber }) => readNumber(mediumNumber) > 1);
 	return [...tracks]
@@ -105,7 +126,7 @@ export function mapTracks(tracks: JsonObject[], files: JsonObject[]): TitlePart[
 }
 
 /** Maps an album or a track. */
-export function mapCoveredPart(raw: JsonObject): CoveredPart {
+export function mapCoveredPart(raw: Unverified<AlbumWire | TrackWire>): CoveredPart {
 	return {
 		id: readNumber(raw.id),
 		seasonNumber: null,
@@ -114,7 +135,7 @@ export function mapCoveredPart(raw: JsonObject): CoveredPart {
 	};
 }
 
-export function mapCalendarAlbum(instanceId: string, raw: JsonObject): CalendarEntry[] {
+export function mapCalendarAlbum(instanceId: string, raw: Unverified<AlbumWire>): CalendarEntry[] {
 	const date = readCalendarDate(raw.releaseDate);
 	if (!date) return [];
 	const artist = mapArtist(instanceId, { id: raw.artistId, ...readObject(raw.artist) });

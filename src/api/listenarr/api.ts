@@ -1,4 +1,11 @@
-import { type JsonObject, readObject, readOptionalString } from "../http/decode";
+import { isVersionAtLeast } from "~/models/instances/version";
+import {
+	type JsonObject,
+	readObject,
+	readOptionalString,
+	readString,
+	type Unverified,
+} from "../http/decode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
 import {
 	type HttpResponse,
@@ -8,12 +15,13 @@ import {
 	tryParseJson,
 } from "../http/response";
 import { ServiceError } from "../http/service-error";
+import type { ListenarrErrorWire } from "./wire-types";
 
 export const API_PREFIX = "/api/v1";
 
 function readErrorMessage(response: HttpResponse): string | undefined {
 	const body = tryParseJson(response) ?? (isHtml(response) ? undefined : response.text);
-	const { message, error, detail, title } = readObject(body);
+	const { message, error, detail, title } = readObject<ListenarrErrorWire>(body);
 	return readOptionalString(message ?? error ?? detail ?? title ?? body) ?? undefined;
 }
 
@@ -43,12 +51,28 @@ export class ListenarrApi {
 		}
 	}
 
-	async requestObject(path: string, options?: RequestOptions): Promise<JsonObject> {
-		return parseObject(await this.request(path, options));
+	async requestObject<Wire = JsonObject>(
+		path: string,
+		options?: RequestOptions,
+	): Promise<Unverified<Wire>> {
+		return parseObject<Wire>(await this.request(path, options));
 	}
 
-	async requestObjects(path: string, options?: RequestOptions): Promise<JsonObject[]> {
-		return parseObjects(await this.request(path, options));
+	async requestObjects<Wire = JsonObject>(
+		path: string,
+		options?: RequestOptions,
+	): Promise<Unverified<Wire>[]> {
+		return parseObjects<Wire>(await this.request(path, options));
+	}
+
+	async readVersion(signal?: AbortSignal): Promise<string> {
+		const info = await this.requestObject<{ version: string }>("/system/info", { signal });
+		return readString(info.version);
+	}
+
+	/** Reads the version at each call, because the service can be upgraded while the app is open. */
+	async hasCurrentMinimumVersion(minimum: string): Promise<boolean> {
+		return isVersionAtLeast(await this.readVersion(), minimum);
 	}
 
 	/** With login off, every GET accepts any key. This POST has no side effect. */

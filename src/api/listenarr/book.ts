@@ -1,5 +1,6 @@
 import type { LookupResult } from "~/models/library/lookup";
 import type { ImageLocation, Title, TitleDetail } from "~/models/library/title";
+import { EMPTY_TITLE_METADATA } from "~/models/library/title-metadata";
 import {
 	type JsonObject,
 	readBoolean,
@@ -11,8 +12,10 @@ import {
 	readString,
 	readStrings,
 	readYear,
+	type Unverified,
 } from "../http/decode";
 import { API_PREFIX } from "./api";
+import type { BookFileWire, BookSearchResultWire, BookWire } from "./wire-types";
 
 const MAX_CODE_POINT = 0x10ffff;
 const HTML_ENTITIES: Record<string, string> = {
@@ -49,23 +52,23 @@ function readDescription(value: unknown): string {
 		.trim();
 }
 
-/** An absolute `imageUrl` is a third party's, so the instance's copy of the cover replaces it. */
-function readCover(raw: JsonObject): ImageLocation | null {
+/** An absolute `imageUrl` points to a third-party host, so the instance's image route is used instead. */
+function readCover(raw: Unverified<BookWire>): ImageLocation | null {
 	const imageUrl = readString(raw.imageUrl);
 	if (imageUrl.startsWith("/")) return imageUrl;
 	const asin = readOptionalString(raw.asin);
 	return imageUrl && asin ? `${API_PREFIX}/images/${encodeURIComponent(asin)}` : null;
 }
 
-function isPublished(raw: JsonObject): boolean {
+function isPublished(raw: Unverified<BookWire>): boolean {
 	return readString(raw.publishedDate).slice(0, 10) <= new Date().toISOString();
 }
 
-export function readAuthors(raw: JsonObject): string {
+export function readAuthors(raw: Unverified<BookWire>): string {
 	return readStrings(raw.authors).join(", ");
 }
 
-export function mapBook(instanceId: string, raw: JsonObject): Title {
+export function mapBook(instanceId: string, raw: Unverified<BookWire>): Title {
 	const monitored = readBoolean(raw.monitored);
 	// A book from before Listenarr tracked files separately has only `filePath`.
 	const hasFile = readNumber(raw.fileCount) > 0 || readString(raw.filePath) !== "";
@@ -98,8 +101,8 @@ export function mapBook(instanceId: string, raw: JsonObject): Title {
 	};
 }
 
-export function mapBookDetail(instanceId: string, raw: JsonObject): TitleDetail {
-	const files = readObjects(raw.files).map((file) => ({
+export function mapBookDetail(instanceId: string, raw: Unverified<BookWire>): TitleDetail {
+	const files = readObjects<BookFileWire>(raw.files).map((file) => ({
 		quality: readOptionalString(file.format)?.toUpperCase() ?? null,
 		sizeBytes: readNumber(file.size),
 		name: readOptionalString(readFileName(file.path)),
@@ -112,6 +115,9 @@ export function mapBookDetail(instanceId: string, raw: JsonObject): TitleDetail 
 		backdrop: null,
 		credit: readOptionalString(readAuthors(raw)),
 		runtimeMinutes: readPositiveNumber(raw.runtime),
+		directory: readOptionalString(raw.basePath),
+		metadata: { ...EMPTY_TITLE_METADATA, webPath: `/audiobooks/${book.remoteId}` },
+		settings: {},
 		groups: [],
 		files,
 	};
@@ -122,7 +128,7 @@ function readNames(value: unknown): string[] {
 }
 
 /** A search result has another shape than the `metadata` that adding requires. */
-function createAddMetadata(raw: JsonObject): JsonObject {
+function createAddMetadata(raw: Unverified<BookSearchResultWire>): JsonObject {
 	const { asin, title, subtitle, description, imageUrl, publisher, language, region } = raw;
 	const [series] = readObjects(raw.series);
 	return {
@@ -141,7 +147,7 @@ function createAddMetadata(raw: JsonObject): JsonObject {
 
 export function mapSearchResult(
 	instanceId: string,
-	raw: JsonObject,
+	raw: Unverified<BookSearchResultWire>,
 	libraryBook: Title | undefined,
 ): LookupResult {
 	return {

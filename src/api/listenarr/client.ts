@@ -1,13 +1,41 @@
 import type { LibraryManager } from "../capabilities/library-manager";
-import { readNumber, readObjects, readOptionalNumber, readString } from "../http/decode";
+import {
+	readNumber,
+	readObject,
+	readObjects,
+	readOptionalNumber,
+	readString,
+} from "../http/decode";
 import type { Connection } from "../http/http-client";
-import { ServiceError } from "../http/service-error";
+import { tryParseJson } from "../http/response";
+import { ServiceError, toFailure } from "../http/service-error";
 import { ListenarrApi } from "./api";
+import { createFileOperations } from "./files";
 import { BookReferenceCache, createLibraryOperations } from "./library";
 import { createQueueOperations } from "./queue";
 import { createSearchOperations } from "./search";
 import { createTimelineOperations } from "./timeline";
+import { createTitleOperations } from "./titles";
 import { createWebhookOperations } from "./webhooks";
+import type { StorageWire } from "./wire-types";
+
+/** Builds before 0.2.54 serve the API without a version prefix, and their web page on the newer paths. */
+async function hasUnversionedApi(api: ListenarrApi, signal?: AbortSignal): Promise<boolean> {
+	const response = await api.http.send("/api/system/info", { signal });
+	return readString(readObject(tryParseJson(response)).version).startsWith("0.");
+}
+
+async function assertIdentity(api: ListenarrApi, signal?: AbortSignal): Promise<void> {
+	try {
+		// This is the only reply that names the application.
+		const identity = await api.requestObject("/prowlarr/system/status", { signal });
+		if (identity.api !== "Listenarr") throw new ServiceError("wrong_application");
+	} catch (error) {
+		if (toFailure(error).kind !== "login_page" || !(await hasUnversionedApi(api, signal)))
+			throw error;
+		throw new ServiceError("wrong_application", { reason: "version_too_old" });
+	}
+}
 
 export function createListenarrClient(connection: Connection): LibraryManager {
 	const api = new ListenarrApi(connection);
@@ -15,18 +43,13 @@ export function createListenarrClient(connection: Connection): LibraryManager {
 	return {
 		images: api.http,
 		async getStatus(signal) {
-			// This is the only reply that names the application.
-			const identity = await api.requestObject("/prowlarr/system/status", { signal });
-			if (identity.api !== "Listenarr") throw new ServiceError("wrong_application");
-			const [{ version }] = await Promise.all([
-				api.requestObject("/system/info", { signal }),
-				api.verifyKey(signal),
-			]);
-			return { version: readString(version) };
+			await assertIdentity(api, signal);
+			const [version] = await Promise.all([api.readVersion(signal), api.verifyKey(signal)]);
+			return { version };
 		},
 		async listDisks(signal) {
-			const { disks } = await api.requestObject("/system/storage", { signal });
-			return readObjects(disks).map((raw) => ({
+			const { disks } = await api.requestObject<StorageWire>("/system/storage", { signal });
+			return readObjects<StorageWire["disks"][number]>(disks).map((raw) => ({
 				label: readString(raw.path ?? raw.label),
 				freeBytes: readNumber(raw.freeBytes),
 				totalBytes: readOptionalNumber(raw.totalBytes),
@@ -34,6 +57,8 @@ export function createListenarrClient(connection: Connection): LibraryManager {
 		},
 		webhooks: createWebhookOperations(api),
 		...createLibraryOperations(api),
+		...createTitleOperations(api),
+		...createFileOperations(api),
 		...createSearchOperations(api),
 		...createQueueOperations(api, books),
 		...createTimelineOperations(api, books),

@@ -1,5 +1,6 @@
 import type { TitleReference } from "~/models/queue/queue-item";
-import type { LookupOperations, TitleOperations } from "../capabilities/library-manager";
+import type { LookupOperations } from "../capabilities/library-manager";
+import type { TitleOperations } from "../capabilities/title-operations";
 import {
 	type JsonObject,
 	readBoolean,
@@ -11,7 +12,7 @@ import { mapLibraryResponse } from "../http/library-response";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { createEnumField, mapNamedOption } from "../managers/options";
 import type { ListenarrApi } from "./api";
-import { mapBook, mapBookDetail, mapSearchResult } from "./book";
+import { mapBook, mapSearchResult } from "./book";
 
 export type ReferenceMap = ReadonlyMap<unknown, TitleReference | null>;
 
@@ -52,7 +53,9 @@ async function listDefaultFirst(
 	);
 }
 
-export function createLibraryOperations(api: ListenarrApi): TitleOperations & LookupOperations {
+export function createLibraryOperations(
+	api: ListenarrApi,
+): Pick<TitleOperations, "listTitles" | "listQualityProfiles"> & LookupOperations {
 	const { instanceId } = api;
 
 	const listTitles: TitleOperations["listTitles"] = async (signal) =>
@@ -61,25 +64,9 @@ export function createLibraryOperations(api: ListenarrApi): TitleOperations & Lo
 	const listQualityProfiles: TitleOperations["listQualityProfiles"] = async (signal) =>
 		(await listDefaultFirst(api, "/qualityprofile", signal)).map(mapNamedOption);
 
-	async function updateBook(bookId: number, json: object): Promise<void> {
-		await api.request(`/library/${bookId}`, { method: "PUT", json });
-	}
-
 	return {
 		listTitles,
 		listQualityProfiles,
-		getTitle: async (bookId, signal) =>
-			mapBookDetail(instanceId, await api.requestObject(`/library/${bookId}`, { signal })),
-		async setMonitored(bookIds, monitored) {
-			for (const bookId of bookIds) await updateBook(bookId, { monitored });
-		},
-		editTitle: (bookId, { qualityProfileId }) => updateBook(bookId, { qualityProfileId }),
-		async deleteTitle(bookId, { deleteFiles }) {
-			await api.request(`/library/${bookId}`, {
-				method: "DELETE",
-				query: { deleteFiles, deleteFolder: false },
-			});
-		},
 		async lookupTitles(query, signal) {
 			const json = { mode: "simple", query };
 			const [results, books] = await Promise.all([

@@ -1,19 +1,20 @@
 import { HOUR_MS } from "~/models/duration";
-import type { CommandOutcome, DownloadProtocol, Release } from "~/models/library/release";
-import type { SearchOperations } from "../capabilities/library-manager";
+import type { DownloadProtocol, Release } from "~/models/library/release";
+import type { SearchOperations } from "../capabilities/title-operations";
 import {
-	type JsonObject,
-	readBoolean,
 	readEnum,
 	readNumber,
 	readOptionalNumber,
 	readOptionalString,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
+import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import type { ListenarrApi } from "./api";
 import { readInstant } from "./book";
+import type { BookReleaseWire, BookWire, SearchAndDownloadWire } from "./wire-types";
 
 const PROTOCOLS: Record<string, DownloadProtocol> = {
 	torrent: "torrent",
@@ -21,7 +22,7 @@ const PROTOCOLS: Record<string, DownloadProtocol> = {
 	nzb: "usenet",
 };
 
-function mapRelease(instanceId: string, raw: JsonObject): Release {
+function mapRelease(instanceId: string, raw: Unverified<BookReleaseWire>): Release {
 	const ageMs = Date.now() - Date.parse(readInstant(raw.publishedDate));
 	return {
 		instanceId,
@@ -40,6 +41,12 @@ function mapRelease(instanceId: string, raw: JsonObject): Release {
 		quality: readOptionalString(raw.quality),
 		score: null,
 		rejections: [],
+		languages: [],
+		customFormats: [],
+		flags: [],
+		isPack: false,
+		mappedTitleId: null,
+		grabMetadata: {},
 	};
 }
 
@@ -47,24 +54,30 @@ export function createSearchOperations(api: ListenarrApi): SearchOperations {
 	const timeoutMs = TIMEOUT_MS.search;
 
 	/** Listenarr has no command queue: it answers when the search has ended, with 200 for any outcome. */
-	async function searchBook(audiobookId: number, signal?: AbortSignal): Promise<CommandOutcome> {
-		const { success, message } = await api.requestObject("/download/search-and-download", {
-			method: "POST",
-			json: { audiobookId },
-			timeoutMs,
-			signal,
+	async function searchBook(audiobookId: number): Promise<void> {
+		const { success, message } = await api.requestObject<SearchAndDownloadWire>(
+			"/download/search-and-download",
+			{ method: "POST", json: { audiobookId }, timeoutMs },
+		);
+		if (success === true) return;
+		throw new ServiceError("no_effect", {
+			serverMessage: readOptionalString(message) ?? undefined,
 		});
-		return { succeeded: readBoolean(success), message: readOptionalString(message) };
 	}
 
 	return {
-		searchNow: ({ titleId }, signal) => searchBook(titleId, signal),
-		async queueSearch(bookIds) {
-			for (const bookId of bookIds) await searchBook(bookId);
+		async searchNow({ titleId }) {
+			await searchBook(titleId);
+			return { status: "completed", grabCount: 1 };
+		},
+		async queueSearch(scopes) {
+			for (const { titleId } of scopes) await searchBook(titleId);
 		},
 		canListReleases: () => true,
 		async listReleases({ titleId }, signal) {
-			const { title, authors } = await api.requestObject(`/library/${titleId}`, { signal });
+			const { title, authors } = await api.requestObject<BookWire>(`/library/${titleId}`, {
+				signal,
+			});
 			const query = [readString(title), ...readStrings(authors).slice(0, 1)].join(" ");
 			const releases = await api.requestObjects("/search/indexers", {
 				query: { query },

@@ -1,12 +1,12 @@
 import { HISTORY_EVENTS, type HistoryEvent, type HistoryRecord } from "~/models/queue/history";
 import { MAX_TITLE_HISTORY_COUNT, type TimelineOperations } from "../capabilities/library-manager";
 import {
-	type JsonObject,
 	readEnum,
 	readNumber,
 	readObjects,
 	readOptionalString,
 	readString,
+	type Unverified,
 } from "../http/decode";
 import {
 	createCalendarEntry,
@@ -17,6 +17,7 @@ import {
 import type { ListenarrApi } from "./api";
 import { mapBook, readAuthors, readInstant } from "./book";
 import { type BookReferenceCache, listRawBooks, type ReferenceMap } from "./library";
+import type { BookHistoryRecordWire, BookHistoryWire } from "./wire-types";
 
 const HISTORY_BATCH_SIZE = 200;
 const EVENTS: Record<string, HistoryEvent> = {
@@ -28,7 +29,7 @@ const EVENTS: Record<string, HistoryEvent> = {
 
 function mapHistoryRecords(
 	instanceId: string,
-	raw: JsonObject,
+	raw: Unverified<BookHistoryRecordWire>,
 	references: ReferenceMap,
 ): HistoryRecord[] {
 	const event = readEnum<HistoryEvent | null>(raw.eventType, EVENTS, null);
@@ -63,7 +64,10 @@ export function createTimelineOperations(
 		const records: HistoryRecord[] = [];
 		for (let offset = 0; records.length < minCount; offset += HISTORY_BATCH_SIZE) {
 			const query = { limit: HISTORY_BATCH_SIZE, offset, audiobookId: filter.audiobookId };
-			const { history, total } = await api.requestObject("/history", { query, signal });
+			const { history, total } = await api.requestObject<BookHistoryWire>("/history", {
+				query,
+				signal,
+			});
 			const batch = readObjects(history);
 			const references = await books.resolveRecords(batch, signal);
 			const mapped = batch.flatMap((raw) => mapHistoryRecords(api.instanceId, raw, references));

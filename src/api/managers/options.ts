@@ -1,8 +1,10 @@
 import type { AddField, AddFieldKey } from "~/models/library/lookup";
 import type { NamedOption } from "~/models/library/title";
-import { type JsonObject, readNumber, readString } from "../http/decode";
+import { readNumber, readString, type Unverified } from "../http/decode";
 
-export function mapNamedOption(raw: JsonObject): NamedOption {
+export function mapNamedOption(
+	raw: Unverified<{ id: number; name: string; label: string }>,
+): NamedOption {
 	return { id: readNumber(raw.id), name: readString(raw.name ?? raw.label) };
 }
 

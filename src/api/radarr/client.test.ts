@@ -11,7 +11,7 @@ function connectWithDigitalRelease(releasesAt: string) {
 	return fixture;
 }
 
-test("maps a film's detail", async () => {
+test("maps a movie's detail", async () => {
 	expect(await connectRadarr().client.getTitle(6)).toMatchObject({
 		title: "Low Tide",
 		year: 2020,
@@ -22,7 +22,7 @@ test("maps a film's detail", async () => {
 	});
 });
 
-test("an unreleased film is not missing", async () => {
+test("an unreleased movie is not missing", async () => {
 	const { client, fake } = connectRadarr();
 	const { id } = fake.library.getByName("Switchback");
 	expect(await client.getTitle(id)).toMatchObject({
@@ -32,18 +32,18 @@ test("an unreleased film is not missing", async () => {
 	});
 });
 
-test("a film without images has no poster", async () => {
+test("a movie without images has no poster", async () => {
 	const titles = await connectRadarr().client.listTitles();
 	expect(titles.filter(({ poster }) => poster === null)).toMatchObject([{ title: "Home Movies" }]);
 });
 
-test("lists a library of 2,000 films", async () => {
+test("lists a library of 2,000 movies", async () => {
 	fakes.stack.reset({ itemCounts: { radarr: 2000 } });
 	const titles = await connectRadarr().client.listTitles();
 	expect(new Set(titles.map(({ externalId }) => externalId)).size).toBe(2000);
 });
 
-test("a film in two instances has one external id and two library ids", async () => {
+test("a movie in two instances has one external id and two library ids", async () => {
 	const first = await connectRadarr().client.getTitle(5);
 	const second = await connectManager(fakes, "radarr4k").client.getTitle(1);
 	expect(second).toMatchObject({
@@ -53,9 +53,9 @@ test("a film in two instances has one external id and two library ids", async ()
 	});
 });
 
-test("queues a search for several films as one command", async () => {
+test("queues a search for several movies as one command", async () => {
 	const { client, fake } = connectRadarr();
-	await client.queueSearch([2, 3]);
+	await client.queueSearch([2, 3].map((titleId) => ({ type: "title", titleId })));
 	expect(fake.commands).toMatchObject([{ body: { name: "MoviesSearch", movieIds: [2, 3] } }]);
 });
 
@@ -74,7 +74,7 @@ test("a release date stays on its day for a range in UTC-8", async () => {
 	]);
 });
 
-test("each release of a film in the range is its own entry", async () => {
+test("each release of a movie in the range is its own entry", async () => {
 	const { client } = connectWithDigitalRelease("2099-01-05T00:00:00Z");
 	const entries = await client.listCalendarEntries({
 		start: "2099-01-01T00:00:00Z",

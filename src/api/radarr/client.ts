@@ -1,19 +1,37 @@
 import type { LibraryManager } from "../capabilities/library-manager";
+import { readObjects } from "../http/decode";
 import type { Connection } from "../http/http-client";
 import { createEnumField } from "../managers/options";
 import { ServarrApi } from "../servarr/api";
-import { startCommand } from "../servarr/commands";
+import { mapLibraryFile } from "../servarr/files";
 import { createServarrManager } from "../servarr/manager";
 import { type ManagerProfile, VIDEO_HISTORY_TYPES } from "../servarr/manager-profile";
-import { mapCalendarMovie, mapMovie, mapMovieDetail } from "./mappers";
+import {
+	mapCalendarMovie,
+	mapCollectionMovie,
+	mapCredits,
+	mapMovie,
+	mapMovieDetail,
+} from "./mappers";
+import type { CollectionMovieWire, CollectionWire } from "./wire-types";
 
-function createProfile(instanceId: string): ManagerProfile {
+function createProfile(api: ServarrApi): ManagerProfile {
 	return {
 		resource: "movie",
 		titles: {
 			mapTitle: mapMovie,
 			creditKey: "studio",
 			loadDetailFields: async (raw) => mapMovieDetail(raw),
+			exclusionParameter: "addImportExclusion",
+			createRefreshCommand: (movieId) => ({ name: "RefreshMovie", movieIds: [movieId] }),
+			createRescanCommand: async (movieId) => ({ name: "RescanMovie", movieId }),
+		},
+		files: {
+			resource: "moviefile",
+			async listFiles({ titleId: movieId }, signal) {
+				const files = await api.requestObjects("/moviefile", { query: { movieId }, signal });
+				return files.map((raw) => mapLibraryFile(raw, { parts: [], isMonitored: true }));
+			},
 		},
 		lookup: {
 			externalIdPrefix: "tmdb",
@@ -29,8 +47,11 @@ function createProfile(instanceId: string): ManagerProfile {
 			}),
 		},
 		search: {
-			createCommand: ({ titleId }) => ({ name: "MoviesSearch", movieIds: [titleId] }),
-			missingCommandName: "MissingMoviesSearch",
+			createCommands: (scopes) => [
+				{ name: "MoviesSearch", movieIds: scopes.map(({ titleId }) => titleId) },
+			],
+			requiresMonitoredTitle: () => false,
+			override: { minimumVersion: "5", createPartFields: async () => ({}) },
 			getReleaseQuery: ({ titleId }) => ({ movieId: titleId }),
 		},
 		records: {
@@ -46,18 +67,32 @@ function createProfile(instanceId: string): ManagerProfile {
 		},
 		calendar: {
 			embedFlags: {},
-			mapEntries: (raw, range) => mapCalendarMovie(instanceId, raw, range),
+			mapEntries: (raw, range) => mapCalendarMovie(api.instanceId, raw, range),
 		},
 	};
 }
 
 export function createRadarrClient(connection: Connection): LibraryManager {
 	const api = new ServarrApi(connection, "radarr");
+	const manager = createServarrManager(api, createProfile(api));
 	return {
-		...createServarrManager(api, createProfile(api.instanceId)),
-		/** Unlike Sonarr and Lidarr, Radarr searches for many titles with one command. */
-		async queueSearch(movieIds) {
-			if (movieIds.length > 0) await startCommand(api, { name: "MoviesSearch", movieIds });
+		...manager,
+		/** Radarr's own `MissingMoviesSearch` also searches for movies that are not available yet. */
+		async searchAllMissing() {
+			const [movies, items] = await Promise.all([manager.listTitles(), manager.listQueueItems()]);
+			const queuedIds = new Set(items.map(({ title }) => title?.titleId));
+			const scopes = movies
+				.filter(({ isMissing, remoteId }) => isMissing && !queuedIds.has(remoteId))
+				.map(({ remoteId }) => ({ type: "title", titleId: remoteId }) as const);
+			await manager.queueSearch(scopes);
+			return { isStarted: scopes.length > 0 };
+		},
+		listCredits: async (movieId, signal) =>
+			mapCredits(await api.requestObjects("/credit", { query: { movieId }, signal })),
+		async listCollectionMovies(tmdbId, signal) {
+			const options = { query: { tmdbId }, signal };
+			const [collection] = await api.requestObjects<CollectionWire>("/collection", options);
+			return readObjects<CollectionMovieWire>(collection?.movies).map(mapCollectionMovie);
 		},
 	};
 }

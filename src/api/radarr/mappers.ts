@@ -1,8 +1,12 @@
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import type { Title } from "~/models/library/title";
 import {
+	type CollectionMovie,
+	type Credit,
+	MINIMUM_AVAILABILITIES,
+} from "~/models/library/title-metadata";
+import {
 	isObject,
-	type JsonObject,
 	readArray,
 	readBoolean,
 	readNumber,
@@ -11,6 +15,7 @@ import {
 	readPositiveNumber,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
 import {
 	createCalendarEntry,
@@ -18,11 +23,22 @@ import {
 	isDateInRange,
 	readCalendarDate,
 } from "../managers/calendar";
-import { getCoverPath, mapMediaFile, readTitleStatus } from "../servarr/fields";
+import { getCoverPath, mapMediaFile, readRatings, readTitleStatus } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
 import { readQualityName } from "../servarr/release";
+import type { RatingWire } from "../servarr/wire/common";
+import type { FileWire } from "../servarr/wire/files";
+import type {
+	CollectionMovieWire,
+	CreditWire,
+	MovieCollectionWire,
+	MovieRatingsWire,
+	MovieWire,
+} from "./wire-types";
 
 const COVER_DIRECTORY = "/api/v3/mediacover";
+
+const RATING_SOURCES = ["imdb", "tmdb", "rottenTomatoes", "metacritic"] as const;
 
 const RELEASE_FIELDS = [
 	["inCinemas", "cinema"],
@@ -30,14 +46,14 @@ const RELEASE_FIELDS = [
 	["physicalRelease", "physical"],
 ] as const;
 
-export function mapMovie(instanceId: string, raw: JsonObject): Title {
+export function mapMovie(instanceId: string, raw: Unverified<MovieWire>): Title {
 	const tmdbId = readPositiveNumber(raw.tmdbId);
 	const monitored = readBoolean(raw.monitored);
 	const hasFile = readBoolean(raw.hasFile) || readNumber(raw.movieFileId) > 0;
 	const isAvailable = readBoolean(raw.isAvailable);
 	const isIncomplete = !hasFile && isAvailable;
-	const ratings = readObject(raw.ratings);
-	const file = readObject(raw.movieFile);
+	const ratings = readObject<MovieRatingsWire>(raw.ratings);
+	const file = readObject<FileWire>(raw.movieFile);
 	return {
 		instanceId,
 		remoteId: readNumber(raw.id),
@@ -54,7 +70,7 @@ export function mapMovie(instanceId: string, raw: JsonObject): Title {
 		sizeBytes: readNumber(raw.sizeOnDisk),
 		addedAt: readString(raw.added),
 		searchAlias: raw.originalTitle === raw.title ? null : readOptionalString(raw.originalTitle),
-		rating: readPositiveNumber(readObject(ratings.imdb ?? ratings.tmdb).value),
+		rating: readPositiveNumber(readObject<RatingWire>(ratings.imdb ?? ratings.tmdb).value),
 		status: readTitleStatus(raw.status),
 		nextReleaseAt: isAvailable ? null : readOptionalString(raw.releaseDate ?? raw.digitalRelease),
 		genres: readStrings(raw.genres),
@@ -66,18 +82,60 @@ export function mapMovie(instanceId: string, raw: JsonObject): Title {
 	};
 }
 
-export function mapMovieDetail(raw: JsonObject): DetailFields {
+export function mapMovieDetail(raw: Unverified<MovieWire>): DetailFields {
+	const ratings = readObject<MovieRatingsWire>(raw.ratings);
+	const collection = readObject<MovieCollectionWire>(raw.collection);
+	const collectionTmdbId = readPositiveNumber(collection.tmdbId);
 	return {
 		backdrop: getCoverPath(COVER_DIRECTORY, raw, "fanart"),
 		groups: [],
 		files: isObject(raw.movieFile) ? [mapMediaFile(raw.movieFile)] : [],
+		metadata: {
+			certification: readOptionalString(raw.certification),
+			ratings: readRatings(RATING_SOURCES.map((source) => [source, ratings[source]])),
+			releaseDates: RELEASE_FIELDS.flatMap(([field, type]) => {
+				const date = readCalendarDate(raw[field]);
+				return date ? [{ type, date }] : [];
+			}),
+			imdbId: readOptionalString(raw.imdbId),
+			youTubeTrailerId: readOptionalString(raw.youTubeTrailerId),
+			collection: collectionTmdbId
+				? { tmdbId: collectionTmdbId, title: readString(collection.title) }
+				: null,
+			webPath: `/movie/${encodeURIComponent(readString(raw.titleSlug))}`,
+		},
+		settings: {
+			minimumAvailability:
+				MINIMUM_AVAILABILITIES.find((value) => value === raw.minimumAvailability) ?? "released",
+		},
 	};
 }
 
-/** Radarr returns a film once when any of its dates is in `range`; each such date is one entry. */
+/** The directors, then the cast in billing order. Other crew members are dropped. */
+export function mapCredits(credits: Unverified<CreditWire>[]): Credit[] {
+	const cast = credits
+		.filter(({ type }) => type === "cast")
+		.sort((first, second) => readNumber(first.order) - readNumber(second.order));
+	return [...credits.filter(({ job }) => job === "Director"), ...cast].map((raw) => ({
+		tmdbId: readNumber(raw.personTmdbId),
+		name: readString(raw.personName),
+		isDirector: raw.type !== "cast",
+		role: readOptionalString(raw.character),
+	}));
+}
+
+export function mapCollectionMovie(raw: Unverified<CollectionMovieWire>): CollectionMovie {
+	return {
+		tmdbId: readNumber(raw.tmdbId),
+		title: readString(raw.title),
+		year: readPositiveNumber(raw.year),
+	};
+}
+
+/** Radarr returns a movie once when any of its dates is in `range`; each such date is one entry. */
 export function mapCalendarMovie(
 	instanceId: string,
-	raw: JsonObject,
+	raw: Unverified<MovieWire>,
 	range: InstantRange,
 ): CalendarEntry[] {
 	const movie = mapMovie(instanceId, raw);

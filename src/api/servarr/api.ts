@@ -1,15 +1,16 @@
 import { isVersionAtLeast } from "~/models/instances/version";
 import {
-	isObject,
 	type JsonObject,
 	readObject,
 	readObjects,
 	readOptionalString,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
 import { type HttpResponse, tryParseJson } from "../http/response";
+import type { ErrorWire, SystemStatusWire } from "./wire/common";
 
 export const API_PREFIXES = {
 	sonarr: "/api/v3",
@@ -23,9 +24,12 @@ export type ServarrType = keyof typeof API_PREFIXES;
 /** Reads a validation array, a binding error or a `message`. `description` is a stack trace. */
 export function readServarrErrorMessage(response: HttpResponse): string | undefined {
 	const body = tryParseJson(response);
-	const messages = isObject(body)
-		? [body.message, body.errorMessage, ...Object.values(readObject(body.errors)).flat()]
-		: readObjects(body).map((failure) => failure.errorMessage);
+	const errors = readObjects<ErrorWire>([body].flat());
+	const messages = errors.flatMap(({ message, errorMessage, errors: bindingErrors }) => [
+		message,
+		errorMessage,
+		...Object.values(readObject(bindingErrors)).flat(),
+	]);
 	return readOptionalString([...new Set(readStrings(messages))].join("\n")) ?? undefined;
 }
 
@@ -54,16 +58,30 @@ export class ServarrApi {
 		await this.http.request(this.prefix + path, options);
 	}
 
-	requestObject(path: string, options?: RequestOptions): Promise<JsonObject> {
-		return this.http.requestObject(this.prefix + path, options);
+	requestObject<Wire = JsonObject>(
+		path: string,
+		options?: RequestOptions,
+	): Promise<Unverified<Wire>> {
+		return this.http.requestObject<Wire>(this.prefix + path, options);
 	}
 
-	requestObjects(path: string, options?: RequestOptions): Promise<JsonObject[]> {
-		return this.http.requestObjects(this.prefix + path, options);
+	requestObjects<Wire = JsonObject>(
+		path: string,
+		options?: RequestOptions,
+	): Promise<Unverified<Wire>[]> {
+		return this.http.requestObjects<Wire>(this.prefix + path, options);
 	}
 
+	/** Uses the version of the last status call. */
 	async hasMinimumVersion(minimum: string, signal?: AbortSignal): Promise<boolean> {
-		this.version ||= readString((await this.requestObject("/system/status", { signal })).version);
+		if (this.version === "") return this.hasCurrentMinimumVersion(minimum, signal);
+		return isVersionAtLeast(this.version, minimum);
+	}
+
+	/** Reads the version again. Use it before a write, because the service can have been upgraded. */
+	async hasCurrentMinimumVersion(minimum: string, signal?: AbortSignal): Promise<boolean> {
+		const status = await this.requestObject<SystemStatusWire>("/system/status", { signal });
+		this.version = readString(status.version);
 		return isVersionAtLeast(this.version, minimum);
 	}
 }

@@ -4,18 +4,28 @@ import {
 	TITLE_STATUSES,
 	type TitleStatus,
 } from "~/models/library/title";
+import type { Rating, RatingSource } from "~/models/library/title-metadata";
 import {
 	isObject,
-	type JsonObject,
 	readArray,
 	readFileName,
 	readNumber,
+	readObject,
 	readOptionalString,
+	readPositiveNumber,
 	readString,
+	type Unverified,
 } from "../http/decode";
 import { readQualityName } from "./release";
+import type { ImageWire, RatingWire } from "./wire/common";
+import type { FileWire } from "./wire/files";
 
-export function findImage(raw: JsonObject, coverType: string): JsonObject | undefined {
+type RawImageOwner = Unverified<{ id: number; images: ImageWire[] }>;
+
+export function findImage(
+	raw: RawImageOwner,
+	coverType: string,
+): Unverified<ImageWire> | undefined {
 	for (const image of readArray(raw.images)) {
 		if (isObject(image) && image.coverType === coverType) return image;
 	}
@@ -28,7 +38,7 @@ export function findImage(raw: JsonObject, coverType: string): JsonObject | unde
  */
 export function getCoverPath(
 	directory: string,
-	raw: JsonObject,
+	raw: RawImageOwner,
 	coverType: string,
 	fileName = coverType,
 ): ImageLocation | null {
@@ -45,10 +55,18 @@ export function readTitleStatus(value: unknown): TitleStatus | null {
 	return TITLE_STATUSES.includes(status) ? status : null;
 }
 
-export function mapMediaFile(raw: JsonObject): MediaFile {
+export function mapMediaFile(raw: Unverified<FileWire>): MediaFile {
 	return {
 		quality: readQualityName(raw.quality),
 		sizeBytes: readNumber(raw.size),
 		name: readOptionalString(readFileName(raw.relativePath ?? raw.path)),
 	};
+}
+
+/** Omits a source without a rating, which managers report as 0. */
+export function readRatings(ratingsBySource: [RatingSource, unknown][]): Rating[] {
+	return ratingsBySource.flatMap(([source, rating]) => {
+		const value = readPositiveNumber(readObject<RatingWire>(rating).value);
+		return value === null ? [] : [{ source, value }];
+	});
 }

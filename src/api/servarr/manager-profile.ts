@@ -3,12 +3,17 @@ import type { AddChoices, AddField, LookupResult } from "~/models/library/lookup
 import type { Title, TitleDetail, TitleScope } from "~/models/library/title";
 import type { HistoryEvent } from "~/models/queue/history";
 import type { CoveredPart, ImportMatch, TitleReference } from "~/models/queue/queue-item";
-import { type JsonObject, readObject } from "../http/decode";
+import type { FileOperations } from "../capabilities/title-operations";
+import { type JsonObject, readObject, type Unverified } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
 import type { InstantRange } from "../managers/calendar";
 import type { Command } from "./commands";
+import type { ReleaseWire } from "./wire/releases";
 
-export type DetailFields = Pick<TitleDetail, "backdrop" | "groups" | "files">;
+export type DetailFields = Pick<
+	TitleDetail,
+	"backdrop" | "groups" | "files" | "metadata" | "settings"
+>;
 
 /** Everything in which the APIs of Sonarr, Radarr and Lidarr differ. */
 export type ManagerProfile = {
@@ -20,6 +25,13 @@ export type ManagerProfile = {
 		/** The field that holds the network, studio or disambiguation. */
 		creditKey: string;
 		loadDetailFields(raw: JsonObject, signal?: AbortSignal): Promise<DetailFields>;
+		exclusionParameter: "addImportListExclusion" | "addImportExclusion";
+		createRefreshCommand(titleId: number): Command;
+		createRescanCommand(titleId: number): Promise<Command>;
+	};
+	files: {
+		resource: "episodefile" | "moviefile" | "trackfile";
+		listFiles: FileOperations["listFiles"];
 	};
 	lookup: {
 		externalIdPrefix: string;
@@ -27,8 +39,15 @@ export type ManagerProfile = {
 		createAddBody(result: LookupResult, choices: AddChoices): JsonObject;
 	};
 	search: {
-		createCommand(scope: TitleScope): Command;
-		missingCommandName: string;
+		/** As few commands as cover `scopes`. */
+		createCommands(scopes: TitleScope[]): Command[];
+		/** Whether the search rejects every release while the title is unmonitored. */
+		requiresMonitoredTitle(scope: TitleScope): boolean;
+		/** Absent when a grab cannot override the title to which a release is mapped. */
+		override?: {
+			minimumVersion: string;
+			createPartFields(scope: TitleScope, release: Unverified<ReleaseWire>): Promise<JsonObject>;
+		};
 		/** Null when the application has no release search for `scope`. */
 		getReleaseQuery(scope: TitleScope): Record<string, number> | null;
 	};

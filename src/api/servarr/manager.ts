@@ -1,5 +1,6 @@
 import type { LibraryManager } from "../capabilities/library-manager";
 import type { ServarrApi } from "./api";
+import { createFileOperations } from "./files";
 import { createLookupOperations } from "./lookup";
 import type { ManagerProfile } from "./manager-profile";
 import { createImportOperations } from "./manual-import";
@@ -10,15 +11,17 @@ import { createTimelineOperations } from "./timeline";
 import { createTitleOperations } from "./titles";
 
 export function createServarrManager(api: ServarrApi, profile: ManagerProfile): LibraryManager {
+	const timeline = createTimelineOperations(api, profile);
 	return {
 		images: api.http,
 		listDisks: (signal) => listDisks(api, signal),
 		...createSystemOperations(api),
 		...createTitleOperations(api, profile),
+		...createFileOperations(api, profile),
 		...createLookupOperations(api, profile),
-		...createSearchOperations(api, profile),
+		...createSearchOperations(api, profile, timeline),
 		...createQueueOperations(api, profile),
 		...createImportOperations(api, profile),
-		...createTimelineOperations(api, profile),
+		...timeline,
 	};
 }

@@ -9,6 +9,7 @@ import {
 	readString,
 	readStrings,
 } from "../http/decode";
+import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import type { ServarrApi } from "./api";
 import { runCommand } from "./commands";
@@ -71,7 +72,7 @@ export function createImportOperations(
 					downloadId,
 				});
 			}
-			if (files.length === 0) return { succeeded: false, message: null };
+			if (files.length === 0) throw new ServiceError("request_rejected");
 			return runCommand(api, { name: "ManualImport", importMode: "auto", files });
 		},
 	};

@@ -1,7 +1,6 @@
 import type { RemovalSettings } from "~/models/queue/queue-item";
 import type { QueueOperations } from "../capabilities/library-manager";
 import { type JsonObject, readObject, readObjects, readString } from "../http/decode";
-import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import type { ServarrApi } from "./api";
 import { runCommand } from "./commands";
@@ -71,9 +70,7 @@ export function createQueueOperations(api: ServarrApi, profile: ManagerProfile):
 		grabQueueItem: (item) =>
 			api.request(`/queue/grab/${item.id}`, { method: "POST", timeoutMs: TIMEOUT_MS.search }),
 		async retryImport() {
-			const { succeeded, message } = await runCommand(api, { name: "RefreshMonitoredDownloads" });
-			if (!succeeded)
-				throw new ServiceError("server_error", { serverMessage: message ?? undefined });
+			await runCommand(api, { name: "RefreshMonitoredDownloads" });
 		},
 	};
 }

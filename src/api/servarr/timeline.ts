@@ -6,17 +6,18 @@ import {
 	type TimelineOperations,
 } from "../capabilities/library-manager";
 import {
-	type JsonObject,
 	readNumber,
 	readObject,
 	readOptionalString,
 	readString,
+	type Unverified,
 } from "../http/decode";
 import { widenRange } from "../managers/calendar";
 import type { ServarrApi } from "./api";
 import { type ManagerProfile, readTitleReference } from "./manager-profile";
 import { requestPage } from "./paging";
 import { readQualityName } from "./release";
+import type { HistoryRecordWire } from "./wire/common";
 
 export function createTimelineOperations(
 	api: ServarrApi,
@@ -25,7 +26,7 @@ export function createTimelineOperations(
 	const { resource, records, calendar } = profile;
 
 	/** Drops renames, deletions and other events that the app does not show. */
-	function mapHistoryRecords(raw: JsonObject): HistoryRecord[] {
+	function mapHistoryRecords(raw: Unverified<HistoryRecordWire>): HistoryRecord[] {
 		const event = records.historyTypes.find(({ name }) => name === raw.eventType)?.event;
 		const occurredAt = readString(raw.date);
 		if (!event || Number.isNaN(Date.parse(occurredAt))) return [];
@@ -40,7 +41,10 @@ export function createTimelineOperations(
 				title: readTitleReference(profile, raw),
 				part: records.readPart(raw),
 				quality: readQualityName(raw.quality),
-				message: event === "failed" ? readOptionalString(readObject(raw.data).message) : null,
+				message:
+					event === "failed"
+						? readOptionalString(readObject<HistoryRecordWire["data"]>(raw.data).message)
+						: null,
 			},
 		];
 	}
@@ -53,7 +57,7 @@ export function createTimelineOperations(
 			.filter(({ event }) => events.includes(event))
 			.map(({ code }) => code);
 		if (eventType.length === 0) return { items: [], hasMore: false };
-		// An earlier version answers a repeated `eventType` with 500, or reads only its first value.
+		// A version before `historyFilterVersion` answers a repeated `eventType` with 500, or reads only its first value.
 		const canFilter = await api.hasMinimumVersion(records.historyFilterVersion, signal);
 		const query = {
 			...records.embedFlags,

@@ -49,10 +49,13 @@ test("unmonitors one episode", async () => {
 	]);
 });
 
-test("replaces the tags", async () => {
+test.each([
+	["add", 3, [1, 3]],
+	["remove", 1, []],
+] as const)("a tag change with mode=%s affects only its own tag", async (mode, tagId, expected) => {
 	const { client } = connectSonarr();
-	await client.editTitle(1, { qualityProfileId: 2, tagIds: [3] });
-	expect((await client.getTitle(1)).tagIds).toEqual([3]);
+	await client.editTitles([1], { tags: { mode, ids: [tagId] } });
+	expect((await client.getTitle(1)).tagIds).toEqual(expected);
 });
 
 test.each([
@@ -76,7 +79,7 @@ test.each([
 
 test("queues one search per series", async () => {
 	const { client, fake } = connectSonarr();
-	await client.queueSearch([1, 2]);
+	await client.queueSearch([1, 2].map((titleId) => ({ type: "title", titleId })));
 	expect(fake.commands.map(({ body }) => body.seriesId)).toEqual([1, 2]);
 });
 

@@ -1,15 +1,22 @@
 import type { AddField } from "~/models/library/lookup";
-import type { TitlePart, TitleScope } from "~/models/library/title";
+import type { TitleScope } from "~/models/library/title";
 import type { LibraryManager } from "../capabilities/library-manager";
-import { isObject, readNumber, readObjects, readOptionalNumber } from "../http/decode";
+import {
+	isObject,
+	readArray,
+	readObjects,
+	readOptionalNumber,
+	type Unverified,
+} from "../http/decode";
 import type { Connection } from "../http/http-client";
 import { ServiceError } from "../http/service-error";
 import { createEnumField, createProfileField, mapNamedOption } from "../managers/options";
 import { ServarrApi } from "../servarr/api";
-import type { Command } from "../servarr/commands";
+import { type Command, startCommand } from "../servarr/commands";
 import { createServarrManager } from "../servarr/manager";
 import { type ManagerProfile, VIDEO_HISTORY_TYPES } from "../servarr/manager-profile";
-import { mapEpisodeDetail } from "./episodes";
+import type { ReleaseWire } from "../servarr/wire/releases";
+import { listEpisodeFiles, listRawEpisodes, mapEpisodeDetail } from "./episodes";
 import {
 	mapCalendarEpisode,
 	mapCoveredEpisode,
@@ -17,6 +24,7 @@ import {
 	mapSeries,
 	mapSeriesDetail,
 } from "./mappers";
+import type { EpisodeWire, SeasonWire, SeriesWire } from "./wire-types";
 
 const MONITOR_OPTIONS = ["all", "future", "missing", "existing", "pilot", "firstSeason"] as const;
 const SERIES_TYPE_FIELD = createEnumField("seriesType", ["standard", "daily", "anime"]);
@@ -36,34 +44,29 @@ async function listAddFields(api: ServarrApi, signal?: AbortSignal): Promise<Add
 	];
 }
 
-async function listEpisodes(
-	api: ServarrApi,
-	seriesId: number,
-	seasonNumber: number,
-	signal?: AbortSignal,
-): Promise<TitlePart[]> {
-	const query = { seriesId, seasonNumber, includeEpisodeFile: true };
-	const episodes = await api.requestObjects("/episode", { query, signal });
-	// Versions before 4.0.9 ignore `includeEpisodeFile`.
-	const lacksFiles = episodes.some(({ hasFile, episodeFile }) => hasFile && !episodeFile);
-	const files = lacksFiles
-		? await api.requestObjects("/episodefile", { query: { seriesId }, signal })
-		: [];
-	const filesById = new Map(files.map((file) => [file.id, file]));
-	return episodes
-		.sort((first, second) => readNumber(first.episodeNumber) - readNumber(second.episodeNumber))
-		.map((raw) => mapEpisode({ episodeFile: filesById.get(raw.episodeFileId), ...raw }));
+function createSearchCommands(scopes: TitleScope[]): Command[] {
+	const commands: Command[] = [];
+	const episodeIds: number[] = [];
+	for (const scope of scopes) {
+		const seriesId = scope.titleId;
+		if (scope.type === "part") episodeIds.push(scope.partId);
+		else if (scope.type === "title") commands.push({ name: "SeriesSearch", seriesId });
+		else commands.push({ name: "SeasonSearch", seriesId, seasonNumber: scope.groupId });
+	}
+	return episodeIds.length > 0 ? [...commands, { name: "EpisodeSearch", episodeIds }] : commands;
 }
 
-function createSearchCommand(scope: TitleScope): Command {
-	switch (scope.type) {
-		case "title":
-			return { name: "SeriesSearch", seriesId: scope.titleId };
-		case "group":
-			return { name: "SeasonSearch", seriesId: scope.titleId, seasonNumber: scope.groupId };
-		case "part":
-			return { name: "EpisodeSearch", episodeIds: [scope.partId] };
-	}
+/** The episodes of `scope` that a release covers, when its name was mapped to another series. */
+async function listOverrideEpisodeIds(
+	api: ServarrApi,
+	scope: TitleScope,
+	{ fullSeason, episodeNumbers }: Unverified<ReleaseWire>,
+): Promise<unknown[]> {
+	if (scope.type !== "group") return scope.type === "part" ? [scope.partId] : [];
+	const query = { seriesId: scope.titleId, seasonNumber: scope.groupId };
+	return (await api.requestObjects<EpisodeWire>("/episode", { query }))
+		.filter(({ episodeNumber }) => fullSeason || readArray(episodeNumbers).includes(episodeNumber))
+		.map(({ id }) => id);
 }
 
 function getReleaseQuery(scope: TitleScope): Record<string, number> | null {
@@ -78,6 +81,14 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			mapTitle: mapSeries,
 			creditKey: "network",
 			loadDetailFields: async (raw) => mapSeriesDetail(raw),
+			exclusionParameter: "addImportListExclusion",
+			// Sonarr 3 reads only `seriesId`, and would refresh every series without it.
+			createRefreshCommand: (seriesId) => ({ name: "RefreshSeries", seriesId }),
+			createRescanCommand: async (seriesId) => ({ name: "RescanSeries", seriesId }),
+		},
+		files: {
+			resource: "episodefile",
+			listFiles: (scope, signal) => listEpisodeFiles(api, scope, signal),
 		},
 		lookup: {
 			externalIdPrefix: "tvdb",
@@ -92,8 +103,14 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			}),
 		},
 		search: {
-			createCommand: createSearchCommand,
-			missingCommandName: "MissingEpisodeSearch",
+			createCommands: createSearchCommands,
+			requiresMonitoredTitle: ({ type }) => type !== "part",
+			override: {
+				minimumVersion: "4",
+				createPartFields: async (scope, release) => ({
+					episodeIds: await listOverrideEpisodeIds(api, scope, release),
+				}),
+			},
 			getReleaseQuery,
 		},
 		records: {
@@ -121,14 +138,20 @@ export function createSonarrClient(connection: Connection): LibraryManager {
 	const api = new ServarrApi(connection, "sonarr");
 	return {
 		...createServarrManager(api, createProfile(api)),
-		listParts: (seriesId, seasonNumber, signal) =>
-			listEpisodes(api, seriesId, seasonNumber, signal),
+		async searchAllMissing() {
+			await startCommand(api, { name: "MissingEpisodeSearch" });
+			return { isStarted: true };
+		},
+		listParts: async (seriesId, seasonNumber, signal) =>
+			(await listRawEpisodes(api, { seriesId, seasonNumber }, signal)).map(mapEpisode),
 		getEpisode: async (episodeId, signal) =>
 			mapEpisodeDetail(await api.requestObject(`/episode/${episodeId}`, { signal })),
 		/** Only a PUT of the complete series also updates the season's episodes. */
 		async setGroupMonitored(seriesId, seasonNumber, monitored) {
-			const series = await api.requestObject(`/series/${seriesId}`);
-			const season = readObjects(series.seasons).find((raw) => raw.seasonNumber === seasonNumber);
+			const series = await api.requestObject<SeriesWire>(`/series/${seriesId}`);
+			const season = readObjects<SeasonWire>(series.seasons).find(
+				(raw) => raw.seasonNumber === seasonNumber,
+			);
 			if (!season) throw new ServiceError("not_found");
 			season.monitored = monitored;
 			await api.request(`/series/${seriesId}`, { method: "PUT", json: series });

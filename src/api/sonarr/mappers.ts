@@ -1,8 +1,8 @@
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
+import { EMPTY_TITLE_METADATA, SERIES_TYPES } from "~/models/library/title-metadata";
 import type { CoveredPart } from "~/models/queue/queue-item";
 import {
-	type JsonObject,
 	readArray,
 	readBoolean,
 	readNumber,
@@ -13,15 +13,18 @@ import {
 	readPositiveNumber,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
 import { createCalendarEntry } from "../managers/calendar";
-import { getCoverPath, mapMediaFile, readTitleStatus } from "../servarr/fields";
+import { getCoverPath, mapMediaFile, readRatings, readTitleStatus } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
+import type { RatingWire } from "../servarr/wire/common";
+import type { EpisodeStatisticsWire, EpisodeWire, SeasonWire, SeriesWire } from "./wire-types";
 
 const COVER_DIRECTORY = "/api/v3/mediacover";
 
-export function mapSeries(instanceId: string, raw: JsonObject): Title {
-	const statistics = readObject(raw.statistics);
+export function mapSeries(instanceId: string, raw: Unverified<SeriesWire>): Title {
+	const statistics = readObject<EpisodeStatisticsWire>(raw.statistics);
 	const fileCount = readNumber(statistics.episodeFileCount);
 	const monitored = readBoolean(raw.monitored);
 	const isIncomplete = readNumber(statistics.episodeCount) > fileCount;
@@ -41,7 +44,7 @@ export function mapSeries(instanceId: string, raw: JsonObject): Title {
 		sizeBytes: readNumber(statistics.sizeOnDisk),
 		addedAt: readString(raw.added),
 		searchAlias: null,
-		rating: readPositiveNumber(readObject(raw.ratings).value),
+		rating: readPositiveNumber(readObject<RatingWire>(raw.ratings).value),
 		status: readTitleStatus(raw.status),
 		nextReleaseAt: readOptionalString(raw.nextAiring),
 		genres: readStrings(raw.genres),
@@ -53,8 +56,8 @@ export function mapSeries(instanceId: string, raw: JsonObject): Title {
 	};
 }
 
-function mapSeason(raw: JsonObject): TitleGroup {
-	const statistics = readObject(raw.statistics);
+function mapSeason(raw: Unverified<SeasonWire>): TitleGroup {
+	const statistics = readObject<EpisodeStatisticsWire>(raw.statistics);
 	return {
 		kind: "season",
 		id: readNumber(raw.seasonNumber),
@@ -68,17 +71,28 @@ function mapSeason(raw: JsonObject): TitleGroup {
 	};
 }
 
-export function mapSeriesDetail(raw: JsonObject): DetailFields {
+export function mapSeriesDetail(raw: Unverified<SeriesWire>): DetailFields {
 	return {
 		backdrop: getCoverPath(COVER_DIRECTORY, raw, "fanart"),
 		groups: readObjects(raw.seasons)
 			.map(mapSeason)
 			.sort((first, second) => second.id - first.id),
 		files: [],
+		metadata: {
+			...EMPTY_TITLE_METADATA,
+			certification: readOptionalString(raw.certification),
+			ratings: readRatings([["tvdb", raw.ratings]]),
+			imdbId: readOptionalString(raw.imdbId),
+			webPath: `/series/${encodeURIComponent(readString(raw.titleSlug))}`,
+		},
+		settings: {
+			seriesType: SERIES_TYPES.find((type) => type === raw.seriesType) ?? "standard",
+			seasonFolder: readBoolean(raw.seasonFolder),
+		},
 	};
 }
 
-export function mapEpisode(raw: JsonObject): TitlePart {
+export function mapEpisode(raw: Unverified<EpisodeWire>): TitlePart {
 	const runtimeMinutes = readPositiveNumber(raw.runtime);
 	return {
 		id: readNumber(raw.id),
@@ -91,7 +105,7 @@ export function mapEpisode(raw: JsonObject): TitlePart {
 	};
 }
 
-export function mapCoveredEpisode(raw: JsonObject): CoveredPart {
+export function mapCoveredEpisode(raw: Unverified<EpisodeWire>): CoveredPart {
 	return {
 		id: readNumber(raw.id),
 		seasonNumber: readOptionalNumber(raw.seasonNumber),
@@ -100,7 +114,10 @@ export function mapCoveredEpisode(raw: JsonObject): CoveredPart {
 	};
 }
 
-export function mapCalendarEpisode(instanceId: string, raw: JsonObject): CalendarEntry[] {
+export function mapCalendarEpisode(
+	instanceId: string,
+	raw: Unverified<EpisodeWire>,
+): CalendarEntry[] {
 	const at = readString(raw.airDateUtc);
 	if (Number.isNaN(Date.parse(at))) return [];
 	const series = mapSeries(instanceId, { id: raw.seriesId, ...readObject(raw.series) });

@@ -1,98 +1,140 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { Consequence } from "~/components/consequence-list";
+import { PlanSheet, type PlanText } from "~/components/plan-sheet";
+import { t } from "~/i18n";
 import { formatBytes } from "~/i18n/format";
+import { sumFileSizes } from "~/models/library/library-file";
 import type { Title } from "~/models/library/title";
+import type { InstanceTitles, TitleDeletionPlan } from "~/models/library/title-deletion";
 import { ChoiceRow } from "~/primitives/choice-row";
-import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
-import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
-import { useSheet } from "~/primitives/sheet/sheet-state";
-import { showToast } from "~/primitives/toast";
-import { deleteTitle } from "~/queries/library/title-writes";
-import { useRuntime } from "~/runtime/app-runtime";
-import { useInstance } from "~/state/instances";
+import { deleteTitlesWrite } from "~/queries/library/title-deletion-writes";
+import { usePlan } from "~/queries/use-plan";
+import { useEnabledInstances } from "~/state/instances";
+import { describeRecycleBin, joinFirstNames } from "./file-text";
 import { TitleThumbnail } from "./title-heading";
-import { getWriteScope } from "./use-scope-actions";
 
-type DeleteTitleSheetProps = { title: Title; onDelete?(): void };
-
-function useDeleteTitle({
-	title,
-	onDelete,
-}: DeleteTitleSheetProps): (deleteFiles: boolean) => void {
-	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const name = useInstance(title.instanceId)?.name;
-	const { mutate } = useMutation({
-		scope: getWriteScope(title),
-		mutationFn: (deleteFiles: boolean) => deleteTitle(runtime, title, { deleteFiles }),
-		onSuccess: (_result, deleteFiles) =>
-			showToast({
-				title: t("title.delete.done", { title: title.title, name }),
-				message: title.hasFile
-					? t(deleteFiles ? "title.delete.filesDeleted" : "title.delete.filesKept")
-					: undefined,
-			}),
-	});
-	return (deleteFiles) => {
-		mutate(deleteFiles);
-		onDelete?.();
-	};
+function describeFiles(
+	{ titles, settings }: InstanceTitles,
+	deleteFiles: boolean,
+	name: string,
+): Consequence[] {
+	const [firstTitle] = titles;
+	const size = formatBytes(sumFileSizes(titles));
+	if (!deleteFiles) {
+		const hasFiles = titles.some(({ hasFile }) => hasFile);
+		return hasFiles ? [{ kind: "kept", title: t("title.delete.plan.filesStay", { size }) }] : [];
+	}
+	// A book's manager deletes the files that it tracks. The others delete the title's whole directory.
+	const target = firstTitle?.kind === "audiobook" ? "files" : "folders";
+	const count = titles.length;
+	const directory = count === 1 ? firstTitle?.directory : null;
+	const untrackedNote = target === "folders" ? t("title.delete.plan.untracked", { name }) : null;
+	return [
+		{
+			kind: "deletion",
+			title: t(`title.delete.plan.${target}`, { count, size, name }),
+			detail: [directory, untrackedNote].filter(Boolean).join("\n"),
+		},
+		describeRecycleBin(settings, name),
+	];
 }
 
-function DeleteFilesSheet(props: DeleteTitleSheetProps) {
-	const { t } = useTranslation();
-	const { title } = props;
-	const name = useInstance(title.instanceId)?.name;
-	const startDeletion = useDeleteTitle(props);
-	return (
-		<ConfirmSheet
-			title={t("title.delete.filesQuestion", { title: title.title })}
-			subtitle={t("title.delete.filesSize", { size: formatBytes(title.sizeBytes) })}
-			leading={<TitleThumbnail title={title} />}
-			confirmLabel={t("title.delete.confirmFiles")}
-			onConfirm={() => startDeletion(true)}
-		>
-			<Notice
-				tone="error"
-				title={t("title.delete.irreversible")}
-				message={t("title.delete.filesWarning", { name })}
-			/>
-		</ConfirmSheet>
+function describeInstance(
+	instance: InstanceTitles,
+	{ deleteFiles, addExclusion }: TitleDeletionPlan,
+	name: string,
+): Consequence[] {
+	const { titles, absentTitles, hasImportListExclusions } = instance;
+	const consequences: Consequence[] = [];
+	if (absentTitles.length > 0) {
+		const title = t("title.delete.plan.absent", { count: absentTitles.length, name });
+		consequences.push({ kind: "note", title });
+	}
+	const count = titles.length;
+	if (count === 0) return consequences;
+	consequences.push(
+		{
+			kind: "note",
+			title: t("title.delete.plan.removed", { count, name }),
+			detail:
+				count === 1
+					? t("title.delete.plan.historyRemoved")
+					: joinFirstNames(titles.map(({ title }) => title)),
+		},
+		...describeFiles(instance, deleteFiles, name),
 	);
+	if (addExclusion && hasImportListExclusions)
+		consequences.push({ kind: "note", title: t("title.delete.plan.excluded", { count, name }) });
+	return consequences;
 }
 
-/** Deleting the files takes a second confirmation. */
-export function DeleteTitleSheet(props: DeleteTitleSheetProps) {
+type DeleteTitleSheetProps = {
+	titles: Title[];
+	/** Runs when the user has confirmed the deletion. */
+	onDelete?(): void;
+};
+
+/** Deletes one title or many, with the choice to delete their files and to exclude them from import lists. */
+export function DeleteTitleSheet({ titles, onDelete }: DeleteTitleSheetProps) {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
-	const { title } = props;
-	const name = useInstance(title.instanceId)?.name;
-	const startDeletion = useDeleteTitle(props);
-	const [deleteFiles, setDeleteFiles] = useState(false);
+	const instances = useEnabledInstances("library");
+	const [choices, setChoices] = useState({ deleteFiles: false, addExclusion: false });
+	const controls = usePlan(deleteTitlesWrite, titles, choices);
+	const count = titles.length;
+	const onlyTitle = count === 1 ? titles[0] : undefined;
+	const getName = (instanceId: string) => instances.find(({ id }) => id === instanceId)?.name ?? "";
+	const name = [...new Set(titles.map(({ instanceId }) => getName(instanceId)))].join(", ");
+	const textValues = { count, name, title: onlyTitle?.title };
+	const currentTitles = controls.plan?.titles ?? titles;
+
+	function describePlan(plan: TitleDeletionPlan): PlanText {
+		return {
+			consequences: plan.instances.flatMap((instance) =>
+				describeInstance(instance, plan, getName(instance.instanceId)),
+			),
+			confirmLabel:
+				plan.deletionKeys.length > 0
+					? t("title.delete.next")
+					: t("title.delete.fromInstance", { name }),
+			deletionTitle: t("title.delete.filesQuestion", textValues),
+			deletionLabel: t("title.delete.confirmFiles", textValues),
+		};
+	}
+
 	return (
-		<ConfirmSheet
-			title={t("title.delete.question", { title: title.title })}
+		<PlanSheet
+			title={t("title.delete.question", textValues)}
 			subtitle={name}
-			leading={<TitleThumbnail title={title} />}
-			message={t("title.delete.message", { name })}
-			confirmLabel={deleteFiles ? t("title.delete.next") : t("title.delete.fromInstance", { name })}
-			onConfirm={() =>
-				deleteFiles ? openSheet(<DeleteFilesSheet {...props} />) : startDeletion(false)
-			}
+			leading={onlyTitle && <TitleThumbnail title={onlyTitle} />}
+			controls={controls}
+			describePlan={describePlan}
+			loadingLabel={t("title.delete.fromInstance", { name })}
+			onSend={onDelete}
 		>
-			{title.hasFile && (
-				<RowGroup>
+			<RowGroup>
+				{currentTitles.some(({ hasFile }) => hasFile) && (
 					<ChoiceRow
 						role="checkbox"
 						title={t("title.delete.filesOption")}
-						subtitle={t("title.delete.filesSize", { size: formatBytes(title.sizeBytes) })}
-						isSelected={deleteFiles}
-						onPress={() => setDeleteFiles(!deleteFiles)}
+						subtitle={t("title.delete.filesSize", {
+							size: formatBytes(sumFileSizes(currentTitles)),
+						})}
+						isSelected={choices.deleteFiles}
+						onPress={() => setChoices({ ...choices, deleteFiles: !choices.deleteFiles })}
 					/>
-				</RowGroup>
-			)}
-		</ConfirmSheet>
+				)}
+				{controls.state?.some(({ hasImportListExclusions }) => hasImportListExclusions) && (
+					<ChoiceRow
+						role="checkbox"
+						title={t("title.delete.exclusionOption")}
+						subtitle={t("title.delete.exclusionNote", { count })}
+						isSelected={choices.addExclusion}
+						onPress={() => setChoices({ ...choices, addExclusion: !choices.addExclusion })}
+					/>
+				)}
+			</RowGroup>
+		</PlanSheet>
 	);
 }

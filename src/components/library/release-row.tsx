@@ -15,19 +15,29 @@ import { MIN_TARGET_SIZE } from "~/theme/tokens";
 
 const LINE_GAP = 4;
 
+const FLAG_TONES = {
+	freeleech: "success",
+	partialFreeleech: "success",
+	doubleUpload: "success",
+	internal: "neutral",
+	scene: "neutral",
+	nuked: "error",
+} as const;
+
 type ReleaseRowProps = {
 	release: Release;
 	/** The button's accessible name, such as "Grab". The release's name is appended. */
 	actionLabel: string;
-	/** The status of the mutation that `onSend` starts. */
+	/** The status of the write that `onSend` starts. */
 	status: "idle" | "pending" | "success" | "error";
 	disabled?: boolean;
 	onSend(): void;
 };
 
-function ReleaseBadges({ release: { quality, seederCount, score } }: { release: Release }) {
+function ReleaseBadges({ release }: { release: Release }) {
 	const { t } = useTranslation();
-	if (!quality && seederCount === null && !score) return null;
+	const { quality, seederCount, score, flags, isPack } = release;
+	if (!quality && seederCount === null && !score && flags.length === 0) return null;
 	return (
 		<View style={styles.badges}>
 			{quality ? <Badge label={quality} /> : null}
@@ -48,6 +58,10 @@ function ReleaseBadges({ release: { quality, seederCount, score } }: { release: 
 					tone={score > 0 ? "progress" : "warning"}
 				/>
 			) : null}
+			{isPack && <Badge label={t("title.release.pack")} />}
+			{flags.map((flag) => (
+				<Badge key={flag} label={t(`title.release.flag.${flag}`)} tone={FLAG_TONES[flag]} />
+			))}
 		</View>
 	);
 }
@@ -55,7 +69,16 @@ function ReleaseBadges({ release: { quality, seederCount, score } }: { release: 
 /** One result of an indexer search, with the button that sends it to a download client. */
 export function ReleaseRow({ release, actionLabel, status, disabled, onSend }: ReleaseRowProps) {
 	const { t } = useTranslation();
-	const { title, sizeBytes, indexerName, protocol, ageHours, rejections } = release;
+	const {
+		title,
+		sizeBytes,
+		indexerName,
+		protocol,
+		ageHours,
+		rejections,
+		languages,
+		customFormats,
+	} = release;
 	const action =
 		status === "success" ? (
 			<View style={styles.sentMark}>
@@ -88,6 +111,11 @@ export function ReleaseRow({ release, actionLabel, status, disabled, onSend }: R
 				)}
 			</Text>
 			<ReleaseBadges release={release} />
+			{languages.length + customFormats.length > 0 && (
+				<Text variant="caption" color="secondary">
+					{joinLabels(languages.join(", "), ...customFormats)}
+				</Text>
+			)}
 			{[...new Set(rejections)].map((rejection) => (
 				<View key={rejection} style={styles.rejection}>
 					<Icon glyph={WarningIcon} size={16} color="warning" isBold />

@@ -18,7 +18,7 @@ export type LookupResult = {
 	addMetadata: Record<string, unknown>;
 };
 
-type RootFolder = { path: string; freeBytes: number | null };
+export type RootFolder = { path: string; freeBytes: number | null };
 
 export type AddFieldKey =
 	"monitor" | "seriesType" | "minimumAvailability" | "metadataProfile" | "languageProfile";

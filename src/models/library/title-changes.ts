@@ -1,19 +1,39 @@
 import type { Title, TitleDetail } from "./title";
+import type { TitleSettings } from "./title-metadata";
 
-export function withMonitored<Value extends Title>(title: Value, monitored: boolean): Value {
-	return { ...title, monitored, isMissing: monitored && title.isIncomplete };
+/** The fields to change. Tags are added or removed, so that a tag that was set elsewhere stays. */
+export type TitleChanges = {
+	monitored?: boolean;
+	qualityProfileId?: number;
+	tags?: { mode: "add" | "remove"; ids: number[] };
+	settings?: TitleSettings;
+};
+
+/** The fields of `TitleChanges` and a new root folder, as they show in the cached models. */
+export type ShownChanges = TitleChanges & { rootFolderPath?: string };
+
+/** Ignores a final slash or backslash, which managers add to some root folder paths. */
+export function isSamePath(first: string | null, second: string | null): boolean {
+	return first?.replace(/[\\/]$/, "") === second?.replace(/[\\/]$/, "");
 }
 
-/** Returns `titles` itself when every title in `titleIds` already has that flag. */
-export function applyMonitored(
-	titles: Title[],
-	titleIds: ReadonlySet<number>,
-	monitored: boolean,
-): Title[] {
-	const needsChange = (title: Title) =>
-		title.monitored !== monitored && titleIds.has(title.remoteId);
-	if (!titles.some(needsChange)) return titles;
-	return titles.map((title) => (needsChange(title) ? withMonitored(title, monitored) : title));
+function applyTagChange(tagIds: number[], tags: TitleChanges["tags"]): number[] {
+	if (!tags) return tagIds;
+	if (tags.mode === "add") return [...new Set([...tagIds, ...tags.ids])];
+	return tagIds.filter((id) => !tags.ids.includes(id));
+}
+
+export function applyChanges<Value extends Title>(title: Value, changes: ShownChanges): Value {
+	const { tags, settings, ...fields } = changes;
+	const changed = { ...title, ...fields, tagIds: applyTagChange(title.tagIds, tags) };
+	return { ...changed, isMissing: changed.monitored && changed.isIncomplete };
+}
+
+export function applyDetailChanges(detail: TitleDetail, changes: ShownChanges): TitleDetail {
+	return {
+		...applyChanges(detail, changes),
+		settings: { ...detail.settings, ...changes.settings },
+	};
 }
 
 /** Returns `titles` itself when it has no such title. */
@@ -39,6 +59,9 @@ export function toListTitle({
 	backdrop,
 	credit,
 	runtimeMinutes,
+	directory,
+	metadata,
+	settings,
 	groups,
 	files,
 	...title

@@ -1,3 +1,5 @@
+import type { TitleMetadata, TitleSettings } from "./title-metadata";
+
 export type TitleKind = "series" | "movie" | "artist" | "audiobook";
 
 /** A path on the instance (it starts with "/" and follows the base URL) or an absolute third-party URL. */
@@ -86,9 +88,13 @@ export type TitleDetail = Title & {
 	/** Network, studio or authors. */
 	credit: string | null;
 	runtimeMinutes: number | null;
-	/** Seasons or albums, newest first. Empty for a film or a book. */
+	/** The directory on the server that holds the title's files. */
+	directory: string | null;
+	metadata: TitleMetadata;
+	settings: TitleSettings;
+	/** Seasons or albums, newest first. Empty for a movie or a book. */
 	groups: TitleGroup[];
-	/** The files of a film or a book. */
+	/** The files of a movie or a book. */
 	files: MediaFile[];
 };
 

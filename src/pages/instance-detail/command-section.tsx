@@ -1,4 +1,3 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
@@ -8,31 +7,28 @@ import { RowGroup } from "~/primitives/row-group";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Spinner } from "~/primitives/spinner";
-import { showToast } from "~/primitives/toast";
 import {
-	getManagerCommandsQuery,
 	type ManagerCommand,
-	runManagerCommand,
-} from "~/queries/instances/manager-commands";
-import { useRuntime } from "~/runtime/app-runtime";
+	startManagerCommandWrite,
+} from "~/queries/instances/manager-command-writes";
+import { useManagerCapabilities } from "~/queries/library/capabilities";
+import { useWrite } from "~/queries/use-write";
 
 const COMMAND_ICONS = { syncRss: RefreshIcon, searchAllMissing: SearchIcon };
 
 export function CommandSection({ instance: { id, name } }: { instance: Instance }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(id);
-	const commands = useQuery(getManagerCommandsQuery(runtime, id)).data ?? [];
-	const execution = useMutation({
-		mutationFn: (command: ManagerCommand) => runManagerCommand(runtime, id, command),
-		onSuccess: (_result, command) =>
-			showToast({ title: t(`instanceDetail.command.${command}.started`, { name }) }),
-	});
+	const capabilities = useManagerCapabilities(id);
+	const commands: ManagerCommand[] = [];
+	if (capabilities?.canSyncRss) commands.push("syncRss");
+	if (capabilities?.canSearchAllMissing) commands.push("searchAllMissing");
+	const execution = useWrite(startManagerCommandWrite);
 
 	function startCommand(command: ManagerCommand): void {
 		if (command === "syncRss") {
-			execution.mutate(command);
+			execution.send({ instance: { id, name }, command });
 			return;
 		}
 		openSheet(
@@ -41,7 +37,7 @@ export function CommandSection({ instance: { id, name } }: { instance: Instance 
 				message={t("instanceDetail.confirmSearch.message", { name })}
 				confirmLabel={t(`instanceDetail.command.${command}.title`)}
 				isDestructive={false}
-				onConfirm={() => execution.mutate(command)}
+				onConfirm={() => execution.send({ instance: { id, name }, command })}
 			/>,
 		);
 	}
@@ -55,7 +51,9 @@ export function CommandSection({ instance: { id, name } }: { instance: Instance 
 					icon={COMMAND_ICONS[command]}
 					title={t(`instanceDetail.command.${command}.title`)}
 					subtitle={t(`instanceDetail.command.${command}.description`)}
-					trailing={execution.isPending && execution.variables === command ? <Spinner /> : null}
+					trailing={
+						execution.isPending && execution.input?.command === command ? <Spinner /> : null
+					}
 					disabled={disabledReason !== null || execution.isPending}
 					onPress={() => startCommand(command)}
 				/>

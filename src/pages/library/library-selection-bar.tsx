@@ -1,35 +1,30 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { DeleteTitleSheet } from "~/components/library/delete-title-sheet";
+import { EditTitlesSheet } from "~/components/library/edit-title";
 import { SelectionBar } from "~/components/selection-bar";
 import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
-import { formatCount } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
 import {
 	type LibraryEntry,
 	type LibraryFilter,
 	listMatchingCopies,
 } from "~/models/library/library";
-import type { Title } from "~/models/library/title";
+import { DeleteIcon, EditIcon } from "~/primitives/icons";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
+import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { showToast } from "~/primitives/toast";
-import { queueSearches, setTitlesMonitored } from "~/queries/library/title-writes";
-import { useRuntime } from "~/runtime/app-runtime";
+import { queueSearchesWrite } from "~/queries/library/search-writes";
+import { editTitlesWrite } from "~/queries/library/title-writes";
+import { useWrite } from "~/queries/use-write";
+import type { WriteReport } from "~/queries/write-report";
 import type { Selection } from "./use-selection";
 
-/** A larger search asks first, because indexers limit requests per day. */
-const MAX_UNCONFIRMED_SEARCH_COUNT = 10;
+/** An action on more titles than this asks first and names their number. */
+const MAX_UNCONFIRMED_COUNT = 10;
 
-const BULK_ACTIONS = ["monitor", "unmonitor", "search"] as const;
+const DIRECT_ACTIONS = ["monitor", "unmonitor", "search"] as const;
 
-type BulkAction = (typeof BULK_ACTIONS)[number];
-
-/** Captured at the press, because the action can remove its titles from the filtered grid. */
-type BulkRequest = {
-	action: BulkAction;
-	titles: Title[];
-	toast: { title: string; message: string };
-};
+type DirectAction = (typeof DIRECT_ACTIONS)[number];
 
 type LibrarySelectionBarProps = {
 	selection: Selection;
@@ -46,7 +41,6 @@ export function LibrarySelectionBar({
 	instances,
 }: LibrarySelectionBarProps) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const getDisabledReason = useWriteDisabledReasonGetter();
 	const selectedCount = selection.selectedEntries.length;
@@ -54,34 +48,75 @@ export function LibrarySelectionBar({
 	const affected = instances.filter(({ id }) => titles.some(({ instanceId }) => instanceId === id));
 	const names = affected.map(({ name }) => name).join(", ");
 	const disabledReason = affected.map(({ id }) => getDisabledReason(id)).find(Boolean);
-	const counts = { count: selectedCount, formattedCount: formatCount(selectedCount) };
+	const count = titles.length;
+	const editWrite = useWrite(editTitlesWrite);
+	const searchWrite = useWrite(queueSearchesWrite);
+	const isPending = editWrite.isPending || searchWrite.isPending;
+	const disabled = count === 0 || Boolean(disabledReason) || isPending;
 
-	const mutation = useMutation({
-		mutationFn: ({ action, titles }: BulkRequest) =>
-			action === "search"
-				? queueSearches(runtime, titles)
-				: setTitlesMonitored(runtime, titles, action === "monitor"),
-		onSuccess: (_result, { toast }) => showToast(toast),
-	});
-
-	function startAction(action: BulkAction): void {
-		const toast = { title: t(`library.selection.done.${action}`, counts), message: names };
-		mutation.mutate({ action, titles, toast }, { onSuccess: selection.end });
+	function sendAction(action: DirectAction): Promise<WriteReport> {
+		if (action === "search") {
+			return searchWrite.send(
+				titles.map(({ instanceId, remoteId }) => ({
+					instanceId,
+					scope: { type: "title", titleId: remoteId },
+				})),
+			);
+		}
+		return editWrite.send({
+			titles,
+			changes: [{ monitored: action === "monitor" }],
+			successMessage: { title: t(`title.bulk.${action}.done`, { count }), message: names },
+		});
 	}
 
-	function requestAction(action: BulkAction): void {
-		if (action !== "search" || selectedCount <= MAX_UNCONFIRMED_SEARCH_COUNT) startAction(action);
-		else
-			openSheet(
-				<ConfirmSheet
-					title={t("library.selection.searchQuestion", counts)}
-					subtitle={names}
-					message={t("library.selection.searchWarning")}
-					confirmLabel={t("title.action.search")}
-					isDestructive={false}
-					onConfirm={() => startAction(action)}
-				/>,
-			);
+	function isBusy(action: DirectAction): boolean {
+		if (action === "search") return searchWrite.isPending;
+		return editWrite.isPending && editWrite.input?.changes[0]?.monitored === (action === "monitor");
+	}
+
+	async function startAction(action: DirectAction): Promise<void> {
+		if ((await sendAction(action)).outcome === "confirmed") selection.end();
+	}
+
+	function requestAction(action: DirectAction): void {
+		if (count <= MAX_UNCONFIRMED_COUNT) {
+			startAction(action);
+			return;
+		}
+		openSheet(
+			<ConfirmSheet
+				title={t(`title.bulk.${action}.question`, { count })}
+				subtitle={names}
+				message={t(`title.bulk.${action}.warning`)}
+				confirmLabel={t(`title.bulk.${action}.confirm`, { count })}
+				isDestructive={false}
+				onConfirm={() => startAction(action)}
+			/>,
+		);
+	}
+
+	function openMenu(): void {
+		openSheet(
+			<MenuSheet
+				title={t("title.bulk.heading", { count })}
+				subtitle={names}
+				actions={[
+					{
+						label: t("common.edit"),
+						description: t("title.bulk.editDescription"),
+						icon: EditIcon,
+						onPress: () => openSheet(<EditTitlesSheet titles={titles} onSaved={selection.end} />),
+					},
+					{
+						label: t("title.delete.fromInstance", { name: names }),
+						icon: DeleteIcon,
+						isDestructive: true,
+						onPress: () => openSheet(<DeleteTitleSheet titles={titles} onDelete={selection.end} />),
+					},
+				]}
+			/>,
+		);
 	}
 
 	return (
@@ -92,13 +127,16 @@ export function LibrarySelectionBar({
 				names ? t("library.selection.appliesTo", { names }) : t("library.selection.hint")
 			}
 			disabledReason={disabledReason}
-			actions={BULK_ACTIONS.map((action) => ({
-				label: t(`library.selection.${action}`),
-				variant: action === "search" ? "primary" : "secondary",
-				isBusy: mutation.isPending && mutation.variables.action === action,
-				disabled: titles.length === 0 || Boolean(disabledReason) || mutation.isPending,
-				onPress: () => requestAction(action),
-			}))}
+			actions={[
+				...DIRECT_ACTIONS.map((action) => ({
+					label: t(`title.bulk.${action}.label`),
+					variant: action === "search" ? ("primary" as const) : ("secondary" as const),
+					isBusy: isBusy(action),
+					disabled,
+					onPress: () => requestAction(action),
+				})),
+				{ label: t("title.bulk.more"), disabled, onPress: openMenu },
+			]}
 			onSelectAll={() => selection.selectEntries(entries)}
 			onDeselectAll={() => selection.selectEntries([])}
 			onClose={selection.end}

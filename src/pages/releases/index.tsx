@@ -17,7 +17,8 @@ import { describeFailure } from "~/i18n/describe-failure";
 import { joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
 import { getReleaseKey } from "~/models/library/release";
-import { sortReleases } from "~/models/library/release-order";
+import { EMPTY_RELEASE_FILTER, filterReleases } from "~/models/library/release-filter";
+import { type ReleaseSort, sortReleases } from "~/models/library/release-order";
 import type { TitleScope } from "~/models/library/title";
 import { Notice } from "~/primitives/notice";
 import { Row } from "~/primitives/row";
@@ -27,7 +28,7 @@ import { useTitle } from "~/queries/library/use-title";
 import { useRuntime } from "~/runtime/app-runtime";
 import { READABLE_WIDTH } from "~/theme/tokens";
 import { NoReleases } from "./no-releases";
-import { type ReleaseChoices, ReleaseControls } from "./release-controls";
+import { ReleaseControls } from "./release-controls";
 import { useReleaseGrabs } from "./use-release-grabs";
 
 type ReleaseListProps = { instance: Instance; scope: TitleScope; scopeLabel: string | undefined };
@@ -38,12 +39,12 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 	const { title } = useTitle(instance, scope.titleId);
 	const disabledReason = useWriteDisabledReason(instance.id);
 	const query = getReleasesQuery(runtime, instance.id, scope);
-	const { data, error, isFetching, refetch } = useQuery(query);
+	const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery(query);
 	const { getStatus, requestGrab } = useReleaseGrabs(instance, scope);
-	const [choices, setChoices] = useState<ReleaseChoices>({ isApprovedOnly: false, sort: "best" });
+	const [filter, setFilter] = useState(EMPTY_RELEASE_FILTER);
+	const [sort, setSort] = useState<ReleaseSort>("best");
 
 	const releases = data ?? [];
-	const approvedReleases = releases.filter(({ rejections }) => rejections.length === 0);
 	const failureText =
 		error && !isFetching ? describeFailure(toFailure(error), instance.name) : null;
 
@@ -54,7 +55,7 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 			onRefresh={data ? refetch : undefined}
 		>
 			<ScreenList
-				data={sortReleases(choices.isApprovedOnly ? approvedReleases : releases, choices.sort)}
+				data={sortReleases(filterReleases(releases, filter), sort)}
 				maxContentWidth={READABLE_WIDTH}
 				keyExtractor={getReleaseKey}
 				renderItem={({ item }) => (
@@ -85,10 +86,11 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 						)}
 						{releases.length > 0 && (
 							<ReleaseControls
-								choices={choices}
-								totalCount={releases.length}
-								approvedCount={approvedReleases.length}
-								onChange={setChoices}
+								releases={releases}
+								filter={filter}
+								sort={sort}
+								onFilter={(fields) => setFilter({ ...filter, ...fields })}
+								onSort={setSort}
 							/>
 						)}
 					</View>
@@ -99,9 +101,10 @@ function ReleaseList({ instance, scope, scopeLabel }: ReleaseListProps) {
 					) : (
 						<NoReleases
 							releases={data}
+							state={{ instance, failure: null, updatedAt: dataUpdatedAt }}
 							failureText={failureText}
 							onSearch={() => refetch()}
-							onShowAll={() => setChoices({ ...choices, isApprovedOnly: false })}
+							onShowAll={() => setFilter(EMPTY_RELEASE_FILTER)}
 						/>
 					)
 				}

@@ -1,27 +1,31 @@
 import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/empty-state";
 import type { FailureText } from "~/i18n/describe-failure";
 import type { Release } from "~/models/library/release";
 import { Button } from "~/primitives/button";
 import { ErrorIcon, ReleasesIcon } from "~/primitives/icons";
 import { MessagePanel } from "~/primitives/message-panel";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
 
 type NoReleasesProps = {
 	/** The unfiltered result. Undefined when the search failed or was cancelled. */
 	releases: Release[] | undefined;
+	state: InstanceLoadState;
 	failureText: FailureText | null;
 	onSearch(): void;
 	onShowAll(): void;
 };
 
 /** Why the list has no rows, and the action that can give it some. */
-export function NoReleases({ releases, failureText, onSearch, onShowAll }: NoReleasesProps) {
+export function NoReleases({ releases, state, failureText, onSearch, onShowAll }: NoReleasesProps) {
 	const { t } = useTranslation();
 	if (releases?.length) {
 		return (
 			<MessagePanel
 				icon={ReleasesIcon}
-				title={t("title.releases.empty.noneApproved.title")}
-				message={t("title.releases.empty.noneApproved.message")}
+				isAtTop
+				title={t("title.releases.empty.noMatch.title")}
+				message={t("title.releases.empty.noMatch.message")}
 			>
 				<Button label={t("title.releases.showAll")} onPress={onShowAll} />
 			</MessagePanel>
@@ -36,13 +40,11 @@ export function NoReleases({ releases, failureText, onSearch, onShowAll }: NoRel
 		);
 	}
 	const reason = releases ? "none" : "cancelled";
-	return (
-		<MessagePanel
-			icon={ReleasesIcon}
-			title={t(`title.releases.empty.${reason}.title`)}
-			message={t(`title.releases.empty.${reason}.message`)}
-		>
-			{searchButton}
-		</MessagePanel>
-	);
+	const panel = {
+		icon: ReleasesIcon,
+		title: t(`title.releases.empty.${reason}.title`),
+		message: t(`title.releases.empty.${reason}.message`),
+		children: searchButton,
+	};
+	return releases ? <EmptyState states={[state]} {...panel} /> : <MessagePanel {...panel} />;
 }

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { EditTitleSheet } from "~/components/library/edit-title-sheet";
+import { EditTitleSheet } from "~/components/library/edit-title";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
 import type { TitleDetail } from "~/models/library/title";
@@ -26,23 +26,23 @@ export function TitleLabels({ detail, instance }: { detail: TitleDetail; instanc
 	const tagNames = options?.tags?.filter(({ id }) => tagIds.includes(id)).map(({ name }) => name);
 	const openEditor = canEdit ? () => openSheet(<EditTitleSheet title={detail} />) : undefined;
 	return (
-		<Section title={t("title.facts.heading")}>
+		<Section title={t("title.details.heading")}>
 			<RowGroup>
 				<Row title={t("library.filter.instance")} value={instance.name} />
 				<Row
-					title={t("title.facts.qualityProfile")}
+					title={t("title.details.qualityProfile")}
 					value={profile?.name ?? t("common.noValue")}
 					onPress={openEditor}
 				/>
 				{tagNames && (
 					<Row
-						title={t("title.facts.tags")}
-						value={tagNames.join(", ") || t("title.facts.noTags")}
+						title={t("title.details.tags")}
+						value={tagNames.join(", ") || t("title.details.noTags")}
 						onPress={openEditor}
 					/>
 				)}
-				{credit && <Row title={t(`title.facts.credit.${kind}`)} value={credit} />}
-				{genres.length > 0 && <Row title={t("title.facts.genres")} value={genres.join(", ")} />}
+				{credit && <Row title={t(`title.details.credit.${kind}`)} value={credit} />}
+				{genres.length > 0 && <Row title={t("title.details.genres")} value={genres.join(", ")} />}
 			</RowGroup>
 		</Section>
 	);

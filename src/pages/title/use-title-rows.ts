@@ -1,9 +1,13 @@
 import { type UseQueryResult, useQueries } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
+import { useAtomValue } from "jotai";
 import { useState } from "react";
 import type { Title, TitleDetail, TitlePart } from "~/models/library/title";
-import { getTitlePartsQuery, type TitleId } from "~/queries/library/title-detail";
+import { applyUpdates } from "~/queries/data-updates";
+import { getTitlePartsQuery } from "~/queries/library/title-detail";
+import type { TitleId } from "~/queries/library/title-keys";
 import { useRuntime } from "~/runtime/app-runtime";
+import { overlaysAtom } from "~/state/overlays";
 import { createEntryRows, createTitleRows, type PartsResult, type TitleRow } from "./title-rows";
 
 function combineParts(results: UseQueryResult<TitlePart[]>[]): PartsResult[] {
@@ -23,16 +27,18 @@ export function useTitleRows(
 		({ kind, partCount }) => partCount > 0 && (kind === "season" || groups.length === 1),
 	);
 	const expandedIds = userExpandedIds ?? (newestGroup ? [newestGroup.id] : []);
+	const overlays = useAtomValue(overlaysAtom);
 	const results = useQueries({
 		queries: expandedIds.map((groupId) => getTitlePartsQuery(runtime, id, groupId)),
 		subscribed: useIsFocused(),
 		combine: combineParts,
 	});
 	const partsByGroupId = new Map(
-		expandedIds.map((groupId, index) => [
-			groupId,
-			results[index] ?? { parts: undefined, error: null },
-		]),
+		expandedIds.map((groupId, index) => {
+			const { queryKey } = getTitlePartsQuery(runtime, id, groupId);
+			const parts = applyUpdates(overlays, queryKey, results[index]?.parts);
+			return [groupId, { parts, error: results[index]?.error ?? null }];
+		}),
 	);
 	const entryRows = title ? createEntryRows(title) : [];
 	return {

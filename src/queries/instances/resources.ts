@@ -1,3 +1,3 @@
 /** The query keys of the instances domain, after the instance id. */
 export type InstanceResource =
-	["commands"] | ["healthIssues"] | ["disks"] | ["summary"] | ["image", location: string];
+	["healthIssues"] | ["disks"] | ["summary"] | ["image", location: string];

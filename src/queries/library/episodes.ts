@@ -2,7 +2,8 @@ import { ServiceError } from "~/api/http/service-error";
 import type { Episode } from "~/models/library/episode";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import { MAX_PERSISTED_TITLE_QUERY_COUNT, type TitleId } from "./title-detail";
+import { MAX_PERSISTED_TITLE_QUERY_COUNT } from "./title-detail";
+import type { TitleId } from "./title-keys";
 
 export function getEpisodeQuery(
 	runtime: AppRuntime,

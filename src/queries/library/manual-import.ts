@@ -1,9 +1,9 @@
-import { ServiceError } from "~/api/http/service-error";
 import type { ImportCandidate, QueueItem } from "~/models/queue/queue-item";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import { refreshQueues } from "~/queries/queue/queue";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import { getTitleDetailQuery, getTitleKey } from "./title-detail";
+import { getTitleDetailQuery } from "./title-detail";
+import { getTitleKey } from "./title-keys";
 
 /** The manager reads every file for this list, so it is requested once per visit. */
 export function getImportCandidatesQuery(
@@ -41,9 +41,7 @@ export async function importCandidates(
 ): Promise<void> {
 	const manager = await getClient(runtime, item.instanceId, "library");
 	try {
-		const outcome = await manager.importFiles?.(item, candidates);
-		if (!outcome?.succeeded)
-			throw new ServiceError("request_rejected", { serverMessage: outcome?.message ?? undefined });
+		await manager.importFiles?.(item, candidates);
 	} finally {
 		refreshQueues(runtime, [item.instanceId]);
 		refreshTitles(runtime, item.instanceId, candidates);

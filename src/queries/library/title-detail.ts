@@ -1,40 +1,35 @@
-import { type QueryKey, queryOptions, type UseQueryOptions } from "@tanstack/react-query";
-import { toFailure } from "~/api/http/service-error";
+import { ServiceError } from "~/api/http/service-error";
+import { findTitle } from "~/api/managers/deleted-titles";
 import { MINUTE_MS } from "~/models/duration";
+import type { RootFolder } from "~/models/library/lookup";
 import type { Release } from "~/models/library/release";
-import type {
-	NamedOption,
-	Title,
-	TitleDetail,
-	TitlePart,
-	TitleScope,
-} from "~/models/library/title";
+import type { NamedOption, TitleDetail, TitlePart, TitleScope } from "~/models/library/title";
 import { removeTitle, toListTitle, upsertTitle } from "~/models/library/title-changes";
 import type { HistoryRecord } from "~/models/queue/history";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
+import { invalidateResource } from "~/queries/invalidation";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import { getInstanceCheck } from "~/state/instance-checks";
+import type { TitleId } from "./title-keys";
 import { updateCachedTitles } from "./titles";
-
-export const TITLE_RESOURCE = "title";
-export const TITLE_HISTORY_RESOURCE = "titleHistory";
 
 /** Per instance. A title's detail and each of its opened seasons or albums count as one. */
 export const MAX_PERSISTED_TITLE_QUERY_COUNT = 40;
 
 const OPTIONS_STALE_TIME_MS = 5 * MINUTE_MS;
 
-export type TitleId = Pick<Title, "instanceId" | "remoteId">;
-
-/** The key prefix of a title's detail and of its parts. */
-export function getTitleKey({ instanceId, remoteId }: TitleId): QueryKey {
-	return [instanceId, TITLE_RESOURCE, remoteId];
+/** Reloads the title's visible queries and its history. */
+export async function refetchTitle(runtime: AppRuntime, id: TitleId): Promise<void> {
+	await Promise.all([
+		invalidateResource(runtime, id.instanceId, "title", id.remoteId),
+		invalidateResource(runtime, id.instanceId, "titleHistory", id.remoteId),
+	]);
 }
 
-/** Reloads the title's detail, visible parts and history. */
-export async function refetchTitle({ queryClient }: AppRuntime, id: TitleId): Promise<void> {
-	const queryKeys = [getTitleKey(id), [id.instanceId, TITLE_HISTORY_RESOURCE, id.remoteId]];
-	await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+/** Reads the detail even when no screen shows it, to correct the title's library entry. It never rejects. */
+export async function reloadTitle(runtime: AppRuntime, id: TitleId): Promise<void> {
+	const query = getTitleDetailQuery(runtime, id);
+	await runtime.queryClient.cancelQueries({ queryKey: query.queryKey });
+	await runtime.queryClient.prefetchQuery({ ...query, staleTime: 0 });
 }
 
 /** The response is newer than the cached library, so it also corrects the title's entry there. */
@@ -43,26 +38,21 @@ async function loadTitleDetail(
 	{ instanceId, remoteId }: TitleId,
 	signal: AbortSignal,
 ): Promise<TitleDetail> {
-	const client = await getClient(runtime, instanceId, "library");
-	try {
-		const detail = await client.getTitle(remoteId, signal);
-		const title = toListTitle(detail);
-		if (!signal.aborted && title.remoteId === remoteId)
-			updateCachedTitles(runtime, instanceId, (titles) => upsertTitle(titles, title));
-		return detail;
-	} catch (error) {
-		// A proxy also answers 404 while the instance behind it is down.
-		const isOnline = getInstanceCheck(runtime.store, instanceId).status === "online";
-		if (isOnline && toFailure(error).kind === "not_found")
-			updateCachedTitles(runtime, instanceId, (titles) => removeTitle(titles, remoteId));
-		throw error;
+	const detail = await findTitle(await getClient(runtime, instanceId, "library"), remoteId, signal);
+	if (!detail) {
+		updateCachedTitles(runtime, instanceId, (titles) => removeTitle(titles, remoteId));
+		throw new ServiceError("not_found", { reason: "title_deleted" });
 	}
+	const title = toListTitle(detail);
+	if (!signal.aborted && title.remoteId === remoteId)
+		updateCachedTitles(runtime, instanceId, (titles) => upsertTitle(titles, title));
+	return detail;
 }
 
 export function getTitleDetailQuery(runtime: AppRuntime, id: TitleId): InstanceQuery<TitleDetail> {
 	return createInstanceQuery(runtime, {
 		instanceId: id.instanceId,
-		key: [TITLE_RESOURCE, id.remoteId, "detail"],
+		key: ["title", id.remoteId, "detail"],
 		fetchData: (signal) => loadTitleDetail(runtime, id, signal),
 		isPersisted: true,
 		maxPersistedCount: MAX_PERSISTED_TITLE_QUERY_COUNT,
@@ -76,7 +66,7 @@ export function getTitlePartsQuery(
 ): InstanceQuery<TitlePart[]> {
 	return createInstanceQuery(runtime, {
 		instanceId,
-		key: [TITLE_RESOURCE, remoteId, "parts", groupId],
+		key: ["title", remoteId, "parts", groupId],
 		fetchData: async (signal) =>
 			(await getClient(runtime, instanceId, "library")).listParts?.(remoteId, groupId, signal) ??
 			[],
@@ -91,14 +81,18 @@ export function getTitleHistoryQuery(
 ): InstanceQuery<HistoryRecord[]> {
 	return createInstanceQuery(runtime, {
 		instanceId,
-		key: [TITLE_HISTORY_RESOURCE, remoteId],
+		key: ["titleHistory", remoteId],
 		fetchData: async (signal) =>
 			(await getClient(runtime, instanceId, "library")).listTitleHistory(remoteId, signal),
 	});
 }
 
-/** `tags` is null for a manager without tags. */
-export type EditOptions = { qualityProfiles: NamedOption[]; tags: NamedOption[] | null };
+/** A list is null for a manager that lacks it. */
+export type EditOptions = {
+	qualityProfiles: NamedOption[];
+	tags: NamedOption[] | null;
+	metadataProfiles: NamedOption[] | null;
+};
 
 export function getEditOptionsQuery(
 	runtime: AppRuntime,
@@ -109,26 +103,28 @@ export function getEditOptionsQuery(
 		key: ["editOptions"],
 		fetchData: async (signal): Promise<EditOptions> => {
 			const client = await getClient(runtime, instanceId, "library");
-			const [qualityProfiles, tags] = await Promise.all([
+			const [qualityProfiles, tags, metadataProfiles] = await Promise.all([
 				client.listQualityProfiles(signal),
 				client.listTags?.(signal) ?? null,
+				client.listMetadataProfiles?.(signal) ?? null,
 			]);
-			return { qualityProfiles, tags };
+			return { qualityProfiles, tags, metadataProfiles };
 		},
 		isPersisted: true,
 		staleTime: OPTIONS_STALE_TIME_MS,
 	});
 }
 
-/** Asks the client, not the instance, so it says nothing about the instance's status. */
-export function getCanListReleasesQuery(
+/** It is apart from the other options, because a manager lists each root folder's directories for it. */
+export function getRootFoldersQuery(
 	runtime: AppRuntime,
 	instanceId: string,
-	scope: TitleScope,
-): UseQueryOptions<boolean> {
-	return queryOptions<boolean>({
-		queryKey: [instanceId, "canListReleases", scope.type],
-		queryFn: async () => (await getClient(runtime, instanceId, "library")).canListReleases(scope),
+): InstanceQuery<RootFolder[]> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["rootFolders"],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "library")).listRootFolders?.(signal) ?? [],
 	});
 }
 

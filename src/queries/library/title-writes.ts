@@ -1,244 +1,211 @@
-import type { QueryFilters } from "@tanstack/react-query";
-import type { LibraryManager } from "~/api/capabilities/library-manager";
-import { toFailure } from "~/api/http/service-error";
+import type { CommandStatus } from "~/api/capabilities/title-operations";
+import { ServiceError, toFailure } from "~/api/http/service-error";
+import { t } from "~/i18n";
+import { splitIntoChunks } from "~/models/chunk";
 import { groupBy } from "~/models/group-by";
-import type { CommandOutcome, Release } from "~/models/library/release";
-import type { Title, TitlePart, TitleScope } from "~/models/library/title";
+import type { Episode } from "~/models/library/episode";
+import type { NamedOption, Title, TitlePart, TitleScope } from "~/models/library/title";
 import {
-	applyMonitored,
-	removeTitle,
-	upsertTitle,
-	withMonitored,
+	applyChanges,
+	applyDetailChanges,
+	type ShownChanges,
+	type TitleChanges,
 } from "~/models/library/title-changes";
+import { createWrite, type WriteMessage } from "~/queries/create-write";
+import { commitUpdate, createPrefixUpdate, createUpdate } from "~/queries/data-updates";
 import { getClient } from "~/queries/instance-query";
-import { waitForWrites } from "~/queries/wait-for-writes";
+import { invalidateResource } from "~/queries/invalidation";
+import { createQueryKey } from "~/queries/query-keys";
+import type { WriteStep } from "~/queries/write-steps";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import {
-	getTitleDetailQuery,
-	getTitleKey,
-	getTitlePartsQuery,
-	TITLE_HISTORY_RESOURCE,
-	TITLE_RESOURCE,
-	type TitleId,
-} from "./title-detail";
-import { getTitlesQuery, type TitlesUpdate, updateCachedTitles } from "./titles";
+import type { DataUpdate } from "~/state/overlays";
+import { getEpisodeQuery } from "./episodes";
+import { getEditOptionsQuery, getTitleDetailQuery, getTitlePartsQuery } from "./title-detail";
+import { getTitleItemKey, getTitleKey, listDependentKeys, type TitleId } from "./title-keys";
+import { getTitlesQuery } from "./titles";
 
-export type TitleEdit = { qualityProfileId: number; tagIds: number[] };
+/** A manager handles this many titles in one request within the default timeout. */
+const MAX_TITLES_PER_REQUEST = 500;
 
-type OptimisticWrite = {
-	instanceId: string;
-	titleIds: number[];
-	/** Changes the cached detail or parts of the titles. */
-	updateDetails?(): void;
-	library?: { update: TitlesUpdate; revert: TitlesUpdate };
-	send(client: LibraryManager): Promise<void>;
+type TitleBatch = { instanceId: string; titles: Title[] };
+
+/** One batch per request. A book is a batch of its own, because its manager edits one per request. */
+function splitIntoBatches(titles: Title[]): TitleBatch[] {
+	return [...groupBy(titles, ({ instanceId }) => instanceId)].flatMap(([instanceId, group]) => {
+		const maxLength = group[0].kind === "audiobook" ? 1 : MAX_TITLES_PER_REQUEST;
+		return splitIntoChunks(group, maxLength).map((chunk) => ({ instanceId, titles: chunk }));
+	});
+}
+
+function createEditStep<Value>(
+	runtime: AppRuntime,
+	{ instanceId, titles }: TitleBatch,
+	changes: ShownChanges,
+	sendRequest: (titleIds: number[]) => Promise<Value>,
+): WriteStep<Value> {
+	const titleIds = new Set(titles.map(({ remoteId }) => remoteId));
+	const cachedDetailQueries = titles
+		.map((title) => getTitleDetailQuery(runtime, title))
+		.filter(({ queryKey }) => runtime.queryClient.getQueryData(queryKey));
+	return {
+		instanceId,
+		itemKeys: titles.map(getTitleItemKey),
+		updates: [
+			createUpdate(getTitlesQuery(runtime, instanceId), (library) =>
+				library.map((title) =>
+					titleIds.has(title.remoteId) ? applyChanges(title, changes) : title,
+				),
+			),
+			...cachedDetailQueries.map((query) =>
+				createUpdate(query, (detail) => applyDetailChanges(detail, changes)),
+			),
+		],
+		invalidatedKeys: [createQueryKey(instanceId, "title"), ...listDependentKeys(instanceId)],
+		send: () =>
+			sendRequest([...titleIds]).catch((error) => {
+				if (toFailure(error).reason === "titles_changed")
+					invalidateResource(runtime, instanceId, "titles");
+				throw error;
+			}),
+	};
+}
+
+export type TitleEdit = {
+	titles: Title[];
+	/** One request each, because a request can either add or remove tags. */
+	changes: TitleChanges[];
+	move?: { rootFolderPath: string; moveFiles: boolean };
+	/** The toast after every request is confirmed. */
+	successMessage?: WriteMessage;
 };
 
-/** A search or a grab can have started downloads. */
-function refreshDownloads(runtime: AppRuntime, instanceId: string): void {
-	runtime.queryClient.invalidateQueries({ queryKey: [instanceId, "queueItems"] });
-	runtime.queryClient.invalidateQueries({ queryKey: [instanceId, TITLE_HISTORY_RESOURCE] });
-}
-
-/** Finds out what a write with an unknown outcome did. One title needs only its own record. */
-function reloadTitles(runtime: AppRuntime, instanceId: string, titleIds: number[]): void {
-	const [remoteId] = titleIds;
-	if (remoteId !== undefined && titleIds.length === 1)
-		runtime.queryClient.prefetchQuery(getTitleDetailQuery(runtime, { instanceId, remoteId }));
-	else runtime.queryClient.invalidateQueries(getTitlesQuery(runtime, instanceId));
-}
-
-/** Shows the change at once. A refusal reverts it; after a timeout the instance is asked instead. */
-async function runOptimisticWrite(
-	runtime: AppRuntime,
-	{ instanceId, titleIds, updateDetails, library, send }: OptimisticWrite,
-): Promise<void> {
-	const { queryClient } = runtime;
-	const affectedIds = new Set<unknown>(titleIds);
-	const detailFilters: QueryFilters = {
-		queryKey: [instanceId, TITLE_RESOURCE],
-		predicate: ({ queryKey }) => affectedIds.has(queryKey[2]),
-	};
-	await queryClient.cancelQueries(detailFilters);
-	const snapshot = queryClient.getQueriesData(detailFilters);
-	updateDetails?.();
-	if (library) updateCachedTitles(runtime, instanceId, library.update);
-
-	let hasTimedOut = false;
-	try {
-		await send(await getClient(runtime, instanceId, "library"));
-		// A refresh that began during the request can hold the earlier state.
-		if (library) updateCachedTitles(runtime, instanceId, library.update);
-	} catch (error) {
-		hasTimedOut = toFailure(error).kind === "timeout";
-		if (!hasTimedOut) {
-			for (const [queryKey, data] of snapshot) queryClient.setQueryData(queryKey, data);
-			if (library) updateCachedTitles(runtime, instanceId, library.revert);
-			// Listenarr takes one request per title, so some of them can have succeeded.
-			if (titleIds.length > 1)
-				queryClient.invalidateQueries({
-					...getTitlesQuery(runtime, instanceId),
-					refetchType: "none",
+/** Changes only the given fields of one title or of many. */
+export const editTitlesWrite = createWrite<TitleEdit, CommandStatus>({
+	name: "library.editTitles",
+	getSteps: (runtime, { titles, changes, move }) =>
+		splitIntoBatches(titles).flatMap((batch) => {
+			const getManager = () => getClient(runtime, batch.instanceId, "library");
+			const editSteps = changes.map((change) =>
+				createEditStep<CommandStatus>(runtime, batch, change, async (titleIds) => {
+					await (await getManager()).editTitles(titleIds, change);
+					return "completed";
+				}),
+			);
+			if (!move) return editSteps;
+			const { rootFolderPath } = move;
+			const moveStep = createEditStep(runtime, batch, { rootFolderPath }, async (titleIds) => {
+				const manager = await getManager();
+				if (!manager.moveTitles) throw new ServiceError("request_rejected");
+				return manager.moveTitles(titleIds, move).catch((error) => {
+					// Some titles of the batch can have moved before the failure.
+					if (titleIds.length > 1) invalidateResource(runtime, batch.instanceId, "titles");
+					throw error;
 				});
-		}
-		throw error;
-	} finally {
-		queryClient.invalidateQueries(detailFilters);
-		queryClient.invalidateQueries({ queryKey: [instanceId, "calendar"] });
-		if (hasTimedOut) reloadTitles(runtime, instanceId, titleIds);
+			});
+			return [...editSteps, moveStep];
+		}),
+	describeSuccess: ({ successMessage }, statuses) =>
+		statuses.includes("running")
+			? {
+					tone: "neutral",
+					title: t("title.edit.moving.title"),
+					message: t("title.edit.moving.message"),
+				}
+			: (successMessage ?? null),
+	describeProgress: (confirmedCount, itemCount) =>
+		t("title.edit.progress", { confirmedCount, itemCount }),
+});
+
+type PartMonitoring = {
+	title: TitleId;
+	scope: Exclude<TitleScope, { type: "title" }>;
+	monitored: boolean;
+};
+
+function listPartUpdates(
+	runtime: AppRuntime,
+	{ title, scope, monitored }: PartMonitoring,
+): DataUpdate[] {
+	const { instanceId, remoteId } = title;
+	if (scope.type === "part") {
+		return [
+			createUpdate(getEpisodeQuery(runtime, title, scope.partId), (episode) => ({
+				...episode,
+				monitored,
+			})),
+			createPrefixUpdate<TitlePart[]>(
+				createQueryKey(instanceId, "title", remoteId, "parts"),
+				(parts) => parts.map((part) => (part.id === scope.partId ? { ...part, monitored } : part)),
+			),
+		];
 	}
-}
-
-/** Runs `write` once for each instance, and rejects with the first failure after all have ended. */
-async function writeByInstance(
-	titles: Title[],
-	write: (instanceId: string, titleIds: number[]) => Promise<void>,
-): Promise<void> {
-	const groups = groupBy(titles, ({ instanceId }) => instanceId);
-	await waitForWrites(
-		[...groups].map(([instanceId, group]) =>
-			write(
-				instanceId,
-				group.map(({ remoteId }) => remoteId),
+	const { groupId } = scope;
+	return [
+		createUpdate(getTitleDetailQuery(runtime, title), (detail) => ({
+			...detail,
+			groups: detail.groups.map((group) =>
+				group.id === groupId ? { ...group, monitored } : group,
 			),
+		})),
+		createUpdate(getTitlePartsQuery(runtime, title, groupId), (parts) =>
+			parts.map((part) => (part.monitored === null ? part : { ...part, monitored })),
 		),
-	);
+		createPrefixUpdate<Episode>(
+			createQueryKey(instanceId, "title", remoteId, "episode"),
+			(episode) => (episode.seasonNumber === groupId ? { ...episode, monitored } : episode),
+		),
+	];
 }
 
-export function setTitlesMonitored(
-	runtime: AppRuntime,
-	titles: Title[],
-	monitored: boolean,
-): Promise<void> {
-	return writeByInstance(titles, (instanceId, titleIds) => {
-		const idSet = new Set(titleIds);
-		const changedIds = new Set(
-			titles
-				.filter((title) => title.instanceId === instanceId && title.monitored !== monitored)
-				.map(({ remoteId }) => remoteId),
-		);
-		return runOptimisticWrite(runtime, {
-			instanceId,
-			titleIds,
-			updateDetails: () =>
-				runtime.queryClient.setQueriesData<Title>(
-					{
-						queryKey: [instanceId, TITLE_RESOURCE],
-						predicate: ({ queryKey }) => queryKey[3] === "detail" && idSet.has(Number(queryKey[2])),
-					},
-					(detail) => detail && withMonitored(detail, monitored),
-				),
-			library: {
-				update: (library) => applyMonitored(library, idSet, monitored),
-				revert: (library) => applyMonitored(library, changedIds, !monitored),
+/** Sets the flag of a season, an album or an episode. */
+export const setPartMonitoredWrite = createWrite<PartMonitoring>({
+	name: "library.setPartMonitored",
+	getSteps(runtime, input) {
+		const { title, scope, monitored } = input;
+		const { instanceId } = title;
+		return [
+			{
+				instanceId,
+				// Sonarr changes a season by replacing the whole series, so two seasons must not overlap.
+				itemKeys: [getTitleItemKey(title)],
+				updates: listPartUpdates(runtime, input),
+				invalidatedKeys: [getTitleKey(title), ...listDependentKeys(instanceId)],
+				async send() {
+					const manager = await getClient(runtime, instanceId, "library");
+					if (scope.type === "part" && manager.setPartMonitored)
+						return manager.setPartMonitored(scope.partId, monitored);
+					if (scope.type === "group" && manager.setGroupMonitored)
+						return manager.setGroupMonitored(scope.titleId, scope.groupId, monitored);
+					throw new ServiceError("request_rejected");
+				},
 			},
-			send: (client) => client.setMonitored(titleIds, monitored),
-		});
-	});
-}
+		];
+	},
+});
 
-export function setGroupMonitored(
-	runtime: AppRuntime,
-	id: TitleId,
-	groupId: number,
-	monitored: boolean,
-): Promise<void> {
-	const { queryClient } = runtime;
-	return runOptimisticWrite(runtime, {
-		instanceId: id.instanceId,
-		titleIds: [id.remoteId],
-		updateDetails() {
-			queryClient.setQueryData(
-				getTitleDetailQuery(runtime, id).queryKey,
-				(detail) =>
-					detail && {
-						...detail,
-						groups: detail.groups.map((group) =>
-							group.id === groupId ? { ...group, monitored } : group,
-						),
-					},
-			);
-			queryClient.setQueryData(getTitlePartsQuery(runtime, id, groupId).queryKey, (parts) =>
-				parts?.map((part) => (part.monitored === null ? part : { ...part, monitored })),
-			);
-		},
-		send: async (client) => client.setGroupMonitored?.(id.remoteId, groupId, monitored),
-	});
-}
-
-export function setPartMonitored(
-	runtime: AppRuntime,
-	id: TitleId,
-	partId: number,
-	monitored: boolean,
-): Promise<void> {
-	return runOptimisticWrite(runtime, {
-		instanceId: id.instanceId,
-		titleIds: [id.remoteId],
-		updateDetails: () =>
-			runtime.queryClient.setQueriesData<TitlePart[]>(
-				{ queryKey: [...getTitleKey(id), "parts"] },
-				(parts) => parts?.map((part) => (part.id === partId ? { ...part, monitored } : part)),
-			),
-		send: async (client) => client.setPartMonitored?.(partId, monitored),
-	});
-}
-
-export function editTitle(runtime: AppRuntime, id: TitleId, edit: TitleEdit): Promise<void> {
-	return runOptimisticWrite(runtime, {
-		instanceId: id.instanceId,
-		titleIds: [id.remoteId],
-		updateDetails: () =>
-			runtime.queryClient.setQueryData(
-				getTitleDetailQuery(runtime, id).queryKey,
-				(detail) => detail && { ...detail, ...edit },
-			),
-		send: (client) => client.editTitle(id.remoteId, edit),
-	});
-}
-
-export function deleteTitle(
-	runtime: AppRuntime,
-	{ instanceId, remoteId }: TitleId,
-	options: { deleteFiles: boolean },
-): Promise<void> {
-	const entry = runtime.queryClient
-		.getQueryData(getTitlesQuery(runtime, instanceId).queryKey)
-		?.find((title) => title.remoteId === remoteId);
-	return runOptimisticWrite(runtime, {
-		instanceId,
-		titleIds: [remoteId],
-		library: {
-			update: (library) => removeTitle(library, remoteId),
-			revert: (library) => (entry ? upsertTitle(library, entry) : library),
-		},
-		send: (client) => client.deleteTitle(remoteId, options),
-	});
-}
-
-/** Resolves when the manager has finished the search. */
-export async function searchNow(
-	runtime: AppRuntime,
-	instanceId: string,
-	scope: TitleScope,
-): Promise<CommandOutcome> {
-	const client = await getClient(runtime, instanceId, "library");
-	return client.searchNow(scope).finally(() => refreshDownloads(runtime, instanceId));
-}
-
-/** Resolves when every manager has accepted the search. */
-export function queueSearches(runtime: AppRuntime, titles: Title[]): Promise<void> {
-	return writeByInstance(titles, async (instanceId, titleIds) =>
-		(await getClient(runtime, instanceId, "library")).queueSearch(titleIds),
-	);
-}
-
-export async function grabRelease(
-	runtime: AppRuntime,
-	release: Release,
-	scope: TitleScope,
-): Promise<void> {
-	const { instanceId } = release;
-	const client = await getClient(runtime, instanceId, "library");
-	await client.grabRelease(release, scope).finally(() => refreshDownloads(runtime, instanceId));
-}
+export const createTagWrite = createWrite<{ instanceId: string; label: string }, NamedOption>({
+	name: "library.createTag",
+	showsOwnError: true,
+	getSteps(runtime, { instanceId, label }) {
+		const query = getEditOptionsQuery(runtime, instanceId);
+		return [
+			{
+				instanceId,
+				itemKeys: [`tag/${instanceId}/${label}`],
+				invalidatedKeys: [query.queryKey, createQueryKey(instanceId, "addOptions")],
+				async send() {
+					const manager = await getClient(runtime, instanceId, "library");
+					if (!manager.createTag) throw new ServiceError("request_rejected");
+					const tag = await manager.createTag(label);
+					const addTag = (tags: NamedOption[]) =>
+						tags.some(({ id }) => id === tag.id) ? tags : [...tags, tag];
+					commitUpdate(
+						runtime,
+						createUpdate(query, (options) => ({ ...options, tags: addTag(options.tags ?? []) })),
+					);
+					return tag;
+				},
+			},
+		];
+	},
+});

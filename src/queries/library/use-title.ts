@@ -1,13 +1,16 @@
 import { useQueries, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
+import { useAtomValue } from "jotai";
 import { toFailure } from "~/api/http/service-error";
 import type { Instance } from "~/models/instances/instance";
 import { isSameWork } from "~/models/library/library";
 import type { Title, TitleDetail } from "~/models/library/title";
-import type { InstanceLoadState } from "~/queries/use-instance-queries";
+import { applyUpdates } from "~/queries/data-updates";
+import { type InstanceLoadState, useInstanceQuery } from "~/queries/use-instance-queries";
 import { useRuntime } from "~/runtime/app-runtime";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
+import { overlaysAtom } from "~/state/overlays";
 import { getTitleDetailQuery } from "./title-detail";
 import { getTitlesQuery } from "./titles";
 
@@ -24,22 +27,27 @@ export type TitleCopy = { instance: Instance; remoteId: number };
 export function useTitle(instance: Instance, remoteId: number): TitleResult {
 	const runtime = useRuntime();
 	const check = useInstanceCheck(instance.id);
-	const detail = useQuery({
+	const overlays = useAtomValue(overlaysAtom);
+	const { data: detail, result } = useInstanceQuery({
 		...getTitleDetailQuery(runtime, { instanceId: instance.id, remoteId }),
 		subscribed: useIsFocused(),
 	});
+	const libraryQuery = getTitlesQuery(runtime, instance.id);
 	const entry = useQuery({
-		...getTitlesQuery(runtime, instance.id),
+		...libraryQuery,
 		enabled: false,
-		select: (titles) => titles.find((title) => title.remoteId === remoteId),
+		select: (titles) =>
+			applyUpdates(overlays, libraryQuery.queryKey, titles).find(
+				(title) => title.remoteId === remoteId,
+			),
 	});
-	const failure = detail.error ? toFailure(detail.error) : check.failure;
-	const updatedAt = detail.dataUpdatedAt || (entry.data ? entry.dataUpdatedAt : null);
+	const failure = result.error ? toFailure(result.error) : check.failure;
+	const updatedAt = result.dataUpdatedAt || (entry.data ? entry.dataUpdatedAt : null);
 	return {
-		title: entry.data ?? detail.data,
-		detail: detail.data,
+		title: entry.data ?? detail,
+		detail,
 		state: { instance, failure, updatedAt },
-		isDeleted: failure?.kind === "not_found" && check.status === "online",
+		isDeleted: failure?.reason === "title_deleted",
 	};
 }
 
