@@ -6,14 +6,13 @@ import logging
 import sys
 
 import uvicorn
-from asyncpg import InterfaceError, PostgresError
 from fastapi import FastAPI
 from pydantic import ValidationError
-from sqlalchemy.exc import SQLAlchemyError
 
 from cuestack.config import DatabaseSettings, Settings
-from cuestack.database import create_engine, create_session_factory, get_database_url
+from cuestack.database import Database
 from cuestack.diagnostics.summary import summarize_reports
+from cuestack.engine import DATABASE_ERRORS, create_command_engine, get_database_url
 from cuestack.logs import configure_logging
 from cuestack.main import create_app
 from cuestack.schema_management import create_database, migrate_database
@@ -21,8 +20,8 @@ from cuestack.schema_management import create_database, migrate_database
 logger = logging.getLogger(__name__)
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
-# Longer than a proxy keeps an idle connection. If the server closed it first, a webhook sent on it
-# at that moment would be lost.
+# Exceeds a reverse proxy's idle timeout, so that the proxy closes an idle connection first. A
+# webhook that the proxy sends on a connection that the server is closing is lost.
 KEEP_ALIVE_SECONDS = 620
 
 
@@ -57,10 +56,8 @@ async def run_migration(settings: DatabaseSettings, should_create: bool) -> None
 
 
 async def print_summary(settings: DatabaseSettings, day_count: int) -> None:
-    engine = create_engine(settings)
-    async with create_session_factory(engine)() as db:
+    async with Database(create_command_engine(settings)).begin() as db:
         print(await summarize_reports(db, day_count))
-    await engine.dispose()
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -93,6 +90,6 @@ def main() -> None:
             f"{'__'.join(map(str, item['loc'])).upper()}: {item['msg']}" for item in error.errors()
         ]
         sys.exit("\n  ".join(["Invalid settings:", *problems]))
-    except (InterfaceError, OSError, PostgresError, SQLAlchemyError) as error:
+    except DATABASE_ERRORS as error:
         url = get_database_url(DatabaseSettings()).difference_update_query(["password"])
         sys.exit(f"Cannot use PostgreSQL at DATABASE_URL={url}: {error}")

@@ -17,7 +17,7 @@ from sqlalchemy.exc import ArgumentError
 
 
 def unescape_newlines(pem: SecretStr) -> SecretStr:
-    """Many hosting platforms accept single-line values only."""
+    """Convert each `\\n` in `pem`, because many hosting platforms accept only one-line values."""
     return SecretStr(pem.get_secret_value().replace("\\n", "\n"))
 
 
@@ -72,11 +72,14 @@ class SmtpSettings(BaseModel):
         return sender
 
 
-class ApnsSettings(BaseModel):
-    team_id: str
+class AppleKeySettings(BaseModel):
     key_id: str
     private_key: EcKeyPem
     bundle_id: str
+
+
+class ApnsSettings(AppleKeySettings):
+    team_id: str
     production_url: BaseUrl = "https://api.push.apple.com"
     sandbox_url: BaseUrl = "https://api.sandbox.push.apple.com"
 
@@ -92,11 +95,8 @@ class FcmSettings(GoogleAccountSettings):
     url: BaseUrl = "https://fcm.googleapis.com"
 
 
-class AppStoreSettings(BaseModel):
+class AppStoreSettings(AppleKeySettings):
     issuer_id: str
-    key_id: str
-    private_key: EcKeyPem
-    bundle_id: str
     app_apple_id: int
     root_certificate: CertificatePem
     production_url: BaseUrl = "https://api.storekit.apple.com"
@@ -106,6 +106,9 @@ class AppStoreSettings(BaseModel):
 class PlayStoreSettings(GoogleAccountSettings):
     package_name: str
     url: BaseUrl = "https://androidpublisher.googleapis.com"
+    # The service account with which the Pub/Sub push subscription authenticates.
+    notification_email: str | None = None
+    signing_keys_url: BaseUrl = "https://www.googleapis.com/oauth2/v3/certs"
 
 
 class LimitSettings(BaseModel):
@@ -116,6 +119,7 @@ class LimitSettings(BaseModel):
     reports_per_ip_per_hour: int = 30
     store_checks_per_account_per_hour: int = 60
     webhooks_per_account_per_hour: int = 100_000
+    claims_per_account_per_hour: int = 2000
 
 
 class DatabaseSettings(BaseSettings):
@@ -170,7 +174,7 @@ class Settings(DatabaseSettings):
     @field_validator("trusted_proxies")
     @classmethod
     def require_networks(cls, proxies: list[str]) -> list[str]:
-        """Uvicorn ignores any other value, which would give all users one rate limit."""
+        """Uvicorn ignores a value that is not an IP network, so all users would share one limit."""
         if proxies != ["*"]:
             for proxy in proxies:
                 ip_network(proxy)

@@ -3,14 +3,13 @@ from collections.abc import Mapping, Sequence
 from enum import StrEnum, auto
 from typing import Any
 
-from asyncpg import PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
-from cuestack.database import is_database_outage
+from cuestack.engine import DATABASE_ERRORS, is_database_outage
 from cuestack.schemas import CamelModel
 
 logger = logging.getLogger(__name__)
@@ -61,7 +60,7 @@ class ErrorResponse(CamelModel):
 
 
 class ApiError(Exception):
-    """A refusal or an outage, rendered as an `ErrorResponse`."""
+    """An expected failure of a request, which is rendered as an `ErrorResponse`."""
 
     def __init__(
         self, code: ErrorCode, message: str, headers: Mapping[str, str] | None = None
@@ -102,11 +101,10 @@ def add_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(code=code, message=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
-    # The mail, push and store clients convert their own network errors, so an OSError that
-    # arrives here comes from the database driver.
-    @app.exception_handler(OSError)
-    @app.exception_handler(PostgresError)
-    @app.exception_handler(SQLAlchemyError)
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        return render_error(ApiError(ErrorCode.INVALID_REQUEST, "The request body is incomplete."))
+
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
         if not is_database_outage(error):
             raise error
@@ -114,3 +112,8 @@ def add_error_handlers(app: FastAPI) -> None:
         return render_error(
             ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable.")
         )
+
+    # The mail, push and store clients convert their own network errors, so an OSError that
+    # reaches this handler comes from the database driver.
+    for error_type in DATABASE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_error)

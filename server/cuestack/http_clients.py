@@ -4,10 +4,11 @@ from dataclasses import dataclass
 
 import httpx
 
-# Below the gateway's own timeout: only httpx's timeout evicts a dead connection from its pool.
+# Below DELIVERY_TIMEOUT_SECONDS, because only httpx's own timeout removes a dead connection from
+# its pool.
 PUSH_TIMEOUT_SECONDS = 2.5
 STORE_TIMEOUT_SECONDS = 4
-# Apple treats frequent reconnection as an attack.
+# Connections stay open for 10 minutes, because APNs blocks a provider that reconnects frequently.
 PUSH_LIMITS = httpx.Limits(max_connections=100, keepalive_expiry=600)
 
 

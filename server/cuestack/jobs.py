@@ -6,24 +6,23 @@ from datetime import UTC, datetime
 from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from cuestack.billing.refresh import refresh_due_subscriptions
 from cuestack.billing.stores import Stores
-from cuestack.database import SessionFactory, is_database_outage
+from cuestack.database import Database
+from cuestack.engine import is_database_outage
 from cuestack.push.gateway import PushGateway
 from cuestack.relay.outbox import deliver_due_entries
 from cuestack.retention import delete_expired_rows
 
 logger = logging.getLogger(__name__)
 
-Job = Callable[[AsyncSession], Awaitable[None]]
+Job = Callable[[], Awaitable[None]]
 
 
-async def run_job(session_factory: SessionFactory, name: str, job: Job) -> None:
+async def run_job(name: str, job: Job) -> None:
     try:
-        async with session_factory() as db:
-            await job(db)
+        await job()
     except asyncio.CancelledError:
         # Shutdown cancels a running job. Its leases expire and another process continues.
         pass
@@ -34,19 +33,17 @@ async def run_job(session_factory: SessionFactory, name: str, job: Job) -> None:
 
 
 @contextmanager
-def schedule_jobs(
-    session_factory: SessionFactory, gateway: PushGateway, stores: Stores
-) -> Iterator[None]:
-    """Every process may run these jobs: each claims its rows, so no work is done twice."""
+def schedule_jobs(database: Database, gateway: PushGateway, stores: Stores) -> Iterator[None]:
+    """Every process may run these jobs: each locks its rows with SKIP LOCKED."""
     jobs: list[tuple[str, int, Job]] = [
-        ("outbox", 1, partial(deliver_due_entries, gateway=gateway)),
-        ("subscriptions", 60, lambda db: refresh_due_subscriptions(db, stores)),
-        ("retention", 60, delete_expired_rows),
+        ("outbox", 1, partial(deliver_due_entries, database, gateway)),
+        ("subscriptions", 60, partial(refresh_due_subscriptions, database, stores)),
+        ("retention", 60, partial(delete_expired_rows, database)),
     ]
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for name, interval_seconds, job in jobs:
         scheduler.add_job(
-            partial(run_job, session_factory, name, job),
+            partial(run_job, name, job),
             "interval",
             name=name,
             seconds=interval_seconds,

@@ -15,7 +15,7 @@ ExceptionInfo = (
 
 
 class MessageFreeExceptionFormatter(logging.Formatter):
-    """Logs an exception's type and stack. Its message can quote a row, a recipient or a URL."""
+    """Omits an exception's message, which can quote a row, a recipient or a URL."""
 
     def formatException(self, ei: ExceptionInfo) -> str:  # noqa: N802
         lines = []
@@ -34,7 +34,7 @@ def configure_logging() -> None:
     # At INFO, httpx logs URLs that contain device tokens, and Uvicorn logs client addresses.
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("cuestack").setLevel(logging.INFO)
-    # It warns on every tick that a long outbox run overlaps, which is expected.
+    # APScheduler warns for each tick that it skips while the outbox job is still running.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
 
 
@@ -50,7 +50,7 @@ class AccessLogMiddleware:
             return
 
         start_time = time.perf_counter()
-        # An outer middleware sends the response to an unhandled exception.
+        # After an unhandled exception, an outer middleware sends the 500 response.
         status = 500
 
         async def send_and_record_status(message: Message) -> None:

@@ -10,9 +10,11 @@ from cuestack.accounts.router import router as accounts_router
 from cuestack.auth.router import router as auth_router
 from cuestack.billing.router import router as billing_router
 from cuestack.billing.stores import Stores
+from cuestack.body_deadline import BodyDeadlineMiddleware
 from cuestack.config import Settings
-from cuestack.database import create_engine, create_session_factory
+from cuestack.database import Database
 from cuestack.diagnostics.router import router as diagnostics_router
+from cuestack.engine import create_engine
 from cuestack.errors import ErrorResponse, add_error_handlers
 from cuestack.health.router import router as health_router
 from cuestack.http_clients import open_http_clients
@@ -24,15 +26,17 @@ from cuestack.pages.router import router as pages_router
 from cuestack.push.gateway import create_gateway
 from cuestack.push.router import router as push_router
 from cuestack.relay.router import router as relay_router
+from cuestack.relay.service import Relay
 
 MAX_BODY_BYTES = 64 * 1024
+# Routes are matched in order, and the relay receives most requests.
 ROUTERS = [
+    relay_router,
     health_router,
     auth_router,
     accounts_router,
     diagnostics_router,
     push_router,
-    relay_router,
     billing_router,
     live_router,
     pages_router,
@@ -47,12 +51,13 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         stack.push_async_callback(engine.dispose)
         clients = await stack.enter_async_context(open_http_clients(state.http_transport))
 
-        state.session_factory = create_session_factory(engine)
+        state.database = Database(engine)
         state.gateway = create_gateway(state.settings, clients)
         state.stores = Stores(state.settings, clients.stores)
+        state.relay = Relay(state.settings, state.database, state.stores, state.gateway)
         state.hub = await stack.enter_async_context(run_hub(engine))
         if state.settings.run_jobs:
-            stack.enter_context(schedule_jobs(state.session_factory, state.gateway, state.stores))
+            stack.enter_context(schedule_jobs(state.database, state.gateway, state.stores))
         yield
 
 
@@ -65,7 +70,7 @@ def create_api() -> FastAPI:
         max_body_size=MAX_BODY_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
-        # The document is the committed openapi.json.
+        # The OpenAPI document is not served: export_openapi.py writes it to openapi.json.
         openapi_url=None,
     )
     for router in ROUTERS:
@@ -90,4 +95,5 @@ def create_app(
     )
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies)
     app.add_middleware(AccessLogMiddleware)
+    app.add_middleware(BodyDeadlineMiddleware)
     return app

@@ -4,7 +4,7 @@ from alembic import context
 from sqlalchemy import Connection
 
 from cuestack.config import DatabaseSettings
-from cuestack.database import create_engine
+from cuestack.engine import create_command_engine
 from cuestack.tables import metadata
 
 
@@ -15,10 +15,8 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_run_migrations() -> None:
-    engine = create_engine(DatabaseSettings())
-    async with engine.begin() as connection:
+    async with create_command_engine(DatabaseSettings()).begin() as connection:
         await connection.run_sync(run_migrations)
-    await engine.dispose()
 
 
 # `cuestack migrate` passes its own connection; the `alembic` command does not.

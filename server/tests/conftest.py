@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import make_url, text
 
 from cuestack.config import DatabaseSettings, Settings
-from cuestack.database import create_engine
+from cuestack.engine import create_engine_for_url, get_database_url
 from cuestack.main import create_app
 from cuestack.schema_management import create_database, drop_database, migrate_database
 from cuestack.tables import metadata
@@ -98,7 +98,7 @@ async def server_url(app):
 
 @pytest.fixture(scope="session")
 async def engine(settings):
-    engine = create_engine(settings)
+    engine = create_engine_for_url(get_database_url(settings))
     yield engine
     await engine.dispose()
 
@@ -174,11 +174,7 @@ def post_webhook(client, subscriber):
 
 @pytest.fixture
 def run_job(app):
-    async def run_in_session(job, *arguments):
-        async with app.state.session_factory() as db:
-            await job(db, *arguments)
-
-    return run_in_session
+    return lambda job, *arguments: job(app.state.database, *arguments)
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from sqlalchemy import make_url, text
 
 from cuestack.config import ApnsSettings, DatabaseSettings, Settings
-from cuestack.database import create_engine
+from cuestack.engine import create_engine
 from tests.support.keys import APPLE_API_KEY, GOOGLE_KEY, encode_private_key
 
 

@@ -1,8 +1,13 @@
+from cuestack.rate_limits.service import RULES, RateLimit
 from tests.support.api import EMAIL, get_error
 
 
 def post_email(client, email=EMAIL, address="203.0.113.1"):
     return client.post("/auth/code", json={"email": email}, headers={"X-Forwarded-For": address})
+
+
+def test_every_limit_has_a_rule():
+    assert set(RULES) == set(RateLimit)
 
 
 async def test_limits_codes_per_email_across_addresses(client):

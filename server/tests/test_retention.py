@@ -9,6 +9,7 @@ from tests.support.webhooks import create_grab
 
 @pytest.fixture(autouse=True)
 async def fill_tables(client, post_webhook, providers, request_code):
+    await post_webhook(create_grab(1), instance="tv")
     providers.overrides["apns"] = refuse_connection
     await post_webhook(create_grab())
     await request_code()
@@ -24,6 +25,8 @@ async def fill_tables(client, post_webhook, providers, request_code):
         ("rate_limits", "expires_at", "23 hours", "1 hour"),
         ("deduplication_keys", "expires_at", "23 hours", "1 hour"),
         ("outbox_entries", "created_at", "23 hours", "1 hour"),
+        ("delivery_receipts", "created_at", "6 days", "1 day"),
+        ("webhook_arrivals", "arrived_at", "89 days", "1 day"),
     ],
 )
 async def test_deletes_rows_at_the_end_of_their_retention(
@@ -36,6 +39,15 @@ async def test_deletes_rows_at_the_end_of_their_retention(
 
     assert await has_rows_after(retained_age)
     assert not await has_rows_after(remaining_time)
+
+
+async def test_deletes_more_rows_than_one_batch(run_sql, run_job, monkeypatch):
+    monkeypatch.setattr("cuestack.retention.BATCH_SIZE", 2)
+    await run_sql("UPDATE rate_limits SET expires_at = now()")
+
+    await run_job(delete_expired_rows)
+
+    assert await run_sql("SELECT key_hmac FROM rate_limits") == []
 
 
 async def test_the_scheduler_enforces_retention(run_sql, start_replica):

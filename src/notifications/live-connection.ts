@@ -32,7 +32,11 @@ async function showRelayedEvent(
 	notification: BackendSchemas["Notification"],
 ): Promise<void> {
 	if (!transport.isBrowser || store.get(activeModeAtom) !== "cloud") return;
-	if ((await notifier.getPermission()) === "granted") await notifier.showNotification(notification);
+	if ((await notifier.getPermission()) === "granted")
+		await notifier.showNotification({
+			...notification,
+			titleId: notification.titleId ?? undefined,
+		});
 }
 
 /** Keeps the account's WebSocket open until the returned function is called. */

@@ -1,11 +1,16 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import PlainSerializer
 
 from cuestack.billing.models import StoreName
 from cuestack.push.models import ApnsEnvironment, TransportName
 from cuestack.push.schemas import Notification
 from cuestack.relay.schemas import EndpointResponse
 from cuestack.schemas import CamelModel, Platform
+
+HexDigest = Annotated[bytes, PlainSerializer(lambda digest: digest.hex(), return_type=str)]
 
 
 class SubscriptionSummary(CamelModel):
@@ -39,6 +44,7 @@ class PushTokenRecord(CamelModel):
     token: str
     transport: TransportName
     environment: ApnsEnvironment
+    muted_instance_ids: list[str]
     registered_at: datetime
 
 
@@ -52,14 +58,22 @@ class SubscriptionRecord(SubscriptionSummary):
 class PendingNotificationRecord(CamelModel):
     session_id: UUID
     notification: Notification
+    event_hmacs: list[HexDigest]
     failure_count: int
     next_attempt_at: datetime
     created_at: datetime
 
 
 class DeduplicationRecord(CamelModel):
-    key_hmac: str
+    key_hmac: HexDigest
     expires_at: datetime
+
+
+class ReceiptRecord(CamelModel):
+    session_id: UUID
+    event_hmac: HexDigest
+    is_pushed: bool
+    created_at: datetime
 
 
 class AccountExport(CamelModel):
@@ -71,3 +85,4 @@ class AccountExport(CamelModel):
     subscriptions: list[SubscriptionRecord]
     pending_notifications: list[PendingNotificationRecord]
     deduplication_keys: list[DeduplicationRecord]
+    delivery_receipts: list[ReceiptRecord]

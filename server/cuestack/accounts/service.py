@@ -37,7 +37,7 @@ async def get_or_create_account(db: AsyncSession, email: str) -> Account:
     return account
 
 
-async def describe_account(db: AsyncSession, account_uid: UUID) -> AccountResponse:
+async def build_account_response(db: AsyncSession, account_uid: UUID) -> AccountResponse:
     account = await get_account(db, account_uid)
     subscription = await find_current_subscription(db, account_uid)
     return AccountResponse(
@@ -51,9 +51,9 @@ async def describe_account(db: AsyncSession, account_uid: UUID) -> AccountRespon
 
 
 async def erase_account(db: AsyncSession, settings: Settings, account: Account) -> None:
-    """Delete the rows keyed by an HMAC here; foreign keys delete all others."""
+    """Delete the account, its cascading rows, and the rows that an HMAC links to it."""
     await delete_code(db, settings, account.email)
-    # Before the rate limits: a webhook locks the account first too, so the two cannot deadlock.
+    # A webhook locks the account before its rate limit. The same order here prevents a deadlock.
     await db.execute(delete(Account).where(Account.uid == account.uid))
     await delete_rate_limits(db, settings, account.email, str(account.uid))
     await publish_account_change(db, account.uid)

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cuestack.auth.mail import send_code_mail
 from cuestack.auth.models import SignInCode
 from cuestack.config import Settings
+from cuestack.database import Database
 from cuestack.errors import ApiError, ErrorCode
 from cuestack.hashing import compute_hmac
 from cuestack.rate_limits.service import RateLimit, enforce_rate_limit, refund_request
@@ -39,27 +40,32 @@ def normalize_code(code: str) -> str:
     return digits
 
 
-async def send_code(db: AsyncSession, settings: Settings, email: str, client_network: str) -> None:
+async def send_code(
+    database: Database, settings: Settings, email: str, client_network: str
+) -> None:
     """Mail a new code that replaces the previous one. Never reads the accounts table.
 
-    Commits the rate limits first, so that no connection is held during the SMTP exchange. The
-    code is stored only once its mail is accepted, so a failure leaves the previous code valid.
+    The code is stored only once its mail is accepted, so a failure leaves the previous code valid.
     """
-    await enforce_rate_limit(db, settings, RateLimit.CODES_PER_IP_PER_HOUR, client_network)
-    for limit in EMAIL_LIMITS:
-        await enforce_rate_limit(db, settings, limit, email)
-    await db.commit()
+    async with database.begin() as db:
+        await enforce_rate_limit(db, settings, RateLimit.CODES_PER_IP_PER_HOUR, client_network)
+        for limit in EMAIL_LIMITS:
+            await enforce_rate_limit(db, settings, limit, email)
 
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
     try:
         await send_code_mail(settings, email, code, CODE_LIFETIME)
     except ApiError:
-        # Retries during an SMTP outage must not lock the address out after it.
-        for limit in EMAIL_LIMITS:
-            await refund_request(db, settings, limit, email)
-        await db.commit()
+        # Requests during an SMTP outage do not count towards the limits of `email`.
+        async with database.begin() as db:
+            for limit in EMAIL_LIMITS:
+                await refund_request(db, settings, limit, email)
         raise
+    async with database.begin() as db:
+        await save_code(db, settings, email, code)
 
+
+async def save_code(db: AsyncSession, settings: Settings, email: str, code: str) -> None:
     values = {
         "code_hmac": compute_hmac(settings, "code", email, code),
         "attempt_count": 0,
@@ -74,25 +80,24 @@ async def send_code(db: AsyncSession, settings: Settings, email: str, client_net
 
 async def consume_code(
     db: AsyncSession, settings: Settings, email: str, code: str, client_network: str
-) -> None:
-    """Delete the code of `email` if `code` matches it. Otherwise commit the attempt and raise.
+) -> ApiError | None:
+    """Delete the code of `email` if `code` matches it, or else return the reason of the refusal.
 
-    The row lock serializes concurrent attempts until the caller commits.
+    The refusal is not raised, because the transaction must commit for the attempt to count. The
+    row lock serializes concurrent attempts until then.
     """
     code_hmac = compute_hmac(settings, "code", email, normalize_code(code))
     await enforce_rate_limit(db, settings, RateLimit.VERIFICATIONS_PER_IP_PER_HOUR, client_network)
-    await db.commit()
-
     stored = await db.get(SignInCode, compute_hmac(settings, "email", email), with_for_update=True)
     if stored is None or stored.expires_at <= datetime.now(UTC):
-        raise ApiError(ErrorCode.CODE_EXPIRED, "The code has expired or was already used.")
+        return ApiError(ErrorCode.CODE_EXPIRED, "The code has expired or was already used.")
     if stored.attempt_count >= MAX_ATTEMPT_COUNT:
-        raise ApiError(ErrorCode.TOO_MANY_ATTEMPTS, f"A code allows {MAX_ATTEMPT_COUNT} attempts.")
+        return ApiError(ErrorCode.TOO_MANY_ATTEMPTS, f"A code allows {MAX_ATTEMPT_COUNT} attempts.")
     if not hmac.compare_digest(stored.code_hmac, code_hmac):
         stored.attempt_count += 1
-        await db.commit()
-        raise ApiError(ErrorCode.INVALID_CODE, "The code is incorrect.")
+        return ApiError(ErrorCode.INVALID_CODE, "The code is incorrect.")
     await db.delete(stored)
+    return None
 
 
 async def delete_code(db: AsyncSession, settings: Settings, email: str) -> None:

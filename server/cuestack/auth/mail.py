@@ -27,7 +27,7 @@ def build_code_mail(settings: Settings, email: str, code: str, lifetime: timedel
 
     message = EmailMessage()
     message["From"] = settings.smtp.sender
-    # The ASCII form of an international domain also passes servers without SMTPUTF8.
+    # The ASCII (IDNA) form of an international domain is accepted by servers without SMTPUTF8.
     message["To"] = recipient.ascii_email or email
     message["Subject"] = f"{code} is your Cuestack code"
     message["Date"] = format_datetime(datetime.now(UTC))

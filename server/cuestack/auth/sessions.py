@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cuestack.accounts.models import Account
 from cuestack.auth.models import DeviceSession
 from cuestack.config import Settings, SettingsDep
-from cuestack.database import Database
+from cuestack.database import DatabaseDep
 from cuestack.errors import ApiError, ErrorCode
 from cuestack.hashing import compute_hmac
 from cuestack.live.events import publish_account_change
@@ -41,9 +41,9 @@ def create_unauthorized_error() -> ApiError:
 async def create_session(
     db: AsyncSession, settings: Settings, account_uid: UUID, device_name: str, platform: Platform
 ) -> str:
-    """Return the new session's token. Beyond MAX_SESSION_COUNT the least recently used ends.
+    """Return the new session's token. Sessions past MAX_SESSION_COUNT end, oldest first.
 
-    The token has no `exp` claim: its row decides validity, so that use extends the session.
+    The token has no `exp` claim. It is valid until `last_used_at` is older than IDLE_TIMEOUT.
     """
     excess_session_ids = (
         select(DeviceSession.id)
@@ -62,7 +62,7 @@ async def create_session(
 
 
 async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -> DeviceSession:
-    """Return the active session of `token`, and commit its time of last use."""
+    """Return the active session of `token`, and update its time of last use."""
     try:
         claims = jwt.decode(
             token,
@@ -80,13 +80,12 @@ async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -
     now = datetime.now(UTC)
     if now - session.last_used_at > LAST_USE_RESOLUTION:
         await db.execute(update(DeviceSession).where(has_id).values(last_used_at=now))
-        await db.commit()
     return session
 
 
 async def lock_session(db: AsyncSession, session: DeviceSession) -> None:
     """Keep the account and the session from being deleted until the transaction ends."""
-    # The account first, in the order of an account deletion, so that the two cannot deadlock.
+    # An account deletion locks the account before its sessions. The same order prevents a deadlock.
     for column, value in ((Account.uid, session.account_uid), (DeviceSession.id, session.id)):
         query = select(column).where(column == value).with_for_update(read=True, key_share=True)
         if await db.scalar(query) is None:
@@ -112,16 +111,19 @@ async def revoke_session(db: AsyncSession, account_uid: UUID, session_id: UUID) 
     await publish_account_change(db, account_uid)
 
 
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
 async def get_current_session(
-    db: Database,
-    settings: SettingsDep,
-    credentials: Annotated[
-        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-    ],
+    database: DatabaseDep, settings: SettingsDep, credentials: BearerCredentials
 ) -> DeviceSession:
+    """Authenticate in a transaction that ends before the route starts."""
     if credentials is None:
         raise create_unauthorized_error()
-    return await authenticate_token(db, settings, credentials.credentials)
+    async with database.begin() as db:
+        return await authenticate_token(db, settings, credentials.credentials)
 
 
 CurrentSession = Annotated[DeviceSession, Depends(get_current_session)]

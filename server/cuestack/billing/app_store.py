@@ -84,7 +84,7 @@ class AppStore:
         )
 
     def read_purchase_id(self, receipt: str) -> str:
-        """A receipt signed before a refund still verifies, so only its id is used."""
+        """Use only the id of `receipt`, because a receipt signed before a refund still verifies."""
         return self._verify_transaction(receipt).original_transaction_id
 
     def read_notified_purchase_id(self, signed_payload: str) -> str | None:
@@ -109,7 +109,7 @@ class AppStore:
         raise InvalidReceiptError("The transaction is not a subscription.")
 
     async def acknowledge_purchase(self, purchase: Purchase) -> None:
-        """The device finishes an App Store transaction."""
+        """Do nothing: the app finishes an App Store transaction on the device."""
 
     async def _fetch_statuses(self, purchase_id: str) -> StatusResponse:
         path = f"/inApps/v1/subscriptions/{purchase_id}"
@@ -130,7 +130,7 @@ class AppStore:
             transaction = self._verify_transaction(last.signed_transaction_info)
             renewal = verify_signed_data(last.signed_renewal_info, self._root, RenewalInfo)
         except InvalidReceiptError as error:
-            # Apple's own response fails only with wrong settings, which must not end subscriptions.
+            # This indicates a wrong root certificate or bundle id, not an invalid subscription.
             raise StoreUnavailableError("apple", "its response failed verification") from error
 
         grace_end = (

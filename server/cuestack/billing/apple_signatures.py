@@ -37,7 +37,7 @@ Payload = TypeVar("Payload", bound=SignedData)
 def verify_signed_data(jws: str, root: x509.Certificate, model: type[Payload]) -> Payload:
     """Return the payload of `jws` if its certificate chain leads to `root`."""
     try:
-        # The header's own root is ignored: only the configured one is trusted.
+        # The third certificate of `x5c` is ignored, because only `root` is trusted.
         encoded_leaf, encoded_intermediate, _root = jwt.get_unverified_header(jws)["x5c"]
         leaf = x509.load_der_x509_certificate(b64decode(encoded_leaf))
         intermediate = x509.load_der_x509_certificate(b64decode(encoded_intermediate))
@@ -60,7 +60,7 @@ def verify_chain(
 ) -> None:
     leaf.verify_directly_issued_by(intermediate)
     intermediate.verify_directly_issued_by(root)
-    # Apple's root also issues developers' certificates; these extensions mark the store's own.
+    # Apple's root also issues developers' certificates; only the store's have these extensions.
     leaf.extensions.get_extension_for_oid(RECEIPT_SIGNING_OID)
     intermediate.extensions.get_extension_for_oid(INTERMEDIATE_AUTHORITY_OID)
     if not intermediate.extensions.get_extension_for_class(x509.BasicConstraints).value.ca:

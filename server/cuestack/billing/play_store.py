@@ -59,7 +59,7 @@ class PlayStore:
         )
 
     def read_purchase_id(self, receipt: str) -> str:
-        """The receipt is the purchase token. It becomes a path segment, hence the pattern."""
+        """`receipt` is the purchase token. The pattern makes it safe as a URL path segment."""
         if not re.fullmatch(r"[A-Za-z0-9_-][A-Za-z0-9._-]{0,2047}", receipt):
             raise InvalidReceiptError("receipt is not a purchase token.")
         return receipt

@@ -1,23 +1,23 @@
-"""Rechecks stored subscriptions with their stores."""
+"""Reads subscriptions from their stores and saves the result."""
 
 import logging
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement
 
-from cuestack.accounts.models import Account
-from cuestack.billing.models import Subscription
+from cuestack.billing.models import StoreName, Subscription
 from cuestack.billing.purchases import InvalidReceiptError, StoreUnavailableError
 from cuestack.billing.service import (
     MAX_CHECK_INTERVAL,
-    MIN_CHECK_INTERVAL,
     RECOVERY_PERIOD,
-    lock_account,
-    sync_purchase,
+    end_entitlement,
+    lease_due_subscription,
+    save_purchase,
     update_entitlement,
 )
 from cuestack.billing.stores import Stores
+from cuestack.database import Database
 
 logger = logging.getLogger(__name__)
 
@@ -25,59 +25,70 @@ logger = logging.getLogger(__name__)
 OUTAGE_GRACE_PERIOD = timedelta(days=3)
 
 
-async def confirm_entitlement(db: AsyncSession, stores: Stores, account: Account) -> bool:
-    """Return `account.is_pro`. An expiry becomes a lapse only after the store confirms it."""
-    if account.is_pro and account.pro_expires_at and account.pro_expires_at <= datetime.now(UTC):
-        await refresh_due_subscriptions(db, stores, Subscription.account_uid == account.uid)
-        await update_entitlement(db, account.uid)
-        await db.commit()
-    return account.is_pro
+async def sync_purchase(
+    database: Database,
+    stores: Stores,
+    store: StoreName,
+    purchase_id: str,
+    claimant_uid: UUID | None = None,
+) -> UUID | None:
+    """Save the store's current state of a purchase, and return the account that owns it.
+
+    Reading the state from the store makes the result independent of the age of a receipt and of
+    the order of notifications.
+    """
+    purchase = await stores.fetch_pro_purchase(store, purchase_id)
+    async with database.begin() as db:
+        owner_uid = await save_purchase(db, purchase, claimant_uid)
+    if owner_uid is not None and purchase.needs_acknowledgement:
+        try:
+            await stores.get_store(store).acknowledge_purchase(purchase)
+        except StoreUnavailableError as error:
+            logger.warning("Acknowledgement is deferred to the next check: %s", error.message)
+    return owner_uid
+
+
+async def confirm_entitlement(
+    database: Database,
+    stores: Stores,
+    account_uid: UUID,
+    is_pro: bool,
+    pro_expires_at: datetime | None,
+) -> bool:
+    """Return `is_pro`, after asking the store for a renewal if `pro_expires_at` has passed."""
+    if not is_pro or pro_expires_at is None or pro_expires_at > datetime.now(UTC):
+        return is_pro
+    await refresh_due_subscriptions(database, stores, Subscription.account_uid == account_uid)
+    async with database.begin() as db:
+        return await update_entitlement(db, account_uid)
 
 
 async def refresh_due_subscriptions(
-    db: AsyncSession, stores: Stores, *conditions: ColumnElement[bool]
+    database: Database, stores: Stores, *conditions: ColumnElement[bool]
 ) -> None:
-    query = (
-        select(Subscription)
-        .where(Subscription.next_check_at <= func.now(), *conditions)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-        .execution_options(populate_existing=True)
-    )
-    while subscription := await db.scalar(query):
-        # Both a lease against other processes and the time of the retry if the store is down.
-        subscription.next_check_at = datetime.now(UTC) + MIN_CHECK_INTERVAL
-        await db.commit()
+    while True:
+        async with database.begin() as db:
+            subscription = await lease_due_subscription(db, *conditions)
+        if subscription is None:
+            return
         try:
-            await refresh_subscription(db, stores, subscription)
+            await refresh_subscription(database, stores, subscription)
         except StoreUnavailableError as error:
             logger.warning("A subscription check failed: %s", error.message)
             if datetime.now(UTC) - subscription.expires_at > OUTAGE_GRACE_PERIOD:
-                await end_entitlement(db, subscription, subscription.next_check_at)
+                async with database.begin() as db:
+                    await end_entitlement(db, subscription, subscription.next_check_at)
 
 
 async def refresh_subscription(
-    db: AsyncSession, stores: Stores, subscription: Subscription
+    database: Database, stores: Stores, subscription: Subscription
 ) -> None:
     try:
-        await sync_purchase(db, stores, subscription.store, subscription.purchase_id)
+        await sync_purchase(database, stores, subscription.store, subscription.purchase_id)
     except InvalidReceiptError as error:
         logger.warning("A stored subscription is no longer valid: %s", error.message)
         now = datetime.now(UTC)
         is_recoverable = now - subscription.expires_at < RECOVERY_PERIOD
-        await end_entitlement(
-            db, subscription, now + MAX_CHECK_INTERVAL if is_recoverable else None
-        )
-
-
-async def end_entitlement(
-    db: AsyncSession, subscription: Subscription, next_check_at: datetime | None
-) -> None:
-    await lock_account(db, subscription.account_uid)
-    await db.execute(
-        update(Subscription)
-        .filter_by(store=subscription.store, purchase_id=subscription.purchase_id)
-        .values(is_entitled=False, next_check_at=next_check_at)
-    )
-    await update_entitlement(db, subscription.account_uid)
-    await db.commit()
+        next_check_at = now + MAX_CHECK_INTERVAL if is_recoverable else None
+        async with database.begin() as db:
+            await end_entitlement(db, subscription, next_check_at)

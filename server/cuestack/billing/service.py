@@ -1,18 +1,14 @@
-import logging
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cuestack.accounts.models import Account
-from cuestack.billing.models import StoreName, Subscription
-from cuestack.billing.purchases import Purchase, StoreUnavailableError
-from cuestack.billing.stores import Stores
+from cuestack.billing.models import Subscription
+from cuestack.billing.purchases import Purchase
 from cuestack.database import acquire_lock
 from cuestack.live.events import publish_account_change
-
-logger = logging.getLogger(__name__)
 
 MIN_CHECK_INTERVAL = timedelta(minutes=5)
 MAX_CHECK_INTERVAL = timedelta(days=1)
@@ -20,20 +16,11 @@ MAX_CHECK_INTERVAL = timedelta(days=1)
 RECOVERY_PERIOD = timedelta(days=60)
 
 
-async def sync_purchase(
-    db: AsyncSession,
-    stores: Stores,
-    store: StoreName,
-    purchase_id: str,
-    claimant_uid: UUID | None = None,
+async def save_purchase(
+    db: AsyncSession, purchase: Purchase, claimant_uid: UUID | None
 ) -> UUID | None:
-    """Commit the store's current state of a purchase, and return the account that owns it.
-
-    Reading the state from the store makes the result independent of the age of a receipt and of
-    the order of notifications. Call it outside a transaction: it waits for the store.
-    """
-    purchase = await stores.fetch_pro_purchase(store, purchase_id)
-
+    """Store `purchase` and update the accounts that it affects. Return the account that owns it."""
+    store = purchase.store
     await acquire_lock(db, purchase.id)
     stored = await db.get(Subscription, (store, purchase.id), populate_existing=True)
     previous_owner_uid = stored.account_uid if stored else None
@@ -49,13 +36,6 @@ async def sync_purchase(
             await end_replaced_subscription(db, purchase, replaced_owner_uid)
     for account_uid in sorted(filter(None, {previous_owner_uid, replaced_owner_uid, owner_uid})):
         await update_entitlement(db, account_uid)
-    await db.commit()
-
-    if owner_uid is not None and purchase.needs_acknowledgement:
-        try:
-            await stores.get_store(store).acknowledge_purchase(purchase)
-        except StoreUnavailableError as error:
-            logger.warning("Acknowledgement is deferred to the next check: %s", error.message)
     return owner_uid
 
 
@@ -83,7 +63,7 @@ async def lock_first_account(db: AsyncSession, *account_uids: UUID | None) -> UU
 
 
 async def lock_account(db: AsyncSession, account_uid: UUID) -> Account | None:
-    # FOR NO KEY UPDATE: webhooks, which only reference the row, do not wait for it.
+    # FOR NO KEY UPDATE does not conflict with the FOR KEY SHARE lock that a webhook takes.
     return await db.get(
         Account, account_uid, with_for_update={"key_share": True}, populate_existing=True
     )
@@ -112,11 +92,11 @@ def get_next_check_time(purchase: Purchase) -> datetime | None:
     return now + min(max(abs(time_since_expiry), MIN_CHECK_INTERVAL), MAX_CHECK_INTERVAL)
 
 
-async def update_entitlement(db: AsyncSession, account_uid: UUID) -> None:
-    """Derive `is_pro` and `pro_expires_at` from the subscriptions. Nothing else sets them."""
+async def update_entitlement(db: AsyncSession, account_uid: UUID) -> bool:
+    """Derive `is_pro` and `pro_expires_at` from the subscriptions, and return `is_pro`."""
     account = await lock_account(db, account_uid)
     if account is None:
-        return
+        return False
     subscription = await find_current_subscription(db, account_uid)
     entitlement = (
         (subscription.is_entitled, subscription.expires_at) if subscription else (False, None)
@@ -124,6 +104,34 @@ async def update_entitlement(db: AsyncSession, account_uid: UUID) -> None:
     if entitlement != (account.is_pro, account.pro_expires_at):
         account.is_pro, account.pro_expires_at = entitlement
         await publish_account_change(db, account_uid)
+    return account.is_pro
+
+
+async def end_entitlement(
+    db: AsyncSession, subscription: Subscription, next_check_at: datetime | None
+) -> None:
+    await lock_account(db, subscription.account_uid)
+    await db.execute(
+        update(Subscription)
+        .filter_by(store=subscription.store, purchase_id=subscription.purchase_id)
+        .values(is_entitled=False, next_check_at=next_check_at)
+    )
+    await update_entitlement(db, subscription.account_uid)
+
+
+async def lease_due_subscription(
+    db: AsyncSession, *conditions: ColumnElement[bool]
+) -> Subscription | None:
+    """Postpone one due check, so that no other process starts it and a failed one is retried."""
+    subscription = await db.scalar(
+        select(Subscription)
+        .where(Subscription.next_check_at <= func.now(), *conditions)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if subscription is not None:
+        subscription.next_check_at = datetime.now(UTC) + MIN_CHECK_INTERVAL
+    return subscription
 
 
 async def find_current_subscription(db: AsyncSession, account_uid: UUID) -> Subscription | None:

@@ -5,6 +5,7 @@ from fastapi import Depends, Request
 
 from cuestack.billing.app_store import AppStore
 from cuestack.billing.models import StoreName
+from cuestack.billing.play_notifications import PlayNotifications
 from cuestack.billing.play_store import PlayStore
 from cuestack.billing.purchases import InvalidReceiptError, Purchase, Store, StoreUnavailableError
 from cuestack.config import Settings
@@ -17,6 +18,16 @@ class Stores:
         self._product_ids = settings.pro_product_ids
         self._app_store = AppStore(http, settings.app_store) if settings.app_store else None
         self._play_store = PlayStore(http, settings.play_store) if settings.play_store else None
+        self._play_notifications = (
+            PlayNotifications(http, settings.play_store, settings.public_url)
+            if settings.play_store
+            else None
+        )
+
+    def get_play_notifications(self) -> PlayNotifications:
+        if self._play_notifications is None:
+            raise StoreUnavailableError("google", "not configured")
+        return self._play_notifications
 
     def get_app_store(self) -> AppStore:
         if self._app_store is None:

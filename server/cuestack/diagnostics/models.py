@@ -9,7 +9,7 @@ from cuestack.database import Base
 
 
 class StoredReport(Base):
-    """Has a random id and a date without a time, so that neither matches it to a request."""
+    """`id` is random and `received_on` has no time, so a report cannot be matched to a log line."""
 
     __tablename__ = "diagnostic_reports"
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter, UploadFile
 from pydantic import ValidationError
 
 from cuestack.config import SettingsDep
-from cuestack.database import Database
+from cuestack.database import DatabaseDep
 from cuestack.diagnostics.models import StoredReport
 from cuestack.diagnostics.schemas import DiagnosticReport
 from cuestack.errors import ApiError, ErrorCode, create_validation_error
@@ -20,21 +20,24 @@ router = APIRouter(tags=["diagnostics"])
     "/diagnostics", status_code=201, max_body_size=MAX_REPORT_BYTES + MULTIPART_OVERHEAD_BYTES
 )
 async def upload_report(
-    report: UploadFile, db: Database, settings: SettingsDep, client_network: ClientNetwork
+    report: UploadFile, database: DatabaseDep, settings: SettingsDep, client_network: ClientNetwork
 ) -> DiagnosticReport:
     """Stores `report`, a JSON file of at most 256 KB, and returns what was stored."""
-    await enforce_rate_limit(db, settings, RateLimit.REPORTS_PER_IP_PER_HOUR, client_network)
-    # Committed separately: rows of one transaction share an id, which would link the two.
-    await db.commit()
+    # PostgreSQL stores a transaction's id in its rows. With one transaction, that id would link the
+    # report to the counter of the client's address.
+    async with database.begin() as db:
+        await enforce_rate_limit(db, settings, RateLimit.REPORTS_PER_IP_PER_HOUR, client_network)
 
     content = await report.read()
     if len(content) > MAX_REPORT_BYTES:
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"report exceeds {MAX_REPORT_BYTES} bytes.")
     try:
-        parsed = DiagnosticReport.model_validate_json(content)
+        parsed_report = DiagnosticReport.model_validate_json(content)
     except ValidationError as error:
         raise create_validation_error(error.errors()) from error
 
-    db.add(StoredReport(received_on=datetime.now(UTC).date(), content=parsed.model_dump()))
-    await db.commit()
-    return parsed
+    async with database.begin() as db:
+        db.add(
+            StoredReport(received_on=datetime.now(UTC).date(), content=parsed_report.model_dump())
+        )
+    return parsed_report

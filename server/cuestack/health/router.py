@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from cuestack.database import Database
+from cuestack.database import DatabaseDep
 from cuestack.schemas import CamelModel
 
 router = APIRouter(tags=["health"])
@@ -14,7 +14,7 @@ class HealthResponse(CamelModel):
 
 
 @router.get("/health")
-async def get_health(db: Database) -> HealthResponse:
+async def get_health(database: DatabaseDep) -> HealthResponse:
     """Answers 503 when the database is unavailable."""
-    await db.execute(select(1))
+    await database.commit_statement(select(1))
     return HealthResponse()

@@ -3,14 +3,14 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import text
+from pydantic import Field
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from cuestack.push.schemas import Notification
 from cuestack.schemas import CamelModel
 
 CHANNEL = "live_events"
-NOTIFY = text("SELECT pg_notify(:channel, :payload)")
 
 
 class ReadyMessage(CamelModel):
@@ -26,6 +26,7 @@ class AccountChangedMessage(CamelModel):
 class NotificationMessage(CamelModel):
     type: Literal["notification"] = "notification"
     notification: Notification
+    event_ids: list[UUID] = Field(default_factory=list)
 
 
 class LiveEvent(CamelModel):
@@ -33,9 +34,6 @@ class LiveEvent(CamelModel):
     message: AccountChangedMessage | NotificationMessage
 
 
-async def publish_event(db: AsyncSession, event: LiveEvent) -> None:
-    await db.execute(NOTIFY, {"channel": CHANNEL, "payload": event.model_dump_json()})
-
-
 async def publish_account_change(db: AsyncSession, account_uid: UUID) -> None:
-    await publish_event(db, LiveEvent(account_uid=account_uid, message=AccountChangedMessage()))
+    event = LiveEvent(account_uid=account_uid, message=AccountChangedMessage())
+    await db.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))

@@ -6,7 +6,6 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from cuestack.database import CONNECT_TIMEOUT_SECONDS
 from cuestack.live.events import CHANNEL, AccountChangedMessage, LiveEvent, NotificationMessage
 
 logger = logging.getLogger(__name__)
@@ -19,7 +18,7 @@ Message = AccountChangedMessage | NotificationMessage
 
 
 class LiveHub:
-    """Passes the events of all server processes to the WebSockets of this one."""
+    """Forwards the NOTIFY payloads of all server processes to this process's WebSockets."""
 
     def __init__(self) -> None:
         self._queues: dict[UUID, set[asyncio.Queue[Message]]] = {}
@@ -56,10 +55,14 @@ class LiveHub:
             # An account may have changed while this process was not listening.
             for account_uid in self._queues:
                 self._dispatch_message(account_uid, AccountChangedMessage())
-            while True:
-                with suppress(TimeoutError):
-                    await asyncio.wait_for(terminated.wait(), HEARTBEAT_INTERVAL_SECONDS)
-                await driver.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)
+            try:
+                while True:
+                    with suppress(TimeoutError):
+                        await asyncio.wait_for(terminated.wait(), HEARTBEAT_INTERVAL_SECONDS)
+                    # Raises if the connection is closed or was dropped silently.
+                    await driver.execute("SELECT 1")
+            finally:
+                driver.terminate()
 
     def _receive_payload(self, _connection: object, _pid: int, _channel: str, payload: str) -> None:
         event = LiveEvent.model_validate_json(payload)
@@ -67,7 +70,7 @@ class LiveHub:
 
     def _dispatch_message(self, account_uid: UUID, message: Message) -> None:
         for queue in self._queues.get(account_uid, ()):
-            # A client that stopped reading must not grow this process without bound.
+            # A full queue belongs to a client that stopped reading. Dropping bounds its memory.
             with suppress(asyncio.QueueFull):
                 queue.put_nowait(message)
 

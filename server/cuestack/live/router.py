@@ -12,7 +12,8 @@ from pydantic import ValidationError
 
 from cuestack.auth.sessions import authenticate_token
 from cuestack.config import SettingsDep
-from cuestack.database import SessionFactoryDep, is_database_outage
+from cuestack.database import DatabaseDep
+from cuestack.engine import is_database_outage
 from cuestack.errors import ApiError
 from cuestack.live.events import AccountChangedMessage, ReadyMessage
 from cuestack.live.hub import LiveHub
@@ -29,13 +30,11 @@ class AuthenticationMessage(CamelModel):
 
 
 @router.websocket("/live")
-async def stream_events(
-    websocket: WebSocket, session_factory: SessionFactoryDep, settings: SettingsDep
-) -> None:
+async def stream_events(websocket: WebSocket, database: DatabaseDep, settings: SettingsDep) -> None:
     hub: LiveHub = websocket.app.state.hub
 
     async def get_account_uid(token: str) -> UUID:
-        async with session_factory() as db:
+        async with database.begin() as db:
             return (await authenticate_token(db, settings, token)).account_uid
 
     async def forward_messages(token: str) -> None:
@@ -44,7 +43,7 @@ async def stream_events(
             while True:
                 message = await queue.get()
                 if isinstance(message, AccountChangedMessage):
-                    # The change may be the revocation of this session.
+                    # Raises if the change was the revocation of this session.
                     await get_account_uid(token)
                 await send_message(websocket, message)
 

@@ -2,13 +2,13 @@
 
 from typing import Annotated, Literal
 
-from fastapi import APIRouter, Form
+from fastapi import APIRouter, Form, Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 
 from cuestack.accounts.service import erase_account, find_account
 from cuestack.auth.codes import consume_code, normalize_email, send_code
 from cuestack.config import Settings, SettingsDep
-from cuestack.database import Database
+from cuestack.database import DatabaseDep
 from cuestack.errors import ApiError, ErrorCode
 from cuestack.pages.inventory import INVENTORY
 from cuestack.rate_limits.service import ClientNetwork
@@ -65,46 +65,28 @@ async def redirect_to_deletion_form(settings: SettingsDep) -> RedirectResponse:
     return RedirectResponse(f"{settings.public_url}/delete-account")
 
 
+@router.post("/delete-account")
+@router.post("/delete-account/resend")
 async def send_deletion_code(
-    db: Database,
-    settings: Settings,
+    request: Request,
+    database: DatabaseDep,
+    settings: SettingsDep,
     client_network: ClientNetwork,
-    email: str,
-    *,
-    success_step: DeletionStep,
-    failure_step: DeletionStep,
+    email: FormText = "",
 ) -> HTMLResponse:
+    is_resend = request.url.path.endswith("/resend")
     try:
         email = normalize_email(email)
-        await send_code(db, settings, email, client_network)
+        await send_code(database, settings, email, client_network)
     except ApiError as error:
-        return render_deletion_step(settings, failure_step, email, error)
-    await db.commit()
-    return render_deletion_step(settings, success_step, email)
-
-
-@router.post("/delete-account")
-async def request_deletion_code(
-    db: Database, settings: SettingsDep, client_network: ClientNetwork, email: FormText = ""
-) -> HTMLResponse:
-    return await send_deletion_code(
-        db, settings, client_network, email, success_step="code", failure_step="email"
-    )
-
-
-@router.post("/delete-account/resend")
-async def resend_deletion_code(
-    db: Database, settings: SettingsDep, client_network: ClientNetwork, email: FormText = ""
-) -> HTMLResponse:
-    """A failure keeps the code form, because the previous code stays valid."""
-    return await send_deletion_code(
-        db, settings, client_network, email, success_step="code_resent", failure_step="code"
-    )
+        # A failed resend keeps the code form, because the previous code stays valid.
+        return render_deletion_step(settings, "code" if is_resend else "email", email, error)
+    return render_deletion_step(settings, "code_resent" if is_resend else "code", email)
 
 
 @router.post("/delete-account/confirm")
 async def confirm_deletion(
-    db: Database,
+    database: DatabaseDep,
     settings: SettingsDep,
     client_network: ClientNetwork,
     email: FormText = "",
@@ -112,12 +94,13 @@ async def confirm_deletion(
 ) -> HTMLResponse:
     try:
         email = normalize_email(email)
-        await consume_code(db, settings, email, code, client_network)
+        async with database.begin() as db:
+            if refusal := await consume_code(db, settings, email, code, client_network):
+                return render_deletion_step(settings, "code", email, refusal)
+            account = await find_account(db, email)
+            if account is not None:
+                await erase_account(db, settings, account)
     except ApiError as error:
         return render_deletion_step(settings, "code", email, error)
     # The code proves that the visitor owns the address, so the result may reveal the account.
-    account = await find_account(db, email)
-    if account is not None:
-        await erase_account(db, settings, account)
-    await db.commit()
     return render_deletion_step(settings, "deleted" if account else "absent", email)

@@ -40,7 +40,7 @@ class ApnsTransport:
         provider_token = self._provider_token
         result = await self._post_event(event)
         if result == Unavailable("ExpiredProviderToken"):
-            # A concurrent delivery may have renewed it already.
+            # A concurrent delivery may already have renewed the provider token.
             if self._provider_token == provider_token:
                 self._renew_provider_token()
             result = await self._post_event(event)
@@ -68,7 +68,7 @@ class ApnsTransport:
                 "aps": {
                     "alert": {"title": notification.title, "body": notification.body},
                     "sound": "default",
-                    "thread-id": notification.event,
+                    "thread-id": notification.alert_type,
                 },
                 # expo-notifications exposes only this key as the notification's data.
                 "body": notification.model_dump(mode="json", by_alias=True),
@@ -81,7 +81,7 @@ def classify_response(response: httpx.Response) -> DeliveryResult:
     if response.is_success:
         return Delivered()
     if response.is_server_error:
-        return Unavailable(f"HTTP {response.status_code}")
+        return Unavailable(f"HTTP {response.status_code}", is_unreachable=True)
     error = ApnsError.model_validate_json(response.content)
     if error.reason in INVALID_TOKEN_REASONS:
         return InvalidToken(since=error.timestamp or datetime.now(UTC))

@@ -42,10 +42,12 @@ class Rejected:
 
 @dataclass(frozen=True)
 class Unavailable:
-    """An outage, or a wrong setting that the operator can correct before the entry expires."""
+    """A failure that is retried: an outage, throttling, or a setting that can be corrected."""
 
     reason: str
     retry_after: timedelta = timedelta(0)
+    # True for a network error or a 5xx status, false when the provider refused this request.
+    is_unreachable: bool = False
 
 
 DeliveryResult = Delivered | InvalidToken | Rejected | Unavailable

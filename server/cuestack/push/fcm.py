@@ -57,7 +57,7 @@ class FcmTransport:
                 "priority": "HIGH",
                 "ttl": f"{int(TIME_TO_LIVE.total_seconds())}s",
                 # With the same tag, a repeated delivery replaces the first one on the device.
-                "notification": {"channelId": notification.event, "tag": str(notification.id)},
+                "notification": {"channelId": notification.alert_type, "tag": str(notification.id)},
             },
         }
         response = await self._client.send_request("POST", self._url, {"message": message})
@@ -69,7 +69,7 @@ def classify_response(response: httpx.Response) -> DeliveryResult:
     if response.is_success:
         return Delivered()
     if response.is_server_error or status == httpx.codes.TOO_MANY_REQUESTS:
-        return Unavailable(f"HTTP {status}", get_retry_delay(response))
+        return Unavailable(f"HTTP {status}", get_retry_delay(response), response.is_server_error)
 
     details = FcmError.model_validate_json(response.content).error.details
     codes = [detail.error_code for detail in details if detail.error_code]

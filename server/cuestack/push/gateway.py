@@ -36,7 +36,7 @@ class PushGateway:
     async def register(
         self, db: AsyncSession, session: DeviceSession, registration: TokenRegistration
     ) -> None:
-        """Make the token that of `session`, taking it from any other session or account."""
+        """Assign `registration.token` to `session`, and remove it from any other session."""
         if registration.transport not in self._transports:
             raise ApiError(
                 ErrorCode.PUSH_UNAVAILABLE, f"transport {registration.transport} is not configured."
@@ -59,7 +59,7 @@ class PushGateway:
         await db.execute(delete(PushToken).where(PushToken.session_id == session_id))
 
     async def deliver(self, event: PushEvent) -> DeliveryResult:
-        """Make one attempt of at most DELIVERY_TIMEOUT_SECONDS. A failure is a result."""
+        """Make one attempt of at most DELIVERY_TIMEOUT_SECONDS. Failures are returned."""
         transport = self._transports.get(event.transport)
         if transport is None:
             return Unavailable("not configured")
@@ -67,7 +67,9 @@ class PushGateway:
             async with asyncio.timeout(DELIVERY_TIMEOUT_SECONDS):
                 result = await transport.send_event(event)
         except (httpx.HTTPError, OSError, ValidationError) as error:
-            result = Unavailable(type(error).__name__)
+            result = Unavailable(
+                type(error).__name__, is_unreachable=not isinstance(error, ValidationError)
+            )
         if not isinstance(result, Delivered):
             logger.warning("Delivery through %s failed: %s", event.transport, result)
         return result

@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Text, func
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from cuestack.accounts.models import AccountUid
@@ -24,4 +25,5 @@ class PushToken(Base):
     token: Mapped[str] = mapped_column(unique=True)
     transport: Mapped[TransportName] = mapped_column(Text)
     environment: Mapped[ApnsEnvironment] = mapped_column(Text)
+    muted_instance_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     registered_at: Mapped[datetime] = mapped_column(server_default=func.now())

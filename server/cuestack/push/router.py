@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from cuestack.auth.sessions import CurrentSession, lock_session
-from cuestack.database import Database
+from cuestack.database import Transaction
 from cuestack.push.gateway import GatewayDep
 from cuestack.push.schemas import TokenRegistration
 
@@ -10,15 +10,15 @@ router = APIRouter(prefix="/push", tags=["push"])
 
 @router.put("/token", status_code=204)
 async def register_push_token(
-    body: TokenRegistration, db: Database, gateway: GatewayDep, session: CurrentSession
+    body: TokenRegistration, db: Transaction, gateway: GatewayDep, session: CurrentSession
 ) -> None:
     """Sets this device's token. A token belongs to one account at a time."""
     await lock_session(db, session)
     await gateway.register(db, session, body)
-    await db.commit()
 
 
 @router.delete("/token", status_code=204)
-async def unregister_push_token(db: Database, gateway: GatewayDep, session: CurrentSession) -> None:
+async def unregister_push_token(
+    db: Transaction, gateway: GatewayDep, session: CurrentSession
+) -> None:
     await gateway.unregister(db, session.id)
-    await db.commit()

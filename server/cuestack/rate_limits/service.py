@@ -1,21 +1,36 @@
 import math
+from collections.abc import Callable
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum, auto
 from ipaddress import IPv6Address, ip_address, ip_network
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import delete, text, update
+from sqlalchemy import (
+    Interval,
+    LargeBinary,
+    Select,
+    bindparam,
+    case,
+    delete,
+    func,
+    literal,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.dml import ReturningInsert
 
-from cuestack.config import Settings
+from cuestack.config import LimitSettings, Settings
 from cuestack.errors import ApiError, ErrorCode
 from cuestack.hashing import compute_hmac
 from cuestack.rate_limits.models import RateLimitWindow
 
 
 class RateLimit(StrEnum):
-    """Each value is the name of its maximum in `LimitSettings`."""
+    """The value is part of the stored key of a counter."""
 
     CODES_PER_EMAIL_PER_HOUR = auto()
     CODES_PER_EMAIL_PER_DAY = auto()
@@ -24,22 +39,87 @@ class RateLimit(StrEnum):
     REPORTS_PER_IP_PER_HOUR = auto()
     STORE_CHECKS_PER_ACCOUNT_PER_HOUR = auto()
     WEBHOOKS_PER_ACCOUNT_PER_HOUR = auto()
-
-    @property
-    def window(self) -> timedelta:
-        return timedelta(days=1) if self.endswith("_per_day") else timedelta(hours=1)
+    CLAIMS_PER_ACCOUNT_PER_HOUR = auto()
 
 
-COUNT_REQUEST = text("""
-    INSERT INTO rate_limits AS stored (key_hmac, request_count, expires_at)
-    VALUES (:key_hmac, 1, now() + :window)
-    ON CONFLICT (key_hmac) DO UPDATE SET
-        request_count = CASE WHEN stored.expires_at > now()
-            THEN stored.request_count + 1 ELSE 1 END,
-        expires_at = CASE WHEN stored.expires_at > now()
-            THEN stored.expires_at ELSE excluded.expires_at END
-    RETURNING request_count, expires_at
-""")
+@dataclass(frozen=True)
+class Rule:
+    window: timedelta
+    get_max_count: Callable[[LimitSettings], int]
+
+
+HOUR = timedelta(hours=1)
+DAY = timedelta(days=1)
+RULES = {
+    RateLimit.CODES_PER_EMAIL_PER_HOUR: Rule(HOUR, lambda limits: limits.codes_per_email_per_hour),
+    RateLimit.CODES_PER_EMAIL_PER_DAY: Rule(DAY, lambda limits: limits.codes_per_email_per_day),
+    RateLimit.CODES_PER_IP_PER_HOUR: Rule(HOUR, lambda limits: limits.codes_per_ip_per_hour),
+    RateLimit.VERIFICATIONS_PER_IP_PER_HOUR: Rule(
+        HOUR, lambda limits: limits.verifications_per_ip_per_hour
+    ),
+    RateLimit.REPORTS_PER_IP_PER_HOUR: Rule(HOUR, lambda limits: limits.reports_per_ip_per_hour),
+    RateLimit.STORE_CHECKS_PER_ACCOUNT_PER_HOUR: Rule(
+        HOUR, lambda limits: limits.store_checks_per_account_per_hour
+    ),
+    RateLimit.WEBHOOKS_PER_ACCOUNT_PER_HOUR: Rule(
+        HOUR, lambda limits: limits.webhooks_per_account_per_hour
+    ),
+    RateLimit.CLAIMS_PER_ACCOUNT_PER_HOUR: Rule(
+        HOUR, lambda limits: limits.claims_per_account_per_hour
+    ),
+}
+
+# A new counter. `get_counter_parameters` returns the values of its parameters.
+NEW_COUNTER = select(
+    bindparam("counter_hmac", type_=LargeBinary),
+    literal(1),
+    func.now() + bindparam("counter_window", type_=Interval),
+)
+
+
+def build_counter_upsert(
+    new_counter: Select[bytes, int, datetime],
+) -> ReturningInsert[int, datetime]:
+    """Insert `new_counter`, or increment the stored one if its window has not expired."""
+    statement = insert(RateLimitWindow).from_select(
+        ["key_hmac", "request_count", "expires_at"], new_counter
+    )
+    is_current = RateLimitWindow.expires_at > func.now()
+    return statement.on_conflict_do_update(
+        index_elements=["key_hmac"],
+        set_={
+            "request_count": case((is_current, RateLimitWindow.request_count + 1), else_=1),
+            "expires_at": case(
+                (is_current, RateLimitWindow.expires_at), else_=statement.excluded.expires_at
+            ),
+        },
+    ).returning(RateLimitWindow.request_count, RateLimitWindow.expires_at)
+
+
+COUNT_REQUEST = build_counter_upsert(NEW_COUNTER)
+
+
+def get_counter_parameters(settings: Settings, limit: RateLimit, subject: str) -> dict[str, object]:
+    return {
+        "counter_hmac": compute_hmac(settings, limit, subject),
+        "counter_window": RULES[limit].window,
+    }
+
+
+def get_max_count(settings: Settings, limit: RateLimit) -> int:
+    return RULES[limit].get_max_count(settings.limits)
+
+
+def check_counter(
+    settings: Settings, limit: RateLimit, request_count: int, expires_at: datetime
+) -> None:
+    if request_count > get_max_count(settings, limit):
+        seconds = max(1, math.ceil((expires_at - datetime.now(UTC)).total_seconds()))
+        raise ApiError(
+            ErrorCode.RATE_LIMITED,
+            f"The limit {limit} is exceeded. Retry in {seconds} s.",
+            {"Retry-After": str(seconds)},
+        )
 
 
 async def enforce_rate_limit(
@@ -47,17 +127,13 @@ async def enforce_rate_limit(
 ) -> None:
     """Count one request of `subject` in a fixed window, and raise when it exceeds `limit`.
 
-    The request counts only if the caller commits.
+    The request counts only if the transaction commits.
     """
-    parameters = {"key_hmac": compute_hmac(settings, limit, subject), "window": limit.window}
-    window = (await db.execute(COUNT_REQUEST, parameters)).one()
-    if window.request_count > getattr(settings.limits, limit):
-        seconds = max(1, math.ceil((window.expires_at - datetime.now(UTC)).total_seconds()))
-        raise ApiError(
-            ErrorCode.RATE_LIMITED,
-            f"The limit {limit} is exceeded. Retry in {seconds} s.",
-            {"Retry-After": str(seconds)},
-        )
+    connection = await db.connection()
+    result = await connection.execute(
+        COUNT_REQUEST, get_counter_parameters(settings, limit, subject)
+    )
+    check_counter(settings, limit, *result.one())
 
 
 async def refund_request(
@@ -76,7 +152,7 @@ async def delete_rate_limits(db: AsyncSession, settings: Settings, *subjects: st
 
 
 async def get_client_network(request: Request) -> str:
-    """Return the client's IPv4 address or IPv6 /64, since one subscriber controls a whole /64."""
+    """Return the client's IPv4 address or IPv6 /64, which is one customer's allocation."""
     try:
         address = ip_address(request.client.host if request.client else "")
     except ValueError:

@@ -42,8 +42,7 @@ def describe_media(payload: WebhookPayload) -> str:
     elif movie := payload.movie:
         parts = [f"{movie.title} ({movie.year})" if movie.title and movie.year else movie.title]
     elif payload.artist:
-        albums = [payload.album] if payload.album else payload.albums
-        titles = [album.title for album in albums]
+        titles = [album.title for album in payload.named_albums]
         parts = [payload.artist.name, *(titles if len(titles) < 2 else [f"{len(titles)} albums"])]
     return " · ".join(part for part in [*parts, payload.release.quality] if part)
 
@@ -54,10 +53,17 @@ def describe_episodes(payload: WebhookPayload) -> str:
     season = describe_season(*season_numbers) if len(season_numbers) == 1 else ""
     if len(episodes) > 1:
         return ", ".join(part for part in [season, f"{len(episodes)} episodes"] if part)
-    # A pack imported file by file names one episode, but its notification stands for them all.
-    if not episodes or payload.release.release_type == "seasonPack":
+    # Only the first webhook of a pack's files notifies, so its text names the season.
+    if not episodes or payload.is_season_pack:
         return season
     return describe_episode(episodes[0])
+
+
+def describe_episode_group(payload: WebhookPayload) -> str:
+    """The text for several webhooks with episodes of the same season as those of `payload`."""
+    season = describe_season(payload.episodes[0].season_number)
+    episodes = ", ".join(part for part in [season, "several episodes"] if part)
+    return f"{payload.series.title} · {episodes}" if payload.series else episodes
 
 
 def describe_season(season_number: int | None) -> str:

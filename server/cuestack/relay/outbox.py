@@ -6,123 +6,141 @@ the lease expires and any other process retries the entry.
 """
 
 import asyncio
+import logging
+from dataclasses import dataclass
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, text
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy import Row, bindparam, delete, func, select, true, update
+from sqlalchemy.dialects.postgresql import INTERVAL, insert
 
-from cuestack.push.delivery import DeliveryResult, InvalidToken, PushEvent, Unavailable
+from cuestack.database import Database
+from cuestack.engine import DATABASE_ERRORS, is_database_outage
+from cuestack.push.delivery import Delivered, DeliveryResult, InvalidToken, PushEvent, Unavailable
 from cuestack.push.gateway import PushGateway
+from cuestack.push.models import PushToken
 from cuestack.push.schemas import Notification
+from cuestack.relay.models import DeliveryReceipt, OutboxEntry
+
+logger = logging.getLogger(__name__)
 
 LEASE = timedelta(seconds=15)
-MAX_BACKOFF = timedelta(minutes=5)
+MIN_BACKOFF_SECONDS = 2
+MAX_BACKOFF_SECONDS = 300
+# Keeps the backoff from overflowing.
+MAX_BACKOFF_EXPONENT = 16
 MAX_ENTRY_AGE = timedelta(hours=24)
 BATCH_SIZE = 50
 
-# Without a backlog the request itself makes the first attempt, so the entries start leased.
-ENQUEUE = text("""
-    WITH devices AS (
-        SELECT session_id, token, transport, environment FROM push_tokens
-        WHERE account_uid = :account_uid FOR KEY SHARE
-    ), backlog AS (
-        SELECT EXISTS (
-            SELECT FROM outbox_entries JOIN devices USING (session_id) WHERE failure_count > 0
-        ) AS has_backlog
-    ), inserted AS (
-        INSERT INTO outbox_entries (notification_id, session_id, notification, next_attempt_at)
-        SELECT :notification_id, session_id, :notification,
-            CASE WHEN has_backlog THEN now() ELSE now() + :lease END
-        FROM devices, backlog
+is_attempted_entry = (OutboxEntry.notification_id == bindparam("entry_id")) & (
+    OutboxEntry.session_id == bindparam("device_id")
+)
+
+backoff_seconds = func.least(
+    MAX_BACKOFF_SECONDS,
+    MIN_BACKOFF_SECONDS
+    * func.power(2, func.least(OutboxEntry.failure_count, MAX_BACKOFF_EXPONENT)),
+)
+# The arguments are years, months, weeks, days, hours, minutes and seconds.
+backoff = func.make_interval(0, 0, 0, 0, 0, 0, backoff_seconds)
+
+SCHEDULE_RETRY = (
+    update(OutboxEntry)
+    .where(is_attempted_entry)
+    .values(
+        failure_count=OutboxEntry.failure_count + 1,
+        next_attempt_at=func.now()
+        + func.greatest(bindparam("retry_after", type_=INTERVAL), backoff),
     )
-    SELECT * FROM devices, backlog
-""")
+)
 
-CLAIM_DUE = text("""
-    WITH due AS (
-        SELECT notification_id, session_id FROM outbox_entries
-        WHERE next_attempt_at <= now() AND created_at + :max_age > now()
-        ORDER BY next_attempt_at LIMIT :batch_size FOR UPDATE SKIP LOCKED
+# An entry that gained an event during the attempt stays, and is sent again after its lease.
+DELETE_ENTRY = delete(OutboxEntry).where(
+    is_attempted_entry, OutboxEntry.event_hmacs == bindparam("attempted_hmacs")
+)
+
+delivered_entry = DELETE_ENTRY.returning(OutboxEntry.session_id, OutboxEntry.event_hmacs).cte()
+
+REPLACE_ENTRY_WITH_RECEIPTS = (
+    insert(DeliveryReceipt)
+    .from_select(
+        ["session_id", "event_hmac", "is_pushed"],
+        select(delivered_entry.c.session_id, func.unnest(delivered_entry.c.event_hmacs), true()),
     )
-    UPDATE outbox_entries AS entry SET next_attempt_at = now() + :lease
-    FROM due JOIN push_tokens USING (session_id)
-    WHERE (entry.notification_id, entry.session_id) = (due.notification_id, due.session_id)
-    RETURNING entry.notification, entry.session_id, token, transport, environment
-""")
-
-# The delay doubles from 2 s. The exponent is capped so that the interval cannot overflow.
-SCHEDULE_RETRY = text("""
-    UPDATE outbox_entries SET
-        failure_count = failure_count + 1,
-        next_attempt_at = now() + greatest(
-            :retry_after, least(:max_backoff, interval '2 s' * 2 ^ least(failure_count, 16))
-        )
-    WHERE notification_id = :notification_id AND session_id = :session_id
-""")
-
-DELETE_ENTRY = text("""
-    DELETE FROM outbox_entries WHERE notification_id = :notification_id AND session_id = :session_id
-""")
-
-DELETE_TOKEN = text("DELETE FROM push_tokens WHERE token = :token AND registered_at <= :since")
+    .on_conflict_do_nothing()
+)
 
 
-async def enqueue_notification(
-    db: AsyncSession, account_uid: UUID, notification: Notification
-) -> tuple[list[PushEvent], bool]:
-    """Add an entry for each device. Return their events, and whether they joined a backlog."""
-    parameters = {
-        "account_uid": account_uid,
-        "notification_id": notification.id,
-        "notification": notification.model_dump_json(),
-        "lease": LEASE,
-    }
-    rows = (await db.execute(ENQUEUE, parameters)).all()
-    events = [create_push_event(notification, row) for row in rows]
-    return events, any(row.has_backlog for row in rows)
+@dataclass(frozen=True)
+class LeasedEntry:
+    notification_id: UUID
+    event_hmacs: list[bytes]
+    push_event: PushEvent
+
+
+def read_leased_entry(notification: Notification, row: Row[*tuple[Any, ...]]) -> LeasedEntry:
+    push_event = PushEvent(notification, row.session_id, row.token, row.transport, row.environment)
+    return LeasedEntry(row.notification_id, row.event_hmacs, push_event)
 
 
 async def attempt_delivery(
-    db: AsyncSession, gateway: PushGateway, events: list[PushEvent]
+    database: Database, gateway: PushGateway, entries: list[LeasedEntry]
 ) -> list[DeliveryResult]:
-    """Send leased `events` and commit the results. `db` must have no open transaction."""
-    results = await asyncio.gather(*(gateway.deliver(event) for event in events))
-
-    # Each statement commits alone. A transaction that held several entries could deadlock with
-    # the deletion of a token, which cascades to them.
-    connection = await db.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-    for event, result in zip(events, results, strict=True):
-        await record_result(connection, event, result)
-    await db.commit()
+    """Send `entries` concurrently and record the results."""
+    results = await asyncio.gather(*(gateway.deliver(entry.push_event) for entry in entries))
+    try:
+        # Each result is a transaction of its own. One that locked several entries could deadlock
+        # with the deletion of a push token, which cascades to them.
+        for entry, result in zip(entries, results, strict=True):
+            await record_result(database, entry, result)
+    except DATABASE_ERRORS as error:
+        if not is_database_outage(error):
+            raise
+        logger.warning("A delivery result was not recorded. Its entry is retried after the lease.")
     return results
 
 
-async def record_result(
-    connection: AsyncConnection, event: PushEvent, result: DeliveryResult
-) -> None:
-    key = {"notification_id": event.notification.id, "session_id": event.session_id}
+async def record_result(database: Database, entry: LeasedEntry, result: DeliveryResult) -> None:
+    key = {"entry_id": entry.notification_id, "device_id": entry.push_event.session_id}
     if isinstance(result, Unavailable):
-        delays = {"retry_after": result.retry_after, "max_backoff": MAX_BACKOFF}
-        await connection.execute(SCHEDULE_RETRY, {**key, **delays})
+        await database.commit_statement(SCHEDULE_RETRY, {**key, "retry_after": result.retry_after})
         return
-    await connection.execute(DELETE_ENTRY, key)
+    statement = REPLACE_ENTRY_WITH_RECEIPTS if isinstance(result, Delivered) else DELETE_ENTRY
+    await database.commit_statement(statement, {**key, "attempted_hmacs": entry.event_hmacs})
     if isinstance(result, InvalidToken):
-        await connection.execute(DELETE_TOKEN, {"token": event.token, "since": result.since})
+        await database.commit_statement(
+            delete(PushToken).where(
+                PushToken.token == entry.push_event.token, PushToken.registered_at <= result.since
+            )
+        )
 
 
-async def deliver_due_entries(db: AsyncSession, gateway: PushGateway) -> None:
-    parameters = {"max_age": MAX_ENTRY_AGE, "batch_size": BATCH_SIZE, "lease": LEASE}
-    while rows := (await db.execute(CLAIM_DUE, parameters)).all():
-        await db.commit()
-        events = [
-            create_push_event(Notification.model_validate(row.notification), row) for row in rows
-        ]
-        await attempt_delivery(db, gateway, events)
-
-
-def create_push_event(notification: Notification, device: Row[Any]) -> PushEvent:
-    return PushEvent(
-        notification, device.session_id, device.token, device.transport, device.environment
+async def lease_due_entries(database: Database) -> list[LeasedEntry]:
+    due = (
+        select(OutboxEntry.notification_id, OutboxEntry.session_id)
+        .where(
+            OutboxEntry.next_attempt_at <= func.now(),
+            OutboxEntry.created_at > func.now() - MAX_ENTRY_AGE,
+        )
+        .order_by(OutboxEntry.next_attempt_at)
+        .limit(BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+        .cte("due")
     )
+    rows = await database.commit_statement(
+        update(OutboxEntry)
+        .where(
+            OutboxEntry.notification_id == due.c.notification_id,
+            OutboxEntry.session_id == due.c.session_id,
+            PushToken.session_id == due.c.session_id,
+        )
+        .values(next_attempt_at=func.now() + LEASE)
+        .returning(OutboxEntry, PushToken.token, PushToken.transport, PushToken.environment)
+    )
+    return [read_leased_entry(Notification.model_validate(row.notification), row) for row in rows]
+
+
+async def deliver_due_entries(database: Database, gateway: PushGateway) -> None:
+    while entries := await lease_due_entries(database):
+        await attempt_delivery(database, gateway, entries)

@@ -1,37 +1,40 @@
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Path, Request, Response
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from cuestack.accounts.service import get_account
-from cuestack.auth.sessions import CurrentSession
-from cuestack.billing.stores import StoresDep
-from cuestack.config import SettingsDep
-from cuestack.database import Database
+from cuestack.auth.sessions import CurrentSession, lock_session
+from cuestack.config import Settings, SettingsDep
+from cuestack.database import DatabaseDep, Transaction
 from cuestack.live.events import publish_account_change
-from cuestack.push.gateway import GatewayDep
 from cuestack.push.schemas import Notification
-from cuestack.relay.endpoints import describe_endpoint, lock_endpoint
-from cuestack.relay.mapping import Webhook, map_webhook
-from cuestack.relay.models import generate_webhook_secret
+from cuestack.rate_limits.service import RateLimit, enforce_rate_limit
+from cuestack.relay.claims import claim_events
+from cuestack.relay.endpoints import (
+    apply_preference_change,
+    build_endpoint_response,
+    convert_basic_preferences,
+    lock_endpoint,
+)
+from cuestack.relay.models import CloudEndpoint, generate_webhook_secret
 from cuestack.relay.payloads import WebhookPayload
 from cuestack.relay.schemas import (
+    BasicPreferences,
+    ClaimRequest,
+    ClaimResponse,
     EndpointResponse,
-    NotificationPreferences,
+    PreferenceChangesRequest,
     RelayResponse,
     RelayStatus,
 )
-from cuestack.relay.service import (
-    authorize_relay,
-    get_endpoint_by_secret,
-    relay_event,
-    send_notification,
-)
+from cuestack.relay.service import RelayDep
 
 MAX_WEBHOOK_BYTES = 1024 * 1024
 QUEUED_RESPONSE: dict[int | str, dict[str, Any]] = {
-    202: {"model": RelayResponse, "description": "The event joined the account's backlog"}
+    202: {"model": RelayResponse, "description": "The event is stored and is delivered later"}
 }
-# The route reads the body itself, so that an unknown secret gets 404 whatever the body is.
+# The route has no body parameter, so that the secret is checked before the body is read.
 WEBHOOK_BODY = {
     "required": True,
     "content": {
@@ -48,6 +51,13 @@ def create_relay_response(response: Response, status: RelayStatus) -> RelayRespo
     return RelayResponse(status=status)
 
 
+async def publish_endpoint(
+    db: AsyncSession, settings: Settings, endpoint: CloudEndpoint
+) -> EndpointResponse:
+    await publish_account_change(db, endpoint.account_uid)
+    return await build_endpoint_response(db, settings, endpoint)
+
+
 @router.post(
     "/hook/{webhookSecret}",
     max_body_size=MAX_WEBHOOK_BYTES,
@@ -58,23 +68,16 @@ async def receive_webhook(
     secret: Annotated[str, Path(alias="webhookSecret")],
     request: Request,
     response: Response,
-    db: Database,
-    settings: SettingsDep,
-    stores: StoresDep,
-    gateway: GatewayDep,
+    relay: RelayDep,
     instance: str = "",
 ) -> RelayResponse:
     """Relays an event of Sonarr, Radarr, Lidarr, Prowlarr or Listenarr to the account's devices."""
-    webhook = Webhook(await request.body(), request.headers.get("User-Agent", ""), instance)
-    endpoint, account = await get_endpoint_by_secret(db, secret)
-    await authorize_relay(db, settings, stores, account)
-    event = map_webhook(webhook)
-    status = await relay_event(db, settings, gateway, endpoint, event) if event else "ignored"
-    await db.commit()
+    user_agent = request.headers.get("User-Agent", "")
+    status = await relay.receive_webhook(secret, instance, user_agent, request.body)
     return create_relay_response(response, status)
 
 
-# The services offer PUT too, and drop an event instead of following a redirect for a final slash.
+# A webhook can be configured with PUT. Its sender does not follow the redirect for a final slash.
 for path, methods in [
     ("/hook/{webhookSecret}", ["PUT"]),
     ("/hook/{webhookSecret}/", ["POST", "PUT"]),
@@ -90,49 +93,65 @@ for path, methods in [
 
 @router.get("/relay")
 async def read_endpoint(
-    db: Database, settings: SettingsDep, session: CurrentSession
-) -> EndpointResponse:
-    return describe_endpoint(settings, await lock_endpoint(db, session.account_uid))
-
-
-@router.put("/relay/preferences")
-async def update_preferences(
-    body: NotificationPreferences, db: Database, settings: SettingsDep, session: CurrentSession
+    db: Transaction, settings: SettingsDep, session: CurrentSession
 ) -> EndpointResponse:
     endpoint = await lock_endpoint(db, session.account_uid)
-    endpoint.grab_enabled = body.grab
-    endpoint.download_enabled = body.download
-    endpoint.health_enabled = body.health
-    await publish_account_change(db, session.account_uid)
-    await db.commit()
-    return describe_endpoint(settings, endpoint)
+    return await build_endpoint_response(db, settings, endpoint)
+
+
+@router.post("/relay/preferences/changes")
+async def change_preferences(
+    body: PreferenceChangesRequest, db: Transaction, settings: SettingsDep, session: CurrentSession
+) -> EndpointResponse:
+    """Applies each change, unless the same preference has a later one."""
+    endpoint = await lock_endpoint(db, session.account_uid)
+    for change in body.changes:
+        apply_preference_change(endpoint, change)
+    return await publish_endpoint(db, settings, endpoint)
+
+
+@router.put("/relay/preferences", deprecated=True)
+async def update_preferences(
+    body: BasicPreferences, db: Transaction, settings: SettingsDep, session: CurrentSession
+) -> EndpointResponse:
+    """Serves version 1 of the app."""
+    endpoint = await lock_endpoint(db, session.account_uid)
+    for change in convert_basic_preferences(endpoint, body):
+        apply_preference_change(endpoint, change)
+    return await publish_endpoint(db, settings, endpoint)
 
 
 @router.post("/relay/rotate-secret")
 async def rotate_webhook_secret(
-    db: Database, settings: SettingsDep, session: CurrentSession
+    db: Transaction, settings: SettingsDep, session: CurrentSession
 ) -> EndpointResponse:
     """Replaces the webhook URL. The previous one answers 404 from now on."""
     endpoint = await lock_endpoint(db, session.account_uid)
     endpoint.webhook_secret = generate_webhook_secret()
-    await publish_account_change(db, session.account_uid)
-    await db.commit()
-    return describe_endpoint(settings, endpoint)
+    return await publish_endpoint(db, settings, endpoint)
+
+
+@router.post("/relay/claims")
+async def claim_unpushed_events(
+    body: ClaimRequest, db: Transaction, settings: SettingsDep, session: CurrentSession
+) -> ClaimResponse:
+    """Returns the events that were pushed to this device. It must show the others itself."""
+    await lock_session(db, session)
+    account = await get_account(db, session.account_uid)
+    await enforce_rate_limit(db, settings, RateLimit.CLAIMS_PER_ACCOUNT_PER_HOUR, str(account.uid))
+    return ClaimResponse(
+        receipts=await claim_events(db, settings, session.id, body, account.is_pro)
+    )
 
 
 @router.post("/relay/test", responses=QUEUED_RESPONSE)
 async def send_test_notification(
-    response: Response,
-    db: Database,
-    settings: SettingsDep,
-    stores: StoresDep,
-    gateway: GatewayDep,
-    session: CurrentSession,
+    response: Response, database: DatabaseDep, relay: RelayDep, session: CurrentSession
 ) -> RelayResponse:
     """Sends a notification to all of the account's devices, whatever its preferences."""
-    await authorize_relay(db, settings, stores, await get_account(db, session.account_uid))
+    async with database.begin() as db:
+        account = await get_account(db, session.account_uid)
     notification = Notification(
         event="download", title="Test notification", body="Cloud push is working."
     )
-    status = await send_notification(db, gateway, session.account_uid, notification)
-    return create_relay_response(response, status)
+    return create_relay_response(response, await relay.send_notification(account, notification))

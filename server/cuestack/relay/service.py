@@ -1,100 +1,118 @@
 import re
+from collections.abc import Awaitable, Callable
+from datetime import datetime
+from typing import Annotated, Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, text
-from sqlalchemy.ext.asyncio import AsyncSession
+from fastapi import Depends, Request
+from sqlalchemy import Row, bindparam, select
 
 from cuestack.accounts.models import Account
 from cuestack.billing.refresh import confirm_entitlement
 from cuestack.billing.stores import Stores
 from cuestack.config import Settings
+from cuestack.database import Database
+from cuestack.engine import CONNECTION_ERRORS
 from cuestack.errors import ApiError, ErrorCode
-from cuestack.hashing import compute_hmac
-from cuestack.live.events import LiveEvent, NotificationMessage, publish_event
 from cuestack.push.delivery import Delivered, Unavailable
 from cuestack.push.gateway import PushGateway
 from cuestack.push.schemas import Notification
-from cuestack.rate_limits.service import RateLimit, enforce_rate_limit
-from cuestack.relay.endpoints import get_preferences
-from cuestack.relay.mapping import Identity, RelayEvent
+from cuestack.relay.endpoints import PREFERENCE_COLUMNS
+from cuestack.relay.events import RelayEvent
+from cuestack.relay.intake import count_webhook, store_event
+from cuestack.relay.isolation import AttemptLimiter, WebhookQueues
+from cuestack.relay.mapping import Webhook, map_webhook
 from cuestack.relay.models import CloudEndpoint
-from cuestack.relay.outbox import attempt_delivery, enqueue_notification
+from cuestack.relay.outbox import attempt_delivery
 from cuestack.relay.schemas import RelayStatus
 
-# The lock makes a concurrent account deletion wait for the event, and then delete it too.
-SELECT_ENDPOINT = (
-    select(CloudEndpoint, Account)
-    .join(Account)
+SELECT_RECIPIENT = (
+    select(
+        Account.uid,
+        Account.is_pro,
+        Account.pro_expires_at,
+        *(column.label(name) for name, column in PREFERENCE_COLUMNS.items()),
+    )
+    .join_from(CloudEndpoint, Account)
     .where(CloudEndpoint.webhook_secret == bindparam("secret"))
-    .with_for_update(of=Account, read=True, key_share=True)
 )
 
-# Returns a row only for a key that is new or expired.
-CLAIM_KEY = text("""
-    INSERT INTO deduplication_keys AS stored (account_uid, key_hmac, expires_at)
-    VALUES (:account_uid, :key_hmac, now() + :window)
-    ON CONFLICT (account_uid, key_hmac) DO UPDATE SET expires_at = excluded.expires_at
-    WHERE stored.expires_at <= now()
-    RETURNING true
-""")
+
+class Relay:
+    def __init__(
+        self, settings: Settings, database: Database, stores: Stores, gateway: PushGateway
+    ) -> None:
+        self._settings = settings
+        self._database = database
+        self._stores = stores
+        self._gateway = gateway
+        self._queues = WebhookQueues()
+        self._attempts = AttemptLimiter()
+
+    async def receive_webhook(
+        self,
+        secret: str,
+        instance: str,
+        user_agent: str,
+        read_body: Callable[[], Awaitable[bytes]],
+    ) -> RelayStatus:
+        """Call `read_body` only for the secret of a subscriber."""
+        secret = secret.strip().lower()
+        async with self._queues.get_semaphore(secret):
+            account = await self._find_recipient(secret)
+            await self._require_pro(account.uid, account.is_pro, account.pro_expires_at)
+            webhook = Webhook(account.uid, await read_body(), user_agent, instance)
+            event = map_webhook(webhook)
+            if event and getattr(account, event.notification.alert_type):
+                return await self._relay_event(account.uid, event)
+            await count_webhook(self._database, self._settings, account.uid, webhook.instance_id)
+            return "muted" if event else "ignored"
+
+    async def send_notification(self, account: Account, notification: Notification) -> RelayStatus:
+        """Send `notification` to the account's devices, whatever its preferences."""
+        await self._require_pro(account.uid, account.is_pro, account.pro_expires_at)
+        return await self._relay_event(account.uid, RelayEvent(notification))
+
+    async def _find_recipient(self, secret: str) -> Row[*tuple[Any, ...]]:
+        if re.fullmatch(r"[0-9a-f]{32}", secret):
+            try:
+                rows = await self._database.commit_statement(SELECT_RECIPIENT, {"secret": secret})
+            except CONNECTION_ERRORS:
+                # The sender never retries, and after a failover a new connection succeeds.
+                rows = await self._database.commit_statement(SELECT_RECIPIENT, {"secret": secret})
+            if rows:
+                return rows[0]
+        raise ApiError(ErrorCode.NOT_FOUND, "The webhook secret is unknown.")
+
+    async def _require_pro(self, uid: UUID, is_pro: bool, expires_at: datetime | None) -> None:
+        if not await confirm_entitlement(self._database, self._stores, uid, is_pro, expires_at):
+            message = "The account has no active subscription."
+            raise ApiError(ErrorCode.SUBSCRIPTION_REQUIRED, message)
+
+    async def _relay_event(self, account_uid: UUID, event: RelayEvent) -> RelayStatus:
+        with self._attempts.reserve_attempt() as can_attempt:
+            stored = await store_event(
+                self._database, self._settings, account_uid, event, can_attempt
+            )
+            if not stored.is_new:
+                return "duplicate"
+            if stored.device_count > 0 and not stored.leased_entries:
+                return "queued"
+            results = await attempt_delivery(self._database, self._gateway, stored.leased_entries)
+        failures = [result for result in results if isinstance(result, Unavailable)]
+        if any(failure.is_unreachable for failure in failures):
+            raise ApiError(
+                ErrorCode.PUSH_UNAVAILABLE,
+                "The push gateway is unreachable. The event is stored and will be retried.",
+            )
+        if failures:
+            return "queued"
+        return "delivered" if Delivered() in results else "no_devices"
 
 
-async def get_endpoint_by_secret(db: AsyncSession, secret: str) -> tuple[CloudEndpoint, Account]:
-    secret = secret.strip().lower()
-    if re.fullmatch(r"[0-9a-f]{32}", secret):
-        row = (await db.execute(SELECT_ENDPOINT, {"secret": secret})).one_or_none()
-        if row is not None:
-            return row.CloudEndpoint, row.Account
-    raise ApiError(ErrorCode.NOT_FOUND, "The webhook secret is unknown.")
+async def get_relay(request: Request) -> Relay:
+    relay: Relay = request.app.state.relay
+    return relay
 
 
-async def authorize_relay(
-    db: AsyncSession, settings: Settings, stores: Stores, account: Account
-) -> None:
-    if not await confirm_entitlement(db, stores, account):
-        raise ApiError(ErrorCode.SUBSCRIPTION_REQUIRED, "The account has no active subscription.")
-    limit = RateLimit.WEBHOOKS_PER_ACCOUNT_PER_HOUR
-    await enforce_rate_limit(db, settings, limit, str(account.uid))
-
-
-async def relay_event(
-    db: AsyncSession,
-    settings: Settings,
-    gateway: PushGateway,
-    endpoint: CloudEndpoint,
-    event: RelayEvent,
-) -> RelayStatus:
-    if not getattr(get_preferences(endpoint), event.notification.event):
-        return "muted"
-    account_uid = endpoint.account_uid
-    if event.identity and not await claim_identity(db, settings, account_uid, event.identity):
-        return "duplicate"
-    return await send_notification(db, gateway, account_uid, event.notification)
-
-
-async def claim_identity(
-    db: AsyncSession, settings: Settings, account_uid: UUID, identity: Identity
-) -> bool:
-    key_hmac = compute_hmac(settings, "event", str(account_uid), *identity.values)
-    parameters = {"account_uid": account_uid, "key_hmac": key_hmac, "window": identity.window}
-    return bool(await db.scalar(CLAIM_KEY, parameters))
-
-
-async def send_notification(
-    db: AsyncSession, gateway: PushGateway, account_uid: UUID, notification: Notification
-) -> RelayStatus:
-    """Commit the notification to the outbox and to open apps, then attempt its delivery."""
-    events, has_backlog = await enqueue_notification(db, account_uid, notification)
-    message = NotificationMessage(notification=notification)
-    await publish_event(db, LiveEvent(account_uid=account_uid, message=message))
-    await db.commit()
-    if has_backlog:
-        return "queued"
-
-    results = await attempt_delivery(db, gateway, events)
-    if any(isinstance(result, Unavailable) for result in results):
-        raise ApiError(
-            ErrorCode.PUSH_UNAVAILABLE,
-            "The push gateway is unreachable. The event is stored and will be retried.",
-        )
-    return "delivered" if Delivered() in results else "no_devices"
+RelayDep = Annotated[Relay, Depends(get_relay)]

@@ -13,6 +13,7 @@ from tests.support.webhooks import create_grab
 @pytest.fixture
 async def full_account(subscriber, post_webhook, providers, request_code):
     """A subscriber with a row in every table that can hold an account's data."""
+    await post_webhook(create_grab(1), instance="tv")
     providers.overrides["apns"] = refuse_connection
     await post_webhook(create_grab())
     await request_code()
@@ -87,7 +88,9 @@ async def test_the_export_holds_the_accounts_values(client, full_account):
     assert export["pushTokens"][0]["token"] == DEVICE_TOKEN
     assert export["subscriptions"][0]["purchaseId"] == full_account.purchase.id
     assert export["pendingNotifications"][0]["notification"]["title"] == "Grabbed by Sonarr"
-    assert len(export["deduplicationKeys"]) == 1
+    assert len(export["deduplicationKeys"]) == 2
+    assert export["deliveryReceipts"][0]["isPushed"] is True
+    assert export["relay"]["arrivals"][0]["instanceId"] == "tv"
 
 
 async def test_the_export_holds_nothing_of_another_account(client, full_account, sign_in):

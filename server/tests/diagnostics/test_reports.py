@@ -55,7 +55,7 @@ async def test_summarizes_reports(client, app):
     await upload_report(client)
     await upload_report(client, crashes=[])
 
-    async with app.state.session_factory() as db:
+    async with app.state.database.begin() as db:
         summary = await summarize_reports(db, 7)
 
     assert [line.strip() for line in summary.splitlines() if line] == [

@@ -19,10 +19,8 @@ async def test_sends_an_event_that_another_server_relayed(client, subscriber, st
 
         notification = (await receive_message(socket))["notification"]
 
-    assert (notification["body"], notification["instanceId"]) == (
-        "An indexer is unavailable.",
-        "tv-1",
-    )
+    assert notification["body"] == "An indexer is unavailable."
+    assert notification["instanceId"] == "tv-1"
 
 
 async def test_reports_a_subscription_change(client, user, providers):

@@ -12,7 +12,8 @@ from tests.support.webhooks import create_grab, create_health
 # (status of the webhook, tokens that remain, outbox entries that remain)
 TOKEN_DROPPED = (200, 0, 0)
 EVENT_DROPPED = (200, 1, 0)
-EVENT_RETRIED = (503, 1, 1)
+EVENT_RETRIED = (202, 1, 1)
+GATEWAY_UNREACHABLE = (503, 1, 1)
 
 
 def create_fcm_error(code, field=None):
@@ -126,7 +127,8 @@ async def test_the_longest_text_fits_the_payload_limit(
         ("fcm", 400, create_fcm_error("INVALID_ARGUMENT", "message.data"), EVENT_DROPPED),
         ("fcm", 404, {"json": {"error": {}}}, EVENT_RETRIED),
         ("fcm", 403, create_fcm_error("SENDER_ID_MISMATCH"), EVENT_RETRIED),
-        ("fcm", 502, {"text": "<html>"}, EVENT_RETRIED),
+        ("apns", 503, create_apns_error("ServiceUnavailable"), GATEWAY_UNREACHABLE),
+        ("fcm", 502, {"text": "<html>"}, GATEWAY_UNREACHABLE),
     ],
 )
 async def test_handles_a_provider_error(

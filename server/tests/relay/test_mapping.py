@@ -1,5 +1,6 @@
 import json
 from codecs import BOM_UTF8
+from uuid import uuid4
 
 import pytest
 
@@ -13,7 +14,8 @@ from tests.support.webhooks import (
     create_listenarr,
 )
 
-FILM = {"instanceName": "Radarr 4K", "movie": {"id": 4, "title": "Paper Comet", "year": 2025}}
+ACCOUNT_UID = uuid4()
+MOVIE = {"instanceName": "Radarr 4K", "movie": {"id": 4, "title": "Paper Comet", "year": 2025}}
 ARTIST = {"instanceName": "Lidarr", "artist": {"id": 2, "name": "The Examples"}}
 ALBUM = {"id": 5, "title": "First Draft"}
 PROWLARR_GRAB = {"eventType": "Grab", "instanceName": "Prowlarr", "host": "private.lan"}
@@ -21,7 +23,7 @@ FALLBACK = "Open Cuestack for details."
 
 
 def map_body(body, user_agent="", instance=""):
-    return map_webhook(Webhook(json.dumps(body).encode(), user_agent, instance))
+    return map_webhook(Webhook(ACCOUNT_UID, json.dumps(body).encode(), user_agent, instance))
 
 
 @pytest.mark.parametrize(
@@ -44,7 +46,7 @@ def map_body(body, user_agent="", instance=""):
             ("download", "Downloaded by Sonarr", "Harbor Lights · Season 2"),
         ),
         (
-            {"eventType": "Download", **FILM},
+            {"eventType": "Download", **MOVIE},
             ("download", "Downloaded by Radarr 4K", "Paper Comet (2025)"),
         ),
         (
@@ -69,7 +71,7 @@ def map_body(body, user_agent="", instance=""):
             ("health", "Prowlarr health warning", "A health check is failing."),
         ),
         (
-            {"eventType": "ManualInteractionRequired", **FILM},
+            {"eventType": "ManualInteractionRequired", **MOVIE},
             ("health", "Radarr 4K needs your attention", "Paper Comet (2025)"),
         ),
         (
@@ -109,6 +111,19 @@ def test_ignores_an_event_that_does_not_notify(body):
     assert map_body(body) is None
 
 
+def test_a_notification_names_the_series_and_its_one_episode():
+    notification = map_body(create_download(3)).notification
+
+    assert notification.title_id == 7
+    assert notification.episode_id == 3
+
+
+def test_a_notification_of_several_episodes_names_none():
+    body = create_download(episodes=[create_episode(1), create_episode(2)])
+
+    assert map_body(body).notification.episode_id is None
+
+
 def test_a_malformed_field_loses_only_that_field():
     body = create_grab(episodes=[{"seasonNumber": "x", "title": "Low Tide"}], release=None)
 
@@ -124,7 +139,7 @@ def test_names_a_sender_without_an_instance_name_by_its_user_agent():
 def test_accepts_a_byte_order_mark():
     body = BOM_UTF8 + json.dumps(create_grab()).encode()
 
-    assert map_webhook(Webhook(body, "", "")).notification.event == "grab"
+    assert map_webhook(Webhook(ACCOUNT_UID, body, "", "")).notification.event == "grab"
 
 
 @pytest.mark.parametrize(("instance", "expected"), [("tv-1", "tv-1"), ("my tv", None), ("", None)])

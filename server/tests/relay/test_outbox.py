@@ -3,7 +3,6 @@ import time
 
 import pytest
 
-from cuestack.relay.outbox import deliver_due_entries
 from tests.support.api import DEVICE_TOKEN, get_error, register_token
 from tests.support.providers import never_respond, refuse_connection
 from tests.support.server import wait_until
@@ -11,24 +10,8 @@ from tests.support.webhooks import create_grab
 
 
 @pytest.fixture
-def run_outbox(app, run_job):
-    return lambda: run_job(deliver_due_entries, app.state.gateway)
-
-
-@pytest.fixture
-def retry_entries(run_sql, run_outbox):
-    """Run the outbox job as if every delay had passed."""
-
-    async def retry_all_entries():
-        await run_sql("UPDATE outbox_entries SET next_attempt_at = now()")
-        await run_outbox()
-
-    return retry_all_entries
-
-
-@pytest.fixture
 async def failed_response(post_webhook, providers):
-    """The response to an event that met an outage of APNs, which continues."""
+    """The response to an event that was sent while APNs is unreachable. APNs stays unreachable."""
     providers.overrides["apns"] = refuse_connection
     return await post_webhook(create_grab(1))
 
@@ -137,7 +120,8 @@ async def test_another_process_takes_over_an_attempt_only_after_its_lease(
     released.set()
     await stalled_request
 
-    assert (count_during_lease, len(providers.deliveries)) == (0, 1)
+    assert count_during_lease == 0
+    assert len(providers.deliveries) == 1
 
 
 async def test_concurrent_jobs_deliver_each_entry_once(

@@ -14,6 +14,7 @@ class DatabaseProxy:
         self.target = make_url(database_url)
         self.port = 0
         self.writers = []
+        self.silenced_writers = set()
 
     @property
     def url(self):
@@ -28,6 +29,10 @@ class DatabaseProxy:
         for writer in self.writers:
             writer.transport.abort()
 
+    def drop_connections_silently(self):
+        """Discard the data of the open connections without closing them, as in a failover."""
+        self.silenced_writers.update(self.writers)
+
     def connect_to_target(self):
         port = self.target.port or 5432
         paths = [Path(directory, f".s.PGSQL.{port}") for directory in SOCKET_DIRECTORIES]
@@ -39,11 +44,14 @@ class DatabaseProxy:
     async def forward_connection(self, reader, writer):
         target_reader, target_writer = await self.connect_to_target()
         self.writers += [writer, target_writer]
-        await asyncio.gather(copy_stream(reader, target_writer), copy_stream(target_reader, writer))
+        await asyncio.gather(
+            self.copy_stream(reader, target_writer), self.copy_stream(target_reader, writer)
+        )
 
-
-async def copy_stream(reader, writer):
-    with suppress(ConnectionError):
-        while chunk := await reader.read(65536):
-            writer.write(chunk)
-    writer.close()
+    async def copy_stream(self, reader, writer):
+        with suppress(ConnectionError):
+            while chunk := await reader.read(65536):
+                if writer not in self.silenced_writers:
+                    writer.write(chunk)
+        if writer not in self.silenced_writers:
+            writer.close()

@@ -2,10 +2,13 @@ import asyncio
 import json
 
 import httpx
+from jwt.algorithms import RSAAlgorithm
 
 from tests.support.keys import APPLE_API_KEY, APPLE_ROOT_PEM, GOOGLE_KEY, encode_private_key
 from tests.support.stores import APP_APPLE_ID, BUNDLE_ID, StorePurchase
 
+PUSH_SUBSCRIPTION_EMAIL = "pubsub@cuestack.example"
+GOOGLE_KEY_ID = "google-key"
 APPLE_KEY_SETTINGS = {
     "key_id": "KEY",
     "private_key": encode_private_key(APPLE_API_KEY),
@@ -36,6 +39,8 @@ PROVIDER_SETTINGS = {
         **GOOGLE_ACCOUNT_SETTINGS,
         "package_name": BUNDLE_ID,
         "url": "https://google.invalid",
+        "notification_email": PUSH_SUBSCRIPTION_EMAIL,
+        "signing_keys_url": "https://certs.invalid",
     },
 }
 
@@ -83,6 +88,10 @@ class Providers:
     def handle_oauth(self, _request):
         return httpx.Response(200, json={"access_token": "access-token", "expires_in": 3600})
 
+    def handle_certs(self, _request):
+        key = RSAAlgorithm.to_jwk(GOOGLE_KEY.public_key(), as_dict=True)
+        return httpx.Response(200, json={"keys": [{**key, "kid": GOOGLE_KEY_ID, "alg": "RS256"}]})
+
     def handle_apns(self, request):
         self.deliveries.append((get_last_segment(request), json.loads(request.content)["body"]))
         return httpx.Response(200)
@@ -97,7 +106,7 @@ class Providers:
         environment = "Sandbox" if "sandbox" in request.url.host else "Production"
         if purchase is None or purchase.environment != environment:
             return httpx.Response(404, json={"errorCode": 4040010})
-        return httpx.Response(200, json=purchase.describe_for_apple())
+        return httpx.Response(200, json=purchase.build_apple_response())
 
     def handle_google(self, request):
         purchase = self.purchases.get(get_last_segment(request).removesuffix(":acknowledge"))
@@ -106,7 +115,7 @@ class Providers:
         if request.method == "POST":
             purchase.is_acknowledged = True
             return httpx.Response(204)
-        return httpx.Response(200, json=purchase.describe_for_google())
+        return httpx.Response(200, json=purchase.build_google_response())
 
 
 def get_last_segment(request):

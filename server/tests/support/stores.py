@@ -66,7 +66,7 @@ class StorePurchase:
         }
         return signer.sign_payload({"notificationType": "DID_RENEW", "data": data})
 
-    def describe_for_apple(self):
+    def build_apple_response(self):
         renewal = {
             "autoRenewStatus": 1,
             "gracePeriodExpiresDate": self.grace_end and get_epoch_milliseconds(self.grace_end),
@@ -79,7 +79,7 @@ class StorePurchase:
         }
         return {"data": [{"lastTransactions": [last_transaction]}]}
 
-    def describe_for_google(self):
+    def build_google_response(self):
         acknowledgement = "ACKNOWLEDGED" if self.is_acknowledged else "PENDING"
         item = {
             "productId": self.product_id,

@@ -46,5 +46,7 @@ export function describeLinkedValues(
 		relay_settings: data ? describePreferences(data) : placeholder,
 		pending_notifications: data ? describeCount(data.pendingNotifications) : placeholder,
 		deduplication_keys: data ? describeCount(data.deduplicationKeys) : placeholder,
+		delivery_receipts: data ? describeCount(data.deliveryReceipts) : placeholder,
+		webhook_arrivals: data ? describeCount(data.relay.arrivals) : placeholder,
 	};
 }

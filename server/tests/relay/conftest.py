@@ -1,0 +1,19 @@
+import pytest
+
+from cuestack.relay.outbox import deliver_due_entries
+
+
+@pytest.fixture
+def run_outbox(app, run_job):
+    return lambda: run_job(deliver_due_entries, app.state.gateway)
+
+
+@pytest.fixture
+def retry_entries(run_sql, run_outbox):
+    """Run the outbox job as if every delay had passed."""
+
+    async def retry_all_entries():
+        await run_sql("UPDATE outbox_entries SET next_attempt_at = now()")
+        await run_outbox()
+
+    return retry_all_entries
