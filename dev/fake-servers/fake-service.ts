@@ -25,6 +25,8 @@ export type FakeContext = {
 	downloads: DownloadStore;
 	/** The address of a fake on the reverse proxy, for absolute URLs in responses. */
 	getUrl(name: FakeName): string;
+	/** Another running fake. Call it only while handling a request, when every fake exists. */
+	getService<Service extends FakeService>(name: FakeName): Service;
 };
 
 /** A fake holds its state in the closure of `app`; a reset creates it again. */

@@ -56,6 +56,7 @@ export class FakeStack implements StackControl {
 				version: this.scenario.versions[name],
 				downloads: this.downloads,
 				getUrl: (other) => this.getUrl(other),
+				getService: (other) => this.getService(other),
 			});
 			this.hosts[name].reset(service);
 		}

@@ -39,7 +39,7 @@ async function listRecords(
 			return (
 				await (
 					await getClient(runtime, instanceId, capability)
-				).listRequests("pending", { offset: 0, limit: 20 })
+				).listRequests({ filter: "pending", requesterId: null }, { offset: 0, limit: 20 })
 			).items;
 		case "stats":
 			return (await (await getClient(runtime, instanceId, capability)).getActivity()).streams;

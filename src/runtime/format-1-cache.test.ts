@@ -50,7 +50,8 @@ const QUERIES_BY_RESOURCE: Record<string, GetQuery> = {
 	queueItems: getQueueItemsQuery,
 	requestedTitle: (runtime, instanceId, [kind, tmdbId]: ["movie", number]) =>
 		getRequestedTitleQuery(runtime, { instanceId, kind, tmdbId }),
-	requests: (runtime, id) => getPagedQuery(runtime, getRequestList(runtime, id, "pending")),
+	requests: (runtime, id) =>
+		getPagedQuery(runtime, getRequestList(runtime, id, { filter: "pending", requesterId: null })),
 	servedManagers: getServedManagersQuery,
 	streamActivity: getStreamActivityQuery,
 	summary: getSummaryQuery,

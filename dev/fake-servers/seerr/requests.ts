@@ -1,17 +1,29 @@
+import type { MediaWire, RequestWire } from "~/api/seerr/wire-types";
 import { HOUR_MS } from "~/models/duration";
 import { type CatalogTitle, getCuratedTitle } from "../catalog/catalog";
 import { getMediaType } from "../tmdb/titles";
+import { findManagerTitleId } from "./managers";
+import type { SeerrState } from "./state";
+import { formatUser, type UserName } from "./users";
 
 export const REQUEST_STATUS = { pending: 1, approved: 2, declined: 3, failed: 4, completed: 5 };
 
 const MEDIA_STATUS = { unknown: 1, pending: 2, processing: 3, available: 5 };
 
-export type FakeRequest = {
+/** Seerr uses the defaults of its default server for these null values. */
+export const DEFAULT_DESTINATION = {
+	serverId: null,
+	profileId: null,
+	rootFolder: null,
+	tags: null,
+};
+
+export type FakeRequest = Pick<RequestWire, keyof typeof DEFAULT_DESTINATION> & {
 	id: number;
 	title: CatalogTitle;
 	status: number;
 	is4k: boolean;
-	requesterName: string;
+	requesterName: UserName;
 	seasonNumbers: number[];
 	createdAt: number;
 };
@@ -20,7 +32,7 @@ type Seed = [
 	kind: "film" | "series",
 	title: string,
 	status: keyof typeof REQUEST_STATUS,
-	requesterName: string,
+	requesterName: UserName,
 	ageHours: number,
 	seasonNumbers?: number[],
 ];
@@ -33,7 +45,7 @@ const SEEDS: Seed[] = [
 	["film", "Timberline", "failed", "Jonas", 70],
 	["film", "Ocean of Glass", "approved", "Maya", 96],
 	["series", "Night Signal", "approved", "Priya", 130, [2]],
-	["film", "Violet Hour", "approved", "Theo", 170],
+	["film", "Dust Choir", "approved", "Theo", 170],
 	["film", "Mirage Motel", "declined", "Theo", 220],
 	["film", "Paper Moons", "completed", "Maya", 400],
 ];
@@ -46,6 +58,7 @@ export function seedRequests(itemCount = SEEDS.length): FakeRequest[] {
 		] as Seed;
 		const repetitionHours = Math.floor(index / SEEDS.length) * 500;
 		return {
+			...DEFAULT_DESTINATION,
 			id: itemCount - index,
 			title: getCuratedTitle(kind, title),
 			status: REQUEST_STATUS[status],
@@ -80,28 +93,29 @@ function getMediaStatus(requests: FakeRequest[], title: CatalogTitle, is4k: bool
 		: MEDIA_STATUS.processing;
 }
 
-export function formatMedia(requests: FakeRequest[], title: CatalogTitle) {
+/** `tvdbId` is null, as for a series that no media server has scanned. */
+export function formatMedia(state: SeerrState, title: CatalogTitle): MediaWire {
 	return {
 		mediaType: getMediaType(title),
 		tmdbId: title.tmdbId,
-		status: getMediaStatus(requests, title, false),
-		status4k: getMediaStatus(requests, title, true),
+		tvdbId: null,
+		status: getMediaStatus(state.requests, title, false),
+		status4k: getMediaStatus(state.requests, title, true),
+		externalServiceId: findManagerTitleId(state, title, false),
+		externalServiceId4k: findManagerTitleId(state, title, true),
 	};
 }
 
-export function formatRequest(requests: FakeRequest[], request: FakeRequest) {
-	const { id, status, is4k, title, requesterName, seasonNumbers, createdAt } = request;
+export function formatRequest(
+	state: SeerrState,
+	{ title, requesterName, seasonNumbers, createdAt, ...fields }: FakeRequest,
+): RequestWire {
 	return {
-		id,
-		status,
-		is4k,
+		...fields,
 		type: getMediaType(title),
 		createdAt: new Date(createdAt).toISOString(),
-		seasons: seasonNumbers.map((seasonNumber) => ({ seasonNumber, status })),
-		requestedBy: {
-			displayName: requesterName,
-			email: `${requesterName.toLowerCase()}@example.com`,
-		},
-		media: formatMedia(requests, title),
+		seasons: seasonNumbers.map((seasonNumber) => ({ seasonNumber })),
+		requestedBy: formatUser(requesterName),
+		media: formatMedia(state, title),
 	};
 }

@@ -1,26 +1,24 @@
+import type { TitleWire } from "~/api/seerr/wire-types";
 import type { CatalogTitle } from "../catalog/catalog";
 import { listCast } from "../tmdb/people";
 import {
 	getImagePath,
+	getMediaType,
 	getRating,
 	getReleaseDate,
 	getRuntimeMinutes,
 	listGenres,
 	listSeasons,
 } from "../tmdb/titles";
+import { formatMedia, formatRequest } from "./requests";
+import type { SeerrState } from "./state";
 
 /** The values of the fake TMDB, under Seerr's field names. */
-export function formatTitle(title: CatalogTitle) {
+export function formatTitle(state: SeerrState, title: CatalogTitle): TitleWire {
 	const date = getReleaseDate(title);
-	return {
-		id: title.tmdbId,
-		overview: title.overview,
-		posterPath: getImagePath(title, "poster"),
-		backdropPath: getImagePath(title, "backdrop"),
-		voteAverage: getRating(title),
-		genres: listGenres(title),
-		credits: { cast: listCast(title) },
-		...(title.kind === "film"
+	const hasTvdbId = !state.settings.titlesWithoutTvdbId.includes(title.title);
+	const kindFields: Partial<TitleWire> =
+		getMediaType(title) === "movie"
 			? {
 					title: title.title,
 					releaseDate: date,
@@ -32,7 +30,20 @@ export function formatTitle(title: CatalogTitle) {
 					firstAirDate: date,
 					seasons: listSeasons(title),
 					networks: [{ name: title.credit }],
-					externalIds: { tvdbId: title.tvdbId },
-				}),
+					externalIds: { tvdbId: hasTvdbId ? title.tvdbId : null },
+				};
+	const requests = state.requests
+		.filter((request) => request.title.tmdbId === title.tmdbId)
+		.map((request) => formatRequest(state, request));
+	return {
+		...kindFields,
+		overview: title.overview,
+		posterPath: getImagePath(title, "poster"),
+		backdropPath: getImagePath(title, "backdrop"),
+		voteAverage: getRating(title),
+		genres: listGenres(title),
+		credits: { cast: listCast(title) },
+		mediaInfo:
+			requests.length > 0 ? { ...formatMedia(state, title), seasons: [], requests } : undefined,
 	};
 }

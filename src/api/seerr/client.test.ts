@@ -20,7 +20,9 @@ const FIRST_PAGE = { offset: 0, limit: 20 };
 const NO_CHOICES = { is4k: false, seasonNumbers: [], tvdbId: null };
 
 async function getFirstRequestId(filter: "pending" | "failed") {
-	return (await createClient().listRequests(filter, FIRST_PAGE)).items[0]?.id ?? 0;
+	return (
+		(await createClient().listRequests({ filter, requesterId: null }, FIRST_PAGE)).items[0]?.id ?? 0
+	);
 }
 
 describe("status", () => {
@@ -54,14 +56,21 @@ describe("status", () => {
 		await expect(createClient().getStatus()).rejects.toMatchObject({ kind: "wrong_application" });
 	});
 
-	test("counts pending and approved requests", async () => {
-		expect(await createClient().getSummary()).toEqual({ pendingCount: 4, approvedCount: 3 });
+	test("counts pending requests, approved requests and open issues", async () => {
+		expect(await createClient().getSummary()).toEqual({
+			pendingCount: 4,
+			approvedCount: 3,
+			openIssueCount: 2,
+		});
 	});
 });
 
 describe("requests", () => {
 	test("lists the requester, seasons and availability", async () => {
-		const { items } = await createClient().listRequests("pending", FIRST_PAGE);
+		const { items } = await createClient().listRequests(
+			{ filter: "pending", requesterId: null },
+			FIRST_PAGE,
+		);
 		expect(items[1]).toMatchObject({
 			...getSeriesReference("Wolf Hour"),
 			status: "pending",
@@ -72,23 +81,45 @@ describe("requests", () => {
 	});
 
 	test("reads the 4K availability of a 4K request", async () => {
-		const { items } = await createClient().listRequests("pending", FIRST_PAGE);
+		const { items } = await createClient().listRequests(
+			{ filter: "pending", requesterId: null },
+			FIRST_PAGE,
+		);
 		expect(items.find((request) => request.is4k)?.availability).toBe("pending");
 	});
 
 	test("keeps no email address", async () => {
-		expect(JSON.stringify(await createClient().listRequests("all", FIRST_PAGE))).not.toContain("@");
+		expect(
+			JSON.stringify(
+				await createClient().listRequests({ filter: "all", requesterId: null }, FIRST_PAGE),
+			),
+		).not.toContain("@");
 	});
 
 	test("pages through every request", async () => {
 		fakes.stack.reset({ itemCounts: { seerr: 25 } });
 		const pages = await Promise.all(
-			[0, 20].map((offset) => createClient().listRequests("all", { offset, limit: 20 })),
+			[0, 20].map((offset) =>
+				createClient().listRequests({ filter: "all", requesterId: null }, { offset, limit: 20 }),
+			),
 		);
-		expect(pages.map(({ items, hasMore }) => [items.length, hasMore])).toEqual([
-			[20, true],
-			[5, false],
+		expect(pages.map(({ items, hasMore }) => ({ count: items.length, hasMore }))).toEqual([
+			{ count: 20, hasMore: true },
+			{ count: 5, hasMore: false },
 		]);
+	});
+
+	test("lists only the requests of one user", async () => {
+		const user = (await createClient().listUsers()).find(({ name }) => name === "Priya");
+		const selection = { filter: "all", requesterId: user?.userId ?? 0 } as const;
+		const { items } = await createClient().listRequests(selection, FIRST_PAGE);
+		expect(items.map(({ requesterName }) => requesterName)).toEqual(["Priya", "Priya"]);
+	});
+
+	test("lists a 4K request among the open ones", async () => {
+		expect(await createClient().listOpenRequests()).toContainEqual(
+			expect.objectContaining(getMovieReference("Dark Side Diner")),
+		);
 	});
 
 	test("looks up the title of a request", async () => {
@@ -102,7 +133,7 @@ describe("requests", () => {
 		expect(detail).toMatchObject({ overview, tvdbId, credit: "Parallax", seasonCount: 3 });
 	});
 
-	test("reads the runtime and the cast of a film", async () => {
+	test("reads the runtime and the cast of a movie", async () => {
 		const cast = [{ name: "Ada Falk", character: "Greta", profilePath: "/ada.jpg" }];
 		fakes.stack.setFault("seerr", {
 			type: "rewrite",
@@ -137,12 +168,20 @@ describe("new requests", () => {
 		expect(await createClient().createRequest(request)).toMatchObject({ seasonNumbers: [1, 3] });
 	});
 
+	test("requests for another user", async () => {
+		const request = { ...NO_CHOICES, ...getMovieReference("Last Tram Home"), userId: 3 };
+		expect(await createClient().createRequest(request)).toMatchObject({
+			requesterName: "Maya",
+			status: "approved",
+		});
+	});
+
 	test("offers neither specials nor requested seasons", async () => {
 		const { standard } = await createClient().getRequestOptions(getSeriesReference("Wolf Hour"));
 		expect(listRequestableSeasons(standard)).toEqual([3]);
 	});
 
-	test("offers the 4K copy of a film whose standard copy is requested", async () => {
+	test("offers the 4K copy of a movie whose standard copy is requested", async () => {
 		const options = await createClient().getRequestOptions(getMovieReference("Marigold"));
 		expect(options).toMatchObject({
 			standard: { availability: "pending" },
@@ -184,5 +223,38 @@ describe("new requests", () => {
 		await expect(createClient().createRequest(request)).rejects.toMatchObject({
 			failure: { kind: "request_rejected", serverMessage: "Quota exceeded." },
 		});
+	});
+});
+
+describe("issues", () => {
+	test("reads the first comment as the description, and the others as replies", async () => {
+		expect(await createClient().getIssue(3)).toMatchObject({
+			...getSeriesReference("Quiet Harbor"),
+			type: "audio",
+			seasonNumber: 1,
+			episodeNumber: 3,
+			reporterName: "Maya",
+			description: expect.stringContaining("a second behind"),
+			replies: [{ authorName: "Admin" }, { authorName: "Maya" }],
+		});
+	});
+
+	test.each([
+		[0, 0, { seasonNumber: null, episodeNumber: null }],
+		[0, 2, { seasonNumber: 0, episodeNumber: 2 }],
+		[2, 0, { seasonNumber: 2, episodeNumber: null }],
+	])("reads season %d and episode %d as %j", async (seasonNumber, episodeNumber, expected) => {
+		Object.assign(getFake().issues[0] ?? {}, { seasonNumber, episodeNumber });
+		expect(await createClient().getIssue(3)).toMatchObject(expected);
+	});
+
+	test("lists only the issues of one status", async () => {
+		const { items } = await createClient().listIssues("resolved", FIRST_PAGE);
+		expect(items.map(({ id }) => id)).toEqual([1]);
+	});
+
+	test("keeps the text of a reply as it was typed", async () => {
+		const message = 'Fixed & <b>"done"</b>\n100% 雨';
+		expect((await createClient().addIssueReply(2, message)).replies).toMatchObject([{ message }]);
 	});
 });

@@ -24,7 +24,7 @@ function TitleSummary({
 	if (!title) {
 		return (
 			<View style={styles.summary}>
-				<Skeleton height={50} />
+				{actions ?? <Skeleton height={50} />}
 				<SkeletonLine width="100%" />
 				<SkeletonLine width="70%" />
 			</View>

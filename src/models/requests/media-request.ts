@@ -1,4 +1,4 @@
-import type { DiscoveryDetail, TmdbReference } from "~/models/discovery/discovery";
+import type { TmdbReference } from "~/models/discovery/discovery";
 
 export type RequestStatus =
 	"pending" | "approved" | "declined" | "failed" | "completed" | "unknown";
@@ -10,20 +10,32 @@ export const REQUEST_FILTERS = ["pending", "approved", "failed", "all"] as const
 
 export type RequestFilter = (typeof REQUEST_FILTERS)[number];
 
+/** `requesterId` is null for the requests of everyone. */
+export type RequestSelection = { filter: RequestFilter; requesterId: number | null };
+
+export type Requester = { userId: number; name: string };
+
+/** A title as Seerr records it. `tvdbId` is null for a movie, and until Seerr has learnt it. */
+export type MediaReference = TmdbReference & { tvdbId: number | null };
+
 export type RequestAction = "approve" | "decline" | "retry";
 
 /** Seerr lists a request without its title: see `RequestedTitle`. */
-export type MediaRequest = TmdbReference & {
+export type MediaRequest = MediaReference & {
 	instanceId: string;
 	id: number;
 	status: RequestStatus;
 	availability: Availability;
 	is4k: boolean;
 	requesterName: string;
-	/** Ascending. Empty for a film. */
+	/** Ascending. Empty for a movie. */
 	seasonNumbers: number[];
 	/** ISO 8601 instant. */
 	createdAt: string;
+	/** The title's id in the manager of this resolution. Null until that manager has the title. */
+	managerTitleId: number | null;
+	/** Seerr uses its own default for each null value. */
+	destination: { serverId: number | null; profileId: number | null; rootFolder: string | null };
 };
 
 export type RequestedTitle = {
@@ -31,8 +43,6 @@ export type RequestedTitle = {
 	year: number | null;
 	posterPath: string | null;
 };
-
-export type RequestDetail = { request: MediaRequest; title: DiscoveryDetail };
 
 type SeasonAvailability = {
 	seasonNumber: number;
@@ -52,10 +62,11 @@ export type RequestOptions = {
 	tvdbId: number | null;
 };
 
-export type NewRequest = TmdbReference & {
+export type NewRequest = MediaReference & {
 	is4k: boolean;
 	seasonNumbers: number[];
-	tvdbId: number | null;
+	/** The user whose request and quota it is. The default is the API key's administrator. */
+	userId?: number;
 };
 
 export function listRequestableSeasons({ availability, seasons }: RequestTier): number[] {
@@ -81,7 +92,10 @@ export function formatNumberRanges(numbers: number[]): string {
 	return ranges.map(({ first, last }) => (first === last ? first : `${first}–${last}`)).join(", ");
 }
 
-/** Newest first. */
-export function compareRequests(first: MediaRequest, second: MediaRequest): number {
+/** Orders requests and issues, newest first. */
+export function compareCreationTimes(
+	first: { createdAt: string },
+	second: { createdAt: string },
+): number {
 	return second.createdAt.localeCompare(first.createdAt);
 }

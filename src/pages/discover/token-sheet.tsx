@@ -1,5 +1,4 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useMutation } from "@tanstack/react-query";
 import { openURL } from "expo-linking";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -11,8 +10,9 @@ import { Button } from "~/primitives/button";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { TextField } from "~/primitives/text-field";
-import { removeOwnToken, saveOwnToken, useHasOwnToken } from "~/queries/discovery/discovery";
-import { useRuntime } from "~/runtime/app-runtime";
+import { useHasOwnToken } from "~/queries/discovery/discovery";
+import { removeTokenWrite, saveTokenWrite } from "~/queries/discovery/token-writes";
+import { useWrite } from "~/queries/use-write";
 
 const API_SETTINGS_URL = "https://www.themoviedb.org/settings/api";
 
@@ -28,30 +28,27 @@ const TOKEN_SCHEMA = object({
 
 export function TokenSheet() {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const { closeSheet } = useSheet();
 	const hasOwnToken = useHasOwnToken();
 	const { control, handleSubmit, setError } = useForm({
 		resolver: yupResolver(TOKEN_SCHEMA),
 		defaultValues: { token: "" },
 	});
-	const save = useMutation({
-		mutationFn: (token: string) => saveOwnToken(runtime, token),
-		meta: { showsOwnError: true },
-	});
-	const remove = useMutation({ mutationFn: () => removeOwnToken(runtime) });
+	const save = useWrite(saveTokenWrite);
+	const removal = useWrite(removeTokenWrite);
 
-	const submitToken = handleSubmit(({ token }) =>
-		save.mutate(token, {
-			onSuccess: closeSheet,
-			onError: (error) => {
-				const isRejected = toFailure(error).kind === "auth_failed";
-				setError("token", {
-					message: t(isRejected ? "discover.token.rejected" : "discover.token.unchecked"),
-				});
-			},
-		}),
-	);
+	const submitToken = handleSubmit(async ({ token }) => {
+		const [failure] = (await save.send(token)).failures;
+		if (!failure) return closeSheet();
+		const isRejected = toFailure(failure.error).kind === "auth_failed";
+		setError("token", {
+			message: t(isRejected ? "discover.token.rejected" : "discover.token.unchecked"),
+		});
+	});
+
+	async function removeToken(): Promise<void> {
+		if ((await removal.send()).outcome === "confirmed") closeSheet();
+	}
 
 	return (
 		<Sheet title={t("discover.token.title")} subtitle={t("discover.token.subtitle")}>
@@ -76,7 +73,7 @@ export function TokenSheet() {
 				<Button
 					label={t("discover.token.remove")}
 					variant="plainDestructive"
-					onPress={() => remove.mutate(undefined, { onSuccess: closeSheet })}
+					onPress={removeToken}
 				/>
 			) : (
 				<Button

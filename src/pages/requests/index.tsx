@@ -2,60 +2,97 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CardList } from "~/components/card-list";
+import { EmptyState } from "~/components/empty-state";
 import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
+import type { Instance } from "~/models/instances/instance";
 import {
-	compareRequests,
+	compareCreationTimes,
 	REQUEST_FILTERS,
 	type RequestFilter,
 } from "~/models/requests/media-request";
 import { Button } from "~/primitives/button";
-import { RequestIcon, SuccessIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
+import { Chip, ChipRow } from "~/primitives/chip";
+import { FilterIcon, RequestIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
+import { getSummaryQuery } from "~/queries/instances/overview";
 import { getRequestList } from "~/queries/requests/requests";
+import { type InstanceLoadState, useInstanceQueries } from "~/queries/use-instance-queries";
 import { usePagedLists } from "~/queries/use-paged-lists";
 import { useEnabledInstances } from "~/state/instances";
 import { RequestCard, RequestCardSkeleton } from "./request-card";
+import { RequesterChip, type SelectedRequester } from "./requester-chip";
 
-function NoRequests({ filter, onShowAll }: { filter: RequestFilter; onShowAll(): void }) {
+type NoRequestsProps = {
+	states: InstanceLoadState[];
+	filter: RequestFilter;
+	requester: SelectedRequester | null;
+	onShowAll(): void;
+};
+
+function NoRequests({ states, filter, requester, onShowAll }: NoRequestsProps) {
 	const { t } = useTranslation();
+	const showAllButton = <Button label={t("requests.empty.showAll")} onPress={onShowAll} />;
+	if (requester) {
+		return (
+			<EmptyState
+				states={states}
+				icon={FilterIcon}
+				title={t(`requests.empty.requester.${filter}`, { name: requester.name })}
+			>
+				{showAllButton}
+			</EmptyState>
+		);
+	}
 	const isAll = filter === "all";
 	return (
-		<MessagePanel
+		<EmptyState
+			states={states}
 			icon={isAll ? RequestIcon : SuccessIcon}
 			iconColor={isAll ? undefined : "success"}
 			title={t(`requests.empty.${filter}.title`)}
 			message={t(`requests.empty.${filter}.message`)}
 		>
-			<Button
-				label={t(isAll ? "requests.empty.discover" : "requests.empty.showAll")}
-				onPress={isAll ? () => router.push("/discover") : onShowAll}
-			/>
-		</MessagePanel>
+			{isAll ? (
+				<Button label={t("requests.empty.discover")} onPress={() => router.push("/discover")} />
+			) : (
+				showAllButton
+			)}
+		</EmptyState>
+	);
+}
+
+function IssuesChip({ instances }: { instances: Instance[] }) {
+	const { t } = useTranslation();
+	const count = useInstanceQueries(instances, getSummaryQuery).data.reduce(
+		(total, summary) => total + (summary?.capability === "requests" ? summary.openIssueCount : 0),
+		0,
+	);
+	return (
+		<Chip
+			icon={WarningIcon}
+			label={count > 0 ? t("issues.openCount", { count }) : t("issues.title")}
+			onPress={() => router.push("/issues")}
+		/>
 	);
 }
 
 export function RequestsPage() {
 	const { t } = useTranslation();
-	const [filter, setFilter] = useState<RequestFilter>("pending");
 	const instances = useEnabledInstances("requests");
+	const [filter, setFilter] = useState<RequestFilter>("pending");
+	const [selectedRequester, setRequester] = useState<SelectedRequester | null>(null);
+	const requesterInstance = instances.find(({ id }) => id === selectedRequester?.instanceId);
+	const requester = requesterInstance ? selectedRequester : null;
 	const { items, states, isLoading, hasMore, nextPage, refetch } = usePagedLists(
-		instances,
-		(runtime, instanceId) => getRequestList(runtime, instanceId, filter),
-		compareRequests,
-	);
-	const filterControl = (
-		<SegmentedControl<RequestFilter>
-			segments={REQUEST_FILTERS.map((value) => ({ value, label: t(`requests.filter.${value}`) }))}
-			selectedValue={filter}
-			onChange={setFilter}
-			isNarrow
-		/>
+		requesterInstance ? [requesterInstance] : instances,
+		(runtime, instanceId) =>
+			getRequestList(runtime, instanceId, { filter, requesterId: requester?.userId ?? null }),
+		compareCreationTimes,
 	);
 
 	if (instances.length === 0) {
@@ -65,10 +102,30 @@ export function RequestsPage() {
 			</Screen>
 		);
 	}
+
+	function showAll(): void {
+		setFilter("all");
+		setRequester(null);
+	}
+
+	const controls = (
+		<>
+			<SegmentedControl<RequestFilter>
+				segments={REQUEST_FILTERS.map((value) => ({ value, label: t(`requests.filter.${value}`) }))}
+				selectedValue={filter}
+				onChange={setFilter}
+				isNarrow
+			/>
+			<ChipRow>
+				<RequesterChip instances={instances} requester={requester} onSelect={setRequester} />
+				<IssuesChip instances={instances} />
+			</ChipRow>
+		</>
+	);
 	return (
 		<Screen title={t("navigation.requests")} tint={SERVICE_STYLES.seerr.color} onRefresh={refetch}>
 			{hasLoadFailed(states) ? (
-				<LoadFailure states={states} header={filterControl} />
+				<LoadFailure states={states} header={controls} />
 			) : (
 				<CardList
 					items={isLoading ? undefined : items}
@@ -77,13 +134,15 @@ export function RequestsPage() {
 					skeleton={<RequestCardSkeleton />}
 					header={
 						<>
-							{filterControl}
+							{controls}
 							<LoadNotices states={states} />
 						</>
 					}
-					emptyState={<NoRequests filter={filter} onShowAll={() => setFilter("all")} />}
+					emptyState={
+						<NoRequests states={states} filter={filter} requester={requester} onShowAll={showAll} />
+					}
 					footer={hasMore ? <LoadMoreButton {...nextPage} /> : null}
-					onEndReached={hasMore ? nextPage.load : undefined}
+					onEndReached={nextPage.load}
 				/>
 			)}
 		</Screen>

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -9,9 +8,8 @@ import { playConfirmHaptic } from "~/primitives/haptics";
 import { CloseIcon, RefreshIcon, SuccessIcon } from "~/primitives/icons";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { showToast } from "~/primitives/toast";
-import { updateRequest } from "~/queries/requests/requests";
-import { useRuntime } from "~/runtime/app-runtime";
+import { decideRequestWrite } from "~/queries/requests/request-writes";
+import { useWrite } from "~/queries/use-write";
 
 const ACTIONS: Partial<Record<RequestStatus, RequestAction[]>> = {
 	pending: ["decline", "approve"],
@@ -24,19 +22,12 @@ type RequestActionsProps = { request: MediaRequest; title: string };
 
 export function RequestActions({ request, title }: RequestActionsProps) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(request.instanceId);
-	// `request` and `title` are mutation variables, because the list can recycle this component.
-	const { mutate } = useMutation({
-		mutationFn: (change: RequestActionsProps & { action: RequestAction }) =>
-			updateRequest(runtime, change.request, change.action),
-		onSuccess: (_result, change) =>
-			showToast({ title: t(`requests.done.${change.action}`, { title: change.title }) }),
-	});
+	const { send } = useWrite(decideRequestWrite);
 
 	function startAction(action: RequestAction): void {
-		const applyAction = () => mutate({ request, title, action });
+		const applyAction = () => send({ request, title, action });
 		if (action !== "decline") {
 			playConfirmHaptic();
 			applyAction();

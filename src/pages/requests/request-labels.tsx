@@ -1,11 +1,14 @@
+import type { QueryKey } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { useNow } from "~/hooks/use-now";
 import { formatAge, joinLabels } from "~/i18n/format";
 import { formatNumberRanges, type MediaRequest } from "~/models/requests/media-request";
 import { Badge } from "~/primitives/badge";
+import { getRequestItemKey } from "~/queries/requests/request-writes";
 
 const STATUS_TONES = {
 	pending: "warning",
@@ -16,14 +19,18 @@ const STATUS_TONES = {
 	unknown: "neutral",
 } as const;
 
+/** `queryKey` is that of the query from which `request` is shown. */
 export function RequestBadges({
-	request: { status, availability, is4k },
+	request,
+	queryKey,
 }: {
 	request: MediaRequest;
+	queryKey: QueryKey;
 }) {
+	const { status, availability, is4k } = request;
 	const { t } = useTranslation();
 	const isOnServer = availability === "available" || availability === "partially_available";
-	// "Awaiting approval" repeats the status, and "On its way" would contradict a failure.
+	// Availability `pending` repeats the status, and `processing` would contradict status `failed`.
 	const hasAvailability = isOnServer || (status === "approved" && availability === "processing");
 	return (
 		<View style={styles.badges}>
@@ -35,6 +42,7 @@ export function RequestBadges({
 				/>
 			)}
 			{is4k && <Badge label={t("requests.ultraHd")} />}
+			<UnconfirmedBadge queryKey={queryKey} itemKey={getRequestItemKey(request)} />
 		</View>
 	);
 }

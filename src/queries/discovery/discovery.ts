@@ -26,7 +26,7 @@ import { HOUR_MS, MINUTE_MS } from "~/models/duration";
 import type { Page } from "~/models/paging";
 import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 import { createTmdbKey } from "./resources";
-import { createClientForToken, getTmdbClient, readOwnToken, TOKEN_SECRET_KEY } from "./tmdb-client";
+import { getTmdbClient, readOwnToken } from "./tmdb-client";
 
 /** TMDB's data is not persisted, because its terms limit caching. */
 const CACHE_TIMES = { staleTime: 30 * MINUTE_MS, gcTime: HOUR_MS };
@@ -40,18 +40,6 @@ export function useDiscoveryRetry(): { retry(): void; isRetrying: boolean } {
 	const runtime = useRuntime();
 	const { mutate, isPending } = useMutation({ mutationFn: () => refetchDiscovery(runtime) });
 	return { retry: () => mutate(), isRetrying: isPending };
-}
-
-/** Saves the token only after TMDB has accepted it. */
-export async function saveOwnToken(runtime: AppRuntime, token: string): Promise<void> {
-	await createClientForToken(runtime, token).validateToken();
-	await runtime.dependencies.secretStore.setSecret(TOKEN_SECRET_KEY, token);
-	runtime.queryClient.resetQueries({ queryKey: createTmdbKey() });
-}
-
-export async function removeOwnToken(runtime: AppRuntime): Promise<void> {
-	await runtime.dependencies.secretStore.removeSecret(TOKEN_SECRET_KEY);
-	runtime.queryClient.resetQueries({ queryKey: createTmdbKey() });
 }
 
 export function useHasOwnToken(): boolean {

@@ -1,45 +1,45 @@
-import { toFailure } from "~/api/http/service-error";
-import type { TmdbReference } from "~/models/discovery/discovery";
-import { DAY_MS } from "~/models/duration";
-import { type Page, toItemRange } from "~/models/paging";
+import type { RequestManager } from "~/api/capabilities/request-manager";
+import type { DiscoveryDetail, DiscoveryKind, TmdbReference } from "~/models/discovery/discovery";
+import { DAY_MS, HOUR_MS } from "~/models/duration";
+import { toItemRange } from "~/models/paging";
+import type { IssueStatus, MediaIssue } from "~/models/requests/media-issue";
 import type {
 	MediaRequest,
-	NewRequest,
-	RequestAction,
-	RequestDetail,
 	RequestedTitle,
-	RequestFilter,
+	Requester,
 	RequestOptions,
+	RequestSelection,
 } from "~/models/requests/media-request";
+import type { RequestServer, ServerOptions } from "~/models/requests/request-edit";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { PagedList } from "~/queries/paged-list";
 import type { AppRuntime } from "~/runtime/app-runtime";
 
 const PAGE_SIZE = 20;
-const LIST_RESOURCE = "requests";
-const DETAIL_RESOURCE = "requestDetail";
-const TITLE_RESOURCE = "requestedTitle";
 const TITLE_STALE_TIME_MS = 7 * DAY_MS;
 const MAX_PERSISTED_TITLE_COUNT = 200;
 
-const EXPECTED_STATUSES = { approve: "approved", decline: "declined", retry: "approved" } as const;
+export function getRequestClient(runtime: AppRuntime, instanceId: string): Promise<RequestManager> {
+	return getClient(runtime, instanceId, "requests");
+}
 
 export function getRequestList(
 	runtime: AppRuntime,
 	instanceId: string,
-	filter: RequestFilter,
+	selection: RequestSelection,
 ): PagedList<MediaRequest> {
 	return {
 		instanceId,
-		key: [LIST_RESOURCE, filter],
+		key: ["requests", selection.filter, selection.requesterId],
 		pageSize: PAGE_SIZE,
-		fetchPage: async (request, signal) =>
-			(await getClient(runtime, instanceId, "requests")).listRequests(
-				filter,
-				toItemRange(request),
+		fetchPage: async (page, signal) =>
+			(await getRequestClient(runtime, instanceId)).listRequests(
+				selection,
+				toItemRange(page),
 				signal,
 			),
 		getItemKey: (request) => request.id,
+		isPersisted: selection.requesterId === null,
 	};
 }
 
@@ -52,7 +52,20 @@ export function getOpenRequestsQuery(
 		instanceId,
 		key: ["openRequests"],
 		fetchData: async (signal) =>
-			(await getClient(runtime, instanceId, "requests")).listOpenRequests(signal),
+			(await getRequestClient(runtime, instanceId)).listOpenRequests(signal),
+	});
+}
+
+export function getRequestQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	requestId: number,
+): InstanceQuery<MediaRequest> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["request", requestId],
+		fetchData: async (signal) =>
+			(await getRequestClient(runtime, instanceId)).getRequest(requestId, signal),
 	});
 }
 
@@ -62,31 +75,25 @@ export function getRequestedTitleQuery(
 ): InstanceQuery<RequestedTitle> {
 	return createInstanceQuery(runtime, {
 		instanceId,
-		key: [TITLE_RESOURCE, kind, tmdbId],
+		key: ["requestedTitle", kind, tmdbId],
 		fetchData: async (signal) =>
-			(await getClient(runtime, instanceId, "requests")).getRequestedTitle(
-				{ kind, tmdbId },
-				signal,
-			),
+			(await getRequestClient(runtime, instanceId)).getRequestedTitle({ kind, tmdbId }, signal),
 		isPersisted: true,
 		maxPersistedCount: MAX_PERSISTED_TITLE_COUNT,
 		staleTime: TITLE_STALE_TIME_MS,
 	});
 }
 
-export function getRequestDetailQuery(
+export function getRequestedTitleDetailQuery(
 	runtime: AppRuntime,
-	instanceId: string,
-	requestId: number,
-): InstanceQuery<RequestDetail> {
+	{ instanceId, kind, tmdbId }: TmdbReference & { instanceId: string },
+): InstanceQuery<DiscoveryDetail> {
 	return createInstanceQuery(runtime, {
 		instanceId,
-		key: [DETAIL_RESOURCE, requestId],
-		fetchData: async (signal) => {
-			const client = await getClient(runtime, instanceId, "requests");
-			const request = await client.getRequest(requestId, signal);
-			return { request, title: await client.getTitleDetail(request, signal) };
-		},
+		key: ["requestedTitleDetail", kind, tmdbId],
+		fetchData: async (signal) =>
+			(await getRequestClient(runtime, instanceId)).getTitleDetail({ kind, tmdbId }, signal),
+		staleTime: HOUR_MS,
 	});
 }
 
@@ -99,65 +106,71 @@ export function getRequestOptionsQuery(
 		instanceId,
 		key: ["requestOptions", kind, tmdbId],
 		fetchData: async (signal) =>
-			(await getClient(runtime, instanceId, "requests")).getRequestOptions(
-				{ kind, tmdbId },
-				signal,
-			),
+			(await getRequestClient(runtime, instanceId)).getRequestOptions({ kind, tmdbId }, signal),
 	});
 }
 
-/** A write changes the lists, the dashboard's counts and what can be requested, but no title. */
-function invalidateRequests({ queryClient }: AppRuntime, instanceId: string): void {
-	queryClient.invalidateQueries({
-		queryKey: [instanceId],
-		predicate: ({ queryKey }) => queryKey[1] !== TITLE_RESOURCE,
-	});
-}
-
-function replaceCachedRequest(runtime: AppRuntime, request: MediaRequest): void {
-	const { queryClient } = runtime;
-	queryClient.setQueryData(
-		getRequestDetailQuery(runtime, request.instanceId, request.id).queryKey,
-		(detail) => detail && { ...detail, request },
-	);
-	queryClient.setQueriesData<Page<MediaRequest>>(
-		{ queryKey: [request.instanceId, LIST_RESOURCE] },
-		(page) =>
-			page && {
-				...page,
-				items: page.items.map((item) => (item.id === request.id ? request : item)),
-			},
-	);
-}
-
-export async function updateRequest(
-	runtime: AppRuntime,
-	request: MediaRequest,
-	action: RequestAction,
-): Promise<void> {
-	const { instanceId, id } = request;
-	for (const resource of [LIST_RESOURCE, DETAIL_RESOURCE])
-		await runtime.queryClient.cancelQueries({ queryKey: [instanceId, resource] });
-	replaceCachedRequest(runtime, { ...request, status: EXPECTED_STATUSES[action] });
-	try {
-		const client = await getClient(runtime, instanceId, "requests");
-		replaceCachedRequest(runtime, await client.updateRequest(id, action));
-	} catch (error) {
-		if (toFailure(error).kind !== "timeout") replaceCachedRequest(runtime, request);
-		throw error;
-	} finally {
-		invalidateRequests(runtime, instanceId);
-	}
-}
-
-export async function createRequest(
+export function getRequestersQuery(
 	runtime: AppRuntime,
 	instanceId: string,
-	request: NewRequest,
-): Promise<void> {
-	try {
-		await (await getClient(runtime, instanceId, "requests")).createRequest(request);
-	} finally {
-		invalidateRequests(runtime, instanceId);
-	}
+): InstanceQuery<Requester[]> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["requesters"],
+		fetchData: async (signal) => (await getRequestClient(runtime, instanceId)).listUsers(signal),
+	});
+}
+
+export function getRequestServersQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	kind: DiscoveryKind,
+): InstanceQuery<RequestServer[]> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["requestServers", kind],
+		fetchData: async (signal) =>
+			(await getRequestClient(runtime, instanceId)).listServers(kind, signal),
+	});
+}
+
+export function getServerOptionsQuery(
+	runtime: AppRuntime,
+	{ instanceId, kind }: MediaRequest,
+	serverId: number,
+): InstanceQuery<ServerOptions> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["requestServerOptions", kind, serverId],
+		fetchData: async (signal) =>
+			(await getRequestClient(runtime, instanceId)).getServerOptions(kind, serverId, signal),
+	});
+}
+
+export function getIssueList(
+	runtime: AppRuntime,
+	instanceId: string,
+	status: IssueStatus,
+): PagedList<MediaIssue> {
+	return {
+		instanceId,
+		key: ["issues", status],
+		pageSize: PAGE_SIZE,
+		fetchPage: async (page, signal) =>
+			(await getRequestClient(runtime, instanceId)).listIssues(status, toItemRange(page), signal),
+		getItemKey: (issue) => issue.id,
+	};
+}
+
+export function getIssueQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	issueId: number,
+): InstanceQuery<MediaIssue> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["issue", issueId],
+		fetchData: async (signal) =>
+			(await getRequestClient(runtime, instanceId)).getIssue(issueId, signal),
+	});
 }

@@ -1,17 +1,18 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
 import { InstanceChips, useSelectedInstance } from "~/components/instances/instance-chips";
 import { FailedInstanceNotice } from "~/components/load-notices";
 import { Poster } from "~/components/poster";
+import { ADMINISTRATOR_ID, RequesterRow } from "~/components/requests/requester-row";
+import { SeasonPicker } from "~/components/requests/season-picker";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { DiscoveryDetail } from "~/models/discovery/discovery";
 import type { Instance } from "~/models/instances/instance";
 import {
 	isRequestable,
 	listRequestableSeasons,
-	type NewRequest,
 	type RequestOptions,
 } from "~/models/requests/media-request";
 import { Button } from "~/primitives/button";
@@ -21,11 +22,11 @@ import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton } from "~/primitives/skeleton";
 import { SwitchRow } from "~/primitives/switch";
-import { showToast } from "~/primitives/toast";
 import { useTmdbImageUrl } from "~/queries/discovery/discovery";
-import { createRequest, getRequestOptionsQuery } from "~/queries/requests/requests";
+import { createRequestsWrite } from "~/queries/requests/request-writes";
+import { getRequestOptionsQuery } from "~/queries/requests/requests";
+import { useWrite } from "~/queries/use-write";
 import { useRuntime } from "~/runtime/app-runtime";
-import { SeasonPicker } from "./season-picker";
 
 type RequestFormProps = { title: DiscoveryDetail; instance: Instance; options: RequestOptions };
 
@@ -35,53 +36,67 @@ function RequestForm({ title, instance, options }: RequestFormProps) {
 	const { kind, tmdbId } = title;
 	const { standard, ultraHd } = options;
 	const disabledReason = useWriteDisabledReason(instance.id);
-	const runtime = useRuntime();
-	const creation = useMutation({
-		mutationFn: (request: NewRequest) => createRequest(runtime, instance.id, request),
-		onSuccess: () => showToast({ title: t("requests.create.done", { title: title.title }) }),
-	});
+	const creation = useWrite(createRequestsWrite);
 	const [is4k, setIs4k] = useState(ultraHd !== null && !isRequestable(kind, standard));
+	const [userId, setUserId] = useState(ADMINISTRATOR_ID);
 	const [excludedSeasons, setExcludedSeasons] = useState<number[]>([]);
 
 	const tier = (is4k && ultraHd) || standard;
-	const seasonNumbers = listRequestableSeasons(tier).filter(
-		(number) => !excludedSeasons.includes(number),
-	);
+	const requestableSeasons = listRequestableSeasons(tier);
+	const seasonNumbers = requestableSeasons.filter((number) => !excludedSeasons.includes(number));
 	const tvdbId = options.tvdbId ?? title.tvdbId;
 	const isSeries = kind === "series";
-	const blockReason =
+	const refusalReason =
 		disabledReason ?? (isSeries && tvdbId === null ? t("requests.create.noTvdbId") : null);
-	const submitLabel = isSeries
-		? t("requests.create.submitSeasons", { count: seasonNumbers.length })
-		: t("requests.create.submitFilm");
+	const submitLabel = t(`requests.create.submit.${is4k ? "ultraHd" : "standard"}.${kind}`, {
+		count: seasonNumbers.length,
+	});
+
+	async function submitRequest(): Promise<void> {
+		const request = { kind, tmdbId, tvdbId, is4k, seasonNumbers, userId, title: title.title };
+		const { outcome } = await creation.send({ instanceId: instance.id, requests: [request] });
+		if (outcome === "confirmed") closeSheet();
+	}
 
 	return (
 		<>
-			{ultraHd && (
-				<RowGroup>
-					<SwitchRow title={t("requests.create.in4k")} isOn={is4k} onChange={setIs4k} />
-				</RowGroup>
-			)}
+			<RowGroup>
+				{ultraHd && (
+					<SwitchRow
+						title={t("requests.create.in4k")}
+						subtitle={
+							isRequestable(kind, standard)
+								? null
+								: t("requests.create.standardState", {
+										state: t(`requests.availability.${standard.availability}`),
+									})
+						}
+						isOn={is4k}
+						onChange={setIs4k}
+					/>
+				)}
+				<RequesterRow instanceId={instance.id} userId={userId} onSelect={setUserId} />
+			</RowGroup>
 			{isSeries && tier.seasons.length > 0 && (
 				<SeasonPicker
 					tier={tier}
 					canSelect={options.canSelectSeasons}
-					excludedSeasons={excludedSeasons}
-					onChange={setExcludedSeasons}
+					seasonNumbers={seasonNumbers}
+					onChange={(selected) =>
+						setExcludedSeasons(requestableSeasons.filter((number) => !selected.includes(number)))
+					}
 				/>
 			)}
-			{blockReason && <Notice tone="warning" message={blockReason} />}
+			{refusalReason && <Notice tone="warning" message={refusalReason} />}
 			<Button
 				label={isRequestable(kind, tier) ? submitLabel : t("requests.create.nothingLeft")}
 				isBusy={creation.isPending}
 				disabled={
-					blockReason !== null ||
+					refusalReason !== null ||
 					!isRequestable(kind, tier) ||
 					(isSeries && seasonNumbers.length === 0)
 				}
-				onPress={() =>
-					creation.mutate({ kind, tmdbId, is4k, seasonNumbers, tvdbId }, { onSuccess: closeSheet })
-				}
+				onPress={submitRequest}
 			/>
 		</>
 	);

@@ -17,10 +17,10 @@ const AVAILABILITY_TONES = {
 type StatusBadgesProps = {
 	/** The managers that have the title. */
 	managers: Instance[];
-	requestStates: { instance: Instance; availability: Availability }[];
+	requestStates: { instance: Instance; is4k: boolean; availability: Availability }[];
 };
 
-/** One badge for each service that has a record of the title. */
+/** One badge for each service and resolution that has a record of the title. */
 export function StatusBadges({ managers, requestStates }: StatusBadgesProps) {
 	const { t } = useTranslation();
 	const knownStates = requestStates.filter(({ availability }) => availability !== "not_requested");
@@ -30,10 +30,10 @@ export function StatusBadges({ managers, requestStates }: StatusBadgesProps) {
 			{managers.map(({ id, name }) => (
 				<Badge key={id} label={t("discover.inInstance", { name })} tone="success" />
 			))}
-			{knownStates.map(({ instance, availability }) => (
+			{knownStates.map(({ instance, is4k, availability }) => (
 				<Badge
-					key={instance.id}
-					label={t("discover.requestState", {
+					key={`${instance.id}/${is4k}`}
+					label={t(is4k ? "discover.requestState4k" : "discover.requestState", {
 						name: instance.name,
 						state: t(`requests.availability.${availability}`),
 					})}

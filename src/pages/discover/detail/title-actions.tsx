@@ -55,17 +55,20 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 		);
 	});
 	const [requestTarget, ...otherRequestTargets] = requestTargets;
+	const isOnly4kRequestable = requestOptions.every(
+		(options) => options && !isRequestable(kind, options.standard),
+	);
 
-	/** A reason applies only when it blocks every instance that the action could use. */
-	function getCommonBlock(instances: Instance[]): string | null {
+	/** Null when at least one of `instances` accepts writes. */
+	function getCommonDisabledReason(instances: Instance[]): string | null {
 		const reasons = instances.map(({ id }) => getDisabledReason(id));
 		return reasons.every(Boolean) ? (reasons[0] ?? null) : null;
 	}
-	const addBlock =
+	const addDisabledReason =
 		externalId === null && addTargets.length > 0
 			? t("discover.noTvdbId")
-			: getCommonBlock(addTargets);
-	const requestBlock = getCommonBlock(requestTargets);
+			: getCommonDisabledReason(addTargets);
+	const requestDisabledReason = getCommonDisabledReason(requestTargets);
 
 	return (
 		<View style={styles.actions}>
@@ -83,7 +86,7 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 						label={t(entry ? "discover.addToAnother" : "discover.add")}
 						icon={AddIcon}
 						variant={entry ? "secondary" : "primary"}
-						disabled={addBlock !== null}
+						disabled={addDisabledReason !== null}
 						onPress={() =>
 							externalId &&
 							openSheet(
@@ -100,10 +103,10 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 				)}
 				{requestTarget && (
 					<Button
-						label={t("requests.create.open")}
+						label={t(isOnly4kRequestable ? "requests.create.in4k" : "requests.create.open")}
 						icon={RequestIcon}
 						variant={managers.length > 0 ? "secondary" : "primary"}
-						disabled={requestBlock !== null}
+						disabled={requestDisabledReason !== null}
 						onPress={() =>
 							openSheet(
 								<RequestSheet title={title} instances={[requestTarget, ...otherRequestTargets]} />,
@@ -120,7 +123,7 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 					/>
 				)}
 			</View>
-			{[...new Set([addBlock, requestBlock])].map(
+			{[...new Set([addDisabledReason, requestDisabledReason])].map(
 				(reason) =>
 					reason && (
 						<Text key={reason} variant="caption" color="secondary">
@@ -130,10 +133,13 @@ export function TitleActions({ title }: { title: DiscoveryDetail }) {
 			)}
 			<StatusBadges
 				managers={managers.filter(hasTitle)}
-				requestStates={requestServices.map((instance, index) => ({
-					instance,
-					availability: requestOptions[index]?.standard.availability ?? "not_requested",
-				}))}
+				requestStates={requestServices.flatMap((instance, index) => {
+					const { standard, ultraHd } = requestOptions[index] ?? {};
+					return [
+						{ instance, is4k: false, availability: standard?.availability ?? "not_requested" },
+						{ instance, is4k: true, availability: ultraHd?.availability ?? "not_requested" },
+					];
+				})}
 			/>
 		</View>
 	);

@@ -3,20 +3,23 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "~/components/avatar";
 import { openTitle } from "~/components/navigation/title-links";
+import { goBack } from "~/components/screen/screen-header";
 import { useVideoLibrary } from "~/hooks/use-video-library";
 import { findLibraryEntries } from "~/models/discovery/discovery";
-import type { RequestDetail } from "~/models/requests/media-request";
+import type { MediaRequest } from "~/models/requests/media-request";
 import { RequestBadges, useRequestLabels } from "~/pages/requests/request-labels";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { LibraryIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
+import { createQueryKey } from "~/queries/query-keys";
 import { RequestActions } from "../request-actions";
+import { RequestMenuButton } from "../request-menu";
 
-export function DecisionCard({ request, title }: RequestDetail) {
+export function DecisionCard({ request, title }: { request: MediaRequest; title: string }) {
 	const { t } = useTranslation();
 	const labels = useRequestLabels(request);
-	const [entry] = findLibraryEntries(useVideoLibrary().titles, title);
+	const [entry] = findLibraryEntries(useVideoLibrary().titles, request);
 	return (
 		<Card style={styles.card}>
 			<View style={styles.summary}>
@@ -26,10 +29,14 @@ export function DecisionCard({ request, title }: RequestDetail) {
 					<Text variant="caption" color="secondary">
 						{labels.origin}
 					</Text>
-					<RequestBadges request={request} />
+					<RequestBadges
+						request={request}
+						queryKey={createQueryKey(request.instanceId, "request", request.id)}
+					/>
 				</View>
+				<RequestMenuButton request={request} title={title} onDeleted={goBack} />
 			</View>
-			<RequestActions request={request} title={title.title} />
+			<RequestActions request={request} title={title} />
 			{entry && (
 				<Button
 					label={t("discover.openInLibrary")}

@@ -5,77 +5,45 @@ import {
 } from "~/models/discovery/discovery";
 import type {
 	Availability,
-	MediaRequest,
 	RequestedTitle,
 	RequestStatus,
 	RequestTier,
 } from "~/models/requests/media-request";
 import {
-	type JsonObject,
 	readBoolean,
-	readEnum,
 	readNumber,
 	readObject,
 	readObjects,
 	readOptionalString,
 	readString,
 	readYear,
+	type Unverified,
 } from "../http/decode";
 import { mapGenres } from "../tmdb/mappers";
 
-const REQUEST_STATUSES: Record<string, RequestStatus> = {
-	1: "pending",
-	2: "approved",
-	3: "declined",
-	4: "failed",
-	5: "completed",
-};
-
-/** 1 is "unknown" and 7 is "deleted": both can be requested. Status 6 depends on the product. */
-const AVAILABILITIES: Record<string, Availability> = {
-	2: "pending",
-	3: "processing",
-	4: "partially_available",
-	5: "available",
-};
+import { readAvailability, readRequestStatus, readSeasonNumbers } from "./request-mappers";
+import type {
+	CastMemberWire,
+	CompanyWire,
+	CreditsWire,
+	ExternalIdsWire,
+	MediaInfoWire,
+	MediaSeasonWire,
+	RequestWire,
+	SeasonWire,
+	TitleWire,
+} from "./wire-types";
 
 const BLOCKLISTED_STATUS = 6;
 
-/** What an open request means for the seasons that it names. */
+/** The availability of the seasons that a request of each status names. */
 const OPEN_REQUEST_AVAILABILITIES: Partial<Record<RequestStatus, Availability>> = {
 	pending: "pending",
 	approved: "processing",
 	failed: "processing",
 };
 
-function readAvailability(media: JsonObject, is4k: boolean): Availability {
-	return readEnum(is4k ? media.status4k : media.status, AVAILABILITIES, "not_requested");
-}
-
-function readSeasonNumbers(request: JsonObject): number[] {
-	return readObjects(request.seasons)
-		.map((season) => readNumber(season.seasonNumber))
-		.sort((left, right) => left - right);
-}
-
-export function mapRequest(row: JsonObject, instanceId: string): MediaRequest {
-	const media = readObject(row.media);
-	const is4k = readBoolean(row.is4k);
-	return {
-		instanceId,
-		id: readNumber(row.id),
-		kind: (row.type ?? media.mediaType) === "tv" ? "series" : "movie",
-		tmdbId: readNumber(media.tmdbId),
-		status: readEnum(row.status, REQUEST_STATUSES, "unknown"),
-		availability: readAvailability(media, is4k),
-		is4k,
-		requesterName: readString(readObject(row.requestedBy).displayName),
-		seasonNumbers: readSeasonNumbers(row),
-		createdAt: readString(row.createdAt),
-	};
-}
-
-export function mapRequestedTitle(body: JsonObject): RequestedTitle {
+export function mapRequestedTitle(body: Unverified<TitleWire>): RequestedTitle {
 	return {
 		title: readString(body.title ?? body.name),
 		year: readYear(body.releaseDate ?? body.firstAirDate),
@@ -83,13 +51,18 @@ export function mapRequestedTitle(body: JsonObject): RequestedTitle {
 	};
 }
 
-export function readTvdbId(body: JsonObject): number | null {
-	return readNumber(readObject(body.externalIds).tvdbId) || null;
+export function readTvdbId(body: Unverified<TitleWire>): number | null {
+	return readNumber(readObject<ExternalIdsWire>(body.externalIds).tvdbId) || null;
 }
 
-export function mapTitleDetail(body: JsonObject, { kind, tmdbId }: TmdbReference): DiscoveryDetail {
-	const [company] = readObjects(body.networks ?? body.productionCompanies);
-	const seasons = readObjects(body.seasons).filter((season) => readNumber(season.seasonNumber) > 0);
+export function mapTitleDetail(
+	body: Unverified<TitleWire>,
+	{ kind, tmdbId }: TmdbReference,
+): DiscoveryDetail {
+	const [company] = readObjects<CompanyWire>(body.networks ?? body.productionCompanies);
+	const seasons = readObjects<SeasonWire>(body.seasons).filter(
+		(season) => readNumber(season.seasonNumber) > 0,
+	);
 	return {
 		...mapRequestedTitle(body),
 		kind,
@@ -105,7 +78,7 @@ export function mapTitleDetail(body: JsonObject, { kind, tmdbId }: TmdbReference
 		seasonCount: seasons.length || null,
 		credit: readOptionalString(company?.name),
 		tvdbId: readTvdbId(body),
-		cast: readObjects(readObject(body.credits).cast)
+		cast: readObjects<CastMemberWire>(readObject<CreditsWire>(body.credits).cast)
 			.slice(0, MAX_CAST_COUNT)
 			.map((member) => ({
 				personId: readNumber(member.id),
@@ -118,15 +91,17 @@ export function mapTitleDetail(body: JsonObject, { kind, tmdbId }: TmdbReference
 }
 
 /** A season has no record of its own until the media server has scanned it, so requests count too. */
-function mapSeasonAvailabilities(media: JsonObject, is4k: boolean): Map<number, Availability> {
+function mapSeasonAvailabilities(
+	media: Unverified<MediaInfoWire>,
+	is4k: boolean,
+): Map<number, Availability> {
 	const availabilities = new Map<number, Availability>();
-	for (const request of readObjects(media.requests)) {
-		const availability =
-			OPEN_REQUEST_AVAILABILITIES[readEnum(request.status, REQUEST_STATUSES, "unknown")];
+	for (const request of readObjects<RequestWire>(media.requests)) {
+		const availability = OPEN_REQUEST_AVAILABILITIES[readRequestStatus(request)];
 		if (!availability || readBoolean(request.is4k) !== is4k) continue;
 		for (const number of readSeasonNumbers(request)) availabilities.set(number, availability);
 	}
-	for (const season of readObjects(media.seasons)) {
+	for (const season of readObjects<MediaSeasonWire>(media.seasons)) {
 		const availability = readAvailability(season, is4k);
 		if (availability !== "not_requested")
 			availabilities.set(readNumber(season.seasonNumber), availability);
@@ -134,17 +109,17 @@ function mapSeasonAvailabilities(media: JsonObject, is4k: boolean): Map<number, 
 	return availabilities;
 }
 
-/** Overseerr has no blocklist, and uses the same status number for a deleted title. */
+/** `hasBlocklist` is false for Overseerr, where `BLOCKLISTED_STATUS` means a deleted title. */
 export function mapRequestTier(
-	body: JsonObject,
+	body: Unverified<TitleWire>,
 	{ is4k, hasBlocklist }: { is4k: boolean; hasBlocklist: boolean },
 ): RequestTier {
-	const media = readObject(body.mediaInfo);
+	const media = readObject<MediaInfoWire>(body.mediaInfo);
 	const seasonAvailabilities = mapSeasonAvailabilities(media, is4k);
 	const isBlocklisted = hasBlocklist && media.status === BLOCKLISTED_STATUS;
 	return {
 		availability: isBlocklisted ? "blocklisted" : readAvailability(media, is4k),
-		seasons: readObjects(body.seasons)
+		seasons: readObjects<SeasonWire>(body.seasons)
 			.map((season) => ({
 				seasonNumber: readNumber(season.seasonNumber),
 				episodeCount: readNumber(season.episodeCount),

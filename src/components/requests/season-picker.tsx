@@ -8,15 +8,15 @@ import { RowGroup } from "~/primitives/row-group";
 type SeasonPickerProps = {
 	tier: RequestTier;
 	canSelect: boolean;
-	/** Every other requestable season is selected. */
-	excludedSeasons: number[];
-	onChange(excludedSeasons: number[]): void;
+	/** The selected seasons, ascending. */
+	seasonNumbers: number[];
+	onChange(seasonNumbers: number[]): void;
 };
 
-export function SeasonPicker({ tier, canSelect, excludedSeasons, onChange }: SeasonPickerProps) {
+export function SeasonPicker({ tier, canSelect, seasonNumbers, onChange }: SeasonPickerProps) {
 	const { t } = useTranslation();
 	const requestableSeasons = listRequestableSeasons(tier);
-	const areAllSelected = !requestableSeasons.some((number) => excludedSeasons.includes(number));
+	const areAllSelected = requestableSeasons.every((number) => seasonNumbers.includes(number));
 	return (
 		<RowGroup>
 			{canSelect && requestableSeasons.length > 1 && (
@@ -24,7 +24,7 @@ export function SeasonPicker({ tier, canSelect, excludedSeasons, onChange }: Sea
 					role="checkbox"
 					title={t("requests.create.allSeasons")}
 					isSelected={areAllSelected}
-					onPress={() => onChange(areAllSelected ? requestableSeasons : [])}
+					onPress={() => onChange(areAllSelected ? [] : requestableSeasons)}
 				/>
 			)}
 			{tier.seasons.map(({ seasonNumber, episodeCount, availability }) => {
@@ -37,17 +37,17 @@ export function SeasonPicker({ tier, canSelect, excludedSeasons, onChange }: Sea
 						availability === "not_requested" ? null : t(`requests.availability.${availability}`);
 					return <Row key={seasonNumber} {...text} value={value} />;
 				}
-				const isSelected = !excludedSeasons.includes(seasonNumber);
-				const otherExclusions = excludedSeasons.filter((number) => number !== seasonNumber);
+				const isSelected = seasonNumbers.includes(seasonNumber);
+				const toggledSeasons = isSelected
+					? seasonNumbers.filter((number) => number !== seasonNumber)
+					: [...seasonNumbers, seasonNumber].sort((first, second) => first - second);
 				return (
 					<ChoiceRow
 						key={seasonNumber}
 						{...text}
 						role="checkbox"
 						isSelected={isSelected}
-						onPress={() =>
-							onChange(isSelected ? [...otherExclusions, seasonNumber] : otherExclusions)
-						}
+						onPress={() => onChange(toggledSeasons)}
 					/>
 				);
 			})}

@@ -1,0 +1,1 @@
+export { IssueDetailPage as default } from "~/pages/issues/detail";
