@@ -54,5 +54,10 @@ module.exports = {
 	testTimeout: 60_000,
 	// The default leaves one processor free, which halves the speed on two.
 	maxWorkers: "100%",
-	projects: [nodeProject, createNativeProject("ios"), createNativeProject("android")],
+	projects: [
+		nodeProject,
+		createNativeProject("ios"),
+		// The pseudo-locale test opens every screen, and both platforms show the same texts.
+		{ ...createNativeProject("android"), testPathIgnorePatterns: ["pseudo-locale"] },
+	],
 };

@@ -13,7 +13,7 @@ type IssuedReceipt = Omit<StoreReceipt, "transactionId">;
 /** The device's side of dev/backend/fake-store.ts, whose receipts the real server verifies. */
 export class FakeBilling implements StoreBilling {
 	store: StoreName = "apple";
-	/** Stands for the Apple ID or Google account that pays. */
+	/** Identifies the simulated Apple ID or Google account that pays. */
 	storeUser = "dev";
 	availability: "available" | "store_unreachable" | "store_absent" = "available";
 	purchaseOutcome: FakePurchaseOutcome = "purchased";

@@ -32,7 +32,7 @@ function printServerProblem(line: string): void {
 /** Everything except accounts and Pro works without the server, so a failure is only reported. */
 async function tryStartBackend(stack: FakeStack, proxyPort: number): Promise<Backend | null> {
 	try {
-		// Loopback with --lan too, because the fakes post their webhooks to this address.
+		// `publicUrl` is on loopback with --lan too, because the fakes post their webhooks to it.
 		const publicUrl = `http://127.0.0.1:${proxyPort}/backend`;
 		const backend = await startBackend({
 			publicUrl,
@@ -48,7 +48,7 @@ async function tryStartBackend(stack: FakeStack, proxyPort: number): Promise<Bac
 	}
 }
 
-/** The app's address answers only once Expo listens. */
+/** Resolves when Expo listens. Until then the proxy cannot serve the app. */
 function waitForExpo(expoPort: number): Promise<Response> {
 	return waitUntil(() => fetch(`http://localhost:${expoPort}/status`), Number.POSITIVE_INFINITY);
 }

@@ -23,7 +23,7 @@ const FAULTS = {
 } as const;
 
 for (const [faultName, fault] of Object.entries(FAULTS)) {
-	test(`every list finishes loading when all services answer with ${faultName}`, async ({
+	test(`every list renders without a skeleton or a raw value when all services answer with ${faultName}`, async ({
 		app,
 		page,
 		stack,
@@ -74,7 +74,8 @@ test.describe("polling", () => {
 		await expect.poll(() => listPolls(page)).not.toEqual([]);
 	});
 
-	// A read that began while the screen was visible can still end, so these wait for two silent periods.
+	// A read that began while the screen was visible can send further requests, so these tests wait
+	// for two consecutive observations without a poll.
 	test("stops on a hidden screen", async ({ app, page }) => {
 		await app.navigate("/more");
 		await expect(app.getText("Appearance")).toBeVisible();

@@ -32,19 +32,21 @@ test("a health warning is pushed while the app is closed", async ({
 	]);
 });
 
-test("an expired subscription shows the local mode and the lapse notice", async ({
-	app,
-	page,
-	backend,
-}) => {
-	await subscribeToCloudPush(app, page);
-	await page.goto("about:blank");
-	await backend.store.lapse();
+test.describe("after the subscription has expired", () => {
+	test.beforeEach(async ({ app, page, backend }) => {
+		await subscribeToCloudPush(app, page);
+		await page.goto("about:blank");
+		await backend.store.lapse();
+		await app.launch("/notifications");
+	});
 
-	await app.launch("/notifications");
+	test("Notifications says that it has ended", async ({ app }) => {
+		await expect(app.getText("Your Pro subscription has ended")).toBeVisible();
+	});
 
-	await expect(app.getText("Your Pro subscription has ended")).toBeVisible();
-	await expect(page.getByRole("radio", { name: "In-app checks (free)" })).toBeChecked();
+	test("the mode is in-app checks", async ({ page }) => {
+		await expect(page.getByRole("radio", { name: "In-app checks (free)" })).toBeChecked();
+	});
 });
 
 test("an open browser shows an event sent to the copied address", async ({

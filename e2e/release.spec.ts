@@ -18,7 +18,7 @@ test.beforeEach(({ stack }) => {
 	stack.proxy.appTarget = sirv(RELEASE_EXPORT_DIRECTORY, { single: true });
 });
 
-test("the production export connects a client and pauses a download", async ({
+test("the production export pauses a download of a client that the form connected", async ({
 	app,
 	page,
 	stack,
@@ -43,16 +43,18 @@ test("the production export connects a client and pauses a download", async ({
 	await expect.poll(() => download.state).toBe("paused");
 });
 
-test("the production export has a web manifest and no developer menu", async ({
-	app,
-	page,
-	stack,
-}) => {
+test("the production export has no developer menu", async ({ app, page, stack }) => {
 	await page.goto(stack.url);
+
 	await expect(app.getButton("Add a service")).toBeVisible();
 	await expect(page.getByTestId("developer-menu")).toHaveCount(0);
+});
+
+test("the production export has a web manifest", async ({ page, stack }) => {
+	await page.goto(stack.url);
 
 	const manifestPath = await page.locator('link[rel="manifest"]').getAttribute("href");
+
 	expect(await (await page.request.get(stack.url + manifestPath)).json()).toMatchObject({
 		name: "Cuestack",
 	});

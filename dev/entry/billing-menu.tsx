@@ -15,7 +15,7 @@ export function BillingMenu() {
 	const { billing } = globalThis.cuestackDevice;
 	async function lapseSubscription(): Promise<void> {
 		await billing.lapseSubscription();
-		// Play does not notify the server.
+		// Google Play sends the server no notification, so the account is refreshed explicitly.
 		await callBackend(runtime, (api) => api.POST("/billing/refresh"));
 		await createBillingService(runtime).getStatus();
 	}

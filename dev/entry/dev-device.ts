@@ -9,7 +9,10 @@ declare global {
 	var cuestackDevice: { billing: FakeBilling; notifier: FakeNotifier };
 }
 
-/** Replaces the store everywhere, and the notifier in a browser, where a toast stands for a notification. */
+/**
+ * Replaces the app store on every platform. In a browser it also replaces the notifier with one
+ * that shows toasts.
+ */
 export function createDeviceOverrides(stackUrl: string): Partial<AppDependencies> {
 	const billing = new FakeBilling(`${stackUrl}/store`, fetch);
 	billing.store = Platform.OS === "android" ? "google" : "apple";

@@ -1,6 +1,9 @@
 import type { NetworkService } from "~/platform/network/types";
 
-/** A development scan never probes the real subnet. Where none is known, the form still asks for a host. */
+/**
+ * Replaces the hosts of a scan with loopback, so that development never probes the real subnet. An
+ * empty list stays empty.
+ */
 export function limitScanToLoopback(network: NetworkService): NetworkService {
 	return {
 		...network,

@@ -34,7 +34,10 @@ export class ReverseProxy {
 		this.targets.set(name, targetUrl);
 	}
 
-	/** `closeAllConnections` skips these, and one that is half open keeps the server from closing. */
+	/**
+	 * `closeAllConnections` does not close WebSockets, and a half-open one keeps the server from
+	 * closing.
+	 */
 	closeWebSockets(): void {
 		for (const socket of this.upgradedSockets) socket.destroy();
 	}

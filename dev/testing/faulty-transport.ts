@@ -12,7 +12,10 @@ function createSignal(): { promise: Promise<void>; resolve(): void } {
 	return { promise, resolve };
 }
 
-/** The app counts a response of the account server only when it has that API's error body. */
+/**
+ * The app treats a response as the account server's rejection only when it has that API's error
+ * body.
+ */
 function createRejection(url: string): Response {
 	if (!url.includes("/backend/")) return new Response(null, { status: 500 });
 	return Response.json({ code: "rate_limited", message: "Too many requests" }, { status: 429 });
@@ -47,7 +50,7 @@ export class FaultyTransport {
 	}
 
 	private async sendRequest(url: string, init: RequestInit): Promise<Response> {
-		// The error of an expired deadline, without the wait.
+		// Throws the error of an expired deadline without waiting for the timeout.
 		if (this.isUnreachable) throw new ServiceError("timeout");
 		const body = init.body instanceof Uint8Array ? new TextDecoder().decode(init.body) : init.body;
 		const { fault } = this;

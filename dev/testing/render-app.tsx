@@ -11,13 +11,13 @@ import type { FakeStack } from "../fake-servers/stack";
 import type { FakeInstanceName } from "../test-logins";
 import { createMemoryDependencies, type MemoryDependencies } from "./memory-dependencies";
 
-/** Both are set by jest-environment.js. */
+/** jest-environment.js sets `fakeStack` and `nodeFetch`. */
 const { fakeStack, nodeFetch } = globalThis as unknown as {
 	fakeStack: FakeStack;
 	nodeFetch: typeof fetch;
 };
 
-export const stack = fakeStack;
+export { fakeStack as stack, nodeFetch };
 
 type RenderOptions = { fakes?: FakeInstanceName[]; overrides?: Partial<MemoryDependencies> };
 
@@ -34,7 +34,7 @@ for (const route of routes.keys()) routes(route);
 const runtimes: AppRuntime[] = [];
 
 beforeEach(() => {
-	stack.reset();
+	fakeStack.reset();
 	// Responses arrive over real HTTP at any time, so their updates cannot be wrapped in `act`.
 	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
@@ -47,11 +47,11 @@ afterEach(() => {
 
 /** A device on which the app has run, without a view, and has added the named fakes as instances. */
 export async function prepareDevice({ fakes = [], overrides }: RenderOptions): Promise<TestDevice> {
-	const dependencies = { ...createMemoryDependencies(stack.url, nodeFetch), ...overrides };
+	const dependencies = { ...createMemoryDependencies(fakeStack.url, nodeFetch), ...overrides };
 	const runtime = createRuntime(dependencies);
 	runtimes.push(runtime);
 	await runtime.ready;
-	const instanceIds = await connectFakes(runtime, stack.url, fakes);
+	const instanceIds = await connectFakes(runtime, fakeStack.url, fakes);
 	await Promise.all(runtime.pendingChecks.values());
 	return { runtime, dependencies, instanceIds };
 }

@@ -120,3 +120,15 @@ test("crash recovery", async ({ page, stack }) => {
 	await expect(app.getText("Something went wrong")).toBeVisible();
 	await captureScreen(page, "crash");
 });
+
+test("damaged settings", async ({ app, page }) => {
+	await app.connect("sonarr", "radarr", "qbittorrent");
+	await page.evaluate(() => {
+		const key = "settings\\instances";
+		localStorage.setItem(key, localStorage.getItem(key)?.slice(0, -30) ?? "");
+		localStorage.setItem("settings\\notificationEvents", '{"gr');
+	});
+	await app.launch();
+	await expect(app.sheet.getByText("You have 2 services now")).toBeVisible();
+	await captureScreen(page, "damaged-settings");
+});

@@ -66,7 +66,7 @@ export function CrashBoundary({ routeName, children }: CrashBoundaryProps) {
 	return (
 		<ErrorBoundary
 			fallbackRender={(props) => <CrashScreen {...props} hasNavigator={routeName !== null} />}
-			// The open sheet can be what crashed.
+			// The sheet is closed on reset, because its content can have thrown the error.
 			onReset={() => store.set(openSheetAtom, null)}
 			onError={(error) => recordCrash(store, error, routeName)}
 		>

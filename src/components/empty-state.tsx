@@ -11,7 +11,7 @@ function joinInstanceNames(states: InstanceLoadState[]): string {
 }
 
 type AllClearProps = {
-	/** The reads of every source that `children` speaks for. */
+	/** The load state of every read on which the statement in `children` depends. */
 	states: InstanceLoadState[];
 	/** For a card or a section, where a full panel does not fit. */
 	isInline?: boolean;

@@ -4,14 +4,17 @@ import { StyleSheet } from "react-native-unistyles";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
-/** The tiles that are ready beyond the screen's edge before the first scroll. */
+/** The number of tiles mounted beyond the screen's edge before the first scroll. */
 const EXTRA_TILE_COUNT = 2;
 
 export function useRowTileWidth(): number {
 	return useIsWide() ? 140 : 108;
 }
 
-/** A horizontal row of tiles that scrolls to the screen's edges. The far tiles load once it is scrolled. */
+/**
+ * A horizontal row of tiles that scrolls to the screen's edges. The tiles beyond `EXTRA_TILE_COUNT`
+ * are mounted at the first scroll.
+ */
 export function PosterRow({ children }: { children: ReactNode }) {
 	const [hasScrolled, setHasScrolled] = useState(false);
 	const initialTileCount =

@@ -2,7 +2,10 @@ import { useAtomValue } from "jotai";
 import { SERVICES } from "~/api/registry";
 import { filterEnabled, instancesAtom } from "~/state/instances";
 
-/** The name that marks an instance's rows in a merged list. Null when no other has its capability. */
+/**
+ * The instance's name, as a label for its rows in a merged list. Null when no other instance has
+ * the same capability.
+ */
 export function useInstanceLabel(instanceId: string): string | null {
 	const instances = useAtomValue(instancesAtom);
 	const instance = instances.find(({ id }) => id === instanceId);

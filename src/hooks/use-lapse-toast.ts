@@ -4,7 +4,7 @@ import { showToast } from "~/primitives/toast";
 import { useRuntime } from "~/runtime/app-runtime";
 import { activeModeAtom, lapsedAtAtom } from "~/state/notifications";
 
-/** Tells the user, on whichever screen, when a lapse ends cloud mode. */
+/** Shows a toast when the subscription's expiry switches notifications from cloud mode to local mode. */
 export function useLapseToast(): void {
 	const { store } = useRuntime();
 	useEffect(

@@ -3,7 +3,10 @@ import { useEventChecks } from "~/notifications/use-event-checks";
 import { useLapseToast } from "./use-lapse-toast";
 import { useNotificationTaps } from "./use-notification-taps";
 
-/** Everything that notifications need from an open app. Call it once, in the root layout. */
+/**
+ * Mounts the hooks that notifications need while the app is in the foreground. Call it once, in the
+ * root layout.
+ */
 export function useNotifications(): void {
 	useEventChecks();
 	useAccountSync();

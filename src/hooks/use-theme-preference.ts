@@ -6,7 +6,10 @@ import { type ThemePreference, themePreferenceAtom } from "~/state/appearance";
 import type { Store } from "~/state/dependencies";
 import { toThemeName } from "~/theme/tokens";
 
-/** System UI, such as the share sheet and Android's navigation bar, follows this. Browsers lack it. */
+/**
+ * Sets the colour scheme of system UI, such as the share sheet and Android's navigation bar.
+ * Browsers lack `Appearance.setColorScheme`.
+ */
 function setSystemAppearance(preference: ThemePreference): void {
 	if (Platform.OS !== "web")
 		Appearance.setColorScheme(preference === "system" ? "unspecified" : preference);

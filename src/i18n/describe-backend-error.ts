@@ -5,7 +5,10 @@ import { t } from "./index";
 
 const DEFAULT_RETRY_DELAY_SECONDS = 60;
 
-/** Any other code is an outage or a fault of the server, which the user cannot tell apart or fix. */
+/**
+ * The error codes that have their own text. Every other code gets the general text, because the
+ * user cannot correct its cause.
+ */
 const EXPLAINED_CODES = [
 	"not_configured",
 	"invalid_email",

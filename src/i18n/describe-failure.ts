@@ -5,7 +5,7 @@ import { t } from "./index";
 
 export type FailureText = { title: string; message: string };
 
-/** For these kinds the service's own explanation says more than the general text. */
+/** For these kinds, `serverMessage` replaces the general message. */
 const SERVER_EXPLAINED_KINDS: ReadonlySet<FailureKind> = new Set([
 	"request_rejected",
 	"server_error",
@@ -19,7 +19,7 @@ function capitalizeSentence(text: string): string {
 	return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** The one place that turns a failure into user text: what is wrong, and how to fix it. */
+/** Converts a failure to user text: the cause, and how to correct it. */
 export function describeFailure(
 	{ kind, reason, serverMessage, detectedType }: Failure,
 	instanceName?: string,
@@ -44,7 +44,7 @@ export function describeWriteFailure(failure: Failure, instanceName?: string): F
 				name: instanceName ?? t("failure.unnamedService"),
 			}),
 		};
-	// A 403 on a write is a quota or a permission: the credentials still pass the status check.
+	// A 403 on a write reports an exceeded quota or a missing permission, not rejected credentials.
 	const isRefusedWrite =
 		failure.kind === "auth_failed" && failure.httpStatus === 403 && failure.serverMessage;
 	return describeFailure(

@@ -4,7 +4,10 @@ import { t } from "./index";
 
 const MAX_LISTED_EPISODE_COUNT = 2;
 
-/** Names what a download covers: "S02E07", "Season 1", an album or a count. Null for a film or a book. */
+/**
+ * Names what a download covers: "S02E07", "Season 1", an album or a count. Null for a movie or a
+ * book.
+ */
 export function describeParts(parts: CoveredPart[]): string | null {
 	const [firstPart] = parts;
 	if (!firstPart) return null;

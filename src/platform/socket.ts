@@ -15,7 +15,7 @@ export function createSocketOpener(WebSocketClass: typeof WebSocket): OpenSocket
 		socket.onopen = onOpen;
 		socket.onmessage = ({ data }) => onMessage(String(data));
 		socket.onclose = ({ code }) => onClose(code);
-		// A close event follows every error.
+		// `onclose` follows every error event and reports it.
 		socket.onerror = () => undefined;
 		return socket;
 	};

@@ -5,7 +5,10 @@ const DOUBLE_TAP_DISTANCE = 24;
 
 type Tap = { pageX: number; pageY: number; timestamp: number };
 
-/** All controls share both, because the two taps of a double tap can reach different controls. */
+/**
+ * `startedTap` and `previousTap` are module state, because the two taps of a double tap can reach
+ * different controls.
+ */
 let startedTap: Tap | null = null;
 let previousTap: Tap | null = null;
 

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 		marginVertical: -GAP / 2,
 	}),
 	cell: (columnCount: number, columnGap: number) => ({
-		// Rounded down, so that the last cell of a row does not wrap.
+		// The percentage is rounded down, so that the last cell of a row does not wrap.
 		width: `${Math.floor(10_000 / columnCount) / 100}%`,
 		paddingHorizontal: columnGap / 2,
 		paddingVertical: GAP / 2,

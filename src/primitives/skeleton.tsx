@@ -5,7 +5,7 @@ import { TEXT_VARIANTS, type TextVariant } from "./text";
 
 type SkeletonProps = { width?: DimensionValue; height: number; radius?: number };
 
-/** A block that stands in for content while it loads. */
+/** A placeholder shape for content that is loading. */
 export function Skeleton({ width = "100%", height, radius = 8 }: SkeletonProps) {
 	return <View testID="skeleton" style={styles.block(width, height, radius)} />;
 }

@@ -21,7 +21,7 @@ type TextProps = NativeTextProps & {
 	variant?: TextVariant;
 	color?: ContentColor;
 	align?: "center" | "right";
-	/** Digits of equal width, for figures that change or line up. */
+	/** Digits of equal width, for numbers that change or are aligned in a column. */
 	isTabular?: boolean;
 };
 
@@ -50,7 +50,8 @@ const styles = StyleSheet.create((theme) => ({
 		isTabular: boolean,
 	) => ({
 		...TEXT_VARIANTS[variant],
-		// The default in CSS. Without it, long text in a row overflows on a phone.
+		// `flexShrink` defaults to 1 in CSS and to 0 on a phone, where long text in a row would
+		// overflow.
 		flexShrink: 1,
 		color: theme.colors[color],
 		textAlign: align,

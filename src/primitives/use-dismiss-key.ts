@@ -3,7 +3,8 @@ import { BackHandler } from "react-native";
 
 /** Calls `onDismiss` for Android's back button while the component is mounted. */
 export function useDismissKey(onDismiss: () => void): void {
-	// The newest listener runs first, so subscribing again would take Back from a sheet above.
+	// `BackHandler` calls the newest listener first. The effect must not subscribe again at each
+	// render, or it would precede the listener of a sheet above.
 	const handleBack = useEffectEvent(onDismiss);
 	useEffect(() => {
 		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {

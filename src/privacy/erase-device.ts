@@ -12,11 +12,14 @@ import { hasPushTokenAtom } from "~/state/notifications";
 import { linkDraftAtom, queueOverridesAtom, speedSamplesAtom } from "~/state/queue";
 
 export type EraseResult = {
-	/** The server could not be told, so it still lists this device's session. */
+	/** The sign-out request failed, so the server still lists this device's session. */
 	isSessionLeftOnServer: boolean;
 };
 
-/** A failed write restores the data that it replaced, so it must end before the caches are cleared. */
+/**
+ * Resolves when no mutation is running, or after `TIMEOUT_MS.default`. A mutation that ended later
+ * would write to the cleared cache.
+ */
 function waitForMutations(queryClient: QueryClient): Promise<void> {
 	return new Promise((resolve) => {
 		const timer = setTimeout(stopWaiting, TIMEOUT_MS.default);
@@ -43,7 +46,8 @@ async function clearLocalData(runtime: AppRuntime): Promise<void> {
 	const { store, queryClient, dependencies } = runtime;
 	await waitForMutations(queryClient);
 	for (const { id } of store.get(instancesAtom)) resetConnection(runtime, id);
-	// It needs a network on Android, which an erase must not depend on.
+	// `removeToken` is not awaited, because on Android it needs a network and an erase must work
+	// offline.
 	if (store.get(hasPushTokenAtom)) dependencies.notifier.push?.removeToken().catch(() => undefined);
 	const sessionEnd = endSession(runtime);
 	store.set(wasSessionRevokedAtom, false);

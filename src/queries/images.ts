@@ -10,7 +10,10 @@ import { createQueryKey, parseQueryKey } from "./query-keys";
 
 const UNUSED_IMAGE_LIFETIME_MS = 60_000;
 
-/** Browsers open six connections per origin. This leaves some for status checks and polls. */
+/**
+ * Browsers open at most six connections per origin, so this limit leaves two for status checks and
+ * polls.
+ */
 const limitDownloads = pLimit(4);
 
 export async function loadImageSource(
@@ -25,7 +28,8 @@ export async function loadImageSource(
 
 	const { images } = await runtime.clients.getClient(instanceId);
 	if (!images) return null;
-	// An image view verifies every certificate, keeps one address, and repeats headers after a redirect.
+	// The app downloads the image itself where an image view would fail or leak: the view accepts no
+	// pinned certificate, cannot switch to `fallbackUrl`, and repeats headers after a redirect.
 	const { allowInsecure, fallbackUrl } = findInstance(runtime.store, instanceId) ?? {};
 	const needsDownload =
 		transport.isBrowser || allowInsecure || fallbackUrl || images.hasProxyCredentials;

@@ -84,7 +84,8 @@ describe.each(SERVICE_TYPES)("%s", (type) => {
 		test(`is ${expectedStatus} while another instance stays online`, async () => {
 			const { runtime, ids, instanceId, getStatus } = await setUpFault();
 			await checkAllInstances(runtime);
-			expect([instanceId, ids.radarr4k].map(getStatus)).toEqual([expectedStatus, "online"]);
+			expect(getStatus(instanceId)).toBe(expectedStatus);
+			expect(getStatus(ids.radarr4k)).toBe("online");
 		});
 
 		test("recovers without a restart", async () => {

@@ -31,6 +31,16 @@ test("a library request that takes 26 s completes and leaves the instance online
 	expect(getCheck().status).toBe("online");
 });
 
+test("a status check waits 10 s for an unresponsive instance", async () => {
+	const { runCheck, getCheck } = await setUpSlowRadarr("/api/v3/system/status", 60_000);
+	runCheck();
+
+	await jest.advanceTimersByTimeAsync(9_999);
+	expect(getCheck().status).toBe("online");
+	await jest.advanceTimersByTimeAsync(100);
+	expect(getCheck().status).toBe("offline");
+});
+
 test("a release search that answers after 71 s completes", async () => {
 	const { runtime, instance } = await setUpSlowRadarr("/api/v3/release", 71_000);
 	const query = getReleasesQuery(runtime, instance.id, { type: "title", titleId: 1 });

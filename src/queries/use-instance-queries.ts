@@ -14,7 +14,7 @@ import type { InstanceQuery } from "./instance-query";
 import { refreshQuery } from "./refresh";
 import { useStableArray } from "./use-stable-array";
 
-/** How one instance's part of a screen stands. */
+/** The load state of one instance's query. */
 export type InstanceLoadState = {
 	instance: Instance;
 	/** The query's failure, or else that of the instance's status check. */
@@ -25,7 +25,10 @@ export type InstanceLoadState = {
 	isRevalidating?: boolean;
 };
 
-/** Older data shows its age, and supports no empty state while it is being read again. */
+/**
+ * Data older than this is labelled with its age, and no empty state is shown for it while it is
+ * being read again.
+ */
 export const MAX_UNLABELLED_AGE_MS = 5 * MINUTE_MS;
 
 export type InstanceResults<Data> = {

@@ -45,7 +45,7 @@ export function usePendingInputs<Input, Value>({ name }: Write<Input, Value>): I
 	});
 }
 
-/** Whether a write to `itemKey` has an unknown outcome that no read of `queryKey` has decided yet. */
+/** Whether a write to `itemKey` had an unknown outcome and `queryKey` has not been read since. */
 export function useIsUnconfirmed(queryKey: QueryKey, itemKey: string): boolean {
 	return useAtomValue(staleMarksAtom).some(
 		(mark) =>

@@ -29,7 +29,10 @@ declare module "@tanstack/react-query" {
 	}
 }
 
-/** The library's defaults would replay an offline write, multiply timeouts and repeat rejected logins. */
+/**
+ * TanStack Query's default `networkMode` would send an offline write later, and its default `retry`
+ * would multiply timeouts and repeat rejected logins.
+ */
 function createQueryClient(): QueryClient {
 	return new QueryClient({
 		defaultOptions: {
@@ -42,7 +45,8 @@ function createQueryClient(): QueryClient {
 /** The iOS Keychain outlives an uninstall, so the first launch removes what an earlier install left. */
 async function prepareFirstLaunch(store: Store): Promise<void> {
 	if (store.get(formatVersionAtom) === STORAGE_FORMAT_VERSION) return;
-	// The texts decide, because a damaged value also decodes to its default.
+	// The stored texts are checked instead of the atoms, because a damaged value decodes to its
+	// default too.
 	const { formatVersion, instances } = store.get(launchTextsAtom);
 	if (formatVersion === undefined && instances === undefined)
 		await store.get(dependenciesAtom).secretStore.clear();
@@ -59,7 +63,7 @@ export function createRuntime(providedDependencies: AppDependencies): AppRuntime
 	store.set(dependenciesAtom, dependencies);
 	const queryClient = createQueryClient();
 	releaseUnusedImages(queryClient, dependencies.imageStore);
-	// The app opens even when the secure store or the cache is unavailable.
+	// With `allSettled`, the app opens even when the secure store or the cache is unavailable.
 	const preparation = Promise.allSettled([
 		recoverDamagedValues(store),
 		prepareFirstLaunch(store),

@@ -71,7 +71,8 @@ export async function startPersistence(
 		if (action.type !== "success") return;
 		const isInCache = queryClient.getQueryCache().get(query.queryHash) === query;
 		if (!isInCache || !isPersistedQuery(query)) return;
-		// `action.manual` marks a confirmed change, and a read that follows an invalidation can hold one.
+		// A change bypasses `POLL_WRITE_INTERVAL_MS`. `action.manual` is set when a confirmed write
+		// updates the data, and the first read after an invalidation can hold the result of a write.
 		const isChange = action.manual || invalidatedQueries.has(query);
 		if (!action.manual) invalidatedQueries.delete(query);
 		if (!isChange && !isWriteDue(query)) return;

@@ -166,8 +166,6 @@ test("stores nothing of an instance that was deleted during its requests", async
 
 	const { settingsStore, cacheStore } = runtime.dependencies;
 	expect(settingsStore.getAllKeys().map(settingsStore.getString).join()).not.toContain(instance.id);
-	expect([await cacheStore.listKeys(), runtime.queryClient.getQueryCache().getAll()]).toEqual([
-		[],
-		[],
-	]);
+	expect(await cacheStore.listKeys()).toEqual([]);
+	expect(runtime.queryClient.getQueryCache().getAll()).toEqual([]);
 });

@@ -9,14 +9,17 @@ import { getInstanceCheck } from "./instance-checks";
 import { readInstanceSecrets } from "./instance-secrets";
 import { findInstance } from "./instances";
 
-/** Status checks renew a selection every minute. An older one dates from before the app was suspended. */
+/**
+ * Status checks renew an `AddressSelection` every minute, so one of this age was made before the
+ * app was suspended, possibly on another network.
+ */
 const SELECTION_LIFETIME_MS = 90_000;
 
 type AddressSelection = { address: Promise<string>; startedAt: ClockReading };
 
 type PoolEntry = {
 	selection?: AddressSelection;
-	/** By address, so that a return to an address continues its session. */
+	/** One client per address, so that its session is reused when the address is selected again. */
 	clients: Map<string, Promise<ServiceClient>>;
 };
 
@@ -31,7 +34,7 @@ export class ClientPool {
 		this.getUsableInstance(instanceId);
 		const entry = this.getEntry(instanceId);
 		const address = await (this.findSelection(entry) ?? this.reselectAddress(instanceId));
-		// An edit during the selection replaces the entry.
+		// When `removeClient` has replaced `entry` during the await, `address` can be outdated.
 		if (this.entries.get(instanceId) !== entry) return this.getClient(instanceId);
 
 		return this.getClientAt(instanceId, address);
@@ -67,7 +70,7 @@ export class ClientPool {
 		if (!this.findSelection(entry)) entry.selection = selection;
 		const currentSelection = entry.selection;
 		const address = await selection.address.catch(() => null);
-		// A change of network during the probes discards their result.
+		// If `discardSelections` has cleared `entry.selection` during the probes, their result is not stored.
 		if (entry.selection === currentSelection && address !== instance.baseUrl)
 			entry.selection = address === null ? undefined : selection;
 		return selection.address;

@@ -24,13 +24,19 @@ export const hasEnabledEventsAtom = atom((get) =>
 	Object.values(get(enabledEventsAtom)).includes(true),
 );
 
-/** A source that is no longer read loses its rows, so enabling it again announces no earlier event. */
+/**
+ * Also removes the seen events of each source that `events` no longer needs, so that enabling the
+ * source again notifies of no earlier event.
+ */
 export function setEnabledEvents(store: Store, events: EnabledEvents): void {
 	store.set(enabledEventsAtom, events);
 	keepSeenSources(store, listRequiredSources(events));
 }
 
-/** The user's choice. It outlasts a lapse, so that cloud push resumes when a payment recovers. */
+/**
+ * The mode that the user selected. It is kept when the subscription expires, so that cloud push
+ * resumes after a renewal.
+ */
 export const selectedModeAtom = createStoredAtom<NotificationMode>({
 	key: "notificationMode",
 	schema: string().oneOf(["local", "cloud"]),

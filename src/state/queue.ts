@@ -17,8 +17,14 @@ export const queueSortAtom = createStoredAtom<QueueSort>({
 
 type SpeedSample = { time: number; speedBps: number };
 
-/** Recent samples, oldest first, by the ids of the instances whose total they are. */
+/**
+ * Recent samples of the total speed, oldest first. The key is the joined ids of the summed
+ * instances.
+ */
 export const speedSamplesAtom = atom<Record<string, SpeedSample[]>>({});
 
-/** The link in the Add download sheet. It outlives the sheet, and is never stored: it can hold a passkey. */
+/**
+ * The link in the Add download sheet. It is kept after the sheet closes, but only in memory,
+ * because it can hold a passkey.
+ */
 export const linkDraftAtom = atom("");

@@ -23,7 +23,8 @@ test("the first read of a source has no new event", () => {
 
 test("an event is new only at the first read that reports it", () => {
 	claimHealth();
-	expect([claimHealth("DiskCheck"), claimHealth("DiskCheck")]).toEqual([["DiskCheck"], []]);
+	expect(claimHealth("DiskCheck")).toEqual(["DiskCheck"]);
+	expect(claimHealth("DiskCheck")).toEqual([]);
 });
 
 test("a lasting issue is not new after days without a read", () => {
@@ -53,8 +54,8 @@ test("an issue that returns after an hour is new again", () => {
 
 test("two instances do not share their events", () => {
 	claimHealth("DiskCheck");
-	claimEvents(store, "films", "health", []);
-	expect([...claimEvents(store, "films", "health", ["DiskCheck"])]).toEqual(["DiskCheck"]);
+	claimEvents(store, "movies", "health", []);
+	expect([...claimEvents(store, "movies", "health", ["DiskCheck"])]).toEqual(["DiskCheck"]);
 });
 
 test("keeps a bounded number of rows", () => {

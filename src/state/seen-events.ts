@@ -38,7 +38,10 @@ export const seenEventsAtom = createStoredAtom<Record<string, RowsBySource>>({
 	isRecoverable: true,
 });
 
-/** The history also holds failed downloads, which count as health alerts. */
+/**
+ * The sources to read for the enabled events. `health` needs `history` too, because a failed
+ * download is a health event.
+ */
 export function listRequiredSources({ grab, download, health }: EnabledEvents): EventSource[] {
 	const isRequired = { history: grab || download || health, downloads: download, health };
 	return EVENT_SOURCES.filter((source) => isRequired[source]);

@@ -3,12 +3,15 @@ import { atom } from "jotai";
 import { array, object } from "yup";
 import { createStoredAtom } from "./stored-atom";
 
-/** A cached query that a write can have changed without confirmation. Its next successful read decides. */
+/**
+ * Marks a cached query whose data an unconfirmed write can have changed. The query's next
+ * successful read removes the mark.
+ */
 export type StaleMark = {
 	queryKey: QueryKey;
 	itemKeys: string[];
 	isPersisted: boolean;
-	/** True until the write has ended. A read during that time decides nothing. */
+	/** True until the write has ended. A read that completes meanwhile does not remove the mark. */
 	isSending: boolean;
 };
 

@@ -15,6 +15,7 @@ import files from "./files.json";
 import indexers from "./indexers.json";
 import instanceDetail from "./instance-detail.json";
 import instances from "./instances.json";
+import { inventory } from "./inventory";
 import issues from "./issues.json";
 import library from "./library.json";
 import more from "./more.json";
@@ -55,6 +56,7 @@ export const en = {
 	indexers,
 	instanceDetail,
 	instances,
+	inventory,
 	issues,
 	library,
 	more,

@@ -1,4 +1,7 @@
-/** Readers for service JSON. A value of another type gives the default, so one field never loses a list. */
+/**
+ * Readers for service JSON. Each returns its default for a value of another type, so that one
+ * malformed field does not fail the response that holds it.
+ */
 
 export type JsonObject = Record<string, unknown>;
 

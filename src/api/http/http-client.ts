@@ -87,7 +87,8 @@ export class HttpClient {
 			Object.fromEntries(headers.map(({ name, value }) => [name, value])),
 			options.headers,
 		);
-		// With any other mode, a browser holds a rejected Basic login and shows its own login prompt.
+		// `browserCredentials` must be "omit" for a Basic login. Otherwise a browser answers a 401 with
+		// its own login prompt, and the request stays pending.
 		const sendsBasicLogin = Object.values(this.headers).some((value) => value.startsWith("Basic "));
 		this.browserCredentials = sendsBasicLogin ? "omit" : "same-origin";
 	}

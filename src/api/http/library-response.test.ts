@@ -7,7 +7,7 @@ function parseText(text: string) {
 }
 
 function createRecords(count: number, fields = {}) {
-	return Array.from({ length: count }, (_, id) => ({ title: `Film ${id}`, ...fields, id }));
+	return Array.from({ length: count }, (_, id) => ({ title: `Movie ${id}`, ...fields, id }));
 }
 
 test.each([

@@ -2,17 +2,18 @@ import { isObject, type JsonObject } from "./decode";
 import { type HttpResponse, parseObjects, tryParseJson } from "./response";
 import { ServiceError } from "./service-error";
 
-/** Per instance. At 8 KB a film, this many still fit `MAX_RESPONSE_BYTES`. */
+/** The limit per instance. At 8 KB per movie, a library of this size still fits `MAX_RESPONSE_BYTES`. */
 export const MAX_TITLE_COUNT = 60_000;
 
 const BATCH_LENGTH = 1_000_000;
 
-/** The array's opening bracket, then its first record up to the end of the first key. */
+/** Captures the array's opening bracket, then the start of its first record, such as `{"title"`. */
 const ARRAY_START = /^(\s*\[)(\s*\{\s*"\w+")/;
 
 /**
- * Parses a JSON array in batches. A batch ends where a record starts as the first one does. Text that
- * is cut inside a record is never valid JSON, so after a wrong cut the remainder is parsed at once.
+ * Parses a JSON array in batches of about `BATCH_LENGTH` characters. A batch ends before the next
+ * comma that `recordStart` follows. When that match is inside a record, the batch is not valid
+ * JSON, and the remaining text is parsed as one batch.
  */
 function* parseBatches(response: HttpResponse): Generator<JsonObject[]> {
 	const { text } = response;

@@ -1,7 +1,10 @@
 import type { TransportResponse } from "~/platform/transport/types";
 import { ServiceError } from "./service-error";
 
-/** A library of 40,000 films is 160 to 320 MB. V8 holds no string much longer than this limit. */
+/**
+ * A library of 40,000 movies is 160 to 320 MB. V8's maximum string length is only slightly larger
+ * than this limit.
+ */
 export const MAX_RESPONSE_BYTES = 500_000_000;
 
 function assertWithinLimit(byteCount: number, maxBytes: number): void {

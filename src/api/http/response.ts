@@ -14,13 +14,16 @@ export function isHtml(response: HttpResponse): boolean {
 	return /^\s*<(!doctype|html|head|body)/i.test(response.text.slice(0, 200));
 }
 
-/** A service that has a Basic challenge of its own handles it before `assertSuccess`. */
+/**
+ * Whether a proxy in front of the service refused the request. The client of a service that itself
+ * answers with a Basic challenge must handle that response before calling `assertSuccess`.
+ */
 function isProxyRefusal(response: HttpResponse): boolean {
 	if (response.status === 401) return /^basic/i.test(response.getHeader("www-authenticate") ?? "");
 	return response.status === 407 || (response.status === 403 && isHtml(response));
 }
 
-/** Throws the `ServiceError` that a non-2xx response stands for. */
+/** Throws the `ServiceError` for the status of a non-2xx response. */
 export function assertSuccess(response: HttpResponse, readErrorMessage?: ErrorMessageReader): void {
 	const httpStatus = response.status;
 	if (httpStatus >= 200 && httpStatus < 300) return;

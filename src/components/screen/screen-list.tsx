@@ -36,7 +36,7 @@ export function ScreenList<Item>({
 			maintainVisibleContentPosition={{ disabled: true }}
 			refreshControl={useRefreshControl()}
 			contentContainerStyle={{
-				// An empty state then centres itself in the remaining height.
+				// `flexGrow` lets an empty state centre itself in the remaining height.
 				flexGrow: 1,
 				paddingHorizontal: horizontalPadding + excessWidth / 2,
 				paddingTop: 4,

@@ -23,7 +23,7 @@ export function ScreenScroll({ isNarrow = false, gap = 16, children }: ScreenScr
 		<KeyboardAwareScrollView
 			bottomOffset={KEYBOARD_CLEARANCE}
 			keyboardShouldPersistTaps="handled"
-			// A keyboard can then scroll a screen whose controls are all disabled.
+			// With `tabIndex`, a keyboard can scroll a screen whose controls are all disabled.
 			tabIndex={0}
 			refreshControl={useRefreshControl()}
 			contentContainerStyle={{

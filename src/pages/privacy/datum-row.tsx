@@ -37,15 +37,18 @@ function DatumSheet({ datum, value }: DatumProps) {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	return (
-		<Sheet title={datum.label} leading={<Icon glyph={getDatumIcon(datum.id)} size={26} />}>
-			<Text color="secondary">{datum.purpose}</Text>
+		<Sheet
+			title={t(`inventory.${datum.id}.label`)}
+			leading={<Icon glyph={getDatumIcon(datum.id)} size={26} />}
+		>
+			<Text color="secondary">{t(`inventory.${datum.id}.purpose`)}</Text>
 			<RowGroup>
 				{value ? <Label label={t("privacy.detail.value")} text={value} /> : null}
 				<Label
 					label={t("privacy.detail.location")}
 					text={t(`privacy.group.${getDataGroup(datum)}.location`)}
 				/>
-				<Label label={t("privacy.detail.retention")} text={datum.retention} />
+				<Label label={t("privacy.detail.retention")} text={t(`inventory.${datum.id}.retention`)} />
 			</RowGroup>
 			<Button label={t("common.done")} variant="secondary" onPress={closeSheet} />
 		</Sheet>
@@ -53,12 +56,13 @@ function DatumSheet({ datum, value }: DatumProps) {
 }
 
 export function DatumRow({ datum, value }: DatumProps) {
+	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const isInline = (value?.length ?? 0) <= MAX_INLINE_VALUE_LENGTH;
 	return (
 		<Row
 			icon={getDatumIcon(datum.id)}
-			title={datum.label}
+			title={t(`inventory.${datum.id}.label`)}
 			value={isInline ? value : null}
 			subtitle={isInline ? null : value}
 			trailing={value === null ? <Skeleton width={64} height={12} radius={4} /> : undefined}

@@ -1,5 +1,5 @@
 export function installBrowserGuard(): void {
-	// On a phone, every way of leaving a screen goes through the navigator.
+	// On a phone these functions do nothing, because `usePreventRemove` sees every navigation.
 }
 
 export function blockBrowserNavigation(_onBack: () => void): () => void {

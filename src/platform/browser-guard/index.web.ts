@@ -17,7 +17,7 @@ export function blockBrowserNavigation(onBack: () => void): () => void {
 	const { href } = location;
 	interceptPopState = (event) => {
 		event.stopImmediatePropagation();
-		// The browser has already left the history entry.
+		// `popstate` fires after the browser has left the history entry, so the entry is pushed again.
 		history.pushState(state, "", href);
 		onBack();
 	};

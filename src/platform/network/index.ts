@@ -5,7 +5,7 @@ import type { NetworkService } from "./types";
 import { watchConnection } from "./watch-connection";
 
 async function listSubnetHosts(): Promise<string[]> {
-	// A carrier's addresses can be private too.
+	// The network type is checked because a cellular carrier also assigns private addresses.
 	if ((await getNetworkStateAsync()).type === NetworkStateType.CELLULAR) return [];
 	return listNeighborAddresses(await getIpAddressAsync());
 }

@@ -2,11 +2,9 @@ import { listNeighborAddresses } from "./subnet";
 
 test("lists the other hosts of the device's /24", () => {
 	const addresses = listNeighborAddresses("192.168.1.20");
-	expect([addresses.length, addresses[0], addresses.at(-1)]).toEqual([
-		253,
-		"192.168.1.1",
-		"192.168.1.254",
-	]);
+	expect(addresses).toHaveLength(253);
+	expect(addresses[0]).toBe("192.168.1.1");
+	expect(addresses.at(-1)).toBe("192.168.1.254");
 	expect(addresses).not.toContain("192.168.1.20");
 });
 

@@ -35,7 +35,8 @@ function createTapWatcher(serviceWorker: ServiceWorkerContainer): Notifier["watc
 }
 
 export function createNotifier(): Notifier {
-	// Both are absent outside a secure context, and in Safari on iOS outside a Home Screen app.
+	// `serviceWorker` and `Notification` are absent outside a secure context, and in Safari on iOS
+	// outside a Home Screen app.
 	if (!("serviceWorker" in navigator && "Notification" in window)) return UNSUPPORTED_NOTIFIER;
 	const { serviceWorker } = navigator;
 	return {

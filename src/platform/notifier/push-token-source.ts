@@ -31,7 +31,8 @@ export function createPushTokenSource(): PushTokenSource {
 		},
 		removeToken: () => Notifications.unregisterForNotificationsAsync(),
 		watchToken(listener) {
-			// The event also fires for every `getToken`, which `listener` calls.
+			// The event also fires for every `getToken` call, which `listener` makes, so an unchanged
+			// token must be ignored to avoid a loop.
 			const subscription = Notifications.addPushTokenListener(({ data: token }) => {
 				const isReplacement = currentToken !== null && token !== currentToken;
 				currentToken = token;

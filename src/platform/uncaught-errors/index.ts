@@ -9,7 +9,10 @@ type RejectionTracking = {
 	}): void;
 };
 
-/** Hermes has one tracker. React Native sets it in development only, where it feeds LogBox. */
+/**
+ * Hermes has one rejection tracker, and this replaces it. React Native installs its own only in
+ * development, for LogBox.
+ */
 function setRejectionListener(listener: ErrorListener): void {
 	if (__DEV__) return;
 	const hermes: RejectionTracking | null = HermesInternal;

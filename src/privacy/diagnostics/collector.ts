@@ -16,7 +16,10 @@ function findServiceType(store: Store, instanceId: unknown): ServiceType | null 
 	return findInstance(store, String(instanceId))?.type ?? null;
 }
 
-/** These are left out of the log: they would show that the sender has an account. */
+/**
+ * Errors of these types are not recorded, because they would reveal that the report's sender has an
+ * account.
+ */
 const ACCOUNT_ERROR_TYPES = [BackendError, BillingError, PushTokenError];
 
 function recordFailure(store: Store, error: unknown, serviceType: ServiceType | null): void {
@@ -70,7 +73,7 @@ function watchStatusChecks({ store }: AppRuntime): void {
 	});
 }
 
-/** Feeds the diagnostics log, which ignores everything until the user opts in. */
+/** Records errors and timings in the diagnostics log, which discards them until the user opts in. */
 export function startDiagnosticsCollector(runtime: AppRuntime): void {
 	const startTime = performance.now();
 	runtime.ready.then(() =>

@@ -4,7 +4,7 @@ export type CrashRecord = BackendSchemas["CrashRecord"];
 
 export const MAX_FRAME_COUNT = 25;
 
-/** Code can assign any text to `Error.name`, so only these are reported. */
+/** `Error.name` can hold arbitrary text, so only these names are reported. */
 const ERROR_NAMES = new Set([
 	"AggregateError",
 	"BackendError",

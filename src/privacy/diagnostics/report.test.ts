@@ -203,7 +203,9 @@ describe("content", () => {
 				}
 
 				const report = getReport(runtime);
-				expect([report.crashes, report.errors, report.timings]).not.toContainEqual([]);
+				expect(report.crashes).not.toEqual([]);
+				expect(report.errors).not.toEqual([]);
+				expect(report.timings).not.toEqual([]);
 				expect(formatReport(report)).not.toMatch(new RegExp(`${MARKER}|${id}`, "i"));
 			},
 		);

@@ -15,12 +15,12 @@ function getMedian(values: number[]): number {
 	return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
 }
 
-/** Drops the build suffix that some vendors add, which could single out a device. */
+/** Removes the build suffix that some vendors add to `version`, because it could identify a device. */
 function shortenVersion(version: string): string {
 	return /^\d{1,4}(\.\d{1,4}){0,2}/.exec(version)?.[0] ?? "";
 }
 
-/** The allowlist: every field of a report is named here. */
+/** Copies each field by name, so that a new field of the log is not uploaded unless it is added here. */
 export function buildReport(log: DiagnosticsLog, device: DeviceInfo): DiagnosticReport {
 	return {
 		appVersion: shortenVersion(device.appVersion),
