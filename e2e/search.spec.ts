@@ -1,17 +1,18 @@
+import type { FakeLidarr } from "../dev/fake-servers/lidarr/server";
 import { expect, test } from "./support/fixtures";
-import { getLibrary } from "./support/library";
+import { getLibrary, getTile } from "./support/library";
 
-test("groups results by source and adds a film with the chosen profile", async ({
-	app,
-	page,
-	stack,
-}) => {
+test("groups results by source", async ({ app, page }) => {
 	await app.connect("sonarr", "radarr");
 	await app.getButton("Search").click();
 	await page.getByRole("searchbox").fill("ocean");
 	await expect(page.getByRole("group", { name: "Sonarr" })).toContainText("Ocean Avenue");
 	await expect(page.getByRole("group", { name: "Radarr" })).toContainText("The Silent Ocean");
+});
 
+test("adds a movie with the chosen profile", async ({ app, page, stack }) => {
+	await app.connect("radarr");
+	await app.navigate("/search?term=ocean");
 	await app.getButton("Add The Silent Ocean to Radarr").click();
 	await app.getButton(/^Quality profile/).click();
 	await page.getByRole("radio", { name: "HD-1080p" }).click();
@@ -34,7 +35,7 @@ test("remembers the choices of the last title added to an instance", async ({ ap
 	await expect(app.getButton(/^Root folder/)).toContainText("/archive/movies");
 });
 
-test("adds a film to the instance selected in the sheet", async ({ app, page, stack }) => {
+test("adds a movie to the instance selected in the sheet", async ({ app, page, stack }) => {
 	await app.connect("radarr", "radarr4k");
 	await app.navigate("/search?term=ocean");
 	await app.getButton("Add The Silent Ocean to Radarr").click();
@@ -74,4 +75,144 @@ test("sends an indexer's release to the download client", async ({ app, page, st
 	expect(stack.listRequests("prowlarr")).toContainEqual(
 		expect.objectContaining({ method: "POST", path: "/api/v1/search" }),
 	);
+});
+
+test("lists a movie in the Library although the response to its addition was lost", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.connect("radarr");
+	await app.navigate("/search?term=ocean");
+	await app.getButton("Add The Silent Ocean to Radarr").click();
+	stack.setFault("radarr", { type: "lost_response", match: "POST /api/v3/movie" });
+	await app.getButton("Add to Radarr").click();
+	await expect(app.getText("Already in Radarr")).toBeVisible();
+	await page.keyboard.press("Escape");
+
+	await app.navigate("/library");
+	await app.getButton("Filter by name").click();
+	await page.getByRole("searchbox", { name: "Filter by name" }).fill("silent");
+	await expect(getTile(page, "The Silent Ocean")).toBeVisible();
+});
+
+test("does not remember Monitor: Nothing", async ({ app, page }) => {
+	await app.connect("radarr");
+	await app.navigate("/search?term=ocean");
+	await app.getButton("Add The Silent Ocean to Radarr").click();
+	await app.getButton(/^Monitor/).click();
+	await page.getByRole("radio", { name: "Nothing" }).click();
+	await app.getButton("Add to Radarr").click();
+	await expect(app.sheet).toBeHidden();
+
+	await app.getButton("Add Ocean's Edge to Radarr").click();
+	await expect(app.getButton(/^Monitor/)).toContainText("This film");
+});
+
+test("adds a series with a tag and without season folders", async ({ app, page, stack }) => {
+	await app.connect("sonarr");
+	await app.navigate("/search?term=ocean");
+	await app.getButton("Add Ocean Avenue to Sonarr").click();
+	await page.getByRole("switch", { name: "Season folders" }).click();
+	await page.getByRole("checkbox", { name: "family" }).click();
+	await app.getButton("Add to Sonarr").click();
+	await expect(app.sheet).toBeHidden();
+
+	expect(getLibrary(stack, "sonarr").getByName("Ocean Avenue").addRequest).toMatchObject({
+		seasonFolder: false,
+		tags: [2],
+	});
+});
+
+test("adds one album and monitors no other album of its artist", async ({ app, page, stack }) => {
+	const { library } = stack.getService<FakeLidarr>("lidarr");
+	const artist = library.getByName("Pylon Choir");
+	const albumName = artist.items[0]?.name ?? "";
+	library.deleteTitle(artist, false);
+	await app.connect("lidarr");
+	await app.navigate(`/search?term=${albumName}`);
+	await page
+		.getByRole("group", { name: "Lidarr albums" })
+		.getByRole("button", { name: /^Add / })
+		.first()
+		.click();
+	await app.getButton("Add to Lidarr").click();
+	await expect(app.sheet).toBeHidden();
+
+	const monitoredAlbums = library
+		.getByName("Pylon Choir")
+		.items.filter(({ monitored }) => monitored);
+	expect(monitoredAlbums.map(({ name }) => name)).toEqual([albumName]);
+});
+
+test("finds a title of the saved library while offline", async ({ app, page }) => {
+	await app.connect("radarr");
+	await app.navigate("/library");
+	await expect(getTile(page, "Copper Sky")).toBeVisible();
+	await page.context().setOffline(true);
+	await app.getButton("Search").click();
+	await page.getByRole("searchbox").fill("salt and ember");
+
+	await expect(page.getByRole("group", { name: "In your library" })).toContainText("Salt & Ember");
+});
+
+test("finds the title of an IMDb link inside a sentence", async ({ app, page, stack }) => {
+	const { tmdbId } = getLibrary(stack, "radarr").getByName("Neon Mile").catalog;
+	await app.connect("radarr");
+	await app.navigate("/search");
+	await page.getByRole("searchbox").fill(`Tonight? https://m.imdb.com/title/tt9${tmdbId}/?ref_=x`);
+
+	await expect(app.getButton(/^Neon Mile .* In library$/)).toBeVisible();
+});
+
+test("stops waiting for a hanging lookup on Cancel", async ({ app, page, stack }) => {
+	stack.setFault("radarr", { type: "hang", match: "lookup" });
+	await app.connect("radarr");
+	await app.navigate("/search?term=ocean");
+	const cancellation = page.waitForEvent("requestfailed", (request) =>
+		request.url().includes("lookup"),
+	);
+	await app.getButton("Cancel").click();
+
+	await expect(app.getText("Search cancelled")).toBeVisible();
+	expect((await cancellation).failure()?.errorText).toBe("net::ERR_ABORTED");
+});
+
+test("drops the In library mark when a slow delete ends", async ({ app, page, stack }) => {
+	let finishDelete = () => {};
+	const deleteGate = new Promise<void>((resolve) => {
+		finishDelete = resolve;
+	});
+	await page.route(/\/api\/v3\/movie/, async (route) => {
+		if (route.request().method() === "DELETE") await deleteGate;
+		await route.continue();
+	});
+	await app.connect("radarr");
+	await app.navigate("/library");
+	await getTile(page, "Copper Sky").click({ delay: 700 });
+	await app.getButton("Delete from Radarr").click();
+	await app.sheet
+		.filter({ hasText: "Also delete" })
+		.getByRole("button", { name: "Delete from Radarr" })
+		.click();
+	await expect(app.sheet).toBeHidden();
+	await app.navigate("/search?term=copper sky");
+	await expect(app.getButton(/^Copper Sky .* In library$/)).toBeVisible();
+
+	finishDelete();
+
+	await expect(app.getButton("Add Copper Sky to Radarr")).toBeVisible();
+	expect(getLibrary(stack, "radarr").findByName("Copper Sky")).toBeUndefined();
+});
+
+test("leads from the Library's plus button to Discover with one further tap", async ({
+	app,
+	page,
+}) => {
+	await app.connect("radarr");
+	await app.navigate("/library");
+	await app.getButton("Add a title").click();
+	await app.getButton("Browse Discover").click();
+
+	await expect(page).toHaveURL(/\/discover$/);
 });

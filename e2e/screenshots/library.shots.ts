@@ -11,11 +11,19 @@ test("library", async ({ app, page }) => {
 
 	await page.getByRole("tab", { name: "Films" }).click();
 	await expect(getTile(page, "Aurora Run")).toBeVisible();
+	await captureScreen(page, "library-index");
+	await app.getButton("Show a list").click();
+	await captureScreen(page, "library-list");
+	await page.getByRole("radio", { name: /^Missing/ }).click();
+	await captureScreen(page, "library-missing");
+	await page.getByRole("radio", { name: "All" }).click();
+	await app.getButton("Show posters").click();
 	await app.getButton(/^Sort by/).click();
-	await app.sheet.getByRole("radio", { name: /Newest first/ }).click();
+	await captureScreen(page, "library-sort");
+	await app.sheet.getByRole("radio", { name: "Date added" }).click();
 	await captureScreen(page, "library-films");
 
-	await app.getButton("Filter: All").click();
+	await app.getButton("Filter").click();
 	await captureScreen(page, "library-filter");
 	await app.getButton("Done").click();
 

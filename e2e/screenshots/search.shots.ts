@@ -1,3 +1,4 @@
+import type { FakeLidarr } from "../../dev/fake-servers/lidarr/server";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 
@@ -26,8 +27,25 @@ test("search and the add sheet", async ({ app, page, stack, context }) => {
 	await page.getByRole("searchbox").fill("night");
 	await app.getText("Server error").scrollIntoViewIfNeeded();
 	await captureScreen(page, "search-failed-and-loading");
+	await app.getButton("Cancel").first().scrollIntoViewIfNeeded();
+	await captureScreen(page, "search-slow");
 	await context.setOffline(true);
 	await page.getByRole("searchbox").fill("tide");
-	await expect(page.getByRole("heading", { name: "You're offline" })).toBeVisible();
+	await expect(app.getText("You're offline")).toBeVisible();
 	await captureScreen(page, "search-offline");
+});
+
+test("adding one album", async ({ app, page, stack }) => {
+	const { library } = stack.getService<FakeLidarr>("lidarr");
+	const artist = library.getByName("Pylon Choir");
+	library.deleteTitle(artist, false);
+	await app.connect("lidarr");
+	await app.navigate(`/search?term=${artist.items[0]?.name}`);
+	await page
+		.getByRole("group", { name: "Lidarr albums" })
+		.getByRole("button", { name: /^Add / })
+		.first()
+		.click();
+	await expect(app.getButton("Add to Lidarr")).toBeVisible();
+	await captureScreen(page, "add-album");
 });

@@ -5,7 +5,10 @@ import { Card } from "~/primitives/card";
 import { Row } from "~/primitives/row";
 import { Spinner } from "~/primitives/spinner";
 
-type SearchProgressProps = { source: "indexers" | "subtitleProviders"; onCancel(): void };
+type SearchProgressProps = {
+	source: "indexers" | "metadata" | "subtitleProviders";
+	onCancel(): void;
+};
 
 /** Shown while a search that can take minutes is running. */
 export function SearchProgress({ source, onCancel }: SearchProgressProps) {

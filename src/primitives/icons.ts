@@ -32,6 +32,7 @@ export { default as FileIcon } from "iconsax-react-nativejs/dist/esm/DocumentDow
 export { default as DocumentIcon } from "iconsax-react-nativejs/dist/esm/DocumentText";
 export { default as InstancesIcon } from "iconsax-react-nativejs/dist/esm/Driver2";
 export { default as EditIcon } from "iconsax-react-nativejs/dist/esm/Edit2";
+export { default as GridIcon } from "iconsax-react-nativejs/dist/esm/Element3";
 export { default as ExportIcon } from "iconsax-react-nativejs/dist/esm/ExportCurve";
 export { default as ExternalLinkIcon } from "iconsax-react-nativejs/dist/esm/ExportSquare";
 export { default as ShowIcon } from "iconsax-react-nativejs/dist/esm/Eye";
@@ -62,8 +63,12 @@ export { default as AccountIcon } from "iconsax-react-nativejs/dist/esm/ProfileC
 export { default as ScanIcon } from "iconsax-react-nativejs/dist/esm/Radar";
 export { default as IndexerIcon } from "iconsax-react-nativejs/dist/esm/Radar2";
 export { default as RefreshIcon } from "iconsax-react-nativejs/dist/esm/Refresh2";
+export { default as ListIcon } from "iconsax-react-nativejs/dist/esm/RowVertical";
 export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNormal1";
-export { default as ReleasesIcon } from "iconsax-react-nativejs/dist/esm/SearchStatus";
+export {
+	default as WantedIcon,
+	default as ReleasesIcon,
+} from "iconsax-react-nativejs/dist/esm/SearchStatus";
 export { default as SendIcon } from "iconsax-react-nativejs/dist/esm/Send2";
 export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting4";
 export { default as PrivacyIcon } from "iconsax-react-nativejs/dist/esm/ShieldTick";

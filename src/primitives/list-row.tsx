@@ -3,7 +3,10 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Pressable, type PressableProps } from "./pressable";
 
-type ListRowProps = Pick<PressableProps, "testID" | "onPress" | "onLongPress"> & {
+type ListRowProps = Pick<
+	PressableProps,
+	"testID" | "role" | "aria-label" | "aria-checked" | "onPress" | "onLongPress"
+> & {
 	leading?: ReactNode;
 	trailing?: ReactNode;
 	/** The space between the `children`, in points. */

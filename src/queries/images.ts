@@ -1,7 +1,6 @@
 import { type QueryClient, useQuery } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
 import pLimit from "p-limit";
-import { createContext, use } from "react";
 import type { ImageLocation } from "~/models/library/title";
 import type { ImageStore } from "~/platform/image-store/types";
 import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
@@ -38,21 +37,17 @@ export async function loadImageSource(
 	return { uri: await imageStore.saveImage(instanceId, path, image) };
 }
 
-/** While it is false, the images of instances stay in their loading state. */
-export const CanLoadImagesContext = createContext(true);
-
 /** The source for an image view: undefined while it loads, null when there is no image. */
 export function useImageSource(
 	instanceId: string | undefined,
 	location: ImageLocation | null | undefined,
 ): ImageSource | null | undefined {
 	const runtime = useRuntime();
-	const canLoadImages = use(CanLoadImagesContext);
 	const isOnInstance = location?.startsWith("/") ?? false;
 	const { data, isError } = useQuery({
 		queryKey: createQueryKey(instanceId ?? "", "image", location ?? ""),
 		queryFn: ({ signal }) => loadImageSource(runtime, instanceId ?? "", location ?? "", signal),
-		enabled: isOnInstance && canLoadImages,
+		enabled: isOnInstance,
 		staleTime: Number.POSITIVE_INFINITY,
 		gcTime: UNUSED_IMAGE_LIFETIME_MS,
 	});

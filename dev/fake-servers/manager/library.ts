@@ -19,6 +19,10 @@ export type FakeItem = {
 	/** The size of its file, present or not. */
 	sizeBytes: number;
 	quality: string;
+	/** The time of the last automatic or interactive search. Absent when there was none. */
+	lastSearchAt?: number;
+	/** Rejects the releases that would otherwise be accepted, with this message. */
+	releaseRejection?: string;
 };
 
 export type FakeTitle = {
@@ -69,6 +73,11 @@ export function isReleased(item: FakeItem): boolean {
 
 export function isMissing(item: FakeItem): boolean {
 	return item.monitored && !item.hasFile && isReleased(item);
+}
+
+/** Every profile's cutoff is above the library's lowest quality. */
+export function isCutoffUnmet({ qualities }: LibraryDefinition, item: FakeItem): boolean {
+	return item.hasFile && item.quality === qualities[2];
 }
 
 export function sumSizes(items: FakeItem[]): number {

@@ -1,8 +1,14 @@
 import type { FakeContext } from "../fake-service";
 import type { ManagerState } from "../manager/fake-manager";
+import { createBacklogRoutes } from "./backlog-routes";
 import { createServarrBase, type ServarrBase } from "./base";
 import { createDownloadClientRoutes } from "./download-client-routes";
 import { createHistoryRoutes } from "./history-routes";
+import {
+	createIndexerRoutes,
+	createManagerIndexers,
+	type FakeManagerIndexer,
+} from "./indexer-routes";
 import { createLibraryRoutes } from "./library-routes";
 import type { ServarrDefinition } from "./manager-definition";
 import { createQueueRoutes } from "./queue-routes";
@@ -12,6 +18,8 @@ export type FakeServarrManager = ServarrBase &
 	ManagerState & {
 		/** Every accepted command, oldest first. */
 		commands: FakeCommand[];
+		/** The records are live: changing one changes the fake. */
+		indexers: FakeManagerIndexer[];
 	};
 
 export function createFakeServarrManager(
@@ -26,9 +34,12 @@ export function createFakeServarrManager(
 	base.api.route("/", createDownloadClientRoutes(state));
 	base.api.route("/", createHistoryRoutes(state, definition, base.version));
 	base.api.route("/", createSearchRoutes(state, definition, commands));
+	base.api.route("/", createBacklogRoutes(state, definition, base.version));
+	const indexers = createManagerIndexers();
+	base.api.route("/", createIndexerRoutes(indexers));
 	state.activity.publishEvent = async (event) => {
 		for (const [flag, payload] of definition.createWebhookPayloads(event))
 			await base.notifications.publishEvent([flag], payload);
 	};
-	return { ...base, ...state, commands };
+	return { ...base, ...state, commands, indexers };
 }

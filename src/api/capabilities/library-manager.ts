@@ -9,6 +9,8 @@ import type {
 	QueueRemoval,
 	RemovalSettings,
 } from "~/models/queue/queue-item";
+import type { AlbumOperations } from "./album-operations";
+import type { BacklogOperations } from "./backlog-operations";
 import type { ServiceClient } from "./service-client";
 import type {
 	CommandStatus,
@@ -70,4 +72,7 @@ export interface LibraryManager
 		LookupOperations,
 		SearchOperations,
 		QueueOperations,
-		TimelineOperations {}
+		TimelineOperations {
+	backlog: BacklogOperations;
+	albums?: AlbumOperations;
+}

@@ -9,6 +9,8 @@ import { ServarrApi } from "../servarr/api";
 import { type Command, startCommand } from "../servarr/commands";
 import { createServarrManager } from "../servarr/manager";
 import { GRAB_AND_FAILURE_TYPES, type ManagerProfile } from "../servarr/manager-profile";
+import { createAlbumOperations } from "./albums";
+import { createLidarrBacklogReaders } from "./backlog";
 import { mapArtist, mapArtistDetail, mapCalendarAlbum, mapCoveredPart, mapTracks } from "./mappers";
 import { listTrackFiles } from "./track-files";
 import type { AlbumReleaseWire, AlbumWire, ArtistWire } from "./wire-types";
@@ -65,6 +67,7 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			resource: "trackfile",
 			listFiles: (scope, signal) => listTrackFiles(api, scope, signal),
 		},
+		backlog: createLidarrBacklogReaders(api),
 		lookup: {
 			externalIdPrefix: "lidarr",
 			listAddFields: (signal) => listAddFields(api, signal),
@@ -119,6 +122,7 @@ export function createLidarrClient(connection: Connection): LibraryManager {
 	const api = new ServarrApi(connection, "lidarr");
 	return {
 		...createServarrManager(api, createProfile(api)),
+		albums: createAlbumOperations(api),
 		async searchAllMissing() {
 			await startCommand(api, { name: "MissingAlbumSearch" });
 			return { isStarted: true };

@@ -10,6 +10,7 @@ import type { Connection } from "../http/http-client";
 import { tryParseJson } from "../http/response";
 import { ServiceError, toFailure } from "../http/service-error";
 import { ListenarrApi } from "./api";
+import { createBacklogOperations } from "./backlog";
 import { createFileOperations } from "./files";
 import { BookReferenceCache, createLibraryOperations } from "./library";
 import { createQueueOperations } from "./queue";
@@ -59,6 +60,7 @@ export function createListenarrClient(connection: Connection): LibraryManager {
 		...createLibraryOperations(api),
 		...createTitleOperations(api),
 		...createFileOperations(api),
+		backlog: createBacklogOperations(api),
 		...createSearchOperations(api),
 		...createQueueOperations(api, books),
 		...createTimelineOperations(api, books),

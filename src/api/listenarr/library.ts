@@ -11,6 +11,7 @@ import {
 import { mapLibraryResponse } from "../http/library-response";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { createEnumField, mapNamedOption } from "../managers/options";
+import type { PathPreviewWire } from "../servarr/wire/lookup";
 import type { ListenarrApi } from "./api";
 import { mapBook, mapSearchResult } from "./book";
 
@@ -51,6 +52,20 @@ async function listDefaultFirst(
 	return (await api.requestObjects(path, { signal })).sort(
 		(first, second) => Number(readBoolean(second.isDefault)) - Number(readBoolean(first.isDefault)),
 	);
+}
+
+/** Before version 1.11.4, adding ignores `destinationRoot` and takes the book's full path instead. */
+async function createDestinationFields(
+	api: ListenarrApi,
+	metadata: JsonObject,
+	destinationRoot: string,
+): Promise<JsonObject> {
+	if (await api.hasCurrentMinimumVersion("1.11.4")) return { destinationRoot };
+	const { fullPath } = await api.requestObject<PathPreviewWire>("/library/preview-path", {
+		method: "POST",
+		json: { metadata, destinationRoot },
+	});
+	return { destinationPath: readString(fullPath) };
 }
 
 export function createLibraryOperations(
@@ -101,7 +116,7 @@ export function createLibraryOperations(
 					metadata: addMetadata,
 					monitored: fields.monitor !== "none",
 					qualityProfileId,
-					destinationRoot: rootFolderPath,
+					...(await createDestinationFields(api, addMetadata, rootFolderPath)),
 					autoSearch: searchNow,
 				},
 				timeoutMs: TIMEOUT_MS.search,

@@ -6,6 +6,7 @@ import { ServarrApi } from "../servarr/api";
 import { mapLibraryFile } from "../servarr/files";
 import { createServarrManager } from "../servarr/manager";
 import { type ManagerProfile, VIDEO_HISTORY_TYPES } from "../servarr/manager-profile";
+import { createRadarrBacklogReaders } from "./backlog";
 import {
 	mapCalendarMovie,
 	mapCollectionMovie,
@@ -33,6 +34,7 @@ function createProfile(api: ServarrApi): ManagerProfile {
 				return files.map((raw) => mapLibraryFile(raw, { parts: [], isMonitored: true }));
 			},
 		},
+		backlog: createRadarrBacklogReaders(api),
 		lookup: {
 			externalIdPrefix: "tmdb",
 			listAddFields: async () => [

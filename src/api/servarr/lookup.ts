@@ -2,6 +2,7 @@ import type { LookupResult } from "~/models/library/lookup";
 import type { LookupOperations } from "../capabilities/library-manager";
 import {
 	type JsonObject,
+	readObject,
 	readOptionalNumber,
 	readOptionalString,
 	readPositiveNumber,
@@ -12,6 +13,7 @@ import { mapNamedOption } from "../managers/options";
 import type { ServarrApi } from "./api";
 import { findImage } from "./fields";
 import type { ManagerProfile } from "./manager-profile";
+import type { AddRootFolderWire, LookupResultWire } from "./wire/lookup";
 
 export function createLookupOperations(
 	api: ServarrApi,
@@ -24,9 +26,10 @@ export function createLookupOperations(
 			raw,
 		);
 		if (externalId === null) return [];
-		const libraryId = readPositiveNumber(raw.id);
+		const wire = readObject<LookupResultWire>(raw);
+		const libraryId = readPositiveNumber(wire.id);
 		const remotePoster = readOptionalString(
-			raw.remotePoster ?? findImage(raw, "poster")?.remoteUrl,
+			wire.remotePoster ?? findImage(raw, "poster")?.remoteUrl,
 		);
 		return [
 			{
@@ -36,7 +39,7 @@ export function createLookupOperations(
 				tmdbId,
 				title,
 				year,
-				overview: readString(raw.overview),
+				overview: readString(wire.overview),
 				credit: readOptionalString(raw[titles.creditKey]),
 				poster: libraryId === null ? remotePoster : poster,
 				libraryId,
@@ -47,7 +50,7 @@ export function createLookupOperations(
 
 	async function lookupTitles(term: string, signal?: AbortSignal): Promise<LookupResult[]> {
 		const results = await api.requestObjects(`/${resource}/lookup`, {
-			query: { term },
+			query: { term, language: (await lookup.readLanguageId?.(signal)) ?? undefined },
 			timeoutMs: TIMEOUT_MS.search,
 			signal,
 		});
@@ -63,7 +66,7 @@ export function createLookupOperations(
 		async getAddOptions(signal) {
 			const [profiles, rootFolders, fields] = await Promise.all([
 				api.requestObjects("/qualityprofile", { signal }),
-				api.requestObjects("/rootfolder", { signal }),
+				api.requestObjects<AddRootFolderWire>("/rootfolder", { signal }),
 				lookup.listAddFields(signal),
 			]);
 			return {
@@ -78,13 +81,16 @@ export function createLookupOperations(
 			};
 		},
 		async addTitle(result, choices) {
+			const languageId = await lookup.readLanguageId?.();
 			const json = {
+				language: languageId ? { id: languageId } : undefined,
+				tags: choices.tagIds,
 				qualityProfileId: choices.qualityProfileId,
 				rootFolderPath: choices.rootFolderPath,
 				monitored: choices.fields.monitor !== "none",
 				...lookup.createAddBody(result, choices),
 			};
-			// The manager reads the title from its metadata service before it answers.
+			// The manager queries its metadata service before it answers, so this needs the search timeout.
 			const raw = await api.requestObject(`/${resource}`, {
 				method: "POST",
 				json,

@@ -3,6 +3,7 @@ import type { AddChoices, AddField, LookupResult } from "~/models/library/lookup
 import type { Title, TitleDetail, TitleScope } from "~/models/library/title";
 import type { HistoryEvent } from "~/models/queue/history";
 import type { CoveredPart, ImportMatch, TitleReference } from "~/models/queue/queue-item";
+import type { BacklogReaders } from "../capabilities/backlog-operations";
 import type { FileOperations } from "../capabilities/title-operations";
 import { type JsonObject, readObject, type Unverified } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
@@ -33,9 +34,12 @@ export type ManagerProfile = {
 		resource: "episodefile" | "moviefile" | "trackfile";
 		listFiles: FileOperations["listFiles"];
 	};
+	backlog: BacklogReaders;
 	lookup: {
 		externalIdPrefix: string;
 		listAddFields(signal?: AbortSignal): Promise<AddField[]>;
+		/** The language in which titles are looked up and added. Null for the default. */
+		readLanguageId?(signal?: AbortSignal): Promise<number | null>;
 		createAddBody(result: LookupResult, choices: AddChoices): JsonObject;
 	};
 	search: {

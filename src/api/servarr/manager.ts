@@ -1,5 +1,6 @@
 import type { LibraryManager } from "../capabilities/library-manager";
 import type { ServarrApi } from "./api";
+import { createBacklogOperations } from "./backlog";
 import { createFileOperations } from "./files";
 import { createLookupOperations } from "./lookup";
 import type { ManagerProfile } from "./manager-profile";
@@ -23,5 +24,6 @@ export function createServarrManager(api: ServarrApi, profile: ManagerProfile): 
 		...createQueueOperations(api, profile),
 		...createImportOperations(api, profile),
 		...timeline,
+		backlog: createBacklogOperations(api, profile),
 	};
 }

@@ -16,6 +16,7 @@ import { type Command, startCommand } from "../servarr/commands";
 import { createServarrManager } from "../servarr/manager";
 import { type ManagerProfile, VIDEO_HISTORY_TYPES } from "../servarr/manager-profile";
 import type { ReleaseWire } from "../servarr/wire/releases";
+import { createSonarrBacklogReaders } from "./backlog";
 import { listEpisodeFiles, listRawEpisodes, mapEpisodeDetail } from "./episodes";
 import {
 	mapCalendarEpisode,
@@ -24,22 +25,26 @@ import {
 	mapSeries,
 	mapSeriesDetail,
 } from "./mappers";
+import { readMetadataLanguageId } from "./metadata-language";
 import type { EpisodeWire, SeasonWire, SeriesWire } from "./wire-types";
 
 const MONITOR_OPTIONS = ["all", "future", "missing", "existing", "pilot", "firstSeason"] as const;
 const SERIES_TYPE_FIELD = createEnumField("seriesType", ["standard", "daily", "anime"]);
+const SEASON_FOLDER_FIELD = createEnumField("seasonFolder", ["true", "false"]);
 
 async function listAddFields(api: ServarrApi, signal?: AbortSignal): Promise<AddField[]> {
 	if (await api.hasMinimumVersion("4", signal)) {
 		return [
 			createEnumField("monitor", [...MONITOR_OPTIONS, "lastSeason", "recent", "none"]),
 			SERIES_TYPE_FIELD,
+			SEASON_FOLDER_FIELD,
 		];
 	}
 	const languageProfiles = await api.requestObjects("/languageprofile", { signal });
 	return [
 		createEnumField("monitor", [...MONITOR_OPTIONS, "latestSeason", "none"]),
 		SERIES_TYPE_FIELD,
+		SEASON_FOLDER_FIELD,
 		createProfileField("languageProfile", languageProfiles.map(mapNamedOption)),
 	];
 }
@@ -90,13 +95,15 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			resource: "episodefile",
 			listFiles: (scope, signal) => listEpisodeFiles(api, scope, signal),
 		},
+		backlog: createSonarrBacklogReaders(api),
 		lookup: {
 			externalIdPrefix: "tvdb",
 			listAddFields: (signal) => listAddFields(api, signal),
+			readLanguageId: (signal) => readMetadataLanguageId(api, signal),
 			createAddBody: ({ title, externalId }, { fields, searchNow }) => ({
 				title,
 				tvdbId: Number(externalId),
-				seasonFolder: true,
+				seasonFolder: fields.seasonFolder !== "false",
 				seriesType: fields.seriesType ?? "standard",
 				languageProfileId: readOptionalNumber(fields.languageProfile) ?? undefined,
 				addOptions: { monitor: fields.monitor ?? "all", searchForMissingEpisodes: searchNow },

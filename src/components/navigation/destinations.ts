@@ -17,6 +17,7 @@ import {
 	PrivacyIcon,
 	RequestIcon,
 	SearchIcon,
+	WantedIcon,
 } from "~/primitives/icons";
 
 /** Each key is also the destination's translation key under `navigation`. */
@@ -28,6 +29,7 @@ export const DESTINATIONS = {
 	more: { path: "/more", icon: MoreIcon },
 	search: { path: "/search", icon: SearchIcon },
 	discover: { path: "/discover", icon: DiscoverIcon },
+	wanted: { path: "/wanted", icon: WantedIcon },
 	requests: { path: "/requests", icon: RequestIcon },
 	activity: { path: "/activity", icon: ActivityIcon },
 	stats: { path: "/stats", icon: ChartIcon },
@@ -57,6 +59,7 @@ export const TABS = [
 export const STACK_DESTINATIONS = [
 	"search",
 	"discover",
+	"wanted",
 	"requests",
 	"activity",
 	"stats",

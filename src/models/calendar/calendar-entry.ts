@@ -14,7 +14,7 @@ type CalendarSubject =
 
 export type CalendarEntry = {
 	instanceId: string;
-	/** Unique within the instance. */
+	/** Unique within the instance. An episode's is `episode-<its id>`. */
 	id: string;
 	titleId: number;
 	kind: TitleKind;

@@ -70,11 +70,16 @@ export function getCalendarEntryKey({ instanceId, id }: CalendarEntry): string {
 	return `${instanceId}/${id}`;
 }
 
+/** Null for an entry that is not an episode. */
+export function getEpisodeId({ id, subject }: CalendarEntry): number | null {
+	return subject.type === "episode" ? Number(id.replace("episode-", "")) : null;
+}
+
 export function getEntryDay({ time }: CalendarEntry): Day {
 	return time.type === "date" ? time.date : toDay(time.at);
 }
 
-/** An entry without a time is missing only once its day is over, and a cinema release never is. */
+/** An entry with a date and no time is `missing` from the next day. A cinema release is never `missing`. */
 export function getEntryState({ hasFile, time, subject }: CalendarEntry, now: number): EntryState {
 	if (hasFile) return "downloaded";
 	if (subject.type === "movie" && subject.release === "cinema") return "upcoming";

@@ -1,4 +1,4 @@
-import { resolveAddChoices } from "./add-choices";
+import { getRememberedChoices, resolveAddChoices } from "./add-choices";
 import type { AddOptions } from "./lookup";
 
 const options: AddOptions = {
@@ -7,7 +7,7 @@ const options: AddOptions = {
 		{ id: 4, name: "Ultra-HD" },
 	],
 	rootFolders: [
-		{ path: "/films", freeBytes: null },
+		{ path: "/movies", freeBytes: null },
 		{ path: "/archive", freeBytes: null },
 	],
 	fields: [
@@ -40,11 +40,26 @@ test("replaces choices that the instance no longer offers", () => {
 	};
 	expect(resolveAddChoices(options, preferred)).toMatchObject({
 		qualityProfileId: 1,
-		rootFolderPath: "/films",
+		rootFolderPath: "/movies",
 		fields: { monitor: "movieOnly" },
 	});
 });
 
 test("returns null when the instance has no root folder", () => {
 	expect(resolveAddChoices({ ...options, rootFolders: [] })).toBeNull();
+});
+
+test("starts the next title monitored and without tags", () => {
+	const lastChoices = {
+		qualityProfileId: 4,
+		rootFolderPath: "/archive",
+		fields: { monitor: "none" },
+		tagIds: [2],
+		searchNow: true,
+	};
+	expect(resolveAddChoices(options, getRememberedChoices(lastChoices))).toEqual({
+		...lastChoices,
+		fields: { monitor: "movieOnly" },
+		tagIds: undefined,
+	});
 });

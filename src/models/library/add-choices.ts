@@ -23,6 +23,15 @@ export function resolveAddChoices(
 		qualityProfileId: profile.id,
 		rootFolderPath: rootFolder.path,
 		fields: Object.fromEntries(fieldValues),
+		tagIds: preferred.tagIds,
 		searchNow: preferred.searchNow ?? true,
 	};
+}
+
+/** The choices that the next title starts with. "Monitor: Nothing" and tags apply to one title only. */
+export function getRememberedChoices(lastChoices: AddChoices | undefined): Partial<AddChoices> {
+	if (!lastChoices) return {};
+	const { tagIds: _tagIds, fields, ...choices } = lastChoices;
+	const monitor = fields.monitor === "none" ? undefined : fields.monitor;
+	return { ...choices, fields: { ...fields, monitor } };
 }

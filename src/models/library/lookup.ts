@@ -1,5 +1,7 @@
 import type { ImageLocation, NamedOption, TitleKind } from "./title";
 
+export type LookupTarget = "titles" | "albums";
+
 /** A title that a manager's metadata search found. */
 export type LookupResult = {
 	instanceId: string;
@@ -14,6 +16,11 @@ export type LookupResult = {
 	poster: ImageLocation | null;
 	/** The title's id when this instance already has it. */
 	libraryId: number | null;
+	/**
+	 * Set when the result is one album. `externalId` and `title` are then the album's, and `libraryId` is
+	 * the id of its artist once the album is monitored. An id is null when the instance lacks that record.
+	 */
+	album?: { albumId: number | null; artistId: number | null; artistExternalId: string };
 	/** Metadata that the same client needs to add the title. Other code does not read it. */
 	addMetadata: Record<string, unknown>;
 };
@@ -21,7 +28,12 @@ export type LookupResult = {
 export type RootFolder = { path: string; freeBytes: number | null };
 
 export type AddFieldKey =
-	"monitor" | "seriesType" | "minimumAvailability" | "metadataProfile" | "languageProfile";
+	| "monitor"
+	| "seriesType"
+	| "seasonFolder"
+	| "minimumAvailability"
+	| "metadataProfile"
+	| "languageProfile";
 
 /** A choice that an application requires when adding. */
 export type AddField = {
@@ -41,5 +53,7 @@ export type AddChoices = {
 	qualityProfileId: number;
 	rootFolderPath: string;
 	fields: Partial<Record<AddFieldKey, string>>;
+	/** Absent for no tags. */
+	tagIds?: number[];
 	searchNow: boolean;
 };

@@ -1,4 +1,4 @@
-import { createSearchKey } from "~/models/library/library";
+import { createSearchKey } from "~/models/library/title-text";
 import { isHistoryEntry } from "./download";
 import { classifyRow, getEtaSeconds, isRowOfInstance, type QueueRow } from "./queue-row";
 

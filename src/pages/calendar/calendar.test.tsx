@@ -1,17 +1,26 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import type { FakeSonarr } from "../../../dev/fake-servers/sonarr/server";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 
-/** Selects a day on which the managers that have answered list nothing. */
+const EMPTY_DAY_TEXT = "No releases on this day.";
+
+/** Selects a day of the shown month for which the managers that have answered list nothing. */
 async function selectEmptyDay() {
 	await screen.findAllByRole("radio", { name: /, \d+ releases?$/ });
-	const [emptyDay] = screen.getAllByRole("radio", { name: /, no releases$/ });
-	if (emptyDay) fireEvent.press(emptyDay);
+	// The cells at these indexes are in the shown month for any first weekday.
+	const [emptyDay] = screen
+		.getAllByRole("radio")
+		.slice(7, 28)
+		.filter(({ props }) => !/\d+ releases?$/.test(props.accessibilityLabel));
+	if (!emptyDay) throw new Error("Every day of the fake's month has a release");
+	fireEvent.press(emptyDay);
+	expect(emptyDay).toBeChecked();
 }
 
 test("reports an empty day once every manager has answered", async () => {
 	await renderApp("/calendar", { fakes: ["radarr"] });
 	await selectEmptyDay();
-	expect(await screen.findByText("No releases on this day.")).toBeOnTheScreen();
+	expect(await screen.findByText(EMPTY_DAY_TEXT)).toBeOnTheScreen();
 });
 
 test("shows skeletons for an empty day while one manager is loading", async () => {
@@ -19,4 +28,22 @@ test("shows skeletons for an empty day while one manager is loading", async () =
 	await renderApp("/calendar", { fakes: ["sonarr", "radarr"] });
 	await selectEmptyDay();
 	expect(await screen.findAllByTestId("skeleton")).not.toEqual([]);
+	expect(screen.queryByText(EMPTY_DAY_TEXT)).not.toBeOnTheScreen();
+});
+
+test("names a failed manager instead of calling a day empty", async () => {
+	stack.setFault("sonarr", { type: "status", status: 500, match: "calendar" });
+	await renderApp("/calendar", { fakes: ["sonarr", "radarr"] });
+	await selectEmptyDay();
+	expect(await screen.findByText(/^Sonarr couldn't be read/)).toBeOnTheScreen();
+	expect(screen.queryByText(EMPTY_DAY_TEXT)).not.toBeOnTheScreen();
+});
+
+test("opens the episode of an entry", async () => {
+	const sonarr = stack.getService<FakeSonarr>("sonarr");
+	const airsAt = new Date().toISOString();
+	sonarr.addEpisode({ title: "Northbound", name: "Early Start", airsAt });
+	await renderApp("/calendar", { fakes: ["sonarr"] });
+	fireEvent.press(await screen.findByRole("button", { name: /Early Start/ }));
+	expect(await screen.findByRole("heading", { name: "Early Start" })).toBeOnTheScreen();
 });

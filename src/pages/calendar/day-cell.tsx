@@ -20,6 +20,8 @@ const MAX_MARK_COUNT = 3;
 type DayCellProps = {
 	day: Day;
 	entries: CalendarEntry[];
+	/** Every manager has answered, so an empty `entries` means that the day has no release. */
+	isComplete: boolean;
 	now: number;
 	isInMonth: boolean;
 	isSelected: boolean;
@@ -61,16 +63,28 @@ function EntryTitles({ entries, now }: EntryMarksProps) {
 }
 
 /** A day of the grid, with a dot per release. A wide screen names each title too. */
-export function DayCell({ day, entries, now, isInMonth, isSelected, onPress }: DayCellProps) {
+export function DayCell({
+	day,
+	entries,
+	isComplete,
+	now,
+	isInMonth,
+	isSelected,
+	onPress,
+}: DayCellProps) {
 	const { t } = useTranslation();
 	const isWide = useIsWide();
 	const isToday = day === toDay(now);
+	const label =
+		isComplete || entries.length > 0
+			? t("calendar.dayLabel", { day: formatLongDay(day), count: entries.length })
+			: formatLongDay(day);
 	const numberColor = isInMonth ? "primary" : "secondary";
 	return (
 		<Pressable
 			role="radio"
 			aria-checked={isSelected}
-			aria-label={t("calendar.dayLabel", { day: formatLongDay(day), count: entries.length })}
+			aria-label={label}
 			onPress={onPress}
 			style={isWide ? styles.tile(isInMonth, isSelected) : styles.cell}
 		>

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { openCalendarEntry } from "~/components/calendar/entry-links";
 import { getPosterAspectRatio } from "~/components/library/title-heading";
-import { openTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
 import { formatTime } from "~/i18n/format-date";
 import { getEntryState } from "~/models/calendar/calendar";
@@ -26,7 +26,7 @@ export function EntryCard({ entry, now }: { entry: CalendarEntry; now: number })
 	const { t } = useTranslation();
 	const state = getEntryState(entry, now);
 	return (
-		<Card onPress={() => openTitle(entry.instanceId, entry.titleId)} style={styles.card}>
+		<Card onPress={() => openCalendarEntry(entry)} style={styles.card}>
 			<Poster
 				instanceId={entry.instanceId}
 				location={entry.poster}

@@ -2,7 +2,7 @@ import { t } from "~/i18n";
 import { formatEpisodeCode, joinLabels } from "~/i18n/format";
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 
-/** The episode, the album, the authors or the kind of film release. */
+/** The episode, the album, the authors or the kind of movie release. */
 export function describeSubject({ subject }: CalendarEntry): string {
 	switch (subject.type) {
 		case "episode":

@@ -18,11 +18,19 @@ const SWIPE_DISTANCE = 24;
 type MonthGridProps = {
 	selectedDay: Day;
 	entriesByDay: Map<Day, CalendarEntry[]>;
+	/** Every manager has answered. */
+	isComplete: boolean;
 	now: number;
 	onSelectDay(day: Day): void;
 };
 
-export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: MonthGridProps) {
+export function MonthGrid({
+	selectedDay,
+	entriesByDay,
+	isComplete,
+	now,
+	onSelectDay,
+}: MonthGridProps) {
 	const { t } = useTranslation();
 	const today = toDay(now);
 	const month = toMonth(selectedDay);
@@ -80,6 +88,7 @@ export function MonthGrid({ selectedDay, entriesByDay, now, onSelectDay }: Month
 									key={day}
 									day={day}
 									entries={entriesByDay.get(day) ?? []}
+									isComplete={isComplete}
 									now={now}
 									isInMonth={toMonth(day) === month}
 									isSelected={day === selectedDay}

@@ -18,7 +18,7 @@ type MonthViewProps = {
 	onSelectDay(day: Day): void;
 };
 
-/** The grid stays after a failure, because another month can have cached entries. */
+/** `MonthGrid` also renders after a failed read, so the user can move to a month with cached entries. */
 export function MonthView({ calendar, selectedDay, now, onSelectDay }: MonthViewProps) {
 	const { entriesByDay, states, hasPendingInstance } = calendar;
 	const isSideBySide = useContentWidth() >= SIDE_BY_SIDE_MIN_WIDTH;
@@ -32,6 +32,7 @@ export function MonthView({ calendar, selectedDay, now, onSelectDay }: MonthView
 					<MonthGrid
 						selectedDay={selectedDay}
 						entriesByDay={entriesByDay}
+						isComplete={!hasPendingInstance && states.every(({ failure }) => !failure)}
 						now={now}
 						onSelectDay={onSelectDay}
 					/>
@@ -40,7 +41,7 @@ export function MonthView({ calendar, selectedDay, now, onSelectDay }: MonthView
 					{hasFailed ? (
 						<LoadFailureState states={states} />
 					) : (
-						<DayAgenda day={selectedDay} entries={entries} now={now} />
+						<DayAgenda day={selectedDay} entries={entries} states={states} now={now} />
 					)}
 				</View>
 			</View>

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { EmptyState } from "~/components/empty-state";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { ScreenList } from "~/components/screen/screen-list";
@@ -10,7 +11,6 @@ import { useContentWidth } from "~/hooks/use-content-width";
 import { listDays, toDay, UPCOMING_DAY_COUNT } from "~/models/calendar/calendar";
 import { Button } from "~/primitives/button";
 import { CalendarIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import type { CalendarResults } from "~/queries/calendar/calendar";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { DayAgenda } from "./day-agenda";
@@ -30,7 +30,8 @@ export function UpcomingView({ calendar, now }: { calendar: CalendarResults; now
 		return (
 			<ScreenScroll>
 				<LoadNotices states={states} />
-				<MessagePanel
+				<EmptyState
+					states={states}
 					icon={CalendarIcon}
 					title={t("calendar.emptyUpcoming.title")}
 					message={t("calendar.emptyUpcoming.message", { count: UPCOMING_DAY_COUNT })}
@@ -39,7 +40,7 @@ export function UpcomingView({ calendar, now }: { calendar: CalendarResults; now
 						label={t("calendar.emptyUpcoming.action")}
 						onPress={() => router.push("/search")}
 					/>
-				</MessagePanel>
+				</EmptyState>
 			</ScreenScroll>
 		);
 	}
@@ -59,7 +60,7 @@ export function UpcomingView({ calendar, now }: { calendar: CalendarResults; now
 			}
 			renderItem={({ item: day }) => (
 				<View style={styles.cell}>
-					<DayAgenda day={day} entries={entriesByDay.get(day)} now={now} />
+					<DayAgenda day={day} entries={entriesByDay.get(day)} states={states} now={now} />
 				</View>
 			)}
 		/>

@@ -13,13 +13,11 @@ import { useStackOverview } from "~/queries/instances/overview";
 import { Highlights } from "./highlights";
 import { InstanceGrid } from "./instance-grid";
 import { UpcomingRow } from "./upcoming-row";
-import { useLibraryPreload } from "./use-library-preload";
 
 export function DashboardPage() {
 	const { t } = useTranslation();
 	const stack = useStackOverview();
 	const calendar = useCalendar(toMonth(toDay(useNow())));
-	useLibraryPreload();
 	const openInstances = () => router.push("/instances");
 	return (
 		<Screen

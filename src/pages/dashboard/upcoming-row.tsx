@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { openTitle } from "~/components/navigation/title-links";
+import { openCalendarEntry } from "~/components/calendar/entry-links";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { PosterTile } from "~/components/poster-tile";
 import { useNow } from "~/hooks/use-now";
@@ -65,7 +65,7 @@ export function UpcomingRow({
 						title={entry.parentTitle}
 						caption={describeDate(entry, today)}
 						width={width}
-						onPress={() => openTitle(entry.instanceId, entry.titleId)}
+						onPress={() => openCalendarEntry(entry)}
 					/>
 				))}
 			</PosterRow>

@@ -7,7 +7,7 @@ import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
 import type { Instance } from "~/models/instances/instance";
-import { createSearchKey } from "~/models/library/library";
+import { createSearchKey } from "~/models/library/title-text";
 import type { Download } from "~/models/queue/download";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { DocumentIcon, SearchIcon } from "~/primitives/icons";

@@ -1,12 +1,15 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/empty-state";
 import { Button } from "~/primitives/button";
 import { FilterIcon, LibraryIcon, SuccessIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import type { LibraryView } from "./use-library-view";
 
 type EmptyLibraryProps = {
 	view: LibraryView;
+	/** The reads of the instances that the filter admits. */
+	states: InstanceLoadState[];
 	text: string;
 	/** The number of titles before filtering. */
 	totalCount: number;
@@ -16,6 +19,7 @@ type EmptyLibraryProps = {
 
 export function EmptyLibrary({
 	view,
+	states,
 	text,
 	totalCount,
 	canAdd,
@@ -25,7 +29,8 @@ export function EmptyLibrary({
 	const term = text.trim();
 	if (totalCount === 0) {
 		return (
-			<MessagePanel
+			<EmptyState
+				states={states}
 				icon={LibraryIcon}
 				title={t(`library.empty.${view.segment}`)}
 				message={t("library.empty.message")}
@@ -35,12 +40,16 @@ export function EmptyLibrary({
 					disabled={!canAdd}
 					onPress={() => router.push("/search")}
 				/>
-			</MessagePanel>
+			</EmptyState>
 		);
 	}
-	const isNothingMissing = term === "" && view.filter.status === "missing";
+	const { status, profile, tag, genre, titleStatus } = view.filter;
+	const isNarrowed =
+		term !== "" || [profile, tag, genre, titleStatus].some((value) => value !== null);
+	const isNothingMissing = status === "missing" && !isNarrowed;
 	return (
-		<MessagePanel
+		<EmptyState
+			states={states}
 			isAtTop={term !== ""}
 			icon={isNothingMissing ? SuccessIcon : FilterIcon}
 			iconColor={isNothingMissing ? "success" : undefined}
@@ -56,6 +65,6 @@ export function EmptyLibrary({
 				/>
 			)}
 			<Button label={t("library.empty.showAll")} variant="secondary" onPress={onClearFilters} />
-		</MessagePanel>
+		</EmptyState>
 	);
 }

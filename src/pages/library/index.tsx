@@ -1,56 +1,63 @@
 import { router } from "expo-router";
-import { useAtomValue } from "jotai";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { getPosterAspectRatio } from "~/components/library/title-heading";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
-import { LoadNotices } from "~/components/load-notices";
 import { openTitle } from "~/components/navigation/title-links";
 import { Screen } from "~/components/screen/screen";
+import { useSelection } from "~/hooks/use-selection";
 import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
-import {
-	getEntryKey,
-	type LibraryEntry,
-	listMatchingCopies,
-	NO_FILTER,
-} from "~/models/library/library";
+import type { Instance } from "~/models/instances/instance";
+import { findDownloadPercent } from "~/models/library/entry-state";
+import { getEntryKey, type LibraryEntry } from "~/models/library/library";
+import { listMatchingCopies, NO_FILTER } from "~/models/library/library-filter";
 import { playSelectionHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
 import { AddIcon, SelectIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { getTitlesQuery } from "~/queries/library/titles";
+import { useDownloadPercents } from "~/queries/library/use-download-percents";
+import { useLibraryOptions } from "~/queries/library/use-library-options";
 import { isAnyInstancePending, useInstanceQueries } from "~/queries/use-instance-queries";
-import { isConnectedAtom } from "~/state/instance-checks";
 import { EmptyLibrary } from "./empty-library";
 import { EntryMenuSheet } from "./entry-menu-sheet";
 import { LibraryControls } from "./library-controls";
-import { GridSkeleton, LibraryGrid } from "./library-grid";
+import { LibraryList, ListSkeleton } from "./library-list";
+import { LibraryRow } from "./library-row";
 import { LibrarySelectionBar } from "./library-selection-bar";
 import { LibraryTile } from "./library-tile";
+import { ListHeader } from "./list-header";
+import { ListToolbar } from "./list-toolbar";
 import { useLibraryEntries } from "./use-library-entries";
 import { useLibraryView } from "./use-library-view";
-import { useSelection } from "./use-selection";
 
 const SERVICE_BY_SEGMENT = { tv: "sonarr", movies: "radarr", music: "lidarr" } as const;
+const NO_INSTANCES: Instance[] = [];
 
-export function LibraryPage({ isPreloaded }: { isPreloaded: boolean }) {
+export function LibraryPage() {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const getDisabledReason = useWriteDisabledReasonGetter();
-	const isConnected = useAtomValue(isConnectedAtom);
 	const view = useLibraryView();
-	const { segment, instances, filter, sort } = view;
+	const { segment, instances, filter, sort, layout } = view;
 	const [text, setText] = useState("");
 	const { data, states, refetch } = useInstanceQueries(instances, getTitlesQuery);
-	const { entries, totalCount } = useLibraryEntries(data, view, text);
-	const selection = useSelection(entries, segment);
+	const list = useLibraryEntries(data, sort, filter, text);
+	const { entries, allEntries } = list;
+	const selection = useSelection(entries, getEntryKey, segment);
+	const downloadPercents = useDownloadPercents(instances);
+	// Only the rows of the list layout name a title's profile.
+	const { profilesByInstance } = useLibraryOptions(layout === "list" ? instances : NO_INSTANCES);
 
 	const hasData = data.some((titles) => titles !== undefined);
 	const isAwaitingTitles = isAnyInstancePending(states);
-	const hasNotices = !isConnected || states.some(({ failure }) => failure);
+	const hasFilters = isAwaitingTitles || allEntries.length > 0;
+	const filteredStates = states.filter(
+		({ instance }) => filter.instanceId === null || instance.id === filter.instanceId,
+	);
 	const canAdd = instances.some(({ id }) => getDisabledReason(id) === null);
-	// The tint ignores the filters, so typing never draws the blur again.
+	// The background poster comes from the unfiltered data, so typing does not redraw its blur.
 	const firstTitle = data.find((titles) => titles?.length)?.[0];
 
 	function pressEntry(entry: LibraryEntry): void {
@@ -69,17 +76,19 @@ export function LibraryPage({ isPreloaded }: { isPreloaded: boolean }) {
 		else openSheet(<EntryMenuSheet entry={entry} instances={instances} onSelect={toggleEntry} />);
 	}
 
-	function renderTile(entry: LibraryEntry): ReactElement {
-		return (
-			<LibraryTile
-				entry={entry}
-				filter={filter}
-				instances={instances}
-				isSelected={selection.selectedKeys?.has(getEntryKey(entry))}
-				onPress={pressEntry}
-				onLongPress={openEntryMenu}
-			/>
-		);
+	function renderEntry(entry: LibraryEntry): ReactElement {
+		const props = {
+			entry,
+			filter,
+			instances,
+			sortField: sort.field,
+			downloadPercent: findDownloadPercent(listMatchingCopies(entry, filter), downloadPercents),
+			isSelected: selection.selectedKeys?.has(getEntryKey(entry)),
+			onPress: pressEntry,
+			onLongPress: openEntryMenu,
+		};
+		if (layout === "grid") return <LibraryTile {...props} />;
+		return <LibraryRow {...props} profilesByInstance={profilesByInstance} />;
 	}
 
 	function clearFilters(): void {
@@ -114,11 +123,12 @@ export function LibraryPage({ isPreloaded }: { isPreloaded: boolean }) {
 		>
 			<LibraryControls
 				view={view}
-				hasFilters={isAwaitingTitles || totalCount > 0}
-				entryCount={hasData ? entries.length : null}
+				list={list}
+				hasFilters={hasFilters}
 				text={text}
 				onChangeText={setText}
 			/>
+			{hasFilters && <ListToolbar view={view} list={hasData ? list : undefined} />}
 			{instances.length === 0 ? (
 				<ConnectPrompt
 					isTypeRequired
@@ -129,26 +139,31 @@ export function LibraryPage({ isPreloaded }: { isPreloaded: boolean }) {
 			) : hasLoadFailed(states) ? (
 				<LoadFailure states={states} />
 			) : (
-				<LibraryGrid
-					key={segment}
-					isPreloaded={isPreloaded}
+				<LibraryList
+					key={`${segment}/${layout}`}
 					entries={entries}
+					layout={layout}
+					sort={sort}
 					scrollResetKey={JSON.stringify([filter, sort, text])}
-					notices={hasNotices ? <LoadNotices states={states} /> : null}
+					header={<ListHeader states={states} filter={filter} hasEntries={entries.length > 0} />}
 					emptyContent={
-						isAwaitingTitles ? (
-							<GridSkeleton aspectRatio={getPosterAspectRatio(view.kinds[0] ?? "movie")} />
+						isAwaitingTitles && allEntries.length === 0 ? (
+							<ListSkeleton
+								layout={layout}
+								aspectRatio={getPosterAspectRatio(view.kinds[0] ?? "movie")}
+							/>
 						) : (
 							<EmptyLibrary
 								view={view}
+								states={filteredStates}
 								text={text}
-								totalCount={totalCount}
+								totalCount={allEntries.length}
 								canAdd={canAdd}
 								onClearFilters={clearFilters}
 							/>
 						)
 					}
-					renderTile={renderTile}
+					renderEntry={renderEntry}
 				/>
 			)}
 			{selection.isActive && (

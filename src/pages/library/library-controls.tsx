@@ -1,79 +1,77 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { formatCount, joinLabels } from "~/i18n/format";
-import { LIBRARY_SEGMENTS, LIBRARY_SORTS } from "~/models/library/library";
-import { Chip } from "~/primitives/chip";
-import { ArrowDownIcon, ArrowUpIcon, CloseIcon, FilterIcon, SearchIcon } from "~/primitives/icons";
+import { joinLabels } from "~/i18n/format";
+import { LIBRARY_SEGMENTS } from "~/models/library/library";
+import { STATUS_FILTERS } from "~/models/library/library-filter";
+import { Chip, ChipRow } from "~/primitives/chip";
+import { CloseIcon, FilterIcon, SearchIcon, WantedIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
-import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Text } from "~/primitives/text";
 import { SearchField } from "~/primitives/text-field";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { FilterSheet } from "./filter-sheet";
+import type { LibraryEntries } from "./use-library-entries";
 import type { LibraryView } from "./use-library-view";
 
 type LibraryControlsProps = {
 	view: LibraryView;
-	/** False where there is nothing to filter or sort. */
+	list: LibraryEntries;
+	/** False where there is nothing to filter. */
 	hasFilters: boolean;
-	/** Null while there is no list to count. */
-	entryCount: number | null;
 	text: string;
 	onChangeText(text: string): void;
 };
 
-function FilterChip({ view }: { view: LibraryView }) {
+type ChipsProps = Pick<LibraryControlsProps, "view" | "list">;
+
+/** Opens the filters that have no chip of their own, and names those that are set. */
+function FilterChip({ view, list }: ChipsProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const { status, instanceId, kind } = view.filter;
-	const choices = joinLabels(
-		status !== "all" && t(`library.status.${status}`),
+	const { instanceId, kind, profile, tag, genre, titleStatus } = view.filter;
+	const label = joinLabels(
 		kind && t(`library.kind.${kind}`),
 		view.instances.find(({ id }) => id === instanceId)?.name,
+		titleStatus && t(`library.titleStatus.${titleStatus}`),
+		profile?.name,
+		tag?.name,
+		genre,
 	);
-	const label = choices || t("library.status.all");
 	return (
-		<View style={styles.shrinkable}>
-			<Chip
-				icon={FilterIcon}
-				label={label}
-				aria-label={t("library.filter.current", { label })}
-				onPress={() => openSheet(<FilterSheet view={view} />)}
-			/>
-		</View>
+		<Chip
+			icon={FilterIcon}
+			label={label || undefined}
+			aria-label={label ? t("library.filter.current", { label }) : t("library.filter.title")}
+			onPress={() => openSheet(<FilterSheet view={view} entries={list.allEntries} />)}
+		/>
 	);
 }
 
-function SortChip({ view: { sort, setSort } }: { view: LibraryView }) {
+function StatusChips({ view: { filter, setFilter, kinds }, list: { statusCounts } }: ChipsProps) {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
-	const options = LIBRARY_SORTS.map((value) => ({
-		value,
-		label: t(`library.sort.${value}.field`),
-		description: t(`library.sort.${value}.order`),
-	}));
-	const label = t(`library.sort.${sort}.field`);
+	// The lists of series and artists do not say which files are below the cutoff.
+	const reportsCutoff = kinds.includes("movie") || kinds.includes("audiobook");
+	const statuses = STATUS_FILTERS.filter(
+		(status) => status !== "cutoffUnmet" || reportsCutoff || filter.status === status,
+	);
 	return (
-		<View style={styles.shrinkable}>
-			<Chip
-				icon={sort === "title" || sort === "added" ? ArrowDownIcon : ArrowUpIcon}
-				label={label}
-				aria-label={t("library.sort.current", { label, order: t(`library.sort.${sort}.order`) })}
-				onPress={() =>
-					openSheet(
-						<SelectSheet
-							title={t("library.sort.heading")}
-							options={options}
-							selectedValue={sort}
-							onSelect={setSort}
-						/>,
-					)
-				}
-			/>
+		<View role="radiogroup" aria-label={t("library.filter.status")} style={styles.statuses}>
+			{statuses.map((status) => {
+				const label = t(`library.status.${status}`);
+				const count = statusCounts[status];
+				return (
+					<Chip
+						key={status}
+						label={count ? t("library.status.counted", { label, count }) : label}
+						isSelected={status === filter.status}
+						onPress={() => setFilter({ ...filter, status })}
+					/>
+				);
+			})}
 		</View>
 	);
 }
@@ -81,8 +79,8 @@ function SortChip({ view: { sort, setSort } }: { view: LibraryView }) {
 /** A phone shows the text filter on request; a wide screen has room for it beside the segments. */
 export function LibraryControls({
 	view,
+	list,
 	hasFilters,
-	entryCount,
 	text,
 	onChangeText,
 }: LibraryControlsProps) {
@@ -90,7 +88,6 @@ export function LibraryControls({
 	const isWide = useIsWide();
 	const [isFieldRequested, setIsFieldRequested] = useState(false);
 	const isFieldOpen = isFieldRequested || text !== "";
-	const countedKind = view.filter.kind ?? (view.kinds.length === 1 ? view.kinds[0] : undefined);
 	const field = hasFilters && (
 		<SearchField
 			label={t("library.filter.byName")}
@@ -122,9 +119,8 @@ export function LibraryControls({
 				{isWide && <View style={styles.column}>{field}</View>}
 			</View>
 			{hasFilters && (
-				<View style={styles.chipRow}>
-					<FilterChip view={view} />
-					<SortChip view={view} />
+				<ChipRow>
+					<FilterChip view={view} list={list} />
 					{!isWide && (
 						<Chip
 							icon={isFieldOpen ? CloseIcon : SearchIcon}
@@ -132,24 +128,15 @@ export function LibraryControls({
 							onPress={toggleField}
 						/>
 					)}
-					<Text
-						variant="caption"
-						color="secondary"
-						align="right"
-						isTabular
-						aria-live="polite"
-						maxFontSizeMultiplier={1.2}
-						style={styles.count}
-					>
-						{entryCount !== null &&
-							t(`library.count.${countedKind ?? "mixed"}`, {
-								count: entryCount,
-								formattedCount: formatCount(entryCount),
-							})}
-					</Text>
-				</View>
+					<StatusChips view={view} list={list} />
+					<Chip
+						icon={WantedIcon}
+						label={t("navigation.wanted")}
+						onPress={() => router.push("/wanted")}
+					/>
+				</ChipRow>
 			)}
-			{!isWide && isFieldOpen && <View style={styles.field}>{field}</View>}
+			{!isWide && isFieldOpen && field}
 		</View>
 	);
 }
@@ -158,8 +145,5 @@ const styles = StyleSheet.create({
 	controls: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
 	topRow: { flexDirection: "row", alignItems: "center", gap: 16 },
 	column: { flex: 1 },
-	chipRow: { flexDirection: "row", alignItems: "center", gap: 8 },
-	shrinkable: { flexShrink: 1, minWidth: 0 },
-	count: { flexGrow: 1, flexShrink: 0 },
-	field: { paddingBottom: 6 },
+	statuses: { flexDirection: "row", gap: 8 },
 });

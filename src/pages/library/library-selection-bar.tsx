@@ -2,13 +2,11 @@ import { useTranslation } from "react-i18next";
 import { DeleteTitleSheet } from "~/components/library/delete-title-sheet";
 import { EditTitlesSheet } from "~/components/library/edit-title";
 import { SelectionBar } from "~/components/selection-bar";
+import type { Selection } from "~/hooks/use-selection";
 import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
-import {
-	type LibraryEntry,
-	type LibraryFilter,
-	listMatchingCopies,
-} from "~/models/library/library";
+import type { LibraryEntry } from "~/models/library/library";
+import { type LibraryFilter, listMatchingCopies } from "~/models/library/library-filter";
 import { DeleteIcon, EditIcon } from "~/primitives/icons";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
@@ -17,7 +15,6 @@ import { queueSearchesWrite } from "~/queries/library/search-writes";
 import { editTitlesWrite } from "~/queries/library/title-writes";
 import { useWrite } from "~/queries/use-write";
 import type { WriteReport } from "~/queries/write-report";
-import type { Selection } from "./use-selection";
 
 /** An action on more titles than this asks first and names their number. */
 const MAX_UNCONFIRMED_COUNT = 10;
@@ -27,7 +24,7 @@ const DIRECT_ACTIONS = ["monitor", "unmonitor", "search"] as const;
 type DirectAction = (typeof DIRECT_ACTIONS)[number];
 
 type LibrarySelectionBarProps = {
-	selection: Selection;
+	selection: Selection<LibraryEntry>;
 	entries: LibraryEntry[];
 	filter: LibraryFilter;
 	instances: Instance[];

@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { getPosterAspectRatio } from "~/components/library/title-heading";
@@ -6,25 +5,29 @@ import { PosterTile } from "~/components/poster-tile";
 import { formatBytes, joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
 import { shortenNames } from "~/models/instances/short-names";
-import {
-	type LibraryEntry,
-	type LibraryFilter,
-	listMatchingCopies,
-} from "~/models/library/library";
+import { getEntryException } from "~/models/library/entry-state";
+import { listMatchingCopies } from "~/models/library/library-filter";
 import { Icon } from "~/primitives/icon";
-import { MonitoredIcon, SuccessIcon, UnmonitoredIcon } from "~/primitives/icons";
+import { DownloadIcon, SuccessIcon, UnmonitoredIcon, WarningIcon } from "~/primitives/icons";
+import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
+import {
+	describeException,
+	describeKind,
+	describeSortValue,
+	type EntryViewProps,
+	EXCEPTION_COLORS,
+	listSharingInstances,
+} from "./entry-text";
 
 const MAX_CHIP_COUNT = 3;
 
-type LibraryTileProps = {
-	entry: LibraryEntry;
-	filter: LibraryFilter;
-	instances: Instance[];
-	/** Undefined outside selection mode. */
-	isSelected: boolean | undefined;
-	onPress(entry: LibraryEntry): void;
-	onLongPress(entry: LibraryEntry): void;
+const EXCEPTION_ICONS = {
+	downloading: DownloadIcon,
+	missing: WarningIcon,
+	unmonitored: UnmonitoredIcon,
+	unreleased: undefined,
+	cutoffUnmet: undefined,
 };
 
 function InstanceBadge({ label }: { label: string | undefined }) {
@@ -66,52 +69,45 @@ export function LibraryTile({
 	entry,
 	filter,
 	instances,
+	sortField,
+	downloadPercent,
 	isSelected,
 	onPress,
 	onLongPress,
-}: LibraryTileProps) {
-	const { t } = useTranslation();
+}: EntryViewProps) {
 	const copies = listMatchingCopies(entry, filter);
-	const { instanceId, title, poster, year, kind, sizeBytes } = copies[0] ?? entry.copies[0];
-	const isMonitored = copies.some((copy) => copy.monitored);
-	const missingLabel = copies.some((copy) => copy.isMissing) && t("library.status.missing");
-	const sharingInstances =
-		entry.copies.length > 1
-			? instances.filter(({ id }) => entry.copies.some((copy) => copy.instanceId === id))
-			: [];
-	const labels = joinLabels(
-		kind === "audiobook" && t("library.audiobook"),
-		kind === "artist" && t("library.artist"),
-		!(kind === "audiobook" && missingLabel) && year,
-		kind === "artist" && !missingLabel && sizeBytes > 0 && formatBytes(sizeBytes),
-	);
-	const monitoredLabel = t(isMonitored ? "title.monitored" : "title.notMonitored");
+	const title = copies[0] ?? entry.copies[0];
+	const sharingInstances = listSharingInstances(entry, instances);
+	const exception = getEntryException(copies, downloadPercent);
+	const exceptionIcon = exception && EXCEPTION_ICONS[exception.type];
+	const exceptionLabel = exceptionIcon && describeException(exception, copies, sharingInstances);
+	const sortValue = describeSortValue(sortField, title, copies);
+	const labels =
+		sortValue ??
+		joinLabels(
+			describeKind(title),
+			title.year,
+			title.kind === "artist" && title.sizeBytes > 0 && formatBytes(title.sizeBytes),
+		);
+	// One caption line holds the exception's name or the labels. The badge on the poster always shows.
+	const isExceptionCaption = exceptionLabel && sortValue === null;
 	return (
 		<PosterTile
 			testID="library-tile"
 			role={isSelected === undefined ? "button" : "checkbox"}
 			aria-checked={isSelected}
-			aria-label={[
-				title,
-				labels,
-				monitoredLabel,
-				missingLabel,
-				...sharingInstances.map(({ name }) => name),
-			]
+			aria-label={[title.title, labels, exceptionLabel, ...sharingInstances.map(({ name }) => name)]
 				.filter(Boolean)
 				.join(", ")}
-			instanceId={instanceId}
-			location={poster}
-			title={title}
-			aspectRatio={getPosterAspectRatio(kind)}
+			instanceId={title.instanceId}
+			location={title.poster}
+			title={title.title}
+			aspectRatio={getPosterAspectRatio(title.kind)}
 			caption={
-				missingLabel ? (
-					<>
-						{labels && `${labels} · `}
-						<Text variant="caption" color="warning">
-							{missingLabel}
-						</Text>
-					</>
+				isExceptionCaption ? (
+					<Text variant="caption" color={EXCEPTION_COLORS[exception.type]}>
+						{exceptionLabel}
+					</Text>
 				) : (
 					labels
 				)
@@ -121,14 +117,21 @@ export function LibraryTile({
 		>
 			{isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
 			{sharingInstances.length > 0 && <InstanceBadges instances={sharingInstances} />}
-			<View style={styles.monitoredBadge}>
-				<Icon
-					glyph={isMonitored ? MonitoredIcon : UnmonitoredIcon}
-					size={14}
-					color="onArtwork"
-					isBold={isMonitored}
-				/>
-			</View>
+			{exceptionIcon && (
+				<View testID="exception-badge" style={styles.exceptionBadge}>
+					<Icon
+						glyph={exceptionIcon}
+						size={14}
+						color="onArtwork"
+						isBold={exception.type !== "unmonitored"}
+					/>
+				</View>
+			)}
+			{downloadPercent !== undefined && isSelected === undefined && (
+				<View style={styles.progress}>
+					<ProgressBar percent={downloadPercent} />
+				</View>
+			)}
 		</PosterTile>
 	);
 }
@@ -150,7 +153,15 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: 6,
 		backgroundColor: theme.colors.artworkScrim,
 	},
-	monitoredBadge: {
+	progress: {
+		position: "absolute",
+		right: 0,
+		bottom: 0,
+		left: 0,
+		padding: 6,
+		backgroundColor: theme.colors.artworkScrim,
+	},
+	exceptionBadge: {
 		position: "absolute",
 		top: 4,
 		right: 4,

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { FakeListenarr } from "../../../dev/fake-servers/listenarr/server";
+import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 
 test("offers to connect a service for a segment without one", async () => {
@@ -13,7 +14,8 @@ test("opens a link to one instance's missing titles", async () => {
 		fakes: ["sonarr", "radarr", "radarr4k"],
 	});
 	expect(await screen.findByLabelText(/^Meridian,/)).toBeOnTheScreen();
-	expect(screen.getByLabelText("Filter: Missing · Radarr 4K")).toBeOnTheScreen();
+	expect(screen.getByLabelText("Filter: Radarr 4K")).toBeOnTheScreen();
+	expect(screen.getByRole("radio", { name: "Missing 1" })).toBeChecked();
 	expect(screen.getByText("1 film")).toBeOnTheScreen();
 });
 
@@ -22,6 +24,15 @@ test("lists the other instance's titles and names the one that failed", async ()
 	await renderApp("/library", { fakes: ["radarr", "radarr4k"] });
 	expect(await screen.findByLabelText(/^Aurora Run,/)).toBeOnTheScreen();
 	expect(screen.getByText("Radarr: Authentication failed")).toBeOnTheScreen();
+});
+
+test("does not say that nothing is missing while one instance has failed", async () => {
+	for (const { item } of stack.getService<FakeRadarr>("radarr4k").library.listItems())
+		item.hasFile = true;
+	stack.setFault("radarr", { type: "status", status: 500, match: "GET /api/v3/movie" });
+	await renderApp("/library?filter=missing", { fakes: ["radarr", "radarr4k"] });
+	expect(await screen.findByText("This may be incomplete")).toBeOnTheScreen();
+	expect(screen.queryByText("Nothing is missing")).not.toBeOnTheScreen();
 });
 
 test("shows the library's entry while the detail loads", async () => {

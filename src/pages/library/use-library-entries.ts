@@ -1,27 +1,43 @@
 import { useDeferredValue, useMemo } from "react";
+import { type LibraryEntry, mergeLibraries, searchEntries } from "~/models/library/library";
 import {
 	filterEntries,
-	type LibraryEntry,
-	mergeLibraries,
-	searchEntries,
-	sortEntries,
-} from "~/models/library/library";
+	type LibraryFilter,
+	type StatusFilter,
+	sumMatchingSizes,
+} from "~/models/library/library-filter";
+import { type LibrarySort, sortEntries } from "~/models/library/library-sort";
 import type { Title } from "~/models/library/title";
-import type { LibraryView } from "./use-library-view";
+
+export type LibraryEntries = {
+	/** Every entry of the segment, unfiltered. */
+	allEntries: LibraryEntry[];
+	/** Filtered and sorted. */
+	entries: LibraryEntry[];
+	sizeBytes: number;
+	/** How many entries each one-tap filter would show together with the other filters. */
+	statusCounts: Partial<Record<StatusFilter, number>>;
+};
 
 /** Each stage is memoized on its own inputs, so typing neither merges nor sorts again. */
 export function useLibraryEntries(
 	libraries: (Title[] | undefined)[],
-	{ sort, filter: { status, instanceId, kind } }: LibraryView,
+	sort: LibrarySort,
+	filter: LibraryFilter,
 	text: string,
-): { entries: LibraryEntry[]; totalCount: number } {
+): LibraryEntries {
 	const deferredText = useDeferredValue(text);
-	const merged = useMemo(() => mergeLibraries(libraries), [libraries]);
-	const sorted = useMemo(() => sortEntries(merged, sort), [merged, sort]);
-	const filtered = useMemo(
-		() => filterEntries(sorted, { status, instanceId, kind }),
-		[sorted, status, instanceId, kind],
-	);
+	const allEntries = useMemo(() => mergeLibraries(libraries), [libraries]);
+	const sorted = useMemo(() => sortEntries(allEntries, sort), [allEntries, sort]);
+	const filtered = useMemo(() => filterEntries(sorted, filter), [sorted, filter]);
 	const entries = useMemo(() => searchEntries(filtered, deferredText), [filtered, deferredText]);
-	return { entries, totalCount: merged.length };
+	const sizeBytes = useMemo(() => sumMatchingSizes(entries, filter), [entries, filter]);
+	const statusCounts = useMemo(
+		() => ({
+			missing: filterEntries(allEntries, { ...filter, status: "missing" }).length,
+			cutoffUnmet: filterEntries(allEntries, { ...filter, status: "cutoffUnmet" }).length,
+		}),
+		[allEntries, filter],
+	);
+	return { allEntries, entries, sizeBytes, statusCounts };
 }

@@ -4,13 +4,12 @@ import { SERVICES } from "~/api/registry";
 import type { Instance } from "~/models/instances/instance";
 import {
 	LIBRARY_SEGMENTS,
-	type LibraryFilter,
+	type LibraryLayout,
 	type LibrarySegment,
-	type LibrarySort,
-	NO_FILTER,
 	SEGMENT_BY_KIND,
-	STATUS_FILTERS,
 } from "~/models/library/library";
+import { type LibraryFilter, NO_FILTER, STATUS_FILTERS } from "~/models/library/library-filter";
+import type { LibrarySort } from "~/models/library/library-sort";
 import type { TitleKind } from "~/models/library/title";
 import { useEnabledInstances } from "~/state/instances";
 import { libraryChoicesAtom } from "~/state/library-choices";
@@ -22,9 +21,11 @@ export type LibraryView = {
 	kinds: TitleKind[];
 	filter: LibraryFilter;
 	sort: LibrarySort;
+	layout: LibraryLayout;
 	setSegment(segment: LibrarySegment): void;
 	setFilter(filter: LibraryFilter): void;
 	setSort(sort: LibrarySort): void;
+	setLayout(layout: LibraryLayout): void;
 };
 
 function getSegment({ type }: Instance): LibrarySegment | undefined {
@@ -34,12 +35,12 @@ function getSegment({ type }: Instance): LibrarySegment | undefined {
 
 /** Drops the choice of an instance or a kind that is no longer connected. */
 function restrictFilter(
-	{ status, instanceId, kind }: LibraryFilter,
+	{ instanceId, kind, ...filter }: LibraryFilter,
 	instances: Instance[],
 	kinds: TitleKind[],
 ): LibraryFilter {
 	return {
-		status,
+		...filter,
 		instanceId:
 			instances.length > 1 && instances.some(({ id }) => id === instanceId) ? instanceId : null,
 		kind: kinds.length > 1 ? kind : null,
@@ -48,7 +49,7 @@ function restrictFilter(
 
 /** The remembered choices. A link's `instanceId` and `filter` override them until the user chooses again. */
 export function useLibraryView(): LibraryView {
-	// The parameters are a new object at each render, and depending on it would render every tile again.
+	// `useLocalSearchParams` returns a new object at each render, so only its values are dependencies.
 	const { instanceId: instanceParameter, filter: filterParameter } = useLocalSearchParams();
 	const [choices, setChoices] = useAtom(libraryChoicesAtom);
 	const managers = useEnabledInstances("library");
@@ -64,7 +65,7 @@ export function useLibraryView(): LibraryView {
 	const instances = managers.filter((manager) => getSegment(manager) === segment);
 	const kinds = [...new Set(instances.flatMap(({ type }) => SERVICES[type].titleKind ?? []))];
 	const requestedFilter = isLinked
-		? { status: linkedStatus ?? "all", instanceId: linkedInstance?.id ?? null, kind: null }
+		? { ...NO_FILTER, status: linkedStatus ?? "all", instanceId: linkedInstance?.id ?? null }
 		: (choices.filters[segment] ?? NO_FILTER);
 
 	function clearLink(): void {
@@ -77,6 +78,7 @@ export function useLibraryView(): LibraryView {
 		kinds,
 		filter: restrictFilter(requestedFilter, instances, kinds),
 		sort: choices.sort,
+		layout: choices.layout,
 		setSegment(nextSegment) {
 			setChoices((current) => ({ ...current, segment: nextSegment }));
 			clearLink();
@@ -90,5 +92,6 @@ export function useLibraryView(): LibraryView {
 			clearLink();
 		},
 		setSort: (sort) => setChoices((current) => ({ ...current, sort })),
+		setLayout: (layout) => setChoices((current) => ({ ...current, layout })),
 	};
 }

@@ -6,7 +6,8 @@ import { Poster } from "~/components/poster";
 import { describeFailure } from "~/i18n/describe-failure";
 import { formatSeasonName, joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
-import { mergeLibraries, searchEntries, sortEntries } from "~/models/library/library";
+import { mergeLibraries, searchEntries } from "~/models/library/library";
+import { getDefaultSort, sortEntries } from "~/models/library/library-sort";
 import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
 import type { CoveredPart, ImportMatch } from "~/models/queue/queue-item";
 import { Button } from "~/primitives/button";
@@ -176,7 +177,7 @@ export function TitlePicker({ instance, suggestedTitleId, ...picker }: TitlePick
 	const { openSheet, closeSheet } = useSheet();
 	const query = useQuery(getTitlesQuery(useRuntime(), instance.id));
 	const [text, setText] = useState("");
-	const entries = sortEntries(mergeLibraries([query.data]), "title");
+	const entries = sortEntries(mergeLibraries([query.data]), getDefaultSort("title"));
 	const matches = searchEntries(entries, text).flatMap(({ copies }) => copies);
 	const titles = [
 		...matches.filter(({ remoteId }) => remoteId === suggestedTitleId),

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ServiceIcon } from "~/components/instances/service-icon";
 import { ReleaseRow } from "~/components/library/release-row";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
 import { SearchProgress } from "~/components/search-progress";
@@ -13,10 +14,18 @@ import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { showToast } from "~/primitives/toast";
-import { getIndexerSearchQuery, useSendRelease } from "~/queries/library/search";
+import { sendIndexerReleaseWrite } from "~/queries/library/indexer-release-writes";
+import { getIndexerSearchQuery } from "~/queries/library/search";
+import { useWrite } from "~/queries/use-write";
+import type { WriteReport } from "~/queries/write-report";
 import { useRuntime } from "~/runtime/app-runtime";
-import { ResultGroup } from "./result-group";
+import { GROUP_ICON_SIZE, ResultGroup } from "./result-group";
+
+function getSendStatus(isPending: boolean, report: WriteReport | undefined) {
+	if (isPending) return "pending";
+	if (!report) return "idle";
+	return report.outcome === "confirmed" ? "success" : "error";
+}
 
 function IndexerRelease({
 	release,
@@ -28,9 +37,7 @@ function IndexerRelease({
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(release.instanceId);
-	const sendMutation = useSendRelease(() =>
-		showToast({ title: t("search.indexers.sent", { name }) }),
-	);
+	const { send, isPending, report } = useWrite(sendIndexerReleaseWrite);
 	const confirmation = (
 		<ConfirmSheet
 			title={t("search.indexers.send")}
@@ -38,14 +45,14 @@ function IndexerRelease({
 			message={t("search.indexers.sendMessage", { name })}
 			confirmLabel={t("search.indexers.send")}
 			isDestructive={false}
-			onConfirm={() => sendMutation.mutate(release)}
+			onConfirm={() => send({ release, instanceName: name })}
 		/>
 	);
 	return (
 		<ReleaseRow
 			release={release}
 			actionLabel={t("search.indexers.send")}
-			status={sendMutation.status}
+			status={getSendStatus(isPending, report)}
 			disabled={disabledReason !== null}
 			onSend={() => openSheet(confirmation)}
 		/>
@@ -79,7 +86,8 @@ export function IndexerGroup({ instance, term }: { instance: Instance; term: str
 
 	return (
 		<ResultGroup
-			instance={instance}
+			title={instance.name}
+			icon={<ServiceIcon type={instance.type} size={GROUP_ICON_SIZE} />}
 			term={term}
 			// A repeated search shows its progress or its failure instead of the earlier releases.
 			items={isFetching || error ? undefined : releases}

@@ -2,26 +2,28 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { ServiceIcon } from "~/components/instances/service-icon";
-import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
 
+export const GROUP_ICON_SIZE = 26;
 const INITIAL_ROW_COUNT = 4;
 const ADDITIONAL_ROW_COUNT = 20;
 
 type ResultGroupProps<Item> = {
-	instance: Instance;
+	title: string;
+	/** `GROUP_ICON_SIZE` points wide. */
+	icon: ReactNode;
 	term: string;
 	items: Item[] | undefined;
 	/** Shown while `items` is undefined. */
-	placeholder: ReactNode;
+	placeholder?: ReactNode;
 	renderItem(item: Item): ReactNode;
 };
 
 /** One source's results. It shows the first few, so that the sources below it stay in view. */
 export function ResultGroup<Item>({
-	instance,
+	title,
+	icon,
 	term,
 	items,
 	placeholder,
@@ -31,11 +33,11 @@ export function ResultGroup<Item>({
 	const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 	const nextRowCount = Math.min(ADDITIONAL_ROW_COUNT, (items?.length ?? 0) - rowCount);
 	return (
-		<View role="group" aria-label={instance.name}>
+		<View role="group" aria-label={title}>
 			<View style={styles.header}>
-				<ServiceIcon type={instance.type} size={26} />
+				{icon}
 				<Text variant="section" role="heading" numberOfLines={1} style={styles.name}>
-					{instance.name}
+					{title}
 				</Text>
 				{items && items.length > 0 && (
 					<Text variant="caption" color="secondary">

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 import { pressButton } from "../../../dev/testing/user-actions";
@@ -32,6 +32,9 @@ test("shows one source's results while another has not answered", async () => {
 	stack.setFault("sonarr", { type: "hang", match: "lookup" });
 	await renderApp("/search?term=ocean", { fakes: ["sonarr", "radarr"] });
 	expect(await screen.findByText("The Silent Ocean")).toBeOnTheScreen();
+	const pendingGroup = within(screen.getByLabelText("Sonarr"));
+	expect(pendingGroup.queryByText("Ocean Avenue")).not.toBeOnTheScreen();
+	expect(await pendingGroup.findByRole("button", { name: "Cancel" })).toBeOnTheScreen();
 });
 
 test("adds a title once on a double tap", async () => {

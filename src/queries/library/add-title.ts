@@ -1,10 +1,6 @@
-import type { AddChoices, AddOptions, LookupResult } from "~/models/library/lookup";
-import type { Title } from "~/models/library/title";
-import { upsertTitle } from "~/models/library/title-changes";
+import type { AddOptions, LookupResult } from "~/models/library/lookup";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import { lastAddChoicesAtom } from "~/state/add-choices";
-import { updateCachedTitles } from "./titles";
 
 export function getAddOptionsQuery(
 	runtime: AppRuntime,
@@ -22,46 +18,20 @@ export function getAddOptionsQuery(
 export function getAddCandidateQuery(
 	runtime: AppRuntime,
 	instanceId: string,
-	{ externalId, title }: { externalId: string; title: string },
+	{ externalId, title, isAlbum }: { externalId: string; title: string; isAlbum?: boolean },
 ): InstanceQuery<LookupResult | null> {
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["addCandidate", externalId],
 		fetchData: async (signal) => {
 			const client = await getClient(runtime, instanceId, "library");
-			if (client.lookupByExternalId) return client.lookupByExternalId(externalId, signal);
-			return (
-				(await client.lookupTitles(title, signal)).find(
-					(result) => result.externalId === externalId,
-				) ?? null
-			);
+			if (!isAlbum && client.lookupByExternalId)
+				return client.lookupByExternalId(externalId, signal);
+			const results = isAlbum
+				? await client.albums?.lookupAlbums(`lidarr:${externalId}`, signal)
+				: await client.lookupTitles(title, signal);
+			return results?.find((result) => result.externalId === externalId) ?? null;
 		},
 		staleTime: 0,
 	});
-}
-
-export async function addTitle(
-	runtime: AppRuntime,
-	result: LookupResult,
-	choices: AddChoices,
-): Promise<Title> {
-	const { instanceId, externalId } = result;
-	const title = await (await getClient(runtime, instanceId, "library")).addTitle(result, choices);
-	runtime.store.set(lastAddChoicesAtom, (lastChoices) => ({
-		...lastChoices,
-		[instanceId]: choices,
-	}));
-	updateCachedTitles(runtime, instanceId, (titles) => upsertTitle(titles, title));
-	runtime.queryClient.setQueriesData<LookupResult[]>(
-		{ queryKey: [instanceId, "lookup"] },
-		(results) =>
-			results?.map((other) =>
-				other.externalId === externalId ? { ...other, libraryId: title.remoteId } : other,
-			),
-	);
-	runtime.queryClient.invalidateQueries({
-		queryKey: [instanceId, "calendar"],
-		refetchType: "none",
-	});
-	return title;
 }

@@ -1,3 +1,5 @@
+import type { BacklogKind } from "~/models/library/backlog";
+import type { LookupTarget } from "~/models/library/lookup";
 import type { TitleScope } from "~/models/library/title";
 
 /** The query keys of the library domain, after the instance id. */
@@ -17,6 +19,10 @@ export type LibraryResource =
 	| ["rootFolders"]
 	| ["addOptions"]
 	| ["addCandidate", externalId: string]
-	| ["lookup", term: string]
+	| ["lookup", term: string, LookupTarget]
+	| ["backlog", BacklogKind | "cutoffUnmetCount" | "recentHistory"]
+	| ["backlog", "itemsWithoutFile", TitleScope]
+	| ["indexerAvailability"]
+	| ["blocklist"]
 	| ["indexerSearch", term: string]
 	| ["importCandidates", downloadId: string | null];

@@ -1,25 +1,28 @@
-import { type UseMutationResult, useMutation } from "@tanstack/react-query";
-import type { LookupResult } from "~/models/library/lookup";
+import type { LookupResult, LookupTarget } from "~/models/library/lookup";
 import type { Release } from "~/models/library/release";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
-import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
+import type { AppRuntime } from "~/runtime/app-runtime";
 
 export function getLookupQuery(
 	runtime: AppRuntime,
 	instanceId: string,
 	term: string,
+	target: LookupTarget = "titles",
 ): InstanceQuery<LookupResult[]> {
 	return createInstanceQuery(runtime, {
 		instanceId,
-		key: ["lookup", term],
-		fetchData: async (signal) =>
-			(await getClient(runtime, instanceId, "library")).lookupTitles(term, signal),
-		// A title can be deleted on another screen, which changes its "In library" mark.
+		key: ["lookup", term, target],
+		async fetchData(signal) {
+			const manager = await getClient(runtime, instanceId, "library");
+			if (target === "titles") return manager.lookupTitles(term, signal);
+			return (await manager.albums?.lookupAlbums(term, signal)) ?? [];
+		},
+		// `libraryId` changes when a title is added or deleted elsewhere.
 		staleTime: 0,
 	});
 }
 
-/** Each search uses up indexer quota, so it is never repeated without the user asking. */
+/** Each search counts towards the indexers' limits, so the query is disabled and runs only on request. */
 export function getIndexerSearchQuery(
 	runtime: AppRuntime,
 	instanceId: string,
@@ -32,13 +35,4 @@ export function getIndexerSearchQuery(
 			(await getClient(runtime, instanceId, "indexers")).searchReleases(term, signal),
 	});
 	return { ...query, enabled: false };
-}
-
-export function useSendRelease(onSent: () => void): UseMutationResult<void, Error, Release> {
-	const runtime = useRuntime();
-	return useMutation({
-		mutationFn: async (release) =>
-			(await getClient(runtime, release.instanceId, "indexers")).sendRelease(release),
-		onSuccess: onSent,
-	});
 }

@@ -95,6 +95,7 @@ function listDeletionSteps(runtime: AppRuntime, plan: TitleDeletionPlan): WriteS
 			invalidatedKeys: [
 				getTitleKey(title),
 				createQueryKey(instanceId, "addCandidate"),
+				createQueryKey(instanceId, "lookup"),
 				...listDownloadKeys(instanceId),
 			],
 			uncertainKeys: [libraryQuery.queryKey],

@@ -16,7 +16,7 @@ export function getTitleKey({ instanceId, remoteId }: TitleId): QueryKey {
 
 /** The lists across titles that depend on what is monitored and what is on disk. */
 export function listDependentKeys(instanceId: string): QueryKey[] {
-	return [createQueryKey(instanceId, "calendar")];
+	return [createQueryKey(instanceId, "calendar"), createQueryKey(instanceId, "backlog")];
 }
 
 /** The queries that change when a download starts, fails or is imported. */
@@ -25,6 +25,7 @@ export function listDownloadKeys(instanceId: string): QueryKey[] {
 		createQueryKey(instanceId, "queueItems"),
 		createQueryKey(instanceId, "history"),
 		createQueryKey(instanceId, "titleHistory"),
+		createQueryKey(instanceId, "blocklist"),
 		...listDependentKeys(instanceId),
 	];
 }

@@ -3,6 +3,7 @@ import { CALENDAR_MIGRATIONS } from "./calendar";
 import { DOWNLOAD_MIGRATIONS } from "./downloads";
 import { INDEXER_MIGRATIONS } from "./indexers";
 import { INSTANCE_MIGRATIONS } from "./instances";
+import { LIBRARY_MIGRATIONS } from "./library";
 import { PAGED_LIST_MIGRATIONS } from "./paged-lists";
 import { QUEUE_MIGRATIONS } from "./queue";
 import { REQUEST_MIGRATIONS } from "./requests";
@@ -16,6 +17,7 @@ export const CACHE_MIGRATIONS: CacheMigration[] = [
 	...INDEXER_MIGRATIONS,
 	...INSTANCE_MIGRATIONS,
 	...PAGED_LIST_MIGRATIONS,
+	...LIBRARY_MIGRATIONS,
 	...QUEUE_MIGRATIONS,
 	...REQUEST_MIGRATIONS,
 	...STATS_MIGRATIONS,

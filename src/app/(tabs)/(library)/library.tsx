@@ -1,1 +1,1 @@
-export { LibraryTab as default } from "~/pages/library/library-tab";
+export { LibraryPage as default } from "~/pages/library";

@@ -1,44 +1,43 @@
-import { useMutation } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { toFailure } from "~/api/http/service-error";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
-import { describeWriteFailure } from "~/i18n/describe-failure";
 import type { Instance } from "~/models/instances/instance";
-import { resolveAddChoices } from "~/models/library/add-choices";
+import { getRememberedChoices, resolveAddChoices } from "~/models/library/add-choices";
 import type { AddChoices, AddOptions, LookupResult } from "~/models/library/lookup";
 import { Button } from "~/primitives/button";
 import { playConfirmHaptic } from "~/primitives/haptics";
 import { AddIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
+import { RowGroup } from "~/primitives/row-group";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { showToast } from "~/primitives/toast";
-import { addTitle, getAddCandidateQuery } from "~/queries/library/add-title";
+import { Text } from "~/primitives/text";
+import { addTitleWrite } from "~/queries/library/add-writes";
+import { useWrite } from "~/queries/use-write";
+import { describeStepFailure } from "~/queries/write-text";
 import { useRuntime } from "~/runtime/app-runtime";
 import { lastAddChoicesAtom } from "~/state/add-choices";
-import { ChoiceRows } from "./choice-rows";
+import { AddTags } from "./add-tags";
+import { ChoiceRows, SearchNowRow } from "./choice-rows";
 
 type AddFormProps = { instance: Instance; result: LookupResult; options: AddOptions };
 
-export function AddForm({ instance: { id: instanceId, name }, result, options }: AddFormProps) {
+export function AddForm({ instance, result, options }: AddFormProps) {
+	const { id: instanceId, name } = instance;
 	const { t } = useTranslation();
-	const runtime = useRuntime();
+	const { store } = useRuntime();
 	const { closeSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(instanceId);
 	const [preferredChoices, setPreferredChoices] = useState(
-		useAtomValue(lastAddChoicesAtom)[instanceId],
+		getRememberedChoices(useAtomValue(lastAddChoicesAtom)[instanceId]),
 	);
-	const mutationKey = [instanceId, "addTitle", result.externalId];
-	const addMutation = useMutation({
-		mutationKey,
-		mutationFn: (choices: AddChoices) => addTitle(runtime, result, choices),
-		onSuccess: () =>
-			showToast({ title: t("search.addSheet.added", { name }), message: result.title }),
-		// After a timeout the title may exist, which the lookup then shows.
-		onError: () =>
-			runtime.queryClient.invalidateQueries(getAddCandidateQuery(runtime, instanceId, result)),
-	});
+	const { send, isPending, report } = useWrite(addTitleWrite);
+	const failure = report?.failures[0];
+	// `send` also resolves after this sheet has closed, when another one can be open.
+	const closeOwnSheet = useEffectEvent(closeSheet);
+	useEffect(() => {
+		if (report?.outcome === "confirmed") closeOwnSheet();
+	}, [report]);
 
 	const choices = resolveAddChoices(options, preferredChoices);
 	if (!choices) {
@@ -46,30 +45,47 @@ export function AddForm({ instance: { id: instanceId, name }, result, options }:
 		return <Notice tone="warning" title={t(`search.addSheet.${cause}`, { name })} />;
 	}
 
+	const { album } = result;
+	// A single album is always monitored, and no other one is.
+	const fields = options.fields.filter(({ key }) => !album || key !== "monitor");
+	const rowProps = { instanceName: name, choices, onChange: setPreferredChoices };
+
 	function submitChoices(submittedChoices: AddChoices): void {
-		// A second tap can arrive before the button renders as busy.
-		if (runtime.queryClient.isMutating({ mutationKey }) > 0) return;
 		playConfirmHaptic();
-		addMutation.mutate(submittedChoices, { onSuccess: closeSheet });
+		send({ result, choices: submittedChoices, instanceName: name });
 	}
 
 	return (
 		<>
-			<ChoiceRows
-				instanceName={name}
-				options={options}
-				choices={choices}
-				onChange={setPreferredChoices}
-			/>
-			{addMutation.error && (
-				<Notice tone="error" {...describeWriteFailure(toFailure(addMutation.error), name)} />
+			{album && (
+				<Text variant="caption" color="secondary">
+					{t(album.artistId ? "search.addSheet.albumOfKnownArtist" : "search.addSheet.albumNote", {
+						name,
+					})}
+				</Text>
+			)}
+			{album?.artistId ? (
+				<RowGroup>
+					<SearchNowRow {...rowProps} />
+				</RowGroup>
+			) : (
+				<>
+					<ChoiceRows {...rowProps} options={{ ...options, fields }} />
+					<AddTags instanceId={instanceId} choices={choices} onChange={setPreferredChoices} />
+				</>
+			)}
+			{failure && (
+				<Notice
+					tone={failure.outcome === "unknown" ? "warning" : "error"}
+					{...describeStepFailure(store, failure)}
+				/>
 			)}
 			{disabledReason && <Notice tone="warning" title={disabledReason} />}
 			<Button
 				label={t("search.addSheet.submit", { name })}
 				icon={AddIcon}
 				disabled={disabledReason !== null}
-				isBusy={addMutation.isPending || addMutation.isSuccess}
+				isBusy={isPending || report?.outcome === "confirmed"}
 				onPress={() => submitChoices(choices)}
 			/>
 		</>

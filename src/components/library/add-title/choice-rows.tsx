@@ -1,6 +1,7 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatBytes } from "~/i18n/format";
-import type { AddChoices, AddOptions } from "~/models/library/lookup";
+import type { AddChoices, AddField, AddOptions } from "~/models/library/lookup";
 import { RowGroup } from "~/primitives/row-group";
 import { SelectRow } from "~/primitives/select-row";
 import { SwitchRow } from "~/primitives/switch";
@@ -12,9 +13,55 @@ type ChoiceRowsProps = {
 	onChange(choices: AddChoices): void;
 };
 
+export function SearchNowRow({
+	instanceName,
+	choices,
+	onChange,
+}: Omit<ChoiceRowsProps, "options">) {
+	const { t } = useTranslation();
+	return (
+		<SwitchRow
+			title={t("search.addSheet.searchNow")}
+			subtitle={t("search.addSheet.searchNowNote", { name: instanceName })}
+			isOn={choices.searchNow}
+			onChange={(searchNow) => onChange({ ...choices, searchNow })}
+		/>
+	);
+}
+
 export function ChoiceRows({ instanceName, options, choices, onChange }: ChoiceRowsProps) {
 	const { t } = useTranslation();
 	const optionLabels: Record<string, string> = t("search.addSheet.option", { returnObjects: true });
+
+	function renderField({ key, options: fieldOptions, defaultValue }: AddField): ReactElement {
+		const title = t(`search.addSheet.field.${key}`);
+		const selectedValue = choices.fields[key] ?? defaultValue;
+		const selectValue = (value: string) =>
+			onChange({ ...choices, fields: { ...choices.fields, [key]: value } });
+		if (key === "seasonFolder") {
+			return (
+				<SwitchRow
+					key={key}
+					title={title}
+					isOn={selectedValue === "true"}
+					onChange={(isOn) => selectValue(String(isOn))}
+				/>
+			);
+		}
+		return (
+			<SelectRow
+				key={key}
+				title={title}
+				options={fieldOptions.map(({ value, name }) => ({
+					value,
+					label: name ?? optionLabels[value] ?? value,
+				}))}
+				selectedValue={selectedValue}
+				onSelect={selectValue}
+			/>
+		);
+	}
+
 	return (
 		<RowGroup>
 			<SelectRow
@@ -36,26 +83,8 @@ export function ChoiceRows({ instanceName, options, choices, onChange }: ChoiceR
 				selectedValue={choices.rootFolderPath}
 				onSelect={(rootFolderPath) => onChange({ ...choices, rootFolderPath })}
 			/>
-			{options.fields.map((field) => (
-				<SelectRow
-					key={field.key}
-					title={t(`search.addSheet.field.${field.key}`)}
-					options={field.options.map(({ value, name }) => ({
-						value,
-						label: name ?? optionLabels[value] ?? value,
-					}))}
-					selectedValue={choices.fields[field.key] ?? field.defaultValue}
-					onSelect={(value) =>
-						onChange({ ...choices, fields: { ...choices.fields, [field.key]: value } })
-					}
-				/>
-			))}
-			<SwitchRow
-				title={t("search.addSheet.searchNow")}
-				subtitle={t("search.addSheet.searchNowNote", { name: instanceName })}
-				isOn={choices.searchNow}
-				onChange={(searchNow) => onChange({ ...choices, searchNow })}
-			/>
+			{options.fields.map(renderField)}
+			<SearchNowRow instanceName={instanceName} choices={choices} onChange={onChange} />
 		</RowGroup>
 	);
 }

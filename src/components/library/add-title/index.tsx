@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
 import { InstanceChips, useSelectedInstance } from "~/components/instances/instance-chips";
@@ -12,6 +13,7 @@ import { Button } from "~/primitives/button";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
+import { useSavedLibraries } from "~/queries/library/use-saved-libraries";
 import { useEnabledInstances } from "~/state/instances";
 import { InstanceSection } from "./instance-section";
 
@@ -21,7 +23,7 @@ type AddTitleSheetProps = {
 	externalId: string;
 	title: string;
 	poster: ImageLocation | null;
-	/** The search result that opened the sheet. Its instance is preselected. */
+	/** The search result that opened the sheet. Its instance is preselected; without it, the first one that lacks the title. */
 	result?: LookupResult;
 };
 
@@ -49,7 +51,16 @@ export function AddTitleSheet({ kind, externalId, title, poster, result }: AddTi
 	const instances = useEnabledInstances("library").filter(
 		({ type }) => SERVICES[type].titleKind === kind,
 	);
-	const [instance, selectInstance] = useSelectedInstance(instances, result?.instanceId);
+	const libraries = useSavedLibraries(instances);
+	// Computed once, because the addition itself changes which instance lacks the title.
+	const [initialId] = useState(
+		() =>
+			result?.instanceId ??
+			instances.find(
+				(_instance, index) => !libraries[index]?.some((other) => other.externalId === externalId),
+			)?.id,
+	);
+	const [instance, selectInstance] = useSelectedInstance(instances, initialId);
 	return (
 		<Sheet
 			title={title}

@@ -31,7 +31,13 @@ export function InstanceSection({
 	const { closeSheet } = useSheet();
 	const { id: instanceId, name } = instance;
 	const options = useQuery(getAddOptionsQuery(runtime, instanceId));
-	const candidate = useQuery(getAddCandidateQuery(runtime, instanceId, { externalId, title }));
+	const candidate = useQuery(
+		getAddCandidateQuery(runtime, instanceId, {
+			externalId,
+			title,
+			isAlbum: knownResult?.album !== undefined,
+		}),
+	);
 	const result =
 		candidate.data ?? (knownResult?.instanceId === instanceId ? knownResult : candidate.data);
 

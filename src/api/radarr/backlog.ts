@@ -1,0 +1,74 @@
+import type { Backlog, BacklogItem, BacklogKind } from "~/models/library/backlog";
+import type { BacklogReaders } from "../capabilities/backlog-operations";
+import { type JsonObject, readBoolean, readObject, readOptionalString } from "../http/decode";
+import { mapLibraryResponse } from "../http/library-response";
+import { TIMEOUT_MS } from "../http/timeouts";
+import { createBacklogItem, isTitleInBacklog } from "../managers/backlog";
+import type { ServarrApi } from "../servarr/api";
+import { countCutoffUnmetRecords, requestBacklog } from "../servarr/backlog";
+import type { BacklogMovieWire } from "../servarr/wire/backlog";
+import { mapMovie } from "./mappers";
+
+const BACKLOG_ROUTES_VERSION = "5.6";
+const LAST_SEARCH_TIME_VERSION = "5.10.3";
+
+function mapMovieItem(
+	instanceId: string,
+	movie: JsonObject,
+	reportsSearches: boolean,
+): BacklogItem {
+	const raw = readObject<BacklogMovieWire>(movie);
+	const title = mapMovie(instanceId, movie);
+	return createBacklogItem(title, {
+		releaseAt: readOptionalString(
+			raw.releaseDate ?? raw.digitalRelease ?? raw.physicalRelease ?? raw.inCinemas,
+		),
+		isReleased: title.hasFile || readBoolean(raw.isAvailable),
+		lastSearchAt: readOptionalString(raw.lastSearchTime),
+		reportsSearches,
+	});
+}
+
+/** For versions before `BACKLOG_ROUTES_VERSION`. */
+async function filterLibrary(
+	api: ServarrApi,
+	kind: BacklogKind,
+	signal?: AbortSignal,
+): Promise<Backlog> {
+	const response = await api.http.request(`${api.prefix}/movie`, {
+		signal,
+		timeoutMs: TIMEOUT_MS.library,
+	});
+	const items = await mapLibraryResponse(response, (raw) =>
+		isTitleInBacklog(mapMovie(api.instanceId, raw), kind)
+			? [mapMovieItem(api.instanceId, raw, false)]
+			: [],
+	);
+	return { items: items.flat(), isTruncated: false };
+}
+
+export function createRadarrBacklogReaders(api: ServarrApi): BacklogReaders {
+	async function createMapper(signal?: AbortSignal): Promise<(raw: JsonObject) => BacklogItem> {
+		const reportsSearches = await api.hasMinimumVersion(LAST_SEARCH_TIME_VERSION, signal);
+		return (raw) => mapMovieItem(api.instanceId, raw, reportsSearches);
+	}
+
+	return {
+		async listItems(kind, signal) {
+			if (!(await api.hasMinimumVersion(BACKLOG_ROUTES_VERSION, signal)))
+				return filterLibrary(api, kind, signal);
+			const query = { sortKey: "movieMetadata.year" };
+			return requestBacklog(api, kind, query, await createMapper(signal), signal);
+		},
+		async countCutoffUnmetItems(signal) {
+			if (await api.hasMinimumVersion(BACKLOG_ROUTES_VERSION, signal))
+				return countCutoffUnmetRecords(api, signal);
+			return (await filterLibrary(api, "cutoffUnmet", signal)).items.length;
+		},
+		async listItemsWithoutFile({ titleId }, signal) {
+			const mapItem = await createMapper(signal);
+			const item = mapItem(await api.requestObject(`/movie/${titleId}`, { signal }));
+			return item.hasFile ? [] : [item];
+		},
+	};
+}

@@ -1,0 +1,1 @@
+export { WantedPage as default } from "~/pages/wanted";

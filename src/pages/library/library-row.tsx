@@ -1,0 +1,123 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { TitleThumbnail } from "~/components/library/title-heading";
+import { Poster } from "~/components/poster";
+import { useHasLargeText } from "~/hooks/use-has-large-text";
+import { formatBytes, formatPercent, joinLabels } from "~/i18n/format";
+import { shortenNames } from "~/models/instances/short-names";
+import { getEntryException } from "~/models/library/entry-state";
+import { listMatchingCopies } from "~/models/library/library-filter";
+import { sumSizes } from "~/models/library/library-sort";
+import type { NamedOption } from "~/models/library/title";
+import { ChoiceMark } from "~/primitives/choice-row";
+import { ListRow } from "~/primitives/list-row";
+import { SkeletonLine } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import {
+	describeException,
+	describeKind,
+	describeRating,
+	describeSortValue,
+	type EntryViewProps,
+	EXCEPTION_COLORS,
+	listSharingInstances,
+} from "./entry-text";
+
+type LibraryRowProps = EntryViewProps & {
+	/** The quality profiles of each instance whose options have loaded. */
+	profilesByInstance: Record<string, NamedOption[] | undefined>;
+};
+
+export function LibraryRow({
+	entry,
+	filter,
+	instances,
+	sortField,
+	downloadPercent,
+	isSelected,
+	profilesByInstance,
+	onPress,
+	onLongPress,
+}: LibraryRowProps) {
+	const { t } = useTranslation();
+	const hasLargeText = useHasLargeText();
+	const copies = listMatchingCopies(entry, filter);
+	const title = copies[0] ?? entry.copies[0];
+	const sharingInstances = listSharingInstances(entry, instances);
+	const exception = getEntryException(copies, downloadPercent);
+	const profile = profilesByInstance[title.instanceId]?.find(
+		({ id }) => id === title.qualityProfileId,
+	);
+	const isSortedByDate = sortField === "added" || sortField === "nextRelease";
+	const labels = joinLabels(
+		describeKind(title),
+		title.year,
+		describeRating(title),
+		(isSortedByDate && describeSortValue(sortField, title, copies)) ||
+			shortenNames(sharingInstances.map(({ name }) => name)).join(" + ") ||
+			profile?.name,
+	);
+	const sizeBytes = sumSizes(copies);
+	const sizeText = sizeBytes > 0 ? formatBytes(sizeBytes) : t("common.noValue");
+	const value = downloadPercent === undefined ? sizeText : formatPercent(downloadPercent);
+	const fileText =
+		copies.length > 1 ? t("library.copyCount", { count: copies.length }) : title.fileQuality;
+	const stateText = exception ? describeException(exception, copies, sharingInstances) : fileText;
+	const state = (
+		<View style={styles.state(hasLargeText)}>
+			<Text variant="label" isTabular>
+				{value}
+			</Text>
+			{stateText && (
+				<Text variant="caption" color={exception ? EXCEPTION_COLORS[exception.type] : "secondary"}>
+					{stateText}
+				</Text>
+			)}
+		</View>
+	);
+	return (
+		<ListRow
+			testID="library-tile"
+			role={isSelected === undefined ? "button" : "checkbox"}
+			aria-checked={isSelected}
+			aria-label={[title.title, labels, value, stateText].filter(Boolean).join(", ")}
+			leading={<TitleThumbnail title={title} />}
+			trailing={
+				<>
+					{!hasLargeText && state}
+					{isSelected !== undefined && <ChoiceMark isSelected={isSelected} role="checkbox" />}
+				</>
+			}
+			onPress={() => onPress(entry)}
+			onLongPress={() => onLongPress(entry)}
+		>
+			<Text variant="rowTitle" numberOfLines={hasLargeText ? 2 : 1}>
+				{title.title}
+			</Text>
+			<Text variant="caption" color="secondary" numberOfLines={2}>
+				{labels}
+			</Text>
+			{hasLargeText && state}
+		</ListRow>
+	);
+}
+
+export function LibraryRowSkeleton({ aspectRatio }: { aspectRatio: number }) {
+	return (
+		<ListRow
+			leading={<Poster location={null} title={undefined} width={44} aspectRatio={aspectRatio} />}
+		>
+			<SkeletonLine variant="rowTitle" width="50%" />
+			<SkeletonLine variant="caption" width="35%" />
+		</ListRow>
+	);
+}
+
+const styles = StyleSheet.create({
+	state: (isBelowTitle: boolean) => ({
+		alignItems: isBelowTitle ? "flex-start" : "flex-end",
+		maxWidth: isBelowTitle ? undefined : "40%",
+		gap: 1,
+	}),
+});

@@ -1,0 +1,125 @@
+import { useEffect, useRef } from "react";
+import { MAX_TITLE_HISTORY_COUNT } from "~/api/capabilities/library-manager";
+import type { Instance } from "~/models/instances/instance";
+import {
+	type ReasonEvidence,
+	type ReasonSummary,
+	summarizeMissingReasons,
+} from "~/models/library/missing-reason";
+import type { TitleScope } from "~/models/library/title";
+import type { QueueItem } from "~/models/queue/queue-item";
+import { invalidateResource } from "~/queries/invalidation";
+import { getQueueItemsQuery, QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
+import {
+	type InstanceLoadState,
+	type InstanceResults,
+	isAnyInstancePending,
+	useInstanceQueries,
+} from "~/queries/use-instance-queries";
+import { useRuntime } from "~/runtime/app-runtime";
+import { useEnabledInstances } from "~/state/instances";
+import {
+	getIndexerAvailabilityQuery,
+	getItemsWithoutFileQuery,
+	getRecentHistoryQuery,
+} from "./backlog";
+import { getTitleHistoryQuery } from "./title-detail";
+
+const POLLING = { refetchInterval: QUEUE_POLL_INTERVAL_MS };
+
+/** Cached data of a failed instance is no evidence, because it can be outdated. */
+function getCurrentData<Data>(results: InstanceResults<Data>, index: number): Data | undefined {
+	return results.states[index]?.failure ? undefined : results.data[index];
+}
+
+/** Calls `onLeave` with the instance of each item that has left its queue: it was imported or it failed. */
+function useQueueDepartures(
+	queues: (QueueItem[] | undefined)[],
+	onLeave: (item: QueueItem) => void,
+): void {
+	const previousItemsRef = useRef<QueueItem[]>([]);
+	useEffect(() => {
+		const items = queues.flatMap((queueItems) => queueItems ?? []);
+		const getKey = ({ instanceId, id }: QueueItem) => `${instanceId}/${id}`;
+		const keys = new Set(items.map(getKey));
+		const departedItems = previousItemsRef.current.filter((item) => !keys.has(getKey(item)));
+		previousItemsRef.current = items;
+		for (const item of departedItems) onLeave(item);
+	}, [queues, onLeave]);
+}
+
+/** The polled queue of each instance. A finished download makes the reasons' other reads stale. */
+function useQueueEvidence(instances: Instance[]): InstanceResults<QueueItem[]> {
+	const runtime = useRuntime();
+	const queues = useInstanceQueries(instances, getQueueItemsQuery, POLLING);
+	useQueueDepartures(queues.data, ({ instanceId, title }) => {
+		invalidateResource(runtime, instanceId, "backlog");
+		if (!title) return;
+		invalidateResource(runtime, instanceId, "title", title.titleId);
+		invalidateResource(runtime, instanceId, "titleHistory", title.titleId);
+	});
+	return queues;
+}
+
+export type BacklogEvidence = {
+	/** An instance is absent while one of its reads is pending. */
+	evidenceByInstance: ReadonlyMap<string, ReasonEvidence>;
+	refetch(): Promise<unknown>;
+};
+
+/** The evidence for the reasons of any item of `instances`. */
+export function useBacklogEvidence(instances: Instance[]): BacklogEvidence {
+	const queues = useQueueEvidence(instances);
+	const histories = useInstanceQueries(instances, getRecentHistoryQuery);
+	const indexers = useInstanceQueries(instances, getIndexerAvailabilityQuery);
+	const evidenceByInstance = new Map<string, ReasonEvidence>();
+	for (const [index, { id }] of instances.entries()) {
+		const states = [queues, histories, indexers].flatMap((results) => results.states[index] ?? []);
+		if (isAnyInstancePending(states)) continue;
+		evidenceByInstance.set(id, {
+			queueItems: getCurrentData(queues, index),
+			history: getCurrentData(histories, index),
+			indexers: getCurrentData(indexers, index),
+		});
+	}
+	return {
+		evidenceByInstance,
+		refetch: () => Promise.all([queues.refetch(), histories.refetch(), indexers.refetch()]),
+	};
+}
+
+export type MissingReasonResult = {
+	/** Null when every item of the scope has its file. Undefined while loading and after a failure. */
+	summary: ReasonSummary | null | undefined;
+	/** The read of the scope's items. Undefined for an instance that is not an enabled manager. */
+	state: InstanceLoadState | undefined;
+};
+
+/** Why a title, a season, an album or an episode has no file. It never searches the indexers. */
+export function useMissingReason(instanceId: string, scope: TitleScope): MissingReasonResult {
+	const instances = useEnabledInstances("library").filter(({ id }) => id === instanceId);
+	const items = useInstanceQueries(instances, (runtime) =>
+		getItemsWithoutFileQuery(runtime, instanceId, scope),
+	);
+	const queues = useQueueEvidence(instances);
+	const histories = useInstanceQueries(instances, (runtime) =>
+		getTitleHistoryQuery(runtime, { instanceId, remoteId: scope.titleId }),
+	);
+	const indexers = useInstanceQueries(instances, getIndexerAvailabilityQuery);
+
+	const [state] = items.states;
+	const scopeItems = getCurrentData(items, 0);
+	const isPending = isAnyInstancePending([
+		...queues.states,
+		...histories.states,
+		...indexers.states,
+	]);
+	if (!scopeItems || isPending) return { summary: undefined, state };
+	const records = getCurrentData(histories, 0);
+	const summary = summarizeMissingReasons(scopeItems, {
+		queueItems: getCurrentData(queues, 0),
+		history: records && { records, isComplete: records.length < MAX_TITLE_HISTORY_COUNT },
+		indexers: getCurrentData(indexers, 0),
+	});
+	return { summary, state };
+}
