@@ -18,7 +18,8 @@ export class FakeHost {
 	readonly server: Server;
 	requests: RecordedRequest[] = [];
 	fault: Fault | null = null;
-	service: FakeService = { app: new Hono() };
+	private createService = (): FakeService => ({ app: new Hono() });
+	private service: FakeService | null = null;
 
 	constructor() {
 		const app = new Hono<{ Bindings: HttpBindings }>();
@@ -27,8 +28,15 @@ export class FakeHost {
 		this.server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
 	}
 
-	reset(service: FakeService): void {
-		this.service = service;
+	/** The first call after a reset creates the service. */
+	getService(): FakeService {
+		this.service ??= this.createService();
+		return this.service;
+	}
+
+	reset(createService: () => FakeService): void {
+		this.createService = createService;
+		this.service = null;
 		this.requests = [];
 		this.fault = null;
 	}
@@ -41,7 +49,7 @@ export class FakeHost {
 		this.requests.push({ method, path, headers: Object.fromEntries(headers), body });
 
 		const replay = new Request(url, { method, headers, body: bytes.byteLength > 0 ? bytes : null });
-		const createResponse = async () => this.service.app.fetch(replay, bindings);
+		const createResponse = async () => this.getService().app.fetch(replay, bindings);
 		const { fault } = this;
 		const isAffected = fault && `${method} ${path} ${body}`.includes(fault.match ?? "");
 		return isAffected ? applyFault(fault, bindings.incoming, createResponse) : createResponse();

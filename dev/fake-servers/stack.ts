@@ -5,12 +5,14 @@ import type { FakeDisk } from "./disk";
 import { DownloadStore } from "./download-store";
 import { FAKE_FACTORIES } from "./factories";
 import { FakeHost, type RecordedRequest } from "./fake-host";
-import type { FakeService, Scenario } from "./fake-service";
+import type { FakeContext, FakeService, Scenario } from "./fake-service";
 import type { Fault } from "./faults";
 import { closeServer, LOOPBACK_ADDRESS, listen } from "./listen";
 import { ReverseProxy } from "./reverse-proxy";
 
 const FAKE_NAMES = Object.keys(FAKE_FACTORIES) as FakeName[];
+/** These add nothing to `downloads` or the disk at their creation, so a reset leaves it to their first use. */
+const LAZY_FAKE_NAMES: ReadonlySet<FakeName> = new Set(["bazarr", "seerr", "tautulli"]);
 const DEFAULT_SCENARIO: Scenario = { seed: 1, itemCounts: {}, versions: {}, secrets: {} };
 
 type StackOptions = {
@@ -37,7 +39,7 @@ export class FakeStack implements StackControl {
 		const stack = new FakeStack();
 		for (const name of FAKE_NAMES)
 			stack.directUrls[name] = await stack.mountHost(name, stack.hosts[name]);
-		stack.controlHost.reset({ app: createControlApi(stack) });
+		stack.controlHost.reset(() => ({ app: createControlApi(stack) }));
 		await stack.mountHost("control", stack.controlHost);
 		stack.url = `http://${host}:${await listen(stack.proxy.server, host, port)}`;
 		stack.reset();
@@ -48,7 +50,7 @@ export class FakeStack implements StackControl {
 		this.scenario = { ...DEFAULT_SCENARIO, ...scenario };
 		this.downloads = new DownloadStore();
 		for (const name of FAKE_NAMES) {
-			const service = FAKE_FACTORIES[name]({
+			const context: FakeContext = {
 				name,
 				secrets: this.getSecrets(name),
 				seed: this.scenario.seed,
@@ -57,9 +59,10 @@ export class FakeStack implements StackControl {
 				downloads: this.downloads,
 				getUrl: (other) => this.getUrl(other),
 				getService: (other) => this.getService(other),
-			});
-			this.hosts[name].reset(service);
+			};
+			this.hosts[name].reset(() => FAKE_FACTORIES[name](context));
 		}
+		for (const name of FAKE_NAMES) if (!LAZY_FAKE_NAMES.has(name)) this.getService(name);
 	}
 
 	get disk(): FakeDisk {
@@ -83,7 +86,7 @@ export class FakeStack implements StackControl {
 
 	/** The running fake, typed as its factory returns it, for tests that read or change its state. */
 	getService<Service extends FakeService>(name: FakeName): Service {
-		return this.hosts[name].service as Service;
+		return this.hosts[name].getService() as Service;
 	}
 
 	setFault(name: FakeName, fault: Fault | null): void {

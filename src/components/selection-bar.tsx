@@ -4,7 +4,6 @@ import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { formatCount } from "~/i18n/format";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { CloseIcon } from "~/primitives/icons";
@@ -59,7 +58,7 @@ export function SelectionBar({
 				<IconButton icon={CloseIcon} label={t("common.selection.end")} onPress={onClose} />
 				<View style={styles.headingText}>
 					<Text variant="rowTitle" aria-live="polite" isTabular>
-						{t("common.selection.count", { formattedCount: formatCount(selectedCount) })}
+						{t("common.selection.count", { selectedCount })}
 					</Text>
 					{(disabledReason || description) && (
 						<Text variant="caption" color={disabledReason ? "warning" : "secondary"}>

@@ -29,7 +29,9 @@ test.each(Object.entries(unchangedTexts))("%s keeps its content", async (key, te
 
 	const storedAtom = STORED_ATOMS.find(({ definition }) => definition.key === key);
 
-	expect({ value: storedAtom && store.get(storedAtom) }).toMatchObject({ value: JSON.parse(text) });
+	expect({ value: storedAtom && store.get(storedAtom.decodedAtom).value }).toMatchObject({
+		value: JSON.parse(text),
+	});
 });
 
 test("the movie segment stays selected, with its filter and the sort order", async () => {
@@ -38,7 +40,7 @@ test("the movie segment stays selected, with its filter and the sort order", asy
 	expect(store.get(libraryChoicesAtom)).toMatchObject({
 		segment: "movies",
 		filters: { movies: { status: "missing", instanceId: getFormat1InstanceId("radarr") } },
-		sort: "added",
+		sort: { field: "added", isDescending: true },
 	});
 });
 
