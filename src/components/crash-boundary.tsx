@@ -75,7 +75,7 @@ export function CrashBoundary({ routeName, children }: CrashBoundaryProps) {
 	);
 }
 
-export type ScreenLayoutProps = { route: { name: string }; children: ReactNode };
+export type ScreenLayoutProps = { route: { key: string; name: string }; children: ReactNode };
 
 /** A navigator's `screenLayout`. A crash then replaces one screen, and the rest of the app stays usable. */
 export function renderScreenBoundary({ route, children }: ScreenLayoutProps): ReactElement {

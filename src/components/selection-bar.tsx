@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +9,7 @@ import { CloseIcon } from "~/primitives/icons";
 import { openSheetAtom } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { useDismissKey } from "~/primitives/use-dismiss-key";
+import { useIsVisible } from "~/queries/use-is-visible";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { useBottomInset } from "./screen/bottom-inset";
 
@@ -48,7 +48,7 @@ export function SelectionBar({
 }: SelectionBarProps) {
 	const { t } = useTranslation();
 	const bottomInset = useBottomInset();
-	const isFocused = useIsFocused();
+	const isFocused = useIsVisible();
 	const isSheetOpen = useAtomValue(openSheetAtom) !== null;
 	const areAllSelected = selectedCount > 0 && selectedCount === totalCount;
 	return (

@@ -1,6 +1,7 @@
+import { use } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsWide } from "~/primitives/use-is-wide";
+import { PaneWidthContext, useIsWindowWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 export const SIDEBAR_WIDTH = 224;
@@ -10,8 +11,10 @@ const MIN_CARD_WIDTH = 360;
 /** The width between a tab screen's margins. It is known on the first render, unlike a measured one. */
 export function useContentWidth(): number {
 	const { left, right } = useSafeAreaInsets();
-	const sidebarWidth = useIsWide() ? SIDEBAR_WIDTH : 0;
-	return useWindowDimensions().width - sidebarWidth - left - right - 2 * SCREEN_MARGIN;
+	const sidebarWidth = useIsWindowWide() ? SIDEBAR_WIDTH : 0;
+	const windowWidth = useWindowDimensions().width;
+	const screenWidth = use(PaneWidthContext) ?? windowWidth - sidebarWidth - left - right;
+	return screenWidth - 2 * SCREEN_MARGIN;
 }
 
 export function usePosterColumnCount(minColumnWidth: number): number {

@@ -1,8 +1,8 @@
 import { useAtomValue } from "jotai";
-import { useIsWide } from "~/primitives/use-is-wide";
+import { useIsWindowWide } from "~/primitives/use-is-wide";
 import { hasInstancesAtom } from "~/state/instances";
 
 export function useHasSidebar(): boolean {
 	const hasInstances = useAtomValue(hasInstancesAtom);
-	return useIsWide() && hasInstances;
+	return useIsWindowWide() && hasInstances;
 }

@@ -1,5 +1,4 @@
 import { type UseQueryResult, useQueries, useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { toFailure } from "~/api/http/service-error";
 import { getAgeMs } from "~/models/clock";
@@ -12,6 +11,7 @@ import { overlaysAtom } from "~/state/overlays";
 import { applyUpdates } from "./data-updates";
 import type { InstanceQuery } from "./instance-query";
 import { refreshQuery } from "./refresh";
+import { useIsVisible } from "./use-is-visible";
 import { useStableArray } from "./use-stable-array";
 
 /** The load state of one instance's query. */
@@ -78,7 +78,7 @@ export function useInstanceQueries<Data>(
 	const checks = useAtomValue(instanceChecksAtom);
 	const queries = instances.map(({ id }) => ({ ...getQuery(runtime, id), refetchInterval }));
 	// The `combine` option would compare and copy every title and torrent at each change of any query.
-	const results = useQueries({ queries, subscribed: useIsFocused() });
+	const results = useQueries({ queries, subscribed: useIsVisible() });
 	const overlays = useAtomValue(overlaysAtom);
 	const data = useStableArray(
 		queries.map(({ queryKey }, index) => applyUpdates(overlays, queryKey, results[index]?.data)),

@@ -1,10 +1,10 @@
-import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
+import { useIsVisible } from "~/queries/use-is-visible";
 import { renderScreenBoundary, type ScreenLayoutProps } from "../crash-boundary";
 
 function Scene({ children }: { children: ReactNode }) {
 	return (
-		<div style={{ display: "contents", visibility: useIsFocused() ? "inherit" : "hidden" }}>
+		<div style={{ display: "contents", visibility: useIsVisible() ? "inherit" : "hidden" }}>
 			{children}
 		</div>
 	);

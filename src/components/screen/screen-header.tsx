@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,6 +7,7 @@ import { IconButton } from "~/primitives/icon-button";
 import { BackIcon, RefreshIcon, SearchIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { SCREEN_MARGIN } from "~/theme/tokens";
+import { ListPaneContext } from "../navigation/use-detail-link";
 import { useRefresh } from "./use-refresh";
 
 export type HeaderProps = {
@@ -32,6 +33,11 @@ export function ScreenHeader({
 }: HeaderProps) {
 	const { t } = useTranslation();
 	const refresh = useRefresh();
+	const listPane = use(ListPaneContext);
+	function leaveScreen(): void {
+		listPane?.closeDetail();
+		goBack();
+	}
 	// Browsers have no pull to refresh.
 	const refreshButton = Platform.OS === "web" && refresh && (
 		<IconButton
@@ -44,7 +50,7 @@ export function ScreenHeader({
 	return (
 		<View style={styles.header(isRoot)}>
 			{!isRoot && (
-				<IconButton icon={BackIcon} label={t("common.back")} isRepeatable onPress={goBack} />
+				<IconButton icon={BackIcon} label={t("common.back")} isRepeatable onPress={leaveScreen} />
 			)}
 			<View style={styles.title}>
 				{!isTitleHidden && (

@@ -1,10 +1,10 @@
-import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useHasSidebar } from "~/hooks/use-has-sidebar";
+import { useIsVisible } from "~/queries/use-is-visible";
 import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 import { BottomInsetContext, useBottomInset } from "./bottom-inset";
 import { type BackgroundProps, ScreenBackground } from "./screen-background";
@@ -35,14 +35,14 @@ export function Screen({
 	const insets = useSafeAreaInsets();
 	const hasSidebar = useHasSidebar();
 	const bottomInset = useBottomInset();
-	const isFocused = useIsFocused();
+	const isVisible = useIsVisible();
 	const [isRefreshing, setIsRefreshing] = useState(false);
 	function startRefresh(): void {
 		setIsRefreshing(true);
 		onRefresh?.().finally(() => setIsRefreshing(false));
 	}
 	return (
-		<View aria-hidden={!isFocused} style={styles.screen(insets, hasSidebar)}>
+		<View aria-hidden={!isVisible} style={styles.screen(insets, hasSidebar)}>
 			<ScreenBackground artwork={artwork} tint={tint} />
 			{backdrop}
 			<RefreshContext value={onRefresh ? { isRefreshing, startRefresh } : null}>

@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TABS } from "~/components/navigation/destinations";
 import { TAB_BAR_HEIGHT, TabBar } from "~/components/navigation/tab-bar";
 import { BottomInsetContext } from "~/components/screen/bottom-inset";
-import { useIsWide } from "~/primitives/use-is-wide";
+import { useIsWindowWide } from "~/primitives/use-is-wide";
 
 export function TabsLayout() {
-	const isWide = useIsWide();
+	const isWide = useIsWindowWide();
 	const { bottom } = useSafeAreaInsets();
 	return (
 		<BottomInsetContext value={isWide ? bottom : bottom + TAB_BAR_HEIGHT}>

@@ -1,5 +1,4 @@
-import { Stack } from "expo-router";
-import { STACK_PROPS } from "~/components/navigation/stack-props";
+export { TabStack as default } from "~/pages/shell/tab-stack";
 
 /** The first screen of each tab's stack, which a link to a deeper screen opens beneath it. */
 export const unstable_settings = {
@@ -9,7 +8,3 @@ export const unstable_settings = {
 	queue: { anchor: "queue" },
 	more: { anchor: "more" },
 };
-
-export default function TabStackLayout() {
-	return <Stack {...STACK_PROPS} />;
-}

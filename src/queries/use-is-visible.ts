@@ -1,0 +1,11 @@
+import { useIsFocused } from "expo-router";
+import { createContext, use } from "react";
+
+/** Whether a list that stands beside its detail is shown. Null for any other screen. */
+export const ListVisibilityContext = createContext<boolean | null>(null);
+
+/** Whether the user can see this screen. A list beside its detail is visible without being focused. */
+export function useIsVisible(): boolean {
+	const isFocused = useIsFocused();
+	return use(ListVisibilityContext) ?? isFocused;
+}
