@@ -12,8 +12,10 @@ export type ListPane = {
 export const ListPaneContext = createContext<ListPane | null>(null);
 
 type DetailLink = {
+	/** The list stands beside its detail. */
+	isBesideDetail: boolean;
 	/** The row's detail is open beside the list. */
-	isSelected: boolean;
+	isOpen: boolean;
 	/** Calls `pushDetail` after closing an open detail, so that Back leads to the list, as on a phone. */
 	openDetail(pushDetail: () => void): void;
 };
@@ -23,7 +25,8 @@ export function useDetailLink(params: Record<string, string | number | undefined
 	const pane = use(ListPaneContext);
 	const detailParams = pane?.detail?.params as Record<string, unknown> | undefined;
 	return {
-		isSelected:
+		isBesideDetail: pane !== null,
+		isOpen:
 			detailParams !== undefined &&
 			Object.entries(params).every(([name, value]) => String(detailParams[name]) === String(value)),
 		openDetail(pushDetail) {

@@ -1,9 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { TmdbReference } from "~/models/discovery/discovery";
 import { useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { getRequestedTitleQuery } from "~/queries/requests/requests";
+import { useIsVisible } from "~/queries/use-is-visible";
 import { useRuntime } from "~/runtime/app-runtime";
 
 export type ShownTitle = {
@@ -19,7 +19,7 @@ export function useRequestedTitle(reference: TmdbReference & { instanceId: strin
 	const { t } = useTranslation();
 	const { data, isPending } = useQuery({
 		...getRequestedTitleQuery(useRuntime(), reference),
-		subscribed: useIsFocused(),
+		subscribed: useIsVisible(),
 	});
 	return {
 		title: data?.title || t("requests.unknownTitle", { tmdbId: reference.tmdbId }),

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ServiceIcon } from "~/components/instances/service-icon";
 import { STATUS_COLORS, StatusDot } from "~/components/instances/status-dot";
+import { OpenRowHighlight } from "~/components/navigation/open-row-highlight";
+import { useDetailLink } from "~/components/navigation/use-detail-link";
 import { describeFailure } from "~/i18n/describe-failure";
 import { joinLabels } from "~/i18n/format";
 import { formatStoredAge } from "~/i18n/format-stored-age";
@@ -27,13 +29,19 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 	const failure = enabled ? check.failure : null;
 	const failureTitle = failure && describeFailure(failure).title;
 	const cause = failureTitle !== statusText && failureTitle;
+	const { isBesideDetail, isOpen, openDetail } = useDetailLink({ instanceId: id });
+
+	function openInstance(): void {
+		if (isBesideDetail) openDetail(() => router.push(`/instance/${id}`));
+		else router.push({ pathname: "/connect", params: { instanceId: id, from: "instances" } });
+	}
+
 	return (
 		<View style={styles.row}>
+			{isOpen && <OpenRowHighlight overhang={14} />}
 			<Pressable
 				aria-label={[name, statusText, cause, checkText].filter(Boolean).join(", ")}
-				onPress={() =>
-					router.push({ pathname: "/connect", params: { instanceId: id, from: "instances" } })
-				}
+				onPress={openInstance}
 				style={styles.button}
 			>
 				<ServiceIcon type={type} size={40} />

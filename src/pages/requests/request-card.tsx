@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native-unistyles";
+import { OpenRowHighlight } from "~/components/navigation/open-row-highlight";
+import { useDetailLink } from "~/components/navigation/use-detail-link";
 import { TitleSummary, TitleSummarySkeleton } from "~/components/requests/title-summary";
 import { useRequestedTitle } from "~/components/requests/use-requested-title";
 import { joinLabels } from "~/i18n/format";
@@ -22,11 +24,16 @@ function openRequest({ instanceId, id }: MediaRequest): void {
 export function RequestCard({ request }: { request: MediaRequest }) {
 	const labels = useRequestLabels(request);
 	const shownTitle = useRequestedTitle(request);
+	const { isOpen, openDetail } = useDetailLink({
+		instanceId: request.instanceId,
+		requestId: request.id,
+	});
 	return (
 		<Card role="group" aria-label={shownTitle.title} style={styles.card}>
+			{isOpen && <OpenRowHighlight overhang={0} />}
 			<TitleSummary
 				shownTitle={shownTitle}
-				onPress={() => openRequest(request)}
+				onPress={() => openDetail(() => openRequest(request))}
 				trailing={<RequestMenuButton request={request} title={shownTitle.title} />}
 			>
 				<Text variant="caption" color="secondary">

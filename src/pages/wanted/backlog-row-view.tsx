@@ -6,7 +6,9 @@ import {
 	describeReasonShare,
 	REASON_TONES,
 } from "~/components/library/missing-reason/reason-text";
+import { OpenRowHighlight } from "~/components/navigation/open-row-highlight";
 import { openEpisode, openTitle } from "~/components/navigation/title-links";
+import { useDetailLink } from "~/components/navigation/use-detail-link";
 import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { joinLabels } from "~/i18n/format";
@@ -63,13 +65,20 @@ export function BacklogRowView({
 	const [item] = row.items;
 	const instanceLabel = useInstanceLabel(item.instanceId);
 	const disabledReason = useWriteDisabledReason(item.instanceId);
+	const { scope } = row;
+	const { isOpen, openDetail } = useDetailLink({
+		instanceId: item.instanceId,
+		titleId: scope.titleId,
+		episodeId: scope.type === "part" ? scope.partId : undefined,
+	});
 	const isSelecting = isSelected !== undefined;
 	return (
 		<View testID="backlog-row" style={styles.row}>
+			{isOpen && <OpenRowHighlight />}
 			<Pressable
 				role={isSelecting ? "checkbox" : "button"}
 				aria-checked={isSelected}
-				onPress={() => (isSelecting ? onToggle(row) : openRow(row))}
+				onPress={() => (isSelecting ? onToggle(row) : openDetail(() => openRow(row)))}
 				onLongPress={() => onToggle(row)}
 				style={styles.content}
 			>

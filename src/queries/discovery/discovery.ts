@@ -7,7 +7,6 @@ import {
 	useMutation,
 	useQuery,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import type { TmdbClient } from "~/api/tmdb/client";
 import {
 	type Collection,
@@ -24,6 +23,7 @@ import {
 import type { Person, PersonDetail } from "~/models/discovery/person";
 import { HOUR_MS, MINUTE_MS } from "~/models/duration";
 import type { Page } from "~/models/paging";
+import { useIsVisible } from "~/queries/use-is-visible";
 import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 import { createTmdbKey } from "./resources";
 import { getTmdbClient, readOwnToken } from "./tmdb-client";
@@ -59,7 +59,7 @@ function useTmdbQuery<Data>(
 	return useQuery({
 		queryKey,
 		queryFn: async ({ signal }) => fetchData(await getTmdbClient(runtime), signal),
-		subscribed: useIsFocused(),
+		subscribed: useIsVisible(),
 		...CACHE_TIMES,
 	});
 }
@@ -77,7 +77,7 @@ function useTmdbPages<Item>(
 		initialPageParam: 1,
 		getNextPageParam: (page, _pages, pageNumber) => (page.hasMore ? pageNumber + 1 : undefined),
 		select: selectItems,
-		subscribed: useIsFocused(),
+		subscribed: useIsVisible(),
 		...CACHE_TIMES,
 	});
 }

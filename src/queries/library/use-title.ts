@@ -1,5 +1,4 @@
 import { useQueries, useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { toFailure } from "~/api/http/service-error";
 import type { Instance } from "~/models/instances/instance";
@@ -7,6 +6,7 @@ import { isSameWork } from "~/models/library/library";
 import type { Title, TitleDetail } from "~/models/library/title";
 import { applyUpdates } from "~/queries/data-updates";
 import { type InstanceLoadState, useInstanceQuery } from "~/queries/use-instance-queries";
+import { useIsVisible } from "~/queries/use-is-visible";
 import { useRuntime } from "~/runtime/app-runtime";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
@@ -30,7 +30,7 @@ export function useTitle(instance: Instance, remoteId: number): TitleResult {
 	const overlays = useAtomValue(overlaysAtom);
 	const { data: detail, result } = useInstanceQuery({
 		...getTitleDetailQuery(runtime, { instanceId: instance.id, remoteId }),
-		subscribed: useIsFocused(),
+		subscribed: useIsVisible(),
 	});
 	const libraryQuery = getTitlesQuery(runtime, instance.id);
 	const entry = useQuery({

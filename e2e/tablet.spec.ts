@@ -1,0 +1,83 @@
+import { expect, test } from "./support/fixtures";
+
+test.use({ viewport: { width: 1180, height: 820 } });
+
+test.describe("Instances", () => {
+	test.beforeEach(async ({ app }) => {
+		await app.connect("sonarr", "radarr");
+		await app.navigate("/instances");
+	});
+
+	test("shows an instance beside the list", async ({ app, page }) => {
+		await app.getButton(/^Radarr, Online/).click();
+
+		await expect(page.getByRole("heading", { name: "Instances" })).toBeVisible();
+		await expect(app.getButton("Edit Radarr")).toBeVisible();
+	});
+
+	test("Back leads to the list, also after a second row was opened", async ({ app, page }) => {
+		await app.getButton(/^Radarr, Online/).click();
+		await app.getButton(/^Sonarr, Online/).click();
+		await expect(app.getButton("Edit Sonarr")).toBeVisible();
+
+		await app.getButton("Back").last().click();
+
+		await expect(page).toHaveURL(/\/instances$/);
+		await expect(app.getText("Choose an instance")).toBeVisible();
+	});
+
+	test("the list's Back leaves the list and its detail", async ({ app, page }) => {
+		await app.getButton(/^Radarr, Online/).click();
+		await expect(app.getButton("Edit Radarr")).toBeVisible();
+
+		await app.getButton("Back").first().click();
+
+		await expect(page.getByRole("heading", { name: "Dashboard" })).toBeVisible();
+	});
+
+	test("a narrower window keeps the open detail and hides the list", async ({ app, page }) => {
+		await app.getButton(/^Radarr, Online/).click();
+
+		await page.setViewportSize({ width: 999, height: 820 });
+
+		await expect(app.getButton("Edit Radarr")).toBeVisible();
+		await expect(page.getByRole("heading", { name: "Instances" })).toBeHidden();
+	});
+});
+
+test("Wanted shows an episode beside the list", async ({ app, page }) => {
+	await app.connect("sonarr");
+	await app.navigate("/wanted");
+	const row = page
+		.getByTestId("backlog-row")
+		.filter({ hasText: /S\d\dE\d\d/ })
+		.first();
+
+	await row.getByRole("button").first().click();
+
+	await expect(page).toHaveURL(/\/episode\//);
+	await expect(row.getByTestId("open-row")).toBeVisible();
+});
+
+test("Requests shows a request beside the list", async ({ app, page }) => {
+	await app.connect("seerr");
+	await app.navigate("/requests");
+	const card = page.getByRole("group", { name: "Marigold" });
+
+	await card.getByRole("link").click();
+
+	await expect(page.getByRole("heading", { name: "Marigold" })).toBeVisible();
+	await expect(card.getByTestId("open-row")).toBeVisible();
+});
+
+test("a list keeps its filter while another section covers it", async ({ app, page }) => {
+	await app.connect("seerr");
+	await app.navigate("/requests");
+	await page.getByRole("tab", { name: "Approved" }).click();
+	await page.getByRole("link", { name: "Search" }).click();
+	await expect(page.getByRole("tab", { name: "Approved" })).toBeHidden();
+
+	await app.getButton("Back").click();
+
+	await expect(page.getByRole("tab", { name: "Approved", selected: true })).toBeVisible();
+});
