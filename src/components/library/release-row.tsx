@@ -45,7 +45,6 @@ function ReleaseBadges({ release }: { release: Release }) {
 				<Badge
 					label={t("title.release.seeders", {
 						count: seederCount,
-						formattedCount: formatCount(seederCount),
 					})}
 					tone={seederCount > 0 ? "success" : "error"}
 				/>

@@ -1,18 +1,15 @@
 import type { Metric } from "~/components/queue/metric-tiles";
 import { t } from "~/i18n";
 import { formatDuration, formatPercent, splitBytes, splitSpeed } from "~/i18n/format";
+import { createNumberFormatter } from "~/i18n/format-number";
 import { type Download, isHistoryEntry } from "~/models/queue/download";
 import type { DownloadDetail } from "~/models/queue/download-detail";
 import { getEtaSeconds } from "~/models/queue/queue-row";
 
-const ratioFormat = new Intl.NumberFormat(undefined, {
+export const formatRatio = createNumberFormatter({
 	minimumFractionDigits: 2,
 	maximumFractionDigits: 2,
 });
-
-export function formatRatio(ratio: number): string {
-	return ratioFormat.format(ratio);
-}
 
 /** The figures that matter at the download's stage. `detail` is undefined while it loads. */
 export function listMetrics(

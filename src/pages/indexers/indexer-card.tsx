@@ -5,7 +5,7 @@ import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { useNow } from "~/hooks/use-now";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
-import { formatCount, formatDuration, joinLabels } from "~/i18n/format";
+import { formatDuration, joinLabels } from "~/i18n/format";
 import {
 	getIndexerState,
 	type Indexer,
@@ -74,10 +74,9 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 		instanceLabel,
 		protocol && t(`indexers.protocol.${protocol}`),
 		privacy && t(`indexers.privacy.${privacy}`),
-		usage &&
-			t("indexers.grabCount", { count: usage.grabCount, amount: formatCount(usage.grabCount) }),
+		usage && t("indexers.grabCount", { count: usage.grabCount }),
 		usage?.averageResponseMs &&
-			t("indexers.responseTime", { amount: formatCount(usage.averageResponseMs) }),
+			t("indexers.responseTime", { amount: Math.round(usage.averageResponseMs) }),
 	);
 
 	return (

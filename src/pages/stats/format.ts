@@ -1,5 +1,5 @@
 import { t } from "~/i18n";
-import { formatCount, formatEpisodeCode, joinLabels } from "~/i18n/format";
+import { formatEpisodeCode, joinLabels } from "~/i18n/format";
 import type { PlayedMedia } from "~/models/stats/stats";
 
 export function formatSubtitle({ episode, subtitle }: PlayedMedia): string {
@@ -10,10 +10,10 @@ export function formatSubtitle({ episode, subtitle }: PlayedMedia): string {
 }
 
 export function formatPlayCount(count: number): string {
-	return t("stats.playCount", { count, amount: formatCount(count) });
+	return t("stats.playCount", { count });
 }
 
 export function formatBandwidth(kilobitsPerSecond: number): string {
-	const amount = (kilobitsPerSecond / 1000).toLocaleString(undefined, { maximumFractionDigits: 1 });
+	const amount = Math.round(kilobitsPerSecond / 100) / 10;
 	return t("stats.streams.bandwidth", { amount });
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { type ActionTarget, useMonitorAction } from "~/components/library/use-scope-actions";
 import { Poster } from "~/components/poster";
-import { formatBytes, formatCount, formatSeasonName, joinLabels } from "~/i18n/format";
+import { formatBytes, formatSeasonName, joinLabels } from "~/i18n/format";
 import type { Title, TitleGroup } from "~/models/library/title";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
@@ -39,7 +39,7 @@ export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) 
 	const openMenu = () => openSheet(<ScopeMenuSheet target={target} heading={label} />);
 	const labels = joinLabels(
 		group.year,
-		t(`title.fileCount.${kind}`, { count: partCount, fileCount: formatCount(fileCount) }),
+		t(`title.fileCount.${kind}`, { count: partCount, fileCount }),
 		sizeBytes > 0 && formatBytes(sizeBytes),
 	);
 	return (
