@@ -1,33 +1,53 @@
+import type {
+	AlbumWire,
+	ArtistMetadataWire,
+	ArtistWire,
+	TrackFileWire,
+	TrackStatisticsWire,
+	TrackWire,
+} from "~/api/lidarr/wire-types";
 import { getArtworkUrl } from "../catalog/artwork";
-import { type CatalogTitle, generateName } from "../catalog/catalog";
+import type { CatalogTitle } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
 import type { FakeContext } from "../fake-service";
 import type { FakeEvent } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
 import { type FakeItem, type FakeTitle, getSizeOnDisk, isMissing } from "../manager/library";
+import { getTitlePath } from "../manager/library-files";
 import type { Resource } from "../servarr/manager-definition";
 import {
-	getTitlePath,
-	serializeFile,
+	formatLastSearch,
+	serializeFiles,
 	serializeLibraryFields,
 	serializeWebhookRelease,
 } from "../servarr/resources";
+import { ID_STRIDE, listTracks } from "./seed";
 
-const ID_STRIDE = 100;
+const MEDIA_INFO = {
+	audioCodec: "FLAC",
+	audioChannels: 2,
+	audioBitRate: "941 kbps",
+	audioBits: "16bit",
+	audioSampleRate: "44.1kHz",
+};
 
 function countTracks(albums: FakeItem[]): number {
-	return albums.reduce((total, { id }) => total + pickInteger(`${id}/tracks`, 8, 12), 0);
+	return albums.reduce((total, album) => total + listTracks(album).length, 0);
 }
 
 export function getAlbumReleaseId(album: FakeItem): number {
 	return album.id * ID_STRIDE;
 }
 
-function serializeStatistics(albums: FakeItem[]): Resource {
-	const trackFileCount = countTracks(albums.filter(({ hasFile }) => hasFile));
+function serializeStatistics(albums: FakeItem[]): TrackStatisticsWire {
+	const storedAlbums = albums.filter(({ hasFile }) => hasFile);
+	const trackFileCount = storedAlbums.reduce(
+		(total, album) => total + (album.files ?? listTracks(album)).length,
+		0,
+	);
 	return {
 		trackFileCount,
-		trackCount: trackFileCount + countTracks(albums.filter(isMissing)),
+		trackCount: countTracks(storedAlbums) + countTracks(albums.filter(isMissing)),
 		totalTrackCount: countTracks(albums),
 		sizeOnDisk: getSizeOnDisk(albums),
 	};
@@ -39,7 +59,7 @@ export function serializeMetadata({
 	overview,
 	genres,
 	credit,
-}: CatalogTitle): Resource {
+}: CatalogTitle): ArtistMetadataWire {
 	return {
 		artistName: title,
 		foreignArtistId: externalId,
@@ -50,21 +70,22 @@ export function serializeMetadata({
 	};
 }
 
-export function serializeArtist(context: FakeContext, title: FakeTitle): Resource {
+export function serializeArtist(context: FakeContext, title: FakeTitle): ArtistWire {
 	return {
 		...serializeMetadata(title.catalog),
 		...serializeLibraryFields(context, title),
 		metadataProfileId: 2,
-		statistics: { albumCount: title.items.length, ...serializeStatistics(title.items) },
+		...title.settings,
+		statistics: serializeStatistics(title.items),
 	};
 }
 
-export function serializeAlbum(context: FakeContext, title: FakeTitle, album: FakeItem): Resource {
+export function serializeAlbum(context: FakeContext, title: FakeTitle, album: FakeItem): AlbumWire {
 	return {
 		id: album.id,
 		artistId: title.id,
 		title: album.name,
-		albumType: "Album",
+		lastSearchTime: formatLastSearch(album),
 		releaseDate: formatInstant(album.releasesAt),
 		monitored: album.monitored,
 		releases: [{ id: getAlbumReleaseId(album), monitored: true }],
@@ -80,29 +101,26 @@ export function serializeAlbum(context: FakeContext, title: FakeTitle, album: Fa
 	};
 }
 
-export function serializeTracks(album: FakeItem): Resource[] {
-	return Array.from({ length: countTracks([album]) }, (_, index) => {
-		const id = album.id * ID_STRIDE + index + 1;
+export function serializeTracks(album: FakeItem): TrackWire[] {
+	return listTracks(album).map(({ id, number, name }) => {
+		const hasFile = album.hasFile && (album.files?.some((file) => file.id === id) ?? true);
 		return {
 			id,
-			albumId: album.id,
-			trackNumber: `${index + 1}`,
-			absoluteTrackNumber: index + 1,
+			trackNumber: `${number}`,
+			absoluteTrackNumber: number,
 			mediumNumber: 1,
-			title: generateName(`track/${id}`),
+			title: name,
 			duration: pickInteger(`${id}/duration`, 150, 380) * 1000,
-			hasFile: album.hasFile,
-			trackFileId: album.hasFile ? id : 0,
+			hasFile,
+			trackFileId: hasFile ? id : 0,
 		};
 	});
 }
 
-export function serializeTrackFiles(title: FakeTitle, album: FakeItem): Resource[] {
-	return serializeTracks(album).map((track, _index, tracks) => ({
-		...serializeFile(title, album, `${album.name}/${track.trackNumber} - ${track.title}.flac`),
-		id: track.id,
-		relativePath: undefined,
-		size: Math.round(album.sizeBytes / tracks.length),
+export function serializeTrackFiles(title: FakeTitle, album: FakeItem): TrackFileWire[] {
+	return serializeFiles(title, album, MEDIA_INFO).map(({ relativePath, languages, ...file }) => ({
+		...file,
+		albumId: album.id,
 	}));
 }
 

@@ -2,7 +2,7 @@ import { type CatalogTitle, formatReleaseTitle, generateName } from "../catalog/
 import { pickInteger } from "../catalog/random";
 import { getCalendarDate } from "../manager/dates";
 import type { SeededDownload } from "../manager/fake-manager";
-import type { ItemSeed, LibraryDefinition } from "../manager/library";
+import type { FakeItem, ItemSeed, LibraryDefinition } from "../manager/library";
 
 /** Days from today until the release of an artist's newest album. */
 const NEWEST_ALBUM_OFFSETS: Record<string, number> = {
@@ -29,12 +29,28 @@ function createAlbums({ title, year, tmdbId }: CatalogTitle): ItemSeed[] {
 	});
 }
 
+/** The ids of an album's release and tracks start at its own id times this. */
+export const ID_STRIDE = 100;
+
+export function listTracks(album: FakeItem): { id: number; number: number; name: string }[] {
+	return Array.from({ length: pickInteger(`${album.id}/tracks`, 8, 12) }, (_, index) => {
+		const id = album.id * ID_STRIDE + index + 1;
+		return { id, number: index + 1, name: generateName(`track/${id}`) };
+	});
+}
+
 export const ARTIST_LIBRARY: LibraryDefinition = {
 	kind: "artist",
 	rootFolderPaths: ["/data/music"],
 	qualityProfileNames: ["Any", "Lossless", "Standard"],
 	qualities: ["FLAC 24bit", "FLAC", "MP3-192"],
 	createItems: createAlbums,
+	formatFiles: (_title, album) =>
+		listTracks(album).map(({ id, number, name }, _index, tracks) => ({
+			id,
+			relativePath: `${album.name}/${number} - ${name}.flac`,
+			sizeBytes: Math.round(album.sizeBytes / tracks.length),
+		})),
 	formatReleaseName: ({ catalog }, items) =>
 		formatReleaseTitle(`${catalog.title}-${items.length === 1 ? items[0]?.name : "Discography"}`),
 };

@@ -77,7 +77,8 @@ function createDefinition(context: FakeContext, library: FakeLibrary): ServarrDe
 export function createFakeLidarr(context: FakeContext): FakeLidarr {
 	const state = createManagerState(context, ARTIST_LIBRARY, ARTIST_DOWNLOADS);
 	const { library } = state;
-	const manager = createFakeServarrManager(context, state, createDefinition(context, library));
+	const definition = createDefinition(context, library);
+	const manager = createFakeServarrManager(context, state, definition);
 	const { api } = manager;
 
 	api.get("/metadataprofile", ({ json }) => json(METADATA_PROFILES));
@@ -95,12 +96,17 @@ export function createFakeLidarr(context: FakeContext): FakeLidarr {
 		return json([], 202);
 	});
 	api.get("/track", ({ req, json }) =>
-		json(serializeTracks(getItem(library, req.query("albumId")).item)),
+		json(
+			definition.selectItems(req.query()).flatMap(({ items }) => items.flatMap(serializeTracks)),
+		),
 	);
-	api.get("/trackfile", ({ req, json }) => {
-		const { title, item } = getItem(library, req.query("albumId"));
-		return json(item.hasFile ? serializeTrackFiles(title, item) : []);
-	});
+	api.get("/trackfile", ({ req, json }) =>
+		json(
+			definition
+				.selectItems(req.query())
+				.flatMap(({ title, items }) => items.flatMap((album) => serializeTrackFiles(title, album))),
+		),
+	);
 	api.get("/mediacover/album/:id/:fileName", ({ req }) =>
 		createArtworkResponse(getItem(library, req.param("id")).item.name, "cover"),
 	);

@@ -1,4 +1,9 @@
 import { Hono } from "hono";
+import type {
+	BookHistoryRecordWire,
+	BookReleaseWire,
+	SearchAndDownloadWire,
+} from "~/api/listenarr/wire-types";
 import { HOUR_MS } from "~/models/duration";
 import { FAILURE_MESSAGE, type TrackedDownload } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
@@ -39,7 +44,7 @@ function serializeQueueItem(tracked: TrackedDownload): object {
 	};
 }
 
-function serializeRelease(release: FakeRelease): object {
+function serializeRelease(release: FakeRelease): BookReleaseWire {
 	return {
 		title: release.name,
 		size: release.sizeBytes,
@@ -88,7 +93,7 @@ export function createDownloadRoutes({ library, activity }: ManagerState): Hono 
 		return json({
 			success,
 			message: success ? "Sent to the download client" : "No acceptable results found",
-		});
+		} satisfies SearchAndDownloadWire);
 	});
 	routes.get("/search/indexers", ({ req, json }) => {
 		const releases = library.titles
@@ -111,19 +116,18 @@ export function createDownloadRoutes({ library, activity }: ManagerState): Hono 
 		const records = activity
 			.listRecords()
 			.filter(({ release }) => !audiobookId || `${release.title.id}` === audiobookId);
-		const history = records
-			.slice(offset, offset + limit)
-			.map(({ id, event, occurredAt, downloadId, release }) => ({
+		const history = records.slice(offset, offset + limit).map(
+			({ id, event, occurredAt, downloadId, release }): BookHistoryRecordWire => ({
 				id,
 				timestamp: formatStoredInstant(occurredAt),
 				eventType: EVENT_TYPES[event],
-				outcome: event === "failed" ? "Failed" : "Succeeded",
 				audiobookId: release.title.id,
 				audiobookTitle: release.title.catalog.title,
 				sourceTitle: release.name,
 				message: event === "failed" ? FAILURE_MESSAGE : undefined,
 				downloadId,
-			}));
+			}),
+		);
 		return json({ history, total: records.length, limit, offset });
 	});
 	return routes;

@@ -1,4 +1,5 @@
 import { Hono } from "hono";
+import type { BookSearchResultWire, BookWire } from "~/api/listenarr/wire-types";
 import { createArtworkResponse, getArtworkUrl } from "../catalog/artwork";
 import type { CatalogTitle } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
@@ -6,6 +7,7 @@ import type { FakeContext } from "../fake-service";
 import { formatInstant } from "../manager/dates";
 import type { ManagerState } from "../manager/fake-manager";
 import { type FakeTitle, getSizeOnDisk } from "../manager/library";
+import { getTitlePath, listRecordedFiles } from "../manager/library-files";
 import { createNotFoundError, getById } from "../servarr/errors";
 
 const NARRATOR = "Edith Marlowe";
@@ -26,12 +28,15 @@ function serializeBook({
 	addedAt,
 	qualityProfileId,
 	items,
-}: FakeTitle): object {
+	settings,
+}: FakeTitle): BookWire {
 	return {
-		...{ id, monitored, qualityProfileId },
+		id,
+		monitored,
+		qualityProfileId,
+		abridged: settings.abridged === true,
 		title: catalog.title,
 		authors: [catalog.credit],
-		narrators: [NARRATOR],
 		asin: catalog.externalId,
 		publishYear: `${catalog.year}`,
 		publishedDate: formatStoredInstant(items[0]?.releasesAt ?? 0),
@@ -41,35 +46,36 @@ function serializeBook({
 	};
 }
 
-function serializeListEntry(title: FakeTitle): object {
+function serializeListEntry(title: FakeTitle): BookWire {
 	const fileCount = title.items.filter(({ hasFile }) => hasFile).length;
 	return {
 		...serializeBook(title),
 		fileCount,
 		fileSize: fileCount > 0 ? getSizeOnDisk(title.items) : undefined,
-		wanted: title.monitored && fileCount === 0,
 		status: fileCount > 0 ? "quality-match" : "no-file",
 	};
 }
 
-function serializeDetail(title: FakeTitle): object {
-	const { catalog, rootFolderPath } = title;
+function serializeDetail(title: FakeTitle): BookWire {
+	const { catalog } = title;
+	const basePath = getTitlePath(title);
 	return {
 		...serializeBook(title),
 		description: `<p>${catalog.overview}</p><p>Read by <b>${NARRATOR}</b>.</p>`,
 		genres: catalog.genres,
+		basePath,
 		files: title.items
-			.filter(({ hasFile }) => hasFile)
-			.map(({ id, name, sizeBytes }) => ({
+			.flatMap((item) => listRecordedFiles(title, item))
+			.map(({ id, relativePath, sizeBytes }) => ({
 				id,
-				path: `${rootFolderPath}/${catalog.credit}/${name}.m4b`,
+				path: `${basePath}/${relativePath}`,
 				size: sizeBytes,
 				format: "m4b",
 			})),
 	};
 }
 
-function serializeSearchResult(context: FakeContext, catalog: CatalogTitle): object {
+function serializeSearchResult(context: FakeContext, catalog: CatalogTitle): BookSearchResultWire {
 	return {
 		asin: catalog.externalId,
 		title: catalog.title,
@@ -95,21 +101,6 @@ export function createLibraryRoutes(
 	routes.get("/library/:id", ({ req, json }) =>
 		json(serializeDetail(getById(library.titles, req.param("id")))),
 	);
-	routes.put("/library/:id", async ({ req, json }) => {
-		const title = getById(library.titles, req.param("id"));
-		const { monitored = title.monitored, qualityProfileId = title.qualityProfileId } =
-			await req.json();
-		Object.assign(title, { monitored, qualityProfileId });
-		return json({ message: "Audiobook updated successfully" });
-	});
-	routes.delete("/library/:id", ({ req, json }) => {
-		const { deleteFiles, deleteFolder } = req.query();
-		library.deleteTitle(
-			getById(library.titles, req.param("id")),
-			deleteFiles === "true" || deleteFolder === "true",
-		);
-		return json({ message: "Audiobook deleted successfully" });
-	});
 	routes.post("/library/preview-path", ({ json }) =>
 		json({ fullPath: library.definition.rootFolderPaths[0] }),
 	);

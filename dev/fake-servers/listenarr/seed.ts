@@ -21,6 +21,9 @@ export const BOOK_LIBRARY: LibraryDefinition = {
 			sizeBytes: pickInteger(`${tmdbId}/size`, 310, 880) * 1e6,
 		},
 	],
+	formatFiles: (_title, { id, name, sizeBytes }) => [
+		{ id, relativePath: `${name}.m4b`, sizeBytes },
+	],
 	formatReleaseName: ({ catalog }) => formatReleaseTitle(`${catalog.credit}-${catalog.title}`),
 };
 

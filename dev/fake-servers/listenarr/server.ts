@@ -5,6 +5,7 @@ import type { FakeEvent } from "../manager/activity";
 import { createManagerState, type ManagerState } from "../manager/fake-manager";
 import { postWebhook } from "../servarr/webhook-delivery";
 import { createDownloadRoutes } from "./download-routes";
+import { createEditRoutes } from "./edit-routes";
 import { createLibraryRoutes } from "./library-routes";
 import { BOOK_DOWNLOADS, BOOK_LIBRARY } from "./seed";
 
@@ -102,6 +103,7 @@ export function createFakeListenarr(context: FakeContext): FakeListenarr {
 		return json({ success: true });
 	});
 	api.route("/", createLibraryRoutes(context, state));
+	api.route("/", createEditRoutes(state, version));
 	api.route("/", createDownloadRoutes(state));
 
 	return {

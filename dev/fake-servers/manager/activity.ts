@@ -16,6 +16,7 @@ import {
 	type FakeTitle,
 	isMissing,
 } from "./library";
+import type { FakeLibraryFiles } from "./library-files";
 import { type FakeRelease, listReleases } from "./releases";
 
 /** One event of one download. The APIs list it once per item. */
@@ -85,6 +86,7 @@ export class FakeActivity {
 	constructor(
 		private readonly context: FakeContext,
 		private readonly library: FakeLibrary,
+		private readonly files: FakeLibraryFiles,
 	) {}
 
 	listReleases(title: FakeTitle, items: FakeItem[]): FakeRelease[] {
@@ -177,6 +179,7 @@ export class FakeActivity {
 
 	/** Grabs the best release of the missing items among `items`, one per season. Returns the grab count. */
 	searchItems(title: FakeTitle, items: FakeItem[]): number {
+		for (const item of items) item.lastSearchAt = Date.now();
 		const queuedItems = this.listTracked().flatMap(({ release }) => release.items);
 		const missingItems = items.filter((item) => isMissing(item) && !queuedItems.includes(item));
 		const releases = [...new Set(missingItems.map(({ seasonNumber }) => seasonNumber))].flatMap(
@@ -215,8 +218,7 @@ export class FakeActivity {
 	 * `removeCompletedDownloads`, a removable download is then deleted with all its data.
 	 */
 	importDownload(tracked: TrackedDownload, release = tracked.release): void {
-		for (const item of release.items)
-			Object.assign(item, { hasFile: true, quality: release.quality });
+		for (const item of release.items) this.files.importItem(release.title, item, release.quality);
 		this.tracked = this.tracked.filter((other) => other !== tracked);
 		void this.recordEvent("imported", release, formatDownloadId(tracked.download));
 		if (this.settings.removeCompletedDownloads && isRemovable(tracked.download, this.settings))

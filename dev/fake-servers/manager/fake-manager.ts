@@ -11,6 +11,7 @@ import {
 	isReleased,
 	type LibraryDefinition,
 } from "./library";
+import { FakeLibraryFiles } from "./library-files";
 
 /** Selects `partCount` items (default 1) of the title with this name. */
 type ItemSelection = { title: string; partCount?: number };
@@ -18,6 +19,7 @@ type ItemSelection = { title: string; partCount?: number };
 /** The state and test methods of every manager's fake. */
 export type ManagerState = {
 	library: FakeLibrary;
+	files: FakeLibraryFiles;
 	activity: FakeActivity;
 	/** One record per part. Resolves when its webhooks are delivered. */
 	addHistoryEvent(
@@ -32,6 +34,17 @@ export type SeededDownload = DownloadOptions & {
 	selectItems?(items: FakeItem[]): FakeItem[];
 };
 
+/** Their files were imported without renaming, so a rename preview lists them. */
+const TITLES_WITH_RELEASE_NAMES = ["Neon Mile", "Quiet Harbor"];
+
+function keepReleaseNames(title: FakeTitle): void {
+	const { definition } = title;
+	for (const item of title.items.filter(({ hasFile }) => hasFile).slice(0, 3)) {
+		const relativePath = `${definition.formatReleaseName(title, [item])}.1080p-LUMEN.mkv`;
+		item.files = definition.formatFiles(title, item).map((file) => ({ ...file, relativePath }));
+	}
+}
+
 export function createManagerState(
 	context: FakeContext,
 	definition: LibraryDefinition,
@@ -39,7 +52,8 @@ export function createManagerState(
 	catalogTitles: CatalogTitle[] = listLibraryTitles(definition.kind, context),
 ): ManagerState {
 	const library = new FakeLibrary(definition, catalogTitles);
-	const activity = new FakeActivity(context, library);
+	const files = new FakeLibraryFiles(library, context.downloads.disk);
+	const activity = new FakeActivity(context, library, files);
 
 	function grabItems(
 		title: FakeTitle,
@@ -78,9 +92,14 @@ export function createManagerState(
 		grabItems(title, items, { addedAt: Date.now() - (95 - index * 17) * MINUTE_MS, ...options });
 	}
 	activity.seedHistory();
+	for (const title of library.titles) {
+		if (TITLES_WITH_RELEASE_NAMES.includes(title.catalog.title)) keepReleaseNames(title);
+		files.writeFiles(title);
+	}
 
 	return {
 		library,
+		files,
 		activity,
 		addHistoryEvent: ({ event, downloadId = randomUUID(), ...selection }) =>
 			activity.recordEvent(event, activity.getBestRelease(...selectItems(selection)), downloadId),

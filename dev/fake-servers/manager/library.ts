@@ -6,8 +6,9 @@ import {
 	searchCatalog,
 } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
+import type { FakeFile } from "./library-files";
 
-/** What one download can deliver: an episode, a film, an album or a book. */
+/** What one download can deliver: an episode, a movie, an album or a book. */
 export type FakeItem = {
 	id: number;
 	name: string;
@@ -23,16 +24,23 @@ export type FakeItem = {
 	lastSearchAt?: number;
 	/** Rejects the releases that would otherwise be accepted, with this message. */
 	releaseRejection?: string;
+	/** Its files, when they are not those of the naming format. */
+	files?: FakeFile[];
+	/** The downloaded file of its last manual import. */
+	importedFrom?: string;
 };
 
 export type FakeTitle = {
 	id: number;
+	definition: LibraryDefinition;
 	catalog: CatalogTitle;
 	monitored: boolean;
 	addedAt: number;
 	qualityProfileId: number;
 	rootFolderPath: string;
 	tags: number[];
+	/** The fields that only some applications have, such as `seriesType`, where they are not the default. */
+	settings: Record<string, unknown>;
 	items: FakeItem[];
 	/** The request body that added it. Null for a seeded title. */
 	addRequest: Record<string, unknown> | null;
@@ -47,6 +55,8 @@ export type LibraryDefinition = {
 	/** The best quality first. The second is the quality of the seeded files. */
 	qualities: [string, string, string];
 	createItems(catalog: CatalogTitle): ItemSeed[];
+	/** The files of `item` under the naming format. */
+	formatFiles(title: FakeTitle, item: FakeItem): FakeFile[];
 	formatReleaseName(title: FakeTitle, items: FakeItem[]): string;
 };
 
@@ -93,6 +103,8 @@ export class FakeLibrary {
 	titles: FakeTitle[] = [];
 	/** Every deleted title, so that tests can tell whether its files were deleted. */
 	readonly deletions: { title: FakeTitle; deletedFiles: boolean }[] = [];
+	/** The external ids that import lists must not add. */
+	readonly exclusions: string[] = [];
 	private nextTitleId = 1;
 	private nextItemId = 1;
 
@@ -119,12 +131,14 @@ export class FakeLibrary {
 	addTitle(catalog: CatalogTitle, fields: Partial<FakeTitle>): FakeTitle {
 		const title: FakeTitle = {
 			id: this.nextTitleId++,
+			definition: this.definition,
 			catalog,
 			monitored: true,
 			addedAt: Date.now(),
 			qualityProfileId: 2,
 			rootFolderPath: this.definition.rootFolderPaths[0],
 			tags: [],
+			settings: {},
 			items: [],
 			addRequest: null,
 			...fields,

@@ -1,38 +1,38 @@
+import type { MovieMetadataWire, MovieWire } from "~/api/radarr/wire-types";
+import type { FileWire } from "~/api/servarr/wire/files";
 import { type CatalogTitle, generateName } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
 import type { FakeContext } from "../fake-service";
 import type { FakeEvent } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
 import { type FakeItem, type FakeTitle, getSizeOnDisk, isReleased } from "../manager/library";
+import { getTitlePath } from "../manager/library-files";
 import type { Resource } from "../servarr/manager-definition";
 import {
-	getTitlePath,
-	serializeFile,
+	formatLastSearch,
+	getVideoMediaInfo,
+	serializeFiles,
 	serializeLibraryFields,
 	serializeWebhookRelease,
 } from "../servarr/resources";
+import { findCollection } from "./movie-details";
 import { RELEASE_DATE_OFFSETS_MS } from "./seed";
 
 const RATING_SOURCES = ["imdb", "tmdb", "metacritic", "rottenTomatoes", "trakt"];
 
-const MEDIA_INFO = {
+const PERCENT_SOURCES = ["metacritic", "rottenTomatoes"];
+
+const UNREAD_MEDIA_INFO = {
 	audioBitrate: 1_509_000,
-	audioChannels: 5.1,
-	audioCodec: "DTS",
-	audioLanguages: "eng/fre/spa",
-	audioStreamCount: 3,
+	audioStreamCount: 2,
 	videoBitDepth: 8,
 	videoBitrate: 11_200_000,
-	videoCodec: "x264",
 	videoFps: 23.976,
-	videoDynamicRange: "",
-	resolution: "1920x800",
 	runTime: "1:52:07",
 	scanType: "Progressive",
-	subtitles: "eng/fre/spa/ger/ita/por",
 };
 
-/** Ratings, keywords and alternate titles bring a film to the 4 to 8 KB that Radarr sends. */
+/** Ratings, keywords and alternate titles bring a movie to the 4 to 8 KB that Radarr sends. */
 export function serializeMetadata({
 	title,
 	year,
@@ -40,26 +40,19 @@ export function serializeMetadata({
 	overview,
 	genres,
 	credit,
-}: CatalogTitle): Resource {
+}: CatalogTitle): MovieMetadataWire {
 	const ratings = RATING_SOURCES.map((source) => [
 		source,
 		{
 			votes: pickInteger(`${tmdbId}/${source}`, 200, 900_000),
-			value: pickInteger(`${source}/${tmdbId}`, 52, 91) / 10,
+			value:
+				pickInteger(`${source}/${tmdbId}`, 52, 91) / (PERCENT_SOURCES.includes(source) ? 1 : 10),
 			type: "user",
 		},
 	]);
-	return {
-		...{ title, year, tmdbId, overview, genres },
-		originalTitle: title,
+	const unreadFields = {
 		sortTitle: title.toLowerCase(),
-		titleSlug: `${tmdbId}`,
-		imdbId: `tt9${tmdbId}`,
-		studio: credit,
-		runtime: pickInteger(`${tmdbId}/runtime`, 88, 148),
-		certification: "PG-13",
 		originalLanguage: { id: 1, name: "English" },
-		ratings: Object.fromEntries(ratings),
 		keywords: Array.from({ length: 14 }, (_, index) =>
 			generateName(`${tmdbId}/keyword${index}`).toLowerCase(),
 		),
@@ -73,11 +66,27 @@ export function serializeMetadata({
 			}),
 		),
 	};
+	return {
+		...unreadFields,
+		title,
+		year,
+		tmdbId,
+		overview,
+		genres,
+		originalTitle: title,
+		titleSlug: `${tmdbId}`,
+		imdbId: `tt9${tmdbId}`,
+		youTubeTrailerId: `tr${tmdbId}`,
+		studio: credit,
+		runtime: pickInteger(`${tmdbId}/runtime`, 88, 148),
+		certification: "PG-13",
+		ratings: Object.fromEntries(ratings),
+		collection: findCollection(title),
+	};
 }
 
-function serializeMovieFile(title: FakeTitle, item: FakeItem): Resource {
-	const fileName = `${title.catalog.title} (${title.catalog.year}) ${item.quality}.mkv`;
-	return { ...serializeFile(title, item, fileName), movieId: title.id, mediaInfo: MEDIA_INFO };
+export function serializeMovieFile(title: FakeTitle, item: FakeItem): FileWire | undefined {
+	return serializeFiles(title, item, { ...UNREAD_MEDIA_INFO, ...getVideoMediaInfo(item) })[0];
 }
 
 export function listReleaseDates(title: FakeTitle): [field: string, time: number][] {
@@ -89,8 +98,9 @@ export function listReleaseDates(title: FakeTitle): [field: string, time: number
 	);
 }
 
-export function serializeMovie(context: FakeContext, title: FakeTitle): Resource {
-	const file = title.items.find(({ hasFile }) => hasFile);
+export function serializeMovie(context: FakeContext, title: FakeTitle): MovieWire {
+	const [item] = title.items;
+	const file = item && serializeMovieFile(title, item);
 	const isAvailable = title.items.every(isReleased);
 	const sizeOnDisk = getSizeOnDisk(title.items);
 	return {
@@ -101,12 +111,14 @@ export function serializeMovie(context: FakeContext, title: FakeTitle): Resource
 		),
 		status: isAvailable ? "released" : "announced",
 		minimumAvailability: "released",
+		...title.settings,
+		lastSearchTime: formatLastSearch(item),
 		isAvailable,
 		hasFile: file !== undefined,
 		movieFileId: file?.id ?? 0,
-		movieFile: file && serializeMovieFile(title, file),
+		// Only `/moviefile` computes the custom formats.
+		movieFile: file && { ...file, customFormats: undefined, customFormatScore: undefined },
 		sizeOnDisk,
-		statistics: { movieFileCount: file ? 1 : 0, sizeOnDisk, releaseGroups: [] },
 	};
 }
 

@@ -16,7 +16,7 @@ import {
 } from "../manager/fake-manager";
 import type { LibraryDefinition } from "../manager/library";
 
-/** Days from today until the digital release of the recent and upcoming films. */
+/** Days from today until the digital release of the recent and upcoming movies. */
 const DIGITAL_RELEASE_OFFSETS: Record<string, number> = {
 	"Ocean of Glass": -2,
 	Meridian: -17,
@@ -27,7 +27,7 @@ const DIGITAL_RELEASE_OFFSETS: Record<string, number> = {
 	Switchback: 58,
 };
 
-/** A film's item has the digital release date; the other two dates follow from it. */
+/** A movie's item has the digital release date; the other two dates follow from it. */
 export const RELEASE_DATE_OFFSETS_MS = {
 	inCinemas: -45 * DAY_MS,
 	digitalRelease: 0,
@@ -62,11 +62,14 @@ function createDefinition(isFourK: boolean): LibraryDefinition {
 				},
 			];
 		},
+		formatFiles: ({ catalog }, { id, quality, sizeBytes }) => [
+			{ id, relativePath: `${catalog.title} (${catalog.year}) ${quality}.mkv`, sizeBytes },
+		],
 		formatReleaseName: ({ catalog }) => `${formatReleaseTitle(catalog.title)}.${catalog.year}`,
 	};
 }
 
-/** Shared films have other ids than in `radarr`, and ids 1 to 7 are other films there. */
+/** Shared movies have other ids than in `radarr`, and ids 1 to 7 are other movies there. */
 function listFourKMovies(context: FakeContext): CatalogTitle[] {
 	const curated = [
 		...SHARED_FOUR_K_MOVIES.map((title) => getCuratedTitle("film", title)),

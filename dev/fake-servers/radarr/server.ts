@@ -1,13 +1,16 @@
 import type { FakeContext } from "../fake-service";
 import type { FakeTitle } from "../manager/library";
 import type { FakeHealthIssue } from "../servarr/base";
+import { getById } from "../servarr/errors";
 import { createFakeServarrManager, type FakeServarrManager } from "../servarr/manager";
 import { selectByTitleIds, VIDEO_HISTORY_TYPES } from "../servarr/resources";
+import { createMovieDetailRoutes } from "./movie-details";
 import {
 	createWebhookPayloads,
 	listReleaseDates,
 	serializeMetadata,
 	serializeMovie,
+	serializeMovieFile,
 } from "./resources";
 import { createMovieState } from "./seed";
 
@@ -55,6 +58,11 @@ export function createFakeRadarr(context: FakeContext): FakeRadarr {
 				.map(serializeTitle),
 		selectItems: ({ movieIds, movieId }) => selectByTitleIds(library, movieIds ?? movieId),
 		createWebhookPayloads,
+	});
+	manager.api.route("/", createMovieDetailRoutes(library));
+	manager.api.get("/moviefile", ({ req, json }) => {
+		const title = getById(library.titles, req.query("movieId"));
+		return json(title.items.flatMap((item) => serializeMovieFile(title, item) ?? []));
 	});
 	if (context.name === "radarr") void manager.setHealthIssues([INDEXER_WARNING]);
 	return manager;

@@ -4,6 +4,10 @@ export function createNotFoundError(message = "NotFound"): HTTPException {
 	return new HTTPException(404, { res: Response.json({ message }, { status: 404 }) });
 }
 
+export function createServerError(message: string): HTTPException {
+	return new HTTPException(500, { res: Response.json({ message }, { status: 500 }) });
+}
+
 export function createValidationError(propertyName: string, errorMessage: string): HTTPException {
 	const failures = [{ propertyName, errorMessage, severity: "error" }];
 	return new HTTPException(400, { res: Response.json(failures, { status: 400 }) });

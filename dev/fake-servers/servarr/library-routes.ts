@@ -7,7 +7,6 @@ import { createNotFoundError, createValidationError, getById } from "./errors";
 import type { Resource, ServarrDefinition } from "./manager-definition";
 import { serializeImages } from "./resources";
 
-const TAGS = ["favorites", "family", "keep"].map((label, index) => ({ id: index + 1, label }));
 const ID_TERM_PATTERN = /^(tvdb|tmdb|lidarr):(.+)$/;
 
 function toPascalCase(key: string): string {
@@ -80,24 +79,6 @@ export function createLibraryRoutes(
 		if (body.addOptions?.[definition.searchOnAddKey]) activity.searchItems(title, title.items);
 		return json(serializeTitle(title), 201);
 	});
-	routes.put(`/${resource}/editor`, async ({ req, json }) => {
-		const body = await req.json();
-		const titles = (body[`${resource}Ids`] as number[]).map((id) => getById(library.titles, id));
-		for (const title of titles) {
-			title.monitored = body.monitored ?? title.monitored;
-			title.qualityProfileId = body.qualityProfileId ?? title.qualityProfileId;
-			if (body.tags)
-				title.tags = body.applyTags === "replace" ? body.tags : [...title.tags, ...body.tags];
-		}
-		return json(titles.map(serializeTitle), 202);
-	});
-	routes.delete(`/${resource}/:id`, ({ req, body }) => {
-		library.deleteTitle(
-			getById(library.titles, req.param("id")),
-			req.query("deleteFiles") === "true",
-		);
-		return body(null, 200);
-	});
 
 	routes.get(`/mediacover${resource === "artist" ? "/artist" : ""}/:id/:fileName`, ({ req }) => {
 		const { catalog } = getById(library.titles, req.param("id"));
@@ -107,7 +88,6 @@ export function createLibraryRoutes(
 		return createArtworkResponse(catalog.title, resource === "artist" ? "cover" : "poster");
 	});
 	routes.get("/qualityprofile", ({ json }) => json(library.listQualityProfiles()));
-	routes.get("/tag", ({ json }) => json(TAGS));
 	routes.get("/rootfolder", ({ json }) =>
 		json(
 			library.definition.rootFolderPaths.map((path, index) => ({

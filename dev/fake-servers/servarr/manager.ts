@@ -2,7 +2,10 @@ import type { FakeContext } from "../fake-service";
 import type { ManagerState } from "../manager/fake-manager";
 import { createBacklogRoutes } from "./backlog-routes";
 import { createServarrBase, type ServarrBase } from "./base";
+import { createCommandRoutes, type FakeCommand } from "./command-routes";
 import { createDownloadClientRoutes } from "./download-client-routes";
+import { createEditRoutes } from "./edit-routes";
+import { createFileRoutes } from "./file-routes";
 import { createHistoryRoutes } from "./history-routes";
 import {
 	createIndexerRoutes,
@@ -11,13 +14,15 @@ import {
 } from "./indexer-routes";
 import { createLibraryRoutes } from "./library-routes";
 import type { ServarrDefinition } from "./manager-definition";
+import { FakeManualImport } from "./manual-import";
 import { createQueueRoutes } from "./queue-routes";
-import { createSearchRoutes, type FakeCommand } from "./search-routes";
+import { createReleaseRoutes, type ReleaseMappings } from "./release-routes";
 
 export type FakeServarrManager = ServarrBase &
 	ManagerState & {
 		/** Every accepted command, oldest first. */
 		commands: FakeCommand[];
+		releaseMappings: ReleaseMappings;
 		/** The records are live: changing one changes the fake. */
 		indexers: FakeManagerIndexer[];
 	};
@@ -29,11 +34,17 @@ export function createFakeServarrManager(
 ): FakeServarrManager {
 	const base = createServarrBase(context, definition.identity);
 	const commands: FakeCommand[] = [];
+	const releaseMappings: ReleaseMappings = new Map();
+	const manualImport = new FakeManualImport(state, definition);
 	base.api.route("/", createLibraryRoutes(context, state, definition));
 	base.app.route("/api", createQueueRoutes(state, definition, base.version));
 	base.api.route("/", createDownloadClientRoutes(state));
 	base.api.route("/", createHistoryRoutes(state, definition, base.version));
-	base.api.route("/", createSearchRoutes(state, definition, commands));
+	base.api.route("/", createEditRoutes(state, definition, commands));
+	base.api.route("/", createFileRoutes(state, definition));
+	base.api.route("/", manualImport.createRoutes());
+	base.api.route("/", createCommandRoutes(state, definition, manualImport, commands));
+	base.api.route("/", createReleaseRoutes(state, definition, releaseMappings));
 	base.api.route("/", createBacklogRoutes(state, definition, base.version));
 	const indexers = createManagerIndexers();
 	base.api.route("/", createIndexerRoutes(indexers));
@@ -41,5 +52,5 @@ export function createFakeServarrManager(
 		for (const [flag, payload] of definition.createWebhookPayloads(event))
 			await base.notifications.publishEvent([flag], payload);
 	};
-	return { ...base, ...state, commands, indexers };
+	return { ...base, ...state, commands, releaseMappings, indexers };
 }

@@ -7,8 +7,8 @@ import { isRemovable, isUsenetDownload } from "../manager/download-settings";
 import type { ManagerState } from "../manager/fake-manager";
 import type { FakeItem } from "../manager/library";
 import { createNotFoundError, getById } from "./errors";
-import type { Query, Resource, ServarrDefinition } from "./manager-definition";
-import { LANGUAGES, serializePage, serializeQuality } from "./resources";
+import type { Query, ServarrDefinition } from "./manager-definition";
+import { serializePage, serializeQuality } from "./resources";
 
 type QueueRow<Entry> = { id: number; entry: Entry; item: FakeItem };
 
@@ -108,30 +108,6 @@ export function createQueueRoutes(
 		};
 	}
 
-	/** One matched file per item, and one file that matches nothing. */
-	function listImportCandidates({ download, release }: TrackedDownload): Resource[] {
-		const extension = definition.resource === "artist" ? "flac" : "mkv";
-		const createFile = (name: string, size: number) => ({
-			path: `/downloads/${download.name}/${name}.${extension}`,
-			folderName: download.name,
-			size: Math.round(size),
-			quality: serializeQuality(release.quality),
-			languages: LANGUAGES,
-			releaseGroup: "LUMEN",
-			downloadId: formatDownloadId(download),
-		});
-		const matchedFiles = release.items.map((item, index) => ({
-			...createFile(
-				release.items.length > 1 ? `${download.name}.${index + 1}` : download.name,
-				(download.sizeBytes * 0.94) / release.items.length,
-			),
-			...definition.serializeImportMatch(release.title, item),
-			rejections: [],
-		}));
-		const rejections = [{ reason: `Unknown ${definition.resource}`, type: "permanent" }];
-		return [...matchedFiles, { ...createFile("a7f3c91e", download.sizeBytes * 0.06), rejections }];
-	}
-
 	/** Follows `QueueController.Remove`. Returns the message of the exception that the real one throws. */
 	function removeTracked(tracked: TrackedDownload, query: Query): string | null {
 		const { download } = tracked;
@@ -200,13 +176,5 @@ export function createQueueRoutes(
 			return body(null, 204);
 		});
 	}
-	routes.get("/manualimport", ({ req, json }) =>
-		json(
-			activity
-				.listTracked()
-				.filter(({ download }) => formatDownloadId(download) === req.query("downloadId"))
-				.flatMap(listImportCandidates),
-		),
-	);
 	return versionedRoutes;
 }

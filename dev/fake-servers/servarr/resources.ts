@@ -1,9 +1,13 @@
+import type { ImageWire, LibraryFieldsWire, QualityWire } from "~/api/servarr/wire/common";
+import type { FileWire, MediaInfoWire } from "~/api/servarr/wire/files";
 import { getArtworkUrl } from "../catalog/artwork";
 import type { CatalogTitle } from "../catalog/catalog";
+import { pickInteger } from "../catalog/random";
 import type { FakeContext } from "../fake-service";
 import type { FakeEvent } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
-import type { FakeItem, FakeLibrary, FakeTitle } from "../manager/library";
+import { type FakeItem, type FakeLibrary, type FakeTitle, isCutoffUnmet } from "../manager/library";
+import { getTitlePath, listRecordedFiles } from "../manager/library-files";
 import { createNotFoundError, getById } from "./errors";
 import type { Query, Resource, Selection, ServarrDefinition } from "./manager-definition";
 
@@ -15,8 +19,11 @@ export const VIDEO_HISTORY_TYPES: ServarrDefinition["historyTypes"] = {
 	failed: { name: "downloadFailed", code: 4 },
 };
 
-export function serializeQuality(name: string): Resource {
-	return { quality: { id: 7, name }, revision: { version: 1, real: 0, isRepack: false } };
+export function serializeQuality(name: string): QualityWire {
+	return {
+		quality: { id: pickInteger(name, 1, 9999), name },
+		revision: { version: 1, real: 0, isRepack: false },
+	};
 }
 
 /** `titleId` is undefined for a lookup result, whose `url` needs the web login. */
@@ -24,7 +31,7 @@ export function serializeImages(
 	context: FakeContext,
 	catalog: CatalogTitle,
 	titleId?: number,
-): Resource[] {
+): ImageWire[] {
 	if (!catalog.hasArtwork) return [];
 	const directory = titleId ? `/MediaCover/${titleId}` : `/MediaCoverProxy/${catalog.tmdbId}`;
 	const shapes = {
@@ -38,11 +45,7 @@ export function serializeImages(
 	}));
 }
 
-export function getTitlePath({ rootFolderPath, catalog }: FakeTitle): string {
-	return `${rootFolderPath}/${catalog.title}`;
-}
-
-export function serializeLibraryFields(context: FakeContext, title: FakeTitle): Resource {
+export function serializeLibraryFields(context: FakeContext, title: FakeTitle): LibraryFieldsWire {
 	const { id, monitored, qualityProfileId, rootFolderPath, tags } = title;
 	return {
 		...{ id, monitored, qualityProfileId, rootFolderPath, tags },
@@ -52,17 +55,43 @@ export function serializeLibraryFields(context: FakeContext, title: FakeTitle): 
 	};
 }
 
-export function serializeFile(title: FakeTitle, item: FakeItem, relativePath: string): Resource {
+export function getVideoMediaInfo({ quality }: FakeItem): MediaInfoWire {
+	const isUltraHd = quality.endsWith("2160p");
 	return {
-		id: item.id,
+		videoCodec: isUltraHd ? "HEVC" : "x264",
+		videoDynamicRangeType: isUltraHd ? "DV HDR10" : "",
+		resolution: isUltraHd ? "3840x1600" : "1920x800",
+		audioCodec: isUltraHd ? "TrueHD Atmos" : "DTS",
+		audioChannels: isUltraHd ? 7.1 : 5.1,
+		audioLanguages: "eng/fre",
+		subtitles: "eng/fre/spa",
+	};
+}
+
+export function serializeFiles(
+	title: FakeTitle,
+	item: FakeItem,
+	mediaInfo: MediaInfoWire,
+): FileWire[] {
+	return listRecordedFiles(title, item).map(({ id, relativePath, sizeBytes }) => ({
+		id,
 		relativePath,
 		path: `${getTitlePath(title)}/${relativePath}`,
-		size: item.sizeBytes,
+		size: sizeBytes,
 		dateAdded: formatInstant(title.addedAt),
 		releaseGroup: "LUMEN",
 		languages: LANGUAGES,
 		quality: serializeQuality(item.quality),
-	};
+		qualityCutoffNotMet: isCutoffUnmet(title.definition, item),
+		customFormats: [{ id: 1, name: "Tier 1 group" }],
+		customFormatScore: 1650,
+		mediaInfo,
+	}));
+}
+
+/** The `lastSearchTime` of an episode, a movie or an album. */
+export function formatLastSearch(item: FakeItem | undefined): string | undefined {
+	return item?.lastSearchAt === undefined ? undefined : formatInstant(item.lastSearchAt);
 }
 
 /** A page past the end repeats the last page. */

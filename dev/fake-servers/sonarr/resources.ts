@@ -1,4 +1,12 @@
+import type { FileWire } from "~/api/servarr/wire/files";
+import type {
+	EpisodeStatisticsWire,
+	EpisodeWire,
+	SeriesMetadataWire,
+	SeriesWire,
+} from "~/api/sonarr/wire-types";
 import type { CatalogTitle } from "../catalog/catalog";
+import { pickInteger, pickItem } from "../catalog/random";
 import type { FakeContext } from "../fake-service";
 import type { FakeEvent } from "../manager/activity";
 import { formatInstant } from "../manager/dates";
@@ -9,16 +17,22 @@ import {
 	isMissing,
 	isReleased,
 } from "../manager/library";
+import { getTitlePath } from "../manager/library-files";
 import type { Resource } from "../servarr/manager-definition";
 import {
-	getTitlePath,
-	serializeFile,
+	formatLastSearch,
+	getVideoMediaInfo,
+	serializeFiles,
 	serializeLibraryFields,
 	serializeWebhookRelease,
 } from "../servarr/resources";
-import { formatEpisodeCode } from "./seed";
 
 const RUNTIME_MINUTES = 48;
+const EPISODE_OVERVIEWS = [
+	"The crew shelters at a weather station whose keeper has not heard that the road is closed.",
+	"An old promise comes due on the one night when nobody can afford to keep it.",
+	"A stranger arrives with a map, and everyone recognises the handwriting.",
+];
 
 export function serializeMetadata({
 	title,
@@ -28,27 +42,32 @@ export function serializeMetadata({
 	overview,
 	genres,
 	credit,
-}: CatalogTitle): Resource {
+}: CatalogTitle): SeriesMetadataWire {
 	return {
-		...{ title, year, tvdbId, tmdbId, overview, genres },
-		sortTitle: title.toLowerCase(),
+		...{ sortTitle: title.toLowerCase(), originalLanguage: { id: 1, name: "English" } },
+		title,
+		year,
+		tvdbId,
+		tmdbId,
+		overview,
+		genres,
+		titleSlug: title.toLowerCase().replaceAll(" ", "-"),
+		imdbId: `tt9${tmdbId}`,
 		network: credit,
 		runtime: RUNTIME_MINUTES,
 		seriesType: "standard",
 		certification: "TV-14",
-		originalLanguage: { id: 1, name: "English" },
-		ratings: { votes: tvdbId % 9000, value: 7.9 },
+		ratings: { votes: tvdbId % 9000, value: pickInteger(`${tvdbId}/rating`, 62, 91) / 10 },
 	};
 }
 
-function serializeStatistics(episodes: FakeItem[]): Resource {
+function serializeStatistics(episodes: FakeItem[]): EpisodeStatisticsWire {
 	const episodeFileCount = episodes.filter(({ hasFile }) => hasFile).length;
 	return {
 		episodeFileCount,
 		episodeCount: episodeFileCount + episodes.filter(isMissing).length,
 		totalEpisodeCount: episodes.length,
 		sizeOnDisk: getSizeOnDisk(episodes),
-		releaseGroups: ["LUMEN"],
 	};
 }
 
@@ -60,13 +79,16 @@ export function isSeasonMonitored(episodes: FakeItem[]): boolean {
 	return episodes.some(({ monitored }) => monitored);
 }
 
-export function serializeSeries(context: FakeContext, title: FakeTitle): Resource {
+export function serializeSeries(context: FakeContext, title: FakeTitle): SeriesWire {
+	const nextEpisode = title.items.find((item) => item.monitored && !isReleased(item));
 	const seasonNumbers = [...new Set(title.items.map(({ seasonNumber }) => seasonNumber))];
 	return {
 		...serializeMetadata(title.catalog),
 		...serializeLibraryFields(context, title),
 		status: title.items.every(isReleased) ? "ended" : "continuing",
+		nextAiring: nextEpisode && formatInstant(nextEpisode.releasesAt),
 		seasonFolder: true,
+		...title.settings,
 		seasons: seasonNumbers.map((seasonNumber) => {
 			const episodes = listSeasonEpisodes(title, seasonNumber);
 			return {
@@ -75,26 +97,32 @@ export function serializeSeries(context: FakeContext, title: FakeTitle): Resourc
 				statistics: serializeStatistics(episodes),
 			};
 		}),
-		statistics: { seasonCount: seasonNumbers.length, ...serializeStatistics(title.items) },
+		statistics: serializeStatistics(title.items),
 	};
 }
 
-export function serializeEpisode(title: FakeTitle, item: FakeItem): Resource {
+export function serializeEpisode(title: FakeTitle, item: FakeItem): EpisodeWire {
 	const { id, seasonNumber, monitored, hasFile } = item;
 	return {
-		...{ id, seasonNumber, monitored, hasFile },
+		id,
+		seasonNumber,
+		monitored,
+		hasFile,
 		seriesId: title.id,
 		episodeNumber: item.number,
 		title: item.name,
+		absoluteEpisodeNumber:
+			title.settings.seriesType === "anime" ? title.items.indexOf(item) + 1 : undefined,
+		overview: pickItem(`${id}/overview`, EPISODE_OVERVIEWS),
+		lastSearchTime: formatLastSearch(item),
 		airDateUtc: formatInstant(item.releasesAt),
 		runtime: RUNTIME_MINUTES,
 		episodeFileId: hasFile ? id : 0,
 	};
 }
 
-export function serializeEpisodeFile(title: FakeTitle, item: FakeItem): Resource {
-	const fileName = `${title.catalog.title} - ${formatEpisodeCode([item])} - ${item.name}.mkv`;
-	return serializeFile(title, item, `Season ${item.seasonNumber}/${fileName}`);
+export function serializeEpisodeFile(title: FakeTitle, item: FakeItem): FileWire | undefined {
+	return serializeFiles(title, item, getVideoMediaInfo(item))[0];
 }
 
 export function createWebhookPayloads(event: FakeEvent): [string, Resource][] {

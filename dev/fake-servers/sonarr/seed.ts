@@ -74,6 +74,13 @@ export const SERIES_LIBRARY: LibraryDefinition = {
 	qualityProfileNames: ["Any", "HD-1080p", "HD-720p", "Ultra-HD"],
 	qualities: ["WEBDL-2160p", "WEBDL-1080p", "HDTV-720p"],
 	createItems: createEpisodes,
+	formatFiles: ({ catalog }, item) => [
+		{
+			id: item.id,
+			relativePath: `Season ${item.seasonNumber}/${catalog.title} - ${formatEpisodeCode([item])} - ${item.name}.mkv`,
+			sizeBytes: item.sizeBytes,
+		},
+	],
 	formatReleaseName: ({ catalog }, items) =>
 		`${formatReleaseTitle(catalog.title)}.${formatEpisodeCode(items)}`,
 };

@@ -1,4 +1,5 @@
 import { isVersionAtLeast } from "~/models/instances/version";
+import { getArtworkUrl } from "../catalog/artwork";
 import type { FakeContext } from "../fake-service";
 import { createManagerState } from "../manager/fake-manager";
 import type { FakeItem, FakeLibrary, FakeTitle } from "../manager/library";
@@ -89,7 +90,11 @@ export function createFakeSonarr(context: FakeContext): FakeSonarr {
 
 	api.get("/languageprofile", ({ json }) => json([{ id: 1, name: "English" }]));
 	api.get("/episode", ({ req, json }) => {
-		const { seriesId, seasonNumber, includeEpisodeFile } = req.query();
+		const { seriesId, seasonNumber, episodeFileId, includeEpisodeFile } = req.query();
+		if (episodeFileId) {
+			const match = getItem(library, episodeFileId);
+			return json([serializeEpisode(match.title, match.item)]);
+		}
 		const title = getById(library.titles, seriesId);
 		const episodes =
 			seasonNumber === undefined ? title.items : listSeasonEpisodes(title, seasonNumber);
@@ -106,7 +111,10 @@ export function createFakeSonarr(context: FakeContext): FakeSonarr {
 		return json({
 			...serializeEpisode(title, item),
 			series: serializeSeries(context, title),
-			episodeFile: item.hasFile ? serializeEpisodeFile(title, item) : undefined,
+			episodeFile: serializeEpisodeFile(title, item),
+			images: [
+				{ coverType: "screenshot", remoteUrl: getArtworkUrl(context, item.name, "backdrop") },
+			],
 		});
 	});
 	api.get("/episodefile", ({ req, json }) => {

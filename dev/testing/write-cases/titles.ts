@@ -1,3 +1,4 @@
+import { reviewCandidates } from "~/models/library/manual-import";
 import type { Title } from "~/models/library/title";
 import { runWrite } from "~/queries/create-write";
 import { getClient } from "~/queries/instance-query";
@@ -9,6 +10,7 @@ import {
 	runTitleCommandWrite,
 } from "~/queries/library/file-writes";
 import { getFilesQuery } from "~/queries/library/files";
+import { importFilesWrite } from "~/queries/library/import-writes";
 import {
 	grabReleaseWrite,
 	queueSearchesWrite,
@@ -28,7 +30,7 @@ import {
 import { getTitlesQuery } from "~/queries/library/titles";
 import type { WriteReport } from "~/queries/write-report";
 import type { FakeRadarr } from "../../fake-servers/radarr/server";
-import { sendPlanned } from "../send-planned";
+import { readPlan, sendPlanned } from "../send-planned";
 import {
 	observeValue,
 	type PreparedWrite,
@@ -329,6 +331,24 @@ export const WRITE_CASES: WriteCase[] = [
 			if (!release) throw new Error("The fake Radarr lists no release");
 			const send = () => runWrite(runtime, grabReleaseWrite, { release, scope, name: "Radarr" });
 			return { ...repeatTap(send, 0, 1), readService: countDownloads };
+		},
+	},
+	{
+		write: importFilesWrite,
+		fakes: ["radarr"],
+		requestPattern: /^POST .*ManualImport/,
+		async prepare(context) {
+			const { runtime, instanceId, fake } = await prepareTitle(context, "radarr", "Salt & Ember");
+			const manager = await getClient(runtime, instanceId, "library");
+			const item = (await manager.listQueueItems()).find(({ stage }) => stage === "importing");
+			if (!item) throw new Error("The fake Radarr has no blocked import");
+			const reviewed = reviewCandidates((await manager.listImportCandidates?.(item)) ?? [], {});
+			const candidates = reviewed.filter(({ isSelected }) => isSelected);
+			const plan = await readPlan(runtime, importFilesWrite, { item, candidates }, null);
+			return {
+				...repeatTap(() => runWrite(runtime, importFilesWrite.write, plan), false, true),
+				readService: () => fake.library.getByName("Salt & Ember").items[0]?.hasFile,
+			};
 		},
 	},
 ];

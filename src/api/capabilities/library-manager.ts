@@ -3,18 +3,13 @@ import type { AddChoices, AddOptions, LookupResult } from "~/models/library/look
 import type { Title } from "~/models/library/title";
 import type { Page } from "~/models/paging";
 import type { HistoryEvent, HistoryRecord } from "~/models/queue/history";
-import type {
-	ImportCandidate,
-	QueueItem,
-	QueueRemoval,
-	RemovalSettings,
-} from "~/models/queue/queue-item";
+import type { QueueItem, QueueRemoval, RemovalSettings } from "~/models/queue/queue-item";
 import type { AlbumOperations } from "./album-operations";
 import type { BacklogOperations } from "./backlog-operations";
 import type { ServiceClient } from "./service-client";
 import type {
-	CommandStatus,
 	FileOperations,
+	ImportOperations,
 	SearchOperations,
 	TitleOperations,
 } from "./title-operations";
@@ -47,9 +42,6 @@ export interface QueueOperations {
 	/** Sends a delayed release to the download client now. */
 	grabQueueItem?(item: QueueItem): Promise<void>;
 	retryImport(item: QueueItem): Promise<void>;
-	listImportCandidates?(item: QueueItem, signal?: AbortSignal): Promise<ImportCandidate[]>;
-	/** Imports each candidate as its `match`, and resolves when the manager has finished. */
-	importFiles?(item: QueueItem, candidates: ImportCandidate[]): Promise<CommandStatus>;
 }
 
 export interface TimelineOperations {
@@ -69,6 +61,7 @@ export interface LibraryManager
 	extends ServiceClient,
 		TitleOperations,
 		FileOperations,
+		Partial<ImportOperations>,
 		LookupOperations,
 		SearchOperations,
 		QueueOperations,

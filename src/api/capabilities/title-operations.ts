@@ -6,6 +6,7 @@ import type {
 	LibraryFile,
 } from "~/models/library/library-file";
 import type { RootFolder } from "~/models/library/lookup";
+import type { ImportCandidate, ImportOptions } from "~/models/library/manual-import";
 import type { Release } from "~/models/library/release";
 import type {
 	NamedOption,
@@ -16,11 +17,14 @@ import type {
 } from "~/models/library/title";
 import type { TitleChanges } from "~/models/library/title-changes";
 import type { CollectionMovie, Credit } from "~/models/library/title-metadata";
+import type { QueueItem } from "~/models/queue/queue-item";
 
 /** `running`: the manager was still working when the app stopped waiting. A failed command throws. */
 export type CommandStatus = "completed" | "running";
 
 export type SearchOutcome = { status: CommandStatus; grabCount: number };
+
+export type ImportOutcome = { status: CommandStatus; importedCount: number };
 
 export type TitleDeletion = { deleteFiles: boolean; addExclusion: boolean };
 
@@ -85,4 +89,20 @@ export interface SearchOperations {
 	syncRss?(): Promise<void>;
 	/** `isStarted` is false when the app already knows that nothing is missing. */
 	searchAllMissing?(): Promise<{ isStarted: boolean }>;
+}
+
+export interface ImportOperations {
+	listImportCandidates(item: QueueItem, signal?: AbortSignal): Promise<ImportCandidate[]>;
+	getImportOptions(signal?: AbortSignal): Promise<ImportOptions>;
+	/** The manager's rejections of `candidate` with its current match, quality and languages. */
+	evaluateImport(
+		item: QueueItem,
+		candidate: ImportCandidate,
+		signal?: AbortSignal,
+	): Promise<string[]>;
+	/** Imports each candidate as its `match`, whatever its rejections. It throws when none was imported. */
+	importFiles(
+		item: QueueItem,
+		candidates: Omit<ImportCandidate, "rejections">[],
+	): Promise<ImportOutcome>;
 }

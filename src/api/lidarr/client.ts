@@ -1,6 +1,6 @@
 import type { AddField } from "~/models/library/lookup";
+import type { ImportMatch } from "~/models/library/manual-import";
 import type { TitleScope } from "~/models/library/title";
-import type { ImportMatch } from "~/models/queue/queue-item";
 import type { LibraryManager } from "../capabilities/library-manager";
 import { isObject, type JsonObject, readNumber, readObjects } from "../http/decode";
 import type { Connection } from "../http/http-client";

@@ -126,3 +126,22 @@ test("builds the calendar from the publication dates", async () => {
 		},
 	]);
 });
+
+test("a bulk search that Listenarr refuses is not reported as started", async () => {
+	await expect(
+		connectListenarr().client.queueSearch([{ type: "title", titleId: 2 }]),
+	).rejects.toMatchObject({ kind: "no_effect" });
+});
+
+test.each(["1.2.2", "1.11.18"])("an edit keeps the other fields in version %s", async (version) => {
+	fakes.stack.reset({ versions: { listenarr: version } });
+	const { client, fake } = connectListenarr();
+	const book = fake.library.getByName("Signal Fires");
+	Object.assign(book, { monitored: false, settings: { abridged: true } });
+	await client.editTitles([book.id], { qualityProfileId: 1 });
+	expect(book).toMatchObject({
+		qualityProfileId: 1,
+		monitored: false,
+		settings: { abridged: true },
+	});
+});

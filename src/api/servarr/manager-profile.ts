@@ -1,8 +1,9 @@
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import type { AddChoices, AddField, LookupResult } from "~/models/library/lookup";
+import type { ImportMatch } from "~/models/library/manual-import";
 import type { Title, TitleDetail, TitleScope } from "~/models/library/title";
 import type { HistoryEvent } from "~/models/queue/history";
-import type { CoveredPart, ImportMatch, TitleReference } from "~/models/queue/queue-item";
+import type { CoveredPart, TitleReference } from "~/models/queue/queue-item";
 import type { BacklogReaders } from "../capabilities/backlog-operations";
 import type { FileOperations } from "../capabilities/title-operations";
 import { type JsonObject, readObject, type Unverified } from "../http/decode";

@@ -60,3 +60,10 @@ test("starts an RSS sync", async () => {
 	await client.syncRss();
 	expect(getLastBody()).toEqual({ name: "RssSync" });
 });
+
+test("names a version that is too old to report its application", async () => {
+	fakes.stack.setFault("radarr", { type: "rewrite", rewrite: () => ({ version: "3.2.2.5080" }) });
+	await expect(connectManager(fakes, "radarr").client.getStatus()).rejects.toMatchObject({
+		failure: { reason: "version_too_old" },
+	});
+});

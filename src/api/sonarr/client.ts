@@ -132,7 +132,10 @@ function createProfile(api: ServarrApi): ManagerProfile {
 				const parts = readObjects(candidate.episodes).map(mapCoveredEpisode);
 				return parts[0] ? { groupId: parts[0].seasonNumber, parts } : null;
 			},
-			createPartFields: async ({ parts }) => ({ episodeIds: parts.map(({ id }) => id) }),
+			createPartFields: async ({ groupId, parts }) => ({
+				seasonNumber: groupId,
+				episodeIds: parts.map(({ id }) => id),
+			}),
 		},
 		calendar: {
 			embedFlags: { includeSeries: true },

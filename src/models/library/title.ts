@@ -91,7 +91,8 @@ export type TitleDetail = Title & {
 	/** The directory on the server that holds the title's files. */
 	directory: string | null;
 	metadata: TitleMetadata;
-	settings: TitleSettings;
+	/** Null in a detail that cache format 1 stored. */
+	settings: TitleSettings | null;
 	/** Seasons or albums, newest first. Empty for a movie or a book. */
 	groups: TitleGroup[];
 	/** The files of a movie or a book. */

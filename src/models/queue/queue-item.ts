@@ -62,24 +62,3 @@ export type QueueRemoval = {
 	removeFromClient: boolean;
 	blocklist: "none" | "blocklist" | "blocklist_and_search";
 };
-
-/** A downloaded file and the title that the manager matched it to. */
-export type ImportCandidate = {
-	path: string;
-	name: string;
-	sizeBytes: number;
-	quality: string | null;
-	rejections: string[];
-	match: ImportMatch | null;
-	/** Fields that the same client needs to import the file. Other code does not read them. */
-	importMetadata: Record<string, unknown>;
-};
-
-export type ImportMatch = {
-	titleId: number;
-	title: string;
-	/** The season number or album id. */
-	groupId: number | null;
-	/** Episodes or tracks. Empty for a film or a book. */
-	parts: CoveredPart[];
-};

@@ -1,33 +1,42 @@
-import { useMutation } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { EmptyState } from "~/components/empty-state";
 import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { RowPoster } from "~/components/queue/row-poster";
 import { Screen } from "~/components/screen/screen";
 import { goBack } from "~/components/screen/screen-header";
 import { ScreenList } from "~/components/screen/screen-list";
+import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { describeParts } from "~/i18n/describe-parts";
 import { formatReleaseName, joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
-import { type CandidateEdit, reviewCandidates } from "~/models/library/manual-import";
-import type { ImportCandidate, QueueItem } from "~/models/queue/queue-item";
+import {
+	type CandidateEdit,
+	type Correction,
+	type ImportCandidate,
+	reviewCandidates,
+} from "~/models/library/manual-import";
+import type { QueueItem } from "~/models/queue/queue-item";
 import { Button } from "~/primitives/button";
 import { FileIcon, ImportIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { SectionHeader } from "~/primitives/section";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
-import { showToast } from "~/primitives/toast";
-import { getImportCandidatesQuery, importCandidates } from "~/queries/library/manual-import";
+import { getImportItemKey, importFilesWrite } from "~/queries/library/import-writes";
+import { getImportCandidatesQuery } from "~/queries/library/manual-import";
+import { createQueryKey } from "~/queries/query-keys";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { usePendingInputs } from "~/queries/use-write";
+import type { WriteReport } from "~/queries/write-report";
 import { useRuntime } from "~/runtime/app-runtime";
 import { READABLE_WIDTH } from "~/theme/tokens";
 import { CandidateCard, CandidateSkeleton } from "./candidate-card";
+import { ImportSheet } from "./import-sheet";
 import { TitlePicker } from "./match-picker";
 
 function ItemSummary({ item }: { item: QueueItem }) {
@@ -45,6 +54,12 @@ function ItemSummary({ item }: { item: QueueItem }) {
 						{releaseName}
 					</Text>
 				)}
+				<View style={styles.badge}>
+					<UnconfirmedBadge
+						queryKey={createQueryKey(item.instanceId, "importCandidates")}
+						itemKey={getImportItemKey(item)}
+					/>
+				</View>
 			</View>
 		</View>
 	);
@@ -63,20 +78,36 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 	const candidates = reviewCandidates(data[0] ?? [], editsByPath);
 	const selected = candidates.filter(({ isSelected }) => isSelected);
 	const hasConflict = candidates.some((candidate) => candidate.hasConflict);
-	const disabledReason = offlineReason ?? (hasConflict ? t("queue.import.conflictHint") : null);
-	const { mutate, isPending } = useMutation({
-		mutationFn: (files: ImportCandidate[]) => importCandidates(runtime, item, files),
-		onSuccess: (_result, files) =>
-			showToast({ title: t("queue.import.done", { count: files.length }) }),
-	});
+	const disabledReason = offlineReason ?? (hasConflict ? t("files.import.conflictHint") : null);
+	const isPending = usePendingInputs(importFilesWrite.write).some(
+		(plan) => getImportItemKey(plan.item) === getImportItemKey(item),
+	);
+
+	async function closeAfterImport(report: Promise<WriteReport>): Promise<void> {
+		const { outcome } = await report;
+		// An import can take minutes, and `goBack` would then close whichever screen the user has opened since.
+		if (outcome === "confirmed" && navigation.isFocused()) goBack();
+	}
 
 	function startImport(): void {
-		// An import can take minutes, and going back would then close whichever screen the user has opened since.
-		mutate(selected, { onSuccess: () => navigation.isFocused() && goBack() });
+		openSheet(
+			<ImportSheet
+				selection={{ item, candidates: selected }}
+				instanceName={instance.name}
+				onSend={closeAfterImport}
+			/>,
+		);
 	}
 
 	function editCandidate(path: string, edit: CandidateEdit): void {
 		setEditsByPath((edits) => ({ ...edits, [path]: { ...edits[path], ...edit } }));
+	}
+
+	function correctCandidate(path: string, correction: Correction): void {
+		setEditsByPath((edits) => ({
+			...edits,
+			[path]: { isSelected: true, correction: { ...edits[path]?.correction, ...correction } },
+		}));
 	}
 
 	function openPicker({ path, name, match }: ImportCandidate): void {
@@ -85,7 +116,7 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 				instance={instance}
 				fileName={name}
 				suggestedTitleId={match?.titleId ?? item.title?.titleId}
-				onMatch={(chosenMatch) => editCandidate(path, { match: chosenMatch, isSelected: true })}
+				onMatch={(chosenMatch) => correctCandidate(path, { match: chosenMatch })}
 			/>,
 		);
 	}
@@ -98,7 +129,7 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 				</Text>
 			)}
 			<Button
-				label={t("queue.import.button", { count: selected.length })}
+				label={t("files.import.button", { count: selected.length })}
 				icon={ImportIcon}
 				isBusy={isPending}
 				disabled={selected.length === 0 || disabledReason !== null}
@@ -107,17 +138,18 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 		</View>
 	);
 	const emptyState = data[0] && (
-		<MessagePanel
+		<EmptyState
+			states={states}
 			icon={FileIcon}
-			title={t("queue.import.noFiles.title")}
-			message={t("queue.import.noFiles.message", { manager: instance.name })}
+			title={t("files.import.noFiles.title")}
+			message={t("files.import.noFiles.message", { manager: instance.name })}
 		>
-			<Button label={t("queue.import.noFiles.action")} variant="secondary" onPress={refetch} />
-		</MessagePanel>
+			<Button label={t("files.import.noFiles.action")} variant="secondary" onPress={refetch} />
+		</EmptyState>
 	);
 	return (
 		<Screen
-			title={t("queue.import.title")}
+			title={t("files.import.title")}
 			artwork={{ instanceId: instance.id, location: item.title?.poster }}
 			onRefresh={refetch}
 			footer={footer}
@@ -128,7 +160,9 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 				renderItem={({ item: candidate }) => (
 					<View style={styles.column}>
 						<CandidateCard
+							item={item}
 							candidate={candidate}
+							onCorrect={(correction) => correctCandidate(candidate.path, correction)}
 							onToggle={() => editCandidate(candidate.path, { isSelected: !candidate.isSelected })}
 							onChangeMatch={() => openPicker(candidate)}
 						/>
@@ -144,11 +178,11 @@ export function ImportReview({ instance, item }: { instance: Instance; item: Que
 						)}
 						{(isLoading || candidates.length > 0) && (
 							<SectionHeader
-								title={t("queue.import.files")}
+								title={t("files.import.files")}
 								detail={
 									isLoading
-										? t("queue.import.reading")
-										: t("queue.import.selectedCount", {
+										? t("files.import.reading")
+										: t("files.import.selectedCount", {
 												count: selected.length,
 												total: candidates.length,
 											})
@@ -168,5 +202,6 @@ const styles = StyleSheet.create({
 	column: { width: "100%", maxWidth: READABLE_WIDTH, alignSelf: "center" },
 	summary: { flexDirection: "row", alignItems: "center", gap: 14, paddingBottom: 12 },
 	summaryText: { flex: 1, gap: 4 },
+	badge: { flexDirection: "row" },
 	footer: { gap: 8 },
 });

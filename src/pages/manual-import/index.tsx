@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/empty-state";
 import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
@@ -9,7 +10,6 @@ import { ScreenScroll } from "~/components/screen/screen-scroll";
 import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { SuccessIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { getQueueItemsQuery } from "~/queries/queue/queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
@@ -22,7 +22,7 @@ function ItemLoader({ instance, downloadId }: { instance: Instance; downloadId: 
 	const item = data[0]?.find((queueItem) => queueItem.downloadId === downloadId);
 	if (item) return <ImportReview instance={instance} item={item} />;
 	return (
-		<Screen title={t("queue.import.title")}>
+		<Screen title={t("files.import.title")}>
 			<ScreenScroll isNarrow>
 				{hasLoadFailed(states) ? (
 					<LoadFailureState states={states} />
@@ -31,13 +31,14 @@ function ItemLoader({ instance, downloadId }: { instance: Instance; downloadId: 
 				)}
 				{isLoading && <CandidateSkeleton />}
 				{data[0] && (
-					<MessagePanel
+					<EmptyState
+						states={states}
 						icon={SuccessIcon}
-						title={t("queue.import.gone.title")}
-						message={t("queue.import.gone.message")}
+						title={t("files.import.gone.title")}
+						message={t("files.import.gone.message")}
 					>
-						<Button label={t("queue.import.gone.action")} onPress={goBack} />
-					</MessagePanel>
+						<Button label={t("files.import.gone.action")} onPress={goBack} />
+					</EmptyState>
 				)}
 			</ScreenScroll>
 		</Screen>

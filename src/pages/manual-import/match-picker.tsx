@@ -1,63 +1,30 @@
-import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { toFailure } from "~/api/http/service-error";
 import { Poster } from "~/components/poster";
-import { describeFailure } from "~/i18n/describe-failure";
 import { formatSeasonName, joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
 import { mergeLibraries, searchEntries } from "~/models/library/library";
 import { getDefaultSort, sortEntries } from "~/models/library/library-sort";
+import type { ImportMatch } from "~/models/library/manual-import";
 import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
-import type { CoveredPart, ImportMatch } from "~/models/queue/queue-item";
+import type { CoveredPart } from "~/models/queue/queue-item";
 import { Button } from "~/primitives/button";
 import { ChoiceRow } from "~/primitives/choice-row";
-import { Notice } from "~/primitives/notice";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Spinner } from "~/primitives/spinner";
-import { Text } from "~/primitives/text";
 import { SearchField } from "~/primitives/text-field";
 import { getTitleDetailQuery, getTitlePartsQuery } from "~/queries/library/title-detail";
 import { getTitlesQuery } from "~/queries/library/titles";
 import { useRuntime } from "~/runtime/app-runtime";
+import { OptionsStatus } from "./options-status";
 
 /** The sheet is not virtualized, and the text field finds any other title. */
 const MAX_TITLE_COUNT = 5;
 
 type PickerProps = { fileName: string; onMatch(match: ImportMatch): void };
-
-/** The loading, failed and empty states of a picker. It renders nothing when there are options. */
-function OptionsStatus({
-	query,
-	optionCount,
-	emptyMessage,
-}: {
-	query: UseQueryResult<unknown>;
-	optionCount: number;
-	emptyMessage: string;
-}) {
-	const { t } = useTranslation();
-	if (optionCount > 0) return null;
-	if (query.data) return <Text color="secondary">{emptyMessage}</Text>;
-	if (!query.error || query.isFetching) return <Spinner />;
-	return (
-		<Notice
-			tone="error"
-			{...describeFailure(toFailure(query.error))}
-			trailing={
-				<Button
-					label={t("common.retry")}
-					variant="secondary"
-					isCompact
-					onPress={() => query.refetch()}
-				/>
-			}
-		/>
-	);
-}
 
 function toCoveredPart(group: TitleGroup, { id, number, title }: TitlePart): CoveredPart {
 	const isSeason = group.kind === "season";
@@ -99,17 +66,17 @@ function PartPicker({
 	}
 
 	return (
-		<Sheet title={t(`queue.import.picker.parts.${group.kind}`)} subtitle={fileName}>
+		<Sheet title={t(`files.import.picker.parts.${group.kind}`)} subtitle={fileName}>
 			<OptionsStatus
 				query={query}
 				optionCount={parts.length}
-				emptyMessage={t("queue.import.picker.empty")}
+				emptyMessage={t("files.import.picker.empty")}
 			/>
 			{parts.length > 1 && (
 				<RowGroup>
 					<ChoiceRow
 						role="checkbox"
-						title={t(`queue.import.picker.several.${group.kind}`)}
+						title={t(`files.import.picker.several.${group.kind}`)}
 						isSelected={selectedIds !== null}
 						onPress={() => setSelectedIds(selectedIds ? null : [])}
 					/>
@@ -121,7 +88,7 @@ function PartPicker({
 						key={part.id}
 						role={selectedIds ? "checkbox" : "radio"}
 						title={`${part.number}. ${part.title}`}
-						subtitle={part.file && t("queue.import.picker.hasFile")}
+						subtitle={part.file && t("files.import.picker.hasFile")}
 						isSelected={selectedIds?.includes(part.id) ?? false}
 						onPress={() => selectPart(part.id)}
 					/>
@@ -129,7 +96,7 @@ function PartPicker({
 			</RowGroup>
 			{selectedIds && (
 				<Button
-					label={t("queue.import.picker.confirm")}
+					label={t("files.import.picker.confirm")}
 					disabled={selectedIds.length === 0}
 					onPress={() => confirmMatch(selectedIds)}
 				/>
@@ -146,14 +113,14 @@ function GroupPicker({ title, ...picker }: PickerProps & { title: Title }) {
 	return (
 		<Sheet
 			title={t(
-				title.kind === "series" ? "queue.import.picker.season" : "queue.import.picker.album",
+				title.kind === "series" ? "files.import.picker.season" : "files.import.picker.album",
 			)}
 			subtitle={title.title}
 		>
 			<OptionsStatus
 				query={query}
 				optionCount={groups.length}
-				emptyMessage={t("queue.import.picker.empty")}
+				emptyMessage={t("files.import.picker.empty")}
 			/>
 			<RowGroup>
 				{groups.map((group) => (
@@ -194,17 +161,17 @@ export function TitlePicker({ instance, suggestedTitleId, ...picker }: TitlePick
 	}
 
 	return (
-		<Sheet title={t("queue.import.picker.title")} subtitle={picker.fileName}>
-			<SearchField label={t("queue.import.picker.filter")} value={text} onChangeText={setText} />
+		<Sheet title={t("files.import.picker.title")} subtitle={picker.fileName}>
+			<SearchField label={t("files.import.picker.filter")} value={text} onChangeText={setText} />
 			<OptionsStatus
 				query={query}
 				optionCount={titles.length}
-				emptyMessage={t("queue.import.picker.noTitles", { manager: instance.name })}
+				emptyMessage={t("files.import.picker.noTitles", { manager: instance.name })}
 			/>
 			<RowGroup
 				footnote={
 					matches.length > titles.length
-						? t("queue.import.picker.moreTitles", { count: matches.length - titles.length })
+						? t("files.import.picker.moreTitles", { count: matches.length - titles.length })
 						: null
 				}
 			>
@@ -214,7 +181,7 @@ export function TitlePicker({ instance, suggestedTitleId, ...picker }: TitlePick
 						title={title.title}
 						subtitle={joinLabels(
 							title.year,
-							title.kind === "movie" && title.hasFile && t("queue.import.picker.hasFile"),
+							title.kind === "movie" && title.hasFile && t("files.import.picker.hasFile"),
 						)}
 						leading={
 							<Poster

@@ -1,9 +1,7 @@
-import type { ImportCandidate, QueueItem } from "~/models/queue/queue-item";
+import type { ImportCandidate, ImportOptions } from "~/models/library/manual-import";
+import type { QueueItem } from "~/models/queue/queue-item";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
-import { refreshQueues } from "~/queries/queue/queue";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import { getTitleDetailQuery } from "./title-detail";
-import { getTitleKey } from "./title-keys";
 
 /** The manager reads every file for this list, so it is requested once per visit. */
 export function getImportCandidatesQuery(
@@ -22,28 +20,33 @@ export function getImportCandidatesQuery(
 	return { ...query, gcTime: 0 };
 }
 
-/** Reading a title's detail also updates its entry in the cached library. */
-function refreshTitles(
-	runtime: AppRuntime,
-	instanceId: string,
-	candidates: ImportCandidate[],
-): void {
-	for (const remoteId of new Set(candidates.flatMap(({ match }) => match?.titleId ?? []))) {
-		runtime.queryClient.invalidateQueries({ queryKey: getTitleKey({ instanceId, remoteId }) });
-		runtime.queryClient.prefetchQuery(getTitleDetailQuery(runtime, { instanceId, remoteId }));
-	}
-}
-
-export async function importCandidates(
+/** The manager's rejections of `candidate` with the user's corrections. */
+export function getImportRejectionsQuery(
 	runtime: AppRuntime,
 	item: QueueItem,
-	candidates: ImportCandidate[],
-): Promise<void> {
-	const manager = await getClient(runtime, item.instanceId, "library");
-	try {
-		await manager.importFiles?.(item, candidates);
-	} finally {
-		refreshQueues(runtime, [item.instanceId]);
-		refreshTitles(runtime, item.instanceId, candidates);
-	}
+	candidate: ImportCandidate,
+): InstanceQuery<string[]> {
+	const { path, match, quality, languages } = candidate;
+	return createInstanceQuery(runtime, {
+		instanceId: item.instanceId,
+		key: ["importRejections", path, { match, quality, languages }],
+		fetchData: async (signal) => {
+			const manager = await getClient(runtime, item.instanceId, "library");
+			return manager.evaluateImport?.(item, candidate, signal) ?? [];
+		},
+	});
+}
+
+export function getImportOptionsQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+): InstanceQuery<ImportOptions> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["importOptions"],
+		fetchData: async (signal) => {
+			const manager = await getClient(runtime, instanceId, "library");
+			return manager.getImportOptions?.(signal) ?? { qualities: [], languages: [] };
+		},
+	});
 }

@@ -1,5 +1,6 @@
 import type { BacklogKind } from "~/models/library/backlog";
 import type { LookupTarget } from "~/models/library/lookup";
+import type { Correction } from "~/models/library/manual-import";
 import type { TitleScope } from "~/models/library/title";
 
 /** The query keys of the library domain, after the instance id. */
@@ -25,4 +26,6 @@ export type LibraryResource =
 	| ["indexerAvailability"]
 	| ["blocklist"]
 	| ["indexerSearch", term: string]
+	| ["importOptions"]
+	| ["importRejections", path: string, Correction]
 	| ["importCandidates", downloadId: string | null];

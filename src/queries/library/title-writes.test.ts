@@ -173,6 +173,14 @@ describe("editing a title", () => {
 		const paths = fakes.stack.disk.listFiles().filter((path) => path.includes("/Low Tide/"));
 		expect(paths).toEqual([`${directory}/Low Tide/Low Tide (2020) Bluray-1080p.mkv`]);
 	});
+
+	test("rejects a move whose command completed after an I/O error", async () => {
+		device.getFake("radarr").files.failsTransfers = true;
+		expect((await moveMovie(true)).failures).toMatchObject([
+			{ error: { failure: { reason: "move_failed" } } },
+		]);
+		expect(getMovie("Low Tide").rootFolderPath).toBe("/data/movies");
+	});
 });
 
 describe("a running library refresh", () => {

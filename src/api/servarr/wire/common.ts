@@ -38,7 +38,13 @@ export type HistoryRecordWire = {
 	sourceTitle: string;
 	downloadId?: string;
 	quality: QualityWire;
-	data: { message?: string; fileId?: string; droppedPath?: string; importedPath?: string };
+	data: {
+		message?: string;
+		indexer?: string;
+		fileId?: string;
+		droppedPath?: string;
+		importedPath?: string;
+	};
 };
 
 export type SystemStatusWire = { appName?: string; version: string };

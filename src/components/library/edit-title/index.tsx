@@ -63,7 +63,7 @@ export function EditTitleSheet({ title }: { title: Title }) {
 	return (
 		<Sheet {...getTitleHeading(title, instance?.name)}>
 			{detail && instance && (
-				<FormLoader instance={instance} titles={[detail]} settings={detail.settings} />
+				<FormLoader instance={instance} titles={[detail]} settings={detail.settings ?? {}} />
 			)}
 			{!detail && error && (
 				<QueryFailureNotice error={error} instanceName={instance?.name} onRetry={refetch} />

@@ -1,0 +1,88 @@
+import { Hono } from "hono";
+import type { CommandWire } from "~/api/servarr/wire/common";
+import type { ManagerState } from "../manager/fake-manager";
+import { getById } from "./errors";
+import type { Resource, Selection, ServarrDefinition } from "./manager-definition";
+import type { FakeManualImport } from "./manual-import";
+
+export type FakeCommand = { id: number; body: Resource; message: string };
+
+const COMMANDS_WITHOUT_EFFECT = [
+	"RssSync",
+	"RefreshMonitoredDownloads",
+	"ProcessMonitoredDownloads",
+	"CheckHealth",
+];
+
+/** These reject every release while their title is unmonitored. */
+const MONITORED_ONLY_SEARCHES = ["SeriesSearch", "SeasonSearch", "ArtistSearch"];
+
+const SCAN_COMMAND_PATTERN = /^(Refresh|Rescan)(Series|Movie|Artist|Folders)$/;
+
+function serializeCommand({ id, body, message }: FakeCommand): CommandWire {
+	return { id, name: String(body.name), status: "completed", message };
+}
+
+/** A command takes effect when it is posted, and is reported as completed from its first poll. */
+export function createCommandRoutes(
+	{ library, activity, files }: ManagerState,
+	definition: ServarrDefinition,
+	manualImport: FakeManualImport,
+	commands: FakeCommand[],
+): Hono {
+	const routes = new Hono();
+
+	function searchSelections(selections: Selection[]): string {
+		const grabCount = selections.reduce(
+			(total, { title, items }) => total + activity.searchItems(title, items),
+			0,
+		);
+		return `Completed search. ${grabCount} reports downloaded.`;
+	}
+
+	function runSearch(name: string, body: Resource): string {
+		if (name === definition.missingSearchCommand) {
+			const titles = library.titles.filter(({ monitored }) => monitored);
+			return searchSelections(titles.map((title) => ({ title, items: title.items })));
+		}
+		const isMonitoredOnly = MONITORED_ONLY_SEARCHES.includes(name);
+		return searchSelections(
+			definition.selectItems(body).filter(({ title }) => title.monitored || !isMonitoredOnly),
+		);
+	}
+
+	/** Returns the command's final message, or null for an unknown command. */
+	function executeCommand(body: Resource): string | null {
+		const name = String(body.name);
+		if (name.endsWith("Search")) return runSearch(name, body);
+		if (name === "ManualImport") {
+			const entries = body.files as Resource[];
+			manualImport.importFiles(entries);
+			return `Manually imported ${entries.length} files`;
+		}
+		if (name === "RenameFiles") {
+			for (const { title } of definition.selectItems(body))
+				files.renameFiles(title, body.files as number[]);
+			return "Completed";
+		}
+		if (SCAN_COMMAND_PATTERN.test(name)) {
+			for (const { title } of definition.selectItems({ artistId: body.artistIds, ...body }))
+				files.rescanTitle(title);
+			return "Completed";
+		}
+		return COMMANDS_WITHOUT_EFFECT.includes(name) ? "Completed" : null;
+	}
+
+	routes.post("/command", async ({ req, json }) => {
+		const body = await req.json<Resource>();
+		const message = executeCommand(body);
+		if (message === null) return json({ message: "Sequence contains no matching element" }, 500);
+		const id = commands.push({ id: commands.length + 1, body, message });
+		return json({ id, name: String(body.name), status: "queued" } satisfies CommandWire, 201);
+	});
+	routes.get("/command", ({ json }) => json(commands.map(serializeCommand)));
+	routes.get("/command/:id", ({ req, json }) =>
+		json(serializeCommand(getById(commands, req.param("id")))),
+	);
+	return routes;
+}
