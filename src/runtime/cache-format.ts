@@ -17,24 +17,23 @@ export function getStorageKey(queryHash: string): string {
 	return `${CACHE_KEY_PREFIX}-${queryHash}`;
 }
 
-/** Returns null for an entry that a step removes and for one that is damaged. */
-function migrateQuery(text: string, store: Store): PersistedQuery | null {
+/** Returns nothing for an entry that a step removes and for one that is damaged. */
+function migrateQuery(text: string, store: Store): PersistedQuery[] {
 	try {
 		const { queryKey, state }: PersistedQuery = JSON.parse(text);
 		const resourceName: string = parseQueryKey(queryKey).resourceName;
-		let entry: CacheEntry | null = { queryKey, data: state.data };
+		let entries: CacheEntry[] = [{ queryKey, data: state.data }];
 		for (const { resource, migrateEntry } of CACHE_MIGRATIONS)
-			if (entry && resource === resourceName)
-				entry = migrateEntry(entry as CacheEntry<never>, store);
-		if (!entry) return null;
-		return {
+			if (resource === resourceName)
+				entries = entries.flatMap((entry) => migrateEntry(entry as CacheEntry<never>, store) ?? []);
+		return entries.map((entry) => ({
 			queryKey: entry.queryKey,
 			queryHash: hashKey(entry.queryKey),
 			state: { ...state, data: entry.data },
 			buster: CACHE_FORMAT_VERSION,
-		};
+		}));
 	} catch {
-		return null;
+		return [];
 	}
 }
 
@@ -46,8 +45,8 @@ export async function migrateCache(cacheStore: CacheStore, store: Store): Promis
 	const storageKeys = await cacheStore.listKeys();
 	const migratedKeys: QueryKey[] = [];
 	for (const oldKey of storageKeys.filter((key) => key.startsWith(FORMAT_1_KEY_PREFIX))) {
-		const query = migrateQuery((await cacheStore.getItem(oldKey)) ?? "", store);
-		if (query && !storageKeys.includes(getStorageKey(query.queryHash))) {
+		for (const query of migrateQuery((await cacheStore.getItem(oldKey)) ?? "", store)) {
+			if (storageKeys.includes(getStorageKey(query.queryHash))) continue;
 			await cacheStore.setItem(getStorageKey(query.queryHash), JSON.stringify(query));
 			migratedKeys.push(query.queryKey);
 		}

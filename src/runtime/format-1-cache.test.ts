@@ -9,7 +9,12 @@ import { getPagedQuery } from "~/queries/paged-list";
 import { getHistoryList } from "~/queries/queue/history";
 import { getDownloadsQuery, getQueueItemsQuery } from "~/queries/queue/queue";
 import { getRequestedTitleQuery, getRequestList } from "~/queries/requests/requests";
-import { getPlayHistoryQuery, getStreamActivityQuery } from "~/queries/stats/stats";
+import {
+	getDailyPlaysQuery,
+	getRankingsQuery,
+	getRecentPlaysQuery,
+	getStreamActivityQuery,
+} from "~/queries/stats/stats";
 import {
 	getMissingSubtitleList,
 	getServedManagersQuery,
@@ -46,7 +51,7 @@ const QUERIES_BY_RESOURCE: Record<string, GetQuery> = {
 	indexerUsage: getIndexerUsageQuery,
 	missingSubtitles: (runtime, id) =>
 		getPagedQuery(runtime, getMissingSubtitleList(runtime, id, "series")),
-	playHistory: (runtime, id) => getPlayHistoryQuery(runtime, id),
+	playHistory: (runtime, id) => getRankingsQuery(runtime, id, 30),
 	queueItems: getQueueItemsQuery,
 	requestedTitle: (runtime, instanceId, [kind, tmdbId]: ["movie", number]) =>
 		getRequestedTitleQuery(runtime, { instanceId, kind, tmdbId }),
@@ -109,6 +114,19 @@ test("a movie's calendar entries have the movie subject", async () => {
 	const subjects = runtime.queryClient.getQueryData(queryKey)?.map(({ subject }) => subject.type);
 
 	expect(subjects).toEqual(["movie", "movie"]);
+});
+
+test("the play history becomes the chart of 30 days and the recent plays", async () => {
+	const runtime = await launchFormat1Device(fakes.stack.url);
+	const instanceId = getFormat1InstanceId("tautulli");
+
+	const days = runtime.queryClient.getQueryData(
+		getDailyPlaysQuery(runtime, instanceId, 30).queryKey,
+	);
+	const plays = runtime.queryClient.getQueryData(getRecentPlaysQuery(runtime, instanceId).queryKey);
+
+	expect(days?.[0]).toEqual({ date: expect.any(String), playCount: expect.any(Number) });
+	expect(plays?.[0]).toMatchObject({ instanceId, userName: expect.any(String) });
 });
 
 test("a migrated entry is read again at its next use", async () => {

@@ -1,26 +1,29 @@
 import { type Context, Hono } from "hono";
+import type {
+	BadgesWire,
+	HealthWire,
+	LanguageNameWire,
+	RowsWire,
+	SettingsWire,
+	SwaggerWire,
+} from "~/api/bazarr/wire-types";
 import { isVersionAtLeast } from "~/models/instances/version";
 import { TEST_LOGINS } from "../../test-logins";
 import type { FakeContext, FakeService } from "../fake-service";
+import { FakeJobQueue } from "./jobs";
+import { type BazarrState, createSearchRoutes } from "./search-routes";
 import {
 	type FakeVideo,
-	formatCandidates,
 	formatEpisode,
 	formatMissingEpisode,
 	formatMovie,
 	formatSeries,
+	LANGUAGE_NAMES,
 	listMissingCodes,
-	SEARCHABLE_CODES,
 	seedVideos,
 } from "./videos";
 
-export type FakeBazarr = FakeService & {
-	movies: FakeVideo[];
-	episodes: FakeVideo[];
-	settings: { isHostAllowed: boolean; jobDurationMs: number };
-};
-
-type FakeJob = { job_id: number; job_name: string; status: string; endsAt: number; run(): boolean };
+export type FakeBazarr = FakeService & BazarrState;
 
 const WEB_PAGE = "<!doctype html><html><head><title>Bazarr</title></head><body></body></html>";
 
@@ -30,7 +33,7 @@ function sendPage(context: Context, rows: unknown[]): Response {
 	return context.json({
 		data: length > 0 ? rows.slice(start, start + length) : rows,
 		total: rows.length,
-	});
+	} satisfies RowsWire<unknown>);
 }
 
 /** Keeps every video when the request lacks the filter `name`. */
@@ -44,41 +47,13 @@ function filterVideos(
 	return ids ? videos.filter((video) => ids.includes(video[key])) : videos;
 }
 
-async function readParameters({ req }: Context): Promise<Record<string, string>> {
-	return { ...req.query(), ...Object.fromEntries(new URLSearchParams(await req.text())) };
-}
-
 /** It serves the fakes `sonarr` and `radarr`, and not `radarr4k`. */
 export function createFakeBazarr(context: FakeContext): FakeBazarr {
 	const { secrets, version = "1.6.3" } = context;
 	const { movies, episodes } = seedVideos(context);
-	const settings = { isHostAllowed: true, jobDurationMs: 0 };
-	const jobs: FakeJob[] = [];
-	const hasJobQueue = isVersionAtLeast(version, "1.5.4");
-
-	/** `run` returns whether the job succeeded. The answer is 204 either way. */
-	function queueJob(job_name: string, run: () => boolean): Response {
-		if (hasJobQueue)
-			jobs.push({
-				job_id: jobs.length + 1,
-				job_name,
-				status: "running",
-				endsAt: Date.now() + settings.jobDurationMs,
-				run,
-			});
-		else run();
-		return new Response(null, { status: 204, headers: { "Content-Type": "application/json" } });
-	}
-
-	function searchVideos(videos: FakeVideo[], code?: string): Response {
-		return queueJob("Searching subtitles", () => {
-			for (const video of videos) {
-				const codes = listMissingCodes(video).filter((missing) => (code ?? missing) === missing);
-				video.presentCodes.push(...codes.filter((missing) => SEARCHABLE_CODES.includes(missing)));
-			}
-			return true;
-		});
-	}
+	const settings = { isHostAllowed: true, jobDurationMs: 0, canReadVideos: true };
+	const jobs = new FakeJobQueue();
+	const state: BazarrState = { version, movies, episodes, jobs, settings };
 
 	const app = new Hono();
 	app.notFound(({ html }) => html(WEB_PAGE));
@@ -87,7 +62,11 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 	);
 
 	const api = app.basePath("/api");
-	api.get("/swagger.json", ({ json }) => json({ info: { title: "Bazarr", version } }));
+	api.get("/swagger.json", ({ json }) =>
+		json({ info: { title: "Bazarr", version } } satisfies SwaggerWire & {
+			info: { title: string };
+		}),
+	);
 	api.get("/system/ping", ({ json }) => json({ status: "OK" }));
 
 	api.use(async ({ req, json }, next) => {
@@ -97,10 +76,7 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 		);
 		if (isKnownRoute && req.header("X-API-KEY") !== secrets.apiKey)
 			return json({ message: "The server could not verify that you are authorized." }, 401);
-		for (const job of jobs) {
-			if (job.status === "running" && job.endsAt <= Date.now())
-				job.status = job.run() ? "completed" : "failed";
-		}
+		jobs.runDueJobs();
 		return next();
 	});
 
@@ -109,12 +85,12 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 		json({
 			episodes: countMissingLanguages(episodes),
 			movies: countMissingLanguages(movies),
-			providers: 0,
-			status: 1,
-		}),
+		} satisfies BadgesWire),
 	);
 	api.get("/system/health", ({ json }) =>
-		json({ data: [{ object: "Security", issue: "Host name checking disabled" }] }),
+		json({
+			data: [{ object: "Security", issue: "Host name checking disabled" } satisfies HealthWire],
+		}),
 	);
 	api.get("/system/settings", ({ json }) =>
 		json({
@@ -131,9 +107,15 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 				base_url: "/",
 				apikey: TEST_LOGINS.radarr.secrets.apiKey,
 			},
-		}),
+		} satisfies SettingsWire),
 	);
-	if (hasJobQueue) api.get("/system/jobs", ({ json }) => json({ data: jobs }));
+	api.get("/system/languages", ({ json }) =>
+		json(
+			Object.entries(LANGUAGE_NAMES).map(([code2, name]): LanguageNameWire => ({ code2, name })),
+		),
+	);
+	if (isVersionAtLeast(version, "1.5.3"))
+		api.get("/system/jobs", ({ json }) => json({ data: jobs.listJobs() }));
 
 	const isIncomplete = (video: FakeVideo) => listMissingCodes(video).length > 0;
 	api.get("/movies", (request) =>
@@ -162,46 +144,7 @@ export function createFakeBazarr(context: FakeContext): FakeBazarr {
 		return request.json({ data: matches.map(formatEpisode) });
 	});
 
-	for (const [path, videos, idName] of [
-		["/movies", movies, "radarrid"],
-		["/series", episodes, "seriesid"],
-	] as const) {
-		api.patch(path, async (request) => {
-			const parameters = await readParameters(request);
-			const isSelected = (video: FakeVideo) =>
-				parameters.action === "search-wanted" || video.titleId === Number(parameters[idName]);
-			return searchVideos(videos.filter(isSelected));
-		});
-	}
+	api.route("/", createSearchRoutes(state));
 
-	for (const [resource, videos, idName] of [
-		["movies", movies, "radarrid"],
-		["episodes", episodes, "episodeid"],
-	] as const) {
-		const findVideo = (parameters: Record<string, string>) =>
-			videos.find((video) => video.id === Number(parameters[idName]));
-
-		api.patch(`/${resource}/subtitles`, async (request) => {
-			const parameters = await readParameters(request);
-			const video = findVideo(parameters);
-			return searchVideos(video ? [video] : [], parameters.language);
-		});
-		api.get(`/providers/${resource}`, ({ req, json }) => {
-			const video = findVideo(req.query());
-			return video ? json({ data: formatCandidates(video) }) : json("Not found", 404);
-		});
-		api.post(`/providers/${resource}`, async (request) => {
-			const parameters = await readParameters(request);
-			const video = findVideo(parameters);
-			const candidate =
-				video && formatCandidates(video).find(({ subtitle }) => subtitle === parameters.subtitle);
-			return queueJob(candidate ? "Downloading subtitles" : "The search result has expired", () => {
-				if (candidate && !video.presentCodes.includes(candidate.language))
-					video.presentCodes.push(candidate.language);
-				return candidate !== undefined;
-			});
-		});
-	}
-
-	return { app, movies, episodes, settings };
+	return { app, ...state };
 }

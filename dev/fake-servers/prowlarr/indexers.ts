@@ -68,7 +68,7 @@ export function formatUsage({ id, name }: FakeIndexer) {
 	};
 }
 
-/** One release of each matching film and series. As in the real response, its URL holds the API key. */
+/** One release of each matching movie and series. As in the real response, its URL holds the API key. */
 export function listReleases(term: string, indexers: FakeIndexer[], apiKey: string) {
 	const titles = [...searchCatalog("film", term), ...searchCatalog("series", term)];
 	return titles.flatMap(({ kind, title, year, tmdbId }, index) => {

@@ -1,23 +1,36 @@
 import dayjs from "dayjs";
 import { Hono } from "hono";
 import { cors } from "hono/cors";
+import type {
+	ActivityWire,
+	ChartWire,
+	HistoryWire,
+	HomeStatWire,
+	InfoWire,
+	RankedRowWire,
+	ResponseWire,
+} from "~/api/tautulli/wire-types";
 import { isVersionAtLeast } from "~/models/instances/version";
 import { createArtworkResponse } from "../catalog/artwork";
 import type { FakeContext, FakeService } from "../fake-service";
-import { type FakePlay, formatHistoryRow, formatSessions, getPlexPath, seedPlays } from "./plays";
+import { type FakePlay, formatHistoryRow, getPlexPath, seedPlays } from "./plays";
+import { type FakeSession, formatSession, seedSessions } from "./sessions";
 
 export type FakeTautulli = FakeService & {
 	plays: FakePlay[];
-	settings: { isPlexReachable: boolean; isApiEnabled: boolean };
+	sessions: FakeSession[];
+	/** What each stopped session showed to its viewer. */
+	stopMessages: string[];
+	settings: { isPlexReachable: boolean; isApiEnabled: boolean; hasPlexPass: boolean };
 };
 
 type CommandParameters = Record<string, string>;
 
-function formatError(message: string) {
+function formatError(message: string): ResponseWire {
 	return { response: { result: "error", message, data: {} } };
 }
 
-function formatChart(plays: FakePlay[], dayCount: number, hasTotal: boolean) {
+function formatChart(plays: FakePlay[], dayCount: number, hasTotal: boolean): ChartWire {
 	const formatDate = (date: dayjs.ConfigType) => dayjs(date).format("YYYY-MM-DD");
 	const categories = Array.from({ length: dayCount }, (_, index) =>
 		formatDate(dayjs().subtract(dayCount - 1 - index, "day")),
@@ -36,7 +49,11 @@ function formatChart(plays: FakePlay[], dayCount: number, hasTotal: boolean) {
 	return { categories, series };
 }
 
-function rankPlays(plays: FakePlay[], getGroup: (play: FakePlay) => string, rowCount: number) {
+function rankPlays(
+	plays: FakePlay[],
+	getGroup: (play: FakePlay) => string,
+	rowCount: number,
+): RankedRowWire[] {
 	return [...new Set(plays.map(getGroup))]
 		.map((group) => plays.filter((play) => getGroup(play) === group))
 		.sort((left, right) => right.length - left.length)
@@ -52,7 +69,7 @@ function rankPlays(plays: FakePlay[], getGroup: (play: FakePlay) => string, rowC
 		});
 }
 
-function formatHomeStats(plays: FakePlay[], rowCount: number) {
+function formatHomeStats(plays: FakePlay[], rowCount: number): HomeStatWire[] {
 	const rankTitles = (kind: string) =>
 		rankPlays(
 			plays.filter(({ title }) => title.kind === kind),
@@ -75,24 +92,51 @@ export function createFakeTautulli({
 	version = "2.19.2",
 }: FakeContext): FakeTautulli {
 	const plays = seedPlays(seed);
-	const settings = { isPlexReachable: true, isApiEnabled: true };
+	const settings = { isPlexReachable: true, isApiEnabled: true, hasPlexPass: true };
+	const sessions = seedSessions(itemCount);
+	const stopMessages: string[] = [];
 	const createdAt = Date.now();
 	const hasStatusCodes = isVersionAtLeast(version, "2.18.0");
 
 	const commands: Record<string, (parameters: CommandParameters) => unknown> = {
-		get_tautulli_info: () => ({ tautulli_version: `v${version}` }),
-		get_activity: () => {
-			const sessions = formatSessions(Date.now() - createdAt, itemCount);
-			return settings.isPlexReachable ? { stream_count: `${sessions.length}`, sessions } : {};
-		},
+		get_tautulli_info: (): InfoWire => ({ tautulli_version: `v${version}` }),
+		get_activity: (): ActivityWire =>
+			settings.isPlexReachable
+				? { sessions: sessions.map((session) => formatSession(session, Date.now() - createdAt)) }
+				: {},
 		get_plays_by_date: ({ time_range }) =>
 			formatChart(plays, Number(time_range ?? 30), isVersionAtLeast(version, "2.15.2")),
-		get_home_stats: ({ stats_count }) => formatHomeStats(plays, Number(stats_count ?? 5)),
-		get_history: ({ length }) => ({
-			recordsFiltered: plays.length,
+		get_home_stats: ({ time_range, stats_count }) => {
+			const start = dayjs()
+				.startOf("day")
+				.subtract(Number(time_range ?? 30) - 1, "day")
+				.valueOf();
+			return formatHomeStats(
+				plays.filter(({ startedAt }) => startedAt >= start),
+				Number(stats_count ?? 5),
+			);
+		},
+		get_history: ({ length }): HistoryWire => ({
 			data: plays.slice(0, Number(length ?? 25)).map(formatHistoryRow),
 		}),
 	};
+
+	/** Returns why it stopped nothing, or null. */
+	function terminateSession({
+		session_key,
+		session_id,
+		message,
+	}: CommandParameters): string | null {
+		if (!settings.hasPlexPass) return "No Plex Pass subscription";
+		const index = sessions.findIndex(
+			({ key, sessionId }) =>
+				key === Number(session_key) && (session_id ?? sessionId) === sessionId,
+		);
+		if (index < 0) return `Invalid session_key (${session_key}) or session_id (${session_id})`;
+		sessions.splice(index, 1);
+		stopMessages.push(message || "The server owner has ended the stream.");
+		return null;
+	}
 
 	const app = new Hono().use(cors({ origin: (origin) => origin }));
 	app.get("/status", (context) => context.json({ result: "success", message: "Ok" }));
@@ -112,6 +156,14 @@ export function createFakeTautulli({
 			const title = parameters.img?.split("/").at(-2) ?? "";
 			return createArtworkResponse(decodeURIComponent(title), "poster");
 		}
+		if (parameters.cmd === "terminate_session") {
+			const refusal = terminateSession(parameters);
+			if (refusal)
+				return context.json(formatError(`Failed to terminate session: ${refusal}.`), 400);
+			return context.json({
+				response: { result: "success", message: "Session terminated.", data: {} },
+			});
+		}
 		const runCommand = commands[parameters.cmd ?? ""];
 		if (!runCommand) return context.json(formatError(`Unknown command: ${parameters.cmd}`), 400);
 		return context.json({
@@ -119,5 +171,5 @@ export function createFakeTautulli({
 		});
 	});
 
-	return { app, plays, settings };
+	return { app, plays, sessions, stopMessages, settings };
 }

@@ -1,14 +1,17 @@
-import { type JsonObject, readObject, readObjects, readOptionalString } from "../http/decode";
+import { readObject, readObjects, readOptionalString, type Unverified } from "../http/decode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
-import { type HttpResponse, parseObject, tryParseJson } from "../http/response";
+import { type HttpResponse, parseObject, parseObjects, tryParseJson } from "../http/response";
 import { ServiceError } from "../http/service-error";
+import type { ErrorWire, RowsWire } from "./wire-types";
 
 /** Most errors are a bare JSON string. The host check answers in plain text. */
 function readErrorMessage(response: HttpResponse): string | undefined {
 	if (response.getHeader("content-type")?.startsWith("text/plain"))
 		return response.text.slice(0, 200);
 	const body = tryParseJson(response);
-	return readOptionalString(body) ?? readOptionalString(readObject(body).message) ?? undefined;
+	return (
+		readOptionalString(body) ?? readOptionalString(readObject<ErrorWire>(body).message) ?? undefined
+	);
 }
 
 /** Bazarr's wire conventions. Each `path` follows `/api`. */
@@ -33,16 +36,20 @@ export class BazarrApi {
 		}
 	}
 
-	async requestObject(path: string, options?: RequestOptions): Promise<JsonObject> {
-		return parseObject(await this.request(path, options));
+	async requestObject<Wire>(path: string, options?: RequestOptions): Promise<Unverified<Wire>> {
+		return parseObject<Wire>(await this.request(path, options));
 	}
 
-	async requestRows(
+	async requestObjects<Wire>(path: string, options?: RequestOptions): Promise<Unverified<Wire>[]> {
+		return parseObjects<Wire>(await this.request(path, options));
+	}
+
+	async requestRows<Wire>(
 		path: string,
 		options?: RequestOptions,
-	): Promise<{ rows: JsonObject[]; total: unknown }> {
-		const { data, total } = await this.requestObject(path, options);
+	): Promise<{ rows: Unverified<Wire>[]; total: unknown }> {
+		const { data, total } = await this.requestObject<RowsWire<Wire>>(path, options);
 		if (!Array.isArray(data)) throw new ServiceError("invalid_response");
-		return { rows: readObjects(data), total };
+		return { rows: readObjects<Wire>(data), total };
 	}
 }

@@ -1,14 +1,31 @@
-import { type JsonObject, readNumber, readString } from "../http/decode";
+import { readNumber, readString } from "../http/decode";
 import type { RequestOptions } from "../http/http-client";
 import { ServiceError, toFailure } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
+import { readBack } from "../read-back";
 import type { BazarrApi } from "./api";
+import type { JobWire } from "./wire-types";
 
 const POLL_INTERVAL_MS = 1_000;
 
-async function listJobs(api: BazarrApi, signal?: AbortSignal): Promise<JsonObject[]> {
+/** The names that a job of each type has while it is queued, running and ended. */
+const JOB_NAME_PATTERNS = {
+	languageSearch: /^Search(ing|ed) (subtitles$|[A-Z]{2}\b)/,
+	seriesSearch: /^Download(ing|ed) missing subtitles/,
+	manualDownload: /^(Failed to )?manually download/i,
+};
+
+export type Job = { id: number; name: string; isActive: boolean; hasFailed: boolean };
+
+async function listJobs(api: BazarrApi, signal?: AbortSignal): Promise<Job[]> {
 	try {
-		return (await api.requestRows("/system/jobs", { signal })).rows;
+		const { rows } = await api.requestRows<JobWire>("/system/jobs", { signal });
+		return rows.map(({ job_id, job_name, status }) => ({
+			id: readNumber(job_id),
+			name: readString(job_name),
+			isActive: status === "pending" || status === "running",
+			hasFailed: status === "failed" || status === "canceled",
+		}));
 	} catch (error) {
 		// Versions without a job queue answer this route with their web page, or with 404.
 		if (["login_page", "not_found"].includes(toFailure(error).kind)) return [];
@@ -17,25 +34,45 @@ async function listJobs(api: BazarrApi, signal?: AbortSignal): Promise<JsonObjec
 }
 
 /**
- * Sends a write and resolves when Bazarr has executed it. Old versions answer only then. From
- * 1.5.4 the answer means "queued" and names no job, so the first job that is new is awaited.
+ * The jobs that can be executing a write: the new ones of its type, and those of its type that were
+ * already active, because Bazarr drops a write that equals an active job. When no name matches
+ * `namePattern`, as after a renaming in Bazarr, they are all new jobs.
  */
-export async function runJob(api: BazarrApi, path: string, options: RequestOptions): Promise<void> {
-	const deadline = Date.now() + TIMEOUT_MS.search;
-	const lastJobId = Math.max(
-		0,
-		...(await listJobs(api, options.signal)).map((job) => readNumber(job.job_id)),
+function filterOwnJobs(jobs: Job[], earlierJobs: Job[], namePattern: RegExp): Job[] {
+	const findEarlierJob = ({ id }: Job) => earlierJobs.find((earlier) => earlier.id === id);
+	const namedJobs = jobs.filter(
+		(job) => namePattern.test(job.name) && findEarlierJob(job)?.isActive !== false,
 	);
+	return namedJobs.length > 0 ? namedJobs : jobs.filter((job) => !findEarlierJob(job));
+}
+
+/**
+ * Sends a write and resolves when Bazarr has executed it, which says nothing about its result. Before
+ * 1.5.4 Bazarr answers only then. Later it answers at once and names no job, so every job that can be
+ * the write's is awaited. Returns that job when there is exactly one.
+ */
+export async function runJob(
+	api: BazarrApi,
+	jobType: keyof typeof JOB_NAME_PATTERNS,
+	path: string,
+	options: RequestOptions,
+): Promise<Job | undefined> {
+	const { signal } = options;
+	const deadline = performance.now() + TIMEOUT_MS.search;
+	const earlierJobs = await listJobs(api, signal);
 	await api.request(path, { ...options, timeoutMs: TIMEOUT_MS.search });
 
-	while (Date.now() < deadline) {
-		const [job] = (await listJobs(api, options.signal))
-			.filter((candidate) => readNumber(candidate.job_id) > lastJobId)
-			.sort((left, right) => readNumber(left.job_id) - readNumber(right.job_id));
-		if (job?.status === "failed" || job?.status === "canceled")
-			throw new ServiceError("request_rejected", { serverMessage: readString(job.job_name) });
-		if (job?.status !== "pending" && job?.status !== "running") return;
+	while (performance.now() < deadline) {
+		const allJobs = await readBack(() => listJobs(api));
+		if (signal?.aborted) throw new ServiceError("cancelled");
+		const jobs = filterOwnJobs(allJobs, earlierJobs, JOB_NAME_PATTERNS[jobType]);
+		if (!jobs.some(({ isActive }) => isActive)) return jobs.length === 1 ? jobs[0] : undefined;
 		await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
 	}
-	throw new ServiceError("timeout");
+	throw new ServiceError("unconfirmed");
+}
+
+/** A failed job has its reason in its name. */
+export function assertJobSucceeded(job: Job | undefined): void {
+	if (job?.hasFailed) throw new ServiceError("request_rejected", { serverMessage: job.name });
 }

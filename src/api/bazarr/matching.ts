@@ -1,9 +1,16 @@
 import type { ManagerCandidate, SubtitleKind, TitleIdentity } from "~/models/subtitles/subtitle";
-import { type JsonObject, readFileName, readNumber, readObject, readString } from "../http/decode";
+import { readFileName, readNumber, readObject, readString, type Unverified } from "../http/decode";
+import type {
+	GeneralSettingsWire,
+	ManagerSettingsWire,
+	MovieWire,
+	SeriesWire,
+	SettingsWire,
+} from "./wire-types";
 
 const SETTINGS_SECTIONS = { movie: "radarr", series: "sonarr" } as const;
 
-function countAddressMatches(baseUrl: string, manager: JsonObject): number {
+function countAddressMatches(baseUrl: string, manager: Unverified<ManagerSettingsWire>): number {
 	const { hostname, port, pathname } = new URL(baseUrl);
 	const trimSlashes = (path: string) => path.replace(/^\/+|\/+$/g, "");
 	return [
@@ -18,13 +25,13 @@ function countAddressMatches(baseUrl: string, manager: JsonObject): number {
  * it only decides between managers that share a key. If they still tie, none is selected.
  */
 export function findServedManager(
-	settings: JsonObject,
+	settings: Unverified<SettingsWire>,
 	kind: SubtitleKind,
 	candidates: ManagerCandidate[],
 ): ManagerCandidate | null {
 	const section = SETTINGS_SECTIONS[kind];
-	if (readObject(settings.general)[`use_${section}`] !== true) return null;
-	const manager = readObject(settings[section]);
+	if (readObject<GeneralSettingsWire>(settings.general)[`use_${section}`] !== true) return null;
+	const manager = readObject<ManagerSettingsWire>(settings[section]);
 	const [best, second] = candidates
 		.filter((candidate) => candidate.kind === kind && candidate.apiKey === String(manager.apikey))
 		.map((candidate) => ({ candidate, score: countAddressMatches(candidate.baseUrl, manager) }))
@@ -32,8 +39,8 @@ export function findServedManager(
 	return best && best.score !== second?.score ? best.candidate : null;
 }
 
-/** The file name separates the HD and the 4K copy of one film. Directories differ by path mapping. */
-export function isSameMovie(row: JsonObject, movie: TitleIdentity): boolean {
+/** The file name separates the HD and the 4K copy of one movie. Directories differ by path mapping. */
+export function isSameMovie(row: Unverified<MovieWire>, movie: TitleIdentity): boolean {
 	const fileName = movie.files[0]?.name;
 	return (
 		readNumber(row.radarrId) === movie.remoteId &&
@@ -43,7 +50,7 @@ export function isSameMovie(row: JsonObject, movie: TitleIdentity): boolean {
 	);
 }
 
-export function isSameSeries(row: JsonObject, series: TitleIdentity): boolean {
+export function isSameSeries(row: Unverified<SeriesWire>, series: TitleIdentity): boolean {
 	return (
 		readNumber(row.sonarrSeriesId) === series.remoteId && String(row.tvdbId) === series.externalId
 	);

@@ -11,11 +11,31 @@ import type {
 } from "~/models/subtitles/subtitle";
 import type { ServiceClient } from "./service-client";
 
-export type SubtitleSummary = { missingEpisodeCount: number; missingFilmCount: number };
+export type SubtitleSummary = { missingEpisodeCount: number; missingMovieCount: number };
+
+/** Both count one for each language of each episode. */
+export type SeriesSearchResult = { foundCount: number; missingCount: number };
+
+export interface SubtitleSearches {
+	/** Runs the automatic search for `languages` and returns those that are still missing. */
+	searchLanguages(
+		target: SubtitleTarget,
+		languages: SubtitleLanguage[],
+		signal?: AbortSignal,
+	): Promise<SubtitleLanguage[]>;
+	/** Runs the automatic search for everything that one series lacks, and resolves when it ends. */
+	searchSeries(seriesId: number, signal?: AbortSignal): Promise<SeriesSearchResult>;
+	/** Starts the automatic search for every movie or every episode. */
+	searchAllMissing(kind: SubtitleKind): Promise<void>;
+	/** The manual search. Best match first. */
+	listCandidates(target: SubtitleTarget, signal?: AbortSignal): Promise<SubtitleCandidate[]>;
+	/** Resolves when the server has saved the subtitle. */
+	downloadCandidate(target: SubtitleTarget, candidate: SubtitleCandidate): Promise<void>;
+}
 
 /** Bazarr. */
-export interface SubtitleManager extends ServiceClient {
-	/** Counts the episodes and films that lack at least one language. */
+export interface SubtitleManager extends ServiceClient, SubtitleSearches {
+	/** Counts the episodes and movies that lack at least one language. */
 	getSummary(signal?: AbortSignal): Promise<SubtitleSummary>;
 	/** Returns the instance ids of the candidates that this Bazarr is configured to serve. */
 	findServedManagers(candidates: ManagerCandidate[], signal?: AbortSignal): Promise<string[]>;
@@ -26,18 +46,4 @@ export interface SubtitleManager extends ServiceClient {
 		range: ItemRange,
 		signal?: AbortSignal,
 	): Promise<Page<SubtitleItem>>;
-	/** Runs the automatic search for `languages` and returns those that are still missing. */
-	searchLanguages(
-		target: SubtitleTarget,
-		languages: SubtitleLanguage[],
-		signal?: AbortSignal,
-	): Promise<SubtitleLanguage[]>;
-	/** Runs the automatic search for everything that one series lacks, and resolves when it ends. */
-	searchSeries(seriesId: number, signal?: AbortSignal): Promise<void>;
-	/** Starts the automatic search for every film or every episode. */
-	searchAllMissing(kind: SubtitleKind): Promise<void>;
-	/** The manual search. Best match first. */
-	listCandidates(target: SubtitleTarget, signal?: AbortSignal): Promise<SubtitleCandidate[]>;
-	/** Resolves when the server has saved the subtitle. */
-	downloadCandidate(target: SubtitleTarget, candidate: SubtitleCandidate): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { summarizePlays } from "~/models/stats/stats";
+import { STATS_PERIODS, type Stream, summarizePlays } from "~/models/stats/stats";
 import type { FakeTautulli } from "../../../dev/fake-servers/tautulli/server";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { createTautulliClient } from "./client";
@@ -114,7 +114,41 @@ describe("streams", () => {
 	});
 });
 
+describe("stopping a stream", () => {
+	async function getFirstStream(): Promise<Stream> {
+		return (await createClient().getActivity()).streams[0] as Stream;
+	}
+
+	test("shows the message to the viewer as it was typed", async () => {
+		await createClient().stopStream(await getFirstStream(), "Dinner & bed, 100% 雨");
+		expect(getFake().stopMessages).toEqual(["Dinner & bed, 100% 雨"]);
+	});
+
+	test("names Plex Pass when it is refused without one", async () => {
+		getFake().settings.hasPlexPass = false;
+		await expect(createClient().stopStream(await getFirstStream(), "")).rejects.toMatchObject({
+			failure: { kind: "request_rejected", reason: "plex_pass_required" },
+		});
+	});
+
+	test("does not stop another stream that has the same session key now", async () => {
+		const stream = await getFirstStream();
+		Object.assign(getFake().sessions[0] ?? {}, { sessionId: "another" });
+		await createClient().stopStream(stream, "");
+		expect(getFake().sessions).toHaveLength(2);
+	});
+});
+
 describe("statistics", () => {
+	test.each(STATS_PERIODS)("ranks the same plays as the chart of %d days has", async (period) => {
+		const days = await createClient().listDailyPlays(period);
+		const { users } = await createClient().getRankings(period);
+		expect(days).toHaveLength(period);
+		expect(users.reduce((total, { playCount }) => total + playCount, 0)).toBe(
+			summarizePlays(days).total,
+		);
+	});
+
 	test("does not count the Total series twice", async () => {
 		respondWith({
 			categories: ["2026-03-01", "2026-03-02"],
@@ -124,7 +158,7 @@ describe("statistics", () => {
 				{ name: "Total", data: [4, 2] },
 			],
 		});
-		expect(await createClient().listDailyPlays()).toEqual([
+		expect(await createClient().listDailyPlays(30)).toEqual([
 			{ date: "2026-03-01", playCount: 4 },
 			{ date: "2026-03-02", playCount: 2 },
 		]);
@@ -132,15 +166,16 @@ describe("statistics", () => {
 
 	test("gives 30 days of zero without any plays", async () => {
 		getFake().plays.length = 0;
-		const days = await createClient().listDailyPlays();
-		expect([days.length, summarizePlays(days).total]).toEqual([30, 0]);
+		const days = await createClient().listDailyPlays(30);
+		expect(days).toHaveLength(30);
+		expect(summarizePlays(days).total).toBe(0);
 	});
 
 	test("labels a top user by name and not by the last title played", async () => {
 		respondWith([
 			{ stat_id: "top_users", rows: [{ title: "Élan", friendly_name: "Maya", total_plays: 9 }] },
 		]);
-		expect((await createClient().getRankings()).users).toEqual([
+		expect((await createClient().getRankings(30)).users).toEqual([
 			{ name: "Maya", playCount: 9, poster: null },
 		]);
 	});

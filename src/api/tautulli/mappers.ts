@@ -9,7 +9,6 @@ import type {
 	Stream,
 } from "~/models/stats/stats";
 import {
-	type JsonObject,
 	readArray,
 	readEnum,
 	readNumber,
@@ -18,8 +17,20 @@ import {
 	readOptionalString,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
 import { encodeParameters } from "../http/encode";
+import { mapStreamDetail, readResolution } from "./stream-detail";
+import type {
+	ChartSeriesWire,
+	ChartWire,
+	HistoryRowWire,
+	HomeStatWire,
+	MediaWire,
+	RankedRowWire,
+	SessionWire,
+	UserNameWire,
+} from "./wire-types";
 
 export const API_PATH = "/api/v2";
 
@@ -37,17 +48,17 @@ function mapImage(plexPath: unknown): ImageLocation | null {
 	return `${API_PATH}?${encodeParameters({ cmd: "pms_image_proxy", img, img_format: "jpg", ...POSTER_SIZE })}`;
 }
 
-function readUserName(row: JsonObject): string {
+function readUserName(row: Unverified<UserNameWire>): string {
 	return readString(row.friendly_name) || readString(row.user);
 }
 
-function mapEpisode(row: JsonObject): PlayedMedia["episode"] {
+function mapEpisode(row: Unverified<MediaWire>): PlayedMedia["episode"] {
 	const seasonNumber = readOptionalNumber(row.parent_media_index);
 	const episodeNumber = readOptionalNumber(row.media_index);
 	return seasonNumber === null || episodeNumber === null ? null : { seasonNumber, episodeNumber };
 }
 
-function mapPlayedMedia(row: JsonObject): PlayedMedia {
+function mapPlayedMedia(row: Unverified<MediaWire>): PlayedMedia {
 	const parentTitle = readOptionalString(row.grandparent_title);
 	if (!parentTitle) {
 		return {
@@ -67,20 +78,14 @@ function mapPlayedMedia(row: JsonObject): PlayedMedia {
 	};
 }
 
-/** Plex spells a resolution as "4k" or "sd". Music has none, only a profile such as "320 kbps". */
-function readQuality(row: JsonObject): string | null {
-	const resolution = readOptionalString(row.stream_video_full_resolution);
-	if (!resolution) return readOptionalString(row.quality_profile);
-	return /^(\dk|sd)$/.test(resolution) ? resolution.toUpperCase() : resolution;
-}
-
-export function mapStream(row: JsonObject, instanceId: string): Stream {
+export function mapStream(row: Unverified<SessionWire>, instanceId: string): Stream {
 	const durationSeconds = readNumber(row.duration) / 1000;
 	const hasProgress = durationSeconds > 0 && readNumber(row.live) === 0;
 	return {
 		...mapPlayedMedia(row),
 		instanceId,
 		id: String(row.session_key),
+		sessionId: readOptionalString(row.session_id),
 		userName: readUserName(row),
 		playerName: readOptionalString(row.player),
 		state: readEnum<Stream["state"]>(
@@ -94,16 +99,19 @@ export function mapStream(row: JsonObject, instanceId: string): Stream {
 					durationSeconds,
 				}
 			: null,
-		quality: readQuality(row),
+		// Music has no resolution, only a profile such as "320 kbps".
+		quality:
+			readResolution(row.stream_video_full_resolution) ?? readOptionalString(row.quality_profile),
 		method: readEnum(row.transcode_decision, PLAYBACK_METHODS, "direct_play"),
 		bandwidthKbps: readOptionalNumber(row.bandwidth),
 		isRemote: row.location === "wan" || row.location === "cellular",
+		detail: mapStreamDetail(row),
 	};
 }
 
 /** Newer versions add a series named Total, which would double every count. */
-export function mapDailyPlays(chart: JsonObject): DailyPlays[] {
-	const countsBySeries = readObjects(chart.series)
+export function mapDailyPlays(chart: Unverified<ChartWire>): DailyPlays[] {
+	const countsBySeries = readObjects<ChartSeriesWire>(chart.series)
 		.filter((series) => series.name !== "Total")
 		.map((series) => readArray(series.data));
 	return readStrings(chart.categories).map((date, index) => ({
@@ -112,7 +120,7 @@ export function mapDailyPlays(chart: JsonObject): DailyPlays[] {
 	}));
 }
 
-function mapRankedTitle(row: JsonObject): RankedEntry {
+function mapRankedTitle(row: Unverified<RankedRowWire>): RankedEntry {
 	return {
 		name: readString(row.title),
 		playCount: readNumber(row.total_plays),
@@ -120,11 +128,11 @@ function mapRankedTitle(row: JsonObject): RankedEntry {
 	};
 }
 
-export function mapRankings(stats: JsonObject[]): Rankings {
+export function mapRankings(stats: Unverified<HomeStatWire>[]): Rankings {
 	const listRows = (statId: string) =>
-		readObjects(stats.find((stat) => stat.stat_id === statId)?.rows);
+		readObjects<RankedRowWire>(stats.find((stat) => stat.stat_id === statId)?.rows);
 	return {
-		films: listRows("top_movies").map(mapRankedTitle),
+		movies: listRows("top_movies").map(mapRankedTitle),
 		series: listRows("top_tv").map(mapRankedTitle),
 		artists: listRows("top_music").map(mapRankedTitle),
 		users: listRows("top_users").map((row) => ({
@@ -135,7 +143,7 @@ export function mapRankings(stats: JsonObject[]): Rankings {
 	};
 }
 
-export function mapPlayRecord(row: JsonObject, instanceId: string): PlayRecord {
+export function mapPlayRecord(row: Unverified<HistoryRowWire>, instanceId: string): PlayRecord {
 	return {
 		...mapPlayedMedia(row),
 		instanceId,

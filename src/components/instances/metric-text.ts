@@ -27,7 +27,7 @@ export function getMainMetric(type: ServiceType, metrics: InstanceMetrics): Quan
 				unit: t("dashboard.unit.indexers", { count: metrics.indexerCount }),
 			};
 		case "subtitles": {
-			const count = metrics.missingEpisodeCount + metrics.missingFilmCount;
+			const count = metrics.missingEpisodeCount + metrics.missingMovieCount;
 			return { value: formatCount(count), unit: t("dashboard.unit.subtitles", { count }) };
 		}
 		case "requests":

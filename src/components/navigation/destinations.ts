@@ -17,6 +17,7 @@ import {
 	PrivacyIcon,
 	RequestIcon,
 	SearchIcon,
+	SubtitleIcon,
 	WantedIcon,
 } from "~/primitives/icons";
 
@@ -34,6 +35,7 @@ export const DESTINATIONS = {
 	activity: { path: "/activity", icon: ActivityIcon },
 	stats: { path: "/stats", icon: ChartIcon },
 	indexers: { path: "/indexers", icon: IndexerIcon },
+	missingSubtitles: { path: "/missing-subtitles", icon: SubtitleIcon },
 	instances: { path: "/instances", icon: InstancesIcon },
 	notifications: { path: "/notifications", icon: NotificationIcon },
 	account: { path: "/account", icon: AccountIcon },
@@ -64,6 +66,7 @@ export const STACK_DESTINATIONS = [
 	"activity",
 	"stats",
 	"indexers",
+	"missingSubtitles",
 ] as const;
 
 export const SETTINGS_DESTINATIONS = [

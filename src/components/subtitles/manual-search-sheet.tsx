@@ -1,10 +1,11 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { toFailure } from "~/api/http/service-error";
 import { describeFailure } from "~/i18n/describe-failure";
 import { formatPercent, joinLabels } from "~/i18n/format";
+import { formatEpisode, formatLanguage } from "~/i18n/format-subtitles";
 import type { SubtitleCandidate, SubtitleItem } from "~/models/subtitles/subtitle";
 import { Badge } from "~/primitives/badge";
 import { Button } from "~/primitives/button";
@@ -15,24 +16,13 @@ import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
-import { showToast } from "~/primitives/toast";
-import { changeSubtitles, getSubtitleCandidatesQuery } from "~/queries/subtitles/subtitles";
+import { downloadSubtitleWrite } from "~/queries/subtitles/subtitle-writes";
+import { getSubtitleCandidatesQuery } from "~/queries/subtitles/subtitles";
+import { useWrite } from "~/queries/use-write";
 import { useRuntime } from "~/runtime/app-runtime";
 import { SearchProgress } from "../search-progress";
-import { formatEpisode, formatLanguage } from "./format";
 
 const GOOD_SCORE_PERCENT = 90;
-
-/** A result names its language only by code. */
-function formatCandidateLanguage(item: SubtitleItem, candidate: SubtitleCandidate): string {
-	const language = [...item.missing, ...item.present].find(
-		({ code }) => code === candidate.languageCode,
-	);
-	return formatLanguage({
-		...candidate,
-		name: language?.name ?? candidate.languageCode.toUpperCase(),
-	});
-}
 
 function CandidateList({
 	item,
@@ -42,26 +32,21 @@ function CandidateList({
 	candidates: SubtitleCandidate[];
 }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
 	const { closeSheet } = useSheet();
-	const download = useMutation({
-		mutationFn: (candidate: SubtitleCandidate) =>
-			changeSubtitles(runtime, item.instanceId, (client) =>
-				client.downloadCandidate(item.target, candidate),
-			),
-		onSuccess: (_result, candidate) =>
-			showToast({
-				title: t("subtitles.manual.saved", { language: formatCandidateLanguage(item, candidate) }),
-			}),
-	});
+	const download = useWrite(downloadSubtitleWrite);
+	const pendingKey = download.isPending ? download.input?.candidate.key : undefined;
+
+	async function downloadCandidate(candidate: SubtitleCandidate): Promise<void> {
+		if ((await download.send({ item, candidate })).outcome === "confirmed") closeSheet();
+	}
 
 	if (candidates.length === 0) return <Notice tone="neutral" title={t("subtitles.manual.empty")} />;
 	return (
 		<RowGroup footnote={t("subtitles.manual.note")}>
 			{candidates.map((candidate) => {
 				const { key, provider, releaseName, scorePercent } = candidate;
-				const language = formatCandidateLanguage(item, candidate);
-				const isDownloading = download.isPending && download.variables.key === key;
+				const language = formatLanguage(candidate.language);
+				const isDownloading = pendingKey === key;
 				return (
 					<View key={key} style={styles.row}>
 						<View style={styles.text}>
@@ -87,7 +72,7 @@ function CandidateList({
 							label={t("subtitles.manual.download", { language, provider })}
 							isBusy={isDownloading}
 							disabled={download.isPending && !isDownloading}
-							onPress={() => download.mutate(candidate, { onSuccess: closeSheet })}
+							onPress={() => downloadCandidate(candidate)}
 						/>
 					</View>
 				);

@@ -1,7 +1,12 @@
+import type { QueryKey } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
-import type { SubtitleItem } from "~/models/subtitles/subtitle";
+import { formatEpisode, formatLanguages } from "~/i18n/format-subtitles";
+import { getSubtitleItemKey, type SubtitleItem } from "~/models/subtitles/subtitle";
 import { Icon } from "~/primitives/icon";
 import { CloseIcon, MenuIcon, ReleasesIcon, SearchIcon, SuccessIcon } from "~/primitives/icons";
 import { ListRow } from "~/primitives/list-row";
@@ -10,20 +15,21 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
-import { formatEpisode, formatLanguages } from "./format";
 import { ManualSearchSheet } from "./manual-search-sheet";
 import { useSubtitleSearch } from "./use-subtitle-search";
 
 type SubtitleRowProps = {
 	item: SubtitleItem;
+	/** The key prefix of the query from which `item` is shown. */
+	queryKey: QueryKey;
 	/** A poster or an episode number. */
 	leading: ReactNode;
 	title: string;
 	caption: string | null;
 };
 
-/** A film or an episode. Pressing it offers the automatic and the manual search. */
-export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps) {
+/** A movie or an episode. Pressing it offers the automatic and the manual search. */
+export function SubtitleRow({ item, queryKey, leading, title, caption }: SubtitleRowProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(item.instanceId);
@@ -83,6 +89,9 @@ export function SubtitleRow({ item, leading, title, caption }: SubtitleRowProps)
 					{t("subtitles.missingLanguages", { languages: formatLanguages(item.missing) })}
 				</Text>
 			)}
+			<View style={styles.badge}>
+				<UnconfirmedBadge queryKey={queryKey} itemKey={getSubtitleItemKey(item)} />
+			</View>
 		</ListRow>
 	);
 }
@@ -95,3 +104,5 @@ export function SubtitleRowSkeleton({ leading }: { leading?: ReactNode }) {
 		</ListRow>
 	);
 }
+
+const styles = StyleSheet.create({ badge: { flexDirection: "row" } });

@@ -1,58 +1,58 @@
 import { t } from "~/i18n";
-import { joinLabels } from "~/i18n/format";
 import {
-	getTargetKey,
+	getSubtitleItemKey,
 	type SubtitleItem,
 	type SubtitleLanguage,
 } from "~/models/subtitles/subtitle";
 import { showToast } from "~/primitives/toast";
-import { changeSubtitles } from "~/queries/subtitles/subtitles";
-import { useRuntime } from "~/runtime/app-runtime";
-import { formatEpisode, formatLanguages } from "./format";
-import { useCancellableSearch } from "./use-cancellable-search";
+import {
+	type CancellableSearch,
+	searchLanguagesWrite,
+	searchSeriesWrite,
+} from "~/queries/subtitles/subtitle-writes";
+import { usePendingInputs, useWrite } from "~/queries/use-write";
 
-type SubtitleSearch = {
-	isSearching: boolean;
-	searchLanguages(languages: SubtitleLanguage[]): void;
-	cancelSearch(): void;
-};
+type SearchState = { isSearching: boolean; cancelSearch(): void };
 
-function showOutcome(
-	item: SubtitleItem,
-	searched: SubtitleLanguage[],
-	missing: SubtitleLanguage[],
-): void {
-	const found = searched.filter((language) => !missing.includes(language));
-	const subject = joinLabels(item.title, formatEpisode(item));
-	const notFoundText =
-		missing.length > 0
-			? t("subtitles.search.notFound", { languages: formatLanguages(missing) })
-			: null;
-	if (found.length > 0) {
-		showToast({
-			title: t("subtitles.search.found", { languages: formatLanguages(found) }),
-			message: notFoundText ?? subject,
-		});
-	} else if (notFoundText) {
-		showToast({
-			tone: "warning",
-			title: notFoundText,
-			message: t("subtitles.search.tryManual", { title: subject }),
-		});
-	}
+/** `pendingSearches` comes from the mutation cache, so a search outlives the row that started it. */
+function getSearchState(pendingSearches: CancellableSearch[]): SearchState {
+	return {
+		isSearching: pendingSearches.length > 0,
+		cancelSearch() {
+			if (pendingSearches.length === 0) return;
+			for (const { controller } of pendingSearches) controller.abort();
+			showToast({
+				tone: "neutral",
+				title: t("subtitles.search.cancelled"),
+				message: t("subtitles.search.cancelledMessage"),
+			});
+		},
+	};
 }
 
-/** The automatic search of one film or episode. Its state outlives the row that started it. */
-export function useSubtitleSearch(item: SubtitleItem): SubtitleSearch {
-	const runtime = useRuntime();
-	const mutationKey = [item.instanceId, "subtitleSearch", getTargetKey(item.target)];
-	const { isSearching, startSearch, cancelSearch } = useCancellableSearch(mutationKey);
-	const searchLanguages = (languages: SubtitleLanguage[]) =>
-		startSearch(async (signal) => {
-			const missing = await changeSubtitles(runtime, item.instanceId, (client) =>
-				client.searchLanguages(item.target, languages, signal),
-			);
-			showOutcome(item, languages, missing);
-		});
-	return { isSearching, searchLanguages, cancelSearch };
+/** The automatic search of one movie or episode. */
+export function useSubtitleSearch(
+	item: SubtitleItem,
+): SearchState & { searchLanguages(languages: SubtitleLanguage[]): void } {
+	const { send } = useWrite(searchLanguagesWrite);
+	const pendingSearches = usePendingInputs(searchLanguagesWrite).filter(
+		(search) => getSubtitleItemKey(search.item) === getSubtitleItemKey(item),
+	);
+	return {
+		...getSearchState(pendingSearches),
+		searchLanguages: (languages) => send({ item, languages, controller: new AbortController() }),
+	};
+}
+
+/** The automatic search of the whole series of the episode `item`. */
+export function useSeriesSearch(item: SubtitleItem): SearchState & { searchSeries(): void } {
+	const { send } = useWrite(searchSeriesWrite);
+	const pendingSearches = usePendingInputs(searchSeriesWrite).filter(
+		({ item: { instanceId, target } }) =>
+			instanceId === item.instanceId && target.titleId === item.target.titleId,
+	);
+	return {
+		...getSearchState(pendingSearches),
+		searchSeries: () => send({ item, controller: new AbortController() }),
+	};
 }

@@ -1,11 +1,12 @@
 import type { ImageLocation } from "~/models/library/title";
+import type { StreamDetail } from "./stream-detail";
 
 export type PlaybackMethod = "direct_play" | "direct_stream" | "transcode";
 
 export type PlayedMedia = {
-	/** The film, series or artist. */
+	/** The movie, series or artist. */
 	title: string;
-	/** The episode or track, or the year of a film. */
+	/** The episode or track, or the year of a movie. */
 	subtitle: string | null;
 	episode: { seasonNumber: number; episodeNumber: number } | null;
 	poster: ImageLocation | null;
@@ -13,7 +14,10 @@ export type PlayedMedia = {
 
 export type Stream = PlayedMedia & {
 	instanceId: string;
+	/** Plex's session key, which it reuses after a restart. */
 	id: string;
+	/** Plex's id of this playback. Some players have none. */
+	sessionId: string | null;
 	userName: string;
 	playerName: string | null;
 	state: "playing" | "paused" | "buffering";
@@ -23,6 +27,8 @@ export type Stream = PlayedMedia & {
 	method: PlaybackMethod;
 	bandwidthKbps: number | null;
 	isRemote: boolean;
+	/** Null in a stream that cache format 1 stored. */
+	detail: StreamDetail | null;
 };
 
 export type StreamActivity = { isPlexReachable: boolean; streams: Stream[] };
@@ -33,7 +39,7 @@ export type DailyPlays = { date: string; playCount: number };
 export type RankedEntry = { name: string; playCount: number; poster: ImageLocation | null };
 
 export type Rankings = {
-	films: RankedEntry[];
+	movies: RankedEntry[];
 	series: RankedEntry[];
 	artists: RankedEntry[];
 	users: RankedEntry[];
@@ -48,7 +54,16 @@ export type PlayRecord = PlayedMedia & {
 	percentComplete: number;
 };
 
-export const STATS_PERIOD_DAYS = 30;
+export const STATS_PERIODS = [7, 30, 90] as const;
+
+/** A number of days that ends today. */
+export type StatsPeriod = (typeof STATS_PERIODS)[number];
+
+export const DEFAULT_STATS_PERIOD: StatsPeriod = 30;
+
+export function isSameStream(first: Stream, second: Stream): boolean {
+	return first.id === second.id && first.sessionId === second.sessionId;
+}
 
 export function sumBandwidthKbps(streams: Stream[]): number {
 	return streams.reduce((sum, stream) => sum + (stream.bandwidthKbps ?? 0), 0);

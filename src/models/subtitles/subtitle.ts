@@ -11,13 +11,13 @@ export type SubtitleLanguage = {
 
 export type SubtitleKind = "movie" | "series";
 
-/** A video file, by the ids of the manager that Bazarr serves. `episodeId` is null for a film. */
+/** A video file, by the ids of the manager that Bazarr serves. `episodeId` is null for a movie. */
 export type SubtitleTarget = { titleId: number; episodeId: number | null };
 
 export type SubtitleItem = {
 	instanceId: string;
 	target: SubtitleTarget;
-	/** The title of the film or series. */
+	/** The title of the movie or series. */
 	title: string;
 	episode: { seasonNumber: number; episodeNumber: number; title: string } | null;
 	/** Empty in lists of missing subtitles, which do not report it. */
@@ -36,15 +36,13 @@ export type SubtitleCandidate = {
 	/** Opaque. It expires after one hour. */
 	key: string;
 	provider: string;
-	languageCode: string;
-	forced: boolean;
-	hearingImpaired: boolean;
+	language: SubtitleLanguage;
 	originalFormat: boolean;
 	scorePercent: number;
 	releaseName: string | null;
 };
 
-/** What proves that Bazarr's entry with the id `remoteId` is this title and not another manager's. */
+/** The fields that are compared with Bazarr's entry for `remoteId`, because the ids of two managers overlap. */
 export type TitleIdentity = Pick<
 	TitleDetail,
 	"kind" | "remoteId" | "externalId" | "title" | "year" | "files"
@@ -63,6 +61,11 @@ export function getLanguageKey({ code, forced, hearingImpaired }: SubtitleLangua
 
 export function getTargetKey({ titleId, episodeId }: SubtitleTarget): string {
 	return `${titleId}:${episodeId}`;
+}
+
+/** The key of `item` in the `itemKeys` of a write. */
+export function getSubtitleItemKey({ instanceId, target }: SubtitleItem): string {
+	return `subtitles/${instanceId}/${getTargetKey(target)}`;
 }
 
 export type SeasonSubtitles = { seasonNumber: number; items: SubtitleItem[] };

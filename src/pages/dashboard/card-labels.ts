@@ -27,7 +27,7 @@ export function describeLabels(metrics: InstanceMetrics): string {
 		case "subtitles":
 			return joinLabels(
 				t("dashboard.fact.episodes", { count: metrics.missingEpisodeCount }),
-				t("dashboard.fact.films", { count: metrics.missingFilmCount }),
+				t("dashboard.fact.films", { count: metrics.missingMovieCount }),
 			);
 		case "requests":
 			return t("dashboard.fact.approved", { count: metrics.approvedCount });

@@ -29,7 +29,7 @@ function listOtherCounts(metrics: InstanceMetrics) {
 		case "subtitles":
 			return [
 				["episodes", metrics.missingEpisodeCount],
-				["films", metrics.missingFilmCount],
+				["films", metrics.missingMovieCount],
 			] as const;
 		case "requests":
 			return [["approved", metrics.approvedCount]] as const;

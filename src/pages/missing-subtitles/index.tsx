@@ -1,10 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
-import { SERVICE_STYLES } from "~/components/instances/service-icon";
+import { EmptyState } from "~/components/empty-state";
+import { ConnectPrompt } from "~/components/instances/connect-prompt";
+import { InstanceChips, useSelectedInstance } from "~/components/instances/instance-chips";
+import { SERVICE_STYLES, ServiceIcon } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
@@ -12,17 +16,18 @@ import { NotFoundScreen } from "~/components/not-found-screen";
 import { type Artwork, Poster } from "~/components/poster";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
-import { formatEpisode } from "~/components/subtitles/format";
 import { SubtitleRow, SubtitleRowSkeleton } from "~/components/subtitles/subtitle-row";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
+import { formatEpisode } from "~/i18n/format-subtitles";
 import type { Instance } from "~/models/instances/instance";
 import { getTargetKey, type SubtitleItem, type SubtitleKind } from "~/models/subtitles/subtitle";
 import { Button } from "~/primitives/button";
 import { SuccessIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { createSkeletonItems } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
 import { getTitlesQuery } from "~/queries/library/titles";
+import { createQueryKey } from "~/queries/query-keys";
 import { getMissingSubtitleList, getServedManagersQuery } from "~/queries/subtitles/subtitles";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { usePagedLists } from "~/queries/use-paged-lists";
@@ -49,7 +54,8 @@ function useArtworkGetter(bazarr: Instance, kind: SubtitleKind): (item: Subtitle
 	};
 }
 
-function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
+/** `source` names the Bazarr, or selects one of several. */
+function MissingSubtitlesScreen({ instance, source }: { instance: Instance; source: ReactNode }) {
 	const { t } = useTranslation();
 	const columnCount = useFitsTwoColumns() ? 2 : 1;
 	const [kind, setKind] = useState<SubtitleKind>("series");
@@ -64,26 +70,29 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 	);
 	const getArtwork = useArtworkGetter(instance, kind);
 	const controls = (
-		<View style={styles.controls}>
-			<View style={styles.segments}>
-				<SegmentedControl<SubtitleKind>
-					segments={KINDS.map((value) => ({ value, label: t(`subtitles.kind.${value}`) }))}
-					selectedValue={kind}
-					onChange={setKind}
-					isNarrow
+		<>
+			{source}
+			<View style={styles.controls}>
+				<View style={styles.flexible}>
+					<SegmentedControl<SubtitleKind>
+						segments={KINDS.map((value) => ({ value, label: t(`subtitles.kind.${value}`) }))}
+						selectedValue={kind}
+						onChange={setKind}
+						isNarrow
+					/>
+				</View>
+				<SearchAllButton
+					instanceId={instance.id}
+					kind={kind}
+					hasMissing={Boolean(page?.items.length)}
 				/>
 			</View>
-			<SearchAllButton
-				instanceId={instance.id}
-				kind={kind}
-				hasMissing={Boolean(page?.items.length)}
-			/>
-		</View>
+		</>
 	);
 
 	return (
 		<Screen
-			title={t("subtitles.missingTitle")}
+			title={t("navigation.missingSubtitles")}
 			tint={SERVICE_STYLES.bazarr.color}
 			onRefresh={refetch}
 		>
@@ -100,6 +109,7 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 							{item ? (
 								<SubtitleRow
 									item={item}
+									queryKey={createQueryKey(instance.id, "missingSubtitles")}
 									title={item.title}
 									caption={formatEpisode(item)}
 									leading={<Poster {...getArtwork(item)} title={item.title} width={POSTER_WIDTH} />}
@@ -120,14 +130,15 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 					}
 					ListEmptyComponent={
 						page && (
-							<MessagePanel
+							<EmptyState
+								states={states}
 								icon={SuccessIcon}
 								iconColor="success"
 								title={t("subtitles.empty.title")}
 								message={t(`subtitles.empty.${kind}`)}
 							>
 								<Button label={t("common.refresh")} onPress={refetch} />
-							</MessagePanel>
+							</EmptyState>
 						)
 					}
 					ListFooterComponent={page?.hasMore ? <LoadMoreButton {...nextPage} /> : null}
@@ -138,14 +149,41 @@ function MissingSubtitlesScreen({ instance }: { instance: Instance }) {
 }
 
 export function MissingSubtitlesPage() {
-	const { instanceId } = useLocalSearchParams<{ instanceId: string }>();
-	const instance = useEnabledInstances("subtitles").find(({ id }) => id === instanceId);
-	return instance ? <MissingSubtitlesScreen instance={instance} /> : <NotFoundScreen />;
+	const { t } = useTranslation();
+	const { instanceId } = useLocalSearchParams<{ instanceId?: string }>();
+	const instances = useEnabledInstances("subtitles");
+	const [instance, selectInstance] = useSelectedInstance(instances, instanceId);
+	if (instanceId && !instances.some(({ id }) => id === instanceId)) return <NotFoundScreen />;
+	if (!instance) {
+		return (
+			<Screen title={t("navigation.missingSubtitles")}>
+				<ConnectPrompt type="bazarr" />
+			</Screen>
+		);
+	}
+	const source =
+		instances.length > 1 ? (
+			<InstanceChips
+				label={t("subtitles.instance")}
+				instances={instances}
+				selectedId={instance.id}
+				onSelect={selectInstance}
+			/>
+		) : (
+			<View style={styles.source}>
+				<ServiceIcon type={instance.type} size={24} />
+				<Text variant="label" color="secondary" style={styles.flexible}>
+					{instance.name}
+				</Text>
+			</View>
+		);
+	return <MissingSubtitlesScreen instance={instance} source={source} />;
 }
 
 const styles = StyleSheet.create({
 	header: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
 	cell: { paddingHorizontal: SCREEN_MARGIN },
 	controls: { flexDirection: "row", gap: 8 },
-	segments: { flex: 1 },
+	flexible: { flex: 1 },
+	source: { flexDirection: "row", alignItems: "center", gap: 8 },
 });

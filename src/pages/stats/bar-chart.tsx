@@ -14,7 +14,7 @@ const PLOT_HEIGHT = 140;
 const AXIS_LINE_HEIGHT = 17;
 const DAY_AXIS_GAP = 6;
 const DAY_LABEL_WIDTH = 56;
-const DAY_LABEL_INTERVAL = 7;
+const DAY_LABEL_COUNT = 4;
 const DRAG_THRESHOLD = 8;
 
 export const CHART_HEIGHT = AXIS_LINE_HEIGHT / 2 + PLOT_HEIGHT + DAY_AXIS_GAP + AXIS_LINE_HEIGHT;
@@ -35,6 +35,7 @@ export function BarChart({ days, label, selectedIndex, onSelect }: BarChartProps
 	const values = days.map((day) => day.playCount);
 	const ticks = getAxisTicks(Math.max(0, ...values));
 	const columnWidth = plotWidth / days.length;
+	const labelInterval = Math.round(days.length / DAY_LABEL_COUNT);
 
 	const getIndex = (x: number) =>
 		Math.min(days.length - 1, Math.max(0, Math.floor(x / columnWidth)));
@@ -88,7 +89,7 @@ export function BarChart({ days, label, selectedIndex, onSelect }: BarChartProps
 				<View style={styles.dayAxis}>
 					{days.map(
 						({ date }, index) =>
-							index % DAY_LABEL_INTERVAL === Math.floor(DAY_LABEL_INTERVAL / 2) && (
+							index % labelInterval === Math.floor(labelInterval / 2) && (
 								<Text
 									key={date}
 									variant="caption"

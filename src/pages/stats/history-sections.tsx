@@ -19,7 +19,7 @@ import { formatPlayCount, formatSubtitle } from "./format";
 
 type TopTitlesProps = {
 	instanceId: string;
-	category: "films" | "series" | "artists";
+	category: "movies" | "series" | "artists";
 	entries: RankedEntry[];
 };
 

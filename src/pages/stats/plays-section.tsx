@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { EmptyState } from "~/components/empty-state";
 import { formatCount } from "~/i18n/format";
 import { formatShortDay } from "~/i18n/format-date";
-import { type DailyPlays, summarizePlays } from "~/models/stats/stats";
+import { type DailyPlays, type StatsPeriod, summarizePlays } from "~/models/stats/stats";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { ChartIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Section } from "~/primitives/section";
@@ -16,6 +16,7 @@ import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { BarChart, CHART_HEIGHT } from "./bar-chart";
 import { formatPlayCount } from "./format";
 
@@ -24,7 +25,10 @@ function DailyPlaysSheet({ days }: { days: DailyPlays[] }) {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
 	return (
-		<Sheet title={t("stats.chart.listTitle")} subtitle={t("stats.chart.title")}>
+		<Sheet
+			title={t("stats.chart.listTitle")}
+			subtitle={t("stats.chart.title", { count: days.length })}
+		>
 			<RowGroup>
 				{[...days].reverse().map(({ date, playCount }) => (
 					<Row key={date} title={formatShortDay(date)} value={formatPlayCount(playCount)} />
@@ -60,7 +64,7 @@ function ChartCard({ days }: { days: DailyPlays[] }) {
 			</View>
 			<BarChart
 				days={days}
-				label={t("stats.chart.label", { total: formatPlayCount(total) })}
+				label={t("stats.chart.label", { total: formatPlayCount(total), count: days.length })}
 				selectedIndex={selectedIndex}
 				onSelect={setSelectedIndex}
 			/>
@@ -80,11 +84,17 @@ function ChartCardSkeleton() {
 	);
 }
 
-/** A skeleton while `days` is undefined. */
-export function PlaysSection({ days }: { days: DailyPlays[] | undefined }) {
+type PlaysSectionProps = {
+	period: StatsPeriod;
+	/** While it is undefined the section is a skeleton. */
+	days: DailyPlays[] | undefined;
+	states: InstanceLoadState[];
+};
+
+export function PlaysSection({ period, days, states }: PlaysSectionProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const title = t("stats.chart.title");
+	const title = t("stats.chart.title", { count: period });
 	if (!days) {
 		return (
 			<Section title={title}>
@@ -96,10 +106,11 @@ export function PlaysSection({ days }: { days: DailyPlays[] | undefined }) {
 		return (
 			<Section title={title}>
 				<Card>
-					<MessagePanel
+					<EmptyState
+						states={states}
 						icon={ChartIcon}
 						title={t("stats.chart.empty.title")}
-						message={t("stats.chart.empty.message")}
+						message={t("stats.chart.empty.message", { count: period })}
 					/>
 				</Card>
 			</Section>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { AllClear } from "~/components/empty-state";
 import { joinLabels } from "~/i18n/format";
 import { type StreamActivity, sumBandwidthKbps } from "~/models/stats/stats";
 import { Notice } from "~/primitives/notice";
@@ -35,8 +36,10 @@ export function StreamsSection({ data, states, isLoading }: InstanceResults<Stre
 						message={t("stats.plexUnreachable.message")}
 					/>
 				))}
-				{streams.length === 0 && data.some((activity) => activity?.isPlexReachable) && (
-					<Notice tone="neutral" title={t("stats.streams.none")} />
+				{!isLoading && streams.length === 0 && disconnectedInstances.length === 0 && (
+					<AllClear states={states} isInline>
+						<Notice tone="neutral" title={t("stats.streams.none")} />
+					</AllClear>
 				)}
 				{streams.length > 0 && (
 					<Columns>

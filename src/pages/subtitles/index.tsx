@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { EmptyState } from "~/components/empty-state";
 import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
@@ -14,21 +15,27 @@ import type { TitleDetail } from "~/models/library/title";
 import type { TitleSubtitles } from "~/models/subtitles/subtitle";
 import { Button } from "~/primitives/button";
 import { SubtitleIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
 import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
 import { getTitleDetailQuery } from "~/queries/library/title-detail";
-import { getTitleSubtitlesQuery, useSubtitleMatch } from "~/queries/subtitles/subtitles";
-import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { getTitleSubtitlesQuery } from "~/queries/subtitles/subtitles";
+import { useSubtitleMatch } from "~/queries/subtitles/use-subtitle-match";
+import { isAnyInstancePending, useInstanceQueries } from "~/queries/use-instance-queries";
 import { MovieSubtitles } from "./movie-subtitles";
 import { SeriesSubtitles } from "./series-subtitles";
 import { TitleHeader } from "./title-header";
 
-function describeCompleteness(title: TitleDetail, { hasProfile, items }: TitleSubtitles) {
+/** `isCurrent` is false while the subtitles cannot be read again, when "complete" may no longer hold. */
+function describeCompleteness(
+	title: TitleDetail,
+	{ hasProfile, items }: TitleSubtitles,
+	isCurrent: boolean,
+) {
 	if (!hasProfile) return undefined;
 	const incompleteItems = items.filter((item) => item.missing.length > 0);
 	const [firstItem] = incompleteItems;
-	if (!firstItem) return { label: translate("subtitles.complete"), isComplete: true };
+	if (!firstItem)
+		return isCurrent ? { label: translate("subtitles.complete"), isComplete: true } : undefined;
 	const label =
 		title.kind === "movie"
 			? translate("subtitles.incompleteLanguages", { count: firstItem.missing.length })
@@ -57,11 +64,14 @@ function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
 	} = useInstanceQueries([bazarr], (runtime, id) => getTitleSubtitlesQuery(runtime, id, title));
 	const [firstItem] = subtitles?.items ?? [];
 	const hasFailed = hasLoadFailed(states);
+	const isCurrent = !isAnyInstancePending(states) && states.every(({ failure }) => !failure);
 	const header = (
 		<TitleHeader
 			title={title}
 			instanceName={bazarr.name}
-			status={subtitles && firstItem ? describeCompleteness(title, subtitles) : undefined}
+			status={
+				subtitles && firstItem ? describeCompleteness(title, subtitles, isCurrent) : undefined
+			}
 		>
 			{!hasFailed && <LoadNotices states={states} />}
 			{subtitles?.hasProfile === false && (
@@ -89,13 +99,14 @@ function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
 					{hasFailed && <LoadFailureState states={states} />}
 					{firstItem && <MovieSubtitles item={firstItem} />}
 					{subtitles !== undefined && !firstItem && (
-						<MessagePanel
+						<EmptyState
+							states={states}
 							icon={SubtitleIcon}
 							title={t("subtitles.notListed.title")}
 							message={t("subtitles.notListed.message", { name: manager.name })}
 						>
 							<Button label={t("common.refresh")} onPress={refetch} />
-						</MessagePanel>
+						</EmptyState>
 					)}
 				</ScreenScroll>
 			)}
@@ -103,7 +114,7 @@ function SubtitlesBody({ manager, bazarr, title }: BodyProps) {
 	);
 }
 
-/** Finds the title and the Bazarr that serves its manager. Ids of any other manager mean other titles. */
+/** Finds the title and the Bazarr that serves `manager`. In any other Bazarr, `titleId` is another title. */
 function SubtitlesLoader({ manager, titleId }: { manager: Instance; titleId: number }) {
 	const { t } = useTranslation();
 	const match = useSubtitleMatch(manager.id);
@@ -114,7 +125,7 @@ function SubtitlesLoader({ manager, titleId }: { manager: Instance; titleId: num
 	if (match.instance && title)
 		return <SubtitlesBody manager={manager} bazarr={match.instance} title={title} />;
 
-	// Only a query whose result is still missing can block the screen.
+	// The failure of a query that has cached data does not replace the screen.
 	const failedStates = [
 		...(title ? [] : detail.states),
 		...(match.instance ? [] : match.states),

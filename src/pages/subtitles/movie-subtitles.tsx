@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { formatLanguage } from "~/components/subtitles/format";
 import { ManualSearchSheet } from "~/components/subtitles/manual-search-sheet";
 import { useSubtitleSearch } from "~/components/subtitles/use-subtitle-search";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { formatLanguage } from "~/i18n/format-subtitles";
 import { getLanguageKey, type SubtitleItem } from "~/models/subtitles/subtitle";
 import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
@@ -16,7 +16,7 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 export function MovieSubtitles({ item }: { item: SubtitleItem }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const isBlocked = useWriteDisabledReason(item.instanceId) !== null;
+	const isWriteDisabled = useWriteDisabledReason(item.instanceId) !== null;
 	const { isSearching, searchLanguages, cancelSearch } = useSubtitleSearch(item);
 	// A file can hold several tracks of one language.
 	const present = new Map(
@@ -33,7 +33,7 @@ export function MovieSubtitles({ item }: { item: SubtitleItem }) {
 						label={t("subtitles.search.missing")}
 						icon={SearchIcon}
 						isBusy={isSearching}
-						disabled={isBlocked}
+						disabled={isWriteDisabled}
 						onPress={() => searchLanguages(item.missing)}
 						style={styles.button}
 					/>
@@ -50,7 +50,7 @@ export function MovieSubtitles({ item }: { item: SubtitleItem }) {
 						label={t("subtitles.manual.open")}
 						icon={ReleasesIcon}
 						variant="secondary"
-						disabled={isBlocked}
+						disabled={isWriteDisabled}
 						onPress={() => openSheet(<ManualSearchSheet item={item} />)}
 						style={styles.button}
 					/>
@@ -71,7 +71,7 @@ export function MovieSubtitles({ item }: { item: SubtitleItem }) {
 									})}
 									variant="secondary"
 									isCompact
-									disabled={isBlocked || isSearching}
+									disabled={isWriteDisabled || isSearching}
 									onPress={() => searchLanguages([language])}
 								/>
 							}

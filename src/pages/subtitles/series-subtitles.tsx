@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ScreenList } from "~/components/screen/screen-list";
-import { formatLanguages } from "~/components/subtitles/format";
 import { SubtitleRow } from "~/components/subtitles/subtitle-row";
-import { useCancellableSearch } from "~/components/subtitles/use-cancellable-search";
+import { useSeriesSearch } from "~/components/subtitles/use-subtitle-search";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatSeasonName } from "~/i18n/format";
+import { formatLanguages } from "~/i18n/format-subtitles";
 import {
 	getTargetKey,
 	groupBySeason,
@@ -19,9 +19,7 @@ import { SearchIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { SectionHeader } from "~/primitives/section";
 import { Text } from "~/primitives/text";
-import { showToast } from "~/primitives/toast";
-import { changeSubtitles } from "~/queries/subtitles/subtitles";
-import { useRuntime } from "~/runtime/app-runtime";
+import { createQueryKey } from "~/queries/query-keys";
 import { READABLE_WIDTH } from "~/theme/tokens";
 
 function SeasonHeader({
@@ -51,6 +49,7 @@ function EpisodeRow({ item }: { item: SubtitleItem }) {
 	return (
 		<SubtitleRow
 			item={item}
+			queryKey={createQueryKey(item.instanceId, "titleSubtitles")}
 			title={item.episode?.title || item.title}
 			caption={formatLanguages(item.present) || t("subtitles.none")}
 			leading={
@@ -62,31 +61,18 @@ function EpisodeRow({ item }: { item: SubtitleItem }) {
 	);
 }
 
-function SearchSeriesButton({ instanceId, target }: SubtitleItem) {
+function SearchSeriesButton({ item }: { item: SubtitleItem }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const isBlocked = useWriteDisabledReason(instanceId) !== null;
-	const { isSearching, startSearch, cancelSearch } = useCancellableSearch([
-		instanceId,
-		"seriesSubtitleSearch",
-		target.titleId,
-	]);
-
-	async function searchSeries(signal: AbortSignal): Promise<void> {
-		await changeSubtitles(runtime, instanceId, (client) =>
-			client.searchSeries(target.titleId, signal),
-		);
-		showToast({ tone: "neutral", title: t("subtitles.search.finished") });
-	}
-
+	const isWriteDisabled = useWriteDisabledReason(item.instanceId) !== null;
+	const { isSearching, searchSeries, cancelSearch } = useSeriesSearch(item);
 	return (
 		<View style={styles.buttons}>
 			<Button
 				label={t("subtitles.search.missing")}
 				icon={SearchIcon}
 				isBusy={isSearching}
-				disabled={isBlocked}
-				onPress={() => startSearch(searchSeries)}
+				disabled={isWriteDisabled}
+				onPress={searchSeries}
 				style={styles.button}
 			/>
 			{isSearching && (
@@ -121,7 +107,7 @@ export function SeriesSubtitles({ items, hasProfile, header }: SeriesSubtitlesPr
 			ListHeaderComponent={
 				<View style={styles.header}>
 					{header}
-					{incompleteItem && <SearchSeriesButton {...incompleteItem} />}
+					{incompleteItem && <SearchSeriesButton item={incompleteItem} />}
 				</View>
 			}
 		/>

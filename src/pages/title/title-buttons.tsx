@@ -12,7 +12,7 @@ import type { Title } from "~/models/library/title";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { MonitoredIcon, SubtitleIcon, UnmonitoredIcon } from "~/primitives/icons";
-import { useSubtitleInstance } from "~/queries/subtitles/subtitles";
+import { useSubtitleInstance } from "~/queries/subtitles/use-subtitle-match";
 
 /** Absent unless a Bazarr serves the title's manager. */
 function SubtitlesButton({ title }: { title: Title }) {

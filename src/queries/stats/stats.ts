@@ -1,10 +1,14 @@
-import type { DailyPlays, PlayRecord, Rankings, StreamActivity } from "~/models/stats/stats";
+import type {
+	DailyPlays,
+	PlayRecord,
+	Rankings,
+	StatsPeriod,
+	StreamActivity,
+} from "~/models/stats/stats";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
 
 export const STREAM_POLL_INTERVAL_MS = 5_000;
-
-export type PlayHistory = { days: DailyPlays[]; rankings: Rankings; recentPlays: PlayRecord[] };
 
 export function getStreamActivityQuery(
 	runtime: AppRuntime,
@@ -20,22 +24,43 @@ export function getStreamActivityQuery(
 	});
 }
 
-export function getPlayHistoryQuery(
+export function getDailyPlaysQuery(
 	runtime: AppRuntime,
 	instanceId: string,
-): InstanceQuery<PlayHistory> {
+	period: StatsPeriod,
+): InstanceQuery<DailyPlays[]> {
 	return createInstanceQuery(runtime, {
 		instanceId,
-		key: ["playHistory"],
-		fetchData: async (signal) => {
-			const client = await getClient(runtime, instanceId, "stats");
-			const [days, rankings, recentPlays] = await Promise.all([
-				client.listDailyPlays(signal),
-				client.getRankings(signal),
-				client.listRecentPlays(signal),
-			]);
-			return { days, rankings, recentPlays };
-		},
+		key: ["dailyPlays", period],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "stats")).listDailyPlays(period, signal),
+		isPersisted: true,
+	});
+}
+
+export function getRankingsQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	period: StatsPeriod,
+): InstanceQuery<Rankings> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["rankings", period],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "stats")).getRankings(period, signal),
+		isPersisted: true,
+	});
+}
+
+export function getRecentPlaysQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+): InstanceQuery<PlayRecord[]> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["recentPlays"],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "stats")).listRecentPlays(signal),
 		isPersisted: true,
 	});
 }

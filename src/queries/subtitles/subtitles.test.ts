@@ -6,8 +6,6 @@ import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { waitUntil } from "../../../dev/testing/wait-until";
 import { getTitleSubtitlesQuery } from "./subtitles";
 
-jest.mock("expo-router", () => ({}));
-
 const fakes = setUpFakeStack();
 
 test("restores a title's subtitles after a relaunch", async () => {

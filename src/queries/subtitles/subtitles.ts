@@ -1,6 +1,4 @@
-import type { SubtitleManager } from "~/api/capabilities/subtitle-manager";
 import { SERVICES } from "~/api/registry";
-import type { Instance } from "~/models/instances/instance";
 import { toItemRange } from "~/models/paging";
 import type {
 	ManagerCandidate,
@@ -13,14 +11,11 @@ import type {
 import { getTargetKey } from "~/models/subtitles/subtitle";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { PagedList } from "~/queries/paged-list";
-import { type InstanceResults, useInstanceQueries } from "~/queries/use-instance-queries";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { readInstanceSecrets } from "~/state/instance-secrets";
-import { instancesAtom, useEnabledInstances } from "~/state/instances";
+import { instancesAtom } from "~/state/instances";
 
 const PAGE_SIZE = 20;
-const TITLE_RESOURCE = "titleSubtitles";
-const MISSING_RESOURCE = "missingSubtitles";
 const MAX_PERSISTED_TITLE_COUNT = 10;
 
 /** Disabled managers count too: one of them can be the manager that Bazarr serves. */
@@ -55,25 +50,6 @@ export function getServedManagersQuery(
 	});
 }
 
-/** Asks every Bazarr whether it serves the manager `managerId`. */
-export function useSubtitleMatch(
-	managerId: string | undefined,
-): InstanceResults<string[]> & { instance: Instance | undefined } {
-	const instances = useEnabledInstances("subtitles");
-	const results = useInstanceQueries(instances, getServedManagersQuery);
-	const instance = instances.find((_, index) =>
-		results.data[index]?.some((id) => id === managerId),
-	);
-	return { ...results, instance };
-}
-
-/** The Bazarr that serves the manager of `title`, if there is one. */
-export function useSubtitleInstance(
-	title: { instanceId: string } | undefined,
-): Instance | undefined {
-	return useSubtitleMatch(title?.instanceId).instance;
-}
-
 export function getTitleSubtitlesQuery(
 	runtime: AppRuntime,
 	instanceId: string,
@@ -81,7 +57,7 @@ export function getTitleSubtitlesQuery(
 ): InstanceQuery<TitleSubtitles | null> {
 	return createInstanceQuery(runtime, {
 		instanceId,
-		key: [TITLE_RESOURCE, title.kind, title.remoteId, title.externalId, title.files[0]?.name],
+		key: ["titleSubtitles", title.kind, title.remoteId, title.externalId, title.files[0]?.name],
 		fetchData: async (signal) =>
 			(await getClient(runtime, instanceId, "subtitles")).getTitleSubtitles(title, signal),
 		isPersisted: true,
@@ -96,7 +72,7 @@ export function getMissingSubtitleList(
 ): PagedList<SubtitleItem> {
 	return {
 		instanceId,
-		key: [MISSING_RESOURCE, kind],
+		key: ["missingSubtitles", kind],
 		pageSize: PAGE_SIZE,
 		fetchPage: async (request, signal) =>
 			(await getClient(runtime, instanceId, "subtitles")).listMissing(
@@ -120,18 +96,4 @@ export function getSubtitleCandidatesQuery(
 			(await getClient(runtime, instanceId, "subtitles")).listCandidates(target, signal),
 		staleTime: Number.POSITIVE_INFINITY,
 	});
-}
-
-/** Runs a search or a download, and then reloads what it can have changed, whatever its outcome. */
-export async function changeSubtitles<Result>(
-	runtime: AppRuntime,
-	instanceId: string,
-	change: (client: SubtitleManager) => Promise<Result>,
-): Promise<Result> {
-	try {
-		return await change(await getClient(runtime, instanceId, "subtitles"));
-	} finally {
-		for (const resource of [TITLE_RESOURCE, MISSING_RESOURCE, "summary"])
-			runtime.queryClient.invalidateQueries({ queryKey: [instanceId, resource] });
-	}
 }

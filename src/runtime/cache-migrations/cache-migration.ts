@@ -28,8 +28,8 @@ export type CacheEntry<Data = unknown> = { queryKey: QueryKey; data: Data };
 /** One step from cache format 1 to the current format. The steps of one resource run in sequence. */
 export type CacheMigration = {
 	resource: Format1Resource;
-	/** Returns null to remove the entry, as after moving its data into `store`. */
-	migrateEntry(entry: CacheEntry<never>, store: Store): CacheEntry | null;
+	/** Returns null to remove the entry, as after moving its data into `store`, and an array to split it. */
+	migrateEntry(entry: CacheEntry<never>, store: Store): CacheEntry | CacheEntry[] | null;
 };
 
 /** A step that keeps the query key. Annotate `data` with the fields of format 1 that the step reads. */

@@ -1,12 +1,8 @@
-import { t } from "~/i18n";
-import { formatEpisodeCode, joinLabels } from "~/i18n/format";
 import type { SubtitleItem, SubtitleLanguage } from "~/models/subtitles/subtitle";
+import { t } from ".";
+import { formatEpisodeCode, joinLabels } from "./format";
 
-export function formatLanguage({
-	name,
-	forced,
-	hearingImpaired,
-}: Omit<SubtitleLanguage, "code">): string {
+export function formatLanguage({ name, forced, hearingImpaired }: SubtitleLanguage): string {
 	if (forced) return t("subtitles.language.forced", { name });
 	return hearingImpaired ? t("subtitles.language.hearingImpaired", { name }) : name;
 }
@@ -15,7 +11,7 @@ export function formatLanguages(languages: SubtitleLanguage[]): string {
 	return [...new Set(languages.map(formatLanguage))].join(", ");
 }
 
-/** Null for a film. */
+/** Null for a movie. */
 export function formatEpisode({ episode }: SubtitleItem): string | null {
 	return (
 		episode &&

@@ -1,0 +1,1 @@
+export { MissingSubtitlesPage as default } from "~/pages/missing-subtitles";
