@@ -8,6 +8,10 @@ test("search and the add sheet", async ({ app, page, stack, context }) => {
 	await captureScreen(page, "search-no-service");
 
 	await app.connect("sonarr", "radarr", "radarr4k", "lidarr", "prowlarr");
+	await app.navigate("/library");
+	await page.getByRole("tab", { name: "Films" }).click();
+	await page.getByTestId("library-tile").first().waitFor();
+	await app.navigate("/search");
 	await captureScreen(page, "search-empty");
 
 	await page.getByRole("searchbox").fill("ocean");

@@ -58,6 +58,14 @@ function coversItem(
 	return parts.some((part) => part?.id === partId);
 }
 
+/** Whether the manager already has a download for `item` that needs no replacement. */
+export function isItemInProgress(item: BacklogItem, queueItems: QueueItem[]): boolean {
+	return queueItems.some(
+		({ title, parts, stage, problem }) =>
+			stage !== "delayed" && problem === null && coversItem(item, title, parts),
+	);
+}
+
 function getQueueReason({ stage, problem, sizeBytes, downloadedBytes }: QueueItem): MissingReason {
 	const message = problem?.messages[0] ?? null;
 	if (problem?.type === "import_blocked") return { type: "importBlocked", message };

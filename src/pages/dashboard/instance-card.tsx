@@ -18,6 +18,7 @@ import { Text } from "~/primitives/text";
 import type { InstanceOverview } from "~/queries/instances/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { describeLabels } from "./card-labels";
+import { MissingLink } from "./missing-link";
 
 function getTarget({ instance: { id, type }, status }: InstanceOverview): Href {
 	if (status === "auth_failed") return { pathname: "/connect", params: { instanceId: id } };
@@ -86,21 +87,25 @@ function CardStatus({ overview: { status, failure, updatedAt } }: { overview: In
 }
 
 function OverviewCard({ overview }: { overview: InstanceOverview }) {
-	const { instance, status, failure } = overview;
+	const { instance, status, failure, metrics } = overview;
+	const missingCount = (metrics?.capability === "library" && metrics.titles?.missingCount) || 0;
 	const isConnected = useAtomValue(isConnectedAtom);
 	const isLive = isConnected && !failure;
 	return (
-		<Card onPress={() => router.push(getTarget(overview))} style={styles.card}>
-			<View style={styles.header}>
-				<ServiceIcon type={instance.type} size={24} />
-				<Text variant="label" numberOfLines={1} style={styles.name}>
-					{instance.name}
-				</Text>
-				<StatusDot status={isConnected ? status : "unknown"} />
-			</View>
-			<CardMetrics overview={overview} isLive={isLive} />
-			{!isLive && <CardStatus overview={overview} />}
-		</Card>
+		<View style={styles.container}>
+			<Card onPress={() => router.push(getTarget(overview))} style={styles.card}>
+				<View style={styles.header}>
+					<ServiceIcon type={instance.type} size={24} />
+					<Text variant="label" numberOfLines={1} style={styles.name}>
+						{instance.name}
+					</Text>
+					<StatusDot status={isConnected ? status : "unknown"} />
+				</View>
+				<CardMetrics overview={overview} isLive={isLive} />
+				{!isLive && <CardStatus overview={overview} />}
+			</Card>
+			{missingCount > 0 && isLive && <MissingLink instance={instance} count={missingCount} />}
+		</View>
 	);
 }
 
@@ -111,6 +116,7 @@ export const InstanceCard = memo(
 );
 
 const styles = StyleSheet.create({
+	container: { flexGrow: 1 },
 	card: { flexGrow: 1, minHeight: 106, padding: 12 },
 	header: { flexDirection: "row", alignItems: "center", gap: 6, marginBottom: 10 },
 	name: { flex: 1 },

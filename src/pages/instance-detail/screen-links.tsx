@@ -25,6 +25,7 @@ function listLinks({ id: instanceId, type }: Instance): ScreenLink[] {
 					title: t("instanceDetail.link.missing"),
 					icon: WarningIcon,
 				},
+				createLink("wanted", { instanceId }),
 				createLink("queue", { instanceId }),
 				createLink("activity", { instanceId }),
 			];

@@ -1,6 +1,7 @@
 import { t } from "~/i18n";
 import { formatBytes } from "~/i18n/format";
 import { formatDate, formatDayOfMonth } from "~/i18n/format-date";
+import { formatTenths } from "~/i18n/format-number";
 import { toDay } from "~/models/calendar/calendar";
 import type { Instance } from "~/models/instances/instance";
 import { shortenNames } from "~/models/instances/short-names";
@@ -58,7 +59,7 @@ export function describeKind({ kind }: Title): string | false {
 }
 
 export function describeRating({ rating }: Title): string | false {
-	return rating !== null && t("library.rating", { rating });
+	return rating !== null && t("library.rating", { rating: formatTenths(rating) });
 }
 
 /** The value by which the list is sorted. Null for the title and the year, and without a value. */

@@ -129,7 +129,7 @@ export function LibraryTile({
 			)}
 			{downloadPercent !== undefined && isSelected === undefined && (
 				<View style={styles.progress}>
-					<ProgressBar percent={downloadPercent} />
+					<ProgressBar percent={downloadPercent} color="onArtwork" />
 				</View>
 			)}
 		</PosterTile>

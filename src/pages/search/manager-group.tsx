@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toFailure } from "~/api/http/service-error";
@@ -13,6 +12,7 @@ import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 import { repeatSkeleton } from "~/primitives/skeleton";
 import { getLookupQuery } from "~/queries/library/search";
+import { useIsVisible } from "~/queries/use-is-visible";
 import { useRuntime } from "~/runtime/app-runtime";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { GROUP_ICON_SIZE, ResultGroup } from "./result-group";
@@ -41,7 +41,7 @@ export function ManagerGroup({ instance, term, target }: ManagerGroupProps) {
 	const { data: results, error } = useQuery({
 		...query,
 		enabled: !isCancelled,
-		subscribed: useIsFocused(),
+		subscribed: useIsVisible(),
 	});
 	const checkFailure = useInstanceCheck(instance.id).failure;
 	const failure = error ? toFailure(error) : checkFailure;

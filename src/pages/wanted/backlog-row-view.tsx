@@ -9,7 +9,6 @@ import {
 import { OpenRowHighlight } from "~/components/navigation/open-row-highlight";
 import { openEpisode, openTitle } from "~/components/navigation/title-links";
 import { useDetailLink } from "~/components/navigation/use-detail-link";
-import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { joinLabels } from "~/i18n/format";
 import type { BacklogRow } from "~/models/library/backlog";
@@ -22,6 +21,7 @@ import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { RowPoster } from "./row-poster";
 import { describeRowSubject, formatReleaseAge, formatRowScope } from "./row-text";
+import { useAmbiguousInstanceName } from "./use-instance-name";
 
 type BacklogRowViewProps = {
 	row: BacklogRow;
@@ -63,7 +63,7 @@ export function BacklogRowView({
 }: BacklogRowViewProps) {
 	const { t } = useTranslation();
 	const [item] = row.items;
-	const instanceLabel = useInstanceLabel(item.instanceId);
+	const instanceLabel = useAmbiguousInstanceName(item.instanceId);
 	const disabledReason = useWriteDisabledReason(item.instanceId);
 	const { scope } = row;
 	const { isOpen, openDetail } = useDetailLink({

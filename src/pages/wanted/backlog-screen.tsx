@@ -17,6 +17,7 @@ import {
 	isRecentRelease,
 	MAX_BACKLOG_ITEM_COUNT,
 } from "~/models/library/backlog";
+import { isItemInProgress } from "~/models/library/missing-reason";
 import { IconButton } from "~/primitives/icon-button";
 import { SelectIcon, SuccessIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
@@ -55,7 +56,11 @@ export function BacklogScreen({ kind, instances, controls }: BacklogScreenProps)
 	const search = useRowSearch();
 	const listItems = insertSectionNames(rows, now);
 	const firstItem = rows[0]?.items[0];
-	const canSearchAll = !selection.isActive && search.canSearch(rows);
+	const idleRows = rows.filter(({ items }) => {
+		const queueItems = evidence.evidenceByInstance.get(items[0].instanceId)?.queueItems ?? [];
+		return !items.every((item) => isItemInProgress(item, queueItems));
+	});
+	const canSearchAll = !selection.isActive && search.canSearch(idleRows);
 
 	function renderItem({
 		item,
@@ -70,7 +75,7 @@ export function BacklogScreen({ kind, instances, controls }: BacklogScreenProps)
 				<SectionHeader
 					title={t(`wanted.section.${item}`)}
 					detail={hasAction ? t("wanted.search.all") : undefined}
-					onPressDetail={hasAction ? () => search.searchAll(rows) : undefined}
+					onPressDetail={hasAction ? () => search.searchAll(idleRows) : undefined}
 				/>
 			);
 		}

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
-import { useInstanceLabel } from "~/hooks/use-instance-label";
 import { useNow } from "~/hooks/use-now";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatAge, formatReleaseName, joinLabels } from "~/i18n/format";
@@ -18,6 +17,7 @@ import { createQueryKey } from "~/queries/query-keys";
 import { useWrite } from "~/queries/use-write";
 import { useInstance } from "~/state/instances";
 import { RowPoster } from "./row-poster";
+import { useAmbiguousInstanceName } from "./use-instance-name";
 
 export function BlocklistRow({ entry }: { entry: BlocklistEntry }) {
 	const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function BlocklistRow({ entry }: { entry: BlocklistEntry }) {
 	const { send } = useWrite(removeBlocklistEntryWrite);
 	const { instanceId, title, releaseName, quality, indexerName, blockedAt, message } = entry;
 	const name = useInstance(instanceId)?.name;
-	const instanceLabel = useInstanceLabel(instanceId);
+	const instanceLabel = useAmbiguousInstanceName(instanceId);
 	const disabledReason = useWriteDisabledReason(instanceId);
 	const poster = <RowPoster instanceId={instanceId} title={title} />;
 

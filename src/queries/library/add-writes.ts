@@ -14,7 +14,7 @@ import { updateCachedTitles } from "./titles";
 
 export type AddRequest = { result: LookupResult; choices: AddChoices; instanceName: string };
 
-export function getAddItemKey({ instanceId, externalId }: LookupResult): string {
+function getAddItemKey({ instanceId, externalId }: LookupResult): string {
 	return `add/${instanceId}/${externalId}`;
 }
 
@@ -77,3 +77,12 @@ export const addTitleWrite = createWrite<AddRequest, Title>({
 		message: result.title,
 	}),
 });
+
+export function isAdditionPending({ queryClient }: AppRuntime, result: LookupResult): boolean {
+	const pendingCount = queryClient.isMutating({
+		mutationKey: [addTitleWrite.name],
+		predicate: ({ state }) =>
+			getAddItemKey((state.variables as AddRequest).result) === getAddItemKey(result),
+	});
+	return pendingCount > 0;
+}

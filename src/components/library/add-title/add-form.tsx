@@ -12,7 +12,7 @@ import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
-import { addTitleWrite } from "~/queries/library/add-writes";
+import { addTitleWrite, isAdditionPending } from "~/queries/library/add-writes";
 import { useWrite } from "~/queries/use-write";
 import { describeStepFailure } from "~/queries/write-text";
 import { useRuntime } from "~/runtime/app-runtime";
@@ -25,7 +25,7 @@ type AddFormProps = { instance: Instance; result: LookupResult; options: AddOpti
 export function AddForm({ instance, result, options }: AddFormProps) {
 	const { id: instanceId, name } = instance;
 	const { t } = useTranslation();
-	const { store } = useRuntime();
+	const runtime = useRuntime();
 	const { closeSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(instanceId);
 	const [preferredChoices, setPreferredChoices] = useState(
@@ -51,6 +51,8 @@ export function AddForm({ instance, result, options }: AddFormProps) {
 	const rowProps = { instanceName: name, choices, onChange: setPreferredChoices };
 
 	function submitChoices(submittedChoices: AddChoices): void {
+		// `isPending` is true only from the next render, and a second press can arrive before it.
+		if (isAdditionPending(runtime, result)) return;
 		playConfirmHaptic();
 		send({ result, choices: submittedChoices, instanceName: name });
 	}
@@ -77,7 +79,7 @@ export function AddForm({ instance, result, options }: AddFormProps) {
 			{failure && (
 				<Notice
 					tone={failure.outcome === "unknown" ? "warning" : "error"}
-					{...describeStepFailure(store, failure)}
+					{...describeStepFailure(runtime.store, failure)}
 				/>
 			)}
 			{disabledReason && <Notice tone="warning" title={disabledReason} />}
