@@ -19,7 +19,7 @@ export function createAlbumRoutes(context: FakeContext, { library, activity }: M
 		return library.listKnownTitles().flatMap((catalog) =>
 			library.definition.createItems(catalog).map((seed, index) => ({
 				...{ catalog, seed, index },
-				foreignAlbumId: `${catalog.externalId.slice(0, -2)}a${index}`,
+				foreignAlbumId: `a${index}${catalog.externalId.slice(2)}`,
 			})),
 		);
 	}

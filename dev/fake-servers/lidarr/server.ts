@@ -12,6 +12,7 @@ import {
 	selectByTitleIds,
 	VIDEO_HISTORY_TYPES,
 } from "../servarr/resources";
+import { createAlbumRoutes } from "./album-routes";
 import {
 	createWebhookPayloads,
 	getAlbumReleaseId,
@@ -82,6 +83,7 @@ export function createFakeLidarr(context: FakeContext): FakeLidarr {
 	const { api } = manager;
 
 	api.get("/metadataprofile", ({ json }) => json(METADATA_PROFILES));
+	api.route("/", createAlbumRoutes(context, state));
 	api.get("/album", ({ req, json }) => {
 		const title = getById(library.titles, req.query("artistId"));
 		return json(title.items.map((album) => serializeAlbum(context, title, album)));

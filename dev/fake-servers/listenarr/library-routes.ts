@@ -1,12 +1,14 @@
 import { Hono } from "hono";
 import type { BookSearchResultWire, BookWire } from "~/api/listenarr/wire-types";
+import type { PathPreviewWire } from "~/api/servarr/wire/lookup";
+import { isVersionAtLeast } from "~/models/instances/version";
 import { createArtworkResponse, getArtworkUrl } from "../catalog/artwork";
 import type { CatalogTitle } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
 import type { FakeContext } from "../fake-service";
 import { formatInstant } from "../manager/dates";
 import type { ManagerState } from "../manager/fake-manager";
-import { type FakeTitle, getSizeOnDisk } from "../manager/library";
+import { type FakeTitle, getSizeOnDisk, isCutoffUnmet } from "../manager/library";
 import { getTitlePath, listRecordedFiles } from "../manager/library-files";
 import { createNotFoundError, getById } from "../servarr/errors";
 
@@ -48,11 +50,13 @@ function serializeBook({
 
 function serializeListEntry(title: FakeTitle): BookWire {
 	const fileCount = title.items.filter(({ hasFile }) => hasFile).length;
+	const isBelowCutoff = title.items.some((item) => isCutoffUnmet(title.definition, item));
+	const qualityStatus = isBelowCutoff ? "quality-mismatch" : "quality-match";
 	return {
 		...serializeBook(title),
 		fileCount,
 		fileSize: fileCount > 0 ? getSizeOnDisk(title.items) : undefined,
-		status: fileCount > 0 ? "quality-match" : "no-file",
+		status: fileCount > 0 ? qualityStatus : "no-file",
 	};
 }
 
@@ -96,14 +100,24 @@ export function createLibraryRoutes(
 	context: FakeContext,
 	{ library, activity }: ManagerState,
 ): Hono {
+	const { rootFolderPaths } = library.definition;
 	const routes = new Hono();
+
+	/** Before version 1.11.4, only `destinationPath` selects a root folder other than the default. */
+	function selectRootFolder(body: { destinationRoot?: string; destinationPath?: string }): string {
+		const readsRoot = isVersionAtLeast(context.version ?? "1.11.4", "1.11.4");
+		const destination = body.destinationPath ?? (readsRoot ? body.destinationRoot : undefined);
+		return rootFolderPaths.find((path) => destination?.startsWith(path)) ?? rootFolderPaths[0];
+	}
+
 	routes.get("/library", ({ json }) => json(library.titles.map(serializeListEntry)));
 	routes.get("/library/:id", ({ req, json }) =>
 		json(serializeDetail(getById(library.titles, req.param("id")))),
 	);
-	routes.post("/library/preview-path", ({ json }) =>
-		json({ fullPath: library.definition.rootFolderPaths[0] }),
-	);
+	routes.post("/library/preview-path", async ({ req, json }) => {
+		const { metadata, destinationRoot = rootFolderPaths[0] } = await req.json();
+		return json({ fullPath: `${destinationRoot}/${metadata.title}` } satisfies PathPreviewWire);
+	});
 	routes.post("/library/add", async ({ req, json }) => {
 		const body = await req.json();
 		const { asin, authors, isbn } = body.metadata;
@@ -116,11 +130,11 @@ export function createLibraryRoutes(
 				{ message: "Audiobook already exists in library", audiobook: serializeBook(existing) },
 				409,
 			);
-		const { monitored, qualityProfileId, destinationRoot: rootFolderPath } = body;
+		const { monitored, qualityProfileId } = body;
 		const title = library.addTitle(catalog, {
 			monitored,
 			qualityProfileId,
-			rootFolderPath,
+			rootFolderPath: selectRootFolder(body),
 			addRequest: body,
 		});
 		if (body.autoSearch) activity.searchItems(title, title.items);
@@ -148,7 +162,7 @@ export function createLibraryRoutes(
 	);
 	routes.get("/rootfolders", ({ json }) =>
 		json(
-			library.definition.rootFolderPaths.map((path, index) => ({
+			rootFolderPaths.map((path, index) => ({
 				id: index + 1,
 				name: "Audiobooks",
 				path,

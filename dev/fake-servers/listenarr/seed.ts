@@ -8,7 +8,7 @@ const UPCOMING_BOOK = { title: "Small Gods of the Kitchen", dayOffset: 9 };
 
 export const BOOK_LIBRARY: LibraryDefinition = {
 	kind: "book",
-	rootFolderPaths: ["/data/audiobooks"],
+	rootFolderPaths: ["/data/audiobooks", "/archive/audiobooks"],
 	qualityProfileNames: ["Any", "High quality"],
 	qualities: ["FLAC", "M4B", "MP3 64kbps"],
 	createItems: ({ title, year, tmdbId }) => [

@@ -79,6 +79,7 @@ export function createFakeListenarr(context: FakeContext): FakeListenarr {
 	api.get("/system/info", ({ json }) =>
 		json({ version, operatingSystem: "Linux", runtime: ".NET 10" }),
 	);
+	api.get("/indexers", ({ json }) => json([{ id: 1, name: "Open Harbor", isEnabled: true }]));
 	api.get("/system/ready", ({ json }) => json({ isReady: true, status: "ready" }));
 	api.get("/system/storage", ({ json }) => json({ disks: [DISK] }));
 	api.get("/configuration/bootstrap", ({ json }) =>

@@ -69,6 +69,7 @@ const TITLES_WITHOUT_FILES = [
 	"Juniper & Ash",
 	"Signal Fires",
 ];
+const TITLES_BELOW_CUTOFF = ["Evergreen"];
 const UNMONITORED_TITLES = [
 	"Paper Moons",
 	"Home Movies",
@@ -122,6 +123,7 @@ export class FakeLibrary {
 			});
 			const hasFiles = !TITLES_WITHOUT_FILES.includes(catalog.title);
 			for (const item of title.items) {
+				if (TITLES_BELOW_CUTOFF.includes(catalog.title)) item.quality = definition.qualities[2];
 				const hasGap = index >= CURATED_TITLE_COUNT && pickInteger(`file/${item.id}`, 0, 24) === 0;
 				item.hasFile = hasFiles && !hasGap && isReleased(item);
 			}

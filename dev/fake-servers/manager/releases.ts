@@ -73,6 +73,7 @@ export function listReleases(
 	items: FakeItem[],
 ): FakeRelease[] {
 	if (items.length === 0) return [];
+	const itemRejections = [...new Set(items.flatMap((item) => item.releaseRejection ?? []))];
 	return VARIANTS.map((variant) => {
 		const { group, qualityIndex, sizeFactor } = variant;
 		const quality = definition.qualities[qualityIndex] ?? "";
@@ -82,7 +83,7 @@ export function listReleases(
 			indexerId: variant.indexerId,
 			indexer: variant.indexer,
 			score: variant.score,
-			rejections: variant.rejections,
+			rejections: variant.rejections.length > 0 ? variant.rejections : itemRejections,
 			guid: `release-${name}`,
 			name,
 			title,

@@ -109,6 +109,7 @@ export function serializeMovie(context: FakeContext, title: FakeTitle): MovieWir
 		...Object.fromEntries(
 			listReleaseDates(title).map(([field, time]) => [field, formatInstant(time)]),
 		),
+		releaseDate: item && formatInstant(item.releasesAt),
 		status: isAvailable ? "released" : "announced",
 		minimumAvailability: "released",
 		...title.settings,

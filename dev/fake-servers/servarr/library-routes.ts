@@ -7,7 +7,7 @@ import { createNotFoundError, createValidationError, getById } from "./errors";
 import type { Resource, ServarrDefinition } from "./manager-definition";
 import { serializeImages } from "./resources";
 
-const ID_TERM_PATTERN = /^(tvdb|tmdb|lidarr):(.+)$/;
+const ID_TERM_PATTERN = /^(tvdb|tmdb|imdb|lidarr):(.+)$/;
 
 function toPascalCase(key: string): string {
 	return key.charAt(0).toUpperCase() + key.slice(1);
@@ -24,9 +24,10 @@ export function createLibraryRoutes(
 	function lookUpTerm(term: string): CatalogTitle[] {
 		const [, source, id] = ID_TERM_PATTERN.exec(term) ?? [];
 		if (!source) return library.searchMetadata(term);
-		return library
-			.listKnownTitles()
-			.filter(({ tmdbId, externalId }) => id === (source === "tmdb" ? `${tmdbId}` : externalId));
+		return library.listKnownTitles().filter(({ tmdbId, externalId }) => {
+			const idsBySource: Record<string, string> = { tmdb: `${tmdbId}`, imdb: `tt9${tmdbId}` };
+			return id === (idsBySource[source] ?? externalId);
+		});
 	}
 
 	function serializeLookupResult(catalog: CatalogTitle): Resource {
@@ -74,6 +75,7 @@ export function createLibraryRoutes(
 			monitored: body.monitored === true,
 			qualityProfileId: body.qualityProfileId,
 			rootFolderPath: body.rootFolderPath,
+			tags: body.tags ?? [],
 			addRequest: body,
 		});
 		if (body.addOptions?.[definition.searchOnAddKey]) activity.searchItems(title, title.items);

@@ -23,7 +23,10 @@ export function createReleaseRoutes(
 	function serializeRelease(release: FakeRelease): ReleaseWire {
 		const { guid, indexerId, indexer, protocol, ageHours, name, score, items } = release;
 		const mappedTitle = mappings.get(name) ?? release.title;
-		const rejections = mappings.has(name) ? [`Wrong ${resource}`] : release.rejections;
+		const rejections = [
+			...(mappings.has(name) ? [`Wrong ${resource}`] : release.rejections),
+			...(activity.blocklist.has(name) ? ["Release is blocklisted"] : []),
+		];
 		const isFreeleech = name.endsWith("-LUMEN");
 		const videoFields = { languages: name.endsWith("-MOTH") ? FRENCH : LANGUAGES };
 		const fieldsByResource: Record<typeof resource, Partial<ReleaseWire>> = {

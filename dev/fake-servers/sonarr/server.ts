@@ -1,3 +1,4 @@
+import type { MetadataSettingsWire } from "~/api/servarr/wire/lookup";
 import { isVersionAtLeast } from "~/models/instances/version";
 import { getArtworkUrl } from "../catalog/artwork";
 import type { FakeContext } from "../fake-service";
@@ -25,6 +26,8 @@ import {
 import { SERIES_DOWNLOADS, SERIES_LIBRARY } from "./seed";
 
 export type FakeSonarr = FakeServarrManager & {
+	/** Served from version 5. The object is live: changing it changes the fake. */
+	metadataSettings: MetadataSettingsWire;
 	/** Appends an episode to the last season of the series named `title`. `airsAt` is an ISO 8601 instant. */
 	addEpisode(episode: { title: string; name: string; airsAt: string; hasFile?: boolean }): FakeItem;
 };
@@ -88,6 +91,9 @@ export function createFakeSonarr(context: FakeContext): FakeSonarr {
 	const manager = createFakeServarrManager(context, state, createDefinition(context, library));
 	const { api, version } = manager;
 
+	const metadataSettings = { preferredMetadataLanguage: 1 };
+	if (isVersionAtLeast(version, "5"))
+		manager.app.get("/api/v5/settings/metadata", ({ json }) => json(metadataSettings));
 	api.get("/languageprofile", ({ json }) => json([{ id: 1, name: "English" }]));
 	api.get("/episode", ({ req, json }) => {
 		const { seriesId, seasonNumber, episodeFileId, includeEpisodeFile } = req.query();
@@ -141,6 +147,7 @@ export function createFakeSonarr(context: FakeContext): FakeSonarr {
 
 	return {
 		...manager,
+		metadataSettings,
 		addEpisode({ title: seriesName, name, airsAt, hasFile = false }) {
 			const title = library.getByName(seriesName);
 			const { seasonNumber = 1, number = 0 } = title.items.at(-1) ?? {};
