@@ -78,7 +78,7 @@ const config: ExpoConfig = {
 		bundleIdentifier: APPLICATION_ID,
 		buildNumber: String(BUILD_NUMBER),
 		supportsTablet: true,
-		// The app uses only the system's TLS and Keychain.
+		// The app uses only the system's encryption: TLS, the Keychain and, through expo-crypto, CryptoKit.
 		config: { usesNonExemptEncryption: false },
 		privacyManifests: buildPrivacyManifest(),
 	},
@@ -108,6 +108,16 @@ const config: ExpoConfig = {
 		"./plugins/remove-background-fetch-mode.js",
 		["expo-notifications", { icon: "./assets/notification-icon.png", color: "#0f7a4a" }],
 		"./plugins/disable-firebase-auto-init.js",
+		[
+			"expo-camera",
+			{
+				cameraPermission:
+					"Cuestack uses the camera to read the QR code that copies your services from another device.",
+				microphonePermission: false,
+				recordAudioAndroid: false,
+			},
+		],
+		"./plugins/disable-ml-kit-logging.js",
 		["expo-secure-store", { faceIDPermission: false }],
 		[
 			"expo-splash-screen",

@@ -20,25 +20,39 @@ test("iOS declares only the background mode of the background check", () => {
 	expect(modResults.ios.infoPlist.UIBackgroundModes).toEqual(["processing"]);
 });
 
-test("iOS has a usage text for the local network and for nothing else", () => {
+test("iOS has a usage text for the local network, the camera and nothing else", () => {
 	const usageTexts = Object.entries(modResults.ios.infoPlist).filter(([key]) =>
 		key.endsWith("UsageDescription"),
 	);
 
-	expect(usageTexts).toEqual([
-		["NSLocalNetworkUsageDescription", expect.stringContaining("Cuestack")],
-	]);
+	expect(Object.fromEntries(usageTexts)).toEqual({
+		NSLocalNetworkUsageDescription: expect.stringContaining("Cuestack"),
+		NSCameraUsageDescription: expect.stringContaining("Cuestack"),
+	});
 });
 
 test("iOS allows plain HTTP to any host", () => {
 	expect(modResults.ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
 });
 
-test("the app's own Android manifest requests only the network and vibration", () => {
+test("the app's own Android manifest requests only the camera, the network and vibration", () => {
 	const permissions = modResults.android.manifest.manifest["uses-permission"] ?? [];
 	const requestedNames = permissions
 		.filter(({ $ }) => $["tools:node"] !== "remove")
 		.map(({ $ }) => $["android:name"]);
 
-	expect(requestedNames).toEqual(["android.permission.INTERNET", "android.permission.VIBRATE"]);
+	expect(requestedNames.sort()).toEqual([
+		"android.permission.CAMERA",
+		"android.permission.INTERNET",
+		"android.permission.VIBRATE",
+	]);
+});
+
+test("Android removes the uploader of ML Kit's usage metrics", () => {
+	expect(modResults.android.manifest.manifest.application?.[0]?.service).toContainEqual({
+		$: {
+			"android:name": expect.stringContaining("TransportBackendDiscovery"),
+			"tools:node": "remove",
+		},
+	});
 });

@@ -10,17 +10,24 @@ test("a fresh install shows Welcome and no data", async ({ app, page }) => {
 	await expect(page.locator("img")).toHaveCount(0);
 });
 
-test("Test shows the version, and the saved instance is online", async ({ app, page, stack }) => {
-	await app.launch();
-	await app.getButton("Add a service").click();
-	await fillField(page, "Address", stack.getUrl("sonarr"));
-	await fillField(page, "API key", stack.getSecrets("sonarr").apiKey);
-	await app.getButton("Test").click();
-	await expect(app.getText(/^Sonarr \d+\.\d+\.\d+.* answered in/)).toBeVisible();
+test.describe("with a valid address and key", () => {
+	test.beforeEach(async ({ app, page, stack }) => {
+		await app.launch();
+		await app.getButton("Add a service").click();
+		await fillField(page, "Address", stack.getUrl("sonarr"));
+		await fillField(page, "API key", stack.getSecrets("sonarr").apiKey);
+	});
 
-	await app.getButton("Save").click();
-	await expect(page.getByRole("heading", { name: "Instances" })).toBeVisible();
-	await expect(app.getButton(/^Sonarr, Online/)).toBeVisible();
+	test("Test shows the version", async ({ app }) => {
+		await app.getButton("Test").click();
+		await expect(app.getText(/^Sonarr \d+\.\d+\.\d+.* answered in/)).toBeVisible();
+	});
+
+	test("Save lists the instance as online", async ({ app, page }) => {
+		await app.getButton("Save").click();
+		await expect(page.getByRole("heading", { name: "Instances" })).toBeVisible();
+		await expect(app.getButton(/^Sonarr, Online/)).toBeVisible();
+	});
 });
 
 test("testing a wrong key records that authentication failed", async ({ app, page }) => {

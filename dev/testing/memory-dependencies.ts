@@ -8,6 +8,7 @@ import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import { createDevOverrides } from "../entry/dev-dependencies";
 import { FakeNotifier } from "../entry/fake-notifier";
 import { FakeBilling } from "../fakeBilling";
+import { NODE_CIPHER } from "./node-cipher";
 
 function createMemorySettingsStore(): SettingsStore {
 	const values = new Map<string, string>();
@@ -76,6 +77,7 @@ export function createMemoryDependencies(
 	return {
 		transport: createFetchTransport(fetchFunction, false),
 		secretStore: { ...createMemorySecretStore(), isPersistent: true },
+		cipher: NODE_CIPHER,
 		settingsStore: createMemorySettingsStore(),
 		cacheStore: createMemoryCacheStore(),
 		imageStore: {

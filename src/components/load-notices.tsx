@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useNow } from "~/hooks/use-now";
 import { describeFailure } from "~/i18n/describe-failure";
 import { formatStoredAge } from "~/i18n/format-stored-age";
+import { joinNames } from "~/i18n/join-names";
 import { getAgeMs } from "~/models/clock";
 import { type Failure, isUnreachable } from "~/models/failure";
 import { OfflineIcon } from "~/primitives/icons";
@@ -66,7 +67,7 @@ function UnavailableInstancesNotice({ states }: { states: InstanceLoadState[] })
 	const { t } = useTranslation();
 	const cachedLabel = useCachedLabel(findOldestUpdate(states, useNow()));
 	const instances = states.map(({ instance }) => instance);
-	const names = instances.map(({ name }) => name).join(", ");
+	const names = joinNames(instances.map(({ name }) => name));
 	return (
 		<Notice
 			tone="error"

@@ -1,5 +1,7 @@
+import { isLinkLocalHost } from "~/models/instances/base-url";
 import { createStoreBilling } from "./billing";
 import { createCacheStore } from "./cache-store";
+import { createCipher } from "./cipher";
 import type { AppDependencies } from "./dependencies";
 import { readDeviceInfo } from "./device";
 import { createExportFiles } from "./export-files";
@@ -21,10 +23,12 @@ export function createDependencies(): AppDependencies {
 	return {
 		transport: createTransport(),
 		secretStore: createSecretStore(),
+		cipher: createCipher(),
 		settingsStore: createSettingsStore(),
 		cacheStore: createCacheStore(),
 		imageStore: createImageStore(),
 		network: createNetworkService(),
+		canProbe: (address) => !isLinkLocalHost(new URL(address).hostname),
 		device: readDeviceInfo(),
 		exportFiles: createExportFiles(),
 		notifier: createNotifier(),

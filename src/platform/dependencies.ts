@@ -1,5 +1,6 @@
 import type { StoreBilling } from "./billing/types";
 import type { CacheStore } from "./cache-store/types";
+import type { Cipher } from "./cipher/types";
 import type { DeviceInfo } from "./device/types";
 import type { ExportFiles } from "./export-files/types";
 import type { ImageStore } from "./image-store/types";
@@ -14,10 +15,13 @@ import type { Transport } from "./transport/types";
 export type AppDependencies = {
 	transport: Transport;
 	secretStore: SecretStore;
+	cipher: Cipher;
 	settingsStore: SettingsStore;
 	cacheStore: CacheStore;
 	imageStore: ImageStore;
 	network: NetworkService;
+	/** Whether the search for the rest of a stack may probe an address that the user has not entered. */
+	canProbe(address: string): boolean;
 	device: DeviceInfo;
 	exportFiles: ExportFiles;
 	notifier: Notifier;

@@ -1,5 +1,6 @@
 import type { ServiceClient } from "~/api/capabilities/service-client";
 import { selectAddress } from "~/api/connection/address-selection";
+import type { Connection } from "~/api/http/http-client";
 import { ServiceError } from "~/api/http/service-error";
 import { SERVICES } from "~/api/registry";
 import { type ClockReading, getElapsedMs, readClock } from "~/models/clock";
@@ -31,21 +32,18 @@ export class ClientPool {
 
 	/** Rejects for a deleted or disabled instance and for a blocked login, so that those send no request. */
 	async getClient(instanceId: string): Promise<ServiceClient> {
-		this.getUsableInstance(instanceId);
-		const entry = this.getEntry(instanceId);
-		const address = await (this.findSelection(entry) ?? this.reselectAddress(instanceId));
-		// When `removeClient` has replaced `entry` during the await, `address` can be outdated.
-		if (this.entries.get(instanceId) !== entry) return this.getClient(instanceId);
+		return this.getClientAt(instanceId, await this.getAddress(instanceId));
+	}
 
-		return this.getClientAt(instanceId, address);
+	/** The selected address and the credentials, for a read that belongs to no client. It rejects as `getClient` does. */
+	async getConnection(instanceId: string): Promise<Connection> {
+		const address = await this.getAddress(instanceId);
+		return this.createConnection(this.getUsableInstance(instanceId), address);
 	}
 
 	/** For the status check, which has verified `address` itself. */
 	async getClientAt(instanceId: string, address: string): Promise<ServiceClient> {
 		const instance = this.getUsableInstance(instanceId);
-		// After an edit, the instance's new credentials must not reach its previous address.
-		if (address !== instance.baseUrl && address !== instance.fallbackUrl)
-			throw new ServiceError("cancelled");
 		const { clients } = this.getEntry(instanceId);
 		const client = clients.get(address) ?? this.createClient(instance, address);
 		clients.set(address, client);
@@ -113,18 +111,24 @@ export class ClientPool {
 		return isValid ? selection.address : undefined;
 	}
 
-	private async createClient(
-		{ id, type, allowInsecure }: Instance,
-		baseUrl: string,
-	): Promise<ServiceClient> {
+	private async getAddress(instanceId: string): Promise<string> {
+		this.getUsableInstance(instanceId);
+		const entry = this.getEntry(instanceId);
+		const address = await (this.findSelection(entry) ?? this.reselectAddress(instanceId));
+		// When `removeClient` has replaced `entry` during the await, `address` can be outdated.
+		return this.entries.get(instanceId) === entry ? address : this.getAddress(instanceId);
+	}
+
+	private async createConnection(instance: Instance, address: string): Promise<Connection> {
+		const { id, baseUrl, fallbackUrl, allowInsecure } = instance;
+		// After an edit, the instance's new credentials must not reach its previous address.
+		if (address !== baseUrl && address !== fallbackUrl) throw new ServiceError("cancelled");
 		const { transport, secretStore } = this.store.get(dependenciesAtom);
 		const secrets = await readInstanceSecrets(secretStore, id);
-		return SERVICES[type].createClient({
-			instanceId: id,
-			transport,
-			baseUrl,
-			allowInsecure,
-			secrets,
-		});
+		return { instanceId: id, transport, baseUrl: address, allowInsecure, secrets };
+	}
+
+	private async createClient(instance: Instance, address: string): Promise<ServiceClient> {
+		return SERVICES[instance.type].createClient(await this.createConnection(instance, address));
 	}
 }

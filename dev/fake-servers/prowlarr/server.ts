@@ -1,6 +1,7 @@
 import type { FakeContext } from "../fake-service";
 import { createServarrBase, type ServarrBase } from "../servarr/base";
 import { createNotFoundError, getById } from "../servarr/errors";
+import { createProwlarrSettingsRoutes } from "../service-references";
 import {
 	type FakeIndexer,
 	formatIndexer,
@@ -39,6 +40,7 @@ export function createFakeProwlarr(context: FakeContext): FakeProwlarr {
 	}
 	void updateHealth();
 
+	api.route("/", createProwlarrSettingsRoutes());
 	api.get("/indexer", ({ json }) => json(indexers.map(formatIndexer)));
 	api.get("/indexer/:id", ({ req, json }) =>
 		json(formatIndexer(getById(indexers, req.param("id")))),

@@ -2,6 +2,7 @@ import { Hono } from "hono";
 import type { PublicSettingsWire, StatusWire } from "~/api/seerr/wire-types";
 import { isVersionAtLeast } from "~/models/instances/version";
 import type { FakeContext, FakeService } from "../fake-service";
+import { createSeerrSettingsRoutes } from "../service-references";
 import { findTitle } from "../tmdb/titles";
 import { createIssueRoutes, seedIssues } from "./issues";
 import { createServiceRoutes } from "./managers";
@@ -64,6 +65,7 @@ export function createFakeSeerr(fakeContext: FakeContext): FakeSeerr {
 	api.get("/auth/me", (context) => context.json(formatUser("Admin")));
 	api.get("/user", (context) => sendPage(context, USER_NAMES.map(formatUser)));
 	api.route("/", createRequestRoutes(state));
+	api.route("/", createSeerrSettingsRoutes());
 	api.route("/", createIssueRoutes(state));
 	api.route("/", createServiceRoutes(state));
 

@@ -2,6 +2,7 @@ import { Hono } from "hono";
 import type { DownloadClientWire, DownloadConfigWire } from "~/api/servarr/queue-wire-types";
 import { CLIENT_LABELS, EXTERNAL_CLIENT_LABEL } from "../manager/download-settings";
 import type { ManagerState } from "../manager/fake-manager";
+import { formatClientProvider } from "../service-references";
 
 export function createDownloadClientRoutes({ activity: { settings } }: ManagerState): Hono {
 	const routes = new Hono();
@@ -9,7 +10,7 @@ export function createDownloadClientRoutes({ activity: { settings } }: ManagerSt
 		json(
 			[...Object.values(CLIENT_LABELS), EXTERNAL_CLIENT_LABEL].map(
 				(name): DownloadClientWire => ({
-					name,
+					...formatClientProvider(name),
 					removeCompletedDownloads: settings.removeCompletedDownloads,
 					removeFailedDownloads: settings.removeFailedDownloads,
 				}),

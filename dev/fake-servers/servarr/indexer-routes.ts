@@ -1,5 +1,6 @@
 import { Hono } from "hono";
 import type { IndexerUsageWire } from "~/api/servarr/wire/backlog";
+import { formatProwlarrIndexer } from "../service-references";
 
 export type FakeManagerIndexer = IndexerUsageWire & {
 	id: number;
@@ -17,5 +18,12 @@ export function createManagerIndexers(): FakeManagerIndexer[] {
 }
 
 export function createIndexerRoutes(indexers: FakeManagerIndexer[]): Hono {
-	return new Hono().get("/indexer", ({ json }) => json(indexers));
+	return new Hono().get("/indexer", ({ json }) =>
+		json(
+			indexers.map((indexer) => ({
+				...indexer,
+				...formatProwlarrIndexer(indexer.name, indexer.id),
+			})),
+		),
+	);
 }

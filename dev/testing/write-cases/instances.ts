@@ -1,10 +1,13 @@
 import { runWrite } from "~/queries/create-write";
 import {
+	addInstancesWrite,
+	copyPreferencesWrite,
 	deleteInstanceWrite,
 	saveInstanceWrite,
 	setInstanceEnabledWrite,
 } from "~/queries/instances/instance-writes";
 import type { AppRuntime } from "~/runtime/app-runtime";
+import { themePreferenceAtom } from "~/state/appearance";
 import { findInstance, instancesAtom } from "~/state/instances";
 import type { DeviceWriteCase, WriteCaseContext } from "../write-case";
 
@@ -49,6 +52,33 @@ export const DEVICE_WRITE_CASES: DeviceWriteCase[] = [
 			readValue: listNames,
 			before: ["Sonarr"],
 			after: ["TV"],
+		}),
+	},
+	{
+		write: addInstancesWrite,
+		fakes: ["radarr"],
+		prepare: async (context) => ({
+			send: () =>
+				runWrite(context.runtime, addInstancesWrite, [
+					createSonarrDraft(context),
+					createSonarrDraft(context),
+				]),
+			readValue: listNames,
+			before: ["Radarr"],
+			after: ["Radarr", "TV", "TV 2"],
+		}),
+	},
+	{
+		write: copyPreferencesWrite,
+		fakes: ["radarr"],
+		prepare: async ({ runtime }) => ({
+			send: () =>
+				runWrite(runtime, copyPreferencesWrite, [
+					{ key: themePreferenceAtom.definition.key, text: '"light"' },
+				]),
+			readValue: ({ store }) => store.get(themePreferenceAtom),
+			before: "system",
+			after: "light",
 		}),
 	},
 	{

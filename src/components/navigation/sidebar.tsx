@@ -19,11 +19,13 @@ const SECTIONS: readonly (readonly Destination[])[] = [
 	["instances", "more"],
 ];
 
+const SETUP_PATHS = ["/connect", "/add-stack", "/copy-setup", "/receive-setup"];
+
 /** The entry whose screen is open, or else the tab in which the open screen was pushed. */
 function useSelectedDestination(): Destination {
 	const pathname = usePathname();
 	const segments: string[] = useSegments();
-	if (pathname === "/connect") return "instances";
+	if (SETUP_PATHS.includes(pathname)) return "instances";
 	const openEntry = SECTIONS.flat().find(
 		(destination) => DESTINATIONS[destination].path === `/${pathname.split("/")[1]}`,
 	);

@@ -25,6 +25,11 @@ export function isLoopbackHost(hostname: string): boolean {
 	return LOOPBACK_PATTERN.test(hostname);
 }
 
+/** A link-local address in a server's settings belongs to that server's own link, not to this device's. */
+export function isLinkLocalHost(hostname: string): boolean {
+	return /^(169\.254\.\d+\.\d+$|\[fe[89ab][\da-f]:)/.test(hostname);
+}
+
 export function isPrivateIpv4(hostname: string): boolean {
 	return PRIVATE_IPV4_PATTERN.test(hostname);
 }
@@ -109,4 +114,9 @@ export function isPublicPlainHttp(input: string): boolean {
 export function parseHostname(input: string): string | null {
 	const parsed = parseBaseUrl(addScheme(input, "http") ?? "");
 	return parsed.ok ? new URL(parsed.baseUrl).hostname : null;
+}
+
+/** For display, where the host and the path are what tells addresses apart. */
+export function removeScheme(address: string): string {
+	return address.replace(/^https?:\/\//, "");
 }

@@ -23,6 +23,7 @@ import { DisabledNotice } from "./disabled-notice";
 import { DiskSection, HealthSection } from "./health-sections";
 import { MetricCard } from "./metric-card";
 import { ScreenLinks } from "./screen-links";
+import { useCloseAfterDeletion } from "./use-close-after-deletion";
 
 function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: Instance }) {
 	const { t } = useTranslation();
@@ -92,6 +93,8 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 
 export function InstanceDetailPage() {
 	const instance = useInstance(useLocalSearchParams<{ instanceId: string }>().instanceId);
+	const { isClosing } = useCloseAfterDeletion(instance !== undefined);
+	if (isClosing) return null;
 	return instance ? <InstanceDetail instance={instance} /> : <NotFoundScreen />;
 }
 

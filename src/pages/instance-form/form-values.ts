@@ -9,6 +9,7 @@ import type {
 	ServiceType,
 } from "~/models/instances/instance";
 import { createUniqueName, normalizeName } from "~/models/instances/instance-name";
+import { readAddress } from "~/models/instances/service-reference";
 import type { InstanceDraft } from "~/queries/instances/instance-changes";
 
 /** The fields as typed. */
@@ -60,11 +61,6 @@ export function toFormValues({ settings, secrets }: InstanceDraft): FormValues {
 export function readUrlCredentials(address: string): BasicAuth | undefined {
 	const parsed = parseBaseUrl(address);
 	return parsed.ok ? parsed.basicAuth : undefined;
-}
-
-function readAddress(address: string): string | null {
-	const parsed = parseBaseUrl(address);
-	return parsed.ok ? parsed.baseUrl : null;
 }
 
 /** Keeps only the credentials that the type uses. Passwords are taken exactly as typed. */

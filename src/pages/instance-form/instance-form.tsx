@@ -8,6 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { listCredentialFields, SERVICES } from "~/api/registry";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { Screen } from "~/components/screen/screen";
+import { goBack } from "~/components/screen/screen-header";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { Button } from "~/primitives/button";
@@ -66,8 +67,8 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 		if (!hasInstances) router.dismissTo("/welcome");
 		// Every tab has its own Instances screen, and only going back is sure to reach the one that was open.
 		else if (from === "instances" && router.canGoBack()) router.back();
-		// The screens beneath the form can belong to the deleted instance.
-		else router.dismissTo(isDeleted ? "/" : "/instances", { withAnchor: true });
+		else if (isDeleted) goBack();
+		else router.dismissTo("/instances", { withAnchor: true });
 	}, [isFinished, isDeleted, hasInstances, from]);
 
 	function renderNotice() {

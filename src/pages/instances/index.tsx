@@ -11,12 +11,14 @@ import { joinLabels } from "~/i18n/format";
 import { SERVICE_TYPES } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
-import { AddIcon } from "~/primitives/icons";
+import { AddIcon, CameraScanIcon, DeviceIcon, ScanIcon } from "~/primitives/icons";
+import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { recheckAllInstances } from "~/queries/instances/status-check";
 import { useRuntime } from "~/runtime/app-runtime";
 import { instancesAtom } from "~/state/instances";
 import { InstanceRow } from "./instance-row";
+import { StackOffer } from "./stack-offer";
 
 function openForm(): void {
 	router.push({ pathname: "/connect", params: { from: "instances" } });
@@ -28,6 +30,7 @@ export function InstancesPage() {
 	const instances = useAtomValue(instancesAtom);
 	const now = useNow();
 	const isOffline = useWriteDisabledReason() !== null;
+	const onlyInstance = instances.length === 1 ? instances[0] : undefined;
 	const groups = SERVICE_TYPES.map((type) => ({
 		type,
 		members: instances.filter((instance) => instance.type === type),
@@ -58,6 +61,7 @@ export function InstancesPage() {
 						))}
 					</RowGroup>
 				))}
+				{onlyInstance && <StackOffer instance={onlyInstance} disabled={isOffline} />}
 				<Button
 					label={t("instances.list.addAnother")}
 					icon={AddIcon}
@@ -65,6 +69,30 @@ export function InstancesPage() {
 					disabled={isOffline}
 					onPress={openForm}
 				/>
+				<RowGroup>
+					{!onlyInstance && (
+						<Row
+							title={t("setup.stack.title")}
+							subtitle={t("setup.stack.subtitle")}
+							icon={ScanIcon}
+							disabled={isOffline}
+							onPress={() => router.push("/add-stack")}
+						/>
+					)}
+					<Row
+						title={t("setup.send.title")}
+						subtitle={t("setup.send.subtitle")}
+						icon={DeviceIcon}
+						onPress={() => router.push("/copy-setup")}
+					/>
+					<Row
+						title={t("setup.receive.title")}
+						subtitle={t("setup.receive.subtitle")}
+						icon={CameraScanIcon}
+						disabled={isOffline}
+						onPress={() => router.push("/receive-setup")}
+					/>
+				</RowGroup>
 			</ScreenScroll>
 		</Screen>
 	);

@@ -9,6 +9,7 @@ import { useDetailLink } from "~/components/navigation/use-detail-link";
 import { describeFailure } from "~/i18n/describe-failure";
 import { joinLabels } from "~/i18n/format";
 import { formatStoredAge } from "~/i18n/format-stored-age";
+import { removeScheme } from "~/models/instances/base-url";
 import type { Instance } from "~/models/instances/instance";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
@@ -50,7 +51,7 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 						{name}
 					</Text>
 					<Text variant="caption" color="secondary" numberOfLines={1}>
-						{getActiveUrl(instance, check).replace(/^https?:\/\//, "")}
+						{removeScheme(getActiveUrl(instance, check))}
 					</Text>
 					<View style={styles.status}>
 						<StatusDot status={status} />

@@ -11,7 +11,15 @@ import { renderApp } from "../../../dev/testing/render-app";
 import { pressButton } from "../../../dev/testing/user-actions";
 
 /** Any other route file shows content, and must lead to Welcome while there is no instance. */
-const OPEN_PATHS = ["/about", "/account", "/connect", "/diagnostics", "/licences", "/privacy"];
+const OPEN_PATHS = [
+	"/about",
+	"/account",
+	"/connect",
+	"/diagnostics",
+	"/licences",
+	"/privacy",
+	"/receive-setup",
+];
 
 function listRoutePaths() {
 	const files = readdirSync(path.resolve(__dirname, "../../app"), { recursive: true });

@@ -43,6 +43,8 @@ export function RootLayout() {
 							<Stack {...STACK_PROPS}>
 								<Stack.Protected guard={hasInstances}>
 									<Stack.Screen name="(tabs)" />
+									<Stack.Screen name="add-stack" />
+									<Stack.Screen name="copy-setup" />
 								</Stack.Protected>
 								<Stack.Protected guard={!hasInstances}>
 									<Stack.Screen name="welcome" />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { SETUP_TINT } from "~/components/instances/setup-tint";
 import { ScreenBackground } from "~/components/screen/screen-background";
 import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
@@ -12,7 +13,6 @@ import { Text } from "~/primitives/text";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { SupportedServices } from "./supported-services";
 
-const TINT = "#3fbf6f";
 const NARROW_CONTENT_WIDTH = 460;
 const WIDE_CONTENT_WIDTH = 940;
 
@@ -22,7 +22,7 @@ const FEATURES = [
 	{ key: "keys", icon: LockIcon },
 ] as const;
 
-/** The only screens, apart from the instance form, that exist without an instance. */
+/** These screens work without an instance. */
 const LINKS = [
 	{ label: "navigation.privacy", path: "/privacy" },
 	{ label: "welcome.account", path: "/account" },
@@ -62,6 +62,11 @@ function Actions() {
 	return (
 		<View style={styles.actions}>
 			<Button label={t("welcome.addService")} onPress={() => router.push("/connect")} />
+			<Button
+				label={t("setup.receive.title")}
+				variant="secondary"
+				onPress={() => router.push("/receive-setup")}
+			/>
 			<View style={styles.links}>
 				{LINKS.map(({ label, path }) => (
 					<Button
@@ -83,7 +88,7 @@ export function WelcomePage() {
 	const isWide = useIsWide();
 	return (
 		<View style={styles.screen(insets)}>
-			<ScreenBackground tint={TINT} />
+			<ScreenBackground tint={SETUP_TINT} />
 			<ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1, justifyContent: "center" }}>
 				<View style={styles.content(isWide)}>
 					<View style={styles.column(isWide)}>
@@ -143,6 +148,6 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: theme.colors.surface,
 	},
 	featureText: { flex: 1 },
-	actions: { gap: 4 },
+	actions: { gap: 8 },
 	links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 8 },
 }));

@@ -1,7 +1,10 @@
+import { t } from "~/i18n";
 import type { Instance } from "~/models/instances/instance";
+import { createUniqueName } from "~/models/instances/instance-name";
 import { createWrite } from "~/queries/create-write";
 import type { WriteStep } from "~/queries/write-steps";
-import { findInstance } from "~/state/instances";
+import type { AppRuntime } from "~/runtime/app-runtime";
+import { findInstance, instancesAtom } from "~/state/instances";
 import {
 	addInstance,
 	deleteInstance,
@@ -9,6 +12,7 @@ import {
 	setInstanceEnabled,
 	updateInstance,
 } from "./instance-changes";
+import { applyPreferences, type TransferContent } from "./transfer";
 
 function createInstanceStep(instanceId: string, send: () => Promise<void>): WriteStep {
 	return { instanceId: null, itemKeys: [`instance/${instanceId}`], send };
@@ -26,6 +30,46 @@ export const saveInstanceWrite = createWrite<InstanceDraft & { instanceId: strin
 	],
 	showsOwnError: true,
 	hasSecretInput: true,
+});
+
+/** A draft with `replacedId` replaces the settings and secrets of that instance, and keeps its name. */
+export type InstanceAddition = InstanceDraft & { replacedId?: string; enabled?: boolean };
+
+async function mergeInstance(
+	runtime: AppRuntime,
+	{ settings, secrets, replacedId, enabled }: InstanceAddition,
+): Promise<void> {
+	const replaced = replacedId && findInstance(runtime.store, replacedId);
+	if (replaced)
+		return updateInstance(runtime, replaced.id, { ...settings, name: replaced.name }, secrets);
+	const name = createUniqueName(settings.name, settings.type, runtime.store.get(instancesAtom));
+	await addInstance(runtime, { ...settings, name }, secrets, { enabled });
+}
+
+/** A name that another instance of the type has gets a number. */
+export const addInstancesWrite = createWrite<InstanceAddition[]>({
+	name: "instances.addMany",
+	getSteps: (runtime, additions) =>
+		additions.map((addition, index) =>
+			createInstanceStep(addition.replacedId ?? `new/${index}`, () =>
+				mergeInstance(runtime, addition),
+			),
+		),
+	describeSuccess: ({ length: count }) =>
+		count > 0 ? { title: t("setup.saved", { count }) } : null,
+	describeProgress: (savedCount, count) => t("setup.partlySaved", { savedCount, count }),
+	hasSecretInput: true,
+});
+
+export const copyPreferencesWrite = createWrite<TransferContent["preferences"]>({
+	name: "instances.copyPreferences",
+	getSteps: ({ store }, preferences) => [
+		{
+			instanceId: null,
+			itemKeys: ["preferences"],
+			send: async () => applyPreferences(store, preferences),
+		},
+	],
 });
 
 export const deleteInstanceWrite = createWrite<Pick<Instance, "id">>({

@@ -1,0 +1,1 @@
+export { StackSetupPage as default } from "~/pages/stack-setup";

@@ -1,0 +1,1 @@
+export { SendTransferPage as default } from "~/pages/transfer/send";

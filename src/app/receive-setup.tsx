@@ -1,0 +1,1 @@
+export { ReceiveTransferPage as default } from "~/pages/transfer/receive";
