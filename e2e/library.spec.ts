@@ -143,8 +143,25 @@ test("deletes a title from its tile and keeps the files", async ({ app, page, st
 		.filter({ hasText: "Also delete" })
 		.getByRole("button", { name: "Delete from Radarr" })
 		.click();
-	await expect(app.getText("Its files are still on your server.")).toBeVisible();
+	await expect(app.getText("The files are still on your server.")).toBeVisible();
 	expect(getLibrary(stack, "radarr").deletions).toMatchObject([{ deletedFiles: false }]);
+});
+
+test("marks a tile whose change is not confirmed, until a read decides", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.connect("radarr");
+	await app.navigate("/library");
+	await getTile(page, "Copper Sky").click({ delay: 700 });
+	stack.setFault("radarr", { type: "status", status: 504, match: "/movie" });
+	await app.getButton("Stop monitoring").click();
+	await expect(getTile(page, "Copper Sky")).toContainText("Not confirmed");
+
+	stack.setFault("radarr", null);
+	await app.getButton("Refresh").click();
+	await expect(getTile(page, "Copper Sky")).toContainText("Missing");
 });
 
 test("unmonitors several selected titles", async ({ app, page, stack }) => {
@@ -173,7 +190,7 @@ test("searches for every missing title, on the instance that lacks it", async ({
 	await app.getButton("Select all").click();
 	await app.getButton("Search now").click();
 
-	await expect(app.getText(/^Searching for \d+ titles$/)).toBeVisible();
+	await expect(app.getText(/^Started \d+ searches$/)).toBeVisible();
 	const commands = stack.listRequests("radarr4k").filter(({ method }) => method === "POST");
 	expect(commands.map(({ body }) => JSON.parse(body))).toEqual([
 		{ name: "MoviesSearch", movieIds: [1] },

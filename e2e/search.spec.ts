@@ -192,7 +192,7 @@ test("drops the In library mark when a slow delete ends", async ({ app, page, st
 	await getTile(page, "Copper Sky").click({ delay: 700 });
 	await app.getButton("Delete from Radarr").click();
 	await app.sheet
-		.filter({ hasText: "Also delete" })
+		.filter({ hasText: "What will happen" })
 		.getByRole("button", { name: "Delete from Radarr" })
 		.click();
 	await expect(app.sheet).toBeHidden();
@@ -215,4 +215,16 @@ test("leads from the Library's plus button to Discover with one further tap", as
 	await app.getButton("Browse Discover").click();
 
 	await expect(page).toHaveURL(/\/discover$/);
+});
+
+test("opens Add to another library on the instance that lacks the title", async ({
+	app,
+	stack,
+}) => {
+	const { tmdbId } = getLibrary(stack, "radarr").getByName("Low Tide").catalog;
+	await app.connect("radarr", "radarr4k");
+	await app.navigate(`/discover/movie/${tmdbId}`);
+	await app.getButton("Add to another library").click();
+
+	await expect(app.getButton("Add to Radarr 4K")).toBeVisible();
 });

@@ -45,12 +45,18 @@ export function usePendingInputs<Input, Value>({ name }: Write<Input, Value>): I
 	});
 }
 
-/** Whether a write to `itemKey` had an unknown outcome and `queryKey` has not been read since. */
-export function useIsUnconfirmed(queryKey: QueryKey, itemKey: string): boolean {
+/** Whether a write to any `itemKey` had an unknown outcome and its `queryKey` has not been read since. */
+export function useIsAnyUnconfirmed(items: { queryKey: QueryKey; itemKey: string }[]): boolean {
 	return useAtomValue(staleMarksAtom).some(
 		(mark) =>
 			!mark.isSending &&
-			partialMatchKey(mark.queryKey, queryKey) &&
-			mark.itemKeys.includes(itemKey),
+			items.some(
+				({ queryKey, itemKey }) =>
+					partialMatchKey(mark.queryKey, queryKey) && mark.itemKeys.includes(itemKey),
+			),
 	);
+}
+
+export function useIsUnconfirmed(queryKey: QueryKey, itemKey: string): boolean {
+	return useIsAnyUnconfirmed([{ queryKey, itemKey }]);
 }

@@ -23,6 +23,7 @@ import {
 	EXCEPTION_COLORS,
 	listSharingInstances,
 } from "./entry-text";
+import { useUnconfirmedLabel } from "./use-unconfirmed-label";
 
 type LibraryRowProps = EntryViewProps & {
 	/** The quality profiles of each instance whose options have loaded. */
@@ -63,14 +64,18 @@ export function LibraryRow({
 	const value = downloadPercent === undefined ? sizeText : formatPercent(downloadPercent);
 	const fileText =
 		copies.length > 1 ? t("library.copyCount", { count: copies.length }) : title.fileQuality;
-	const stateText = exception ? describeException(exception, copies, sharingInstances) : fileText;
+	const unconfirmedLabel = useUnconfirmedLabel(entry.copies);
+	const stateText =
+		unconfirmedLabel ??
+		(exception ? describeException(exception, copies, sharingInstances) : fileText);
+	const stateColor = exception ? EXCEPTION_COLORS[exception.type] : "secondary";
 	const state = (
 		<View style={styles.state(hasLargeText)}>
 			<Text variant="label" isTabular>
 				{value}
 			</Text>
 			{stateText && (
-				<Text variant="caption" color={exception ? EXCEPTION_COLORS[exception.type] : "secondary"}>
+				<Text variant="caption" color={unconfirmedLabel ? "warning" : stateColor}>
 					{stateText}
 				</Text>
 			)}

@@ -19,6 +19,7 @@ import {
 	EXCEPTION_COLORS,
 	listSharingInstances,
 } from "./entry-text";
+import { useUnconfirmedLabel } from "./use-unconfirmed-label";
 
 const MAX_CHIP_COUNT = 3;
 
@@ -89,14 +90,22 @@ export function LibraryTile({
 			title.year,
 			title.kind === "artist" && title.sizeBytes > 0 && formatBytes(title.sizeBytes),
 		);
-	// One caption line holds the exception's name or the labels. The badge on the poster always shows.
-	const isExceptionCaption = exceptionLabel && sortValue === null;
+	const unconfirmedLabel = useUnconfirmedLabel(entry.copies);
+	// The caption has one line. The sorted value replaces the exception's name, whose badge still shows.
+	const stateCaption = unconfirmedLabel ?? (sortValue === null && exceptionLabel);
+	const stateColor = exception && !unconfirmedLabel ? EXCEPTION_COLORS[exception.type] : "warning";
 	return (
 		<PosterTile
 			testID="library-tile"
 			role={isSelected === undefined ? "button" : "checkbox"}
 			aria-checked={isSelected}
-			aria-label={[title.title, labels, exceptionLabel, ...sharingInstances.map(({ name }) => name)]
+			aria-label={[
+				title.title,
+				labels,
+				exceptionLabel,
+				unconfirmedLabel,
+				...sharingInstances.map(({ name }) => name),
+			]
 				.filter(Boolean)
 				.join(", ")}
 			instanceId={title.instanceId}
@@ -104,9 +113,9 @@ export function LibraryTile({
 			title={title.title}
 			aspectRatio={getPosterAspectRatio(title.kind)}
 			caption={
-				isExceptionCaption ? (
-					<Text variant="caption" color={EXCEPTION_COLORS[exception.type]}>
-						{exceptionLabel}
+				stateCaption ? (
+					<Text variant="caption" color={stateColor}>
+						{stateCaption}
 					</Text>
 				) : (
 					labels

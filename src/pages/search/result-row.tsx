@@ -5,6 +5,7 @@ import { AddTitleSheet } from "~/components/library/add-title";
 import { getPosterAspectRatio } from "~/components/library/title-heading";
 import { openTitle } from "~/components/navigation/title-links";
 import { Poster } from "~/components/poster";
+import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { joinLabels } from "~/i18n/format";
 import type { LookupResult } from "~/models/library/lookup";
@@ -15,6 +16,8 @@ import { Pressable } from "~/primitives/pressable";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { getAddItemKey } from "~/queries/library/add-writes";
+import { createQueryKey } from "~/queries/query-keys";
 
 const POSTER_WIDTH = 48;
 
@@ -59,6 +62,12 @@ export function ResultRow({
 					<Text variant="caption" color="secondary" numberOfLines={1}>
 						{joinLabels(result.year, result.credit)}
 					</Text>
+					<View style={styles.badge}>
+						<UnconfirmedBadge
+							queryKey={createQueryKey(instanceId, "lookup")}
+							itemKey={getAddItemKey(result)}
+						/>
+					</View>
 				</View>
 				{libraryId !== null && (
 					<View style={styles.mark}>
@@ -99,5 +108,6 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 6 },
 	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
 	text: { flex: 1, gap: 2 },
+	badge: { alignItems: "flex-start" },
 	mark: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

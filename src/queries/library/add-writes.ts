@@ -14,7 +14,7 @@ import { updateCachedTitles } from "./titles";
 
 export type AddRequest = { result: LookupResult; choices: AddChoices; instanceName: string };
 
-function getAddItemKey({ instanceId, externalId }: LookupResult): string {
+export function getAddItemKey({ instanceId, externalId }: LookupResult): string {
 	return `add/${instanceId}/${externalId}`;
 }
 
