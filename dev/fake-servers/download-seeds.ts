@@ -123,7 +123,7 @@ const SEEDS: Record<FakeClientName, Seed[]> = {
 		["slackware64-15.0-install-dvd", 3.8, 0, { speedBps: 2_800_000 }],
 		["nixos-graphical-26.05-x86_64", 3.6, 1, COMPLETED],
 		["gentoo-livegui-amd64-20261206", 4.1, 1, COMPLETED],
-		["NetBSD-11.0-amd64-dvd", 2.4, 0.61, { state: "failed", errorMessage: "Missing articles" }],
+		["NetBSD-11.0-amd64-dvd", 2.4, 0.61, { state: "failed", problem: "missing_articles" }],
 	],
 };
 

@@ -210,9 +210,18 @@ export class DownloadStore {
 
 	setForced(download: FakeDownload, isForced: boolean): void {
 		download.isForced = isForced;
-		if (!isForced || download.state === "completed") return;
+		if (!isForced) return;
+		this.resume(download);
+		if (download.state === "completed" || download.state === "failed") return;
 		download.state = "downloading";
 		if (USENET_CLIENTS.has(download.client)) this.move(download, "top");
+	}
+
+	/** Moves several downloads and keeps their order. */
+	moveAll(downloads: FakeDownload[], move: QueueMove): void {
+		const isReversed = move === "top" || move === "down";
+		for (const download of isReversed ? [...downloads].reverse() : downloads)
+			this.move(download, move);
 	}
 
 	/** `target` is a direction or an index in `listQueue`. */

@@ -10,5 +10,5 @@ module.exports = {
 	testMatch: ["**/*.contract.ts"],
 	testTimeout: 120_000,
 	// The suites spend their time waiting for their daemons, so all run at once.
-	maxWorkers: 5,
+	maxWorkers: 15,
 };

@@ -16,9 +16,8 @@ export type Command = {
 	port: number;
 };
 
-export function isInstalled(program: string): boolean {
-	const directories = process.env.PATH?.split(delimiter) ?? [];
-	return directories.some((directory) => existsSync(join(directory, program)));
+export function isInstalled(program: string, searchPath = process.env.PATH ?? ""): boolean {
+	return searchPath.split(delimiter).some((directory) => existsSync(join(directory, program)));
 }
 
 export async function findFreePort(): Promise<number> {
@@ -28,9 +27,9 @@ export async function findFreePort(): Promise<number> {
 	return port;
 }
 
-export function writeFile(path: string, content: string | Uint8Array): void {
+export function writeFile(path: string, content: string | Uint8Array, mode?: number): void {
 	mkdirSync(dirname(path), { recursive: true });
-	writeFileSync(path, content);
+	writeFileSync(path, content, { mode });
 }
 
 async function connectOnce(port: number): Promise<void> {
@@ -45,10 +44,16 @@ export class ProcessGroup {
 	constructor(
 		private readonly homeDirectory: string,
 		private readonly commands: Command[],
+		private readonly searchPath = process.env.PATH,
 	) {}
 
 	async start(): Promise<void> {
-		const env = { ...process.env, HOME: this.homeDirectory, LANG: "C.UTF-8" };
+		const env = {
+			...process.env,
+			PATH: this.searchPath,
+			HOME: this.homeDirectory,
+			LANG: "C.UTF-8",
+		};
 		for (const { program, args, port } of this.commands) {
 			this.children.unshift(spawn(program, args, { env, stdio: "ignore" }));
 			await waitUntil(() => connectOnce(port), START_TIMEOUT_MS);

@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, renameSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, relative } from "node:path";
 import type { Connection } from "~/api/http/http-client";
@@ -8,14 +8,30 @@ import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import { TEST_LOGINS } from "../test-logins";
-import type { ContractTarget } from "../testing/download-client-contract";
+import {
+	type ContractTarget,
+	createDownloadClient,
+	type TorrentFixture,
+	type UsenetFixture,
+} from "../testing/download-contract/context";
 import { CONFIGURATIONS } from "./configurations";
 import { ContentServer } from "./content-server";
-import { configureNewsServer, createNzb } from "./news-server";
+import { configureNewsServer, createNzb, type NzbContent } from "./news-server";
 import { findFreePort, isInstalled, ProcessGroup } from "./processes";
 
-export function listMissingPrograms(type: FakeClientName): string[] {
-	return CONFIGURATIONS[type].requiredPrograms.filter((program) => !isInstalled(program));
+const USENET_FIXTURES: Record<UsenetFixture, [content: NzbContent, category: string | null]> = {
+	completed: ["small", null],
+	failed: ["partly_missing", null],
+	running_script: ["small", "slow"],
+	awaiting_processing: ["small", null],
+	failed_script: ["small", "failing"],
+	with_repair_files: ["with_repair_files", null],
+};
+
+export function listMissingPrograms(type: FakeClientName, searchPath?: string): string[] {
+	return CONFIGURATIONS[type].requiredPrograms.filter(
+		(program) => !isInstalled(program, searchPath),
+	);
 }
 
 /** An installed download client, run from a temporary directory on free loopback ports. */
@@ -27,7 +43,11 @@ export class RealDaemon implements ContractTarget {
 	private daemon?: ProcessGroup;
 	private newsServer?: ProcessGroup;
 
-	constructor(private readonly type: FakeClientName) {
+	/** `searchPath` replaces `PATH` for the client's programs. */
+	constructor(
+		private readonly type: FakeClientName,
+		private readonly searchPath?: string,
+	) {
 		this.isUsenet = SERVICES[type].protocol === "usenet";
 	}
 
@@ -52,7 +72,7 @@ export class RealDaemon implements ContractTarget {
 			newsPort,
 			secrets: TEST_LOGINS[this.type].secrets,
 		});
-		this.daemon = new ProcessGroup(this.root, commands);
+		this.daemon = new ProcessGroup(this.root, commands, this.searchPath);
 		await this.daemon.start();
 	}
 
@@ -77,10 +97,52 @@ export class RealDaemon implements ContractTarget {
 	}
 
 	createSource(name: string, type: DownloadSource["type"]): DownloadSource {
-		const bytes = this.isUsenet ? createNzb(name, "large") : this.contentServer.createTorrent(name);
+		const bytes = this.isUsenet
+			? createNzb(this.root, name, "large")
+			: this.contentServer.createTorrent(name);
 		const fileName = `${name}.${this.isUsenet ? "nzb" : "torrent"}`;
 		if (type === "file") return { type, name: fileName, bytes };
 		return { type, url: this.contentServer.hostFile(fileName, bytes) };
+	}
+
+	createBrokenLink(): DownloadSource {
+		return { type: "link", url: this.contentServer.getBrokenUrl() };
+	}
+
+	async addFixture(name: string, fixture: TorrentFixture | UsenetFixture): Promise<void> {
+		const client = createDownloadClient(this.type, this.createConnection());
+		if (!this.isUsenet) {
+			const bytes = this.contentServer.createCompleteTorrent(
+				name,
+				fixture as TorrentFixture,
+				this.dataDirectory,
+			);
+			await client.addDownload(
+				{ type: "file", name: `${name}.torrent`, bytes },
+				{ category: null },
+			);
+			return;
+		}
+		// The job is added paused, because `addDownload` reports one that has already failed as rejected.
+		const [content, category] = USENET_FIXTURES[fixture as UsenetFixture];
+		await client.addDownload(
+			{ type: "file", name, bytes: createNzb(this.root, name, content) },
+			{ category, isPaused: true },
+		);
+		const { downloads } = await client.listDownloads();
+		await client.retryDownload(String(downloads.find((job) => job.name === name)?.id));
+	}
+
+	async unmountData(name: string): Promise<() => void> {
+		const [mountedPath, unmountedPath] = [join(this.dataDirectory, name), join(this.root, name)];
+		await this.daemon?.stop();
+		renameSync(mountedPath, unmountedPath);
+		await this.daemon?.start();
+		return () => renameSync(unmountedPath, mountedPath);
+	}
+
+	hasFile(path: string): boolean {
+		return existsSync(path);
 	}
 
 	hasData(name: string): boolean {

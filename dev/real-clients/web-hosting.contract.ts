@@ -17,7 +17,8 @@ import { RealDaemon } from "./real-daemon";
 
 const CLIENT_TYPES = ["qbittorrent", "deluge"] as const;
 const REQUIRED_PROGRAMS = ["nginx", "qbittorrent-nox", "deluged", "deluge-web"];
-const isRunnable = REQUIRED_PROGRAMS.every(isInstalled) || Boolean(process.env.CI);
+const isRunnable =
+	REQUIRED_PROGRAMS.every((program) => isInstalled(program)) || Boolean(process.env.CI);
 
 /** The documented server block, with this test's paths and ports in place of the example's. */
 function createNginxConfiguration(

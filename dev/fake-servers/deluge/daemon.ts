@@ -1,5 +1,7 @@
+import type { ConfigWire, OverviewWire, TorrentWire } from "~/api/deluge/wire-types";
+import type { QueueMove } from "~/models/queue/download-detail";
 import { CATEGORIES, DOWNLOAD_DIRECTORY, FREE_BYTES, pickFields } from "../download-records";
-import { addUserDownload, decodeBase64, readSourceName } from "../download-sources";
+import { addUserDownload, decodeBase64, isBrokenLink, readSourceName } from "../download-sources";
 import type { DownloadStore, FakeDownload } from "../download-store";
 import { formatTorrents, STATES } from "./records";
 
@@ -7,10 +9,54 @@ import { formatTorrents, STATES } from "./records";
 export type Method = (...params: never[]) => unknown;
 
 type Filter = { id?: string[]; state?: string | string[] };
-type TorrentOptions = { auto_managed?: boolean; file_priorities?: number[] };
+type TorrentOptions = Partial<TorrentWire> & { auto_managed?: boolean };
+type AddOptions = { add_paused?: boolean };
+
+function parseSpeedLimit(limitKibibytes: number): number | null {
+	return limitKibibytes > 0 ? limitKibibytes * 1024 : null;
+}
 
 export function createDaemon(store: DownloadStore, version: string) {
-	let limitKibibytes = -1;
+	const labels = new Set(CATEGORIES);
+	const config: ConfigWire = {
+		download_location: DOWNLOAD_DIRECTORY,
+		max_download_speed: -1,
+		max_upload_speed: -1,
+		stop_seed_at_ratio: false,
+		stop_seed_ratio: 2,
+	};
+
+	function applyOptions(torrent: FakeDownload, options: TorrentOptions): void {
+		const {
+			auto_managed,
+			max_download_speed,
+			max_upload_speed,
+			stop_at_ratio,
+			stop_ratio = 2,
+		} = options;
+		if (auto_managed !== undefined) torrent.isForced = !auto_managed;
+		if (max_download_speed !== undefined)
+			torrent.downloadLimitBps = parseSpeedLimit(max_download_speed);
+		if (max_upload_speed !== undefined) torrent.uploadLimitBps = parseSpeedLimit(max_upload_speed);
+		torrent.isSequential = options.sequential_download ?? torrent.isSequential;
+		Object.assign(torrent.filePriorities, options.file_priorities);
+		if (stop_at_ratio === undefined) return;
+		torrent.ratioLimit = stop_at_ratio ? stop_ratio : "unlimited";
+		store.enforceShareLimits(torrent);
+	}
+
+	function resumeTorrent(torrent: FakeDownload): void {
+		store.resume(torrent);
+		if (torrent.isForced) store.setForced(torrent, true);
+	}
+
+	function createMove(move: QueueMove): Method {
+		return (hashes: string[]) =>
+			store.moveAll(
+				store.list("deluge").filter(({ id }) => hashes.includes(id)),
+				move,
+			);
+	}
 
 	function getTorrent(hash: string): FakeDownload {
 		const torrent = store.list("deluge").find(({ id }) => id === hash);
@@ -35,17 +81,24 @@ export function createDaemon(store: DownloadStore, version: string) {
 		return Object.fromEntries(torrents.map((torrent) => [torrent.hash, pickFields(torrent, keys)]));
 	}
 
-	function addTorrent(source: string): string {
+	function addTorrent(source: string, options: AddOptions): string {
+		if (isBrokenLink(source)) throw new Error("404 Not Found");
 		const name = readSourceName(source);
 		if (name === null) throw new Error("Unable to add torrent, decoding filedump failed");
-		const torrent = addUserDownload(store, "deluge", name);
+		const torrent = addUserDownload(store, "deluge", name, {
+			source,
+			isPaused: options.add_paused,
+		});
 		if (!torrent) throw new Error("Torrent already in session");
 		return torrent.id;
 	}
 
-	function getOverview(keys: string[], filter: Filter) {
+	function getOverview(keys: string[], filter: Filter): OverviewWire {
 		const states = formatTorrents(store).map(({ state }) => state);
-		const counts = STATES.map((name) => [name, states.filter((state) => state === name).length]);
+		const counts = STATES.map((name): [string, number] => [
+			name,
+			states.filter((state) => state === name).length,
+		]);
 		const { speedBps, uploadSpeedBps } = store.getClientSpeeds("deluge");
 		return {
 			connected: true,
@@ -54,7 +107,8 @@ export function createDaemon(store: DownloadStore, version: string) {
 			stats: {
 				download_rate: speedBps,
 				upload_rate: uploadSpeedBps,
-				max_download: limitKibibytes,
+				max_download: config.max_download_speed,
+				max_upload: config.max_upload_speed,
 				free_space: FREE_BYTES,
 			},
 		};
@@ -63,16 +117,22 @@ export function createDaemon(store: DownloadStore, version: string) {
 	const methods: Record<string, Method> = {
 		"daemon.get_version": () => version,
 		"core.get_torrents_status": getTorrentsStatus,
-		"core.get_torrent_status": (hash: string, keys: string[]) =>
-			getTorrentsStatus({ id: [hash] }, keys)[hash] ?? {},
 		"core.pause_torrents": createCommand((torrent) => store.pause(torrent)),
-		"core.resume_torrents": createCommand((torrent) => store.resume(torrent)),
+		"core.resume_torrents": createCommand(resumeTorrent),
 		"core.force_reannounce": createCommand((torrent) => store.reannounce(torrent)),
-		"core.force_recheck": createCommand(() => {}),
-		"core.queue_top": createCommand((torrent) => store.move(torrent, "top")),
-		"core.queue_up": createCommand((torrent) => store.move(torrent, "up")),
-		"core.queue_down": createCommand((torrent) => store.move(torrent, "down")),
-		"core.queue_bottom": createCommand((torrent) => store.move(torrent, "bottom")),
+		"core.force_recheck": createCommand((torrent) => store.recheck(torrent)),
+		"core.queue_top": createMove("top"),
+		"core.queue_up": createMove("up"),
+		"core.queue_down": createMove("down"),
+		"core.queue_bottom": createMove("bottom"),
+		"core.move_storage": (hashes: string[], directory: string) => {
+			for (const torrent of hashes.map(getTorrent)) store.moveContent(torrent, { directory });
+		},
+		"core.rename_folder": (hash: string, _oldPath: string, newPath: string) => {
+			const torrent = getTorrent(hash);
+			torrent.name = newPath.replace(/\/$/, "");
+			store.moveContent(torrent, { contentName: torrent.name });
+		},
 		"core.remove_torrents": (hashes: string[], deletesData: boolean) =>
 			hashes.flatMap((hash) => {
 				const torrent = store.list("deluge").find(({ id }) => id === hash);
@@ -81,27 +141,30 @@ export function createDaemon(store: DownloadStore, version: string) {
 				return [];
 			}),
 		"core.set_torrent_options": (hashes: string[], options: TorrentOptions) => {
-			for (const torrent of hashes.map(getTorrent)) {
-				if (options.auto_managed !== undefined) store.setForced(torrent, !options.auto_managed);
-				Object.assign(torrent.filePriorities, options.file_priorities);
-			}
+			for (const torrent of hashes.map(getTorrent)) applyOptions(torrent, options);
 		},
 		"core.add_torrent_magnet": addTorrent,
 		"core.add_torrent_url": addTorrent,
-		"core.add_torrent_file": (_name: string, content: string) => addTorrent(decodeBase64(content)),
+		"core.add_torrent_file": (_name: string, content: string, options: AddOptions) =>
+			addTorrent(decodeBase64(content), options),
 		"core.is_session_paused": () => store.pausedClients.has("deluge"),
 		"core.pause_session": () => store.setClientPaused("deluge", true),
 		"core.resume_session": () => store.setClientPaused("deluge", false),
-		"core.set_config": (config: { max_download_speed: number }) => {
-			limitKibibytes = config.max_download_speed;
-			store.speedLimits.set("deluge", Math.max(0, limitKibibytes) * 1024);
+		"core.set_config": (values: Partial<ConfigWire>) => {
+			Object.assign(config, values);
+			store.speedLimits.set("deluge", parseSpeedLimit(config.max_download_speed) ?? 0);
 		},
-		"core.get_config_value": () => DOWNLOAD_DIRECTORY,
+		"core.get_config_values": (keys: string[]) => pickFields(config, keys),
 		"core.get_free_space": () => FREE_BYTES,
 		"core.get_enabled_plugins": () => ["Label"],
-		"label.get_labels": () => CATEGORIES,
+		"label.get_labels": () => [...labels],
+		"label.add": (label: string) => {
+			if (!/^[a-z0-9_.-]+$/.test(label))
+				throw new Error("Invalid label, valid characters:[a-z0-9_-]");
+			labels.add(label);
+		},
 		"label.set_torrent": (hash: string, label: string) => {
-			if (label && !CATEGORIES.includes(label)) throw new Error("Unknown Label");
+			if (label && !labels.has(label)) throw new Error("Unknown Label");
 			getTorrent(hash).category = label;
 		},
 	};

@@ -1,7 +1,9 @@
+import type { TorrentWire } from "~/api/deluge/wire-types";
 import {
-	DOWNLOAD_DIRECTORY,
 	getSwarm,
+	getTrackerError,
 	listFiles,
+	listPeers,
 	listTrackerUrls,
 	toUnixSeconds,
 } from "../download-records";
@@ -25,20 +27,29 @@ function formatState(store: DownloadStore, { state, isSeeding }: FakeDownload): 
 	return state === "queued" ? "Queued" : "Downloading";
 }
 
-export function formatTorrents(store: DownloadStore) {
+function formatSpeedLimit(limitBps: number | null): number {
+	return limitBps === null ? -1 : limitBps / 1024;
+}
+
+export function formatTorrents(store: DownloadStore): TorrentWire[] {
 	let queueIndex = 0;
 	return store.list("deluge").map((download) => {
-		const { state, sizeBytes, downloadedBytes } = download;
+		const { state, downloadedBytes, ratioLimit } = download;
+		const sizeBytes = download.hasMetadata ? download.sizeBytes : 0;
+		const trackerError = getTrackerError(download);
 		const swarm = getSwarm(download);
 		const files = listFiles(download);
 		return {
 			hash: download.id,
 			name: download.name,
 			state: formatState(store, download),
-			progress: state === "failed" ? 100 : (downloadedBytes / sizeBytes) * 100,
+			private: download.isPrivate,
 			is_finished: state === "completed",
 			is_auto_managed: !download.isForced,
-			message: download.errorMessage ?? "OK",
+			message:
+				download.problem === "missing_files"
+					? "Missing or invalid torrent data!"
+					: (download.errorMessage ?? "OK"),
 			total_wanted: sizeBytes,
 			total_done: downloadedBytes,
 			download_payload_rate: store.getCurrentSpeed(download),
@@ -47,7 +58,23 @@ export function formatTorrents(store: DownloadStore) {
 			queue: state === "completed" ? -1 : queueIndex++,
 			time_added: toUnixSeconds(download.addedAt),
 			completed_time: toUnixSeconds(download.completedAt),
-			download_location: DOWNLOAD_DIRECTORY,
+			download_location: download.directory,
+			seeding_time: download.seedTimeSeconds,
+			stop_at_ratio: typeof ratioLimit === "number",
+			stop_ratio: typeof ratioLimit === "number" ? ratioLimit : 2,
+			remove_at_ratio: store.shareLimitActions.get("deluge") === "remove",
+			max_download_speed: formatSpeedLimit(download.downloadLimitBps),
+			max_upload_speed: formatSpeedLimit(download.uploadLimitBps),
+			sequential_download: download.isSequential,
+			peers: listPeers(download).map(
+				({ ip, port, clientName, progress, speedBps, uploadSpeedBps }) => ({
+					ip: `${ip}:${port}`,
+					client: clientName,
+					progress,
+					down_speed: speedBps,
+					up_speed: uploadSpeedBps,
+				}),
+			),
 			total_uploaded: swarm.uploadedBytes,
 			ratio: downloadedBytes > 0 ? swarm.ratio : -1,
 			num_seeds: swarm.seederCount,
@@ -57,8 +84,8 @@ export function formatTorrents(store: DownloadStore) {
 			file_progress: files.map((file) => file.downloadedBytes / file.sizeBytes),
 			file_priorities: files.map((_, index) => download.filePriorities[index] ?? 4),
 			trackers: listTrackerUrls(download).map((url, tier) => ({ url, tier })),
-			tracker: state === "stalled" ? "" : listTrackerUrls(download)[0],
-			tracker_status: state === "stalled" ? "Error: Connection timed out" : "Announce OK",
+			tracker: trackerError ? "" : (listTrackerUrls(download)[0] ?? ""),
+			tracker_status: trackerError ? `Error: ${trackerError}` : "Announce OK",
 		};
 	});
 }

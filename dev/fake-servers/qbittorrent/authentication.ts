@@ -10,7 +10,11 @@ export type Session = { snapshot?: Snapshot };
 export type SessionEnvironment = { Variables: { session: Session } };
 
 /** An empty password imitates a server that exempts this address from authentication. */
-export function createAuthentication(secrets: InstanceSecrets, supportsApiKey: boolean) {
+export function createAuthentication(
+	secrets: InstanceSecrets,
+	supportsApiKey: boolean,
+	isRdtClient: boolean,
+) {
 	const cookieName = supportsApiKey ? "QBT_SID_8080" : "SID";
 	const sessions = new Map<string, Session>();
 	const apiKeySession: Session = {};
@@ -65,7 +69,8 @@ export function createAuthentication(secrets: InstanceSecrets, supportsApiKey: b
 			return next();
 		}
 		if (context.req.path === "/api/v2/auth/login") return logIn(context, session !== undefined);
-		if (!session) return context.text("Forbidden", 403);
+		if (isRdtClient && context.req.path === "/api/v2/app/version") return next();
+		if (!session) return isRdtClient ? context.body(null, 401) : context.text("Forbidden", 403);
 		context.set("session", session);
 		await next();
 	};

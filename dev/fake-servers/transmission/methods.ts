@@ -1,3 +1,5 @@
+import type { SessionWire } from "~/api/transmission/wire-types";
+import type { QueueMove } from "~/models/queue/download-detail";
 import {
 	createNumericIds,
 	DOWNLOAD_DIRECTORY,
@@ -5,7 +7,7 @@ import {
 	pickFields,
 	TOTAL_BYTES,
 } from "../download-records";
-import { addUserDownload, decodeBase64, readSourceName } from "../download-sources";
+import { addUserDownload, decodeBase64, isBrokenLink, readSourceName } from "../download-sources";
 import type { DownloadStore, FakeDownload } from "../download-store";
 import { formatTorrent, UNWANTED_PRIORITY } from "./records";
 
@@ -22,18 +24,46 @@ const FILE_PRIORITY_PARAMETERS = {
 	"priority-high": 1,
 };
 
+function applyLimits(torrent: FakeDownload, parameters: Fields): void {
+	const {
+		downloadLimited,
+		downloadLimit,
+		uploadLimited,
+		uploadLimit,
+		seedRatioMode,
+		seedRatioLimit,
+	} = parameters;
+	if (downloadLimited !== undefined)
+		torrent.downloadLimitBps = downloadLimited ? Number(downloadLimit) * 1000 : null;
+	if (uploadLimited !== undefined)
+		torrent.uploadLimitBps = uploadLimited ? Number(uploadLimit) * 1000 : null;
+	torrent.ratioLimit =
+		(["global", Number(seedRatioLimit), "unlimited"] as const)[Number(seedRatioMode)] ??
+		torrent.ratioLimit;
+}
+
+/** The labels replace all previous ones. */
+function applyLabels(torrent: FakeDownload, labels: string[]): void {
+	if (!labels.includes(torrent.category)) torrent.category = "";
+	torrent.tags = labels.filter((label) => label !== torrent.category);
+}
+
 export function createMethods(store: DownloadStore, version: string) {
-	const settings: Fields = {
+	const release = Number.parseFloat(version);
+	const settings: SessionWire = {
 		version: `${version} (0a1b2c3d4e)`,
 		"download-dir": DOWNLOAD_DIRECTORY,
 		"speed-limit-down": 100,
 		"speed-limit-down-enabled": false,
+		"speed-limit-up": 100,
+		"speed-limit-up-enabled": false,
 		"alt-speed-down": 500,
+		"alt-speed-up": 50,
 		"alt-speed-enabled": false,
 		units: { "speed-bytes": 1000 },
 	};
 	let getNumericId = createNumericIds();
-	/** A label change is not activity, as in the real daemon. */
+	/** `signature` has the values whose change makes a torrent "recently active". Labels are not among them. */
 	const activity = new Map<FakeDownload, { signature: string; changedAt: number }>();
 
 	function listRecentlyActive(): { torrents: FakeDownload[]; removed: number[] } {
@@ -70,6 +100,13 @@ export function createMethods(store: DownloadStore, version: string) {
 		};
 	}
 
+	function createMove(move: QueueMove): Method {
+		return ({ ids }) => {
+			store.moveAll(selectTorrents(ids), move);
+			return {};
+		};
+	}
+
 	const methods: Record<string, Method> = {
 		"session-get": ({ fields }) => (fields ? pickFields(settings, fields as string[]) : settings),
 		"session-set": (parameters) => {
@@ -92,19 +129,29 @@ export function createMethods(store: DownloadStore, version: string) {
 			);
 			const torrents = (isRecent ? recent.torrents : selectTorrents(ids)).map((torrent) => {
 				const position = { id: getNumericId(torrent), queuePosition: positions.get(torrent) ?? 0 };
-				return pickFields(formatTorrent(store, torrent, position), fields as string[]);
+				return pickFields(formatTorrent(store, torrent, position, release), fields as string[]);
 			});
 			return { torrents, removed: isRecent ? recent.removed : undefined };
 		},
-		"torrent-add": ({ filename, metainfo }) => {
+		"torrent-add": ({ filename, metainfo, paused }) => {
+			if (isBrokenLink(String(filename))) return "gotMetadataFromURL: http error 404: Not Found";
 			const name = readSourceName(metainfo ? decodeBase64(metainfo) : String(filename));
 			if (name === null) return "invalid or corrupt torrent file";
-			const torrent = addUserDownload(store, "transmission", name);
+			const torrent = addUserDownload(store, "transmission", name, {
+				source: String(filename),
+				isPaused: paused === true,
+			});
 			if (!torrent) return { "torrent-duplicate": { name } };
 			return { "torrent-added": { id: getNumericId(torrent), name, hashString: torrent.id } };
 		},
 		"torrent-set": createCommand((torrent, parameters) => {
-			if (Array.isArray(parameters.labels)) torrent.category = parameters.labels[0] ?? "";
+			const { labels, bandwidthPriority, sequential_download: isSequential } = parameters;
+			if (Array.isArray(labels)) applyLabels(torrent, labels);
+			if (release >= 4.1 && typeof isSequential === "boolean") torrent.isSequential = isSequential;
+			torrent.priority =
+				(["low", "normal", "high"] as const)[Number(bandwidthPriority) + 1] ?? torrent.priority;
+			applyLimits(torrent, parameters);
+			if (parameters.seedRatioMode !== undefined) store.enforceShareLimits(torrent);
 			for (const [name, priority] of Object.entries(FILE_PRIORITY_PARAMETERS)) {
 				for (const index of (parameters[name] ?? []) as number[]) {
 					torrent.filePriorities[index] = priority;
@@ -118,11 +165,18 @@ export function createMethods(store: DownloadStore, version: string) {
 		"torrent-start": createCommand((torrent) => store.resume(torrent)),
 		"torrent-start-now": createCommand((torrent) => store.setForced(torrent, true)),
 		"torrent-reannounce": createCommand((torrent) => store.reannounce(torrent)),
-		"torrent-verify": createCommand(() => {}),
-		"queue-move-top": createCommand((torrent) => store.move(torrent, "top")),
-		"queue-move-up": createCommand((torrent) => store.move(torrent, "up")),
-		"queue-move-down": createCommand((torrent) => store.move(torrent, "down")),
-		"queue-move-bottom": createCommand((torrent) => store.move(torrent, "bottom")),
+		"torrent-verify": createCommand((torrent) => store.recheck(torrent)),
+		"torrent-set-location": createCommand((torrent, { location }) =>
+			store.moveContent(torrent, { directory: String(location) }),
+		),
+		"torrent-rename-path": createCommand((torrent, { name }) => {
+			torrent.name = String(name);
+			store.moveContent(torrent, { contentName: torrent.name });
+		}),
+		"queue-move-top": createMove("top"),
+		"queue-move-up": createMove("up"),
+		"queue-move-down": createMove("down"),
+		"queue-move-bottom": createMove("bottom"),
 	};
 
 	function reassignNumericIds(): void {

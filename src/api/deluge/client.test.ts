@@ -96,3 +96,10 @@ test("reports a removal that the daemon lists as failed", async () => {
 		kind: "request_rejected",
 	});
 });
+
+test("says that a torrent was added without its category when the label call fails", async () => {
+	const source = { type: "link", url: "https://example.org/debian" } as const;
+	expect(await connectDeluge().addDownload(source, { category: "unknown" })).toBe(
+		"added_without_category",
+	);
+});

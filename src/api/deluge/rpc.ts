@@ -2,10 +2,11 @@ import { CookieSession } from "../downloads/cookie-session";
 import { readMessage } from "../downloads/fields";
 import { LoginGuard } from "../downloads/login-guard";
 import { assertNoProxyRefusal } from "../downloads/proxy-challenge";
-import { isObject, readArray, readObject, readString } from "../http/decode";
+import { isObject, readArray, readObject, readString, type Unverified } from "../http/decode";
 import { type Connection, HttpClient, type RequestOptions } from "../http/http-client";
 import { assertSuccess, type HttpResponse, parseObject, tryParseJson } from "../http/response";
 import { ServiceError } from "../http/service-error";
+import type { ErrorWire, ResponseWire, TorrentWire } from "./wire-types";
 
 const RPC_PATH = "/json";
 const NOT_AUTHENTICATED_CODE = 1;
@@ -16,7 +17,8 @@ type CallOptions = Pick<RequestOptions, "signal" | "timeoutMs">;
 
 function isSessionExpired(response: HttpResponse): boolean {
 	if (response.text.length > MAX_ERROR_LENGTH) return false;
-	return readObject(readObject(tryParseJson(response)).error).code === NOT_AUTHENTICATED_CODE;
+	const { error } = readObject<ResponseWire>(tryParseJson(response));
+	return readObject<ErrorWire>(error).code === NOT_AUTHENTICATED_CODE;
 }
 
 /** A daemon error is a Python traceback, of which only the exception's text is readable. */
@@ -31,11 +33,20 @@ function readResult(response: HttpResponse): unknown {
 	// Deluge reports a rejection in the body of a 200 response.
 	assertNoProxyRefusal(response);
 	assertSuccess(response);
-	const body = parseObject(response);
+	const body = parseObject<ResponseWire>(response);
 	if (!("result" in body)) throw new ServiceError("invalid_response");
 	if (!isObject(body.error)) return body.result;
-	if (body.error.code === NOT_AUTHENTICATED_CODE) throw new ServiceError("auth_failed");
-	throw new ServiceError("request_rejected", { serverMessage: readErrorText(body.error.message) });
+	const error = readObject<ErrorWire>(body.error);
+	if (error.code === NOT_AUTHENTICATED_CODE) throw new ServiceError("auth_failed");
+	throw new ServiceError("request_rejected", { serverMessage: readErrorText(error.message) });
+}
+
+/** Converts an object of torrents by hash to records that have `hash`. */
+export function readTorrents(torrentsByHash: unknown): Unverified<TorrentWire>[] {
+	return Object.entries(readObject(torrentsByHash)).map(([hash, torrent]) => ({
+		...readObject<TorrentWire>(torrent),
+		hash,
+	}));
 }
 
 /** Deluge's web process, which relays `core.*` and plugin calls to a separate daemon. */
@@ -55,7 +66,7 @@ export class DelugeRpc {
 
 	async call(method: string, params: unknown[] = [], options?: CallOptions): Promise<unknown> {
 		this.loginGuard.assertNotRejected();
-		// A cookie that the browser already holds would not prove this password.
+		// The first call always logs in, because a cookie that the browser holds would hide a wrong password.
 		if (!this.hasLoggedIn) await this.session.renew();
 		return readResult(
 			await this.session.send(RPC_PATH, this.createRequest(method, params, options)),
@@ -64,9 +75,23 @@ export class DelugeRpc {
 
 	/** Checks the daemon connection first, because without one the call gets no response. */
 	async callDaemon(method: string, params?: unknown[], options?: CallOptions): Promise<unknown> {
-		const isConnected = await this.call("web.connected", [], { signal: options?.signal });
-		if (isConnected !== true) await this.connectDaemon();
+		await this.ensureConnected(options?.signal);
 		return this.call(method, params, options);
+	}
+
+	/** The torrents that `filter` selects. Each record has `hash`. The caller has checked the connection. */
+	async getTorrents(
+		filter: { id?: string[] },
+		keys: (keyof TorrentWire)[],
+		signal?: AbortSignal,
+	): Promise<Unverified<TorrentWire>[]> {
+		const result = await this.call("core.get_torrents_status", [filter, keys], { signal });
+		if (!isObject(result)) throw new ServiceError("invalid_response");
+		return readTorrents(result);
+	}
+
+	async ensureConnected(signal?: AbortSignal): Promise<void> {
+		if ((await this.call("web.connected", [], { signal })) !== true) await this.connectDaemon();
 	}
 
 	/** Connects the web process to the first daemon that is online. Concurrent callers share it. */

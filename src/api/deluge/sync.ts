@@ -1,64 +1,74 @@
-import type { DownloadList } from "~/models/queue/download";
-import { TRANSFER_DEFAULTS } from "~/models/queue/download";
-import { KIBIBYTE, readNonNegative } from "../downloads/fields";
+import type { Download, DownloadList, TransferState } from "~/models/queue/download";
+import { KIBIBYTE, readNonNegative, readSpeedLimit } from "../downloads/fields";
 import type { FullReadSchedule } from "../downloads/full-read-schedule";
+import { toHashes } from "../downloads/ids";
 import { memoizeByRecord } from "../downloads/list-poller";
-import {
-	isObject,
-	type JsonObject,
-	readArray,
-	readNumber,
-	readObject,
-	readPositiveNumber,
-} from "../http/decode";
-import { ServiceError } from "../http/service-error";
-import { LIST_KEYS, mapTorrent } from "./mappers";
-import type { DelugeRpc } from "./rpc";
+import { readArray, readNumber, readObject, readString, type Unverified } from "../http/decode";
+import { LIST_KEYS, mapTorrent, POLL_KEYS, type TorrentRecord } from "./mappers";
+import { type DelugeRpc, readTorrents } from "./rpc";
+import type { FiltersWire, OverviewWire, StatsWire } from "./wire-types";
 
 /** Selects the torrents that are sending or receiving data. */
 const ACTIVE_FILTER = { state: "Active" };
 const PSEUDO_STATES = new Set<unknown>(["All", "Active"]);
 const IDLE_STATES = new Set<unknown>(["Seeding", "Paused", "Queued", "Error"]);
 
-function canChange(torrent: JsonObject): boolean {
+type ActiveReader = {
+	/** Requests only active and unfinished torrents between full reads. */
+	readList(): Promise<DownloadList>;
+	/** Requests `ids`, and makes the next `readList` request them too. */
+	readDownloads(ids: string[]): Promise<Download[]>;
+};
+
+/** Whether `torrent` can change without a change of the state counts. */
+function canChange(torrent: TorrentRecord): boolean {
 	const isUploading = readNumber(torrent.upload_payload_rate) > 0;
-	return isUploading || !IDLE_STATES.has(torrent.state);
+	const awaitsAnnounce =
+		torrent.state === "Seeding" &&
+		readArray(torrent.trackers).length > 0 &&
+		/^(Announce Sent)?$/.test(readString(torrent.tracker_status));
+	return isUploading || awaitsAnnounce || !IDLE_STATES.has(torrent.state);
 }
 
-/**
- * Returns a reader that requests only active and unfinished torrents between full reads. Deluge's own
- * diff mode is unusable, because all users of the web process share its baseline.
- */
+function mapTransfer(stats: Unverified<StatsWire>, isPaused: boolean): TransferState {
+	return {
+		speedBps: isPaused ? 0 : Math.round(readNumber(stats.download_rate)),
+		uploadSpeedBps: isPaused ? 0 : Math.round(readNumber(stats.upload_rate)),
+		isPaused,
+		pauseScope: "all_transfers",
+		resumesAt: null,
+		speedLimitBps: readSpeedLimit(stats.max_download, KIBIBYTE),
+		uploadLimitBps: readSpeedLimit(stats.max_upload, KIBIBYTE),
+		isAlternativeSpeedOn: null,
+		freeBytes: readNonNegative(stats.free_space),
+	};
+}
+
+/** Deluge's own diff mode is unusable, because all users of the web process share its baseline. */
 export function createActiveReader(
 	instanceId: string,
 	rpc: DelugeRpc,
 	schedule: FullReadSchedule,
-): () => Promise<DownloadList> {
-	const torrents = new Map<string, JsonObject>();
-	const toDownload = memoizeByRecord((torrent: JsonObject) => mapTorrent(instanceId, torrent));
+): ActiveReader {
+	const torrents = new Map<unknown, TorrentRecord>();
+	const outdatedHashes = new Set<string>();
+	const toDownload = memoizeByRecord((torrent: TorrentRecord) => mapTorrent(instanceId, torrent));
 
-	async function requestOverview(): Promise<JsonObject> {
+	async function requestOverview(): Promise<Unverified<OverviewWire>> {
 		const requestUpdate = async () =>
-			readObject(await rpc.call("web.update_ui", [LIST_KEYS, ACTIVE_FILTER]));
+			readObject<OverviewWire>(await rpc.call("web.update_ui", [POLL_KEYS, ACTIVE_FILTER]));
 		const overview = await requestUpdate();
 		if (overview.connected === true) return overview;
 		await rpc.connectDaemon();
 		return requestUpdate();
 	}
 
-	async function requestTorrents(filter: JsonObject): Promise<JsonObject> {
-		const result = await rpc.call("core.get_torrents_status", [filter, LIST_KEYS]);
-		if (!isObject(result)) throw new ServiceError("invalid_response");
-		return result;
+	function storeTorrents(records: TorrentRecord[]): void {
+		for (const record of records)
+			torrents.set(record.hash, { ...torrents.get(record.hash), ...record });
 	}
 
-	function storeTorrents(torrentsByHash: JsonObject): void {
-		for (const [hash, torrent] of Object.entries(torrentsByHash)) {
-			torrents.set(hash, { ...readObject(torrent), hash });
-		}
-	}
-
-	/** A difference means that an idle torrent was added, removed or changed. */
+	/** A count that differs from the local one means that an idle torrent was added, removed or changed. */
 	function matchesStateCounts(stateCounts: unknown): boolean {
 		const localCounts = new Map<unknown, number>();
 		for (const { state } of torrents.values()) {
@@ -72,48 +82,50 @@ export function createActiveReader(
 	}
 
 	/** Returns false when only a full read can bring the list up to date. */
-	async function applyChanges(overview: JsonObject): Promise<boolean> {
-		const active = readObject(overview.torrents);
-		const hashes = [...torrents]
-			.filter(([hash, torrent]) => !active[hash] && canChange(torrent))
-			.map(([hash]) => hash);
-		const inactive = hashes.length > 0 ? await requestTorrents({ id: hashes }) : {};
-		const changed = { ...active, ...inactive };
-		const keepsQueueOrder = [...hashes, ...Object.keys(active)].every(
-			(hash) => readObject(changed[hash]).queue === torrents.get(hash)?.queue,
-		);
+	async function applyChanges(overview: Unverified<OverviewWire>): Promise<boolean> {
+		const active = readTorrents(overview.torrents);
+		const activeHashes = new Set(active.map(({ hash }) => hash));
+		const hashes = [...torrents.values()]
+			.filter((torrent) => !activeHashes.has(torrent.hash))
+			.filter((torrent) => canChange(torrent) || outdatedHashes.has(readString(torrent.hash)))
+			.map(({ hash }) => readString(hash));
+		outdatedHashes.clear();
+		const inactive = hashes.length > 0 ? await rpc.getTorrents({ id: hashes }, POLL_KEYS) : [];
+		const changed = [...active, ...inactive];
+		// A new, removed or reordered torrent shifts the queue positions of idle ones.
+		const keepsQueueOrder =
+			inactive.length === hashes.length &&
+			changed.every(({ hash, queue }) => torrents.has(hash) && torrents.get(hash)?.queue === queue);
 		if (!keepsQueueOrder) return false;
 		storeTorrents(changed);
-		return matchesStateCounts(readObject(overview.filters).state);
+		return matchesStateCounts(readObject<FiltersWire>(overview.filters).state);
 	}
 
 	async function readAll(): Promise<void> {
-		const all = await requestTorrents({});
+		const all = await rpc.getTorrents({}, LIST_KEYS);
 		torrents.clear();
 		storeTorrents(all);
 	}
 
-	async function updateTorrents(overview: JsonObject): Promise<void> {
-		const isCurrent = !schedule.isDue() && (await applyChanges(overview));
-		if (!isCurrent) await schedule.runFullRead(readAll);
-	}
+	return {
+		async readList() {
+			const overview = await requestOverview();
+			const isPaused = (await rpc.call("core.is_session_paused")) === true;
+			const isCurrent = !schedule.isDue() && (await applyChanges(overview));
+			if (!isCurrent) await schedule.runFullRead(readAll);
+			return {
+				downloads: [...torrents.values()].map(toDownload),
+				transfer: mapTransfer(readObject(overview.stats), isPaused),
+			};
+		},
 
-	return async () => {
-		const overview = await requestOverview();
-		const isPaused = (await rpc.call("core.is_session_paused")) === true;
-		await updateTorrents(overview);
-		const stats = readObject(overview.stats);
-		const limitKibibytes = readPositiveNumber(stats.max_download);
-		const transfer = {
-			...TRANSFER_DEFAULTS,
-			pauseScope: "all_transfers" as const,
-			speedBps: isPaused ? 0 : Math.round(readNumber(stats.download_rate)),
-			uploadSpeedBps: isPaused ? 0 : Math.round(readNumber(stats.upload_rate)),
-			isPaused,
-			speedLimitBps: limitKibibytes && limitKibibytes * KIBIBYTE,
-			isAlternativeSpeedOn: null,
-			freeBytes: readNonNegative(stats.free_space),
-		};
-		return { downloads: [...torrents.values()].map(toDownload), transfer };
+		async readDownloads(ids) {
+			const hashes = toHashes(ids);
+			for (const hash of hashes) outdatedHashes.add(hash);
+			await rpc.ensureConnected();
+			return (await rpc.getTorrents({ id: hashes }, POLL_KEYS)).map((torrent) =>
+				mapTorrent(instanceId, torrent),
+			);
+		},
 	};
 }

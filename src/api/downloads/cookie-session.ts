@@ -21,7 +21,7 @@ export class CookieSession {
 		private readonly options: CookieSessionOptions,
 	) {}
 
-	/** Repeats the request once after a login, which is safe because a rejected one was not executed. */
+	/** Repeats the request once after a login. That is safe for a write: with an expired session it was not executed. */
 	async send(path: string, options: RequestOptions): Promise<HttpResponse> {
 		const loginCountAtStart = this.loginCount;
 		const response = await this.sendOnce(path, options);

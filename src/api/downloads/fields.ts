@@ -24,7 +24,7 @@ export function readMessage(value: unknown): string | null {
 /** Returns the host of an announce URL, or null when `value` is not a URL. */
 export function readHost(value: unknown): string | null {
 	const [match] = readString(value).matchAll(URL_PATTERN);
-	return match?.[1] ?? null;
+	return match?.[1]?.toLowerCase() ?? null;
 }
 
 /** Clients send 0, -1 or an unsigned -1 for "never". */
@@ -37,6 +37,30 @@ export function readUnixTime(value: unknown): string | null {
 export function readNonNegative(value: unknown): number | null {
 	const parsed = readOptionalNumber(value);
 	return parsed !== null && parsed >= 0 ? parsed : null;
+}
+
+/** Converts a POSIX or Windows path to the form of `Download.contentPath`. Null when it is empty. */
+export function normalizePath(value: unknown): string | null {
+	const path = readString(value);
+	const withSlashes = path.startsWith("/") ? path : path.replaceAll("\\", "/");
+	return withSlashes.replace(/(.)\/{2,}/g, "$1/").replace(/(.)\/$/, "$1") || null;
+}
+
+/** Null when `directory` or `relativePath` is empty. */
+export function joinPath(directory: unknown, relativePath: unknown): string | null {
+	const parts = [readString(directory), readString(relativePath)];
+	return parts.includes("") ? null : normalizePath(parts.join("/"));
+}
+
+/** See `TorrentStatus.seedTimeSeconds`. */
+export function readSeedTime(seconds: unknown): number {
+	return Math.floor((readNonNegative(seconds) ?? 0) / 60) * 60;
+}
+
+/** For a limit in units of `bytesPerUnit` per second, where 0 or a negative value is unlimited. */
+export function readSpeedLimit(value: unknown, bytesPerUnit = 1): number | null {
+	const limit = readNumber(value);
+	return limit > 0 ? Math.round(limit * bytesPerUnit) : null;
 }
 
 export function toPercent(part: number, total: number): number {

@@ -1,22 +1,22 @@
-/** A client can take this long to show the effect of a command. */
-const COMMAND_LATENCY_MS = 2_000;
+import { type ClockReading, getElapsedMs, readClock } from "~/models/clock";
 
 /** Decides when a client that polls only part of its list must read all of it again. */
 export class FullReadSchedule {
-	private lastReadAt = Number.NEGATIVE_INFINITY;
-	private outdatedBefore = 0;
+	private lastRead: ClockReading | null = null;
+	private commandCount = 0;
 
 	constructor(private readonly maxAgeMs: number) {}
 
 	isDue(): boolean {
-		return this.lastReadAt < this.outdatedBefore || Date.now() - this.lastReadAt >= this.maxAgeMs;
+		return this.lastRead === null || getElapsedMs(this.lastRead) >= this.maxAgeMs;
 	}
 
-	/** Runs a full read and records it when it succeeds. */
+	/** Runs a full read, and records it unless it failed or a command ended meanwhile. */
 	async runFullRead<Result>(readAll: () => Promise<Result>): Promise<Result> {
-		const startedAt = Date.now();
+		const start = readClock();
+		const commandCountAtStart = this.commandCount;
 		const result = await readAll();
-		this.lastReadAt = startedAt;
+		if (this.commandCount === commandCountAtStart) this.lastRead = start;
 		return result;
 	}
 
@@ -25,7 +25,8 @@ export class FullReadSchedule {
 		try {
 			return await sendCommand();
 		} finally {
-			this.outdatedBefore = Date.now() + COMMAND_LATENCY_MS;
+			this.commandCount += 1;
+			this.lastRead = null;
 		}
 	}
 }

@@ -2,7 +2,9 @@ import type { Download, DownloadList } from "~/models/queue/download";
 
 function hasEqualFields(left: Download, right: Download): boolean {
 	if (left === right) return true;
-	return (Object.keys(left) as (keyof Download)[]).every((key) => left[key] === right[key]);
+	return (Object.keys(left) as (keyof Download)[]).every(
+		(key) => left[key] === right[key] || JSON.stringify(left[key]) === JSON.stringify(right[key]),
+	);
 }
 
 /**

@@ -1,36 +1,42 @@
-import { fromUint8Array } from "js-base64";
-import type { Download, DownloadList } from "~/models/queue/download";
+import type { Download, DownloadPriority } from "~/models/queue/download";
 import type { DownloadDetail, QueueMove } from "~/models/queue/download-detail";
 import type { DownloadClient } from "../capabilities/download-client";
-import { HISTORY_LIMIT, KIBIBYTE, readNonNegative, toLimitUnits } from "../downloads/fields";
+import { confirmWrites } from "../downloads/confirmed-client";
+import { KIBIBYTE, readNonNegative, toLimitUnits } from "../downloads/fields";
 import { FullReadSchedule } from "../downloads/full-read-schedule";
-import { assertValidId, runForIds } from "../downloads/ids";
+import { assertValidId } from "../downloads/ids";
 import { createListPoller } from "../downloads/list-poller";
+import { confirmEffect } from "../downloads/polling";
 import {
-	type JsonObject,
 	readNumber,
 	readObject,
+	readObjects,
 	readOptionalString,
 	readString,
+	type Unverified,
 } from "../http/decode";
 import type { Connection } from "../http/http-client";
 import { ServiceError } from "../http/service-error";
-import { TIMEOUT_MS } from "../http/timeouts";
+import { addJob } from "./add";
 import {
+	FORCE_PRIORITY,
 	isRemovedEntry,
 	mapFile,
 	mapGroups,
 	mapHealthIssues,
 	mapHistoryEntry,
 	mapTransfer,
+	PRIORITIES,
 	readInt64,
 } from "./mappers";
-import { NzbgetRpc } from "./rpc";
+import { removeJobs } from "./removal";
+import { JOB_ID_PATTERN, NzbgetRpc } from "./rpc";
+import { createListReader } from "./sync";
+import type { FileWire, HistoryEntryWire, OptionWire, StatusWire } from "./wire-types";
 
-const JOB_ID_PATTERN = /^[1-9]\d*$/;
-const FORCE_PRIORITY = 900;
-/** The history call has no paging, so it is repeated only at this interval and after a change. */
+/** The history call has no paging, so a poll repeats it only at this interval and after a change. */
 const HISTORY_INTERVAL_MS = 60_000;
+const PASSWORD_PARAMETER = "*Unpack:Password";
 
 const MOVE_COMMANDS: Record<QueueMove, [command: string, parameter: string]> = {
 	top: ["GroupMoveTop", ""],
@@ -39,158 +45,167 @@ const MOVE_COMMANDS: Record<QueueMove, [command: string, parameter: string]> = {
 	bottom: ["GroupMoveBottom", ""],
 };
 
-/** Downloading again deletes the files, so it is the last choice. */
-function selectRetryCommand(entry: JsonObject): string {
+/** "HistoryRedownload" deletes the job's files, so it is used only when no other command applies. */
+function selectRetryCommand(entry: Unverified<HistoryEntryWire>): string {
 	if (entry.Kind === "URL") return "HistoryReturn";
-	if (entry.RetryData === true) return "HistoryRetryFailed";
-	const isDownloaded = /^(SUCCESS|WARNING|FAILURE\/(UNPACK|MOVE))/.test(readString(entry.Status));
-	return isDownloaded ? "HistoryProcess" : "HistoryRedownload";
+	const isDownloaded = /^(SUCCESS|WARNING\/(?!HEALTH|DAMAGED)|FAILURE\/(UNPACK|MOVE))/.test(
+		readString(entry.Status),
+	);
+	if (isDownloaded) return "HistoryProcess";
+	return entry.RetryData === true ? "HistoryRetryFailed" : "HistoryRedownload";
+}
+
+function findJob<Job extends { NZBID?: unknown }>(jobs: Job[], id: string): Job | undefined {
+	return jobs.find((job) => String(job.NZBID) === id);
 }
 
 export function createNzbgetClient(connection: Connection): DownloadClient {
 	const { instanceId } = connection;
 	const rpc = new NzbgetRpc(connection);
 	const historySchedule = new FullReadSchedule(HISTORY_INTERVAL_MS);
-	let historyEntries: JsonObject[] = [];
-	let history: Download[] = [];
-	let queuedIds = new Set<string>();
 
-	const getState = async (signal?: AbortSignal) =>
-		readObject(await rpc.call("status", [], { signal }));
-	const listGroups = (signal?: AbortSignal) => rpc.callForList("listgroups", [0], signal);
-	const findJob = (jobs: JsonObject[], id: string) => jobs.find((job) => String(job.NZBID) === id);
+	const getServerStatus = async (signal?: AbortSignal) =>
+		readObject<StatusWire>(await rpc.call("status", [], { signal }));
+	const listEntries = async (signal?: AbortSignal) =>
+		(await rpc.listHistory(signal)).filter((entry) => !isRemovedEntry(entry));
 
-	async function updateHistory(): Promise<void> {
-		const entries = await rpc.callForList("history", [false]);
-		historyEntries = entries.filter((entry) => !isRemovedEntry(entry)).slice(0, HISTORY_LIMIT);
-		history = historyEntries.map((entry) => mapHistoryEntry(instanceId, entry));
+	/** With `isPaused` false, each state is the job's own, whatever the global pause. */
+	async function readQueued(ids: string[]): Promise<Download[]> {
+		for (const id of ids) assertValidId(id, JOB_ID_PATTERN);
+		const queued = mapGroups(instanceId, await rpc.listGroups(), { isPaused: false, speedBps: 0 });
+		return queued.filter(({ id }) => ids.includes(id));
 	}
 
-	async function readList(): Promise<DownloadList> {
-		const transfer = mapTransfer(await getState());
-		const queued = mapGroups(instanceId, await listGroups(), transfer);
-		const currentIds = new Set(queued.map(({ id }) => id));
-		const hasJobEnded = [...queuedIds].some((id) => !currentIds.has(id));
-		if (hasJobEnded || historySchedule.isDue()) await historySchedule.runFullRead(updateHistory);
-		queuedIds = currentIds;
-		return { downloads: [...queued, ...history.filter(({ id }) => !currentIds.has(id))], transfer };
+	async function readDownloads(ids: string[]): Promise<Download[]> {
+		const queued = await readQueued(ids);
+		if (queued.length === ids.length) return queued;
+		const entries = (await listEntries()).filter((entry) => ids.includes(String(entry.NZBID)));
+		return [...queued, ...entries.map((entry) => mapHistoryEntry(instanceId, entry))];
 	}
 
-	async function getHistoryEntry(id: string): Promise<JsonObject> {
-		if (!findJob(historyEntries, id)) await historySchedule.runFullRead(updateHistory);
-		const entry = findJob(historyEntries, id);
+	async function getHistoryEntry(
+		id: string,
+		signal?: AbortSignal,
+	): Promise<Unverified<HistoryEntryWire>> {
+		const entry = findJob(await listEntries(signal), id);
 		if (!entry) throw new ServiceError("not_found");
 		return entry;
 	}
 
-	/** Returns whether the command found a job to apply to. */
-	async function editQueue(command: string, ids: string[], parameter = ""): Promise<boolean> {
-		let isApplied = false;
-		await runForIds(ids, JOB_ID_PATTERN, async () => {
-			isApplied = (await rpc.call("editqueue", [command, parameter, ids.map(Number)])) === true;
-		});
-		return isApplied;
+	async function editGroups(command: string, ids: string[], parameter?: string): Promise<void> {
+		if (await rpc.editQueue(command, ids, parameter)) return;
+		throw new ServiceError("request_rejected", { reason: "job_in_history" });
 	}
 
-	async function editJob(command: string, id: string, parameter?: string): Promise<void> {
-		if (!(await editQueue(command, [id], parameter))) throw new ServiceError("request_rejected");
+	async function endForce(ids: string[]): Promise<void> {
+		const forcedIds = (await readQueued(ids))
+			.filter(({ isForced }) => isForced)
+			.map(({ id }) => id);
+		await rpc.editQueue("GroupSetPriority", forcedIds, String(PRIORITIES.normal));
+	}
+
+	/** "GroupResume" also resumes the repair files, which NZBGet otherwise fetches only when it needs them. */
+	async function resumeDownloads(ids: string[]): Promise<void> {
+		if (await rpc.editQueue("GroupResume", ids)) await rpc.editQueue("GroupPauseExtraPars", ids);
+	}
+
+	async function setPassword(id: string, password: string): Promise<void> {
+		await editGroups("GroupSetParameter", [id], `${PASSWORD_PARAMETER}=${password}`);
+		await confirmEffect(async () => {
+			const parameters = readObjects<OptionWire>(findJob(await rpc.listGroups(), id)?.Parameters);
+			return (
+				readString(parameters.find(({ Name }) => Name === PASSWORD_PARAMETER)?.Value) === password
+			);
+		});
+	}
+
+	async function retryEntry(id: string, password: string | undefined): Promise<void> {
+		const entry = await getHistoryEntry(id);
+		if (password)
+			await rpc.editQueue("HistorySetParameter", [id], `${PASSWORD_PARAMETER}=${password}`);
+		await rpc.editQueue(selectRetryCommand(entry), [id]);
+		// A job that has already ended again has a new `HistoryTime`.
+		await confirmEffect(async () => {
+			if (findJob(await rpc.listGroups(), id)) return true;
+			const current = findJob(await listEntries(), id);
+			return current?.HistoryTime !== entry.HistoryTime || current?.Status !== entry.Status;
+		});
 	}
 
 	async function getDownloadDetail(id: string, signal?: AbortSignal): Promise<DownloadDetail> {
 		assertValidId(id, JOB_ID_PATTERN);
-		const group = findJob(await listGroups(signal), id);
-		const job = group ?? (await getHistoryEntry(id));
-		const files = group ? await rpc.callForList("listfiles", [0, 0, Number(id)], signal) : [];
+		const group = findJob(await rpc.listGroups(signal), id);
+		const job = group ?? (await getHistoryEntry(id, signal));
+		const files = group
+			? await rpc.callForList<FileWire>("listfiles", [0, 0, Number(id)], signal)
+			: [];
 		const healthPerMille = readNonNegative(job.Health);
 		return {
 			directory: readOptionalString(job.FinalDir) ?? readOptionalString(job.DestDir),
-			isForced: readNumber(job.MaxPriority) >= FORCE_PRIORITY,
+			isForced: readNumber(group?.MaxPriority) >= FORCE_PRIORITY,
 			files: files.map(mapFile),
 			swarm: null,
 			articleHealth: healthPerMille === null ? null : healthPerMille / 10,
 		};
 	}
 
-	return {
+	const client: DownloadClient = {
 		getDownloadDetail,
-		listDownloads: createListPoller(readList),
-		async setCategory(ids, category) {
-			for (const id of ids) await editJob("GroupApplyCategory", id, category ?? "");
-		},
+		resumeDownloads,
+		setPassword,
+		listDownloads: createListPoller(createListReader(instanceId, rpc, historySchedule)),
+		priorities: Object.keys(PRIORITIES) as DownloadPriority[],
+		addDownload: (source, options) =>
+			historySchedule.runCommand(() => addJob(rpc, source, options)),
+		removeDownloads: (ids, { deleteData }) =>
+			historySchedule.runCommand(() => removeJobs(rpc, ids, deleteData)),
+		setCategory: (ids, category) => editGroups("GroupApplyCategory", ids, category ?? ""),
+		setPriority: (ids, priority) =>
+			editGroups("GroupSetPriority", ids, String(PRIORITIES[priority])),
+		renameDownload: (id, name) => editGroups("GroupSetName", [id], name),
+		moveInQueue: (ids, move) => editGroups(MOVE_COMMANDS[move][0], ids, MOVE_COMMANDS[move][1]),
+		listHealthIssues: async (signal) => mapHealthIssues(instanceId, await getServerStatus(signal)),
 
 		async getStatus(signal) {
 			// An account that may only add downloads passes "version" but not "status".
-			await getState(signal);
+			await getServerStatus(signal);
 			const version = readString(await rpc.call("version", [], { signal }));
 			if (!version) throw new ServiceError("wrong_application");
 			return { version };
 		},
 
+		async listHistory({ offset, limit }, signal) {
+			const entries = await listEntries(signal);
+			const downloads = entries
+				.slice(offset, offset + limit)
+				.map((entry) => mapHistoryEntry(instanceId, entry));
+			return { downloads, totalCount: entries.length };
+		},
+
 		async pauseDownloads(ids) {
-			await editQueue("GroupPause", ids);
-		},
-
-		async resumeDownloads(ids) {
-			await editQueue("GroupResume", ids);
-		},
-
-		removeDownloads: (ids, { deleteData }) =>
-			runForIds(ids, JOB_ID_PATTERN, async () => {
-				const groups = await listGroups();
-				const groupIds = ids.filter((id) => findJob(groups, id));
-				// A job that the user saw in the queue may have failed since. Deleting its history entry
-				// would delete files that the user chose to keep.
-				const historyIds = ids.filter(
-					(id) => !groupIds.includes(id) && (deleteData || !queuedIds.has(id)),
-				);
-				await historySchedule.runCommand(async () => {
-					await editQueue(deleteData ? "GroupDelete" : "GroupParkDelete", groupIds);
-					await editQueue("HistoryDelete", historyIds);
-				});
-			}),
-
-		async retryDownload(id) {
-			assertValidId(id, JOB_ID_PATTERN);
-			if (findJob(await listGroups(), id)) return editJob("GroupResume", id);
-			const command = selectRetryCommand(await getHistoryEntry(id));
-			await historySchedule.runCommand(() => editJob(command, id));
-		},
-
-		async moveInQueue(ids, move) {
-			const [command, parameter] = MOVE_COMMANDS[move];
-			for (const id of ids) await editJob(command, id, parameter);
+			await endForce(ids);
+			await rpc.editQueue("GroupPause", ids);
 		},
 
 		async setForceStart(ids, isForced) {
-			for (const id of ids) {
-				await editJob("GroupSetPriority", id, String(isForced ? FORCE_PRIORITY : 0));
-				if (isForced) await editJob("GroupResume", id);
-			}
+			if (!isForced) return endForce(ids);
+			await editGroups("GroupSetPriority", ids, String(FORCE_PRIORITY));
+			await resumeDownloads(ids);
 		},
 
-		async addDownload(source, { category }) {
-			const [fileName, content] =
-				source.type === "link"
-					? ["", source.url]
-					: [`${source.name.replace(/\.nzb$/i, "")}.nzb`, fromUint8Array(source.bytes)];
-			const params = [fileName, content, category ?? "", 0, false, false, "", 0, "SCORE"];
-			const id = await historySchedule.runCommand(() =>
-				rpc.call("append", params, { timeoutMs: TIMEOUT_MS.search }),
+		async retryDownload(id, { password } = {}) {
+			if ((await readQueued([id])).length === 0)
+				return historySchedule.runCommand(() => retryEntry(id, password));
+			if (password) await setPassword(id, password);
+			await resumeDownloads([id]);
+			await confirmEffect(async () =>
+				(await readQueued([id])).every(({ state }) => state !== "paused"),
 			);
-			if (readNumber(id) <= 0) throw new ServiceError("request_rejected");
-			if (findJob(await listGroups(), String(id))) return "added";
-
-			// An invalid or duplicate NZB also gets an id, and goes directly to the history.
-			const entry = findJob(await rpc.callForList("history", [false]), String(id));
-			if (!entry) return "added";
-			if (isRemovedEntry(entry)) return "duplicate";
-			const { state, errorMessage } = mapHistoryEntry(instanceId, entry);
-			if (state !== "failed") return "added";
-			throw new ServiceError("request_rejected", { serverMessage: errorMessage ?? undefined });
 		},
 
+		/** The result of "config" also has passwords, so only the category names leave this function. */
 		async listCategories(signal) {
-			const options = await rpc.callForList("config", [], signal);
+			const options = await rpc.callForList<OptionWire>("config", [], signal);
 			return options
 				.filter((option) => /^Category\d+\.Name$/i.test(readString(option.Name)) && option.Value)
 				.map((option) => readString(option.Value));
@@ -200,17 +215,22 @@ export function createNzbgetClient(connection: Connection): DownloadClient {
 			await rpc.call(isPaused ? "pausedownload" : "resumedownload");
 		},
 
+		async pauseClientFor(durationMinutes) {
+			await rpc.call("pausedownload");
+			await rpc.call("scheduleresume", [durationMinutes * 60]);
+		},
+
 		async setSpeedLimit(limitBps) {
 			await rpc.call("rate", [limitBps === null ? 0 : toLimitUnits(limitBps, KIBIBYTE)]);
 		},
 
-		listHealthIssues: async (signal) => mapHealthIssues(instanceId, await getState(signal)),
-
 		async listDisks(signal) {
-			const state = await getState(signal);
-			const { freeBytes } = mapTransfer(state);
-			const totalBytes = readInt64(state, "TotalDiskSpace") || null;
+			const status = await getServerStatus(signal);
+			const { freeBytes } = mapTransfer(status);
+			const totalBytes = readInt64(status, "TotalDiskSpace") || null;
 			return freeBytes === null ? [] : [{ label: "Completed downloads", freeBytes, totalBytes }];
 		},
 	};
+
+	return confirmWrites(client, { readDownloads });
 }

@@ -1,55 +1,111 @@
 import type { HealthIssue } from "~/models/instances/health";
-import type { Download, DownloadState, TransferState } from "~/models/queue/download";
-import { DOWNLOAD_DEFAULTS, TRANSFER_DEFAULTS } from "~/models/queue/download";
-import type { DownloadFile } from "~/models/queue/download-detail";
-import { readMessage, readUnixTime, type StateAndActivity, toPercent } from "../downloads/fields";
 import {
-	type JsonObject,
+	DOWNLOAD_DEFAULTS,
+	type Download,
+	type DownloadPriority,
+	type DownloadProblemCode,
+	type DownloadState,
+	type PostProcessing,
+	type PostProcessingStage,
+	type TransferState,
+} from "~/models/queue/download";
+import type { DownloadFile } from "~/models/queue/download-detail";
+import {
+	normalizePath,
+	readMessage,
+	readUnixTime,
+	type StateAndActivity,
+	toPercent,
+} from "../downloads/fields";
+import {
 	readEnum,
 	readNumber,
 	readObjects,
 	readOptionalString,
 	readPositiveNumber,
 	readString,
+	type Unverified,
 } from "../http/decode";
+import type {
+	FileWire,
+	GroupWire,
+	HistoryEntryWire,
+	Int64Wire,
+	JobWire,
+	NewsServerWire,
+	OptionWire,
+	StatusWire,
+} from "./wire-types";
+
+type Job = Unverified<JobWire>;
+type Group = Unverified<GroupWire>;
+type HistoryEntry = Unverified<HistoryEntryWire>;
 
 const UNKNOWN_WORD = 2 ** 32 - 1;
 
-const POST_PROCESSING_STATUS_PATTERN =
-	/^(PP_|QS_|POST_|VERIFYING_|LOADING_PARS|REPAIRING|RENAMING|UNPACKING|MOVING|EXECUTING_SCRIPT)/;
+export const FORCE_PRIORITY = 900;
+
+export const PRIORITIES: Record<DownloadPriority, number> = {
+	very_low: -100,
+	low: -50,
+	normal: 0,
+	high: 50,
+	very_high: 100,
+};
+
+const POST_PROCESSING_STAGES: Record<string, PostProcessingStage> = {
+	PP_QUEUED: "waiting",
+	QS_QUEUED: "waiting",
+	LOADING_PARS: "verifying",
+	VERIFYING_SOURCES: "verifying",
+	VERIFYING_REPAIRED: "verifying",
+	RENAMING: "verifying",
+	REPAIRING: "repairing",
+	UNPACKING: "unpacking",
+	MOVING: "moving",
+	POST_UNPACK_RENAMING: "moving",
+	PP_FINISHED: "moving",
+	EXECUTING_SCRIPT: "running_script",
+	QS_EXECUTING: "running_script",
+};
 
 const HISTORY_STATES: Record<string, DownloadState> = { SUCCESS: "completed", FAILURE: "failed" };
 
-/** NZBGet reports only a code for a history entry. */
-const PROBLEM_MESSAGES: Record<string, string> = {
-	HEALTH: "Too many articles are missing",
-	PAR: "The repair failed",
-	UNPACK: "Unpacking failed",
-	MOVE: "The files could not be moved",
-	BAD: "Marked as bad",
-	SCAN: "The NZB file is not valid",
-	FETCH: "The NZB file could not be fetched",
-	SKIPPED: "The link did not lead to an NZB file",
-	SCRIPT: "A post-processing script failed",
-	SPACE: "Not enough disk space to unpack",
-	PASSWORD: "The archive needs a password",
-	DAMAGED: "The files are damaged and were not repaired",
-	REPAIRABLE: "The files are damaged but can be repaired",
+/** By the second part of a history entry's `Status`. */
+const PROBLEM_CODES: Record<string, DownloadProblemCode> = {
+	HEALTH: "missing_articles",
+	PAR: "repair_failed",
+	UNPACK: "unpack_failed",
+	MOVE: "move_failed",
+	BAD: "marked_bad",
+	SCAN: "invalid_nzb",
+	SKIPPED: "invalid_nzb",
+	FETCH: "fetch_failed",
+	SCRIPT: "script_failed",
+	SPACE: "disk_full",
+	PASSWORD: "encrypted",
+	DAMAGED: "damaged",
+	REPAIRABLE: "repairable",
 };
 
 /** Joins the two 32-bit words of a 64-bit value. Version 21 prints some low words as signed. */
-export function readInt64(record: JsonObject, name: string): number {
+export function readInt64<Name extends string>(
+	record: Unverified<Int64Wire<NoInfer<Name>>>,
+	name: Name,
+): number {
 	return readNumber(record[`${name}Hi`]) * 2 ** 32 + (readNumber(record[`${name}Lo`]) >>> 0);
 }
 
 /** A job whose NZB is not fetched yet is named `host/path?query`, which can contain an API key. */
-function readJobName(job: JsonObject, name: unknown): string | null {
+function readJobName(job: Job, name: unknown): string | null {
 	return readMessage(job.Kind === "URL" ? readString(name).split(/[/?]/)[0] : name);
 }
 
-function mapJob(instanceId: string, job: JsonObject, name: unknown) {
+function mapJob(instanceId: string, job: Job, name: unknown) {
 	const id = String(job.NZBID);
-	const drone = readObjects(job.Parameters).find((parameter) => parameter.Name === "drone");
+	const drone = readObjects<OptionWire>(job.Parameters).find(
+		(parameter) => parameter.Name === "drone",
+	);
 	return {
 		...DOWNLOAD_DEFAULTS,
 		instanceId,
@@ -60,35 +116,74 @@ function mapJob(instanceId: string, job: JsonObject, name: unknown) {
 		uploadSpeedBps: 0,
 		category: readOptionalString(job.Category),
 		addedAt: null,
+		contentPath: normalizePath(job.FinalDir || job.DestDir),
 	};
 }
 
-function readGroupState(group: JsonObject, isClientPaused: boolean): StateAndActivity {
+export function readPostProcessing(group: Group): PostProcessing | null {
+	const stage = readEnum<PostProcessingStage | null>(group.Status, POST_PROCESSING_STAGES, null);
+	if (stage === null) return null;
+	const hasProgress = stage === "verifying" || stage === "repairing" || stage === "unpacking";
+	return {
+		stage,
+		progress: hasProgress ? toPercent(readNumber(group.PostStageProgress), 1000) : null,
+	};
+}
+
+/** The files are in their final directory, from which NZBGet deletes nothing. */
+export function hasMovedFiles(group: Group): boolean {
+	const stage = readPostProcessing(group)?.stage;
+	return stage === "moving" || stage === "running_script";
+}
+
+/** NZBGet accepts any number, so this is the nearest named priority. */
+function readPriority(value: number): DownloadPriority {
+	if (value === 0) return "normal";
+	if (value > 0) return value >= PRIORITIES.very_high ? "very_high" : "high";
+	return value <= PRIORITIES.very_low ? "very_low" : "low";
+}
+
+/** Excludes paused repair files, as NZBGet's own page does. In a paused job every file is paused. */
+function readGroupSizes(group: Group): { sizeBytes: number; remainingBytes: number } {
+	const remainingBytes = readInt64(group, "RemainingSize");
+	const pausedBytes = readInt64(group, "PausedSize");
+	const isJobPaused =
+		pausedBytes === remainingBytes &&
+		readPostProcessing(group) === null &&
+		group.Status !== "DOWNLOADING";
+	const excludedBytes = isJobPaused ? 0 : pausedBytes;
+	return {
+		sizeBytes: readInt64(group, "FileSize") - excludedBytes,
+		remainingBytes: remainingBytes - excludedBytes,
+	};
+}
+
+function readGroupState(group: Group, isClientPaused: boolean): StateAndActivity {
 	const status = readString(group.Status);
 	if (status === "DOWNLOADING") {
 		const isBeyondRepair = readNumber(group.Health) < readNumber(group.CriticalHealth);
 		return [isBeyondRepair ? "warning" : "downloading", null];
 	}
-	if (status === "QUEUED") return [isClientPaused ? "paused" : "queued", null];
+	if (group.Kind === "URL") return ["queued", "fetching_metadata"];
+	const isForced = readNumber(group.MaxPriority) >= FORCE_PRIORITY;
+	if (status === "QUEUED") return [isClientPaused && !isForced ? "paused" : "queued", null];
 	if (status === "PAUSED") return ["paused", null];
-	if (status === "FETCHING") return ["queued", "fetching_metadata"];
-	if (POST_PROCESSING_STATUS_PATTERN.test(status)) return ["downloading", "post_processing"];
+	if (readPostProcessing(group)) return ["downloading", "post_processing"];
 	return ["warning", null];
 }
 
 /** NZBGet has one total speed, which the jobs share in proportion to their open connections. */
 export function mapGroups(
 	instanceId: string,
-	groups: JsonObject[],
-	transfer: TransferState,
+	groups: Group[],
+	transfer: Pick<TransferState, "isPaused" | "speedBps">,
 ): Download[] {
 	const connectionCount = groups.reduce((sum, group) => sum + readNumber(group.ActiveDownloads), 0);
 	return groups.map((group, index) => {
 		const [state, activity] = readGroupState(group, transfer.isPaused === true);
-		const sizeBytes = readInt64(group, "FileSize");
+		const { sizeBytes, remainingBytes } = readGroupSizes(group);
 		const isDownloaded = activity === "post_processing";
-		const remainingBytes = isDownloaded ? 0 : readInt64(group, "RemainingSize");
-		const downloadedBytes = Math.max(0, sizeBytes - remainingBytes);
+		const downloadedBytes = isDownloaded ? sizeBytes : Math.max(0, sizeBytes - remainingBytes);
 		const speedShare =
 			connectionCount > 0 ? readNumber(group.ActiveDownloads) / connectionCount : 0;
 		const isUnhealthy = state === "warning" && group.Status === "DOWNLOADING";
@@ -102,14 +197,24 @@ export function mapGroups(
 			speedBps: Math.round(transfer.speedBps * speedShare),
 			queuePosition: isDownloaded ? null : index + 1,
 			completedAt: null,
-			errorMessage: isUnhealthy ? (PROBLEM_MESSAGES.HEALTH ?? null) : null,
-			dataRemoval: "optional",
+			errorMessage: null,
+			problemCode: isUnhealthy ? "missing_articles" : null,
+			dataRemoval: hasMovedFiles(group) ? "never" : "optional",
+			isForced: readNumber(group.MaxPriority) >= FORCE_PRIORITY,
+			priority: readPriority(readNumber(group.MaxPriority)),
+			postProcessing: readPostProcessing(group),
 		};
 	});
 }
 
 /** The conditions under which NZBGet deletes a job's directory together with its history entry. */
-function deletesFilesOnRemoval({ DeleteStatus, ParStatus, UnpackStatus }: JsonObject): boolean {
+export function deletesFilesOnRemoval({
+	Kind,
+	DeleteStatus,
+	ParStatus,
+	UnpackStatus,
+}: HistoryEntry): boolean {
+	if (Kind === "URL") return false;
 	const wasDeleted = typeof DeleteStatus === "string" && DeleteStatus !== "NONE";
 	return (
 		wasDeleted ||
@@ -119,11 +224,12 @@ function deletesFilesOnRemoval({ DeleteStatus, ParStatus, UnpackStatus }: JsonOb
 	);
 }
 
-export function isRemovedEntry(entry: JsonObject): boolean {
+/** The entry of a job that a user removed, or that NZBGet skipped as a duplicate. */
+export function isRemovedEntry(entry: HistoryEntry): boolean {
 	return readString(entry.Status).startsWith("DELETED/");
 }
 
-export function mapHistoryEntry(instanceId: string, entry: JsonObject): Download {
+export function mapHistoryEntry(instanceId: string, entry: HistoryEntry): Download {
 	const [outcome, cause] = readString(entry.Status).split("/");
 	const state = readEnum(outcome, HISTORY_STATES, "warning");
 	const sizeBytes = readInt64(entry, "FileSize");
@@ -139,28 +245,37 @@ export function mapHistoryEntry(instanceId: string, entry: JsonObject): Download
 		speedBps: 0,
 		queuePosition: null,
 		completedAt: readUnixTime(entry.HistoryTime),
-		errorMessage: state === "completed" ? null : readEnum(cause, PROBLEM_MESSAGES, null),
+		errorMessage: null,
+		problemCode: state === "completed" ? null : readEnum(cause, PROBLEM_CODES, null),
 		dataRemoval: deletesFilesOnRemoval(entry) ? "always" : "never",
 	};
 }
 
-export function mapTransfer(status: JsonObject): TransferState {
+/** Converts `ResumeTime` to the device's clock, which can differ from the server's. */
+function readResumeTime(status: Unverified<StatusWire>): string | null {
+	if (status.DownloadPaused !== true || readNumber(status.ResumeTime) === 0) return null;
+	const remainingSeconds = readNumber(status.ResumeTime) - readNumber(status.ServerTime);
+	return new Date(Date.now() + remainingSeconds * 1000).toISOString();
+}
+
+export function mapTransfer(status: Unverified<StatusWire>): TransferState {
 	const isSpaceKnown =
 		status.FreeDiskSpaceHi !== undefined &&
 		readNumber(status.FreeDiskSpaceHi) >>> 0 !== UNKNOWN_WORD;
 	return {
-		...TRANSFER_DEFAULTS,
-		pauseScope: "downloads",
 		speedBps: readInt64(status, "DownloadRate") || readNumber(status.DownloadRate),
 		uploadSpeedBps: null,
 		isPaused: status.DownloadPaused === true,
+		pauseScope: "downloads",
+		resumesAt: readResumeTime(status),
+		uploadLimitBps: null,
 		speedLimitBps: readPositiveNumber(status.DownloadLimit),
 		isAlternativeSpeedOn: null,
 		freeBytes: isSpaceKnown ? readInt64(status, "FreeDiskSpace") : null,
 	};
 }
 
-export function mapFile(file: JsonObject, index: number): DownloadFile {
+export function mapFile(file: Unverified<FileWire>, index: number): DownloadFile {
 	const sizeBytes = readInt64(file, "FileSize");
 	return {
 		index,
@@ -171,7 +286,7 @@ export function mapFile(file: JsonObject, index: number): DownloadFile {
 	};
 }
 
-export function mapHealthIssues(instanceId: string, status: JsonObject): HealthIssue[] {
+export function mapHealthIssues(instanceId: string, status: Unverified<StatusWire>): HealthIssue[] {
 	const issues: HealthIssue[] = [];
 	const common = { instanceId, severity: "warning", helpUrl: null } as const;
 	if (status.QuotaReached === true) {
@@ -179,7 +294,7 @@ export function mapHealthIssues(instanceId: string, status: JsonObject): HealthI
 	}
 	if (
 		Array.isArray(status.NewsServers) &&
-		!readObjects(status.NewsServers).some((server) => server.Active)
+		!readObjects<NewsServerWire>(status.NewsServers).some((server) => server.Active)
 	) {
 		issues.push({ ...common, source: "NewsServers", message: "No news server is active." });
 	}

@@ -1,7 +1,8 @@
 import { readMessage } from "../downloads/fields";
+import { runForIds } from "../downloads/ids";
 import { LoginGuard } from "../downloads/login-guard";
 import { assertNoProxyChallenge } from "../downloads/proxy-challenge";
-import { isObject, type JsonObject, readObjects } from "../http/decode";
+import { isObject, readObject, readObjects, type Unverified } from "../http/decode";
 import {
 	type Connection,
 	formatBasicAuth,
@@ -10,7 +11,9 @@ import {
 } from "../http/http-client";
 import { assertSuccess, type HttpResponse, parseObject } from "../http/response";
 import { ServiceError, toFailure } from "../http/service-error";
+import type { ErrorWire, GroupWire, HistoryEntryWire, ResponseWire } from "./wire-types";
 
+export const JOB_ID_PATTERN = /^[1-9]\d*$/;
 const RPC_PATH = "/jsonrpc";
 /** The error code for an account that may only add downloads. */
 const ACCESS_DENIED_CODE = 401;
@@ -28,7 +31,7 @@ export class NzbgetRpc {
 	private readonly loginGuard = new LoginGuard();
 
 	constructor(private readonly connection: Connection) {
-		// Empty credentials are sent too, or a browser's cookie would make them appear valid.
+		// The header is sent for empty credentials too. Without it NZBGet would accept a browser's cookie.
 		const headerName = connection.secrets.basicAuth ? "X-Authorization" : "Authorization";
 		this.http = new HttpClient(connection, {
 			headers: { [headerName]: formatBasicAuth(connection.secrets) },
@@ -46,8 +49,9 @@ export class NzbgetRpc {
 		if (isOwnRejection(response)) this.loginGuard.rejectLogin(response.status);
 		assertSuccess(response);
 
-		const { result, error } = parseObject(response);
-		if (isObject(error)) {
+		const { result, error: errorValue } = parseObject<ResponseWire>(response);
+		if (isObject(errorValue)) {
+			const error = readObject<ErrorWire>(errorValue);
 			const kind = error.code === ACCESS_DENIED_CODE ? "auth_failed" : "request_rejected";
 			throw new ServiceError(kind, { serverMessage: readMessage(error.message) ?? undefined });
 		}
@@ -55,14 +59,32 @@ export class NzbgetRpc {
 		return result;
 	}
 
-	async callForList(
+	async callForList<Wire>(
 		method: string,
 		params: unknown[],
 		signal?: AbortSignal,
-	): Promise<JsonObject[]> {
+	): Promise<Unverified<Wire>[]> {
 		const result = await this.call(method, params, { signal });
 		if (!Array.isArray(result)) throw new ServiceError("invalid_response");
-		return readObjects(result);
+		return readObjects<Wire>(result);
+	}
+
+	listGroups(signal?: AbortSignal): Promise<Unverified<GroupWire>[]> {
+		return this.callForList<GroupWire>("listgroups", [0], signal);
+	}
+
+	/** The whole history, newest first, including the entries of removed jobs. */
+	listHistory(signal?: AbortSignal): Promise<Unverified<HistoryEntryWire>[]> {
+		return this.callForList<HistoryEntryWire>("history", [false], signal);
+	}
+
+	/** Returns whether NZBGet found one of `ids` in the list that `command` applies to. */
+	async editQueue(command: string, ids: string[], parameter = ""): Promise<boolean> {
+		let isFound = false;
+		await runForIds(ids, JOB_ID_PATTERN, async () => {
+			isFound = (await this.call("editqueue", [command, parameter, ids.map(Number)])) === true;
+		});
+		return isFound;
 	}
 
 	private sendCall(
@@ -80,7 +102,7 @@ export class NzbgetRpc {
 
 	/**
 	 * NZBGet's 401 has no CORS headers, so a browser reports it as a network error. OPTIONS has them and
-	 * needs no login. A read that fails after it tells a rejection from one lost connection.
+	 * needs no login. When OPTIONS succeeds and a second read fails, the credentials were rejected.
 	 */
 	private async isHiddenRejection(error: unknown, signal?: AbortSignal): Promise<boolean> {
 		const { transport, baseUrl } = this.connection;

@@ -28,6 +28,12 @@ function sendAnonymousRequest(http: HttpClient): Promise<HttpResponse> {
 	return http.send(`${API_PATH}app/version`, { browserCredentials: "omit" });
 }
 
+/** qBittorrent answers 403. rdt-client, which emulates it, answers 401 without a body. */
+function isLoginRequired(response: HttpResponse): boolean {
+	if (response.status === 403) return !isHtml(response);
+	return response.status === 401 && response.text === "" && !response.getHeader("www-authenticate");
+}
+
 /** Authenticated access to qBittorrent's Web API: by API key, by password or without credentials. */
 export class QbittorrentApi {
 	private readonly http: HttpClient;
@@ -44,7 +50,7 @@ export class QbittorrentApi {
 		});
 		this.session = new CookieSession(this.http, {
 			isBrowser: connection.transport.isBrowser,
-			isExpired: (response) => this.usesPassword && response.status === 403 && !isHtml(response),
+			isExpired: (response) => this.usesPassword && isLoginRequired(response),
 			logIn: () => this.logIn(),
 		});
 	}
@@ -110,7 +116,7 @@ export class QbittorrentApi {
 		await this.assertLoginAccepted(await this.session.sendOnce(`${API_PATH}auth/login`, request));
 	}
 
-	/** A browser may hold a valid cookie, with which any password passes, so this login sends none. */
+	/** This login omits the browser's cookies, because with a valid cookie any password is accepted. */
 	private checkPasswordOnce(): Promise<void> {
 		this.passwordCheck ??= this.http
 			.send(`${API_PATH}auth/login`, this.getLoginRequest("omit"))

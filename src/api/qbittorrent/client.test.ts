@@ -164,3 +164,62 @@ test("reports a lost network interface as a health issue", async () => {
 	fakes.stack.setFault("qbittorrent", { type: "rewrite", rewrite, match: "transfer/info" });
 	expect(await connectQbittorrent().listHealthIssues?.()).toMatchObject([{ severity: "error" }]);
 });
+
+test("shows a seeding torrent as stopped while the 5.3 session is paused", async () => {
+	fakes.stack.reset({ versions: { qbittorrent: "5.3.0" } });
+	const client = connectQbittorrent();
+	await client.setClientPaused?.(true);
+	const { downloads } = await client.listDownloads();
+	expect(downloads.filter(({ activity }) => activity === "seeding")).toEqual([]);
+});
+
+test("pauses after the server is upgraded from version 4 to 5", async () => {
+	fakes.stack.reset({ versions: { qbittorrent: "4.6.7" } });
+	const client = connectQbittorrent();
+	await client.getStatus();
+	fakes.stack.reset({ versions: { qbittorrent: "5.1.0" } });
+	const torrent = fakes.stack.downloads.add({ client: "qbittorrent", name: "new", sizeBytes: 9e9 });
+	await client.pauseDownloads([torrent.id]);
+	expect(torrent.state).toBe("paused");
+});
+
+test("requests the trackers of no torrent in an idle poll", async () => {
+	const client = connectQbittorrent();
+	await client.listDownloads();
+	const requestCount = countRequests(fakes, "qbittorrent", "torrents/trackers");
+	await client.listDownloads();
+	expect(countRequests(fakes, "qbittorrent", "torrents/trackers")).toBe(requestCount);
+});
+
+test("reads the private flag of version 4 once for each tracker", async () => {
+	fakes.stack.reset({ versions: { qbittorrent: "4.6.7" } });
+	const store = fakes.stack.downloads;
+	for (const torrent of store.list("qbittorrent")) store.remove(torrent, false);
+	for (const name of ["a", "b"])
+		store.add({ client: "qbittorrent", name, sizeBytes: 9e9, isPrivate: true });
+	const { downloads } = await connectQbittorrent().listDownloads();
+	expect(downloads.map(({ torrent }) => torrent?.isPrivate)).toEqual([true, true]);
+	expect(countRequests(fakes, "qbittorrent", "torrents/trackers")).toBe(1);
+});
+
+test("says when reaching a share limit deletes the data", async () => {
+	fakes.stack.downloads.shareLimitActions.set("qbittorrent", "remove_with_data");
+	const { id } = fakes.stack.downloads.add({ client: "qbittorrent", name: "seed", sizeBytes: 9e9 });
+	expect((await connectQbittorrent().getDownloadDetail(id)).swarm?.shareLimitAction).toBe(
+		"remove_with_data",
+	);
+});
+
+describe("rdt-client", () => {
+	beforeEach(() => fakes.stack.reset({ versions: { qbittorrent: "rdt-client" } }));
+
+	test("accepts the right password", async () => {
+		expect(await connectQbittorrent().getStatus()).toEqual({ version: "4.3.2" });
+	});
+
+	test("rejects a wrong password although its version needs no login", async () => {
+		await expect(connectQbittorrent({ password: "wrong" }).getStatus()).rejects.toMatchObject({
+			kind: "auth_failed",
+		});
+	});
+});

@@ -1,19 +1,24 @@
 import type { DownloadList } from "~/models/queue/download";
 import { memoizeByRecord } from "../downloads/list-poller";
-import { type JsonObject, readObject, readString, readStrings } from "../http/decode";
+import { readObject, readString, readStrings, type Unverified } from "../http/decode";
 import { parseObject, parseObjects } from "../http/response";
 import { ServiceError } from "../http/service-error";
 import type { QbittorrentApi } from "./api";
-import { applySessionPause, mapServerState, mapTorrent } from "./mappers";
+import { applySessionPause, mapServerState, mapTorrent, type TorrentRecord } from "./mappers";
+import { TrackerInspector } from "./tracker-inspector";
+import type { LogEntryWire, MainDataWire, ServerStateWire, TorrentWire } from "./wire-types";
 
-/** Returns a reader that requests only the fields that changed since its previous call. */
-export function createDeltaReader(
-	instanceId: string,
-	api: QbittorrentApi,
-): () => Promise<DownloadList> {
-	const torrents = new Map<string, JsonObject>();
-	const toDownload = memoizeByRecord((torrent: JsonObject) => mapTorrent(instanceId, torrent));
-	let serverState: JsonObject = {};
+type DeltaReader = {
+	/** Requests only the fields that changed since its previous call. */
+	readList(): Promise<DownloadList>;
+	trackerInspector: TrackerInspector;
+};
+
+export function createDeltaReader(instanceId: string, api: QbittorrentApi): DeltaReader {
+	const torrents = new Map<string, TorrentRecord>();
+	const trackerInspector = new TrackerInspector(api, torrents);
+	const toDownload = memoizeByRecord((torrent: TorrentRecord) => mapTorrent(instanceId, torrent));
+	let serverState: Unverified<ServerStateWire> = {};
 	let responseId = 0;
 
 	/** Only the log says why a torrent is in the error state. It is read once for each new error. */
@@ -24,7 +29,7 @@ export function createDeltaReader(
 		if (failed.length === 0) return;
 		const entries = await api
 			.get("log/main", { normal: false, info: false })
-			.then(parseObjects)
+			.then(parseObjects<LogEntryWire>)
 			.catch(() => []);
 		const messages = entries.map((entry) => readString(entry.message)).reverse();
 		for (const [hash, torrent] of failed) {
@@ -33,22 +38,33 @@ export function createDeltaReader(
 		}
 	}
 
-	return async () => {
-		const delta = parseObject(await api.get("sync/maindata", { rid: responseId }));
-		if (typeof delta.rid !== "number") throw new ServiceError("invalid_response");
-		responseId = delta.rid;
-		if (delta.full_update === true) {
-			torrents.clear();
-			serverState = {};
-		}
-		for (const hash of readStrings(delta.torrents_removed)) torrents.delete(hash);
-		for (const [hash, changes] of Object.entries(readObject(delta.torrents))) {
-			const torrent: JsonObject = { ...torrents.get(hash), ...readObject(changes), hash };
+	/** A full update keeps each remaining record's added values. An emulator sends one with every poll. */
+	function applyDelta(delta: Unverified<MainDataWire>): void {
+		const changesByHash = readObject(delta.torrents);
+		const isFullUpdate = delta.full_update === true;
+		const removedHashes = isFullUpdate
+			? [...torrents.keys()].filter((hash) => !changesByHash[hash])
+			: readStrings(delta.torrents_removed);
+		for (const hash of removedHashes) torrents.delete(hash);
+		for (const [hash, changes] of Object.entries(changesByHash)) {
+			const torrent: TorrentRecord = {
+				...torrents.get(hash),
+				...readObject<TorrentWire>(changes),
+				hash,
+			};
 			if (torrent.state !== "error") torrent.loggedError = undefined;
 			torrents.set(hash, torrent);
 		}
-		serverState = { ...serverState, ...readObject(delta.server_state) };
+		serverState = { ...(isFullUpdate ? {} : serverState), ...readObject(delta.server_state) };
+	}
+
+	async function readList(): Promise<DownloadList> {
+		const delta = parseObject<MainDataWire>(await api.get("sync/maindata", { rid: responseId }));
+		if (typeof delta.rid !== "number") throw new ServiceError("invalid_response");
+		responseId = delta.rid;
+		applyDelta(delta);
 		await attachLoggedErrors();
+		await trackerInspector.update();
 
 		const transfer = mapServerState(serverState);
 		const downloads = [...torrents.values()].map(toDownload);
@@ -56,5 +72,7 @@ export function createDeltaReader(
 			downloads: transfer.isPaused ? downloads.map(applySessionPause) : downloads,
 			transfer,
 		};
-	};
+	}
+
+	return { readList, trackerInspector };
 }

@@ -77,3 +77,74 @@ test("shows a job that is being unpacked as unfinished", () => {
 		completedAt: null,
 	});
 });
+
+test.each([
+	["ENCRYPTED", "encrypted"],
+	["VERSCHLÜSSELT", "encrypted"],
+	["UNWANTED", "unwanted_extension"],
+	["INDÉSIRABLE", "unwanted_extension"],
+	["DUPLICATE", "duplicate"],
+	["TOO LARGE", null],
+])("reads the label %s of a paused job as %s", (label, problemCode) => {
+	expect(mapQueue("id", { slots: [{ status: "Paused", labels: [label] }] })[0]?.problemCode).toBe(
+		problemCode,
+	);
+});
+
+test.each([
+	["Repairing", "Repairing: 37% - 0:01:12 left", { stage: "repairing", progress: 37 }],
+	["Extracting", "Unpacking: 02/08 - 0:00:48 left", { stage: "unpacking", progress: 25 }],
+	["Running", "Running script: 1/2", { stage: "running_script", progress: null }],
+])("reads the progress of the status %s", (status, actionLine, expected) => {
+	expect(mapHistorySlot("id", { status, action_line: actionLine }).postProcessing).toEqual(
+		expected,
+	);
+});
+
+test("passes the password when it retries a failed job", async () => {
+	const job = fakes.stack.downloads.add({
+		client: "sabnzbd",
+		name: "job",
+		sizeBytes: 9e9,
+		state: "failed",
+	});
+	await connectSabnzbd().retryDownload(job.id, { password: "secret" });
+	expect(job.password).toBe("secret");
+});
+
+describe("Decypharr", () => {
+	beforeEach(() => fakes.stack.reset({ versions: { sabnzbd: "decypharr" } }));
+
+	test("says of every job that its removal deletes the files", async () => {
+		const { downloads } = await connectSabnzbd().listDownloads();
+		expect(new Set(downloads.map(({ dataRemoval }) => dataRemoval))).toEqual(new Set(["always"]));
+	});
+
+	test("refuses a removal with the files kept", async () => {
+		const ids = fakes.stack.downloads.list("sabnzbd").map(({ id }) => id);
+		await expect(
+			connectSabnzbd().removeDownloads(ids, { deleteData: false }),
+		).rejects.toMatchObject({
+			failure: { reason: "removal_deletes_files" },
+		});
+		expect(fakes.stack.downloads.removals).toEqual([]);
+	});
+
+	test("has no global pause", async () => {
+		expect((await connectSabnzbd().listDownloads()).transfer.pauseScope).toBeNull();
+	});
+});
+
+describe("nzbdav", () => {
+	beforeEach(() => fakes.stack.reset({ versions: { sabnzbd: "nzbdav" } }));
+
+	test("passes the status check without a version in its queue", async () => {
+		expect(await connectSabnzbd().getStatus()).toEqual({ version: "4.5.1" });
+	});
+
+	test("gets the ids of a removal in the query", async () => {
+		const ids = fakes.stack.downloads.list("sabnzbd").map(({ id }) => id);
+		await connectSabnzbd().removeDownloads(ids, { deleteData: false });
+		expect(fakes.stack.downloads.list("sabnzbd")).toEqual([]);
+	});
+});

@@ -1,12 +1,13 @@
-import type { Download } from "~/models/queue/download";
+import type { Download, DownloadList, DownloadPriority } from "~/models/queue/download";
 import type { DownloadDetail } from "~/models/queue/download-detail";
+import type { AddOptions, AddOutcome, DownloadSource } from "~/models/queue/download-source";
 import type { DownloadClient } from "../capabilities/download-client";
+import { confirmWrites } from "../downloads/confirmed-client";
 import { HISTORY_LIMIT, KIBIBYTE, toLimitUnits, toPercent } from "../downloads/fields";
-import { assertValidId, runForIds } from "../downloads/ids";
 import { createListPoller } from "../downloads/list-poller";
+import { confirmEffect, pollResult, SLOW_EFFECT_TIMEOUT_MS } from "../downloads/polling";
 import {
 	isObject,
-	type JsonObject,
 	readNumber,
 	readObject,
 	readObjects,
@@ -19,10 +20,18 @@ import type { Connection } from "../http/http-client";
 import { ServiceError, toFailure } from "../http/service-error";
 import { SabnzbdApi } from "./api";
 import { mapDisks, mapFile, mapHistorySlot, mapQueue, mapTransfer, mapWarnings } from "./mappers";
+import { removeJobs } from "./removal";
+import type {
+	FileWire,
+	HistorySlotWire,
+	HistoryWire,
+	QueueSlotWire,
+	WarningWire,
+} from "./wire-types";
 
-/** The excluded words select every job of that kind. */
-const JOB_ID_PATTERN = /^(?!(all|failed|completed)$)[\w-]+$/i;
-const PRIORITY = { normal: 0, force: 2 };
+const PRIORITIES: Partial<Record<DownloadPriority, number>> = { low: -1, normal: 0, high: 1 };
+const FORCE_PRIORITY = 2;
+const PAUSED_PRIORITY = "-2";
 
 export function createSabnzbdClient(connection: Connection): DownloadClient {
 	const { instanceId } = connection;
@@ -30,36 +39,76 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 	let history: Download[] = [];
 	let historyRevision: number | undefined;
 
-	async function getQueue(fields?: RequestParameters, signal?: AbortSignal): Promise<JsonObject> {
-		const { queue } = await api.call("queue", fields, signal);
-		if (!isObject(queue)) throw new ServiceError("invalid_response");
-		return queue;
-	}
+	const mapHistory = (slots: unknown) =>
+		readObjects<HistorySlotWire>(slots).map((slot) =>
+			mapHistorySlot(instanceId, slot, api.implementation),
+		);
 
 	/** SABnzbd answers `history: false` while `historyRevision` is current. */
 	async function updateHistory(): Promise<void> {
-		const fields = { limit: HISTORY_LIMIT, last_history_update: historyRevision };
-		const body = await api.call("history", fields);
+		const body = await api.call("history", {
+			limit: HISTORY_LIMIT,
+			last_history_update: historyRevision,
+		});
 		if (!isObject(body.history)) return;
-		history = readObjects(body.history.slots).map((slot) => mapHistorySlot(instanceId, slot));
-		historyRevision = readNumber(body.history.last_history_update);
+		const page = readObject<HistoryWire>(body.history);
+		history = mapHistory(page.slots);
+		historyRevision = readNumber(page.last_history_update);
 	}
 
-	/** Commands for a job differ by the list that holds it, and succeed silently on the other list. */
-	async function findSlots(list: "queue" | "history", ids: string[], signal?: AbortSignal) {
-		for (const id of ids) assertValidId(id, JOB_ID_PATTERN);
-		const body = await api.call(list, { nzo_ids: ids.join(","), limit: ids.length }, signal);
-		const slots = readObjects(readObject(body[list]).slots);
-		return slots.filter((slot) => ids.includes(readString(slot.nzo_id)));
+	/** The queue is read first, so that a job that finishes between the two calls is in the history. */
+	async function readList(): Promise<DownloadList> {
+		const queue = await api.getQueue();
+		await updateHistory();
+		const queued = mapQueue(instanceId, queue, api.implementation);
+		const queuedIds = new Set(queued.map(({ id }) => id));
+		const downloads = [...queued, ...history.filter(({ id }) => !queuedIds.has(id))];
+		return { downloads, transfer: mapTransfer(queue, api.implementation) };
 	}
 
-	function sendCommand(mode: string, ids: string[], fields?: RequestParameters): Promise<void> {
-		return runForIds(ids, JOB_ID_PATTERN, () =>
-			api.call(mode, { ...fields, value: ids.join(",") }),
-		);
+	/** With `paused` false, each state is the job's own, whatever the global pause. */
+	async function readQueued(ids: string[]): Promise<Download[]> {
+		const queue = await api.findInQueue(ids);
+		return mapQueue(instanceId, { ...queue, paused: false }, api.implementation);
 	}
 
-	/** The queue call gives one answer for any wrong key, which version 5.2 hides from a browser. */
+	async function readDownloads(ids: string[]): Promise<Download[]> {
+		const queued = await readQueued(ids);
+		const otherIds = ids.filter((id) => !queued.some((job) => job.id === id));
+		return [...queued, ...mapHistory(await api.findInHistory(otherIds))];
+	}
+
+	async function getQueueSlot(id: string) {
+		const [slot] = (await api.findInQueue([id])).slots;
+		if (!slot) throw new ServiceError("request_rejected", { reason: "job_in_history" });
+		return slot;
+	}
+
+	const listIds = (jobs: Download[]) => jobs.map(({ id }) => id);
+	const resumeDownloads = (ids: string[]) => api.sendCommand("queue", ids, { name: "resume" });
+	const sendPause = (ids: string[]) => api.sendCommand("queue", ids, { name: "pause" });
+	const sendPriority = (ids: string[], value2: number | undefined) =>
+		api.sendCommand("queue", ids, { name: "priority", value2 });
+
+	async function endForce(ids: string[]): Promise<void> {
+		const forced = (await readQueued(ids)).filter(({ isForced }) => isForced);
+		await sendPriority(listIds(forced), PRIORITIES.normal);
+	}
+
+	/** A change of priority resumes a paused job, and a category sets its own priority. */
+	async function editKeepingPause(
+		mode: string,
+		ids: string[],
+		fields: RequestParameters,
+	): Promise<void> {
+		const queued = await readQueued(ids);
+		if (queued.length === 0)
+			throw new ServiceError("request_rejected", { reason: "job_in_history" });
+		await api.sendCommand(mode, listIds(queued), fields);
+		await sendPause(listIds(queued.filter(({ state }) => state === "paused")));
+	}
+
+	/** The queue call answers every wrong key alike, and version 5.2 hides that answer from a browser. */
 	async function explainFailure(error: unknown, signal?: AbortSignal): Promise<unknown> {
 		const { kind } = toFailure(error);
 		const mayBeHidden = kind === "network_error" && connection.transport.isBrowser;
@@ -71,85 +120,154 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 	}
 
 	async function getDownloadDetail(id: string, signal?: AbortSignal): Promise<DownloadDetail> {
-		const [queued] = await findSlots("queue", [id], signal);
-		const [slot] = queued ? [queued] : await findSlots("history", [id], signal);
-		if (!slot) throw new ServiceError("not_found");
-		const files = queued ? (await api.call("get_files", { value: id }, signal)).files : [];
-		const sizeMebibytes = readNumber(slot.mb);
+		const [queued] = (await api.findInQueue([id], signal)).slots;
+		const [ended] = queued ? [] : await api.findInHistory([id], signal);
+		if (!queued && !ended) throw new ServiceError("not_found");
+		const hasFileList = queued && api.implementation === "sabnzbd";
+		const files = hasFileList ? (await api.call("get_files", { value: id }, signal)).files : [];
+		const sizeMebibytes = readNumber(queued?.mb);
 		return {
-			directory: readOptionalString(slot.storage) ?? readOptionalString(slot.path),
-			isForced: slot.priority === "Force",
-			files: readObjects(files).map(mapFile),
+			directory: readOptionalString(ended?.storage) ?? readOptionalString(ended?.path),
+			isForced: queued?.priority === "Force",
+			files: readObjects<FileWire>(files).map(mapFile),
 			swarm: null,
 			articleHealth:
-				sizeMebibytes > 0 ? 100 - toPercent(readNumber(slot.mbmissing), sizeMebibytes) : null,
+				sizeMebibytes > 0 ? 100 - toPercent(readNumber(queued?.mbmissing), sizeMebibytes) : null,
 		};
 	}
 
-	const resumeDownloads = (ids: string[]) => sendCommand("queue", ids, { name: "resume" });
+	/** SABnzbd returns an id before it has fetched a link, and for an NZB that it sends to the history. */
+	async function addDownload(
+		source: DownloadSource,
+		{ category, isPaused }: AddOptions,
+	): Promise<AddOutcome> {
+		const fields = { cat: category, priority: isPaused ? PAUSED_PRIORITY : null };
+		const request =
+			source.type === "link"
+				? api.call("addurl", { name: source.url, ...fields })
+				: api.uploadNzb(source, fields);
+		const body = await request.catch((error) => {
+			const { kind, serverMessage } = toFailure(error);
+			throw kind === "request_rejected" && !serverMessage
+				? new ServiceError(kind, { reason: "nzb_rejected" })
+				: error;
+		});
+		const [id] = readStrings(body.nzo_ids);
+		if (id === undefined) throw new ServiceError("request_rejected", { reason: "nzb_rejected" });
 
-	return {
+		const job = await pollResult(async () => {
+			const [current] = await readDownloads([id]);
+			// A rejected job passes through post-processing with a size of 0.
+			const isPending =
+				current?.activity === "fetching_metadata" ||
+				(current?.postProcessing && current.sizeBytes === 0);
+			return isPending ? undefined : current;
+		}, SLOW_EFFECT_TIMEOUT_MS);
+		if (!job)
+			throw new ServiceError(
+				"unconfirmed",
+				source.type === "link" ? { reason: "link_not_fetched" } : {},
+			);
+		if (job.state !== "failed") return "added";
+		if (job.problemCode === "duplicate") return "duplicate";
+		throw new ServiceError(
+			"request_rejected",
+			job.errorMessage ? { serverMessage: job.errorMessage } : { reason: "nzb_rejected" },
+		);
+	}
+
+	async function listWarnings(signal?: AbortSignal) {
+		return readObjects<WarningWire>((await api.call("warnings", {}, signal)).warnings);
+	}
+
+	const client: DownloadClient = {
 		getDownloadDetail,
 		resumeDownloads,
-		pauseDownloads: (ids) => sendCommand("queue", ids, { name: "pause" }),
-		setCategory: (ids, category) => sendCommand("change_cat", ids, { value2: category ?? "*" }),
+		addDownload,
+		listDownloads: createListPoller(readList),
+		priorities: Object.keys(PRIORITIES) as DownloadPriority[],
+		removeDownloads: (ids, { deleteData }) => removeJobs(api, ids, deleteData),
+		setCategory: (ids, category) =>
+			editKeepingPause("change_cat", ids, { value2: category ?? "*" }),
+		setPriority: (ids, priority) =>
+			editKeepingPause("queue", ids, { name: "priority", value2: PRIORITIES[priority] }),
+		listDisks: async (signal) => mapDisks(await api.getQueue({ limit: 1 }, signal)),
 
 		async getStatus(signal) {
-			// "mode=version" answers any key.
-			const queue = await getQueue({ limit: 1 }, signal).catch(async (error) => {
+			// "mode=version" accepts any key, so the queue call proves the credentials.
+			const queue = await api.getQueue({ limit: 1 }, signal).catch(async (error) => {
 				throw await explainFailure(error, signal);
 			});
-			const version = readString(queue.version);
+			const version = readString(queue.version ?? (await api.call("version", {}, signal)).version);
 			if (!version) throw new ServiceError("wrong_application");
 			return { version };
 		},
 
-		// The queue is read first, so a job that finishes between the two calls is not missed.
-		listDownloads: createListPoller(async () => {
-			const queue = await getQueue();
-			await updateHistory();
-			const queued = mapQueue(instanceId, queue);
-			const queuedIds = new Set(queued.map(({ id }) => id));
-			const downloads = [...queued, ...history.filter(({ id }) => !queuedIds.has(id))];
-			return { downloads, transfer: mapTransfer(queue) };
-		}),
-
-		removeDownloads: (ids, { deleteData }) =>
-			runForIds(ids, JOB_ID_PATTERN, async () => {
-				const queuedIds = (await findSlots("queue", ids)).map((slot) => readString(slot.nzo_id));
-				const historyIds = ids.filter((id) => !queuedIds.includes(id));
-				const fields = { name: "delete", del_files: deleteData ? 1 : 0 };
-				await sendCommand("queue", queuedIds, fields);
-				await sendCommand("history", historyIds, fields);
-			}),
-
-		async retryDownload(id) {
-			const [queued] = await findSlots("queue", [id]);
-			await (queued ? resumeDownloads([id]) : sendCommand("retry", [id]));
+		async listHistory({ offset, limit }, signal) {
+			await api.getQueue({ limit: 1 }, signal);
+			const page = readObject<HistoryWire>(
+				(await api.call("history", { start: offset, limit }, signal)).history,
+			);
+			if (!Array.isArray(page.slots)) throw new ServiceError("invalid_response");
+			return { downloads: mapHistory(page.slots), totalCount: readNumber(page.noofslots) };
 		},
 
-		async moveInQueue(movedIds, move) {
-			for (const id of movedIds) {
-				assertValidId(id, JOB_ID_PATTERN);
-				const ids = readObjects((await getQueue()).slots).map((slot) => slot.nzo_id);
-				const index = ids.indexOf(id);
-				if (index === -1) throw new ServiceError("not_found");
-				const target = { top: 0, up: index - 1, down: index + 1, bottom: ids.length - 1 }[move];
-				if (ids[target] !== undefined) await sendCommand("switch", [id], { value2: target });
-			}
+		/** A forced job ignores a pause. */
+		async pauseDownloads(ids) {
+			await endForce(ids);
+			await sendPause(ids);
 		},
 
 		async setForceStart(ids, isForced) {
-			const priority = isForced ? PRIORITY.force : PRIORITY.normal;
-			await sendCommand("queue", ids, { name: "priority", value2: priority });
-			if (isForced) await resumeDownloads(ids);
+			if (!isForced) return endForce(ids);
+			await sendPriority(ids, FORCE_PRIORITY);
+			await resumeDownloads(ids);
 		},
 
-		async addDownload(source, { category }) {
-			await (source.type === "link"
-				? api.call("addurl", { name: source.url, cat: category })
-				: api.uploadNzb(source, category));
-			return "added";
+		/** The retry mode answers `status: false` unless the job is in the queue again. */
+		async retryDownload(id, { password } = {}) {
+			if ((await readQueued([id])).length === 0)
+				return api.sendCommand("retry", [id], { password });
+			if (password) await client.setPassword?.(id, password);
+			await resumeDownloads([id]);
+			await confirmEffect(async () =>
+				(await readQueued([id])).every(({ state }) => state !== "paused"),
+			);
+		},
+
+		/** "switch" moves one job, so the order of the requests keeps the order of the selection. */
+		async moveInQueue(ids, move) {
+			const order = readObjects<QueueSlotWire>((await api.getQueue()).slots).map((slot) =>
+				readString(slot.nzo_id),
+			);
+			const selected = order.filter((id) => ids.includes(id));
+			if (selected.length === 0) throw new ServiceError("not_found");
+			if (move === "top" || move === "down") selected.reverse();
+			for (const id of selected) {
+				const index = order.indexOf(id);
+				const target = { top: 0, up: index - 1, down: index + 1, bottom: order.length - 1 }[move];
+				const targetId = order[target];
+				const isStep = move === "up" || move === "down";
+				if (targetId === undefined || target === index || (isStep && ids.includes(targetId)))
+					continue;
+				await api.sendCommand("switch", [id], { value2: target });
+				order.splice(target, 0, ...order.splice(index, 1));
+			}
+		},
+
+		async renameDownload(id, name) {
+			await getQueueSlot(id);
+			await api.sendCommand("queue", [id], { name: "rename", value2: name });
+		},
+
+		async setPassword(id, password) {
+			const { filename } = await getQueueSlot(id);
+			await api.sendCommand("queue", [id], {
+				name: "rename",
+				value2: readString(filename),
+				value3: password,
+			});
+			await confirmEffect(async () => (await getQueueSlot(id)).password === password);
 		},
 
 		async listCategories(signal) {
@@ -161,6 +279,10 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 			await api.call(isPaused ? "pause" : "resume");
 		},
 
+		async pauseClientFor(durationMinutes) {
+			await api.call("config", { name: "set_pause", value: durationMinutes });
+		},
+
 		async setSpeedLimit(limitBps) {
 			// Without the "K" suffix a value up to 100 is a percentage.
 			const value = limitBps === null ? 0 : `${toLimitUnits(limitBps, KIBIBYTE)}K`;
@@ -168,10 +290,17 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 		},
 
 		async listHealthIssues(signal) {
-			const { warnings } = await api.call("warnings", {}, signal);
-			return mapWarnings(instanceId, readObjects(warnings));
+			await api.getQueue({ limit: 1 }, signal);
+			return api.implementation === "sabnzbd"
+				? mapWarnings(instanceId, await listWarnings(signal))
+				: [];
 		},
 
-		listDisks: async (signal) => mapDisks(await getQueue({ limit: 1 }, signal)),
+		async clearWarnings() {
+			await api.call("warnings", { name: "clear" });
+			await confirmEffect(async () => (await listWarnings()).length === 0);
+		},
 	};
+
+	return confirmWrites(client, { readDownloads });
 }

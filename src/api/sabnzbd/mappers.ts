@@ -1,9 +1,18 @@
 import type { Disk, HealthIssue } from "~/models/instances/health";
-import type { Download, TransferState } from "~/models/queue/download";
-import { DOWNLOAD_DEFAULTS, TRANSFER_DEFAULTS } from "~/models/queue/download";
+import {
+	type DataRemoval,
+	DOWNLOAD_DEFAULTS,
+	type Download,
+	type DownloadPriority,
+	type DownloadProblemCode,
+	type PostProcessing,
+	type PostProcessingStage,
+	type TransferState,
+} from "~/models/queue/download";
 import type { DownloadFile } from "~/models/queue/download-detail";
 import {
 	KIBIBYTE,
+	normalizePath,
 	readMessage,
 	readNonNegative,
 	readUnixTime,
@@ -11,18 +20,26 @@ import {
 	toPercent,
 } from "../downloads/fields";
 import {
-	type JsonObject,
 	readEnum,
 	readNumber,
 	readObjects,
 	readPositiveNumber,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
+import type { Implementation } from "./api";
+import { findLabelProblem } from "./labels";
+import type {
+	FileWire,
+	HistorySlotWire,
+	QueueSlotWire,
+	QueueWire,
+	WarningWire,
+} from "./wire-types";
 
 const MEBIBYTE = KIBIBYTE ** 2;
 const GIBIBYTE = KIBIBYTE ** 3;
-const POST_PROCESSING: StateAndActivity = ["downloading", "post_processing"];
 const UNKNOWN: StateAndActivity = ["warning", null];
 
 const QUEUE_STATUSES: Record<string, StateAndActivity> = {
@@ -38,14 +55,23 @@ const QUEUE_STATUSES: Record<string, StateAndActivity> = {
 const HISTORY_STATUSES: Record<string, StateAndActivity> = {
 	Completed: ["completed", null],
 	Failed: ["failed", null],
-	Queued: POST_PROCESSING,
-	QuickCheck: POST_PROCESSING,
-	Verifying: POST_PROCESSING,
-	Repairing: POST_PROCESSING,
-	Fetching: POST_PROCESSING,
-	Extracting: POST_PROCESSING,
-	Moving: POST_PROCESSING,
-	Running: POST_PROCESSING,
+};
+
+const POST_PROCESSING_STAGES: Record<string, PostProcessingStage> = {
+	Queued: "waiting",
+	QuickCheck: "verifying",
+	Verifying: "verifying",
+	Repairing: "repairing",
+	Fetching: "repairing",
+	Extracting: "unpacking",
+	Moving: "moving",
+	Running: "running_script",
+};
+
+const PRIORITY_NAMES: Record<string, DownloadPriority> = {
+	Low: "low",
+	High: "high",
+	Repair: "high",
 };
 
 function readBytes(value: unknown, bytesPerUnit: number): number {
@@ -60,7 +86,12 @@ function readPlainText(html: unknown): string | null {
 	);
 }
 
-function mapJob(instanceId: string, slot: JsonObject, name: unknown, category: unknown) {
+function mapJob(
+	instanceId: string,
+	slot: Unverified<QueueSlotWire | HistorySlotWire>,
+	name: unknown,
+	category: unknown,
+) {
 	const id = readString(slot.nzo_id);
 	const categoryName = readString(category);
 	return {
@@ -77,14 +108,23 @@ function mapJob(instanceId: string, slot: JsonObject, name: unknown, category: u
 	};
 }
 
-/** Every waiting job reads "Downloading", so the first one gets that state and the whole speed. */
-export function mapQueue(instanceId: string, queue: JsonObject): Download[] {
-	const slots = readObjects(queue.slots).filter(({ status }) => status !== "Deleted");
+/** Every waiting job has the status "Downloading". Only the first gets that state, and all of `kbpersec`. */
+export function mapQueue(
+	instanceId: string,
+	queue: Unverified<QueueWire>,
+	implementation: Implementation = "sabnzbd",
+): Download[] {
+	const slots = readObjects<QueueSlotWire>(queue.slots).filter(
+		({ status }) => status !== "Deleted",
+	);
 	const activeSlot = slots.find(({ status }) => status === "Downloading" || status === "Fetching");
 	return slots.map((slot, index) => {
 		const [waitingState, activity] = readEnum(slot.status, QUEUE_STATUSES, UNKNOWN);
 		const inactiveState =
 			queue.paused === true && slot.status === "Queued" ? "paused" : waitingState;
+		// The labels of a paused job say why SABnzbd paused it.
+		const labels = slot.status === "Paused" ? readStrings(slot.labels) : [];
+		const problemCode = findLabelProblem(labels);
 		const sizeBytes = readBytes(slot.mb, MEBIBYTE);
 		const downloadedBytes = Math.max(0, sizeBytes - readBytes(slot.mbleft, MEBIBYTE));
 		return {
@@ -97,16 +137,65 @@ export function mapQueue(instanceId: string, queue: JsonObject): Download[] {
 			speedBps: slot === activeSlot ? readBytes(queue.kbpersec, KIBIBYTE) : 0,
 			queuePosition: index + 1,
 			completedAt: null,
-			// Labels such as "ENCRYPTED" or "DUPLICATE" say why SABnzbd paused the job.
-			errorMessage:
-				slot.status === "Paused" ? readMessage(readStrings(slot.labels).join(", ")) : null,
-			dataRemoval: "optional",
+			errorMessage: problemCode === null ? readMessage(labels.join(", ")) : null,
+			problemCode,
+			dataRemoval: implementation === "emulator" ? "always" : "optional",
+			isForced: slot.priority === "Force",
+			priority: readEnum(slot.priority, PRIORITY_NAMES, "normal"),
 		};
 	});
 }
 
-export function mapHistorySlot(instanceId: string, slot: JsonObject): Download {
-	const [state, activity] = readEnum(slot.status, HISTORY_STATUSES, UNKNOWN);
+/** A job can read "Failed" before its post-processing has ended. `loaded` is then still true. */
+export function readPostProcessing(slot: Unverified<HistorySlotWire>): PostProcessing | null {
+	const stage = readEnum<PostProcessingStage | null>(
+		slot.status,
+		POST_PROCESSING_STAGES,
+		slot.loaded === true ? "moving" : null,
+	);
+	if (stage === null) return null;
+	const line = stage === "running_script" || stage === "moving" ? "" : readString(slot.action_line);
+	const [, percent] = /(\d+(?:\.\d+)?)\s*%/.exec(line) ?? [];
+	const [, part, total] = /(\d+)\/(\d+)/.exec(line) ?? [];
+	if (percent) return { stage, progress: toPercent(Number(percent), 100) };
+	return { stage, progress: total ? toPercent(Number(part), Number(total)) : null };
+}
+
+/** `del_files` deletes only `path`, so it does not reach files that were moved to `storage`. */
+function hasMovedFiles(slot: Unverified<HistorySlotWire>): boolean {
+	if (slot.status === "Completed" || slot.status === "Moving" || slot.status === "Running")
+		return true;
+	const storage = readString(slot.storage);
+	// A failed unpack leaves the download in `path`, and only an empty or partial "_FAILED_" directory.
+	const isUnpackFailure =
+		storage.includes("_FAILED_") && !/unwanted/i.test(readString(slot.fail_message));
+	return storage !== "" && storage !== slot.path && !isUnpackFailure;
+}
+
+export function readDataRemoval(
+	slot: Unverified<HistorySlotWire>,
+	implementation: Implementation,
+): DataRemoval {
+	if (implementation === "emulator") return "always";
+	return hasMovedFiles(slot) ? "never" : "optional";
+}
+
+/** `fail_message` is translated, so a cause in another language has no code and keeps only its text. */
+function readFailureProblem(message: string): DownloadProblemCode | null {
+	if (/password|encrypt/i.test(message)) return "encrypted";
+	if (/unwanted/i.test(message)) return "unwanted_extension";
+	return /dupli/i.test(message) ? "duplicate" : null;
+}
+
+export function mapHistorySlot(
+	instanceId: string,
+	slot: Unverified<HistorySlotWire>,
+	implementation: Implementation = "sabnzbd",
+): Download {
+	const postProcessing = readPostProcessing(slot);
+	const [state, activity]: StateAndActivity = postProcessing
+		? ["downloading", "post_processing"]
+		: readEnum(slot.status, HISTORY_STATUSES, UNKNOWN);
 	const sizeBytes = readNumber(slot.bytes);
 	const downloadedBytes = state === "failed" ? readNumber(slot.downloaded) : sizeBytes;
 	return {
@@ -118,13 +207,16 @@ export function mapHistorySlot(instanceId: string, slot: JsonObject): Download {
 		downloadedBytes: Math.min(sizeBytes, downloadedBytes),
 		speedBps: 0,
 		queuePosition: null,
-		completedAt: activity === "post_processing" ? null : readUnixTime(slot.completed),
+		completedAt: postProcessing ? null : readUnixTime(slot.completed),
 		errorMessage: readPlainText(slot.fail_message),
-		dataRemoval: state === "completed" ? "never" : "optional",
+		problemCode: state === "failed" ? readFailureProblem(readString(slot.fail_message)) : null,
+		dataRemoval: readDataRemoval(slot, implementation),
+		contentPath: normalizePath(hasMovedFiles(slot) ? slot.storage : slot.path),
+		postProcessing,
 	};
 }
 
-export function mapDisks(queue: JsonObject): Disk[] {
+export function mapDisks(queue: Unverified<QueueWire>): Disk[] {
 	const disks = [
 		["Completed downloads", queue.diskspace2, queue.diskspacetotal2],
 		["Incomplete downloads", queue.diskspace1, queue.diskspacetotal1],
@@ -140,21 +232,32 @@ export function mapDisks(queue: JsonObject): Disk[] {
 	return isOneDisk ? disks.slice(0, 1) : disks;
 }
 
-export function mapTransfer(queue: JsonObject): TransferState {
+function readResumeTime(queue: Unverified<QueueWire>): string | null {
+	const [, minutes, seconds] = /^(\d+):(\d+)$/.exec(readString(queue.pause_int)) ?? [];
+	if (minutes === undefined || queue.paused !== true) return null;
+	return new Date(Date.now() + (Number(minutes) * 60 + Number(seconds)) * 1000).toISOString();
+}
+
+export function mapTransfer(
+	queue: Unverified<QueueWire>,
+	implementation: Implementation,
+): TransferState {
+	const hasGlobalPause = implementation === "sabnzbd";
 	const freeByteCounts = mapDisks(queue).map(({ freeBytes }) => freeBytes);
 	return {
-		...TRANSFER_DEFAULTS,
-		pauseScope: "downloads",
 		speedBps: readBytes(queue.kbpersec, KIBIBYTE),
 		uploadSpeedBps: null,
-		isPaused: queue.paused === true,
+		isPaused: hasGlobalPause ? queue.paused === true : null,
+		pauseScope: hasGlobalPause ? "downloads" : null,
+		resumesAt: readResumeTime(queue),
+		uploadLimitBps: null,
 		speedLimitBps: readPositiveNumber(queue.speedlimit_abs),
 		isAlternativeSpeedOn: null,
 		freeBytes: freeByteCounts.length > 0 ? Math.min(...freeByteCounts) : null,
 	};
 }
 
-export function mapFile(file: JsonObject, index: number): DownloadFile {
+export function mapFile(file: Unverified<FileWire>, index: number): DownloadFile {
 	return {
 		index,
 		path: readString(file.filename),
@@ -165,7 +268,10 @@ export function mapFile(file: JsonObject, index: number): DownloadFile {
 }
 
 /** The warning list is a log, so one text can occur many times. */
-export function mapWarnings(instanceId: string, warnings: JsonObject[]): HealthIssue[] {
+export function mapWarnings(
+	instanceId: string,
+	warnings: Unverified<WarningWire>[],
+): HealthIssue[] {
 	const issues = new Map<string, HealthIssue>();
 	for (const warning of warnings) {
 		const message = readPlainText(warning.text);

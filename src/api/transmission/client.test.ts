@@ -49,7 +49,7 @@ test("lists each torrent once after a restart reassigns the numeric ids", async 
 	);
 });
 
-test("shows its own category change on an idle torrent", async () => {
+test("shows its own label change on an idle torrent", async () => {
 	const { id } = fakes.stack.downloads.add({
 		client: "transmission",
 		name: "idle",
@@ -59,10 +59,9 @@ test("shows its own category change on an idle torrent", async () => {
 	});
 	const client = connectTransmission();
 	await client.listDownloads();
-	await client.setCategory?.([id], "tv");
-	expect((await client.listDownloads()).downloads.find((row) => row.id === id)?.category).toBe(
-		"tv",
-	);
+	await client.changeTags?.([id], { add: ["tv"], remove: [] });
+	const { downloads } = await client.listDownloads();
+	expect(downloads.find((row) => row.id === id)?.torrent?.tags).toEqual(["tv"]);
 });
 
 test("limits the alternative speed while that mode is on", async () => {
@@ -93,4 +92,24 @@ test("does not take a stopped magnet without metadata for complete", () => {
 
 test("reports no speed for a stopped torrent whose rate is still decaying", () => {
 	expect(mapTorrent("id", { status: 0, rateDownload: 5_000 }).speedBps).toBe(0);
+});
+
+test("has no category command, which would have to guess which label to replace", () => {
+	expect(connectTransmission().setCategory).toBeUndefined();
+});
+
+test("requests no tracker statistics in an idle poll", async () => {
+	const client = connectTransmission();
+	await client.listDownloads();
+	await client.listDownloads();
+	expect(countRequests(fakes, "transmission", "trackerStats")).toBe(1);
+});
+
+test("refuses to rename a torrent's data to that of another torrent", async () => {
+	const [torrent, other] = fakes.stack.downloads.list("transmission");
+	await expect(
+		connectTransmission().renameDownload?.(String(torrent?.id), String(other?.name)),
+	).rejects.toMatchObject({
+		failure: { reason: "download_name_taken" },
+	});
 });

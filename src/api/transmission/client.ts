@@ -1,65 +1,122 @@
 import { fromUint8Array } from "js-base64";
-import type { DownloadClient } from "../capabilities/download-client";
-import { toLimitUnits } from "../downloads/fields";
-import { FullReadSchedule } from "../downloads/full-read-schedule";
-import { assertValidId, runForIds, TORRENT_HASH_PATTERN } from "../downloads/ids";
+import type { DownloadPriority } from "~/models/queue/download";
+import type { DownloadClient, TagChange } from "../capabilities/download-client";
+import { confirmWrites } from "../downloads/confirmed-client";
+import { joinPath, toLimitUnits } from "../downloads/fields";
+import { runForIds, TORRENT_HASH_PATTERN } from "../downloads/ids";
 import { createListPoller } from "../downloads/list-poller";
 import { type JsonObject, readObject, readObjects, readString, readStrings } from "../http/decode";
 import type { Connection } from "../http/http-client";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
-import { DETAIL_FIELDS, mapDetail } from "./mappers";
+import { DETAIL_FIELDS, mapDetail, mapFiles, mapPeer, PRIORITIES, RATIO_MODES } from "./mappers";
 import { TransmissionRpc } from "./rpc";
-import { requestFreeSpace, requestSpeedSettings } from "./session";
+import { requestFreeSpace, requestSpeedSettings, setSessionLimit } from "./session";
 import { createActiveReader } from "./sync";
-
-/** A label change or a stall does not make a torrent "recently active". */
-const FULL_READ_INTERVAL_MS = 300_000;
+import type {
+	AddResultWire,
+	PeerWire,
+	SessionWire,
+	TorrentListWire,
+	TorrentWire,
+} from "./wire-types";
 
 export function createTransmissionClient(connection: Connection): DownloadClient {
 	const rpc = new TransmissionRpc(connection);
-	const schedule = new FullReadSchedule(FULL_READ_INTERVAL_MS);
+	const { readList, readDownloads } = createActiveReader(connection.instanceId, rpc);
+	const listDownloads = createListPoller(readList);
 
 	function sendCommand(method: string, ids: string[], parameters?: JsonObject): Promise<void> {
 		return runForIds(ids, TORRENT_HASH_PATTERN, () => rpc.call(method, { ...parameters, ids }));
 	}
 
-	async function getTorrent(id: string, fields: string[], signal?: AbortSignal) {
-		assertValidId(id, TORRENT_HASH_PATTERN);
-		const { torrents } = await rpc.call("torrent-get", { ids: [id], fields }, { signal });
-		const [torrent] = readObjects(torrents);
+	async function getTorrent(id: string, fields: (keyof TorrentWire)[], signal?: AbortSignal) {
+		const [torrent] = await rpc.getTorrents([id], fields, signal);
 		if (!torrent) throw new ServiceError("not_found");
 		return torrent;
 	}
 
-	/** The first label serves as the category. The others are kept. */
-	async function setCategory(id: string, category: string | null): Promise<void> {
-		const otherLabels = readStrings((await getTorrent(id, ["labels"])).labels).slice(1);
-		const labels = [...new Set(category === null ? otherLabels : [category, ...otherLabels])];
-		await schedule.runCommand(() => sendCommand("torrent-set", [id], { labels }));
+	async function listLabels(signal?: AbortSignal): Promise<string[]> {
+		const { torrents } = await rpc.call<TorrentListWire>(
+			"torrent-get",
+			{ fields: ["labels"] },
+			{ signal },
+		);
+		return [
+			...new Set(readObjects<TorrentWire>(torrents).flatMap(({ labels }) => readStrings(labels))),
+		].sort();
 	}
 
-	return {
-		async setCategory(ids, category) {
-			for (const id of ids) await setCategory(id, category);
-		},
-		listDownloads: createListPoller(createActiveReader(connection.instanceId, rpc, schedule)),
+	/** "torrent-set" replaces all labels, so torrents with equal resulting labels share one request. */
+	async function changeTags(ids: string[], { add, remove }: TagChange): Promise<void> {
+		const hashesByLabels = new Map<string, string[]>();
+		for (const torrent of await rpc.getTorrents(ids, ["hashString", "labels"])) {
+			const labels = [...new Set([...readStrings(torrent.labels), ...add])];
+			const key = JSON.stringify(labels.filter((label) => !remove.includes(label)));
+			hashesByLabels.set(key, [...(hashesByLabels.get(key) ?? []), readString(torrent.hashString)]);
+		}
+		for (const [labels, hashes] of hashesByLabels) {
+			await sendCommand("torrent-set", hashes, { labels: JSON.parse(labels) });
+		}
+	}
+
+	const client: DownloadClient = {
+		listDownloads,
+		changeTags,
+		listTags: listLabels,
+		listCategories: listLabels,
 		filePriorities: ["skip", "low", "normal", "high"],
-		getDownloadDetail: async (id, signal) => mapDetail(await getTorrent(id, DETAIL_FIELDS, signal)),
+		priorities: Object.keys(PRIORITIES) as DownloadPriority[],
+		shareLimitFields: ["ratio"],
+		renamesData: true,
 		pauseDownloads: (ids) => sendCommand("torrent-stop", ids),
 		resumeDownloads: (ids) => sendCommand("torrent-start", ids),
 		removeDownloads: (ids, { deleteData }) =>
 			sendCommand("torrent-remove", ids, { "delete-local-data": deleteData }),
 		recheckDownloads: (ids) => sendCommand("torrent-verify", ids),
+		reannounceDownloads: (ids) => sendCommand("torrent-reannounce", ids),
 		moveInQueue: (ids, move) => sendCommand(`queue-move-${move}`, ids),
-		setForceStart: (ids, isForced) =>
-			sendCommand(isForced ? "torrent-start-now" : "torrent-start", ids),
+		moveData: (ids, location) => sendCommand("torrent-set-location", ids, { location, move: true }),
+		setPriority: (ids, priority) =>
+			sendCommand("torrent-set", ids, { bandwidthPriority: PRIORITIES[priority] }),
+		setSequential: (ids, isSequential) =>
+			sendCommand("torrent-set", ids, { sequential_download: isSequential }),
+		setSpeedLimit: (limitBps) => setSessionLimit(rpc, "down", limitBps),
+		setUploadLimit: (limitBps) => setSessionLimit(rpc, "up", limitBps),
 
 		async getStatus(signal) {
-			const session = await rpc.call("session-get", { fields: ["version"] }, { signal });
+			const session = await rpc.call<SessionWire>(
+				"session-get",
+				{ fields: ["version"] },
+				{ signal },
+			);
 			const [version] = readString(session.version).split(" ");
 			if (!version) throw new ServiceError("wrong_application");
 			return { version };
+		},
+
+		async getDownloadDetail(id, signal) {
+			const torrent = await getTorrent(id, DETAIL_FIELDS, signal);
+			return mapDetail(torrent, (await requestSpeedSettings(rpc)).bytesPerUnit);
+		},
+
+		async listFilePaths(ids, signal) {
+			const torrents = await rpc.getTorrents(ids, ["hashString", "downloadDir", "files"], signal);
+			return new Map(
+				torrents.map((torrent) => [
+					readString(torrent.hashString),
+					mapFiles(torrent).flatMap(({ path }) => joinPath(torrent.downloadDir, path) ?? []),
+				]),
+			);
+		},
+
+		async listPeers(id, signal) {
+			const { peers } = await getTorrent(id, ["peers"], signal);
+			return readObjects<PeerWire>(peers).map(mapPeer);
+		},
+
+		async setForceStart(ids, isForced) {
+			if (isForced) await sendCommand("torrent-start-now", ids);
 		},
 
 		async retryDownload(id) {
@@ -72,47 +129,54 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 				priority === "skip"
 					? { "files-unwanted": indexes }
 					: { "files-wanted": indexes, [`priority-${priority}`]: indexes };
-			return schedule.runCommand(() => sendCommand("torrent-set", [id], parameters));
+			return sendCommand("torrent-set", [id], parameters);
 		},
 
-		async addDownload(source, { category }) {
-			const result = await rpc.call(
-				"torrent-add",
+		async setTorrentSpeedLimits(ids, { downloadBps, uploadBps }) {
+			const { bytesPerUnit } = await requestSpeedSettings(rpc);
+			const parameters: JsonObject = {};
+			for (const [prefix, limitBps] of [
+				["download", downloadBps],
+				["upload", uploadBps],
+			] as const) {
+				if (limitBps === undefined) continue;
+				parameters[`${prefix}Limited`] = limitBps !== null;
+				if (limitBps !== null) parameters[`${prefix}Limit`] = toLimitUnits(limitBps, bytesPerUnit);
+			}
+			await sendCommand("torrent-set", ids, parameters);
+		},
+
+		async setShareLimits(ids, { ratio }) {
+			if (ratio === undefined) return;
+			const parameters =
+				typeof ratio === "number"
+					? { seedRatioMode: RATIO_MODES.own, seedRatioLimit: ratio }
+					: { seedRatioMode: RATIO_MODES[ratio] };
+			await sendCommand("torrent-set", ids, parameters);
+		},
+
+		async renameDownload(id, name) {
+			const { name: path } = await getTorrent(id, ["name"]);
+			await sendCommand("torrent-rename-path", [id], { path, name });
+		},
+
+		async addDownload(source, { category, isPaused }) {
+			const content =
 				source.type === "link"
 					? { filename: source.url }
-					: { metainfo: fromUint8Array(source.bytes) },
-				{ timeoutMs: TIMEOUT_MS.search },
-			);
+					: { metainfo: fromUint8Array(source.bytes) };
+			const parameters = { ...content, ...(isPaused && { paused: true }) };
+			const result = await rpc.call<AddResultWire>("torrent-add", parameters, {
+				timeoutMs: TIMEOUT_MS.search,
+			});
 			if (result["torrent-duplicate"]) return "duplicate";
+			const hash = readString(readObject<TorrentWire>(result["torrent-added"]).hashString);
+			if (hash === "") throw new ServiceError("no_effect");
+			if (category === null) return "added";
 			// Version 3 ignores labels in "torrent-add".
-			const hash = readString(readObject(result["torrent-added"]).hashString);
-			if (category !== null) await setCategory(hash, category);
-			return "added";
-		},
-
-		async listCategories(signal) {
-			const { torrents } = await rpc.call("torrent-get", { fields: ["labels"] }, { signal });
-			return [
-				...new Set(readObjects(torrents).flatMap(({ labels }) => readStrings(labels))),
-			].sort();
-		},
-
-		async setSpeedLimit(limitBps) {
-			if (limitBps === null) {
-				// The alternative mode always has a limit, so removing the limit leaves that mode.
-				await rpc.call("session-set", {
-					"speed-limit-down-enabled": false,
-					"alt-speed-enabled": false,
-				});
-				return;
-			}
-			const { isAlternativeSpeedOn, bytesPerUnit } = await requestSpeedSettings(rpc);
-			const limit = toLimitUnits(limitBps, bytesPerUnit);
-			await rpc.call(
-				"session-set",
-				isAlternativeSpeedOn
-					? { "alt-speed-down": limit }
-					: { "speed-limit-down": limit, "speed-limit-down-enabled": true },
+			return changeTags([hash], { add: [category], remove: [] }).then(
+				() => "added",
+				() => "added_without_category",
 			);
 		},
 
@@ -125,4 +189,6 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 			return freeBytes === null ? [] : [{ label: path, freeBytes, totalBytes }];
 		},
 	};
+
+	return confirmWrites(client, { readDownloads, reportsForceStart: false });
 }

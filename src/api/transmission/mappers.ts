@@ -1,21 +1,24 @@
-import type { Download } from "~/models/queue/download";
-import { DOWNLOAD_DEFAULTS } from "~/models/queue/download";
+import type { Download, DownloadPriority } from "~/models/queue/download";
 import type {
 	DownloadDetail,
 	DownloadFile,
 	FilePriority,
 	Tracker,
 } from "~/models/queue/download-detail";
+import type { Peer, ShareLimit, TorrentStatus } from "~/models/queue/download-torrent";
 import {
+	findKey,
+	joinPath,
 	readHost,
 	readMessage,
 	readNonNegative,
+	readSeedTime,
 	readUnixTime,
 	type StateAndActivity,
 	toPercent,
 } from "../downloads/fields";
+import { readTrackerFailure, summarizeTrackers } from "../downloads/trackers";
 import {
-	type JsonObject,
 	readEnum,
 	readNumber,
 	readObject,
@@ -23,9 +26,14 @@ import {
 	readOptionalString,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
+import type { FileStatWire, FileWire, PeerWire, TorrentWire, TrackerStatWire } from "./wire-types";
 
-export const LIST_FIELDS = [
+export type TorrentRecord = Unverified<TorrentWire>;
+
+/** The fields of each poll. `trackerStats` is larger than all of them together. */
+export const POLL_FIELDS: (keyof TorrentWire)[] = [
 	"id",
 	"hashString",
 	"name",
@@ -33,6 +41,7 @@ export const LIST_FIELDS = [
 	"error",
 	"errorString",
 	"isStalled",
+	"isPrivate",
 	"percentDone",
 	"metadataPercentComplete",
 	"sizeWhenDone",
@@ -41,12 +50,22 @@ export const LIST_FIELDS = [
 	"rateUpload",
 	"labels",
 	"queuePosition",
+	"bandwidthPriority",
 	"addedDate",
 	"doneDate",
+	"downloadDir",
+	"uploadedEver",
+	"uploadRatio",
+	"secondsSeeding",
+	"seedRatioMode",
+	"seedRatioLimit",
 ];
 
-export const DETAIL_FIELDS = [
+export const LIST_FIELDS: (keyof TorrentWire)[] = [...POLL_FIELDS, "trackerStats"];
+
+export const DETAIL_FIELDS: (keyof TorrentWire)[] = [
 	"downloadDir",
+	"sizeWhenDone",
 	"uploadedEver",
 	"uploadRatio",
 	"peersSendingToUs",
@@ -54,6 +73,11 @@ export const DETAIL_FIELDS = [
 	"files",
 	"fileStats",
 	"trackerStats",
+	"downloadLimit",
+	"downloadLimited",
+	"uploadLimit",
+	"uploadLimited",
+	"sequential_download",
 ];
 
 const STATUS = {
@@ -67,18 +91,29 @@ const STATUS = {
 };
 
 const LOCAL_ERROR = 3;
+const MISSING_FILES_PATTERN = /no data (was )?found/i;
 
 const FILE_PRIORITIES: Record<string, FilePriority> = { "-1": "low", 1: "high" };
 
-function readRunningState(torrent: JsonObject): StateAndActivity {
-	// A torrent that still receives data works, whatever one of its trackers says.
-	const hasProblem = readNumber(torrent.error) > 0 || torrent.isStalled === true;
-	if (hasProblem && readNumber(torrent.rateDownload) === 0) return ["warning", "stalled"];
+export const PRIORITIES: Partial<Record<DownloadPriority, number>> = {
+	low: -1,
+	normal: 0,
+	high: 1,
+};
+
+export const RATIO_MODES = { global: 0, own: 1, unlimited: 2 };
+
+function readRunningState(torrent: TorrentRecord): StateAndActivity {
 	const hasMetadata = (readNonNegative(torrent.metadataPercentComplete) ?? 1) >= 1;
-	return ["downloading", hasMetadata ? null : "fetching_metadata"];
+	if (!hasMetadata) return ["downloading", "fetching_metadata"];
+	// A tracker error or `isStalled` counts only while `rateDownload` is 0.
+	const hasProblem = readNumber(torrent.error) > 0 || torrent.isStalled === true;
+	return hasProblem && readNumber(torrent.rateDownload) === 0
+		? ["warning", "stalled"]
+		: ["downloading", null];
 }
 
-function readState(torrent: JsonObject): StateAndActivity {
+function readState(torrent: TorrentRecord): StateAndActivity {
 	if (torrent.error === LOCAL_ERROR) return ["failed", null];
 	switch (torrent.status) {
 		case STATUS.stopped: {
@@ -100,12 +135,57 @@ function readState(torrent: JsonObject): StateAndActivity {
 	}
 }
 
-export function mapTorrent(instanceId: string, torrent: JsonObject): Download {
+export function isRunning({ status }: TorrentRecord): boolean {
+	return status === STATUS.downloading || status === STATUS.seeding;
+}
+
+function mapTracker(tracker: Unverified<TrackerStatWire>): Tracker[] {
+	const host = readHost(tracker.announce);
+	if (host === null) return [];
+	const seederCount = readNonNegative(tracker.seederCount);
+	if (!tracker.hasAnnounced) return [{ host, seederCount, status: "waiting", message: null }];
+	if (tracker.lastAnnounceSucceeded)
+		return [{ host, seederCount, status: "working", message: null }];
+	return [{ host, seederCount, ...readTrackerFailure(tracker.lastAnnounceResult) }];
+}
+
+export function mapTrackers(torrent: TorrentRecord): Tracker[] {
+	return readObjects<TrackerStatWire>(torrent.trackerStats).flatMap(mapTracker);
+}
+
+/** Transmission reports no finite ratio for data that it did not download, such as a cross-seed. */
+function readRatio({ uploadRatio, uploadedEver, sizeWhenDone }: TorrentRecord): number {
+	const sizeBytes = readNumber(sizeWhenDone);
+	return readNonNegative(uploadRatio) ?? (sizeBytes > 0 ? readNumber(uploadedEver) / sizeBytes : 0);
+}
+
+function readRatioLimit(torrent: TorrentRecord): ShareLimit {
+	const mode = findKey(RATIO_MODES, torrent.seedRatioMode) ?? "global";
+	return mode === "own" ? readNumber(torrent.seedRatioLimit) : mode;
+}
+
+function mapTorrentStatus(torrent: TorrentRecord): TorrentStatus {
+	const hasFlag = typeof torrent.isPrivate === "boolean" && torrent.metadataPercentComplete === 1;
+	return {
+		isPrivate: hasFlag ? torrent.isPrivate === true : null,
+		ratio: readRatio(torrent),
+		uploadedBytes: readNumber(torrent.uploadedEver),
+		seedTimeSeconds: readSeedTime(torrent.secondsSeeding),
+		tags: readStrings(torrent.labels),
+		shareLimits: { ratio: readRatioLimit(torrent), seedTimeSeconds: "global" },
+		...summarizeTrackers(mapTrackers(torrent), isRunning(torrent)),
+	};
+}
+
+export function mapTorrent(instanceId: string, torrent: TorrentRecord): Download {
 	const hash = readString(torrent.hashString).toLowerCase();
 	const [state, activity] = readState(torrent);
 	const sizeBytes = readNumber(torrent.sizeWhenDone);
+	const isLocalError = torrent.error === LOCAL_ERROR;
+	const errorMessage = isLocalError
+		? readMessage(torrent.errorString)
+		: readTrackerFailure(torrent.errorString).message;
 	return {
-		...DOWNLOAD_DEFAULTS,
 		instanceId,
 		id: hash,
 		joinKey: hash,
@@ -118,19 +198,27 @@ export function mapTorrent(instanceId: string, torrent: JsonObject): Download {
 		downloadedBytes: Math.max(0, sizeBytes - readNumber(torrent.leftUntilDone)),
 		speedBps: state === "downloading" ? readNumber(torrent.rateDownload) : 0,
 		uploadSpeedBps: torrent.status === STATUS.stopped ? 0 : readNumber(torrent.rateUpload),
-		category: readStrings(torrent.labels)[0] ?? null,
+		// Transmission has no categories. Its labels are equal in rank, so all of them are tags.
+		category: null,
 		queuePosition: state === "completed" ? null : readNumber(torrent.queuePosition) + 1,
 		addedAt: readUnixTime(torrent.addedDate),
 		completedAt: readUnixTime(torrent.doneDate),
-		errorMessage: readMessage(torrent.errorString),
+		errorMessage,
+		problemCode:
+			isLocalError && MISSING_FILES_PATTERN.test(errorMessage ?? "") ? "missing_files" : null,
 		dataRemoval: "optional",
+		isForced: false,
+		priority: findKey(PRIORITIES, torrent.bandwidthPriority) ?? "normal",
+		contentPath: sizeBytes > 0 ? joinPath(torrent.downloadDir, torrent.name) : null,
+		postProcessing: null,
+		torrent: mapTorrentStatus(torrent),
 	};
 }
 
-function mapFiles(torrent: JsonObject): DownloadFile[] {
-	const fileStats = readObjects(torrent.fileStats);
-	return readObjects(torrent.files).map((file, index) => {
-		const { wanted, priority } = readObject(fileStats[index]);
+export function mapFiles(torrent: TorrentRecord): DownloadFile[] {
+	const fileStats = readObjects<FileStatWire>(torrent.fileStats);
+	return readObjects<FileWire>(torrent.files).map((file, index) => {
+		const { wanted, priority } = readObject<FileStatWire>(fileStats[index]);
 		const isSkipped = wanted === false || wanted === 0;
 		return {
 			index,
@@ -142,16 +230,10 @@ function mapFiles(torrent: JsonObject): DownloadFile[] {
 	});
 }
 
-function mapTracker(tracker: JsonObject): Tracker[] {
-	const host = readHost(tracker.announce);
-	if (host === null) return [];
-	const announcedStatus = tracker.lastAnnounceSucceeded ? "working" : "failing";
-	const status = tracker.hasAnnounced ? announcedStatus : "waiting";
-	const message = status === "failing" ? readMessage(tracker.lastAnnounceResult) : null;
-	return [{ host, status, message, seederCount: readNonNegative(tracker.seederCount) }];
-}
-
-export function mapDetail(torrent: JsonObject): DownloadDetail {
+/** `bytesPerUnit` is the daemon's unit of speed limits. */
+export function mapDetail(torrent: TorrentRecord, bytesPerUnit: number): DownloadDetail {
+	const readLimit = (isLimited: unknown, limit: unknown) =>
+		isLimited === true ? readNumber(limit) * bytesPerUnit : null;
 	return {
 		directory: readOptionalString(torrent.downloadDir),
 		// Transmission starts a torrent ahead of its queue without recording that it did.
@@ -159,14 +241,29 @@ export function mapDetail(torrent: JsonObject): DownloadDetail {
 		files: mapFiles(torrent),
 		swarm: {
 			uploadedBytes: readNumber(torrent.uploadedEver),
-			ratio: readNonNegative(torrent.uploadRatio) ?? 0,
+			ratio: readRatio(torrent),
 			seederCount: readNumber(torrent.peersSendingToUs),
 			leecherCount: readNumber(torrent.peersGettingFromUs),
-			trackers: readObjects(torrent.trackerStats).flatMap(mapTracker),
-			speedLimits: { downloadBps: null, uploadBps: null },
-			isSequential: null,
+			trackers: mapTrackers(torrent),
+			speedLimits: {
+				downloadBps: readLimit(torrent.downloadLimited, torrent.downloadLimit),
+				uploadBps: readLimit(torrent.uploadLimited, torrent.uploadLimit),
+			},
+			isSequential:
+				typeof torrent.sequential_download === "boolean" ? torrent.sequential_download : null,
 			shareLimitAction: "stop",
 		},
 		articleHealth: null,
+	};
+}
+
+export function mapPeer(peer: Unverified<PeerWire>): Peer {
+	const ip = readString(peer.address);
+	return {
+		address: `${ip.includes(":") ? `[${ip}]` : ip}:${readNumber(peer.port)}`,
+		clientName: readOptionalString(peer.clientName),
+		progress: toPercent(readNumber(peer.progress), 1),
+		speedBps: readNumber(peer.rateToClient),
+		uploadSpeedBps: readNumber(peer.rateToPeer),
 	};
 }

@@ -1,7 +1,8 @@
 import { readMessage } from "../downloads/fields";
+import { toHashes } from "../downloads/ids";
 import { LoginGuard } from "../downloads/login-guard";
 import { assertNoProxyChallenge, assertNoProxyRefusal } from "../downloads/proxy-challenge";
-import { type JsonObject, readObject } from "../http/decode";
+import { type JsonObject, readObject, readObjects, type Unverified } from "../http/decode";
 import {
 	type Connection,
 	formatBasicAuth,
@@ -10,17 +11,18 @@ import {
 } from "../http/http-client";
 import { assertSuccess, type HttpResponse, parseObject } from "../http/response";
 import { ServiceError } from "../http/service-error";
+import type { ResponseWire, TorrentListWire, TorrentWire } from "./wire-types";
 
 const SESSION_HEADER = "X-Transmission-Session-Id";
 
-/** What a path outside the RPC prefix gives. A browser reports the redirect as status 0. */
+/** The statuses for a path outside the RPC prefix. A browser reports the redirect as status 0. */
 const WRONG_PATH_STATUSES = new Set([0, 301, 404, 405]);
 
 type CallOptions = Pick<RequestOptions, "signal" | "timeoutMs">;
 
 /**
  * The address can be entered with or without the server's RPC prefix, and a proxy's sub-path can be
- * named like that prefix. The likelier path comes first.
+ * named like that prefix. Returns the candidate paths, the most probable first.
  */
 function listRpcPaths(baseUrl: string): string[] {
 	if (baseUrl.endsWith("/rpc")) return [""];
@@ -45,7 +47,11 @@ export class TransmissionRpc {
 		});
 	}
 
-	async call(method: string, parameters: JsonObject, options?: CallOptions): Promise<JsonObject> {
+	async call<Wire>(
+		method: string,
+		parameters: JsonObject,
+		options?: CallOptions,
+	): Promise<Unverified<Wire>> {
 		this.loginGuard.assertNotRejected();
 		const request: RequestOptions = {
 			...options,
@@ -60,12 +66,24 @@ export class TransmissionRpc {
 		this.assertAuthorized(response);
 		assertSuccess(response);
 
-		const body = parseObject(response);
+		const body = parseObject<ResponseWire>(response);
 		if (typeof body.result !== "string") throw new ServiceError("invalid_response");
-		if (body.result === "success") return readObject(body.arguments);
+		if (body.result === "success") return readObject<Wire>(body.arguments);
 		throw new ServiceError("request_rejected", {
 			serverMessage: readMessage(body.result) ?? undefined,
 		});
+	}
+
+	/** Returns the torrents in `ids` that the daemon has. */
+	async getTorrents(
+		ids: string[],
+		fields: (keyof TorrentWire)[],
+		signal?: AbortSignal,
+	): Promise<Unverified<TorrentWire>[]> {
+		const parameters = { ids: toHashes(ids), fields };
+		const { torrents } = await this.call<TorrentListWire>("torrent-get", parameters, { signal });
+		if (!Array.isArray(torrents)) throw new ServiceError("invalid_response");
+		return readObjects<TorrentWire>(torrents);
 	}
 
 	private async sendToRpcPath(request: RequestOptions): Promise<HttpResponse> {

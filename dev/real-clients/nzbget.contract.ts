@@ -1,3 +1,0 @@
-import { describeDaemon } from "./describe-daemon";
-
-describeDaemon("nzbget");

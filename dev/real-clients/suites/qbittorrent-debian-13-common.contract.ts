@@ -1,0 +1,3 @@
+import { describeDaemon } from "../describe-daemon";
+
+describeDaemon("qbittorrent", "common", "debian_13");
