@@ -136,7 +136,7 @@ test("a card's counts equal those of Library and Queue", async ({ app, page }) =
 	await app.navigate(`/library?instanceId=${radarr}&filter=missing`);
 	await expect(app.getText("5 films")).toBeVisible();
 	await app.navigate(`/queue?instanceId=${radarr}`);
-	await expect(page.getByRole("radio", { name: "Active 3" })).toBeVisible();
+	await expect(page.getByRole("tab", { name: "Active 3" })).toBeVisible();
 });
 
 test("checks the status again after a minute", async ({ app, page, stack }) => {

@@ -16,39 +16,57 @@ function listRemovals(stack: FakeStack): [name: string, deletedData: boolean][] 
 	]);
 }
 
-test("shows a joined download and a pack as one row each", async ({ app, page }) => {
-	await app.connect("sonarr", "qbittorrent");
-	await app.navigate("/queue");
-	await expect(getQueueRow(page, "debian")).toBeVisible();
-	await expect(getQueueRow(page, "Signal")).toHaveText([
-		/Night Signal · S02E07\d+%Sonarr · qBittorrentDownloading · [\d.]+ MB\/s\d+ min/,
-	]);
-	await expect(getQueueRow(page, "Northbound")).toHaveText([/Season 1\d+%10 episodes · Sonarr/]);
-	await expect(getQueueRow(page, "ubuntu")).toHaveCount(0);
+test.describe("with Sonarr and qBittorrent", () => {
+	test.beforeEach(async ({ app, page }) => {
+		await app.connect("sonarr", "qbittorrent");
+		await app.navigate("/queue");
+		await expect(getQueueRow(page, "debian")).toBeVisible();
+	});
 
-	await openRowMenu(page, "Static City");
-	await expect(app.getButton("Connect Seedbox to pause")).toBeVisible();
-});
+	test("shows a joined download as one row", async ({ page }) => {
+		await expect(getQueueRow(page, "Signal")).toHaveText([
+			/Night Signal · S02E07\d+%Sonarr · qBittorrentDownloading · [\d.]+ MB\/s\d+ min/,
+		]);
+	});
 
-test("pauses, resumes and removes by swipe", async ({ app, page, stack }) => {
-	await app.connect("sonarr", "qbittorrent");
-	await app.navigate("/queue");
-	await expect(getQueueRow(page, "debian")).toBeVisible();
-	await swipeRow(page, "Night Signal");
-	await app.getButton("Pause").click();
-	await expect(getQueueRow(page, "Night Signal")).toContainText("Paused—");
-	await expect.poll(() => getDownloadState(stack, "Night.Signal")).toBe("paused");
+	test("shows a pack as one row", async ({ page }) => {
+		await expect(getQueueRow(page, "Northbound")).toHaveText([/Season 1\d+%10 episodes · Sonarr/]);
+	});
 
-	await swipeRow(page, "Night Signal");
-	await app.getButton("Resume").click();
-	await expect.poll(() => getDownloadState(stack, "Night.Signal")).toBe("downloading");
+	test("leaves seeding torrents out of Active", async ({ page }) => {
+		await expect(getQueueRow(page, "ubuntu")).toHaveCount(0);
+	});
 
-	await swipeRow(page, "Night Signal");
-	await app.getButton("Remove").click();
-	await expect(app.sheet).toContainText("The downloaded files stay on disk.");
-	await app.sheet.getByRole("button", { name: "Remove" }).click();
-	await expect(getQueueRow(page, "Signal")).toHaveCount(0);
-	await expect.poll(() => listRemovals(stack)).toEqual([["Night", false]]);
+	test("offers to connect the client of an unjoined row", async ({ app, page }) => {
+		await openRowMenu(page, "Static City");
+		await expect(app.getButton("Connect Seedbox to pause")).toBeVisible();
+	});
+
+	test("finds a pack by the season that its row shows", async ({ app, page }) => {
+		await app.getButton("Filter by name").click();
+		await page.getByRole("searchbox").fill("Season 1");
+		await expect(getQueueRow(page, "")).toHaveText([/^Northbound/]);
+	});
+
+	test("pauses and resumes by swipe", async ({ app, page, stack }) => {
+		await swipeRow(page, "Night Signal");
+		await app.getButton("Pause").click();
+		await expect(getQueueRow(page, "Night Signal")).toContainText("Paused—");
+		await expect.poll(() => getDownloadState(stack, "Night.Signal")).toBe("paused");
+
+		await swipeRow(page, "Night Signal");
+		await app.getButton("Resume").click();
+		await expect.poll(() => getDownloadState(stack, "Night.Signal")).toBe("downloading");
+	});
+
+	test("removes by swipe", async ({ app, page, stack }) => {
+		await swipeRow(page, "Night Signal");
+		await app.getButton("Remove").click();
+		await expect(app.sheet).toContainText("The downloaded files stay on disk.");
+		await app.sheet.getByRole("button", { name: "Remove" }).click();
+		await expect(getQueueRow(page, "Signal")).toHaveCount(0);
+		await expect.poll(() => listRemovals(stack)).toEqual([["Night", false]]);
+	});
 });
 
 test("a swipe that starts on a row's menu button does not open the menu", async ({ app, page }) => {
@@ -56,7 +74,8 @@ test("a swipe that starts on a row's menu button does not open the menu", async 
 	await app.navigate("/queue");
 	await page.getByRole("button", { name: /^Actions for openSUSE/ }).hover();
 	await page.mouse.down();
-	await page.mouse.move(215, 260, { steps: 8 });
+	const box = await getQueueRow(page, "openSUSE").boundingBox();
+	await page.mouse.move(215, (box?.y ?? 0) + 40, { steps: 8 });
 	await page.mouse.up();
 
 	await expect(
@@ -66,8 +85,8 @@ test("a swipe that starts on a row's menu button does not open the menu", async 
 });
 
 test("a recycled row does not inherit an open swipe", async ({ app, page, stack }) => {
-	stack.reset({ itemCounts: { transmission: 200 } });
-	await app.connect("transmission");
+	stack.reset({ itemCounts: { sabnzbd: 100 } });
+	await app.connect("sabnzbd");
 	await app.navigate("/queue?view=done");
 	await swipeRow(
 		page,
@@ -158,7 +177,7 @@ test("blocklists a stalled download and shows its replacement", async ({ app, pa
 	await expect(app.sheet).toContainText("Nobody is sending this torrent to qBittorrent");
 	await app.getButton("Blocklist and search again").click();
 	await expect(page.getByRole("checkbox", { name: "Search for a replacement" })).toBeChecked();
-	await app.getButton("Remove").click();
+	await app.sheet.getByRole("button", { name: "Remove" }).click();
 	await expect(getQueueRow(page, "Whiteout")).toHaveText([/Whiteout0%Radarr/]);
 	expect(stack.getService<FakeRadarr>("radarr").activity.blocklist.size).toBe(1);
 });
@@ -213,4 +232,14 @@ test("Activity pages back to the oldest record of every manager", async ({ app, 
 		await page.mouse.wheel(0, 20_000);
 		await expect(app.getText(oldest?.release.name ?? "").first()).toBeInViewport({ timeout: 200 });
 	}).toPass({ intervals: [0], timeout: 30_000 });
+});
+
+test("Activity filters its saved entries while offline", async ({ app, page }) => {
+	await app.connect("radarr");
+	await app.navigate("/activity");
+	await expect(app.getText(/^Imported · /).first()).toBeVisible();
+	await page.context().setOffline(true);
+	await page.getByRole("radio", { name: "Imported" }).click();
+	await expect(app.getText(/^Grabbed · /)).toHaveCount(0);
+	await expect(app.getText(/^Imported · /).first()).toBeVisible();
 });

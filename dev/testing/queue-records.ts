@@ -5,7 +5,9 @@ import {
 	TRANSFER_DEFAULTS,
 	type TransferState,
 } from "~/models/queue/download";
+import type { TorrentStatus } from "~/models/queue/download-torrent";
 import { joinQueue, type ManagedItem, type QueueRow } from "~/models/queue/queue-row";
+import type { RemovalTarget } from "~/models/queue/row-removal";
 
 /** A torrent that `createItem()` joins. */
 export function createDownload(fields: Partial<Download> = {}): Download {
@@ -30,6 +32,22 @@ export function createDownload(fields: Partial<Download> = {}): Download {
 		completedAt: null,
 		errorMessage: null,
 		dataRemoval: "optional",
+		...fields,
+	};
+}
+
+/** A public torrent without a limit. */
+export function createTorrent(fields: Partial<TorrentStatus> = {}): TorrentStatus {
+	return {
+		isPrivate: false,
+		ratio: 0,
+		uploadedBytes: 0,
+		seedTimeSeconds: 0,
+		tags: [],
+		shareLimits: { ratio: "global", seedTimeSeconds: "global" },
+		trackerHost: "tracker.example",
+		trackerStatus: "working",
+		trackerMessage: null,
 		...fields,
 	};
 }
@@ -61,6 +79,8 @@ export function createItem(fields: Partial<ManagedItem> = {}): ManagedItem {
 		downloadedBytes: 250,
 		speedBps: 5,
 		problem: null,
+		canRetryImport: true,
+		hasPostImportCategory: false,
 		canBlocklist: true,
 		canImportManually: true,
 		removalDeletesData: true,
@@ -104,4 +124,23 @@ export function createRow(
 	if (!row || otherRows.length > 0)
 		throw new Error("download and item do not make exactly one row");
 	return row;
+}
+
+/** A grabbed row that has not changed since it was selected. */
+export function createRemovalTarget(
+	row: QueueRow,
+	fields: Partial<RemovalTarget> = {},
+): RemovalTarget {
+	const { download, item, isAmbiguous } = row;
+	return {
+		row,
+		download,
+		item,
+		isAmbiguous,
+		unreadableInstanceId: null,
+		settings: null,
+		grabRecordId: 1,
+		crossSeeds: [],
+		...fields,
+	};
 }

@@ -35,6 +35,7 @@ test("Usenet client screen", async ({ app, page, stack }) => {
 	await app.navigate(`/client/${nzbget}`);
 	await expect(app.getText("AlmaLinux-10.1-x86_64-dvd")).toBeVisible();
 	await captureScreen(page, "client-usenet");
+	await app.getButton("NZBGet options").click();
 	await app.getButton("History").click();
 	await captureScreen(page, "client-history");
 	await app.getButton("Back").click();
@@ -58,6 +59,7 @@ test("client screen without rows", async ({ app, page, stack }) => {
 	await captureScreen(page, "client-unavailable");
 	await app.navigate(`/client/${ids.nzbget}`);
 	await captureScreen(page, "client-empty");
+	await app.getButton("NZBGet options").click();
 	await app.getButton("History").click();
 	await captureScreen(page, "client-history-empty");
 });

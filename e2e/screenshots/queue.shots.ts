@@ -2,7 +2,7 @@ import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
-import { getQueueRow, openRowMenu, swipeRow } from "../support/queue-driver";
+import { getQueueRow, openRowMenu, openView, swipeRow } from "../support/queue-driver";
 
 const MANAGERS = ["sonarr", "radarr", "radarr4k", "lidarr", "listenarr"] as const;
 
@@ -18,6 +18,7 @@ test("queue and its row actions", async ({ app, page }) => {
 	await openRowMenu(page, "Ocean of Glass");
 	await captureScreen(page, "queue-menu");
 	await app.getButton("Remove").click();
+	await expect(app.sheet).toContainText("What will happen");
 	await captureScreen(page, "queue-remove");
 	await page.getByRole("checkbox", { name: "Blocklist this release" }).click();
 	await captureScreen(page, "queue-remove-blocklist");
@@ -35,8 +36,8 @@ test("queue and its row actions", async ({ app, page }) => {
 	await captureScreen(page, "queue-selection");
 	await app.getButton("Stop selecting").click();
 
-	await page.getByRole("radio", { name: /^Done/ }).click();
-	await app.getButton("Filter and sort").click();
+	await openView(page, "Done");
+	await app.getButton("Filter by name").click();
 	await captureScreen(page, "queue-done");
 	await page.getByRole("searchbox").fill("no such download");
 	await captureScreen(page, "queue-no-match");
@@ -54,7 +55,7 @@ test("queue states", async ({ app, page, stack }) => {
 
 	await app.connect("radarr", "sabnzbd", "qbittorrent");
 	await expect(getQueueRow(page, "Ocean of Glass")).toContainText("Downloading");
-	await expect(page.getByRole("radio", { name: "Done 3" })).toBeVisible();
+	await expect(page.getByRole("tab", { name: "Done 1" })).toBeVisible();
 	stack.setFault("sabnzbd", { type: "status", status: 500 });
 	await app.getButton("Refresh").click();
 	await expect(page.getByRole("alert")).toBeVisible();

@@ -4,6 +4,17 @@ export function getQueueRow(page: Page, title: string): Locator {
 	return page.getByTestId("queue-row").filter({ hasText: title, visible: true });
 }
 
+export function getSeedingRow(page: Page, text: string): Locator {
+	return page.getByTestId("seeding-row").filter({ hasText: text, visible: true });
+}
+
+export async function openView(
+	page: Page,
+	name: "Active" | "Seeding" | "Problems" | "Done",
+): Promise<void> {
+	await page.getByRole("tab", { name: new RegExp(`^${name} [\\d,]+$`) }).click();
+}
+
 export async function openRowMenu(page: Page, title: string): Promise<void> {
 	await getQueueRow(page, title)
 		.getByRole("button", { name: /^Actions for/ })

@@ -16,6 +16,8 @@ import { type Consequence, ConsequenceList } from "./consequence-list";
 export type PlanText = {
 	consequences: Consequence[];
 	confirmLabel: string;
+	/** The plan does nothing, so it cannot be confirmed. */
+	isEmpty?: boolean;
 	/** The title and the button of the second confirmation, which a plan that deletes files gets. */
 	deletionTitle: string;
 	deletionLabel: string;
@@ -30,7 +32,12 @@ type PlanSheetProps<Plan, Value> = SheetHeading & {
 	onSend?(report: Promise<WriteReport<Value>>): void;
 	/** The user's choices, above the consequences. */
 	children?: ReactNode;
-	/** Further buttons, such as a less destructive alternative. */
+	/** The main button in place of the confirmation: a variant of the plan that deletes nothing. */
+	saferAction?: {
+		label: string;
+		confirm(onSend: (report: Promise<WriteReport<Value>>) => void): void;
+	};
+	/** Further buttons, below the confirmation. */
 	extraButtons?: ReactNode;
 };
 
@@ -41,6 +48,7 @@ export function PlanSheet<Plan extends WritePlan, Value>({
 	loadingLabel,
 	onSend,
 	children,
+	saferAction,
 	extraButtons,
 	...heading
 }: PlanSheetProps<Plan, Value>) {
@@ -53,16 +61,18 @@ export function PlanSheet<Plan extends WritePlan, Value>({
 	const deletesFiles = plan !== undefined && plan.deletionKeys.length > 0;
 	const isSecondStep = deletesFiles && acceptedPlan !== null && !exceedsPlan(plan, acceptedPlan);
 
+	function handleSend(report: Promise<WriteReport<Value>>): void {
+		closeSheet();
+		onSend?.(report);
+	}
+
 	function confirmStep(): void {
 		playConfirmHaptic();
 		if (deletesFiles && !isSecondStep) {
 			setAcceptedPlan(plan);
 			return;
 		}
-		controls.confirm((report) => {
-			closeSheet();
-			onSend?.(report);
-		});
+		controls.confirm(handleSend);
 	}
 
 	const secondStepText = isSecondStep ? text : undefined;
@@ -85,13 +95,16 @@ export function PlanSheet<Plan extends WritePlan, Value>({
 				<ConsequenceList consequences={consequences} />
 			)}
 			<View style={styles.buttons}>
+				{saferAction && !failure && !isSecondStep && !isConfirming && (
+					<Button label={saferAction.label} onPress={() => saferAction.confirm(handleSend)} />
+				)}
 				{failure ? (
 					<Button label={t("common.retry")} onPress={controls.retry} />
 				) : (
 					<Button
 						label={secondStepText?.deletionLabel ?? text?.confirmLabel ?? loadingLabel}
 						variant={deletesFiles ? "destructive" : "primary"}
-						disabled={!plan}
+						disabled={!plan || text?.isEmpty}
 						isBusy={isConfirming}
 						onPress={confirmStep}
 					/>

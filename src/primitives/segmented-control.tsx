@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 import { Pressable } from "./pressable";
@@ -6,6 +6,7 @@ import { Text } from "./text";
 
 const TRACK_PADDING = 4;
 const NARROW_WIDTH = 480;
+const SCROLLER_CONTENT_STYLE = { flexGrow: 1 };
 
 type SegmentedControlProps<Value extends string> = {
 	segments: readonly { value: Value; label: string }[];
@@ -13,6 +14,8 @@ type SegmentedControlProps<Value extends string> = {
 	onChange(value: Value): void;
 	/** Limits the width, for a control above a list that fills a wide screen. */
 	isNarrow?: boolean;
+	/** Sizes each segment by its label, and scrolls when the labels exceed the width. */
+	fitsContent?: boolean;
 };
 
 export function SegmentedControl<Value extends string>({
@@ -20,16 +23,20 @@ export function SegmentedControl<Value extends string>({
 	selectedValue,
 	onChange,
 	isNarrow = false,
+	fitsContent = false,
 }: SegmentedControlProps<Value>) {
-	return (
-		<View role="tablist" style={[styles.track, isNarrow && styles.narrowTrack]}>
+	const track = (
+		<View
+			role="tablist"
+			style={[styles.track, isNarrow && styles.narrowTrack, fitsContent && styles.fittedTrack]}
+		>
 			{segments.map(({ value, label }) => (
 				<Pressable
 					key={value}
 					role="tab"
 					aria-selected={value === selectedValue}
 					onPress={() => onChange(value)}
-					style={styles.target}
+					style={fitsContent ? styles.fittedTarget : styles.target}
 				>
 					<View style={styles.segment(value === selectedValue)}>
 						<Text
@@ -44,11 +51,26 @@ export function SegmentedControl<Value extends string>({
 			))}
 		</View>
 	);
+	if (!fitsContent) return track;
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.scroller}
+			contentContainerStyle={SCROLLER_CONTENT_STYLE}
+		>
+			{track}
+		</ScrollView>
+	);
 }
 
 const styles = StyleSheet.create((theme) => ({
 	track: { flexDirection: "row", borderRadius: 12, backgroundColor: theme.colors.surface },
 	narrowTrack: { maxWidth: NARROW_WIDTH },
+	scroller: { flexGrow: 0, flexShrink: 0 },
+	fittedTrack: { flexGrow: 1 },
+	fittedTarget: { flexGrow: 1, padding: TRACK_PADDING },
 	target: { flex: 1, padding: TRACK_PADDING },
 	segment: (isSelected: boolean) => ({
 		minHeight: MIN_TARGET_SIZE - 2 * TRACK_PADDING,

@@ -9,7 +9,7 @@ import { eraseStoredValues } from "~/runtime/stored-values";
 import { readSessionToken, wasSessionRevokedAtom } from "~/state/account";
 import { instancesAtom } from "~/state/instances";
 import { hasPushTokenAtom } from "~/state/notifications";
-import { linkDraftAtom, queueOverridesAtom, speedSamplesAtom } from "~/state/queue";
+import { linkDraftAtom, speedSamplesAtom } from "~/state/queue";
 
 export type EraseResult = {
 	/** The sign-out request failed, so the server still lists this device's session. */
@@ -51,7 +51,6 @@ async function clearLocalData(runtime: AppRuntime): Promise<void> {
 	if (store.get(hasPushTokenAtom)) dependencies.notifier.push?.removeToken().catch(() => undefined);
 	const sessionEnd = endSession(runtime);
 	store.set(wasSessionRevokedAtom, false);
-	store.set(queueOverridesAtom, []);
 	store.set(speedSamplesAtom, {});
 	store.set(linkDraftAtom, "");
 	eraseStoredValues(store);

@@ -7,7 +7,7 @@ import { useRuntime } from "~/runtime/app-runtime";
 import { confirmPlan, type PlannedWrite } from "./planned-write";
 import type { WriteReport } from "./write-report";
 
-export type PlanControls<Plan, State = unknown, Value = unknown> = {
+export type PlanControls<Plan, State = unknown, Value = unknown, Choices = never> = {
 	/** Undefined while the services are being read, and after that has failed. */
 	state: State | undefined;
 	plan: Plan | undefined;
@@ -17,8 +17,8 @@ export type PlanControls<Plan, State = unknown, Value = unknown> = {
 	/** The last confirmation sent nothing, because the plan had grown. `plan` is the new one. */
 	hasChanged: boolean;
 	isConfirming: boolean;
-	/** `onSend` runs when the write starts. */
-	confirm(onSend: (report: Promise<WriteReport<Value>>) => void): void;
+	/** `onSend` runs when the write starts. `otherChoices` confirms a safer plan than the shown one. */
+	confirm(onSend: (report: Promise<WriteReport<Value>>) => void, otherChoices?: Choices): void;
 };
 
 /** Reads the state of `subject` once, and derives the plan for `choices` from it. */
@@ -26,7 +26,7 @@ export function usePlan<Subject, State, Choices, Plan extends WritePlan, Value>(
 	plannedWrite: PlannedWrite<Subject, State, Choices, Plan, Value>,
 	subject: Subject,
 	choices: Choices,
-): PlanControls<Plan, State, Value> {
+): PlanControls<Plan, State, Value, Choices> {
 	const runtime = useRuntime();
 	const queryKey = ["writePlan", useId()];
 	const { data, error, isFetching, refetch } = useQuery({
@@ -37,8 +37,8 @@ export function usePlan<Subject, State, Choices, Plan extends WritePlan, Value>(
 		structuralSharing: false,
 	});
 	const confirmation = useMutation({
-		mutationFn: (confirmedPlan: Plan) =>
-			confirmPlan(runtime, plannedWrite, { subject, choices, confirmedPlan }),
+		mutationFn: (confirmed: { choices: Choices; confirmedPlan: Plan }) =>
+			confirmPlan(runtime, plannedWrite, { subject, ...confirmed }),
 		onSuccess: (result) => {
 			if (result.status === "changed") runtime.queryClient.setQueryData(queryKey, result.state);
 		},
@@ -56,10 +56,10 @@ export function usePlan<Subject, State, Choices, Plan extends WritePlan, Value>(
 		},
 		hasChanged: confirmation.data?.status === "changed",
 		isConfirming: confirmation.isPending,
-		confirm(onSend) {
-			if (!plan) return;
+		confirm(onSend, otherChoices = choices) {
+			if (data === undefined) return;
 			confirmation.mutate(
-				plan,
+				{ choices: otherChoices, confirmedPlan: plannedWrite.derivePlan(data, otherChoices) },
 				// This callback is dropped on unmount, so a sheet that was dismissed meanwhile sends nothing.
 				{ onSuccess: (result) => result.status === "accepted" && onSend(result.send()) },
 			);

@@ -16,7 +16,8 @@ import {
 	hasPushTokenAtom,
 	selectedModeAtom,
 } from "~/state/notifications";
-import { queueSortAtom } from "~/state/queue";
+import { pauseAllRecordsAtom } from "~/state/pause-all";
+import { queueSortAtom, seedingSortAtom, trackerRulesAtom } from "~/state/queue";
 import { seenEventsAtom } from "~/state/seen-events";
 import { storedStaleMarksAtom } from "~/state/stale-marks";
 import { clearSettingsAtom, type StoredAtom } from "~/state/stored-atom";
@@ -36,11 +37,14 @@ export const STORED_ATOMS = [
 	instancesAtom,
 	lastAddChoicesAtom,
 	libraryChoicesAtom,
+	pauseAllRecordsAtom,
 	queueSortAtom,
+	seedingSortAtom,
 	seenEventsAtom,
 	selectedModeAtom,
 	storedStaleMarksAtom,
 	themePreferenceAtom,
+	trackerRulesAtom,
 ] as StoredAtom<unknown>[];
 
 /** Empties the settings store, except for the values that set `isKeptOnErase`. */

@@ -1,10 +1,14 @@
 import { atom } from "jotai";
-import { string } from "yup";
-import type { QueueOverride } from "~/models/queue/queue-override";
-import { QUEUE_SORTS, type QueueSort } from "~/models/queue/queue-view";
+import { boolean, number, object, string } from "yup";
+import {
+	QUEUE_SORTS,
+	type QueueSort,
+	SEEDING_SORTS,
+	type SeedingSort,
+} from "~/models/queue/queue-sort";
+import type { TrackerRules } from "~/models/queue/seeding-goal";
 import { createStoredAtom } from "./stored-atom";
-
-export const queueOverridesAtom = atom<QueueOverride[]>([]);
+import { createRecordSchema } from "./stored-value";
 
 export const queueSortAtom = createStoredAtom<QueueSort>({
 	key: "queueSort",
@@ -13,6 +17,29 @@ export const queueSortAtom = createStoredAtom<QueueSort>({
 	inventoryId: "preferences",
 	isCopied: true,
 	isRecoverable: true,
+});
+
+export const seedingSortAtom = createStoredAtom<SeedingSort>({
+	key: "seedingSort",
+	schema: string().oneOf(SEEDING_SORTS),
+	defaultValue: "goal",
+	inventoryId: "preferences",
+	isCopied: true,
+	isRecoverable: true,
+});
+
+export const trackerRulesAtom = createStoredAtom<TrackerRules>({
+	key: "trackerRules",
+	schema: createRecordSchema(
+		object({
+			ratio: number().nullable().defined(),
+			seedTimeSeconds: number().nullable().defined(),
+			requiresBoth: boolean().required(),
+		}),
+	),
+	defaultValue: {},
+	inventoryId: "preferences",
+	isCopied: true,
 });
 
 type SpeedSample = { time: number; speedBps: number };

@@ -1,4 +1,5 @@
 import { Hono } from "hono";
+import type { QueueItemWire, QueueSnapshotWire } from "~/api/listenarr/queue-wire-types";
 import type {
 	BookHistoryRecordWire,
 	BookReleaseWire,
@@ -20,10 +21,9 @@ function getQueueId({ firstRowId }: TrackedDownload): string {
 	return `00000000-0000-4000-a000-${`${firstRowId}`.padStart(12, "0")}`;
 }
 
-function serializeQueueItem(tracked: TrackedDownload): object {
+function serializeQueueItem(tracked: TrackedDownload): QueueItemWire {
 	const { download, release, clientLabel } = tracked;
-	const statuses = {
-		[download.state]: download.state,
+	const statuses: Partial<Record<string, string>> = {
 		completed: "importblocked",
 		stalled: "downloading",
 	};
@@ -35,8 +35,7 @@ function serializeQueueItem(tracked: TrackedDownload): object {
 		downloadClientId: `client-${download.client}`,
 		downloadClientType: download.client,
 		quality: release.quality,
-		status: statuses[download.state],
-		progress: (download.downloadedBytes / download.sizeBytes) * 100,
+		status: statuses[download.state] ?? download.state,
 		size: download.sizeBytes,
 		downloaded: download.downloadedBytes,
 		downloadSpeed: tracked.store.getCurrentSpeed(download),
@@ -69,9 +68,9 @@ export function createDownloadRoutes({ library, activity }: ManagerState): Hono 
 
 	routes.get("/download/queue", ({ json }) =>
 		json({
-			items: activity.listTracked().map(serializeQueueItem),
-			clients: [],
-		}),
+			items: activity.areClientsReachable ? activity.listTracked().map(serializeQueueItem) : [],
+			hasUnavailableClients: !activity.areClientsReachable,
+		} satisfies QueueSnapshotWire),
 	);
 	routes.delete("/download/queue/:id", ({ req, json }) => {
 		activity.removeDownload(getTracked(req.param("id")), {

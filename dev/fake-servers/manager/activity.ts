@@ -40,6 +40,8 @@ export type TrackedDownload = {
 	store: DownloadStore;
 	/** It stays in the queue after it completes, until it is imported manually. */
 	isImportBlocked: boolean;
+	/** The cause of `isImportBlocked` has been fixed, so the next refresh imports the download. */
+	isImportableOnRetry?: boolean;
 	/** The manager matched the download to no title. */
 	isUnmatched: boolean;
 };
@@ -76,6 +78,8 @@ export class FakeActivity {
 	readonly blocklist = new Set<string>();
 	readonly settings = { ...DEFAULT_DOWNLOAD_SETTINGS };
 	readonly pendingReleases = new Set<PendingRelease>();
+	/** While false, Listenarr lists no download. */
+	areClientsReachable = true;
 	/** Delivers the webhooks of an event. */
 	publishEvent: (event: FakeEvent) => Promise<void> = async () => {};
 	private readonly externalDownloads = new DownloadStore();
@@ -206,6 +210,12 @@ export class FakeActivity {
 				this.importDownload(tracked);
 		}
 		return this.tracked;
+	}
+
+	refreshDownloads(): void {
+		for (const tracked of this.tracked)
+			if (tracked.isImportableOnRetry) tracked.isImportBlocked = false;
+		this.listTracked();
 	}
 
 	/** The downloads as of the last `listTracked`, including those that have left their client since. */

@@ -7,12 +7,7 @@ import type { FakeManualImport } from "./manual-import";
 
 export type FakeCommand = { id: number; body: Resource; message: string };
 
-const COMMANDS_WITHOUT_EFFECT = [
-	"RssSync",
-	"RefreshMonitoredDownloads",
-	"ProcessMonitoredDownloads",
-	"CheckHealth",
-];
+const COMMANDS_WITHOUT_EFFECT = ["RssSync", "ProcessMonitoredDownloads", "CheckHealth"];
 
 /** These reject every release while their title is unmonitored. */
 const MONITORED_ONLY_SEARCHES = ["SeriesSearch", "SeasonSearch", "ArtistSearch"];
@@ -59,6 +54,10 @@ export function createCommandRoutes(
 			const entries = body.files as Resource[];
 			manualImport.importFiles(entries);
 			return `Manually imported ${entries.length} files`;
+		}
+		if (name === "RefreshMonitoredDownloads") {
+			activity.refreshDownloads();
+			return "Completed";
 		}
 		if (name === "RenameFiles") {
 			for (const { title } of definition.selectItems(body))

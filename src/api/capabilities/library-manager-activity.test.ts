@@ -63,7 +63,8 @@ describe.each(MANAGER_CASES)("$name", ({ name, kind, queued, missing, owned }) =
 			const { client, getQueueItem } = connectFake();
 			await client.removeQueueItem(await getQueueItem(queued), {
 				removeFromClient: false,
-				blocklist: "none",
+				changeCategory: false,
+				blocklist: false,
 			});
 			await expect(getQueueItem(queued)).rejects.toThrow("no item");
 			expect(fakes.stack.downloads.removals).toEqual([]);
@@ -73,7 +74,8 @@ describe.each(MANAGER_CASES)("$name", ({ name, kind, queued, missing, owned }) =
 			const { client, getQueueItem } = connectFake();
 			await client.removeQueueItem(await getQueueItem(queued), {
 				removeFromClient: true,
-				blocklist: "none",
+				changeCategory: false,
+				blocklist: false,
 			});
 			expect(fakes.stack.downloads.removals).toMatchObject([
 				{ deletedData: client.removalDeletesData },

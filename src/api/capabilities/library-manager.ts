@@ -3,7 +3,13 @@ import type { AddChoices, AddOptions, LookupResult } from "~/models/library/look
 import type { Title } from "~/models/library/title";
 import type { Page } from "~/models/paging";
 import type { HistoryEvent, HistoryRecord } from "~/models/queue/history";
-import type { QueueItem, QueueRemoval, RemovalSettings } from "~/models/queue/queue-item";
+import type {
+	DownloadOrigin,
+	ImportRetryOutcome,
+	QueueItem,
+	QueueRemoval,
+	RemovalSettings,
+} from "~/models/queue/queue-item";
 import type { AlbumOperations } from "./album-operations";
 import type { BacklogOperations } from "./backlog-operations";
 import type { ServiceClient } from "./service-client";
@@ -38,10 +44,15 @@ export interface QueueOperations {
 	/** Whether `QueueRemoval.removeFromClient` also deletes the data. */
 	removalDeletesData: boolean;
 	getRemovalSettings?(signal?: AbortSignal): Promise<RemovalSettings>;
-	removeQueueItem(item: QueueItem, removal: QueueRemoval): Promise<void>;
+	getDownloadOrigin?(downloadId: string): Promise<DownloadOrigin>;
+	/** Resolves with `absent`, and has no other effect, when the item had already left the queue. */
+	removeQueueItem(item: QueueItem, removal: QueueRemoval): Promise<"removed" | "absent">;
+	/** Blocklists the release of a grab record and deletes nothing. See `RemovalSettings.redownloadsFailed`. */
+	failGrab?(grabRecordId: number): Promise<void>;
 	/** Sends a delayed release to the download client now. */
 	grabQueueItem?(item: QueueItem): Promise<void>;
-	retryImport(item: QueueItem): Promise<void>;
+	/** Throws `no_effect` when the import stays blocked. */
+	retryImport(item: QueueItem): Promise<ImportRetryOutcome>;
 }
 
 export interface TimelineOperations {

@@ -3,17 +3,20 @@ import type { DownloadState } from "~/models/queue/download";
 import type { QueueItem, QueueProblem } from "~/models/queue/queue-item";
 import type { QueueOperations } from "../capabilities/library-manager";
 import {
-	type JsonObject,
 	readEnum,
 	readNumber,
 	readObjects,
 	readOptionalString,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import type { ListenarrApi } from "./api";
 import type { BookReferenceCache, ReferenceMap } from "./library";
+import type { QueueItemWire, QueueSnapshotWire } from "./queue-wire-types";
+
+type RawItem = Unverified<QueueItemWire>;
 
 const STATES: Record<string, DownloadState> = {
 	downloading: "downloading",
@@ -37,12 +40,12 @@ const CLIENT_PROTOCOLS: Record<string, DownloadProtocol> = {
 	nzbget: "usenet",
 };
 
-/** `moved` is already imported. A setting also lists the completed downloads of other programs. */
-function isPending({ status, audiobookId }: JsonObject): boolean {
+/** A `moved` item is already imported. A `completed` one without `audiobookId` belongs to another program. */
+function isPending({ status, audiobookId }: RawItem): boolean {
 	return status === "completed" ? typeof audiobookId === "number" : status !== "moved";
 }
 
-function mapQueueItem(instanceId: string, raw: JsonObject, references: ReferenceMap): QueueItem {
+function mapQueueItem(instanceId: string, raw: RawItem, references: ReferenceMap): QueueItem {
 	const state = readEnum(raw.status, STATES, "queued");
 	const problemType = readEnum<QueueProblem["type"] | null>(raw.status, PROBLEM_TYPES, null);
 	const clientType = readString(raw.downloadClientType).toLowerCase();
@@ -62,6 +65,8 @@ function mapQueueItem(instanceId: string, raw: JsonObject, references: Reference
 		downloadedBytes: readNumber(raw.downloaded),
 		speedBps: readNumber(raw.downloadSpeed),
 		problem: problemType && { type: problemType, messages: readStrings([raw.errorMessage]) },
+		canRetryImport: true,
+		hasPostImportCategory: false,
 	};
 }
 
@@ -69,10 +74,17 @@ export function createQueueOperations(
 	api: ListenarrApi,
 	books: BookReferenceCache,
 ): QueueOperations {
-	async function listRawItems(signal?: AbortSignal): Promise<JsonObject[]> {
-		const { items } = await api.requestObject("/download/queue", { signal });
+	async function listRawItems(signal?: AbortSignal): Promise<RawItem[]> {
+		const { items, hasUnavailableClients } = await api.requestObject<QueueSnapshotWire>(
+			"/download/queue",
+			{ signal },
+		);
 		if (!Array.isArray(items)) throw new ServiceError("invalid_response");
-		return readObjects(items).filter(isPending);
+		const pendingItems = readObjects<QueueItemWire>(items).filter(isPending);
+		// Listenarr lists nothing for a client that it cannot reach, so the empty list proves nothing.
+		if (pendingItems.length === 0 && hasUnavailableClients === true)
+			throw new ServiceError("server_error", { reason: "queue_client_unavailable" });
+		return pendingItems;
 	}
 
 	return {
@@ -85,7 +97,7 @@ export function createQueueOperations(
 		},
 		async removeQueueItem(item, { removeFromClient }) {
 			const raw = (await listRawItems()).find(({ id }) => id === item.id);
-			if (!raw) throw new ServiceError("not_found");
+			if (!raw) return "absent";
 			await api.request(`/download/queue/${encodeURIComponent(item.id)}`, {
 				method: "DELETE",
 				// `force` removes only Listenarr's own record.
@@ -94,11 +106,13 @@ export function createQueueOperations(
 					force: !removeFromClient,
 				},
 			});
+			return "removed";
 		},
 		async retryImport(item) {
 			await api.request(`/downloads/${encodeURIComponent(item.id)}/retry-import`, {
 				method: "POST",
 			});
+			return "importing";
 		},
 	};
 }

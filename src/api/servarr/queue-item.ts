@@ -1,16 +1,19 @@
 import type { DownloadState } from "~/models/queue/download";
 import type { QueueItem, QueueProblem } from "~/models/queue/queue-item";
 import {
-	type JsonObject,
 	readEnum,
 	readNumber,
 	readObjects,
 	readOptionalString,
 	readString,
 	readStrings,
+	type Unverified,
 } from "../http/decode";
 import { type ManagerProfile, readTitleReference } from "./manager-profile";
+import type { QueueRowWire, StatusMessageWire } from "./queue-wire-types";
 import { readProtocol, readQualityName } from "./release";
+
+type RawRow = Unverified<QueueRowWire>;
 
 const STATES: Record<string, DownloadState> = {
 	downloading: "downloading",
@@ -32,7 +35,7 @@ function readTimeSpan(value: unknown): number {
 	return ((Number(days) * 24 + Number(hours)) * 60 + Number(minutes)) * 60 + Number(seconds);
 }
 
-function readProblemType(raw: JsonObject): QueueProblem["type"] | null {
+function readProblemType(raw: RawRow): QueueProblem["type"] | null {
 	const trackedState = readString(raw.trackedDownloadState);
 	const hasWarning =
 		raw.trackedDownloadStatus === "warning" || raw.trackedDownloadStatus === "error";
@@ -46,11 +49,11 @@ function readProblemType(raw: JsonObject): QueueProblem["type"] | null {
 	return raw.status === "warning" || hasWarning ? "warning" : null;
 }
 
-function readProblem(raw: JsonObject): QueueProblem | null {
+function readProblem(raw: RawRow): QueueProblem | null {
 	const type = readProblemType(raw);
 	if (!type) return null;
 	// An entry's `title` is a file name when it has messages, and the message itself when it has none.
-	const statusMessages = readObjects(raw.statusMessages).flatMap((entry) => {
+	const statusMessages = readObjects<StatusMessageWire>(raw.statusMessages).flatMap((entry) => {
 		const messages = readStrings(entry.messages);
 		return messages.length > 0 ? messages : [readString(entry.title)];
 	});
@@ -58,12 +61,12 @@ function readProblem(raw: JsonObject): QueueProblem | null {
 	return { type, messages: [...messages].filter((message) => message !== "") };
 }
 
-function readStage(raw: JsonObject): QueueItem["stage"] {
+function readStage(raw: RawRow): QueueItem["stage"] {
 	if (DELAYED_STATUSES.includes(readString(raw.status))) return "delayed";
 	return raw.status === "completed" ? "importing" : "downloading";
 }
 
-function mapQueueRow(instanceId: string, profile: ManagerProfile, raw: JsonObject): QueueItem {
+function mapQueueRow(instanceId: string, profile: ManagerProfile, raw: RawRow): QueueItem {
 	const state = readEnum(raw.status, STATES, "queued");
 	const sizeBytes = readNumber(raw.size);
 	const remainingBytes = Math.min(sizeBytes, readNumber(raw.sizeleft));
@@ -84,6 +87,9 @@ function mapQueueRow(instanceId: string, profile: ManagerProfile, raw: JsonObjec
 		downloadedBytes: sizeBytes - remainingBytes,
 		speedBps: remainingSeconds > 0 ? Math.round(remainingBytes / remainingSeconds) : 0,
 		problem: readProblem(raw),
+		// Lidarr's refresh skips a download in this state.
+		canRetryImport: raw.trackedDownloadState !== "importFailed",
+		hasPostImportCategory: raw.downloadClientHasPostImportCategory === true,
 	};
 }
 
@@ -91,7 +97,7 @@ function mapQueueRow(instanceId: string, profile: ManagerProfile, raw: JsonObjec
 export function groupQueueRows(
 	instanceId: string,
 	profile: ManagerProfile,
-	rows: JsonObject[],
+	rows: RawRow[],
 ): QueueItem[] {
 	const items = new Map<string, QueueItem>();
 	for (const raw of rows) {

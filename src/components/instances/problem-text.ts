@@ -1,3 +1,5 @@
+import { listProblemMessages } from "~/components/queue/row-text";
+import { describeFailingTracker } from "~/components/queue/seeding-text";
 import { t } from "~/i18n";
 import { describeFailure } from "~/i18n/describe-failure";
 import { describeParts } from "~/i18n/describe-parts";
@@ -44,9 +46,11 @@ export function describeProblem(problem: StackProblem): { title: string; message
 				title: t(`dashboard.problems.download.${problem.cause.type}`, {
 					title: parts ? `${name} (${parts})` : name,
 				}),
-				message: problem.cause.messages[0],
+				message: listProblemMessages(problem.row)[0],
 			};
 		}
+		case "tracker":
+			return describeFailingTracker(problem.tracker);
 		case "low_disk": {
 			const { label, freeBytes } = problem.disk;
 			return {

@@ -15,7 +15,7 @@ import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
-import { openTitle } from "../navigation/title-links";
+import { openTitleOrEpisode } from "../navigation/title-links";
 import { RowColumns } from "./row-columns";
 import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
 
@@ -86,7 +86,10 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 	);
 	if (!title) return <View style={styles.row}>{content}</View>;
 	return (
-		<Pressable onPress={() => openTitle(instanceId, title.titleId)} style={styles.row}>
+		<Pressable
+			onPress={() => openTitleOrEpisode(instanceId, title.titleId, entry.parts)}
+			style={styles.row}
+		>
 			{content}
 		</Pressable>
 	);

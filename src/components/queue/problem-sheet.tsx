@@ -12,7 +12,7 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { openDownload } from "./row-links";
 import { getRowHeading } from "./row-poster";
-import { describeProblemCause } from "./row-text";
+import { describeProblemCause, getProblemTone, listProblemMessages } from "./row-text";
 import { useFixActions } from "./use-fix-actions";
 import { useRowNames } from "./use-row-names";
 
@@ -30,15 +30,17 @@ export function ProblemSheet({ row }: { row: QueueRow }) {
 	return (
 		<Sheet {...getRowHeading(row)}>
 			<Notice
-				tone={problem.type === "failed" ? "error" : "warning"}
+				tone={getProblemTone(row)}
 				title={t(`queue.problem.${problem.type}.title`)}
 				message={describeProblemCause(row, problem, names)}
 			>
-				{problem.messages.slice(0, MAX_MESSAGE_COUNT).map((message) => (
-					<Text key={message} variant="caption" selectable style={styles.message}>
-						{message}
-					</Text>
-				))}
+				{listProblemMessages(row)
+					.slice(0, MAX_MESSAGE_COUNT)
+					.map((message) => (
+						<Text key={message} variant="caption" selectable style={styles.message}>
+							{message}
+						</Text>
+					))}
 			</Notice>
 			<View style={styles.mainFix}>
 				<Button

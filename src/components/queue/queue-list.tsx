@@ -1,124 +1,171 @@
-import { router } from "expo-router";
+import { useAtomValue } from "jotai";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { SERVICES } from "~/api/registry";
+import type { Instance } from "~/models/instances/instance";
 import {
 	EMPTY_QUEUE_FILTER,
+	filterByStatus,
 	filterRows,
 	groupRowsByView,
 	isFiltered,
+	isRowInView,
+	QUEUE_VIEWS,
 	type QueueFilter,
 	type QueueView,
+	type StatusFilter,
 } from "~/models/queue/queue-view";
-import { Button } from "~/primitives/button";
-import { DownloadIcon, FilterIcon, SuccessIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
+import { countCrossSeeds, listFailingTrackers } from "~/models/queue/seeding-view";
+import { SegmentedControl } from "~/primitives/segmented-control";
 import type { Queue } from "~/queries/queue/use-queue";
+import { queueSortAtom, seedingSortAtom, trackerRulesAtom } from "~/state/queue";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { ScreenList } from "../screen/screen-list";
+import { EmptyQueue } from "./empty-queue";
+import { FailingTrackerNotice } from "./failing-tracker";
+import { HistoryLinks } from "./history-links";
 import { QueueControls } from "./queue-controls";
 import { QueueListRow, QueueSkeleton } from "./queue-row";
 import { QueueSelectionBar } from "./queue-selection-bar";
+import { getRowTitle } from "./row-text";
+import { SeedingRow } from "./seeding-row";
+import { SeedingTotals } from "./seeding-totals";
 import { useSortedRows } from "./use-sorted-rows";
 
-type EmptyQueueProps = {
-	view: QueueView;
-	hasFilter: boolean;
-	onClearFilter(): void;
-	onShowActive(): void;
-	idleAction?: ReactNode;
-};
+const PROTOCOLS_BY_VIEW = { active: null, seeding: "torrent", problems: null, done: "usenet" };
 
-function EmptyQueue({ view, hasFilter, onClearFilter, onShowActive, idleAction }: EmptyQueueProps) {
-	const { t } = useTranslation();
-	const cause = hasFilter ? "filtered" : view;
-	const { icon, onPress } = {
-		filtered: { icon: FilterIcon, onPress: onClearFilter },
-		active: { icon: DownloadIcon, onPress: () => router.push("/activity") },
-		problems: { icon: SuccessIcon, onPress: onShowActive },
-		done: { icon: DownloadIcon, onPress: onShowActive },
-	}[cause];
-	return (
-		<MessagePanel
-			isAtTop={hasFilter}
-			icon={icon}
-			title={t(`queue.empty.${cause}.title`)}
-			message={t(`queue.empty.${cause}.message`)}
-		>
-			{cause === "active" && idleAction ? (
-				idleAction
-			) : (
-				<Button label={t(`queue.empty.${cause}.action`)} variant="secondary" onPress={onPress} />
-			)}
-		</MessagePanel>
+/** Seeding needs a torrent client, and Done a Usenet client. */
+function listViews(instances: Instance[]): QueueView[] {
+	return QUEUE_VIEWS.filter(
+		(view) =>
+			PROTOCOLS_BY_VIEW[view] === null ||
+			instances.some(({ type }) => SERVICES[type].protocol === PROTOCOLS_BY_VIEW[view]),
 	);
 }
 
-type QueueListProps = {
-	/** The result of `useQueue`. */
-	queue: Queue;
-	/** Scrolls with the rows, above their controls. It gets the screen's margins and gaps. */
-	header: ReactNode;
-	/** Replaces the button that is shown while nothing is downloading. */
-	idleAction?: ReactNode;
-	initialView?: QueueView;
-	initialInstanceId?: string;
-};
-
-/** The body of a `Screen`: the queue's rows with their views, filters, sort and multi-select. */
-export function QueueList({
-	queue,
-	header,
-	idleAction,
-	initialView = "active",
-	initialInstanceId,
-}: QueueListProps) {
-	const { rows, states, staleIds, isLoading } = queue;
-	const [view, setView] = useState(initialView);
-	const [chosenFilter, setFilter] = useState<QueueFilter>({
-		...EMPTY_QUEUE_FILTER,
-		instanceId: initialInstanceId ?? null,
-	});
+/** `selectedKeys` is null outside selection mode. */
+function useSelection() {
 	const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string> | null>(null);
-	const toggleSelection = useCallback((key: string) => {
+	const toggleKey = useCallback((key: string) => {
 		setSelectedKeys((current) => {
 			const keys = new Set(current);
 			if (!keys.delete(key)) keys.add(key);
 			return keys;
 		});
 	}, []);
+	return { selectedKeys, setSelectedKeys, toggleKey };
+}
+
+type QueueListProps = {
+	/** The result of `useQueue`. */
+	queue: Queue;
+	/** Above the views. Like `activeSummary`, it scrolls with the rows and gets the screen's margins. */
+	notices: ReactNode;
+	/** The speeds above the rows of the view `active`. */
+	activeSummary: ReactNode;
+	/** Replaces the button that is shown while nothing is downloading. */
+	idleAction?: ReactNode;
+	initialView?: QueueView;
+	initialFilter?: Partial<QueueFilter>;
+};
+
+/** The body of a `Screen`: the queue's rows with their views, filters, sort and multi-select. */
+export function QueueList({
+	queue: { rows, states, staleIds, isLoading },
+	notices,
+	activeSummary,
+	idleAction,
+	initialView = "active",
+	initialFilter,
+}: QueueListProps) {
+	const { t } = useTranslation();
+	const rules = useAtomValue(trackerRulesAtom);
+	const queueSort = useAtomValue(queueSortAtom);
+	const seedingSort = useAtomValue(seedingSortAtom);
+	const [chosenView, setChosenView] = useState(initialView);
+	const [chosenFilter, setFilter] = useState({ ...EMPTY_QUEUE_FILTER, ...initialFilter });
+	const [status, setStatus] = useState<StatusFilter | null>(null);
+	const { selectedKeys, setSelectedKeys, toggleKey } = useSelection();
 
 	const instances = states.map(({ instance }) => instance);
+	const views = listViews(instances);
+	const view = views.includes(chosenView) ? chosenView : "active";
 	const isInstanceListed = instances.some(({ id }) => id === chosenFilter.instanceId);
 	const filter = isInstanceListed ? chosenFilter : { ...chosenFilter, instanceId: null };
-	const rowsByView = groupRowsByView(filterRows(rows, filter));
-	const visibleRows = useSortedRows(rowsByView[view], states);
-	const { active, problems, done } = rowsByView;
-
-	const controls = (
-		<QueueControls
-			view={view}
-			rowCounts={
-				isLoading
-					? undefined
-					: { active: active.length, problems: problems.length, done: done.length }
-			}
-			filter={filter}
-			instances={instances}
-			onChangeView={setView}
-			onChangeFilter={setFilter}
-			onStartSelection={() => setSelectedKeys(new Set())}
-		/>
+	const filteredRows = filterRows(rows, filter, getRowTitle);
+	const rowsByView = groupRowsByView(filteredRows);
+	const failingTrackers = listFailingTrackers(filteredRows);
+	const sort = view === "seeding" ? seedingSort : queueSort;
+	const visibleRows = useSortedRows(filterByStatus(rowsByView[view], status, rules), sort, states);
+	const crossSeedCounts = countCrossSeeds(
+		view === "seeding" ? rows.filter((row) => isRowInView(row, "seeding")) : [],
 	);
-	const emptyState = (
-		<EmptyQueue
-			view={view}
-			hasFilter={isFiltered(filter)}
-			onClearFilter={() => setFilter(EMPTY_QUEUE_FILTER)}
-			onShowActive={() => setView("active")}
-			idleAction={idleAction}
+	const trackerNotices = (view === "problems" ? failingTrackers : []).map((tracker) => (
+		<FailingTrackerNotice
+			key={tracker.host}
+			tracker={tracker}
+			onShow={(trackerView) => {
+				setFilter({ ...filter, tracker: tracker.host });
+				showView(trackerView);
+			}}
 		/>
+	));
+
+	function showView(nextView: QueueView): void {
+		setChosenView(nextView);
+		setStatus(null);
+	}
+
+	function getViewLabel(value: QueueView): string {
+		const name = t(`queue.view.${value}`);
+		const count = rowsByView[value].length + (value === "problems" ? failingTrackers.length : 0);
+		return isLoading ? name : t("queue.view.withCount", { name, count });
+	}
+
+	function renderEmptyList() {
+		if (isLoading) return <QueueSkeleton />;
+		if (trackerNotices.length > 0) return null;
+		return (
+			<EmptyQueue
+				states={states}
+				cause={isFiltered(filter) || status ? "filtered" : view}
+				onClearFilter={() => {
+					setFilter(EMPTY_QUEUE_FILTER);
+					setStatus(null);
+				}}
+				onShowActive={() => showView("active")}
+				idleAction={idleAction}
+			/>
+		);
+	}
+
+	const header = (
+		<View style={styles.header}>
+			{notices}
+			<SegmentedControl<QueueView>
+				segments={views.map((value) => ({ value, label: getViewLabel(value) }))}
+				selectedValue={view}
+				onChange={showView}
+				fitsContent
+			/>
+			{view === "active" && activeSummary}
+			{view === "seeding" && <SeedingTotals rows={isLoading ? undefined : visibleRows} />}
+			{view === "done" && <HistoryLinks instances={instances} />}
+			{trackerNotices}
+			<QueueControls
+				view={view}
+				allRows={rows}
+				viewRows={rowsByView[view]}
+				filter={filter}
+				status={status}
+				instances={instances}
+				onChangeFilter={setFilter}
+				onChangeStatus={setStatus}
+				onStartSelection={() => setSelectedKeys(new Set())}
+			/>
+		</View>
 	);
 	return (
 		<>
@@ -126,21 +173,22 @@ export function QueueList({
 				data={visibleRows}
 				horizontalPadding={0}
 				keyExtractor={({ key }) => key}
-				renderItem={({ item: row }) => (
-					<QueueListRow
-						row={row}
-						isStale={staleIds.has(row.sourceId)}
-						isSelected={selectedKeys?.has(row.key)}
-						onToggleSelection={toggleSelection}
-					/>
-				)}
-				ListHeaderComponent={
-					<View style={styles.header}>
-						{header}
-						{controls}
-					</View>
-				}
-				ListEmptyComponent={isLoading ? <QueueSkeleton /> : emptyState}
+				getItemType={() => (view === "seeding" ? "seeding" : "transfer")}
+				renderItem={({ item: row }) => {
+					const rowProps = {
+						row,
+						isStale: staleIds.has(row.sourceId),
+						isSelected: selectedKeys?.has(row.key),
+						onToggleSelection: toggleKey,
+					};
+					return view === "seeding" ? (
+						<SeedingRow {...rowProps} crossSeedCount={crossSeedCounts.get(row.key) ?? 0} />
+					) : (
+						<QueueListRow {...rowProps} />
+					);
+				}}
+				ListHeaderComponent={header}
+				ListEmptyComponent={renderEmptyList()}
 			/>
 			{selectedKeys && (
 				<QueueSelectionBar
@@ -154,5 +202,5 @@ export function QueueList({
 }
 
 const styles = StyleSheet.create({
-	header: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
+	header: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -17,7 +17,10 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { SCREEN_MARGIN } from "~/theme/tokens";
+import { OpenRowHighlight } from "../navigation/open-row-highlight";
+import { useDetailLink } from "../navigation/use-detail-link";
 import { ProblemSheet } from "./problem-sheet";
+import { RowUnconfirmedBadge } from "./row-badge";
 import { RowColumns } from "./row-columns";
 import { openDownload } from "./row-links";
 import { RowMenu } from "./row-menu";
@@ -29,7 +32,7 @@ import { useRowSwipe } from "./use-row-swipe";
 
 type QueueListRowProps = {
 	row: QueueRow;
-	/** The row's figures are cached, because its instance cannot be reached. */
+	/** The row's values are cached, because its instance cannot be reached. */
 	isStale?: boolean;
 	/** Set while the list is in selection mode. */
 	isSelected?: boolean;
@@ -68,7 +71,11 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 		<>
 			<View style={styles.bar}>
 				{/* The key stops a recycled row from animating from another download's progress. */}
-				<ProgressBar key={row.key} percent={row.progress} color={color} />
+				<ProgressBar
+					key={row.key}
+					percent={download?.postProcessing?.progress ?? row.progress}
+					color={color}
+				/>
 			</View>
 			<View style={styles.line}>
 				<Text variant="caption" color={color} isTabular style={styles.shrink}>
@@ -78,6 +85,7 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 						problem && !isStale && t("queue.tapToFix"),
 					)}
 				</Text>
+				<RowUnconfirmedBadge row={row} />
 				<Text variant="caption" color="secondary" isTabular>
 					{status.metric}
 				</Text>
@@ -127,6 +135,11 @@ export const QueueListRow = memo(function QueueListRow({
 	const { isRevealed, close, swipeableKey, swipeableProps } = useRowSwipe(
 		`${row.key}/${isSelecting}`,
 	);
+	const { download } = row;
+	const { isOpen, isBesideDetail, openDetail } = useDetailLink({
+		instanceId: row.sourceId,
+		downloadId: download?.id ?? row.key,
+	});
 	const toggleSelection = onToggleSelection && (() => onToggleSelection(row.key));
 	const openMenu = () => openSheet(<RowMenu row={row} onSelect={toggleSelection} />);
 
@@ -134,8 +147,8 @@ export const QueueListRow = memo(function QueueListRow({
 		// A browser also reports the end of a swipe as a press.
 		if (isRevealed) return;
 		if (isSelecting) toggleSelection?.();
+		else if (download && (isBesideDetail || !row.problem)) openDetail(() => openDownload(download));
 		else if (row.problem) openSheet(<ProblemSheet row={row} />);
-		else if (row.download) openDownload(row.download);
 		else openMenu();
 	}
 
@@ -161,6 +174,7 @@ export const QueueListRow = memo(function QueueListRow({
 				)}
 			>
 				<View style={styles.row}>
+					{isOpen && <OpenRowHighlight overhang={-4} />}
 					<Pressable
 						role={isSelecting ? "checkbox" : "button"}
 						aria-checked={isSelected}

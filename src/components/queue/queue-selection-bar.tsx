@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
 import type { PauseAction, QueueRow } from "~/models/queue/queue-row";
+import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SelectionBar } from "../selection-bar";
+import { BulkMenu } from "./bulk-menu";
 import { filterByPauseAction, useQueueActions } from "./use-queue-actions";
 
 type QueueSelectionBarProps = {
@@ -13,12 +15,17 @@ type QueueSelectionBarProps = {
 
 export function QueueSelectionBar({ visibleRows, selectedKeys, onChange }: QueueSelectionBarProps) {
 	const { t } = useTranslation();
+	const { openSheet } = useSheet();
 	const actions = useQueueActions();
 	const getDisabledReason = useWriteDisabledReasonGetter();
 	// A row that a filter or a poll has hidden is never acted on.
 	const selectedRows = visibleRows.filter(({ key }) => selectedKeys.has(key));
-	const writableRows = selectedRows.filter(({ sourceId }) => !getDisabledReason(sourceId));
-	const removalBlock = actions.getRemovalBlock(selectedRows);
+	// A write goes to all selected rows, so that its report counts those that it could not change.
+	const writableRows = selectedRows.filter(
+		({ download }) => download && !getDisabledReason(download.instanceId),
+	);
+	const downloads = selectedRows.flatMap(({ download }) => download ?? []);
+	const removalDisabledReason = actions.getRemovalDisabledReason(selectedRows);
 	const endSelection = () => onChange(null);
 
 	function createPauseButton(action: PauseAction) {
@@ -26,7 +33,7 @@ export function QueueSelectionBar({ visibleRows, selectedKeys, onChange }: Queue
 			label: t(`queue.action.${action}`),
 			disabled: filterByPauseAction(writableRows, action).length === 0,
 			onPress: () => {
-				actions.setPaused(writableRows, action);
+				actions.setPaused(selectedRows, action);
 				endSelection();
 			},
 		};
@@ -37,14 +44,19 @@ export function QueueSelectionBar({ visibleRows, selectedKeys, onChange }: Queue
 			selectedCount={selectedRows.length}
 			totalCount={visibleRows.length}
 			description={selectedRows.length === 0 ? t("queue.selection.hint") : undefined}
-			disabledReason={removalBlock}
+			disabledReason={removalDisabledReason}
 			actions={[
 				createPauseButton("pause"),
 				createPauseButton("resume"),
 				{
+					label: t("queue.selection.more"),
+					disabled: writableRows.length === 0,
+					onPress: () => openSheet(<BulkMenu downloads={downloads} onSend={endSelection} />),
+				},
+				{
 					label: t("queue.action.remove"),
 					variant: "destructive",
-					disabled: selectedRows.length === 0 || removalBlock !== null,
+					disabled: selectedRows.length === 0 || removalDisabledReason !== null,
 					onPress: () => actions.openRemoveSheet(selectedRows, endSelection),
 				},
 			]}

@@ -1,132 +1,166 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatBytes } from "~/i18n/format";
+import { formatBytes, formatReleaseName, joinLabels } from "~/i18n/format";
+import { planRemoval } from "~/models/queue/queue-removal";
+import type { QueueRow } from "~/models/queue/queue-row";
 import {
 	canChooseDataRemoval,
-	planRemoval,
+	canStopTracking,
+	DEFAULT_REMOVAL_CHOICES,
 	type RemovalChoices,
-} from "~/models/queue/queue-removal";
-import type { QueueRow } from "~/models/queue/queue-row";
+} from "~/models/queue/row-removal";
+import { Button } from "~/primitives/button";
 import { ChoiceRow } from "~/primitives/choice-row";
-import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
-import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
+import type { SheetHeading } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { showToast } from "~/primitives/toast";
-import { removeRows } from "~/queries/queue/queue-writes";
-import { useRuntime } from "~/runtime/app-runtime";
+import { stopTrackingWrite } from "~/queries/queue/queue-writes";
+import { removeRowsWrite } from "~/queries/queue/removal-writes";
+import { usePlan } from "~/queries/use-plan";
+import { useWrite } from "~/queries/use-write";
+import { PlanSheet } from "../plan-sheet";
+import { describeRemovalPlan } from "./removal-text";
 import { getRowHeading } from "./row-poster";
-import { getRowTitle } from "./row-text";
-import { useRowNames } from "./use-row-names";
+import { useInstanceNameGetter } from "./use-row-names";
 
 type RemoveSheetProps = {
 	rows: QueueRow[];
-	initialBlocklist?: RemovalChoices["blocklist"];
-	/** Runs when the user confirms, before the requests finish. */
+	initialChoices?: Partial<RemovalChoices>;
+	/** Runs when the removal starts, before its requests finish. */
 	onConfirm?: () => void;
 };
 
-export function RemoveSheet({ rows, initialBlocklist = "none", onConfirm }: RemoveSheetProps) {
-	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const { openSheet } = useSheet();
-	const [deleteData, setDeleteData] = useState(false);
-	const [blocklist, setBlocklist] = useState(initialBlocklist);
-	const choices = { deleteData, blocklist };
-	const onlyRow = rows.length === 1 ? rows[0] : undefined;
-	const names = useRowNames(onlyRow);
-	const { mutate: startRemoval } = useMutation({
-		mutationFn: () => removeRows(runtime, rows, choices),
-		onSuccess: () =>
-			showToast({
-				title: t(`queue.remove.done.${blocklist}`),
-				message: onlyRow ? getRowTitle(onlyRow) : t("queue.downloadCount", { count: rows.length }),
-			}),
-	});
+type ChoicesProps = {
+	rows: QueueRow[];
+	/** The number of selected torrents that the plan protects unless `choices.includesOwed` is set. */
+	owedCount: number;
+	canDeleteData: boolean;
+	choices: RemovalChoices;
+	onChange(changes: Partial<RemovalChoices>): void;
+};
 
-	const effects = rows.map((row) => planRemoval(row, choices).effect);
-	const deletedRows = rows.filter((_row, index) => effects[index] === "files_deleted");
-	const effectSentences = [...new Set(effects)].map((effect) =>
-		onlyRow
-			? t(`queue.remove.effect.${effect}`, names)
-			: t(`queue.remove.bulkEffect.${effect}`, {
-					count: effects.filter((other) => other === effect).length,
-				}),
-	);
-	const canDeleteData = rows.some(canChooseDataRemoval);
+function RemovalChoiceRows({ rows, owedCount, canDeleteData, choices, onChange }: ChoicesProps) {
+	const { t } = useTranslation();
+	const { deleteData, blocklist, includesOwed } = choices;
 	const canBlocklist = rows.some(({ item }) => item?.canBlocklist);
 	const isBlocklisted = blocklist !== "none";
-	if (
-		isBlocklisted &&
-		effects.some((effect) => effect === "files_kept" || effect === "stays_in_client")
-	)
-		effectSentences.push(t("queue.remove.blocklistCaveat"));
-	const heading = onlyRow
-		? getRowHeading(onlyRow)
-		: { title: t("queue.remove.title", { count: rows.length }) };
-
-	function removeNow(): void {
-		startRemoval();
-		onConfirm?.();
-	}
-
-	function confirmDeletion(): void {
-		const size = formatBytes(deletedRows.reduce((sum, row) => sum + row.downloadedBytes, 0));
-		openSheet(
-			<ConfirmSheet
-				title={t("queue.remove.confirm.title", { size })}
-				subtitle={
-					onlyRow ? getRowTitle(onlyRow) : t("queue.downloadCount", { count: deletedRows.length })
-				}
-				message={t("queue.remove.confirm.message")}
-				confirmLabel={t("queue.remove.confirm.button")}
-				onConfirm={removeNow}
-			/>,
-		);
-	}
-
+	if (!canDeleteData && !canBlocklist && owedCount === 0) return null;
 	return (
-		<ConfirmSheet
-			{...heading}
-			confirmLabel={t(deletedRows.length > 0 ? "queue.remove.withFiles" : "queue.action.remove")}
-			onConfirm={deletedRows.length > 0 ? confirmDeletion : removeNow}
-		>
-			{(canDeleteData || canBlocklist) && (
-				<RowGroup>
-					{canDeleteData && (
-						<ChoiceRow
-							role="checkbox"
-							title={t("queue.remove.deleteData")}
-							isSelected={deleteData}
-							onPress={() => setDeleteData(!deleteData)}
-						/>
-					)}
-					{canBlocklist && (
-						<ChoiceRow
-							role="checkbox"
-							title={t("queue.remove.blocklist", { count: rows.length })}
-							subtitle={t("queue.remove.blocklistHint", { count: rows.length })}
-							isSelected={isBlocklisted}
-							onPress={() => setBlocklist(isBlocklisted ? "none" : "blocklist_and_search")}
-						/>
-					)}
-					{isBlocklisted && (
-						<ChoiceRow
-							role="checkbox"
-							title={t("queue.remove.search")}
-							isSelected={blocklist === "blocklist_and_search"}
-							onPress={() =>
-								setBlocklist(blocklist === "blocklist" ? "blocklist_and_search" : "blocklist")
-							}
-						/>
-					)}
-				</RowGroup>
+		<RowGroup>
+			{canDeleteData && (
+				<ChoiceRow
+					role="checkbox"
+					title={t("queue.remove.deleteData")}
+					isSelected={deleteData}
+					onPress={() => onChange({ deleteData: !deleteData })}
+				/>
 			)}
-			<Notice
-				tone={deletedRows.length > 0 ? "warning" : "neutral"}
-				message={effectSentences.join(" ")}
-			/>
-		</ConfirmSheet>
+			{owedCount > 0 && (
+				<ChoiceRow
+					role="checkbox"
+					title={t("queue.remove.includeOwed", { count: owedCount })}
+					isSelected={includesOwed}
+					onPress={() => onChange({ includesOwed: !includesOwed })}
+				/>
+			)}
+			{canBlocklist && (
+				<ChoiceRow
+					role="checkbox"
+					title={t("queue.remove.blocklist", { count: rows.length })}
+					isSelected={isBlocklisted}
+					onPress={() => onChange({ blocklist: isBlocklisted ? "none" : "blocklist_and_search" })}
+				/>
+			)}
+			{isBlocklisted && (
+				<ChoiceRow
+					role="checkbox"
+					title={t("queue.remove.search")}
+					isSelected={blocklist === "blocklist_and_search"}
+					onPress={() =>
+						onChange({
+							blocklist: blocklist === "blocklist" ? "blocklist_and_search" : "blocklist",
+						})
+					}
+				/>
+			)}
+		</RowGroup>
+	);
+}
+
+/** Offered for a torrent that its manager can drop while its client keeps it. */
+function StopTrackingButton({ row: { key, item, download } }: { row: QueueRow }) {
+	const { t } = useTranslation();
+	const { closeSheet } = useSheet();
+	const { send } = useWrite(stopTrackingWrite);
+	if (!item || download?.protocol !== "torrent" || !canStopTracking(item)) return null;
+	return (
+		<Button
+			label={t("queue.stopTracking.title")}
+			variant="secondary"
+			onPress={() => {
+				closeSheet();
+				send({ key, item });
+			}}
+		/>
+	);
+}
+
+function useRemovalHeading(rows: QueueRow[]): SheetHeading {
+	const { t } = useTranslation();
+	const [row] = rows;
+	const size = formatBytes(rows.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
+	if (!row || rows.length > 1)
+		return { title: t("queue.remove.bulkTitle", { count: rows.length }), subtitle: size };
+	const { title, subtitle, leading } = getRowHeading(row);
+	return {
+		title: t("queue.remove.title", { title: formatReleaseName(title) }),
+		subtitle: joinLabels(subtitle, size),
+		leading,
+	};
+}
+
+/** The one way to remove downloads. It plans from fresh reads, and guards cross-seeds and seeding goals. */
+export function RemoveSheet({ rows, initialChoices, onConfirm }: RemoveSheetProps) {
+	const { t } = useTranslation();
+	const getName = useInstanceNameGetter();
+	const heading = useRemovalHeading(rows);
+	const [choices, setChoices] = useState({ ...DEFAULT_REMOVAL_CHOICES, ...initialChoices });
+	const controls = usePlan(removeRowsWrite, rows, choices);
+	const { state, plan } = controls;
+	const guardedPlan = state && planRemoval(state, { ...choices, includesOwed: false });
+	const keepingPlan = state && planRemoval(state, { ...choices, deleteData: false });
+	// The plan that keeps the data is offered unseen, so it must remove no more rows than the shown one.
+	const offersKeeping =
+		plan?.affectedTorrents.length &&
+		keepingPlan?.deletionKeys.length === 0 &&
+		keepingPlan.removals.length === plan.removals.length;
+	const onlyRow = rows.length === 1 ? rows[0] : undefined;
+	return (
+		<PlanSheet
+			{...heading}
+			controls={controls}
+			describePlan={(shownPlan) => describeRemovalPlan(shownPlan, getName)}
+			loadingLabel={t("queue.action.remove")}
+			saferAction={
+				offersKeeping
+					? {
+							label: t("queue.remove.keepData"),
+							confirm: (onSend) => controls.confirm(onSend, { ...choices, deleteData: false }),
+						}
+					: undefined
+			}
+			extraButtons={onlyRow && <StopTrackingButton row={onlyRow} />}
+			onSend={onConfirm}
+		>
+			{state && (
+				<RemovalChoiceRows
+					rows={rows}
+					owedCount={guardedPlan?.protectedDebts.length ?? 0}
+					canDeleteData={state.targets.some(canChooseDataRemoval)}
+					choices={choices}
+					onChange={(changes) => setChoices({ ...choices, ...changes })}
+				/>
+			)}
+		</PlanSheet>
 	);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-/** Two blocks of equal width that fill the rest of a list row. */
+/** Two columns of equal width that fill the rest of a list row. */
 export function RowColumns({ first, second }: { first: ReactNode; second: ReactNode }) {
 	return (
 		<View style={styles.columns}>

@@ -16,3 +16,7 @@ export function openManualImport({ instanceId, downloadId }: ManagedItem): void 
 		params: { instanceId, downloadId },
 	});
 }
+
+export function openClientHistory(instanceId: string): void {
+	router.push({ pathname: "/client-history/[instanceId]", params: { instanceId } });
+}

@@ -5,29 +5,36 @@ import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import type { QueueItem } from "~/models/queue/queue-item";
 import { getPauseAction, type QueueRow } from "~/models/queue/queue-row";
+import { canStopTracking } from "~/models/queue/row-removal";
 import {
+	ArrowDownIcon,
+	ArrowUpIcon,
 	DeleteIcon,
 	DownloadIcon,
+	HideIcon,
 	InfoIcon,
 	LibraryIcon,
 	LinkIcon,
 	PauseIcon,
-	ResumeIcon,
 	SelectIcon,
+	SortIcon,
 	WarningIcon,
 } from "~/primitives/icons";
 import { type MenuAction, MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
+import { changeDownloadsWrite } from "~/queries/queue/download-writes";
+import { grabItemWrite, stopTrackingWrite } from "~/queries/queue/queue-writes";
+import { useWrite } from "~/queries/use-write";
 import { useEnabledInstances } from "~/state/instances";
-import { openTitle } from "../navigation/title-links";
+import { openTitleOrEpisode } from "../navigation/title-links";
+import { PrioritySheet } from "./change-sheets";
+import { PAUSE_ICONS } from "./pause-all-buttons";
 import { ProblemSheet } from "./problem-sheet";
 import { openDownload } from "./row-links";
 import { getRowHeading } from "./row-poster";
 import { getPauseLabel } from "./row-text";
 import { useQueueActions } from "./use-queue-actions";
 import { useRowNames } from "./use-row-names";
-
-export const PAUSE_ICONS = { pause: PauseIcon, resume: ResumeIcon };
 
 /** The client type that the manager's name for the client contains, if any. */
 function findClientType({ clientLabel }: QueueItem): ServiceType | undefined {
@@ -57,13 +64,45 @@ function useUnjoinedAction(row: QueueRow): MenuAction | null {
 	};
 }
 
+/** The priority and the queue position of a download that has them. */
+function useOrderActions({ download }: QueueRow): MenuAction[] {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const { send } = useWrite(changeDownloadsWrite);
+	const disabledReason = useWriteDisabledReason(download?.instanceId);
+	if (!download || download.state === "completed") return [];
+	const downloads = [download];
+	const moveActions = (["top", "bottom"] as const).map((move) => ({
+		label: t(`clients.detail.move.${move}`),
+		icon: move === "top" ? ArrowUpIcon : ArrowDownIcon,
+		disabledReason,
+		onPress: () => send({ downloads, change: { type: "position", move } }),
+	}));
+	const priorityAction = download.priority && {
+		label: t("clients.priority.title"),
+		description: t(`clients.priority.${download.priority}`),
+		icon: SortIcon,
+		disabledReason,
+		onPress: () => openSheet(<PrioritySheet downloads={downloads} />),
+	};
+	return [
+		...(download.queuePosition === null ? [] : moveActions),
+		...(priorityAction ? [priorityAction] : []),
+	];
+}
+
 export function RowMenu({ row, onSelect }: { row: QueueRow; onSelect?: () => void }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const actions = useQueueActions();
 	const disabledReason = useWriteDisabledReason(row.sourceId);
 	const unjoinedAction = useUnjoinedAction(row);
-	const { download, item, problem } = row;
+	const orderActions = useOrderActions(row);
+	const managerDisabledReason = useWriteDisabledReason(row.item?.instanceId);
+	const names = useRowNames(row);
+	const grabItem = useWrite(grabItemWrite).send;
+	const stopTracking = useWrite(stopTrackingWrite).send;
+	const { key, download, item, problem } = row;
 	const title = item?.title;
 	const pauseAction = download && getPauseAction(download);
 	return (
@@ -79,15 +118,16 @@ export function RowMenu({ row, onSelect }: { row: QueueRow; onSelect?: () => voi
 				pauseAction && {
 					label: getPauseLabel(row, pauseAction),
 					icon: PAUSE_ICONS[pauseAction],
-					disabledReason: disabledReason,
+					disabledReason,
 					onPress: () => actions.setPaused([row], pauseAction),
 				},
 				unjoinedAction,
+				...orderActions,
 				item?.stage === "delayed" && {
 					label: t("queue.fix.grab"),
 					icon: DownloadIcon,
-					disabledReason: disabledReason,
-					onPress: () => actions.retry(row, "grab"),
+					disabledReason,
+					onPress: () => grabItem(item),
 				},
 				download && {
 					label: t("queue.action.details"),
@@ -97,14 +137,22 @@ export function RowMenu({ row, onSelect }: { row: QueueRow; onSelect?: () => voi
 				title && {
 					label: t("queue.action.openTitle"),
 					icon: LibraryIcon,
-					onPress: () => openTitle(item.instanceId, title.titleId),
+					onPress: () => openTitleOrEpisode(item.instanceId, title.titleId, item.parts),
 				},
 				onSelect && { label: t("queue.action.select"), icon: SelectIcon, onPress: onSelect },
+				item?.protocol === "torrent" &&
+					canStopTracking(item) && {
+						label: t("queue.stopTracking.title"),
+						description: t("queue.stopTracking.description", names),
+						icon: HideIcon,
+						disabledReason: managerDisabledReason,
+						onPress: () => stopTracking({ key, item }),
+					},
 				{
 					label: t("queue.action.remove"),
 					icon: DeleteIcon,
 					isDestructive: true,
-					disabledReason: actions.getRemovalBlock([row]),
+					disabledReason: actions.getRemovalDisabledReason([row]),
 					onPress: () => actions.openRemoveSheet([row]),
 				},
 			]}

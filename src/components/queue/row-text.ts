@@ -1,6 +1,6 @@
 import { t } from "~/i18n";
 import { describeParts } from "~/i18n/describe-parts";
-import { formatBytes, formatDuration, formatSpeed, joinLabels } from "~/i18n/format";
+import { formatBytes, formatDuration, formatPercent, formatSpeed, joinLabels } from "~/i18n/format";
 import type { QueueProblem } from "~/models/queue/queue-item";
 import { getEtaSeconds, type PauseAction, type QueueRow } from "~/models/queue/queue-row";
 import type { ContentColor } from "~/theme/tokens";
@@ -25,15 +25,34 @@ function describeCompletedRow({ item, download }: QueueRow): Omit<RowStatus, "me
 	if (item) return { label: t("queue.state.importing"), color: "success" };
 	if (!download?.activity) return { label: t("queue.state.completed"), color: "success" };
 	const { activity, uploadSpeedBps } = download;
-	const uploadSpeed = uploadSpeedBps > 0 && `↑ ${formatSpeed(uploadSpeedBps)}`;
+	const uploadSpeed =
+		uploadSpeedBps > 0 && t("seeding.uploadSpeed", { speed: formatSpeed(uploadSpeedBps) });
 	return { label: joinLabels(t(`queue.state.${activity}`), uploadSpeed), color: "success" };
+}
+
+export function getProblemTone({ state, problem }: QueueRow): "error" | "warning" {
+	const isFatal =
+		state === "failed" || problem?.type === "failed" || problem?.type === "unregistered";
+	return isFatal ? "error" : "warning";
+}
+
+/** The services' own explanations, after the text of the client's problem code where `problem.type` lacks it. */
+export function listProblemMessages({ problem, download }: QueueRow): string[] {
+	const code = download?.problemCode;
+	const clientMessages = download?.errorMessage ? [download.errorMessage] : [];
+	const codeMessages = code && code !== problem?.type ? [t(`queue.problemCode.${code}`)] : [];
+	return [...codeMessages, ...(problem?.messages ?? clientMessages)];
 }
 
 function describeState(row: QueueRow): Omit<RowStatus, "metric"> {
 	const { problem, state, download, item } = row;
 	if (problem) {
-		const color = problem.type === "failed" ? "error" : "warning";
-		return { label: t(`queue.problem.${problem.type}.title`), color };
+		return { label: t(`queue.problem.${problem.type}.title`), color: getProblemTone(row) };
+	}
+	if (download?.postProcessing) {
+		const { stage, progress } = download.postProcessing;
+		const percent = progress !== null && formatPercent(progress);
+		return { label: joinLabels(t(`queue.postProcessing.${stage}`), percent), color: "progress" };
 	}
 	if (state === "completed") return describeCompletedRow(row);
 	if (item?.stage === "delayed") return { label: t("queue.state.delayed"), color: "secondary" };
@@ -61,5 +80,6 @@ export function describeProblemCause(
 	names: RowNames,
 ): string {
 	const source = download && problem !== item?.problem ? names.client : names.manager;
-	return t(`queue.problem.${problem.type}.cause`, { ...names, source });
+	const tracker = download?.torrent?.trackerHost ?? t("seeding.unnamedTracker");
+	return t(`queue.problem.${problem.type}.cause`, { ...names, source, tracker });
 }

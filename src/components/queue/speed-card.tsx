@@ -1,58 +1,34 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
 import { formatDuration, joinLabels, splitSpeed } from "~/i18n/format";
-import { getPauseAllAction } from "~/models/queue/pause-all";
-import { type PauseAction, summarizeRows } from "~/models/queue/queue-row";
+import { summarizeRows } from "~/models/queue/queue-row";
 import { Card } from "~/primitives/card";
-import { playConfirmHaptic } from "~/primitives/haptics";
-import { IconButton } from "~/primitives/icon-button";
 import { Pressable } from "~/primitives/pressable";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { setAllPaused } from "~/queries/queue/queue-writes";
 import type { Queue } from "~/queries/queue/use-queue";
-import { useRuntime } from "~/runtime/app-runtime";
-import { PAUSE_ICONS } from "./row-menu";
+import { isAnyInstancePending } from "~/queries/use-instance-queries";
+import { PauseAllButtons, usePauseAllTargets } from "./pause-all-buttons";
 import { Sparkline } from "./sparkline";
 import { useSpeedHistory } from "./use-speed-history";
 
-function getSpeedStatus({ states, staleIds, clients }: Queue, downloadingCount: number) {
+function getSpeedStatus(
+	{ states, staleIds, clients }: Queue,
+	downloadingCount: number,
+	canResumeAll: boolean,
+) {
 	if (staleIds.size === states.length) return "cached";
-	if (getPauseAllAction(clients) === "resume") return "paused";
-	return downloadingCount > 0 ? "downloading" : "idle";
-}
-
-function PauseAllButton({ queue }: { queue: Queue }) {
-	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const getDisabledReason = useWriteDisabledReasonGetter();
-	const clients = queue.clients.filter(({ instanceId }) => !getDisabledReason(instanceId));
-	const action = getPauseAllAction(clients);
-	const { mutate } = useMutation({
-		mutationFn: (chosenAction: PauseAction) => setAllPaused(runtime, clients, chosenAction),
-	});
-	return (
-		<IconButton
-			icon={PAUSE_ICONS[action ?? "pause"]}
-			label={t(`queue.speed.${action ?? "pause"}All`)}
-			shape="circle"
-			isBold={action !== "resume"}
-			disabled={action === null}
-			onPress={() => {
-				playConfirmHaptic();
-				if (action) mutate(action);
-			}}
-		/>
-	);
+	if (downloadingCount > 0) return "downloading";
+	if (canResumeAll || clients.some(({ transfer }) => transfer.isPaused)) return "paused";
+	// "Idle" speaks for every instance, so it needs a successful read of each.
+	return staleIds.size > 0 || isAnyInstancePending(states) ? "incomplete" : "idle";
 }
 
 type SpeedCardProps = {
 	/** The result of `useQueue`. */
 	queue: Queue;
-	/** Makes the figures a button. */
+	/** Makes the speed and its chart a button. */
 	onPress?: () => void;
 	style?: StyleProp<ViewStyle>;
 };
@@ -72,7 +48,8 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 		speedBps,
 		isCached || isLoading ? null : Math.max(...liveStates.map(({ updatedAt }) => updatedAt ?? 0)),
 	);
-	const status = getSpeedStatus(queue, downloadingCount);
+	const pauseAllTargets = usePauseAllTargets(queue);
+	const status = getSpeedStatus(queue, downloadingCount, pauseAllTargets.resume.length > 0);
 	const { value, unit } = splitSpeed(speedBps);
 
 	const metrics = isLoading ? (
@@ -93,7 +70,8 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 				</Text>
 				<Text variant="caption" color="secondary" isTabular>
 					{downloadingCount === 0
-						? t("queue.speed.waitingCount", { count: waitingCount })
+						? (waitingCount > 0 || status !== "incomplete") &&
+							t("queue.speed.waitingCount", { count: waitingCount })
 						: joinLabels(
 								t("queue.speed.downloadingCount", { count: downloadingCount }),
 								etaSeconds !== null &&
@@ -113,7 +91,7 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 			) : (
 				<View style={styles.content}>{metrics}</View>
 			)}
-			{clients.length > 0 && <PauseAllButton queue={queue} />}
+			{clients.length > 0 && <PauseAllButtons targets={pauseAllTargets} />}
 		</Card>
 	);
 }

@@ -9,7 +9,7 @@ import { DeleteIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
-import { PAUSE_ICONS } from "./row-menu";
+import { PAUSE_ICONS } from "./pause-all-buttons";
 import { useQueueActions } from "./use-queue-actions";
 
 const BUTTON_WIDTH = 76;
@@ -73,7 +73,7 @@ function SwipeButtons({ row, onClose }: SwipeButtonsProps) {
 				label={t("queue.action.remove")}
 				icon={DeleteIcon}
 				isDestructive
-				disabledReason={actions.getRemovalBlock([row])}
+				disabledReason={actions.getRemovalDisabledReason([row])}
 				onPress={() => actions.openRemoveSheet([row])}
 				onClose={onClose}
 			/>

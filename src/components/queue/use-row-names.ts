@@ -1,6 +1,7 @@
+import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import type { QueueRow } from "~/models/queue/queue-row";
-import { useInstance } from "~/state/instances";
+import { instancesAtom, useInstance } from "~/state/instances";
 
 export type RowNames = { manager: string; client: string };
 
@@ -13,4 +14,9 @@ export function useRowNames(row: QueueRow | undefined): RowNames {
 		manager: manager?.name ?? "",
 		client: client?.name ?? row?.item?.clientLabel ?? t("queue.unnamedClient"),
 	};
+}
+
+export function useInstanceNameGetter(): (instanceId: string) => string {
+	const instances = useAtomValue(instancesAtom);
+	return (instanceId) => instances.find(({ id }) => id === instanceId)?.name ?? "";
 }

@@ -1,28 +1,46 @@
-import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 import type { QueueRow } from "~/models/queue/queue-row";
-import { createRowSorter } from "~/models/queue/queue-view";
+import { createRowSorter, type QueueSort, type SeedingSort } from "~/models/queue/queue-sort";
 import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
-import { queueSortAtom } from "~/state/queue";
+import { useIsVisible } from "~/queries/use-is-visible";
+import { trackerRulesAtom } from "~/state/queue";
 import { useRefresh } from "../screen/use-refresh";
+
+/** The `Date.now()` value at which the screen last became visible. */
+function useFocusTime(): number {
+	const [focusedAt, setFocusedAt] = useState(Date.now);
+	const isVisible = useIsVisible();
+	useEffect(() => {
+		if (isVisible) setFocusedAt(Date.now());
+	}, [isVisible]);
+	return focusedAt;
+}
 
 /**
  * Sorts again when the screen opens, when an instance's cached data is replaced by live data, on pull
- * to refresh, and when the sort changes. Any other poll leaves the order as it is.
+ * to refresh, and when the sort or a tracker rule changes. Any other poll leaves the order as it is.
  */
-export function useSortedRows(rows: QueueRow[], states: InstanceLoadState[]): QueueRow[] {
-	const sort = useAtomValue(queueSortAtom);
-	const isRefreshing = useRefresh()?.isRefreshing;
-	const [sortRows] = useState(createRowSorter);
-	const [focusedAt, setFocusedAt] = useState(Date.now);
-	const isFocused = useIsFocused();
-	useEffect(() => {
-		if (isFocused) setFocusedAt(Date.now());
-	}, [isFocused]);
-	const liveFlags = states.map(
-		({ updatedAt }) => (updatedAt ?? 0) > focusedAt - QUEUE_POLL_INTERVAL_MS,
-	);
-	return sortRows(rows, sort, [focusedAt, isRefreshing, ...liveFlags].join());
+export function useSortedRows(
+	rows: QueueRow[],
+	sort: QueueSort | SeedingSort,
+	states: InstanceLoadState[],
+): QueueRow[] {
+	const rules = useAtomValue(trackerRulesAtom);
+	const focusedAt = useFocusTime();
+	const inputs = {
+		sort,
+		rules,
+		focusedAt,
+		isRefreshing: useRefresh()?.isRefreshing,
+		liveInstanceCount: states.filter(
+			({ updatedAt }) => (updatedAt ?? 0) > focusedAt - QUEUE_POLL_INTERVAL_MS,
+		).length,
+	};
+	const createSorter = () => ({ inputs, sortRows: createRowSorter(sort, rules) });
+	const [sorter, setSorter] = useState(createSorter);
+	const inputNames = Object.keys(inputs) as (keyof typeof inputs)[];
+	if (inputNames.some((name) => inputs[name] !== sorter.inputs[name])) setSorter(createSorter());
+	return sorter.sortRows(rows);
 }

@@ -2,6 +2,7 @@ import type { Failure } from "~/models/failure";
 import type { QueueProblem } from "~/models/queue/queue-item";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { isRowInView } from "~/models/queue/queue-view";
+import { type FailingTracker, listFailingTrackers } from "~/models/queue/seeding-view";
 import type { Disk, HealthIssue } from "./health";
 import type { Instance } from "./instance";
 
@@ -13,6 +14,7 @@ const LOW_SPACE_BYTES_OF_UNKNOWN_TOTAL = 10e9;
 export type StackProblem = { key: string } & (
 	| { type: "instance_failed"; instance: Instance; failure: Failure }
 	| { type: "download"; row: QueueRow; cause: QueueProblem }
+	| { type: "tracker"; tracker: FailingTracker }
 	| { type: "low_disk"; instance: Instance; disk: Disk }
 	| { type: "health"; instance: Instance; issue: HealthIssue }
 	| { type: "pending_requests"; instance: Instance; pendingCount: number }
@@ -43,15 +45,21 @@ export function listStackProblems(
 ): StackProblem[] {
 	const reachable = conditions.filter(({ failure }) => !failure);
 	const reachableIds = new Set(reachable.map(({ instance }) => instance.id));
+	const liveRows = rows.filter(({ sourceId }) => reachableIds.has(sourceId));
 	const problems: StackProblem[] = [
 		...conditions.flatMap(({ instance, failure }) =>
 			failure ? { type: "instance_failed" as const, key: instance.id, instance, failure } : [],
 		),
-		...rows
-			.filter((row) => isRowInView(row, "active") && reachableIds.has(row.sourceId))
+		...liveRows
+			.filter((row) => isRowInView(row, "active") || isRowInView(row, "seeding"))
 			.flatMap((row) =>
 				row.problem ? { type: "download" as const, key: row.key, row, cause: row.problem } : [],
 			),
+		...listFailingTrackers(liveRows).map((tracker) => ({
+			type: "tracker" as const,
+			key: `tracker/${tracker.host}`,
+			tracker,
+		})),
 		// Several services usually report the same disk, which then has one key.
 		...reachable.flatMap(({ instance, disks }) =>
 			disks.filter(isLowOnSpace).map((disk) => ({

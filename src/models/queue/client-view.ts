@@ -1,14 +1,15 @@
 import { type Day, insertDays } from "~/models/calendar/calendar";
-import { isHistoryEntry } from "./download";
-import type { QueueRow } from "./queue-row";
+import { type Download, isHistoryEntry } from "./download";
+import { createDownloadRow, type QueueRow } from "./queue-row";
 
 function getEndTime({ download }: QueueRow): number {
 	return Date.parse(download?.completedAt ?? "");
 }
 
-/** The Usenet jobs that have ended, newest first. */
-export function selectHistoryRows(rows: QueueRow[]): QueueRow[] {
-	return rows
+/** The Usenet jobs that have ended, newest first: those of the polled `rows`, then the older of `entries`. */
+export function selectHistoryRows(rows: QueueRow[], entries: Download[] = []): QueueRow[] {
+	const polledIds = new Set(rows.map(({ download }) => download?.id));
+	return [...rows, ...entries.filter(({ id }) => !polledIds.has(id)).map(createDownloadRow)]
 		.filter(({ download }) => download && isHistoryEntry(download))
 		.sort((first, second) => getEndTime(second) - getEndTime(first));
 }
@@ -33,9 +34,10 @@ export function sumRemainingBytes(rows: QueueRow[]): number {
 		.reduce((sum, row) => sum + Math.max(0, row.sizeBytes - row.downloadedBytes), 0);
 }
 
-export const SPEED_LIMIT_PRESETS_BPS = [0.5, 1, 2, 5, 10, 25, 50, 100].map(
-	(megabytes) => megabytes * 1_000_000,
-);
+export const SPEED_LIMIT_PRESETS_BPS = {
+	download: [0.5e6, 1e6, 2e6, 5e6, 10e6, 25e6, 50e6, 100e6],
+	upload: [0.05e6, 0.1e6, 0.25e6, 0.5e6, 1e6, 2e6, 5e6, 10e6],
+};
 
 /** Clients store whole kilobytes or kibibytes, so a preset reads back slightly changed. */
 export function isSameSpeedLimit(firstBps: number | null, secondBps: number | null): boolean {

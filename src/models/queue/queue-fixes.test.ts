@@ -27,6 +27,19 @@ test.each([
 		createProblem("client_unavailable", "delayed"),
 		["grab"],
 	],
+	[
+		"a failed Lidarr import",
+		SEEDING,
+		{ ...BLOCKED, canRetryImport: false },
+		["manual_import", "blocklist_and_search"],
+	],
+	["missing files", { state: "failed", problemCode: "missing_files" }, null, ["recheck"]],
+	[
+		"an encrypted job",
+		{ state: "paused", problemCode: "encrypted" },
+		null,
+		["enter_password", "resume"],
+	],
 ] as const)("lists the fixes of %s, then removal", (_name, download, item, expectedFixes) => {
 	expect(listFixes(createRow(download, item))).toEqual([...expectedFixes, "remove"]);
 });

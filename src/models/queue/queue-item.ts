@@ -1,6 +1,9 @@
 import type { DownloadProtocol } from "~/models/library/release";
-import type { ImageLocation, TitleKind } from "~/models/library/title";
+import type { ImageLocation, TitleKind, TitleScope } from "~/models/library/title";
 import type { DownloadState } from "./download";
+
+/** A download with more episodes than this is replaced by a search for its seasons. */
+const MAX_SEARCHED_EPISODE_COUNT = 2;
 
 /** The episodes or albums that a download or a history record covers. */
 export type CoveredPart = {
@@ -19,8 +22,19 @@ export type TitleReference = {
 };
 
 export type QueueProblem = {
-	type: "import_blocked" | "failed" | "stalled" | "client_unavailable" | "warning";
-	/** The manager's own explanations. */
+	type:
+		| "import_blocked"
+		| "failed"
+		| "stalled"
+		| "client_unavailable"
+		| "warning"
+		| "missing_files"
+		| "encrypted"
+		| "unwanted_extension"
+		| "duplicate"
+		| "unregistered"
+		| "no_metadata";
+	/** The service's own explanations. */
 	messages: string[];
 };
 
@@ -47,7 +61,17 @@ export type QueueItem = {
 	/** Derived from the remaining size and time, where the manager reports no speed. */
 	speedBps: number;
 	problem: QueueProblem | null;
+	/** False where the manager accepts a retry and ignores it. */
+	canRetryImport: boolean;
+	/** The manager can move the torrent to a category that it does not watch. */
+	hasPostImportCategory: boolean;
 };
+
+/** `importing`: the manager has accepted the files, and has not finished. */
+export type ImportRetryOutcome = "imported" | "importing";
+
+/** What a manager's history says about one download. */
+export type DownloadOrigin = { grabRecordId: number | null; isImported: boolean };
 
 /** The manager's settings that decide whether it deletes a download's data by itself. */
 export type RemovalSettings = {
@@ -57,8 +81,23 @@ export type RemovalSettings = {
 	redownloadsFailed: boolean;
 };
 
+/** The scopes in which to search for a replacement of `item`: episodes, a season, albums or the title. */
+export function listItemScopes({ title, parts }: QueueItem): TitleScope[] {
+	if (!title) return [];
+	const { titleId } = title;
+	if (parts.length === 0) return [{ type: "title", titleId }];
+	const isEpisodeList =
+		parts.length <= MAX_SEARCHED_EPISODE_COUNT && parts[0]?.seasonNumber !== null;
+	if (isEpisodeList) return parts.map(({ id }) => ({ type: "part", titleId, partId: id }));
+	const groupIds = new Set(parts.map(({ id, seasonNumber }) => seasonNumber ?? id));
+	return [...groupIds].map((groupId) => ({ type: "group", titleId, groupId }));
+}
+
 export type QueueRemoval = {
 	/** Servarr also deletes the data when this is true. */
 	removeFromClient: boolean;
-	blocklist: "none" | "blocklist" | "blocklist_and_search";
+	/** Moves the torrent to the post-import category. Only with `QueueItem.hasPostImportCategory`. */
+	changeCategory: boolean;
+	/** Starts no search. With `RemovalSettings.removesFailed` it can delete the data. */
+	blocklist: boolean;
 };

@@ -1,42 +1,139 @@
-import type { QueueRemoval } from "./queue-item";
-import type { QueueRow } from "./queue-row";
+import type { WritePlan } from "~/models/write-plan";
+import type { Download } from "./download";
+import { getDownloadKey } from "./queue-row";
+import {
+	canStopTracking,
+	planRowRemoval,
+	type RemovalChoices,
+	type RemovalTarget,
+	type RowRemoval,
+} from "./row-removal";
+import { findSeedingDebt, type SeedingDebt, type TrackerRules } from "./seeding-goal";
 
-export type RemovalChoices = { deleteData: boolean; blocklist: QueueRemoval["blocklist"] };
-
-/** What a removal does to the download's files. */
-type RemovalEffect = "files_kept" | "files_deleted" | "stays_in_client" | "nothing_downloaded";
-
-type RemovalPlan = {
-	/** The request to the manager, which goes first. */
-	manager: QueueRemoval | null;
-	/** The request to the client, unless the manager removes the download from it. */
-	client: { deleteData: boolean } | null;
-	effect: RemovalEffect;
+/** Everything that a removal depends on, read from the services. */
+export type RemovalState = {
+	targets: RemovalTarget[];
+	trackerRules: TrackerRules;
+	/** The torrent clients that could not be searched for cross-seeds. */
+	uncheckedClientIds: string[];
+	/** The managers that have imported the only target. Empty for several targets. */
+	importerIds: string[];
 };
 
-/** Whether `RemovalChoices.deleteData` changes what happens to the row's files. */
-export function canChooseDataRemoval({ download, item }: QueueRow): boolean {
-	if (item?.stage === "delayed" || download?.dataRemoval === "always") return false;
-	return download?.dataRemoval === "optional" || item?.removalDeletesData === true;
+/** `unmatched`: its manager can drop it only by deleting its data. */
+export type SkipReason = "unreadable" | "unmatched" | "owes_seeding";
+
+/** A torrent outside the removal whose files it deletes. */
+export type AffectedTorrent = {
+	download: Download;
+	/** The same client loses all its files, so it is removed too. Otherwise it stays, and breaks. */
+	isRemoved: boolean;
+	debt: SeedingDebt | null;
+};
+
+/** Each of `deletionKeys` is the key of a row whose data is deleted. */
+export type RemovalPlan = WritePlan & {
+	choices: RemovalChoices;
+	removals: RowRemoval[];
+	skipped: { target: RemovalTarget; reason: SkipReason }[];
+	/** The debts of the removed torrents. */
+	debts: SeedingDebt[];
+	/** The debts for which targets are skipped. */
+	protectedDebts: SeedingDebt[];
+	affectedTorrents: AffectedTorrent[];
+	uncheckedClientIds: string[];
+	importerIds: string[];
+};
+
+/** The debts of the target's torrent, and of the cross-seeds that `removal` breaks. */
+function listDebts({ target, effect }: RowRemoval, rules: TrackerRules): SeedingDebt[] {
+	const crossSeeds = effect === "files_deleted" ? target.crossSeeds : [];
+	return [target, ...crossSeeds].flatMap(
+		({ download }) => (download && findSeedingDebt(download, rules)) ?? [],
+	);
 }
 
-function getEffect({ download, item }: QueueRow, deleteData: boolean): RemovalEffect {
-	if (item?.stage === "delayed") return "nothing_downloaded";
-	if (deleteData || download?.dataRemoval === "always") return "files_deleted";
-	return !download && item?.removalDeletesData ? "stays_in_client" : "files_kept";
+function findSkipReason(
+	removal: RowRemoval,
+	{ targets, trackerRules }: RemovalState,
+	{ includesOwed }: RemovalChoices,
+): SkipReason | null {
+	const { unreadableInstanceId, item } = removal.target;
+	if (unreadableInstanceId !== null) return "unreadable";
+	if (removal.effect === "stays_in_client" && item && !canStopTracking(item)) return "unmatched";
+	const protectsDebts = targets.length > 1 && !includesOwed;
+	return protectsDebts && listDebts(removal, trackerRules).length > 0 ? "owes_seeding" : null;
 }
 
-/** The manager removes the download from its client only when that treats the data as the user chose. */
-export function planRemoval(row: QueueRow, choices: RemovalChoices): RemovalPlan {
-	const { item, download } = row;
-	const deleteData = choices.deleteData && canChooseDataRemoval(row);
-	const removeFromClient = item?.removalDeletesData === deleteData;
+function listUnique<Entry extends { download: Download }>(entries: Entry[]): Entry[] {
+	return [...new Map(entries.map((entry) => [getDownloadKey(entry.download), entry])).values()];
+}
+
+function listAffectedTorrents(
+	removals: RowRemoval[],
+	{ targets, trackerRules }: RemovalState,
+): AffectedTorrent[] {
+	const listKeys = (list: RemovalTarget[]) =>
+		new Set(list.flatMap(({ download }) => (download ? getDownloadKey(download) : [])));
+	const targetKeys = listKeys(targets);
+	const removedKeys = listKeys(removals.map(({ target }) => target));
+	const affectedTorrents = removals
+		.filter(({ effect }) => effect === "files_deleted")
+		.flatMap(({ target }) =>
+			target.crossSeeds.map(({ download, sharesAllFiles }) => ({
+				download,
+				// The same path in another client can be on another machine, and a skipped target stays.
+				isRemoved:
+					sharesAllFiles &&
+					download.instanceId === target.download?.instanceId &&
+					!targetKeys.has(getDownloadKey(download)),
+				debt: findSeedingDebt(download, trackerRules),
+			})),
+		);
+	return listUnique(affectedTorrents).filter(
+		({ download }) => !removedKeys.has(getDownloadKey(download)),
+	);
+}
+
+export function planRemoval(state: RemovalState, choices: RemovalChoices): RemovalPlan {
+	const removals: RowRemoval[] = [];
+	const skipped: RemovalPlan["skipped"] = [];
+	const protectedDebts: SeedingDebt[] = [];
+	for (const target of state.targets) {
+		const removal = planRowRemoval(target, choices);
+		const reason = findSkipReason(removal, state, choices);
+		if (reason) skipped.push({ target, reason });
+		else removals.push(removal);
+		if (reason === "owes_seeding") protectedDebts.push(...listDebts(removal, state.trackerRules));
+	}
+	const deletedTargets = removals
+		.filter(({ effect }) => effect === "files_deleted")
+		.map(({ target }) => target);
+	const deletesTorrent = deletedTargets.some(
+		({ download, item }) => (download ?? item)?.protocol === "torrent",
+	);
+	const uncheckedClientIds = deletesTorrent ? state.uncheckedClientIds : [];
+	const debts = removals.flatMap(
+		({ target: { download } }) => (download && findSeedingDebt(download, state.trackerRules)) ?? [],
+	);
+	const affectedTorrents = listAffectedTorrents(removals, state);
 	return {
-		manager: item && {
-			removeFromClient,
-			blocklist: item.canBlocklist ? choices.blocklist : "none",
-		},
-		client: download && !removeFromClient ? { deleteData } : null,
-		effect: getEffect(row, deleteData),
+		choices,
+		removals,
+		skipped,
+		debts,
+		protectedDebts: listUnique(protectedDebts),
+		affectedTorrents,
+		uncheckedClientIds,
+		importerIds: state.importerIds,
+		deletionKeys: deletedTargets.map(({ row }) => row.key),
+		warningKeys: [
+			...debts.map(({ download }) => `debt/${getDownloadKey(download)}`),
+			...affectedTorrents.map(
+				({ download, isRemoved }) =>
+					`${isRemoved ? "removed" : "broken"}/${getDownloadKey(download)}`,
+			),
+			...uncheckedClientIds.map((instanceId) => `unchecked/${instanceId}`),
+		],
 	};
 }

@@ -1,6 +1,7 @@
 import { groupBy } from "~/models/group-by";
 import { type Download, type DownloadList, type DownloadState, isHistoryEntry } from "./download";
 import type { QueueItem, QueueProblem } from "./queue-item";
+import { getDownloadProblem, isMetadataOverdue } from "./queue-problem";
 
 /** What the manager of a queue item can do with it. */
 type ManagerCapabilities = {
@@ -16,7 +17,7 @@ export type ManagedItem = QueueItem & ManagerCapabilities;
 export type QueueRow = {
 	/** Unique among all instances, and stable between polls. */
 	key: string;
-	/** The instance that reports the figures: the client, or else the manager. */
+	/** The instance that reports the progress and the speed: the client, or else the manager. */
 	sourceId: string;
 	download: Download | null;
 	item: ManagedItem | null;
@@ -35,8 +36,6 @@ export type QueueRow = {
 	isAmbiguous: boolean;
 };
 
-type RowClass = "active" | "problem" | "done";
-
 export function getDownloadKey({ instanceId, id }: Pick<Download, "instanceId" | "id">): string {
 	return `${instanceId}/${id}`;
 }
@@ -46,25 +45,10 @@ export function getItemKey({ instanceId, id, downloadId, clientLabel }: QueueIte
 	return downloadId ? `${instanceId}/${clientLabel}/${downloadId}` : `${instanceId}/${id}`;
 }
 
-function getClientProblem(download: Download): QueueProblem | null {
-	const messages = download.errorMessage ? [download.errorMessage] : [];
-	if (download.state === "failed") return { type: "failed", messages };
-	if (download.activity === "stalled") return { type: "stalled", messages };
-	if (download.state !== "warning" || isHistoryEntry(download)) return null;
-	return { type: "warning", messages };
-}
-
-/** The manager's snapshot is up to a minute old, so its problem counts only once the transfer has ended. */
-function getJoinedProblem(download: Download, item: QueueItem | null): QueueProblem | null {
-	const hasEnded = download.state === "completed" || isHistoryEntry(download);
-	const managerProblem = hasEnded && item?.problem?.type !== "stalled" ? item?.problem : null;
-	return getClientProblem(download) ?? managerProblem ?? null;
-}
-
 /** A row keeps its identity while its inputs do, so that a poll renders only the rows that changed. */
 const rowCache = new WeakMap<Download | QueueItem, QueueRow>();
 
-/** A joined row takes its figures from the client, so a change of the manager's figures is no change. */
+/** Ignores `downloadedBytes` and `speedBps`, because a joined row takes both from the client. */
 function isSameJoinedItem(first: ManagedItem | null, second: ManagedItem | null): boolean {
 	if (first === second) return true;
 	if (!first || !second) return false;
@@ -77,10 +61,14 @@ function getDownloadRow(
 	download: Download,
 	item: ManagedItem | null,
 	isClientPaused: boolean,
+	now: number,
 ): QueueRow {
 	const cachedRow = rowCache.get(download);
-	if (cachedRow?.isClientPaused === isClientPaused && isSameJoinedItem(cachedRow.item, item))
-		return cachedRow;
+	const isCacheCurrent =
+		cachedRow?.isClientPaused === isClientPaused &&
+		isSameJoinedItem(cachedRow.item, item) &&
+		(cachedRow.problem !== null || !isMetadataOverdue(download, now));
+	if (isCacheCurrent) return cachedRow;
 	const row: QueueRow = {
 		key: getDownloadKey(download),
 		sourceId: download.instanceId,
@@ -92,7 +80,7 @@ function getDownloadRow(
 		sizeBytes: download.sizeBytes,
 		downloadedBytes: download.downloadedBytes,
 		speedBps: download.speedBps,
-		problem: getJoinedProblem(download, item),
+		problem: getDownloadProblem(download, item, now),
 		isClientPaused,
 		isAmbiguous: false,
 	};
@@ -145,7 +133,11 @@ function findCandidates(lists: DownloadList[], items: ManagedItem[]): Map<Downlo
 }
 
 /** Joins an item and a download only when each is the other's only match: removal acts on both. */
-export function joinQueue(lists: DownloadList[], items: ManagedItem[]): QueueRow[] {
+export function joinQueue(
+	lists: DownloadList[],
+	items: ManagedItem[],
+	now = Date.now(),
+): QueueRow[] {
 	const itemsByDownload = findCandidates(lists, items);
 	const matchCounts = new Map<ManagedItem, number>();
 	for (const item of [...itemsByDownload.values()].flat())
@@ -159,18 +151,16 @@ export function joinQueue(lists: DownloadList[], items: ManagedItem[]): QueueRow
 			const onlyMatch = matches?.length === 1 ? matches[0] : undefined;
 			const item = onlyMatch && matchCounts.get(onlyMatch) === 1 ? onlyMatch : null;
 			if (item) unjoinedItems.delete(item);
-			rows.push(getDownloadRow(download, item, transfer.isPaused === true));
+			rows.push(getDownloadRow(download, item, transfer.isPaused === true, now));
 		}
 	}
 	for (const item of unjoinedItems) rows.push(getItemRow(item, matchCounts.has(item)));
 	return rows;
 }
 
-/** A completed download stays active until its manager has imported it. */
-export function classifyRow({ problem, item, download }: QueueRow): RowClass {
-	if (problem) return "problem";
-	const isFinished = download && (download.state === "completed" || isHistoryEntry(download));
-	return isFinished && !item ? "done" : "active";
+/** The row of a download that no manager tracks. */
+export function createDownloadRow(download: Download): QueueRow {
+	return getDownloadRow(download, null, false, Date.now());
 }
 
 export function isRowOfInstance({ download, item }: QueueRow, instanceId: string): boolean {

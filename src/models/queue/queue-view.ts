@@ -1,39 +1,83 @@
 import { createSearchKey } from "~/models/library/title-text";
-import { isHistoryEntry } from "./download";
-import { classifyRow, getEtaSeconds, isRowOfInstance, type QueueRow } from "./queue-row";
+import { type Download, isHistoryEntry } from "./download";
+import { isRowOfInstance, type QueueRow } from "./queue-row";
+import type { TrackerRules } from "./seeding-goal";
+import { getRowGoal } from "./seeding-view";
 
-export const QUEUE_VIEWS = ["active", "problems", "done"] as const;
+export const QUEUE_VIEWS = ["active", "seeding", "problems", "done"] as const;
 
 export type QueueView = (typeof QUEUE_VIEWS)[number];
 
-/** "Active" includes problems, except failed Usenet history entries that no manager waits for. */
-export function isRowInView(row: QueueRow, view: QueueView): boolean {
-	const rowClass = classifyRow(row);
-	if (view === "done") return rowClass === "done";
-	if (view === "problems") return rowClass === "problem";
-	const isPastFailure = !row.item && row.download !== null && isHistoryEntry(row.download);
-	return rowClass !== "done" && !isPastFailure;
+/** A row can be in several views. A finished download stays in `active` until its manager has imported it. */
+export function isRowInView({ download, item, problem }: QueueRow, view: QueueView): boolean {
+	const isSeeding = download?.protocol === "torrent" && download.state === "completed";
+	const isInHistory = download !== null && isHistoryEntry(download);
+	switch (view) {
+		case "active":
+			return item !== null || !(isSeeding || isInHistory);
+		case "seeding":
+			return isSeeding;
+		case "problems":
+			return problem !== null;
+		case "done":
+			return isInHistory && item === null && problem === null;
+	}
 }
 
 export function groupRowsByView(rows: QueueRow[]): Record<QueueView, QueueRow[]> {
 	const selectRows = (view: QueueView) => rows.filter((row) => isRowInView(row, view));
 	return {
 		active: selectRows("active"),
+		seeding: selectRows("seeding"),
 		problems: selectRows("problems"),
 		done: selectRows("done"),
 	};
 }
 
-export const STATE_FILTERS = ["downloading", "queued", "paused", "seeding"] as const;
+export const STATE_FILTERS = ["downloading", "queued", "paused"] as const;
 
-export type StateFilter = (typeof STATE_FILTERS)[number];
+export const GOAL_FILTERS = ["met", "owed", "unknown"] as const;
 
-export type QueueFilter = { instanceId: string | null; state: StateFilter | null; text: string };
+/** A state in the view `active`, or the status of a seeding goal in the view `seeding`. */
+export type StatusFilter = (typeof STATE_FILTERS)[number] | (typeof GOAL_FILTERS)[number];
 
-export const EMPTY_QUEUE_FILTER: QueueFilter = { instanceId: null, state: null, text: "" };
+/** The values of a download by which the list can be filtered. */
+const FACET_READERS = {
+	tracker: ({ torrent }: Download) => (torrent?.trackerHost ? [torrent.trackerHost] : []),
+	category: ({ category }: Download) => (category ? [category] : []),
+	tag: ({ torrent }: Download) => torrent?.tags ?? [],
+};
 
-export function isFiltered({ instanceId, state, text }: QueueFilter): boolean {
-	return instanceId !== null || state !== null || text !== "";
+export type Facet = keyof typeof FACET_READERS;
+
+export const FACETS = Object.keys(FACET_READERS) as Facet[];
+
+/** The values of `facet` in `rows` with their counts, in alphabetical order. */
+export function countFacetValues(rows: QueueRow[], facet: Facet): [value: string, count: number][] {
+	const counts = new Map<string, number>();
+	for (const { download } of rows)
+		for (const value of download ? FACET_READERS[facet](download) : [])
+			counts.set(value, (counts.get(value) ?? 0) + 1);
+	return [...counts].sort(([first], [second]) => first.localeCompare(second));
+}
+
+export function hasFacetValue(rows: QueueRow[], facet: Facet): boolean {
+	return rows.some(({ download }) => download && FACET_READERS[facet](download).length > 0);
+}
+
+/** Null matches every row. */
+export type QueueFilter = Record<Facet | "instanceId", string | null> & { text: string };
+
+export const EMPTY_QUEUE_FILTER: QueueFilter = {
+	instanceId: null,
+	tracker: null,
+	category: null,
+	tag: null,
+	text: "",
+};
+
+export function isFiltered({ text, ...selections }: QueueFilter): boolean {
+	return text !== "" || Object.values(selections).some((value) => value !== null);
 }
 
 /** Release names separate their words with these. */
@@ -41,90 +85,40 @@ const WORD_SEPARATORS = /[\s._-]+/;
 
 const searchTexts = new WeakMap<QueueRow, string>();
 
-function getSearchText(row: QueueRow): string {
+function getSearchText(row: QueueRow, getTitle: (row: QueueRow) => string): string {
 	const text =
 		searchTexts.get(row) ??
-		createSearchKey(`${row.name} ${row.download?.name ?? ""} ${row.item?.releaseName ?? ""}`);
+		createSearchKey(`${getTitle(row)} ${row.download?.name ?? ""} ${row.item?.releaseName ?? ""}`);
 	searchTexts.set(row, text);
 	return text;
 }
 
-function hasState(row: QueueRow, state: StateFilter): boolean {
-	return state === "seeding" ? row.download?.activity === "seeding" : row.state === state;
-}
-
-/** A row matches `text` when its title or release name contains every word. */
-export function filterRows(rows: QueueRow[], { instanceId, state, text }: QueueFilter): QueueRow[] {
+/** A row matches `filter.text` when its shown title, from `getTitle`, and its release name contain every word. */
+export function filterRows(
+	rows: QueueRow[],
+	filter: QueueFilter,
+	getTitle: (row: QueueRow) => string,
+): QueueRow[] {
+	if (!isFiltered(filter)) return rows;
+	const { instanceId, text } = filter;
 	const words = text.split(WORD_SEPARATORS).map(createSearchKey).filter(Boolean);
+	const matchesFacet = ({ download }: QueueRow, facet: Facet) => {
+		const value = filter[facet];
+		return value === null || (download !== null && FACET_READERS[facet](download).includes(value));
+	};
 	return rows.filter(
 		(row) =>
 			(!instanceId || isRowOfInstance(row, instanceId)) &&
-			(!state || hasState(row, state)) &&
-			words.every((word) => getSearchText(row).includes(word)),
+			FACETS.every((facet) => matchesFacet(row, facet)) &&
+			words.every((word) => getSearchText(row, getTitle).includes(word)),
 	);
 }
 
-export const QUEUE_SORTS = ["status", "added", "name", "eta", "progress", "speed", "size"] as const;
-
-export type QueueSort = (typeof QUEUE_SORTS)[number];
-
-/** Compared element by element, ascending. */
-type SortKey = (number | string)[];
-
-const LAST = Number.MAX_SAFE_INTEGER;
-const STATE_RANKS = { downloading: 1, warning: 2, failed: 2, paused: 3, queued: 4, completed: 5 };
-
-function getAddedTime({ download }: QueueRow): number {
-	return Date.parse(download?.addedAt ?? "") || 0;
-}
-
-function getStatusKey(row: QueueRow): SortKey {
-	if (row.problem) return [0, row.problem.type === "stalled" ? 1 : 0, 0];
-	const { state, item, download } = row;
-	if (state === "completed")
-		return [item ? 1 : 5, 0, -Date.parse(download?.completedAt ?? "") || 0];
-	const position = state === "queued" ? download?.queuePosition : getEtaSeconds(row);
-	return [STATE_RANKS[state], item || state === "queued" ? 0 : 1, position ?? LAST];
-}
-
-const SORT_KEYS: Record<QueueSort, (row: QueueRow) => SortKey> = {
-	status: getStatusKey,
-	added: (row) => [-getAddedTime(row)],
-	name: (row) => [getSearchText(row)],
-	eta: (row) => [getEtaSeconds(row) ?? LAST],
-	progress: (row) => [-row.progress],
-	speed: (row) => [-row.speedBps, -(row.download?.uploadSpeedBps ?? 0)],
-	size: (row) => [-row.sizeBytes],
-};
-
-function compareSortKeys(first: SortKey, second: SortKey): number {
-	for (let index = 0; index < first.length; index++) {
-		const firstValue = first[index] ?? 0;
-		const secondValue = second[index] ?? 0;
-		if (firstValue !== secondValue) return firstValue < secondValue ? -1 : 1;
-	}
-	return 0;
-}
-
-type RowSorter = (rows: QueueRow[], sort: QueueSort, revision: string) => QueueRow[];
-
-/**
- * The sorter orders each row by the values that it had when first seen, so that a poll moves no row.
- * A change of `sort` or `revision` discards those values.
- */
-export function createRowSorter(): RowSorter {
-	let sortKeys = new Map<string, SortKey>();
-	let currentOrder = "";
-	return (rows, sort, revision) => {
-		const previousKeys = currentOrder === sort + revision ? sortKeys : undefined;
-		const entries = rows.map((row) => ({
-			row,
-			sortKey: previousKeys?.get(row.key) ?? [...SORT_KEYS[sort](row), row.key],
-		}));
-		currentOrder = sort + revision;
-		sortKeys = new Map(entries.map(({ row, sortKey }) => [row.key, sortKey]));
-		return entries
-			.sort((first, second) => compareSortKeys(first.sortKey, second.sortKey))
-			.map(({ row }) => row);
-	};
+export function filterByStatus(
+	rows: QueueRow[],
+	status: StatusFilter | null,
+	rules: TrackerRules,
+): QueueRow[] {
+	if (status === null) return rows;
+	return rows.filter((row) => row.state === status || getRowGoal(row, rules).status === status);
 }

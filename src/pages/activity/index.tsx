@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { EmptyState } from "~/components/empty-state";
 import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { hasLoadFailed, LoadFailureState } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
@@ -18,10 +19,11 @@ import { Button } from "~/primitives/button";
 import { Chip, ChipRow } from "~/primitives/chip";
 import { Divider } from "~/primitives/divider";
 import { ActivityIcon, FilterIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
 import { Spinner } from "~/primitives/spinner";
-import { type History, useHistory } from "~/queries/queue/history";
+import { type History, seedEventHistory, useHistory } from "~/queries/queue/history";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useEnabledInstances } from "~/state/instances";
 
 /** How many entries beyond the end of the list are loaded when the user approaches it. */
@@ -57,16 +59,19 @@ function PagingFooter({
 }
 
 function EmptyActivity({
+	states,
 	hasFilter,
 	onClearFilter,
 }: {
+	states: InstanceLoadState[];
 	hasFilter: boolean;
 	onClearFilter(): void;
 }) {
 	const { t } = useTranslation();
 	const cause = hasFilter ? "noMatch" : "empty";
 	return (
-		<MessagePanel
+		<EmptyState
+			states={states}
 			icon={hasFilter ? FilterIcon : ActivityIcon}
 			title={t(`activity.${cause}.title`)}
 			message={t(`activity.${cause}.message`)}
@@ -76,13 +81,14 @@ function EmptyActivity({
 				variant="secondary"
 				onPress={hasFilter ? onClearFilter : () => router.push("/search")}
 			/>
-		</MessagePanel>
+		</EmptyState>
 	);
 }
 
 export function ActivityPage() {
 	const { t } = useTranslation();
 	const { instanceId } = useLocalSearchParams<{ instanceId?: string }>();
+	const runtime = useRuntime();
 	const managers = useEnabledInstances("library");
 	const selectedManager = managers.find(({ id }) => id === instanceId);
 	const [event, setEvent] = useState<HistoryEvent | null>(null);
@@ -101,6 +107,7 @@ export function ActivityPage() {
 		nextEvent: HistoryEvent | null,
 		nextInstanceId: string | null | undefined,
 	): void {
+		if (nextEvent) for (const { id } of managers) seedEventHistory(runtime, id, nextEvent);
 		setEvent(nextEvent);
 		setMinEntryCount(ENTRY_BATCH_SIZE);
 		router.setParams({ instanceId: nextInstanceId ?? undefined });
@@ -115,6 +122,7 @@ export function ActivityPage() {
 		if (history.hasMore) return null;
 		return (
 			<EmptyActivity
+				states={states}
 				hasFilter={event !== null || (selectedManager !== undefined && managers.length > 1)}
 				onClearFilter={() => setFilter(null, null)}
 			/>

@@ -3,9 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { HISTORY_LIMIT } from "~/api/downloads/fields";
+import { EmptyState } from "~/components/empty-state";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
+import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { DayHeading } from "~/components/queue/day-heading";
@@ -24,28 +25,33 @@ import {
 } from "~/models/queue/client-view";
 import { Button } from "~/primitives/button";
 import { ActivityIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
-import { Text } from "~/primitives/text";
+import { getClientHistoryList } from "~/queries/queue/client-history";
 import { useQueue } from "~/queries/queue/use-queue";
+import { usePagedLists } from "~/queries/use-paged-lists";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
-function HistoryScreen({ instance: { id, name, type } }: { instance: Instance }) {
+function HistoryScreen({ instance }: { instance: Instance }) {
+	const { id, name, type } = instance;
 	const { t } = useTranslation();
 	const queue = useQueue({ instanceId: id });
 	const [filter, setFilter] = useState<HistoryFilter>("all");
-	const historyRows = selectHistoryRows(queue.rows);
+	const history = usePagedLists([instance], getClientHistoryList);
+	const historyRows = selectHistoryRows(queue.rows, history.items);
+	const states = queue.states.some(({ failure }) => failure) ? queue.states : history.states;
 
 	function renderEmptyList() {
 		if (queue.isLoading) return <QueueSkeleton />;
+		if (history.hasMore) return null;
 		return (
-			<MessagePanel
+			<EmptyState
+				states={[...queue.states, ...history.states]}
 				icon={ActivityIcon}
 				title={t(`clients.history.empty.${filter}`)}
 				message={t("clients.history.empty.message")}
 			>
 				<Button label={t("clients.history.empty.action")} variant="secondary" onPress={goBack} />
-			</MessagePanel>
+			</EmptyState>
 		);
 	}
 
@@ -53,7 +59,7 @@ function HistoryScreen({ instance: { id, name, type } }: { instance: Instance })
 		<Screen
 			title={t("clients.history.title", { name })}
 			tint={SERVICE_STYLES[type].color}
-			onRefresh={queue.refetch}
+			onRefresh={() => Promise.all([queue.refetch(), history.refetch()])}
 		>
 			{hasLoadFailed(queue.states) ? (
 				<LoadFailure states={queue.states} />
@@ -83,17 +89,13 @@ function HistoryScreen({ instance: { id, name, type } }: { instance: Instance })
 								onChange={setFilter}
 								isNarrow
 							/>
-							<LoadNotices states={queue.states} />
+							<LoadNotices states={states} />
 						</View>
 					}
 					ListEmptyComponent={renderEmptyList()}
-					ListFooterComponent={
-						historyRows.length >= HISTORY_LIMIT ? (
-							<Text variant="caption" color="secondary" align="center" style={styles.footer}>
-								{t("clients.history.limit", { count: HISTORY_LIMIT, name })}
-							</Text>
-						) : null
-					}
+					ListFooterComponent={history.hasMore ? <LoadMoreButton {...history.nextPage} /> : null}
+					onEndReached={() => !history.nextPage.failure && history.nextPage.load()}
+					onEndReachedThreshold={1}
 				/>
 			)}
 		</Screen>
@@ -109,5 +111,4 @@ export function ClientHistoryPage() {
 const styles = StyleSheet.create({
 	header: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
 	dayHeading: { paddingTop: 8, paddingHorizontal: SCREEN_MARGIN },
-	footer: { padding: SCREEN_MARGIN },
 });

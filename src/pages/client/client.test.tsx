@@ -31,6 +31,7 @@ function mockPickedFile(name: string, content: string) {
 describe("client screen", () => {
 	test("opens the instance's detail", async () => {
 		await openClient("nzbget");
+		await pressButton("NZBGet options");
 		await pressButton("NZBGet status and settings");
 		expect(await screen.findByText(/^Online · NZBGet \d/)).toBeOnTheScreen();
 	});

@@ -1,10 +1,12 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { SERVICES } from "~/api/registry";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
+import { AddDownloadSheet } from "~/components/queue/add-download-sheet";
+import { PauseAllButtons, usePauseAllTargets } from "~/components/queue/pause-all-buttons";
+import { PausedClientNotices } from "~/components/queue/paused-client-notice";
 import { QueueList } from "~/components/queue/queue-list";
 import { useClientInstance } from "~/components/queue/use-client-instance";
 import { Screen } from "~/components/screen/screen";
@@ -12,33 +14,12 @@ import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
-import { ActivityIcon, AddIcon, SettingsIcon } from "~/primitives/icons";
+import { AddIcon, SettingsIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useQueue } from "~/queries/queue/use-queue";
-import { AddDownloadSheet } from "./add-download-sheet";
+import { ClientMenu } from "./client-menu";
 import { ClientMetrics } from "./client-metrics";
 import { ClientWarnings } from "./client-warnings";
-
-function ClientLinks({ instance }: { instance: Instance }) {
-	const { t } = useTranslation();
-	const params = { instanceId: instance.id };
-	return (
-		<>
-			<IconButton
-				icon={SettingsIcon}
-				label={t("clients.client.details", { name: instance.name })}
-				onPress={() => router.push({ pathname: "/instance/[instanceId]", params })}
-			/>
-			{SERVICES[instance.type].protocol === "usenet" && (
-				<IconButton
-					icon={ActivityIcon}
-					label={t("clients.history.button")}
-					onPress={() => router.push({ pathname: "/client-history/[instanceId]", params })}
-				/>
-			)}
-		</>
-	);
-}
 
 function ClientScreen({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
@@ -48,9 +29,10 @@ function ClientScreen({ instance }: { instance: Instance }) {
 		icon: AddIcon,
 		label: t("clients.add.title"),
 		disabled: disabledReason !== null,
-		onPress: () => openSheet(<AddDownloadSheet instance={instance} />),
+		onPress: () => openSheet(<AddDownloadSheet clients={[instance]} />),
 	};
 	const queue = useQueue({ instanceId: instance.id });
+	const pauseAllTargets = usePauseAllTargets(queue);
 	return (
 		<Screen
 			title={instance.name}
@@ -58,7 +40,12 @@ function ClientScreen({ instance }: { instance: Instance }) {
 			onRefresh={queue.refetch}
 			actions={
 				<>
-					<ClientLinks instance={instance} />
+					<PauseAllButtons targets={pauseAllTargets} shape="none" />
+					<IconButton
+						icon={SettingsIcon}
+						label={t("clients.client.menu", { name: instance.name })}
+						onPress={() => openSheet(<ClientMenu instance={instance} rows={queue.rows} />)}
+					/>
 					<IconButton {...addButtonProps} />
 				</>
 			}
@@ -69,13 +56,14 @@ function ClientScreen({ instance }: { instance: Instance }) {
 				<QueueList
 					queue={queue}
 					idleAction={<Button {...addButtonProps} />}
-					header={
+					notices={
 						<>
 							<LoadNotices states={queue.states} />
+							<PausedClientNotices queue={queue} />
 							<ClientWarnings instance={instance} />
-							<ClientMetrics instance={instance} queue={queue} />
 						</>
 					}
+					activeSummary={<ClientMetrics instance={instance} queue={queue} />}
 				/>
 			)}
 		</Screen>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { PAUSE_ICONS } from "~/components/queue/row-menu";
+import { PAUSE_ICONS } from "~/components/queue/pause-all-buttons";
 import { getPauseLabel } from "~/components/queue/row-text";
 import { useQueueActions } from "~/components/queue/use-queue-actions";
 import { goBack } from "~/components/screen/screen-header";
@@ -16,7 +16,7 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 	const { t } = useTranslation();
 	const actions = useQueueActions();
 	const disabledReason = useWriteDisabledReason(download.instanceId);
-	const removalBlock = actions.getRemovalBlock([row]);
+	const removalDisabledReason = actions.getRemovalDisabledReason([row]);
 	const pauseAction = getPauseAction(download);
 	return (
 		<>
@@ -37,14 +37,14 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 					icon={DeleteIcon}
 					variant="secondary"
 					isCompact
-					disabled={removalBlock !== null}
+					disabled={removalDisabledReason !== null}
 					onPress={() => actions.openRemoveSheet([row], goBack)}
 					style={styles.button}
 				/>
 			</View>
-			{removalBlock && (
+			{removalDisabledReason && (
 				<Text variant="caption" color="secondary" align="center">
-					{removalBlock}
+					{removalDisabledReason}
 				</Text>
 			)}
 		</>

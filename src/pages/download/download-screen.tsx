@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { EmptyState } from "~/components/empty-state";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
@@ -9,9 +10,9 @@ import { ScreenList } from "~/components/screen/screen-list";
 import type { Instance } from "~/models/instances/instance";
 import { createSearchKey } from "~/models/library/title-text";
 import type { Download } from "~/models/queue/download";
+import { listFileNodes } from "~/models/queue/file-tree";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { DocumentIcon, SearchIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Skeleton } from "~/primitives/skeleton";
 import { SearchField } from "~/primitives/text-field";
@@ -24,11 +25,12 @@ import { DetailUnavailable } from "./detail-unavailable";
 import { FileRow } from "./file-row";
 import { InformationGroup } from "./information-group";
 import { OptionsGroup } from "./options-group";
+import { PeerGroup } from "./peer-group";
 import { Summary } from "./summary";
 import { TrackerGroup } from "./tracker-group";
 
 const TABS_BY_PROTOCOL = {
-	torrent: ["overview", "files", "trackers"],
+	torrent: ["overview", "files", "trackers", "peers"],
 	usenet: ["overview", "files"],
 } as const;
 
@@ -42,6 +44,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 	const { t } = useTranslation();
 	const isWide = useIsWide();
 	const [tab, setTab] = useState<Tab>("overview");
+	const [toggledPaths, setToggledPaths] = useState<ReadonlySet<string>>(new Set());
 	const [filterText, setFilterText] = useState("");
 	const detailResults = useInstanceQueries(
 		[instance],
@@ -60,11 +63,23 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 		? allFiles.filter(({ path }) => createSearchKey(path).includes(filter))
 		: allFiles;
 
+	// A short list and the matches of a filter start expanded; a long list only at its top directory.
+	const isExpanded = (path: string, depth: number) =>
+		(depth === 0 || filter !== "" || allFiles.length < MIN_FILE_COUNT_FOR_FILTER) !==
+		toggledPaths.has(path);
+
+	function toggleDirectory(path: string): void {
+		const paths = new Set(toggledPaths);
+		if (!paths.delete(path)) paths.add(path);
+		setToggledPaths(paths);
+	}
+
 	function renderFilesHeader() {
 		if (allFiles.length === 0) {
 			const message = t(`clients.detail.noFiles.${download.protocol}`, { name: instance.name });
 			return (
-				<MessagePanel
+				<EmptyState
+					states={detailResults.states}
 					icon={DocumentIcon}
 					title={t("clients.detail.noFiles.title")}
 					message={message}
@@ -80,7 +95,11 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 					onChangeText={setFilterText}
 				/>
 				{files.length === 0 && (
-					<MessagePanel icon={SearchIcon} title={t("queue.empty.filtered.title")} />
+					<EmptyState
+						states={detailResults.states}
+						icon={SearchIcon}
+						title={t("queue.empty.filtered.title")}
+					/>
 				)}
 			</>
 		);
@@ -91,7 +110,6 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 			return (
 				<View style={styles.overview(isWide)}>
 					<OptionsGroup
-						instance={instance}
 						queue={queue}
 						download={download}
 						detail={detail}
@@ -106,12 +124,13 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 				</View>
 			);
 		}
+		if (tab === "peers") return <PeerGroup instance={instance} downloadId={download.id} />;
 		if (detailResults.isLoading) return <Skeleton height={160} radius={16} />;
 		if (!detail) return <DetailUnavailable name={instance.name} />;
 		return tab === "files" ? (
 			renderFilesHeader()
 		) : (
-			<TrackerGroup trackers={detail.swarm?.trackers ?? []} />
+			<TrackerGroup trackers={detail.swarm?.trackers ?? []} states={detailResults.states} />
 		);
 	}
 
@@ -134,6 +153,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 					}))}
 					selectedValue={tab}
 					onChange={setTab}
+					fitsContent
 				/>
 			</View>
 			{renderTab()}
@@ -148,10 +168,10 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 			onRefresh={() => Promise.all([queue.refetch(), detailResults.refetch()])}
 		>
 			<ScreenList
-				data={tab === "files" ? files : []}
-				keyExtractor={({ index }) => String(index)}
+				data={tab === "files" ? listFileNodes(files, isExpanded) : []}
+				keyExtractor={({ path }) => path}
 				renderItem={({ item }) => (
-					<FileRow download={download} file={item} priorities={detail?.filePriorities ?? []} />
+					<FileRow download={download} node={item} onToggle={toggleDirectory} />
 				)}
 				ListHeaderComponent={header}
 			/>

@@ -1,101 +1,129 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-
-import { RowColumns } from "~/components/queue/row-columns";
-import { useFitsTwoColumns } from "~/hooks/use-content-width";
+import { useDownloadChange } from "~/components/queue/change-sheets";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatBytes, formatPercent, formatReleaseName, joinLabels } from "~/i18n/format";
 import type { Download } from "~/models/queue/download";
-import type { DownloadFile, FilePriority } from "~/models/queue/download-detail";
+import type { FilePriority } from "~/models/queue/download-detail";
+import type { FileNode } from "~/models/queue/file-tree";
 import { Chip } from "~/primitives/chip";
-import { ListRow } from "~/primitives/list-row";
+import { Icon } from "~/primitives/icon";
+import { ChevronDownIcon, ChevronRightIcon, DocumentIcon } from "~/primitives/icons";
+import { Pressable } from "~/primitives/pressable";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
-import { useClientCommand } from "~/queries/queue/client-commands";
+import { useClientFeatures } from "~/queries/queue/client-features";
 
-type FileRowProps = { download: Download; file: DownloadFile; priorities: readonly FilePriority[] };
+const INDENT_WIDTH = 14;
+const MAX_INDENT_DEPTH = 4;
 
-/** Omits the torrent's own directory, which all its files share. */
-function splitPath(path: string): { name: string; subdirectory: string } {
-	const segments = path.split("/");
-	return { name: segments.at(-1) ?? path, subdirectory: segments.slice(1, -1).join("/") };
-}
+type NodeProps = { download: Download; node: FileNode };
 
-function PrioritySheet({ download, file, priorities }: FileRowProps) {
+function FilePrioritySheet({ download, node: { name, fileIndexes, priority } }: NodeProps) {
 	const { t } = useTranslation();
-	const runCommand = useClientCommand(download.instanceId);
+	const { sendChange } = useDownloadChange({ downloads: [download] });
+	const { filePriorities } = useClientFeatures(download.instanceId);
+	const count = fileIndexes.length;
 	return (
-		<SelectSheet<FilePriority>
+		<SelectSheet<FilePriority | null>
 			title={t("clients.detail.priorityTitle")}
-			subtitle={splitPath(file.path).name}
-			options={[...priorities].reverse().map((value) => ({
+			subtitle={joinLabels(
+				formatReleaseName(name),
+				count > 1 && t("clients.detail.fileCount", { count }),
+			)}
+			options={[...filePriorities].reverse().map((value) => ({
 				value,
 				label: t(`clients.detail.priority.${value}`),
-				description: value === "skip" ? t("clients.detail.skipHint") : undefined,
+				description: value === "skip" ? t("clients.detail.skipHint", { count }) : undefined,
 			}))}
-			selectedValue={file.priority ?? "normal"}
-			onSelect={(priority) =>
-				runCommand((commands) => commands.setFilePriority(download.id, file.index, priority))
+			selectedValue={priority === "mixed" ? null : priority}
+			onSelect={(value) =>
+				value && sendChange({ type: "file_priority", fileIndexes, priority: value })
 			}
 		/>
 	);
 }
 
-export function FileRow(props: FileRowProps) {
+function NodeContent({ node }: { node: FileNode }) {
 	const { t } = useTranslation();
-	const { openSheet } = useSheet();
-	const hasColumns = useFitsTwoColumns();
-	const { download, file } = props;
-	const disabledReason = useWriteDisabledReason(download.instanceId);
-	const { name, subdirectory } = splitPath(file.path);
-	const isSkipped = file.priority === "skip";
-	const runningColor = file.progress === 100 ? "success" : "progress";
-	const priority = file.priority && t(`clients.detail.priority.${file.priority}`);
-	const priorityChip = priority && (
-		<View style={styles.priority}>
-			<Chip
-				label={priority}
-				aria-label={t("clients.detail.priorityOf", { name, priority })}
-				disabled={disabledReason !== null}
-				onPress={() => openSheet(<PrioritySheet {...props} />)}
-			/>
-		</View>
-	);
-	const title = (
-		<Text variant="label" color={isSkipped ? "secondary" : "primary"} numberOfLines={2}>
-			{formatReleaseName(name)}
-		</Text>
-	);
-	const progress = (
-		<View style={styles.progress}>
-			<ProgressBar
-				key={file.index}
-				percent={file.progress}
-				color={isSkipped ? "secondary" : runningColor}
-			/>
-			<Text variant="caption" color="secondary" numberOfLines={1} isTabular>
-				{joinLabels(formatPercent(file.progress), formatBytes(file.sizeBytes), subdirectory)}
-			</Text>
-		</View>
-	);
+	const { isExpanded, progress } = node;
+	const isSkipped = node.priority === "skip";
+	const runningColor = progress >= 100 ? "success" : "progress";
+	const chevron = isExpanded ? ChevronDownIcon : ChevronRightIcon;
 	return (
-		<ListRow trailing={priorityChip}>
-			{hasColumns ? (
-				<RowColumns first={title} second={progress} />
-			) : (
-				<>
-					{title}
-					{progress}
-				</>
-			)}
-		</ListRow>
+		<>
+			<Icon glyph={isExpanded === null ? DocumentIcon : chevron} size={18} color="secondary" />
+			<View style={styles.text}>
+				<Text variant="label" color={isSkipped ? "secondary" : "primary"} numberOfLines={2}>
+					{formatReleaseName(node.name)}
+				</Text>
+				<ProgressBar
+					key={node.path}
+					percent={progress}
+					color={isSkipped ? "secondary" : runningColor}
+				/>
+				<Text variant="caption" color="secondary" isTabular>
+					{joinLabels(
+						formatPercent(progress),
+						formatBytes(node.sizeBytes),
+						isExpanded !== null &&
+							t("clients.detail.fileCount", { count: node.fileIndexes.length }),
+					)}
+				</Text>
+			</View>
+		</>
 	);
 }
 
-const styles = StyleSheet.create({
-	progress: { gap: 6, paddingTop: 4 },
+/** A file, or a directory that opens and closes. A directory's priority applies to all files below it. */
+export function FileRow({
+	download,
+	node,
+	onToggle,
+}: NodeProps & { onToggle(path: string): void }) {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const disabledReason = useWriteDisabledReason(download.instanceId);
+	const { name, depth, isExpanded, path } = node;
+	const priority = node.priority && t(`clients.detail.priority.${node.priority}`);
+	return (
+		<View style={styles.row(depth)}>
+			{isExpanded === null ? (
+				<View style={styles.content}>
+					<NodeContent node={node} />
+				</View>
+			) : (
+				<Pressable aria-expanded={isExpanded} onPress={() => onToggle(path)} style={styles.content}>
+					<NodeContent node={node} />
+				</Pressable>
+			)}
+			{priority && (
+				<View style={styles.priority}>
+					<Chip
+						label={priority}
+						aria-label={t("clients.detail.priorityOf", { name, priority })}
+						disabled={disabledReason !== null}
+						onPress={() => openSheet(<FilePrioritySheet download={download} node={node} />)}
+					/>
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	row: (depth: number) => ({
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+		paddingLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH,
+		borderBottomWidth: StyleSheet.hairlineWidth,
+		borderBottomColor: theme.colors.divider,
+	}),
+	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 10 },
+	text: { flex: 1, gap: 5 },
 	priority: { minWidth: 88 },
-});
+}));

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/empty-state";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { LoadFailureState } from "~/components/load-failure";
 import { NotFoundScreen } from "~/components/not-found-screen";
@@ -9,7 +10,7 @@ import { ScreenScroll } from "~/components/screen/screen-scroll";
 import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { FileIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
+import { useLoadedHistoryRow } from "~/queries/queue/client-history";
 import { useQueue } from "~/queries/queue/use-queue";
 import { DownloadScreen } from "./download-screen";
 import { SummarySkeleton } from "./summary";
@@ -18,7 +19,8 @@ import { SummarySkeleton } from "./summary";
 function DownloadLoader({ instance, downloadId }: { instance: Instance; downloadId: string }) {
 	const { t } = useTranslation();
 	const queue = useQueue({ instanceId: instance.id });
-	const row = queue.rows.find(({ download }) => download?.id === downloadId);
+	const historyRow = useLoadedHistoryRow(instance.id, downloadId);
+	const row = queue.rows.find(({ download }) => download?.id === downloadId) ?? historyRow;
 	if (row?.download) {
 		return <DownloadScreen instance={instance} queue={queue} row={row} download={row.download} />;
 	}
@@ -29,7 +31,8 @@ function DownloadLoader({ instance, downloadId }: { instance: Instance; download
 		if (queue.states.some(({ failure }) => failure))
 			return <LoadFailureState states={queue.states} />;
 		return (
-			<MessagePanel
+			<EmptyState
+				states={queue.states}
 				icon={FileIcon}
 				title={t("clients.detail.gone.title", { name })}
 				message={t("clients.detail.gone.message")}
@@ -40,7 +43,7 @@ function DownloadLoader({ instance, downloadId }: { instance: Instance; download
 						router.dismissTo({ pathname: "/client/[instanceId]", params: { instanceId } })
 					}
 				/>
-			</MessagePanel>
+			</EmptyState>
 		);
 	}
 	return (

@@ -1,7 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { openTitle } from "~/components/navigation/title-links";
+import { openTitleOrEpisode } from "~/components/navigation/title-links";
+import { formatRatio } from "~/components/queue/seeding-text";
 import { formatBytes, formatPercent, joinLabels } from "~/i18n/format";
 import { formatDateTime } from "~/i18n/format-date";
 import { type Download, isHistoryEntry } from "~/models/queue/download";
@@ -12,7 +13,6 @@ import { CopyIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { showToast } from "~/primitives/toast";
-import { formatRatio } from "./metrics";
 
 function CopyRow({ label, text }: { label: string; text: string }) {
 	const { t } = useTranslation();
@@ -54,7 +54,7 @@ export function InformationGroup({
 					<Row
 						title={t("queue.action.openTitle")}
 						value={title.title}
-						onPress={() => openTitle(item.instanceId, title.titleId)}
+						onPress={() => openTitleOrEpisode(item.instanceId, title.titleId, item.parts)}
 					/>
 				)}
 				{item?.quality && <Row title={t("clients.detail.quality")} value={item.quality} />}
@@ -71,7 +71,7 @@ export function InformationGroup({
 						)}
 					/>
 				)}
-				{swarm && download.state !== "completed" && (
+				{swarm && (
 					<Row
 						title={t("clients.detail.ratio")}
 						value={joinLabels(

@@ -1,6 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { ProblemSheet } from "~/components/queue/problem-sheet";
-import { describeProblemCause } from "~/components/queue/row-text";
+import {
+	describeProblemCause,
+	getProblemTone,
+	listProblemMessages,
+} from "~/components/queue/row-text";
 import { useRowNames } from "~/components/queue/use-row-names";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { Button } from "~/primitives/button";
@@ -11,12 +15,12 @@ export function ProblemNotice({ row }: { row: QueueRow }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const names = useRowNames(row);
-	const { problem, download } = row;
-	const message = problem?.messages[0] ?? download?.errorMessage ?? undefined;
+	const { problem } = row;
+	const [message] = listProblemMessages(row);
 	if (!problem) return message ? <Notice tone="warning" title={message} /> : null;
 	return (
 		<Notice
-			tone={problem.type === "failed" ? "error" : "warning"}
+			tone={getProblemTone(row)}
 			title={t(`queue.problem.${problem.type}.title`)}
 			message={message ?? describeProblemCause(row, problem, names)}
 			trailing={

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { MetricTiles } from "~/components/queue/metric-tiles";
+import { RowUnconfirmedBadge } from "~/components/queue/row-badge";
 import { RowPoster } from "~/components/queue/row-poster";
 import { getRowStatus, getRowTitle } from "~/components/queue/row-text";
 import { useRowNames } from "~/components/queue/use-row-names";
@@ -16,6 +17,7 @@ import { repeatSkeleton, Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { ActionButtons } from "./action-buttons";
+import { GoalCard } from "./goal-card";
 import { listMetrics } from "./metrics";
 import { ProblemNotice } from "./problem-notice";
 
@@ -26,7 +28,7 @@ type SummaryProps = {
 	download: Download;
 	/** Undefined while it loads, and null when it could not be loaded. */
 	detail: DownloadDetail | null | undefined;
-	/** The figures are cached, because the client cannot be reached. */
+	/** The values are cached, because the client cannot be reached. */
 	isStale: boolean;
 };
 
@@ -55,6 +57,7 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 					<Text color="secondary">
 						{joinLabels(item && describePackSize(item.parts), manager, client)}
 					</Text>
+					<RowUnconfirmedBadge row={row} />
 				</View>
 				{isWide && <View style={styles.wideActions}>{actionButtons}</View>}
 			</View>
@@ -78,6 +81,9 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 				</Card>
 				<MetricTiles metrics={listMetrics(download, detail)} style={isWide && styles.column} />
 			</View>
+			{download.torrent && download.state === "completed" && (
+				<GoalCard torrent={download.torrent} />
+			)}
 			{!isWide && actionButtons}
 		</>
 	);
@@ -117,7 +123,7 @@ export function SummarySkeleton() {
 
 const styles = StyleSheet.create({
 	heading: { flexDirection: "row", alignItems: "center", gap: 14 },
-	headingText: { flex: 1, gap: 2 },
+	headingText: { flex: 1, alignItems: "flex-start", gap: 2 },
 	wideActions: { width: 300, maxWidth: "55%", gap: 8 },
 	metrics: (isWide: boolean) => ({
 		flexDirection: isWide ? "row" : "column",

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { EmptyState } from "~/components/empty-state";
 import { joinLabels } from "~/i18n/format";
 import type { Tracker } from "~/models/queue/download-detail";
 import { Icon } from "~/primitives/icon";
 import { ClockIcon, ErrorIcon, PeersIcon, SuccessIcon } from "~/primitives/icons";
-import { MessagePanel } from "~/primitives/message-panel";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
 
 const STATUS_ICONS = {
 	working: { glyph: SuccessIcon, color: "success" },
@@ -14,11 +15,18 @@ const STATUS_ICONS = {
 	waiting: { glyph: ClockIcon, color: "secondary" },
 } as const;
 
-export function TrackerGroup({ trackers }: { trackers: Tracker[] }) {
+export function TrackerGroup({
+	trackers,
+	states,
+}: {
+	trackers: Tracker[];
+	states: InstanceLoadState[];
+}) {
 	const { t } = useTranslation();
 	if (trackers.length === 0) {
 		return (
-			<MessagePanel
+			<EmptyState
+				states={states}
 				icon={PeersIcon}
 				title={t("clients.detail.noTrackers.title")}
 				message={t("clients.detail.noTrackers.message")}

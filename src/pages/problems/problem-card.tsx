@@ -7,6 +7,7 @@ import { RetryButton } from "~/components/instances/fix-button";
 import { createLinkHandler } from "~/components/instances/link-handler";
 import { describeProblem } from "~/components/instances/problem-text";
 import { ServiceIcon } from "~/components/instances/service-icon";
+import { FailingTrackerButtons } from "~/components/queue/failing-tracker";
 import { ProblemSheet } from "~/components/queue/problem-sheet";
 import { RowPoster } from "~/components/queue/row-poster";
 import { describeProblemCause } from "~/components/queue/row-text";
@@ -18,6 +19,8 @@ import type { Instance } from "~/models/instances/instance";
 import type { StackProblem } from "~/models/instances/stack-problem";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
+import { Icon } from "~/primitives/icon";
+import { ScanIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { useEnabledInstances } from "~/state/instances";
@@ -74,6 +77,8 @@ function InstanceFixes({ problem }: { problem: Exclude<StackProblem, DownloadPro
 				</>
 			);
 		}
+		case "tracker":
+			return <FailingTrackerButtons tracker={problem.tracker} />;
 		case "low_disk":
 			return (
 				<Button
@@ -169,7 +174,15 @@ export function ProblemCard({ problem }: { problem: StackProblem }) {
 	const { title, message } = describeProblem(problem);
 	return (
 		<CardLayout
-			leading={<ServiceIcon type={problem.instance.type} size={LEADING_SIZE} />}
+			leading={
+				problem.type === "tracker" ? (
+					<View style={styles.trackerIcon}>
+						<Icon glyph={ScanIcon} size={22} color="warning" isBold />
+					</View>
+				) : (
+					<ServiceIcon type={problem.instance.type} size={LEADING_SIZE} />
+				)
+			}
 			title={title}
 			message={message}
 		>
@@ -178,9 +191,17 @@ export function ProblemCard({ problem }: { problem: StackProblem }) {
 	);
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+	trackerIcon: {
+		width: LEADING_SIZE,
+		height: LEADING_SIZE,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: theme.radius.control,
+		backgroundColor: theme.colors.warningSurface,
+	},
 	card: { flexGrow: 1, justifyContent: "space-between", gap: 12 },
 	heading: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
 	text: { flex: 1, gap: 2 },
 	fixes: { flexDirection: "row", flexWrap: "wrap", gap: 8, paddingLeft: LEADING_SIZE + 12 },
-});
+}));

@@ -4,12 +4,14 @@ import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { ServiceIcon } from "~/components/instances/service-icon";
 import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadNotices } from "~/components/load-notices";
+import { AddDownloadSheet } from "~/components/queue/add-download-sheet";
+import { PausedClientNotices } from "~/components/queue/paused-client-notice";
 import { QueueList } from "~/components/queue/queue-list";
 import { SpeedCard } from "~/components/queue/speed-card";
 import { Screen } from "~/components/screen/screen";
 import { QUEUE_VIEWS } from "~/models/queue/queue-view";
 import { IconButton } from "~/primitives/icon-button";
-import { ActivityIcon, SpeedIcon } from "~/primitives/icons";
+import { ActivityIcon, AddIcon, SpeedIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
@@ -19,7 +21,7 @@ import { useEnabledInstances } from "~/state/instances";
 
 const QUEUE_TINT = "#4a90d9";
 
-/** Leads to a client's own screen, which has its speed limit and adds downloads. */
+/** Leads to a client's own screen, which has its speed limits and options. */
 function ClientsButton() {
 	const { t } = useTranslation();
 	const { openSheet, closeSheet } = useSheet();
@@ -55,9 +57,25 @@ function ClientsButton() {
 	);
 }
 
+function AddButton() {
+	const { t } = useTranslation();
+	const { openSheet } = useSheet();
+	const [firstClient, ...otherClients] = useEnabledInstances("downloads");
+	if (!firstClient) return null;
+	return (
+		<IconButton
+			icon={AddIcon}
+			label={t("clients.add.title")}
+			onPress={() => openSheet(<AddDownloadSheet clients={[firstClient, ...otherClients]} />)}
+		/>
+	);
+}
+
+type QueueParams = { view?: string; instanceId?: string; tracker?: string };
+
 export function QueuePage() {
 	const { t } = useTranslation();
-	const { view, instanceId } = useLocalSearchParams<{ view?: string; instanceId?: string }>();
+	const { view, instanceId = null, tracker = null } = useLocalSearchParams<QueueParams>();
 	const queue = useQueue();
 	if (queue.states.length === 0)
 		return (
@@ -80,6 +98,7 @@ export function QueuePage() {
 						onPress={() => router.push("/activity")}
 					/>
 					<ClientsButton />
+					<AddButton />
 				</>
 			}
 		>
@@ -87,14 +106,15 @@ export function QueuePage() {
 				<LoadFailure states={queue.states} />
 			) : (
 				<QueueList
-					key={`${view}/${instanceId}`}
+					key={`${view}/${instanceId}/${tracker}`}
 					queue={queue}
 					initialView={QUEUE_VIEWS.find((value) => value === view)}
-					initialInstanceId={instanceId}
-					header={
+					initialFilter={{ instanceId, tracker }}
+					activeSummary={<SpeedCard queue={queue} />}
+					notices={
 						<>
 							<LoadNotices states={queue.states} />
-							<SpeedCard queue={queue} />
+							<PausedClientNotices queue={queue} />
 						</>
 					}
 				/>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 import * as rowText from "~/components/queue/row-text";
 import { setInstanceEnabled } from "~/queries/instances/instance-changes";
@@ -21,11 +21,19 @@ test("leads to Instances when the only client is switched off", async () => {
 	expect(await screen.findByLabelText("Use Deluge")).toBeOnTheScreen();
 });
 
+test("does not say that nothing is downloading while a client has not answered", async () => {
+	stack.reset({ itemCounts: { deluge: 0 } });
+	stack.setFault("transmission", { type: "status", status: 500 });
+	await renderApp("/queue", { fakes: ["deluge", "transmission"] });
+	await screen.findByText("Known speed");
+	expect(screen.queryByText("Nothing is downloading")).toBeNull();
+});
+
 test("pauses a download from its menu", async () => {
 	await renderApp("/queue", { fakes: ["deluge"] });
 	await pressButton(/^Actions for openSUSE/);
 	await pressButton("Pause");
-	expect(await screen.findByText("Paused")).toBeOnTheScreen();
+	expect(await within(screen.getByTestId("queue-row")).findByText("Paused")).toBeOnTheScreen();
 	await waitFor(() => expect(findDownload("openSUSE")?.state).toBe("paused"));
 });
 
@@ -52,13 +60,13 @@ test("disables writes with the reason while offline", async () => {
 	act(() => dependencies.network.setConnected(false));
 	expect(screen.getByRole("button", { name: "Pause" })).toBeDisabled();
 	expect(screen.getByRole("button", { name: "Remove" })).toBeDisabled();
-	expect(screen.getAllByText("You're offline, so changes are switched off.")).toHaveLength(2);
+	expect(screen.getAllByText("You're offline, so changes are switched off.")).toHaveLength(4);
 });
 
 test("filters the rows by text", async () => {
 	await renderApp("/queue", { fakes: ["transmission"] });
 	await screen.findByText(/^Fedora/);
-	await pressButton("Filter and sort");
+	await pressButton("Filter by name");
 	fireEvent.changeText(screen.getByLabelText("Filter downloads"), "freebsd 15");
 	expect(screen.getByText(/^FreeBSD/)).toBeOnTheScreen();
 	expect(screen.queryByText(/^Fedora/)).toBeNull();
@@ -71,12 +79,8 @@ test("pauses every selected download", async () => {
 	await pressButton("Select");
 	await pressButton("Select all");
 	await pressButton("Pause");
-	await waitFor(() =>
-		expect(["Fedora", "openSUSE"].map((name) => findDownload(name)?.state)).toEqual([
-			"paused",
-			"paused",
-		]),
-	);
+	await waitFor(() => expect(findDownload("Fedora")?.state).toBe("paused"));
+	await waitFor(() => expect(findDownload("openSUSE")?.state).toBe("paused"));
 });
 
 test("a problem card starts its download's most likely fix", async () => {

@@ -16,6 +16,7 @@ import {
 } from "~/state/instance-edits";
 import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-secrets";
 import { findInstance, instancesAtom } from "~/state/instances";
+import { removePauseAllRecord } from "~/state/pause-all";
 import { removeSeenEvents } from "~/state/seen-events";
 import { checkInstance, resetConnection } from "./status-check";
 
@@ -36,6 +37,7 @@ async function removeServerData(
 ): Promise<void> {
 	removeSeenEvents(store, instanceId);
 	removeAddChoices(store, instanceId);
+	removePauseAllRecord(store, instanceId);
 	await removeInstanceQueries(queryClient, dependencies.cacheStore, instanceId);
 	await dependencies.imageStore.removeImages(instanceId);
 }

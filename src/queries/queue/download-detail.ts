@@ -1,42 +1,35 @@
-import type { DownloadDetail, FilePriority } from "~/models/queue/download-detail";
+import type { DownloadDetail } from "~/models/queue/download-detail";
+import type { Peer } from "~/models/queue/download-torrent";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
-
-/** A download's detail with what its client can do with it. */
-export type LoadedDetail = DownloadDetail & {
-	filePriorities: readonly FilePriority[];
-	canRecheck: boolean;
-};
 
 /** Not persisted, because it holds the server's paths. */
 export function getDownloadDetailQuery(
 	runtime: AppRuntime,
 	instanceId: string,
 	downloadId: string,
-): InstanceQuery<LoadedDetail> {
-	return createInstanceQuery<LoadedDetail>(runtime, {
+): InstanceQuery<DownloadDetail> {
+	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["downloadDetail", downloadId],
-		fetchData: async (signal) => {
-			const client = await getClient(runtime, instanceId, "downloads");
-			return {
-				...(await client.getDownloadDetail(downloadId, signal)),
-				filePriorities: client.filePriorities ?? [],
-				canRecheck: client.recheckDownloads !== undefined,
-			};
-		},
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "downloads")).getDownloadDetail(downloadId, signal),
 		staleTime: 0,
 	});
 }
 
-export function getCategoriesQuery(
+/** The data holds peers' addresses, so it is not persisted and leaves memory with its screen. */
+export function getPeersQuery(
 	runtime: AppRuntime,
 	instanceId: string,
-): InstanceQuery<string[]> {
-	return createInstanceQuery(runtime, {
+	downloadId: string,
+): InstanceQuery<Peer[]> {
+	const query = createInstanceQuery(runtime, {
 		instanceId,
-		key: ["categories"],
+		key: ["peers", downloadId],
 		fetchData: async (signal) =>
-			(await getClient(runtime, instanceId, "downloads")).listCategories(signal),
+			(await getClient(runtime, instanceId, "downloads")).listPeers?.(downloadId, signal) ?? [],
+		staleTime: 0,
 	});
+	return { ...query, gcTime: 0 };
 }

@@ -7,7 +7,7 @@ import {
 	type HistoryEntry,
 } from "~/models/queue/history-merge";
 import { getClient } from "~/queries/instance-query";
-import type { PagedList } from "~/queries/paged-list";
+import { getPagedQuery, type PagedList } from "~/queries/paged-list";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { useAutomaticPaging, usePagedLists } from "~/queries/use-paged-lists";
 import type { AppRuntime } from "~/runtime/app-runtime";
@@ -31,6 +31,27 @@ export function getHistoryList(
 		getItemKey: (record) => record.id,
 		staleTime: HISTORY_STALE_TIME_MS,
 	};
+}
+
+/** Gives the list of one event the saved records of the list of all events, so that it also opens offline. */
+export function seedEventHistory(
+	runtime: AppRuntime,
+	instanceId: string,
+	event: HistoryEvent,
+): void {
+	const { queryClient } = runtime;
+	const getQueryKey = (listEvent: HistoryEvent | null) =>
+		getPagedQuery(runtime, getHistoryList(runtime, instanceId, listEvent)).queryKey;
+	const getUpdateTime = (listEvent: HistoryEvent | null) =>
+		queryClient.getQueryState(getQueryKey(listEvent))?.dataUpdatedAt ?? 0;
+	const items = queryClient
+		.getQueryData(getQueryKey(null))
+		?.items.filter((record) => record.event === event);
+	if (!items?.length || getUpdateTime(event) >= getUpdateTime(null)) return;
+	// `items` is only a part of the first page, so no second page may follow it.
+	const pages = { items, hasMore: false, pageCount: 1 };
+	queryClient.setQueryData(getQueryKey(event), pages, { updatedAt: getUpdateTime(null) });
+	queryClient.invalidateQueries({ queryKey: getQueryKey(event) });
 }
 
 export type History = {

@@ -1,13 +1,27 @@
-import { queryOptions, replaceEqualDeep } from "@tanstack/react-query";
+import { type QueryKey, replaceEqualDeep } from "@tanstack/react-query";
 import type { DownloadList } from "~/models/queue/download";
 import { getItemKey, type ManagedItem } from "~/models/queue/queue-row";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
+import { createQueryKey } from "~/queries/query-keys";
 import type { AppRuntime } from "~/runtime/app-runtime";
+import { prunePauseAllRecord } from "~/state/pause-all";
 
 export const QUEUE_POLL_INTERVAL_MS = 5_000;
 
 /** A screen that opens refetches at once, unless another screen has just polled. */
 const QUEUE_STALE_TIME_MS = 2_000;
+
+/** Reads the client without the cache, and forgets what the list shows to be resumed since Pause all. */
+export async function readDownloads(
+	runtime: AppRuntime,
+	instanceId: string,
+	signal?: AbortSignal,
+): Promise<DownloadList> {
+	const startedAt = Date.now();
+	const list = await (await getClient(runtime, instanceId, "downloads")).listDownloads(signal);
+	prunePauseAllRecord(runtime.store, instanceId, list, startedAt);
+	return list;
+}
 
 export function getDownloadsQuery(
 	runtime: AppRuntime,
@@ -17,8 +31,7 @@ export function getDownloadsQuery(
 		...createInstanceQuery(runtime, {
 			instanceId,
 			key: ["downloads"],
-			fetchData: async (signal) =>
-				(await getClient(runtime, instanceId, "downloads")).listDownloads(signal),
+			fetchData: (signal) => readDownloads(runtime, instanceId, signal),
 			isPersisted: true,
 			staleTime: QUEUE_STALE_TIME_MS,
 		}),
@@ -36,6 +49,21 @@ function shareItems(previous: ManagedItem[] | undefined, current: ManagedItem[])
 	return isUnchanged ? previous : items;
 }
 
+/** Reads the manager without the cache. */
+export async function readQueueItems(
+	runtime: AppRuntime,
+	instanceId: string,
+	signal?: AbortSignal,
+): Promise<ManagedItem[]> {
+	const manager = await getClient(runtime, instanceId, "library");
+	return (await manager.listQueueItems(signal)).map((item) => ({
+		...item,
+		canBlocklist: manager.canBlocklist,
+		canImportManually: manager.importFiles !== undefined,
+		removalDeletesData: manager.removalDeletesData,
+	}));
+}
+
 export function getQueueItemsQuery(
 	runtime: AppRuntime,
 	instanceId: string,
@@ -44,15 +72,7 @@ export function getQueueItemsQuery(
 		...createInstanceQuery(runtime, {
 			instanceId,
 			key: ["queueItems"],
-			fetchData: async (signal) => {
-				const manager = await getClient(runtime, instanceId, "library");
-				return (await manager.listQueueItems(signal)).map((item) => ({
-					...item,
-					canBlocklist: manager.canBlocklist,
-					canImportManually: manager.importFiles !== undefined,
-					removalDeletesData: manager.removalDeletesData,
-				}));
-			},
+			fetchData: (signal) => readQueueItems(runtime, instanceId, signal),
 			isPersisted: true,
 			staleTime: QUEUE_STALE_TIME_MS,
 		}),
@@ -61,29 +81,7 @@ export function getQueueItemsQuery(
 	};
 }
 
-/** Local data: it is in the cache so that it survives a relaunch and is deleted with its instance. */
-export function getPauseAllIdsQuery(instanceId: string): InstanceQuery<string[]> {
-	return queryOptions<string[]>({
-		queryKey: [instanceId, "pauseAllIds"],
-		queryFn: () => [],
-		enabled: false,
-		meta: { isPersisted: true },
-	});
-}
-
-/** Discards any running read of the instances' queues, which can predate a write, and reads again. */
-export async function refreshQueues(
-	{ queryClient }: AppRuntime,
-	instanceIds: Iterable<string>,
-): Promise<void> {
-	const queryKeys = [...new Set(instanceIds)].flatMap((id) => [
-		[id, "downloads"],
-		[id, "queueItems"],
-	]);
-	await Promise.all(
-		queryKeys.map(async (queryKey) => {
-			await queryClient.cancelQueries({ queryKey });
-			await queryClient.invalidateQueries({ queryKey });
-		}),
-	);
+/** The queries that list the downloads of one client. */
+export function listDownloadQueryKeys(instanceId: string): QueryKey[] {
+	return [createQueryKey(instanceId, "downloads"), createQueryKey(instanceId, "clientHistory")];
 }

@@ -4,6 +4,9 @@ import type { HistoryEvent } from "~/models/queue/history";
 export type QueueResource =
 	| ["downloads"]
 	| ["queueItems"]
+	| ["clientHistory"]
+	| ["clientFeatures"]
 	| ["downloadDetail", downloadId: string]
-	| ["categories"]
+	| ["peers", downloadId: string]
+	| ["downloadLabels", "categories" | "tags"]
 	| ["history", HistoryEvent | null];

@@ -1,7 +1,6 @@
 import { useAtomValue } from "jotai";
 import type { Instance } from "~/models/instances/instance";
 import type { ClientQueue } from "~/models/queue/pause-all";
-import { overrideDownloads, overrideItems, selectActions } from "~/models/queue/queue-override";
 import { isRowOfInstance, joinQueue, type QueueRow } from "~/models/queue/queue-row";
 import type { InstanceQuery } from "~/queries/instance-query";
 import {
@@ -12,13 +11,7 @@ import {
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
-import { queueOverridesAtom } from "~/state/queue";
-import {
-	getDownloadsQuery,
-	getPauseAllIdsQuery,
-	getQueueItemsQuery,
-	QUEUE_POLL_INTERVAL_MS,
-} from "./queue";
+import { getDownloadsQuery, getQueueItemsQuery, QUEUE_POLL_INTERVAL_MS } from "./queue";
 
 export type Queue = {
 	/** Unsorted. A row keeps its identity until it changes. */
@@ -26,7 +19,7 @@ export type Queue = {
 	/** The download clients that have data. */
 	clients: ClientQueue[];
 	states: InstanceLoadState[];
-	/** The instances that cannot be reached, whose rows show cached figures. */
+	/** The instances that cannot be reached, whose rows show cached values. */
 	staleIds: ReadonlySet<string>;
 	isLoading: boolean;
 	refetch(): Promise<unknown>;
@@ -54,14 +47,13 @@ function limitPolling<Data>(
 	});
 }
 
-/** The merged queue of all clients and managers, with the expected results of recent writes applied. */
+/** The merged queue of all clients and managers, with the overlays of the writes in progress. */
 export function useQueue({ instanceId, isEnabled = true }: QueueOptions = {}): Queue {
 	const allClients = useEnabledInstances("downloads");
 	const allManagers = useEnabledInstances("library");
 	const clientInstances = isEnabled ? allClients : [];
 	const managerInstances = isEnabled ? allManagers : [];
 	const isConnected = useAtomValue(isConnectedAtom);
-	const overrides = useAtomValue(queueOverridesAtom);
 	const downloads = useInstanceQueries(
 		clientInstances,
 		limitPolling(getDownloadsQuery, clientInstances, instanceId),
@@ -72,22 +64,12 @@ export function useQueue({ instanceId, isEnabled = true }: QueueOptions = {}): Q
 		limitPolling(getQueueItemsQuery, managerInstances, instanceId),
 		POLLING,
 	);
-	const pauseAllIds = useInstanceQueries(clientInstances, (_runtime, id) =>
-		getPauseAllIdsQuery(id),
-	);
 
-	const clients = downloads.states.flatMap(({ instance: { id }, updatedAt }, index) => {
+	const clients = clientInstances.flatMap(({ id }, index) => {
 		const list = downloads.data[index];
-		if (!list) return [];
-		const overridden = overrideDownloads(list, id, selectActions(overrides, id, updatedAt ?? 0));
-		return { ...overridden, instanceId: id, pauseAllIds: pauseAllIds.data[index] ?? [] };
+		return list ? { ...list, instanceId: id } : [];
 	});
-	const items = queueItems.states.flatMap(({ instance, updatedAt }, index) =>
-		overrideItems(
-			queueItems.data[index] ?? [],
-			selectActions(overrides, instance.id, updatedAt ?? 0),
-		),
-	);
+	const items = queueItems.data.flatMap((managerItems) => managerItems ?? []);
 	const allRows = joinQueue(clients, items);
 	const rows = instanceId ? allRows.filter((row) => isRowOfInstance(row, instanceId)) : allRows;
 	const states = [...queueItems.states, ...downloads.states].filter(

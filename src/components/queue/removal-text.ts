@@ -1,0 +1,197 @@
+import { t } from "~/i18n";
+import { formatBytes, formatReleaseName, joinLabels } from "~/i18n/format";
+import { groupBy } from "~/models/group-by";
+import { getSaveDirectory } from "~/models/queue/cross-seeds";
+import type { AffectedTorrent, RemovalPlan } from "~/models/queue/queue-removal";
+import type { RemovalTarget, RowRemoval } from "~/models/queue/row-removal";
+import type { SeedingDebt } from "~/models/queue/seeding-goal";
+import type { Consequence } from "../consequence-list";
+import type { PlanText } from "../plan-sheet";
+import { describeDebt } from "./seeding-text";
+
+const MAX_LISTED_COUNT = 10;
+
+export type NameGetter = (instanceId: string) => string;
+
+/** One entry per line. */
+function listLines<Entry>(entries: Entry[], describe: (entry: Entry) => string): string {
+	const lines = entries.slice(0, MAX_LISTED_COUNT).map(describe).map(formatReleaseName);
+	const count = entries.length - lines.length;
+	return [...lines, ...(count > 0 ? [t("queue.remove.more", { count })] : [])].join("\n");
+}
+
+function getTargetNames({ row, download }: RemovalTarget, getName: NameGetter) {
+	const clientId = (download ?? row.download)?.instanceId;
+	return {
+		manager: row.item ? getName(row.item.instanceId) : "",
+		client: clientId ? getName(clientId) : (row.item?.clientLabel ?? t("queue.unnamedClient")),
+	};
+}
+
+function formatTotalSize(removals: RowRemoval[]): string {
+	return formatBytes(
+		removals.reduce(
+			(sum, { target }) => sum + ((target.download ?? target.item)?.downloadedBytes ?? 0),
+			0,
+		),
+	);
+}
+
+function describeDeletion(deletions: RowRemoval[], getName: NameGetter): Consequence[] {
+	if (deletions.length === 0) return [];
+	const size = formatTotalSize(deletions);
+	const directories = new Set(
+		deletions.map(({ target: { download } }) => download && getSaveDirectory(download)),
+	);
+	const [directory] = directories.size === 1 ? directories : [];
+	const forcedDeletions = groupBy(
+		deletions.filter(({ target }) => target.download?.dataRemoval === "always"),
+		({ target }) => getTargetNames(target, getName).client,
+	);
+	const lines = [
+		...[...forcedDeletions].map(([client, group]) =>
+			t("queue.remove.deletion.unavoidable", { client, count: group.length }),
+		),
+		...(deletions.length > 1 ? [listLines(deletions, ({ target }) => target.row.name)] : []),
+		t("writes.plan.permanent"),
+	];
+	const title = directory
+		? t("queue.remove.deletion.inDirectory", { size, directory })
+		: t("queue.remove.deletion.title", { size });
+	return [{ kind: "deletion", title, detail: lines.join("\n") }];
+}
+
+/** `detail` says what happens to the torrents. */
+export function describeAffectedTorrents(
+	torrents: Omit<AffectedTorrent, "isRemoved">[],
+	detail: string,
+	getName: NameGetter,
+): Consequence[] {
+	if (torrents.length === 0) return [];
+	const lines = listLines(torrents, ({ download, debt }) =>
+		joinLabels(
+			download.name,
+			debt ? describeDebt(debt) : (download.torrent?.trackerHost ?? getName(download.instanceId)),
+		),
+	);
+	const title = t("queue.remove.crossSeeds.title", { count: torrents.length });
+	return [{ kind: "warning", title, detail: `${detail}\n${lines}` }];
+}
+
+export function describeUncheckedClients(ids: string[], getName: NameGetter): Consequence[] {
+	return ids.map((instanceId) => ({
+		kind: "warning",
+		title: t("queue.remove.unchecked.title", { name: getName(instanceId) }),
+		detail: t("queue.remove.unchecked.detail"),
+	}));
+}
+
+function listDebts(debts: SeedingDebt[]): string {
+	return listLines(debts, (debt) => joinLabels(debt.download.name, describeDebt(debt)));
+}
+
+function describeDebts({ debts, protectedDebts }: RemovalPlan, isBulk: boolean): Consequence[] {
+	const [firstDebt] = debts;
+	if (protectedDebts.length > 0) {
+		const title = t("queue.remove.debts.protected", { count: protectedDebts.length });
+		return [{ kind: "kept", title, detail: listDebts(protectedDebts) }];
+	}
+	if (!firstDebt) return [];
+	const risk = t("queue.remove.debts.risk", { count: debts.length });
+	if (!isBulk) return [{ kind: "warning", title: describeDebt(firstDebt), detail: risk }];
+	const title = t("queue.remove.debts.title", { count: debts.length });
+	return [{ kind: "warning", title, detail: `${risk}\n${listDebts(debts)}` }];
+}
+
+function describeEffects(plan: RemovalPlan, isBulk: boolean, getName: NameGetter): Consequence[] {
+	return [...groupBy(plan.removals, ({ effect }) => effect)].flatMap(([effect, group]) => {
+		if (effect === "files_deleted") return [];
+		const kind = effect === "files_kept" || effect === "stays_in_client" ? "kept" : "note";
+		const title = isBulk
+			? t(`queue.remove.bulkEffect.${effect}`, { count: group.length })
+			: t(`queue.remove.effect.${effect}`, getTargetNames(group[0].target, getName));
+		return { kind, title };
+	});
+}
+
+function describeBlocklist({ removals, choices }: RemovalPlan, getName: NameGetter): Consequence[] {
+	if (choices.blocklist === "none") return [];
+	const groups = groupBy(removals, ({ blocklistMethod, search }) =>
+		blocklistMethod ? (search ?? "none") : "impossible",
+	);
+	return [...groups].map(([result, group]) => {
+		const managers = new Set(group.map(({ target }) => getTargetNames(target, getName).manager));
+		const values = { count: group.length, manager: [...managers].filter(Boolean).join(", ") };
+		return {
+			kind: "note",
+			title: t(
+				`queue.remove.blocklistEffect.${result === "impossible" ? result : "title"}`,
+				values,
+			),
+			detail: t(`queue.remove.blocklistEffect.detail.${result}`, values),
+		};
+	});
+}
+
+function describeSkipped({ skipped }: RemovalPlan, getName: NameGetter): Consequence[] {
+	const groups = groupBy(
+		skipped,
+		({ reason, target }) => `${reason}/${target.unreadableInstanceId ?? target.row.sourceId}`,
+	);
+	return [...groups.values()].flatMap((group) => {
+		const [{ reason, target }] = group;
+		if (reason === "owes_seeding") return [];
+		const values = {
+			count: group.length,
+			name: getName(target.unreadableInstanceId ?? target.row.sourceId),
+			client: getTargetNames(target, getName).client,
+		};
+		return {
+			kind: "note",
+			title: t("queue.remove.skipped.title", values),
+			detail: t(`queue.remove.skipped.${reason}`, values),
+		};
+	});
+}
+
+function getConfirmLabel({ removals, affectedTorrents, deletionKeys, debts }: RemovalPlan): string {
+	const count = removals.length + affectedTorrents.filter(({ isRemoved }) => isRemoved).length;
+	if (count > removals.length) return t("queue.remove.withCrossSeeds", { count });
+	if (deletionKeys.length > 0) return t("queue.remove.withFiles");
+	return t(debts.length > 0 ? "queue.remove.anyway" : "queue.action.remove");
+}
+
+export function describeRemovalPlan(plan: RemovalPlan, getName: NameGetter): PlanText {
+	const isBulk = plan.removals.length + plan.skipped.length > 1;
+	const deletions = plan.removals.filter(({ effect }) => effect === "files_deleted");
+	const crossSeedGroups = groupBy(plan.affectedTorrents, ({ isRemoved }) =>
+		isRemoved ? "removed" : "broken",
+	);
+	return {
+		consequences: [
+			...describeDeletion(deletions, getName),
+			...[...crossSeedGroups].flatMap(([result, torrents]) =>
+				describeAffectedTorrents(
+					torrents,
+					t(`queue.remove.crossSeeds.${result}`, { count: torrents.length }),
+					getName,
+				),
+			),
+			...describeUncheckedClients(plan.uncheckedClientIds, getName),
+			...describeDebts(plan, isBulk),
+			...describeEffects(plan, isBulk, getName),
+			...plan.importerIds.map(
+				(instanceId): Consequence => ({
+					kind: "kept",
+					title: t("queue.remove.libraryCopy", { name: getName(instanceId) }),
+				}),
+			),
+			...describeBlocklist(plan, getName),
+			...describeSkipped(plan, getName),
+		],
+		confirmLabel: getConfirmLabel(plan),
+		isEmpty: plan.removals.length === 0,
+		deletionTitle: t("queue.remove.confirm.title", { size: formatTotalSize(deletions) }),
+		deletionLabel: t("queue.remove.confirm.button"),
+	};
+}

@@ -1,0 +1,136 @@
+import { useAtomValue } from "jotai";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { formatBytes, formatSpeed, joinLabels } from "~/i18n/format";
+import type { QueueRow } from "~/models/queue/queue-row";
+import { getRowGoal } from "~/models/queue/seeding-view";
+import { ChoiceMark } from "~/primitives/choice-row";
+import { playSelectionHaptic } from "~/primitives/haptics";
+import { Pressable } from "~/primitives/pressable";
+import { ProgressBar } from "~/primitives/progress-bar";
+import { Text } from "~/primitives/text";
+import { trackerRulesAtom } from "~/state/queue";
+import { SCREEN_MARGIN } from "~/theme/tokens";
+import { OpenRowHighlight } from "../navigation/open-row-highlight";
+import { useDetailLink } from "../navigation/use-detail-link";
+import { RowUnconfirmedBadge } from "./row-badge";
+import { openDownload } from "./row-links";
+import { describeGoalStatus, formatRatio, formatSeedTime } from "./seeding-text";
+
+type SeedingRowProps = {
+	row: QueueRow;
+	crossSeedCount: number;
+	/** The row's values are cached, because its client cannot be reached. */
+	isStale: boolean;
+	/** Set while the list is in selection mode. */
+	isSelected: boolean | undefined;
+	/** Its identity must be stable, or every poll renders the row again. */
+	onToggleSelection(key: string): void;
+};
+
+/** A dense row for a completed torrent. It reaches the screen's edges, as `QueueListRow` does. */
+export const SeedingRow = memo(function SeedingRow({
+	row,
+	crossSeedCount,
+	isStale,
+	isSelected,
+	onToggleSelection,
+}: SeedingRowProps) {
+	const { t } = useTranslation();
+	const goal = getRowGoal(row, useAtomValue(trackerRulesAtom));
+	const { download, problem, key } = row;
+	const { isOpen, openDetail } = useDetailLink({
+		instanceId: row.sourceId,
+		downloadId: download?.id,
+	});
+	if (!download) return null;
+	const { torrent, uploadSpeedBps, activity } = download;
+	const isSelecting = isSelected !== undefined;
+	const status = problem
+		? { label: t(`queue.problem.${problem.type}.title`), color: "error" as const }
+		: describeGoalStatus(goal);
+	const speed = uploadSpeedBps > 0 && !isStale && (
+		<Text variant="caption" color="progress" isTabular>
+			{t("seeding.uploadSpeed", { speed: formatSpeed(uploadSpeedBps) })}
+		</Text>
+	);
+	return (
+		<Pressable
+			testID="seeding-row"
+			role={isSelecting ? "checkbox" : "button"}
+			aria-checked={isSelected}
+			onPress={() =>
+				isSelecting ? onToggleSelection(key) : openDetail(() => openDownload(download))
+			}
+			onLongPress={() => {
+				playSelectionHaptic();
+				onToggleSelection(key);
+			}}
+			style={styles.row}
+		>
+			{isOpen && <OpenRowHighlight />}
+			<View style={styles.lines}>
+				<View style={styles.line}>
+					<Text variant="label" numberOfLines={1} style={styles.name}>
+						{download.name}
+					</Text>
+					<RowUnconfirmedBadge row={row} />
+					{status && speed}
+					<Text variant="label" isTabular>
+						{formatRatio(torrent?.ratio ?? null)}
+					</Text>
+				</View>
+				<View style={styles.line}>
+					<Text variant="caption" color="secondary" isTabular style={styles.name}>
+						{joinLabels(
+							isStale && t("queue.cached"),
+							activity !== "seeding" && t(activity ? `queue.state.${activity}` : "seeding.stopped"),
+							torrent?.trackerHost ?? t("seeding.noTracker"),
+							crossSeedCount > 0 && t("seeding.crossSeedCount", { count: crossSeedCount }),
+							formatBytes(row.sizeBytes),
+							torrent && formatSeedTime(torrent.seedTimeSeconds),
+						)}
+					</Text>
+					{status ? (
+						<Text
+							variant="caption"
+							color={status.color}
+							align="right"
+							isTabular
+							style={styles.status}
+						>
+							{status.label}
+						</Text>
+					) : (
+						speed
+					)}
+				</View>
+				{goal.status === "owed" && !problem && (
+					<View style={styles.bar}>
+						<ProgressBar key={key} percent={goal.progress} color="warning" />
+					</View>
+				)}
+			</View>
+			{isSelecting && <ChoiceMark role="checkbox" isSelected={isSelected} />}
+		</Pressable>
+	);
+});
+
+const styles = StyleSheet.create((theme) => ({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+		marginHorizontal: SCREEN_MARGIN,
+		paddingVertical: 9,
+		borderBottomWidth: StyleSheet.hairlineWidth,
+		borderBottomColor: theme.colors.divider,
+	},
+	lines: { flex: 1, gap: 2 },
+	line: { flexDirection: "row", alignItems: "baseline", gap: 10 },
+	name: { flex: 1 },
+	status: { maxWidth: "45%" },
+	bar: { paddingTop: 2 },
+}));
