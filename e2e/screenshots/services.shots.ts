@@ -1,8 +1,7 @@
-import type { Page } from "@playwright/test";
 import type { FakeBazarr } from "../../dev/fake-servers/bazarr/server";
 import { getCuratedTitle } from "../../dev/fake-servers/catalog/catalog";
 import type { FakeTautulli } from "../../dev/fake-servers/tautulli/server";
-import { captureScreen } from "../support/capture";
+import { captureAt, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 
 const LONG_MOVIE = "A Brief and Largely Accurate Account of the Great Marmalade Robbery of 1926";
@@ -10,13 +9,6 @@ const SERVER_ERROR = { type: "status", status: 500 } as const;
 
 // Without a GPU, a screen with blurred artwork takes several seconds for each capture.
 test.slow();
-
-async function captureAt(page: Page, heading: string, name: string): Promise<void> {
-	await page
-		.getByRole("heading", { name: heading })
-		.evaluate((element) => element.scrollIntoView());
-	await captureScreen(page, name);
-}
 
 test("discover", async ({ app, page }) => {
 	await app.connect("sonarr", "radarr", "seerr");

@@ -60,3 +60,11 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 	}
 	await applyVariant(page, "phone-dark");
 }
+
+/** Like `captureScreen`, with the heading named `heading` scrolled to the top. */
+export async function captureAt(page: Page, heading: string, name: string): Promise<void> {
+	await page
+		.getByRole("heading", { name: heading })
+		.evaluate((element) => element.scrollIntoView());
+	await captureScreen(page, name);
+}

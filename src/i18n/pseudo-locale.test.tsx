@@ -25,6 +25,10 @@ const PATHS = [
 	"/missing-subtitles/:bazarr",
 	"/subtitles/:sonarr/1",
 	"/requests/:seerr/1",
+	"/issues/:seerr/3",
+	"/discover/person/1",
+	"/discover/collection/500",
+	"/tasks/:radarr",
 ];
 
 const TEXT_PROPS = ["aria-label", "accessibilityLabel", "accessibilityHint", "placeholder"];

@@ -1,14 +1,11 @@
+import type { IndexerUsageWire, IndexerWire, TestFailureWire } from "~/api/prowlarr/wire-types";
+import type { ReleaseWire } from "~/api/servarr/wire/releases";
 import { formatReleaseTitle, searchCatalog } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
 
-export type FakeIndexer = {
-	id: number;
-	name: string;
-	enable: boolean;
-	protocol: "torrent" | "usenet";
-	privacy: "public" | "semiPrivate" | "private";
+export type FakeIndexer = IndexerWire & {
 	/** What its test reports. Null when the test passes. */
-	testFailure: { errorMessage: string; isWarning: boolean } | null;
+	testFailure: TestFailureWire | null;
 	disabledTill: string | null;
 };
 
@@ -46,30 +43,35 @@ export function seedIndexers(itemCount: number = SEEDS.length): FakeIndexer[] {
 	});
 }
 
-export function formatIndexer({ id, name, enable, protocol, privacy }: FakeIndexer) {
+export function formatIndexer({
+	id,
+	name,
+	enable,
+	protocol,
+	privacy,
+}: FakeIndexer): IndexerWire & { fields: object[] } {
 	return {
 		id,
 		name,
 		enable,
 		protocol,
 		privacy,
-		priority: 25,
 		fields: [{ name: "passkey", value: "tracker-passkey" }],
 	};
 }
 
-export function formatUsage({ id, name }: FakeIndexer) {
+export function formatUsage({ id, name }: FakeIndexer): IndexerUsageWire {
 	return {
 		indexerId: id,
-		numberOfQueries: pickInteger(`${name}/queries`, 120, 900),
-		numberOfRssQueries: pickInteger(`${name}/rss`, 400, 2000),
 		numberOfGrabs: pickInteger(`${name}/grabs`, 4, 120),
 		averageResponseTime: pickInteger(`${name}/time`, 180, 950),
 	};
 }
 
+export type FakeRelease = ReleaseWire & { categories: { id: number }[]; downloadUrl: string };
+
 /** One release of each matching movie and series. As in the real response, its URL holds the API key. */
-export function listReleases(term: string, indexers: FakeIndexer[], apiKey: string) {
+export function listReleases(term: string, indexers: FakeIndexer[], apiKey: string): FakeRelease[] {
 	const titles = [...searchCatalog("film", term), ...searchCatalog("series", term)];
 	return titles.flatMap(({ kind, title, year, tmdbId }, index) => {
 		const indexer = indexers[index % indexers.length];
@@ -83,6 +85,7 @@ export function listReleases(term: string, indexers: FakeIndexer[], apiKey: stri
 			size: pickInteger(`${title}/size`, 21, 180) * 1e8,
 			ageHours: pickInteger(`${title}/age`, 2, 4000),
 			seeders: indexer.protocol === "torrent" ? pickInteger(`${title}/seeders`, 3, 420) : undefined,
+			categories: [{ id: kind === "series" ? 5000 : 2000 }],
 			downloadUrl: `/${indexer.id}/download?apikey=${apiKey}`,
 		};
 	});

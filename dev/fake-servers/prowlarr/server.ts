@@ -1,9 +1,12 @@
+import type { IndexerStatsWire, IndexerStatusWire } from "~/api/prowlarr/wire-types";
 import type { FakeContext } from "../fake-service";
 import { createServarrBase, type ServarrBase } from "../servarr/base";
+import { createCommandQueueRoutes } from "../servarr/command-queue";
 import { createNotFoundError, getById } from "../servarr/errors";
 import { createProwlarrSettingsRoutes } from "../service-references";
 import {
 	type FakeIndexer,
+	type FakeRelease,
 	formatIndexer,
 	formatUsage,
 	getBackoffEnd,
@@ -27,7 +30,7 @@ export function createFakeProwlarr(context: FakeContext): FakeProwlarr {
 	const { api } = base;
 	const indexers = seedIndexers(context.itemCount);
 	const sentTitles: string[] = [];
-	const searchedReleases = new Map<string, ReturnType<typeof listReleases>[number]>();
+	const searchedReleases = new Map<string, FakeRelease>();
 
 	function updateHealth(): Promise<void> {
 		const names = indexers
@@ -41,17 +44,23 @@ export function createFakeProwlarr(context: FakeContext): FakeProwlarr {
 	void updateHealth();
 
 	api.route("/", createProwlarrSettingsRoutes());
+	api.route(
+		"/",
+		createCommandQueueRoutes([], ({ name }) => base.upkeep.runTask(String(name))),
+	);
 	api.get("/indexer", ({ json }) => json(indexers.map(formatIndexer)));
 	api.get("/indexer/:id", ({ req, json }) =>
 		json(formatIndexer(getById(indexers, req.param("id")))),
 	);
 	api.get("/indexerstats", ({ json }) =>
-		json({ indexers: indexers.filter(({ enable }) => enable).map(formatUsage) }),
+		json({
+			indexers: indexers.filter(({ enable }) => enable).map(formatUsage),
+		} satisfies IndexerStatsWire),
 	);
 	api.get("/indexerstatus", ({ json }) =>
 		json(
 			indexers.flatMap(({ id, disabledTill }) =>
-				disabledTill ? { indexerId: id, disabledTill } : [],
+				disabledTill ? ({ indexerId: id, disabledTill } satisfies IndexerStatusWire) : [],
 			),
 		),
 	);
@@ -73,7 +82,13 @@ export function createFakeProwlarr(context: FakeContext): FakeProwlarr {
 
 	api.get("/search", ({ req, json }) => {
 		const available = indexers.filter(({ enable, disabledTill }) => enable && !disabledTill);
-		const releases = listReleases(req.query("query") ?? "", available, context.secrets.apiKey);
+		const indexerIds = req.queries("indexerIds")?.map(Number);
+		const categoryIds = req.queries("categories")?.map(Number);
+		if (indexerIds && !available.some(({ id }) => indexerIds.includes(id)))
+			return json({ message: "Search failed due to all selected indexers being unavailable" }, 400);
+		const releases = listReleases(req.query("query") ?? "", available, context.secrets.apiKey)
+			.filter(({ indexerId }) => indexerIds?.includes(indexerId) ?? true)
+			.filter(({ categories }) => categories.some(({ id }) => categoryIds?.includes(id) ?? true));
 		for (const release of releases) searchedReleases.set(release.guid, release);
 		return json(releases);
 	});

@@ -93,12 +93,17 @@ function getMediaStatus(requests: FakeRequest[], title: CatalogTitle, is4k: bool
 		: MEDIA_STATUS.processing;
 }
 
-/** `tvdbId` is null, as for a series that no media server has scanned. */
+export function findTvdbId({ settings }: SeerrState, title: CatalogTitle): number | null {
+	const isListed =
+		getMediaType(title) === "tv" && !settings.titlesWithoutTvdbId.includes(title.title);
+	return isListed ? title.tvdbId : null;
+}
+
 export function formatMedia(state: SeerrState, title: CatalogTitle): MediaWire {
 	return {
 		mediaType: getMediaType(title),
 		tmdbId: title.tmdbId,
-		tvdbId: null,
+		tvdbId: findTvdbId(state, title),
 		status: getMediaStatus(state.requests, title, false),
 		status4k: getMediaStatus(state.requests, title, true),
 		externalServiceId: findManagerTitleId(state, title, false),

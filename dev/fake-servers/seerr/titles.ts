@@ -10,13 +10,12 @@ import {
 	listGenres,
 	listSeasons,
 } from "../tmdb/titles";
-import { formatMedia, formatRequest } from "./requests";
+import { findTvdbId, formatMedia, formatRequest } from "./requests";
 import type { SeerrState } from "./state";
 
 /** The values of the fake TMDB, under Seerr's field names. */
 export function formatTitle(state: SeerrState, title: CatalogTitle): TitleWire {
 	const date = getReleaseDate(title);
-	const hasTvdbId = !state.settings.titlesWithoutTvdbId.includes(title.title);
 	const kindFields: Partial<TitleWire> =
 		getMediaType(title) === "movie"
 			? {
@@ -30,7 +29,7 @@ export function formatTitle(state: SeerrState, title: CatalogTitle): TitleWire {
 					firstAirDate: date,
 					seasons: listSeasons(title),
 					networks: [{ name: title.credit }],
-					externalIds: { tvdbId: hasTvdbId ? title.tvdbId : null },
+					externalIds: { tvdbId: findTvdbId(state, title) },
 				};
 	const requests = state.requests
 		.filter((request) => request.title.tmdbId === title.tmdbId)

@@ -3,6 +3,7 @@ import { cors } from "hono/cors";
 import { createArtworkRoutes } from "../catalog/artwork";
 import type { FakeContext } from "../fake-service";
 import { NotificationStore } from "./notifications";
+import { FakeUpkeep } from "./upkeep";
 
 export type FakeHealthIssue = {
 	source: string;
@@ -27,6 +28,7 @@ export type ServarrBase = {
 	api: Hono;
 	version: string;
 	notifications: NotificationStore;
+	upkeep: FakeUpkeep;
 	/** Replaces the issues, and resolves when the webhooks for the changes are delivered. */
 	setHealthIssues(issues: FakeHealthIssue[]): Promise<void>;
 	setDisks(disks: FakeDisk[]): void;
@@ -77,6 +79,8 @@ export function createServarrBase(
 	api.get("/health", ({ json }) => json(healthIssues));
 	if (appName !== "Prowlarr") api.get("/diskspace", ({ json }) => json(disks));
 	api.route("/notification", notifications.createRoutes());
+	const upkeep = new FakeUpkeep(appName, version, context.secrets.apiKey);
+	api.route("/", upkeep.createRoutes());
 
 	async function publishHealth(eventType: string, flag: string, issues: FakeHealthIssue[]) {
 		for (const { source, type, message, wikiUrl } of issues) {
@@ -92,6 +96,7 @@ export function createServarrBase(
 		api,
 		version,
 		notifications,
+		upkeep,
 		async setHealthIssues(issues) {
 			const previous = healthIssues;
 			healthIssues = issues;

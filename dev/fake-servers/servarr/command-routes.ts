@@ -1,11 +1,9 @@
-import { Hono } from "hono";
-import type { CommandWire } from "~/api/servarr/wire/common";
+import type { Hono } from "hono";
 import type { ManagerState } from "../manager/fake-manager";
-import { getById } from "./errors";
+import { createCommandQueueRoutes, type FakeCommand } from "./command-queue";
 import type { Resource, Selection, ServarrDefinition } from "./manager-definition";
 import type { FakeManualImport } from "./manual-import";
-
-export type FakeCommand = { id: number; body: Resource; message: string };
+import type { FakeUpkeep } from "./upkeep";
 
 const COMMANDS_WITHOUT_EFFECT = ["RssSync", "ProcessMonitoredDownloads", "CheckHealth"];
 
@@ -14,19 +12,13 @@ const MONITORED_ONLY_SEARCHES = ["SeriesSearch", "SeasonSearch", "ArtistSearch"]
 
 const SCAN_COMMAND_PATTERN = /^(Refresh|Rescan)(Series|Movie|Artist|Folders)$/;
 
-function serializeCommand({ id, body, message }: FakeCommand): CommandWire {
-	return { id, name: String(body.name), status: "completed", message };
-}
-
-/** A command takes effect when it is posted, and is reported as completed from its first poll. */
 export function createCommandRoutes(
 	{ library, activity, files }: ManagerState,
 	definition: ServarrDefinition,
 	manualImport: FakeManualImport,
 	commands: FakeCommand[],
+	upkeep: FakeUpkeep,
 ): Hono {
-	const routes = new Hono();
-
 	function searchSelections(selections: Selection[]): string {
 		const grabCount = selections.reduce(
 			(total, { title, items }) => total + activity.searchItems(title, items),
@@ -69,19 +61,8 @@ export function createCommandRoutes(
 				files.rescanTitle(title);
 			return "Completed";
 		}
-		return COMMANDS_WITHOUT_EFFECT.includes(name) ? "Completed" : null;
+		return upkeep.runTask(name) ?? (COMMANDS_WITHOUT_EFFECT.includes(name) ? "Completed" : null);
 	}
 
-	routes.post("/command", async ({ req, json }) => {
-		const body = await req.json<Resource>();
-		const message = executeCommand(body);
-		if (message === null) return json({ message: "Sequence contains no matching element" }, 500);
-		const id = commands.push({ id: commands.length + 1, body, message });
-		return json({ id, name: String(body.name), status: "queued" } satisfies CommandWire, 201);
-	});
-	routes.get("/command", ({ json }) => json(commands.map(serializeCommand)));
-	routes.get("/command/:id", ({ req, json }) =>
-		json(serializeCommand(getById(commands, req.param("id")))),
-	);
-	return routes;
+	return createCommandQueueRoutes(commands, executeCommand);
 }

@@ -2,7 +2,7 @@ import { Hono } from "hono";
 import type { TagWire } from "~/api/servarr/wire/common";
 import type { ManagerState } from "../manager/fake-manager";
 import type { FakeTitle } from "../manager/library";
-import type { FakeCommand } from "./command-routes";
+import type { FakeCommand } from "./command-queue";
 import { createNotFoundError, createServerError, createValidationError } from "./errors";
 import type { Resource, ServarrDefinition } from "./manager-definition";
 

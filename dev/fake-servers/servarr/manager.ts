@@ -2,7 +2,8 @@ import type { FakeContext } from "../fake-service";
 import type { ManagerState } from "../manager/fake-manager";
 import { createBacklogRoutes } from "./backlog-routes";
 import { createServarrBase, type ServarrBase } from "./base";
-import { createCommandRoutes, type FakeCommand } from "./command-routes";
+import type { FakeCommand } from "./command-queue";
+import { createCommandRoutes } from "./command-routes";
 import { createDownloadClientRoutes } from "./download-client-routes";
 import { createEditRoutes } from "./edit-routes";
 import { createFileRoutes } from "./file-routes";
@@ -43,7 +44,7 @@ export function createFakeServarrManager(
 	base.api.route("/", createEditRoutes(state, definition, commands));
 	base.api.route("/", createFileRoutes(state, definition));
 	base.api.route("/", manualImport.createRoutes());
-	base.api.route("/", createCommandRoutes(state, definition, manualImport, commands));
+	base.api.route("/", createCommandRoutes(state, definition, manualImport, commands, base.upkeep));
 	base.api.route("/", createReleaseRoutes(state, definition, releaseMappings));
 	base.api.route("/", createBacklogRoutes(state, definition, base.version));
 	const indexers = createManagerIndexers();

@@ -1,4 +1,5 @@
 import type { Indexer, IndexerTestResult, IndexerUsage } from "~/models/indexers/indexer";
+import type { SearchFilter } from "~/models/indexers/indexer-search";
 import type { Release } from "~/models/library/release";
 import type { ServiceClient } from "./service-client";
 
@@ -7,7 +8,7 @@ export type IndexerSummary = { indexerCount: number; enabledCount: number; faili
 /** Prowlarr. */
 export interface IndexerManager extends ServiceClient {
 	getSummary(signal?: AbortSignal): Promise<IndexerSummary>;
-	searchReleases(term: string, signal?: AbortSignal): Promise<Release[]>;
+	searchReleases(term: string, filter?: SearchFilter, signal?: AbortSignal): Promise<Release[]>;
 	/** Sends the release to the download client that is configured in Prowlarr. */
 	sendRelease(release: Release): Promise<void>;
 	/** Sorted by name. */

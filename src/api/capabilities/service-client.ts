@@ -1,5 +1,6 @@
 import type { Disk, HealthIssue } from "~/models/instances/health";
 import type { HttpClient } from "../http/http-client";
+import type { UpkeepOperations } from "./upkeep";
 import type { WebhookOperations } from "./webhook-operations";
 
 /** What every service's client provides. An operation that a service lacks is an absent method. */
@@ -10,5 +11,6 @@ export interface ServiceClient {
 	getStatus(signal?: AbortSignal): Promise<{ version: string }>;
 	listHealthIssues?(signal?: AbortSignal): Promise<HealthIssue[]>;
 	listDisks?(signal?: AbortSignal): Promise<Disk[]>;
+	upkeep?: UpkeepOperations;
 	webhooks?: WebhookOperations;
 }

@@ -84,3 +84,32 @@ test("sends a release to the download client", async () => {
 	await Promise.all(releases.map(createClient().sendRelease));
 	expect(getFake().sentTitles).toEqual(["Marigold.2026.1080p.WEB-DL.x264-DEMO"]);
 });
+
+test("searches only one category", async () => {
+	const releases = await createClient().searchReleases("ocean", {
+		category: "series",
+		indexerId: null,
+	});
+	expect(releases.map(({ title }) => title.split(".S01")[0])).toEqual([
+		"Ocean.Station.Nine",
+		"Ocean.Avenue",
+		"Oceans.Apart",
+	]);
+});
+
+test("searches only one indexer", async () => {
+	const releases = await createClient().searchReleases("ocean", {
+		category: null,
+		indexerId: WORKING_ID,
+	});
+	expect(new Set(releases.map(({ indexerName }) => indexerName))).toEqual(
+		new Set(["Archive Commons"]),
+	);
+});
+
+test("gives Prowlarr's reason when the selected indexer is paused", async () => {
+	const search = createClient().searchReleases("ocean", { category: null, indexerId: FAILING_ID });
+	await expect(search).rejects.toMatchObject({
+		failure: { serverMessage: expect.stringContaining("unavailable") },
+	});
+});

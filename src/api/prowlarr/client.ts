@@ -1,4 +1,5 @@
 import type { Indexer } from "~/models/indexers/indexer";
+import type { SearchCategory } from "~/models/indexers/indexer-search";
 import type { IndexerManager } from "../capabilities/indexer-manager";
 import { readObjects } from "../http/decode";
 import type { Connection } from "../http/http-client";
@@ -7,7 +8,24 @@ import { TIMEOUT_MS } from "../http/timeouts";
 import { readServarrErrorMessage, ServarrApi } from "../servarr/api";
 import { mapRelease } from "../servarr/release";
 import { createSystemOperations } from "../servarr/system";
+import type { ReleaseWire } from "../servarr/wire/releases";
 import { mapIndexer, mapUsage } from "./mappers";
+import type {
+	IndexerStatsWire,
+	IndexerStatusWire,
+	IndexerUsageWire,
+	IndexerWire,
+	TestFailureWire,
+} from "./wire-types";
+
+/** Newznab's top-level categories. Each includes its subcategories. */
+const CATEGORY_IDS: Record<SearchCategory, number> = {
+	movies: 2000,
+	audio: 3000,
+	software: 4000,
+	series: 5000,
+	books: 7000,
+};
 
 export function createProwlarrClient(connection: Connection): IndexerManager {
 	const { instanceId } = connection;
@@ -15,8 +33,8 @@ export function createProwlarrClient(connection: Connection): IndexerManager {
 
 	async function listIndexers(signal?: AbortSignal): Promise<Indexer[]> {
 		const [rows, statuses] = await Promise.all([
-			api.requestObjects("/indexer", { signal }),
-			api.requestObjects("/indexerstatus", { signal }),
+			api.requestObjects<IndexerWire>("/indexer", { signal }),
+			api.requestObjects<IndexerStatusWire>("/indexerstatus", { signal }),
 		]);
 		const statusesById = new Map(statuses.map((status) => [status.indexerId, status]));
 		return rows
@@ -40,8 +58,11 @@ export function createProwlarrClient(connection: Connection): IndexerManager {
 		},
 
 		async listIndexerUsage(startDate, signal) {
-			const stats = await api.requestObject("/indexerstats", { query: { startDate }, signal });
-			return readObjects(stats.indexers).map(mapUsage);
+			const stats = await api.requestObject<IndexerStatsWire>("/indexerstats", {
+				query: { startDate },
+				signal,
+			});
+			return readObjects<IndexerUsageWire>(stats.indexers).map(mapUsage);
 		},
 
 		setIndexerEnabled: (indexerId, enable) =>
@@ -56,7 +77,8 @@ export function createProwlarrClient(connection: Connection): IndexerManager {
 				timeoutMs: TIMEOUT_MS.search,
 				signal,
 			});
-			const failures = response.status === 400 ? readObjects(tryParseJson(response)) : [];
+			const failures =
+				response.status === 400 ? readObjects<TestFailureWire>(tryParseJson(response)) : [];
 			if (failures.length > 0) {
 				return {
 					passed: failures.every((failure) => failure.isWarning === true),
@@ -69,13 +91,18 @@ export function createProwlarrClient(connection: Connection): IndexerManager {
 			return { passed: true, message: null };
 		},
 
-		async searchReleases(term, signal) {
+		async searchReleases(term, filter, signal) {
 			const options = {
-				query: { query: term, type: "search" },
+				query: {
+					query: term,
+					type: "search",
+					categories: filter?.category && CATEGORY_IDS[filter.category],
+					indexerIds: filter?.indexerId,
+				},
 				timeoutMs: TIMEOUT_MS.search,
 				signal,
 			};
-			return (await api.requestObjects("/search", options)).map((row) =>
+			return (await api.requestObjects<ReleaseWire>("/search", options)).map((row) =>
 				mapRelease(instanceId, row),
 			);
 		},

@@ -1,13 +1,14 @@
 import type { Indexer, IndexerUsage } from "~/models/indexers/indexer";
 import {
-	type JsonObject,
 	readBoolean,
 	readEnum,
 	readNumber,
 	readOptionalString,
 	readString,
+	type Unverified,
 } from "../http/decode";
 import { readProtocol } from "../servarr/release";
+import type { IndexerStatusWire, IndexerUsageWire, IndexerWire } from "./wire-types";
 
 const PRIVACY_LEVELS: Record<string, Indexer["privacy"]> = {
 	public: "public",
@@ -18,8 +19,8 @@ const PRIVACY_LEVELS: Record<string, Indexer["privacy"]> = {
 /** `status` is the indexer's row in `indexerstatus`, which lists only indexers in backoff. */
 export function mapIndexer(
 	instanceId: string,
-	row: JsonObject,
-	status: JsonObject | undefined,
+	row: Unverified<IndexerWire>,
+	status: Unverified<IndexerStatusWire> | undefined,
 ): Indexer {
 	return {
 		instanceId,
@@ -32,7 +33,7 @@ export function mapIndexer(
 	};
 }
 
-export function mapUsage(row: JsonObject): IndexerUsage {
+export function mapUsage(row: Unverified<IndexerUsageWire>): IndexerUsage {
 	return {
 		indexerId: readNumber(row.indexerId),
 		grabCount: readNumber(row.numberOfGrabs),

@@ -1,3 +1,4 @@
+import { INDEXER_FAILURE_CHECKS } from "~/models/instances/indexer-warnings";
 import {
 	type Backlog,
 	type BacklogItem,
@@ -31,7 +32,6 @@ const BACKLOG_PATHS: Record<BacklogKind, string> = {
 };
 
 /** These health checks report an error only when every indexer is unavailable. */
-const INDEXER_FAILURE_CHECKS = ["IndexerStatusCheck", "IndexerLongTermStatusCheck"];
 
 /** Reads the pages of a list in descending order of `query.sortKey`, up to `MAX_BACKLOG_ITEM_COUNT`. */
 export async function requestBacklog(

@@ -12,6 +12,7 @@ import {
 import { assertSuccess, isHtml, parseObject, tryParseJson } from "../http/response";
 import { ServiceError } from "../http/service-error";
 import { API_PREFIXES, readServarrErrorMessage, type ServarrApi, type ServarrType } from "./api";
+import { createUpkeepOperations } from "./upkeep";
 import { createWebhookOperations } from "./webhooks";
 import type { DiskSpaceWire, HealthWire, SystemStatusWire } from "./wire/common";
 
@@ -80,7 +81,7 @@ export async function listDisks(api: ServarrApi, signal?: AbortSignal): Promise<
 	}));
 }
 
-/** Status, health and webhooks, which all four applications serve alike. */
+/** Status, health, upkeep and webhooks, which all four applications serve alike. */
 export function createSystemOperations(api: ServarrApi): ServiceClient {
 	return {
 		getStatus: (signal) => getStatus(api, signal),
@@ -90,6 +91,7 @@ export function createSystemOperations(api: ServarrApi): ServiceClient {
 				.filter((raw) => raw.type !== "ok")
 				.map((raw) => mapHealthIssue(api.instanceId, raw));
 		},
+		upkeep: createUpkeepOperations(api),
 		webhooks: createWebhookOperations(api),
 	};
 }

@@ -65,6 +65,11 @@ export function describeProblem(problem: StackProblem): { title: string; message
 				}),
 				message: problem.issue.message,
 			};
+		case "open_issues":
+			return {
+				title: t("issues.problem.title", { count: problem.openCount }),
+				message: t("issues.problem.message", { name: problem.instance.name }),
+			};
 		case "pending_requests":
 			return {
 				title: t("dashboard.problems.requests.title", { count: problem.pendingCount }),

@@ -35,6 +35,7 @@ const FULL_WIDTH_ROUTES = [
 	"activity",
 	"discover/index",
 	"indexers",
+	"missing-subtitles/index",
 	"search",
 	"stats",
 	"storage/index",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { toFailure } from "~/api/http/service-error";
+import { useCloseSheetWhen } from "~/hooks/use-close-sheet-when";
 import { describeFailure } from "~/i18n/describe-failure";
 import { formatPercent, joinLabels } from "~/i18n/format";
 import { formatEpisode, formatLanguage } from "~/i18n/format-subtitles";
@@ -32,13 +33,9 @@ function CandidateList({
 	candidates: SubtitleCandidate[];
 }) {
 	const { t } = useTranslation();
-	const { closeSheet } = useSheet();
 	const download = useWrite(downloadSubtitleWrite);
 	const pendingKey = download.isPending ? download.input?.candidate.key : undefined;
-
-	async function downloadCandidate(candidate: SubtitleCandidate): Promise<void> {
-		if ((await download.send({ item, candidate })).outcome === "confirmed") closeSheet();
-	}
+	useCloseSheetWhen(download.report?.outcome === "confirmed");
 
 	if (candidates.length === 0) return <Notice tone="neutral" title={t("subtitles.manual.empty")} />;
 	return (
@@ -72,7 +69,7 @@ function CandidateList({
 							label={t("subtitles.manual.download", { language, provider })}
 							isBusy={isDownloading}
 							disabled={download.isPending && !isDownloading}
-							onPress={() => downloadCandidate(candidate)}
+							onPress={() => download.send({ item, candidate })}
 						/>
 					</View>
 				);

@@ -42,15 +42,17 @@ export function hasPassed(test: IndexerTest | undefined): boolean {
 	return test?.state === "passed" || test?.state === "warned";
 }
 
-/** A test is newer than the listed state, so it takes precedence. */
+/**
+ * An earlier test must not hide that the indexer is now disabled or in backoff. A passed test clears
+ * the cached backoff, so one that is present has started since.
+ */
 export function getIndexerState(indexer: Indexer, test: IndexerTest | undefined): IndexerState {
-	if (test) return test.state;
+	if (test?.state === "queued" || test?.state === "testing") return test.state;
 	if (!indexer.enabled) return "disabled";
-	return indexer.backoffUntil ? "backoff" : "ready";
+	if (indexer.backoffUntil && hasPassed(test)) return "backoff";
+	return test?.state ?? (indexer.backoffUntil ? "backoff" : "ready");
 }
 
-/** The backoff decides unless a test has passed or failed. */
 export function isFailing(indexer: Indexer, test: IndexerTest | undefined): boolean {
-	if (hasPassed(test)) return false;
 	return test?.state === "failed" || indexer.backoffUntil !== null;
 }

@@ -8,6 +8,7 @@ function createCondition(id: string, overrides: Partial<InstanceCondition>): Ins
 		healthIssues: [],
 		disks: [],
 		pendingRequestCount: 0,
+		openIssueCount: 0,
 		...overrides,
 	};
 }
@@ -49,4 +50,36 @@ test("does not list a notice", () => {
 			[],
 		),
 	).toEqual([]);
+});
+
+test("lists the open issues of a Seerr", () => {
+	expect(listStackProblems([createCondition("a", { openIssueCount: 2 })], [])).toMatchObject([
+		{ type: "open_issues", openCount: 2 },
+	]);
+});
+
+describe("a failing indexer", () => {
+	function createReporter(type: Instance["type"], indexerNames: string): InstanceCondition {
+		const message = `Indexers unavailable due to failures: ${indexerNames}`;
+		return createCondition(type, {
+			instance: { id: type, type } as Instance,
+			healthIssues: [{ ...warning, message }],
+		});
+	}
+
+	test("is listed once, with Prowlarr's warning, when a manager reports it too", () => {
+		const conditions = [
+			createReporter("radarr", "Driftwood (Prowlarr)"),
+			createReporter("prowlarr", "Tidepool, Driftwood"),
+		];
+		expect(listStackProblems(conditions, [])).toMatchObject([{ instance: { type: "prowlarr" } }]);
+	});
+
+	test("that only a manager has keeps that manager's warning", () => {
+		const conditions = [
+			createReporter("radarr", "Driftwood (Prowlarr), Own"),
+			createReporter("prowlarr", "Driftwood"),
+		];
+		expect(listStackProblems(conditions, [])).toHaveLength(2);
+	});
 });

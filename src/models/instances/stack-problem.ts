@@ -4,6 +4,7 @@ import type { QueueRow } from "~/models/queue/queue-row";
 import { isRowInView } from "~/models/queue/queue-view";
 import { type FailingTracker, listFailingTrackers } from "~/models/queue/seeding-view";
 import type { Disk, HealthIssue } from "./health";
+import { removeRepeatedIndexerWarnings } from "./indexer-warnings";
 import type { Instance } from "./instance";
 
 const LOW_SPACE_FRACTION = 0.05;
@@ -18,6 +19,7 @@ export type StackProblem = { key: string } & (
 	| { type: "low_disk"; instance: Instance; disk: Disk }
 	| { type: "health"; instance: Instance; issue: HealthIssue }
 	| { type: "pending_requests"; instance: Instance; pendingCount: number }
+	| { type: "open_issues"; instance: Instance; openCount: number }
 );
 
 export type InstanceCondition = {
@@ -26,6 +28,8 @@ export type InstanceCondition = {
 	healthIssues: HealthIssue[];
 	disks: Disk[];
 	pendingRequestCount: number;
+	/** The problems that Seerr's users have reported. */
+	openIssueCount: number;
 };
 
 export function isLowOnSpace({ freeBytes, totalBytes }: Disk): boolean {
@@ -46,6 +50,9 @@ export function listStackProblems(
 	const reachable = conditions.filter(({ failure }) => !failure);
 	const reachableIds = new Set(reachable.map(({ instance }) => instance.id));
 	const liveRows = rows.filter(({ sourceId }) => reachableIds.has(sourceId));
+	const warnings = reachable.flatMap(({ instance, healthIssues }) =>
+		filterWarnings(healthIssues).map((issue) => ({ instance, issue })),
+	);
 	const problems: StackProblem[] = [
 		...conditions.flatMap(({ instance, failure }) =>
 			failure ? { type: "instance_failed" as const, key: instance.id, instance, failure } : [],
@@ -69,14 +76,20 @@ export function listStackProblems(
 				disk,
 			})),
 		),
-		...reachable.flatMap(({ instance, healthIssues }) =>
-			filterWarnings(healthIssues).map((issue) => ({
-				type: "health" as const,
-				key: `${instance.id}/${issue.source}/${issue.message}`,
+		...removeRepeatedIndexerWarnings(warnings).map(({ instance, issue }) => ({
+			type: "health" as const,
+			key: `${instance.id}/${issue.source}/${issue.message}`,
+			instance,
+			issue,
+		})),
+		...reachable
+			.filter(({ openIssueCount }) => openIssueCount > 0)
+			.map(({ instance, openIssueCount }) => ({
+				type: "open_issues" as const,
+				key: `${instance.id}/issues`,
 				instance,
-				issue,
+				openCount: openIssueCount,
 			})),
-		),
 		...reachable
 			.filter(({ pendingRequestCount }) => pendingRequestCount > 0)
 			.map(({ instance, pendingRequestCount }) => ({

@@ -15,7 +15,7 @@ export type RequestSelection = { filter: RequestFilter; requesterId: number | nu
 
 export type Requester = { userId: number; name: string };
 
-/** A title as Seerr records it. `tvdbId` is null for a movie, and until Seerr has learnt it. */
+/** A title as Seerr records it. `tvdbId` is null for a movie, and for a series that TMDB did not link to TheTVDB when it was requested. */
 export type MediaReference = TmdbReference & { tvdbId: number | null };
 
 export type RequestAction = "approve" | "decline" | "retry";

@@ -4,11 +4,11 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
 import { toFailure } from "~/api/http/service-error";
+import { useCloseSheetWhen } from "~/hooks/use-close-sheet-when";
 import { t as translate } from "~/i18n";
 import { normalizeTmdbToken } from "~/models/discovery/discovery";
 import { Button } from "~/primitives/button";
 import { Sheet } from "~/primitives/sheet/sheet";
-import { useSheet } from "~/primitives/sheet/sheet-state";
 import { TextField } from "~/primitives/text-field";
 import { useHasOwnToken } from "~/queries/discovery/discovery";
 import { removeTokenWrite, saveTokenWrite } from "~/queries/discovery/token-writes";
@@ -28,7 +28,6 @@ const TOKEN_SCHEMA = object({
 
 export function TokenSheet() {
 	const { t } = useTranslation();
-	const { closeSheet } = useSheet();
 	const hasOwnToken = useHasOwnToken();
 	const { control, handleSubmit, setError } = useForm({
 		resolver: yupResolver(TOKEN_SCHEMA),
@@ -36,19 +35,16 @@ export function TokenSheet() {
 	});
 	const save = useWrite(saveTokenWrite);
 	const removal = useWrite(removeTokenWrite);
+	useCloseSheetWhen([save, removal].some(({ report }) => report?.outcome === "confirmed"));
 
 	const submitToken = handleSubmit(async ({ token }) => {
 		const [failure] = (await save.send(token)).failures;
-		if (!failure) return closeSheet();
+		if (!failure) return;
 		const isRejected = toFailure(failure.error).kind === "auth_failed";
 		setError("token", {
 			message: t(isRejected ? "discover.token.rejected" : "discover.token.unchecked"),
 		});
 	});
-
-	async function removeToken(): Promise<void> {
-		if ((await removal.send()).outcome === "confirmed") closeSheet();
-	}
 
 	return (
 		<Sheet title={t("discover.token.title")} subtitle={t("discover.token.subtitle")}>
@@ -73,7 +69,7 @@ export function TokenSheet() {
 				<Button
 					label={t("discover.token.remove")}
 					variant="plainDestructive"
-					onPress={removeToken}
+					onPress={() => removal.send()}
 				/>
 			) : (
 				<Button

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { CardList } from "~/components/card-list";
@@ -9,7 +10,8 @@ import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { getIndexerKey, type Indexer } from "~/models/indexers/indexer";
 import { Button } from "~/primitives/button";
-import { IndexerIcon } from "~/primitives/icons";
+import { IconButton } from "~/primitives/icon-button";
+import { IndexerIcon, SearchIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { getIndexersQuery, getIndexerUsageQuery } from "~/queries/indexers/indexers";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
@@ -50,6 +52,13 @@ export function IndexersPage() {
 		<Screen
 			title={t("navigation.indexers")}
 			tint={SERVICE_STYLES.prowlarr.color}
+			actions={
+				<IconButton
+					icon={SearchIcon}
+					label={t("indexers.search.title")}
+					onPress={() => router.push("/indexer-search")}
+				/>
+			}
 			onRefresh={() => Promise.all([refetch(), usage.refetch()])}
 		>
 			{hasLoadFailed(states) ? (

@@ -8,6 +8,7 @@ import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatDuration, joinLabels } from "~/i18n/format";
 import {
 	getIndexerState,
+	hasPassed,
 	type Indexer,
 	type IndexerState,
 	type IndexerTest,
@@ -55,7 +56,7 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 	const { t } = useTranslation();
 	const now = useNow();
 	const instanceLabel = useInstanceLabel(indexer.instanceId);
-	const isBlocked = useWriteDisabledReason(indexer.instanceId) !== null;
+	const isWriteDisabled = useWriteDisabledReason(indexer.instanceId) !== null;
 	const { send: setEnabled } = useWrite(setIndexerEnabledWrite);
 	const { name, protocol, privacy, backoffUntil } = indexer;
 	const state = getIndexerState(indexer, test);
@@ -65,6 +66,7 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 	const hasBackoff =
 		indexer.enabled && backoffSeconds > 0 && (state === "backoff" || state === "failed");
 	const explanation = [
+		state === "disabled" && hasPassed(test) && t("indexers.testPassed"),
 		test?.message,
 		hasBackoff && t("indexers.backoff", { duration: formatDuration(backoffSeconds) }),
 	]
@@ -107,13 +109,13 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 					variant="secondary"
 					isCompact
 					isBusy={state === "queued" || state === "testing"}
-					disabled={isBlocked}
+					disabled={isWriteDisabled}
 					onPress={onTest}
 				/>
 				<Switch
 					label={t("indexers.switchLabel", { name })}
 					isOn={indexer.enabled}
-					disabled={isBlocked}
+					disabled={isWriteDisabled}
 					onChange={(enabled) => setEnabled({ indexer, enabled })}
 				/>
 			</View>

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 import { pressButton } from "../../../dev/testing/user-actions";
 
@@ -20,4 +20,13 @@ test("keeps the outcome of Test all while one indexer is tested again", async ()
 	await pressButton("Test Driftwood");
 	await screen.findByText("Testing…");
 	expect(screen.getByText("4 passed, 1 failed")).toBeOnTheScreen();
+});
+
+test("shows that an indexer is disabled after its test has passed", async () => {
+	await renderApp("/indexers", { fakes: ["prowlarr"] });
+	await pressButton("Test Open Reel");
+	await screen.findByText("Test passed");
+	fireEvent.press(screen.getByRole("switch", { name: "Open Reel enabled" }));
+	expect(await screen.findByText("Its last test passed.")).toBeOnTheScreen();
+	expect(screen.queryByText("Test passed")).toBeNull();
 });

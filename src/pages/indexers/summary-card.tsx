@@ -126,7 +126,7 @@ export function SummaryCardSkeleton() {
 
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 14 },
-	// On one line with the action, the figures take nearly all of the spare width.
+	// On one line with the action, `flexGrow` gives `metrics` nearly all of the spare width.
 	metrics: { flexGrow: 20, flexBasis: 280, flexDirection: "row" },
 	metric: { flex: 1, alignItems: "center" },
 	action: { flexGrow: 1, flexBasis: 280, gap: 8 },

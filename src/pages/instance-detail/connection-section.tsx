@@ -21,6 +21,10 @@ export function ConnectionSection({ instance }: { instance: Instance }) {
 					activeUrl === instance.baseUrl ? "instanceDetail.address" : "instanceDetail.awayAddress",
 				)}
 				subtitle={activeUrl}
+			/>
+			<Row
+				role="link"
+				title={t("upkeep.openInBrowser")}
 				trailing={<Icon glyph={ExternalLinkIcon} size={18} color="secondary" />}
 				onPress={createLinkHandler(activeUrl)}
 			/>

@@ -9,6 +9,7 @@ import { LoadNotices } from "~/components/load-notices";
 import { NotFoundScreen } from "~/components/not-found-screen";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { hasUpkeep } from "~/hooks/use-upkeep-instance";
 import { joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
 import { IconButton } from "~/primitives/icon-button";
@@ -17,12 +18,14 @@ import { Text } from "~/primitives/text";
 import { useStackOverview } from "~/queries/instances/overview";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { useInstance } from "~/state/instances";
+import { ActiveCommandSection } from "./active-command-section";
 import { CommandSection } from "./command-section";
 import { ConnectionSection } from "./connection-section";
 import { DisabledNotice } from "./disabled-notice";
 import { DiskSection, HealthSection } from "./health-sections";
 import { MetricCard } from "./metric-card";
 import { ScreenLinks } from "./screen-links";
+import { UpkeepSection } from "./upkeep-section";
 import { useCloseAfterDeletion } from "./use-close-after-deletion";
 
 function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: Instance }) {
@@ -78,9 +81,11 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 						<LoadNotices states={[overview]} />
 						<MetricCard overview={overview} />
 						<HealthSection issues={overview.healthIssues} />
+						{hasUpkeep(instance) && <ActiveCommandSection instance={instance} />}
 						<ScreenLinks instance={instance} />
 						<DiskSection disks={overview.disks} />
 						{SERVICES[type].capability === "library" && <CommandSection instance={instance} />}
+						{hasUpkeep(instance) && <UpkeepSection instance={instance} />}
 					</>
 				) : (
 					<DisabledNotice instanceId={instanceId} />

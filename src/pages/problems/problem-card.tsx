@@ -89,6 +89,14 @@ function InstanceFixes({ problem }: { problem: Exclude<StackProblem, DownloadPro
 			);
 		case "health":
 			return <HealthFixes instance={problem.instance} issue={problem.issue} />;
+		case "open_issues":
+			return (
+				<Button
+					isCompact
+					label={t("issues.problem.action")}
+					onPress={() => router.push("/issues")}
+				/>
+			);
 		case "pending_requests":
 			return (
 				<Button

@@ -27,9 +27,9 @@ function describePlan({ request, remainder }: RequestDeletionPlan): PlanText {
 	return { consequences, confirmLabel: label, deletionTitle: label, deletionLabel: label };
 }
 
-type DeleteRequestSheetProps = { request: MediaRequest; title: string; onDeleted?(): void };
+type DeleteRequestSheetProps = { request: MediaRequest; title: string; onDelete?(): void };
 
-export function DeleteRequestSheet({ request, title, onDeleted }: DeleteRequestSheetProps) {
+export function DeleteRequestSheet({ request, title, onDelete }: DeleteRequestSheetProps) {
 	const { t } = useTranslation();
 	return (
 		<PlanSheet
@@ -37,7 +37,7 @@ export function DeleteRequestSheet({ request, title, onDeleted }: DeleteRequestS
 			controls={usePlan(deleteRequestWrite, request, null)}
 			describePlan={describePlan}
 			loadingLabel={t("requests.deletion.confirm")}
-			onSend={async (report) => (await report).outcome === "confirmed" && onDeleted?.()}
+			onSend={onDelete}
 		/>
 	);
 }

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
 import { SeasonPicker } from "~/components/requests/season-picker";
+import { useCloseSheetWhen } from "~/hooks/use-close-sheet-when";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { MediaRequest } from "~/models/requests/media-request";
 import { type RequestEdit, releaseOwnSeasons } from "~/models/requests/request-edit";
@@ -13,7 +14,6 @@ import { playConfirmHaptic } from "~/primitives/haptics";
 import { SuccessIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Sheet } from "~/primitives/sheet/sheet";
-import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton } from "~/primitives/skeleton";
 import { editRequestWrite } from "~/queries/requests/request-writes";
 import { getRequestOptionsQuery } from "~/queries/requests/requests";
@@ -48,18 +48,17 @@ function SeasonRows({ request, seasonNumbers, onChange }: SeasonRowsProps) {
 /** Changes where a pending request goes and which seasons it has, and optionally approves it. */
 export function EditRequestSheet({ request, title }: { request: MediaRequest; title: string }) {
 	const { t } = useTranslation();
-	const { closeSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(request.instanceId);
-	const { send, isPending, input } = useWrite(editRequestWrite);
+	const { send, isPending, input, report } = useWrite(editRequestWrite);
+	const isEditSaved = report !== undefined && report.values.length > 0;
+	useCloseSheetWhen(isEditSaved);
 	const [edit, setEdit] = useState<RequestEdit>({});
 	const hasNoSeason = edit.seasonNumbers?.length === 0;
 	const canSend = disabledReason === null && !hasNoSeason;
 
-	async function submitEdit(approves: boolean): Promise<void> {
+	function submitEdit(approves: boolean): void {
 		playConfirmHaptic();
-		const { values } = await send({ request, title, edit, approves });
-		const isEditSaved = values.length > 0;
-		if (isEditSaved) closeSheet();
+		send({ request, title, edit, approves });
 	}
 
 	return (

@@ -6,6 +6,7 @@ import { TitleSummary, TitleSummarySkeleton } from "~/components/requests/title-
 import { useRequestedTitle } from "~/components/requests/use-requested-title";
 import { joinLabels } from "~/i18n/format";
 import type { MediaRequest } from "~/models/requests/media-request";
+import { isInProgress } from "~/models/requests/request-target";
 import { Card } from "~/primitives/card";
 import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
@@ -13,6 +14,7 @@ import { createQueryKey } from "~/queries/query-keys";
 import { RequestActions } from "./request-actions";
 import { RequestBadges, useRequestLabels } from "./request-labels";
 import { RequestMenuButton } from "./request-menu";
+import { RequestProgress } from "./request-progress";
 
 function openRequest({ instanceId, id }: MediaRequest): void {
 	router.push({
@@ -47,6 +49,7 @@ export function RequestCard({ request }: { request: MediaRequest }) {
 					queryKey={createQueryKey(request.instanceId, "requests")}
 				/>
 			</TitleSummary>
+			{isInProgress(request) && <RequestProgress request={request} />}
 			<RequestActions request={request} title={shownTitle.title} />
 		</Card>
 	);

@@ -30,17 +30,10 @@ export function RequestBadges({
 	const { status, availability, is4k } = request;
 	const { t } = useTranslation();
 	const isOnServer = availability === "available" || availability === "partially_available";
-	// Availability `pending` repeats the status, and `processing` would contradict status `failed`.
-	const hasAvailability = isOnServer || (status === "approved" && availability === "processing");
 	return (
 		<View style={styles.badges}>
 			<Badge label={t(`requests.status.${status}`)} tone={STATUS_TONES[status]} />
-			{hasAvailability && (
-				<Badge
-					label={t(`requests.availability.${availability}`)}
-					tone={isOnServer ? "success" : "neutral"}
-				/>
-			)}
+			{isOnServer && <Badge label={t(`requests.availability.${availability}`)} tone="success" />}
 			{is4k && <Badge label={t("requests.ultraHd")} />}
 			<UnconfirmedBadge queryKey={queryKey} itemKey={getRequestItemKey(request)} />
 		</View>

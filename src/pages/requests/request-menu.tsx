@@ -8,9 +8,9 @@ import { useSheet } from "~/primitives/sheet/sheet-state";
 import { DeleteRequestSheet } from "./delete-request-sheet";
 import { EditRequestSheet } from "./edit-request-sheet";
 
-type RequestMenuProps = { request: MediaRequest; title: string; onDeleted?(): void };
+type RequestMenuProps = { request: MediaRequest; title: string; onDelete?(): void };
 
-export function RequestMenuButton({ request, title, onDeleted }: RequestMenuProps) {
+export function RequestMenuButton({ request, title, onDelete }: RequestMenuProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(request.instanceId);
@@ -32,7 +32,7 @@ export function RequestMenuButton({ request, title, onDeleted }: RequestMenuProp
 					isDestructive: true,
 					disabledReason,
 					onPress: () =>
-						openSheet(<DeleteRequestSheet request={request} title={title} onDeleted={onDeleted} />),
+						openSheet(<DeleteRequestSheet request={request} title={title} onDelete={onDelete} />),
 				},
 			]}
 		/>

@@ -1,63 +1,19 @@
 import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { IndexerRelease } from "~/components/indexers/indexer-release";
 import { ServiceIcon } from "~/components/instances/service-icon";
-import { ReleaseRow } from "~/components/library/release-row";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
 import { SearchProgress } from "~/components/search-progress";
-import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
-import { formatReleaseName } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
-import { getReleaseKey, type Release } from "~/models/library/release";
-import { IndexerIcon } from "~/primitives/icons";
+import { getReleaseKey } from "~/models/library/release";
+import { FilterIcon, IndexerIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
-import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
-import { useSheet } from "~/primitives/sheet/sheet-state";
-import { sendIndexerReleaseWrite } from "~/queries/library/indexer-release-writes";
 import { getIndexerSearchQuery } from "~/queries/library/search";
-import { useWrite } from "~/queries/use-write";
-import type { WriteReport } from "~/queries/write-report";
 import { useRuntime } from "~/runtime/app-runtime";
 import { GROUP_ICON_SIZE, ResultGroup } from "./result-group";
-
-function getSendStatus(isPending: boolean, report: WriteReport | undefined) {
-	if (isPending) return "pending";
-	if (!report) return "idle";
-	return report.outcome === "confirmed" ? "success" : "error";
-}
-
-function IndexerRelease({
-	release,
-	instanceName: name,
-}: {
-	release: Release;
-	instanceName: string;
-}) {
-	const { t } = useTranslation();
-	const { openSheet } = useSheet();
-	const disabledReason = useWriteDisabledReason(release.instanceId);
-	const { send, isPending, report } = useWrite(sendIndexerReleaseWrite);
-	const confirmation = (
-		<ConfirmSheet
-			title={t("search.indexers.send")}
-			subtitle={formatReleaseName(release.title)}
-			message={t("search.indexers.sendMessage", { name })}
-			confirmLabel={t("search.indexers.send")}
-			isDestructive={false}
-			onConfirm={() => send({ release, instanceName: name })}
-		/>
-	);
-	return (
-		<ReleaseRow
-			release={release}
-			actionLabel={t("search.indexers.send")}
-			status={getSendStatus(isPending, report)}
-			disabled={disabledReason !== null}
-			onSend={() => openSheet(confirmation)}
-		/>
-	);
-}
 
 export function IndexerGroup({ instance, term }: { instance: Instance; term: string }) {
 	const { t } = useTranslation();
@@ -79,6 +35,13 @@ export function IndexerGroup({ instance, term }: { instance: Instance; term: str
 					title={t("search.indexers.prompt", { term })}
 					subtitle={t("search.indexers.quotaNote")}
 					onPress={() => refetch()}
+				/>
+				<Row
+					icon={FilterIcon}
+					title={t("indexers.search.open")}
+					onPress={() =>
+						router.push({ pathname: "/indexer-search", params: { instanceId: instance.id, term } })
+					}
 				/>
 			</RowGroup>
 		);

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useCloseSheetWhen } from "~/hooks/use-close-sheet-when";
 import { joinLabels } from "~/i18n/format";
 import type { Stream } from "~/models/stats/stats";
 import { Button } from "~/primitives/button";
@@ -17,14 +18,15 @@ const MAX_MESSAGE_LENGTH = 300;
 export function StopStreamSheet({ stream }: { stream: Stream }) {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
-	const { send, isPending } = useWrite(stopStreamWrite);
+	const { send, isPending, report } = useWrite(stopStreamWrite);
+	useCloseSheetWhen(report?.outcome === "confirmed");
 	const [text, setText] = useState("");
 	const message = text.trim();
 	const isTooLong = message.length > MAX_MESSAGE_LENGTH;
 
-	async function stopStream(): Promise<void> {
+	function stopStream(): void {
 		playConfirmHaptic();
-		if ((await send({ stream, message })).outcome === "confirmed") closeSheet();
+		send({ stream, message });
 	}
 
 	return (

@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 import { MINUTE_MS } from "~/models/duration";
 import type { Indexer, IndexerTestResult, IndexerUsage } from "~/models/indexers/indexer";
+import { commitUpdate, createUpdate } from "~/queries/data-updates";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
 
@@ -36,10 +37,18 @@ export function getIndexerUsageQuery(
 	});
 }
 
+/** Prowlarr ends the backoff of an indexer that passes, so the cached one is cleared too. */
 export async function testIndexer(
 	runtime: AppRuntime,
 	{ instanceId, id }: Indexer,
 	signal: AbortSignal,
 ): Promise<IndexerTestResult> {
-	return (await getClient(runtime, instanceId, "indexers")).testIndexer(id, signal);
+	const result = await (await getClient(runtime, instanceId, "indexers")).testIndexer(id, signal);
+	if (result.passed) {
+		const update = createUpdate(getIndexersQuery(runtime, instanceId), (indexers) =>
+			indexers.map((other) => (other.id === id ? { ...other, backoffUntil: null } : other)),
+		);
+		commitUpdate(runtime, update);
+	}
+	return result;
 }

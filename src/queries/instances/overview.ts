@@ -155,6 +155,7 @@ export function useStackOverview(instanceId?: string): StackOverview {
 			healthIssues: findData(health, id) ?? [],
 			disks: findData(disks, id) ?? [],
 			pendingRequestCount: metrics?.capability === "requests" ? metrics.pendingCount : 0,
+			openIssueCount: metrics?.capability === "requests" ? metrics.openIssueCount : 0,
 		};
 	});
 

@@ -14,7 +14,10 @@ import { updateCachedTitles } from "./titles";
 
 export type AddRequest = { result: LookupResult; choices: AddChoices; instanceName: string };
 
-export function getAddItemKey({ instanceId, externalId }: LookupResult): string {
+export function getAddItemKey({
+	instanceId,
+	externalId,
+}: Pick<LookupResult, "instanceId" | "externalId">): string {
 	return `add/${instanceId}/${externalId}`;
 }
 

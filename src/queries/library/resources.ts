@@ -1,3 +1,4 @@
+import type { SearchFilter } from "~/models/indexers/indexer-search";
 import type { BacklogKind } from "~/models/library/backlog";
 import type { LookupTarget } from "~/models/library/lookup";
 import type { Correction } from "~/models/library/manual-import";
@@ -25,7 +26,7 @@ export type LibraryResource =
 	| ["backlog", "itemsWithoutFile", TitleScope]
 	| ["indexerAvailability"]
 	| ["blocklist"]
-	| ["indexerSearch", term: string]
+	| ["indexerSearch", term: string, SearchFilter]
 	| ["importOptions"]
 	| ["importRejections", path: string, Correction]
 	| ["importCandidates", downloadId: string | null];

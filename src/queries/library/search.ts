@@ -1,3 +1,4 @@
+import { NO_SEARCH_FILTER } from "~/models/indexers/indexer-search";
 import type { LookupResult, LookupTarget } from "~/models/library/lookup";
 import type { Release } from "~/models/library/release";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
@@ -27,12 +28,13 @@ export function getIndexerSearchQuery(
 	runtime: AppRuntime,
 	instanceId: string,
 	term: string,
+	filter = NO_SEARCH_FILTER,
 ): InstanceQuery<Release[]> {
 	const query = createInstanceQuery(runtime, {
 		instanceId,
-		key: ["indexerSearch", term],
+		key: ["indexerSearch", term, filter],
 		fetchData: async (signal) =>
-			(await getClient(runtime, instanceId, "indexers")).searchReleases(term, signal),
+			(await getClient(runtime, instanceId, "indexers")).searchReleases(term, filter, signal),
 	});
 	return { ...query, enabled: false };
 }

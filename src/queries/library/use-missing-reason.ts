@@ -95,8 +95,15 @@ export type MissingReasonResult = {
 	state: InstanceLoadState | undefined;
 };
 
-/** Why a title, a season, an album or an episode has no file. It never searches the indexers. */
-export function useMissingReason(instanceId: string, scope: TitleScope): MissingReasonResult {
+/**
+ * Why a title, a season, an album or an episode has no file. It never searches the indexers.
+ * `seasonNumbers` limits a series to those seasons.
+ */
+export function useMissingReason(
+	instanceId: string,
+	scope: TitleScope,
+	seasonNumbers?: number[],
+): MissingReasonResult {
 	const instances = useEnabledInstances("library").filter(({ id }) => id === instanceId);
 	const items = useInstanceQueries(instances, (runtime) =>
 		getItemsWithoutFileQuery(runtime, instanceId, scope),
@@ -108,7 +115,10 @@ export function useMissingReason(instanceId: string, scope: TitleScope): Missing
 	const indexers = useInstanceQueries(instances, getIndexerAvailabilityQuery);
 
 	const [state] = items.states;
-	const scopeItems = getCurrentData(items, 0);
+	const scopeItems = getCurrentData(items, 0)?.filter(
+		({ subject }) =>
+			subject.type !== "episode" || (seasonNumbers?.includes(subject.seasonNumber) ?? true),
+	);
 	const isPending = isAnyInstancePending([
 		...queues.states,
 		...histories.states,

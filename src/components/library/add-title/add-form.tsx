@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useCloseSheetWhen } from "~/hooks/use-close-sheet-when";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
 import { getRememberedChoices, resolveAddChoices } from "~/models/library/add-choices";
@@ -10,7 +11,6 @@ import { playConfirmHaptic } from "~/primitives/haptics";
 import { AddIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
-import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { addTitleWrite, isAdditionPending } from "~/queries/library/add-writes";
 import { useWrite } from "~/queries/use-write";
@@ -26,18 +26,13 @@ export function AddForm({ instance, result, options }: AddFormProps) {
 	const { id: instanceId, name } = instance;
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const { closeSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(instanceId);
 	const [preferredChoices, setPreferredChoices] = useState(
 		getRememberedChoices(useAtomValue(lastAddChoicesAtom)[instanceId]),
 	);
 	const { send, isPending, report } = useWrite(addTitleWrite);
 	const failure = report?.failures[0];
-	// `send` also resolves after this sheet has closed, when another one can be open.
-	const closeOwnSheet = useEffectEvent(closeSheet);
-	useEffect(() => {
-		if (report?.outcome === "confirmed") closeOwnSheet();
-	}, [report]);
+	useCloseSheetWhen(report?.outcome === "confirmed");
 
 	const choices = resolveAddChoices(options, preferredChoices);
 	if (!choices) {

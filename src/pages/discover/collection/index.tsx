@@ -20,6 +20,7 @@ import { DiscoveryGate } from "../discovery-gate";
 import { ListFooter } from "../list-footer";
 import { TitleGrid } from "../title-grid";
 import { Unavailable } from "../unavailable";
+import { AddMissingButton } from "./add-missing-button";
 
 const HERO_HEIGHT = 200;
 
@@ -41,6 +42,7 @@ function CollectionHeader({ collection, states }: { collection: Collection; stat
 				</Text>
 			</BackdropCard>
 			{overview !== "" && <Text>{overview}</Text>}
+			<AddMissingButton collection={collection} states={states} />
 		</View>
 	);
 }

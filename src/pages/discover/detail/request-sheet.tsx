@@ -7,6 +7,7 @@ import { FailedInstanceNotice } from "~/components/load-notices";
 import { Poster } from "~/components/poster";
 import { ADMINISTRATOR_ID, RequesterRow } from "~/components/requests/requester-row";
 import { SeasonPicker } from "~/components/requests/season-picker";
+import { useCloseSheetWhen } from "~/hooks/use-close-sheet-when";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { DiscoveryDetail } from "~/models/discovery/discovery";
 import type { Instance } from "~/models/instances/instance";
@@ -19,7 +20,6 @@ import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
-import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton } from "~/primitives/skeleton";
 import { SwitchRow } from "~/primitives/switch";
 import { useTmdbImageUrl } from "~/queries/discovery/discovery";
@@ -32,11 +32,11 @@ type RequestFormProps = { title: DiscoveryDetail; instance: Instance; options: R
 
 function RequestForm({ title, instance, options }: RequestFormProps) {
 	const { t } = useTranslation();
-	const { closeSheet } = useSheet();
 	const { kind, tmdbId } = title;
 	const { standard, ultraHd } = options;
 	const disabledReason = useWriteDisabledReason(instance.id);
 	const creation = useWrite(createRequestsWrite);
+	useCloseSheetWhen(creation.report?.outcome === "confirmed");
 	const [is4k, setIs4k] = useState(ultraHd !== null && !isRequestable(kind, standard));
 	const [userId, setUserId] = useState(ADMINISTRATOR_ID);
 	const [excludedSeasons, setExcludedSeasons] = useState<number[]>([]);
@@ -52,10 +52,9 @@ function RequestForm({ title, instance, options }: RequestFormProps) {
 		count: seasonNumbers.length,
 	});
 
-	async function submitRequest(): Promise<void> {
+	function submitRequest(): void {
 		const request = { kind, tmdbId, tvdbId, is4k, seasonNumbers, userId, title: title.title };
-		const { outcome } = await creation.send({ instanceId: instance.id, requests: [request] });
-		if (outcome === "confirmed") closeSheet();
+		creation.send({ instanceId: instance.id, requests: [request] });
 	}
 
 	return (

@@ -28,6 +28,7 @@ import { useWrite } from "~/queries/use-write";
 import { useEnabledInstances } from "~/state/instances";
 import { formatIssueScope, IssueBadges } from "../issue-labels";
 import { Conversation } from "./conversation";
+import { LibraryActions } from "./library-actions";
 
 function IssueHeader({ issue }: { issue: MediaIssue }) {
 	const { title, year, posterUrl } = useRequestedTitle(issue);
@@ -80,6 +81,7 @@ function IssueDetailScreen({ instance, issueId }: { instance: Instance; issueId:
 							<LoadNotices states={states} />
 							<View style={styles.buttons}>
 								<StatusButton issue={issue} />
+								<LibraryActions issue={issue} />
 							</View>
 							<Conversation issue={issue} />
 						</>

@@ -4,9 +4,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "~/components/avatar";
 import { openTitle } from "~/components/navigation/title-links";
 import { goBack } from "~/components/screen/screen-header";
-import { useVideoLibrary } from "~/hooks/use-video-library";
-import { findLibraryEntries } from "~/models/discovery/discovery";
 import type { MediaRequest } from "~/models/requests/media-request";
+import { isInProgress } from "~/models/requests/request-target";
 import { RequestBadges, useRequestLabels } from "~/pages/requests/request-labels";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
@@ -15,11 +14,13 @@ import { Text } from "~/primitives/text";
 import { createQueryKey } from "~/queries/query-keys";
 import { RequestActions } from "../request-actions";
 import { RequestMenuButton } from "../request-menu";
+import { RequestProgress } from "../request-progress";
+import { useRequestTitle } from "../use-request-title";
 
 export function DecisionCard({ request, title }: { request: MediaRequest; title: string }) {
 	const { t } = useTranslation();
 	const labels = useRequestLabels(request);
-	const [entry] = findLibraryEntries(useVideoLibrary().titles, request);
+	const target = useRequestTitle(request);
 	return (
 		<Card style={styles.card}>
 			<View style={styles.summary}>
@@ -34,16 +35,17 @@ export function DecisionCard({ request, title }: { request: MediaRequest; title:
 						queryKey={createQueryKey(request.instanceId, "request", request.id)}
 					/>
 				</View>
-				<RequestMenuButton request={request} title={title} onDeleted={goBack} />
+				<RequestMenuButton request={request} title={title} onDelete={goBack} />
 			</View>
+			{isInProgress(request) && <RequestProgress request={request} hasExplanation />}
 			<RequestActions request={request} title={title} />
-			{entry && (
+			{target && (
 				<Button
 					label={t("discover.openInLibrary")}
 					icon={LibraryIcon}
 					variant="secondary"
 					isCompact
-					onPress={() => openTitle(entry.instanceId, entry.remoteId)}
+					onPress={() => openTitle(target.manager.id, target.title.remoteId)}
 				/>
 			)}
 		</Card>

@@ -1,0 +1,1 @@
+export { IndexerSearchPage as default } from "~/pages/indexer-search";
