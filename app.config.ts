@@ -66,6 +66,43 @@ function buildPrivacyManifest(): NonNullable<ExpoConfig["ios"]>["privacyManifest
 	};
 }
 
+/** The files that other apps can open with Cuestack. iOS knows neither type, so the app declares both. */
+const DOWNLOAD_FILE_TYPES = [
+	{
+		name: "Torrent file",
+		uti: "org.bittorrent.torrent",
+		extension: "torrent",
+		mimeType: "application/x-bittorrent",
+	},
+	{ name: "NZB file", uti: "com.newzbin.nzb", extension: "nzb", mimeType: "application/x-nzb" },
+];
+
+/** The pages of a title. These domains are not ours to verify, so Android asks the user to allow them. */
+const TITLE_PAGES = [
+	{ hosts: ["imdb.com", "www.imdb.com", "m.imdb.com"], pathPrefixes: ["/title/"] },
+	{ hosts: ["themoviedb.org", "www.themoviedb.org"], pathPrefixes: ["/movie/", "/tv/"] },
+	{ hosts: ["thetvdb.com", "www.thetvdb.com"], pathPrefixes: ["/series/", "/dereferrer/series/"] },
+];
+
+/** Android combines all `data` entries of one filter, so each combination that differs has its own filter. */
+function buildIntentFilters(): NonNullable<ExpoConfig["android"]>["intentFilters"] {
+	const fileFilters = DOWNLOAD_FILE_TYPES.flatMap(({ extension, mimeType }) => [
+		[{ scheme: "content", mimeType }],
+		// File managers give an unknown extension a generic media type.
+		[{ scheme: "content", host: "*", mimeType: "*/*", pathPattern: `.*\\\\.${extension}` }],
+	]);
+	const pageFilters = TITLE_PAGES.map(({ hosts, pathPrefixes }) =>
+		hosts.flatMap((host) =>
+			pathPrefixes.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+		),
+	);
+	return [[{ scheme: "magnet" }], ...fileFilters, ...pageFilters].map((data) => ({
+		action: "VIEW",
+		category: ["DEFAULT", "BROWSABLE"],
+		data,
+	}));
+}
+
 const config: ExpoConfig = {
 	name: "Cuestack",
 	slug: "cuestack",
@@ -81,6 +118,25 @@ const config: ExpoConfig = {
 		// The app uses only the system's encryption: TLS, the Keychain and, through expo-crypto, CryptoKit.
 		config: { usesNonExemptEncryption: false },
 		privacyManifests: buildPrivacyManifest(),
+		infoPlist: {
+			// iOS then hands over a copy, which needs no security scope and which the app deletes after reading.
+			LSSupportsOpeningDocumentsInPlace: false,
+			CFBundleDocumentTypes: DOWNLOAD_FILE_TYPES.map(({ name, uti }) => ({
+				CFBundleTypeName: name,
+				CFBundleTypeRole: "Viewer",
+				LSHandlerRank: "Alternate",
+				LSItemContentTypes: [uti],
+			})),
+			UTImportedTypeDeclarations: DOWNLOAD_FILE_TYPES.map(({ name, uti, extension, mimeType }) => ({
+				UTTypeIdentifier: uti,
+				UTTypeDescription: name,
+				UTTypeConformsTo: ["public.data"],
+				UTTypeTagSpecification: {
+					"public.filename-extension": [extension],
+					"public.mime-type": [mimeType],
+				},
+			})),
+		},
 	},
 	android: {
 		package: APPLICATION_ID,
@@ -88,6 +144,7 @@ const config: ExpoConfig = {
 		// A backup would copy the instances and the cached library to Google Drive.
 		allowBackup: false,
 		blockedPermissions: UNUSED_PERMISSIONS,
+		intentFilters: buildIntentFilters(),
 		// Without this Firebase file, Android builds have in-app checks but no cloud push.
 		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 		adaptiveIcon: {
@@ -118,6 +175,8 @@ const config: ExpoConfig = {
 			},
 		],
 		"./plugins/disable-ml-kit-logging.js",
+		"./plugins/make-camera-optional.js",
+		"./plugins/add-magnet-scheme.js",
 		["expo-secure-store", { faceIDPermission: false }],
 		[
 			"expo-splash-screen",

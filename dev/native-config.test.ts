@@ -56,3 +56,37 @@ test("Android removes the uploader of ML Kit's usage metrics", () => {
 		},
 	});
 });
+
+test("iOS opens magnet links beside its own", () => {
+	const schemes = modResults.ios.infoPlist.CFBundleURLTypes?.flatMap(
+		(type) => type.CFBundleURLSchemes,
+	);
+
+	expect(schemes).toEqual(expect.arrayContaining(["cuestack", "magnet"]));
+});
+
+test("iOS opens torrent and NZB files", () => {
+	expect(modResults.ios.infoPlist.CFBundleDocumentTypes).toMatchObject([
+		{ LSItemContentTypes: ["org.bittorrent.torrent"] },
+		{ LSItemContentTypes: ["com.newzbin.nzb"] },
+	]);
+});
+
+test.each([
+	{ "android:scheme": "magnet" },
+	{ "android:scheme": "content", "android:mimeType": "application/x-bittorrent" },
+	{ "android:scheme": "content", "android:mimeType": "application/x-nzb" },
+	{ "android:scheme": "https", "android:host": "www.imdb.com", "android:pathPrefix": "/title/" },
+])("Android opens %j", (attributes) => {
+	const [activity] = modResults.android.manifest.manifest.application?.[0]?.activity ?? [];
+
+	expect(activity?.["intent-filter"]?.flatMap(({ data }) => data)).toContainEqual({
+		$: attributes,
+	});
+});
+
+test("Android does not require a camera", () => {
+	expect(modResults.android.manifest.manifest["uses-feature"]).toContainEqual({
+		$: { "android:name": "android.hardware.camera", "android:required": "false" },
+	});
+});

@@ -1,10 +1,12 @@
 import type { Page } from "@playwright/test";
 import { TIMEOUT_MS } from "~/api/http/timeouts";
+import { DAY_MS } from "~/models/duration";
 import { type InstanceSecrets, SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import { SERVICES } from "../src/api/registry";
 import type { AppDriver } from "./support/app-driver";
 import { expect, test } from "./support/fixtures";
 import { fillCredentials, fillField, routeHostPorts } from "./support/instance-form";
+import { getQueueRow, openRowMenu } from "./support/queue-driver";
 
 const WRONG_SECRETS = { apiKey: "wrong", password: "wrong" };
 
@@ -191,4 +193,34 @@ test("cannot ignore certificate errors in a browser", async ({ app, page }) => {
 	await app.launch("/connect");
 	await app.getButton("Advanced").click();
 	await expect(page.getByRole("switch", { name: "Ignore certificate errors" })).toBeDisabled();
+});
+
+test("Search shows one notice for the services that cannot be reached", async ({ app, stack }) => {
+	const names = ["sonarr", "radarr", "prowlarr"] as const;
+	for (const name of names) stack.setFault(name, { type: "reset" });
+	await app.connect(...names);
+	await app.navigate("/search?term=ocean");
+	await expect(app.getText("Can't reach 3 services")).toBeVisible();
+	await expect(app.getButton("Retry")).toHaveCount(1);
+});
+
+test("a resumed download shows as downloading after the clock is set back", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await page.clock.install();
+	await app.connect("qbittorrent");
+	const download = stack.downloads.list("qbittorrent").find(({ state }) => state === "downloading");
+	if (!download) throw new Error("The fake qBittorrent has no running download");
+	const rowName = download.name.split(/[.-]/)[0] ?? "";
+	await app.navigate("/queue");
+	await openRowMenu(page, rowName);
+	await app.sheet.getByRole("button", { name: "Pause" }).click();
+	await expect.poll(() => download.state).toBe("paused");
+
+	await page.clock.setSystemTime(Date.now() - DAY_MS);
+	download.state = "downloading";
+
+	await expect(getQueueRow(page, rowName)).toContainText("Downloading");
 });

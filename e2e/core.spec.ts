@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+import type { FakeStack } from "../dev/fake-servers/stack";
 import { expect, test } from "./support/fixtures";
 import { fillField } from "./support/instance-form";
 import { getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
@@ -43,25 +45,35 @@ test("testing a wrong key records that authentication failed", async ({ app, pag
 	await expect(app.getButton(/^Sonarr, Authentication failed/)).toBeVisible();
 });
 
-test("a download pauses within 5 s, and resumes", async ({ app, page, stack }) => {
-	const getClientState = () =>
-		stack.downloads.list("qbittorrent").find(({ name }) => name.startsWith("Night.Signal"))?.state;
-	await app.connect("sonarr", "qbittorrent");
-	await page.getByRole("tab", { name: "Queue" }).click();
-	const row = getQueueRow(page, "Night Signal");
-	await expect(row).toContainText("qBittorrent");
-	// Only the client lists this download, and the rows are sorted again when its list arrives.
-	await expect(getQueueRow(page, "debian")).toBeVisible();
+test.describe("a download", () => {
+	function getClientState(stack: FakeStack): string | undefined {
+		return stack.downloads.list("qbittorrent").find(({ name }) => name.startsWith("Night.Signal"))
+			?.state;
+	}
 
-	await swipeRow(page, "Night Signal");
-	await row.getByRole("button", { name: "Pause" }).click();
-	await expect(row).toContainText("Paused", { timeout: 5000 });
-	await expect.poll(getClientState).toBe("paused");
+	test.beforeEach(async ({ app, page }) => {
+		await app.connect("sonarr", "qbittorrent");
+		await page.getByRole("tab", { name: "Queue" }).click();
+		const row = getQueueRow(page, "Night Signal");
+		await expect(row).toContainText("qBittorrent");
+		// Only the client lists this download, and the rows are sorted again when its list arrives.
+		await expect(getQueueRow(page, "debian")).toBeVisible();
+		await swipeRow(page, "Night Signal");
+		await row.getByRole("button", { name: "Pause" }).click();
+	});
 
-	await openRowMenu(page, "Night Signal");
-	await app.sheet.getByRole("button", { name: "Resume" }).click();
-	await expect(row).toContainText("Downloading");
-	await expect.poll(getClientState).toBe("downloading");
+	test("pauses within 5 s", async ({ page, stack }) => {
+		await expect(getQueueRow(page, "Night Signal")).toContainText("Paused", { timeout: 5000 });
+		await expect.poll(() => getClientState(stack)).toBe("paused");
+	});
+
+	test("resumes", async ({ app, page, stack }) => {
+		await expect.poll(() => getClientState(stack)).toBe("paused");
+		await openRowMenu(page, "Night Signal");
+		await app.sheet.getByRole("button", { name: "Resume" }).click();
+		await expect(getQueueRow(page, "Night Signal")).toContainText("Downloading");
+		await expect.poll(() => getClientState(stack)).toBe("downloading");
+	});
 });
 
 test("offline, the dashboard shows cached values with their age", async ({
@@ -91,31 +103,41 @@ test("offline, a download cannot be paused or removed", async ({ app, page, cont
 	await expect(app.sheet.getByRole("button", { name: "Remove" })).toBeDisabled();
 });
 
-test("deleting an instance removes it, its cache and its secret", async ({ app, page }) => {
-	const { sonarr } = await app.connect("sonarr", "radarr");
-	const countKeys = async (databaseName: string) =>
-		(await listStoredKeys(page, databaseName)).filter((key) => key.includes(sonarr)).length;
-	await expect(app.getButton(/^Sonarr 24 series/)).toBeVisible();
-	await expect.poll(() => countKeys("cuestack-images")).toBeGreaterThan(0);
-	expect(await countKeys("cuestack-cache")).toBeGreaterThan(0);
-	expect(await countKeys("cuestack-secrets")).toBe(1);
+test.describe("deleting an instance", () => {
+	const DATABASE_NAMES = ["cuestack-cache", "cuestack-images", "cuestack-secrets"];
+	let instanceId: string;
 
-	await app.navigate("/instances");
-	await app.getButton(/^Sonarr, Online/).click();
-	await app.getButton("Delete").click();
-	await app.sheet.getByRole("button", { name: /^Delete/ }).click();
+	async function countKeys(page: Page, databaseName: string): Promise<number> {
+		return (await listStoredKeys(page, databaseName)).filter((key) => key.includes(instanceId))
+			.length;
+	}
 
-	await expect(app.getButton(/^Radarr, Online/)).toBeVisible();
-	await expect(app.getButton(/^Sonarr/)).toHaveCount(0);
-	await expect
-		.poll(() =>
-			Promise.all(["cuestack-cache", "cuestack-images", "cuestack-secrets"].map(countKeys)),
-		)
-		.toEqual([0, 0, 0]);
-	expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(sonarr);
+	test.beforeEach(async ({ app, page }) => {
+		instanceId = (await app.connect("sonarr", "radarr")).sonarr;
+		await expect(app.getButton(/^Sonarr 24 series/)).toBeVisible();
+		await expect.poll(() => countKeys(page, "cuestack-images")).toBeGreaterThan(0);
+		expect(await countKeys(page, "cuestack-cache")).toBeGreaterThan(0);
+		expect(await countKeys(page, "cuestack-secrets")).toBe(1);
+
+		await app.navigate("/instances");
+		await app.getButton(/^Sonarr, Online/).click();
+		await app.getButton("Delete").click();
+		await app.sheet.getByRole("button", { name: /^Delete/ }).click();
+		await expect(app.getButton(/^Radarr, Online/)).toBeVisible();
+	});
+
+	test("removes it from the list", async ({ app }) => {
+		await expect(app.getButton(/^Sonarr/)).toHaveCount(0);
+	});
+
+	test("removes its cache, its secret and its settings from storage", async ({ page }) => {
+		for (const databaseName of DATABASE_NAMES)
+			await expect.poll(() => countKeys(page, databaseName)).toBe(0);
+		expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(instanceId);
+	});
 });
 
-test("shows the cached figures after a relaunch while the instance does not answer", async ({
+test("shows the cached counts after a relaunch while the instance does not answer", async ({
 	app,
 	page,
 	stack,
@@ -129,14 +151,23 @@ test("shows the cached figures after a relaunch while the instance does not answ
 	await expect(app.getButton(/^Radarr 24 films/)).toBeVisible({ timeout: 5000 });
 });
 
-test("a card's counts equal those of Library and Queue", async ({ app, page }) => {
-	const { radarr } = await app.connect("radarr", "qbittorrent", "sabnzbd");
-	await expect(app.getButton(/^Radarr 24 films 5 missing · 3 in queue/)).toBeVisible();
+test.describe("a card's count", () => {
+	let instanceId: string;
 
-	await app.navigate(`/library?instanceId=${radarr}&filter=missing`);
-	await expect(app.getText("5 films")).toBeVisible();
-	await app.navigate(`/queue?instanceId=${radarr}`);
-	await expect(page.getByRole("tab", { name: "Active 3" })).toBeVisible();
+	test.beforeEach(async ({ app }) => {
+		instanceId = (await app.connect("radarr", "qbittorrent", "sabnzbd")).radarr;
+		await expect(app.getButton(/^Radarr 24 films 5 missing · 3 in queue/)).toBeVisible();
+	});
+
+	test("of missing movies equals that of Library", async ({ app }) => {
+		await app.navigate(`/library?instanceId=${instanceId}&filter=missing`);
+		await expect(app.getText("5 films")).toBeVisible();
+	});
+
+	test("of downloads equals that of Queue", async ({ app, page }) => {
+		await app.navigate(`/queue?instanceId=${instanceId}`);
+		await expect(page.getByRole("tab", { name: "Active 3" })).toBeVisible();
+	});
 });
 
 test("checks the status again after a minute", async ({ app, page, stack }) => {
@@ -150,15 +181,23 @@ test("checks the status again after a minute", async ({ app, page, stack }) => {
 	await expect(app.getButton(/^Sonarr, Authentication failed/)).toBeVisible();
 });
 
-test("follows the device's theme until the user chooses one", async ({ app, page }) => {
-	await app.connect("sonarr");
-	await app.navigate("/appearance");
-	const heading = page.getByRole("heading", { name: "Appearance" });
-	await expect(heading).toHaveCSS("color", "rgb(255, 255, 255)");
-	await page.emulateMedia({ colorScheme: "light" });
-	await expect(heading).toHaveCSS("color", "rgb(32, 29, 28)");
+test.describe("the theme", () => {
+	const getHeading = (page: Page) => page.getByRole("heading", { name: "Appearance" });
 
-	await page.getByRole("radio", { name: "Dark" }).click();
-	await app.launch("/appearance");
-	await expect(heading).toHaveCSS("color", "rgb(255, 255, 255)");
+	test.beforeEach(async ({ app, page }) => {
+		await app.connect("sonarr");
+		await app.navigate("/appearance");
+		await expect(getHeading(page)).toHaveCSS("color", "rgb(255, 255, 255)");
+		await page.emulateMedia({ colorScheme: "light" });
+	});
+
+	test("follows the device", async ({ page }) => {
+		await expect(getHeading(page)).toHaveCSS("color", "rgb(32, 29, 28)");
+	});
+
+	test("that the user chooses stays after a relaunch", async ({ app, page }) => {
+		await page.getByRole("radio", { name: "Dark" }).click();
+		await app.launch("/appearance");
+		await expect(getHeading(page)).toHaveCSS("color", "rgb(255, 255, 255)");
+	});
 });

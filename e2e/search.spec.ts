@@ -156,13 +156,13 @@ test("finds a title of the saved library while offline", async ({ app, page }) =
 	await expect(page.getByRole("group", { name: "In your library" })).toContainText("Salt & Ember");
 });
 
-test("finds the title of an IMDb link inside a sentence", async ({ app, page, stack }) => {
+test("opens the title of an IMDb link inside a sentence", async ({ app, page, stack }) => {
 	const { tmdbId } = getLibrary(stack, "radarr").getByName("Neon Mile").catalog;
 	await app.connect("radarr");
 	await app.navigate("/search");
 	await page.getByRole("searchbox").fill(`Tonight? https://m.imdb.com/title/tt9${tmdbId}/?ref_=x`);
 
-	await expect(app.getButton(/^Neon Mile .* In library$/)).toBeVisible();
+	await expect(page.getByRole("heading", { name: "Neon Mile" })).toBeVisible();
 });
 
 test("stops waiting for a hanging lookup on Cancel", async ({ app, page, stack }) => {

@@ -1,7 +1,10 @@
 import type { Locator, Page } from "@playwright/test";
+import { getRouteForSystemUrl } from "../src/models/incoming-link";
 import type { AppDriver } from "./support/app-driver";
 import { expect, test } from "./support/fixtures";
 import { fillField } from "./support/instance-form";
+import { getLibrary } from "./support/library";
+import { getQueueRow } from "./support/queue-driver";
 import { readTransfer, submitField, switchToNewDevice } from "./support/transfer";
 
 const MAX_TAP_COUNT = 12;
@@ -157,5 +160,58 @@ test.describe("Copy to another device", () => {
 		await app.getButton("Copy from another device").click();
 		await submitField(app, page, "Encrypted text", transfer.text.slice(0, -20));
 		await expect(app.getText(/^Part of the text is missing/)).toBeVisible();
+	});
+});
+
+test.describe("an incoming link", () => {
+	const HASH = "ab".repeat(20);
+	const MAGNET = `magnet:?xt=urn:btih:${HASH}&dn=Linked.Download`;
+
+	function openLink(app: AppDriver, link: string): Promise<void> {
+		return app.launch(getRouteForSystemUrl(link));
+	}
+
+	test("to a magnet adds nothing by itself", async ({ app, stack }) => {
+		await app.connect("qbittorrent");
+		await openLink(app, MAGNET);
+		await expect(app.getButton("Add to qBittorrent")).toBeVisible();
+		expect(JSON.stringify(stack.listRequests("qbittorrent"))).not.toContain(HASH);
+	});
+
+	test("to a magnet shows the download in the Queue after the confirmation", async ({
+		app,
+		page,
+	}) => {
+		await app.connect("qbittorrent");
+		await openLink(app, MAGNET);
+		await app.getButton("Add to qBittorrent").click();
+		await expect(getQueueRow(page, "Linked")).toBeVisible();
+	});
+
+	test("to a magnet asks for a torrent client when none is connected", async ({ app }) => {
+		await app.connect("sabnzbd");
+		await openLink(app, MAGNET);
+		await expect(app.getText("Connect a torrent client")).toBeVisible();
+	});
+
+	test("to a title in the library opens that title", async ({ app, page, stack }) => {
+		const { tmdbId } = getLibrary(stack, "radarr").getByName("Neon Mile").catalog;
+		await app.connect("radarr");
+		await openLink(app, `https://www.themoviedb.org/movie/${tmdbId}-neon-mile`);
+		await expect(page.getByRole("heading", { name: "Neon Mile" })).toBeVisible();
+	});
+
+	test("to another title opens its add sheet", async ({ app, stack }) => {
+		const library = getLibrary(stack, "radarr");
+		const title = library.getByName("Neon Mile");
+		library.titles.splice(library.titles.indexOf(title), 1);
+		await app.connect("radarr");
+		await openLink(app, `https://www.themoviedb.org/movie/${title.catalog.tmdbId}`);
+		await expect(app.sheet).toContainText("Neon Mile");
+	});
+
+	test("leads to Welcome without a service", async ({ app }) => {
+		await openLink(app, MAGNET);
+		await expect(app.getButton("Add a service")).toBeVisible();
 	});
 });

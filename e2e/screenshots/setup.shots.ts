@@ -1,4 +1,5 @@
 import { FAKE_INSTANCE_NAMES } from "../../dev/test-logins";
+import { getRouteForSystemUrl } from "../../src/models/incoming-link";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { fillCredentials, fillField } from "../support/instance-form";
@@ -100,4 +101,17 @@ test("unreachable services", async ({ app, page, stack, context }) => {
 	await app.navigate("/instances");
 	await context.setOffline(true);
 	await captureScreen(page, "instances-offline");
+});
+
+test("incoming links", async ({ app, page }) => {
+	const magnetPath = getRouteForSystemUrl(`magnet:?xt=urn:btih:${"ab".repeat(20)}&dn=debian-13`);
+	await app.connect("sabnzbd");
+	await app.launch(magnetPath);
+	await captureScreen(page, "link-no-client");
+	await app.launch(getRouteForSystemUrl("magnet:?xt=urn:btih:ab"));
+	await captureScreen(page, "link-rejected");
+	await app.connect("qbittorrent");
+	await app.launch(magnetPath);
+	await expect(app.getButton("Add to qBittorrent")).toBeVisible();
+	await captureScreen(page, "link-add-sheet");
 });

@@ -100,6 +100,12 @@ function isUnavailable({ failure }: InstanceLoadState): boolean {
 	return isUnreachable(failure) || GATEWAY_STATUSES.includes(failure.httpStatus ?? 0);
 }
 
+/** The states that share one notice: those of the unavailable instances, when there are several. */
+export function selectGroupedStates(states: InstanceLoadState[]): InstanceLoadState[] {
+	const unavailableStates = states.filter(isUnavailable);
+	return unavailableStates.length > 1 ? unavailableStates : [];
+}
+
 /** Goes above a list: the offline banner, the notices of the failed instances, or the age of old data. */
 export function LoadNotices({ states }: { states: InstanceLoadState[] }) {
 	const isConnected = useAtomValue(isConnectedAtom);
@@ -113,8 +119,7 @@ export function LoadNotices({ states }: { states: InstanceLoadState[] }) {
 		).values(),
 	];
 	if (failedStates.length === 0) return <AgeLabel states={states} />;
-	const unavailableStates = failedStates.filter(isUnavailable);
-	const groupedStates = unavailableStates.length > 1 ? unavailableStates : [];
+	const groupedStates = selectGroupedStates(failedStates);
 	return (
 		<View style={styles.list}>
 			{groupedStates.length > 0 && <UnavailableInstancesNotice states={groupedStates} />}

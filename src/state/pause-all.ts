@@ -1,4 +1,5 @@
 import { array, boolean, number, object, string } from "yup";
+import { getAgeMs } from "~/models/clock";
 import type { DownloadList } from "~/models/queue/download";
 import {
 	hasChange,
@@ -52,7 +53,8 @@ export function prunePauseAllRecord(
 	readAt: number,
 ): void {
 	const record = getPauseAllRecord(store, instanceId);
-	if (readAt < record.settledAt) return;
+	// A `settledAt` far in the future dates from before the clock was set back.
+	if (readAt < record.settledAt && Number.isFinite(getAgeMs(record.settledAt))) return;
 	const resumable = selectResumable(record, list);
 	if (resumable.pausesClient !== record.pausesClient || resumable.ids.length < record.ids.length)
 		setPauseAllRecord(store, instanceId, { ...record, ...resumable });

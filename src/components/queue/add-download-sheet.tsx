@@ -20,7 +20,7 @@ import { useWrite } from "~/queries/use-write";
 import { ServiceIcon } from "../instances/service-icon";
 import { QueryFailureNotice } from "../query-failure-notice";
 import { SourceFields } from "./source-fields";
-import { useSourceDraft } from "./use-source-draft";
+import { type DraftFile, useSourceDraft } from "./use-source-draft";
 
 type ChipChoiceProps = {
 	label: string;
@@ -68,13 +68,15 @@ function useCloseWhileMounted(): () => void {
 	return () => isMounted.current && closeSheet();
 }
 
+type AddDownloadSheetProps = { clients: [Instance, ...Instance[]]; initialFile?: DraftFile };
+
 /** A magnet link or a file limits the choice among `clients` to those of its protocol. */
-export function AddDownloadSheet({ clients }: { clients: [Instance, ...Instance[]] }) {
+export function AddDownloadSheet({ clients, initialFile }: AddDownloadSheetProps) {
 	const { t } = useTranslation();
 	const closeSheet = useCloseWhileMounted();
 	const { send, isPending } = useWrite(addDownloadsWrite);
 	const protocols = [...new Set(clients.map(getProtocol))];
-	const draft = useSourceDraft(protocols);
+	const draft = useSourceDraft(protocols, initialFile);
 	const [chosenId, setChosenId] = useState<string | null>(null);
 	const [chosenCategory, setChosenCategory] = useState<string | null>(null);
 	const [isPaused, setIsPaused] = useState(false);

@@ -13,6 +13,8 @@ import {
 import { pickFile } from "~/platform/file-picker";
 import { linkDraftAtom } from "~/state/queue";
 
+export type DraftFile = { source: SourceFile; protocol: DownloadProtocol };
+
 type SourceError =
 	| LinkRejection
 	| FileRejection
@@ -22,9 +24,9 @@ type SourceError =
 	| "some_duplicates";
 
 /** The links or the file that the user is about to add. `protocols` are those of the offered clients. */
-export function useSourceDraft(protocols: DownloadProtocol[]) {
+export function useSourceDraft(protocols: DownloadProtocol[], initialFile?: DraftFile) {
 	const [linkText, storeLinkText] = useAtom(linkDraftAtom);
-	const [file, setFile] = useState<{ source: SourceFile; protocol: DownloadProtocol } | null>(null);
+	const [file, setFile] = useState(initialFile ?? null);
 	const [error, setError] = useState<SourceError | null>(null);
 	const torrentLinks = parseDownloadLinks(linkText, "torrent");
 	const hasMagnet = torrentLinks.ok && torrentLinks.urls.some((url) => url.startsWith("magnet:"));

@@ -8,6 +8,7 @@ import type {
 	InstanceSecrets,
 	ServiceType,
 } from "~/models/instances/instance";
+import { SERVICE_TYPES } from "~/models/instances/instance";
 import { createUniqueName, normalizeName } from "~/models/instances/instance-name";
 import { readAddress } from "~/models/instances/service-reference";
 import type { InstanceDraft } from "~/queries/instances/instance-changes";
@@ -30,6 +31,13 @@ const BASIC_LOGIN_TYPES: ReadonlySet<ServiceType> = new Set(["nzbget", "transmis
 /** Also removes the colon that is copied with a header's name. */
 export function normalizeHeaderName(name: string): string {
 	return cleanPastedText(name).replace(/\s*:$/, "");
+}
+
+/** The first type that has no instance yet. */
+export function getDefaultType(instances: Instance[]): ServiceType {
+	return (
+		SERVICE_TYPES.find((type) => instances.every((instance) => instance.type !== type)) ?? "sonarr"
+	);
 }
 
 export function getDefaultName(type: ServiceType, otherInstances: Instance[]): string {

@@ -15,10 +15,10 @@ import { MAX_INSTANCE_COUNT } from "~/queries/instances/instance-changes";
 import { useRuntime } from "~/runtime/app-runtime";
 import { readInstanceSecrets } from "~/state/instance-secrets";
 import { instancesAtom, useInstance } from "~/state/instances";
-import { getDefaultAddress, getDefaultName } from "./form-values";
+import { getDefaultAddress, getDefaultName, getDefaultType } from "./form-values";
 import { InstanceForm } from "./instance-form";
 
-function AddInstance({ type }: { type: ServiceType }) {
+function AddInstance({ requestedType }: { requestedType: ServiceType | undefined }) {
 	const { t } = useTranslation();
 	// `useState` keeps the initial list, so that saving the last permitted instance does not show the limit.
 	const [instances] = useState(useAtomValue(instancesAtom));
@@ -40,6 +40,7 @@ function AddInstance({ type }: { type: ServiceType }) {
 			</Screen>
 		);
 	}
+	const type = requestedType ?? getDefaultType(instances);
 	const name = getDefaultName(type, instances);
 	const settings = {
 		type,
@@ -80,7 +81,5 @@ function EditInstance({ instanceId }: { instanceId: string }) {
 export function InstanceFormPage() {
 	const { instanceId, type } = useLocalSearchParams<{ instanceId?: string; type?: string }>();
 	if (instanceId) return <EditInstance key={instanceId} instanceId={instanceId} />;
-	return (
-		<AddInstance key={type} type={SERVICE_TYPES.find((known) => known === type) ?? "sonarr"} />
-	);
+	return <AddInstance key={type} requestedType={SERVICE_TYPES.find((known) => known === type)} />;
 }

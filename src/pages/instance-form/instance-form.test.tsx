@@ -214,7 +214,7 @@ test("clears the key when the type changes", async () => {
 
 describe("with a connected service", () => {
 	test("suggests the address of the selected type on its server", async () => {
-		await renderApp("/connect?type=radarr", { fakes: ["sonarr"] });
+		await renderApp("/connect", { fakes: ["sonarr"] });
 		await screen.findByDisplayValue(stack.getUrl("radarr"));
 		await selectType(/^Lidarr/);
 		expect(await screen.findByDisplayValue(stack.getUrl("lidarr"))).toBeOnTheScreen();

@@ -2,13 +2,15 @@ import { useAtomValue } from "jotai";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
+import { LoadNotices, selectGroupedStates } from "~/components/load-notices";
 import type { Instance } from "~/models/instances/instance";
 import type { LookupTerm } from "~/models/library/search-term";
 import { OfflineIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
-import { isConnectedAtom } from "~/state/instance-checks";
+import { instanceChecksAtom, isConnectedAtom } from "~/state/instance-checks";
 import { IndexerGroup } from "./indexer-group";
 import { ManagerGroup } from "./manager-group";
+import { useLinkedTitle } from "./use-linked-title";
 
 type ServiceResultsProps = { managers: Instance[]; indexers: Instance[]; lookup: LookupTerm };
 
@@ -23,6 +25,18 @@ export function ServiceResults({
 	const askedManagers = managers.filter(
 		({ type }) => kinds === null || kinds.some((kind) => kind === SERVICES[type].titleKind),
 	);
+	useLinkedTitle(kinds !== null && isConnected ? askedManagers : [], term);
+	const askedIndexers = kinds === null ? indexers : [];
+	const checks = useAtomValue(instanceChecksAtom);
+	const groupedStates = selectGroupedStates(
+		[...askedManagers, ...askedIndexers].map((instance) => ({
+			instance,
+			failure: checks[instance.id]?.failure ?? null,
+			updatedAt: null,
+		})),
+	);
+	const hasOwnGroup = ({ id }: Instance) =>
+		!groupedStates.some(({ instance }) => instance.id === id);
 	if (!isConnected) {
 		return (
 			<Notice
@@ -37,7 +51,8 @@ export function ServiceResults({
 		return <Notice tone="neutral" message={t("search.noLinkService")} />;
 	return (
 		<>
-			{askedManagers.map((instance) => (
+			{groupedStates.length > 0 && <LoadNotices states={groupedStates} />}
+			{askedManagers.filter(hasOwnGroup).map((instance) => (
 				<Fragment key={instance.id}>
 					<ManagerGroup instance={instance} term={term} target="titles" />
 					{instance.type === "lidarr" && (
@@ -45,10 +60,9 @@ export function ServiceResults({
 					)}
 				</Fragment>
 			))}
-			{kinds === null &&
-				indexers.map((instance) => (
-					<IndexerGroup key={instance.id} instance={instance} term={term} />
-				))}
+			{askedIndexers.filter(hasOwnGroup).map((instance) => (
+				<IndexerGroup key={instance.id} instance={instance} term={term} />
+			))}
 		</>
 	);
 }

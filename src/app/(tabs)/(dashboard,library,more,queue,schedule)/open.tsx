@@ -1,0 +1,1 @@
+export { IncomingLinkPage as default } from "~/pages/incoming-link";
