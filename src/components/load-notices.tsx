@@ -15,6 +15,7 @@ import { type InstanceLoadState, MAX_UNLABELLED_AGE_MS } from "~/queries/use-ins
 import { isConnectedAtom } from "~/state/instance-checks";
 import { FixButton, RetryButton } from "./instances/fix-button";
 
+const MAX_LISTED_NAME_COUNT = 3;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 /** "Cached 12 min ago", or null without cached data. */
@@ -67,7 +68,13 @@ function UnavailableInstancesNotice({ states }: { states: InstanceLoadState[] })
 	const { t } = useTranslation();
 	const cachedLabel = useCachedLabel(findOldestUpdate(states, useNow()));
 	const instances = states.map(({ instance }) => instance);
-	const names = joinNames(instances.map(({ name }) => name));
+	const listedNames = instances.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
+	const otherCount = instances.length - listedNames.length;
+	const names = joinNames(
+		otherCount > 0
+			? [...listedNames, t("instances.unavailable.otherCount", { count: otherCount })]
+			: listedNames,
+	);
 	return (
 		<Notice
 			tone="error"

@@ -68,7 +68,7 @@ export function SourceFields({ draft, protocol, clientName }: SourceFieldsProps)
 				value={draft.linkText}
 				error={error}
 				onChangeText={draft.setLinkText}
-				style={styles.links}
+				style={LINKS_STYLE}
 			/>
 			<View style={styles.buttons}>
 				<Button
@@ -91,9 +91,11 @@ export function SourceFields({ draft, protocol, clientName }: SourceFieldsProps)
 	);
 }
 
+/** A plain object, because Unistyles cannot style the sheet library's input. */
+const LINKS_STYLE = { minHeight: 84, maxHeight: 160, paddingVertical: 12 };
+
 const styles = StyleSheet.create({
 	group: { gap: 8 },
-	links: { minHeight: 84, maxHeight: 160, paddingVertical: 12 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 	fileButton: { flexGrow: 1 },
 });

@@ -1,3 +1,4 @@
+import { DAY_MS } from "~/models/duration";
 import type { PauseAction } from "~/models/queue/queue-row";
 import { runWrite } from "~/queries/create-write";
 import { describeReport } from "~/queries/write-text";
@@ -8,6 +9,7 @@ import { launchRuntime } from "../../../dev/testing/launch-runtime";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { connectQueueDevice, type QueueDevice } from "../../../dev/testing/queue-device";
 import { setAllPausedWrite, setPausedWrite } from "./pause-writes";
+import { readDownloads } from "./queue";
 
 const fakes = setUpFakeStack();
 let device: QueueDevice;
@@ -171,6 +173,18 @@ describe("Pause all", () => {
 			await setAllPaused("pause");
 			fakes.stack.downloads.resume(getDownload("debian"));
 			await device.queue.poll();
+			fakes.stack.downloads.pause(getDownload("debian"));
+			await setAllPaused("resume");
+			expect(getDownload("debian").state).toBe("paused");
+		});
+
+		test("leaves a download that a poll saw running after the clock was set back", async () => {
+			await connectInstances("qbittorrent");
+			await setAllPaused("pause");
+			const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() - DAY_MS);
+			fakes.stack.downloads.resume(getDownload("debian"));
+			await readDownloads(device.runtime, device.queue.listInstanceIds("downloads")[0] ?? "");
+			clock.mockRestore();
 			fakes.stack.downloads.pause(getDownload("debian"));
 			await setAllPaused("resume");
 			expect(getDownload("debian").state).toBe("paused");
