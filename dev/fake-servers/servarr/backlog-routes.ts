@@ -42,7 +42,8 @@ export function createBacklogRoutes(
 				item,
 				flags,
 			);
-			const hasEmbeddedFile = query.includeEpisodeFile === "true" && item.hasFile;
+			const hasEmbeddedFile =
+				resource === "series" && query.includeEpisodeFile === "true" && item.hasFile;
 			return {
 				...((movie ?? episode ?? album) as Resource),
 				...{ series, artist },

@@ -1,10 +1,10 @@
-const PLAIN_TEXT = /^[a-z0-9 ]*$/;
+/** Most names match this and need no further step. */
+const PLAIN_WORDS = /^[a-z][a-z ]*$/;
 const NON_ASCII = /[^ -~]/;
 const AND_SYMBOL = / ?& ?| \+ /g;
 const ACCENTS_AND_PUNCTUATION = /[\u0300-\u036f'"`´‘’“”«».,:;!?¡¿()[\]/·–—*#_~★☆-]/g;
 const WORD_SEPARATORS = /[\s/–—-]+/;
-const LEADING_ENGLISH_ARTICLE = /^[^\p{L}\p{N}]*(?:the|an?) /u;
-const DIGIT = /\d/;
+const LEADING_ENGLISH_ARTICLE = /^[ '"‘“«(.…[]*(?:the|an?) /;
 const NUMBERS = /\d+/g;
 const PADDED_NUMBER_LENGTH = 8;
 
@@ -31,7 +31,7 @@ function decomposeLetters(text: string): string {
 
 /** `lowerCase` without accents and punctuation, and with "and" for "&". */
 function simplifyText(lowerCase: string): string {
-	if (PLAIN_TEXT.test(lowerCase)) return lowerCase;
+	if (PLAIN_WORDS.test(lowerCase)) return lowerCase;
 	const decomposed = NON_ASCII.test(lowerCase) ? decomposeLetters(lowerCase) : lowerCase;
 	return decomposed.replace(AND_SYMBOL, " and ").replace(ACCENTS_AND_PUNCTUATION, "");
 }
@@ -51,7 +51,9 @@ export function listSearchWords(text: string): string[] {
  * Numbers are padded with zeros, so 2 sorts before 10.
  */
 export function createSortKey(name: string): string {
-	const key = simplifyText(name.toLowerCase().replace(LEADING_ENGLISH_ARTICLE, "")).trimStart();
-	if (!DIGIT.test(key)) return key;
-	return key.replace(NUMBERS, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, "0"));
+	const text = name.toLowerCase().replace(LEADING_ENGLISH_ARTICLE, "");
+	if (PLAIN_WORDS.test(text)) return text;
+	return simplifyText(text)
+		.trimStart()
+		.replace(NUMBERS, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, "0"));
 }
