@@ -188,7 +188,7 @@ test("searches for every missing title, on the instance that lacks it", async ({
 	await expect(getTile(page, "Meridian")).toBeVisible();
 	await app.getButton("Select titles").click();
 	await app.getButton("Select all").click();
-	await app.getButton("Search now").click();
+	await page.getByRole("toolbar").getByRole("button", { name: "Search" }).click();
 
 	await expect(app.getText(/^Started \d+ searches$/)).toBeVisible();
 	const commands = stack.listRequests("radarr4k").filter(({ method }) => method === "POST");

@@ -197,6 +197,7 @@ test("imports a blocked download with a corrected match", async ({ app, page, st
 	await app.sheet.getByRole("radio", { name: /^2\./ }).click();
 	await expect(app.getText("Overpass · S01E02")).toBeVisible();
 	await app.getButton("Import 2 files").click();
+	await app.getButton("Import them").click();
 
 	await expect(app.getText("Imported 2 files")).toBeVisible();
 	await expect(getQueueRow(page, "Overpass")).toHaveCount(0);

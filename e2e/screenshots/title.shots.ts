@@ -18,15 +18,23 @@ test("title detail", async ({ app, page }) => {
 	await captureScreen(page, "title-series");
 	await scrollList(page.getByTestId("title-list"), 480);
 	await captureScreen(page, "title-series-episodes");
-	await app.getText("Dead Air").click();
-	await captureScreen(page, "title-episode-menu");
+	await app.getButton("Actions for Season 2").click();
+	await captureScreen(page, "title-season-menu");
 	await page.keyboard.press("Escape");
 	await scrollList(page.getByTestId("title-list"), 5000);
 	await captureScreen(page, "title-series-history");
 
-	await app.navigate(`/title/${ids.radarr}/5`);
+	await app.navigate(`/title/${ids.radarr4k}/4`);
 	await expect(page.getByRole("radio", { name: "Radarr 4K" })).toBeVisible();
-	await captureScreen(page, "title-film");
+	await captureScreen(page, "title-movie");
+	await scrollList(app.getExposed(page.getByTestId("title-list")), 560);
+	await captureScreen(page, "title-movie-cast");
+	await app.navigate(`/title/${ids.radarr}/10`);
+	await expect(app.getButton("Search now")).toBeVisible();
+	await captureScreen(page, "title-movie-missing");
+	await app.navigate(`/title/${ids.sonarr}/4`);
+	await expect(app.getText("Next episode")).toBeVisible();
+	await captureScreen(page, "title-series-airing");
 	await app.navigate(`/title/${ids.lidarr}/2`);
 	await app
 		.getButton(/ tracks/)
@@ -72,7 +80,8 @@ test("title actions", async ({ app, page }) => {
 	await app.getButton("More actions").click();
 	await app.getButton("Delete from Radarr").click();
 	await captureScreen(page, "title-delete");
-	await app.sheet.getByRole("checkbox").click();
+	await app.sheet.getByRole("checkbox", { name: /^Also delete/ }).click();
+	await captureScreen(page, "title-delete-plan");
 	await app.getButton("Continue").click();
 	await captureScreen(page, "title-delete-files");
 });

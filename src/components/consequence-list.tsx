@@ -52,6 +52,6 @@ export function ConsequenceList({ consequences }: { consequences: Consequence[] 
 const styles = StyleSheet.create({
 	section: { gap: 8 },
 	card: { gap: 14 },
-	row: { flexDirection: "row", gap: 12 },
+	row: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
 	text: { flex: 1, gap: 1 },
 });

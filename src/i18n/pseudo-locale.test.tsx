@@ -19,6 +19,8 @@ const PATHS = [
 	"/title/:radarr/2",
 	"/title/:lidarr/1",
 	"/title/:listenarr/1",
+	"/episode/:sonarr/1/14",
+	"/releases/:radarr/10",
 	"/client/:qbittorrent",
 	"/client-history/:sabnzbd",
 	"/instance/:radarr",

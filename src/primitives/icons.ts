@@ -63,6 +63,7 @@ export { default as AccountIcon } from "iconsax-react-nativejs/dist/esm/ProfileC
 export { default as ScanIcon } from "iconsax-react-nativejs/dist/esm/Radar";
 export { default as IndexerIcon } from "iconsax-react-nativejs/dist/esm/Radar2";
 export { default as RefreshIcon } from "iconsax-react-nativejs/dist/esm/Refresh2";
+export { default as ReplaceIcon } from "iconsax-react-nativejs/dist/esm/Repeat";
 export { default as ListIcon } from "iconsax-react-nativejs/dist/esm/RowVertical";
 export { default as CameraScanIcon } from "iconsax-react-nativejs/dist/esm/ScanBarcode";
 export { default as SearchIcon } from "iconsax-react-nativejs/dist/esm/SearchNormal1";

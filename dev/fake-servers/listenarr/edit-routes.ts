@@ -1,5 +1,10 @@
 import { Hono } from "hono";
-import type { BookDeletionWire, RenamePreviewWire, ScanJobWire } from "~/api/listenarr/wire-types";
+import type {
+	BookDeletionWire,
+	BulkUpdateResultWire,
+	JobWire,
+	RenamePreviewWire,
+} from "~/api/listenarr/wire-types";
 import { isVersionAtLeast } from "~/models/instances/version";
 import type { ManagerState } from "../manager/fake-manager";
 import { getTitlePath } from "../manager/library-files";
@@ -27,16 +32,28 @@ export function createEditRoutes({ library, files }: ManagerState, version: stri
 		library.deleteTitle(title, deletesFiles);
 		return json({ warnings: [] } satisfies BookDeletionWire);
 	});
+	routes.post("/library/bulk-update", async ({ req, json }) => {
+		const { ids, pathChange } = await req.json();
+		const results = (ids as number[]).map((id): BulkUpdateResultWire => {
+			if (!isVersionAtLeast(version, "1.3.0"))
+				return { success: false, errors: ["No valid updates provided for this audiobook"] };
+			const moveFiles = pathChange.mode === "Physical";
+			files.moveTitle(getById(library.titles, id), pathChange.destinationRootOrPath, moveFiles);
+			return { success: true, moveJobId: moveFiles ? `move-${id}` : undefined, errors: [] };
+		});
+		return json({ results });
+	});
+	routes.get("/library/move/:jobId", ({ json }) =>
+		json({ status: files.failsTransfers ? "Failed" : "Completed" } satisfies JobWire),
+	);
 	routes.post("/library/:id/rescan-metadata", ({ req, json }) =>
 		json({ audiobookId: getById(library.titles, req.param("id")).id }),
 	);
 	routes.post("/library/:id/scan", ({ req, json }) => {
 		files.rescanTitle(getById(library.titles, req.param("id")));
-		return json({ jobId: `scan-${req.param("id")}` } satisfies ScanJobWire, 202);
+		return json({ jobId: `scan-${req.param("id")}` } satisfies JobWire, 202);
 	});
-	routes.get("/library/scan/:jobId", ({ json }) =>
-		json({ status: "Completed" } satisfies ScanJobWire),
-	);
+	routes.get("/library/scan/:jobId", ({ json }) => json({ status: "Completed" } satisfies JobWire));
 	routes.post("/library/:id/rename/preview", ({ req, json }) => {
 		const title = getById(library.titles, req.param("id"));
 		const directory = getTitlePath(title);

@@ -73,8 +73,9 @@ export function createHistoryRoutes(
 		if (!hasFilterLists && eventCodes && eventCodes.length > 1)
 			return json({ message: "Input string was not in a correct format." }, 500);
 		const titleIds = hasFilterLists ? req.queries(`${resource}Ids`) : undefined;
-		const downloadId = req.query("downloadId");
+		const { downloadId, episodeId } = req.query();
 		const records = listRows()
+			.filter(({ item }) => !episodeId || `${item.id}` === episodeId)
 			.filter((record) => !downloadId || record.downloadId === downloadId)
 			.filter(({ type }) => !eventCodes || eventCodes.includes(`${type.code}`))
 			.filter(({ release }) => !titleIds || titleIds.includes(`${release.title.id}`));

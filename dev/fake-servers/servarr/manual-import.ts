@@ -149,7 +149,7 @@ export class FakeManualImport {
 		return {
 			...(item && serializeImportMatch(release.title, item)),
 			path,
-			folderName: download.name,
+			folderName: resource === "artist" ? undefined : download.name,
 			size: sizeBytes,
 			quality: serializeQuality(release.quality),
 			languages: resource === "artist" ? undefined : LANGUAGES,

@@ -65,6 +65,8 @@ export interface TimelineOperations {
 	listHistory(request: HistoryRequest, signal?: AbortSignal): Promise<Page<HistoryRecord>>;
 	/** Newest first. Records beyond `MAX_TITLE_HISTORY_COUNT` can be omitted. */
 	listTitleHistory(titleId: number, signal?: AbortSignal): Promise<HistoryRecord[]>;
+	/** Newest first. It also has records that are too old for `listTitleHistory`. */
+	listEpisodeHistory?(episodeId: number, signal?: AbortSignal): Promise<HistoryRecord[]>;
 }
 
 /** Sonarr, Radarr, Lidarr and Listenarr. */

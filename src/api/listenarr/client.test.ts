@@ -145,3 +145,26 @@ test.each(["1.2.2", "1.11.18"])("an edit keeps the other fields in version %s", 
 		settings: { abridged: true },
 	});
 });
+
+describe("moving a book", () => {
+	const moveBook = () =>
+		connectListenarr().client.moveTitles([2], {
+			rootFolderPath: "/archive/books",
+			moveFiles: true,
+		});
+
+	test("puts its file in the new root folder", async () => {
+		await moveBook();
+		expect(fakes.stack.disk.listFiles("/archive/books")).toHaveLength(1);
+	});
+
+	test("fails when its job fails", async () => {
+		connectListenarr().fake.files.failsTransfers = true;
+		await expect(moveBook()).rejects.toMatchObject({ kind: "server_error" });
+	});
+
+	test("fails in a version that answers 200 and ignores the path change", async () => {
+		fakes.stack.reset({ versions: { listenarr: "1.2.2" } });
+		await expect(moveBook()).rejects.toMatchObject({ kind: "no_effect" });
+	});
+});

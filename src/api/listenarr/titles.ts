@@ -1,16 +1,35 @@
-import type { TitleOperations } from "../capabilities/title-operations";
-import { readOptionalString, readString, readStrings, type Unverified } from "../http/decode";
+import type { CommandStatus, TitleOperations } from "../capabilities/title-operations";
+import {
+	readObjects,
+	readOptionalString,
+	readString,
+	readStrings,
+	type Unverified,
+} from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { pollJob } from "../managers/polling";
 import type { ListenarrApi } from "./api";
 import { mapBookDetail } from "./book";
-import type { BookDeletionWire, BookWire, ScanJobWire } from "./wire-types";
+import type { BookDeletionWire, BookWire, BulkUpdateResultWire, JobWire } from "./wire-types";
 
 const PARTIAL_UPDATE_VERSION = "1.3.0";
 
-function isScanRunning({ status }: Unverified<ScanJobWire>): boolean {
-	return status === "Queued" || status === "Processing";
+const RUNNING_STATUSES = ["Queued", "Processing", "Running", "RetryScheduled"];
+
+function isJobRunning({ status }: Unverified<JobWire>): boolean {
+	return RUNNING_STATUSES.includes(readString(status));
+}
+
+/** `path` is the status route of a scan or a move. */
+async function waitForJob(api: ListenarrApi, path: string): Promise<CommandStatus> {
+	const readJob = () => api.requestObject<JobWire>(path);
+	const job = await pollJob<Unverified<JobWire>>({ status: "Queued" }, readJob, isJobRunning);
+	if (isJobRunning(job)) return "running";
+	if (job.status === "Completed") return "completed";
+	throw new ServiceError("server_error", {
+		serverMessage: readOptionalString(job.error) ?? undefined,
+	});
 }
 
 export function createTitleOperations(
@@ -48,22 +67,45 @@ export function createTitleOperations(
 			return "completed";
 		},
 		async rescanTitle(bookId) {
-			const { jobId } = await api.requestObject<ScanJobWire>(`/library/${bookId}/scan`, {
+			const { jobId } = await api.requestObject<JobWire>(`/library/${bookId}/scan`, {
 				method: "POST",
 				json: {},
 				timeoutMs: TIMEOUT_MS.search,
 			});
 			// Without a scan queue, Listenarr answers when the scan has ended.
 			if (jobId === undefined) return "completed";
-			const job = await pollJob<Unverified<ScanJobWire>>(
-				{ status: "Queued" },
-				() => api.requestObject<ScanJobWire>(`/library/scan/${readString(jobId)}`),
-				isScanRunning,
+			return waitForJob(api, `/library/scan/${readString(jobId)}`);
+		},
+		listRootFolders: async (signal) =>
+			(await api.requestObjects<{ path: string }>("/rootfolders", { signal })).map(({ path }) => ({
+				path: readString(path),
+				freeBytes: null,
+			})),
+		async moveTitles(ids, { rootFolderPath, moveFiles }) {
+			const pathChange = {
+				mode: moveFiles ? "Physical" : "MetadataOnly",
+				destinationRootOrPath: rootFolderPath,
+				deleteEmptySource: true,
+			};
+			const { results } = await api.requestObject<{ results: BulkUpdateResultWire[] }>(
+				"/library/bulk-update",
+				{
+					method: "POST",
+					json: { ids, updates: {}, pathChange },
+					timeoutMs: TIMEOUT_MS.search,
+				},
 			);
-			if (isScanRunning(job)) return "running";
-			if (job.status === "Completed") return "completed";
-			const serverMessage = readOptionalString(job.error) ?? undefined;
-			throw new ServiceError("server_error", { serverMessage });
+			// The status is 200 also when every book has failed.
+			const bookResults = readObjects<BulkUpdateResultWire>(results);
+			if (bookResults.filter(({ success }) => success === true).length < ids.length) {
+				const serverMessage = bookResults.flatMap(({ errors }) => readStrings(errors)).join("\n");
+				throw new ServiceError("no_effect", { serverMessage });
+			}
+			const jobIds = readStrings(bookResults.map(({ moveJobId }) => moveJobId));
+			const statuses = await Promise.all(
+				jobIds.map((jobId) => waitForJob(api, `/library/move/${jobId}`)),
+			);
+			return statuses.includes("running") ? "running" : "completed";
 		},
 	};
 }

@@ -60,7 +60,9 @@ export type BookReleaseWire = {
 
 export type SearchAndDownloadWire = { success: boolean; message: string };
 
-export type ScanJobWire = { jobId?: string; status?: string; error?: string };
+export type JobWire = { jobId?: string; status?: string; error?: string };
+
+export type BulkUpdateResultWire = { success: boolean; moveJobId?: string; errors: string[] };
 
 export type FileRenameWire = {
 	fileId: number;

@@ -74,8 +74,23 @@ export function createTimelineOperations(
 		};
 	}
 
+	async function listEpisodeHistory(
+		episodeId: number,
+		signal?: AbortSignal,
+	): Promise<HistoryRecord[]> {
+		const paging = {
+			page: 1,
+			pageSize: MAX_TITLE_HISTORY_COUNT,
+			sortKey: "date",
+			sortDirection: "descending",
+		};
+		const query = { ...records.embedFlags, ...paging, episodeId };
+		return (await requestPage(api, "/history", query, signal)).items.flatMap(mapHistoryRecords);
+	}
+
 	return {
 		listHistory,
+		listEpisodeHistory: resource === "series" ? listEpisodeHistory : undefined,
 		async listCalendarEntries(requestedRange, signal) {
 			const range = widenRange(requestedRange);
 			const query = { ...range, ...calendar.embedFlags };

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { formatAge, formatBytes, formatCount, formatReleaseName, joinLabels } from "~/i18n/format";
+import { formatAge, formatBytes, formatReleaseName, joinLabels } from "~/i18n/format";
 import { HOUR_MS } from "~/models/duration";
 import type { Release } from "~/models/library/release";
 import { Badge } from "~/primitives/badge";
@@ -12,6 +12,7 @@ import { ListRow } from "~/primitives/list-row";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
+import { formatScore } from "./files/media-text";
 
 const LINE_GAP = 4;
 
@@ -50,12 +51,7 @@ function ReleaseBadges({ release }: { release: Release }) {
 				/>
 			)}
 			{score ? (
-				<Badge
-					label={t("title.release.score", {
-						score: `${score > 0 ? "+" : ""}${formatCount(score)}`,
-					})}
-					tone={score > 0 ? "progress" : "warning"}
-				/>
+				<Badge label={formatScore(score)} tone={score > 0 ? "progress" : "warning"} />
 			) : null}
 			{isPack && <Badge label={t("title.release.pack")} />}
 			{flags.map((flag) => (

@@ -32,7 +32,14 @@ function listFileConsequences(plan: ReplacementPlan, name: string): Consequence[
 	const { files, settings, deletesNow, method } = plan;
 	const count = files.length;
 	if (count === 0) return [];
-	if (deletesNow) return [describeDeletedFiles(files), describeRecycleBin(settings, name)];
+	if (deletesNow) {
+		const consequences = [describeDeletedFiles(files), describeRecycleBin(settings, name)];
+		if (!settings.unmonitorsDeleted) return consequences;
+		return [
+			...consequences,
+			{ kind: "warning", title: t("files.replace.plan.unmonitored", { name }) },
+		];
+	}
 	const detail = t(`files.replace.plan.kept.${method}`, { name });
 	return [{ kind: "kept", title: t("files.replace.plan.kept.title", { count }), detail }];
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { openReleases } from "~/components/navigation/title-links";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
-import { joinLabels } from "~/i18n/format";
-import type { Title, TitleScope } from "~/models/library/title";
+import { formatEpisodeCode, formatSeasonName, joinLabels } from "~/i18n/format";
+import type { Title, TitleGroup, TitlePart, TitleScope } from "~/models/library/title";
 import { playSelectionHaptic } from "~/primitives/haptics";
 import { MonitoredIcon, ReleasesIcon, SearchIcon, UnmonitoredIcon } from "~/primitives/icons";
 import type { MenuAction } from "~/primitives/sheet/menu-sheet";
@@ -24,6 +24,28 @@ export type ActionTarget = {
 
 export function getTitleTarget(title: Title): ActionTarget {
 	return { title, scope: { type: "title", titleId: title.remoteId }, monitored: title.monitored };
+}
+
+export function getGroupTarget(title: Title, group: TitleGroup): Required<ActionTarget> {
+	return {
+		title,
+		scope: { type: "group", titleId: title.remoteId, groupId: group.id },
+		scopeLabel: group.title ?? formatSeasonName(group.id),
+		monitored: group.monitored,
+	};
+}
+
+export function getEpisodeTarget(
+	title: Title,
+	seasonNumber: number,
+	episode: TitlePart,
+): Required<ActionTarget> {
+	return {
+		title,
+		scope: { type: "part", titleId: title.remoteId, partId: episode.id },
+		scopeLabel: formatEpisodeCode(seasonNumber, Number(episode.number)),
+		monitored: episode.monitored === true,
+	};
 }
 
 /** Starts the manager's automatic search. */

@@ -111,7 +111,7 @@ export function TitleHistoryRow({ entry }: { entry: HistoryEntry }) {
 							entry.quality,
 						)}
 					</Text>
-					<Text variant="caption" color="secondary" isTabular>
+					<Text variant="caption" color="secondary" isTabular style={styles.age}>
 						{formatAge(Date.parse(entry.occurredAt), now)}
 					</Text>
 				</View>
@@ -173,6 +173,7 @@ const styles = StyleSheet.create({
 	text: { flex: 1, gap: 2 },
 	line: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: 12 },
 	event: { flexDirection: "row", alignItems: "center", gap: 5 },
+	age: { flexShrink: 0 },
 	shrink: { flexShrink: 1 },
 	skeletonHeading: { paddingTop: 14, paddingBottom: 10 },
 });

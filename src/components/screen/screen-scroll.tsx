@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ScrollViewProps, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
@@ -9,7 +9,7 @@ import { useRefreshControl } from "./use-refresh";
 /** Keeps the focused field, its error text and a footer clear of the keyboard. */
 const KEYBOARD_CLEARANCE = 120;
 
-type ScreenScrollProps = {
+type ScreenScrollProps = Pick<ScrollViewProps, "onScroll"> & {
 	/** Limits and centres the content on wide screens, for forms and settings. */
 	isNarrow?: boolean;
 	gap?: number;
@@ -17,7 +17,12 @@ type ScreenScrollProps = {
 };
 
 /** The scrolling body of a `Screen`, for content of bounded length. */
-export function ScreenScroll({ isNarrow = false, gap = 16, children }: ScreenScrollProps) {
+export function ScreenScroll({
+	isNarrow = false,
+	gap = 16,
+	onScroll,
+	children,
+}: ScreenScrollProps) {
 	const bottomInset = useBottomInset();
 	return (
 		<KeyboardAwareScrollView
@@ -25,6 +30,8 @@ export function ScreenScroll({ isNarrow = false, gap = 16, children }: ScreenScr
 			keyboardShouldPersistTaps="handled"
 			// With `tabIndex`, a keyboard can scroll a screen whose controls are all disabled.
 			tabIndex={0}
+			onScroll={onScroll}
+			scrollEventThrottle={16}
 			refreshControl={useRefreshControl()}
 			contentContainerStyle={{
 				flexGrow: 1,

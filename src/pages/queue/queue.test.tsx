@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import * as rowText from "~/components/queue/row-text";
 import { setInstanceEnabled } from "~/queries/instances/instance-changes";
 import { getDownloadsQuery } from "~/queries/queue/queue";
+import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 import { pressButton } from "../../../dev/testing/user-actions";
 
@@ -139,6 +140,9 @@ test("an import that ends in the background closes no other screen", async () =>
 	fireEvent.press(await screen.findByText("Salt & Ember"));
 	await pressButton("Review and import");
 	fireEvent.press(await screen.findByRole("button", { name: "Import 1 file" }));
+	await pressButton("Continue");
+	await pressButton("Import and delete 1 file");
+	await waitFor(() => expect(stack.getService<FakeRadarr>("radarr").commands).toHaveLength(1));
 	act(() => router.push("/activity"));
 	await screen.findByText("Imported 1 file");
 	expect(screen.getByRole("radio", { name: "Grabbed" })).toBeOnTheScreen();

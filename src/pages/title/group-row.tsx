@@ -1,25 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { type ActionTarget, useMonitorAction } from "~/components/library/use-scope-actions";
+import { MonitorSwitch } from "~/components/library/monitor-switch";
+import { ScopeMenuSheet } from "~/components/library/scope-menu-sheet";
+import { getGroupTarget } from "~/components/library/use-scope-actions";
 import { Poster } from "~/components/poster";
-import { formatBytes, formatSeasonName, joinLabels } from "~/i18n/format";
+import { formatBytes, joinLabels } from "~/i18n/format";
 import type { Title, TitleGroup } from "~/models/library/title";
 import { Icon } from "~/primitives/icon";
 import { IconButton } from "~/primitives/icon-button";
-import {
-	ChevronDownIcon,
-	ChevronUpIcon,
-	MenuIcon,
-	MonitoredIcon,
-	UnmonitoredIcon,
-} from "~/primitives/icons";
+import { ChevronDownIcon, ChevronUpIcon, MenuIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
-import { ScopeMenuSheet } from "./scope-menu-sheet";
 
 type GroupRowProps = { title: Title; group: TitleGroup; isExpanded: boolean; onToggle(): void };
 
@@ -27,16 +22,11 @@ type GroupRowProps = { title: Title; group: TitleGroup; isExpanded: boolean; onT
 export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const { id, kind, monitored, fileCount, partCount, sizeBytes } = group;
-	const label = group.title ?? formatSeasonName(id);
-	const target: ActionTarget = {
-		title,
-		scope: { type: "group", titleId: title.remoteId, groupId: id },
-		scopeLabel: label,
-		monitored,
-	};
-	const monitorAction = useMonitorAction(target);
-	const openMenu = () => openSheet(<ScopeMenuSheet target={target} heading={label} />);
+	const { kind, fileCount, partCount, sizeBytes } = group;
+	const target = getGroupTarget(title, group);
+	const label = target.scopeLabel;
+	const openMenu = () =>
+		openSheet(<ScopeMenuSheet target={target} heading={label} fileCount={fileCount} />);
 	const labels = joinLabels(
 		group.year,
 		t(`title.fileCount.${kind}`, { count: partCount, fileCount }),
@@ -81,16 +71,7 @@ export function GroupRow({ title, group, isExpanded, onToggle }: GroupRowProps) 
 						</Text>
 					</View>
 				</Pressable>
-				<IconButton
-					role="switch"
-					aria-checked={monitored}
-					icon={monitored ? MonitoredIcon : UnmonitoredIcon}
-					isBold={monitored}
-					color={monitored ? "primary" : "secondary"}
-					label={t("title.action.monitorGroup", { label })}
-					disabled={Boolean(monitorAction.disabledReason)}
-					onPress={monitorAction.onPress}
-				/>
+				<MonitorSwitch target={target} label={t("title.action.monitorGroup", { label })} />
 				<IconButton
 					icon={MenuIcon}
 					label={t("title.action.groupMenu", { label })}

@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { formatEpisodeCode, joinLabels } from "~/i18n/format";
-import type { Title, TitlePart } from "~/models/library/title";
+import { FileSheet } from "~/components/library/files/file-sheet";
+import { ScopeMenuSheet } from "~/components/library/scope-menu-sheet";
+import { getEpisodeTarget, getGroupTarget } from "~/components/library/use-scope-actions";
+import { openEpisode } from "~/components/navigation/title-links";
+import { joinLabels } from "~/i18n/format";
+import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
 import { Icon, type IconGlyph } from "~/primitives/icon";
 import { AbsentIcon, ClockIcon, DownloadIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { ListRow } from "~/primitives/list-row";
@@ -10,7 +14,6 @@ import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { ContentColor } from "~/theme/tokens";
 import type { PartState, PartStatus } from "./part-status";
-import { ScopeMenuSheet } from "./scope-menu-sheet";
 
 const STATE_STYLES: Record<PartState, { icon: IconGlyph; color: ContentColor }> = {
 	downloaded: { icon: SuccessIcon, color: "success" },
@@ -21,31 +24,30 @@ const STATE_STYLES: Record<PartState, { icon: IconGlyph; color: ContentColor }> 
 };
 
 type StatusRowProps = {
-	number?: string;
+	number: string;
 	name: string;
 	status: PartStatus;
 	/** Follows the status text. */
 	note?: string | null;
 	onPress?(): void;
+	onLongPress?(): void;
 };
 
-/** An episode, a track or a file, with its state in words and as an icon. */
-export function StatusRow({ number, name, status, note, onPress }: StatusRowProps) {
+/** An episode or a track, with its state in words and as an icon. */
+function StatusRow({ number, name, status, note, onPress, onLongPress }: StatusRowProps) {
 	const { icon, color } = STATE_STYLES[status.state];
 	const isDownloaded = status.state === "downloaded";
 	return (
 		<ListRow
 			testID="status-row"
 			leading={
-				number !== undefined && (
-					<Text color="secondary" isTabular style={styles.number}>
-						{number}
-					</Text>
-				)
+				<Text color="secondary" isTabular style={styles.number}>
+					{number}
+				</Text>
 			}
 			trailing={<Icon glyph={icon} size={22} color={color} isBold={isDownloaded} />}
 			onPress={onPress}
-			onLongPress={onPress}
+			onLongPress={onLongPress}
 		>
 			<Text variant="label" numberOfLines={2}>
 				{name}
@@ -70,31 +72,47 @@ function formatTrackLength(seconds: number): string {
 	return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
-type PartRowProps = { title: Title; groupId: number; part: TitlePart; status: PartStatus };
+type PartRowProps = { title: Title; group: TitleGroup; part: TitlePart; status: PartStatus };
 
-/** An episode opens its menu. A track has no actions of its own. */
-export function PartRow({ title, groupId, part, status }: PartRowProps) {
+/** An episode opens its screen, or its menu on a long press. A track opens its file. */
+export function PartRow({ title, group, part, status }: PartRowProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const { id, number, monitored, durationSeconds } = part;
+	const { id, number, monitored, durationSeconds, file } = part;
 	const name = part.title || t("title.untitled");
 	if (monitored === null) {
 		const length = durationSeconds ? formatTrackLength(durationSeconds) : null;
-		return <StatusRow number={number} name={name} status={status} note={length} />;
+		const openFile = () =>
+			openSheet(
+				<FileSheet
+					target={getGroupTarget(title, group)}
+					isSelected={({ parts }) => parts.some((track) => track.id === id)}
+				/>,
+			);
+		return (
+			<StatusRow
+				number={number}
+				name={name}
+				status={status}
+				note={length}
+				onPress={file ? openFile : undefined}
+			/>
+		);
 	}
-	const scopeLabel = formatEpisodeCode(groupId, Number(number));
-	const scope = { type: "part", titleId: title.remoteId, partId: id } as const;
+	const target = getEpisodeTarget(title, group.id, part);
 	return (
 		<StatusRow
 			number={number}
 			name={name}
 			status={status}
 			note={monitored ? null : t("title.notMonitored")}
-			onPress={() =>
+			onPress={() => openEpisode(title.instanceId, title.remoteId, id)}
+			onLongPress={() =>
 				openSheet(
 					<ScopeMenuSheet
-						target={{ title, scope, scopeLabel, monitored }}
-						heading={joinLabels(scopeLabel, name)}
+						target={target}
+						heading={joinLabels(target.scopeLabel, name)}
+						fileCount={file ? 1 : 0}
 					/>,
 				)
 			}

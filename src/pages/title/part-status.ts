@@ -3,14 +3,14 @@ import { getRowStatus } from "~/components/queue/row-text";
 import { t } from "~/i18n";
 import { formatBytes, formatPercent, joinLabels } from "~/i18n/format";
 import { formatDate, formatTime } from "~/i18n/format-date";
-import type { MediaFile, Title, TitlePart } from "~/models/library/title";
+import type { MediaFile, TitlePart } from "~/models/library/title";
 import type { QueueRow } from "~/models/queue/queue-row";
 
 export type PartState = "downloaded" | "downloading" | "upcoming" | "missing" | "absent";
 
 export type PartStatus = { state: PartState; text: string };
 
-export function describeFile({ quality, sizeBytes }: MediaFile): PartStatus {
+function describeFile({ quality, sizeBytes }: MediaFile): PartStatus {
 	const text = joinLabels(quality, sizeBytes > 0 && formatBytes(sizeBytes));
 	return { state: "downloaded", text: text || t("title.status.downloaded") };
 }
@@ -22,7 +22,7 @@ function describeDownload(row: QueueRow): PartStatus {
 	return { state: "downloading", text: joinLabels(label, formatPercent(row.progress)) };
 }
 
-function describeAirTime(airTime: number, now: number): string {
+export function describeAirTime(airTime: number, now: number): string {
 	const time = formatTime(airTime);
 	if (dayjs(now).isSame(airTime, "day")) return t("title.status.airsToday", { time });
 	if (dayjs(now).add(1, "day").isSame(airTime, "day"))
@@ -30,11 +30,17 @@ function describeAirTime(airTime: number, now: number): string {
 	return t("title.status.airsOn", { date: formatDate(airTime) });
 }
 
-/** `now` is in milliseconds since the epoch. `download` is the queue row that covers the part. */
+type PartContext = {
+	/** The queue row that covers the part. */
+	download: QueueRow | undefined;
+	/** Milliseconds since the epoch. */
+	now: number;
+	isTitleMonitored: boolean;
+};
+
 export function describePart(
 	{ file, airsAt, monitored }: TitlePart,
-	download: QueueRow | undefined,
-	now: number,
+	{ download, now, isTitleMonitored }: PartContext,
 ): PartStatus {
 	if (download) return describeDownload(download);
 	if (file) return describeFile(file);
@@ -43,17 +49,6 @@ export function describePart(
 	if (Number.isNaN(airTime)) return { state: "upcoming", text: t("title.status.noAirDate") };
 	if (airTime > now) return { state: "upcoming", text: describeAirTime(airTime, now) };
 	const aired = t("title.status.airedOn", { date: formatDate(airTime) });
-	if (!monitored) return { state: "absent", text: aired };
-	return { state: "missing", text: joinLabels(t("library.status.missing"), aired) };
-}
-
-/** Why a film or a book has no file. */
-export function describeAbsentFile(
-	{ isMissing, isIncomplete }: Title,
-	download: QueueRow | undefined,
-): PartStatus {
-	if (download) return describeDownload(download);
-	if (isMissing) return { state: "missing", text: t("title.status.missingFile") };
-	if (isIncomplete) return { state: "absent", text: t("title.notMonitored") };
-	return { state: "upcoming", text: t("title.status.notReleased") };
+	if (!monitored || !isTitleMonitored) return { state: "absent", text: aired };
+	return { state: "missing", text: joinLabels(t("title.status.missingFile"), aired) };
 }

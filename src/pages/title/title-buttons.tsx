@@ -1,18 +1,22 @@
+import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import {
-	getTitleTarget,
-	useMonitorAction,
-	useSearchAction,
-} from "~/components/library/use-scope-actions";
+import { ActionButton } from "~/components/library/action-button";
+import { EditTitleSheet } from "~/components/library/edit-title";
+import { useFileActions } from "~/components/library/files/use-file-actions";
+import { getTitleTarget } from "~/components/library/use-scope-actions";
+import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
-import type { Title } from "~/models/library/title";
+import { getTrailerUrl } from "~/models/library/external-links";
+import type { Title, TitleDetail } from "~/models/library/title";
 import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
-import { MonitoredIcon, SubtitleIcon, UnmonitoredIcon } from "~/primitives/icons";
+import { EditIcon, ExternalLinkIcon, ResumeIcon, SubtitleIcon } from "~/primitives/icons";
+import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useSubtitleInstance } from "~/queries/subtitles/use-subtitle-match";
+import { LinksSheet } from "./links-sheet";
 
 /** Absent unless a Bazarr serves the title's manager. */
 function SubtitlesButton({ title }: { title: Title }) {
@@ -33,36 +37,43 @@ function SubtitlesButton({ title }: { title: Title }) {
 	);
 }
 
-export function TitleButtons({ title, instance: { name } }: { title: Title; instance: Instance }) {
+type TitleButtonsProps = { title: Title; detail: TitleDetail | undefined; instance: Instance };
+
+/** The actions beside the main card's own. Searching is in that card when a file is missing, and in the menu. */
+export function TitleButtons({ title, detail, instance }: TitleButtonsProps) {
 	const { t } = useTranslation();
-	const target = getTitleTarget(title);
-	const searchAction = useSearchAction(target);
-	const monitorAction = useMonitorAction(target);
-	const isDisabled = Boolean(monitorAction.disabledReason);
-	const monitoredLabel = t(title.monitored ? "title.monitored" : "title.notMonitored");
+	const { openSheet } = useSheet();
+	const disabledReason = useWriteDisabledReason(instance.id);
+	const { replaceAction } = useFileActions(getTitleTarget(title), title.hasFile ? 1 : 0);
+	const trailerUrl = detail && getTrailerUrl(detail);
+	const editAction = {
+		label: t("common.edit"),
+		icon: EditIcon,
+		disabledReason,
+		onPress: () => openSheet(<EditTitleSheet title={title} />),
+	};
 	return (
 		<View style={styles.buttons}>
+			{trailerUrl && (
+				<ActionButton
+					role="link"
+					action={{
+						label: t("title.action.trailer"),
+						icon: ResumeIcon,
+						onPress: () => openURL(trailerUrl),
+					}}
+					style={styles.button}
+				/>
+			)}
+			<ActionButton action={replaceAction ?? editAction} style={styles.button} />
 			<Button
-				label={searchAction.label}
-				aria-label={t("title.action.onInstance", { label: searchAction.label, name })}
-				icon={searchAction.icon}
-				isCompact
-				isBusy={searchAction.isSearching}
-				disabled={isDisabled}
-				onPress={searchAction.onPress}
-				style={styles.searchButton}
-			/>
-			<Button
-				role="switch"
-				aria-checked={title.monitored}
-				aria-label={t("title.action.onInstance", { label: t("title.monitored"), name })}
-				label={monitoredLabel}
-				icon={title.monitored ? MonitoredIcon : UnmonitoredIcon}
+				label={t("title.action.links")}
+				icon={ExternalLinkIcon}
 				variant="secondary"
 				isCompact
-				disabled={isDisabled}
-				onPress={monitorAction.onPress}
-				style={styles.monitorButton}
+				disabled={!detail}
+				onPress={() => detail && openSheet(<LinksSheet detail={detail} instance={instance} />)}
+				style={styles.button}
 			/>
 			{(title.kind === "series" || title.kind === "movie") && <SubtitlesButton title={title} />}
 		</View>
@@ -71,6 +82,5 @@ export function TitleButtons({ title, instance: { name } }: { title: Title; inst
 
 const styles = StyleSheet.create({
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	searchButton: { flexGrow: 3, paddingHorizontal: 8 },
-	monitorButton: { flexGrow: 1, paddingHorizontal: 8 },
+	button: { flexGrow: 1, paddingHorizontal: 8 },
 });

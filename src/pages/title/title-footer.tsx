@@ -1,47 +1,44 @@
 import { useDeferredValue, useEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useFitsTwoColumns } from "~/hooks/use-content-width";
+import { TitleHistory } from "~/components/library/title-history";
 import type { Instance } from "~/models/instances/instance";
 import type { TitleDetail } from "~/models/library/title";
 import { getEditOptionsQuery, getTitleHistoryQuery } from "~/queries/library/title-detail";
 import { useRuntime } from "~/runtime/app-runtime";
-import { TitleHistory } from "./title-history";
-import { TitleLabels } from "./title-labels";
+import { TitleCast } from "./title-cast";
+import { TitleCollection } from "./title-collection";
+import { TitleDetails } from "./title-details";
 
-type TitleFooterProps = { instance: Instance; remoteId: number; detail: TitleDetail | undefined };
+type TitleFooterProps = {
+	instance: Instance;
+	remoteId: number;
+	detail: TitleDetail | undefined;
+	/** False when the other column shows the details. */
+	hasDetails: boolean;
+};
 
-/** The facts and the history. They start below the viewport, so they render after the rest. */
-export function TitleFooter({ instance, remoteId, detail }: TitleFooterProps) {
+/** The sections that start below the viewport. They render after the rest of the screen. */
+export function TitleFooter({ instance, remoteId, detail, hasDetails }: TitleFooterProps) {
 	const runtime = useRuntime();
-	const hasTwoColumns = useFitsTwoColumns();
 	const deferredDetail = useDeferredValue<TitleDetail | null>(detail ?? null, null);
 	const instanceId = instance.id;
-	// Neither request depends on the detail, so they do not wait for it.
+	// The history and the edit options do not depend on `detail`, so they are requested before it arrives.
 	useEffect(() => {
 		runtime.queryClient.prefetchQuery(getTitleHistoryQuery(runtime, { instanceId, remoteId }));
 		runtime.queryClient.prefetchQuery(getEditOptionsQuery(runtime, instanceId));
 	}, [runtime, instanceId, remoteId]);
 
 	if (!deferredDetail) return null;
+	const { collection } = deferredDetail.metadata;
 	return (
-		<View style={styles.footer(hasTwoColumns)}>
-			<View style={hasTwoColumns && styles.column}>
-				<TitleLabels detail={deferredDetail} instance={instance} />
-			</View>
-			<View style={hasTwoColumns && styles.column}>
-				<TitleHistory instance={instance} remoteId={remoteId} />
-			</View>
+		<View style={styles.footer}>
+			{collection && <TitleCollection instance={instance} collection={collection} />}
+			{deferredDetail.kind === "movie" && <TitleCast instance={instance} remoteId={remoteId} />}
+			{hasDetails && <TitleDetails detail={deferredDetail} instance={instance} />}
+			<TitleHistory instance={instance} remoteId={remoteId} />
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({
-	footer: (hasTwoColumns: boolean) => ({
-		flexDirection: hasTwoColumns ? "row" : "column",
-		columnGap: 32,
-		rowGap: 16,
-		paddingTop: 20,
-	}),
-	column: { flex: 1 },
-});
+const styles = StyleSheet.create({ footer: { gap: 12, paddingTop: 10 } });

@@ -6,12 +6,11 @@ import type { Instance } from "~/models/instances/instance";
 import type { Title } from "~/models/library/title";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { Notice } from "~/primitives/notice";
-import { SectionHeader } from "~/primitives/section";
 import { getTitlePartsQuery } from "~/queries/library/title-detail";
 import { useRuntime } from "~/runtime/app-runtime";
 import { GroupRow } from "./group-row";
-import { PartRow, StatusRow, StatusRowSkeleton } from "./part-row";
-import { describeAbsentFile, describeFile, describePart } from "./part-status";
+import { PartRow, StatusRowSkeleton } from "./part-row";
+import { describePart } from "./part-status";
 import type { TitleRow } from "./title-rows";
 
 type TitleRowViewProps = {
@@ -45,16 +44,16 @@ export function TitleRowView({
 			);
 		case "part": {
 			const { group, part } = row;
-			// A download covers episodes, but whole albums.
+			// A queue item's `parts` are episodes for a series, and albums, not tracks, for an artist.
 			const coveredId = group.kind === "album" ? group.id : part.id;
 			const download = downloads.find(({ item }) => item?.parts.some(({ id }) => id === coveredId));
-			const status = describePart(part, download, now);
-			return <PartRow title={title} groupId={group.id} part={part} status={status} />;
+			const status = describePart(part, { download, now, isTitleMonitored: title.monitored });
+			return <PartRow title={title} group={group} part={part} status={status} />;
 		}
 		case "partsFailure": {
 			const query = getTitlePartsQuery(runtime, title, row.group.id);
 			return (
-				<View style={styles.block}>
+				<View style={styles.notice}>
 					<QueryFailureNotice
 						error={row.error}
 						instanceName={instance.name}
@@ -63,24 +62,9 @@ export function TitleRowView({
 				</View>
 			);
 		}
-		case "filesHeading":
-			return (
-				<View style={styles.heading}>
-					<SectionHeader title={t("title.files", { count: Math.max(1, row.fileCount) })} />
-				</View>
-			);
-		case "file":
-			return <StatusRow name={row.file.name ?? title.title} status={describeFile(row.file)} />;
-		case "noFile":
-			return (
-				<StatusRow
-					name={t("title.status.noFile")}
-					status={describeAbsentFile(title, downloads[0])}
-				/>
-			);
 		case "noGroups":
 			return (
-				<View style={styles.block}>
+				<View style={styles.notice}>
 					<Notice tone="neutral" message={t("title.noGroups", { name: instance.name })} />
 				</View>
 			);
@@ -90,6 +74,5 @@ export function TitleRowView({
 }
 
 const styles = StyleSheet.create({
-	block: { paddingTop: 12 },
-	heading: { paddingTop: 12 },
+	notice: { paddingTop: 12 },
 });

@@ -1,15 +1,12 @@
-import type { MediaFile, Title, TitleDetail, TitleGroup, TitlePart } from "~/models/library/title";
+import type { Title, TitleDetail, TitleGroup, TitlePart } from "~/models/library/title";
 
 const MAX_SKELETON_ROW_COUNT = 8;
 
-/** The body of Title Detail as one flat list, so that only the rows near the viewport are mounted. */
+/** The seasons or albums and their parts as one flat list, so that only the rows near the viewport are mounted. */
 export type TitleRow = { key: string } & (
 	| { type: "group"; group: TitleGroup; isExpanded: boolean }
 	| { type: "part"; group: TitleGroup; part: TitlePart }
 	| { type: "partsFailure"; group: TitleGroup; error: Error }
-	| { type: "filesHeading"; fileCount: number }
-	| { type: "file"; file: MediaFile }
-	| { type: "noFile" }
 	| { type: "noGroups" }
 	| { type: "skeleton" }
 );
@@ -33,24 +30,8 @@ function createPartRows(group: TitleGroup, { parts, error }: PartsResult): Title
 	return createSkeletonRows(group);
 }
 
-function createFileRows(files: MediaFile[]): TitleRow[] {
-	const heading: TitleRow = { type: "filesHeading", key: "filesHeading", fileCount: files.length };
-	if (files.length === 0) return [heading, { type: "noFile", key: "noFile" }];
-	return [
-		heading,
-		...files.map((file, index): TitleRow => ({ type: "file", key: `file/${index}`, file })),
-	];
-}
-
 function hasGroups({ kind }: Title): boolean {
 	return kind === "series" || kind === "artist";
-}
-
-/** Until the detail has loaded: the library entry tells whether a film or a book is on disk. */
-export function createEntryRows(title: Title): TitleRow[] {
-	if (hasGroups(title)) return [];
-	const { hasFile, sizeBytes } = title;
-	return createFileRows(hasFile ? [{ name: null, quality: null, sizeBytes }] : []);
 }
 
 /** `partsByGroupId` has an entry for each expanded group. */
@@ -58,8 +39,8 @@ export function createTitleRows(
 	detail: TitleDetail,
 	partsByGroupId: ReadonlyMap<number, PartsResult>,
 ): TitleRow[] {
-	const { groups, files } = detail;
-	if (!hasGroups(detail)) return createFileRows(files);
+	const { groups } = detail;
+	if (!hasGroups(detail)) return [];
 	if (groups.length === 0) return [{ type: "noGroups", key: "noGroups" }];
 	return groups.flatMap((group): TitleRow[] => {
 		const result = partsByGroupId.get(group.id);

@@ -2,13 +2,13 @@ import { type UseQueryResult, useQueries } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
-import type { Title, TitleDetail, TitlePart } from "~/models/library/title";
+import type { TitleDetail, TitlePart } from "~/models/library/title";
 import { applyUpdates } from "~/queries/data-updates";
 import { getTitlePartsQuery } from "~/queries/library/title-detail";
 import type { TitleId } from "~/queries/library/title-keys";
 import { useRuntime } from "~/runtime/app-runtime";
 import { overlaysAtom } from "~/state/overlays";
-import { createEntryRows, createTitleRows, type PartsResult, type TitleRow } from "./title-rows";
+import { createTitleRows, type PartsResult, type TitleRow } from "./title-rows";
 
 function combineParts(results: UseQueryResult<TitlePart[]>[]): PartsResult[] {
 	return results.map(({ data, error }) => ({ parts: data, error }));
@@ -17,7 +17,6 @@ function combineParts(results: UseQueryResult<TitlePart[]>[]): PartsResult[] {
 /** Only expanded groups are loaded. At first that is the newest season, or an artist's only album. */
 export function useTitleRows(
 	id: TitleId,
-	title: Title | undefined,
 	detail: TitleDetail | undefined,
 ): { rows: TitleRow[]; toggleGroup(groupId: number): void } {
 	const runtime = useRuntime();
@@ -40,9 +39,8 @@ export function useTitleRows(
 			return [groupId, { parts, error: results[index]?.error ?? null }];
 		}),
 	);
-	const entryRows = title ? createEntryRows(title) : [];
 	return {
-		rows: detail ? createTitleRows(detail, partsByGroupId) : entryRows,
+		rows: detail ? createTitleRows(detail, partsByGroupId) : [],
 		toggleGroup: (groupId) =>
 			setUserExpandedIds(
 				expandedIds.includes(groupId)

@@ -1,5 +1,6 @@
 import { ServiceError } from "~/api/http/service-error";
 import type { Episode } from "~/models/library/episode";
+import type { HistoryRecord } from "~/models/queue/history";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { MAX_PERSISTED_TITLE_QUERY_COUNT } from "./title-detail";
@@ -20,5 +21,19 @@ export function getEpisodeQuery(
 		},
 		isPersisted: true,
 		maxPersistedCount: MAX_PERSISTED_TITLE_QUERY_COUNT,
+	});
+}
+
+export function getEpisodeHistoryQuery(
+	runtime: AppRuntime,
+	{ instanceId, remoteId }: TitleId,
+	episodeId: number,
+): InstanceQuery<HistoryRecord[]> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["titleHistory", remoteId, episodeId],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "library")).listEpisodeHistory?.(episodeId, signal) ??
+			[],
 	});
 }

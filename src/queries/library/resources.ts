@@ -16,6 +16,7 @@ export type LibraryResource =
 	| ["credits", titleId: number]
 	| ["collection", tmdbId: number]
 	| ["titleHistory", titleId: number]
+	| ["titleHistory", titleId: number, episodeId: number]
 	| ["titleReleases", TitleScope]
 	| ["editOptions"]
 	| ["rootFolders"]

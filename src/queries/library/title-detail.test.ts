@@ -42,7 +42,7 @@ test("restores an opened series and its episodes after a relaunch", async () => 
 	expect(queryClient.getQueryData(partsQuery.queryKey)).toEqual(parts);
 });
 
-test("stores a film's file without its directory", async () => {
+test("stores a movie's file by its name, not its path", async () => {
 	const { runtime, id } = await setUpOpenedTitle("radarr");
 	await waitForStoredCount(runtime, 1);
 

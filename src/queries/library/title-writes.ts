@@ -60,7 +60,10 @@ function createEditStep<Value>(
 				createUpdate(query, (detail) => applyDetailChanges(detail, changes)),
 			),
 		],
-		invalidatedKeys: [createQueryKey(instanceId, "title"), ...listDependentKeys(instanceId)],
+		invalidatedKeys: [
+			...(titles.length === 1 ? titles.map(getTitleKey) : [createQueryKey(instanceId, "title")]),
+			...listDependentKeys(instanceId),
+		],
 		send: () =>
 			sendRequest([...titleIds]).catch((error) => {
 				if (toFailure(error).reason === "titles_changed")

@@ -1,0 +1,72 @@
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { t } from "~/i18n";
+import { formatBytes, formatCount, formatPercent } from "~/i18n/format";
+import { formatTenths } from "~/i18n/format-number";
+import type { TitleDetail } from "~/models/library/title";
+import type { Rating } from "~/models/library/title-metadata";
+import { Card } from "~/primitives/card";
+import { Text } from "~/primitives/text";
+
+type Metric = { value: string; label: string };
+
+/** Each source's rating is written as that source writes it. */
+function formatRating({ source, value }: Rating): string {
+	if (source === "rottenTomatoes") return formatPercent(value);
+	if (source === "tmdb") return formatPercent(Math.round(value * 10));
+	return source === "metacritic" ? formatCount(value) : formatTenths(value);
+}
+
+function listMetrics({ metadata, groups, sizeBytes }: TitleDetail): Metric[] {
+	const metrics = metadata.ratings.map((rating) => ({
+		value: formatRating(rating),
+		label: t(`title.rating.${rating.source}`),
+	}));
+	const [firstGroup] = groups;
+	if (!firstGroup) return metrics;
+	// Specials count only when some are on disk, because most series list many that nobody collects.
+	const countedGroups = groups.filter(
+		({ kind, id, fileCount }) => kind === "album" || id > 0 || fileCount > 0,
+	);
+	const fileCount = countedGroups.reduce((total, group) => total + group.fileCount, 0);
+	const partCount = countedGroups.reduce((total, group) => total + group.partCount, 0);
+	return [
+		...metrics,
+		{
+			value: t("title.metric.share", { fileCount, partCount }),
+			label: t(`title.metric.${firstGroup.kind}`),
+		},
+		{ value: formatBytes(sizeBytes), label: t("title.status.downloaded") },
+	];
+}
+
+/** The ratings and, for a series or an artist, how much of it is on disk. */
+export function TitleMetrics({ detail }: { detail: TitleDetail }) {
+	const metrics = listMetrics(detail);
+	if (metrics.length === 0) return null;
+	return (
+		<Card style={styles.card}>
+			{metrics.map(({ value, label }) => (
+				<View key={label} accessible style={styles.metric}>
+					<Text variant="section" isTabular>
+						{value}
+					</Text>
+					<Text variant="caption" color="secondary">
+						{label}
+					</Text>
+				</View>
+			))}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		gap: 8,
+		paddingVertical: 10,
+		paddingHorizontal: 8,
+	},
+	metric: { flexGrow: 1, minWidth: 60, alignItems: "center" },
+});
