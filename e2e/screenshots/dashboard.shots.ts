@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
+import { FAKE_INSTANCE_NAMES } from "../../dev/test-logins";
 import { TIMEOUT_MS } from "../../src/api/http/timeouts";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
@@ -38,7 +39,7 @@ test("dashboard, problems and instance detail", async ({ app, page, stack }) => 
 	await app.getButton("Refresh").click();
 	await expect(app.getButton(/^Tautulli .*Offline/)).toBeVisible();
 	await captureScreen(page, "dashboard-failed");
-	await app.getButton(/things need you/).click();
+	await app.getButton(/need you/).click();
 	await captureScreen(page, "problems");
 	await app.navigate(`/instance/${ids.tautulli}`);
 	await captureScreen(page, "instance-failed");
@@ -79,7 +80,7 @@ test("dashboard with one instance", async ({ app, page }) => {
 	await expect(app.getButton(/24 series/)).toBeVisible();
 	await captureScreen(page, "dashboard-one-instance");
 
-	await app.getButton("Manage").click();
+	await page.getByRole("link", { name: "Online" }).click();
 	await page.getByRole("switch").click();
 	await app.getButton("Back").click();
 	await captureScreen(page, "dashboard-empty");
@@ -92,4 +93,22 @@ test("no problems", async ({ app, page }) => {
 	await app.navigate("/problems");
 	await expect(app.getText("All is well")).toBeVisible();
 	await captureScreen(page, "problems-empty");
+});
+
+test("dashboard with only a download client", async ({ app, page }) => {
+	await app.connect("qbittorrent");
+	await expect(app.getButton(/^qBittorrent .* active/)).toBeVisible();
+	await captureScreen(page, "dashboard-one-client");
+});
+
+test("dashboard with every service", async ({ app, page }) => {
+	await app.connect(...FAKE_INSTANCE_NAMES);
+	await expect(app.getText("Streaming now")).toBeVisible();
+	await captureScreen(page, "dashboard-many");
+	await app.getText("Streaming now").scrollIntoViewIfNeeded();
+	await page.mouse.move(200, 500);
+	await page.mouse.wheel(0, 2000);
+	await captureScreen(page, "dashboard-end");
+	await app.getButton("Arrange").click();
+	await captureScreen(page, "dashboard-arrange");
 });

@@ -1,15 +1,19 @@
+import type { ByteUnitSystem } from "~/models/byte-units";
 import { MINUTE_MS } from "~/models/duration";
+import { getByteUnitSystem } from "./byte-units";
 import { createNumberFormatter, formatTenths, type Locale } from "./format-number";
 import { t } from "./index";
 
-const BYTE_UNITS = [
-	"bytes",
-	"kilobytes",
-	"megabytes",
-	"gigabytes",
-	"terabytes",
-	"petabytes",
-] as const;
+const BYTE_SCALES = {
+	decimal: {
+		base: 1000,
+		units: ["bytes", "kilobytes", "megabytes", "gigabytes", "terabytes", "petabytes"],
+	},
+	binary: {
+		base: 1024,
+		units: ["bytes", "kibibytes", "mebibytes", "gibibytes", "tebibytes", "pebibytes"],
+	},
+} as const;
 
 const formatFraction = createNumberFormatter({ style: "percent" });
 
@@ -18,23 +22,29 @@ export type Quantity = { value: string; unit: string };
 
 export const formatCount = createNumberFormatter({ maximumFractionDigits: 0 });
 
-/** Uses decimal units: 1 kB is 1,000 bytes. */
-export function splitBytes(bytes: number, locale?: Locale): Quantity {
+function scaleBytes(bytes: number, system: ByteUnitSystem, locale?: Locale): Quantity {
+	const { base, units } = BYTE_SCALES[system];
 	let amount = Math.max(0, bytes);
 	let unitIndex = 0;
-	while (amount >= 999.5 && unitIndex < BYTE_UNITS.length - 1) {
-		amount /= 1000;
+	while (amount >= 999.5 && unitIndex < units.length - 1) {
+		amount /= base;
 		unitIndex += 1;
 	}
 	const hasTenths = unitIndex >= 2 && amount < 99.95;
 	return {
 		value: hasTenths ? formatTenths(amount, locale) : formatCount(amount, locale),
-		unit: t(`units.${BYTE_UNITS[unitIndex] ?? "bytes"}`),
+		unit: t(`units.${units[unitIndex] ?? "bytes"}`),
 	};
 }
 
+/** Uses the units that the user has chosen for sizes. */
+export function splitBytes(bytes: number, locale?: Locale): Quantity {
+	return scaleBytes(bytes, getByteUnitSystem(), locale);
+}
+
+/** Always uses decimal units, in which speed limits are also entered. */
 export function splitSpeed(bytesPerSecond: number, locale?: Locale): Quantity {
-	const { value, unit } = splitBytes(bytesPerSecond, locale);
+	const { value, unit } = scaleBytes(bytesPerSecond, "decimal", locale);
 	return { value, unit: t("units.perSecond", { unit }) };
 }
 

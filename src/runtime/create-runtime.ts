@@ -1,11 +1,13 @@
 import { QueryClient } from "@tanstack/react-query";
 import { createStore } from "jotai";
 import { RequestGate } from "~/api/http/request-gate";
+import { setByteUnitSystem } from "~/i18n/byte-units";
 import type { AppDependencies } from "~/platform/dependencies";
 import { startDiagnosticsCollector } from "~/privacy/diagnostics/collector";
 import type { WriteDefinition } from "~/queries/create-write";
 import { releaseUnusedImages } from "~/queries/images";
 import { resumeInstanceEdits } from "~/queries/instances/instance-changes";
+import { byteUnitSystemAtom } from "~/state/appearance";
 import { ClientPool } from "~/state/client-pool";
 import { dependenciesAtom, type Store } from "~/state/dependencies";
 import { formatVersionAtom, STORAGE_FORMAT_VERSION } from "~/state/format-version";
@@ -53,6 +55,12 @@ async function prepareFirstLaunch(store: Store): Promise<void> {
 	store.set(formatVersionAtom, STORAGE_FORMAT_VERSION);
 }
 
+function followByteUnitSystem(store: Store): void {
+	const applySetting = () => setByteUnitSystem(store.get(byteUnitSystemAtom));
+	applySetting();
+	store.sub(byteUnitSystemAtom, applySetting);
+}
+
 export function createRuntime(providedDependencies: AppDependencies): AppRuntime {
 	const store = createStore();
 	const requestGate = new RequestGate();
@@ -86,6 +94,7 @@ export function createRuntime(providedDependencies: AppDependencies): AppRuntime
 	};
 	startStaleTracking(runtime);
 	startPinRemoval(store);
+	followByteUnitSystem(store);
 	startDiagnosticsCollector(runtime);
 	return runtime;
 }

@@ -1,10 +1,12 @@
 import { diagnosticsLogAtom } from "~/privacy/diagnostics/log";
 import { accountAtom } from "~/state/account";
 import { lastAddChoicesAtom } from "~/state/add-choices";
-import { themePreferenceAtom } from "~/state/appearance";
+import { byteUnitSystemAtom, themePreferenceAtom } from "~/state/appearance";
 import { certificatePinsAtom } from "~/state/certificate-pins";
 import { damagedValuesAtom } from "~/state/damaged-values";
+import { dashboardLayoutAtom } from "~/state/dashboard-layout";
 import type { Store } from "~/state/dependencies";
+import { dismissedProblemsAtom } from "~/state/dismissed-problems";
 import { formatVersionAtom } from "~/state/format-version";
 import { instanceChecksAtom } from "~/state/instance-checks";
 import { editedInstanceIdsAtom } from "~/state/instance-edits";
@@ -25,12 +27,15 @@ import { clearSettingsAtom, type StoredAtom } from "~/state/stored-atom";
 /** Every value of the settings store, in alphabetical order. A test fails when one is missing. */
 export const STORED_ATOMS = [
 	accountAtom,
+	byteUnitSystemAtom,
 	certificatePinsAtom,
+	dashboardLayoutAtom,
 	damagedValuesAtom,
 	diagnosticsLogAtom,
 	dismissedLapseAtom,
 	editedInstanceIdsAtom,
 	enabledEventsAtom,
+	dismissedProblemsAtom,
 	formatVersionAtom,
 	hasPushTokenAtom,
 	instanceChecksAtom,

@@ -11,6 +11,7 @@ import { Logo } from "~/primitives/logo";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
+import { DestinationBadge } from "./destination-badge";
 import { DESTINATIONS, type Destination, STACK_DESTINATIONS, TABS } from "./destinations";
 
 const SECTIONS: readonly (readonly Destination[])[] = [
@@ -58,9 +59,10 @@ export function Sidebar() {
 									style={styles.entry(isSelected)}
 								>
 									<Icon glyph={icon} color={color} isBold={isSelected} />
-									<Text variant="rowTitle" color={color}>
+									<Text variant="rowTitle" color={color} style={styles.label}>
 										{t(`navigation.${destination}`)}
 									</Text>
+									<DestinationBadge destination={destination} />
 								</Pressable>
 							);
 						})}
@@ -89,6 +91,7 @@ const styles = StyleSheet.create((theme) => ({
 		minHeight: 64,
 		paddingHorizontal: 12,
 	},
+	label: { flex: 1 },
 	divider: { height: StyleSheet.hairlineWidth, margin: 12, backgroundColor: theme.colors.divider },
 	entry: (isSelected: boolean) => ({
 		flexDirection: "row",

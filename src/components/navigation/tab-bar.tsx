@@ -7,6 +7,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { Icon } from "~/primitives/icon";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
+import { DestinationBadge } from "./destination-badge";
 import { DESTINATIONS, TABS } from "./destinations";
 
 export const TAB_BAR_HEIGHT = 58;
@@ -47,6 +48,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 								color={color}
 								isBold={isSelected}
 							/>
+							<View style={styles.badge}>
+								<DestinationBadge destination={destination} />
+							</View>
 							<Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
 								{t(`navigation.${destination}`)}
 							</Text>
@@ -70,5 +74,6 @@ const styles = StyleSheet.create((theme) => ({
 		// Android draws no blur, so rows would show through a translucent bar.
 		backgroundColor: Platform.OS === "android" ? theme.colors.background : theme.colors.bar,
 	}),
+	badge: { position: "absolute", top: 4, left: "50%", marginLeft: 5 },
 	tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 3 },
 }));

@@ -21,7 +21,7 @@ function createLinePath(values: number[]): string {
 }
 
 /** Decorative. It fills the width of its parent, and a single value gives a level line. */
-export function Sparkline({ values }: { values: number[] }) {
+export function Sparkline({ values, height = HEIGHT }: { values: number[]; height?: number }) {
 	const color = useUnistyles().theme.colors.progress;
 	const gradientId = useId().replace(/\W/g, "");
 	const linePath = createLinePath(values.length > 1 ? values : [values[0] ?? 0, values[0] ?? 0]);
@@ -29,7 +29,7 @@ export function Sparkline({ values }: { values: number[] }) {
 		<Svg
 			aria-hidden
 			width="100%"
-			height={HEIGHT}
+			height={height}
 			viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
 			preserveAspectRatio="none"
 		>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { formatDuration, joinLabels, splitSpeed } from "~/i18n/format";
+import { formatDuration, joinLabels, type Quantity, splitSpeed } from "~/i18n/format";
 import { summarizeRows } from "~/models/queue/queue-row";
 import { Card } from "~/primitives/card";
 import { Pressable } from "~/primitives/pressable";
@@ -12,6 +12,8 @@ import { isAnyInstancePending } from "~/queries/use-instance-queries";
 import { PauseAllButtons, usePauseAllTargets } from "./pause-all-buttons";
 import { Sparkline } from "./sparkline";
 import { useSpeedHistory } from "./use-speed-history";
+
+const TILE_CHART_HEIGHT = 28;
 
 function getSpeedStatus(
 	{ states, staleIds, clients }: Queue,
@@ -25,18 +27,19 @@ function getSpeedStatus(
 	return staleIds.size > 0 || isAnyInstancePending(states) ? "incomplete" : "idle";
 }
 
-type SpeedCardProps = {
-	/** The result of `useQueue`. */
-	queue: Queue;
-	/** Makes the speed and its chart a button. */
-	onPress?: () => void;
-	style?: StyleProp<ViewStyle>;
+type SpeedSummary = {
+	status: ReturnType<typeof getSpeedStatus>;
+	speed: Quantity;
+	/** The number of downloads and their time left. */
+	detail: string;
+	/** Null while the speed is a cached one. */
+	history: number[] | null;
+	pauseAllTargets: ReturnType<typeof usePauseAllTargets>;
 };
 
-/** The total speed with its recent history, and Pause all. */
-export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
+function useSpeedSummary(queue: Queue): SpeedSummary {
 	const { t } = useTranslation();
-	const { rows, states, staleIds, clients, isLoading } = queue;
+	const { rows, states, staleIds, isLoading } = queue;
 	const liveStates = states.filter(({ instance }) => !staleIds.has(instance.id));
 	const isCached = liveStates.length === 0;
 	// The cached speed of a failed instance is not part of a live total.
@@ -50,56 +53,115 @@ export function SpeedCard({ queue, onPress, style }: SpeedCardProps) {
 	);
 	const pauseAllTargets = usePauseAllTargets(queue);
 	const status = getSpeedStatus(queue, downloadingCount, pauseAllTargets.resume.length > 0);
-	const { value, unit } = splitSpeed(speedBps);
+	const detail = joinLabels(
+		downloadingCount > 0 && t("queue.speed.downloadingCount", { count: downloadingCount }),
+		downloadingCount > 0 &&
+			etaSeconds !== null &&
+			t("queue.speed.eta", { duration: formatDuration(etaSeconds) }),
+		downloadingCount === 0 &&
+			(waitingCount > 0 || status !== "incomplete") &&
+			t("queue.speed.waitingCount", { count: waitingCount }),
+	);
+	return {
+		status,
+		speed: splitSpeed(speedBps),
+		detail,
+		history: isCached ? null : speeds,
+		pauseAllTargets,
+	};
+}
 
-	const metrics = isLoading ? (
+function SpeedText({ status, speed, detail, isCompact }: SpeedSummary & { isCompact: boolean }) {
+	const { t } = useTranslation();
+	return (
+		<>
+			<Text variant="caption" color={status === "paused" ? "warning" : "secondary"}>
+				{t(`queue.speed.${status}`)}
+			</Text>
+			<Text variant={isCompact ? "metric" : "title"} isTabular>
+				{speed.value}
+				<Text variant={isCompact ? "caption" : "body"} color="secondary">
+					{" "}
+					{speed.unit}
+				</Text>
+			</Text>
+			<Text variant="caption" color="secondary" isTabular>
+				{detail}
+			</Text>
+		</>
+	);
+}
+
+function SpeedSkeleton() {
+	return (
 		<View style={styles.skeleton}>
 			<SkeletonLine variant="caption" width={80} />
 			<SkeletonLine variant="title" width={110} />
 			<SkeletonLine variant="caption" width={130} />
 		</View>
-	) : (
-		<>
-			<View style={styles.metrics}>
-				<Text variant="caption" color={status === "paused" ? "warning" : "secondary"}>
-					{t(`queue.speed.${status}`)}
-				</Text>
-				<Text variant="title" isTabular>
-					{value}
-					<Text color="secondary"> {unit}</Text>
-				</Text>
-				<Text variant="caption" color="secondary" isTabular>
-					{downloadingCount === 0
-						? (waitingCount > 0 || status !== "incomplete") &&
-							t("queue.speed.waitingCount", { count: waitingCount })
-						: joinLabels(
-								t("queue.speed.downloadingCount", { count: downloadingCount }),
-								etaSeconds !== null &&
-									t("queue.speed.eta", { duration: formatDuration(etaSeconds) }),
-							)}
-				</Text>
-			</View>
-			<View style={styles.chart}>{!isCached && <Sparkline values={speeds} />}</View>
-		</>
 	);
+}
+
+/** The total speed of `queue`, the result of `useQueue`, with its recent history and Pause all. */
+export function SpeedCard({ queue, style }: { queue: Queue; style?: StyleProp<ViewStyle> }) {
+	const summary = useSpeedSummary(queue);
 	return (
 		<Card style={[styles.card, style]}>
-			{onPress && !isLoading ? (
-				<Pressable onPress={onPress} style={styles.content}>
-					{metrics}
-				</Pressable>
+			{queue.isLoading ? (
+				<SpeedSkeleton />
 			) : (
-				<View style={styles.content}>{metrics}</View>
+				<>
+					<View style={styles.metrics}>
+						<SpeedText {...summary} isCompact={false} />
+					</View>
+					<View style={styles.chart}>
+						{summary.history && <Sparkline values={summary.history} />}
+					</View>
+				</>
 			)}
-			{clients.length > 0 && <PauseAllButtons targets={pauseAllTargets} />}
+			{queue.clients.length > 0 && <PauseAllButtons targets={summary.pauseAllTargets} />}
 		</Card>
 	);
 }
 
-const styles = StyleSheet.create({
+/** `SpeedCard` for half of a phone's width: the history is drawn along its lower edge. */
+export function SpeedTile({ queue, onPress }: { queue: Queue; onPress(): void }) {
+	const summary = useSpeedSummary(queue);
+	return (
+		<View style={styles.tile}>
+			<View style={styles.tileChart}>
+				{summary.history && !queue.isLoading && (
+					<Sparkline values={summary.history} height={TILE_CHART_HEIGHT} />
+				)}
+			</View>
+			{queue.isLoading ? (
+				<View style={styles.tileContent}>
+					<SpeedSkeleton />
+				</View>
+			) : (
+				<Pressable onPress={onPress} style={styles.tileContent}>
+					<SpeedText {...summary} isCompact />
+				</Pressable>
+			)}
+			<View style={styles.tileButtons}>
+				{queue.clients.length > 0 && <PauseAllButtons targets={summary.pauseAllTargets} />}
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
 	card: { flexDirection: "row", alignItems: "center", gap: 12 },
-	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
 	metrics: { flexShrink: 1, minWidth: 144 },
-	skeleton: { flex: 1 },
+	skeleton: { flexGrow: 1 },
 	chart: { flex: 1, minWidth: 48 },
-});
+	tile: {
+		flexGrow: 1,
+		overflow: "hidden",
+		borderRadius: theme.radius.card,
+		backgroundColor: theme.colors.surface,
+	},
+	tileContent: { flexGrow: 1, padding: 12, paddingBottom: TILE_CHART_HEIGHT + 4 },
+	tileChart: { position: "absolute", left: 0, right: 0, bottom: 0 },
+	tileButtons: { position: "absolute", top: 8, right: 8, gap: 4 },
+}));

@@ -11,6 +11,8 @@ const LOW_SPACE_FRACTION = 0.05;
 /** A large array that is 95% full still has room for a long time. */
 const AMPLE_SPACE_BYTES = 200e9;
 const LOW_SPACE_BYTES_OF_UNKNOWN_TOTAL = 10e9;
+/** A dismissed disk is shown again when its free space crosses a multiple of this. */
+const DISK_STEP_BYTES = 10e9;
 
 export type StackProblem = { key: string } & (
 	| { type: "instance_failed"; instance: Instance; failure: Failure }
@@ -42,6 +44,21 @@ export function filterWarnings(issues: HealthIssue[]): HealthIssue[] {
 	return issues.filter(({ severity }) => severity !== "notice");
 }
 
+export function listQueueProblems(rows: QueueRow[]): StackProblem[] {
+	return [
+		...rows
+			.filter((row) => isRowInView(row, "active") || isRowInView(row, "seeding"))
+			.flatMap((row) =>
+				row.problem ? { type: "download" as const, key: row.key, row, cause: row.problem } : [],
+			),
+		...listFailingTrackers(rows).map((tracker) => ({
+			type: "tracker" as const,
+			key: `tracker/${tracker.host}`,
+			tracker,
+		})),
+	];
+}
+
 /** Most urgent first. A failed instance is one problem: its cached warnings may no longer hold. */
 export function listStackProblems(
 	conditions: InstanceCondition[],
@@ -57,16 +74,7 @@ export function listStackProblems(
 		...conditions.flatMap(({ instance, failure }) =>
 			failure ? { type: "instance_failed" as const, key: instance.id, instance, failure } : [],
 		),
-		...liveRows
-			.filter((row) => isRowInView(row, "active") || isRowInView(row, "seeding"))
-			.flatMap((row) =>
-				row.problem ? { type: "download" as const, key: row.key, row, cause: row.problem } : [],
-			),
-		...listFailingTrackers(liveRows).map((tracker) => ({
-			type: "tracker" as const,
-			key: `tracker/${tracker.host}`,
-			tracker,
-		})),
+		...listQueueProblems(liveRows),
 		// Several services usually report the same disk, which then has one key.
 		...reachable.flatMap(({ instance, disks }) =>
 			disks.filter(isLowOnSpace).map((disk) => ({
@@ -100,4 +108,29 @@ export function listStackProblems(
 			})),
 	];
 	return [...new Map(problems.map((problem) => [problem.key, problem])).values()];
+}
+
+/** The value whose change shows a dismissed problem again. */
+function getProblemState(problem: StackProblem): string | number {
+	switch (problem.type) {
+		case "instance_failed":
+			return problem.failure.kind;
+		case "download":
+			return problem.cause.type;
+		case "tracker":
+			return problem.tracker.host;
+		case "low_disk":
+			return Math.floor(problem.disk.freeBytes / DISK_STEP_BYTES);
+		case "health":
+			return problem.issue.severity;
+		case "pending_requests":
+			return problem.pendingCount;
+		case "open_issues":
+			return problem.openCount;
+	}
+}
+
+/** Equal for two problems exactly when dismissing one should hide the other. */
+export function getProblemSignature(problem: StackProblem): string {
+	return `${problem.key}/${getProblemState(problem)}`;
 }

@@ -4,21 +4,29 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { ChoiceMark } from "~/primitives/choice-row";
+import { useHasLargeText } from "~/hooks/use-has-large-text";
+import { BYTE_UNIT_SYSTEMS } from "~/models/byte-units";
+import { ChoiceMark, ChoiceRow } from "~/primitives/choice-row";
 import { Pressable } from "~/primitives/pressable";
 import { RowGroup } from "~/primitives/row-group";
 import { Text } from "~/primitives/text";
-import { THEME_PREFERENCES, themePreferenceAtom } from "~/state/appearance";
+import { byteUnitSystemAtom, THEME_PREFERENCES, themePreferenceAtom } from "~/state/appearance";
 import { ThemePreview } from "./theme-preview";
 
 export function AppearancePage() {
 	const { t } = useTranslation();
 	const [selectedPreference, setPreference] = useAtom(themePreferenceAtom);
+	const [selectedSystem, setSystem] = useAtom(byteUnitSystemAtom);
+	const isStacked = useHasLargeText();
 	return (
 		<Screen title={t("navigation.appearance")}>
 			<ScreenScroll isNarrow>
 				<RowGroup title={t("appearance.theme")} footnote={t("appearance.note")}>
-					<View role="radiogroup" aria-label={t("appearance.theme")} style={styles.options}>
+					<View
+						role="radiogroup"
+						aria-label={t("appearance.theme")}
+						style={styles.options(isStacked)}
+					>
 						{THEME_PREFERENCES.map((preference) => {
 							const isSelected = preference === selectedPreference;
 							return (
@@ -27,12 +35,12 @@ export function AppearancePage() {
 									role="radio"
 									aria-checked={isSelected}
 									onPress={() => setPreference(preference)}
-									style={styles.option}
+									style={styles.option(isStacked)}
 								>
-									<View style={styles.preview(isSelected)}>
+									<View style={styles.preview(isSelected, isStacked)}>
 										<ThemePreview preference={preference} />
 									</View>
-									<Text variant="label" align="center">
+									<Text variant="label" style={isStacked && styles.stackedLabel}>
 										{t(`appearance.${preference}`)}
 									</Text>
 									<ChoiceMark isSelected={isSelected} />
@@ -41,16 +49,38 @@ export function AppearancePage() {
 						})}
 					</View>
 				</RowGroup>
+				<RowGroup title={t("appearance.sizes.title")}>
+					{BYTE_UNIT_SYSTEMS.map((system) => (
+						<ChoiceRow
+							key={system}
+							role="radio"
+							title={t(`appearance.sizes.${system}`)}
+							subtitle={t(`appearance.sizes.${system}Hint`)}
+							isSelected={system === selectedSystem}
+							onPress={() => setSystem(system)}
+						/>
+					))}
+				</RowGroup>
 			</ScreenScroll>
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
-	options: { flexDirection: "row", gap: 12, paddingVertical: 14 },
-	option: { flex: 1, alignItems: "center", gap: 8 },
-	preview: (isSelected: boolean) => ({
-		width: "100%",
+	options: (isStacked: boolean) => ({
+		flexDirection: isStacked ? "column" : "row",
+		gap: 12,
+		paddingVertical: 14,
+	}),
+	option: (isStacked: boolean) => ({
+		flex: isStacked ? undefined : 1,
+		flexDirection: isStacked ? "row" : "column",
+		alignItems: "center",
+		gap: isStacked ? 16 : 8,
+	}),
+	stackedLabel: { flex: 1 },
+	preview: (isSelected: boolean, isStacked: boolean) => ({
+		width: isStacked ? 64 : "100%",
 		aspectRatio: 2 / 3,
 		overflow: "hidden",
 		borderWidth: 2,

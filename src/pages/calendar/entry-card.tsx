@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { openCalendarEntry } from "~/components/calendar/entry-links";
+import { describeSubject } from "~/components/calendar/entry-text";
 import { getPosterAspectRatio } from "~/components/library/title-heading";
 import { Poster } from "~/components/poster";
 import { formatTime } from "~/i18n/format-date";
@@ -12,7 +13,6 @@ import { Icon } from "~/primitives/icon";
 import { SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { describeSubject } from "./entry-text";
 
 const POSTER_WIDTH = 42;
 

@@ -40,7 +40,7 @@ test("states the cause of a health warning", async () => {
 
 test("keeps the health warning listed below two stuck downloads", async () => {
 	await renderApp("/", { fakes: ["radarr"] });
-	await screen.findByText("3 things need you");
+	await screen.findByText("3 need you");
 	expect(screen.getByText(/^Radarr: Indexers unavailable/)).toBeOnTheScreen();
 });
 
@@ -49,7 +49,7 @@ test("shows one notice instead of a problem per instance when none is reachable"
 	stack.setFault("tautulli", { type: "reset" });
 	await renderApp("/", { fakes: ["seerr", "tautulli"] });
 	expect(await screen.findByText("Can't reach your server")).toBeOnTheScreen();
-	expect(screen.queryByText(/things need you/)).toBeNull();
+	expect(screen.queryByText(/need you/)).toBeNull();
 });
 
 test("enables a disabled instance from its detail", async () => {

@@ -1,64 +1,87 @@
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { RetryButton } from "~/components/instances/fix-button";
 import { OfflineBanner } from "~/components/load-notices";
-import { SpeedCard } from "~/components/queue/speed-card";
-import { RetryNotice } from "~/components/retry-notice";
-import { useFitsTwoColumns } from "~/hooks/use-content-width";
+import { SpeedTile } from "~/components/queue/speed-card";
+import { useHasLargeText } from "~/hooks/use-has-large-text";
 import { isUnreachable } from "~/models/failure";
 import { OfflineIcon } from "~/primitives/icons";
-import type { StackOverview } from "~/queries/instances/overview";
+import { Notice } from "~/primitives/notice";
+import { useStackProblems } from "~/queries/instances/use-stack-problems";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { ProblemsCard } from "./problems-card";
 
-function UnreachableNotice({ refetch }: Pick<StackOverview, "refetch">) {
+const COLUMN_WIDTH = 300;
+
+function UnreachableNotice({ instanceIds }: { instanceIds: string[] }) {
 	const { t } = useTranslation();
-	const retry = useMutation({ mutationFn: refetch });
 	return (
-		<RetryNotice
+		<Notice
 			tone="warning"
 			icon={OfflineIcon}
 			title={t("dashboard.unreachable.title")}
 			message={t("dashboard.unreachable.message")}
-			isRetrying={retry.isPending}
-			onRetry={() => retry.mutate()}
+			trailing={<RetryButton instanceIds={instanceIds} variant="secondary" isCompact />}
 		/>
 	);
 }
 
-/** The total speed and the problems, or the one cause for which no instance has live values. */
-export function Highlights({ overviews, queue, problems, refetch }: StackOverview) {
-	const isSideBySide = useFitsTwoColumns();
-	if (!useAtomValue(isConnectedAtom)) return <OfflineBanner />;
+function HighlightCards({ hasSpeed, isStacked }: { hasSpeed: boolean; isStacked: boolean }) {
+	const { overviews, queue, problems, problemStates, dismissedProblems } = useStackProblems();
+	if (!useAtomValue(isConnectedAtom))
+		return (
+			<View style={styles.cell(isStacked)}>
+				<OfflineBanner />
+			</View>
+		);
 	if (overviews.length > 1 && overviews.every(({ failure }) => failure && isUnreachable(failure)))
-		return <UnreachableNotice refetch={refetch} />;
-
-	const hasQueue = queue.states.length > 0;
-	if (!hasQueue && problems.length === 0) return null;
+		return (
+			<View style={styles.cell(isStacked)}>
+				<UnreachableNotice instanceIds={overviews.map(({ instance }) => instance.id)} />
+			</View>
+		);
 	return (
-		<View style={styles.highlights(isSideBySide)}>
-			{hasQueue && (
-				<View style={styles.cell(isSideBySide)}>
-					<SpeedCard queue={queue} onPress={() => router.navigate("/queue")} style={styles.card} />
+		<>
+			{hasSpeed && queue.states.length > 0 && (
+				<View style={styles.cell(isStacked)}>
+					<SpeedTile queue={queue} onPress={() => router.navigate("/queue")} />
 				</View>
 			)}
-			{problems.length > 0 && (
-				<View style={styles.cell(isSideBySide)}>
-					<ProblemsCard problems={problems} />
-				</View>
-			)}
+			<View style={styles.cell(isStacked)}>
+				<ProblemsCard
+					problems={problems}
+					dismissedCount={dismissedProblems.length}
+					states={problemStates}
+				/>
+			</View>
+		</>
+	);
+}
+
+type HighlightsProps = {
+	hasSpeed: boolean;
+	/** Stacks the cards in a column of fixed width, beside the arrivals. */
+	isColumn: boolean;
+};
+
+/** The total speed and the problems, or the one cause for which no instance has live values. */
+export function Highlights({ hasSpeed, isColumn }: HighlightsProps) {
+	const isStacked = useHasLargeText() || isColumn;
+	return (
+		<View style={styles.highlights(isStacked, isColumn ? COLUMN_WIDTH : undefined)}>
+			<HighlightCards hasSpeed={hasSpeed} isStacked={isStacked} />
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	highlights: (isSideBySide: boolean) => ({
-		flexDirection: isSideBySide ? "row" : "column",
+	highlights: (isStacked: boolean, width: number | undefined) => ({
+		flexDirection: isStacked ? "column" : "row",
 		gap: 8,
+		width,
 	}),
-	cell: (isSideBySide: boolean) => ({ flex: isSideBySide ? 1 : undefined }),
-	card: { flexGrow: 1 },
+	cell: (isStacked: boolean) => (isStacked ? { flexGrow: 1 } : { flex: 1 }),
 });

@@ -1,13 +1,16 @@
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { AllClear } from "~/components/empty-state";
 import { describeProblem } from "~/components/instances/problem-text";
 import type { StackProblem } from "~/models/instances/stack-problem";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
-import { ChevronRightIcon, WarningIcon } from "~/primitives/icons";
+import { ChevronRightIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
+import type { InstanceLoadState } from "~/queries/use-instance-queries";
 
 const MAX_LINE_COUNT = 3;
 
@@ -17,34 +20,80 @@ function summarizeProblem(problem: StackProblem): string {
 	return problem.type === "health" ? `${problem.instance.name}: ${message}` : title;
 }
 
-/** The number of problems, and one line for each of the most urgent. */
-export function ProblemsCard({ problems }: { problems: StackProblem[] }) {
-	const { t } = useTranslation();
+type SummaryCardProps = { tone: "success" | "warning"; title: string; children: ReactNode };
+
+function SummaryCard({ tone, title, children }: SummaryCardProps) {
 	return (
-		<Card onPress={() => router.push("/problems")} style={styles.card}>
-			<Icon glyph={WarningIcon} size={22} color="warning" isBold />
-			<View style={styles.text}>
-				<Text variant="rowTitle">
-					{t("dashboard.problems.summary", { count: problems.length })}
+		<Card onPress={() => router.push("/problems")} style={styles.card(tone === "warning")}>
+			<View style={styles.heading}>
+				<Icon
+					glyph={tone === "warning" ? WarningIcon : SuccessIcon}
+					size={20}
+					color={tone}
+					isBold
+				/>
+				<Text variant="rowTitle" style={styles.title}>
+					{title}
 				</Text>
-				{problems.slice(0, MAX_LINE_COUNT).map((problem) => (
-					<Text
-						key={problem.key}
-						variant="caption"
-						color="secondary"
-						ellipsizeMode={problem.type === "download" ? "middle" : "tail"}
-						numberOfLines={1}
-					>
-						{summarizeProblem(problem)}
-					</Text>
-				))}
+				<Icon glyph={ChevronRightIcon} size={14} color="secondary" />
 			</View>
-			<Icon glyph={ChevronRightIcon} size={16} color="secondary" />
+			<View style={styles.lines}>{children}</View>
 		</Card>
 	);
 }
 
-const styles = StyleSheet.create({
-	card: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 12 },
-	text: { flex: 1, gap: 1 },
-});
+type ProblemsCardProps = {
+	problems: StackProblem[];
+	dismissedCount: number;
+	/** The reads from which `problems` derives. */
+	states: InstanceLoadState[];
+};
+
+/** The number of problems, and one line for each of the most urgent. */
+export function ProblemsCard({ problems, dismissedCount, states }: ProblemsCardProps) {
+	const { t } = useTranslation();
+	if (problems.length === 0)
+		return (
+			<AllClear states={states} isInline>
+				<SummaryCard
+					tone="success"
+					title={t(
+						dismissedCount > 0 ? "dashboard.problems.nothingNew" : "dashboard.problems.empty.title",
+					)}
+				>
+					<Text variant="caption" color="secondary">
+						{dismissedCount > 0
+							? t("dashboard.problems.dismissedCount", { count: dismissedCount })
+							: t("dashboard.problems.none")}
+					</Text>
+				</SummaryCard>
+			</AllClear>
+		);
+	return (
+		<SummaryCard tone="warning" title={t("dashboard.problems.summary", { count: problems.length })}>
+			{problems.slice(0, MAX_LINE_COUNT).map((problem) => (
+				<Text
+					key={problem.key}
+					variant="caption"
+					color="secondary"
+					ellipsizeMode={problem.type === "download" ? "middle" : "tail"}
+					numberOfLines={problems.length === 1 ? MAX_LINE_COUNT : 1}
+				>
+					{summarizeProblem(problem)}
+				</Text>
+			))}
+		</SummaryCard>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	card: (hasProblems: boolean) => ({
+		flexGrow: 1,
+		gap: 8,
+		padding: 12,
+		backgroundColor: hasProblems ? theme.colors.warningSurface : theme.colors.surface,
+	}),
+	heading: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 28 },
+	title: { flex: 1 },
+	lines: { gap: 2 },
+}));

@@ -23,6 +23,7 @@ import { CommandSection } from "./command-section";
 import { ConnectionSection } from "./connection-section";
 import { DisabledNotice } from "./disabled-notice";
 import { DiskSection, HealthSection } from "./health-sections";
+import { ManagerContent } from "./manager-content";
 import { MetricCard } from "./metric-card";
 import { ScreenLinks } from "./screen-links";
 import { UpkeepSection } from "./upkeep-section";
@@ -59,6 +60,7 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 		overviews: [overview],
 		refetch,
 	} = useStackOverview(instanceId);
+	const isManager = SERVICES[type].capability === "library";
 	const editButton = (
 		<IconButton
 			icon={EditIcon}
@@ -80,11 +82,12 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 					<>
 						<LoadNotices states={[overview]} />
 						<MetricCard overview={overview} />
+						{isManager && <ManagerContent instance={instance} />}
 						<HealthSection issues={overview.healthIssues} />
 						{hasUpkeep(instance) && <ActiveCommandSection instance={instance} />}
 						<ScreenLinks instance={instance} />
 						<DiskSection disks={overview.disks} />
-						{SERVICES[type].capability === "library" && <CommandSection instance={instance} />}
+						{isManager && <CommandSection instance={instance} />}
 						{hasUpkeep(instance) && <UpkeepSection instance={instance} />}
 					</>
 				) : (

@@ -3,6 +3,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { DestinationBadge } from "~/components/navigation/destination-badge";
 import {
 	DESTINATIONS,
 	type Destination,
@@ -35,7 +36,10 @@ function DestinationCard({ destination }: { destination: (typeof STACK_DESTINATI
 			onPress={() => router.push(path)}
 			style={styles.card}
 		>
-			<Icon glyph={icon} size={24} />
+			<View style={styles.iconRow}>
+				<Icon glyph={icon} size={24} />
+				<DestinationBadge destination={destination} />
+			</View>
 			<View>
 				<Text variant="rowTitle">{title}</Text>
 				<Text variant="caption" color="secondary">
@@ -91,4 +95,7 @@ export function MorePage() {
 	);
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 10 } });
+const styles = StyleSheet.create({
+	card: { flexGrow: 1, gap: 10 },
+	iconRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+});

@@ -1,10 +1,10 @@
 import type { IconGlyph } from "~/primitives/icon";
 import * as icons from "~/primitives/icons";
-import { LockIcon } from "~/primitives/icons";
 
 const ICONS_BY_DATUM_ID: Record<string, IconGlyph> = {
 	instances: icons.InstancesIcon,
-	certificate_pins: LockIcon,
+	certificate_pins: icons.LockIcon,
+	dismissed_problems: icons.WarningIcon,
 	credentials: icons.KeyIcon,
 	cache: icons.LibraryIcon,
 	images: icons.MovieIcon,

@@ -20,7 +20,8 @@ import type { StackProblem } from "~/models/instances/stack-problem";
 import { Button } from "~/primitives/button";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
-import { ScanIcon } from "~/primitives/icons";
+import { IconButton } from "~/primitives/icon-button";
+import { CloseIcon, ScanIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { useEnabledInstances } from "~/state/instances";
@@ -176,8 +177,7 @@ function DownloadProblemCard({ problem }: { problem: DownloadProblem }) {
 	);
 }
 
-/** States the cause, and offers the fix as its main button. */
-export function ProblemCard({ problem }: { problem: StackProblem }) {
+function CauseCard({ problem }: { problem: StackProblem }) {
 	if (problem.type === "download") return <DownloadProblemCard problem={problem} />;
 	const { title, message } = describeProblem(problem);
 	return (
@@ -199,6 +199,24 @@ export function ProblemCard({ problem }: { problem: StackProblem }) {
 	);
 }
 
+/** States the cause, and offers the fix as its main button. */
+export function ProblemCard({ problem, onDismiss }: { problem: StackProblem; onDismiss(): void }) {
+	const { t } = useTranslation();
+	return (
+		<View style={styles.frame}>
+			<CauseCard problem={problem} />
+			<View style={styles.dismissButton}>
+				<IconButton
+					icon={CloseIcon}
+					color="secondary"
+					label={t("dashboard.problems.dismiss", { title: describeProblem(problem).title })}
+					onPress={onDismiss}
+				/>
+			</View>
+		</View>
+	);
+}
+
 const styles = StyleSheet.create((theme) => ({
 	trackerIcon: {
 		width: LEADING_SIZE,
@@ -210,6 +228,8 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	card: { flexGrow: 1, justifyContent: "space-between", gap: 12 },
 	heading: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
-	text: { flex: 1, gap: 2 },
+	text: { flex: 1, gap: 2, paddingRight: 28 },
+	frame: { flexGrow: 1 },
+	dismissButton: { position: "absolute", top: 2, right: 2 },
 	fixes: { flexDirection: "row", flexWrap: "wrap", gap: 8, paddingLeft: LEADING_SIZE + 12 },
 }));

@@ -1,4 +1,5 @@
 import { Stack, useIsFocused } from "expo-router";
+import { useAtomValue } from "jotai";
 import { type ComponentProps, createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
@@ -19,6 +20,7 @@ import { SIDEBAR_WIDTH } from "~/hooks/use-content-width";
 import { MessagePanel } from "~/primitives/message-panel";
 import { PaneWidthContext } from "~/primitives/use-is-wide";
 import { ListVisibilityContext, useIsVisible } from "~/queries/use-is-visible";
+import { byteUnitSystemAtom } from "~/state/appearance";
 
 const SPLIT_MIN_WINDOW_WIDTH = 1000;
 const MIN_LIST_WIDTH = 360;
@@ -95,14 +97,20 @@ function NoSelection({ listName }: { listName: ListName }) {
 function RouteLayout({ route, children }: ScreenLayoutProps): ReactNode {
 	const panes = use(PanesContext);
 	const isInListPane = use(ListPaneContext) !== null;
+	// A new key mounts the screen again, which formats its sizes in the new units.
+	const unitKey = useAtomValue(byteUnitSystemAtom);
 	if (isInListPane)
-		return <PaneWidthContext value={panes?.listWidth ?? null}>{children}</PaneWidthContext>;
+		return (
+			<PaneWidthContext key={unitKey} value={panes?.listWidth ?? null}>
+				{children}
+			</PaneWidthContext>
+		);
 	const listName = panes && isListName(route.name) ? route.name : null;
 	const isDetail = panes?.split?.details.some(({ key }) => key === route.key) ?? false;
 	const pane = isDetail || listName ? panes : null;
 	return (
 		<View style={styles.route(pane?.listWidth ?? 0)}>
-			<PaneWidthContext value={pane?.detailWidth ?? null}>
+			<PaneWidthContext key={unitKey} value={pane?.detailWidth ?? null}>
 				{listName ? <NoSelection listName={listName} /> : children}
 			</PaneWidthContext>
 		</View>

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "~/components/avatar";
 import { Poster } from "~/components/poster";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
+import { formatPlayCount, formatSubtitle } from "~/components/stats/format";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { useNow } from "~/hooks/use-now";
 import { formatAge, formatPercent, joinLabels } from "~/i18n/format";
@@ -15,7 +16,6 @@ import { RowGroup } from "~/primitives/row-group";
 import { Section } from "~/primitives/section";
 import { Text } from "~/primitives/text";
 import { Columns } from "./columns";
-import { formatPlayCount, formatSubtitle } from "./format";
 
 type TopTitlesProps = {
 	instanceId: string;

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { EmptyState } from "~/components/empty-state";
+import { formatPlayCount } from "~/components/stats/format";
 import { formatCount } from "~/i18n/format";
 import { formatShortDay } from "~/i18n/format-date";
 import { type DailyPlays, type StatsPeriod, summarizePlays } from "~/models/stats/stats";
@@ -18,7 +19,6 @@ import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { BarChart, CHART_HEIGHT } from "./bar-chart";
-import { formatPlayCount } from "./format";
 
 /** The chart's text alternative, latest day first. */
 function DailyPlaysSheet({ days }: { days: DailyPlays[] }) {

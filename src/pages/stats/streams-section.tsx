@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { AllClear } from "~/components/empty-state";
+import { formatBandwidth } from "~/components/stats/format";
+import { StreamCard, StreamCardSkeleton } from "~/components/stats/stream-card";
 import { joinLabels } from "~/i18n/format";
 import { type StreamActivity, sumBandwidthKbps } from "~/models/stats/stats";
 import { Notice } from "~/primitives/notice";
 import { Section } from "~/primitives/section";
 import type { InstanceResults } from "~/queries/use-instance-queries";
 import { Columns } from "./columns";
-import { formatBandwidth } from "./format";
-import { StreamCard, StreamCardSkeleton } from "./stream-card";
 
 export function StreamsSection({ data, states, isLoading }: InstanceResults<StreamActivity>) {
 	const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { type Day, getMonthRange, groupEntriesByDay, type Month } from "~/models/calendar/calendar";
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
 import { MINUTE_MS } from "~/models/duration";
+import type { Instance } from "~/models/instances/instance";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import {
 	type InstanceResults,
@@ -38,9 +39,10 @@ export type CalendarResults = InstanceResults<CalendarEntry[]> & {
 	hasPendingInstance: boolean;
 };
 
-/** Every manager's entries in and around `month`. */
-export function useCalendar(month: Month): CalendarResults {
-	const results = useInstanceQueries(useEnabledInstances("library"), (runtime, instanceId) =>
+/** The entries in and around `month`, of `managers` or else of every manager. */
+export function useCalendar(month: Month, managers?: Instance[]): CalendarResults {
+	const allManagers = useEnabledInstances("library");
+	const results = useInstanceQueries(managers ?? allManagers, (runtime, instanceId) =>
 		getCalendarQuery(runtime, instanceId, month),
 	);
 	const entriesByDay = groupEntriesByDay(results.data);

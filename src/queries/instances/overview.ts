@@ -20,6 +20,7 @@ import {
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import { getTitlesQuery } from "~/queries/library/titles";
 import { type Queue, useQueue } from "~/queries/queue/use-queue";
+import { refreshInstances } from "~/queries/refresh";
 import {
 	type InstanceLoadState,
 	type InstanceResults,
@@ -29,7 +30,6 @@ import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 import { instanceChecksAtom } from "~/state/instance-checks";
 import { filterEnabled, findInstance, useEnabledInstances } from "~/state/instances";
 import { getDisksQuery, getHealthIssuesQuery } from "./health";
-import { recheckInstance } from "./status-check";
 
 const SUMMARY_POLL_INTERVAL_MS = 30_000;
 const HEALTH_POLL_INTERVAL_MS = 120_000;
@@ -159,23 +159,11 @@ export function useStackOverview(instanceId?: string): StackOverview {
 		};
 	});
 
-	function refetch(): Promise<unknown> {
-		// A library can take minutes, so the refresh indicator does not wait for it.
-		titles.refetch();
-		const statusChecks = instances.map(({ id }) => recheckInstance(runtime, id));
-		return Promise.all([
-			...statusChecks,
-			queue.refetch(),
-			summaries.refetch(),
-			health.refetch(),
-			disks.refetch(),
-		]);
-	}
 	return {
 		overviews,
 		problems: listStackProblems(overviews, queue.rows),
 		problemStates: [...queue.states, ...summaries.states, ...health.states, ...disks.states],
 		queue,
-		refetch,
+		refetch: () => refreshInstances(runtime, instances),
 	};
 }

@@ -4,6 +4,7 @@ import type { HistoryEvent } from "~/models/queue/history";
 export type QueueResource =
 	| ["downloads"]
 	| ["queueItems"]
+	| ["recentImports"]
 	| ["clientHistory"]
 	| ["clientFeatures"]
 	| ["downloadDetail", downloadId: string]

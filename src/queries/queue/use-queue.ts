@@ -30,9 +30,8 @@ type QueueOptions = {
 	instanceId?: string;
 	/** False reads no instance and returns an empty queue. */
 	isEnabled?: boolean;
+	pollIntervalMs?: number;
 };
-
-const POLLING = { refetchInterval: QUEUE_POLL_INTERVAL_MS };
 
 /** The other instances of the selected one's kind are read only once, to detect an ambiguous join. */
 function limitPolling<Data>(
@@ -48,7 +47,11 @@ function limitPolling<Data>(
 }
 
 /** The merged queue of all clients and managers, with the overlays of the writes in progress. */
-export function useQueue({ instanceId, isEnabled = true }: QueueOptions = {}): Queue {
+export function useQueue({
+	instanceId,
+	isEnabled = true,
+	pollIntervalMs = QUEUE_POLL_INTERVAL_MS,
+}: QueueOptions = {}): Queue {
 	const allClients = useEnabledInstances("downloads");
 	const allManagers = useEnabledInstances("library");
 	const clientInstances = isEnabled ? allClients : [];
@@ -57,12 +60,12 @@ export function useQueue({ instanceId, isEnabled = true }: QueueOptions = {}): Q
 	const downloads = useInstanceQueries(
 		clientInstances,
 		limitPolling(getDownloadsQuery, clientInstances, instanceId),
-		POLLING,
+		{ refetchInterval: pollIntervalMs },
 	);
 	const queueItems = useInstanceQueries(
 		managerInstances,
 		limitPolling(getQueueItemsQuery, managerInstances, instanceId),
-		POLLING,
+		{ refetchInterval: pollIntervalMs },
 	);
 
 	const clients = clientInstances.flatMap(({ id }, index) => {

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { openCalendarEntry } from "~/components/calendar/entry-links";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { PosterTile } from "~/components/poster-tile";
 import { useNow } from "~/hooks/use-now";
@@ -11,23 +10,31 @@ import {
 	getEntryDay,
 	listDays,
 	toDay,
+	toMonth,
 	UPCOMING_DAY_COUNT,
 } from "~/models/calendar/calendar";
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
+import { groupBy } from "~/models/group-by";
+import type { Instance } from "~/models/instances/instance";
 import { Section } from "~/primitives/section";
 import { repeatSkeleton } from "~/primitives/skeleton";
+import { useCalendar } from "~/queries/calendar/calendar";
+import { openCalendarEntry } from "./entry-links";
+import { describeSubject } from "./entry-text";
 
 const MAX_TILE_COUNT = 12;
 
-/** The next release of each title. */
-function listNextEntries(entriesByDay: Map<Day, CalendarEntry[]>, today: Day): CalendarEntry[] {
-	const entries = listDays(today, UPCOMING_DAY_COUNT).flatMap((day) => entriesByDay.get(day) ?? []);
-	const isFirstOfTitle = (entry: CalendarEntry) =>
-		entry ===
-		entries.find(
-			({ instanceId, titleId }) => instanceId === entry.instanceId && titleId === entry.titleId,
-		);
-	return entries.filter(isFirstOfTitle).slice(0, MAX_TILE_COUNT);
+/** The next release of each title within `dayCount` days. */
+export function useNextReleases(
+	managers: Instance[],
+	dayCount = UPCOMING_DAY_COUNT,
+): { entries: CalendarEntry[]; isLoading: boolean } {
+	const today = toDay(useNow());
+	const { entriesByDay, isLoading } = useCalendar(toMonth(today), managers);
+	const entries = listDays(today, dayCount).flatMap((day) => entriesByDay.get(day) ?? []);
+	const entriesByTitle = groupBy(entries, ({ instanceId, titleId }) => `${instanceId}/${titleId}`);
+	const nextEntries = [...entriesByTitle.values()].flatMap((group) => group.slice(0, 1));
+	return { entries: nextEntries.slice(0, MAX_TILE_COUNT), isLoading };
 }
 
 function describeDate(entry: CalendarEntry, today: Day): string {
@@ -36,22 +43,22 @@ function describeDate(entry: CalendarEntry, today: Day): string {
 	return joinLabels(formatRelativeDay(day, today) ?? formatShortDay(day), time);
 }
 
-/** The dashboard's "Coming up" section. It is absent when nothing is due. */
-export function UpcomingRow({
-	entriesByDay,
-	isLoading,
-}: {
-	entriesByDay: Map<Day, CalendarEntry[]>;
-	isLoading: boolean;
-}) {
+export function describeNextRelease(entry: CalendarEntry, today: Day): string {
+	return joinLabels(describeSubject(entry), describeDate(entry, today));
+}
+
+type UpcomingRowProps = { managers: Instance[]; title: string; dayCount?: number };
+
+/** A section with the next releases of `managers`. It is absent when nothing is due. */
+export function UpcomingRow({ managers, title, dayCount }: UpcomingRowProps) {
 	const { t } = useTranslation();
 	const today = toDay(useNow());
 	const width = useRowTileWidth();
-	const entries = listNextEntries(entriesByDay, today);
+	const { entries, isLoading } = useNextReleases(managers, dayCount);
 	if (entries.length === 0 && !isLoading) return null;
 	return (
 		<Section
-			title={t("calendar.comingUp")}
+			title={title}
 			detail={t("common.seeAll")}
 			onPressDetail={() => router.navigate("/calendar?view=upcoming")}
 		>

@@ -1,0 +1,133 @@
+import { useQuery } from "@tanstack/react-query";
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Poster } from "~/components/poster";
+import { useHasLargeText } from "~/hooks/use-has-large-text";
+import type { TitleReference } from "~/models/queue/queue-item";
+import { ARTWORK_TRANSITION_MS } from "~/primitives/artwork-transition";
+import { Badge } from "~/primitives/badge";
+import { Pressable } from "~/primitives/pressable";
+import { Skeleton } from "~/primitives/skeleton";
+import { Text } from "~/primitives/text";
+import { useIsWide } from "~/primitives/use-is-wide";
+import { useImageSource } from "~/queries/images";
+import { getTitleDetailQuery } from "~/queries/library/title-detail";
+import { useIsVisible } from "~/queries/use-is-visible";
+import { useRuntime } from "~/runtime/app-runtime";
+
+const FILL = { position: "absolute", inset: 0 } as const;
+const MAX_POSTER_COUNT = 3;
+const POSTER_BLUR_RADIUS = 40;
+
+export type FeaturedTitle = Pick<TitleReference, "titleId" | "title" | "poster"> & {
+	instanceId: string;
+};
+
+type FeatureCardProps = {
+	featured: FeaturedTitle;
+	badge: string;
+	caption: string;
+	/** Their posters are stacked in the corner. */
+	others: FeaturedTitle[];
+	onPress(): void;
+};
+
+function useCardHeight(): number {
+	return useIsWide() ? 240 : 176;
+}
+
+/** The title's wide image, or its blurred poster when it has none. */
+function Backdrop({ instanceId, titleId, poster }: FeaturedTitle) {
+	const { data: backdrop, isPending } = useQuery({
+		...getTitleDetailQuery(useRuntime(), { instanceId, remoteId: titleId }),
+		select: (detail) => detail.backdrop,
+		staleTime: Number.POSITIVE_INFINITY,
+		subscribed: useIsVisible(),
+	});
+	const source = useImageSource(instanceId, isPending ? null : (backdrop ?? poster));
+	if (!source) return null;
+	return (
+		<Image
+			source={source}
+			accessibilityLabel=""
+			accessible={false}
+			blurRadius={backdrop ? 0 : POSTER_BLUR_RADIUS}
+			transition={ARTWORK_TRANSITION_MS}
+			style={FILL}
+		/>
+	);
+}
+
+/** One title on its artwork. */
+export function FeatureCard({ featured, badge, caption, others, onPress }: FeatureCardProps) {
+	const isWide = useIsWide();
+	const posterCount = useHasLargeText() ? 0 : MAX_POSTER_COUNT;
+	return (
+		<Pressable onPress={onPress} style={styles.card(useCardHeight())}>
+			<Backdrop {...featured} />
+			<LinearGradient
+				colors={["rgba(0, 0, 0, 0)", "rgba(0, 0, 0, 0.78)"]}
+				locations={[0.3, 0.9]}
+				style={FILL}
+			/>
+			<View style={styles.row}>
+				<Badge label={badge} tone="artwork" />
+			</View>
+			<View style={styles.row}>
+				<View style={styles.text}>
+					<Text variant={isWide ? "title" : "metric"} color="onArtwork" numberOfLines={2}>
+						{featured.title}
+					</Text>
+					<Text variant="caption" color="onArtwork" numberOfLines={2}>
+						{caption}
+					</Text>
+				</View>
+				<View aria-hidden style={styles.posters}>
+					{others.slice(0, posterCount).map(({ instanceId, titleId, title, poster }) => (
+						<View key={`${instanceId}/${titleId}`} style={styles.poster}>
+							<Poster
+								instanceId={instanceId}
+								location={poster}
+								title={title}
+								width={isWide ? 60 : 40}
+							/>
+						</View>
+					))}
+				</View>
+			</View>
+		</Pressable>
+	);
+}
+
+export function FeatureCardSkeleton() {
+	return (
+		<View style={styles.skeleton}>
+			<Skeleton height={useCardHeight()} radius={16} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	card: (minHeight: number) => ({
+		flexGrow: 1,
+		flexShrink: 1,
+		minHeight,
+		justifyContent: "space-between",
+		gap: 24,
+		padding: 14,
+		overflow: "hidden",
+		borderRadius: theme.radius.card,
+		backgroundColor: "#3b3152",
+	}),
+	skeleton: { flexGrow: 1 },
+	row: { flexDirection: "row", alignItems: "flex-end", gap: 12 },
+	text: { flex: 1 },
+	posters: { flexDirection: "row", paddingLeft: 14 },
+	poster: {
+		marginLeft: -14,
+		borderRadius: theme.radius.control,
+		boxShadow: "-2px 0 8px rgba(0, 0, 0, 0.45)",
+	},
+}));
