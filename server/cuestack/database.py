@@ -31,8 +31,11 @@ class Base(DeclarativeBase):
 
 class Database:
     def __init__(self, engine: AsyncEngine) -> None:
-        self._session_factory = async_sessionmaker(engine, expire_on_commit=False)
-        self._autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+        """`commit_statement` requires that `engine` is in autocommit mode."""
+        self._autocommit_engine = engine
+        self._session_factory = async_sessionmaker(
+            engine.execution_options(isolation_level="READ COMMITTED"), expire_on_commit=False
+        )
 
     def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Open a transaction that commits at the end of the block, or rolls back on an error."""

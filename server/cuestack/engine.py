@@ -53,9 +53,11 @@ def create_command_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Default to autocommit, so that a webhook's statements need no change of isolation level."""
     engine = create_engine_for_url(
         get_database_url(settings),
         RESPONSE_TIMEOUT_SECONDS,
+        isolation_level="AUTOCOMMIT",
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
