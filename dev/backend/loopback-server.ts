@@ -3,7 +3,7 @@ import { createServer as createHttp1Server } from "node:http";
 import { createServer as createHttp2Server } from "node:http2";
 import type { AddressInfo, Server, Socket } from "node:net";
 import { getRequestListener } from "@hono/node-server";
-import type { Hono } from "hono";
+import { Hono } from "hono";
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 
 export type LoopbackServer = { url: string; port: number; stop(): Promise<void> };
@@ -37,4 +37,9 @@ export function serveOnLoopback(
 	return listenOnLoopback(
 		protocol === "h2c" ? createHttp2Server(listener) : createHttp1Server(listener),
 	);
+}
+
+/** Answers like a reverse proxy whose upstream server is down. */
+export function serveBadGateway(): Promise<LoopbackServer> {
+	return serveOnLoopback(new Hono().all("*", ({ body }) => body(null, 502)));
 }

@@ -1,9 +1,14 @@
 import { randomUUID } from "node:crypto";
+import { checkEvents } from "~/notifications/event-check";
+import { selectMode } from "~/notifications/settings";
 import { requestSignInCode, signIn } from "~/queries/account/account";
 import { createBillingService } from "~/queries/account/billing";
 import { getRelayQuery } from "~/queries/account/relay";
+import { installWebhooksWrite } from "~/queries/account/webhook-writes";
+import { runWrite } from "~/queries/create-write";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { type Backend, startBackend } from "../backend/backend";
+import { type LoopbackServer, serveBadGateway } from "../backend/loopback-server";
 import { connectFakes } from "../entry/connect-fakes";
 import type { FakeRadarr } from "../fake-servers/radarr/server";
 import type { FakeStack } from "../fake-servers/stack";
@@ -26,6 +31,10 @@ type AccountStack = {
 	launchDevice(email?: string): Promise<SignedInDevice>;
 	/** Connects Radarr and Sonarr, and buys Pro. */
 	subscribeWithInstances(runtime: AppRuntime): Promise<void>;
+	/** Selects cloud push, sets up the webhooks and runs the first check. */
+	startCloudPush(runtime: AppRuntime): Promise<void>;
+	/** While true, the proxy answers 502 to the app and to every webhook. */
+	setServerDown(isDown: boolean): void;
 	/** Makes Radarr grab a release, which calls its webhooks. */
 	grabMovie(): Promise<unknown>;
 };
@@ -35,18 +44,23 @@ export function setUpAccountStack(): AccountStack {
 	const fakes = setUpFakeStack();
 	const runtimes: AppRuntime[] = [];
 	let backend: Backend;
+	let badGateway: LoopbackServer;
+	const setServerDown = (isDown: boolean) =>
+		fakes.stack.proxy.mount("backend", isDown ? badGateway.url : backend.url);
 	beforeAll(async () => {
 		const { url, proxy } = fakes.stack;
 		backend = await startBackend({ publicUrl: `${url}/backend`, proxy });
+		badGateway = await serveBadGateway();
 	}, BACKEND_START_TIMEOUT_MS);
 	beforeEach(() => {
+		setServerDown(false);
 		backend.push.reset();
 		backend.store.reset();
 	});
 	afterEach(() => {
 		for (const { queryClient } of runtimes.splice(0)) queryClient.clear();
 	});
-	afterAll(() => backend.stop());
+	afterAll(() => Promise.all([backend.stop(), badGateway.stop()]));
 	return {
 		get stack() {
 			return fakes.stack;
@@ -67,6 +81,12 @@ export function setUpAccountStack(): AccountStack {
 			await connectFakes(runtime, fakes.stack.url, ["radarr", "sonarr"]);
 			await createBillingService(runtime).purchase();
 		},
+		async startCloudPush(runtime) {
+			await selectMode(runtime, "cloud");
+			await runWrite(runtime, installWebhooksWrite, {});
+			await checkEvents(runtime);
+		},
+		setServerDown,
 		grabMovie: () =>
 			fakes.stack
 				.getService<FakeRadarr>("radarr")

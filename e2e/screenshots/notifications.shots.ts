@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import type { FakeBilling } from "../../dev/fakeBilling";
 import { expect, test } from "../support/backend-fixtures";
 import { captureScreen } from "../support/capture";
@@ -15,11 +16,16 @@ async function waitForNoToast(page: Page): Promise<void> {
 }
 
 test("free notifications", async ({ app, page }) => {
-	await app.connect("sonarr");
+	await app.connect("sonarr", "radarr", "qbittorrent", "seerr");
 	await app.navigate("/notifications");
 	await page.getByRole("switch", { name: "Completed downloads" }).click();
 	await page.getByRole("switch", { name: "Health alerts" }).click();
+	await page.getByRole("switch", { name: "Needs attention" }).click();
 	await captureScreen(page, "notifications");
+
+	await page.getByRole("switch", { name: "Notifications from Radarr" }).click();
+	await app.getButton("Send a test notification").scrollIntoViewIfNeeded();
+	await captureScreen(page, "notifications-muted");
 
 	await app.launch();
 	await page.evaluate(() => {
@@ -65,7 +71,7 @@ test("cloud push", async ({ app, page, context, stack, backend }) => {
 
 	stack.setFault("prowlarr", { type: "reset" });
 	await app.getButton("Set up for me").click();
-	await expect(app.getText("Not set up: Prowlarr")).toBeVisible();
+	await expect(app.getText("3 of 4 servers set up")).toBeVisible();
 	await captureScreen(page, "notifications-webhooks");
 	await expect(page.getByRole("alert")).toHaveCount(0);
 
@@ -82,6 +88,19 @@ test("cloud push", async ({ app, page, context, stack, backend }) => {
 	await expect(app.getButton("Sonarr, Webhook active")).toBeVisible();
 	await captureScreen(page, "notifications-offline");
 	await context.setOffline(false);
+
+	Object.assign(stack.getService<FakeSonarr>("sonarr").notifications.items[0] ?? {}, {
+		name: "Cuestack",
+	});
+	await app.launch("/notifications");
+	await app.getButton("Listenarr, Webhook active").scrollIntoViewIfNeeded();
+	await expect(app.getButton("Update the webhooks")).toBeVisible();
+	await captureScreen(page, "notifications-webhooks-outdated");
+
+	await app.navigate("/instances");
+	await page.getByRole("switch", { name: "Use Sonarr" }).click();
+	await captureScreen(page, "instances-switch-off-webhook");
+	await page.keyboard.press("Escape");
 
 	await app.navigate("/account");
 	await captureScreen(page, "pro-active");

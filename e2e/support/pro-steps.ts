@@ -3,9 +3,15 @@ import type { Backend } from "../../dev/backend/backend";
 import type { AppDriver } from "./app-driver";
 import { signInByMail } from "./backend-fixtures";
 
-export async function openAccount(app: AppDriver, page: Page, backend: Backend): Promise<void> {
+/** Signs in and returns the address. The default address is a new one. */
+export async function openAccount(
+	app: AppDriver,
+	page: Page,
+	backend: Backend,
+	email?: string,
+): Promise<string> {
 	await app.navigate("/account");
-	await signInByMail(page, backend);
+	return signInByMail(page, backend, email);
 }
 
 /** Starts on the Account screen and ends on the Notifications screen. */

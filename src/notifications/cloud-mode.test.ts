@@ -1,8 +1,10 @@
 import { signOut } from "~/queries/account/account";
 import { callBackend, endSession } from "~/queries/account/backend";
 import { createBillingService } from "~/queries/account/billing";
-import { installWebhooks, rotateWebhookUrl } from "~/queries/account/webhooks";
+import { installWebhooksWrite, rotateWebhookUrl } from "~/queries/account/webhook-writes";
+import { runWrite } from "~/queries/create-write";
 import type { AppRuntime } from "~/runtime/app-runtime";
+import { instancesAtom } from "~/state/instances";
 import { activeModeAtom, enabledEventsAtom, lapsedAtAtom } from "~/state/notifications";
 import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
 import { blockRequests, fetchWebhookUrl, setUpAccountStack } from "../../dev/testing/account-stack";
@@ -31,9 +33,8 @@ async function enterCloudMode() {
 }
 
 async function setUpWebhooks() {
-	await enterCloudMode();
-	await installWebhooks(runtime, await fetchWebhookUrl(runtime));
-	await checkEvents(runtime);
+	await servers.subscribeWithInstances(runtime);
+	await servers.startCloudPush(runtime);
 }
 
 describe("the mode", () => {
@@ -73,7 +74,9 @@ describe("the mode", () => {
 		expect(runtime.store.get(enabledEventsAtom)).toEqual({
 			grab: false,
 			download: false,
+			attention: false,
 			health: true,
+			requests: false,
 		});
 		expect(listPushTitles()).toEqual([]);
 	});
@@ -132,7 +135,8 @@ describe("with webhooks", () => {
 		await setUpWebhooks();
 		await servers.grabMovie();
 		await checkEvents(runtime);
-		expect([listPushTitles(), listLocalTitles()]).toEqual([["Grabbed by Radarr"], []]);
+		expect(listPushTitles()).toEqual(["Grabbed by Radarr"]);
+		expect(listLocalTitles()).toEqual([]);
 	});
 
 	test("the local check covers an instance without a webhook", async () => {
@@ -140,7 +144,8 @@ describe("with webhooks", () => {
 		getRadarr().notifications.items.length = 0;
 		await servers.grabMovie();
 		await checkEvents(runtime);
-		expect([listPushTitles(), listLocalTitles()]).toEqual([[], ["Grabbed by Radarr"]]);
+		expect(listPushTitles()).toEqual([]);
+		expect(listLocalTitles()).toEqual(["Grabbed by Radarr"]);
 	});
 
 	test("the local check covers an event type that the webhook omits", async () => {
@@ -157,7 +162,8 @@ describe("with webhooks", () => {
 		await dependencies.billing.lapseSubscription();
 		await servers.grabMovie();
 		await checkEvents(runtime);
-		expect([listPushTitles(), listLocalTitles()]).toEqual([[], ["Grabbed by Radarr"]]);
+		expect(listPushTitles()).toEqual([]);
+		expect(listLocalTitles()).toEqual(["Grabbed by Radarr"]);
 	});
 
 	test("the local check takes over while the server is unreachable", async () => {
@@ -178,7 +184,7 @@ describe("with webhooks", () => {
 	test("events still arrive after the URL is rotated", async () => {
 		await setUpWebhooks();
 		const previousUrl = await fetchWebhookUrl(runtime);
-		await rotateWebhookUrl(runtime);
+		await rotateWebhookUrl(runtime, previousUrl);
 		await servers.grabMovie();
 		expect(await fetchWebhookUrl(runtime)).not.toBe(previousUrl);
 		expect(listPushTitles()).toEqual(["Grabbed by Radarr"]);
@@ -187,8 +193,9 @@ describe("with webhooks", () => {
 	test("setup names the instance that failed and completes the others", async () => {
 		await enterCloudMode();
 		servers.stack.setFault("sonarr", { type: "status", status: 500 });
-		const failures = await installWebhooks(runtime, await fetchWebhookUrl(runtime));
-		expect(failures).toMatchObject([{ instance: { name: "Sonarr" } }]);
+		const { failures } = await runWrite(runtime, installWebhooksWrite, {});
+		const sonarr = runtime.store.get(instancesAtom).find(({ name }) => name === "Sonarr");
+		expect(failures).toMatchObject([{ instanceId: sonarr?.id }]);
 		expect(getRadarr().notifications.items).toHaveLength(1);
 	});
 });

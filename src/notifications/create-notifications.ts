@@ -6,82 +6,68 @@ import {
 	NOTIFICATION_EVENTS,
 	type NotificationEvent,
 } from "~/models/account/notification";
+import { groupBy } from "~/models/group-by";
 import type { Instance } from "~/models/instances/instance";
-import type { HistoryRecord } from "~/models/queue/history";
-import type { InstanceEvent } from "./read-events";
+import type { Announcement } from "./announcements";
+import { EVENT_BY_KIND, getEpisodeId } from "./instance-event";
 
-/** More events of one type from one instance become a single summary. */
+/** More notifications of one type from one instance become a single summary. */
 const MAX_SEPARATE_COUNT = 3;
 
-/** The switch that controls each kind. */
-export const EVENT_BY_KIND: Record<InstanceEvent["kind"], NotificationEvent> = {
-	grab: "grab",
-	download: "download",
-	client_download: "download",
-	failure: "health",
-	health: "health",
-};
-
-function getSubject(event: InstanceEvent): string {
-	if (event.kind === "health") return event.issue.message;
-	if (event.kind === "client_download") return event.download.name;
-	const [{ title, releaseName }] = event.records;
-	return title?.title ?? releaseName;
+/** Combines the announcements that have the same `groupKey`. */
+function combineGroups(announcements: Announcement[]): Announcement[] {
+	const groups = groupBy(announcements, ({ groupKey, keys }) => groupKey ?? keys.join());
+	return [...groups.values()].map((group) => ({
+		// The oldest is the one whose id a push for the same group has.
+		...(group.at(-1) ?? group[0]),
+		parts: group.flatMap(({ parts = [] }) => parts),
+	}));
 }
 
-/** Lidarr has one record per track, and each names the same album. */
-function describeCoverage(records: HistoryRecord[]): string {
-	const partsById = new Map(records.flatMap(({ part }) => (part ? [[part.id, part]] : [])));
-	const parts = [...partsById.values()];
-	return joinLabels(describeParts(parts), describePackSize(parts));
-}
-
-function createNotification(instance: Instance, event: InstanceEvent): AppNotification {
-	const { id: instanceId, name } = instance;
-	const subject = getSubject(event);
-	const common = { id: `${instanceId}:${event.key}`, event: EVENT_BY_KIND[event.kind], instanceId };
-	if (event.kind === "health") {
-		const severity = event.issue.severity === "error" ? "error" : "warning";
-		return { ...common, title: t(`notifications.message.${severity}`, { name }), body: subject };
-	}
-	if (event.kind === "client_download") {
-		const title = t("notifications.message.download", { name });
-		return { ...common, title, body: subject, downloadId: event.download.id };
-	}
-	const [{ title, quality, message }] = event.records;
+function createNotification(instance: Instance, announcement: Announcement): AppNotification {
+	const { kind, keys, notificationId, subject, detail, target } = announcement;
+	// Lidarr has one record per track, and each names the same album.
+	const parts = [...new Map(announcement.parts?.map((part) => [part.id, part])).values()];
 	return {
-		...common,
-		title: t(`notifications.message.${event.kind}`, { name }),
-		body: joinLabels(subject, describeCoverage(event.records), message ?? quality),
-		titleId: title?.titleId,
+		...target,
+		id: notificationId ?? `${instance.id}:${kind}:${keys[0]}`,
+		event: EVENT_BY_KIND[kind],
+		instanceId: instance.id,
+		episodeId: getEpisodeId(parts),
+		title: t(`notifications.message.${kind}`, { name: instance.name }),
+		body: joinLabels(subject, describeParts(parts), describePackSize(parts), detail),
 	};
 }
 
 function createSummary(
 	instance: Instance,
 	event: NotificationEvent,
-	events: InstanceEvent[],
+	announcements: Announcement[],
 ): AppNotification {
-	const subjects = [...new Set(events.map(getSubject))];
+	const subjects = [...new Set(announcements.map(({ subject }) => subject))];
 	const listed = subjects.slice(0, MAX_SEPARATE_COUNT).join(", ");
 	const count = subjects.length - MAX_SEPARATE_COUNT;
 	return {
-		id: `${instance.id}:summary:${events[0]?.key}`,
+		id: `${instance.id}:summary:${event}:${announcements[0]?.keys[0]}`,
 		event,
 		instanceId: instance.id,
-		title: t(`notifications.summary.${event}`, { count: events.length, name: instance.name }),
+		title: t(`notifications.summary.${event}`, {
+			count: announcements.length,
+			name: instance.name,
+		}),
 		body: count > 0 ? t("notifications.summary.andMore", { listed, count }) : listed,
 	};
 }
 
-/** `events` is newest first. The result is oldest first within each type, the order of display. */
+/** `announcements` is newest first. The result is oldest first within each type, the order of display. */
 export function createNotifications(
 	instance: Instance,
-	events: InstanceEvent[],
+	announcements: Announcement[],
 ): AppNotification[] {
-	return NOTIFICATION_EVENTS.flatMap((type) => {
-		const group = events.filter(({ kind }) => EVENT_BY_KIND[kind] === type);
-		if (group.length > MAX_SEPARATE_COUNT) return createSummary(instance, type, group);
-		return group.reverse().map((event) => createNotification(instance, event));
+	return NOTIFICATION_EVENTS.flatMap((event) => {
+		const group = combineGroups(announcements.filter(({ kind }) => EVENT_BY_KIND[kind] === event));
+		if (group.length > MAX_SEPARATE_COUNT && !group.some(({ mayBePushed }) => mayBePushed))
+			return createSummary(instance, event, group);
+		return group.reverse().map((announcement) => createNotification(instance, announcement));
 	});
 }

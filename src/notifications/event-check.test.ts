@@ -1,3 +1,4 @@
+import { NOTIFICATION_EVENTS } from "~/models/account/notification";
 import { DAY_MS } from "~/models/duration";
 import { deleteInstance, setInstanceEnabled } from "~/queries/instances/instance-changes";
 import type { AppRuntime } from "~/runtime/app-runtime";
@@ -45,8 +46,7 @@ async function connectInstances(...names: FakeInstanceName[]) {
 /** Connects the fakes, switches every event on and runs the first check. */
 async function startEventChecks(...names: FakeInstanceName[]) {
 	const instanceIds = await connectInstances(...names);
-	for (const event of ["grab", "download", "health"] as const)
-		await setEventEnabled(runtime, event, true);
+	for (const event of NOTIFICATION_EVENTS) await setEventEnabled(runtime, event, true);
 	await checkEvents(runtime);
 	return instanceIds;
 }

@@ -1,79 +1,120 @@
 import type { Instance } from "~/models/instances/instance";
-import { listRelayedEvents } from "~/queries/account/webhooks";
 import { checkInstance } from "~/queries/instances/status-check";
 import type { AppRuntime } from "~/runtime/app-runtime";
+import type { Store } from "~/state/dependencies";
 import { getInstanceCheck } from "~/state/instance-checks";
-import { filterEnabled, findInstance, instancesAtom } from "~/state/instances";
+import { findInstance, instancesAtom } from "~/state/instances";
 import { enabledEventsAtom } from "~/state/notifications";
-import { claimEvents, type EventSource } from "~/state/seen-events";
-import { createNotifications, EVENT_BY_KIND } from "./create-notifications";
-import { loadManagedDownloadPredicate } from "./managed-downloads";
-import { EVENT_READERS, type InstanceEvent, listInstanceSources } from "./read-events";
+import { claimEvents, type EventSource, listSeenEvents, readTimesAtom } from "~/state/seen-events";
+import { type Announcement, claimAnnouncement } from "./announcements";
+import { createNotifications } from "./create-notifications";
+import { EVENT_BY_KIND, type InstanceEvent } from "./instance-event";
+import { applyManagerTracking } from "./managed-downloads";
+import { learnWebhook, loadPushEvidence, type PushEvidence } from "./push-evidence";
+import { EVENT_READERS, listCheckedSources } from "./read-events";
 
-/** False once the user has removed, disabled or redirected the instance, or switched the source off. */
-function isSourceCurrent({ store }: AppRuntime, instance: Instance, source: EventSource): boolean {
-	const current = findInstance(store, instance.id);
-	if (!current?.enabled || current.baseUrl !== instance.baseUrl) return false;
-	return listInstanceSources(current, store.get(enabledEventsAtom)).includes(source);
+type SourceRead = {
+	source: EventSource;
+	/** Milliseconds since the epoch. */
+	startedAt: number;
+	reportedKeys: string[];
+	/** The unseen events of the enabled types. */
+	candidates: InstanceEvent[];
+	evidence: PushEvidence;
+};
+
+/** None at the first read of a source, which only records what happened before. */
+function filterUnseen(
+	store: Store,
+	instanceId: string,
+	source: EventSource,
+	events: InstanceEvent[],
+): InstanceEvent[] {
+	const rows = listSeenEvents(store, instanceId, source);
+	if (!rows) return [];
+	const seenKeys = new Set(rows.map(({ eventKey }) => eventKey));
+	const reportedKeys = new Set(rows.flatMap((row) => (row.expiresAt === null ? row.eventKey : [])));
+	return events.filter(
+		({ keys, formerKey = "" }) =>
+			keys.some((key) => !seenKeys.has(key)) && !reportedKeys.has(formerKey),
+	);
 }
 
-async function claimNewEvents(
+/** Marks nothing as seen, so that a check that the system ends here loses no event. */
+async function readSource(
 	runtime: AppRuntime,
 	instance: Instance,
 	source: EventSource,
-): Promise<InstanceEvent[]> {
-	const events = await EVENT_READERS[source](runtime, instance.id);
-	if (!isSourceCurrent(runtime, instance, source)) return [];
-	const keys = events.map(({ key }) => key);
-	const newKeys = claimEvents(runtime.store, instance.id, source, keys);
-	// Deleting the key keeps only the first of several events that share it.
-	return events.filter(({ key }) => newKeys.delete(key));
+): Promise<SourceRead> {
+	const { store } = runtime;
+	const startedAt = Date.now();
+	const previousReadTime = store.get(readTimesAtom)[instance.id]?.[source] ?? 0;
+	const events = await EVENT_READERS[source](runtime, instance);
+	const enabledEvents = store.get(enabledEventsAtom);
+	const enabledUnseenEvents = filterUnseen(store, instance.id, source, events).filter(
+		({ kind }) => enabledEvents[EVENT_BY_KIND[kind]],
+	);
+	const trackedEvents = await applyManagerTracking(runtime, enabledUnseenEvents);
+	const candidates = trackedEvents.filter(({ isSilent }) => !isSilent);
+	const evidence = await loadPushEvidence(runtime, instance, candidates, previousReadTime);
+	const reportedKeys = events.flatMap(({ keys }) => keys);
+	return { source, startedAt, reportedKeys, candidates, evidence };
 }
 
-/** Drops the events that reach the user another way: through the relay, or as a manager's import. */
-async function removeDuplicateEvents(
-	runtime: AppRuntime,
-	instance: Instance,
-	events: InstanceEvent[],
-): Promise<InstanceEvent[]> {
-	const relayedEvents = await listRelayedEvents(runtime, instance.id);
-	const hasClientDownloads = events.some(({ kind }) => kind === "client_download");
-	const isManaged = hasClientDownloads ? await loadManagedDownloadPredicate(runtime) : null;
-	return events.filter((event) => {
-		if (event.kind === "client_download") return !isManaged?.(event.download);
-		// No webhook reports a failed download.
-		return event.kind === "failure" || !relayedEvents.includes(event.kind);
-	});
+/** False once the user has removed, disabled, muted or redirected the instance, or switched the source off. */
+function isSourceCurrent(store: Store, instance: Instance, source: EventSource): boolean {
+	const current = findInstance(store, instance.id);
+	if (current?.baseUrl !== instance.baseUrl) return false;
+	return listCheckedSources(store, current).includes(source);
+}
+
+/** Marks the events of `read` as seen. It is synchronous, so overlapping checks announce each event once. */
+function claimRead(store: Store, instanceId: string, read: SourceRead): Announcement[] {
+	const { source, startedAt, reportedKeys, candidates, evidence } = read;
+	const newKeys = claimEvents(store, instanceId, source, reportedKeys);
+	store.set(readTimesAtom, (readTimes) => ({
+		...readTimes,
+		[instanceId]: { ...readTimes[instanceId], [source]: startedAt },
+	}));
+	const newEvents = candidates.filter(({ keys }) => keys.some((key) => newKeys.has(key)));
+	// One hash can be in a manager's queue twice, and then has two events with the same keys.
+	const distinctEvents = new Map(newEvents.map((event) => [event.keys.join(), event]));
+	const announcements: Announcement[] = [];
+	for (const event of distinctEvents.values()) {
+		const announcement = claimAnnouncement(store, event, `${instanceId}/${source}`, evidence);
+		if (announcement) announcements.push(announcement);
+	}
+	return announcements;
 }
 
 async function checkInstanceEvents(runtime: AppRuntime, instance: Instance): Promise<void> {
 	const { store, dependencies } = runtime;
-	const sources = listInstanceSources(instance, store.get(enabledEventsAtom));
+	const sources = listCheckedSources(store, instance);
 	if (sources.length === 0) return;
 	// The status check selects the address that answers, and does not repeat a rejected login.
 	await checkInstance(runtime, instance.id);
 	if (getInstanceCheck(store, instance.id).status !== "online") return;
 
-	const eventLists = await Promise.all(
-		sources.map((source) => claimNewEvents(runtime, instance, source).catch(() => [])),
-	);
-	const enabledEvents = store.get(enabledEventsAtom);
-	const newEvents = eventLists.flat().filter(({ kind }) => enabledEvents[EVENT_BY_KIND[kind]]);
-	if (newEvents.length === 0) return;
-
-	const events = await removeDuplicateEvents(runtime, instance, newEvents);
-	for (const notification of createNotifications(instance, events))
+	const [reads] = await Promise.all([
+		Promise.all(sources.map((source) => readSource(runtime, instance, source).catch(() => null))),
+		learnWebhook(runtime, instance),
+	]);
+	const announcements: Announcement[] = [];
+	for (const read of reads)
+		if (read && isSourceCurrent(store, instance, read.source))
+			announcements.push(...claimRead(store, instance.id, read));
+	for (const notification of createNotifications(instance, announcements))
 		await dependencies.notifier.showNotification(notification);
 }
 
 /**
- * Shows a notification for each event that is not in SeenEvent. Calls may overlap. A failed instance
- * or source is skipped, and read again by the next call.
+ * Shows a notification for each new event that no push has announced. Calls may overlap. A failed
+ * instance or source is skipped, and read again by the next call.
  */
 export async function checkEvents(runtime: AppRuntime): Promise<void> {
 	await runtime.ready;
 	if ((await runtime.dependencies.notifier.getPermission()) !== "granted") return;
-	const instances = filterEnabled(runtime.store.get(instancesAtom));
+	const instances = runtime.store.get(instancesAtom);
 	await Promise.allSettled(instances.map((instance) => checkInstanceEvents(runtime, instance)));
 }
 

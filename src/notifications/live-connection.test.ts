@@ -2,16 +2,17 @@ import { QueryObserver } from "@tanstack/react-query";
 import NodeWebSocket from "ws";
 import { createSocketOpener } from "~/platform/socket";
 import { getAccountQuery } from "~/queries/account/account";
-import { installWebhooks } from "~/queries/account/webhooks";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
+import { instancesAtom } from "~/state/instances";
 import { activeModeAtom } from "~/state/notifications";
 import { signInTestAccount } from "../../dev/backend/test-account";
-import { fetchWebhookUrl, setUpAccountStack } from "../../dev/testing/account-stack";
+import { setUpAccountStack } from "../../dev/testing/account-stack";
 import type { MemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { waitUntil } from "../../dev/testing/wait-until";
+import { checkEvents } from "./event-check";
 import { openLiveConnection } from "./live-connection";
-import { selectMode } from "./settings";
+import { selectMode, setInstanceMuted } from "./settings";
 
 const servers = setUpAccountStack();
 let dependencies: MemoryDependencies;
@@ -79,11 +80,48 @@ test.each([
 	["a browser shows a relayed event", true, ["Grabbed by Radarr"]],
 	["a phone leaves a relayed event to its push message", false, []],
 ])("%s", async (_title, isBrowser, expectedTitles) => {
-	await enterCloudMode();
-	await installWebhooks(runtime, await fetchWebhookUrl(runtime));
+	await servers.subscribeWithInstances(runtime);
+	await servers.startCloudPush(runtime);
 	await openConnection();
 	runtime.dependencies.transport.isBrowser = isBrowser;
 	await servers.grabMovie();
 	await waitUntil(() => expect(messageCount).toBe(2));
 	expect(dependencies.notifier.notifications.map(({ title }) => title)).toEqual(expectedTitles);
+});
+
+describe("in a browser", () => {
+	const listTitles = () => dependencies.notifier.notifications.map(({ title }) => title);
+
+	beforeEach(async () => {
+		dependencies.notifier.push = undefined;
+		await servers.subscribeWithInstances(runtime);
+		await servers.startCloudPush(runtime);
+	});
+
+	async function relayGrab() {
+		await openConnection();
+		runtime.dependencies.transport.isBrowser = true;
+		await servers.grabMovie();
+		await waitUntil(() => expect(messageCount).toBe(2));
+	}
+
+	test("a check does not repeat a relayed event", async () => {
+		await relayGrab();
+		const [relayed] = dependencies.notifier.notifications;
+		await checkEvents(runtime);
+		expect(dependencies.notifier.notifications).toEqual([relayed]);
+	});
+
+	test("a check announces an event that was relayed while the tab was closed", async () => {
+		await servers.grabMovie();
+		await checkEvents(runtime);
+		expect(listTitles()).toEqual(["Grabbed by Radarr"]);
+	});
+
+	test("a relayed event of a muted instance is not shown", async () => {
+		for (const { id } of runtime.store.get(instancesAtom))
+			await setInstanceMuted(runtime, id, true);
+		await relayGrab();
+		expect(listTitles()).toEqual([]);
+	});
 });

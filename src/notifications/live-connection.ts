@@ -1,10 +1,15 @@
 import type { BackendSchemas } from "~/api/backend/client";
 import { getLiveSocketUrl } from "~/api/backend/urls";
+import { readNotificationTarget } from "~/models/account/notification";
 import type { Socket } from "~/platform/socket";
 import { ACCOUNT_QUERY_ROOT } from "~/queries/account/backend";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { readSessionToken } from "~/state/account";
+import { findAnnouncer } from "~/state/announced-events";
 import { activeModeAtom } from "~/state/notifications";
+import { browserReceiptsAtom } from "~/state/relay";
+import { getEventIdKey } from "./announcements";
+import { mutedSendersAtom } from "./push-registration";
 
 type LiveMessage =
 	| BackendSchemas["ReadyMessage"]
@@ -12,6 +17,7 @@ type LiveMessage =
 	| BackendSchemas["NotificationMessage"];
 
 const CLOSE_UNAUTHORIZED = 4401;
+const MAX_RECEIPT_COUNT = 400;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -21,7 +27,7 @@ function getRetryDelayMs(failureCount: number): number {
 	return delayMs * (0.5 + Math.random() / 2);
 }
 
-/** After a revocation, the 401 of these requests signs the user out. */
+/** If the session was revoked, the reloading requests get 401, which signs the user out. */
 function reloadAccount({ queryClient }: AppRuntime): void {
 	queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_ROOT] });
 }
@@ -29,14 +35,25 @@ function reloadAccount({ queryClient }: AppRuntime): void {
 /** A phone gets the same event as a push message, so only a browser shows this one. */
 async function showRelayedEvent(
 	{ dependencies: { notifier, transport }, store }: AppRuntime,
-	notification: BackendSchemas["Notification"],
+	{ notification, eventIds }: BackendSchemas["NotificationMessage"],
 ): Promise<void> {
 	if (!transport.isBrowser || store.get(activeModeAtom) !== "cloud") return;
-	if ((await notifier.getPermission()) === "granted")
-		await notifier.showNotification({
-			...notification,
-			titleId: notification.titleId ?? undefined,
-		});
+	if ((await notifier.getPermission()) !== "granted") return;
+	const { id, title, body, instanceId } = notification;
+	const target = readNotificationTarget(notification);
+	const isMuted = store.get(mutedSendersAtom).includes(instanceId ?? "");
+	const wasShownByCheck =
+		eventIds.length > 0 &&
+		eventIds.every((eventId) => findAnnouncer(store, getEventIdKey(eventId)) !== null);
+	if (!target || isMuted || wasShownByCheck) return;
+	const pushedAt = new Date().toISOString();
+	store.set(browserReceiptsAtom, (receipts) =>
+		[...eventIds.map((eventId) => ({ eventId, pushedAt })), ...receipts].slice(
+			0,
+			MAX_RECEIPT_COUNT,
+		),
+	);
+	await notifier.showNotification({ ...target, id, title, body });
 }
 
 /** Keeps the account's WebSocket open until the returned function is called. */
@@ -51,11 +68,11 @@ export function openLiveConnection(runtime: AppRuntime): () => void {
 		if (isStopped) return;
 		const message: LiveMessage = JSON.parse(text);
 		if (message.type === "notification") {
-			showRelayedEvent(runtime, message.notification);
+			showRelayedEvent(runtime, message);
 			return;
 		}
 		failureCount = 0;
-		// `ready` too: the account can have changed while the socket was closed.
+		// A `ready` message reloads too, because the account can have changed while the socket was closed.
 		reloadAccount(runtime);
 	}
 

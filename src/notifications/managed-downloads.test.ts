@@ -4,6 +4,7 @@ import { connectFakes } from "../../dev/entry/connect-fakes";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import type { FakeInstanceName } from "../../dev/test-logins";
 import { launchRuntime } from "../../dev/testing/launch-runtime";
+import { completeDownload } from "../../dev/testing/manager-events";
 import {
 	createMemoryDependencies,
 	type MemoryDependencies,
@@ -25,11 +26,6 @@ async function launchDevice(...names: FakeInstanceName[]) {
 	await connectFakes(runtime, fakes.stack.url, names);
 	for (const event of NOTIFICATION_EVENTS) await setEventEnabled(runtime, event, true);
 	await checkEvents(runtime);
-}
-
-function completeDownload(download: { sizeBytes: number }) {
-	const downloadedBytes = download.sizeBytes;
-	Object.assign(download, { state: "completed", completedAt: Date.now(), downloadedBytes });
 }
 
 describe("a download that completes in a client", () => {
@@ -59,3 +55,23 @@ describe("a download that completes in a client", () => {
 		expect(dependencies.notifier.notifications).toMatchObject([{ title: expectedTitle }]);
 	});
 });
+
+test.each([
+	["sonarr", "Basalt"],
+	["listenarr", "Signal Fires"],
+] as const)(
+	"a download that completes while %s is unreachable notifies once",
+	async (name, title) => {
+		const { download } = fakes.stack.getService<FakeSonarr>(name).addDownload({ title });
+		await launchDevice(name, "qbittorrent");
+		fakes.stack.setFault(name, { type: "reset" });
+		completeDownload(download);
+		await checkEvents(runtime);
+		fakes.stack.setFault(name, null);
+		await checkEvents(runtime);
+		await checkEvents(runtime);
+		expect(dependencies.notifier.notifications).toMatchObject([
+			{ title: "Downloaded by qBittorrent" },
+		]);
+	},
+);

@@ -10,7 +10,7 @@ import { isConnectedAtom } from "~/state/instance-checks";
 import { hasInstancesAtom } from "~/state/instances";
 import { activeModeAtom } from "~/state/notifications";
 import { openLiveConnection } from "./live-connection";
-import { syncPushRegistration } from "./push-registration";
+import { mutedSendersAtom, syncPushRegistration } from "./push-registration";
 
 const readFocusState = () => focusManager.isFocused();
 
@@ -24,11 +24,12 @@ export function useAccountSync(): void {
 	const accountUid = useAtomValue(accountAtom)?.uid;
 	const isSynced = useAtomValue(hasInstancesAtom) && accountUid !== undefined;
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
+	const mutedSendersKey = JSON.stringify(useAtomValue(mutedSendersAtom));
 	const isConnected = useAtomValue(isConnectedAtom);
 	const isInForeground = useSyncExternalStore(focusManager.subscribe, readFocusState);
 	const isActive = isInForeground && isConnected;
 
-	// These observers make the WebSocket's invalidations reload both.
+	// An invalidated query is refetched only while it has an observer.
 	useQuery({ ...getAccountQuery(runtime), enabled: isSynced });
 	useQuery({ ...getRelayQuery(runtime), enabled: isCloud });
 
@@ -45,10 +46,10 @@ export function useAccountSync(): void {
 		return billing.watchPurchases(submitUnfinishedPurchases);
 	}, [runtime, billing, accountUid, isActive]);
 
-	// biome-ignore lint/correctness/useExhaustiveDependencies: the sync reads the account and the mode from the store.
+	// biome-ignore lint/correctness/useExhaustiveDependencies: the sync reads the account, the mode and the muted senders from the store.
 	useEffect(() => {
 		if (!isActive) return;
 		syncPushRegistration(runtime);
 		return notifier.push?.watchToken(() => syncPushRegistration(runtime));
-	}, [runtime, notifier, isActive, accountUid, isCloud]);
+	}, [runtime, notifier, isActive, accountUid, isCloud, mutedSendersKey]);
 }

@@ -1,6 +1,7 @@
 import { diagnosticsLogAtom } from "~/privacy/diagnostics/log";
 import { accountAtom } from "~/state/account";
 import { lastAddChoicesAtom } from "~/state/add-choices";
+import { announcedEventsAtom } from "~/state/announced-events";
 import { byteUnitSystemAtom, themePreferenceAtom } from "~/state/appearance";
 import { certificatePinsAtom } from "~/state/certificate-pins";
 import { damagedValuesAtom } from "~/state/damaged-values";
@@ -16,17 +17,26 @@ import {
 	dismissedLapseAtom,
 	enabledEventsAtom,
 	hasPushTokenAtom,
+	mutedInstanceIdsAtom,
 	selectedModeAtom,
 } from "~/state/notifications";
 import { pauseAllRecordsAtom } from "~/state/pause-all";
 import { queueSortAtom, seedingSortAtom, trackerRulesAtom } from "~/state/queue";
-import { seenEventsAtom } from "~/state/seen-events";
+import {
+	browserReceiptsAtom,
+	knownWebhooksAtom,
+	pushEndedAtAtom,
+	unsentChangesAtom,
+} from "~/state/relay";
+import { readTimesAtom, seenEventsAtom } from "~/state/seen-events";
 import { storedStaleMarksAtom } from "~/state/stale-marks";
 import { clearSettingsAtom, type StoredAtom } from "~/state/stored-atom";
 
 /** Every value of the settings store, in alphabetical order. A test fails when one is missing. */
 export const STORED_ATOMS = [
 	accountAtom,
+	announcedEventsAtom,
+	browserReceiptsAtom,
 	byteUnitSystemAtom,
 	certificatePinsAtom,
 	dashboardLayoutAtom,
@@ -40,16 +50,21 @@ export const STORED_ATOMS = [
 	hasPushTokenAtom,
 	instanceChecksAtom,
 	instancesAtom,
+	knownWebhooksAtom,
 	lastAddChoicesAtom,
 	libraryChoicesAtom,
+	mutedInstanceIdsAtom,
 	pauseAllRecordsAtom,
+	pushEndedAtAtom,
 	queueSortAtom,
+	readTimesAtom,
 	seedingSortAtom,
 	seenEventsAtom,
 	selectedModeAtom,
 	storedStaleMarksAtom,
 	themePreferenceAtom,
 	trackerRulesAtom,
+	unsentChangesAtom,
 ] as StoredAtom<unknown>[];
 
 /** Empties the settings store, except for the values that set `isKeptOnErase`. */

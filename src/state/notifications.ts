@@ -1,5 +1,5 @@
 import { atom } from "jotai";
-import { boolean, object, string } from "yup";
+import { array, boolean, object, string } from "yup";
 import type { EnabledEvents, NotificationMode } from "~/models/account/notification";
 import { accountAtom } from "./account";
 import type { Store } from "./dependencies";
@@ -13,9 +13,17 @@ export const enabledEventsAtom = createStoredAtom<EnabledEvents>({
 	schema: object({
 		grab: boolean().required(),
 		download: boolean().required(),
+		attention: boolean().required(),
 		health: boolean().required(),
+		requests: boolean().required(),
 	}),
-	defaultValue: { grab: false, download: false, health: false },
+	defaultValue: { grab: false, download: false, attention: false, health: false, requests: false },
+	// In release 1 the health switch also covered failed downloads.
+	migrate: (events: Partial<EnabledEvents>) => ({
+		attention: events.health ?? false,
+		requests: false,
+		...events,
+	}),
 	inventoryId: "preferences",
 	isCopied: false,
 });
@@ -32,6 +40,30 @@ export function setEnabledEvents(store: Store, events: EnabledEvents): void {
 	store.set(enabledEventsAtom, events);
 	keepSeenSources(store, listRequiredSources(events));
 }
+
+/** The instances whose events this device does not show. */
+export const mutedInstanceIdsAtom = createStoredAtom<string[]>({
+	key: "mutedInstanceIds",
+	schema: array(string().required()),
+	defaultValue: [],
+	inventoryId: "preferences",
+	isCopied: false,
+});
+
+export function removeMutedInstance(store: Store, instanceId: string): void {
+	const mutedIds = store.get(mutedInstanceIdsAtom);
+	if (mutedIds.includes(instanceId))
+		store.set(
+			mutedInstanceIdsAtom,
+			mutedIds.filter((id) => id !== instanceId),
+		);
+}
+
+/** Whether the account has or had Pro, so that instances can have its webhook. */
+export const hasSubscribedAtom = atom((get) => {
+	const account = get(accountAtom);
+	return Boolean(account?.isPro || account?.proExpiresAt);
+});
 
 /**
  * The mode that the user selected. It is kept when the subscription expires, so that cloud push

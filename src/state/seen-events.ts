@@ -1,13 +1,25 @@
-import { array } from "yup";
+import { array, number } from "yup";
 import type { EnabledEvents } from "~/models/account/notification";
 import { HOUR_MS } from "~/models/duration";
+import { removeAnnouncements } from "./announced-events";
 import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 import { createRecordSchema } from "./stored-value";
 
-const EVENT_SOURCES = ["history", "downloads", "health"] as const;
+const EVENT_SOURCES = [
+	"history",
+	"queue",
+	"downloads",
+	"health",
+	"disks",
+	"requests",
+	"issues",
+] as const;
 
 export type EventSource = (typeof EVENT_SOURCES)[number];
+
+/** `stalls` holds the downloads that are stalled now, which become events only after a delay. */
+type RowSet = EventSource | "stalls";
 
 export type SeenEvent = {
 	eventKey: string;
@@ -19,14 +31,19 @@ export type SeenEvent = {
 
 export const MAX_SEEN_EVENTS_PER_SOURCE = 400;
 
-/** An event that returns within this time is not new, which debounces a flapping health check. */
-const RETENTION_MS: Record<EventSource, number> = {
+/** How long a row outlasts its event. An event that returns within this time is not new. */
+const RETENTION_MS: Record<RowSet, number> = {
 	history: 24 * HOUR_MS,
+	queue: 24 * HOUR_MS,
 	downloads: 24 * HOUR_MS,
 	health: HOUR_MS,
+	disks: 24 * HOUR_MS,
+	requests: 24 * HOUR_MS,
+	issues: 24 * HOUR_MS,
+	stalls: 0,
 };
 
-type RowsBySource = Partial<Record<EventSource, SeenEvent[]>>;
+type RowsBySource = Partial<Record<RowSet, SeenEvent[]>>;
 
 /** By instance id. A source is absent until it has been read once. */
 export const seenEventsAtom = createStoredAtom<Record<string, RowsBySource>>({
@@ -38,32 +55,60 @@ export const seenEventsAtom = createStoredAtom<Record<string, RowsBySource>>({
 	isRecoverable: true,
 });
 
-/**
- * The sources to read for the enabled events. `health` needs `history` too, because a failed
- * download is a health event.
- */
-export function listRequiredSources({ grab, download, health }: EnabledEvents): EventSource[] {
-	const isRequired = { history: grab || download || health, downloads: download, health };
+/** When the last successful read of each source started, by instance id, in milliseconds since the epoch. */
+export const readTimesAtom = createStoredAtom<Record<string, Partial<Record<EventSource, number>>>>(
+	{
+		key: "eventReadTimes",
+		schema: createRecordSchema(createRecordSchema(number())),
+		defaultValue: {},
+		inventoryId: "seen_events",
+		isCopied: false,
+		isRecoverable: true,
+	},
+);
+
+export function listRequiredSources(events: EnabledEvents): EventSource[] {
+	const { grab, download, attention, health, requests } = events;
+	const isRequired: Record<EventSource, boolean> = {
+		history: grab || download || attention,
+		queue: attention,
+		downloads: download || attention,
+		health,
+		disks: attention,
+		requests,
+		issues: requests,
+	};
 	return EVENT_SOURCES.filter((source) => isRequired[source]);
 }
 
+/** The rows that have not expired. Undefined before the first read of the source. */
+export function listSeenEvents(
+	store: Store,
+	instanceId: string,
+	rowSet: RowSet,
+): SeenEvent[] | undefined {
+	const now = Date.now();
+	const rows = store.get(seenEventsAtom)[instanceId]?.[rowSet];
+	return rows?.filter(({ expiresAt }) => (expiresAt ?? Number.POSITIVE_INFINITY) > now);
+}
+
 export function getSeenKeys(store: Store, instanceId: string, source: EventSource): Set<string> {
-	return new Set(store.get(seenEventsAtom)[instanceId]?.[source]?.map(({ eventKey }) => eventKey));
+	return new Set(listSeenEvents(store, instanceId, source)?.map(({ eventKey }) => eventKey));
 }
 
 /**
- * Records the events that `source` reports now, newest first, and returns the keys of the new ones:
+ * Records the events that `rowSet` reports now, newest first, and returns the keys of the new ones:
  * none at the first read. It is synchronous, so overlapping checks cannot both claim one event.
  */
 export function claimEvents(
 	store: Store,
 	instanceId: string,
-	source: EventSource,
+	rowSet: RowSet,
 	eventKeys: string[],
 ): Set<string> {
 	const now = Date.now();
-	const storedRows = store.get(seenEventsAtom)[instanceId]?.[source];
-	const liveRows = (storedRows ?? []).filter(({ expiresAt }) => (expiresAt ?? Infinity) > now);
+	const storedRows = store.get(seenEventsAtom)[instanceId]?.[rowSet];
+	const liveRows = listSeenEvents(store, instanceId, rowSet) ?? [];
 	const seenTimes = new Map(liveRows.map(({ eventKey, seenAt }) => [eventKey, seenAt]));
 	const reportedKeys = new Set(eventKeys.slice(0, MAX_SEEN_EVENTS_PER_SOURCE));
 
@@ -75,12 +120,12 @@ export function claimEvents(
 		})),
 		...liveRows
 			.filter(({ eventKey }) => !reportedKeys.has(eventKey))
-			.map((row) => ({ ...row, expiresAt: row.expiresAt ?? now + RETENTION_MS[source] })),
+			.map((row) => ({ ...row, expiresAt: row.expiresAt ?? now + RETENTION_MS[rowSet] })),
 	].slice(0, MAX_SEEN_EVENTS_PER_SOURCE);
 	if (JSON.stringify(rows) !== JSON.stringify(storedRows))
 		store.set(seenEventsAtom, (all) => ({
 			...all,
-			[instanceId]: { ...all[instanceId], [source]: rows },
+			[instanceId]: { ...all[instanceId], [rowSet]: rows },
 		}));
 
 	return new Set(storedRows ? [...reportedKeys].filter((key) => !seenTimes.has(key)) : []);
@@ -88,13 +133,17 @@ export function claimEvents(
 
 export function removeSeenEvents(store: Store, instanceId: string): void {
 	const { [instanceId]: removed, ...remaining } = store.get(seenEventsAtom);
-	if (removed) store.set(seenEventsAtom, remaining);
+	if (!removed) return;
+	store.set(seenEventsAtom, remaining);
+	store.set(readTimesAtom, ({ [instanceId]: _removed, ...readTimes }) => readTimes);
+	removeAnnouncements(store, instanceId);
 }
 
 /** Removes the rows of every other source, whose next read then counts as the first. */
 export function keepSeenSources(store: Store, sources: EventSource[]): void {
+	const rowSets: RowSet[] = sources.includes("downloads") ? [...sources, "stalls"] : sources;
 	const filterSources = (rows: RowsBySource): RowsBySource =>
-		Object.fromEntries(sources.map((source) => [source, rows[source]]));
+		Object.fromEntries(rowSets.map((rowSet) => [rowSet, rows[rowSet]]));
 	store.set(seenEventsAtom, (all) =>
 		Object.fromEntries(Object.entries(all).map(([id, rows]) => [id, filterSources(rows)])),
 	);

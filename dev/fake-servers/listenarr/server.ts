@@ -1,4 +1,5 @@
 import { Hono } from "hono";
+import type { WebhookWire } from "~/api/listenarr/webhook-wire-types";
 import { createArtworkRoutes } from "../catalog/artwork";
 import type { FakeContext, FakeService } from "../fake-service";
 import type { FakeEvent } from "../manager/activity";
@@ -9,17 +10,9 @@ import { createEditRoutes } from "./edit-routes";
 import { createLibraryRoutes } from "./library-routes";
 import { BOOK_DOWNLOADS, BOOK_LIBRARY } from "./seed";
 
-type FakeWebhook = {
-	id: string;
-	name: string;
-	url: string;
-	triggers: string[];
-	isEnabled: boolean;
-};
-
 export type FakeListenarr = FakeService &
 	ManagerState & {
-		settings: { version: number; outputPath: string; webhooks: FakeWebhook[] };
+		settings: { version: number; outputPath: string; webhooks: WebhookWire[] };
 		/** Off by default, as in Listenarr: a GET then accepts any key. */
 		setLoginRequired(isRequired: boolean): void;
 	};
@@ -32,14 +25,18 @@ const KEYLESS_PATHS = [
 const DISK = { label: "media", path: "/data", totalBytes: 16e12, freeBytes: 5.4e12 };
 const WEB_PAGE = "<!doctype html><html><head><title>Listenarr</title></head><body></body></html>";
 
-function postMessage({ url }: FakeWebhook, content: string): Promise<boolean> {
-	return postWebhook(url, { content, username: "Listenarr" }, "Listenarr");
+type Message = { content: string; embeds?: { title: string }[] };
+
+function postMessage({ url }: WebhookWire, message: Message): Promise<boolean> {
+	return postWebhook(url, { ...message, username: "Listenarr" }, "Listenarr");
 }
 
-function createMessage({ event, release }: FakeEvent): { trigger: string; content: string } {
+function createMessage({ event, release }: FakeEvent): Message & { trigger: string } {
 	const { title, credit } = release.title.catalog;
-	if (event === "grabbed")
-		return { trigger: "book-downloading", content: `${title} by ${credit} is downloading` };
+	if (event === "grabbed") {
+		const content = `${title} by ${credit} is downloading`;
+		return { trigger: "book-downloading", content, embeds: [{ title }] };
+	}
 	const trigger = event === "imported" ? "book-completed" : "Failed";
 	return { trigger, content: `[${trigger}]` };
 }
@@ -55,11 +52,11 @@ export function createFakeListenarr(context: FakeContext): FakeListenarr {
 	let isLoginRequired = false;
 
 	state.activity.publishEvent = async (event) => {
-		const { trigger, content } = createMessage(event);
+		const { trigger, ...message } = createMessage(event);
 		const targets = settings.webhooks.filter(
 			({ isEnabled, triggers }) => isEnabled && triggers.includes(trigger),
 		);
-		await Promise.all(targets.map((webhook) => postMessage(webhook, content)));
+		await Promise.all(targets.map((webhook) => postMessage(webhook, message)));
 	};
 
 	const app = new Hono();
@@ -100,7 +97,7 @@ export function createFakeListenarr(context: FakeContext): FakeListenarr {
 	api.post("/diagnostics/test-notification", async ({ req, json }) => {
 		const { webhookId, trigger } = await req.json();
 		const webhook = settings.webhooks.find(({ id }) => id === webhookId);
-		if (webhook) await postMessage(webhook, `[${trigger}]`);
+		if (webhook) await postMessage(webhook, { content: `[${trigger}]` });
 		return json({ success: true });
 	});
 	api.route("/", createLibraryRoutes(context, state));

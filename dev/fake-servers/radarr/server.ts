@@ -32,7 +32,7 @@ export function createFakeRadarr(context: FakeContext): FakeRadarr {
 			appName: "Radarr",
 			apiVersion: "v3",
 			defaultVersion: "7.2.0.11156",
-			eventFlags: ["onGrab", "onDownload", "onUpgrade"],
+			eventFlags: ["onGrab", "onDownload", "onUpgrade", "onManualInteractionRequired"],
 		},
 		resource: "movie",
 		externalIdKey: "tmdbId",

@@ -1,4 +1,5 @@
 import type { FakeContext } from "../fake-service";
+import { formatDownloadId, type TrackedDownload } from "../manager/activity";
 import type { ManagerState } from "../manager/fake-manager";
 import { createBacklogRoutes } from "./backlog-routes";
 import { createServarrBase, type ServarrBase } from "./base";
@@ -23,6 +24,8 @@ export type FakeServarrManager = ServarrBase &
 	ManagerState & {
 		/** Every accepted command, oldest first. */
 		commands: FakeCommand[];
+		/** Completes the download without importing it. Resolves when the webhooks are delivered. */
+		blockImport(tracked: TrackedDownload): Promise<void>;
 		releaseMappings: ReleaseMappings;
 		/** The records are live: changing one changes the fake. */
 		indexers: FakeManagerIndexer[];
@@ -53,5 +56,27 @@ export function createFakeServarrManager(
 		for (const [flag, payload] of definition.createWebhookPayloads(event))
 			await base.notifications.publishEvent([flag], payload);
 	};
-	return { ...base, ...state, commands, releaseMappings, indexers };
+
+	async function blockImport(tracked: TrackedDownload): Promise<void> {
+		const { download, release } = tracked;
+		tracked.isImportBlocked = true;
+		Object.assign(download, {
+			state: "completed",
+			completedAt: Date.now(),
+			downloadedBytes: download.sizeBytes,
+		});
+		const grab = {
+			event: "grabbed",
+			release,
+			downloadId: formatDownloadId(download),
+			firstRecordId: 0,
+			occurredAt: Date.now(),
+		} as const;
+		const [, grabPayload] = definition.createWebhookPayloads(grab)[0] ?? [];
+		const eventType =
+			definition.resource === "artist" ? "ImportFailure" : "ManualInteractionRequired";
+		await base.notifications.publishEvent([`on${eventType}`], { ...grabPayload, eventType });
+	}
+
+	return { ...base, ...state, blockImport, commands, releaseMappings, indexers };
 }

@@ -1,27 +1,22 @@
 import { Hono } from "hono";
+import type { NotificationWire } from "~/api/servarr/wire/notifications";
 import { createValidationError, getById } from "./errors";
 import { postWebhook } from "./webhook-delivery";
-
-type FakeNotification = {
-	id: number;
-	name: string;
-	implementation: string;
-	fields: { name: string; value?: unknown }[];
-	[flag: string]: unknown;
-};
 
 type Sender = { appName: string; instanceName: string; version: string; eventFlags: string[] };
 
 /** The connections under Settings > Connect. */
 export class NotificationStore {
-	items: FakeNotification[] = [];
+	items: NotificationWire[] = [];
 	private nextId = 1;
 
 	constructor(private readonly sender: Sender) {}
 
 	/** Posts `payload` to every webhook that has all of `flags` set. */
 	async publishEvent(flags: string[], payload: object): Promise<void> {
-		const targets = this.items.filter((item) => flags.every((flag) => item[flag] === true));
+		const targets = this.items.filter((item) =>
+			flags.every((flag) => item[flag as keyof NotificationWire] === true),
+		);
 		await Promise.all(targets.map((item) => this.postPayload(item, payload)));
 	}
 
@@ -34,14 +29,14 @@ export class NotificationStore {
 				return context.json({});
 			})
 			.post("/", async (context) => {
-				const item: FakeNotification = { ...(await context.req.json()), id: this.nextId++ };
+				const item: NotificationWire = { ...(await context.req.json()), id: this.nextId++ };
 				await this.validateItem(item, true);
 				this.items.push(item);
 				return context.json(item, 201);
 			})
 			.put("/:id", async (context) => {
 				const stored = getById(this.items, context.req.param("id"));
-				const item: FakeNotification = { ...(await context.req.json()), id: stored.id };
+				const item: NotificationWire = { ...(await context.req.json()), id: stored.id };
 				await this.validateItem(item, context.req.query("forceSave") !== "true");
 				this.items[this.items.indexOf(stored)] = item;
 				return context.json(item, 202);
@@ -67,7 +62,7 @@ export class NotificationStore {
 		};
 	}
 
-	private async validateItem(item: FakeNotification, shouldTest: boolean): Promise<void> {
+	private async validateItem(item: NotificationWire, shouldTest: boolean): Promise<void> {
 		const name = item.name.toLowerCase();
 		if (this.items.some((other) => other.id !== item.id && other.name.toLowerCase() === name))
 			throw createValidationError("Name", "Should be unique");
@@ -75,7 +70,7 @@ export class NotificationStore {
 			throw createValidationError("Url", "Unable to send test message");
 	}
 
-	private postPayload(item: FakeNotification, payload: object): Promise<boolean> {
+	private postPayload(item: NotificationWire, payload: object): Promise<boolean> {
 		const { appName, instanceName, version } = this.sender;
 		const url = String(item.fields.find(({ name }) => name === "url")?.value);
 		const body = { ...payload, instanceName, applicationUrl: "" };

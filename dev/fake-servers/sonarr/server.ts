@@ -45,7 +45,7 @@ function createDefinition(context: FakeContext, library: FakeLibrary): ServarrDe
 				"onGrab",
 				"onDownload",
 				"onUpgrade",
-				...(isVersion3 ? [] : ["onImportComplete"]),
+				...(isVersion3 ? [] : ["onImportComplete", "onManualInteractionRequired"]),
 			],
 		},
 		resource: "series",

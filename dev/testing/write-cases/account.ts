@@ -86,11 +86,14 @@ export const WRITE_CASES: WriteCase[] = [
 		isSignedIn: true,
 		requestPattern: /^DELETE .*\/account /,
 		prepare: async (context) =>
-			prepareRepeatable(() => runWrite(context.runtime, deleteAccountWrite, undefined), {
-				readService: await watchSessionCount(context),
-				before: 1,
-				after: "no account",
-			}),
+			prepareRepeatable(
+				() => runWrite(context.runtime, deleteAccountWrite, { webhookInstanceIds: [] }),
+				{
+					readService: await watchSessionCount(context),
+					before: 1,
+					after: "no account",
+				},
+			),
 	},
 	{
 		write: revokeSessionWrite,

@@ -9,21 +9,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from cuestack.config import Settings
 from cuestack.relay.events import hash_event_id
 from cuestack.relay.models import DeliveryReceipt, OutboxEntry
-from cuestack.relay.schemas import ClaimRequest, PushReceipt
+from cuestack.relay.schemas import ClaimRequest, ClaimResponse, PushReceipt
 
 
 async def claim_events(
     db: AsyncSession, settings: Settings, session_id: UUID, request: ClaimRequest, is_pro: bool
-) -> list[PushReceipt]:
+) -> ClaimResponse:
     """Return the pushes that the device has had, and cancel the pushes of the other events."""
     ids_by_hmac = {hash_event_id(settings, event_id): event_id for event_id in request.event_ids}
-    await db.execute(
-        delete(OutboxEntry).where(
+    cancelled_hmacs = await db.scalars(
+        delete(OutboxEntry)
+        .where(
             OutboxEntry.session_id == session_id,
             OutboxEntry.event_hmacs.overlap(list(ids_by_hmac)),
             OutboxEntry.event_hmacs.contained_by(list(ids_by_hmac)),
         )
+        .returning(OutboxEntry.event_hmacs)
     )
+    cancelled_ids = [ids_by_hmac[digest] for digests in cancelled_hmacs for digest in digests]
     pushes = await db.scalars(
         select(DeliveryReceipt).where(
             DeliveryReceipt.session_id == session_id,
@@ -44,4 +47,4 @@ async def claim_events(
             for event_hmac, event_id in ids_by_hmac.items()
             if event_id not in pushed_ids
         )
-    return receipts
+    return ClaimResponse(receipts=receipts, cancelled_event_ids=cancelled_ids)

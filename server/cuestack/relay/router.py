@@ -139,9 +139,7 @@ async def claim_unpushed_events(
     await lock_session(db, session)
     account = await get_account(db, session.account_uid)
     await enforce_rate_limit(db, settings, RateLimit.CLAIMS_PER_ACCOUNT_PER_HOUR, str(account.uid))
-    return ClaimResponse(
-        receipts=await claim_events(db, settings, session.id, body, account.is_pro)
-    )
+    return await claim_events(db, settings, session.id, body, account.is_pro)
 
 
 @router.post("/relay/test", responses=QUEUED_RESPONSE)

@@ -72,3 +72,6 @@ class PushReceipt(CamelModel):
 
 class ClaimResponse(CamelModel):
     receipts: list[PushReceipt]
+    cancelled_event_ids: list[UUID] = Field(
+        description="The events that were in the outbox. An attempt in progress can still succeed"
+    )

@@ -1,30 +1,29 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { SERVICES } from "~/api/registry";
+import { WebhookRemovalSheet } from "~/components/account/webhook-removal-sheet";
 import { ServiceIcon } from "~/components/instances/service-icon";
-import { Notice } from "~/primitives/notice";
-import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
-import { supportsWebhooks } from "~/queries/account/webhooks";
 import type { InstanceSettings } from "~/queries/instances/instance-changes";
-import { accountAtom } from "~/state/account";
+import { instancesAtom } from "~/state/instances";
 
-type DeleteSheetProps = { settings: InstanceSettings; onConfirm(): void };
+type DeleteSheetProps = {
+	instanceId: string;
+	settings: InstanceSettings;
+	onConfirm(removesWebhook: boolean): void;
+};
 
-export function DeleteSheet({ settings, onConfirm }: DeleteSheetProps) {
+export function DeleteSheet({ instanceId, settings, onConfirm }: DeleteSheetProps) {
 	const { t } = useTranslation();
-	const isPro = useAtomValue(accountAtom)?.isPro ?? false;
-	const service = SERVICES[settings.type].label;
+	const instances = useAtomValue(instancesAtom).filter(({ id }) => id === instanceId);
 	return (
-		<ConfirmSheet
+		<WebhookRemovalSheet
 			title={t("instances.delete.title", { name: settings.name })}
 			leading={<ServiceIcon type={settings.type} size={40} />}
-			message={t("instances.delete.message", { service })}
+			message={t("instances.delete.message", { service: SERVICES[settings.type].label })}
 			confirmLabel={t("common.delete")}
-			onConfirm={onConfirm}
-		>
-			{isPro && supportsWebhooks(settings) && (
-				<Notice tone="neutral" message={t("instances.webhookNote", { service })} />
-			)}
-		</ConfirmSheet>
+			instances={instances}
+			keptNote={t("notifications.removal.keptAfterDeletion")}
+			onConfirm={(webhookInstanceIds) => onConfirm(webhookInstanceIds.length > 0)}
+		/>
 	);
 }

@@ -121,7 +121,7 @@ test("switches an instance off", async () => {
 	expect(await screen.findByRole("button", { name: "Sonarr, Switched off" })).toBeOnTheScreen();
 });
 
-test("warns about the webhook before it switches an instance off in cloud mode", async () => {
+test("offers to remove the webhook before it switches an instance off in cloud mode", async () => {
 	const { runtime } = await renderApp("/instances", {
 		fakes: ["sonarr"],
 		overrides: { backend: { url: null } },
@@ -131,7 +131,9 @@ test("warns about the webhook before it switches an instance off in cloud mode",
 		runtime.store.set(selectedModeAtom, "cloud");
 	});
 	fireEvent(await screen.findByLabelText("Use Sonarr"), "valueChange", false);
-	expect(await screen.findByText(/webhook in Sonarr keeps sending/)).toBeOnTheScreen();
+	const option = await screen.findByRole("checkbox", { name: "Remove the cloud push webhook" });
+	expect(option).toBeChecked();
+	fireEvent.press(option);
 	await pressButton("Switch off");
 	expect(await screen.findByRole("button", { name: "Sonarr, Switched off" })).toBeOnTheScreen();
 });

@@ -117,8 +117,9 @@ export function InstanceForm({ instanceId, initialDraft }: InstanceFormProps) {
 			onPress={() =>
 				openSheet(
 					<DeleteSheet
+						instanceId={instanceId}
 						settings={initialDraft.settings}
-						onConfirm={() => deletion.send({ id: instanceId })}
+						onConfirm={(removesWebhook) => deletion.send({ id: instanceId, removesWebhook })}
 					/>,
 				)
 			}

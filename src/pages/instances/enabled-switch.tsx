@@ -1,43 +1,41 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
-import { SERVICES } from "~/api/registry";
+import { WebhookRemovalSheet } from "~/components/account/webhook-removal-sheet";
 import { ServiceIcon } from "~/components/instances/service-icon";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
-import { Notice } from "~/primitives/notice";
-import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Switch } from "~/primitives/switch";
 import { supportsWebhooks } from "~/queries/account/webhooks";
 import { setInstanceEnabledWrite } from "~/queries/instances/instance-writes";
 import { useWrite } from "~/queries/use-write";
-import { activeModeAtom } from "~/state/notifications";
+import { hasSubscribedAtom } from "~/state/notifications";
+import { knownWebhooksAtom } from "~/state/relay";
 
-/** In cloud mode it asks before disabling an instance, because the instance's webhook keeps sending. */
+/** Before it disables an instance that may have the account's webhook, it offers to remove that. */
 export function EnabledSwitch({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const disabledReason = useWriteDisabledReason();
 	const { openSheet } = useSheet();
 	const { id, type, name, enabled } = instance;
-	const canSendPush = useAtomValue(activeModeAtom) === "cloud" && supportsWebhooks(instance);
-	const { send } = useWrite(setInstanceEnabledWrite);
+	const hasSubscribed = useAtomValue(hasSubscribedAtom);
+	const isWebhookAbsent = useAtomValue(knownWebhooksAtom)[id]?.isPresent === false;
+	const mayHaveWebhook = hasSubscribed && supportsWebhooks(instance) && !isWebhookAbsent;
+	const { send, isPending } = useWrite(setInstanceEnabledWrite);
 	const setEnabled = (isOn: boolean) => send({ id, enabled: isOn });
 
 	function confirmDisabling(): void {
 		openSheet(
-			<ConfirmSheet
+			<WebhookRemovalSheet
 				title={t("instances.disable.title", { name })}
 				leading={<ServiceIcon type={type} size={40} />}
 				message={t("instances.disable.message")}
 				confirmLabel={t("instances.disable.confirm")}
 				isDestructive={false}
-				onConfirm={() => setEnabled(false)}
-			>
-				<Notice
-					tone="neutral"
-					message={t("instances.webhookNote", { service: SERVICES[type].label })}
-				/>
-			</ConfirmSheet>,
+				instances={[instance]}
+				keptNote={t("notifications.removal.keptWhileOff")}
+				onConfirm={(ids) => send({ id, enabled: false, removesWebhook: ids.length > 0 })}
+			/>,
 		);
 	}
 
@@ -45,8 +43,8 @@ export function EnabledSwitch({ instance }: { instance: Instance }) {
 		<Switch
 			label={t("instances.list.enable", { name })}
 			isOn={enabled}
-			disabled={disabledReason !== null}
-			onChange={(isOn) => (canSendPush && !isOn ? confirmDisabling() : setEnabled(isOn))}
+			disabled={disabledReason !== null || isPending}
+			onChange={(isOn) => (mayHaveWebhook && !isOn ? confirmDisabling() : setEnabled(isOn))}
 		/>
 	);
 }

@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { BackendErrorNotice } from "~/components/account/backend-error-notice";
@@ -7,10 +6,11 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { getPermissionQuery } from "~/notifications/settings";
 import { getRelayQuery } from "~/queries/account/relay";
+import { useIsVisible } from "~/queries/use-is-visible";
 import { useRuntime } from "~/runtime/app-runtime";
-import { accountAtom } from "~/state/account";
-import { activeModeAtom } from "~/state/notifications";
+import { activeModeAtom, hasSubscribedAtom } from "~/state/notifications";
 import { EventSwitches } from "./event-switches";
+import { InstanceSwitches } from "./instance-switches";
 import { LapseReminder } from "./lapse-reminder";
 import { ModeChoice } from "./mode-choice";
 import { PermissionNotice } from "./permission-notice";
@@ -21,12 +21,12 @@ import { RemainingWebhooks, WebhookSetup } from "./webhook-list";
 export function NotificationsPage() {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const subscribed = useIsFocused();
+	const subscribed = useIsVisible();
 	const isCloud = useAtomValue(activeModeAtom) === "cloud";
-	const hasSubscribed = Boolean(useAtomValue(accountAtom)?.proExpiresAt);
+	const hasSubscribed = useAtomValue(hasSubscribedAtom);
 	const permission = useQuery({ ...getPermissionQuery(runtime), subscribed }).data;
 	const relay = useQuery({ ...getRelayQuery(runtime), subscribed, enabled: hasSubscribed });
-	const isBlocked = permission === "denied" || permission === "unsupported";
+	const isPermissionDenied = permission === "denied" || permission === "unsupported";
 	const webhookUrl = relay.data?.webhookUrl;
 	return (
 		<Screen title={t("navigation.notifications")}>
@@ -40,16 +40,17 @@ export function NotificationsPage() {
 						onRetry={relay.refetch}
 					/>
 				)}
-				<EventSwitches isBlocked={isBlocked} />
-				<ModeChoice isBlocked={isBlocked} />
-				{webhookUrl &&
+				<EventSwitches isPermissionDenied={isPermissionDenied} />
+				<ModeChoice isPermissionDenied={isPermissionDenied} />
+				{relay.data &&
 					(isCloud ? (
-						<WebhookSetup webhookUrl={webhookUrl} />
+						<WebhookSetup endpoint={relay.data} />
 					) : (
-						<RemainingWebhooks webhookUrl={webhookUrl} />
+						<RemainingWebhooks endpoint={relay.data} />
 					))}
+				{!isPermissionDenied && <InstanceSwitches />}
 				{isCloud && (webhookUrl || !relay.error) && <WebhookAddress webhookUrl={webhookUrl} />}
-				<TestButton isBlocked={isBlocked} />
+				<TestButton isPermissionDenied={isPermissionDenied} />
 			</ScreenScroll>
 		</Screen>
 	);

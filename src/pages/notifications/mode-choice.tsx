@@ -1,42 +1,40 @@
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { describeBackendError } from "~/i18n/describe-backend-error";
 import type { NotificationMode } from "~/models/account/notification";
+import { selectModeWrite } from "~/notifications/notification-writes";
 import { PushTokenError } from "~/notifications/push-registration";
-import { selectMode } from "~/notifications/settings";
 import { ChoiceMark, ChoiceRow } from "~/primitives/choice-row";
 import { CloudIcon, DeviceIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Spinner } from "~/primitives/spinner";
 import { showToast } from "~/primitives/toast";
+import { useWrite } from "~/queries/use-write";
 import { useRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { activeModeAtom } from "~/state/notifications";
 
-export function ModeChoice({ isBlocked }: { isBlocked: boolean }) {
+export function ModeChoice({ isPermissionDenied }: { isPermissionDenied: boolean }) {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const mode = useAtomValue(activeModeAtom);
 	const isPro = useAtomValue(accountAtom)?.isPro ?? false;
-	const { backend, transport } = runtime.dependencies;
+	const { backend, device, transport } = runtime.dependencies;
 	const hasBackend = backend.url !== null;
 	const deliveryNote = t(`notifications.note.${mode}${transport.isBrowser ? "Browser" : ""}`);
-	const selection = useMutation({
-		mutationFn: (selectedMode: NotificationMode) => selectMode(runtime, selectedMode),
-		meta: { showsOwnError: true },
-		onError: (error) => {
-			const text =
-				error instanceof PushTokenError
-					? t("notifications.pushTokenError", { returnObjects: true })
-					: describeBackendError(error);
-			showToast({ tone: "error", ...text });
-		},
-	});
-	function changeMode(selectedMode: NotificationMode): void {
-		if (selectedMode !== mode && !selection.isPending) selection.mutate(selectedMode);
+	const isIos = device.platform === "ios";
+	const selection = useWrite(selectModeWrite);
+	async function changeMode(selectedMode: NotificationMode): Promise<void> {
+		if (selectedMode === mode || selection.isPending) return;
+		const [failure] = (await selection.send(selectedMode)).failures;
+		if (!failure) return;
+		const text =
+			failure.error instanceof PushTokenError
+				? t("notifications.pushTokenError", { returnObjects: true })
+				: describeBackendError(failure.error);
+		showToast({ tone: "error", ...text });
 	}
 	const cloudRow = {
 		icon: CloudIcon,
@@ -44,7 +42,10 @@ export function ModeChoice({ isBlocked }: { isBlocked: boolean }) {
 		"aria-label": t("notifications.mode.cloud"),
 	};
 	return (
-		<RowGroup title={t("notifications.delivery")} footnote={deliveryNote}>
+		<RowGroup
+			title={t("notifications.delivery")}
+			footnote={isIos ? t("notifications.note.ios", { deliveryNote }) : deliveryNote}
+		>
 			<ChoiceRow
 				icon={DeviceIcon}
 				title={t("notifications.mode.local")}
@@ -59,7 +60,7 @@ export function ModeChoice({ isBlocked }: { isBlocked: boolean }) {
 					role="radio"
 					aria-checked={mode === "cloud"}
 					subtitle={t("notifications.mode.cloudDescription")}
-					disabled={isBlocked}
+					disabled={isPermissionDenied}
 					trailing={
 						selection.isPending ? <Spinner /> : <ChoiceMark isSelected={mode === "cloud"} />
 					}

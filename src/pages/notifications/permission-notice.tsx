@@ -13,7 +13,7 @@ export function PermissionNotice({ permission }: { permission?: NotificationPerm
 	const { notifier } = runtime.dependencies;
 	const hasEnabledEvents = useAtomValue(hasEnabledEventsAtom);
 	if (permission === undefined || permission === "granted") return null;
-	// Until a switch is on, turning one on is what asks.
+	// With every switch off, the first one that is switched on shows the permission prompt.
 	if (permission === "undetermined" && !hasEnabledEvents) return null;
 
 	const isBlockedByBrowser = permission === "denied" && !notifier.openSettings;

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -11,9 +10,14 @@ import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { rotateWebhookUrl } from "~/queries/account/webhooks";
+import {
+	installWebhooksWrite,
+	rotateWebhookUrl,
+	rotateWebhookUrlWrite,
+} from "~/queries/account/webhook-writes";
+import { usePendingInputs } from "~/queries/use-pending-inputs";
 import { useRuntime } from "~/runtime/app-runtime";
-import { copyWebhookUrl, showSetupResult } from "./webhook-feedback";
+import { copyWebhookUrl } from "./copy-webhook-url";
 
 /** `webhookUrl` is undefined while it loads. */
 export function WebhookAddress({ webhookUrl }: { webhookUrl: string | undefined }) {
@@ -21,16 +25,14 @@ export function WebhookAddress({ webhookUrl }: { webhookUrl: string | undefined 
 	const runtime = useRuntime();
 	const { openSheet } = useSheet();
 	const isOffline = useWriteDisabledReason() !== null;
-	const rotation = useMutation({
-		mutationFn: () => rotateWebhookUrl(runtime),
-		onSuccess: (failures) => showSetupResult(failures, t("notifications.webhook.rotated")),
-	});
+	const isRotating = usePendingInputs(rotateWebhookUrlWrite).length > 0;
+	const isUpdating = usePendingInputs(installWebhooksWrite).some(({ previousUrl }) => previousUrl);
 	const confirmation = (
 		<ConfirmSheet
 			title={t("notifications.webhook.rotateTitle")}
 			message={t("notifications.webhook.rotateMessage")}
 			confirmLabel={t("notifications.webhook.rotate")}
-			onConfirm={() => rotation.mutate()}
+			onConfirm={() => webhookUrl && rotateWebhookUrl(runtime, webhookUrl)}
 		/>
 	);
 	return (
@@ -53,8 +55,8 @@ export function WebhookAddress({ webhookUrl }: { webhookUrl: string | undefined 
 			<ActionRow
 				icon={RefreshIcon}
 				title={t("notifications.webhook.rotate")}
-				disabled={isOffline}
-				isBusy={rotation.isPending}
+				disabled={isOffline || !webhookUrl}
+				isBusy={isRotating || isUpdating}
 				onPress={() => openSheet(confirmation)}
 			/>
 		</RowGroup>

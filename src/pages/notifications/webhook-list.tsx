@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
@@ -10,58 +9,58 @@ import { AddIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Text } from "~/primitives/text";
-import {
-	getWebhookStateQuery,
-	installWebhooks,
-	supportsWebhooks,
-} from "~/queries/account/webhooks";
+import type { RelayEndpoint } from "~/queries/account/relay";
+import { installWebhooksWrite } from "~/queries/account/webhook-writes";
+import { getWebhookQuery, supportsWebhooks } from "~/queries/account/webhooks";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
-import { useRuntime } from "~/runtime/app-runtime";
+import { useWrite } from "~/queries/use-write";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
-import { showSetupResult } from "./webhook-feedback";
-import { WebhookRow, type WebhookStatus } from "./webhook-row";
+import { type InstanceWebhook, WebhookRow } from "./webhook-row";
 
-function useWebhookStatuses(webhookUrl: string): WebhookStatus[] {
+function useInstanceWebhooks({ webhookUrl }: RelayEndpoint): InstanceWebhook[] {
 	const { data, states } = useInstanceQueries(
 		useEnabledInstances().filter(supportsWebhooks),
-		(runtime, instanceId) => getWebhookStateQuery(runtime, instanceId, webhookUrl),
+		(runtime, instanceId) => getWebhookQuery(runtime, instanceId, webhookUrl),
 	);
 	const isConnected = useAtomValue(isConnectedAtom);
 	return states.map(({ instance, failure }, index) => {
-		const state = data[index];
+		const status = data[index];
 		// A webhook keeps working while this device is offline, so its last known state stays.
-		return { instance, state, failure: isConnected || state === undefined ? failure : null };
+		return { instance, status, failure: isConnected || status === undefined ? failure : null };
 	});
 }
 
-export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
+/** `update` when every webhook exists and some lack an event. Null when there is nothing to do. */
+function getSetupAction(webhooks: InstanceWebhook[]): "setUp" | "update" | null {
+	const states = webhooks.map(({ status }) => status?.state);
+	if (states.includes("absent")) return "setUp";
+	return states.includes("outdated") ? "update" : null;
+}
+
+export function WebhookSetup({ endpoint }: { endpoint: RelayEndpoint }) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const statuses = useWebhookStatuses(webhookUrl);
+	const webhooks = useInstanceWebhooks(endpoint);
 	const offlineReason = useWriteDisabledReason();
-	const setup = useMutation({
-		mutationFn: () => installWebhooks(runtime, webhookUrl),
-		onSuccess: (failures) => showSetupResult(failures, t("notifications.webhook.setUpDone")),
-	});
-	const needsSetup = statuses.some(({ state }) => state === "absent" || state === "outdated");
+	const setup = useWrite(installWebhooksWrite);
+	const action = getSetupAction(webhooks);
 	return (
 		<RowGroup title={t("notifications.webhook.servers")} footnote={offlineReason}>
-			{needsSetup && (
+			{action && (
 				<View style={styles.action}>
-					<Text color="secondary">{t("notifications.webhook.setUpNote")}</Text>
+					<Text color="secondary">{t(`notifications.webhook.${action}Note`)}</Text>
 					<Button
-						label={t("notifications.webhook.setUp")}
+						label={t(`notifications.webhook.${action}`)}
 						disabled={offlineReason !== null}
 						isBusy={setup.isPending}
-						onPress={() => setup.mutate()}
+						onPress={() => setup.send({})}
 					/>
 				</View>
 			)}
-			{statuses.map((status) => (
-				<WebhookRow key={status.instance.id} {...status} webhookUrl={webhookUrl} isCloud />
+			{webhooks.map((webhook) => (
+				<WebhookRow key={webhook.instance.id} {...webhook} endpoint={endpoint} isCloud />
 			))}
-			{statuses.length === 0 && (
+			{webhooks.length === 0 && (
 				<Row
 					icon={AddIcon}
 					title={t("notifications.webhook.noServers")}
@@ -74,17 +73,19 @@ export function WebhookSetup({ webhookUrl }: { webhookUrl: string }) {
 }
 
 /** The webhooks that remain after a lapse or a return to in-app checks. */
-export function RemainingWebhooks({ webhookUrl }: { webhookUrl: string }) {
+export function RemainingWebhooks({ endpoint }: { endpoint: RelayEndpoint }) {
 	const { t } = useTranslation();
-	const statuses = useWebhookStatuses(webhookUrl).filter(({ state }) => state === "installed");
-	if (statuses.length === 0) return null;
+	const webhooks = useInstanceWebhooks(endpoint).filter(
+		({ status }) => status && status.state !== "absent",
+	);
+	if (webhooks.length === 0) return null;
 	return (
 		<RowGroup
 			title={t("notifications.webhook.remaining")}
 			footnote={t("notifications.webhook.remainingNote")}
 		>
-			{statuses.map((status) => (
-				<WebhookRow key={status.instance.id} {...status} webhookUrl={webhookUrl} isCloud={false} />
+			{webhooks.map((webhook) => (
+				<WebhookRow key={webhook.instance.id} {...webhook} endpoint={endpoint} isCloud={false} />
 			))}
 		</RowGroup>
 	);

@@ -1,9 +1,10 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import type { WebhookState } from "~/api/capabilities/webhook-operations";
+import { addSenderId, type WebhookStatus } from "~/api/capabilities/webhook-operations";
 import { ServiceIcon } from "~/components/instances/service-icon";
+import { useNow } from "~/hooks/use-now";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { describeFailure } from "~/i18n/describe-failure";
+import { formatAge, joinLabels } from "~/i18n/format";
 import type { Failure } from "~/models/failure";
 import type { Instance } from "~/models/instances/instance";
 import { Icon } from "~/primitives/icon";
@@ -20,81 +21,101 @@ import { Row } from "~/primitives/row";
 import { MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Spinner } from "~/primitives/spinner";
-import { showToast } from "~/primitives/toast";
+import type { RelayEndpoint } from "~/queries/account/relay";
 import {
-	getInstanceWebhookUrl,
-	runWebhookAction,
-	type WebhookAction,
-} from "~/queries/account/webhooks";
-import { useRuntime } from "~/runtime/app-runtime";
-import { copyWebhookUrl } from "./webhook-feedback";
+	getWebhookItemKey,
+	installWebhooksWrite,
+	removeWebhookWrite,
+	testWebhookWrite,
+} from "~/queries/account/webhook-writes";
+import { createQueryKey } from "~/queries/query-keys";
+import { useIsUnconfirmed, useWrite } from "~/queries/use-write";
+import { copyWebhookUrl } from "./copy-webhook-url";
 
-export type WebhookStatus = {
+export type InstanceWebhook = {
 	instance: Instance;
 	/** Undefined until it has been read. */
-	state: WebhookState | undefined;
+	status: WebhookStatus | undefined;
 	failure: Failure | null;
 };
 
-type WebhookRowProps = WebhookStatus & { webhookUrl: string; isCloud: boolean };
+type WebhookRowProps = InstanceWebhook & { endpoint: RelayEndpoint; isCloud: boolean };
 
-/** Undefined leaves the row's chevron. */
-function renderMark({ state, failure }: Omit<WebhookStatus, "instance">) {
+/** Returns undefined for an absent webhook, which leaves the row's chevron. */
+function renderMark(status: WebhookStatus | undefined, failure: Failure | null) {
 	if (failure) return <Icon glyph={ErrorIcon} color="error" size={22} isBold />;
-	if (state === "installed") return <Icon glyph={SuccessIcon} color="success" size={22} isBold />;
-	if (state === "outdated") return <Icon glyph={WarningIcon} color="warning" size={22} isBold />;
-	return state === undefined ? <Spinner /> : undefined;
+	if (!status) return <Spinner />;
+	if (status.state === "installed")
+		return <Icon glyph={SuccessIcon} color="success" size={22} isBold />;
+	if (status.state === "outdated")
+		return <Icon glyph={WarningIcon} color="warning" size={22} isBold />;
+	return undefined;
 }
 
-export function WebhookRow({ instance, state, failure, webhookUrl, isCloud }: WebhookRowProps) {
+/** Null for a webhook without a sender id, whose arrivals the relay cannot attribute. */
+function useArrivalText({ arrivals }: RelayEndpoint, senderId: string | null | undefined) {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
+	const now = useNow();
+	if (!senderId) return null;
+	const arrival = arrivals.find(({ instanceId }) => instanceId === senderId);
+	if (!arrival) return t("notifications.webhook.neverArrived");
+	return t("notifications.webhook.arrived", { age: formatAge(Date.parse(arrival.arrivedAt), now) });
+}
+
+export function WebhookRow({ instance, status, failure, endpoint, isCloud }: WebhookRowProps) {
+	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { id, name, type } = instance;
+	const state = status?.state;
 	const disabledReason = useWriteDisabledReason(id);
-	const mutation = useMutation({
-		mutationFn: (action: WebhookAction) => runWebhookAction(runtime, id, webhookUrl, action),
-		onSuccess: (_result, action) => {
-			const outcome = action === "test" && type === "listenarr" ? "testUnconfirmed" : action;
-			showToast({ title: t(`notifications.webhook.done.${outcome}`, { name }) });
-		},
-	});
-	const stateKey = isCloud ? (state ?? "loading") : "remaining";
-	const status = failure
-		? describeFailure(failure, name).title
-		: t(`notifications.webhook.state.${stateKey}`);
-	const mark = isCloud ? renderMark({ state, failure }) : undefined;
+	const installation = useWrite(installWebhooksWrite);
+	const test = useWrite(testWebhookWrite);
+	const removal = useWrite(removeWebhookWrite);
+	const isPending = installation.isPending || test.isPending || removal.isPending;
+	const isUnconfirmed = useIsUnconfirmed(createQueryKey(id, "webhookState"), getWebhookItemKey(id));
+	const arrivalText = useArrivalText(endpoint, isCloud && !failure ? status?.senderId : null);
+
+	function describeState(): string {
+		if (isUnconfirmed) return t("notifications.webhook.state.unconfirmed");
+		if (failure) return describeFailure(failure, name).title;
+		return t(`notifications.webhook.state.${isCloud ? (state ?? "loading") : "remaining"}`);
+	}
+
+	const stateText = describeState();
+	const subtitle = joinLabels(stateText, arrivalText);
+	const mark = isCloud ? renderMark(status, failure) : undefined;
 	const isPresent = state === "installed" || state === "outdated";
 	const menu = (
 		<MenuSheet
 			title={name}
-			subtitle={status}
+			subtitle={subtitle}
 			leading={<ServiceIcon type={type} size={40} />}
 			actions={[
-				state !== "installed" && {
-					label: t(`notifications.webhook.action.${isPresent ? "update" : "install"}`),
-					icon: LinkIcon,
-					disabledReason,
-					onPress: () => mutation.mutate("install"),
-				},
+				isCloud &&
+					state !== "installed" && {
+						label: t(`notifications.webhook.action.${isPresent ? "update" : "install"}`),
+						icon: LinkIcon,
+						disabledReason,
+						onPress: () => installation.send({ instance }),
+					},
 				isCloud &&
 					state === "installed" && {
 						label: t("notifications.webhook.action.test"),
 						icon: SendIcon,
 						disabledReason,
-						onPress: () => mutation.mutate("test"),
+						onPress: () => test.send(instance),
 					},
 				isCloud && {
 					label: t("notifications.webhook.action.copy"),
 					icon: CopyIcon,
-					onPress: () => copyWebhookUrl(getInstanceWebhookUrl(webhookUrl, id)),
+					onPress: () => copyWebhookUrl(addSenderId(endpoint.webhookUrl, status?.senderId || id)),
 				},
 				isPresent && {
 					label: t("notifications.webhook.action.remove"),
 					icon: DeleteIcon,
 					isDestructive: true,
 					disabledReason,
-					onPress: () => mutation.mutate("remove"),
+					onPress: () => removal.send(instance),
 				},
 			]}
 		/>
@@ -103,10 +124,10 @@ export function WebhookRow({ instance, state, failure, webhookUrl, isCloud }: We
 		<Row
 			leading={<ServiceIcon type={type} />}
 			title={name}
-			subtitle={status}
-			aria-label={`${name}, ${status}`}
-			disabled={mutation.isPending}
-			trailing={mutation.isPending ? <Spinner /> : mark}
+			subtitle={subtitle}
+			aria-label={`${name}, ${stateText}`}
+			disabled={isPending}
+			trailing={isPending ? <Spinner /> : mark}
 			onPress={() => openSheet(menu)}
 		/>
 	);

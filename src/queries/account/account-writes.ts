@@ -18,6 +18,7 @@ import {
 } from "./account";
 import { ACCOUNT_QUERY_KEY, endSession } from "./backend";
 import { createBillingService } from "./billing";
+import { createWebhookRemovalStep } from "./webhook-writes";
 
 /** After an unknown outcome, reading the account again shows whether its session has ended. */
 const UNCERTAIN_KEYS: QueryKey[] = [ACCOUNT_QUERY_KEY];
@@ -57,9 +58,15 @@ export const signOutLocallyWrite = createWrite({
 	describeSuccess: () => ({ title: t("account.signOut.done") }),
 });
 
-export const deleteAccountWrite = createWrite({
+/** The webhooks are removed first, because the deleted account's URL no longer identifies them. */
+export const deleteAccountWrite = createWrite<{ webhookInstanceIds: string[] }>({
 	name: "account.delete",
-	getSteps: (runtime) => listSessionSteps(() => deleteAccount(runtime)),
+	stopsAtFailure: true,
+	getSteps: (runtime, { webhookInstanceIds }) => [
+		...webhookInstanceIds.map((instanceId) => createWebhookRemovalStep(runtime, instanceId)),
+		...listSessionSteps(() => deleteAccount(runtime)),
+	],
+	describeProgress: () => t("account.deletion.notConfirmed"),
 	describeSuccess: () => ({
 		title: t("account.deletion.done"),
 		message: t("account.deletion.doneMessage"),

@@ -8,6 +8,7 @@ import {
 	removeSession,
 	wasSessionRevokedAtom,
 } from "~/state/account";
+import { removeRelayState } from "~/state/relay";
 
 /** The first element of every query key that holds account data. Signing out removes those queries. */
 export const ACCOUNT_QUERY_ROOT = "account";
@@ -17,6 +18,7 @@ export const ACCOUNT_QUERY_KEY = [ACCOUNT_QUERY_ROOT];
 /** Signs this device out without telling the server, and removes its copies of the account's data. */
 export async function endSession({ store, queryClient, dependencies }: AppRuntime): Promise<void> {
 	const removal = removeSession(store);
+	removeRelayState(store);
 	queryClient.removeQueries({ queryKey: ACCOUNT_QUERY_KEY });
 	await Promise.all([removal, dependencies.exportFiles.clear()]);
 }

@@ -1,26 +1,39 @@
-import type { WebhookOperations, WebhookState } from "~/api/capabilities/webhook-operations";
-import { ServiceError, toFailure } from "~/api/http/service-error";
+import { BackendError } from "~/api/backend/backend-error";
+import type {
+	WebhookOperations,
+	WebhookStatus,
+	WebhookTarget,
+} from "~/api/capabilities/webhook-operations";
+import { ServiceError } from "~/api/http/service-error";
+import { readBack } from "~/api/read-back";
 import { SERVICES } from "~/api/registry";
-import type { NotificationEvent } from "~/models/account/notification";
-import type { Failure } from "~/models/failure";
 import type { Instance } from "~/models/instances/instance";
 import { createInstanceQuery, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import { filterEnabled, findInstance, instancesAtom } from "~/state/instances";
-import { activeModeAtom } from "~/state/notifications";
-import { getAccountQuery } from "./account";
-import { getRelayQuery, rotateWebhookSecret } from "./relay";
-
-export type WebhookFailure = { instance: Instance; failure: Failure };
+import { accountAtom } from "~/state/account";
+import { findInstance } from "~/state/instances";
+import { knownWebhooksAtom, recordWebhook } from "~/state/relay";
+import { getRelayQuery } from "./relay";
 
 export function supportsWebhooks({ type }: Pick<Instance, "type">): boolean {
 	const { capability } = SERVICES[type];
 	return capability === "library" || capability === "indexers";
 }
 
-/** The relay passes the parameter on, so that a tap opens the instance's screen. */
-export function getInstanceWebhookUrl(webhookUrl: string, instanceId: string): string {
-	return `${webhookUrl}?instance=${instanceId}`;
+/** The id that the instance's webhook has or will get. It stays the same when another device updates it. */
+function getSenderId({ store }: AppRuntime, instanceId: string): string {
+	return store.get(knownWebhooksAtom)[instanceId]?.senderId || instanceId;
+}
+
+function createTarget({ store }: AppRuntime, webhookUrl: string): WebhookTarget {
+	const account = store.get(accountAtom);
+	if (!account) throw new BackendError("unauthorized");
+	return { url: webhookUrl, accountUid: account.uid };
+}
+
+async function fetchTarget(runtime: AppRuntime): Promise<WebhookTarget> {
+	const { webhookUrl } = await runtime.queryClient.fetchQuery(getRelayQuery(runtime));
+	return createTarget(runtime, webhookUrl);
 }
 
 async function getOperations(runtime: AppRuntime, instanceId: string): Promise<WebhookOperations> {
@@ -29,85 +42,66 @@ async function getOperations(runtime: AppRuntime, instanceId: string): Promise<W
 	return webhooks;
 }
 
-export function getWebhookStateQuery(
+/** Also records the result in `knownWebhooksAtom`. */
+async function readWebhook(
+	runtime: AppRuntime,
+	instanceId: string,
+	target: WebhookTarget,
+): Promise<WebhookStatus> {
+	const status = await (await getOperations(runtime, instanceId)).getStatus(target);
+	if (findInstance(runtime.store, instanceId))
+		recordWebhook(runtime.store, instanceId, status.senderId);
+	return status;
+}
+
+export async function fetchWebhook(
+	runtime: AppRuntime,
+	instanceId: string,
+): Promise<WebhookStatus> {
+	return readWebhook(runtime, instanceId, await fetchTarget(runtime));
+}
+
+export function getWebhookQuery(
 	runtime: AppRuntime,
 	instanceId: string,
 	webhookUrl: string,
-): InstanceQuery<WebhookState> {
+): InstanceQuery<WebhookStatus> {
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["webhookState", webhookUrl],
-		fetchData: async () => (await getOperations(runtime, instanceId)).getState(webhookUrl),
-		// A setup that waits for this read continues after its screen has closed.
-		isAbortable: false,
+		fetchData: () => readWebhook(runtime, instanceId, createTarget(runtime, webhookUrl)),
 		staleTime: 0,
 	});
 }
 
-export type WebhookAction = "install" | "test" | "remove";
+type InstallOptions = {
+	/** The account's URL before a rotation. Only an existing webhook is then changed. */
+	previousUrl?: string;
+};
 
-/** Reads the state again whatever the outcome, because a failed write can have been applied. */
-export async function runWebhookAction(
+/** Creates or updates the account's webhook, unless it is current. */
+export async function installWebhook(
 	runtime: AppRuntime,
 	instanceId: string,
-	webhookUrl: string,
-	action: WebhookAction,
+	{ previousUrl }: InstallOptions = {},
 ): Promise<void> {
-	try {
-		const operations = await getOperations(runtime, instanceId);
-		await operations[action](getInstanceWebhookUrl(webhookUrl, instanceId));
-	} finally {
-		const { queryKey } = getWebhookStateQuery(runtime, instanceId, webhookUrl);
-		await runtime.queryClient.invalidateQueries({ queryKey });
-	}
+	const target = { ...(await fetchTarget(runtime)), previousUrl };
+	const { state } = await readWebhook(runtime, instanceId, target);
+	if (state === "installed" || (state === "absent" && previousUrl)) return;
+	const operations = await getOperations(runtime, instanceId);
+	await operations.install(target, getSenderId(runtime, instanceId));
+	const result = await readBack(() => readWebhook(runtime, instanceId, target));
+	if (result.state !== "installed") throw new ServiceError("no_effect");
 }
 
-/** Installs the webhook on each enabled instance whose state is in `states`, and returns the failures. */
-export async function installWebhooks(
-	runtime: AppRuntime,
-	webhookUrl: string,
-	states: WebhookState[] = ["absent", "outdated"],
-): Promise<WebhookFailure[]> {
-	async function installWebhook(instance: Instance): Promise<WebhookFailure[]> {
-		try {
-			const query = getWebhookStateQuery(runtime, instance.id, webhookUrl);
-			const state = await runtime.queryClient.fetchQuery(query);
-			if (states.includes(state))
-				await runWebhookAction(runtime, instance.id, webhookUrl, "install");
-			return [];
-		} catch (error) {
-			return [{ instance, failure: toFailure(error) }];
-		}
-	}
-	const instances = filterEnabled(runtime.store.get(instancesAtom)).filter(supportsWebhooks);
-	return (await Promise.all(instances.map(installWebhook))).flat();
+export async function removeWebhook(runtime: AppRuntime, instanceId: string): Promise<void> {
+	const target = await fetchTarget(runtime);
+	await (await getOperations(runtime, instanceId)).remove(target);
+	const result = await readBack(() => readWebhook(runtime, instanceId, target));
+	if (result.state !== "absent") throw new ServiceError("no_effect");
 }
 
-/** Replaces the webhook URL, then updates the webhooks that the app installed. */
-export async function rotateWebhookUrl(runtime: AppRuntime): Promise<WebhookFailure[]> {
-	const { webhookUrl } = await rotateWebhookSecret(runtime);
-	return installWebhooks(runtime, webhookUrl, ["outdated"]);
-}
-
-/**
- * The event types of an instance that the relay delivers to this device now. When that cannot be
- * confirmed the result is empty, because a repeated notification is better than a lost one.
- */
-export async function listRelayedEvents(
-	runtime: AppRuntime,
-	instanceId: string,
-): Promise<NotificationEvent[]> {
-	const { store, queryClient } = runtime;
-	const instance = findInstance(store, instanceId);
-	if (store.get(activeModeAtom) !== "cloud" || !instance || !supportsWebhooks(instance)) return [];
-	try {
-		const [{ isPro }, { webhookUrl }] = await Promise.all([
-			queryClient.fetchQuery({ ...getAccountQuery(runtime), staleTime: 0 }),
-			queryClient.fetchQuery({ ...getRelayQuery(runtime), staleTime: 0 }),
-		]);
-		if (!isPro) return [];
-		return await (await getOperations(runtime, instanceId)).listSentEvents(webhookUrl);
-	} catch {
-		return [];
-	}
+export async function testWebhook(runtime: AppRuntime, instanceId: string): Promise<void> {
+	const target = await fetchTarget(runtime);
+	await (await getOperations(runtime, instanceId)).test(target);
 }

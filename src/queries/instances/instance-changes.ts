@@ -16,7 +16,9 @@ import {
 } from "~/state/instance-edits";
 import { removeInstanceSecrets, writeInstanceSecrets } from "~/state/instance-secrets";
 import { findInstance, instancesAtom } from "~/state/instances";
+import { removeMutedInstance } from "~/state/notifications";
 import { removePauseAllRecord } from "~/state/pause-all";
+import { removeKnownWebhook } from "~/state/relay";
 import { removeSeenEvents } from "~/state/seen-events";
 import { checkInstance, resetConnection } from "./status-check";
 
@@ -36,6 +38,7 @@ async function removeServerData(
 	instanceId: string,
 ): Promise<void> {
 	removeSeenEvents(store, instanceId);
+	removeKnownWebhook(store, instanceId);
 	removeAddChoices(store, instanceId);
 	removePauseAllRecord(store, instanceId);
 	await removeInstanceQueries(queryClient, dependencies.cacheStore, instanceId);
@@ -170,5 +173,6 @@ export async function deleteInstance(runtime: AppRuntime, instanceId: string): P
 	runtime.store.set(instancesAtom, (instances) => instances.filter(({ id }) => id !== instanceId));
 	resetConnection(runtime, instanceId);
 	removeInstanceCheck(runtime.store, instanceId);
+	removeMutedInstance(runtime.store, instanceId);
 	await removeServerData(runtime, instanceId);
 }

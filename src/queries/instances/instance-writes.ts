@@ -1,6 +1,7 @@
 import { t } from "~/i18n";
 import type { Instance } from "~/models/instances/instance";
 import { createUniqueName } from "~/models/instances/instance-name";
+import { createWebhookRemovalStep } from "~/queries/account/webhook-writes";
 import { createWrite } from "~/queries/create-write";
 import type { WriteStep } from "~/queries/write-steps";
 import type { AppRuntime } from "~/runtime/app-runtime";
@@ -72,14 +73,34 @@ export const copyPreferencesWrite = createWrite<TransferContent["preferences"]>(
 	],
 });
 
-export const deleteInstanceWrite = createWrite<Pick<Instance, "id">>({
+/** `removesWebhook` first removes the account's webhook, which needs the instance to be enabled. */
+type InstanceRemoval = Pick<Instance, "id"> & { removesWebhook?: boolean };
+
+function listWebhookSteps(
+	runtime: AppRuntime,
+	{ id, removesWebhook }: InstanceRemoval,
+): WriteStep[] {
+	return removesWebhook ? [createWebhookRemovalStep(runtime, id)] : [];
+}
+
+export const deleteInstanceWrite = createWrite<InstanceRemoval>({
 	name: "instances.delete",
-	getSteps: (runtime, { id }) => [createInstanceStep(id, () => deleteInstance(runtime, id))],
+	stopsAtFailure: true,
+	getSteps: (runtime, removal) => [
+		...listWebhookSteps(runtime, removal),
+		createInstanceStep(removal.id, () => deleteInstance(runtime, removal.id)),
+	],
+	describeProgress: () => t("notifications.removal.notDeleted"),
 });
 
-export const setInstanceEnabledWrite = createWrite<Pick<Instance, "id" | "enabled">>({
+export const setInstanceEnabledWrite = createWrite<InstanceRemoval & Pick<Instance, "enabled">>({
 	name: "instances.setEnabled",
-	getSteps: (runtime, { id, enabled }) => [
-		createInstanceStep(id, async () => setInstanceEnabled(runtime, id, enabled)),
+	stopsAtFailure: true,
+	getSteps: (runtime, change) => [
+		...listWebhookSteps(runtime, change),
+		createInstanceStep(change.id, async () =>
+			setInstanceEnabled(runtime, change.id, change.enabled),
+		),
 	],
+	describeProgress: () => t("notifications.removal.notSwitchedOff"),
 });

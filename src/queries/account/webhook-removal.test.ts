@@ -1,0 +1,65 @@
+import { runWrite } from "~/queries/create-write";
+import { deleteInstanceWrite, setInstanceEnabledWrite } from "~/queries/instances/instance-writes";
+import type { AppRuntime } from "~/runtime/app-runtime";
+import { accountAtom } from "~/state/account";
+import { findInstance } from "~/state/instances";
+import { connectFakes } from "../../../dev/entry/connect-fakes";
+import type { FakeSonarr } from "../../../dev/fake-servers/sonarr/server";
+import { setUpAccountStack } from "../../../dev/testing/account-stack";
+import { deleteAccountWrite } from "./account-writes";
+import { createBillingService } from "./billing";
+
+const servers = setUpAccountStack();
+let runtime: AppRuntime;
+let id: string;
+
+const listWebhooks = () => servers.stack.getService<FakeSonarr>("sonarr").notifications.items;
+
+async function setUpSubscriber() {
+	const device = await servers.launchDevice();
+	const { sonarr } = await connectFakes(device.runtime, servers.stack.url, ["sonarr"]);
+	await createBillingService(device.runtime).purchase();
+	await servers.startCloudPush(device.runtime);
+	return { runtime: device.runtime, id: sonarr };
+}
+
+beforeEach(async () => {
+	({ runtime, id } = await setUpSubscriber());
+});
+
+describe.each([
+	{
+		action: "deleting the instance",
+		send: () => runWrite(runtime, deleteInstanceWrite, { id, removesWebhook: true }),
+		isDone: () => !findInstance(runtime.store, id),
+	},
+	{
+		action: "switching the instance off",
+		send: () =>
+			runWrite(runtime, setInstanceEnabledWrite, { id, enabled: false, removesWebhook: true }),
+		isDone: () => findInstance(runtime.store, id)?.enabled === false,
+	},
+	{
+		action: "deleting the account",
+		send: () => runWrite(runtime, deleteAccountWrite, { webhookInstanceIds: [id] }),
+		isDone: () => runtime.store.get(accountAtom) === null,
+	},
+])("$action", ({ send, isDone }) => {
+	test("removes the account's webhook and keeps that of another account", async () => {
+		await setUpSubscriber();
+		const [, otherWebhook] = listWebhooks();
+
+		await send();
+
+		expect(isDone()).toBe(true);
+		expect(listWebhooks()).toEqual([otherWebhook]);
+	});
+
+	test("does not happen when the webhook cannot be removed", async () => {
+		servers.stack.setFault("sonarr", { type: "status", status: 500, match: "/notification" });
+
+		expect((await send()).outcome).toBe("rejected");
+
+		expect(isDone()).toBe(false);
+	});
+});
