@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { getQueueRow } from "./support/queue-driver";
 
 test.use({ viewport: { width: 1180, height: 820 } });
 
@@ -42,6 +43,26 @@ test.describe("Instances", () => {
 
 		await expect(app.getButton("Edit Radarr")).toBeVisible();
 		await expect(page.getByRole("heading", { name: "Instances" })).toBeHidden();
+	});
+});
+
+test.describe("Queue", () => {
+	test.beforeEach(async ({ app, page }) => {
+		await app.connect("radarr", "qbittorrent");
+		await app.navigate("/queue");
+		await getQueueRow(page, "Whiteout").click();
+		await expect(page).toHaveURL(/\/download\//);
+	});
+
+	test("marks the row whose download is shown beside the list", async ({ page }) => {
+		await expect(getQueueRow(page, "Whiteout").getByTestId("open-row")).toBeVisible();
+	});
+
+	test("a link to a download opens it beside the list", async ({ app, page }) => {
+		await app.launch(new URL(page.url()).pathname.replace("/download", "/(queue)/download"));
+
+		await expect(page.getByRole("heading", { name: "Queue" })).toBeVisible();
+		await expect(getQueueRow(page, "Whiteout").getByTestId("open-row")).toBeVisible();
 	});
 });
 

@@ -20,6 +20,7 @@ import { type DashboardSection, dashboardLayoutAtom } from "~/state/dashboard-la
 import { filterEnabled, useEnabledInstances } from "~/state/instances";
 import { ArrangeSheet } from "./arrange-sheet";
 import { Arrivals } from "./arrivals";
+import { DownloadsSection } from "./downloads-section";
 import { Highlights } from "./highlights";
 import { InstanceGrid } from "./instance-grid";
 import { StatusLine } from "./status-line";
@@ -48,6 +49,7 @@ function Sections({ instances }: { instances: Instance[] }) {
 			>
 				<InstanceGrid instances={sortByIds(instances, instanceIds, ({ id }) => id)} />
 			</Section>
+			{isShown("speed") && managers.length === 0 && <DownloadsSection />}
 			{isShown("upcoming") && <UpcomingRow managers={managers} title={t("calendar.comingUp")} />}
 			{isShown("streams") && <StreamingSection instances={filterEnabled(instances, "stats")} />}
 		</>

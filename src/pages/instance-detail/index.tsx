@@ -76,7 +76,7 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 			actions={editButton}
 			onRefresh={refetch}
 		>
-			<ScreenScroll isNarrow>
+			<ScreenScroll isNarrow={!isManager}>
 				<InstanceHeading instance={instance} />
 				{overview ? (
 					<>
