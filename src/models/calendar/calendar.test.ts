@@ -50,7 +50,7 @@ test("lists an episode at 02:00 UTC on the previous day in UTC-8", () => {
 	expect(getEntryDay(createEpisode("2027-01-05T02:00:00Z"))).toBe("2027-01-04");
 });
 
-test("keeps a film's date in UTC-8", () => {
+test("keeps a movie's date in UTC-8", () => {
 	setTimeZone(UTC_MINUS_8);
 	expect(getEntryDay(createMovie("2027-01-05"))).toBe("2027-01-05");
 });
@@ -104,7 +104,7 @@ test("lists a release of two instances once, from the one that has the file", ()
 	).toEqual([downloaded]);
 });
 
-test("does not call a film missing on its release day", () => {
+test("does not call a movie missing on its release day", () => {
 	expect(getEntryState(createMovie("2027-01-05"), Date.parse("2027-01-05T20:00:00Z"))).toBe(
 		"upcoming",
 	);
