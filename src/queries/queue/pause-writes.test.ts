@@ -2,6 +2,7 @@ import { DAY_MS } from "~/models/duration";
 import type { PauseAction } from "~/models/queue/queue-row";
 import { runWrite } from "~/queries/create-write";
 import { describeReport } from "~/queries/write-text";
+import { getPauseAllRecord, setPauseAllRecord } from "~/state/pause-all";
 import type { FakeClientName } from "../../../dev/fake-servers/download-store";
 import type { FakeInstanceName } from "../../../dev/test-logins";
 import { getFakeDownload } from "../../../dev/testing/fake-downloads";
@@ -9,7 +10,6 @@ import { launchRuntime } from "../../../dev/testing/launch-runtime";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { connectQueueDevice, type QueueDevice } from "../../../dev/testing/queue-device";
 import { setAllPausedWrite, setPausedWrite } from "./pause-writes";
-import { readDownloads } from "./queue";
 
 const fakes = setUpFakeStack();
 let device: QueueDevice;
@@ -181,10 +181,12 @@ describe("Pause all", () => {
 		test("leaves a download that a poll saw running after the clock was set back", async () => {
 			await connectInstances("qbittorrent");
 			await setAllPaused("pause");
-			const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() - DAY_MS);
+			const { store } = device.runtime;
+			const [instanceId = ""] = device.queue.listInstanceIds("downloads");
+			const record = getPauseAllRecord(store, instanceId);
+			setPauseAllRecord(store, instanceId, { ...record, settledAt: record.settledAt + DAY_MS });
 			fakes.stack.downloads.resume(getDownload("debian"));
-			await readDownloads(device.runtime, device.queue.listInstanceIds("downloads")[0] ?? "");
-			clock.mockRestore();
+			await device.queue.poll();
 			fakes.stack.downloads.pause(getDownload("debian"));
 			await setAllPaused("resume");
 			expect(getDownload("debian").state).toBe("paused");
