@@ -18,7 +18,7 @@ for (const type of CLIENTS) {
 		await expect(app.sheet).toBeHidden();
 		expect(stack.downloads.list(type).at(-1)).toMatchObject({
 			name: `image-for-${type}`,
-			category: "linux",
+			...(type === "transmission" ? { tags: ["linux"] } : { category: "linux" }),
 		});
 	});
 }
@@ -93,7 +93,12 @@ test("limits a client's upload speed", async ({ app, page }) => {
 		await page.getByRole("tab", { name: "Upload" }).click();
 	}
 	await openUploadLimits();
-	await app.sheet.getByRole("radio", { name: "250 kB/s" }).click();
+	await Promise.all([
+		page.waitForResponse(
+			(response) => response.request().postData()?.includes("set_config") === true,
+		),
+		app.sheet.getByRole("radio", { name: "250 kB/s" }).click(),
+	]);
 	await app.launch(`/client/${deluge}`);
 	await openUploadLimits();
 	await expect(app.sheet.getByRole("radio", { name: "250 kB/s" })).toBeChecked();
@@ -176,13 +181,14 @@ test.describe("download detail", () => {
 			.toEqual({ 0: 4, 1: 0, 2: 4 });
 	});
 
-	test("sets the priority of a whole directory", async ({ app, page }) => {
+	test("sets the priority of a whole directory", async ({ app, page, stack }) => {
 		await page.getByRole("tab", { name: "Files" }).click();
 		await app.getButton("example-image, priority Normal").click();
 		await app.sheet.getByRole("radio", { name: "High" }).click();
-		await app.launch(new URL(page.url()).pathname);
-		await page.getByRole("tab", { name: "Files" }).click();
 		await expect(app.getButton(/, priority High$/)).toHaveCount(4);
+		await expect
+			.poll(() => getFakeDownload(stack, "example-image").filePriorities)
+			.toEqual({ 0: 7, 1: 7, 2: 7 });
 	});
 
 	test("switches on sequential download", async ({ page, stack }) => {

@@ -17,7 +17,7 @@ test.describe("the Seeding view", () => {
 	});
 
 	test("marks cross-seeds", async ({ page }) => {
-		await expect(getSeedingRow(page, "2 cross-seeds")).toHaveCount(3);
+		await expect(page.getByRole("img", { name: "2 cross-seeds" })).toHaveCount(3);
 	});
 
 	test("filters by goal", async ({ page }) => {

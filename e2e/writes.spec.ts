@@ -67,9 +67,12 @@ test.describe("queue", () => {
 		await app.connect("deluge");
 		await app.navigate("/queue");
 		await openRowMenu(page, "openSUSE");
+		let isPauseSent = false;
 		await page.route(/\/deluge\/json/, async (route) => {
-			if (route.request().postData()?.includes("pause_torrent")) await route.fetch();
-			await route.fulfill({ status: 504 });
+			if (isPauseSent) return route.fulfill({ status: 504 });
+			isPauseSent = route.request().postData()?.includes("pause_torrent") === true;
+			const response = await route.fetch();
+			return route.fulfill(isPauseSent ? { status: 504 } : { response });
 		});
 		await app.getButton("Pause").click();
 		await expect(getQueueRow(page, "openSUSE")).toContainText("Not confirmed");

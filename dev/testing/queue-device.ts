@@ -71,7 +71,10 @@ export class QueueDriver {
 	}
 
 	/** Resolves with `changed`, and sends nothing, when the plan has grown. */
-	async confirmRemoval(rows: QueueRow[], plan: RemovalPlan): Promise<WriteReport | "changed"> {
+	async confirmRemoval(
+		rows: QueueRow[],
+		plan: RemovalPlan,
+	): Promise<WriteReport<string[]> | "changed"> {
 		const result = await confirmPlan(this.runtime, removeRowsWrite, {
 			subject: rows,
 			choices: plan.choices,
@@ -88,12 +91,7 @@ export class QueueDriver {
 		const plan = await this.planRemoval(rows, choices);
 		const report = await this.confirmRemoval(rows, plan);
 		if (report === "changed") throw new Error("The removal plan changed before its confirmation");
-		return describeReport(
-			this.runtime.store,
-			removeRowsWrite.write,
-			plan,
-			report as WriteReport<void>,
-		);
+		return describeReport(this.runtime.store, removeRowsWrite.write, plan, report);
 	}
 }
 

@@ -15,7 +15,13 @@ const KIND_STYLES = {
 } as const;
 
 /** One effect of a plan, as user text. */
-export type Consequence = { kind: keyof typeof KIND_STYLES; title: string; detail?: string | null };
+export type Consequence = {
+	kind: keyof typeof KIND_STYLES;
+	title: string;
+	detail?: string | null;
+	/** The items that the effect applies to, each on its own lines. */
+	items?: { name: string; detail?: string | null }[];
+};
 
 /** `consequences` is undefined while the plan loads. */
 export function ConsequenceList({ consequences }: { consequences: Consequence[] | undefined }) {
@@ -26,7 +32,7 @@ export function ConsequenceList({ consequences }: { consequences: Consequence[] 
 				{t(consequences ? "writes.plan.heading" : "writes.plan.loading")}
 			</Text>
 			<Card style={styles.card}>
-				{consequences?.map(({ kind, title, detail }) => (
+				{consequences?.map(({ kind, title, detail, items }) => (
 					<View key={`${title}\n${detail}`} style={styles.row}>
 						<Icon {...KIND_STYLES[kind]} size={20} isBold />
 						<View style={styles.text}>
@@ -36,6 +42,19 @@ export function ConsequenceList({ consequences }: { consequences: Consequence[] 
 									{detail}
 								</Text>
 							) : null}
+							{items?.map((item, index) => (
+								// biome-ignore lint/suspicious/noArrayIndexKey: several items can have one name.
+								<View key={index} style={styles.item}>
+									<Text variant="caption" numberOfLines={2}>
+										{item.name}
+									</Text>
+									{item.detail ? (
+										<Text variant="caption" color="secondary">
+											{item.detail}
+										</Text>
+									) : null}
+								</View>
+							))}
 						</View>
 					</View>
 				)) ?? (
@@ -53,5 +72,6 @@ const styles = StyleSheet.create({
 	section: { gap: 8 },
 	card: { gap: 14 },
 	row: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
+	item: { paddingTop: 5 },
 	text: { flex: 1, gap: 1 },
 });

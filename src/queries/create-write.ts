@@ -21,6 +21,8 @@ export type WriteDefinition<Input, Value> = {
 	describeSuccess?(input: Input, values: Value[]): WriteMessage | null;
 	/** The toast's title when a write to several items fails for any, such as "2 of 23 removed". */
 	describeProgress?(confirmedCount: number, itemCount: number, input: Input): string;
+	/** The title of a failure after which some steps of an item are confirmed. Null uses the default. */
+	describePartialResult?(report: WriteReport<Value>): string | null;
 	/** The screen shows a failure itself, so no toast does. */
 	showsOwnError?: boolean;
 	/** The input holds credentials, so the mutation cache drops it as soon as no screen observes it. */

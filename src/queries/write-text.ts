@@ -43,14 +43,18 @@ export function describeReport<Input, Value>(
 	store: Store,
 	write: WriteDefinition<Input, Value>,
 	input: Input,
-	{ outcome, items, confirmedItemCount, values, failures }: WriteReport<Value>,
+	report: WriteReport<Value>,
 ): ReportText | null {
+	const { outcome, items, confirmedItemCount, values, failures } = report;
 	const [firstFailure] = failures;
 	if (!firstFailure) return write.describeSuccess?.(input, values) ?? null;
 	if (write.showsOwnError || isCancellation(firstFailure.error)) return null;
 	const tone = outcome === "unknown" ? "warning" : "error";
-	if (items.size <= 1) return { tone, ...describeStepFailure(store, firstFailure) };
+	const partialTitle = write.describePartialResult?.(report);
+	if (items.size <= 1 && !partialTitle)
+		return { tone, ...describeStepFailure(store, firstFailure) };
 	const title =
+		partialTitle ??
 		write.describeProgress?.(confirmedItemCount, items.size, input) ??
 		t("writes.progress", { confirmedCount: confirmedItemCount, itemCount: items.size });
 	return { tone, title, message: describeInstanceFailures(store, failures) };

@@ -11,13 +11,12 @@ import {
 	filterRows,
 	groupRowsByView,
 	isFiltered,
-	isRowInView,
 	QUEUE_VIEWS,
 	type QueueFilter,
 	type QueueView,
 	type StatusFilter,
 } from "~/models/queue/queue-view";
-import { countCrossSeeds, listFailingTrackers } from "~/models/queue/seeding-view";
+import { createCrossSeedCounter, listFailingTrackers } from "~/models/queue/seeding-view";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import type { Queue } from "~/queries/queue/use-queue";
 import { queueSortAtom, seedingSortAtom, trackerRulesAtom } from "~/state/queue";
@@ -95,13 +94,12 @@ export function QueueList({
 	const isInstanceListed = instances.some(({ id }) => id === chosenFilter.instanceId);
 	const filter = isInstanceListed ? chosenFilter : { ...chosenFilter, instanceId: null };
 	const filteredRows = filterRows(rows, filter, getRowTitle);
-	const rowsByView = groupRowsByView(filteredRows);
+	const allRowsByView = groupRowsByView(rows);
+	const rowsByView = isFiltered(filter) ? groupRowsByView(filteredRows) : allRowsByView;
 	const failingTrackers = listFailingTrackers(filteredRows);
 	const sort = view === "seeding" ? seedingSort : queueSort;
 	const visibleRows = useSortedRows(filterByStatus(rowsByView[view], status, rules), sort, states);
-	const crossSeedCounts = countCrossSeeds(
-		view === "seeding" ? rows.filter((row) => isRowInView(row, "seeding")) : [],
-	);
+	const countCrossSeeds = createCrossSeedCounter(view === "seeding" ? allRowsByView.seeding : []);
 	const trackerNotices = (view === "problems" ? failingTrackers : []).map((tracker) => (
 		<FailingTrackerNotice
 			key={tracker.host}
@@ -151,7 +149,9 @@ export function QueueList({
 				fitsContent
 			/>
 			{view === "active" && activeSummary}
-			{view === "seeding" && <SeedingTotals rows={isLoading ? undefined : visibleRows} />}
+			{view === "seeding" && (
+				<SeedingTotals rows={isLoading ? undefined : visibleRows} staleIds={staleIds} />
+			)}
 			{view === "done" && <HistoryLinks instances={instances} />}
 			{trackerNotices}
 			<QueueControls
@@ -182,7 +182,7 @@ export function QueueList({
 						onToggleSelection: toggleKey,
 					};
 					return view === "seeding" ? (
-						<SeedingRow {...rowProps} crossSeedCount={crossSeedCounts.get(row.key) ?? 0} />
+						<SeedingRow {...rowProps} crossSeedCount={countCrossSeeds(row)} />
 					) : (
 						<QueueListRow {...rowProps} />
 					);

@@ -1,5 +1,5 @@
 import { t } from "~/i18n";
-import { formatBytes, formatReleaseName, joinLabels } from "~/i18n/format";
+import { formatBytes, formatReleaseName } from "~/i18n/format";
 import { groupBy } from "~/models/group-by";
 import { getSaveDirectory } from "~/models/queue/cross-seeds";
 import type { AffectedTorrent, RemovalPlan } from "~/models/queue/queue-removal";
@@ -7,17 +7,22 @@ import type { RemovalTarget, RowRemoval } from "~/models/queue/row-removal";
 import type { SeedingDebt } from "~/models/queue/seeding-goal";
 import type { Consequence } from "../consequence-list";
 import type { PlanText } from "../plan-sheet";
+import { getRowTitle } from "./row-text";
 import { describeDebt } from "./seeding-text";
 
 const MAX_LISTED_COUNT = 10;
 
 export type NameGetter = (instanceId: string) => string;
 
-/** One entry per line. */
-function listLines<Entry>(entries: Entry[], describe: (entry: Entry) => string): string {
-	const lines = entries.slice(0, MAX_LISTED_COUNT).map(describe).map(formatReleaseName);
-	const count = entries.length - lines.length;
-	return [...lines, ...(count > 0 ? [t("queue.remove.more", { count })] : [])].join("\n");
+type Items = NonNullable<Consequence["items"]>;
+
+function listItems<Entry>(entries: Entry[], describe: (entry: Entry) => Items[number]): Items {
+	const items = entries
+		.slice(0, MAX_LISTED_COUNT)
+		.map(describe)
+		.map((item) => ({ ...item, name: formatReleaseName(item.name) }));
+	const count = entries.length - items.length;
+	return count > 0 ? [...items, { name: t("queue.remove.more", { count }) }] : items;
 }
 
 function getTargetNames({ row, download }: RemovalTarget, getName: NameGetter) {
@@ -52,13 +57,15 @@ function describeDeletion(deletions: RowRemoval[], getName: NameGetter): Consequ
 		...[...forcedDeletions].map(([client, group]) =>
 			t("queue.remove.deletion.unavoidable", { client, count: group.length }),
 		),
-		...(deletions.length > 1 ? [listLines(deletions, ({ target }) => target.row.name)] : []),
 		t("writes.plan.permanent"),
 	];
+	const items = listItems(deletions.length > 1 ? deletions : [], ({ target }) => ({
+		name: getRowTitle(target.row),
+	}));
 	const title = directory
 		? t("queue.remove.deletion.inDirectory", { size, directory })
 		: t("queue.remove.deletion.title", { size });
-	return [{ kind: "deletion", title, detail: lines.join("\n") }];
+	return [{ kind: "deletion", title, detail: lines.join("\n"), items }];
 }
 
 /** `detail` says what happens to the torrents. */
@@ -68,39 +75,54 @@ export function describeAffectedTorrents(
 	getName: NameGetter,
 ): Consequence[] {
 	if (torrents.length === 0) return [];
-	const lines = listLines(torrents, ({ download, debt }) =>
-		joinLabels(
-			download.name,
-			debt ? describeDebt(debt) : (download.torrent?.trackerHost ?? getName(download.instanceId)),
-		),
-	);
+	const items = listItems(torrents, ({ download, debt }) => ({
+		name: download.name,
+		detail: debt
+			? describeDebt(debt)
+			: (download.torrent?.trackerHost ?? getName(download.instanceId)),
+	}));
 	const title = t("queue.remove.crossSeeds.title", { count: torrents.length });
-	return [{ kind: "warning", title, detail: `${detail}\n${lines}` }];
+	return [{ kind: "warning", title, detail, items }];
 }
 
-export function describeUncheckedClients(ids: string[], getName: NameGetter): Consequence[] {
-	return ids.map((instanceId) => ({
+export function describeUncheckedClients(names: string[]): Consequence[] {
+	return names.map((name) => ({
 		kind: "warning",
-		title: t("queue.remove.unchecked.title", { name: getName(instanceId) }),
+		title: t("queue.remove.unchecked.title", { name }),
 		detail: t("queue.remove.unchecked.detail"),
 	}));
 }
 
-function listDebts(debts: SeedingDebt[]): string {
-	return listLines(debts, (debt) => joinLabels(debt.download.name, describeDebt(debt)));
+/** A manager removes these torrents from a client whose seeding goals and cross-seeds cannot be read. */
+function describeUnconnectedClients({ removals }: RemovalPlan, getName: NameGetter): Consequence[] {
+	const names = removals
+		.filter(
+			({ target, managerRequest }) =>
+				managerRequest?.removeFromClient && target.item?.protocol === "torrent",
+		)
+		.map(({ target }) => getTargetNames(target, getName).client);
+	return [...new Set(names)].map((name) => ({
+		kind: "warning",
+		title: t("queue.remove.unchecked.title", { name }),
+		detail: t("queue.remove.unchecked.unconnected"),
+	}));
+}
+
+function listDebts(debts: SeedingDebt[]): Items {
+	return listItems(debts, (debt) => ({ name: debt.download.name, detail: describeDebt(debt) }));
 }
 
 function describeDebts({ debts, protectedDebts }: RemovalPlan, isBulk: boolean): Consequence[] {
 	const [firstDebt] = debts;
 	if (protectedDebts.length > 0) {
 		const title = t("queue.remove.debts.protected", { count: protectedDebts.length });
-		return [{ kind: "kept", title, detail: listDebts(protectedDebts) }];
+		return [{ kind: "kept", title, items: listDebts(protectedDebts) }];
 	}
 	if (!firstDebt) return [];
 	const risk = t("queue.remove.debts.risk", { count: debts.length });
 	if (!isBulk) return [{ kind: "warning", title: describeDebt(firstDebt), detail: risk }];
 	const title = t("queue.remove.debts.title", { count: debts.length });
-	return [{ kind: "warning", title, detail: `${risk}\n${listDebts(debts)}` }];
+	return [{ kind: "warning", title, detail: risk, items: listDebts(debts) }];
 }
 
 function describeEffects(plan: RemovalPlan, isBulk: boolean, getName: NameGetter): Consequence[] {
@@ -154,10 +176,12 @@ function describeSkipped({ skipped }: RemovalPlan, getName: NameGetter): Consequ
 	});
 }
 
-function getConfirmLabel({ removals, affectedTorrents, deletionKeys, debts }: RemovalPlan): string {
+function getConfirmLabel(plan: RemovalPlan): string {
+	const { removals, skipped, affectedTorrents, deletionKeys, debts } = plan;
 	const count = removals.length + affectedTorrents.filter(({ isRemoved }) => isRemoved).length;
 	if (count > removals.length) return t("queue.remove.withCrossSeeds", { count });
 	if (deletionKeys.length > 0) return t("queue.remove.withFiles");
+	if (skipped.length > 0 && count > 0) return t("queue.remove.some", { count });
 	return t(debts.length > 0 ? "queue.remove.anyway" : "queue.action.remove");
 }
 
@@ -177,7 +201,8 @@ export function describeRemovalPlan(plan: RemovalPlan, getName: NameGetter): Pla
 					getName,
 				),
 			),
-			...describeUncheckedClients(plan.uncheckedClientIds, getName),
+			...describeUncheckedClients(plan.uncheckedClientIds.map(getName)),
+			...describeUnconnectedClients(plan, getName),
 			...describeDebts(plan, isBulk),
 			...describeEffects(plan, isBulk, getName),
 			...plan.importerIds.map(

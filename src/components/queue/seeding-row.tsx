@@ -3,11 +3,13 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { formatBytes, formatSpeed, joinLabels } from "~/i18n/format";
+import { formatBytes, formatCount, formatSpeed, joinLabels } from "~/i18n/format";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { getRowGoal } from "~/models/queue/seeding-view";
 import { ChoiceMark } from "~/primitives/choice-row";
 import { playSelectionHaptic } from "~/primitives/haptics";
+import { Icon } from "~/primitives/icon";
+import { LinkIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
@@ -29,6 +31,18 @@ type SeedingRowProps = {
 	/** Its identity must be stable, or every poll renders the row again. */
 	onToggleSelection(key: string): void;
 };
+
+function CrossSeedMark({ count }: { count: number }) {
+	const { t } = useTranslation();
+	return (
+		<View role="img" aria-label={t("seeding.crossSeedCount", { count })} style={styles.mark}>
+			<Icon glyph={LinkIcon} size={12} color="secondary" />
+			<Text variant="badge" color="secondary" isTabular>
+				{formatCount(count)}
+			</Text>
+		</View>
+	);
+}
 
 /** A dense row for a completed torrent. It reaches the screen's edges, as `QueueListRow` does. */
 export const SeedingRow = memo(function SeedingRow({
@@ -73,9 +87,12 @@ export const SeedingRow = memo(function SeedingRow({
 			{isOpen && <OpenRowHighlight />}
 			<View style={styles.lines}>
 				<View style={styles.line}>
-					<Text variant="label" numberOfLines={1} style={styles.name}>
-						{download.name}
-					</Text>
+					<View style={styles.title}>
+						<Text variant="label" numberOfLines={1} style={styles.shrink}>
+							{download.name}
+						</Text>
+						{crossSeedCount > 0 && <CrossSeedMark count={crossSeedCount} />}
+					</View>
 					<RowUnconfirmedBadge row={row} />
 					{status && speed}
 					<Text variant="label" isTabular>
@@ -83,12 +100,11 @@ export const SeedingRow = memo(function SeedingRow({
 					</Text>
 				</View>
 				<View style={styles.line}>
-					<Text variant="caption" color="secondary" isTabular style={styles.name}>
+					<Text variant="caption" color="secondary" isTabular style={styles.caption}>
 						{joinLabels(
 							isStale && t("queue.cached"),
 							activity !== "seeding" && t(activity ? `queue.state.${activity}` : "seeding.stopped"),
 							torrent?.trackerHost ?? t("seeding.noTracker"),
-							crossSeedCount > 0 && t("seeding.crossSeedCount", { count: crossSeedCount }),
 							formatBytes(row.sizeBytes),
 							torrent && formatSeedTime(torrent.seedTimeSeconds),
 						)}
@@ -130,7 +146,17 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	lines: { flex: 1, gap: 2 },
 	line: { flexDirection: "row", alignItems: "baseline", gap: 10 },
-	name: { flex: 1 },
+	title: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6 },
+	shrink: { flexShrink: 1 },
+	mark: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 3,
+		paddingHorizontal: 6,
+		borderRadius: theme.radius.full,
+		backgroundColor: theme.colors.fill,
+	},
+	caption: { flex: 1 },
 	status: { maxWidth: "45%" },
 	bar: { paddingTop: 2 },
 }));

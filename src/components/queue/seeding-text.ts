@@ -1,7 +1,7 @@
 import { t } from "~/i18n";
 import { formatDuration } from "~/i18n/format";
 import { createNumberFormatter } from "~/i18n/format-number";
-import { DAY_MS } from "~/models/duration";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "~/models/duration";
 import type {
 	MeasuredGoal,
 	SeedingDebt,
@@ -53,11 +53,17 @@ function describeRemainingRatio(remainingRatio: number): string {
 	return t("seeding.goal.ratioAmount", { ratio: formatRatio(hundredths / 100) });
 }
 
+/** Rounded up to the smallest unit that `formatDuration` shows, so that it never promises an early end. */
+function formatRemainingTime(seconds: number): string {
+	const unitSeconds = (seconds > DAY_SECONDS ? HOUR_MS : MINUTE_MS) / 1000;
+	return formatDuration(Math.ceil(seconds / unitSeconds) * unitSeconds);
+}
+
 /** "0.59 ratio or 1 d 20 h". */
 export function describeRemainder(goal: MeasuredGoal): string {
 	return joinTargets(
 		goal.remainingRatio > 0 ? describeRemainingRatio(goal.remainingRatio) : null,
-		goal.remainingSeconds > 0 ? formatDuration(goal.remainingSeconds) : null,
+		goal.remainingSeconds > 0 ? formatRemainingTime(goal.remainingSeconds) : null,
 		goal.target.requiresBoth,
 	);
 }

@@ -121,6 +121,7 @@ function findCandidates(lists: DownloadList[], items: ManagedItem[]): Map<Downlo
 		({ releaseName }) => releaseName,
 	);
 	const itemsByDownload = new Map<Download, ManagedItem[]>();
+	if (items.length === 0) return itemsByDownload;
 	for (const { downloads } of lists) {
 		for (const download of downloads) {
 			const matches =
@@ -194,7 +195,7 @@ type QueueSummary = {
 	downloadingCount: number;
 	/** Queued or paused. */
 	waitingCount: number;
-	/** Until everything that is downloading or queued has arrived at the current speed. */
+	/** The time until everything that is downloading or queued has arrived at the current speed. */
 	etaSeconds: number | null;
 };
 

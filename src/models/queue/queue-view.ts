@@ -8,30 +8,34 @@ export const QUEUE_VIEWS = ["active", "seeding", "problems", "done"] as const;
 
 export type QueueView = (typeof QUEUE_VIEWS)[number];
 
+const viewsByRow = new WeakMap<QueueRow, QueueView[]>();
+
 /** A row can be in several views. A finished download stays in `active` until its manager has imported it. */
-export function isRowInView({ download, item, problem }: QueueRow, view: QueueView): boolean {
+function listRowViews(row: QueueRow): QueueView[] {
+	const cachedViews = viewsByRow.get(row);
+	if (cachedViews) return cachedViews;
+	const { download, item, problem } = row;
 	const isSeeding = download?.protocol === "torrent" && download.state === "completed";
 	const isInHistory = download !== null && isHistoryEntry(download);
-	switch (view) {
-		case "active":
-			return item !== null || !(isSeeding || isInHistory);
-		case "seeding":
-			return isSeeding;
-		case "problems":
-			return problem !== null;
-		case "done":
-			return isInHistory && item === null && problem === null;
-	}
+	const isInView = {
+		active: item !== null || !(isSeeding || isInHistory),
+		seeding: isSeeding,
+		problems: problem !== null,
+		done: isInHistory && item === null && problem === null,
+	};
+	const views = QUEUE_VIEWS.filter((view) => isInView[view]);
+	viewsByRow.set(row, views);
+	return views;
+}
+
+export function isRowInView(row: QueueRow, view: QueueView): boolean {
+	return listRowViews(row).includes(view);
 }
 
 export function groupRowsByView(rows: QueueRow[]): Record<QueueView, QueueRow[]> {
-	const selectRows = (view: QueueView) => rows.filter((row) => isRowInView(row, view));
-	return {
-		active: selectRows("active"),
-		seeding: selectRows("seeding"),
-		problems: selectRows("problems"),
-		done: selectRows("done"),
-	};
+	const groups: Record<QueueView, QueueRow[]> = { active: [], seeding: [], problems: [], done: [] };
+	for (const row of rows) for (const view of listRowViews(row)) groups[view].push(row);
+	return groups;
 }
 
 export const STATE_FILTERS = ["downloading", "queued", "paused"] as const;

@@ -1,5 +1,5 @@
 import { createRow, createTorrent, SEEDING } from "../../../dev/testing/queue-records";
-import { countCrossSeeds, listFailingTrackers, sumSeeding } from "./seeding-view";
+import { createCrossSeedCounter, listFailingTrackers, sumSeeding } from "./seeding-view";
 
 test("the total ratio weighs each torrent by its size", () => {
 	const rows = [
@@ -16,7 +16,7 @@ test("the total ratio weighs each torrent by its size", () => {
 			torrent: createTorrent({ uploadedBytes: 0 }),
 		}),
 	];
-	expect(sumSeeding(rows)).toEqual({ uploadSpeedBps: 7, sizeBytes: 400, ratio: 1 });
+	expect(sumSeeding(rows, new Set())).toEqual({ uploadSpeedBps: 7, sizeBytes: 400, ratio: 1 });
 });
 
 test("torrents of one name on disk and one size are cross-seeds", () => {
@@ -25,10 +25,7 @@ test("torrents of one name on disk and one size are cross-seeds", () => {
 		createRow({ id: "linked", contentPath: "/links/Movie" }),
 		createRow({ id: "other size", contentPath: "/data/Movie", sizeBytes: 5 }),
 	];
-	expect(Object.fromEntries(countCrossSeeds(rows))).toEqual({
-		"client/original": 1,
-		"client/linked": 1,
-	});
+	expect(rows.map(createCrossSeedCounter(rows))).toEqual([1, 1, 0]);
 });
 
 test("failing torrents are grouped by tracker, the largest group first", () => {

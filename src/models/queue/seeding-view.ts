@@ -5,10 +5,11 @@ import { getSeedingGoal, type SeedingGoal, type TrackerRules } from "./seeding-g
 
 export type SeedingTotals = { uploadSpeedBps: number; ratio: number | null; sizeBytes: number };
 
-export function sumSeeding(rows: QueueRow[]): SeedingTotals {
+/** The cached speeds of the clients in `staleIds` are not part of the total. */
+export function sumSeeding(rows: QueueRow[], staleIds: ReadonlySet<string>): SeedingTotals {
 	const totals = { uploadSpeedBps: 0, uploadedBytes: 0, sizeBytes: 0 };
-	for (const { download, sizeBytes } of rows) {
-		totals.uploadSpeedBps += download?.uploadSpeedBps ?? 0;
+	for (const { download, sizeBytes, sourceId } of rows) {
+		if (!staleIds.has(sourceId)) totals.uploadSpeedBps += download?.uploadSpeedBps ?? 0;
 		totals.uploadedBytes += download?.torrent?.uploadedBytes ?? 0;
 		totals.sizeBytes += sizeBytes;
 	}
@@ -16,8 +17,17 @@ export function sumSeeding(rows: QueueRow[]): SeedingTotals {
 	return { uploadSpeedBps, sizeBytes, ratio: sizeBytes > 0 ? uploadedBytes / sizeBytes : null };
 }
 
-export function getRowGoal({ download }: QueueRow, rules: TrackerRules): SeedingGoal {
-	return download?.torrent ? getSeedingGoal(download.torrent, rules) : { status: "none" };
+/** A row keeps its identity between polls, so a poll computes these only for the rows that changed. */
+const goalsByRow = new WeakMap<QueueRow, { rules: TrackerRules; goal: SeedingGoal }>();
+const contentKeysByRow = new WeakMap<QueueRow, string>();
+
+export function getRowGoal(row: QueueRow, rules: TrackerRules): SeedingGoal {
+	const cached = goalsByRow.get(row);
+	if (cached?.rules === rules) return cached.goal;
+	const torrent = row.download?.torrent;
+	const goal: SeedingGoal = torrent ? getSeedingGoal(torrent, rules) : { status: "none" };
+	goalsByRow.set(row, { rules, goal });
+	return goal;
 }
 
 export function countGoals(
@@ -30,26 +40,43 @@ export function countGoals(
 }
 
 /** The name on disk and the size, which also match for a cross-seed through links in another directory. */
-function getContentKey({ download, sizeBytes }: QueueRow): string {
-	const path = download?.contentPath ?? download?.name ?? "";
-	return `${sizeBytes}/${path.slice(path.lastIndexOf("/") + 1)}`;
+function getContentKey(row: QueueRow): string {
+	const cachedKey = contentKeysByRow.get(row);
+	if (cachedKey) return cachedKey;
+	const path = row.download?.contentPath ?? row.download?.name ?? "";
+	const contentKey = `${row.sizeBytes}/${path.slice(path.lastIndexOf("/") + 1)}`;
+	contentKeysByRow.set(row, contentKey);
+	return contentKey;
 }
 
-/** For each row that has cross-seeds, by its key, how many other rows seed the same content. */
-export function countCrossSeeds(rows: QueueRow[]): Map<string, number> {
+export function listCrossSeedRows(row: QueueRow, rows: QueueRow[]): QueueRow[] {
+	if (row.download?.protocol !== "torrent" || row.sizeBytes === 0) return [];
+	const contentKey = getContentKey(row);
+	return rows.filter(
+		(other) =>
+			other.key !== row.key &&
+			other.sizeBytes === row.sizeBytes &&
+			getContentKey(other) === contentKey,
+	);
+}
+
+/** The counter returns how many others of `rows` seed the same content as the given one of them. */
+export function createCrossSeedCounter(rows: QueueRow[]): (row: QueueRow) => number {
 	const counts = new Map<string, number>();
-	for (const group of groupBy(rows, getContentKey).values())
-		if (group.length > 1) for (const { key } of group) counts.set(key, group.length - 1);
-	return counts;
+	for (const row of rows) {
+		const contentKey = getContentKey(row);
+		counts.set(contentKey, (counts.get(contentKey) ?? 0) + 1);
+	}
+	return (row) => (counts.get(getContentKey(row)) ?? 1) - 1;
 }
 
 export type FailingTracker = { host: string; downloads: Download[]; message: string | null };
 
-/** One entry for each tracker host, the one with the most torrents first. */
+/** One entry per tracker host, the one with the most torrents first. A row with its own problem is left out. */
 export function listFailingTrackers(rows: QueueRow[]): FailingTracker[] {
-	const failingDownloads = rows.flatMap(({ download }) =>
-		download?.torrent?.trackerStatus === "failing" ? download : [],
-	);
+	const failingDownloads = rows
+		.filter(({ download, problem }) => download?.torrent?.trackerStatus === "failing" && !problem)
+		.flatMap(({ download }) => download ?? []);
 	return [...groupBy(failingDownloads, ({ torrent }) => torrent?.trackerHost ?? "")]
 		.map(([host, downloads]) => ({
 			host,

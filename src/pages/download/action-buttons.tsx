@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { openTitleOrEpisode } from "~/components/navigation/title-links";
 import { PAUSE_ICONS } from "~/components/queue/pause-all-buttons";
 import { getPauseLabel } from "~/components/queue/row-text";
 import { useQueueActions } from "~/components/queue/use-queue-actions";
@@ -9,7 +10,7 @@ import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Download } from "~/models/queue/download";
 import { getPauseAction, type QueueRow } from "~/models/queue/queue-row";
 import { Button } from "~/primitives/button";
-import { DeleteIcon } from "~/primitives/icons";
+import { DeleteIcon, LibraryIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 
 export function ActionButtons({ row, download }: { row: QueueRow; download: Download }) {
@@ -17,6 +18,9 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 	const actions = useQueueActions();
 	const disabledReason = useWriteDisabledReason(download.instanceId);
 	const removalDisabledReason = actions.getRemovalDisabledReason([row]);
+	const { item } = row;
+	const title = item?.title;
+	const isEpisode = item?.parts.length === 1 && item.parts[0]?.episodeNumber !== null;
 	const pauseAction = getPauseAction(download);
 	return (
 		<>
@@ -29,6 +33,16 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 						isCompact
 						disabled={disabledReason !== null}
 						onPress={() => actions.setPaused([row], pauseAction)}
+						style={styles.button}
+					/>
+				)}
+				{title && (
+					<Button
+						label={t(isEpisode ? "clients.detail.openEpisode" : "clients.detail.openTitle")}
+						icon={LibraryIcon}
+						variant="secondary"
+						isCompact
+						onPress={() => openTitleOrEpisode(item.instanceId, title.titleId, item.parts)}
 						style={styles.button}
 					/>
 				)}
@@ -52,6 +66,6 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 }
 
 const styles = StyleSheet.create({
-	buttons: { flexDirection: "row", gap: 8 },
-	button: { flex: 1 },
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	button: { flexGrow: 1 },
 });

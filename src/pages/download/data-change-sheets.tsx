@@ -69,7 +69,7 @@ function describeDataChange(plan: DataChangePlan, isValid: boolean, getName: Nam
 			t("queue.remove.crossSeeds.broken", { count: brokenTorrents.length }),
 			getName,
 		),
-		...describeUncheckedClients(plan.uncheckedClientIds, getName),
+		...describeUncheckedClients(plan.uncheckedClientIds.map(getName)),
 	];
 	return {
 		consequences: isValid

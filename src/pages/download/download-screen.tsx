@@ -12,6 +12,7 @@ import { createSearchKey } from "~/models/library/title-text";
 import type { Download } from "~/models/queue/download";
 import { listFileNodes } from "~/models/queue/file-tree";
 import type { QueueRow } from "~/models/queue/queue-row";
+import { listCrossSeedRows } from "~/models/queue/seeding-view";
 import { DocumentIcon, SearchIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Skeleton } from "~/primitives/skeleton";
@@ -52,7 +53,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 		{ refetchInterval: QUEUE_POLL_INTERVAL_MS },
 	);
 	const [detail] = detailResults.data;
-	// The list is the first to show that a download was removed, so "not found" needs no notice.
+	// `not_found` needs no notice, because the next poll of `queue` replaces this screen.
 	const hasDetailFailure = detailResults.states.some(
 		({ failure }) => failure && failure.kind !== "not_found",
 	);
@@ -117,6 +118,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 					/>
 					<InformationGroup
 						row={row}
+						crossSeedRows={listCrossSeedRows(row, queue.rows)}
 						download={download}
 						detail={detail}
 						style={isWide && styles.column}

@@ -1,7 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { openTitleOrEpisode } from "~/components/navigation/title-links";
+import { openDownload } from "~/components/queue/row-links";
 import { formatRatio } from "~/components/queue/seeding-text";
 import { formatBytes, formatPercent, joinLabels } from "~/i18n/format";
 import { formatDateTime } from "~/i18n/format-date";
@@ -31,6 +31,7 @@ function CopyRow({ label, text }: { label: string; text: string }) {
 
 type InformationGroupProps = {
 	row: QueueRow;
+	crossSeedRows: QueueRow[];
 	download: Download;
 	detail: DownloadDetail | undefined;
 	style: StyleProp<ViewStyle>;
@@ -38,6 +39,7 @@ type InformationGroupProps = {
 
 export function InformationGroup({
 	row: { item },
+	crossSeedRows,
 	download,
 	detail,
 	style,
@@ -45,18 +47,10 @@ export function InformationGroup({
 	const { t } = useTranslation();
 	const { swarm, directory, articleHealth = null } = detail ?? {};
 	const { addedAt, completedAt, category } = download;
-	const title = item?.title;
 	const isInHistory = isHistoryEntry(download);
 	return (
 		<View style={style}>
 			<RowGroup title={t("clients.detail.information")}>
-				{title && (
-					<Row
-						title={t("queue.action.openTitle")}
-						value={title.title}
-						onPress={() => openTitleOrEpisode(item.instanceId, title.titleId, item.parts)}
-					/>
-				)}
 				{item?.quality && <Row title={t("clients.detail.quality")} value={item.quality} />}
 				{isInHistory && category && <Row title={t("clients.category")} value={category} />}
 				{isInHistory && articleHealth !== null && (
@@ -79,6 +73,17 @@ export function InformationGroup({
 							t("clients.detail.uploadedSize", { size: formatBytes(swarm.uploadedBytes) }),
 						)}
 					/>
+				)}
+				{crossSeedRows.map(
+					({ key, download: other }) =>
+						other && (
+							<Row
+								key={key}
+								title={t("clients.detail.crossSeed")}
+								value={other.torrent?.trackerHost ?? t("seeding.noTracker")}
+								onPress={() => openDownload(other)}
+							/>
+						),
 				)}
 				{addedAt && <Row title={t("clients.detail.added")} value={formatDateTime(addedAt)} />}
 				{completedAt && (

@@ -124,7 +124,7 @@ export function SummarySkeleton() {
 const styles = StyleSheet.create({
 	heading: { flexDirection: "row", alignItems: "center", gap: 14 },
 	headingText: { flex: 1, alignItems: "flex-start", gap: 2 },
-	wideActions: { width: 300, maxWidth: "55%", gap: 8 },
+	wideActions: { width: 360, maxWidth: "55%", gap: 8 },
 	metrics: (isWide: boolean) => ({
 		flexDirection: isWide ? "row" : "column",
 		flexWrap: isWide ? "wrap" : "nowrap",

@@ -179,6 +179,8 @@ describe("Pause all", () => {
 		});
 
 		test("leaves a download that a poll saw running after the clock was set back", async () => {
+			// The fake shares the clock, and would complete a moving download when the clock returns.
+			getDownload("debian").speedBps = 0;
 			await connectInstances("qbittorrent");
 			await setAllPaused("pause");
 			const { store } = device.runtime;

@@ -25,6 +25,9 @@ import {
 } from "./queue-steps";
 import { readRemovalState } from "./removal-state";
 
+/** Resolves with the item keys of the rows that the step has removed. */
+type RemovalStep = WriteStep<string[]>;
+
 function createRemovalUpdates(runtime: AppRuntime, removed: Download[]): DataUpdate[] {
 	return groupByClient(removed).flatMap(([instanceId, group]) => {
 		const ids = new Set(listIds(group));
@@ -44,7 +47,7 @@ function listItemKeys(removals: RowRemoval[]): string[] {
 }
 
 /** One request for each client and value of `deleteData`. */
-function createClientSteps(runtime: AppRuntime, plan: RemovalPlan): WriteStep[] {
+function createClientSteps(runtime: AppRuntime, plan: RemovalPlan): RemovalStep[] {
 	const requests = plan.removals.flatMap((removal) => {
 		const { clientRequest, target } = removal;
 		return clientRequest && target.download
@@ -78,20 +81,22 @@ function createClientSteps(runtime: AppRuntime, plan: RemovalPlan): WriteStep[] 
 				download.instanceId === instanceId &&
 				removedCrossSeedKeys.has(getDownloadKey(download)),
 		);
+		const itemKeys = listItemKeys(group.map(({ removal }) => removal));
 		return createClientStep(runtime, {
 			instanceId,
-			itemKeys: listItemKeys(group.map(({ removal }) => removal)),
+			itemKeys,
 			updates: createRemovalUpdates(runtime, [...downloads, ...crossSeeds]),
 			async send(client) {
 				await client.removeDownloads(listIds(downloads), { deleteData });
 				// The files of `crossSeeds` have just been deleted with `downloads`.
 				await client.removeDownloads(listIds(crossSeeds), { deleteData: false });
+				return itemKeys;
 			},
 		});
 	});
 }
 
-function createManagerSteps(runtime: AppRuntime, removal: RowRemoval): WriteStep[] {
+function createManagerSteps(runtime: AppRuntime, removal: RowRemoval): RemovalStep[] {
 	const { target, managerRequest, blocklistMethod, search } = removal;
 	const { item, download, grabRecordId } = target;
 	if (!item || !managerRequest) return [];
@@ -106,7 +111,7 @@ function createManagerSteps(runtime: AppRuntime, removal: RowRemoval): WriteStep
 			createQueryKey(instanceId, "history"),
 		],
 	};
-	const removalStep: WriteStep = {
+	const removalStep: RemovalStep = {
 		...commonFields,
 		updates: [
 			createItemRemovalUpdate(runtime, item),
@@ -120,18 +125,22 @@ function createManagerSteps(runtime: AppRuntime, removal: RowRemoval): WriteStep
 			const needsHistory =
 				blocklistMethod === "history" || (blocklistMethod === "queue" && outcome === "absent");
 			if (needsHistory && grabRecordId !== null) await manager.failGrab?.(grabRecordId);
+			return commonFields.itemKeys;
 		},
 	};
 	if (search !== "requested") return [removalStep];
-	const searchStep: WriteStep = {
+	const searchStep: RemovalStep = {
 		...commonFields,
-		send: async () => (await getManager()).queueSearch(listItemScopes(item)),
+		async send() {
+			await (await getManager()).queueSearch(listItemScopes(item));
+			return [];
+		},
 	};
 	return [removalStep, searchStep];
 }
 
 /** Drops from the cache the parts of a row that its services no longer list. */
-function createCleanupSteps(runtime: AppRuntime, removal: RowRemoval): WriteStep[] {
+function createCleanupSteps(runtime: AppRuntime, removal: RowRemoval): RemovalStep[] {
 	const { row, download, item } = removal.target;
 	const updates = [
 		...(row.download && !download ? createRemovalUpdates(runtime, [row.download]) : []),
@@ -139,7 +148,7 @@ function createCleanupSteps(runtime: AppRuntime, removal: RowRemoval): WriteStep
 	];
 	if (updates.length === 0) return [];
 	return [
-		{ instanceId: row.sourceId, itemKeys: listItemKeys([removal]), updates, send: async () => {} },
+		{ instanceId: row.sourceId, itemKeys: listItemKeys([removal]), updates, send: async () => [] },
 	];
 }
 
@@ -167,7 +176,8 @@ export const removeRowsWrite = createPlannedWrite<
 	QueueRow[],
 	RemovalState,
 	RemovalChoices,
-	RemovalPlan
+	RemovalPlan,
+	string[]
 >({
 	name: "queue.remove",
 	readState: readRemovalState,
@@ -183,6 +193,12 @@ export const removeRowsWrite = createPlannedWrite<
 		),
 	],
 	describeSuccess: describeRemoval,
+	describePartialResult({ values, items, confirmedItemCount }) {
+		const removedCount = new Set(values.flat()).size;
+		return removedCount > confirmedItemCount
+			? t("queue.progress.removeUnfinished", { removedCount, count: items.size })
+			: null;
+	},
 	describeProgress: (confirmedCount, itemCount) =>
 		t("queue.progress.remove", { confirmedCount, itemCount }),
 });
