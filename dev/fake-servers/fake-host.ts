@@ -1,4 +1,6 @@
-import { createServer, type Server } from "node:http";
+import { createServer, type IncomingMessage, type Server } from "node:http";
+import type { Duplex } from "node:stream";
+import { refuseUpgrade } from "./listen";
 import { getRequestListener, type HttpBindings } from "@hono/node-server";
 import { Hono } from "hono";
 import { compress } from "hono/compress";
@@ -26,6 +28,7 @@ export class FakeHost {
 		app.use(compress());
 		app.all("*", ({ req, env }) => this.handleRequest(req.raw, env));
 		this.server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+		this.server.on("upgrade", (request, socket, head) => this.handleUpgrade(request, socket, head));
 	}
 
 	/** The first call after a reset creates the service. */
@@ -34,11 +37,28 @@ export class FakeHost {
 		return this.service;
 	}
 
+	/** `closeAllConnections` does not close WebSockets. */
+	closeWebSockets(): void {
+		this.service?.hub?.dropClients();
+	}
+
 	reset(createService: () => FakeService): void {
+		this.closeWebSockets();
 		this.createService = createService;
 		this.service = null;
 		this.requests = [];
 		this.fault = null;
+	}
+
+	/** A fault of any type refuses the upgrades that it matches, as a proxy that does not forward them would. */
+	private handleUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void {
+		const { url: path = "", headers } = request;
+		this.requests.push({ method: "GET", path, headers: headers as Record<string, string>, body: "" });
+		socket.on("error", () => socket.destroy());
+		const { hub } = this.getService();
+		const isAffected = this.fault && `GET ${path} `.includes(this.fault.match ?? "");
+		if (hub && !isAffected) hub.handleUpgrade(request, socket, head);
+		else refuseUpgrade(socket, 400);
 	}
 
 	private async handleRequest(request: Request, bindings: HttpBindings): Promise<Response> {

@@ -2,6 +2,7 @@ import type { Hono } from "hono";
 import type { InstanceSecrets } from "~/models/instances/instance";
 import type { FakeInstanceName, FakeName } from "../test-logins";
 import type { DownloadStore } from "./download-store";
+import type { FakeHub } from "./servarr/hub";
 
 /** What a reset can vary. */
 export type Scenario = {
@@ -30,7 +31,7 @@ export type FakeContext = {
 };
 
 /** A fake holds its state in the closure of `app`; a reset creates it again. */
-export type FakeService = { app: Hono };
+export type FakeService = { app: Hono; hub?: FakeHub };
 
 export type FakeDownloadClient = FakeService & {
 	/** Loses what the real process loses when it restarts: sessions, connections and temporary ids. */

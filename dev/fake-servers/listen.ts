@@ -1,5 +1,6 @@
 import { once } from "node:events";
-import type { Server } from "node:http";
+import { type Server, STATUS_CODES } from "node:http";
+import type { Duplex } from "node:stream";
 import type { AddressInfo } from "node:net";
 
 export const LOOPBACK_ADDRESS = "127.0.0.1";
@@ -14,4 +15,8 @@ export async function closeServer(server: Server): Promise<void> {
 	server.close();
 	server.closeAllConnections();
 	await once(server, "close");
+}
+
+export function refuseUpgrade(socket: Duplex, status: number): void {
+	socket.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`);
 }

@@ -99,6 +99,7 @@ export class FakeStack implements StackControl {
 
 	async stop(): Promise<void> {
 		this.proxy.closeWebSockets();
+		for (const host of Object.values(this.hosts)) host.closeWebSockets();
 		const servers = [this.proxy, this.controlHost, ...Object.values(this.hosts)].map(
 			({ server }) => server,
 		);

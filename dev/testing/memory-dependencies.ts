@@ -42,6 +42,7 @@ function createFakeNetwork(): FakeNetwork {
 			listener(true);
 			return () => listeners.delete(listener);
 		},
+		isCellular: async () => false,
 		listSubnetHosts: async () => [],
 		isLocalNetworkDenied: async () => false,
 		setConnected: (isConnected) => {

@@ -1,6 +1,7 @@
 import type { BackendSchemas } from "~/api/backend/client";
 import { getLiveSocketUrl } from "~/api/backend/urls";
 import { readNotificationTarget } from "~/models/account/notification";
+import { getRetryDelayMs } from "~/models/retry-delay";
 import type { Socket } from "~/platform/socket";
 import { ACCOUNT_QUERY_ROOT } from "~/queries/account/backend";
 import type { AppRuntime } from "~/runtime/app-runtime";
@@ -18,14 +19,6 @@ type LiveMessage =
 
 const CLOSE_UNAUTHORIZED = 4401;
 const MAX_RECEIPT_COUNT = 400;
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
-
-/** The jitter spreads the reconnections that follow a restart of the server. */
-function getRetryDelayMs(failureCount: number): number {
-	const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-	return delayMs * (0.5 + Math.random() / 2);
-}
 
 /** If the session was revoked, the reloading requests get 401, which signs the user out. */
 function reloadAccount({ queryClient }: AppRuntime): void {

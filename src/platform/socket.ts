@@ -7,11 +7,23 @@ type SocketHandlers = {
 
 export type Socket = { send(text: string): void; close(): void };
 
-export type OpenSocket = (url: string, handlers: SocketHandlers) => Socket;
+/** A browser cannot send `headers`. */
+export type OpenSocket = (
+	url: string,
+	handlers: SocketHandlers,
+	headers?: Record<string, string>,
+) => Socket;
 
-export function createSocketOpener(WebSocketClass: typeof WebSocket): OpenSocket {
-	return (url, { onOpen, onMessage, onClose }) => {
-		const socket = new WebSocketClass(url);
+/** React Native's WebSocket takes the third parameter, and a browser's ignores it. */
+type WebSocketConstructor = new (
+	url: string,
+	protocols: string[],
+	options: { headers?: Record<string, string> },
+) => WebSocket;
+
+export function createSocketOpener(WebSocketClass: WebSocketConstructor): OpenSocket {
+	return (url, { onOpen, onMessage, onClose }, headers) => {
+		const socket = new WebSocketClass(url, [], { headers });
 		socket.onopen = onOpen;
 		socket.onmessage = ({ data }) => onMessage(String(data));
 		socket.onclose = ({ code }) => onClose(code);

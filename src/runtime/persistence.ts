@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from "@tanstack/react-query";
+import { focusManager, type Query, type QueryClient } from "@tanstack/react-query";
 import { experimental_createQueryPersister } from "@tanstack/react-query-persist-client";
 import { type ClockReading, getElapsedMs, readClock } from "~/models/clock";
 import type { CacheStore } from "~/platform/cache-store/types";
@@ -12,7 +12,10 @@ import {
 } from "./cache-format";
 
 /** A polled query is written at most this often. */
-const POLL_WRITE_INTERVAL_MS = 60_000;
+const MIN_POLL_WRITE_INTERVAL_MS = 60_000;
+
+/** A larger polled query is written less often, so that it averages at most 300 KB a minute. */
+const POLL_WRITE_CHARACTERS_PER_MS = 5;
 
 /** A restored query has no `meta` until a screen observes it. */
 const restoredQueries = new WeakSet<Query>();
@@ -45,11 +48,15 @@ export async function startPersistence(
 	cacheStore: CacheStore,
 	store: Store,
 ): Promise<void> {
+	const writtenLengths = new Map<string, number>();
 	const persister = experimental_createQueryPersister({
 		// With a full store the data stays in memory and is downloaded again after a relaunch.
 		storage: {
 			...cacheStore,
-			setItem: (key, value) => cacheStore.setItem(key, value).catch(() => undefined),
+			setItem: (key, value) => {
+				writtenLengths.set(key, value.length);
+				return cacheStore.setItem(key, value).catch(() => undefined);
+			},
 		},
 		prefix: CACHE_KEY_PREFIX,
 		buster: CACHE_FORMAT_VERSION,
@@ -57,28 +64,43 @@ export async function startPersistence(
 	});
 	const writeTimes = new WeakMap<Query, ClockReading>();
 	const invalidatedQueries = new WeakSet<Query>();
+	/** The polled queries whose data is newer than their stored entry. */
+	const unwrittenQueries = new Set<Query>();
 
 	function isWriteDue(query: Query): boolean {
 		const isPolled = query.observers.some(({ options }) => options.refetchInterval);
 		const lastWrite = writeTimes.get(query);
-		return !isPolled || !lastWrite || getElapsedMs(lastWrite) >= POLL_WRITE_INTERVAL_MS;
+		const length = writtenLengths.get(getStorageKey(query.queryHash)) ?? 0;
+		const intervalMs = Math.max(MIN_POLL_WRITE_INTERVAL_MS, length / POLL_WRITE_CHARACTERS_PER_MS);
+		return !isPolled || !lastWrite || getElapsedMs(lastWrite) >= intervalMs;
 	}
 
+	function writeQuery(query: Query): void {
+		unwrittenQueries.delete(query);
+		writeTimes.set(query, readClock());
+		persister.persistQuery(query);
+		evictExcessQueries(queryClient, cacheStore, query);
+	}
+
+	// The system can end the app at any time after it has left the foreground.
+	focusManager.subscribe((isFocused) => {
+		if (!isFocused) unwrittenQueries.forEach(writeQuery);
+	});
+
 	queryClient.getQueryCache().subscribe((event) => {
+		if (event.type === "removed") unwrittenQueries.delete(event.query);
 		if (event.type !== "updated") return;
 		const { query, action } = event;
 		if (action.type === "invalidate") invalidatedQueries.add(query);
 		if (action.type !== "success") return;
 		const isInCache = queryClient.getQueryCache().get(query.queryHash) === query;
 		if (!isInCache || !isPersistedQuery(query)) return;
-		// A change bypasses `POLL_WRITE_INTERVAL_MS`. `action.manual` is set when a confirmed write
+		// A change bypasses `isWriteDue`. `action.manual` is set when a confirmed write
 		// updates the data, and the first read after an invalidation can hold the result of a write.
 		const isChange = action.manual || invalidatedQueries.has(query);
 		if (!action.manual) invalidatedQueries.delete(query);
-		if (!isChange && !isWriteDue(query)) return;
-		writeTimes.set(query, readClock());
-		persister.persistQuery(query);
-		evictExcessQueries(queryClient, cacheStore, query);
+		if (isChange || isWriteDue(query)) writeQuery(query);
+		else unwrittenQueries.add(query);
 	});
 	const migratedKeys = await migrateCache(cacheStore, store).catch(() => []);
 	await persister.restoreQueries(queryClient);

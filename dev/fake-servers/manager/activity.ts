@@ -201,9 +201,9 @@ export class FakeActivity {
 	/** First imports the completed downloads, and forgets those that left their client or lost their title. */
 	listTracked(): TrackedDownload[] {
 		const stored = new Set([...this.context.downloads.list(), ...this.externalDownloads.list()]);
+		const titles = new Set(this.library.titles);
 		this.tracked = this.tracked.filter(
-			({ download, release }) =>
-				stored.has(download) && this.library.titles.includes(release.title),
+			({ download, release }) => stored.has(download) && titles.has(release.title),
 		);
 		for (const tracked of this.tracked) {
 			if (tracked.download.state === "completed" && !tracked.isImportBlocked)

@@ -81,6 +81,15 @@ export function createHistoryRoutes(
 			.filter(({ release }) => !titleIds || titleIds.includes(`${release.title.id}`));
 		return json(serializePage(records, req.query(), (row) => serializeRecord(row, req.query())));
 	});
+	// Oldest first, unpaged, and with the records of `date` itself.
+	routes.get("/history/since", ({ req, json }) =>
+		json(
+			listRows()
+				.filter(({ occurredAt }) => occurredAt >= Date.parse(req.query("date") ?? ""))
+				.reverse()
+				.map((row) => serializeRecord(row, req.query())),
+		),
+	);
 	routes.post("/history/failed/:id", ({ req, json }) => {
 		activity.failGrab(getById(activity.listRecords(), req.param("id")));
 		return json({});

@@ -8,6 +8,9 @@ import { createCommandRoutes } from "./command-routes";
 import { createDownloadClientRoutes } from "./download-client-routes";
 import { createEditRoutes } from "./edit-routes";
 import { createFileRoutes } from "./file-routes";
+import { isVersionAtLeast } from "~/models/instances/version";
+import { FakeHub } from "./hub";
+import { createHubEvents, type HubEvents } from "./hub-events";
 import { createHistoryRoutes } from "./history-routes";
 import {
 	createIndexerRoutes,
@@ -21,7 +24,9 @@ import { createQueueRoutes } from "./queue-routes";
 import { createReleaseRoutes, type ReleaseMappings } from "./release-routes";
 
 export type FakeServarrManager = ServarrBase &
-	ManagerState & {
+	ManagerState &
+	Pick<HubEvents, "announceTitle"> & {
+		hub: FakeHub;
 		/** Every accepted command, oldest first. */
 		commands: FakeCommand[];
 		/** Completes the download without importing it. Resolves when the webhooks are delivered. */
@@ -40,6 +45,10 @@ export function createFakeServarrManager(
 	const commands: FakeCommand[] = [];
 	const releaseMappings: ReleaseMappings = new Map();
 	const manualImport = new FakeManualImport(state, definition);
+	const isSonarr5 = definition.resource === "series" && isVersionAtLeast(base.version, "5");
+	const hub = new FakeHub(context.secrets.apiKey, isSonarr5 ? [3, 5] : [undefined]);
+	const { announceTitle, announceEvent, announceWrites } = createHubEvents(hub, state, definition);
+	base.app.use("/api/*", announceWrites);
 	base.api.route("/", createLibraryRoutes(context, state, definition));
 	base.app.route("/api", createQueueRoutes(state, definition, base.version));
 	base.api.route("/", createDownloadClientRoutes(state));
@@ -53,6 +62,7 @@ export function createFakeServarrManager(
 	const indexers = createManagerIndexers();
 	base.api.route("/", createIndexerRoutes(indexers));
 	state.activity.publishEvent = async (event) => {
+		announceEvent(event);
 		for (const [flag, payload] of definition.createWebhookPayloads(event))
 			await base.notifications.publishEvent([flag], payload);
 	};
@@ -78,5 +88,5 @@ export function createFakeServarrManager(
 		await base.notifications.publishEvent([`on${eventType}`], { ...grabPayload, eventType });
 	}
 
-	return { ...base, ...state, blockImport, commands, releaseMappings, indexers };
+	return { ...base, ...state, blockImport, commands, releaseMappings, indexers, hub, announceTitle };
 }

@@ -7,7 +7,7 @@ import { isRemovable, isUsenetDownload } from "../manager/download-settings";
 import type { ManagerState } from "../manager/fake-manager";
 import type { FakeItem } from "../manager/library";
 import { createNotFoundError, getById } from "./errors";
-import type { Query, ServarrDefinition } from "./manager-definition";
+import type { Query, Resource, ServarrDefinition } from "./manager-definition";
 import { serializePage, serializeQuality } from "./resources";
 
 type QueueRow<Entry> = { id: number; entry: Entry; item: FakeItem };
@@ -138,12 +138,20 @@ export function createQueueRoutes(
 		activity.grabRelease(entry.release);
 	}
 
-	routes.get("/queue", ({ req, json }) => {
-		const rows = [
-			...listRows(activity.listTracked()).map((row) => serializeTrackedRow(row, req.query())),
-			...listRows(pendingReleases).map((row) => serializePendingRow(row, req.query())),
+	function serializeRows(query: Query): Resource[] {
+		return [
+			...listRows(activity.listTracked()).map((row) => serializeTrackedRow(row, query)),
+			...listRows(pendingReleases).map((row) => serializePendingRow(row, query)),
 		];
-		return json(serializePage(rows, req.query(), (row) => row));
+	}
+
+	routes.get("/queue", ({ req, json }) =>
+		json(serializePage(serializeRows(req.query()), req.query(), (row) => row)),
+	);
+	routes.get("/queue/details", ({ req, json }) => {
+		const idKey = `${definition.resource}Id`;
+		const titleId = req.query(idKey);
+		return json(serializeRows(req.query()).filter((row) => !titleId || `${row[idKey]}` === titleId));
 	});
 	routes.delete("/queue/:id", ({ req, body, json }) => {
 		const pendingRow = listRows(pendingReleases).find(({ id }) => `${id}` === req.param("id"));

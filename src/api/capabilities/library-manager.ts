@@ -9,9 +9,11 @@ import type {
 	QueueItem,
 	QueueRemoval,
 	RemovalSettings,
+	TitleReference,
 } from "~/models/queue/queue-item";
 import type { AlbumOperations } from "./album-operations";
 import type { BacklogOperations } from "./backlog-operations";
+import type { ChangeOperations } from "./change-operations";
 import type { ServiceClient } from "./service-client";
 import type {
 	FileOperations,
@@ -37,8 +39,15 @@ export interface LookupOperations {
 	addTitle(result: LookupResult, choices: AddChoices): Promise<Title>;
 }
 
+export type QueueRequest = {
+	/** Limits the result to the items of one title. */
+	titleId?: number;
+	/** With it, the manager need not embed a title in each record. A deleted title is absent from the result. */
+	resolveTitles?(titleIds: number[]): Promise<ReadonlyMap<number, TitleReference>>;
+};
+
 export interface QueueOperations {
-	listQueueItems(signal?: AbortSignal): Promise<QueueItem[]>;
+	listQueueItems(signal?: AbortSignal, request?: QueueRequest): Promise<QueueItem[]>;
 	/** Whether `QueueRemoval.blocklist` is supported. */
 	canBlocklist: boolean;
 	/** Whether `QueueRemoval.removeFromClient` also deletes the data. */
@@ -81,4 +90,5 @@ export interface LibraryManager
 		TimelineOperations {
 	backlog: BacklogOperations;
 	albums?: AlbumOperations;
+	changes?: ChangeOperations;
 }

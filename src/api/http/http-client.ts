@@ -45,6 +45,8 @@ export type RequestOptions = {
 	maxResponseBytes?: number;
 };
 
+export type SocketTarget = { url: string; headers: Record<string, string> };
+
 type HttpClientOptions = {
 	/** Sent with every request, such as the API key. */
 	headers?: Record<string, string>;
@@ -127,6 +129,19 @@ export class HttpClient {
 	/** The address and headers with which an image view can load `path` itself. */
 	getImageSource(path: string): { uri: string; headers: Record<string, string> } {
 		return { uri: this.connection.baseUrl + path, headers: this.headers };
+	}
+
+	/**
+	 * How to open a WebSocket to `path`, or null where that is impossible: a socket cannot use a pinned
+	 * certificate, and a browser's sends no header. A browser passes the API key in `keyParameter`.
+	 */
+	getSocketTarget(path: string, keyParameter: string): SocketTarget | null {
+		const { transport, baseUrl, allowInsecure, secrets } = this.connection;
+		const url = baseUrl.replace(/^http/, "ws") + path;
+		if (!transport.isBrowser)
+			return allowInsecure && baseUrl.startsWith("https:") ? null : { url, headers: this.headers };
+		if (this.hasProxyCredentials) return null;
+		return { url: `${url}?${encodeParameters({ [keyParameter]: secrets.apiKey })}`, headers: {} };
 	}
 
 	downloadImage(

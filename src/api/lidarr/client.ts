@@ -88,7 +88,8 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			},
 		},
 		records: {
-			embedFlags: { includeArtist: true, includeAlbum: true },
+			titleEmbedFlags: { includeArtist: true },
+			partEmbedFlags: { includeAlbum: true },
 			unknownItemsFlag: "includeUnknownArtistItems",
 			historyTypes: [
 				...GRAB_AND_FAILURE_TYPES,

@@ -90,10 +90,12 @@ export function createQueueOperations(
 	return {
 		canBlocklist: false,
 		removalDeletesData: false,
-		async listQueueItems(signal) {
+		async listQueueItems(signal, { titleId } = {}) {
 			const items = await listRawItems(signal);
 			const references = await books.resolveRecords(items, signal);
-			return items.map((raw) => mapQueueItem(api.instanceId, raw, references));
+			return items
+				.map((raw) => mapQueueItem(api.instanceId, raw, references))
+				.filter(({ title }) => titleId === undefined || title?.titleId === titleId);
 		},
 		async removeQueueItem(item, { removeFromClient }) {
 			const raw = (await listRawItems()).find(({ id }) => id === item.id);

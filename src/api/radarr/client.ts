@@ -57,7 +57,8 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			getReleaseQuery: ({ titleId }) => ({ movieId: titleId }),
 		},
 		records: {
-			embedFlags: { includeMovie: true },
+			titleEmbedFlags: { includeMovie: true },
+			partEmbedFlags: {},
 			unknownItemsFlag: "includeUnknownMovieItems",
 			historyTypes: VIDEO_HISTORY_TYPES,
 			historyFilterVersion: "5.3.1",

@@ -3,7 +3,7 @@ import type { AddChoices, AddField, LookupResult } from "~/models/library/lookup
 import type { ImportMatch } from "~/models/library/manual-import";
 import type { Title, TitleDetail, TitleScope } from "~/models/library/title";
 import type { HistoryEvent } from "~/models/queue/history";
-import type { CoveredPart, TitleReference } from "~/models/queue/queue-item";
+import { type CoveredPart, type TitleReference, toTitleReference } from "~/models/queue/queue-item";
 import type { BacklogReaders } from "../capabilities/backlog-operations";
 import type { FileOperations } from "../capabilities/title-operations";
 import { type JsonObject, readObject, type Unverified } from "../http/decode";
@@ -57,8 +57,10 @@ export type ManagerProfile = {
 		getReleaseQuery(scope: TitleScope): Record<string, number> | null;
 	};
 	records: {
-		/** Makes queue and history records embed their title and part. */
-		embedFlags: RequestParameters;
+		/** Makes queue and history records embed their title, which is most of a record's bytes. */
+		titleEmbedFlags: RequestParameters;
+		/** Makes them embed their episode or album. */
+		partEmbedFlags: RequestParameters;
 		/** Makes the queue include downloads that match no title. */
 		unknownItemsFlag: string;
 		historyTypes: { name: string; code: number; event: HistoryEvent }[];
@@ -82,11 +84,8 @@ export function readTitleReference(
 	profile: ManagerProfile,
 	record: JsonObject,
 ): TitleReference | null {
-	const { remoteId, kind, title, poster } = profile.titles.mapTitle(
-		"",
-		readObject(record[profile.resource]),
-	);
-	return remoteId > 0 ? { titleId: remoteId, kind, title, poster } : null;
+	const title = profile.titles.mapTitle("", readObject(record[profile.resource]));
+	return title.remoteId > 0 ? toTitleReference(title) : null;
 }
 
 export const GRAB_AND_FAILURE_TYPES: ManagerProfile["records"]["historyTypes"] = [

@@ -1,6 +1,7 @@
 import type { LibraryManager } from "../capabilities/library-manager";
 import type { ServarrApi } from "./api";
 import { createBacklogOperations } from "./backlog";
+import { createChangeOperations } from "./changes";
 import { createFileOperations } from "./files";
 import { createLookupOperations } from "./lookup";
 import type { ManagerProfile } from "./manager-profile";
@@ -25,5 +26,6 @@ export function createServarrManager(api: ServarrApi, profile: ManagerProfile): 
 		...createImportOperations(api, profile),
 		...timeline,
 		backlog: createBacklogOperations(api, profile),
+		changes: createChangeOperations(api, profile),
 	};
 }

@@ -1,5 +1,5 @@
 import type { DownloadState } from "~/models/queue/download";
-import type { QueueItem, QueueProblem } from "~/models/queue/queue-item";
+import type { QueueItem, QueueProblem, TitleReference } from "~/models/queue/queue-item";
 import {
 	readEnum,
 	readNumber,
@@ -9,7 +9,7 @@ import {
 	readStrings,
 	type Unverified,
 } from "../http/decode";
-import { type ManagerProfile, readTitleReference } from "./manager-profile";
+import type { ManagerProfile } from "./manager-profile";
 import type { QueueRowWire, StatusMessageWire } from "./queue-wire-types";
 import { readProtocol, readQualityName } from "./release";
 
@@ -66,7 +66,7 @@ function readStage(raw: RawRow): QueueItem["stage"] {
 	return raw.status === "completed" ? "importing" : "downloading";
 }
 
-function mapQueueRow(instanceId: string, profile: ManagerProfile, raw: RawRow): QueueItem {
+function mapQueueRow(instanceId: string, raw: RawRow, title: TitleReference | null): QueueItem {
 	const state = readEnum(raw.status, STATES, "queued");
 	const sizeBytes = readNumber(raw.size);
 	const remainingBytes = Math.min(sizeBytes, readNumber(raw.sizeleft));
@@ -76,7 +76,7 @@ function mapQueueRow(instanceId: string, profile: ManagerProfile, raw: RawRow): 
 		id: String(readNumber(raw.id)),
 		downloadId: readOptionalString(raw.downloadId),
 		releaseName: readString(raw.title),
-		title: readTitleReference(profile, raw),
+		title,
 		parts: [],
 		protocol: readProtocol(raw.protocol),
 		clientLabel: readOptionalString(raw.downloadClient),
@@ -98,11 +98,12 @@ export function groupQueueRows(
 	instanceId: string,
 	profile: ManagerProfile,
 	rows: RawRow[],
+	findTitle: (raw: RawRow) => TitleReference | null,
 ): QueueItem[] {
 	const items = new Map<string, QueueItem>();
 	for (const raw of rows) {
 		const key = `${raw.downloadClient}/${raw.downloadId || raw.title || raw.id}`;
-		const item = items.get(key) ?? mapQueueRow(instanceId, profile, raw);
+		const item = items.get(key) ?? mapQueueRow(instanceId, raw, findTitle(raw));
 		items.set(key, item);
 		const part = profile.records.readPart(raw);
 		if (part) item.parts.push(part);

@@ -5,14 +5,14 @@ import type {
 	QueueRemoval,
 	RemovalSettings,
 } from "~/models/queue/queue-item";
-import type { QueueOperations } from "../capabilities/library-manager";
+import type { QueueOperations, QueueRequest } from "../capabilities/library-manager";
 import { type JsonObject, readNumber, readObjects, readString } from "../http/decode";
 import { ServiceError, toFailure } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { readBack } from "../read-back";
 import type { ServarrApi } from "./api";
 import { runCommand } from "./commands";
-import type { ManagerProfile } from "./manager-profile";
+import { type ManagerProfile, readTitleReference } from "./manager-profile";
 import { requestPage } from "./paging";
 import { groupQueueRows } from "./queue-item";
 import type {
@@ -28,13 +28,19 @@ const REFRESH_COMMAND = { name: "RefreshMonitoredDownloads" };
 
 async function listQueueRows(
 	api: ServarrApi,
-	{ records }: ManagerProfile,
+	{ resource, records }: ManagerProfile,
+	{ titleId, resolveTitles }: QueueRequest,
 	signal?: AbortSignal,
 ): Promise<JsonObject[]> {
+	const embedFlags = { ...records.partEmbedFlags, ...(!resolveTitles && records.titleEmbedFlags) };
+	if (titleId !== undefined) {
+		const query = { ...embedFlags, [`${resource}Id`]: titleId };
+		return api.requestObjects("/queue/details", { query, signal });
+	}
 	// Keyed by id, because the order can change between two pages.
 	const rows = new Map<unknown, JsonObject>();
 	const query = {
-		...records.embedFlags,
+		...embedFlags,
 		[records.unknownItemsFlag]: true,
 		sortDirection: "ascending",
 	};
@@ -87,8 +93,17 @@ async function grabThroughV5(api: ServarrApi, { releaseName }: QueueItem): Promi
 }
 
 export function createQueueOperations(api: ServarrApi, profile: ManagerProfile): QueueOperations {
-	async function listQueueItems(signal?: AbortSignal): Promise<QueueItem[]> {
-		return groupQueueRows(api.instanceId, profile, await listQueueRows(api, profile, signal));
+	async function listQueueItems(
+		signal?: AbortSignal,
+		request: QueueRequest = {},
+	): Promise<QueueItem[]> {
+		const rows = await listQueueRows(api, profile, request, signal);
+		const readTitleId = (row: JsonObject) => readNumber(row[`${profile.resource}Id`]);
+		const titleIds = [...new Set(rows.map(readTitleId))].filter((titleId) => titleId > 0);
+		const titles = await request.resolveTitles?.(titleIds);
+		return groupQueueRows(api.instanceId, profile, rows, (row) =>
+			titles ? (titles.get(readTitleId(row)) ?? null) : readTitleReference(profile, row),
+		);
 	}
 
 	async function findCurrentItem({

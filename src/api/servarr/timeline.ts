@@ -24,6 +24,7 @@ export function createTimelineOperations(
 	profile: ManagerProfile,
 ): TimelineOperations {
 	const { resource, records, calendar } = profile;
+	const embedFlags = { ...records.titleEmbedFlags, ...records.partEmbedFlags };
 
 	/** Drops renames, deletions and other events that the app does not show. */
 	function mapHistoryRecords(raw: Unverified<HistoryRecordWire>): HistoryRecord[] {
@@ -60,7 +61,7 @@ export function createTimelineOperations(
 		// A version before `historyFilterVersion` answers a repeated `eventType` with 500, or reads only its first value.
 		const canFilter = await api.hasMinimumVersion(records.historyFilterVersion, signal);
 		const query = {
-			...records.embedFlags,
+			...embedFlags,
 			...(canFilter && { eventType, [`${resource}Ids`]: titleId }),
 			page,
 			pageSize,
@@ -103,7 +104,7 @@ export function createTimelineOperations(
 				return (await listHistory({ ...request, titleId }, signal)).items;
 			}
 			// This route is unpaged and embeds no episode or album, whatever the flags say.
-			const query = { ...records.embedFlags, [`${resource}Id`]: titleId };
+			const query = { ...embedFlags, [`${resource}Id`]: titleId };
 			const resources = await api.requestObjects(`/history/${resource}`, { query, signal });
 			return resources.flatMap(mapHistoryRecords);
 		},

@@ -121,7 +121,8 @@ function createProfile(api: ServarrApi): ManagerProfile {
 			getReleaseQuery,
 		},
 		records: {
-			embedFlags: { includeSeries: true, includeEpisode: true },
+			titleEmbedFlags: { includeSeries: true },
+			partEmbedFlags: { includeEpisode: true },
 			unknownItemsFlag: "includeUnknownSeriesItems",
 			historyTypes: VIDEO_HISTORY_TYPES,
 			historyFilterVersion: "4.0.1",

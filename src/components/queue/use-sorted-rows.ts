@@ -2,7 +2,9 @@ import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { createRowSorter, type QueueSort, type SeedingSort } from "~/models/queue/queue-sort";
-import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
+import { SERVICES } from "~/api/registry";
+import type { Instance } from "~/models/instances/instance";
+import { MANAGER_POLL_INTERVAL_MS, QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { useIsVisible } from "~/queries/use-is-visible";
 import { trackerRulesAtom } from "~/state/queue";
@@ -16,6 +18,10 @@ function useFocusTime(): number {
 		if (isVisible) setFocusedAt(Date.now());
 	}, [isVisible]);
 	return focusedAt;
+}
+
+function getPollIntervalMs({ type }: Instance): number {
+	return SERVICES[type].capability === "library" ? MANAGER_POLL_INTERVAL_MS : QUEUE_POLL_INTERVAL_MS;
 }
 
 /**
@@ -35,7 +41,7 @@ export function useSortedRows(
 		focusedAt,
 		isRefreshing: useRefresh()?.isRefreshing,
 		liveInstanceCount: states.filter(
-			({ updatedAt }) => (updatedAt ?? 0) > focusedAt - QUEUE_POLL_INTERVAL_MS,
+			({ instance, updatedAt }) => (updatedAt ?? 0) > focusedAt - getPollIntervalMs(instance),
 		).length,
 	};
 	const createSorter = () => ({ inputs, sortRows: createRowSorter(sort, rules) });

@@ -1,5 +1,5 @@
 import type { DownloadProtocol } from "~/models/library/release";
-import type { ImageLocation, TitleKind, TitleScope } from "~/models/library/title";
+import type { ImageLocation, Title, TitleKind, TitleScope } from "~/models/library/title";
 import type { DownloadState } from "./download";
 
 /** A download with more episodes than this is replaced by a search for its seasons. */
@@ -20,6 +20,10 @@ export type TitleReference = {
 	title: string;
 	poster: ImageLocation | null;
 };
+
+export function toTitleReference({ remoteId, kind, title, poster }: Title): TitleReference {
+	return { titleId: remoteId, kind, title, poster };
+}
 
 export type QueueProblem = {
 	type:

@@ -27,6 +27,7 @@ import { LibraryList, ListSkeleton } from "./library-list";
 import { LibraryRow } from "./library-row";
 import { LibrarySelectionBar } from "./library-selection-bar";
 import { LibraryTile } from "./library-tile";
+import { useLibraryRevalidation } from "~/queries/library/use-library-revalidation";
 import { ListHeader } from "./list-header";
 import { ListToolbar } from "./list-toolbar";
 import { useLibraryEntries } from "./use-library-entries";
@@ -43,6 +44,7 @@ export function LibraryPage() {
 	const { segment, instances, filter, sort, layout } = view;
 	const [text, setText] = useState("");
 	const { data, states, refetch } = useInstanceQueries(instances, getTitlesQuery);
+	useLibraryRevalidation(instances);
 	const list = useLibraryEntries(data, sort, filter, text);
 	const { entries, allEntries } = list;
 	const selection = useSelection(entries, getEntryKey, segment);

@@ -15,6 +15,7 @@ import { useWriteToasts } from "~/hooks/use-write-toasts";
 import { SheetHost } from "~/primitives/sheet/sheet-host";
 import { ToastHost } from "~/primitives/toast";
 import { useStatusChecks } from "~/queries/instances/use-status-checks";
+import { useLiveUpdates } from "~/queries/live/use-live-updates";
 import { hasInstancesAtom } from "~/state/instances";
 
 /** Without an instance the tabs do not exist, so every content route and link leads to Welcome. */
@@ -24,6 +25,7 @@ export function RootLayout() {
 	const hasSidebar = useHasSidebar();
 	useThemePreference();
 	useStatusChecks();
+	useLiveUpdates();
 	useWriteToasts();
 	useCrashRecording();
 	useNotifications();

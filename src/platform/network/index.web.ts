@@ -5,6 +5,7 @@ import { watchConnection } from "./watch-connection";
 export function createNetworkService(): NetworkService {
 	return {
 		watchConnection: (listener) => watchConnection(listener, async () => ""),
+		isCellular: async () => false,
 		listSubnetHosts: async () => [],
 		isLocalNetworkDenied: async () => false,
 	};

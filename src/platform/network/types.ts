@@ -4,6 +4,8 @@ export type NetworkService = {
 	 * that stops it. Connected means any network: a LAN without internet access counts.
 	 */
 	watchConnection(listener: (isConnected: boolean) => void): () => void;
+	/** False where the type of the network is unknown, as in a browser. */
+	isCellular(): Promise<boolean>;
 	/** The addresses that a scan probes. Empty where no subnet is known: in a browser, or on cellular. */
 	listSubnetHosts(): Promise<string[]>;
 	/** Whether the system's local-network permission blocks connections to this host. */

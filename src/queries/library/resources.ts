@@ -7,6 +7,7 @@ import type { TitleScope } from "~/models/library/title";
 /** The query keys of the library domain, after the instance id. */
 export type LibraryResource =
 	| ["titles"]
+	| ["historyCursor"]
 	| ["title", titleId: number, "detail"]
 	| ["title", titleId: number, "parts", groupId: number]
 	| ["title", titleId: number, "episode", episodeId: number]

@@ -1,9 +1,9 @@
 import type { Instance } from "~/models/instances/instance";
 import { getDownloadPercents } from "~/models/library/entry-state";
-import { getQueueItemsQuery } from "~/queries/queue/queue";
+import { getQueueItemsQuery, MANAGER_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 
-const POLLING = { refetchInterval: 15_000 };
+const POLLING = { refetchInterval: MANAGER_POLL_INTERVAL_MS };
 
 /** For `findDownloadPercent`. The cached queue of an instance that failed is omitted. */
 export function useDownloadPercents(instances: Instance[]): ReadonlyMap<string, number> {

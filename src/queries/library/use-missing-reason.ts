@@ -1,4 +1,3 @@
-import { useEffect, useRef } from "react";
 import { MAX_TITLE_HISTORY_COUNT } from "~/api/capabilities/library-manager";
 import type { Instance } from "~/models/instances/instance";
 import {
@@ -7,16 +6,13 @@ import {
 	summarizeMissingReasons,
 } from "~/models/library/missing-reason";
 import type { TitleScope } from "~/models/library/title";
-import type { QueueItem } from "~/models/queue/queue-item";
-import { invalidateResource } from "~/queries/invalidation";
-import { getQueueItemsQuery, QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
+import { getQueueItemsQuery, getTitleQueueItemsQuery, MANAGER_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import {
 	type InstanceLoadState,
 	type InstanceResults,
 	isAnyInstancePending,
 	useInstanceQueries,
 } from "~/queries/use-instance-queries";
-import { useRuntime } from "~/runtime/app-runtime";
 import { useEnabledInstances } from "~/state/instances";
 import {
 	getIndexerAvailabilityQuery,
@@ -25,40 +21,11 @@ import {
 } from "./backlog";
 import { getTitleHistoryQuery } from "./title-detail";
 
-const POLLING = { refetchInterval: QUEUE_POLL_INTERVAL_MS };
+const POLLING = { refetchInterval: MANAGER_POLL_INTERVAL_MS };
 
 /** Cached data of a failed instance is no evidence, because it can be outdated. */
 function getCurrentData<Data>(results: InstanceResults<Data>, index: number): Data | undefined {
 	return results.states[index]?.failure ? undefined : results.data[index];
-}
-
-/** Calls `onLeave` with the instance of each item that has left its queue: it was imported or it failed. */
-function useQueueDepartures(
-	queues: (QueueItem[] | undefined)[],
-	onLeave: (item: QueueItem) => void,
-): void {
-	const previousItemsRef = useRef<QueueItem[]>([]);
-	useEffect(() => {
-		const items = queues.flatMap((queueItems) => queueItems ?? []);
-		const getKey = ({ instanceId, id }: QueueItem) => `${instanceId}/${id}`;
-		const keys = new Set(items.map(getKey));
-		const departedItems = previousItemsRef.current.filter((item) => !keys.has(getKey(item)));
-		previousItemsRef.current = items;
-		for (const item of departedItems) onLeave(item);
-	}, [queues, onLeave]);
-}
-
-/** The polled queue of each instance. A finished download makes the reasons' other reads stale. */
-function useQueueEvidence(instances: Instance[]): InstanceResults<QueueItem[]> {
-	const runtime = useRuntime();
-	const queues = useInstanceQueries(instances, getQueueItemsQuery, POLLING);
-	useQueueDepartures(queues.data, ({ instanceId, title }) => {
-		invalidateResource(runtime, instanceId, "backlog");
-		if (!title) return;
-		invalidateResource(runtime, instanceId, "title", title.titleId);
-		invalidateResource(runtime, instanceId, "titleHistory", title.titleId);
-	});
-	return queues;
 }
 
 export type BacklogEvidence = {
@@ -69,7 +36,7 @@ export type BacklogEvidence = {
 
 /** The evidence for the reasons of any item of `instances`. */
 export function useBacklogEvidence(instances: Instance[]): BacklogEvidence {
-	const queues = useQueueEvidence(instances);
+	const queues = useInstanceQueries(instances, getQueueItemsQuery, POLLING);
 	const histories = useInstanceQueries(instances, getRecentHistoryQuery);
 	const indexers = useInstanceQueries(instances, getIndexerAvailabilityQuery);
 	const evidenceByInstance = new Map<string, ReasonEvidence>();
@@ -108,7 +75,7 @@ export function useMissingReason(
 	const items = useInstanceQueries(instances, (runtime) =>
 		getItemsWithoutFileQuery(runtime, instanceId, scope),
 	);
-	const queues = useQueueEvidence(instances);
+	const queues = useInstanceQueries(instances, (runtime) => getTitleQueueItemsQuery(runtime, instanceId, scope.titleId), POLLING);
 	const histories = useInstanceQueries(instances, (runtime) =>
 		getTitleHistoryQuery(runtime, { instanceId, remoteId: scope.titleId }),
 	);

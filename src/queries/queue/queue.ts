@@ -1,4 +1,8 @@
 import { type QueryKey, replaceEqualDeep } from "@tanstack/react-query";
+import type { QueueRequest } from "~/api/capabilities/library-manager";
+import { toTitleReference } from "~/models/queue/queue-item";
+import { patchTitles } from "~/queries/library/title-patches";
+import { getTitlesQuery } from "~/queries/library/titles";
 import type { DownloadList } from "~/models/queue/download";
 import { getItemKey, type ManagedItem } from "~/models/queue/queue-row";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
@@ -7,6 +11,9 @@ import type { AppRuntime } from "~/runtime/app-runtime";
 import { prunePauseAllRecord } from "~/state/pause-all";
 
 export const QUEUE_POLL_INTERVAL_MS = 5_000;
+
+/** Live updates read a manager's queue earlier when it signals a change, and when a client's list changes. */
+export const MANAGER_POLL_INTERVAL_MS = 30_000;
 
 /** A screen that opens refetches at once, unless another screen has just polled. */
 const QUEUE_STALE_TIME_MS = 2_000;
@@ -49,14 +56,28 @@ function shareItems(previous: ManagedItem[] | undefined, current: ManagedItem[])
 	return isUnchanged ? previous : items;
 }
 
-/** Reads the manager without the cache. */
+/** Takes titles from the saved library, and reads those that it lacks. Undefined without a saved library. */
+function createTitleResolver(runtime: AppRuntime, instanceId: string): QueueRequest["resolveTitles"] {
+	const library = runtime.queryClient.getQueryData(getTitlesQuery(runtime, instanceId).queryKey);
+	if (!library) return undefined;
+	return async (titleIds) => {
+		const unknownIds = new Set(titleIds);
+		const savedTitles = library.filter(({ remoteId }) => unknownIds.delete(remoteId));
+		const titles = [...savedTitles, ...(await patchTitles(runtime, instanceId, [...unknownIds]))];
+		return new Map(titles.map((title) => [title.remoteId, toTitleReference(title)]));
+	};
+}
+
+/** Reads the manager without the cache. `titleId` limits the result to one title. */
 export async function readQueueItems(
 	runtime: AppRuntime,
 	instanceId: string,
 	signal?: AbortSignal,
+	titleId?: number,
 ): Promise<ManagedItem[]> {
 	const manager = await getClient(runtime, instanceId, "library");
-	return (await manager.listQueueItems(signal)).map((item) => ({
+	const resolveTitles = createTitleResolver(runtime, instanceId);
+	return (await manager.listQueueItems(signal, { titleId, resolveTitles })).map((item) => ({
 		...item,
 		canBlocklist: manager.canBlocklist,
 		canImportManually: manager.importFiles !== undefined,
@@ -74,10 +95,31 @@ export function getQueueItemsQuery(
 			key: ["queueItems"],
 			fetchData: (signal) => readQueueItems(runtime, instanceId, signal),
 			isPersisted: true,
-			staleTime: QUEUE_STALE_TIME_MS,
+			staleTime: MANAGER_POLL_INTERVAL_MS,
 		}),
 		structuralSharing: (previous, current) =>
 			shareItems(previous as ManagedItem[] | undefined, current as ManagedItem[]),
+	};
+}
+
+/** The items of one title. Until its first read, it shows those of the cached queue. */
+export function getTitleQueueItemsQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	titleId: number,
+): InstanceQuery<ManagedItem[]> {
+	const { queryKey: queueKey, structuralSharing } = getQueueItemsQuery(runtime, instanceId);
+	const getQueueState = () => runtime.queryClient.getQueryState(queueKey);
+	return {
+		...createInstanceQuery(runtime, {
+			instanceId,
+			key: ["queueItems", titleId],
+			fetchData: (signal) => readQueueItems(runtime, instanceId, signal, titleId),
+			staleTime: 0,
+		}),
+		initialData: () => getQueueState()?.data?.filter(({ title }) => title?.titleId === titleId),
+		initialDataUpdatedAt: () => getQueueState()?.dataUpdatedAt,
+		structuralSharing,
 	};
 }
 

@@ -4,6 +4,7 @@ import type { HistoryEvent } from "~/models/queue/history";
 export type QueueResource =
 	| ["downloads"]
 	| ["queueItems"]
+	| ["queueItems", titleId: number]
 	| ["recentImports"]
 	| ["clientHistory"]
 	| ["clientFeatures"]
