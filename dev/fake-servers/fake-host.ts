@@ -1,11 +1,11 @@
 import { createServer, type IncomingMessage, type Server } from "node:http";
 import type { Duplex } from "node:stream";
-import { refuseUpgrade } from "./listen";
 import { getRequestListener, type HttpBindings } from "@hono/node-server";
 import { Hono } from "hono";
 import { compress } from "hono/compress";
 import type { FakeService } from "./fake-service";
 import { applyFault, type Fault } from "./faults";
+import { refuseUpgrade } from "./listen";
 
 export type RecordedRequest = {
 	method: string;
@@ -53,7 +53,12 @@ export class FakeHost {
 	/** A fault of any type refuses the upgrades that it matches, as a proxy that does not forward them would. */
 	private handleUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void {
 		const { url: path = "", headers } = request;
-		this.requests.push({ method: "GET", path, headers: headers as Record<string, string>, body: "" });
+		this.requests.push({
+			method: "GET",
+			path,
+			headers: headers as Record<string, string>,
+			body: "",
+		});
 		socket.on("error", () => socket.destroy());
 		const { hub } = this.getService();
 		const isAffected = this.fault && `GET ${path} `.includes(this.fault.match ?? "");

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { type Server, STATUS_CODES } from "node:http";
-import type { Duplex } from "node:stream";
 import type { AddressInfo } from "node:net";
+import type { Duplex } from "node:stream";
 
 export const LOOPBACK_ADDRESS = "127.0.0.1";
 

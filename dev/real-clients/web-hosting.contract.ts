@@ -119,6 +119,20 @@ function createPageFetch(page: Page): typeof fetch {
 		expect((await client.getStatus()).version).toMatch(/^4\./);
 	});
 
+	test("forwards the upgrade of Sonarr's WebSocket", async () => {
+		const url = `${origin.replace("https", "wss")}/sonarr/signalr/messages?access_token=${fakes.stack.getSecrets("sonarr").apiKey}`;
+		const isOpened = await page.evaluate(
+			(socketUrl) =>
+				new Promise((resolve) => {
+					const socket = new WebSocket(socketUrl);
+					socket.onopen = () => resolve(true);
+					socket.onclose = () => resolve(false);
+				}),
+			url,
+		);
+		expect(isOpened).toBe(true);
+	});
+
 	describe.each(CLIENT_TYPES)("real %s", (type) => {
 		test("is identified without credentials", async () => {
 			const connection = createConnection(type);

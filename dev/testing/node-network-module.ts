@@ -3,7 +3,6 @@ import { once } from "node:events";
 import { request as sendHttpRequest } from "node:http";
 import { createServer } from "node:https";
 import { connect as connectTcp, type Socket } from "node:net";
-import { buffer } from "node:stream/consumers";
 import { connect as connectTls } from "node:tls";
 import type { NetworkModule } from "../../modules/cuestack-network/types";
 import { closeServer, LOOPBACK_ADDRESS, listen } from "../fake-servers/listen";
@@ -27,6 +26,7 @@ async function openSocket({ url, pinnedFingerprint }: ModuleRequest): Promise<So
 /** The contract of the Swift and Kotlin code of `modules/cuestack-network`, on Node's sockets. */
 export function createNodeNetworkModule() {
 	const controllers = new Map<string, AbortController>();
+	const bodies = new Map<string, AsyncIterator<string>>();
 	const sendRequest: NetworkModule["sendRequest"] = async (request, body) => {
 		const { id, url, method, headers, isBinary } = request;
 		const controller = new AbortController();
@@ -36,15 +36,22 @@ export function createNodeNetworkModule() {
 		const options = { method, headers, signal: controller.signal, createConnection: () => socket };
 		const httpRequest = sendHttpRequest(url.replace("https:", "http:"), options).end(body);
 		const [response] = await once(httpRequest, "response");
+		response.setEncoding(isBinary ? "base64" : "utf8");
+		bodies.set(id, response[Symbol.asyncIterator]());
 		const entries = Object.entries(response.headers);
 		return {
 			status: response.statusCode,
 			headers: Object.fromEntries(entries.map(([name, value]) => [name, String(value)])),
-			body: (await buffer(response)).toString(isBinary ? "base64" : "utf8"),
 		};
 	};
 	return {
 		sendRequest: jest.fn(sendRequest),
+		async readBodyChunk(id: string) {
+			const body = bodies.get(id);
+			if (!body) throw new Error(`No open response has id=${id}`);
+			const { value = "", done = false } = await body.next();
+			return { text: value, isLast: done };
+		},
 		cancelRequest: jest.fn(async (id: string) => controllers.get(id)?.abort()),
 		isLocalNetworkDenied: async () => false,
 	};

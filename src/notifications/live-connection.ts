@@ -2,7 +2,7 @@ import type { BackendSchemas } from "~/api/backend/client";
 import { getLiveSocketUrl } from "~/api/backend/urls";
 import { readNotificationTarget } from "~/models/account/notification";
 import { getRetryDelayMs } from "~/models/retry-delay";
-import type { Socket } from "~/platform/socket";
+import type { Socket } from "~/platform/socket/types";
 import { ACCOUNT_QUERY_ROOT } from "~/queries/account/backend";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { readSessionToken } from "~/state/account";

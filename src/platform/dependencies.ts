@@ -8,7 +8,7 @@ import type { NetworkService } from "./network/types";
 import type { Notifier } from "./notifier/types";
 import type { SecretStore } from "./secret-store/types";
 import type { SettingsStore } from "./settings-store";
-import type { OpenSocket } from "./socket";
+import type { OpenSocket } from "./socket/types";
 import type { Transport } from "./transport/types";
 
 /** Everything that the app needs from the device and the build. An entry point passes it in. */

@@ -1,3 +1,4 @@
+import { isVersionAtLeast } from "~/models/instances/version";
 import type { FakeContext } from "../fake-service";
 import { formatDownloadId, type TrackedDownload } from "../manager/activity";
 import type { ManagerState } from "../manager/fake-manager";
@@ -8,10 +9,9 @@ import { createCommandRoutes } from "./command-routes";
 import { createDownloadClientRoutes } from "./download-client-routes";
 import { createEditRoutes } from "./edit-routes";
 import { createFileRoutes } from "./file-routes";
-import { isVersionAtLeast } from "~/models/instances/version";
+import { createHistoryRoutes } from "./history-routes";
 import { FakeHub } from "./hub";
 import { createHubEvents, type HubEvents } from "./hub-events";
-import { createHistoryRoutes } from "./history-routes";
 import {
 	createIndexerRoutes,
 	createManagerIndexers,

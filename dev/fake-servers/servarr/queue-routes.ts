@@ -151,7 +151,9 @@ export function createQueueRoutes(
 	routes.get("/queue/details", ({ req, json }) => {
 		const idKey = `${definition.resource}Id`;
 		const titleId = req.query(idKey);
-		return json(serializeRows(req.query()).filter((row) => !titleId || `${row[idKey]}` === titleId));
+		return json(
+			serializeRows(req.query()).filter((row) => !titleId || `${row[idKey]}` === titleId),
+		);
 	});
 	routes.delete("/queue/:id", ({ req, body, json }) => {
 		const pendingRow = listRows(pendingReleases).find(({ id }) => `${id}` === req.param("id"));

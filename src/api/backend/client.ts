@@ -1,5 +1,6 @@
 import createClient, { type Client } from "openapi-fetch";
 import type { HttpMethod, Transport } from "~/platform/transport/types";
+import { readText } from "../http/response-body";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { BackendError } from "./backend-error";
 import type { components, paths } from "./schema";
@@ -36,7 +37,7 @@ async function sendRequest(
 		allowInsecure: false,
 		browserCredentials: "omit",
 	});
-	return new Response((await response.text()) || null, {
+	return new Response((await readText(response)) || null, {
 		status: response.status,
 		headers: { "Retry-After": response.headers.get("Retry-After") ?? "" },
 	});

@@ -1,9 +1,8 @@
-import type { OpenSocket } from "~/platform/socket";
+import type { OpenSocket } from "~/platform/socket/types";
 
 /** What a manager has announced. The receiver reads the resource again, because a message can be partial. */
 export type ManagerChange =
-	| { type: "title" | "title_deleted"; titleId: number }
-	| { type: "queue" | "health" | "tags" };
+	{ type: "title" | "title_deleted"; titleId: number } | { type: "queue" | "health" | "tags" };
 
 export type ChangeHandlers = {
 	/** Changes are delivered from now on. Earlier ones are not replayed. */

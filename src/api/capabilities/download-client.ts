@@ -63,6 +63,11 @@ export type RetryOptions = {
  * ids skips those that the client no longer has. A write resolves only when the client shows its
  * effect; it throws `no_effect` when the client does not, and `unconfirmed` when that cannot be read.
  */
+export type DetailOptions = {
+	/** Leaves `DownloadDetail.files` empty. A torrent can have thousands. */
+	omitsFiles?: boolean;
+};
+
 export interface DownloadClient extends ServiceClient, TorrentOperations, UsenetOperations {
 	/**
 	 * Returns the complete list, followed by the newest Usenet history entries. An unchanged download
@@ -70,7 +75,11 @@ export interface DownloadClient extends ServiceClient, TorrentOperations, Usenet
 	 */
 	listDownloads(signal?: AbortSignal): Promise<DownloadList>;
 	/** Throws `not_found` when the client no longer has the download. */
-	getDownloadDetail(id: string, signal?: AbortSignal): Promise<DownloadDetail>;
+	getDownloadDetail(
+		id: string,
+		signal?: AbortSignal,
+		options?: DetailOptions,
+	): Promise<DownloadDetail>;
 	/** Also ends `Download.isForced`, which `setForceStart` restores. */
 	pauseDownloads(ids: string[]): Promise<void>;
 	resumeDownloads(ids: string[]): Promise<void>;

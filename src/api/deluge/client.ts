@@ -25,7 +25,7 @@ import {
 import type { Connection } from "../http/http-client";
 import { ServiceError, toFailure } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
-import { DETAIL_KEYS, FILE_PRIORITIES, mapDetail, mapFiles, mapPeer } from "./mappers";
+import { DETAIL_KEYS, FILE_KEYS, FILE_PRIORITIES, mapDetail, mapFiles, mapPeer } from "./mappers";
 import { DelugeRpc } from "./rpc";
 import { createActiveReader } from "./sync";
 import type { ConfigWire, PeerWire, TorrentWire } from "./wire-types";
@@ -128,7 +128,10 @@ export function createDelugeClient(connection: Connection): DownloadClient {
 		filePriorities: Object.keys(FILE_PRIORITIES) as FilePriority[],
 		shareLimitFields: ["ratio"],
 		renamesData: true,
-		getDownloadDetail: async (id, signal) => mapDetail(await getTorrent(id, DETAIL_KEYS, signal)),
+		getDownloadDetail: async (id, signal, { omitsFiles } = {}) =>
+			mapDetail(
+				await getTorrent(id, omitsFiles ? DETAIL_KEYS : [...DETAIL_KEYS, ...FILE_KEYS], signal),
+			),
 		pauseDownloads: (ids) => sendCommand("core.pause_torrents", ids),
 		recheckDownloads: (ids) => sendCommand("core.force_recheck", ids),
 		moveInQueue: (ids, move) => schedule.runCommand(() => sendCommand(`core.queue_${move}`, ids)),

@@ -61,6 +61,8 @@ export const POLL_KEYS: (keyof TorrentWire)[] = [
 
 export const LIST_KEYS: (keyof TorrentWire)[] = [...POLL_KEYS, "trackers"];
 
+export const FILE_KEYS: (keyof TorrentWire)[] = ["files", "file_progress", "file_priorities"];
+
 export const DETAIL_KEYS: (keyof TorrentWire)[] = [
 	"download_location",
 	"is_auto_managed",
@@ -70,9 +72,6 @@ export const DETAIL_KEYS: (keyof TorrentWire)[] = [
 	"num_seeds",
 	"num_peers",
 	"total_seeds",
-	"files",
-	"file_progress",
-	"file_priorities",
 	"trackers",
 	"tracker",
 	"tracker_status",

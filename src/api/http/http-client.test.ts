@@ -110,12 +110,15 @@ describe("response body", () => {
 		).rejects.toMatchObject({ kind: "response_too_large" });
 	});
 
-	test("is refused in a browser as soon as it streams past the limit", async () => {
+	test.each([
+		["in a browser", true],
+		["on a phone", false],
+	])("is refused %s as soon as it streams past the limit", async (_label, isBrowser) => {
 		const endlessBody = new ReadableStream({
 			pull: (stream) => stream.enqueue(new Uint8Array(64)),
 		});
 		await expect(
-			sendForResponse(new Response(endlessBody), true, { maxResponseBytes: 1000 }),
+			sendForResponse(new Response(endlessBody), isBrowser, { maxResponseBytes: 1000 }),
 		).rejects.toMatchObject({ kind: "response_too_large" });
 	});
 

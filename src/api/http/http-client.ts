@@ -10,6 +10,7 @@ import { runWithDeadline } from "./deadline";
 import type { JsonObject, Unverified } from "./decode";
 import { encodeParameters, type RequestParameters } from "./encode";
 import { mergeHeaders } from "./headers";
+import { mapLibraryResponse } from "./library-response";
 import {
 	assertSuccess,
 	type ErrorMessageReader,
@@ -18,8 +19,9 @@ import {
 	parseObject,
 	parseObjects,
 } from "./response";
-import { MAX_RESPONSE_BYTES, readBytes, readText } from "./response-body";
+import { readBytes, readText } from "./response-body";
 import { ServiceError } from "./service-error";
+import { TIMEOUT_MS } from "./timeouts";
 import { mapTransportError } from "./transport-failure";
 
 /** Everything that a client needs to reach one instance. */
@@ -69,6 +71,17 @@ function encodeBody({ json, form, rawBody }: RequestOptions): {
 	return { contentType: rawBody?.contentType, body: rawBody?.bytes };
 }
 
+async function readWholeResponse(
+	response: TransportResponse,
+	maxBytes?: number,
+): Promise<HttpResponse> {
+	return {
+		status: response.status,
+		getHeader: (name) => response.headers.get(name),
+		text: await readText(response, maxBytes),
+	};
+}
+
 /**
  * The request pipeline of one instance. Each `path` starts with "/" and follows the base URL.
  * No redirect is followed, so credentials reach only the instance's own origin. Nothing is retried.
@@ -97,11 +110,9 @@ export class HttpClient {
 
 	/** Returns the response whatever its status. */
 	send(path: string, options: RequestOptions = {}): Promise<HttpResponse> {
-		return this.sendAndRead(path, options, async (response) => ({
-			status: response.status,
-			getHeader: (name) => response.headers.get(name),
-			text: await readText(response, options.maxResponseBytes ?? MAX_RESPONSE_BYTES),
-		}));
+		return this.sendAndRead(path, options, (response) =>
+			readWholeResponse(response, options.maxResponseBytes),
+		);
 	}
 
 	/** Returns a 2xx response that is not a web page, and throws for any other. */
@@ -124,6 +135,20 @@ export class HttpClient {
 		options?: RequestOptions,
 	): Promise<Unverified<Wire>[]> {
 		return parseObjects(await this.request(path, options));
+	}
+
+	/** For the list of all titles, which can be larger than the device's memory. */
+	requestLibrary<Item>(
+		path: string,
+		mapRecord: (raw: JsonObject) => Item,
+		signal?: AbortSignal,
+	): Promise<Item[]> {
+		const options = { signal, timeoutMs: TIMEOUT_MS.library, isLarge: true };
+		return this.sendAndRead(path, options, async (response) => {
+			if (response.status !== 200)
+				assertSuccess(await readWholeResponse(response), this.options.readErrorMessage);
+			return mapLibraryResponse(response, mapRecord);
+		});
 	}
 
 	/** The address and headers with which an image view can load `path` itself. */
@@ -164,7 +189,7 @@ export class HttpClient {
 	/** The timeout covers `readResponse` too, so a body that stops arriving also fails. */
 	private async sendAndRead<Result>(
 		path: string,
-		options: RequestOptions & Pick<TransportRequest, "isBinary">,
+		options: RequestOptions & Pick<TransportRequest, "isBinary" | "isLarge">,
 		readResponse: (response: TransportResponse) => Promise<Result>,
 	): Promise<Result> {
 		const { transport, baseUrl, allowInsecure } = this.connection;
@@ -185,6 +210,7 @@ export class HttpClient {
 				browserCredentials: options.browserCredentials ?? this.browserCredentials,
 				isOpaque: options.isOpaque,
 				isBinary: options.isBinary,
+				isLarge: options.isLarge,
 			});
 			return readResponse(response);
 		};

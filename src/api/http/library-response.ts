@@ -1,47 +1,92 @@
+import type { TransportResponse } from "~/platform/transport/types";
 import { isObject, type JsonObject } from "./decode";
-import { type HttpResponse, parseObjects, tryParseJson } from "./response";
+import { parseObjects } from "./response";
 import { ServiceError } from "./service-error";
 
-/** The limit per instance. At 8 KB per movie, a library of this size still fits `MAX_RESPONSE_BYTES`. */
+/** The limit per instance. */
 export const MAX_TITLE_COUNT = 60_000;
 
-const BATCH_LENGTH = 1_000_000;
+/** The text that may wait for the end of its record. A movie takes about 6,000 characters. */
+export const MAX_UNPARSED_LENGTH = 2_000_000;
+
+/** The UI runs after this many characters have been parsed. */
+const BATCH_LENGTH = 500_000;
 
 /** Captures the array's opening bracket, then the start of its first record, such as `{"title"`. */
 const ARRAY_START = /^(\s*\[)(\s*\{\s*"\w+")/;
 
-/**
- * Parses a JSON array in batches of about `BATCH_LENGTH` characters. A batch ends before the next
- * comma that `recordStart` follows. When that match is inside a record, the batch is not valid
- * JSON, and the remaining text is parsed as one batch.
- */
-function* parseBatches(response: HttpResponse): Generator<JsonObject[]> {
-	const { text } = response;
-	const [, opening, recordStart] = ARRAY_START.exec(text) ?? [];
-	if (!opening) return yield parseObjects(response);
-
-	let startIndex = opening.length;
-	for (;;) {
-		const endIndex = text.indexOf(`,${recordStart}`, startIndex + BATCH_LENGTH);
-		if (endIndex < 0) break;
-		const batch = tryParseJson({ ...response, text: `[${text.slice(startIndex, endIndex)}]` });
-		if (!Array.isArray(batch)) break;
-		yield batch.filter(isObject);
-		startIndex = endIndex + 1;
+function tryParseElements(text: string): unknown[] | null {
+	try {
+		return JSON.parse(`[${text}]`);
+	} catch {
+		return null;
 	}
-	yield parseObjects({ ...response, text: `[${text.slice(startIndex)}` });
 }
 
-/** Maps a library's records. The UI runs between batches, and only one batch's raw records are in memory. */
+/**
+ * Splits a JSON array into its records as its text arrives, without examining each character. A record
+ * can end at each comma that precedes the first record's key. Where that comma is inside a record, the
+ * text before it is not valid JSON, and the record continues to a later one.
+ */
+class RecordSplitter {
+	/** It starts at a record once `separator` is known, and at the start of the body before. */
+	unparsedText = "";
+	private separator: string | null = null;
+	/** The commas before this index of `unparsedText` have been tried. */
+	private searchIndex = 0;
+
+	/** Returns the records that `chunk` completes. */
+	append(chunk: string): JsonObject[] {
+		this.unparsedText += chunk;
+		if (this.separator === null) {
+			const [, opening, recordStart] = ARRAY_START.exec(this.unparsedText) ?? [];
+			if (!opening) return [];
+			this.separator = `,${recordStart}`;
+			this.unparsedText = this.unparsedText.slice(opening.length);
+		}
+		const { unparsedText: text, separator } = this;
+		const elements: unknown[] = [];
+		let startIndex = 0;
+		let endIndex = text.indexOf(separator, this.searchIndex);
+		for (; endIndex >= 0; endIndex = text.indexOf(separator, endIndex + 1)) {
+			const parsed = tryParseElements(text.slice(startIndex, endIndex));
+			if (!parsed) continue;
+			elements.push(...parsed);
+			startIndex = endIndex + 1;
+		}
+		this.unparsedText = text.slice(startIndex);
+		this.searchIndex = Math.max(0, this.unparsedText.length - separator.length + 1);
+		return elements.filter(isObject);
+	}
+
+	/** After the last chunk: an array of the remaining records, or a whole body that is none. */
+	getRemainder(): string {
+		return this.separator === null ? this.unparsedText : `[${this.unparsedText}`;
+	}
+}
+
+/** Maps a library's records as they arrive, so that memory holds the raw records of one chunk only. */
 export async function mapLibraryResponse<Item>(
-	response: HttpResponse,
+	{ status, readTextChunk }: Pick<TransportResponse, "status" | "readTextChunk">,
 	mapRecord: (raw: JsonObject) => Item,
 ): Promise<Item[]> {
+	const splitter = new RecordSplitter();
 	const items: Item[] = [];
-	for (const records of parseBatches(response)) {
+	function addRecords(records: JsonObject[]): void {
 		if (items.length + records.length > MAX_TITLE_COUNT) throw new ServiceError("too_many_titles");
-		if (items.length > 0) await new Promise((resolve) => setTimeout(resolve));
 		for (const raw of records) items.push(mapRecord(raw));
 	}
+
+	let batchLength = 0;
+	for (let chunk = await readTextChunk(); chunk !== null; chunk = await readTextChunk()) {
+		addRecords(splitter.append(chunk));
+		if (splitter.unparsedText.length > MAX_UNPARSED_LENGTH)
+			throw new ServiceError("response_too_large");
+		batchLength += chunk.length;
+		if (batchLength < BATCH_LENGTH) continue;
+		batchLength = 0;
+		await new Promise((resolve) => setTimeout(resolve));
+	}
+	addRecords(parseObjects({ status, getHeader: () => null, text: splitter.getRemainder() }));
 	return items;
 }

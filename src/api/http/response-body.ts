@@ -1,48 +1,45 @@
 import type { TransportResponse } from "~/platform/transport/types";
 import { ServiceError } from "./service-error";
 
-/**
- * A library of 40,000 movies is 160 to 320 MB. V8's maximum string length is only slightly larger
- * than this limit.
- */
-export const MAX_RESPONSE_BYTES = 500_000_000;
+/** For a body that is held whole, which a library never is. qBittorrent lists about 40,000 torrents in it. */
+export const MAX_RESPONSE_BYTES = 64_000_000;
 
-function assertWithinLimit(byteCount: number, maxBytes: number): void {
-	if (byteCount > maxBytes) throw new ServiceError("response_too_large");
-}
-
-function assertDeclaredLength(response: TransportResponse, maxBytes: number): void {
-	assertWithinLimit(Number(response.headers.get("content-length")), maxBytes);
-}
-
-async function readStream(stream: ReadableStream<Uint8Array>, maxBytes: number): Promise<string> {
-	const reader = stream.getReader();
-	const decoder = new TextDecoder();
-	let text = "";
-	let byteCount = 0;
-	for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-		byteCount += chunk.value.length;
-		assertWithinLimit(byteCount, maxBytes);
-		text += decoder.decode(chunk.value, { stream: true });
+/** Throws `response_too_large` as soon as the declared or the received length exceeds `maxLength`. */
+async function readChunks<Chunk extends { length: number }>(
+	{ headers }: TransportResponse,
+	readChunk: () => Promise<Chunk | null>,
+	maxLength: number,
+): Promise<Chunk[]> {
+	if (Number(headers.get("content-length")) > maxLength)
+		throw new ServiceError("response_too_large");
+	const chunks: Chunk[] = [];
+	let length = 0;
+	for (let chunk = await readChunk(); chunk !== null; chunk = await readChunk()) {
+		length += chunk.length;
+		if (length > maxLength) throw new ServiceError("response_too_large");
+		chunks.push(chunk);
 	}
-	return text + decoder.decode();
+	return chunks;
 }
 
-/** Throws `response_too_large` as early as the transport reveals the size. */
-export async function readText(response: TransportResponse, maxBytes: number): Promise<string> {
-	assertDeclaredLength(response, maxBytes);
-	if (response.stream) return readStream(response.stream, maxBytes);
-	const text = await response.text();
-	assertWithinLimit(text.length, maxBytes);
-	return text;
+/** Without a declared length, each character counts as one byte. */
+export async function readText(
+	response: TransportResponse,
+	maxBytes: number = MAX_RESPONSE_BYTES,
+): Promise<string> {
+	return (await readChunks(response, response.readTextChunk, maxBytes)).join("");
 }
 
 export async function readBytes(
 	response: TransportResponse,
 	maxBytes: number,
 ): Promise<ArrayBuffer> {
-	assertDeclaredLength(response, maxBytes);
-	const bytes = await response.arrayBuffer();
-	assertWithinLimit(bytes.byteLength, maxBytes);
-	return bytes;
+	const chunks = await readChunks(response, response.readBinaryChunk, maxBytes);
+	const bytes = new Uint8Array(chunks.reduce((total, { length }) => total + length, 0));
+	let offset = 0;
+	for (const chunk of chunks) {
+		bytes.set(chunk, offset);
+		offset += chunk.length;
+	}
+	return bytes.buffer;
 }

@@ -6,7 +6,7 @@ import { createBacklogItem, isTitleInBacklog } from "../managers/backlog";
 import { readCalendarDate } from "../managers/calendar";
 import type { ListenarrApi } from "./api";
 import { mapBook, mapBookDetail } from "./book";
-import { listRawBooks } from "./library";
+import { mapBooks } from "./library";
 
 function mapBookItem(book: Title, raw: JsonObject): BacklogItem {
 	const publishedDate = readCalendarDate(raw.publishedDate);
@@ -21,11 +21,15 @@ function mapBookItem(book: Title, raw: JsonObject): BacklogItem {
 /** Listenarr has no route for either list, so both come from its library. */
 export function createBacklogOperations(api: ListenarrApi): BacklogOperations {
 	async function listItems(kind: BacklogKind, signal?: AbortSignal): Promise<Backlog> {
-		const items = (await listRawBooks(api, signal)).flatMap((raw) => {
-			const book = mapBook(api.instanceId, raw);
-			return isTitleInBacklog(book, kind) ? mapBookItem(book, raw) : [];
-		});
-		return { items, isTruncated: false };
+		const items = await mapBooks(
+			api,
+			(raw) => {
+				const book = mapBook(api.instanceId, raw);
+				return isTitleInBacklog(book, kind) ? mapBookItem(book, raw) : [];
+			},
+			signal,
+		);
+		return { items: items.flat(), isTruncated: false };
 	}
 
 	return {

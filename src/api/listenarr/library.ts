@@ -1,4 +1,4 @@
-import type { TitleReference } from "~/models/queue/queue-item";
+import { type TitleReference, toTitleReference } from "~/models/queue/queue-item";
 import type { LookupOperations } from "../capabilities/library-manager";
 import type { TitleOperations } from "../capabilities/title-operations";
 import {
@@ -8,18 +8,20 @@ import {
 	readOptionalString,
 	readString,
 } from "../http/decode";
-import { mapLibraryResponse } from "../http/library-response";
 import { TIMEOUT_MS } from "../http/timeouts";
 import { createEnumField, mapNamedOption } from "../managers/options";
 import type { PathPreviewWire } from "../servarr/wire/lookup";
-import type { ListenarrApi } from "./api";
+import { API_PREFIX, type ListenarrApi } from "./api";
 import { mapBook, mapSearchResult } from "./book";
 
 export type ReferenceMap = ReadonlyMap<unknown, TitleReference | null>;
 
-export async function listRawBooks(api: ListenarrApi, signal?: AbortSignal): Promise<JsonObject[]> {
-	const response = await api.request("/library", { timeoutMs: TIMEOUT_MS.library, signal });
-	return mapLibraryResponse(response, (raw) => raw);
+export function mapBooks<Item>(
+	api: ListenarrApi,
+	mapRecord: (raw: JsonObject) => Item,
+	signal?: AbortSignal,
+): Promise<Item[]> {
+	return api.http.requestLibrary(`${API_PREFIX}/library`, mapRecord, signal);
 }
 
 /** Queue and history records embed no book. The library is read only when one names an unknown id. */
@@ -34,12 +36,9 @@ export class BookReferenceCache {
 			.map(({ audiobookId }) => audiobookId)
 			.filter((id) => typeof id === "number" && !this.references.has(id));
 		if (unknownIds.length === 0) return this.references;
-		const books = await listRawBooks(this.api, signal);
+		const books = await mapBooks(this.api, (raw) => mapBook(this.api.instanceId, raw), signal);
 		for (const id of unknownIds) this.references.set(id, null);
-		for (const raw of books) {
-			const { remoteId, kind, title, poster } = mapBook(this.api.instanceId, raw);
-			this.references.set(remoteId, { titleId: remoteId, kind, title, poster });
-		}
+		for (const book of books) this.references.set(book.remoteId, toTitleReference(book));
 		return this.references;
 	}
 }
@@ -73,8 +72,8 @@ export function createLibraryOperations(
 ): Pick<TitleOperations, "listTitles" | "listQualityProfiles"> & LookupOperations {
 	const { instanceId } = api;
 
-	const listTitles: TitleOperations["listTitles"] = async (signal) =>
-		(await listRawBooks(api, signal)).map((raw) => mapBook(instanceId, raw));
+	const listTitles: TitleOperations["listTitles"] = (signal) =>
+		mapBooks(api, (raw) => mapBook(instanceId, raw), signal);
 
 	const listQualityProfiles: TitleOperations["listQualityProfiles"] = async (signal) =>
 		(await listDefaultFirst(api, "/qualityprofile", signal)).map(mapNamedOption);

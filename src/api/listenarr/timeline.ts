@@ -16,7 +16,7 @@ import {
 } from "../managers/calendar";
 import type { ListenarrApi } from "./api";
 import { mapBook, readAuthors, readInstant } from "./book";
-import { type BookReferenceCache, listRawBooks, type ReferenceMap } from "./library";
+import { type BookReferenceCache, mapBooks, type ReferenceMap } from "./library";
 import type { BookHistoryRecordWire, BookHistoryWire } from "./wire-types";
 
 const HISTORY_BATCH_SIZE = 200;
@@ -81,17 +81,22 @@ export function createTimelineOperations(
 		/** Listenarr has no calendar route. */
 		async listCalendarEntries(requestedRange, signal) {
 			const range = widenRange(requestedRange);
-			return (await listRawBooks(api, signal)).flatMap((raw) => {
-				const date = readCalendarDate(raw.publishedDate);
-				if (!date || raw.monitored !== true || !isDateInRange(date, range)) return [];
-				const book = mapBook(api.instanceId, raw);
-				return createCalendarEntry(book, {
-					id: `book-${book.remoteId}`,
-					subject: { type: "book", authors: readAuthors(raw) },
-					time: { type: "date", date },
-					hasFile: book.hasFile,
-				});
-			});
+			const entries = await mapBooks(
+				api,
+				(raw) => {
+					const date = readCalendarDate(raw.publishedDate);
+					if (!date || raw.monitored !== true || !isDateInRange(date, range)) return [];
+					const book = mapBook(api.instanceId, raw);
+					return createCalendarEntry(book, {
+						id: `book-${book.remoteId}`,
+						subject: { type: "book", authors: readAuthors(raw) },
+						time: { type: "date", date },
+						hasFile: book.hasFile,
+					});
+				},
+				signal,
+			);
+			return entries.flat();
 		},
 		async listHistory({ page, pageSize, events }, signal) {
 			if (events.length === 0) return { items: [], hasMore: false };

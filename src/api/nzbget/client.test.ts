@@ -1,3 +1,4 @@
+import { toTransportResponse } from "~/platform/transport/fetch-transport";
 import type { Transport } from "~/platform/transport/types";
 import { NZBGET_ADD_LOGIN } from "../../../dev/fake-servers/nzbget/server";
 import { connectFakeClient, countRequests } from "../../../dev/testing/fake-download-client";
@@ -35,7 +36,7 @@ describe("in a browser on another origin", () => {
 		async send({ url, method, headers, body }) {
 			const origin = "https://app.example";
 			const response = await fetch(url, { method, body, headers: { ...headers, origin } });
-			if (response.headers.has("access-control-allow-origin")) return response;
+			if (response.headers.has("access-control-allow-origin")) return toTransportResponse(response);
 			throw new TypeError("Failed to fetch");
 		},
 	};

@@ -1,6 +1,6 @@
 import type { Download, DownloadPriority } from "~/models/queue/download";
 import type { DownloadDetail, QueueMove } from "~/models/queue/download-detail";
-import type { DownloadClient } from "../capabilities/download-client";
+import type { DetailOptions, DownloadClient } from "../capabilities/download-client";
 import { confirmWrites } from "../downloads/confirmed-client";
 import { KIBIBYTE, readNonNegative, toLimitUnits } from "../downloads/fields";
 import { FullReadSchedule } from "../downloads/full-read-schedule";
@@ -132,13 +132,18 @@ export function createNzbgetClient(connection: Connection): DownloadClient {
 		});
 	}
 
-	async function getDownloadDetail(id: string, signal?: AbortSignal): Promise<DownloadDetail> {
+	async function getDownloadDetail(
+		id: string,
+		signal?: AbortSignal,
+		{ omitsFiles }: DetailOptions = {},
+	): Promise<DownloadDetail> {
 		assertValidId(id, JOB_ID_PATTERN);
 		const group = findJob(await rpc.listGroups(signal), id);
 		const job = group ?? (await getHistoryEntry(id, signal));
-		const files = group
-			? await rpc.callForList<FileWire>("listfiles", [0, 0, Number(id)], signal)
-			: [];
+		const files =
+			group && !omitsFiles
+				? await rpc.callForList<FileWire>("listfiles", [0, 0, Number(id)], signal)
+				: [];
 		const healthPerMille = readNonNegative(job.Health);
 		return {
 			directory: readOptionalString(job.FinalDir) ?? readOptionalString(job.DestDir),

@@ -121,7 +121,7 @@ export function createQbittorrentClient(connection: Connection): DownloadClient 
 		filePriorities: Object.keys(FILE_PRIORITIES) as FilePriority[],
 		shareLimitFields: ["ratio", "seedTimeSeconds"],
 		addDownload: createTorrentAdder(api, listDownloads),
-		getDownloadDetail: (id, signal) => requestDetail(api, id, signal),
+		getDownloadDetail: (id, signal, options) => requestDetail(api, id, signal, options),
 		listFilePaths: (ids, signal) => requestFilePaths(api, ids, signal),
 		listPeers: (id, signal) => requestPeers(api, id, signal),
 		listTags: async (signal) => readStrings(parseJson(await api.get("torrents/tags", {}, signal))),

@@ -1,5 +1,6 @@
 import type { DownloadDetail } from "~/models/queue/download-detail";
 import type { Peer, ShareLimitAction } from "~/models/queue/download-torrent";
+import type { DetailOptions } from "../capabilities/download-client";
 import { joinPath, readSpeedLimit } from "../downloads/fields";
 import { assertValidId, TORRENT_HASH_PATTERN, toHashes } from "../downloads/ids";
 import {
@@ -76,11 +77,12 @@ export async function requestDetail(
 	api: QbittorrentApi,
 	hash: string,
 	signal?: AbortSignal,
+	{ omitsFiles }: DetailOptions = {},
 ): Promise<DownloadDetail> {
 	assertValidId(hash, TORRENT_HASH_PATTERN);
 	const [[torrent], files, trackers] = await Promise.all([
 		api.get("torrents/info", { hashes: hash }, signal).then(parseObjects<TorrentWire>),
-		api.get("torrents/files", { hash }, signal).then(parseObjects<FileWire>),
+		omitsFiles ? [] : api.get("torrents/files", { hash }, signal).then(parseObjects<FileWire>),
 		api.get("torrents/trackers", { hash }, signal).then(parseObjects<TrackerWire>),
 	]);
 	if (!torrent) throw new ServiceError("not_found");

@@ -1,8 +1,6 @@
 import type { Backlog, BacklogItem, BacklogKind } from "~/models/library/backlog";
 import type { BacklogReaders } from "../capabilities/backlog-operations";
 import { type JsonObject, readBoolean, readObject, readOptionalString } from "../http/decode";
-import { mapLibraryResponse } from "../http/library-response";
-import { TIMEOUT_MS } from "../http/timeouts";
 import { createBacklogItem, isTitleInBacklog } from "../managers/backlog";
 import type { ServarrApi } from "../servarr/api";
 import { countCutoffUnmetRecords, requestBacklog } from "../servarr/backlog";
@@ -35,14 +33,13 @@ async function filterLibrary(
 	kind: BacklogKind,
 	signal?: AbortSignal,
 ): Promise<Backlog> {
-	const response = await api.http.request(`${api.prefix}/movie`, {
+	const items = await api.http.requestLibrary(
+		`${api.prefix}/movie`,
+		(raw) =>
+			isTitleInBacklog(mapMovie(api.instanceId, raw), kind)
+				? [mapMovieItem(api.instanceId, raw, false)]
+				: [],
 		signal,
-		timeoutMs: TIMEOUT_MS.library,
-	});
-	const items = await mapLibraryResponse(response, (raw) =>
-		isTitleInBacklog(mapMovie(api.instanceId, raw), kind)
-			? [mapMovieItem(api.instanceId, raw, false)]
-			: [],
 	);
 	return { items: items.flat(), isTruncated: false };
 }

@@ -1,7 +1,7 @@
 import type { Download, DownloadList, DownloadPriority } from "~/models/queue/download";
 import type { DownloadDetail } from "~/models/queue/download-detail";
 import type { AddOptions, AddOutcome, DownloadSource } from "~/models/queue/download-source";
-import type { DownloadClient } from "../capabilities/download-client";
+import type { DetailOptions, DownloadClient } from "../capabilities/download-client";
 import { confirmWrites } from "../downloads/confirmed-client";
 import { HISTORY_LIMIT, KIBIBYTE, toLimitUnits, toPercent } from "../downloads/fields";
 import { createListPoller } from "../downloads/list-poller";
@@ -119,11 +119,15 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 		return body?.auth === "badkey" && mayBeHidden ? new ServiceError("auth_failed") : error;
 	}
 
-	async function getDownloadDetail(id: string, signal?: AbortSignal): Promise<DownloadDetail> {
+	async function getDownloadDetail(
+		id: string,
+		signal?: AbortSignal,
+		{ omitsFiles }: DetailOptions = {},
+	): Promise<DownloadDetail> {
 		const [queued] = (await api.findInQueue([id], signal)).slots;
 		const [ended] = queued ? [] : await api.findInHistory([id], signal);
 		if (!queued && !ended) throw new ServiceError("not_found");
-		const hasFileList = queued && api.implementation === "sabnzbd";
+		const hasFileList = !omitsFiles && queued && api.implementation === "sabnzbd";
 		const files = hasFileList ? (await api.call("get_files", { value: id }, signal)).files : [];
 		const sizeMebibytes = readNumber(queued?.mb);
 		return {

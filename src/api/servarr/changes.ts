@@ -42,7 +42,10 @@ function mapMessage(
 }
 
 /** The later of `cursor` and `record`, for each of the date and the id. */
-function advanceCursor(cursor: HistoryCursor, record: Unverified<HistoryRecordWire>): HistoryCursor {
+function advanceCursor(
+	cursor: HistoryCursor,
+	record: Unverified<HistoryRecordWire>,
+): HistoryCursor {
 	const date = readString(record.date);
 	return {
 		date: Date.parse(date) > Date.parse(cursor.date) ? date : cursor.date,
@@ -51,7 +54,10 @@ function advanceCursor(cursor: HistoryCursor, record: Unverified<HistoryRecordWi
 }
 
 /** `history/since` includes the records of the cursor's own second. SQLite can reuse a deleted record's id. */
-function isAfterCursor({ id, date }: Unverified<HistoryRecordWire>, cursor: HistoryCursor): boolean {
+function isAfterCursor(
+	{ id, date }: Unverified<HistoryRecordWire>,
+	cursor: HistoryCursor,
+): boolean {
 	return readNumber(id) > cursor.recordId || Date.parse(readString(date)) > Date.parse(cursor.date);
 }
 

@@ -1,4 +1,4 @@
-import type { OpenSocket } from "~/platform/socket";
+import type { OpenSocket } from "~/platform/socket/types";
 import { isObject, readArray, type Unverified } from "../http/decode";
 import type { SocketTarget } from "../http/http-client";
 import type { HubRecordWire } from "./wire/hub";

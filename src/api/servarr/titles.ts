@@ -8,9 +8,7 @@ import {
 	readString,
 	type Unverified,
 } from "../http/decode";
-import { mapLibraryResponse } from "../http/library-response";
 import { ServiceError, toFailure } from "../http/service-error";
-import { TIMEOUT_MS } from "../http/timeouts";
 import { mapNamedOption } from "../managers/options";
 import { readBack } from "../read-back";
 import type { ServarrApi } from "./api";
@@ -37,13 +35,12 @@ export function createTitleOperations(
 		}
 	}
 
-	const listTitles: TitleOperations["listTitles"] = async (signal) => {
-		const response = await api.http.request(`${api.prefix}/${resource}`, {
+	const listTitles: TitleOperations["listTitles"] = (signal) =>
+		api.http.requestLibrary(
+			`${api.prefix}/${resource}`,
+			(raw) => titles.mapTitle(api.instanceId, raw),
 			signal,
-			timeoutMs: TIMEOUT_MS.library,
-		});
-		return mapLibraryResponse(response, (raw) => titles.mapTitle(api.instanceId, raw));
-	};
+		);
 
 	const getTitle: TitleOperations["getTitle"] = async (titleId, signal) => {
 		const raw = await api.requestObject(`/${resource}/${titleId}`, { signal });

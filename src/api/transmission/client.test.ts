@@ -1,3 +1,4 @@
+import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { FakeDownloadClient } from "../../../dev/fake-servers/fake-service";
 import {
 	advanceClock,
@@ -80,7 +81,7 @@ test.each([
 	[403, "<h1>403: Forbidden</h1><p>Too many unsuccessful login attempts.</p>", "address_banned"],
 ])("reports %d %s as %s", async (status, body, kind) => {
 	// Node's fetch handles a 421 itself, so the response comes from the transport.
-	const transport = { isBrowser: false, send: async () => new Response(body, { status }) };
+	const transport = createFetchTransport(async () => new Response(body, { status }), false);
 	const client = connectFakeClient(fakes, "transmission", {}, { transport });
 	await expect(client.getStatus()).rejects.toMatchObject({ kind });
 });

@@ -9,7 +9,15 @@ import { type JsonObject, readObject, readObjects, readString, readStrings } fro
 import type { Connection } from "../http/http-client";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
-import { DETAIL_FIELDS, mapDetail, mapFiles, mapPeer, PRIORITIES, RATIO_MODES } from "./mappers";
+import {
+	DETAIL_FIELDS,
+	FILE_FIELDS,
+	mapDetail,
+	mapFiles,
+	mapPeer,
+	PRIORITIES,
+	RATIO_MODES,
+} from "./mappers";
 import { TransmissionRpc } from "./rpc";
 import { requestFreeSpace, requestSpeedSettings, setSessionLimit } from "./session";
 import { createActiveReader } from "./sync";
@@ -95,8 +103,9 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 			return { version };
 		},
 
-		async getDownloadDetail(id, signal) {
-			const torrent = await getTorrent(id, DETAIL_FIELDS, signal);
+		async getDownloadDetail(id, signal, { omitsFiles } = {}) {
+			const fields = omitsFiles ? DETAIL_FIELDS : [...DETAIL_FIELDS, ...FILE_FIELDS];
+			const torrent = await getTorrent(id, fields, signal);
 			return mapDetail(torrent, (await requestSpeedSettings(rpc)).bytesPerUnit);
 		},
 

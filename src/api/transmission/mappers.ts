@@ -63,6 +63,8 @@ export const POLL_FIELDS: (keyof TorrentWire)[] = [
 
 export const LIST_FIELDS: (keyof TorrentWire)[] = [...POLL_FIELDS, "trackerStats"];
 
+export const FILE_FIELDS: (keyof TorrentWire)[] = ["files", "fileStats"];
+
 export const DETAIL_FIELDS: (keyof TorrentWire)[] = [
 	"downloadDir",
 	"sizeWhenDone",
@@ -70,8 +72,6 @@ export const DETAIL_FIELDS: (keyof TorrentWire)[] = [
 	"uploadRatio",
 	"peersSendingToUs",
 	"peersGettingFromUs",
-	"files",
-	"fileStats",
 	"trackerStats",
 	"downloadLimit",
 	"downloadLimited",

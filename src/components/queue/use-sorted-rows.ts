@@ -1,9 +1,9 @@
 import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
-import type { QueueRow } from "~/models/queue/queue-row";
-import { createRowSorter, type QueueSort, type SeedingSort } from "~/models/queue/queue-sort";
 import { SERVICES } from "~/api/registry";
 import type { Instance } from "~/models/instances/instance";
+import type { QueueRow } from "~/models/queue/queue-row";
+import { createRowSorter, type QueueSort, type SeedingSort } from "~/models/queue/queue-sort";
 import { MANAGER_POLL_INTERVAL_MS, QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { useIsVisible } from "~/queries/use-is-visible";
@@ -21,7 +21,9 @@ function useFocusTime(): number {
 }
 
 function getPollIntervalMs({ type }: Instance): number {
-	return SERVICES[type].capability === "library" ? MANAGER_POLL_INTERVAL_MS : QUEUE_POLL_INTERVAL_MS;
+	return SERVICES[type].capability === "library"
+		? MANAGER_POLL_INTERVAL_MS
+		: QUEUE_POLL_INTERVAL_MS;
 }
 
 /**

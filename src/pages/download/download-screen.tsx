@@ -18,7 +18,7 @@ import { SegmentedControl } from "~/primitives/segmented-control";
 import { Skeleton } from "~/primitives/skeleton";
 import { SearchField } from "~/primitives/text-field";
 import { useIsWide } from "~/primitives/use-is-wide";
-import { getDownloadDetailQuery } from "~/queries/queue/download-detail";
+import { getDetailWithFilesQuery, getDownloadDetailQuery } from "~/queries/queue/download-detail";
 import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import type { Queue } from "~/queries/queue/use-queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
@@ -36,6 +36,7 @@ const TABS_BY_PROTOCOL = {
 } as const;
 
 const MIN_FILE_COUNT_FOR_FILTER = 12;
+const POLLING = { refetchInterval: QUEUE_POLL_INTERVAL_MS };
 
 type Tab = (typeof TABS_BY_PROTOCOL.torrent)[number];
 
@@ -47,11 +48,17 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 	const [tab, setTab] = useState<Tab>("overview");
 	const [toggledPaths, setToggledPaths] = useState<ReadonlySet<string>>(new Set());
 	const [filterText, setFilterText] = useState("");
-	const detailResults = useInstanceQueries(
+	const summaryResults = useInstanceQueries(
 		[instance],
 		(runtime, instanceId) => getDownloadDetailQuery(runtime, instanceId, download.id),
-		{ refetchInterval: QUEUE_POLL_INTERVAL_MS },
+		POLLING,
 	);
+	const fileResults = useInstanceQueries(
+		tab === "files" ? [instance] : [],
+		(runtime, instanceId) => getDetailWithFilesQuery(runtime, instanceId, download.id),
+		POLLING,
+	);
+	const detailResults = tab === "files" ? fileResults : summaryResults;
 	const [detail] = detailResults.data;
 	// `not_found` needs no notice, because the next poll of `queue` replaces this screen.
 	const hasDetailFailure = detailResults.states.some(
@@ -144,7 +151,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 			<Summary
 				row={row}
 				download={download}
-				detail={detailResults.isLoading ? undefined : (detail ?? null)}
+				detail={summaryResults.isLoading ? undefined : (summaryResults.data[0] ?? null)}
 				isStale={queue.staleIds.has(instance.id)}
 			/>
 			<View style={styles.tabs}>

@@ -30,6 +30,11 @@ export function useTitleDownloads(
 	const { data: lists } = useInstanceQueries(isJoined ? clients : [], getDownloadsQuery, {
 		refetchInterval: QUEUE_POLL_INTERVAL_MS,
 	});
-	const rows = isJoined ? joinQueue(lists.flatMap((list) => list ?? []), items) : [];
+	const rows = isJoined
+		? joinQueue(
+				lists.flatMap((list) => list ?? []),
+				items,
+			)
+		: [];
 	return useStableArray(rows.filter(({ item }) => item !== null));
 }

@@ -1,4 +1,19 @@
-import type { Transport } from "./types";
+import type { Transport, TransportResponse } from "./types";
+
+export function toTransportResponse({ status, headers, body }: Response): TransportResponse {
+	const reader = body?.getReader();
+	const decoder = new TextDecoder();
+	const readBinaryChunk = async () => (await reader?.read())?.value ?? null;
+	return {
+		status,
+		headers,
+		readBinaryChunk,
+		async readTextChunk() {
+			const bytes = await readBinaryChunk();
+			return bytes ? decoder.decode(bytes, { stream: true }) : decoder.decode() || null;
+		},
+	};
+}
 
 export function createFetchTransport(fetchFunction: typeof fetch, isBrowser: boolean): Transport {
 	return {
@@ -14,14 +29,7 @@ export function createFetchTransport(fetchFunction: typeof fetch, isBrowser: boo
 				// A browser refuses "no-cors" with any other redirect mode.
 				...(isBrowser && isOpaque && { mode: "no-cors", redirect: "follow" }),
 			});
-			return {
-				status: response.status,
-				headers: response.headers,
-				text: () => response.text(),
-				arrayBuffer: () => response.arrayBuffer(),
-				// On a phone, `text` decodes in native code and a stream would decode in JavaScript.
-				stream: isBrowser ? response.body : null,
-			};
+			return toTransportResponse(response);
 		},
 	};
 }

@@ -78,6 +78,24 @@ test("fails an image whose body is interrupted", async () => {
 	});
 });
 
+test("reads a library through the native module, chunk by chunk", async () => {
+	fakes.stack.reset({ itemCounts: { radarr: 100 } });
+	const networkModule = createNodeNetworkModule();
+	const baseUrl = fakes.stack.getDirectUrl("radarr");
+	const readBodyChunk = jest.spyOn(networkModule, "readBodyChunk");
+
+	const titles = await new HttpClient({
+		...createConnection("radarr", false, networkModule),
+		baseUrl,
+	}).requestLibrary(
+		`/api/v3/movie?apikey=${fakes.stack.getSecrets("radarr").apiKey}`,
+		(raw) => raw,
+	);
+
+	expect(titles).toHaveLength(100);
+	expect(readBodyChunk.mock.calls.length).toBeGreaterThan(2);
+});
+
 test("sends a text body as UTF-8", async () => {
 	await new HttpClient(createConnection("sonarr")).send("/api", { method: "POST", json: "千尋" });
 	expect(fakes.stack.listRequests("sonarr")[0]?.body).toBe('"千尋"');

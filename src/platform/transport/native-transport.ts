@@ -23,29 +23,36 @@ async function sendModuleRequest(
 ): Promise<TransportResponse> {
 	if (signal.aborted) throw new Error("The request's signal was aborted before it was sent");
 	const id = uuid.v4();
-	const cancelRequest = () => networkModule.cancelRequest(id);
-	signal.addEventListener("abort", cancelRequest);
-	try {
-		const response = await networkModule.sendRequest(
-			{ id, url, method, headers, isBinary, pinnedFingerprint },
-			typeof body === "string" ? new TextEncoder().encode(body) : (body ?? null),
-		);
-		if ("untrustedFingerprint" in response)
-			throw new UntrustedCertificateError(response.untrustedFingerprint);
-		return {
-			status: response.status,
-			headers: { get: (name) => response.headers[name.toLowerCase()] ?? null },
-			text: async () => response.body,
-			arrayBuffer: async () => new Uint8Array(toUint8Array(response.body)).buffer,
-		};
-	} finally {
-		signal.removeEventListener("abort", cancelRequest);
+	signal.addEventListener("abort", () => networkModule.cancelRequest(id));
+	const response = await networkModule.sendRequest(
+		{ id, url, method, headers, isBinary, pinnedFingerprint },
+		typeof body === "string" ? new TextEncoder().encode(body) : (body ?? null),
+	);
+	if ("untrustedFingerprint" in response)
+		throw new UntrustedCertificateError(response.untrustedFingerprint);
+
+	let hasEnded = false;
+	async function readTextChunk(): Promise<string | null> {
+		if (hasEnded) return null;
+		const { text, isLast } = await networkModule.readBodyChunk(id);
+		hasEnded = isLast;
+		return text;
 	}
+	return {
+		status: response.status,
+		headers: { get: (name) => response.headers[name.toLowerCase()] ?? null },
+		readTextChunk,
+		async readBinaryChunk() {
+			const text = await readTextChunk();
+			return text === null ? null : toUint8Array(text);
+		},
+	};
 }
 
 /**
- * The native module sends the requests that can need a pinned certificate. It also downloads images,
- * because Expo's fetch on Android reports an interrupted body as complete, which would then be cached.
+ * The native module sends the requests that can need a pinned certificate. It also reads large bodies
+ * and images: Expo's fetch buffers whatever JavaScript has not read yet, leaves the decoding of a stream
+ * to JavaScript, and on Android can report an interrupted body as complete.
  */
 export function createNativeTransport(
 	fetchFunction: typeof fetch,
@@ -55,7 +62,9 @@ export function createNativeTransport(
 	return {
 		isBrowser: false,
 		send: (request) =>
-			request.isBinary || (request.allowInsecure && request.url.startsWith("https:"))
+			request.isBinary ||
+			request.isLarge ||
+			(request.allowInsecure && request.url.startsWith("https:"))
 				? sendModuleRequest(networkModule, request)
 				: standardTransport.send(request),
 	};

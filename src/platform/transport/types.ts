@@ -14,8 +14,10 @@ export type TransportRequest = {
 	browserCredentials?: RequestCredentials;
 	/** A browser skips its CORS check and hides the response. Only for requests without credentials. */
 	isOpaque?: boolean;
-	/** The response is read with `arrayBuffer` instead of `text`. */
+	/** The response is read with `readBinaryChunk` instead of `readTextChunk`. */
 	isBinary?: boolean;
+	/** The body can exceed the device's memory, so it must arrive no faster than it is read. */
+	isLarge?: boolean;
 };
 
 /** A request with `allowInsecure` met a certificate that is neither trusted nor pinned. Nothing was sent. */
@@ -26,11 +28,12 @@ export class UntrustedCertificateError extends Error {
 	}
 }
 
-/** The part of `Response` that every transport provides. */
-export type TransportResponse = Pick<Response, "status" | "text" | "arrayBuffer"> & {
+/** Each read resolves with the next part of the body, or with null after the last. The request's signal ends it. */
+export type TransportResponse = {
+	status: number;
 	headers: Pick<Headers, "get">;
-	/** The body as it arrives, where reading it that way costs no more than `text`. */
-	stream?: ReadableStream<Uint8Array> | null;
+	readTextChunk(): Promise<string | null>;
+	readBinaryChunk(): Promise<Uint8Array | null>;
 };
 
 /** Sends one HTTP request and follows no redirect. A redirect that a browser hides has status 0. */

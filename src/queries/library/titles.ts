@@ -1,4 +1,8 @@
-import { getRevalidationAgeMs, MAX_LIBRARY_AGE_MS, type RevalidationTrigger } from "~/models/library/library-freshness";
+import {
+	getRevalidationAgeMs,
+	MAX_LIBRARY_AGE_MS,
+	type RevalidationTrigger,
+} from "~/models/library/library-freshness";
 import type { Title } from "~/models/library/title";
 import { commitUpdate, createUpdate } from "~/queries/data-updates";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";

@@ -6,7 +6,11 @@ import {
 	summarizeMissingReasons,
 } from "~/models/library/missing-reason";
 import type { TitleScope } from "~/models/library/title";
-import { getQueueItemsQuery, getTitleQueueItemsQuery, MANAGER_POLL_INTERVAL_MS } from "~/queries/queue/queue";
+import {
+	getQueueItemsQuery,
+	getTitleQueueItemsQuery,
+	MANAGER_POLL_INTERVAL_MS,
+} from "~/queries/queue/queue";
 import {
 	type InstanceLoadState,
 	type InstanceResults,
@@ -75,7 +79,11 @@ export function useMissingReason(
 	const items = useInstanceQueries(instances, (runtime) =>
 		getItemsWithoutFileQuery(runtime, instanceId, scope),
 	);
-	const queues = useInstanceQueries(instances, (runtime) => getTitleQueueItemsQuery(runtime, instanceId, scope.titleId), POLLING);
+	const queues = useInstanceQueries(
+		instances,
+		(runtime) => getTitleQueueItemsQuery(runtime, instanceId, scope.titleId),
+		POLLING,
+	);
 	const histories = useInstanceQueries(instances, (runtime) =>
 		getTitleHistoryQuery(runtime, { instanceId, remoteId: scope.titleId }),
 	);

@@ -19,7 +19,9 @@ export async function syncHistory(
 	const { queryClient } = runtime;
 	const { changes } = await getClient(runtime, instanceId, "library");
 	if (!changes) return;
-	const state = queryClient.getQueryState<HistoryCursor>(createQueryKey(instanceId, "historyCursor"));
+	const state = queryClient.getQueryState<HistoryCursor>(
+		createQueryKey(instanceId, "historyCursor"),
+	);
 
 	const readCursor = async (signal: AbortSignal): Promise<HistoryCursor> => {
 		// `history/since` is unpaged, so after a long absence the whole library is read instead.

@@ -3,7 +3,7 @@ import type { Peer } from "~/models/queue/download-torrent";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
 
-/** Not persisted, because it holds the server's paths. */
+/** Its `files` is empty. Not persisted, because it holds the server's paths. */
 export function getDownloadDetailQuery(
 	runtime: AppRuntime,
 	instanceId: string,
@@ -12,6 +12,23 @@ export function getDownloadDetailQuery(
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["downloadDetail", downloadId],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "downloads")).getDownloadDetail(downloadId, signal, {
+				omitsFiles: true,
+			}),
+		staleTime: 0,
+	});
+}
+
+/** Its key starts with that of `getDownloadDetailQuery`, so a write's update applies to both. */
+export function getDetailWithFilesQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+	downloadId: string,
+): InstanceQuery<DownloadDetail> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["downloadDetail", downloadId, "withFiles"],
 		fetchData: async (signal) =>
 			(await getClient(runtime, instanceId, "downloads")).getDownloadDetail(downloadId, signal),
 		staleTime: 0,

@@ -1,11 +1,11 @@
 import { type QueryKey, replaceEqualDeep } from "@tanstack/react-query";
 import type { QueueRequest } from "~/api/capabilities/library-manager";
-import { toTitleReference } from "~/models/queue/queue-item";
-import { patchTitles } from "~/queries/library/title-patches";
-import { getTitlesQuery } from "~/queries/library/titles";
 import type { DownloadList } from "~/models/queue/download";
+import { toTitleReference } from "~/models/queue/queue-item";
 import { getItemKey, type ManagedItem } from "~/models/queue/queue-row";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
+import { patchTitles } from "~/queries/library/title-patches";
+import { getTitlesQuery } from "~/queries/library/titles";
 import { createQueryKey } from "~/queries/query-keys";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { prunePauseAllRecord } from "~/state/pause-all";
@@ -57,7 +57,10 @@ function shareItems(previous: ManagedItem[] | undefined, current: ManagedItem[])
 }
 
 /** Takes titles from the saved library, and reads those that it lacks. Undefined without a saved library. */
-function createTitleResolver(runtime: AppRuntime, instanceId: string): QueueRequest["resolveTitles"] {
+function createTitleResolver(
+	runtime: AppRuntime,
+	instanceId: string,
+): QueueRequest["resolveTitles"] {
 	const library = runtime.queryClient.getQueryData(getTitlesQuery(runtime, instanceId).queryKey);
 	if (!library) return undefined;
 	return async (titleIds) => {

@@ -9,6 +9,7 @@ export type QueueResource =
 	| ["clientHistory"]
 	| ["clientFeatures"]
 	| ["downloadDetail", downloadId: string]
+	| ["downloadDetail", downloadId: string, "withFiles"]
 	| ["peers", downloadId: string]
 	| ["downloadLabels", "categories" | "tags"]
 	| ["history", HistoryEvent | null];

@@ -1,18 +1,4 @@
-type SocketHandlers = {
-	onOpen(): void;
-	onMessage(text: string): void;
-	/** Also called when the connection cannot be opened. */
-	onClose(code: number): void;
-};
-
-export type Socket = { send(text: string): void; close(): void };
-
-/** A browser cannot send `headers`. */
-export type OpenSocket = (
-	url: string,
-	handlers: SocketHandlers,
-	headers?: Record<string, string>,
-) => Socket;
+import type { OpenSocket } from "./types";
 
 /** React Native's WebSocket takes the third parameter, and a browser's ignores it. */
 type WebSocketConstructor = new (
