@@ -68,7 +68,11 @@ test.describe("with a working socket", () => {
 		await expect(app.getText(MISSING_MOVIE)).toBeVisible();
 	});
 
-	test("an import while the app was closed shows after a relaunch", async ({ app, page, stack }) => {
+	test("an import while the app was closed shows after a relaunch", async ({
+		app,
+		page,
+		stack,
+	}) => {
 		await page.goto("about:blank");
 		importMovie(stack);
 		await app.launch("/library");
@@ -103,14 +107,21 @@ test.describe("with a refused socket", () => {
 		await openLibrary(app, page);
 	});
 
-	test("the next poll shows an import without a download of the library", async ({ page, stack }) => {
+	test("the next poll shows an import without a download of the library", async ({
+		page,
+		stack,
+	}) => {
 		importMovie(stack);
 		await page.clock.fastForward(HISTORY_POLL_INTERVAL_MS.withoutSocket);
 		await expectImportedTile(page);
 		expect(countLibraryReads(stack)).toBe(1);
 	});
 
-	test("an edit that was made elsewhere shows when Library opens again", async ({ app, page, stack }) => {
+	test("an edit that was made elsewhere shows when Library opens again", async ({
+		app,
+		page,
+		stack,
+	}) => {
 		await app.navigate("/more");
 		getRadarr(stack).library.getByName(MISSING_MOVIE).monitored = false;
 		await page.clock.fastForward("01:00");
@@ -120,7 +131,9 @@ test.describe("with a refused socket", () => {
 
 	test("the instance stays online", async ({ app, stack }) => {
 		await expect
-			.poll(() => stack.listRequests("radarr").filter(({ path }) => path.includes("/signalr/")).length)
+			.poll(
+				() => stack.listRequests("radarr").filter(({ path }) => path.includes("/signalr/")).length,
+			)
 			.toBeGreaterThan(1);
 		await app.navigate("/instances");
 		await expect(app.getText(/Online/)).toBeVisible();

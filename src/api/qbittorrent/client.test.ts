@@ -1,5 +1,5 @@
-import { toTransportResponse } from "~/platform/transport/fetch-transport";
 import type { InstanceSecrets } from "~/models/instances/instance";
+import { toTransportResponse } from "~/platform/transport/fetch-transport";
 import type { Transport } from "~/platform/transport/types";
 import type { FakeDownloadClient } from "../../../dev/fake-servers/fake-service";
 import { connectFakeClient, countRequests } from "../../../dev/testing/fake-download-client";
@@ -22,7 +22,8 @@ function createBrowserTransport(): Transport {
 	return {
 		isBrowser: true,
 		async send({ url, method, headers, body, browserCredentials }) {
-			if (browserCredentials === "omit") return toTransportResponse(await fetch(url, { method, headers, body }));
+			if (browserCredentials === "omit")
+				return toTransportResponse(await fetch(url, { method, headers, body }));
 			const response = await fetch(url, { method, body, headers: { ...headers, cookie } });
 			cookie = response.headers.get("set-cookie")?.split(";")[0] ?? cookie;
 			return toTransportResponse(response);

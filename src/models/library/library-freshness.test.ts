@@ -7,6 +7,9 @@ test.each([
 	[5_000, "resume", false, DAY_MS],
 	[5_000, "library_opened", false, 15 * MINUTE_MS],
 	[5_000, "library_opened", true, HOUR_MS],
-] as const)("%d titles, %s, isCellular=%s: %d ms", (titleCount, trigger, isCellular, expectedMs) => {
-	expect(getRevalidationAgeMs(titleCount, trigger, isCellular)).toBe(expectedMs);
-});
+] as const)(
+	"%d titles, %s, isCellular=%s: %d ms",
+	(titleCount, trigger, isCellular, expectedMs) => {
+		expect(getRevalidationAgeMs(titleCount, trigger, isCellular)).toBe(expectedMs);
+	},
+);

@@ -30,10 +30,7 @@ export function createChangeApplier(
 
 	const refetchLists = createCoalescingTask(
 		() => {
-			const historyKeys = (["history", "recentImports"] as const).map((name) =>
-				createQueryKey(instanceId, name),
-			);
-			const queryKeys = [...listDependentKeys(instanceId), ...historyKeys];
+			const queryKeys = [...listDependentKeys(instanceId), createQueryKey(instanceId, "history")];
 			return Promise.all(queryKeys.map((queryKey) => invalidateQueryKey(runtime, queryKey)));
 		},
 		COOLDOWN_MS.lists,

@@ -1,7 +1,7 @@
 import { focusManager, QueryObserver } from "@tanstack/react-query";
 import { DAY_MS, MINUTE_MS } from "~/models/duration";
-import { deleteInstance } from "~/queries/instances/instance-changes";
 import type { InstanceQuery } from "~/queries/instance-query";
+import { deleteInstance } from "~/queries/instances/instance-changes";
 import { getBacklogQuery } from "~/queries/library/backlog";
 import { MAX_PATCHED_TITLE_COUNT } from "~/queries/library/title-patches";
 import { getTitlesQuery } from "~/queries/library/titles";
@@ -96,7 +96,9 @@ describe("with a socket", () => {
 	});
 
 	test("takes an imported movie off Wanted", async () => {
-		const backlog = await observeQuery(getBacklogQuery(device.runtime, device.ids.radarr, "missing"));
+		const backlog = await observeQuery(
+			getBacklogQuery(device.runtime, device.ids.radarr, "missing"),
+		);
 		const serializeBacklog = () => JSON.stringify(backlog.getCurrentResult().data);
 		expect(serializeBacklog()).toContain(MISSING_MOVIE);
 		importMovie();

@@ -11,7 +11,12 @@ import {
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
-import { getDownloadsQuery, getQueueItemsQuery, QUEUE_POLL_INTERVAL_MS } from "./queue";
+import {
+	getDownloadsQuery,
+	getQueueItemsQuery,
+	MANAGER_POLL_INTERVAL_MS,
+	QUEUE_POLL_INTERVAL_MS,
+} from "./queue";
 
 export type Queue = {
 	/** Unsorted. A row keeps its identity until it changes. */
@@ -65,7 +70,7 @@ export function useQueue({
 	const queueItems = useInstanceQueries(
 		managerInstances,
 		limitPolling(getQueueItemsQuery, managerInstances, instanceId),
-		{ refetchInterval: pollIntervalMs },
+		{ refetchInterval: MANAGER_POLL_INTERVAL_MS },
 	);
 
 	const clients = clientInstances.flatMap(({ id }, index) => {
