@@ -3,10 +3,7 @@ import { SERVICES } from "~/api/registry";
 import { SERVICE_TYPES } from "~/models/instances/instance";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { type ContractPart, defineContractTests } from "../testing/download-client-contract";
-import { listMissingPrograms, RealDaemon } from "./real-daemon";
-
-/** The launchers that `.ci/unpack-debian-13-clients` writes. */
-const DEBIAN_13_PATH = `${process.env.DEBIAN_13_CLIENTS}/bin`;
+import { DEBIAN_13_PATH, listMissingPrograms, RealDaemon } from "./real-daemon";
 
 /** A daemon that is not installed is skipped, except in CI. SABnzbd is optional there too. */
 export function describeDaemon(

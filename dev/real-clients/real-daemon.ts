@@ -28,6 +28,9 @@ const USENET_FIXTURES: Record<UsenetFixture, [content: NzbContent, category: str
 	with_repair_files: ["with_repair_files", null],
 };
 
+/** The launchers that `.ci/unpack-debian-13-clients` writes. */
+export const DEBIAN_13_PATH = `${process.env.DEBIAN_13_CLIENTS}/bin`;
+
 export function listMissingPrograms(type: FakeClientName, searchPath?: string): string[] {
 	return CONFIGURATIONS[type].requiredPrograms.filter(
 		(program) => !isInstalled(program, searchPath),
