@@ -88,5 +88,14 @@ export function createFakeServarrManager(
 		await base.notifications.publishEvent([`on${eventType}`], { ...grabPayload, eventType });
 	}
 
-	return { ...base, ...state, blockImport, commands, releaseMappings, indexers, hub, announceTitle };
+	return {
+		...base,
+		...state,
+		blockImport,
+		commands,
+		releaseMappings,
+		indexers,
+		hub,
+		announceTitle,
+	};
 }

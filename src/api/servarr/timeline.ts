@@ -85,7 +85,7 @@ export function createTimelineOperations(
 			sortKey: "date",
 			sortDirection: "descending",
 		};
-		const query = { ...records.embedFlags, ...paging, episodeId };
+		const query = { ...embedFlags, ...paging, episodeId };
 		return (await requestPage(api, "/history", query, signal)).items.flatMap(mapHistoryRecords);
 	}
 

@@ -30,7 +30,11 @@ export function createChangeApplier(
 
 	const refetchLists = createCoalescingTask(
 		() => {
-			const queryKeys = [...listDependentKeys(instanceId), createQueryKey(instanceId, "history")];
+			const queryKeys = [
+				...listDependentKeys(instanceId),
+				createQueryKey(instanceId, "history"),
+				createQueryKey(instanceId, "recentImports"),
+			];
 			return Promise.all(queryKeys.map((queryKey) => invalidateQueryKey(runtime, queryKey)));
 		},
 		COOLDOWN_MS.lists,
