@@ -61,9 +61,9 @@ test.describe("with a working socket", () => {
 		await expect(app.getText(MISSING_MOVIE)).toBeHidden();
 	});
 
-	test("a grab appears in Queue", async ({ app, stack }) => {
+	test("a grab appears in Queue", async ({ app, page, stack }) => {
 		await app.navigate("/queue");
-		await expect(app.getText("Dust Choir")).toBeVisible();
+		await expect(page.getByTestId("queue-row").first()).toBeVisible();
 		getRadarr(stack).addDownload({ title: MISSING_MOVIE, isExternal: true });
 		await expect(app.getText(MISSING_MOVIE)).toBeVisible();
 	});

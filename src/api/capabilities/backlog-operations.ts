@@ -14,6 +14,8 @@ export interface BlocklistOperations {
 export interface BacklogOperations {
 	/** Only items that are monitored and released. */
 	listItems(kind: BacklogKind, signal?: AbortSignal): Promise<Backlog>;
+	/** Only where an item is an episode or an album. Elsewhere the missing items are the missing titles. */
+	countMissingItems?(signal?: AbortSignal): Promise<number>;
 	countCutoffUnmetItems(signal?: AbortSignal): Promise<number>;
 	/** The items of `scope` that lack a file, including unmonitored and unreleased ones. */
 	listItemsWithoutFile(scope: TitleScope, signal?: AbortSignal): Promise<BacklogItem[]>;
@@ -25,5 +27,5 @@ export interface BacklogOperations {
 /** The operations in which Sonarr, Radarr and Lidarr differ. */
 export type BacklogReaders = Pick<
 	BacklogOperations,
-	"listItems" | "countCutoffUnmetItems" | "listItemsWithoutFile"
+	"listItems" | "countMissingItems" | "countCutoffUnmetItems" | "listItemsWithoutFile"
 >;

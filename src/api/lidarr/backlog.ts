@@ -10,7 +10,7 @@ import {
 } from "../http/decode";
 import { createBacklogItem } from "../managers/backlog";
 import type { ServarrApi } from "../servarr/api";
-import { countCutoffUnmetRecords, hasInstantPassed, requestBacklog } from "../servarr/backlog";
+import { countBacklogRecords, hasInstantPassed, requestBacklog } from "../servarr/backlog";
 import type { BacklogAlbumStatisticsWire, BacklogAlbumWire } from "../servarr/wire/backlog";
 import { mapArtist } from "./mappers";
 
@@ -47,7 +47,8 @@ export function createLidarrBacklogReaders(api: ServarrApi): BacklogReaders {
 			const query = { sortKey: "releaseDate", includeArtist: true };
 			return requestBacklog(api, kind, query, await createMapper(signal), signal);
 		},
-		countCutoffUnmetItems: (signal) => countCutoffUnmetRecords(api, signal),
+		countMissingItems: (signal) => countBacklogRecords(api, "missing", signal),
+		countCutoffUnmetItems: (signal) => countBacklogRecords(api, "cutoffUnmet", signal),
 		async listItemsWithoutFile(scope, signal) {
 			const [mapItem, albums, artist] = await Promise.all([
 				createMapper(signal),

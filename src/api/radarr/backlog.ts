@@ -3,7 +3,7 @@ import type { BacklogReaders } from "../capabilities/backlog-operations";
 import { type JsonObject, readBoolean, readObject, readOptionalString } from "../http/decode";
 import { createBacklogItem, isTitleInBacklog } from "../managers/backlog";
 import type { ServarrApi } from "../servarr/api";
-import { countCutoffUnmetRecords, requestBacklog } from "../servarr/backlog";
+import { countBacklogRecords, requestBacklog } from "../servarr/backlog";
 import type { BacklogMovieWire } from "../servarr/wire/backlog";
 import { mapMovie } from "./mappers";
 
@@ -59,7 +59,7 @@ export function createRadarrBacklogReaders(api: ServarrApi): BacklogReaders {
 		},
 		async countCutoffUnmetItems(signal) {
 			if (await api.hasMinimumVersion(BACKLOG_ROUTES_VERSION, signal))
-				return countCutoffUnmetRecords(api, signal);
+				return countBacklogRecords(api, "cutoffUnmet", signal);
 			return (await filterLibrary(api, "cutoffUnmet", signal)).items.length;
 		},
 		async listItemsWithoutFile({ titleId }, signal) {

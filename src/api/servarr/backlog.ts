@@ -56,12 +56,13 @@ export async function requestBacklog(
 	};
 }
 
-export async function countCutoffUnmetRecords(
+export async function countBacklogRecords(
 	api: ServarrApi,
+	kind: BacklogKind,
 	signal?: AbortSignal,
 ): Promise<number> {
 	const query = { page: 1, pageSize: 1 };
-	const { totalRecords } = await api.requestObject(BACKLOG_PATHS.cutoffUnmet, { query, signal });
+	const { totalRecords } = await api.requestObject(BACKLOG_PATHS[kind], { query, signal });
 	return readNumber(totalRecords);
 }
 

@@ -14,7 +14,7 @@ import {
 import { TIMEOUT_MS } from "../http/timeouts";
 import { createBacklogItem } from "../managers/backlog";
 import type { ServarrApi } from "../servarr/api";
-import { countCutoffUnmetRecords, hasInstantPassed, requestBacklog } from "../servarr/backlog";
+import { countBacklogRecords, hasInstantPassed, requestBacklog } from "../servarr/backlog";
 import { readQualityName } from "../servarr/release";
 import type {
 	BacklogEpisodeWire,
@@ -146,7 +146,8 @@ export function createSonarrBacklogReaders(api: ServarrApi): BacklogReaders {
 			if (kind === "cutoffUnmet") return backlog;
 			return { ...backlog, items: await markMissingSeasons(api, backlog.items, signal) };
 		},
-		countCutoffUnmetItems: (signal) => countCutoffUnmetRecords(api, signal),
+		countMissingItems: (signal) => countBacklogRecords(api, "missing", signal),
+		countCutoffUnmetItems: (signal) => countBacklogRecords(api, "cutoffUnmet", signal),
 		async listItemsWithoutFile(scope, signal) {
 			const mapItem = await createMapper(signal);
 			const items = (await requestEpisodes(api, scope, signal)).map(mapItem);

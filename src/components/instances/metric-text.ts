@@ -39,3 +39,11 @@ export function getMainMetric(type: ServiceType, metrics: InstanceMetrics): Quan
 			};
 	}
 }
+
+/** Sonarr and Lidarr count what is missing in another unit than their titles, so the label names it. */
+export function getMissingLabel(
+	type: ServiceType,
+): "missing" | "missingEpisodes" | "missingAlbums" {
+	if (type === "sonarr") return "missingEpisodes";
+	return type === "lidarr" ? "missingAlbums" : "missing";
+}

@@ -1,7 +1,6 @@
 import type { Title } from "~/models/library/title";
-import type { TransferState } from "~/models/queue/download";
-import { isRowOfInstance, type QueueRow } from "~/models/queue/queue-row";
-import { isRowInView } from "~/models/queue/queue-view";
+import type { Download, DownloadList, DownloadState } from "~/models/queue/download";
+import type { QueueItem } from "~/models/queue/queue-item";
 
 export type TitleCounts = { titleCount: number; missingCount: number; sizeBytes: number };
 
@@ -11,6 +10,8 @@ export type DownloadCounts = {
 	seedingCount: number;
 	isPaused: boolean;
 };
+
+const INACTIVE_STATES: DownloadState[] = ["paused", "queued", "completed", "failed"];
 
 const titleCountsCache = new WeakMap<Title[], TitleCounts>();
 
@@ -25,22 +26,20 @@ export function countTitles(titles: Title[]): TitleCounts {
 	return counts;
 }
 
-/** The number of rows that the Queue's Active view shows for the instance. */
-export function countActiveRows(rows: QueueRow[], instanceId: string): number {
-	return rows.filter((row) => isRowOfInstance(row, instanceId) && isRowInView(row, "active"))
-		.length;
+/** As in the manager's own queue, a pack counts once for each of its episodes or albums. */
+export function countQueueRecords(items: QueueItem[]): number {
+	return items.reduce((total, { parts }) => total + Math.max(1, parts.length), 0);
 }
 
-export function countDownloads(
-	rows: QueueRow[],
-	instanceId: string,
-	transfer: TransferState,
-): DownloadCounts {
-	const ownRows = rows.filter(({ sourceId }) => sourceId === instanceId);
+export function countDownloads({ downloads, transfer }: DownloadList): DownloadCounts {
+	const isPaused = transfer.isPaused === true;
+	// A forced download continues while its client is paused.
+	const isActive = ({ state, speedBps }: Download) =>
+		!INACTIVE_STATES.includes(state) && (!isPaused || speedBps > 0);
 	return {
-		speedBps: ownRows.reduce((total, { speedBps }) => total + speedBps, 0),
-		activeCount: countActiveRows(ownRows, instanceId),
-		seedingCount: ownRows.filter(({ download }) => download?.activity === "seeding").length,
-		isPaused: transfer.isPaused === true,
+		speedBps: downloads.reduce((total, { speedBps }) => total + speedBps, 0),
+		activeCount: downloads.filter(isActive).length,
+		seedingCount: downloads.filter(({ activity }) => activity === "seeding").length,
+		isPaused,
 	};
 }

@@ -1,15 +1,17 @@
-import { toMegabits } from "~/components/instances/metric-text";
+import { getMissingLabel, toMegabits } from "~/components/instances/metric-text";
 import { t } from "~/i18n";
 import { joinLabels } from "~/i18n/format";
+import type { ServiceType } from "~/models/instances/instance";
 import type { InstanceMetrics } from "~/queries/instances/overview";
 
-/** The line beneath a card's main figure. */
-export function describeLabels(metrics: InstanceMetrics): string {
+/** The line beneath a card's main metric. */
+export function describeLabels(type: ServiceType, metrics: InstanceMetrics): string {
 	switch (metrics.capability) {
 		case "library": {
-			const { titles, queueCount } = metrics;
+			const { missingCount, queueCount } = metrics;
 			return joinLabels(
-				titles && t("dashboard.fact.missing", { count: titles.missingCount }),
+				missingCount !== undefined &&
+					t(`dashboard.fact.${getMissingLabel(type)}`, { count: missingCount }),
 				queueCount !== undefined && t("dashboard.fact.queued", { count: queueCount }),
 			);
 		}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setInstanceEnabled } from "~/queries/instances/instance-changes";
 import { invalidateResource } from "~/queries/invalidation";
+import { isMissing } from "../../../dev/fake-servers/manager/library";
 import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 
@@ -10,6 +11,15 @@ test("shows a manager's titles, missing titles, queue and warnings on its card",
 	await waitFor(() =>
 		expect(card).toHaveTextContent(/24 films.*5 missing · 3 in queue.*1 warning/),
 	);
+});
+
+test("counts the missing episodes of Sonarr as Sonarr does", async () => {
+	const items = stack.getService<FakeRadarr>("sonarr").library.listItems();
+	const missingCount = items.filter(({ title, item }) => title.monitored && isMissing(item)).length;
+	await renderApp("/", { fakes: ["sonarr"] });
+	expect(
+		await screen.findByText(new RegExp(`^${missingCount} episodes missing`)),
+	).toBeOnTheScreen();
 });
 
 test("shows the queue count while the library is still loading", async () => {

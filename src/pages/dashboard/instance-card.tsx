@@ -11,11 +11,12 @@ import { ServiceIcon } from "~/components/instances/service-icon";
 import { StatusDot } from "~/components/instances/status-dot";
 import { useCachedLabel } from "~/components/load-notices";
 import { describeFailure } from "~/i18n/describe-failure";
+import type { Instance } from "~/models/instances/instance";
 import { filterWarnings } from "~/models/instances/stack-problem";
 import { Card } from "~/primitives/card";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import type { InstanceOverview } from "~/queries/instances/overview";
+import { type InstanceOverview, useInstanceOverview } from "~/queries/instances/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { describeLabels } from "./card-labels";
 import { MissingLink } from "./missing-link";
@@ -46,7 +47,7 @@ function CardMetrics({ overview: { instance, metrics, healthIssues }, isLive }: 
 			<View style={styles.captions}>
 				{metrics && (
 					<Text variant="caption" color="secondary" isTabular>
-						{describeLabels(metrics)}
+						{describeLabels(instance.type, metrics)}
 					</Text>
 				)}
 				{!metrics && isLive && <SkeletonLine variant="caption" width="85%" />}
@@ -88,7 +89,7 @@ function CardStatus({ overview: { status, failure, updatedAt } }: { overview: In
 
 function OverviewCard({ overview }: { overview: InstanceOverview }) {
 	const { instance, status, failure, metrics } = overview;
-	const missingCount = (metrics?.capability === "library" && metrics.titles?.missingCount) || 0;
+	const missingCount = (metrics?.capability === "library" && metrics.missingCount) || 0;
 	const isConnected = useAtomValue(isConnectedAtom);
 	const isLive = isConnected && !failure;
 	return (
@@ -109,11 +110,21 @@ function OverviewCard({ overview }: { overview: InstanceOverview }) {
 	);
 }
 
-/** Each instance's poll builds every overview again, so a card renders only when its values differ. */
-export const InstanceCard = memo(
+/** Every read of the instance builds its overview again, so the card renders only when its values differ. */
+const MemoizedOverviewCard = memo(
 	OverviewCard,
 	(previous, next) => replaceEqualDeep(previous, next) === previous,
 );
+
+/** It subscribes to its own instance only. */
+export function InstanceCard({ instance }: { instance: Instance }) {
+	const overview = useInstanceOverview(instance);
+	const isConnected = useAtomValue(isConnectedAtom);
+	if (!overview) return null;
+	// A live card shows no age, so a new `updatedAt` alone must not render it.
+	const updatedAt = isConnected && !overview.failure ? null : overview.updatedAt;
+	return <MemoizedOverviewCard overview={{ ...overview, updatedAt }} />;
+}
 
 const styles = StyleSheet.create({
 	container: { flexGrow: 1 },

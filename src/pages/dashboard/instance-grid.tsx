@@ -4,14 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { useContentWidth } from "~/hooks/use-content-width";
 import { useHasLargeText } from "~/hooks/use-has-large-text";
-import { sortByIds } from "~/models/instances/card-order";
 import type { Instance } from "~/models/instances/instance";
 import { Grid } from "~/primitives/grid";
 import { Icon } from "~/primitives/icon";
 import { AddIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
-import { useStackOverview } from "~/queries/instances/overview";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { InstanceCard } from "./instance-card";
 
@@ -43,18 +41,13 @@ function AddServiceCard() {
 
 /** One card per instance. A free cell in the last row offers to add another. */
 export function InstanceGrid({ instances }: { instances: Instance[] }) {
-	const overviews = sortByIds(
-		useStackOverview().overviews,
-		instances.map(({ id }) => id),
-		({ instance }) => instance.id,
-	);
-	const columnCount = useColumnCount(overviews.length);
+	const columnCount = useColumnCount(instances.length);
 	return (
 		<Grid columnCount={columnCount}>
-			{overviews.map((overview) => (
-				<InstanceCard key={overview.instance.id} overview={overview} />
+			{instances.map((instance) => (
+				<InstanceCard key={instance.id} instance={instance} />
 			))}
-			{overviews.length % columnCount !== 0 && <AddServiceCard />}
+			{instances.length % columnCount !== 0 && <AddServiceCard />}
 		</Grid>
 	);
 }

@@ -15,7 +15,9 @@ import type { Instance } from "~/models/instances/instance";
 import { IconButton } from "~/primitives/icon-button";
 import { EditIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
-import { useStackOverview } from "~/queries/instances/overview";
+import { useInstanceOverview } from "~/queries/instances/overview";
+import { refreshInstances } from "~/queries/refresh";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useInstanceCheck } from "~/state/instance-checks";
 import { useInstance } from "~/state/instances";
 import { ActiveCommandSection } from "./active-command-section";
@@ -56,10 +58,8 @@ function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: 
 function InstanceDetail({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const { id: instanceId, name, type } = instance;
-	const {
-		overviews: [overview],
-		refetch,
-	} = useStackOverview(instanceId);
+	const runtime = useRuntime();
+	const overview = useInstanceOverview(instance);
 	const isManager = SERVICES[type].capability === "library";
 	const editButton = (
 		<IconButton
@@ -74,7 +74,7 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 			isTitleHidden
 			tint={SERVICE_STYLES[type].color}
 			actions={editButton}
-			onRefresh={refetch}
+			onRefresh={() => refreshInstances(runtime, [instance])}
 		>
 			<ScreenScroll isNarrow={!isManager}>
 				<InstanceHeading instance={instance} />

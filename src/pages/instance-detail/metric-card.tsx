@@ -1,18 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { getMainMetric, toMegabits } from "~/components/instances/metric-text";
+import { getMainMetric, getMissingLabel, toMegabits } from "~/components/instances/metric-text";
 import { formatBytes, formatCount, type Quantity } from "~/i18n/format";
+import type { ServiceType } from "~/models/instances/instance";
 import { Card } from "~/primitives/card";
 import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { InstanceMetrics, InstanceOverview } from "~/queries/instances/overview";
 
-function listOtherCounts(metrics: InstanceMetrics) {
+function listOtherCounts(type: ServiceType, metrics: InstanceMetrics) {
 	switch (metrics.capability) {
 		case "library":
 			return [
-				["missing", metrics.titles?.missingCount],
+				[getMissingLabel(type), metrics.missingCount],
 				["queued", metrics.queueCount],
 				["onDisk", metrics.titles?.sizeBytes],
 			] as const;
@@ -48,15 +49,16 @@ export function MetricCard({
 }) {
 	const { t } = useTranslation();
 	if (!metrics) return failure ? null : <Skeleton height={74} radius={16} />;
-	const otherMetrics = listOtherCounts(metrics).flatMap(([name, count]): Quantity[] =>
-		count === undefined
-			? []
-			: [
-					{
-						value: name === "onDisk" ? formatBytes(count) : formatCount(count),
-						unit: t(`instanceDetail.figure.${name}`),
-					},
-				],
+	const otherMetrics = listOtherCounts(instance.type, metrics).flatMap(
+		([name, count]): Quantity[] =>
+			count === undefined
+				? []
+				: [
+						{
+							value: name === "onDisk" ? formatBytes(count) : formatCount(count),
+							unit: t(`instanceDetail.figure.${name}`),
+						},
+					],
 	);
 	const quantities = [getMainMetric(instance.type, metrics) ?? [], otherMetrics].flat();
 	return (

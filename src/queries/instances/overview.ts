@@ -11,14 +11,21 @@ import {
 	type StackProblem,
 } from "~/models/instances/stack-problem";
 import {
-	countActiveRows,
 	countDownloads,
+	countQueueRecords,
 	countTitles,
 	type DownloadCounts,
 	type TitleCounts,
 } from "~/models/instances/summary";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
+import { getMissingCountQuery } from "~/queries/library/backlog";
 import { getTitlesQuery } from "~/queries/library/titles";
+import {
+	getDownloadsQuery,
+	getQueueItemsQuery,
+	MANAGER_POLL_INTERVAL_MS,
+	QUEUE_POLL_INTERVAL_MS,
+} from "~/queries/queue/queue";
 import { type Queue, useQueue } from "~/queries/queue/use-queue";
 import { refreshInstances } from "~/queries/refresh";
 import {
@@ -41,8 +48,14 @@ type ServiceSummary =
 	| ({ capability: "stats" } & StatsSummary);
 
 export type InstanceMetrics =
-	/** The two parts load separately, so the queue count never waits for the library. */
-	| { capability: "library"; titles: TitleCounts | undefined; queueCount: number | undefined }
+	/** The parts load separately, so the queue count never waits for the library. */
+	| {
+			capability: "library";
+			titles: TitleCounts | undefined;
+			/** In episodes for Sonarr, in albums for Lidarr, and otherwise in titles. */
+			missingCount: number | undefined;
+			queueCount: number | undefined;
+	  }
 	| ({ capability: "downloads" } & DownloadCounts)
 	| ServiceSummary;
 
@@ -50,16 +63,19 @@ export type InstanceOverview = InstanceCondition & {
 	status: InstanceStatus;
 	/** Undefined until something has loaded. */
 	metrics: InstanceMetrics | undefined;
-	/** When the figures were downloaded, in milliseconds since the epoch. */
+	/** When the metrics were downloaded, in milliseconds since the epoch. */
 	updatedAt: number | null;
 };
 
-export type StackOverview = {
+type InstanceOverviews = {
 	overviews: InstanceOverview[];
+	/** Every read from which the instances' problems derive. */
+	problemStates: InstanceLoadState[];
+};
+
+export type StackOverview = InstanceOverviews & {
 	problems: StackProblem[];
 	queue: Queue;
-	/** Every read from which `problems` derives. */
-	problemStates: InstanceLoadState[];
 	refetch(): Promise<unknown>;
 };
 
@@ -96,24 +112,28 @@ function findData<Data>(
 }
 
 /** A hook of its own, so that the compiler keeps the lists, and all that derives from them, between renders. */
-function useSelectedInstances(
-	instanceId: string | undefined,
-): Record<"instances" | "managers" | "summaryInstances", Instance[]> {
-	const instances = useEnabledInstances().filter(({ id }) => !instanceId || id === instanceId);
+function useInstanceGroups(
+	instances: Instance[],
+): Record<"managers" | "clients" | "summaryInstances", Instance[]> {
 	return {
-		instances,
 		managers: filterEnabled(instances, "library"),
+		clients: filterEnabled(instances, "downloads"),
 		summaryInstances: instances.filter(hasSummary),
 	};
 }
 
-/** The figures and problems of every enabled instance, or only of `instanceId`. Each part loads on its own. */
-export function useStackOverview(instanceId?: string): StackOverview {
-	const runtime = useRuntime();
+/** The metrics and the condition of each of `instances`. It reads no other instance, and each part loads on its own. */
+export function useInstanceOverviews(instances: Instance[]): InstanceOverviews {
 	const checks = useAtomValue(instanceChecksAtom);
-	const { instances, managers, summaryInstances } = useSelectedInstances(instanceId);
-	const queue = useQueue({ instanceId });
+	const { managers, clients, summaryInstances } = useInstanceGroups(instances);
 	const titles = useInstanceQueries(managers, getTitlesQuery);
+	const missingCounts = useInstanceQueries(managers, getMissingCountQuery);
+	const queueItems = useInstanceQueries(managers, getQueueItemsQuery, {
+		refetchInterval: MANAGER_POLL_INTERVAL_MS,
+	});
+	const downloads = useInstanceQueries(clients, getDownloadsQuery, {
+		refetchInterval: QUEUE_POLL_INTERVAL_MS,
+	});
 	const summaries = useInstanceQueries(summaryInstances, getSummaryQuery, {
 		refetchInterval: SUMMARY_POLL_INTERVAL_MS,
 	});
@@ -123,28 +143,29 @@ export function useStackOverview(instanceId?: string): StackOverview {
 	const disks = useInstanceQueries(instances, getDisksQuery, {
 		refetchInterval: HEALTH_POLL_INTERVAL_MS,
 	});
+	const mainStates = [...queueItems.states, ...downloads.states, ...summaries.states];
 
-	function getMetrics({ id, type }: Instance, hasLoaded: boolean): InstanceMetrics | undefined {
-		if (SERVICES[type].capability === "library") {
-			const list = findData(titles, id);
-			if (!list && !hasLoaded) return undefined;
-			return {
-				capability: "library",
-				titles: list && countTitles(list),
-				queueCount: hasLoaded ? countActiveRows(queue.rows, id) : undefined,
-			};
-		}
-		const client = queue.clients.find((candidate) => candidate.instanceId === id);
-		return client
-			? { capability: "downloads", ...countDownloads(queue.rows, id, client.transfer) }
-			: findData(summaries, id);
+	function getMetrics(id: string): InstanceMetrics | undefined {
+		const downloadList = findData(downloads, id);
+		if (downloadList) return { capability: "downloads", ...countDownloads(downloadList) };
+		const library = findData(titles, id);
+		const items = findData(queueItems, id);
+		if (!library && !items) return findData(summaries, id);
+		const titleCounts = library && countTitles(library);
+		const missingItemCount = findData(missingCounts, id);
+		return {
+			capability: "library",
+			titles: titleCounts,
+			missingCount: missingItemCount === null ? titleCounts?.missingCount : missingItemCount,
+			queueCount: items && countQueueRecords(items),
+		};
 	}
 
 	const overviews = instances.map((instance): InstanceOverview => {
 		const { id } = instance;
-		const state = findState(queue.states, id) ?? findState(summaries.states, id);
+		const state = findState(mainStates, id);
 		const titlesState = findState(titles.states, id);
-		const metrics = getMetrics(instance, Boolean(state?.updatedAt));
+		const metrics = getMetrics(id);
 		const shownState = [state, titlesState].find((candidate) => candidate?.failure) ?? state;
 		return {
 			instance,
@@ -158,11 +179,24 @@ export function useStackOverview(instanceId?: string): StackOverview {
 			openIssueCount: metrics?.capability === "requests" ? metrics.openIssueCount : 0,
 		};
 	});
+	return { overviews, problemStates: [...mainStates, ...health.states, ...disks.states] };
+}
 
+/** Undefined for a disabled instance. */
+export function useInstanceOverview(instance: Instance): InstanceOverview | undefined {
+	return useInstanceOverviews(filterEnabled([instance])).overviews[0];
+}
+
+/** The metrics and problems of every enabled instance. */
+export function useStackOverview(): StackOverview {
+	const runtime = useRuntime();
+	const instances = useEnabledInstances();
+	const { overviews, problemStates } = useInstanceOverviews(instances);
+	const queue = useQueue();
 	return {
 		overviews,
 		problems: listStackProblems(overviews, queue.rows),
-		problemStates: [...queue.states, ...summaries.states, ...health.states, ...disks.states],
+		problemStates,
 		queue,
 		refetch: () => refreshInstances(runtime, instances),
 	};

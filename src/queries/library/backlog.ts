@@ -24,6 +24,20 @@ export function getBacklogQuery(
 	});
 }
 
+/** The manager's own count of missing episodes or albums. Null, without a request, for movies and books. */
+export function getMissingCountQuery(
+	runtime: AppRuntime,
+	instanceId: string,
+): InstanceQuery<number | null> {
+	return createInstanceQuery(runtime, {
+		instanceId,
+		key: ["backlog", "missingCount"],
+		fetchData: async (signal) =>
+			(await getClient(runtime, instanceId, "library")).backlog.countMissingItems?.(signal) ?? null,
+		isPersisted: true,
+	});
+}
+
 export function getCutoffUnmetCountQuery(
 	runtime: AppRuntime,
 	instanceId: string,

@@ -24,7 +24,7 @@ export type LibraryResource =
 	| ["addOptions"]
 	| ["addCandidate", externalId: string]
 	| ["lookup", term: string, LookupTarget]
-	| ["backlog", BacklogKind | "cutoffUnmetCount" | "recentHistory"]
+	| ["backlog", BacklogKind | "missingCount" | "cutoffUnmetCount" | "recentHistory"]
 	| ["backlog", "itemsWithoutFile", TitleScope]
 	| ["indexerAvailability"]
 	| ["blocklist"]

@@ -33,8 +33,7 @@ export type Queue = {
 type QueueOptions = {
 	/** Limits the result to one client or manager. */
 	instanceId?: string;
-	/** False reads no instance and returns an empty queue. */
-	isEnabled?: boolean;
+	/** Managers are polled no more often than `MANAGER_POLL_INTERVAL_MS`. */
 	pollIntervalMs?: number;
 };
 
@@ -54,13 +53,10 @@ function limitPolling<Data>(
 /** The merged queue of all clients and managers, with the overlays of the writes in progress. */
 export function useQueue({
 	instanceId,
-	isEnabled = true,
 	pollIntervalMs = QUEUE_POLL_INTERVAL_MS,
 }: QueueOptions = {}): Queue {
-	const allClients = useEnabledInstances("downloads");
-	const allManagers = useEnabledInstances("library");
-	const clientInstances = isEnabled ? allClients : [];
-	const managerInstances = isEnabled ? allManagers : [];
+	const clientInstances = useEnabledInstances("downloads");
+	const managerInstances = useEnabledInstances("library");
 	const isConnected = useAtomValue(isConnectedAtom);
 	const downloads = useInstanceQueries(
 		clientInstances,
@@ -70,7 +66,7 @@ export function useQueue({
 	const queueItems = useInstanceQueries(
 		managerInstances,
 		limitPolling(getQueueItemsQuery, managerInstances, instanceId),
-		{ refetchInterval: MANAGER_POLL_INTERVAL_MS },
+		{ refetchInterval: Math.max(pollIntervalMs, MANAGER_POLL_INTERVAL_MS) },
 	);
 
 	const clients = clientInstances.flatMap(({ id }, index) => {
