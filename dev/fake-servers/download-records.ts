@@ -53,6 +53,8 @@ export type FakeDownload = {
 	isPrivate: boolean;
 	trackerHost: string;
 	trackerStatus: "working" | "failing" | "unregistered";
+	/** Replaces `trackerStatus` at the next reannounce. */
+	nextTrackerStatus?: FakeDownload["trackerStatus"];
 	ratio: number;
 	seedTimeSeconds: number;
 	ratioLimit: ShareLimit;

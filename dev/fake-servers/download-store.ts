@@ -157,6 +157,7 @@ export class DownloadStore {
 	}
 
 	reannounce(download: FakeDownload): void {
+		download.trackerStatus = download.nextTrackerStatus ?? download.trackerStatus;
 		if (download.state === "stalled") download.state = "downloading";
 	}
 

@@ -79,10 +79,11 @@ export class ContentServer {
 
 	private answerAnnounce(url: string, response: ServerResponse): void {
 		const fixture = url.split("/")[2];
+		const isRevoked = fixture === "revoked" && !url.includes("event=started");
 		if (fixture === "failing_tracker") response.writeHead(503).end();
-		else if (fixture === "unregistered")
+		else if (fixture === "unregistered" || isRevoked)
 			response.end(encodeBencode({ "failure reason": "Unregistered torrent" }));
-		else response.end(encodeBencode({ interval: 1800, peers: "" }));
+		else response.end(encodeBencode({ interval: 1800, "min interval": 1, peers: "" }));
 		if (fixture === "with_peer" && url.includes("event=started")) this.connectAsPeer(url);
 	}
 

@@ -120,9 +120,16 @@ export function createFakeQbittorrent(fake: FakeContext): FakeDownloadClient {
 		context.json([...new Set(store.list("qbittorrent").flatMap(({ tags }) => tags))].sort()),
 	);
 	api.on(["GET", "POST"], "/torrents/info", async (context) => {
-		const { hashes = "all" } = { ...context.req.query(), ...(await context.req.parseBody()) };
+		const form: Form = { ...context.req.query(), ...(await context.req.parseBody()) };
+		const includesTrackers = release >= 5.1 && form.includeTrackers === "true";
 		const torrents = formatTorrents(store, release);
-		return context.json(selectTorrents(hashes).map(({ id }) => ({ ...torrents[id], hash: id })));
+		return context.json(
+			selectTorrents(form.hashes ?? "all").map((torrent) => ({
+				...torrents[torrent.id],
+				hash: torrent.id,
+				...(includesTrackers && { trackers: formatTrackers(torrent) }),
+			})),
+		);
 	});
 	api.get("/log/main", (context) => {
 		const lastKnownId = Number(context.req.query("last_known_id") ?? -1);

@@ -6,9 +6,10 @@ import type { AddOptions, DownloadSource } from "~/models/queue/download-source"
 import type { FakeClientName } from "../../fake-servers/download-store";
 import { waitUntil } from "../wait-until";
 
-/** Complete torrents with several files. All but `public` are private. `cross_seed` reuses the files of its name. */
+/** Complete torrents with several files. All but `public` are private. `cross_seed` reuses the files of its name,
+ * and `revoked` is unregistered from its second announce on. */
 export type TorrentFixture =
-	"seeding" | "public" | "cross_seed" | "unregistered" | "failing_tracker" | "with_peer";
+	"seeding" | "public" | "cross_seed" | "unregistered" | "revoked" | "failing_tracker" | "with_peer";
 
 /** `running_script` does not end by itself, and `awaiting_processing` needs such a job ahead of it. */
 export type UsenetFixture =

@@ -29,9 +29,13 @@ export function defineTorrentActionTests(context: ContractContext): void {
 		await context.waitForDownload(name, { state: "downloading" });
 	});
 
-	test("reannounces a running torrent", async () => {
-		const { id } = await context.addSeedingTorrent();
-		await expect(context.client.reannounceDownloads?.([id])).resolves.toBeUndefined();
+	test("shows the tracker's new answer after a reannounce", async () => {
+		const { id, name } = await context.addFixture("revoked", { torrent: { trackerStatus: "working" } });
+		// A client delays or drops an announce that follows the previous one too closely.
+		await waitUntil(async () => {
+			await context.client.reannounceDownloads?.([id]);
+			await context.waitForDownload(name, { torrent: { trackerStatus: "unregistered" } }, 3_000);
+		}, 90_000);
 	});
 
 	test("does not report a reannounce of a stopped torrent", async () => {

@@ -32,6 +32,7 @@ const FIXTURES: Record<
 	public: { ...SEEDING, isPrivate: false },
 	cross_seed: { ...SEEDING, id: "c".repeat(40) },
 	unregistered: { ...SEEDING, trackerStatus: "unregistered" },
+	revoked: { ...SEEDING, trackerStatus: "working", nextTrackerStatus: "unregistered" },
 	failing_tracker: { ...SEEDING, trackerStatus: "failing" },
 	completed: { ...DOWNLOADED, state: "completed" },
 	failed: { ...DOWNLOADED, downloadedBytes: 1e6, state: "failed", problem: "missing_articles" },

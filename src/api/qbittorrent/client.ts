@@ -110,7 +110,7 @@ export function createQbittorrentClient(connection: Connection): DownloadClient 
 
 	async function reannounceDownloads(ids: string[]): Promise<void> {
 		await sendCommand("reannounce", ids);
-		trackerInspector.reset(toHashes(ids));
+		trackerInspector.expectAnnounce(toHashes(ids));
 	}
 
 	const client: DownloadClient = {

@@ -26,9 +26,9 @@ import {
 import type { FileWire, PeerWire, ServerStateWire, TorrentWire, TrackerWire } from "./wire-types";
 
 /** A torrent of the list, with the values that only further requests return. */
-export type TorrentRecord = Unverified<TorrentWire> & {
+export type TorrentRecord = Unverified<Omit<TorrentWire, "trackers">> & {
 	loggedError?: string;
-	/** Set while the list does not show a working tracker. */
+	/** Absent until `TrackerInspector` has requested them. */
 	trackers?: Tracker[];
 };
 

@@ -49,7 +49,7 @@ export function createDeltaReader(instanceId: string, api: QbittorrentApi): Delt
 		for (const [hash, changes] of Object.entries(changesByHash)) {
 			const torrent: TorrentRecord = {
 				...torrents.get(hash),
-				...readObject<TorrentWire>(changes),
+				...readObject<Omit<TorrentWire, "trackers">>(changes),
 				hash,
 			};
 			if (torrent.state !== "error") torrent.loggedError = undefined;

@@ -23,7 +23,7 @@ export type TorrentWire = {
 	download_path: string;
 	content_path: string;
 	magnet_uri: string;
-	/** The announce URL of a working tracker, or "". */
+	/** The announce URL of the last tracker that worked. Without one it is "", or from 5.1 the first URL. */
 	tracker: string;
 	force_start: boolean;
 	seq_dl: boolean;
@@ -36,6 +36,8 @@ export type TorrentWire = {
 	inactive_seeding_time_limit?: number;
 	/** From 5.0. Null without metadata. */
 	private?: boolean | null;
+	/** From 5.1, in `torrents/info` with `includeTrackers`. */
+	trackers?: TrackerWire[];
 	/** From 5.2. */
 	share_limit_action?: string;
 	has_tracker_error?: boolean;

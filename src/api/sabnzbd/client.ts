@@ -172,8 +172,8 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 				"unconfirmed",
 				source.type === "link" ? { reason: "link_not_fetched" } : {},
 			);
-		if (job.state !== "failed") return "added";
 		if (job.problemCode === "duplicate") return "duplicate";
+		if (job.state !== "failed") return "added";
 		throw new ServiceError(
 			"request_rejected",
 			job.errorMessage ? { serverMessage: job.errorMessage } : { reason: "nzb_rejected" },
