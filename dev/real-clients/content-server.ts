@@ -79,7 +79,7 @@ export class ContentServer {
 
 	private answerAnnounce(url: string, response: ServerResponse): void {
 		const fixture = url.split("/")[2];
-		const isRevoked = fixture === "revoked" && !url.includes("event=started");
+		const isRevoked = fixture === "revoked" && !/event=\w/.test(url);
 		if (fixture === "failing_tracker") response.writeHead(503).end();
 		else if (fixture === "unregistered" || isRevoked)
 			response.end(encodeBencode({ "failure reason": "Unregistered torrent" }));

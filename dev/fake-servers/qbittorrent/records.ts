@@ -83,7 +83,12 @@ export function formatTorrents(
 			seeding_time_limit: formatShareLimit(download.seedTimeLimitSeconds, 60),
 			inactive_seeding_time_limit: -2,
 			...(release >= 5 && { private: download.hasMetadata ? download.isPrivate : null }),
-			...(release >= 5.2 && { share_limit_action: "Default", has_tracker_error: download.trackerStatus === "unregistered", has_other_announce_error: download.trackerStatus !== "unregistered" && getTrackerError(download) !== null }),
+			...(release >= 5.2 && {
+				share_limit_action: "Default",
+				has_tracker_error: download.trackerStatus === "unregistered",
+				has_other_announce_error:
+					download.trackerStatus !== "unregistered" && getTrackerError(download) !== null,
+			}),
 			...(release >= 5.3 && { share_limits_mode: "Default", min_seed_count_limit: -2 }),
 		};
 		return [download.id, fields];

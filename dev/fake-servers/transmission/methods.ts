@@ -4,6 +4,7 @@ import {
 	createNumericIds,
 	DOWNLOAD_DIRECTORY,
 	FREE_BYTES,
+	isTransferring,
 	pickFields,
 	TOTAL_BYTES,
 } from "../download-records";
@@ -17,6 +18,8 @@ type Fields = Record<string, unknown>;
 type Method = (parameters: Fields) => Fields | string;
 
 const RECENT_WINDOW_MS = 60_000;
+/** A reannounce is ignored for this long after the first announce. Later the tracker's interval of 1 s applies. */
+const DEFAULT_MIN_ANNOUNCE_INTERVAL_MS = 120_000;
 const FILE_PRIORITY_PARAMETERS = {
 	"files-unwanted": UNWANTED_PRIORITY,
 	"priority-low": -1,
@@ -65,6 +68,24 @@ export function createMethods(store: DownloadStore, version: string) {
 	let getNumericId = createNumericIds();
 	/** `signature` has the values whose change makes a torrent "recently active". Labels are not among them. */
 	const activity = new Map<FakeDownload, { signature: string; changedAt: number }>();
+
+	/** The time of each torrent's latest announce other than its first, which is at `addedAt`. */
+	const announceTimes = new Map<FakeDownload, number>();
+
+	function reannounce(torrent: FakeDownload): void {
+		const announcedAt = announceTimes.get(torrent);
+		const allowedAt = announcedAt
+			? announcedAt + 1_000
+			: torrent.addedAt + DEFAULT_MIN_ANNOUNCE_INTERVAL_MS;
+		if (Date.now() < allowedAt) return;
+		announceTimes.set(torrent, Date.now());
+		store.reannounce(torrent);
+	}
+
+	function startTorrent(torrent: FakeDownload): void {
+		if (!isTransferring(torrent)) announceTimes.set(torrent, Date.now());
+		store.resume(torrent);
+	}
 
 	function listRecentlyActive(): { torrents: FakeDownload[]; removed: number[] } {
 		const current = new Map(store.list("transmission").map((torrent, index) => [torrent, index]));
@@ -128,7 +149,11 @@ export function createMethods(store: DownloadStore, version: string) {
 				store.list("transmission").map((torrent, index) => [torrent, index]),
 			);
 			const torrents = (isRecent ? recent.torrents : selectTorrents(ids)).map((torrent) => {
-				const position = { id: getNumericId(torrent), queuePosition: positions.get(torrent) ?? 0 };
+				const position = {
+					id: getNumericId(torrent),
+					queuePosition: positions.get(torrent) ?? 0,
+					announcedAt: announceTimes.get(torrent) ?? torrent.addedAt,
+				};
 				return pickFields(formatTorrent(store, torrent, position, release), fields as string[]);
 			});
 			return { torrents, removed: isRecent ? recent.removed : undefined };
@@ -162,9 +187,9 @@ export function createMethods(store: DownloadStore, version: string) {
 			store.remove(torrent, parameters["delete-local-data"] === true),
 		),
 		"torrent-stop": createCommand((torrent) => store.pause(torrent)),
-		"torrent-start": createCommand((torrent) => store.resume(torrent)),
+		"torrent-start": createCommand(startTorrent),
 		"torrent-start-now": createCommand((torrent) => store.setForced(torrent, true)),
-		"torrent-reannounce": createCommand((torrent) => store.reannounce(torrent)),
+		"torrent-reannounce": createCommand(reannounce),
 		"torrent-verify": createCommand((torrent) => store.recheck(torrent)),
 		"torrent-set-location": createCommand((torrent, { location }) =>
 			store.moveContent(torrent, { directory: String(location) }),

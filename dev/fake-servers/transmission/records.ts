@@ -28,7 +28,7 @@ function formatError(download: FakeDownload): Pick<TorrentWire, "error" | "error
 export function formatTorrent(
 	store: DownloadStore,
 	download: FakeDownload,
-	position: { id: number; queuePosition: number },
+	{ announcedAt, ...position }: { id: number; queuePosition: number; announcedAt: number },
 	release: number,
 ): TorrentWire {
 	const { state, downloadedBytes, ratioLimit } = download;
@@ -91,7 +91,9 @@ export function formatTorrent(
 		}),
 		trackerStats: listTrackerUrls(download).map((announce, tier) => ({
 			announce,
+			announceState: 1,
 			hasAnnounced: true,
+			lastAnnounceStartTime: toUnixSeconds(announcedAt),
 			lastAnnounceSucceeded: trackerError === null,
 			lastAnnounceResult: trackerError ?? "Success",
 			seederCount: trackerError ? -1 : 96 - tier * 55,

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "~/models/duration";
+import { runWithFastClock } from "../fast-clock";
 import type { ContractContext } from "./context";
 
 export function defineAddingTests(context: ContractContext): void {
@@ -34,14 +35,14 @@ export function defineAddingTests(context: ContractContext): void {
 	});
 
 	test("does not report a link that answers 404 as added", async () => {
+		const addLink = () => context.client.addDownload(target.createBrokenLink(), { category: null });
 		const { version } = await context.client.getStatus();
-		const isFailureUnreported = type === "qbittorrent" && version.startsWith("4.");
-		await expect(
-			context.client.addDownload(target.createBrokenLink(), { category: null }),
-		).rejects.toMatchObject({
-			kind: isFailureUnreported ? "unconfirmed" : "request_rejected",
+		// qBittorrent 4 reports no failure, so the addition ends at its timeout.
+		const isUnreported = type === "qbittorrent" && version.startsWith("4.");
+		await expect(isUnreported ? runWithFastClock(addLink) : addLink()).rejects.toMatchObject({
+			kind: isUnreported ? "unconfirmed" : "request_rejected",
 		});
-	}, 60_000);
+	});
 
 	test("reports a download that it already has as a duplicate", async () => {
 		const { source } = await context.addDownload();

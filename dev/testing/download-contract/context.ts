@@ -7,9 +7,15 @@ import type { FakeClientName } from "../../fake-servers/download-store";
 import { waitUntil } from "../wait-until";
 
 /** Complete torrents with several files. All but `public` are private. `cross_seed` reuses the files of its name,
- * and `revoked` is unregistered from its second announce on. */
+ * and `revoked` is unregistered from its first reannounce on. */
 export type TorrentFixture =
-	"seeding" | "public" | "cross_seed" | "unregistered" | "revoked" | "failing_tracker" | "with_peer";
+	| "seeding"
+	| "public"
+	| "cross_seed"
+	| "unregistered"
+	| "revoked"
+	| "failing_tracker"
+	| "with_peer";
 
 /** `running_script` does not end by itself, and `awaiting_processing` needs such a job ahead of it. */
 export type UsenetFixture =

@@ -30,13 +30,27 @@ export function defineTorrentActionTests(context: ContractContext): void {
 	});
 
 	test("shows the tracker's new answer after a reannounce", async () => {
-		const { id, name } = await context.addFixture("revoked", { torrent: { trackerStatus: "working" } });
+		const { id, name } = await context.addFixture("revoked", {
+			torrent: { trackerStatus: "working" },
+		});
+		// Transmission applies the tracker's short minimum interval only from the second announce on.
+		await context.client.pauseDownloads([id]);
+		await context.client.resumeDownloads([id]);
 		// A client delays or drops an announce that follows the previous one too closely.
 		await waitUntil(async () => {
 			await context.client.reannounceDownloads?.([id]);
 			await context.waitForDownload(name, { torrent: { trackerStatus: "unregistered" } }, 3_000);
 		}, 90_000);
 	});
+
+	if (type === "transmission") {
+		test("does not report a reannounce that is ignored as too early", async () => {
+			const { id } = await context.addFixture("seeding", { torrent: { trackerStatus: "working" } });
+			await expect(context.client.reannounceDownloads?.([id])).rejects.toMatchObject({
+				failure: { reason: "announce_too_soon" },
+			});
+		});
+	}
 
 	test("does not report a reannounce of a stopped torrent", async () => {
 		const { id, name } = await context.addDownload({ isPaused: true });

@@ -1,4 +1,5 @@
 import { connectFakeClient } from "../../../dev/testing/fake-download-client";
+import { runWithFastClock } from "../../../dev/testing/fast-clock";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 
 const fakes = setUpFakeStack();
@@ -6,17 +7,6 @@ const fakes = setUpFakeStack();
 const addTorrent = () =>
 	fakes.stack.downloads.add({ client: "qbittorrent", name: "torrent", sizeBytes: 9e9 });
 const connectClient = () => connectFakeClient(fakes, "qbittorrent");
-
-/** Makes each reading of `performance.now` a second later, so that a confirmation times out quickly. */
-function accelerateClock(): void {
-	let time = performance.now();
-	jest.spyOn(performance, "now").mockImplementation(() => {
-		time += 1_000;
-		return time;
-	});
-}
-
-afterEach(() => jest.restoreAllMocks());
 
 test.each([
 	["stop", (id: string) => connectClient().pauseDownloads([id])],
@@ -33,8 +23,7 @@ test.each([
 ])("reports no effect when the client accepts %s and does nothing", async (match, sendWrite) => {
 	const { id } = addTorrent();
 	fakes.stack.setFault("qbittorrent", { type: "status", status: 200, body: "", match });
-	accelerateClock();
-	await expect(sendWrite(id)).rejects.toMatchObject({ kind: "no_effect" });
+	await expect(runWithFastClock(() => sendWrite(id))).rejects.toMatchObject({ kind: "no_effect" });
 });
 
 test("reports a write as unconfirmed when its result cannot be read", async () => {

@@ -233,7 +233,8 @@ export function createNzbgetClient(connection: Connection): DownloadClient {
 			const status = await getServerStatus(signal);
 			const { freeBytes } = mapTransfer(status);
 			const totalBytes = readInt64(status, "TotalDiskSpace") || null;
-			return freeBytes === null ? [] : [{ label: "Completed downloads", freeBytes, totalBytes }];
+			const purpose = "completed_downloads";
+			return freeBytes === null ? [] : [{ label: purpose, purpose, freeBytes, totalBytes }];
 		},
 	};
 

@@ -288,15 +288,15 @@ export function mapFile(file: Unverified<FileWire>, index: number): DownloadFile
 
 export function mapHealthIssues(instanceId: string, status: Unverified<StatusWire>): HealthIssue[] {
 	const issues: HealthIssue[] = [];
-	const common = { instanceId, severity: "warning", helpUrl: null } as const;
+	const common = { instanceId, severity: "warning", message: "", helpUrl: null } as const;
 	if (status.QuotaReached === true) {
-		issues.push({ ...common, source: "Quota", message: "The download quota is reached." });
+		issues.push({ ...common, source: "Quota", code: "quota_reached" });
 	}
 	if (
 		Array.isArray(status.NewsServers) &&
 		!readObjects<NewsServerWire>(status.NewsServers).some((server) => server.Active)
 	) {
-		issues.push({ ...common, source: "NewsServers", message: "No news server is active." });
+		issues.push({ ...common, source: "NewsServers", code: "no_news_server" });
 	}
 	return issues;
 }

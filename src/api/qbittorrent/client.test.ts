@@ -190,12 +190,19 @@ test("sends only the delta request in an idle poll", async () => {
 	await client.listDownloads();
 	const requestCount = fakes.stack.listRequests("qbittorrent").length;
 	await client.listDownloads();
-	expect(fakes.stack.listRequests("qbittorrent").slice(requestCount)).toMatchObject([{ path: "/api/v2/sync/maindata?rid=1" }]);
+	expect(fakes.stack.listRequests("qbittorrent").slice(requestCount)).toMatchObject([
+		{ path: "/api/v2/sync/maindata?rid=1" },
+	]);
 });
 
 test("shows a tracker's recovery on 5.2 in the next poll", async () => {
 	fakes.stack.reset({ versions: { qbittorrent: "5.2.0" } });
-	const torrent = fakes.stack.downloads.add({ client: "qbittorrent", name: "seed", sizeBytes: 9e9, trackerStatus: "failing" });
+	const torrent = fakes.stack.downloads.add({
+		client: "qbittorrent",
+		name: "seed",
+		sizeBytes: 9e9,
+		trackerStatus: "failing",
+	});
 	const client = connectQbittorrent();
 	await client.listDownloads();
 	torrent.trackerStatus = "working";
@@ -234,4 +241,15 @@ describe("rdt-client", () => {
 			kind: "auth_failed",
 		});
 	});
+});
+
+test("lists the files of an incomplete torrent in its temporary directory", async () => {
+	const { id } = fakes.stack.downloads.add({ client: "qbittorrent", name: "a", sizeBytes: 9e9 });
+	const rewrite = () => [
+		{ hash: id, save_path: "/data", download_path: "/data/temp", content_path: "/data/temp/a" },
+	];
+	fakes.stack.setFault("qbittorrent", { type: "rewrite", rewrite, match: "torrents/info" });
+	expect((await connectQbittorrent().listFilePaths?.([id]))?.get(id)?.[0]).toBe(
+		"/data/temp/a/a.iso",
+	);
 });

@@ -219,10 +219,8 @@ export function createQbittorrentClient(connection: Connection): DownloadClient 
 		async listHealthIssues(signal) {
 			const info = parseObject<ServerStateWire>(await api.get("transfer/info", {}, signal));
 			if (info.connection_status !== "disconnected") return [];
-			const message = "Disconnected: qBittorrent cannot listen on its network interface or port.";
-			return [
-				{ instanceId, source: "ConnectionStatus", severity: "error", message, helpUrl: null },
-			];
+			const common = { instanceId, message: "", helpUrl: null };
+			return [{ ...common, source: "ConnectionStatus", severity: "error", code: "disconnected" }];
 		},
 
 		async listDisks(signal) {

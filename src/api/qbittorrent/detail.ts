@@ -1,7 +1,7 @@
 import type { DownloadDetail } from "~/models/queue/download-detail";
 import type { Peer, ShareLimitAction } from "~/models/queue/download-torrent";
 import type { DetailOptions } from "../capabilities/download-client";
-import { joinPath, readSpeedLimit } from "../downloads/fields";
+import { joinPath, normalizePath, readSpeedLimit } from "../downloads/fields";
 import { assertValidId, TORRENT_HASH_PATTERN, toHashes } from "../downloads/ids";
 import {
 	readBoolean,
@@ -115,10 +115,13 @@ export async function requestDetail(
  * temporary directory instead of `save_path`.
  */
 function findStorageDirectory(torrent: Unverified<TorrentWire>): unknown {
-	const downloadPath = readOptionalString(torrent.download_path);
-	const isInDownloadPath =
-		downloadPath !== null && readString(torrent.content_path).startsWith(downloadPath);
-	return isInDownloadPath ? downloadPath : torrent.save_path;
+	const contentPath = `${normalizePath(torrent.content_path)}/`;
+	// One of the two directories can contain the other, so the longer match applies.
+	const [directory] = [torrent.download_path, torrent.save_path]
+		.flatMap((path) => normalizePath(path) ?? [])
+		.filter((path) => contentPath.startsWith(`${path}/`))
+		.sort((left, right) => right.length - left.length);
+	return directory ?? torrent.save_path;
 }
 
 export async function requestFilePaths(

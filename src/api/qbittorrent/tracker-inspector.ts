@@ -44,7 +44,8 @@ export class TrackerInspector {
 
 	/** Inspects `hashes` again shortly, after the announce that a command has started. */
 	expectAnnounce(hashes: string[]): void {
-		for (const hash of hashes) this.inspections.set(hash, { time: readClock(), intervalMs: FIRST_PENDING_INTERVAL_MS });
+		for (const hash of hashes)
+			this.inspections.set(hash, { time: readClock(), intervalMs: FIRST_PENDING_INTERVAL_MS });
 	}
 
 	/** A failed request leaves the previous state until the next interval, and does not fail the list. */
@@ -76,7 +77,8 @@ export class TrackerInspector {
 			if (url !== null && !this.privateFlagsByUrl.has(url)) hashesByUnknownUrl.set(url, hash);
 			const inspection = this.inspections.get(hash);
 			if (inspection && getElapsedMs(inspection.time, now) < inspection.intervalMs) continue;
-			if (isRunning(torrent) && mayHaveFailed(torrent)) (torrent.tracker ? otherHashes : suspectHashes).push(hash);
+			if (isRunning(torrent) && mayHaveFailed(torrent))
+				(torrent.tracker ? otherHashes : suspectHashes).push(hash);
 		}
 		// An unknown private flag means version 4, which has no batch request.
 		if (hashesByUnknownUrl.size > 0) this.limits = SINGLE_LIMITS;
@@ -86,7 +88,11 @@ export class TrackerInspector {
 	private async requestTrackers(dueHashes: string[]): Promise<[hash: string, rows: TrackerRows][]> {
 		const hashes = dueHashes.slice(0, this.limits.torrentsPerPoll);
 		if (this.limits === SINGLE_LIMITS) {
-			const requestRows = (hash: string) => this.api.get("torrents/trackers", { hash }).then(parseObjects<TrackerWire>).catch(() => []);
+			const requestRows = (hash: string) =>
+				this.api
+					.get("torrents/trackers", { hash })
+					.then(parseObjects<TrackerWire>)
+					.catch(() => []);
 			return Promise.all(hashes.map(async (hash) => [hash, await requestRows(hash)]));
 		}
 		const torrents = await this.api
@@ -97,7 +103,9 @@ export class TrackerInspector {
 			this.limits = SINGLE_LIMITS;
 			return this.requestTrackers(dueHashes);
 		}
-		const rowsByHash = new Map(torrents.map(({ hash, trackers }) => [readString(hash), readObjects<TrackerWire>(trackers)]));
+		const rowsByHash = new Map(
+			torrents.map(({ hash, trackers }) => [readString(hash), readObjects<TrackerWire>(trackers)]),
+		);
 		return hashes.map((hash) => [hash, rowsByHash.get(hash) ?? []]);
 	}
 
@@ -106,13 +114,18 @@ export class TrackerInspector {
 		if (!torrent) return;
 		const url = getUrlOfUnflagged(torrent);
 		const discoveryRow = rows.find((row) => readHost(row.url) === null);
-		if (url !== null) this.privateFlagsByUrl.set(url, discoveryRow ? Boolean(discoveryRow.msg) : null);
+		if (url !== null)
+			this.privateFlagsByUrl.set(url, discoveryRow ? Boolean(discoveryRow.msg) : null);
 
 		const trackers = mapTrackers(rows);
 		const isPending = trackers.every(({ status }) => status === "waiting");
 		const previousIntervalMs = this.inspections.get(hash)?.intervalMs;
-		const pendingIntervalMs = previousIntervalMs ? previousIntervalMs * 2 : FIRST_PENDING_INTERVAL_MS;
-		const intervalMs = isPending ? Math.min(pendingIntervalMs, this.limits.intervalMs) : this.limits.intervalMs;
+		const pendingIntervalMs = previousIntervalMs
+			? previousIntervalMs * 2
+			: FIRST_PENDING_INTERVAL_MS;
+		const intervalMs = isPending
+			? Math.min(pendingIntervalMs, this.limits.intervalMs)
+			: this.limits.intervalMs;
 		this.inspections.set(hash, { time: readClock(), intervalMs });
 		if (trackers.length > 0) this.torrents.set(hash, { ...torrent, trackers });
 	}

@@ -28,8 +28,8 @@ export type Implementation = "sabnzbd" | "nzbdav" | "emulator";
 /** SABnzbd reads the excluded words as selectors for every job of that kind. */
 const JOB_ID_PATTERN = /^(?!(all|failed|completed)$)[\w-]+$/i;
 
-/** Version 3 counts every job in post-processing against `limit`, whatever `nzo_ids` says. */
-const MAX_POST_PROCESSING_COUNT = 1_000;
+/** Early 3.x versions apply `nzo_ids` to only part of the history, or not at all, so `limit` allows for other jobs. */
+const EXTRA_HISTORY_SLOTS = 1_000;
 
 /** SABnzbd's queue always has `paused` and `version`. nzbdav's lacks `version`, and Decypharr's `paused`. */
 function identifyImplementation(queue: Unverified<QueueWire>): Implementation {
@@ -105,7 +105,7 @@ export class SabnzbdApi {
 		for (const id of ids) assertValidId(id, JOB_ID_PATTERN);
 		const { history } = await this.call(
 			"history",
-			{ nzo_ids: ids.join(","), limit: ids.length + MAX_POST_PROCESSING_COUNT },
+			{ nzo_ids: ids.join(","), limit: ids.length + EXTRA_HISTORY_SLOTS },
 			signal,
 		);
 		const slots = readObjects<HistorySlotWire>(readObject<HistoryWire>(history).slots);

@@ -1,11 +1,10 @@
 import type { Download, DownloadList, DownloadPriority } from "~/models/queue/download";
 import type { DownloadDetail } from "~/models/queue/download-detail";
-import type { AddOptions, AddOutcome, DownloadSource } from "~/models/queue/download-source";
 import type { DetailOptions, DownloadClient } from "../capabilities/download-client";
 import { confirmWrites } from "../downloads/confirmed-client";
 import { HISTORY_LIMIT, KIBIBYTE, toLimitUnits, toPercent } from "../downloads/fields";
 import { createListPoller } from "../downloads/list-poller";
-import { confirmEffect, pollResult, SLOW_EFFECT_TIMEOUT_MS } from "../downloads/polling";
+import { confirmEffect } from "../downloads/polling";
 import {
 	isObject,
 	readNumber,
@@ -18,6 +17,7 @@ import {
 import type { RequestParameters } from "../http/encode";
 import type { Connection } from "../http/http-client";
 import { ServiceError, toFailure } from "../http/service-error";
+import { addJob } from "./add";
 import { SabnzbdApi } from "./api";
 import { mapDisks, mapFile, mapHistorySlot, mapQueue, mapTransfer, mapWarnings } from "./mappers";
 import { removeJobs } from "./removal";
@@ -31,7 +31,6 @@ import type {
 
 const PRIORITIES: Partial<Record<DownloadPriority, number>> = { low: -1, normal: 0, high: 1 };
 const FORCE_PRIORITY = 2;
-const PAUSED_PRIORITY = "-2";
 
 export function createSabnzbdClient(connection: Connection): DownloadClient {
 	const { instanceId } = connection;
@@ -140,46 +139,6 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 		};
 	}
 
-	/** SABnzbd returns an id before it has fetched a link, and for an NZB that it sends to the history. */
-	async function addDownload(
-		source: DownloadSource,
-		{ category, isPaused }: AddOptions,
-	): Promise<AddOutcome> {
-		const fields = { cat: category, priority: isPaused ? PAUSED_PRIORITY : null };
-		const request =
-			source.type === "link"
-				? api.call("addurl", { name: source.url, ...fields })
-				: api.uploadNzb(source, fields);
-		const body = await request.catch((error) => {
-			const { kind, serverMessage } = toFailure(error);
-			throw kind === "request_rejected" && !serverMessage
-				? new ServiceError(kind, { reason: "nzb_rejected" })
-				: error;
-		});
-		const [id] = readStrings(body.nzo_ids);
-		if (id === undefined) throw new ServiceError("request_rejected", { reason: "nzb_rejected" });
-
-		const job = await pollResult(async () => {
-			const [current] = await readDownloads([id]);
-			// A rejected job passes through post-processing with a size of 0.
-			const isPending =
-				current?.activity === "fetching_metadata" ||
-				(current?.postProcessing && current.sizeBytes === 0);
-			return isPending ? undefined : current;
-		}, SLOW_EFFECT_TIMEOUT_MS);
-		if (!job)
-			throw new ServiceError(
-				"unconfirmed",
-				source.type === "link" ? { reason: "link_not_fetched" } : {},
-			);
-		if (job.problemCode === "duplicate") return "duplicate";
-		if (job.state !== "failed") return "added";
-		throw new ServiceError(
-			"request_rejected",
-			job.errorMessage ? { serverMessage: job.errorMessage } : { reason: "nzb_rejected" },
-		);
-	}
-
 	async function listWarnings(signal?: AbortSignal) {
 		return readObjects<WarningWire>((await api.call("warnings", {}, signal)).warnings);
 	}
@@ -187,7 +146,7 @@ export function createSabnzbdClient(connection: Connection): DownloadClient {
 	const client: DownloadClient = {
 		getDownloadDetail,
 		resumeDownloads,
-		addDownload,
+		addDownload: (source, options) => addJob(api, readDownloads, source, options),
 		listDownloads: createListPoller(readList),
 		priorities: Object.keys(PRIORITIES) as DownloadPriority[],
 		removeDownloads: (ids, { deleteData }) => removeJobs(api, ids, deleteData),

@@ -216,17 +216,21 @@ export function mapHistorySlot(
 	};
 }
 
+function mapDisk(
+	purpose: NonNullable<Disk["purpose"]>,
+	freeGibibytes: unknown,
+	totalGibibytes: unknown,
+): Disk[] {
+	if (readNonNegative(freeGibibytes) === null) return [];
+	const totalBytes = readBytes(totalGibibytes, GIBIBYTE) || null;
+	return [{ label: purpose, purpose, freeBytes: readBytes(freeGibibytes, GIBIBYTE), totalBytes }];
+}
+
 export function mapDisks(queue: Unverified<QueueWire>): Disk[] {
 	const disks = [
-		["Completed downloads", queue.diskspace2, queue.diskspacetotal2],
-		["Incomplete downloads", queue.diskspace1, queue.diskspacetotal1],
-	]
-		.filter(([, free]) => readNonNegative(free) !== null)
-		.map(([label, free, total]) => ({
-			label: readString(label),
-			freeBytes: readBytes(free, GIBIBYTE),
-			totalBytes: readBytes(total, GIBIBYTE) || null,
-		}));
+		...mapDisk("completed_downloads", queue.diskspace2, queue.diskspacetotal2),
+		...mapDisk("incomplete_downloads", queue.diskspace1, queue.diskspacetotal1),
+	];
 	const isOneDisk =
 		queue.diskspace1 === queue.diskspace2 && queue.diskspacetotal1 === queue.diskspacetotal2;
 	return isOneDisk ? disks.slice(0, 1) : disks;

@@ -18,6 +18,7 @@ import {
 	PRIORITIES,
 	RATIO_MODES,
 } from "./mappers";
+import { reannounceTorrents } from "./reannounce";
 import { TransmissionRpc } from "./rpc";
 import { requestFreeSpace, requestSpeedSettings, setSessionLimit } from "./session";
 import { createActiveReader } from "./sync";
@@ -31,7 +32,7 @@ import type {
 
 export function createTransmissionClient(connection: Connection): DownloadClient {
 	const rpc = new TransmissionRpc(connection);
-	const { readList, readDownloads } = createActiveReader(connection.instanceId, rpc);
+	const { readList, readDownloads, markOutdated } = createActiveReader(connection.instanceId, rpc);
 	const listDownloads = createListPoller(readList);
 
 	function sendCommand(method: string, ids: string[], parameters?: JsonObject): Promise<void> {
@@ -82,7 +83,6 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 		removeDownloads: (ids, { deleteData }) =>
 			sendCommand("torrent-remove", ids, { "delete-local-data": deleteData }),
 		recheckDownloads: (ids) => sendCommand("torrent-verify", ids),
-		reannounceDownloads: (ids) => sendCommand("torrent-reannounce", ids),
 		moveInQueue: (ids, move) => sendCommand(`queue-move-${move}`, ids),
 		moveData: (ids, location) => sendCommand("torrent-set-location", ids, { location, move: true }),
 		setPriority: (ids, priority) =>
@@ -122,6 +122,11 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 		async listPeers(id, signal) {
 			const { peers } = await getTorrent(id, ["peers"], signal);
 			return readObjects<PeerWire>(peers).map(mapPeer);
+		},
+
+		async reannounceDownloads(ids) {
+			await reannounceTorrents(rpc, ids);
+			markOutdated(ids);
 		},
 
 		async setForceStart(ids, isForced) {

@@ -114,15 +114,15 @@ function readRunningState(torrent: TorrentRecord): StateAndActivity {
 }
 
 function readState(torrent: TorrentRecord): StateAndActivity {
+	// The error stays set until the verification that can resolve it has ended.
+	const isChecking = torrent.status === STATUS.checkQueued || torrent.status === STATUS.checking;
+	if (isChecking) return ["queued", "checking"];
 	if (torrent.error === LOCAL_ERROR) return ["failed", null];
 	switch (torrent.status) {
 		case STATUS.stopped: {
 			const isComplete = torrent.percentDone === 1 && readNumber(torrent.sizeWhenDone) > 0;
 			return [isComplete ? "completed" : "paused", null];
 		}
-		case STATUS.checkQueued:
-		case STATUS.checking:
-			return ["queued", "checking"];
 		case STATUS.queued:
 			return ["queued", null];
 		case STATUS.downloading:
@@ -181,7 +181,7 @@ export function mapTorrent(instanceId: string, torrent: TorrentRecord): Download
 	const hash = readString(torrent.hashString).toLowerCase();
 	const [state, activity] = readState(torrent);
 	const sizeBytes = readNumber(torrent.sizeWhenDone);
-	const isLocalError = torrent.error === LOCAL_ERROR;
+	const isLocalError = state === "failed";
 	const errorMessage = isLocalError
 		? readMessage(torrent.errorString)
 		: readTrackerFailure(torrent.errorString).message;

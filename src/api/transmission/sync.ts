@@ -25,7 +25,9 @@ const FULL_READ_INTERVAL_MS = 300_000;
 type ActiveReader = {
 	/** Requests only recently active torrents between full reads. */
 	readList(): Promise<DownloadList>;
-	/** Requests `ids`, and makes the next `readList` request them too. */
+	/** Makes the next `readList` request `ids`, even if they are not recently active. */
+	markOutdated(ids: string[]): void;
+	/** Requests `ids`, and marks them as outdated. */
 	readDownloads(ids: string[]): Promise<Download[]>;
 };
 
@@ -108,7 +110,13 @@ export function createActiveReader(instanceId: string, rpc: TransmissionRpc): Ac
 		lastPoll = start;
 	}
 
+	function markOutdated(ids: string[]): void {
+		for (const hash of toHashes(ids)) outdatedHashes.add(hash);
+	}
+
 	return {
+		markOutdated,
+
 		async readList() {
 			// This call precedes the concurrent ones in `readAll`, so that rejected credentials are sent once.
 			const { isAlternativeSpeedOn, speedLimitBps, uploadLimitBps } =
@@ -130,7 +138,7 @@ export function createActiveReader(instanceId: string, rpc: TransmissionRpc): Ac
 		},
 
 		async readDownloads(ids) {
-			for (const hash of toHashes(ids)) outdatedHashes.add(hash);
+			markOutdated(ids);
 			return (await rpc.getTorrents(ids, POLL_FIELDS)).map((torrent) =>
 				mapTorrent(instanceId, torrent),
 			);

@@ -2,7 +2,10 @@ export type ResponseWire = { result: string; arguments: object };
 
 export type TrackerStatWire = {
 	announce: string;
+	/** 0 is inactive, 1 waiting, 2 queued and 3 active. */
+	announceState: number;
 	hasAnnounced: boolean;
+	lastAnnounceStartTime: number;
 	lastAnnounceSucceeded: boolean;
 	lastAnnounceResult: string;
 	seederCount: number;

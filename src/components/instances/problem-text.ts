@@ -2,6 +2,7 @@ import { listProblemMessages } from "~/components/queue/row-text";
 import { describeFailingTracker } from "~/components/queue/seeding-text";
 import { t } from "~/i18n";
 import { describeFailure } from "~/i18n/describe-failure";
+import { describeDisk, describeHealthIssue } from "~/i18n/describe-health";
 import { describeParts } from "~/i18n/describe-parts";
 import { formatBytes } from "~/i18n/format";
 import { type Failure, getStatusForFailure, isUnreachable } from "~/models/failure";
@@ -52,7 +53,8 @@ export function describeProblem(problem: StackProblem): { title: string; message
 		case "tracker":
 			return describeFailingTracker(problem.tracker);
 		case "low_disk": {
-			const { label, freeBytes } = problem.disk;
+			const label = describeDisk(problem.disk);
+			const { freeBytes } = problem.disk;
 			return {
 				title: t("dashboard.problems.lowDisk.title"),
 				message: t("dashboard.problems.lowDisk.message", { label, size: formatBytes(freeBytes) }),
@@ -63,7 +65,7 @@ export function describeProblem(problem: StackProblem): { title: string; message
 				title: t(`dashboard.problems.health.${getHealthTitleKey(problem.issue)}`, {
 					name: problem.instance.name,
 				}),
-				message: problem.issue.message,
+				message: describeHealthIssue(problem.issue),
 			};
 		case "open_issues":
 			return {

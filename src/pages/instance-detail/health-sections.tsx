@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { createLinkHandler } from "~/components/instances/link-handler";
+import { describeDisk } from "~/i18n/describe-health";
 import { formatBytes, joinLabels } from "~/i18n/format";
 import type { Disk, HealthIssue } from "~/models/instances/health";
 import { isLowOnSpace } from "~/models/instances/stack-problem";
@@ -40,7 +41,7 @@ export function HealthSection({ issues }: { issues: HealthIssue[] }) {
 
 function DiskRow({ disk }: { disk: Disk }) {
 	const { t } = useTranslation();
-	const { label, freeBytes, totalBytes } = disk;
+	const { freeBytes, totalBytes } = disk;
 	const isLow = isLowOnSpace(disk);
 	const free = formatBytes(freeBytes);
 	const space = totalBytes
@@ -50,7 +51,7 @@ function DiskRow({ disk }: { disk: Disk }) {
 		<View style={styles.disk}>
 			<View style={styles.diskHeader}>
 				<Text variant="rowTitle" numberOfLines={1} style={styles.diskLabel}>
-					{label}
+					{describeDisk(disk)}
 				</Text>
 				<Text variant="caption" color={isLow ? "warning" : "secondary"} isTabular>
 					{joinLabels(isLow && t("instanceDetail.almostFull"), space)}
