@@ -26,7 +26,8 @@ export function defineTorrentActionTests(context: ContractContext): void {
 	test("continues a download after a recheck", async () => {
 		const { id, name } = await context.addProgressingDownload();
 		await context.client.recheckDownloads?.([id]);
-		await context.waitForDownload(name, { state: "downloading" });
+		// Transmission reads the whole 1 GiB file, although most of it is empty.
+		await context.waitForDownload(name, { state: "downloading" }, 90_000);
 	});
 
 	test("shows the tracker's new answer after a reannounce", async () => {

@@ -177,7 +177,8 @@ export function createDelugeClient(connection: Connection): DownloadClient {
 			if (serverMessage) throw new ServiceError("request_rejected", { serverMessage });
 		},
 
-		async retryDownload(id) {
+		async retryDownload(id, options) {
+			if (options?.allowsRecheck) await client.recheckDownloads?.([id]);
 			await resumeDownloads([id]);
 			await reannounceDownloads([id]);
 		},

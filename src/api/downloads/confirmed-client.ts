@@ -113,11 +113,9 @@ export function confirmWrites(
 	async function retryDownload(id: string, options: RetryOptions = {}): Promise<void> {
 		const [download] = await readDownloads([id]);
 		if (!download) throw new ServiceError("not_found");
-		if (download.problemCode === "missing_files") {
-			if (!options.allowsRecheck) rejectInput("recheck_required");
-			await client.recheckDownloads?.([id]);
-		}
-		await client.retryDownload(id, options);
+		const hasMissingFiles = download.problemCode === "missing_files";
+		if (hasMissingFiles && !options.allowsRecheck) rejectInput("recheck_required");
+		await client.retryDownload(id, { ...options, allowsRecheck: hasMissingFiles });
 		// A Usenet job can return under another id or fail again at once, so its client confirms the retry.
 		if (download.protocol === "torrent") await confirmStarted([id]);
 	}

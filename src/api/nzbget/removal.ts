@@ -1,5 +1,6 @@
 import { assertValidId } from "../downloads/ids";
 import { confirmEffect, SLOW_EFFECT_TIMEOUT_MS } from "../downloads/polling";
+import type { Unverified } from "../http/decode";
 import { ServiceError } from "../http/service-error";
 import {
 	deletesFilesOnRemoval,
@@ -8,6 +9,7 @@ import {
 	readPostProcessing,
 } from "./mappers";
 import { JOB_ID_PATTERN, type NzbgetRpc } from "./rpc";
+import type { GroupWire } from "./wire-types";
 
 type Job = { NZBID?: unknown };
 
@@ -18,18 +20,22 @@ async function removeFromQueue(rpc: NzbgetRpc, ids: string[], deleteData: boolea
 	const listGroups = async () =>
 		(await rpc.listGroups()).filter((group) => ids.includes(String(group.NZBID)));
 
-	async function sendRemoval(): Promise<void> {
-		const groups = await listGroups();
-		const downloading = groups.filter((group) => !readPostProcessing(group));
-		await rpc.editQueue(deleteData ? "GroupDelete" : "GroupParkDelete", listIds(downloading));
-		await rpc.editQueue("PostDelete", listIds(groups.filter(readPostProcessing)));
+	// Each job is cancelled once: a second "PostDelete" between two of its stages is unsafe in version 21.
+	const cancelledIds = new Set<string>();
+	async function cancelPostProcessing(groups: Unverified<GroupWire>[]): Promise<void> {
+		const newIds = listIds(groups.filter(readPostProcessing)).filter((id) => !cancelledIds.has(id));
+		for (const id of newIds) cancelledIds.add(id);
+		await rpc.editQueue("PostDelete", newIds);
 	}
 
 	if (ids.length === 0) return;
-	await sendRemoval();
+	const selected = await listGroups();
+	const downloading = selected.filter((group) => !readPostProcessing(group));
+	await rpc.editQueue(deleteData ? "GroupDelete" : "GroupParkDelete", listIds(downloading));
+	await cancelPostProcessing(selected);
 	await confirmEffect(async () => {
 		const groups = await listGroups();
-		await rpc.editQueue("PostDelete", listIds(groups.filter(readPostProcessing)));
+		await cancelPostProcessing(groups);
 		return groups.length === 0;
 	}, SLOW_EFFECT_TIMEOUT_MS);
 }

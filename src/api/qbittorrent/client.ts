@@ -150,7 +150,8 @@ export function createQbittorrentClient(connection: Connection): DownloadClient 
 			return { version };
 		},
 
-		async retryDownload(id) {
+		async retryDownload(id, options) {
+			if (options?.allowsRecheck) await client.recheckDownloads?.([id]);
 			await resumeDownloads([id]);
 			await reannounceDownloads([id]);
 		},

@@ -133,8 +133,16 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 			if (isForced) await sendCommand("torrent-start-now", ids);
 		},
 
-		async retryDownload(id) {
+		/** A start succeeds when missing files are back. Version 3 can lose a start that follows a verify. */
+		async retryDownload(id, options) {
 			await sendCommand("torrent-start", [id]);
+			if (
+				options?.allowsRecheck &&
+				(await readDownloads([id]))[0]?.problemCode === "missing_files"
+			) {
+				await sendCommand("torrent-verify", [id]);
+				await sendCommand("torrent-start", [id]);
+			}
 			await sendCommand("torrent-reannounce", [id]);
 		},
 
