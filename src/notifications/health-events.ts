@@ -1,4 +1,5 @@
 import { t } from "~/i18n";
+import { describeDisk, describeHealthIssue } from "~/i18n/describe-health";
 import { formatBytes } from "~/i18n/format";
 import type { HealthIssue } from "~/models/instances/health";
 import { filterWarnings, isLowOnSpace } from "~/models/instances/stack-problem";
@@ -25,23 +26,24 @@ export const readHealthEvents: EventReader = async (runtime, instance) => {
 			keys: listHealthKeys(issue),
 			formerKey: source,
 			relayKey: { values: ["health", source, kind, message.trim()], isScoped: true },
-			subject: message,
+			subject: describeHealthIssue(issue),
 		};
 	});
 };
 
 export const readDiskEvents: EventReader = async (runtime, instance) => {
 	const disks = await (await runtime.clients.getClient(instance.id)).listDisks?.();
-	return (disks ?? []).filter(isLowOnSpace).map(
-		({ label, freeBytes, totalBytes }): InstanceEvent => ({
+	return (disks ?? []).filter(isLowOnSpace).map((disk): InstanceEvent => {
+		const { label, freeBytes, totalBytes } = disk;
+		return {
 			kind: "low_disk",
 			keys: [label],
 			// Containers can mount one disk under different paths, and then report equal sizes.
 			sharedKeys: [label, Math.round(freeBytes / 1e9)].map(
 				(id) => `low_disk:${totalBytes ?? instance.id}:${id}`,
 			),
-			subject: label,
+			subject: describeDisk(disk),
 			detail: t("notifications.message.freeSpace", { size: formatBytes(freeBytes) }),
-		}),
-	);
+		};
+	});
 };

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { describeHealthIssue } from "~/i18n/describe-health";
 import type { Instance } from "~/models/instances/instance";
 import { Button } from "~/primitives/button";
 import { Notice } from "~/primitives/notice";
@@ -30,11 +31,11 @@ export function ClientWarnings({ instance }: { instance: Instance }) {
 	);
 	return (
 		<>
-			{shownIssues.map(({ source, severity, message }, index) => (
+			{shownIssues.map((issue, index) => (
 				<Notice
-					key={source}
-					tone={severity === "error" ? "error" : "warning"}
-					title={message}
+					key={issue.source}
+					tone={issue.severity === "error" ? "error" : "warning"}
+					title={describeHealthIssue(issue)}
 					trailing={index === 0 && clearButton}
 				/>
 			))}

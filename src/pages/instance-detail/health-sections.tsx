@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { createLinkHandler } from "~/components/instances/link-handler";
-import { describeDisk } from "~/i18n/describe-health";
+import { describeDisk, describeHealthIssue } from "~/i18n/describe-health";
 import { formatBytes, joinLabels } from "~/i18n/format";
 import type { Disk, HealthIssue } from "~/models/instances/health";
 import { isLowOnSpace } from "~/models/instances/stack-problem";
@@ -19,7 +19,9 @@ export function HealthSection({ issues }: { issues: HealthIssue[] }) {
 	if (issues.length === 0) return null;
 	return (
 		<RowGroup title={t("instanceDetail.health")}>
-			{issues.map(({ source, severity, message, helpUrl }) => {
+			{issues.map((issue) => {
+				const { source, severity, helpUrl } = issue;
+				const message = describeHealthIssue(issue);
 				const tone = severity === "notice" ? "progress" : severity;
 				const openHelp = createLinkHandler(helpUrl);
 				return (
