@@ -52,6 +52,9 @@ test("request filter and failures", async ({ app, page, stack }) => {
 
 test("issues", async ({ app, page }) => {
 	await app.connect("seerr", "radarr", "sonarr");
+	await app.navigate("/problems");
+	await app.getButton("Review issues").scrollIntoViewIfNeeded();
+	await captureScreen(page, "issues-problem");
 	await app.navigate("/issues");
 	await expect(app.getText("Quiet Harbor")).toBeVisible();
 	await captureScreen(page, "issues");
@@ -139,10 +142,13 @@ test("streams", async ({ app, page, stack }) => {
 		await captureAt(page, `Last ${count} days`, `stats-${count}-days`);
 	}
 	stack.setFault("tautulli", { ...SERVER_ERROR, match: "get_home_stats" });
-	await app.launch("/stats");
+	await app.getButton("Refresh").click();
 	await app.getText("The rankings couldn't be loaded").scrollIntoViewIfNeeded();
 	await captureScreen(page, "stats-rankings-failed");
 
+	await app.getButton(/^Halfway to Saturn/).click();
+	await captureScreen(page, "stats-stream-direct-sheet");
+	await page.keyboard.press("Escape");
 	await app.getButton(/^Northbound/).click();
 	await captureScreen(page, "stats-stream-sheet");
 	await app.getButton("Stop this stream").click();
@@ -175,7 +181,7 @@ test("upkeep", async ({ app, page, stack }) => {
 		{ id: 1, body: { name: "RefreshMovie" }, message: "Scanning Low Tide", status: "started" },
 		{ id: 2, body: { name: "RssSync" }, message: "", status: "queued" },
 	);
-	upkeep.latestVersion = "6.9.0.11240";
+	upkeep.latestVersion = "7.3.0.11240";
 	const { radarr } = await app.connect("radarr");
 	await app.navigate(`/instance/${radarr}`);
 	await captureAt(page, "Running now", "upkeep-commands");

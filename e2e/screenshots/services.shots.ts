@@ -139,7 +139,7 @@ test("subtitles", async ({ app, page }) => {
 		`/subtitles/${ids.radarr}/${getCuratedTitle("film", "The Last Orchard").libraryId}`,
 	);
 	await expect(app.getButton("Search missing")).toBeVisible();
-	await captureScreen(page, "subtitles-film");
+	await captureScreen(page, "subtitles-movie");
 	await app.getButton("Manual search").click();
 	await captureScreen(page, "subtitles-manual-search");
 	await page.keyboard.press("Escape");

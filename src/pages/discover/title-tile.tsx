@@ -7,6 +7,7 @@ import { PosterRow, useRowTileWidth } from "~/components/poster-row";
 import { PosterTile } from "~/components/poster-tile";
 import { useContentWidth } from "~/hooks/use-content-width";
 import { useNow } from "~/hooks/use-now";
+import { t as translate } from "~/i18n";
 import { joinLabels } from "~/i18n/format";
 import { formatDate } from "~/i18n/format-date";
 import { type DiscoveryTitle, getTmdbKey } from "~/models/discovery/discovery";
@@ -37,22 +38,22 @@ export function TitleStateBadge({ state }: { state: TitleState }) {
 type TitleTileProps = {
 	title: DiscoveryTitle;
 	state: TitleState | undefined;
-	/** Replaces the release and the kind. */
+	/** Replaces the default caption. */
 	caption?: string;
 	width?: DimensionValue;
 };
 
-/** The day of a future release, and otherwise the year. */
-function formatRelease({ releaseDate, year }: DiscoveryTitle, now: number): string | number | null {
+/** The day of a future release, and otherwise the year and the kind. */
+function formatCaption({ releaseDate, year, kind }: DiscoveryTitle, now: number): string {
 	const releaseTime = releaseDate ? dayjs(releaseDate).valueOf() : 0;
-	return releaseTime > now ? formatDate(releaseTime) : year;
+	if (releaseTime > now) return formatDate(releaseTime);
+	return joinLabels(year, translate(`discover.kind.${kind}`));
 }
 
 export function TitleTile({ title, state, caption, width }: TitleTileProps) {
 	const { t } = useTranslation();
 	const now = useNow();
-	const shownCaption =
-		caption ?? joinLabels(formatRelease(title, now), t(`discover.kind.${title.kind}`));
+	const shownCaption = caption ?? formatCaption(title, now);
 	return (
 		<PosterTile
 			role="link"

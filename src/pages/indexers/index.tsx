@@ -14,11 +14,11 @@ import { IconButton } from "~/primitives/icon-button";
 import { IndexerIcon, SearchIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
 import { getIndexersQuery, getIndexerUsageQuery } from "~/queries/indexers/indexers";
+import { useIndexerTests } from "~/queries/indexers/use-indexer-tests";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 import { IndexerCard, IndexerCardSkeleton } from "./indexer-card";
 import { SummaryCard, SummaryCardSkeleton } from "./summary-card";
-import { useIndexerTests } from "./use-indexer-tests";
 
 export function IndexersPage() {
 	const { t } = useTranslation();

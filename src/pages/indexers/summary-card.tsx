@@ -10,8 +10,8 @@ import { IndexerIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import type { IndexerTests, TestBatch } from "~/queries/indexers/use-indexer-tests";
 import type { ContentColor } from "~/theme/tokens";
-import type { IndexerTests, TestBatch } from "./use-indexer-tests";
 
 function Metric({ label, count, color }: { label: string; count: number; color?: ContentColor }) {
 	return (

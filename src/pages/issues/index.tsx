@@ -60,7 +60,7 @@ export function IssuesPage() {
 	const { t } = useTranslation();
 	const instances = useEnabledInstances("requests");
 	const [status, setStatus] = useState<IssueStatus>("open");
-	const { items, states, isLoading, hasMore, nextPage, refetch } = usePagedLists(
+	const { items, pages, states, isLoading, hasMore, nextPage, refetch } = usePagedLists(
 		instances,
 		(runtime, instanceId) => getIssueList(runtime, instanceId, status),
 		compareCreationTimes,
@@ -87,7 +87,7 @@ export function IssuesPage() {
 				<LoadFailure states={states} header={statusControl} />
 			) : (
 				<CardList
-					items={isLoading ? undefined : items}
+					items={isLoading && !pages.some(Boolean) ? undefined : items}
 					getKey={({ instanceId, id }) => `${instanceId}/${id}`}
 					renderCard={(issue) => <IssueCard issue={issue} />}
 					skeleton={

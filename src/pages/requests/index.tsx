@@ -20,9 +20,11 @@ import { Chip, ChipRow } from "~/primitives/chip";
 import { FilterIcon, RequestIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { getSummaryQuery } from "~/queries/instances/overview";
+import { refreshInstances } from "~/queries/refresh";
 import { getRequestList } from "~/queries/requests/requests";
 import { type InstanceLoadState, useInstanceQueries } from "~/queries/use-instance-queries";
 import { usePagedLists } from "~/queries/use-paged-lists";
+import { useRuntime } from "~/runtime/app-runtime";
 import { useEnabledInstances } from "~/state/instances";
 import { RequestCard, RequestCardSkeleton } from "./request-card";
 import { RequesterChip, type SelectedRequester } from "./requester-chip";
@@ -83,14 +85,15 @@ function IssuesChip({ instances }: { instances: Instance[] }) {
 
 export function RequestsPage() {
 	const { t } = useTranslation();
+	const runtime = useRuntime();
 	const instances = useEnabledInstances("requests");
 	const [filter, setFilter] = useState<RequestFilter>("pending");
 	const [selectedRequester, setRequester] = useState<SelectedRequester | null>(null);
 	const requesterInstance = instances.find(({ id }) => id === selectedRequester?.instanceId);
 	const requester = requesterInstance ? selectedRequester : null;
-	const { items, states, isLoading, hasMore, nextPage, refetch } = usePagedLists(
+	const { items, pages, states, isLoading, hasMore, nextPage } = usePagedLists(
 		requesterInstance ? [requesterInstance] : instances,
-		(runtime, instanceId) =>
+		(_runtime, instanceId) =>
 			getRequestList(runtime, instanceId, { filter, requesterId: requester?.userId ?? null }),
 		compareCreationTimes,
 	);
@@ -123,12 +126,16 @@ export function RequestsPage() {
 		</>
 	);
 	return (
-		<Screen title={t("navigation.requests")} tint={SERVICE_STYLES.seerr.color} onRefresh={refetch}>
+		<Screen
+			title={t("navigation.requests")}
+			tint={SERVICE_STYLES.seerr.color}
+			onRefresh={() => refreshInstances(runtime, instances)}
+		>
 			{hasLoadFailed(states) ? (
 				<LoadFailure states={states} header={controls} />
 			) : (
 				<CardList
-					items={isLoading ? undefined : items}
+					items={isLoading && !pages.some(Boolean) ? undefined : items}
 					getKey={({ instanceId, id }) => `${instanceId}/${id}`}
 					renderCard={(request) => <RequestCard request={request} />}
 					skeleton={<RequestCardSkeleton />}

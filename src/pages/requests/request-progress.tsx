@@ -12,7 +12,8 @@ import { joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
 import type { Title } from "~/models/library/title";
 import type { MediaRequest } from "~/models/requests/media-request";
-import { Icon } from "~/primitives/icon";
+import { Icon, type IconGlyph } from "~/primitives/icon";
+import { DownloadIcon, SearchIcon } from "~/primitives/icons";
 import { type NoticeTone, TONE_ICONS } from "~/primitives/notice";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { SkeletonLine } from "~/primitives/skeleton";
@@ -24,18 +25,26 @@ import { useRequestTitle } from "./use-request-title";
 
 type ProgressLineProps = {
 	tone: NoticeTone;
+	/** The default is that of `tone`. */
+	icon?: IconGlyph;
 	text: string;
 	/** A sentence below `text`. */
 	explanation?: string;
 	percent?: number;
 };
 
-function ProgressLine({ tone, text, explanation, percent }: ProgressLineProps) {
+function ProgressLine({
+	tone,
+	icon = TONE_ICONS[tone],
+	text,
+	explanation,
+	percent,
+}: ProgressLineProps) {
 	const color = tone === "neutral" ? "secondary" : tone;
 	return (
 		<View style={styles.progress}>
 			<View style={styles.line}>
-				<Icon glyph={TONE_ICONS[tone]} size={16} color={color} isBold />
+				<Icon glyph={icon} size={16} color={color} isBold />
 				<Text variant="label" color={color} isTabular style={styles.text}>
 					{text}
 				</Text>
@@ -82,15 +91,27 @@ function ManagerProgress({ request, title, manager, hasExplanation }: ManagerPro
 
 	const { reason } = summary;
 	const tone = REASON_TONES[reason.type];
+	const isMissing = tone !== "progress" && reason.type !== "unreleased";
 	const isSearching =
 		!commands.states[0]?.failure &&
 		commands.data[0]?.some(({ searchedTitleIds }) => searchedTitleIds.includes(title.remoteId));
 	if (isSearching && tone !== "progress")
-		return <ProgressLine tone="progress" text={t("requests.progress.searching", { name })} />;
+		return (
+			<ProgressLine
+				tone="progress"
+				icon={SearchIcon}
+				text={t("requests.progress.searching", { name })}
+			/>
+		);
 	return (
 		<ProgressLine
 			tone={tone}
-			text={joinLabels(describeReason(summary, now), describeReasonShare(summary))}
+			icon={reason.type === "downloading" ? DownloadIcon : undefined}
+			text={joinLabels(
+				isMissing && t("requests.progress.missing"),
+				describeReason(summary, now),
+				describeReasonShare(summary),
+			)}
 			explanation={hasExplanation && tone !== "progress" ? explainReason(summary, name) : undefined}
 			percent={reason.type === "downloading" ? reason.percent : undefined}
 		/>

@@ -3,15 +3,17 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { ManualSearchSheet } from "~/components/subtitles/manual-search-sheet";
 import { useSubtitleSearch } from "~/components/subtitles/use-subtitle-search";
+import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatLanguage } from "~/i18n/format-subtitles";
-import { getLanguageKey, type SubtitleItem } from "~/models/subtitles/subtitle";
+import { getLanguageKey, getSubtitleItemKey, type SubtitleItem } from "~/models/subtitles/subtitle";
 import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
 import { ReleasesIcon, SearchIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { useSheet } from "~/primitives/sheet/sheet-state";
+import { createQueryKey } from "~/queries/query-keys";
 
 export function MovieSubtitles({ item }: { item: SubtitleItem }) {
 	const { t } = useTranslation();
@@ -55,6 +57,10 @@ export function MovieSubtitles({ item }: { item: SubtitleItem }) {
 						style={styles.button}
 					/>
 				)}
+				<UnconfirmedBadge
+					queryKey={createQueryKey(item.instanceId, "titleSubtitles")}
+					itemKey={getSubtitleItemKey(item)}
+				/>
 			</View>
 			{item.missing.length > 0 && (
 				<RowGroup title={t("subtitles.missing")}>
@@ -95,6 +101,6 @@ export function MovieSubtitles({ item }: { item: SubtitleItem }) {
 }
 
 const styles = StyleSheet.create({
-	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	buttons: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
 	button: { flexGrow: 1, paddingHorizontal: 12 },
 });

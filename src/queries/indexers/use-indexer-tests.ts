@@ -8,10 +8,10 @@ import {
 	type IndexerTest,
 	toIndexerTest,
 } from "~/models/indexers/indexer";
-import { listIndexerQueryKeys } from "~/queries/indexers/indexer-writes";
-import { testIndexer } from "~/queries/indexers/indexers";
 import { invalidateQueryKey } from "~/queries/invalidation";
 import { useRuntime } from "~/runtime/app-runtime";
+import { listIndexerQueryKeys } from "./indexer-writes";
+import { testIndexer } from "./indexers";
 
 /** Prowlarr's own "test all" is sequential and reports nothing until the end, so each is tested singly. */
 const MAX_CONCURRENT_TESTS = 3;
