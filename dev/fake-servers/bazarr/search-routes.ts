@@ -92,7 +92,8 @@ export function createSearchRoutes({
 			return queueJob("Searching subtitles", parameters, () => {
 				if (!video || !settings.canReadVideos) return {};
 				searchVideo(video, [language]);
-				return { job_name: `Searched ${language.toUpperCase()} for ${video.title.title}` };
+				const verb = SEARCHABLE_CODES.includes(language) ? "Searched" : "Searching";
+				return { job_name: `${verb} ${language.toUpperCase()} for ${video.title.title}` };
 			});
 		});
 

@@ -1,8 +1,4 @@
-import {
-	type DiscoveryDetail,
-	MAX_CAST_COUNT,
-	type TmdbReference,
-} from "~/models/discovery/discovery";
+import type { DiscoveryDetail, TmdbReference } from "~/models/discovery/discovery";
 import type {
 	Availability,
 	RequestedTitle,
@@ -19,7 +15,7 @@ import {
 	readYear,
 	type Unverified,
 } from "../http/decode";
-import { mapGenres } from "../tmdb/mappers";
+import { mapCast, mapGenres } from "../tmdb/mappers";
 
 import { readAvailability, readRequestStatus, readSeasonNumbers } from "./request-mappers";
 import type {
@@ -59,6 +55,7 @@ export function mapTitleDetail(
 	body: Unverified<TitleWire>,
 	{ kind, tmdbId }: TmdbReference,
 ): DiscoveryDetail {
+	const cast = readObjects<CastMemberWire>(readObject<CreditsWire>(body.credits).cast);
 	const [company] = readObjects<CompanyWire>(body.networks ?? body.productionCompanies);
 	const seasons = readObjects<SeasonWire>(body.seasons).filter(
 		(season) => readNumber(season.seasonNumber) > 0,
@@ -78,14 +75,7 @@ export function mapTitleDetail(
 		seasonCount: seasons.length || null,
 		credit: readOptionalString(company?.name),
 		tvdbId: readTvdbId(body),
-		cast: readObjects<CastMemberWire>(readObject<CreditsWire>(body.credits).cast)
-			.slice(0, MAX_CAST_COUNT)
-			.map((member) => ({
-				personId: readNumber(member.id),
-				name: readString(member.name),
-				role: readString(member.character),
-				portraitPath: readOptionalString(member.profilePath),
-			})),
+		cast: mapCast(cast.map((member) => ({ ...member, profile_path: member.profilePath }))),
 		recommendations: [],
 	};
 }

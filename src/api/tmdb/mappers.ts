@@ -1,11 +1,11 @@
-import {
-	type Collection,
-	type CollectionReference,
-	type DiscoveryDetail,
-	type DiscoveryKind,
-	type DiscoveryTitle,
-	type Genre,
-	MAX_CAST_COUNT,
+import type {
+	CastMember,
+	Collection,
+	CollectionReference,
+	DiscoveryDetail,
+	DiscoveryKind,
+	DiscoveryTitle,
+	Genre,
 } from "~/models/discovery/discovery";
 import {
 	type Credit,
@@ -44,6 +44,8 @@ import type {
 /** TMDB's and Seerr's name for each kind. */
 export const MEDIA_TYPES = { movie: "movie", series: "tv" } as const;
 
+const MAX_CAST_COUNT = 12;
+
 /** Sorts after every date. */
 const UNDATED = "9999";
 
@@ -80,6 +82,15 @@ export function mapGenres(rows: unknown): Genre[] {
 	}));
 }
 
+export function mapCast(rows: Unverified<CastMemberWire>[]): CastMember[] {
+	return rows.slice(0, MAX_CAST_COUNT).map((member) => ({
+		personId: readNumber(member.id),
+		name: readString(member.name),
+		role: readString(member.character),
+		portraitPath: readOptionalString(member.profile_path),
+	}));
+}
+
 function mapCollectionReference(body: Unverified<CollectionReferenceWire>): CollectionReference {
 	return {
 		collectionId: readNumber(body.id),
@@ -100,14 +111,7 @@ export function mapDetail(body: Unverified<TitleDetailWire>, kind: DiscoveryKind
 		seasonCount: readPositiveNumber(body.number_of_seasons),
 		credit: readOptionalString(company?.name),
 		tvdbId: readPositiveNumber(readObject<ExternalIdsWire>(body.external_ids).tvdb_id),
-		cast: readObjects<CastMemberWire>(readObject<CreditsWire>(body.credits).cast)
-			.slice(0, MAX_CAST_COUNT)
-			.map((member) => ({
-				personId: readNumber(member.id),
-				name: readString(member.name),
-				role: readString(member.character),
-				portraitPath: readOptionalString(member.profile_path),
-			})),
+		cast: mapCast(readObjects<CastMemberWire>(readObject<CreditsWire>(body.credits).cast)),
 		collection: collection.id ? mapCollectionReference(collection) : null,
 		recommendations: mapTitles(recommendations.results, kind),
 	};

@@ -37,8 +37,6 @@ export type DiscoveryTitle = TmdbReference & {
 	rating: number | null;
 };
 
-export const MAX_CAST_COUNT = 12;
-
 export type CastMember = {
 	personId: number;
 	name: string;

@@ -26,7 +26,7 @@ test("shows that an indexer is disabled after its test has passed", async () => 
 	await renderApp("/indexers", { fakes: ["prowlarr"] });
 	await pressButton("Test Open Reel");
 	await screen.findByText("Test passed");
-	fireEvent.press(screen.getByRole("switch", { name: "Open Reel enabled" }));
+	fireEvent(screen.getByLabelText("Open Reel enabled"), "valueChange", false);
 	expect(await screen.findByText("Its last test passed.")).toBeOnTheScreen();
 	expect(screen.queryByText("Test passed")).toBeNull();
 });
