@@ -139,8 +139,9 @@ test("shows a change as not confirmed until a read decides", async ({ app, page,
 	await page.getByRole("switch", { name: "Monitored on Radarr" }).click();
 	const badge = page.getByTestId("title-list").getByText("Not confirmed");
 	await expect(badge).toBeVisible();
+	await expect(app.getText("Radarr: Server error")).toBeVisible();
 	stack.setFault("radarr", null);
-	await app.getButton("Refresh").click();
+	await app.getButton(/^Retry/).click();
 	await expect(badge).toBeHidden();
 	await expect(page.getByRole("switch", { name: "Monitored on Radarr" })).not.toBeChecked();
 });
