@@ -51,7 +51,7 @@ test("a double tap does not confirm the deletion of a title's files", async ({
 	await app.getButton("More actions").click();
 	await app.getButton("Delete from Radarr").click();
 	await waitForOpenSheet(app);
-	await app.sheet.getByRole("checkbox").click();
+	await app.sheet.getByRole("checkbox", { name: /^Also delete the files/ }).click();
 
 	await doubleTap(page, app.getButton("Continue"), app.getButton("Delete title and files"));
 
