@@ -101,6 +101,7 @@ export const importFilesWrite = createPlannedWrite<
 				itemKeys: [getImportItemKey(item)],
 				invalidatedKeys: [
 					createQueryKey(instanceId, "importCandidates", item.downloadId),
+					createQueryKey(instanceId, "recentImports"),
 					...titles.map(getTitleKey),
 					...listDownloadKeys(instanceId),
 				],
