@@ -3,7 +3,7 @@ import { getLiveSocketUrl } from "~/api/backend/urls";
 import { readNotificationTarget } from "~/models/account/notification";
 import { getRetryDelayMs } from "~/models/retry-delay";
 import type { Socket } from "~/platform/socket/types";
-import { ACCOUNT_QUERY_ROOT } from "~/queries/account/backend";
+import { createAccountKey } from "~/queries/account/backend";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { readSessionToken } from "~/state/account";
 import { findAnnouncer } from "~/state/announced-events";
@@ -22,7 +22,7 @@ const MAX_RECEIPT_COUNT = 400;
 
 /** If the session was revoked, the reloading requests get 401, which signs the user out. */
 function reloadAccount({ queryClient }: AppRuntime): void {
-	queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_ROOT] });
+	queryClient.invalidateQueries({ queryKey: createAccountKey() });
 }
 
 /** A phone gets the same event as a push message, so only a browser shows this one. */

@@ -16,7 +16,7 @@ import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { Session } from "~/queries/account/account";
 import { getSessionItemKey, revokeSessionWrite } from "~/queries/account/account-writes";
-import { ACCOUNT_QUERY_KEY } from "~/queries/account/backend";
+import { createAccountKey } from "~/queries/account/backend";
 import { useWrite } from "~/queries/use-write";
 
 function RevokeButton({ sessionId, name }: { sessionId: string; name: string }) {
@@ -64,7 +64,7 @@ function DeviceRow({ session }: { session: Session }) {
 			subtitle={t("account.devices.lastUsed", { age })}
 			trailing={
 				<>
-					<UnconfirmedBadge queryKey={ACCOUNT_QUERY_KEY} itemKey={getSessionItemKey(session.id)} />
+					<UnconfirmedBadge queryKey={createAccountKey()} itemKey={getSessionItemKey(session.id)} />
 					<RevokeButton sessionId={session.id} name={name} />
 				</>
 			}

@@ -4,7 +4,7 @@ import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
 import { OfflineIcon } from "~/primitives/icons";
 import { MessagePanel } from "~/primitives/message-panel";
-import { ACCOUNT_QUERY_KEY } from "~/queries/account/backend";
+import { createAccountKey } from "~/queries/account/backend";
 import { useRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { AccountDetails } from "./account-details";
@@ -29,7 +29,7 @@ export function AccountPage() {
 	const { t } = useTranslation();
 	const { queryClient } = useRuntime();
 	const isSignedIn = useAtomValue(accountAtom) !== null;
-	const refreshAccount = () => queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+	const refreshAccount = () => queryClient.invalidateQueries({ queryKey: createAccountKey() });
 	return (
 		<Screen title={t("navigation.account")} onRefresh={isSignedIn ? refreshAccount : undefined}>
 			<ScreenScroll isNarrow gap={20}>

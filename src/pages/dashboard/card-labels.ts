@@ -11,34 +11,34 @@ export function describeLabels(type: ServiceType, metrics: InstanceMetrics): str
 			const { missingCount, queueCount } = metrics;
 			return joinLabels(
 				missingCount !== undefined &&
-					t(`dashboard.fact.${getMissingLabel(type)}`, { count: missingCount }),
-				queueCount !== undefined && t("dashboard.fact.queued", { count: queueCount }),
+					t(`dashboard.label.${getMissingLabel(type)}`, { count: missingCount }),
+				queueCount !== undefined && t("dashboard.label.queued", { count: queueCount }),
 			);
 		}
 		case "downloads":
 			return joinLabels(
-				metrics.isPaused && t("dashboard.fact.paused"),
-				t("dashboard.fact.active", { count: metrics.activeCount }),
-				metrics.seedingCount > 0 && t("dashboard.fact.seeding", { count: metrics.seedingCount }),
+				metrics.isPaused && t("dashboard.label.paused"),
+				t("dashboard.label.active", { count: metrics.activeCount }),
+				metrics.seedingCount > 0 && t("dashboard.label.seeding", { count: metrics.seedingCount }),
 			);
 		case "indexers":
 			return joinLabels(
-				t("dashboard.fact.enabled", { count: metrics.enabledCount }),
-				metrics.failingCount > 0 && t("dashboard.fact.failing", { count: metrics.failingCount }),
+				t("dashboard.label.enabled", { count: metrics.enabledCount }),
+				metrics.failingCount > 0 && t("dashboard.label.failing", { count: metrics.failingCount }),
 			);
 		case "subtitles":
 			return joinLabels(
-				t("dashboard.fact.episodes", { count: metrics.missingEpisodeCount }),
-				t("dashboard.fact.films", { count: metrics.missingMovieCount }),
+				t("dashboard.label.episodes", { count: metrics.missingEpisodeCount }),
+				t("dashboard.label.movies", { count: metrics.missingMovieCount }),
 			);
 		case "requests":
-			return t("dashboard.fact.approved", { count: metrics.approvedCount });
+			return t("dashboard.label.approved", { count: metrics.approvedCount });
 		case "stats":
-			if (!metrics.isPlexReachable) return t("dashboard.fact.plexUnreachable");
-			if (metrics.streamCount === 0) return t("dashboard.fact.noStreams");
+			if (!metrics.isPlexReachable) return t("dashboard.label.plexUnreachable");
+			if (metrics.streamCount === 0) return t("dashboard.label.noStreams");
 			return joinLabels(
-				t("dashboard.fact.transcodes", { count: metrics.transcodeCount }),
-				t("dashboard.fact.bandwidth", { count: toMegabits(metrics.bandwidthKbps) }),
+				t("dashboard.label.transcodes", { count: metrics.transcodeCount }),
+				t("dashboard.label.bandwidth", { count: toMegabits(metrics.bandwidthKbps) }),
 			);
 	}
 }

@@ -53,7 +53,7 @@ function CardMetrics({ overview: { instance, metrics, healthIssues }, isLive }: 
 				{!metrics && isLive && <SkeletonLine variant="caption" width="85%" />}
 				{warningCount > 0 && (
 					<Text variant="caption" color="warning">
-						{t("dashboard.fact.warnings", { count: warningCount })}
+						{t("dashboard.label.warnings", { count: warningCount })}
 					</Text>
 				)}
 			</View>

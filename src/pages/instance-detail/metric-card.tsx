@@ -1,12 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { getMainMetric, getMissingLabel, toMegabits } from "~/components/instances/metric-text";
+import { MetricStrip } from "~/components/metric-strip";
 import { formatBytes, formatCount, type Quantity } from "~/i18n/format";
 import type { ServiceType } from "~/models/instances/instance";
-import { Card } from "~/primitives/card";
 import { Skeleton } from "~/primitives/skeleton";
-import { Text } from "~/primitives/text";
 import type { InstanceMetrics, InstanceOverview } from "~/queries/instances/overview";
 
 function listOtherCounts(type: ServiceType, metrics: InstanceMetrics) {
@@ -30,7 +27,7 @@ function listOtherCounts(type: ServiceType, metrics: InstanceMetrics) {
 		case "subtitles":
 			return [
 				["episodes", metrics.missingEpisodeCount],
-				["films", metrics.missingMovieCount],
+				["movies", metrics.missingMovieCount],
 			] as const;
 		case "requests":
 			return [["approved", metrics.approvedCount]] as const;
@@ -48,7 +45,7 @@ export function MetricCard({
 	overview: InstanceOverview;
 }) {
 	const { t } = useTranslation();
-	if (!metrics) return failure ? null : <Skeleton height={74} radius={16} />;
+	if (!metrics) return failure ? null : <Skeleton height={62} radius={16} />;
 	const otherMetrics = listOtherCounts(instance.type, metrics).flatMap(
 		([name, count]): Quantity[] =>
 			count === undefined
@@ -56,28 +53,10 @@ export function MetricCard({
 				: [
 						{
 							value: name === "onDisk" ? formatBytes(count) : formatCount(count),
-							unit: t(`instanceDetail.figure.${name}`),
+							unit: t(`instanceDetail.metric.${name}`),
 						},
 					],
 	);
 	const quantities = [getMainMetric(instance.type, metrics) ?? [], otherMetrics].flat();
-	return (
-		<Card style={styles.card}>
-			{quantities.map(({ value, unit }) => (
-				<View key={unit} accessible style={styles.tile}>
-					<Text variant="metric" isTabular>
-						{value}
-					</Text>
-					<Text variant="caption" color="secondary">
-						{unit}
-					</Text>
-				</View>
-			))}
-		</Card>
-	);
+	return <MetricStrip metrics={quantities.map(({ value, unit }) => ({ value, label: unit }))} />;
 }
-
-const styles = StyleSheet.create({
-	card: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-	tile: { flexGrow: 1, alignItems: "center" },
-});

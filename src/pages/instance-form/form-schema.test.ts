@@ -43,7 +43,7 @@ test.each<[string, Partial<FormValues>, string, RegExp]>([
 	["an empty API key", { apiKey: "\n" }, "apiKey", /Enter the API key/],
 	["an API key of two lines", { apiKey: "ab\ncd" }, "apiKey", /line break/],
 	["an API key of mask characters", { apiKey: "••••" }, "apiKey", /special character/],
-	["an oversized API key", { apiKey: "a".repeat(4001) }, "apiKey", /4000 characters/],
+	["an oversized API key", { apiKey: "a".repeat(4001) }, "apiKey", /4,000 characters/],
 	["Deluge without a password", { type: "deluge" }, "password", /Enter the password/],
 	["an invalid second address", { fallbackUrl: "http://a b" }, "fallbackUrl", /isn't a valid/],
 	["the same address twice", { fallbackUrl: "HTTP://nas:8989/" }, "fallbackUrl", /same as/],

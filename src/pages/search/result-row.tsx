@@ -30,18 +30,9 @@ export function ResultRow({
 }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
-	const { instanceId, kind, externalId, title, poster, libraryId } = result;
+	const { instanceId, kind, title, poster, libraryId } = result;
 	const disabledReason = useWriteDisabledReason(instanceId);
-	const openAddSheet = () =>
-		openSheet(
-			<AddTitleSheet
-				kind={kind}
-				externalId={externalId}
-				title={title}
-				poster={poster}
-				result={result}
-			/>,
-		);
+	const openAddSheet = () => openSheet(<AddTitleSheet {...result} result={result} />);
 	return (
 		<View style={styles.row}>
 			<Pressable

@@ -28,19 +28,10 @@ export function useLinkedTitle(managers: Instance[], term: string): void {
 	const openResult = useEffectEvent(() => {
 		if (!result || hasOpened.current) return;
 		hasOpened.current = true;
-		const { instanceId, libraryId, kind, externalId, title, poster } = result;
+		const { instanceId, libraryId } = result;
 		Keyboard.dismiss();
 		if (libraryId !== null) openTitle(instanceId, libraryId);
-		else
-			openSheet(
-				<AddTitleSheet
-					kind={kind}
-					externalId={externalId}
-					title={title}
-					poster={poster}
-					result={result}
-				/>,
-			);
+		else openSheet(<AddTitleSheet {...result} result={result} />);
 	});
 	const isFound = result !== undefined;
 	useEffect(() => {

@@ -1,14 +1,9 @@
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { type Metric, MetricStrip } from "~/components/metric-strip";
 import { t } from "~/i18n";
 import { formatBytes, formatCount, formatPercent } from "~/i18n/format";
 import { formatTenths } from "~/i18n/format-number";
 import type { TitleDetail } from "~/models/library/title";
 import type { Rating } from "~/models/library/title-metadata";
-import { Card } from "~/primitives/card";
-import { Text } from "~/primitives/text";
-
-type Metric = { value: string; label: string };
 
 /** Each source's rating is written as that source writes it. */
 function formatRating({ source, value }: Rating): string {
@@ -42,31 +37,5 @@ function listMetrics({ metadata, groups, sizeBytes }: TitleDetail): Metric[] {
 
 /** The ratings and, for a series or an artist, how much of it is on disk. */
 export function TitleMetrics({ detail }: { detail: TitleDetail }) {
-	const metrics = listMetrics(detail);
-	if (metrics.length === 0) return null;
-	return (
-		<Card style={styles.card}>
-			{metrics.map(({ value, label }) => (
-				<View key={label} accessible style={styles.metric}>
-					<Text variant="section" isTabular>
-						{value}
-					</Text>
-					<Text variant="caption" color="secondary">
-						{label}
-					</Text>
-				</View>
-			))}
-		</Card>
-	);
+	return <MetricStrip metrics={listMetrics(detail)} />;
 }
-
-const styles = StyleSheet.create({
-	card: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		gap: 8,
-		paddingVertical: 10,
-		paddingHorizontal: 8,
-	},
-	metric: { flexGrow: 1, minWidth: 60, alignItems: "center" },
-});

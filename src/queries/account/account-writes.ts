@@ -16,12 +16,12 @@ import {
 	signIn,
 	signOut,
 } from "./account";
-import { ACCOUNT_QUERY_KEY, endSession } from "./backend";
+import { createAccountKey, endSession } from "./backend";
 import { createBillingService } from "./billing";
 import { createWebhookRemovalStep } from "./webhook-writes";
 
 /** After an unknown outcome, reading the account again shows whether its session has ended. */
-const UNCERTAIN_KEYS: QueryKey[] = [ACCOUNT_QUERY_KEY];
+const UNCERTAIN_KEYS: QueryKey[] = [createAccountKey()];
 
 function listSessionSteps(send: () => Promise<void>): WriteStep[] {
 	return [{ instanceId: null, itemKeys: ["account/session"], uncertainKeys: UNCERTAIN_KEYS, send }];

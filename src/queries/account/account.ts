@@ -4,7 +4,7 @@ import type { BackendSchemas } from "~/api/backend/client";
 import type { InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { type Account, accountAtom, saveSession, wasSessionRevokedAtom } from "~/state/account";
-import { ACCOUNT_QUERY_ROOT, callBackend, callBackendAnonymously, endSession } from "./backend";
+import { callBackend, callBackendAnonymously, createAccountKey, endSession } from "./backend";
 
 export type Session = BackendSchemas["SessionResponse"];
 
@@ -16,7 +16,7 @@ const UNUSED_EXPORT_LIFETIME_MS = 60_000;
 /** Refreshes `accountAtom`, from which screens read the account. */
 export function getAccountQuery(runtime: AppRuntime) {
 	return queryOptions({
-		queryKey: [ACCOUNT_QUERY_ROOT, "profile"],
+		queryKey: createAccountKey("profile"),
 		queryFn: async ({ signal }): Promise<Account> => {
 			const account = await callBackend(runtime, (api) => api.GET("/account", { signal }));
 			runtime.store.set(accountAtom, account);
@@ -29,7 +29,7 @@ export function getAccountQuery(runtime: AppRuntime) {
 /** This device first, then the most recently used. */
 export function getSessionsQuery(runtime: AppRuntime): InstanceQuery<Session[]> {
 	return queryOptions<Session[]>({
-		queryKey: [ACCOUNT_QUERY_ROOT, "sessions"],
+		queryKey: createAccountKey("sessions"),
 		queryFn: async ({ signal }): Promise<Session[]> => {
 			const sessions = await callBackend(runtime, (api) =>
 				api.GET("/account/sessions", { signal }),
@@ -46,7 +46,7 @@ export function getSessionsQuery(runtime: AppRuntime): InstanceQuery<Session[]> 
 /** Everything that the server stores about the account. It includes the webhook secret, so it is never persisted. */
 export function getAccountExportQuery(runtime: AppRuntime) {
 	return queryOptions({
-		queryKey: [ACCOUNT_QUERY_ROOT, "export"],
+		queryKey: createAccountKey("export"),
 		queryFn: ({ signal }): Promise<AccountExport> =>
 			callBackend(runtime, (api) => api.GET("/account/export", { signal })),
 		gcTime: UNUSED_EXPORT_LIFETIME_MS,

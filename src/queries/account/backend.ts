@@ -1,3 +1,4 @@
+import type { QueryKey } from "@tanstack/react-query";
 import { BackendError, hasBackendCode } from "~/api/backend/backend-error";
 import { type BackendCall, requestBackend } from "~/api/backend/client";
 import type { AppRuntime } from "~/runtime/app-runtime";
@@ -10,16 +11,21 @@ import {
 } from "~/state/account";
 import { removeRelayState } from "~/state/relay";
 
-/** The first element of every query key that holds account data. Signing out removes those queries. */
-export const ACCOUNT_QUERY_ROOT = "account";
+type AccountResource =
+	| []
+	| ["profile" | "sessions" | "export" | "billingStatus" | "relay"]
+	| ["webhookPresence", instanceId: string];
 
-export const ACCOUNT_QUERY_KEY = [ACCOUNT_QUERY_ROOT];
+/** Without `resource`, the key matches every query with account data. Signing out removes those. */
+export function createAccountKey(...resource: AccountResource): QueryKey {
+	return ["account", ...resource];
+}
 
 /** Signs this device out without telling the server, and removes its copies of the account's data. */
 export async function endSession({ store, queryClient, dependencies }: AppRuntime): Promise<void> {
 	const removal = removeSession(store);
 	removeRelayState(store);
-	queryClient.removeQueries({ queryKey: ACCOUNT_QUERY_KEY });
+	queryClient.removeQueries({ queryKey: createAccountKey() });
 	await Promise.all([removal, dependencies.exportFiles.clear()]);
 }
 

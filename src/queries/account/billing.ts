@@ -4,7 +4,7 @@ import { BillingError, hasBillingCode, type StoreReceipt } from "~/platform/bill
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { type Account, accountAtom, unfinishedPurchaseAtom } from "~/state/account";
 import { getAccountQuery } from "./account";
-import { ACCOUNT_QUERY_ROOT, callBackend } from "./backend";
+import { callBackend, createAccountKey } from "./backend";
 
 /** As the account server reports it. `expiresAt` is an ISO 8601 instant. */
 type BillingStatus = { isPro: boolean; expiresAt: string | null };
@@ -99,7 +99,7 @@ export function createBillingService(runtime: AppRuntime): BillingService {
 /** Refreshes `accountAtom`, from which screens read the status. */
 export function getBillingStatusQuery(runtime: AppRuntime) {
 	return queryOptions({
-		queryKey: [ACCOUNT_QUERY_ROOT, "billingStatus"],
+		queryKey: createAccountKey("billingStatus"),
 		queryFn: () => createBillingService(runtime).getStatus(),
 	});
 }

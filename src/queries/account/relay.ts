@@ -6,7 +6,7 @@ import type { AppRuntime } from "~/runtime/app-runtime";
 import type { Store } from "~/state/dependencies";
 import { activeModeAtom, setEnabledEvents } from "~/state/notifications";
 import { type PreferenceChanges, unsentChangesAtom } from "~/state/relay";
-import { ACCOUNT_QUERY_KEY, callBackend } from "./backend";
+import { callBackend, createAccountKey } from "./backend";
 
 export type RelayEndpoint = BackendSchemas["EndpointResponse"];
 
@@ -27,7 +27,7 @@ function copyPreferences(store: Store, { preferences }: RelayEndpoint): void {
 /** It also updates the device's switches. It holds a secret, so it is never persisted. */
 export function getRelayQuery(runtime: AppRuntime) {
 	return queryOptions({
-		queryKey: [...ACCOUNT_QUERY_KEY, "relay"],
+		queryKey: createAccountKey("relay"),
 		queryFn: async ({ signal }): Promise<RelayEndpoint> => {
 			const endpoint = await callBackend(runtime, (api) => api.GET("/relay", { signal }));
 			copyPreferences(runtime.store, endpoint);

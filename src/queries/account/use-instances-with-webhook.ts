@@ -4,7 +4,7 @@ import type { Instance } from "~/models/instances/instance";
 import { useRuntime } from "~/runtime/app-runtime";
 import { hasSubscribedAtom } from "~/state/notifications";
 import { knownWebhooksAtom } from "~/state/relay";
-import { ACCOUNT_QUERY_KEY } from "./backend";
+import { createAccountKey } from "./backend";
 import { fetchWebhook, supportsWebhooks } from "./webhooks";
 
 /** Those of `instances` that have the account's webhook, or have not been read yet. It reads each again. */
@@ -14,7 +14,7 @@ export function useInstancesWithWebhook(instances: Instance[]): Instance[] {
 	const candidates = useAtomValue(hasSubscribedAtom) ? instances.filter(supportsWebhooks) : [];
 	useQueries({
 		queries: candidates.map(({ id, enabled }) => ({
-			queryKey: [...ACCOUNT_QUERY_KEY, "webhookPresence", id],
+			queryKey: createAccountKey("webhookPresence", id),
 			queryFn: () => fetchWebhook(runtime, id),
 			enabled,
 			staleTime: 0,
