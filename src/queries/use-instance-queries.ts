@@ -1,4 +1,4 @@
-import { type UseQueryResult, useQueries, useQuery } from "@tanstack/react-query";
+import { type QueryKey, type UseQueryResult, useQueries, useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { toFailure } from "~/api/http/service-error";
 import { getAgeMs } from "~/models/clock";
@@ -6,7 +6,7 @@ import { MINUTE_MS } from "~/models/duration";
 import type { Failure } from "~/models/failure";
 import type { Instance } from "~/models/instances/instance";
 import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
-import { instanceChecksAtom } from "~/state/instance-checks";
+import { checkOutcomesAtom } from "~/state/instance-checks";
 import { overlaysAtom } from "~/state/overlays";
 import { applyUpdates } from "./data-updates";
 import type { InstanceQuery } from "./instance-query";
@@ -53,10 +53,22 @@ export function isAnyInstancePending(states: InstanceLoadState[]): boolean {
 	return states.some(isInstancePending);
 }
 
-/** `fetchStatus` is read only for old data: TanStack Query would otherwise render twice for each poll. */
-function isRevalidating(result: UseQueryResult): boolean {
-	const isOld = getAgeMs(result.dataUpdatedAt) > MAX_UNLABELLED_AGE_MS;
-	return result.dataUpdatedAt > 0 && isOld && result.fetchStatus === "fetching";
+function isOld(dataUpdatedAt: number): boolean {
+	return dataUpdatedAt > 0 && getAgeMs(dataUpdatedAt) > MAX_UNLABELLED_AGE_MS;
+}
+
+function isRevalidating({ dataUpdatedAt, fetchStatus }: UseQueryResult): boolean {
+	return isOld(dataUpdatedAt) && fetchStatus === "fetching";
+}
+
+/** `fetchStatus` is watched only while the data is old, because each poll would otherwise render twice. */
+function listWatchedFields(
+	{ queryClient }: AppRuntime,
+	queryKey: QueryKey,
+): (keyof UseQueryResult)[] {
+	const fields = ["data", "error", "dataUpdatedAt"] as const;
+	const dataUpdatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+	return isOld(dataUpdatedAt) ? [...fields, "fetchStatus"] : [...fields];
 }
 
 /** One query with the overlays of the writes in progress. Use it for data that a write changes. */
@@ -75,8 +87,12 @@ export function useInstanceQueries<Data>(
 	{ refetchInterval }: { refetchInterval?: number } = {},
 ): InstanceResults<Data> {
 	const runtime = useRuntime();
-	const checks = useAtomValue(instanceChecksAtom);
-	const queries = instances.map(({ id }) => ({ ...getQuery(runtime, id), refetchInterval }));
+	const checks = useAtomValue(checkOutcomesAtom);
+	const queries = instances.map(({ id }) => {
+		const query = getQuery(runtime, id);
+		const notifyOnChangeProps = () => listWatchedFields(runtime, query.queryKey);
+		return { ...query, refetchInterval, notifyOnChangeProps };
+	});
 	// The `combine` option would compare and copy every title and torrent at each change of any query.
 	const results = useQueries({ queries, subscribed: useIsVisible() });
 	const overlays = useAtomValue(overlaysAtom);

@@ -1,4 +1,6 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { atom, useAtomValue } from "jotai";
+import { selectAtom } from "jotai/utils";
 import { boolean, object, string } from "yup";
 import type { Failure } from "~/models/failure";
 import type { Instance, InstanceStatus } from "~/models/instances/instance";
@@ -42,6 +44,20 @@ export const instanceChecksAtom = createStoredAtom<Record<string, InstanceCheck>
 	isCopied: false,
 	isRecoverable: true,
 });
+
+type CheckOutcomes = Record<string, Pick<InstanceCheck, "status" | "failure">>;
+
+/** Unlike `instanceChecksAtom`, it keeps its value through a check that repeats the previous outcome. */
+export const checkOutcomesAtom = selectAtom(
+	instanceChecksAtom,
+	(checks, previous?: CheckOutcomes): CheckOutcomes => {
+		const entries = Object.entries(checks).map(([id, { status, failure }]) => [
+			id,
+			{ status, failure },
+		]);
+		return replaceEqualDeep(previous, Object.fromEntries(entries));
+	},
+);
 
 /** False when the device has no network at all. */
 export const isConnectedAtom = atom(true);

@@ -9,11 +9,13 @@ export function describeLabels(type: ServiceType, metrics: InstanceMetrics): str
 	switch (metrics.capability) {
 		case "library": {
 			const { missingCount, queueCount } = metrics;
-			return joinLabels(
-				missingCount !== undefined &&
-					t(`dashboard.label.${getMissingLabel(type)}`, { count: missingCount }),
+			const missingLabel = getMissingLabel(type);
+			const labels = [
+				missingCount !== undefined && t(`dashboard.label.${missingLabel}`, { count: missingCount }),
 				queueCount !== undefined && t("dashboard.label.queued", { count: queueCount }),
-			);
+			];
+			// A label that names its unit fills a line of the card.
+			return missingLabel === "missing" ? joinLabels(...labels) : labels.filter(Boolean).join("\n");
 		}
 		case "downloads":
 			return joinLabels(

@@ -1,7 +1,5 @@
-import { replaceEqualDeep } from "@tanstack/react-query";
 import { type Href, router } from "expo-router";
 import { useAtomValue } from "jotai";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -10,6 +8,7 @@ import { getMainMetric } from "~/components/instances/metric-text";
 import { ServiceIcon } from "~/components/instances/service-icon";
 import { StatusDot } from "~/components/instances/status-dot";
 import { useCachedLabel } from "~/components/load-notices";
+import { memoizeByValue } from "~/components/memoize-by-value";
 import { describeFailure } from "~/i18n/describe-failure";
 import type { Instance } from "~/models/instances/instance";
 import { filterWarnings } from "~/models/instances/stack-problem";
@@ -110,11 +109,7 @@ function OverviewCard({ overview }: { overview: InstanceOverview }) {
 	);
 }
 
-/** Every read of the instance builds its overview again, so the card renders only when its values differ. */
-const MemoizedOverviewCard = memo(
-	OverviewCard,
-	(previous, next) => replaceEqualDeep(previous, next) === previous,
-);
+const MemoizedOverviewCard = memoizeByValue(OverviewCard);
 
 /** It subscribes to its own instance only. */
 export function InstanceCard({ instance }: { instance: Instance }) {

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { AllClear } from "~/components/empty-state";
 import { describeProblem } from "~/components/instances/problem-text";
+import { memoizeByValue } from "~/components/memoize-by-value";
 import type { StackProblem } from "~/models/instances/stack-problem";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
@@ -42,6 +43,29 @@ function SummaryCard({ tone, title, children }: SummaryCardProps) {
 	);
 }
 
+type ProblemLine = { key: string; text: string; isReleaseName: boolean };
+
+function ProblemSummary({ count, lines }: { count: number; lines: ProblemLine[] }) {
+	const { t } = useTranslation();
+	return (
+		<SummaryCard tone="warning" title={t("dashboard.problems.summary", { count })}>
+			{lines.map(({ key, text, isReleaseName }) => (
+				<Text
+					key={key}
+					variant="caption"
+					color="secondary"
+					ellipsizeMode={isReleaseName ? "middle" : "tail"}
+					numberOfLines={count === 1 ? MAX_LINE_COUNT : 1}
+				>
+					{text}
+				</Text>
+			))}
+		</SummaryCard>
+	);
+}
+
+const MemoizedProblemSummary = memoizeByValue(ProblemSummary);
+
 type ProblemsCardProps = {
 	problems: StackProblem[];
 	dismissedCount: number;
@@ -69,21 +93,13 @@ export function ProblemsCard({ problems, dismissedCount, states }: ProblemsCardP
 				</SummaryCard>
 			</AllClear>
 		);
-	return (
-		<SummaryCard tone="warning" title={t("dashboard.problems.summary", { count: problems.length })}>
-			{problems.slice(0, MAX_LINE_COUNT).map((problem) => (
-				<Text
-					key={problem.key}
-					variant="caption"
-					color="secondary"
-					ellipsizeMode={problem.type === "download" ? "middle" : "tail"}
-					numberOfLines={problems.length === 1 ? MAX_LINE_COUNT : 1}
-				>
-					{summarizeProblem(problem)}
-				</Text>
-			))}
-		</SummaryCard>
-	);
+	const shownProblems = problems.slice(0, MAX_LINE_COUNT);
+	const lines = shownProblems.map((problem) => ({
+		key: problem.key,
+		text: summarizeProblem(problem),
+		isReleaseName: problem.type === "download",
+	}));
+	return <MemoizedProblemSummary count={problems.length} lines={lines} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

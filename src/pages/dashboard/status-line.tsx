@@ -11,7 +11,7 @@ import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { getDisksQuery } from "~/queries/instances/health";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
-import { instanceChecksAtom, isConnectedAtom } from "~/state/instance-checks";
+import { checkOutcomesAtom, isConnectedAtom } from "~/state/instance-checks";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 
 /** The media is usually on the largest disk. Disks are never summed, because one can have several mounts. */
@@ -38,7 +38,7 @@ function FreeSpace({ instances }: { instances: Instance[] }) {
 /** How many instances are online, and the free space. */
 export function StatusLine({ instances }: { instances: Instance[] }) {
 	const { t } = useTranslation();
-	const checks = useAtomValue(instanceChecksAtom);
+	const checks = useAtomValue(checkOutcomesAtom);
 	if (!useAtomValue(isConnectedAtom)) return null;
 	const statuses = instances.map(({ id }) => checks[id]?.status ?? "unknown");
 	const onlineCount = statuses.filter((status) => status === "online").length;

@@ -34,7 +34,7 @@ import {
 	useInstanceQueries,
 } from "~/queries/use-instance-queries";
 import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
-import { instanceChecksAtom } from "~/state/instance-checks";
+import { checkOutcomesAtom } from "~/state/instance-checks";
 import { filterEnabled, findInstance, useEnabledInstances } from "~/state/instances";
 import { getDisksQuery, getHealthIssuesQuery } from "./health";
 
@@ -124,7 +124,7 @@ function useInstanceGroups(
 
 /** The metrics and the condition of each of `instances`. It reads no other instance, and each part loads on its own. */
 export function useInstanceOverviews(instances: Instance[]): InstanceOverviews {
-	const checks = useAtomValue(instanceChecksAtom);
+	const checks = useAtomValue(checkOutcomesAtom);
 	const { managers, clients, summaryInstances } = useInstanceGroups(instances);
 	const titles = useInstanceQueries(managers, getTitlesQuery);
 	const missingCounts = useInstanceQueries(managers, getMissingCountQuery);
