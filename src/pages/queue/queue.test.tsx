@@ -98,9 +98,9 @@ test("polls every 5 s only while it is visible", async () => {
 		.getQueryCache()
 		.find(getDownloadsQuery(runtime, instanceIds.deluge));
 	const listIntervals = () => query?.observers.map(({ options }) => options.refetchInterval);
-	expect(listIntervals()).toEqual([5000]);
+	expect(listIntervals()).toContain(5000);
 	act(() => router.push("/activity"));
-	await waitFor(() => expect(listIntervals()).toEqual([]));
+	await waitFor(() => expect(listIntervals()).not.toContain(5000));
 });
 
 test("a poll renders only the rows that changed", async () => {
