@@ -20,7 +20,7 @@ async function removeFromQueue(rpc: NzbgetRpc, ids: string[], deleteData: boolea
 	const listGroups = async () =>
 		(await rpc.listGroups()).filter((group) => ids.includes(String(group.NZBID)));
 
-	// Each job is cancelled once: a second "PostDelete" between two of its stages is unsafe in version 21.
+	// Each job is cancelled once: a second "PostDelete" between two of its stages can crash version 21.
 	const cancelledIds = new Set<string>();
 	async function cancelPostProcessing(groups: Unverified<GroupWire>[]): Promise<void> {
 		const newIds = listIds(groups.filter(readPostProcessing)).filter((id) => !cancelledIds.has(id));
