@@ -34,7 +34,7 @@ export type StoreReceipt = { store: StoreName; receipt: string; expiresAt: strin
  */
 export class FakeStore {
 	url = "";
-	/** The server's address for App Store notifications. Play sends none. */
+	/** The server's address for App Store notifications. The fake Play Store sends no notifications. */
 	notificationUrl: string | null = null;
 	/** While true, every route answers 503. */
 	isUnavailable = false;

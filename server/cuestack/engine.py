@@ -21,8 +21,8 @@ POOL_TIMEOUT_SECONDS = 8
 # Below the idle timeout of common load balancers, which drop a connection silently.
 MAX_CONNECTION_AGE_SECONDS = 180
 # The SQLSTATE classes connection exception, insufficient resources and operator intervention, and
-# the codes of a write to a demoted primary and of the idle transaction timeout.
-OUTAGE_SQLSTATE_PREFIXES = ("08", "53", "57", "25006", "25P03")
+# the codes of a write to a demoted primary, the idle transaction timeout and a deadlock.
+OUTAGE_SQLSTATE_PREFIXES = ("08", "53", "57", "25006", "25P03", "40P01")
 # The driver raises InternalClientError for a statement on a connection that has received
 # PostgreSQL's shutdown message but is not closed yet.
 CONNECTION_ERRORS = (OSError, asyncpg.InterfaceError, asyncpg.InternalClientError)

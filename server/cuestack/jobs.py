@@ -11,8 +11,7 @@ from cuestack.billing.refresh import refresh_due_subscriptions
 from cuestack.billing.stores import Stores
 from cuestack.database import Database
 from cuestack.engine import is_database_outage
-from cuestack.push.gateway import PushGateway
-from cuestack.relay.outbox import deliver_due_entries
+from cuestack.relay.outbox import Outbox
 from cuestack.retention import delete_expired_rows
 
 logger = logging.getLogger(__name__)
@@ -33,10 +32,10 @@ async def run_job(name: str, job: Job) -> None:
 
 
 @contextmanager
-def schedule_jobs(database: Database, gateway: PushGateway, stores: Stores) -> Iterator[None]:
+def schedule_jobs(database: Database, outbox: Outbox, stores: Stores) -> Iterator[None]:
     """Every process may run these jobs: each locks its rows with SKIP LOCKED."""
     jobs: list[tuple[str, int, Job]] = [
-        ("outbox", 1, partial(deliver_due_entries, database, gateway)),
+        ("outbox", 1, outbox.deliver_due_entries),
         ("subscriptions", 60, partial(refresh_due_subscriptions, database, stores)),
         ("retention", 60, partial(delete_expired_rows, database)),
     ]

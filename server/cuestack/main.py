@@ -25,6 +25,7 @@ from cuestack.logs import AccessLogMiddleware
 from cuestack.pages.router import router as pages_router
 from cuestack.push.gateway import create_gateway
 from cuestack.push.router import router as push_router
+from cuestack.relay.outbox import Outbox
 from cuestack.relay.router import router as relay_router
 from cuestack.relay.service import Relay
 
@@ -54,10 +55,11 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         state.database = Database(engine)
         state.gateway = create_gateway(state.settings, clients)
         state.stores = Stores(state.settings, clients.stores)
-        state.relay = Relay(state.settings, state.database, state.stores, state.gateway)
+        state.outbox = Outbox(state.database, state.gateway)
+        state.relay = Relay(state.settings, state.database, state.stores, state.outbox)
         state.hub = await stack.enter_async_context(run_hub(engine))
         if state.settings.run_jobs:
-            stack.enter_context(schedule_jobs(state.database, state.gateway, state.stores))
+            stack.enter_context(schedule_jobs(state.database, state.outbox, state.stores))
         yield
 
 

@@ -25,7 +25,7 @@ from tests.support.server import create_client, serve_app
 
 @pytest.fixture(scope="session")
 async def database_url():
-    """A database of this run's own, on the PostgreSQL server of DATABASE_URL."""
+    """Create a temporary database for this test run on the PostgreSQL server of DATABASE_URL."""
     base_url = make_url(DatabaseSettings().database_url.get_secret_value())
     url = base_url.set(database=f"cuestack_test_{uuid4().hex}").render_as_string(False)
     database_settings = DatabaseSettings(database_url=url)

@@ -12,9 +12,11 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, delete, func, select, true, update
-from sqlalchemy.dialects.postgresql import INTERVAL, insert
+from sqlalchemy import Integer, Row, Uuid, any_, bindparam, delete, func, select, true, update
+from sqlalchemy.dialects.postgresql import ARRAY, INTERVAL, insert
 
+from cuestack.auth.models import DeviceSession
+from cuestack.batching import Batcher
 from cuestack.database import Database
 from cuestack.engine import DATABASE_ERRORS, is_database_outage
 from cuestack.push.delivery import Delivered, DeliveryResult, InvalidToken, PushEvent, Unavailable
@@ -55,18 +57,57 @@ SCHEDULE_RETRY = (
     )
 )
 
-# An entry that gained an event during the attempt stays, and is sent again after its lease.
-DELETE_ENTRY = delete(OutboxEntry).where(
-    is_attempted_entry, OutboxEntry.event_hmacs == bindparam("attempted_hmacs")
+DELETE_ENTRY = delete(OutboxEntry).where(is_attempted_entry)
+
+SESSION_IDS = bindparam("device_ids", type_=ARRAY(Uuid))
+
+delivered = (
+    func.unnest(
+        bindparam("entry_ids", type_=ARRAY(Uuid)),
+        SESSION_IDS,
+        bindparam("event_counts", type_=ARRAY(Integer)),
+    )
+    .table_valued("notification_id", "session_id", "event_count")
+    .render_derived("delivered")
 )
 
-delivered_entry = DELETE_ENTRY.returning(OutboxEntry.session_id, OutboxEntry.event_hmacs).cte()
+# A locked row is being deleted or extended. Skipping it instead of waiting prevents a deadlock with
+# the deletion of a session or a push token, which cascades to the entries.
+existing_sessions = (
+    select(DeviceSession.id)
+    .where(DeviceSession.id == any_(SESSION_IDS))
+    .with_for_update(read=True, key_share=True, skip_locked=True)
+    .cte("existing_sessions")
+)
 
-REPLACE_ENTRY_WITH_RECEIPTS = (
+# An entry that gained an event during the attempt stays, and is sent again after its lease.
+unchanged_entries = (
+    select(OutboxEntry.notification_id, OutboxEntry.session_id)
+    .where(
+        OutboxEntry.notification_id == delivered.c.notification_id,
+        OutboxEntry.session_id == delivered.c.session_id,
+        OutboxEntry.session_id == existing_sessions.c.id,
+        func.cardinality(OutboxEntry.event_hmacs) == delivered.c.event_count,
+    )
+    .with_for_update(of=OutboxEntry, skip_locked=True)
+    .cte("unchanged_entries")
+)
+
+deleted_entries = (
+    delete(OutboxEntry)
+    .where(
+        OutboxEntry.notification_id == unchanged_entries.c.notification_id,
+        OutboxEntry.session_id == unchanged_entries.c.session_id,
+    )
+    .returning(OutboxEntry.session_id, OutboxEntry.event_hmacs)
+    .cte("deleted_entries")
+)
+
+REPLACE_ENTRIES_WITH_RECEIPTS = (
     insert(DeliveryReceipt)
     .from_select(
         ["session_id", "event_hmac", "is_pushed"],
-        select(delivered_entry.c.session_id, func.unnest(delivered_entry.c.event_hmacs), true()),
+        select(deleted_entries.c.session_id, func.unnest(deleted_entries.c.event_hmacs), true()),
     )
     .on_conflict_do_nothing()
 )
@@ -75,45 +116,67 @@ REPLACE_ENTRY_WITH_RECEIPTS = (
 @dataclass(frozen=True)
 class LeasedEntry:
     notification_id: UUID
-    event_hmacs: list[bytes]
+    event_count: int
     push_event: PushEvent
 
 
 def read_leased_entry(notification: Notification, row: Row[*tuple[Any, ...]]) -> LeasedEntry:
     push_event = PushEvent(notification, row.session_id, row.token, row.transport, row.environment)
-    return LeasedEntry(row.notification_id, row.event_hmacs, push_event)
+    return LeasedEntry(row.notification_id, len(row.event_hmacs), push_event)
 
 
-async def attempt_delivery(
-    database: Database, gateway: PushGateway, entries: list[LeasedEntry]
-) -> list[DeliveryResult]:
-    """Send `entries` concurrently and record the results."""
-    results = await asyncio.gather(*(gateway.deliver(entry.push_event) for entry in entries))
-    try:
-        # Each result is a transaction of its own. One that locked several entries could deadlock
-        # with the deletion of a push token, which cascades to them.
-        for entry, result in zip(entries, results, strict=True):
-            await record_result(database, entry, result)
-    except DATABASE_ERRORS as error:
-        if not is_database_outage(error):
-            raise
-        logger.warning("A delivery result was not recorded. Its entry is retried after the lease.")
-    return results
+class Outbox:
+    def __init__(self, database: Database, gateway: PushGateway) -> None:
+        self._database = database
+        self._gateway = gateway
+        self._deliveries = Batcher(self._record_deliveries)
+        self._failure_lock = asyncio.Lock()
 
+    async def deliver_due_entries(self) -> None:
+        while entries := await lease_due_entries(self._database):
+            await self.attempt_entries(entries)
 
-async def record_result(database: Database, entry: LeasedEntry, result: DeliveryResult) -> None:
-    key = {"entry_id": entry.notification_id, "device_id": entry.push_event.session_id}
-    if isinstance(result, Unavailable):
-        await database.commit_statement(SCHEDULE_RETRY, {**key, "retry_after": result.retry_after})
-        return
-    statement = REPLACE_ENTRY_WITH_RECEIPTS if isinstance(result, Delivered) else DELETE_ENTRY
-    await database.commit_statement(statement, {**key, "attempted_hmacs": entry.event_hmacs})
-    if isinstance(result, InvalidToken):
-        await database.commit_statement(
-            delete(PushToken).where(
-                PushToken.token == entry.push_event.token, PushToken.registered_at <= result.since
+    async def attempt_entries(self, entries: list[LeasedEntry]) -> list[DeliveryResult]:
+        """Send `entries` concurrently and record the results."""
+        return await asyncio.gather(*map(self._attempt_entry, entries))
+
+    async def _attempt_entry(self, entry: LeasedEntry) -> DeliveryResult:
+        result = await self._gateway.deliver(entry.push_event)
+        try:
+            if isinstance(result, Delivered):
+                await self._deliveries.submit(entry)
+            else:
+                # One statement at a time, so that an outage does not exhaust the connection pool.
+                async with self._failure_lock:
+                    await self._record_failure(entry, result)
+        except DATABASE_ERRORS as error:
+            if not is_database_outage(error):
+                raise
+            logger.warning("A result was not recorded. Its entry is retried after the lease.")
+        return result
+
+    async def _record_deliveries(self, entries: list[LeasedEntry]) -> None:
+        parameters = {
+            "entry_ids": [entry.notification_id for entry in entries],
+            "device_ids": [entry.push_event.session_id for entry in entries],
+            "event_counts": [entry.event_count for entry in entries],
+        }
+        await self._database.commit_statement(REPLACE_ENTRIES_WITH_RECEIPTS, parameters)
+
+    async def _record_failure(self, entry: LeasedEntry, result: DeliveryResult) -> None:
+        key = {"entry_id": entry.notification_id, "device_id": entry.push_event.session_id}
+        if isinstance(result, Unavailable):
+            parameters = {**key, "retry_after": result.retry_after}
+            await self._database.commit_statement(SCHEDULE_RETRY, parameters)
+            return
+        await self._database.commit_statement(DELETE_ENTRY, key)
+        if isinstance(result, InvalidToken):
+            await self._database.commit_statement(
+                delete(PushToken).where(
+                    PushToken.token == entry.push_event.token,
+                    PushToken.registered_at <= result.since,
+                )
             )
-        )
 
 
 async def lease_due_entries(database: Database) -> list[LeasedEntry]:
@@ -139,8 +202,3 @@ async def lease_due_entries(database: Database) -> list[LeasedEntry]:
         .returning(OutboxEntry, PushToken.token, PushToken.transport, PushToken.environment)
     )
     return [read_leased_entry(Notification.model_validate(row.notification), row) for row in rows]
-
-
-async def deliver_due_entries(database: Database, gateway: PushGateway) -> None:
-    while entries := await lease_due_entries(database):
-        await attempt_delivery(database, gateway, entries)

@@ -1,11 +1,9 @@
 import pytest
 
-from cuestack.relay.outbox import deliver_due_entries
-
 
 @pytest.fixture
-def run_outbox(app, run_job):
-    return lambda: run_job(deliver_due_entries, app.state.gateway)
+def run_outbox(app):
+    return app.state.outbox.deliver_due_entries
 
 
 @pytest.fixture

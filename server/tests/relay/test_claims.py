@@ -94,6 +94,19 @@ async def test_a_claim_cancels_a_pending_push(post_webhook, providers, claim_eve
     assert [data["episodeId"] for _token, data in providers.deliveries] == [2]
 
 
+async def test_a_claim_names_the_push_that_it_cancelled(
+    client, subscriber, post_webhook, providers
+):
+    providers.overrides["apns"] = refuse_connection
+    await post_webhook(create_grab(downloadId="abc"))
+    event_ids = [str(create_event_id(subscriber.uid, "grab", name)) for name in ("abc", "other")]
+
+    body = {"eventIds": event_ids, "maxAgeSeconds": 60}
+    response = await client.post("/relay/claims", json=body, headers=subscriber.headers)
+
+    assert response.json()["cancelledEventIds"] == event_ids[:1]
+
+
 async def test_a_later_webhook_is_pushed_only_to_devices_without_a_claim(
     client, sign_in, post_webhook, providers, claim_event
 ):

@@ -24,7 +24,7 @@ def get_epoch_milliseconds(value):
 
 
 def issue_certificate(name, issuer=None, *, is_authority=True, oid=None):
-    """Return a certificate and its key. Without `issuer`, such a pair, it is self-signed."""
+    """Return a certificate and its key. `issuer` is such a pair, or None to self-sign."""
     key = generate_ec_key()
     subject = x509.Name.from_rfc4514_string(f"CN={name}")
     issuer_name, issuer_key = (issuer[0].subject, issuer[1]) if issuer else (subject, key)

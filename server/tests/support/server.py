@@ -24,7 +24,7 @@ def create_client(url):
 
 
 class SignalFreeServer(uvicorn.Server):
-    """Leaves Ctrl-C to pytest."""
+    """Installs no signal handlers, so that pytest receives SIGINT."""
 
     def capture_signals(self):
         return contextlib.nullcontext()
