@@ -4,6 +4,8 @@ function isWithin(filePath: string, path: string): boolean {
 
 /** The files of the fake download clients and managers. Each `path` is absolute, without a final slash. */
 export class FakeDisk {
+	/** The size of all deleted files, by which the managers' free space has grown. */
+	deletedBytes = 0;
 	private readonly sizesByPath = new Map<string, number>();
 
 	writeFile(path: string, sizeBytes: number): void {
@@ -29,6 +31,7 @@ export class FakeDisk {
 
 	/** Deletes a file, or a directory with all its files. */
 	deletePath(path: string): void {
+		this.deletedBytes += this.getUsedBytes(path);
 		for (const filePath of this.listFiles(path)) this.sizesByPath.delete(filePath);
 	}
 

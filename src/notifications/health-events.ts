@@ -3,6 +3,7 @@ import { describeDisk, describeHealthIssue } from "~/i18n/describe-health";
 import { formatBytes } from "~/i18n/format";
 import type { HealthIssue } from "~/models/instances/health";
 import { filterWarnings, isLowOnSpace } from "~/models/instances/stack-problem";
+import { readDisks } from "~/queries/instances/health";
 import type { EventReader, InstanceEvent } from "./instance-event";
 
 /**
@@ -32,8 +33,8 @@ export const readHealthEvents: EventReader = async (runtime, instance) => {
 };
 
 export const readDiskEvents: EventReader = async (runtime, instance) => {
-	const disks = await (await runtime.clients.getClient(instance.id)).listDisks?.();
-	return (disks ?? []).filter(isLowOnSpace).map((disk): InstanceEvent => {
+	const disks = await readDisks(runtime, instance.id);
+	return disks.filter(isLowOnSpace).map((disk): InstanceEvent => {
 		const { label, freeBytes, totalBytes } = disk;
 		return {
 			kind: "low_disk",

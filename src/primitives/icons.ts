@@ -30,6 +30,7 @@ export { default as ImportIcon } from "iconsax-react-nativejs/dist/esm/Directbox
 export { default as DiscoverIcon } from "iconsax-react-nativejs/dist/esm/Discover";
 export { default as FileIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
 export { default as DocumentIcon } from "iconsax-react-nativejs/dist/esm/DocumentText";
+export { default as StorageIcon } from "iconsax-react-nativejs/dist/esm/Driver";
 export { default as InstancesIcon } from "iconsax-react-nativejs/dist/esm/Driver2";
 export { default as EditIcon } from "iconsax-react-nativejs/dist/esm/Edit2";
 export { default as GridIcon } from "iconsax-react-nativejs/dist/esm/Element3";

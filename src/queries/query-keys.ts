@@ -7,6 +7,7 @@ import type { LibraryResource } from "./library/resources";
 import type { QueueResource } from "./queue/resources";
 import type { RequestResource } from "./requests/resources";
 import type { StatsResource } from "./stats/resources";
+import type { StorageResource } from "./storage/resources";
 import type { SubtitleResource } from "./subtitles/resources";
 
 /** Something that an instance serves: its name, then its parameters. */
@@ -18,6 +19,7 @@ export type Resource =
 	| QueueResource
 	| RequestResource
 	| StatsResource
+	| StorageResource
 	| SubtitleResource
 	| WebhookResource;
 

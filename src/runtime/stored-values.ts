@@ -30,6 +30,7 @@ import {
 } from "~/state/relay";
 import { readTimesAtom, seenEventsAtom } from "~/state/seen-events";
 import { storedStaleMarksAtom } from "~/state/stale-marks";
+import { diskSamplesAtom, unplayedPeriodAtom } from "~/state/storage";
 import { clearSettingsAtom, type StoredAtom } from "~/state/stored-atom";
 
 /** Every value of the settings store, in alphabetical order. A test fails when one is missing. */
@@ -42,6 +43,7 @@ export const STORED_ATOMS = [
 	dashboardLayoutAtom,
 	damagedValuesAtom,
 	diagnosticsLogAtom,
+	diskSamplesAtom,
 	dismissedLapseAtom,
 	editedInstanceIdsAtom,
 	enabledEventsAtom,
@@ -64,6 +66,7 @@ export const STORED_ATOMS = [
 	storedStaleMarksAtom,
 	themePreferenceAtom,
 	trackerRulesAtom,
+	unplayedPeriodAtom,
 	unsentChangesAtom,
 ] as StoredAtom<unknown>[];
 

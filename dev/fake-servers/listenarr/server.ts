@@ -78,7 +78,9 @@ export function createFakeListenarr(context: FakeContext): FakeListenarr {
 	);
 	api.get("/indexers", ({ json }) => json([{ id: 1, name: "Open Harbor", isEnabled: true }]));
 	api.get("/system/ready", ({ json }) => json({ isReady: true, status: "ready" }));
-	api.get("/system/storage", ({ json }) => json({ disks: [DISK] }));
+	api.get("/system/storage", ({ json }) =>
+		json({ disks: [{ ...DISK, freeBytes: DISK.freeBytes + context.downloads.disk.deletedBytes }] }),
+	);
 	api.get("/configuration/bootstrap", ({ json }) =>
 		json({ authenticationRequired: isLoginRequired, apiVersion: "1" }),
 	);

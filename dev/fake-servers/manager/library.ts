@@ -70,6 +70,8 @@ const TITLES_WITHOUT_FILES = [
 	"Signal Fires",
 ];
 const TITLES_BELOW_CUTOFF = ["Evergreen"];
+/** They were added more than a year ago, and nobody has played them. */
+const LONG_KEPT_TITLES = ["The Ocean Between", "Small Hours", "Home Movies", "Perihelion"];
 const UNMONITORED_TITLES = [
 	"Paper Moons",
 	"Home Movies",
@@ -106,6 +108,10 @@ export class FakeLibrary {
 	readonly deletions: { title: FakeTitle; deletedFiles: boolean }[] = [];
 	/** The external ids that import lists must not add. */
 	readonly exclusions: string[] = [];
+	readonly importLists = [
+		{ name: "Trending", isAutomatic: true },
+		{ name: "Suggestions", isAutomatic: false },
+	];
 	private nextTitleId = 1;
 	private nextItemId = 1;
 
@@ -116,9 +122,10 @@ export class FakeLibrary {
 		for (const [index, catalog] of catalogTitles.entries()) {
 			const ageMs =
 				index < CURATED_TITLE_COUNT ? (index * 2 + 0.5) * DAY_MS : 60 * DAY_MS + index * HOUR_MS;
+			const extraAgeMs = LONG_KEPT_TITLES.includes(catalog.title) ? 500 * DAY_MS : 0;
 			const title = this.addTitle(catalog, {
 				monitored: !UNMONITORED_TITLES.includes(catalog.title),
-				addedAt: Date.now() - ageMs,
+				addedAt: Date.now() - ageMs - extraAgeMs,
 				tags: index % 5 === 0 ? [1] : [],
 			});
 			const hasFiles = !TITLES_WITHOUT_FILES.includes(catalog.title);

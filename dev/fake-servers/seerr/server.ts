@@ -6,6 +6,7 @@ import { createSeerrSettingsRoutes } from "../service-references";
 import { findTitle } from "../tmdb/titles";
 import { createIssueRoutes, seedIssues } from "./issues";
 import { createServiceRoutes } from "./managers";
+import { listPlexMedia } from "./media";
 import { createRequestRoutes } from "./request-routes";
 import { seedRequests } from "./requests";
 import { type SeerrState, sendPage } from "./state";
@@ -64,6 +65,7 @@ export function createFakeSeerr(fakeContext: FakeContext): FakeSeerr {
 
 	api.get("/auth/me", (context) => context.json(formatUser("Admin")));
 	api.get("/user", (context) => sendPage(context, USER_NAMES.map(formatUser)));
+	api.get("/media", (context) => sendPage(context, listPlexMedia(state)));
 	api.route("/", createRequestRoutes(state));
 	api.route("/", createSeerrSettingsRoutes());
 	api.route("/", createIssueRoutes(state));

@@ -60,6 +60,10 @@ export function createServarrBase(
 		{ path: "/", label: "", freeSpace: 182e9, totalSpace: 500e9 },
 		{ path: "/data", label: "media", freeSpace: 5.4e12, totalSpace: 16e12 },
 	];
+	const addDeletedBytes = (disk: FakeDisk): FakeDisk =>
+		disk.path === "/data"
+			? { ...disk, freeSpace: disk.freeSpace + context.downloads.disk.deletedBytes }
+			: disk;
 
 	const app = new Hono();
 	app.use("/api/:version/*", cors(), async ({ req, body }, next) => {
@@ -77,7 +81,7 @@ export function createServarrBase(
 	const api = app.basePath(`/api/${apiVersion}`);
 	api.get("/system/status", ({ json }) => json({ appName, instanceName, version, urlBase: "" }));
 	api.get("/health", ({ json }) => json(healthIssues));
-	if (appName !== "Prowlarr") api.get("/diskspace", ({ json }) => json(disks));
+	if (appName !== "Prowlarr") api.get("/diskspace", ({ json }) => json(disks.map(addDeletedBytes)));
 	api.route("/notification", notifications.createRoutes());
 	const upkeep = new FakeUpkeep(appName, version, context.secrets.apiKey);
 	api.route("/", upkeep.createRoutes());

@@ -1,5 +1,5 @@
 import { Hono } from "hono";
-import type { MediaManagementWire, RenameWire } from "~/api/servarr/wire/files";
+import type { ImportListWire, MediaManagementWire, RenameWire } from "~/api/servarr/wire/files";
 import type { ManagerState } from "../manager/fake-manager";
 import { createNotFoundError, getById } from "./errors";
 import type { ServarrDefinition } from "./manager-definition";
@@ -26,6 +26,16 @@ export function createFileRoutes(
 			autoUnmonitorPreviouslyDownloadedMovies: resource === "movie" ? unmonitorsDeleted : undefined,
 		} satisfies MediaManagementWire);
 	});
+	routes.get("/importlist", ({ json }) =>
+		json(
+			library.importLists.map(
+				({ name, isAutomatic }): ImportListWire =>
+					resource === "movie"
+						? { name, enabled: true, enableAuto: isAutomatic }
+						: { name, enableAutomaticAdd: isAutomatic },
+			),
+		),
+	);
 	routes.delete(`/${path}/:id`, ({ req, body }) => {
 		const stored = files.findFile(Number(req.param("id")));
 		if (!stored) throw createNotFoundError();

@@ -3,6 +3,9 @@ import type { HistoryRowWire, MediaWire } from "~/api/tautulli/wire-types";
 import { MINUTE_MS } from "~/models/duration";
 import { type CatalogTitle, generateName, listLibraryTitles } from "../catalog/catalog";
 import { pickInteger, pickItem } from "../catalog/random";
+import { getPlexUserId, getRatingKey } from "../plex";
+
+const WATCHED_PERCENT = 85;
 
 const USER_NAMES = [
 	"Maya",
@@ -16,7 +19,16 @@ const USER_NAMES = [
 	"Grandma Ruth",
 ];
 
-export type FakePlay = { id: number; title: CatalogTitle; userName: string; startedAt: number };
+/** The optional fields default to values that depend only on `id`, and to the key of the HD item. */
+export type FakePlay = {
+	id: number;
+	title: CatalogTitle;
+	userName: string;
+	startedAt: number;
+	episodeNumber?: number;
+	percentComplete?: number;
+	ratingKey?: number;
+};
 
 /** Newest first, with more plays at weekends. */
 export function seedPlays(seed: number): FakePlay[] {
@@ -76,12 +88,39 @@ export function formatMedia(
 	};
 }
 
-export function formatHistoryRow({ id, title, userName, startedAt }: FakePlay): HistoryRowWire {
+export function formatHistoryRow({
+	id,
+	title,
+	userName,
+	startedAt,
+	episodeNumber = pickInteger(`${id}/episode`, 1, 8),
+	percentComplete = Math.min(100, pickInteger(`${id}/percent`, 30, 180)),
+	ratingKey = getRatingKey(title, false),
+}: FakePlay): HistoryRowWire {
+	const isMovie = title.kind === "film";
 	return {
-		...formatMedia(title, pickInteger(`${id}/episode`, 1, 8), Number),
+		...formatMedia(title, episodeNumber, Number),
 		row_id: id,
 		friendly_name: userName,
+		user_id: getPlexUserId(userName),
 		started: Math.floor(startedAt / 1000),
-		percent_complete: Math.min(100, pickInteger(`${id}/percent`, 30, 180)),
+		percent_complete: percentComplete,
+		watched_status:
+			percentComplete >= WATCHED_PERCENT
+				? 1
+				: Math.floor((percentComplete / WATCHED_PERCENT) * 4) / 4,
+		rating_key: isMovie ? ratingKey : ratingKey * 100 + episodeNumber,
+		grandparent_rating_key: isMovie ? "" : ratingKey,
 	};
+}
+
+/** The page of `plays` that the parameters of `get_history` select. */
+export function selectPlays(plays: FakePlay[], parameters: Record<string, string>): FakePlay[] {
+	const { media_type, after, order_dir, start = 0, length = 25 } = parameters;
+	const minStartedAt = after ? dayjs(after).valueOf() : 0;
+	const selected = plays
+		.filter(({ title }) => !media_type || (media_type === "movie") === (title.kind === "film"))
+		.filter(({ startedAt }) => startedAt >= minStartedAt);
+	if (order_dir === "asc") selected.reverse();
+	return selected.slice(Number(start), Number(start) + Number(length));
 }

@@ -9,11 +9,14 @@ import type {
 	InfoWire,
 	RankedRowWire,
 	ResponseWire,
+	ServerInfoWire,
 } from "~/api/tautulli/wire-types";
 import { isVersionAtLeast } from "~/models/instances/version";
 import { createArtworkResponse } from "../catalog/artwork";
 import type { FakeContext, FakeService } from "../fake-service";
-import { type FakePlay, formatHistoryRow, getPlexPath, seedPlays } from "./plays";
+import { PLEX_SERVER_ID } from "../plex";
+import { type FakePlay, formatHistoryRow, getPlexPath, seedPlays, selectPlays } from "./plays";
+import { searchPlex } from "./search";
 import { type FakeSession, formatSession, seedSessions } from "./sessions";
 
 export type FakeTautulli = FakeService & {
@@ -21,7 +24,12 @@ export type FakeTautulli = FakeService & {
 	sessions: FakeSession[];
 	/** What each stopped session showed to its viewer. */
 	stopMessages: string[];
-	settings: { isPlexReachable: boolean; isApiEnabled: boolean; hasPlexPass: boolean };
+	settings: {
+		isPlexReachable: boolean;
+		isApiEnabled: boolean;
+		hasPlexPass: boolean;
+		plexServerId: string;
+	};
 };
 
 type CommandParameters = Record<string, string>;
@@ -85,14 +93,15 @@ function formatHomeStats(plays: FakePlay[], rowCount: number): HomeStatWire[] {
 }
 
 /** `itemCount` is the number of current streams. */
-export function createFakeTautulli({
-	secrets,
-	seed,
-	itemCount,
-	version = "2.19.2",
-}: FakeContext): FakeTautulli {
+export function createFakeTautulli(fakeContext: FakeContext): FakeTautulli {
+	const { secrets, seed, itemCount, version = "2.19.2" } = fakeContext;
 	const plays = seedPlays(seed);
-	const settings = { isPlexReachable: true, isApiEnabled: true, hasPlexPass: true };
+	const settings = {
+		isPlexReachable: true,
+		isApiEnabled: true,
+		hasPlexPass: true,
+		plexServerId: PLEX_SERVER_ID,
+	};
 	const sessions = seedSessions(itemCount);
 	const stopMessages: string[] = [];
 	const createdAt = Date.now();
@@ -116,9 +125,11 @@ export function createFakeTautulli({
 				Number(stats_count ?? 5),
 			);
 		},
-		get_history: ({ length }): HistoryWire => ({
-			data: plays.slice(0, Number(length ?? 25)).map(formatHistoryRow),
+		get_history: (parameters): HistoryWire => ({
+			data: selectPlays(plays, parameters).map(formatHistoryRow),
 		}),
+		get_server_info: (): ServerInfoWire => ({ pms_identifier: settings.plexServerId }),
+		search: (parameters) => (settings.isPlexReachable ? searchPlex(fakeContext, parameters) : {}),
 	};
 
 	/** Returns why it stopped nothing, or null. */

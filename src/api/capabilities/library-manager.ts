@@ -1,4 +1,5 @@
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
+import type { LibraryFile } from "~/models/library/library-file";
 import type { AddChoices, AddOptions, LookupResult } from "~/models/library/lookup";
 import type { Title } from "~/models/library/title";
 import type { Page } from "~/models/paging";
@@ -11,6 +12,7 @@ import type {
 	RemovalSettings,
 	TitleReference,
 } from "~/models/queue/queue-item";
+import type { ImportList } from "~/models/storage/cleanup-plan";
 import type { AlbumOperations } from "./album-operations";
 import type { BacklogOperations } from "./backlog-operations";
 import type { ChangeOperations } from "./change-operations";
@@ -78,12 +80,20 @@ export interface TimelineOperations {
 	listEpisodeHistory?(episodeId: number, signal?: AbortSignal): Promise<HistoryRecord[]>;
 }
 
+export interface CleanupReads {
+	/** The lists that add titles automatically. */
+	listImportLists(): Promise<ImportList[]>;
+	/** By file id, the download from which each of the title's `files` was imported, where the history has it. */
+	findImportedDownloadIds(titleId: number, files: LibraryFile[]): Promise<Map<number, string>>;
+}
+
 /** Sonarr, Radarr, Lidarr and Listenarr. */
 export interface LibraryManager
 	extends ServiceClient,
 		TitleOperations,
 		FileOperations,
 		Partial<ImportOperations>,
+		Partial<CleanupReads>,
 		LookupOperations,
 		SearchOperations,
 		QueueOperations,

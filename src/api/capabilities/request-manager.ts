@@ -11,6 +11,7 @@ import type {
 	RequestSelection,
 } from "~/models/requests/media-request";
 import type { RequestEdit, RequestServer, ServerOptions } from "~/models/requests/request-edit";
+import type { RequestIndex } from "~/models/storage/play-history";
 import type { ServiceClient } from "./service-client";
 
 export type RequestSummary = {
@@ -76,4 +77,6 @@ export interface RequestManager
 		RequestChanges,
 		IssueOperations {
 	getSummary(signal?: AbortSignal): Promise<RequestSummary>;
+	/** The Plex items and the requests of all titles, in one request for each 2,000 of them. */
+	readRequestIndex(signal?: AbortSignal): Promise<RequestIndex>;
 }

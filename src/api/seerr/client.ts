@@ -6,6 +6,7 @@ import { ServiceError } from "../http/service-error";
 import { SeerrApi } from "./api";
 import { countOpenIssues, createIssueOperations } from "./issues";
 import { createRequestChanges } from "./request-changes";
+import { readRequestIndex } from "./request-index";
 import { createRequestReads } from "./request-reads";
 import type { RequestCountWire, StatusWire, UserWire } from "./wire-types";
 
@@ -24,6 +25,7 @@ export function createSeerrClient(connection: Connection): RequestManager {
 		...createRequestReads(api),
 		...createRequestChanges(api),
 		...createIssueOperations(api),
+		readRequestIndex: (signal) => readRequestIndex(api, signal),
 
 		async getStatus(signal) {
 			const user = await api.requestObject<UserWire>("/auth/me", { signal });

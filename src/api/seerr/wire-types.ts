@@ -10,7 +10,12 @@ export type ErrorWire = { message: string };
 
 export type StatusWire = { version: string };
 
-export type UserWire = { id: number; displayName: string; permissions: number };
+export type UserWire = {
+	id: number;
+	displayName: string;
+	permissions: number;
+	plexId: number | null;
+};
 
 export type PublicSettingsWire = {
 	movie4kEnabled: boolean;
@@ -121,4 +126,15 @@ export type IssueWire = {
 	createdBy: UserWire;
 	media: MediaWire;
 	comments: CommentWire[];
+};
+
+/** A row of `/media`. Overseerr has `plexUrl` where the others have `mediaUrl`. */
+export type PlexMediaWire = Pick<MediaWire, "mediaType" | "tmdbId" | "tvdbId"> & {
+	ratingKey: string | null;
+	ratingKey4k: string | null;
+	mediaAddedAt: string | null;
+	mediaUrl?: string;
+	mediaUrl4k?: string;
+	plexUrl?: string;
+	plexUrl4k?: string;
 };

@@ -58,10 +58,24 @@ export function mapLibraryFile(
 }
 
 /** Versions that record no `fileId` are matched by the path at the time of the import. */
-function isImportOf(record: Unverified<HistoryRecordWire>, file: LibraryFile): boolean {
+export function isImportOf(record: Unverified<HistoryRecordWire>, file: LibraryFile): boolean {
 	const { fileId, importedPath } = readObject<HistoryRecordWire["data"]>(record.data);
 	if (importedPath === undefined) return false;
 	return fileId === undefined ? importedPath === file.path : readNumber(fileId) === file.id;
+}
+
+/** The whole history of a title, newest first. */
+export async function listTitleRecords(
+	api: ServarrApi,
+	resource: ManagerProfile["resource"],
+	titleId: number,
+): Promise<Unverified<HistoryRecordWire>[]> {
+	const records = await api.requestObjects<HistoryRecordWire>(`/history/${resource}`, {
+		query: { [`${resource}Id`]: titleId },
+	});
+	return records.sort((first, second) =>
+		readString(second.date).localeCompare(readString(first.date)),
+	);
 }
 
 export function createFileOperations(
@@ -91,12 +105,7 @@ export function createFileOperations(
 				timeoutMs: TIMEOUT_MS.search,
 			}),
 		async findFileSource(titleId, file) {
-			const records = await api.requestObjects<HistoryRecordWire>(`/history/${resource}`, {
-				query: { [titleIdKey]: titleId },
-			});
-			records.sort((first, second) =>
-				readString(second.date).localeCompare(readString(first.date)),
-			);
+			const records = await listTitleRecords(api, resource, titleId);
 			const downloadId = records.find((record) => isImportOf(record, file))?.downloadId;
 			const grabs = records.filter(
 				(record) => record.eventType === "grabbed" && record.downloadId === downloadId,

@@ -2,6 +2,7 @@ import type { LibraryManager } from "../capabilities/library-manager";
 import type { ServarrApi } from "./api";
 import { createBacklogOperations } from "./backlog";
 import { createChangeOperations } from "./changes";
+import { createCleanupReads } from "./cleanup";
 import { createFileOperations } from "./files";
 import { createLookupOperations } from "./lookup";
 import type { ManagerProfile } from "./manager-profile";
@@ -20,6 +21,7 @@ export function createServarrManager(api: ServarrApi, profile: ManagerProfile): 
 		...createSystemOperations(api),
 		...createTitleOperations(api, profile),
 		...createFileOperations(api, profile),
+		...createCleanupReads(api, profile),
 		...createLookupOperations(api, profile),
 		...createSearchOperations(api, profile, timeline),
 		...createQueueOperations(api, profile),

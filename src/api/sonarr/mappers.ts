@@ -1,5 +1,5 @@
 import type { CalendarEntry } from "~/models/calendar/calendar-entry";
-import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
+import type { StoredSeason, Title, TitleGroup, TitlePart } from "~/models/library/title";
 import { EMPTY_TITLE_METADATA, SERIES_TYPES } from "~/models/library/title-metadata";
 import type { CoveredPart } from "~/models/queue/queue-item";
 import {
@@ -53,7 +53,13 @@ export function mapSeries(instanceId: string, raw: Unverified<SeriesWire>): Titl
 		rootFolderPath: readOptionalString(raw.rootFolderPath),
 		fileQuality: null,
 		isCutoffUnmet: false,
+		storedSeasons: readObjects<SeasonWire>(raw.seasons).flatMap(mapStoredSeason),
 	};
+}
+
+function mapStoredSeason(raw: Unverified<SeasonWire>): StoredSeason[] {
+	const { id: seasonNumber, fileCount: episodeCount, sizeBytes } = mapSeason(raw);
+	return episodeCount > 0 ? [{ seasonNumber, episodeCount, sizeBytes }] : [];
 }
 
 function mapSeason(raw: Unverified<SeasonWire>): TitleGroup {

@@ -19,6 +19,7 @@ import { assertSuccess, type HttpResponse, parseObject, tryParseJson } from "../
 import { ServiceError, toFailure } from "../http/service-error";
 import { readBack } from "../read-back";
 import { API_PATH, mapDailyPlays, mapPlayRecord, mapRankings, mapStream } from "./mappers";
+import { createPlayHistoryReads } from "./play-history";
 import type {
 	ActivityWire,
 	ChartWire,
@@ -69,9 +70,14 @@ export function createTautulliClient(connection: Connection): StatsProvider {
 	const http = new HttpClient(connection);
 
 	/** A form body keeps the key out of proxy logs, works on every version and needs no preflight. */
-	async function runCommand(cmd: string, parameters: RequestParameters, signal?: AbortSignal) {
+	async function runCommand(
+		cmd: string,
+		parameters: RequestParameters,
+		signal?: AbortSignal,
+		timeoutMs?: number,
+	) {
 		const form = { apikey, cmd, ...parameters };
-		return unwrapEnvelope(await http.send(API_PATH, { method: "POST", form, signal }));
+		return unwrapEnvelope(await http.send(API_PATH, { method: "POST", form, signal, timeoutMs }));
 	}
 
 	/** While Plex is unreachable the command succeeds with an empty object. */
@@ -123,6 +129,7 @@ export function createTautulliClient(connection: Connection): StatsProvider {
 
 		getActivity,
 		stopStream,
+		...createPlayHistoryReads(runCommand),
 
 		async getSummary(signal) {
 			const { streams, isPlexReachable } = await getActivity(signal);

@@ -90,6 +90,23 @@ export type RankedRowWire = UserNameWire & {
 export type HomeStatWire = { stat_id: string; rows: RankedRowWire[] };
 
 export type HistoryRowWire = MediaWire &
-	UserNameWire & { row_id: number; started: number; percent_complete: number };
+	UserNameWire & {
+		row_id: number;
+		started: number;
+		percent_complete: number;
+		/** 0, 0.25, 0.5, 0.75 or 1. It is 1 from the percentage that Tautulli's settings count as watched. */
+		watched_status: number;
+		/** The id of the Plex account. */
+		user_id: number;
+		rating_key: number;
+		/** Empty for a movie. */
+		grandparent_rating_key: NumberWire;
+	};
 
 export type HistoryWire = { data: HistoryRowWire[] };
+
+export type ServerInfoWire = { pms_identifier: string };
+
+export type PlexItemWire = { rating_key: string; guid: string; guids: string[]; added_at: string };
+
+export type SearchWire = { results_list: { movie: PlexItemWire[]; show: PlexItemWire[] } };

@@ -17,6 +17,7 @@ import {
 	PrivacyIcon,
 	RequestIcon,
 	SearchIcon,
+	StorageIcon,
 	SubtitleIcon,
 	WantedIcon,
 } from "~/primitives/icons";
@@ -33,6 +34,7 @@ export const DESTINATIONS = {
 	wanted: { path: "/wanted", icon: WantedIcon },
 	requests: { path: "/requests", icon: RequestIcon },
 	activity: { path: "/activity", icon: ActivityIcon },
+	storage: { path: "/storage", icon: StorageIcon },
 	stats: { path: "/stats", icon: ChartIcon },
 	indexers: { path: "/indexers", icon: IndexerIcon },
 	missingSubtitles: { path: "/missing-subtitles", icon: SubtitleIcon },
@@ -64,6 +66,7 @@ export const STACK_DESTINATIONS = [
 	"wanted",
 	"requests",
 	"activity",
+	"storage",
 	"stats",
 	"indexers",
 	"missingSubtitles",

@@ -18,6 +18,7 @@ import { stopTrackingWrite } from "~/queries/queue/queue-writes";
 import { removeRowsWrite } from "~/queries/queue/removal-writes";
 import { usePlan } from "~/queries/use-plan";
 import { useWrite } from "~/queries/use-write";
+import type { WriteReport } from "~/queries/write-report";
 import { PlanSheet } from "../plan-sheet";
 import { describeRemovalPlan } from "./removal-text";
 import { getRowHeading } from "./row-poster";
@@ -27,7 +28,7 @@ type RemoveSheetProps = {
 	rows: QueueRow[];
 	initialChoices?: Partial<RemovalChoices>;
 	/** Runs when the removal starts, before its requests finish. */
-	onConfirm?: () => void;
+	onConfirm?: (report: Promise<WriteReport>) => void;
 };
 
 type ChoicesProps = {

@@ -51,7 +51,12 @@ export type Title = {
 	fileQuality: string | null;
 	/** The file of a movie or a book is below its profile's cutoff. False for series and artists. */
 	isCutoffUnmet: boolean;
+	/** Only a series has it. */
+	storedSeasons?: StoredSeason[];
 };
+
+/** A season with files. `episodeCount` counts the episodes that have one. */
+export type StoredSeason = { seasonNumber: number; episodeCount: number; sizeBytes: number };
 
 export type MediaFile = { quality: string | null; sizeBytes: number; name: string | null };
 

@@ -18,6 +18,8 @@ export type RemovalState = {
 	uncheckedClientIds: string[];
 	/** The managers that have imported the only target. Empty for several targets. */
 	importerIds: string[];
+	/** The user selected titles instead of these torrents, so even a single target's debt protects it. */
+	isIndirect?: boolean;
 };
 
 /** `unmatched`: its manager can drop it only by deleting its data. */
@@ -55,13 +57,13 @@ function listDebts({ target, effect }: RowRemoval, rules: TrackerRules): Seeding
 
 function findSkipReason(
 	removal: RowRemoval,
-	{ targets, trackerRules }: RemovalState,
+	{ targets, trackerRules, isIndirect }: RemovalState,
 	{ includesOwed }: RemovalChoices,
 ): SkipReason | null {
 	const { unreadableInstanceId, item } = removal.target;
 	if (unreadableInstanceId !== null) return "unreadable";
 	if (removal.effect === "stays_in_client" && item && !canStopTracking(item)) return "unmatched";
-	const protectsDebts = targets.length > 1 && !includesOwed;
+	const protectsDebts = (isIndirect || targets.length > 1) && !includesOwed;
 	return protectsDebts && listDebts(removal, trackerRules).length > 0 ? "owes_seeding" : null;
 }
 

@@ -5,33 +5,30 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { StatusDot } from "~/components/instances/status-dot";
 import { formatBytes } from "~/i18n/format";
-import type { Disk } from "~/models/instances/health";
 import type { Instance } from "~/models/instances/instance";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
-import { getDisksQuery } from "~/queries/instances/health";
-import { useInstanceQueries } from "~/queries/use-instance-queries";
+import { useDisks } from "~/queries/storage/use-disks";
 import { checkOutcomesAtom, isConnectedAtom } from "~/state/instance-checks";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 
-/** The media is usually on the largest disk. Disks are never summed, because one can have several mounts. */
-function findLargestDisk(disks: Disk[]): Disk | undefined {
-	const getSize = ({ totalBytes, freeBytes }: Disk) => totalBytes ?? freeBytes;
-	return [...disks].sort((first, second) => getSize(second) - getSize(first))[0];
-}
-
-function FreeSpace({ instances }: { instances: Instance[] }) {
+/** The media is usually on the largest disk. */
+function FreeSpace() {
 	const { t } = useTranslation();
-	const { data } = useInstanceQueries(instances, getDisksQuery);
-	const disk = findLargestDisk(data.flatMap((disks) => disks ?? []));
+	const [disk] = useDisks().disks;
 	if (!disk) return null;
 	return (
-		<View style={styles.part}>
+		<Pressable
+			role="link"
+			accessibilityHint={t("navigation.storage")}
+			onPress={() => router.push("/storage")}
+			style={styles.part}
+		>
 			<View style={styles.separator} />
 			<Text color="secondary" isTabular>
 				{t("instanceDetail.free", { free: formatBytes(disk.freeBytes) })}
 			</Text>
-		</View>
+		</Pressable>
 	);
 }
 
@@ -53,7 +50,7 @@ export function StatusLine({ instances }: { instances: Instance[] }) {
 					{t(`dashboard.status.${status}`, { count: statuses.length, onlineCount })}
 				</Text>
 			</Pressable>
-			<FreeSpace instances={instances} />
+			<FreeSpace />
 		</View>
 	);
 }

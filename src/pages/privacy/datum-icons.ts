@@ -7,6 +7,8 @@ const ICONS_BY_DATUM_ID: Record<string, IconGlyph> = {
 	dismissed_problems: icons.WarningIcon,
 	credentials: icons.KeyIcon,
 	cache: icons.LibraryIcon,
+	disk_samples: icons.StorageIcon,
+	play_summary: icons.PeersIcon,
 	images: icons.MovieIcon,
 	preferences: icons.SettingsIcon,
 	damaged_settings: icons.WarningIcon,

@@ -85,7 +85,7 @@ function InstanceFixes({ problem }: { problem: Exclude<StackProblem, DownloadPro
 				<Button
 					isCompact
 					label={t("dashboard.problems.lowDisk.action")}
-					onPress={() => router.push(`/instance/${problem.instance.id}`)}
+					onPress={() => router.push("/storage")}
 				/>
 			);
 		case "health":

@@ -20,6 +20,7 @@ import { removeMutedInstance } from "~/state/notifications";
 import { removePauseAllRecord } from "~/state/pause-all";
 import { removeKnownWebhook } from "~/state/relay";
 import { removeSeenEvents } from "~/state/seen-events";
+import { removeDiskSamples } from "~/state/storage";
 import { checkInstance, resetConnection } from "./status-check";
 
 export type InstanceSettings = Pick<
@@ -174,5 +175,6 @@ export async function deleteInstance(runtime: AppRuntime, instanceId: string): P
 	resetConnection(runtime, instanceId);
 	removeInstanceCheck(runtime.store, instanceId);
 	removeMutedInstance(runtime.store, instanceId);
+	removeDiskSamples(runtime.store, instanceId);
 	await removeServerData(runtime, instanceId);
 }

@@ -14,12 +14,18 @@ const TITLE_FIELD_DEFAULTS = {
 	isCutoffUnmet: false,
 };
 
+function addTitleFields(title: { kind: string }): object {
+	return {
+		...TITLE_FIELD_DEFAULTS,
+		...(title.kind === "series" && { storedSeasons: [] }),
+		...title,
+	};
+}
+
 export const LIBRARY_MIGRATIONS: CacheMigration[] = [
-	createDataMigration("titles", (titles: object[]) =>
-		titles.map((title) => ({ ...TITLE_FIELD_DEFAULTS, ...title })),
-	),
+	createDataMigration("titles", (titles: { kind: string }[]) => titles.map(addTitleFields)),
 	// The resource "title" also holds the arrays of a season's episodes or an album's tracks.
-	createDataMigration("title", (data: object) =>
-		Array.isArray(data) ? data : { ...TITLE_FIELD_DEFAULTS, ...data },
+	createDataMigration("title", (data: { kind: string } | object[]) =>
+		Array.isArray(data) ? data : addTitleFields(data),
 	),
 ];

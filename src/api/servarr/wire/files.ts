@@ -45,3 +45,12 @@ export type RenameWire = {
 	existingPath: string;
 	newPath: string;
 };
+
+/** Radarr has `enabled` and `enableAuto`, and the others `enableAutomaticAdd`. Only Lidarr has `shouldMonitorExisting`. */
+export type ImportListWire = {
+	name: string;
+	enableAutomaticAdd?: boolean;
+	enabled?: boolean;
+	enableAuto?: boolean;
+	shouldMonitorExisting?: boolean;
+};

@@ -1,0 +1,1 @@
+export { StorageListPage as default } from "~/pages/storage/list";

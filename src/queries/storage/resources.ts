@@ -1,0 +1,2 @@
+/** The query keys of the storage domain, after the instance id. */
+export type StorageResource = ["viewings"] | ["plexLookups"] | ["requestIndex"];
