@@ -5,6 +5,7 @@ import { confirmWrites } from "../downloads/confirmed-client";
 import { joinPath, toLimitUnits } from "../downloads/fields";
 import { runForIds, TORRENT_HASH_PATTERN } from "../downloads/ids";
 import { createListPoller } from "../downloads/list-poller";
+import { pollResult } from "../downloads/polling";
 import { type JsonObject, readObject, readObjects, readString, readStrings } from "../http/decode";
 import type { Connection } from "../http/http-client";
 import { ServiceError } from "../http/service-error";
@@ -29,6 +30,8 @@ import type {
 	TorrentListWire,
 	TorrentWire,
 } from "./wire-types";
+
+const RESTART_TIMEOUT_MS = 1_500;
 
 export function createTransmissionClient(connection: Connection): DownloadClient {
 	const rpc = new TransmissionRpc(connection);
@@ -67,6 +70,15 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 		for (const [labels, hashes] of hashesByLabels) {
 			await sendCommand("torrent-set", hashes, { labels: JSON.parse(labels) });
 		}
+	}
+
+	/** Returns false while the files are still missing. Version 3 can ignore a start, so it is repeated. */
+	function startWithRestoredFiles(id: string): Promise<boolean> {
+		return pollResult(async () => {
+			await sendCommand("torrent-start", [id]);
+			const [download] = await readDownloads([id]);
+			return download?.problemCode !== "missing_files";
+		}, RESTART_TIMEOUT_MS);
 	}
 
 	const client: DownloadClient = {
@@ -133,16 +145,10 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 			if (isForced) await sendCommand("torrent-start-now", ids);
 		},
 
-		/** A start succeeds when missing files are back. Version 3 can lose a start that follows a verify. */
 		async retryDownload(id, options) {
-			await sendCommand("torrent-start", [id]);
-			if (
-				options?.allowsRecheck &&
-				(await readDownloads([id]))[0]?.problemCode === "missing_files"
-			) {
+			if (options?.allowsRecheck && !(await startWithRestoredFiles(id)))
 				await sendCommand("torrent-verify", [id]);
-				await sendCommand("torrent-start", [id]);
-			}
+			await sendCommand("torrent-start", [id]);
 			await sendCommand("torrent-reannounce", [id]);
 		},
 
