@@ -1,4 +1,4 @@
-/** `npm run dev`: the fake stack, the server and Expo. With `--lan` a phone on the same network can reach them. */
+/** `npm run dev` starts the fake stack, the server and Expo. With `--lan` a phone on the same network can reach them. */
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { networkInterfaces } from "node:os";

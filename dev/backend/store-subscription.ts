@@ -6,7 +6,7 @@ export type StoreSubscription = {
 	store: StoreName;
 	/** Apple's original transaction id or Google's purchase token. */
 	id: string;
-	/** Stands for the Apple ID or Google account that pays. */
+	/** Identifies the simulated Apple ID or Google account that pays. */
 	storeUser: string;
 	accountUid: string;
 	expiresAt: Date;

@@ -4,7 +4,7 @@ export function decodeBase64(content: unknown): string {
 	return Buffer.from(String(content), "base64").toString("latin1");
 }
 
-/** The fakes fetch no link. One whose path contains "/404" stands for an address that answers 404. */
+/** The fakes fetch no link. One whose path contains "/404" simulates an address that answers 404. */
 export function isBrokenLink(source: string): boolean {
 	return /^https?:.*\/404/.test(source);
 }

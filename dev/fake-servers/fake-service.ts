@@ -4,7 +4,7 @@ import type { FakeInstanceName, FakeName } from "../test-logins";
 import type { DownloadStore } from "./download-store";
 import type { FakeHub } from "./servarr/hub";
 
-/** What a reset can vary. */
+/** The options of `FakeStack.reset`. */
 export type Scenario = {
 	/** Seeds every generated value. */
 	seed: number;

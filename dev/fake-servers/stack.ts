@@ -11,7 +11,7 @@ import { closeServer, LOOPBACK_ADDRESS, listen } from "./listen";
 import { ReverseProxy } from "./reverse-proxy";
 
 const FAKE_NAMES = Object.keys(FAKE_FACTORIES) as FakeName[];
-/** These add nothing to `downloads` or the disk at their creation, so a reset leaves it to their first use. */
+/** These fakes add nothing to `downloads` or the disk, so they are created at their first use instead of at a reset. */
 const LAZY_FAKE_NAMES: ReadonlySet<FakeName> = new Set(["bazarr", "seerr", "tautulli"]);
 const DEFAULT_SCENARIO: Scenario = { seed: 1, itemCounts: {}, versions: {}, secrets: {} };
 

@@ -23,7 +23,7 @@ function createRejection(url: string): Response {
 
 /**
  * Applies a fault to the requests that match a pattern. After `hang`, `reset` and `gateway_timeout`
- * every request times out until `recover`, so that no read decides the outcome before a test has looked.
+ * every request times out until `recover`, so that no read decides the outcome before the test has asserted it.
  */
 export class FaultyTransport {
 	readonly transport: Transport = createFetchTransport(

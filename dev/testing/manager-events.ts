@@ -6,7 +6,7 @@ export function completeDownload(download: { sizeBytes: number }): void {
 }
 
 /** A manual import has no download id. Resolves when its webhooks are delivered. */
-export function importEpisodeByHand(
+export function importEpisodeManually(
 	{ library, activity }: ManagerState,
 	titleName: string,
 	episodeIndex: number,

@@ -89,7 +89,7 @@ function UnavailableInstancesNotice({ states }: { states: InstanceLoadState[] })
 }
 
 /** "Updated 12 min ago" for the oldest data of `states`, once it exceeds `MAX_UNLABELLED_AGE_MS`. */
-export function AgeLabel({ states }: { states: InstanceLoadState[] }) {
+function AgeLabel({ states }: { states: InstanceLoadState[] }) {
 	const { t } = useTranslation();
 	const now = useNow();
 	const updatedAt = findOldestUpdate(states, now);

@@ -5,11 +5,11 @@ export type WritePlan = {
 	 * deletes. A plan with any key needs a second confirmation.
 	 */
 	deletionKeys: string[];
-	/** One stable key for each other harm that the sheet warns of, such as a cross-seed that breaks. */
+	/** One stable key for each other consequence that the sheet warns of, such as a cross-seed that breaks. */
 	warningKeys: string[];
 };
 
-/** Whether `current` deletes or harms something that the user did not see in `confirmed`. */
+/** Whether `current` has a deletion key or a warning key that `confirmed` lacks. */
 export function exceedsPlan(current: WritePlan, confirmed: WritePlan): boolean {
 	const confirmedDeletions = new Set(confirmed.deletionKeys);
 	const confirmedWarnings = new Set(confirmed.warningKeys);

@@ -6,7 +6,7 @@ import type { FakeSeerr } from "../../dev/fake-servers/seerr/server";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import type { FakeInstanceName } from "../../dev/test-logins";
 import { launchRuntime } from "../../dev/testing/launch-runtime";
-import { importEpisodeByHand } from "../../dev/testing/manager-events";
+import { importEpisodeManually } from "../../dev/testing/manager-events";
 import {
 	createMemoryDependencies,
 	type MemoryDependencies,
@@ -85,15 +85,15 @@ describe("episodes that are imported by hand", () => {
 
 	test("notify apart when a check runs between them", async () => {
 		for (const episodeIndex of [0, 1]) {
-			await importEpisodeByHand(getManager("sonarr"), "Northbound", episodeIndex);
+			await importEpisodeManually(getManager("sonarr"), "Northbound", episodeIndex);
 			await checkEvents(runtime);
 		}
 		expect(listBodies()).toEqual([expect.stringContaining("E01"), expect.stringContaining("E02")]);
 	});
 
 	test("notify together when one check finds both", async () => {
-		await importEpisodeByHand(getManager("sonarr"), "Northbound", 0);
-		await importEpisodeByHand(getManager("sonarr"), "Northbound", 1);
+		await importEpisodeManually(getManager("sonarr"), "Northbound", 0);
+		await importEpisodeManually(getManager("sonarr"), "Northbound", 1);
 		await checkEvents(runtime);
 		expect(listBodies()).toEqual([expect.stringContaining("S01E01, S01E02")]);
 	});

@@ -2,7 +2,7 @@ import type { Download } from "~/models/queue/download";
 import { getClient } from "~/queries/instance-query";
 import { createDownloadKey, createSharedKey } from "./event-ids";
 import { type EventKind, type EventReader, type InstanceEvent, isRecent } from "./instance-event";
-import { removeBriefStalls } from "./stalls";
+import { removeRecentStalls } from "./stalls";
 
 function getEventKind({ state, activity, completedAt }: Download): EventKind | null {
 	if (state === "completed") return isRecent(completedAt ?? "") ? "download" : null;
@@ -42,5 +42,5 @@ export const readDownloadEvents: EventReader = async (runtime, instance) => {
 			getEventTime(second.download).localeCompare(getEventTime(first.download)),
 		)
 		.map(({ kind, download }) => createEvent(kind, download));
-	return removeBriefStalls(runtime.store, instance.id, events);
+	return removeRecentStalls(runtime.store, instance.id, events);
 };

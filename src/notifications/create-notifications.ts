@@ -18,7 +18,7 @@ const MAX_SEPARATE_COUNT = 3;
 function combineGroups(announcements: Announcement[]): Announcement[] {
 	const groups = groupBy(announcements, ({ groupKey, keys }) => groupKey ?? keys.join());
 	return [...groups.values()].map((group) => ({
-		// The oldest is the one whose id a push for the same group has.
+		// A push for the same group has the oldest announcement's id, so the combined one takes that id.
 		...(group.at(-1) ?? group[0]),
 		parts: group.flatMap(({ parts = [] }) => parts),
 	}));

@@ -10,7 +10,7 @@ import { type Announcement, claimAnnouncement } from "./announcements";
 import { createNotifications } from "./create-notifications";
 import { EVENT_BY_KIND, type InstanceEvent } from "./instance-event";
 import { applyManagerTracking } from "./managed-downloads";
-import { learnWebhook, loadPushEvidence, type PushEvidence } from "./push-evidence";
+import { loadPushEvidence, type PushEvidence, readUnknownWebhook } from "./push-evidence";
 import { EVENT_READERS, listCheckedSources } from "./read-events";
 
 type SourceRead = {
@@ -23,7 +23,7 @@ type SourceRead = {
 	evidence: PushEvidence;
 };
 
-/** None at the first read of a source, which only records what happened before. */
+/** Returns no event at the first read of a source, because those events predate the check. */
 function filterUnseen(
 	store: Store,
 	instanceId: string,
@@ -55,7 +55,7 @@ async function readSource(
 		({ kind }) => enabledEvents[EVENT_BY_KIND[kind]],
 	);
 	const trackedEvents = await applyManagerTracking(runtime, enabledUnseenEvents);
-	const candidates = trackedEvents.filter(({ isSilent }) => !isSilent);
+	const candidates = trackedEvents.filter(({ isSuppressed }) => !isSuppressed);
 	const evidence = await loadPushEvidence(runtime, instance, candidates, previousReadTime);
 	const reportedKeys = events.flatMap(({ keys }) => keys);
 	return { source, startedAt, reportedKeys, candidates, evidence };
@@ -97,7 +97,7 @@ async function checkInstanceEvents(runtime: AppRuntime, instance: Instance): Pro
 
 	const [reads] = await Promise.all([
 		Promise.all(sources.map((source) => readSource(runtime, instance, source).catch(() => null))),
-		learnWebhook(runtime, instance),
+		readUnknownWebhook(runtime, instance),
 	]);
 	const announcements: Announcement[] = [];
 	for (const read of reads)

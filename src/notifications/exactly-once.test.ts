@@ -15,7 +15,7 @@ const SEED = 20270110;
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 8);
 const TIMEOUT_MS = RUN_COUNT * 30_000;
 
-const EVENT_STEPS = ["grab", "import", "importByHand", "fail", "warn"] as const;
+const EVENT_STEPS = ["grab", "import", "importManually", "fail", "warn"] as const;
 const FAULT_STEPS = [
 	"toggleServer",
 	"toggleGateway",
@@ -72,7 +72,7 @@ async function startScenario() {
 	const steps: Record<Step, () => unknown> = {
 		grab: () => addMovieEvent("grabbed"),
 		import: () => addMovieEvent("imported"),
-		importByHand: () => addMovieEvent("imported", ""),
+		importManually: () => addMovieEvent("imported", ""),
 		fail: () => addMovieEvent("failed"),
 		warn() {
 			// The relay derives this text from the check's name, so both routes show the same subject.
@@ -135,7 +135,7 @@ async function startScenario() {
 	return { steps, recover, subjects, listDisplayedBodies };
 }
 
-/** The subjects that a body names, and "" for each that a summary only counts. */
+/** The subjects in `body`, followed by one "" for each subject in its "and N more". */
 function listSubjects(body: string, subjects: string[]): string[] {
 	const [, listed = body, moreCount = "0"] = /^(.*) and (\d+) more$/.exec(body) ?? [];
 	const phrases = listed.split(/, | · | \(/);

@@ -26,7 +26,7 @@ export type RelayKey = {
 	values: (string | number)[];
 	/** The values are unique only within the instance, so the id includes the webhook's sender id. */
 	isScoped: boolean;
-	/** Several events have this key, so each receipt stands for one of them. */
+	/** Several events have this key, so each receipt accounts for one of them. */
 	isCounted?: boolean;
 };
 
@@ -44,7 +44,7 @@ export type InstanceEvent = {
 	/** The new events of one read that have the same value share a notification. */
 	groupKey?: string;
 	/** The event is recorded as seen without a notification. */
-	isSilent?: boolean;
+	isSuppressed?: boolean;
 	/** The title, download or problem that the event is about. */
 	subject: string;
 	parts?: CoveredPart[];

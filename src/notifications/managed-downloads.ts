@@ -19,7 +19,7 @@ async function listManagedKeys(runtime: AppRuntime, instanceId: string): Promise
 
 /**
  * Adjusts a download client's events for the managers. A completed download that a manager tracks is
- * silent, because the manager reports its import. One that no manager tracks has no relay key, so that
+ * suppressed, because the manager reports its import. One that no manager tracks has no relay key, so that
  * nothing about it is sent to the relay. With a manager unreachable, an event stays as it is.
  */
 export async function applyManagerTracking(
@@ -37,7 +37,7 @@ export async function applyManagerTracking(
 	const isEveryManagerRead = !keyLists.includes(null);
 	return events.map((event) => {
 		if (!event.download) return event;
-		if (isManaged(event.download)) return { ...event, isSilent: event.kind === "download" };
+		if (isManaged(event.download)) return { ...event, isSuppressed: event.kind === "download" };
 		return isEveryManagerRead ? { ...event, relayKey: undefined } : event;
 	});
 }

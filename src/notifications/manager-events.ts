@@ -13,7 +13,7 @@ import {
 	isRecent,
 	type RelayKey,
 } from "./instance-event";
-import { removeBriefStalls } from "./stalls";
+import { removeRecentStalls } from "./stalls";
 
 const HISTORY_PAGE_SIZE = 30;
 const MAX_HISTORY_PAGE_COUNT = 10;
@@ -129,5 +129,5 @@ export const readQueueEvents: EventReader = async (runtime, instance) => {
 			},
 		];
 	});
-	return removeBriefStalls(runtime.store, instance.id, events);
+	return removeRecentStalls(runtime.store, instance.id, events);
 };

@@ -7,7 +7,7 @@ import { connectFakes, type InstanceIds } from "../../dev/entry/connect-fakes";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import type { FakeInstanceName } from "../../dev/test-logins";
 import { blockRequests, setUpAccountStack } from "../../dev/testing/account-stack";
-import { completeDownload, importEpisodeByHand } from "../../dev/testing/manager-events";
+import { completeDownload, importEpisodeManually } from "../../dev/testing/manager-events";
 import type { MemoryDependencies } from "../../dev/testing/memory-dependencies";
 import { checkEvents } from "./event-check";
 import { resolveNotificationPath } from "./notification-path";
@@ -187,8 +187,8 @@ test("without an answer from the relay, each notification replaces its push", as
 
 test("two episodes that are imported by hand are each pushed once", async () => {
 	await startCloudPush("sonarr");
-	await importEpisodeByHand(getManager("sonarr"), "Northbound", 0);
-	await importEpisodeByHand(getManager("sonarr"), "Northbound", 1);
+	await importEpisodeManually(getManager("sonarr"), "Northbound", 0);
+	await importEpisodeManually(getManager("sonarr"), "Northbound", 1);
 	await checkEvents(runtime);
 	expect(listPushTitles()).toEqual(["Downloaded by Sonarr", "Downloaded by Sonarr"]);
 	expect(listLocalTitles()).toEqual([]);

@@ -40,7 +40,7 @@ function wasPushActive({ store, dependencies }: AppRuntime, since: number): bool
 }
 
 /** Reads the instance's webhook once in cloud mode, so that a tap on its first push finds the instance. */
-export async function learnWebhook(runtime: AppRuntime, instance: Instance): Promise<void> {
+export async function readUnknownWebhook(runtime: AppRuntime, instance: Instance): Promise<void> {
 	const { store } = runtime;
 	const isUnknown = supportsWebhooks(instance) && !store.get(knownWebhooksAtom)[instance.id];
 	if (isUnknown && store.get(activeModeAtom) === "cloud")

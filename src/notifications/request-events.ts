@@ -1,16 +1,14 @@
 import type { RequestManager } from "~/api/capabilities/request-manager";
 import { t } from "~/i18n";
-import type { MediaReference } from "~/models/requests/media-request";
+import { ADMINISTRATOR_ID, type MediaReference } from "~/models/requests/media-request";
 import { getClient } from "~/queries/instance-query";
 import type { Store } from "~/state/dependencies";
 import { listSeenEvents } from "~/state/seen-events";
 import { type EventReader, type InstanceEvent, isRecent } from "./instance-event";
 
 const NEWEST_RANGE = { offset: 0, limit: 50 };
-/** The owner of the API key, in whose name this app makes requests. */
-const ADMINISTRATOR_ID = 1;
 
-/** Tells which keys the next claim will find new, so that further data is read only for those. */
+/** Returns a predicate for the keys that `claimEvents` has not recorded, so that titles are read only for those. */
 function createNewKeyPredicate(store: Store, instanceId: string, source: "requests" | "issues") {
 	const rows = listSeenEvents(store, instanceId, source);
 	return (key: string) => rows?.every(({ eventKey }) => eventKey !== key) ?? false;
@@ -35,7 +33,7 @@ export const readRequestEvents: EventReader = async (runtime, instance) => {
 			async (request): Promise<InstanceEvent> => ({
 				kind: "request",
 				keys: [String(request.id)],
-				isSilent: ownRequests.some(({ id }) => id === request.id),
+				isSuppressed: ownRequests.some(({ id }) => id === request.id),
 				subject: isNew(String(request.id)) ? await readTitle(seerr, request) : "",
 				detail: t("notifications.message.requestedBy", { name: request.requesterName }),
 				target: { requestId: request.id },

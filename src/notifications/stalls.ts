@@ -8,7 +8,7 @@ import type { InstanceEvent } from "./instance-event";
 export const MIN_STALL_DURATION_MS = 10 * MINUTE_MS;
 
 /** Records when each stall began, and removes the events of those younger than the minimum duration. */
-export function removeBriefStalls(
+export function removeRecentStalls(
 	store: Store,
 	instanceId: string,
 	events: InstanceEvent[],

@@ -45,7 +45,7 @@ export function setPauseAllRecord(store: Store, instanceId: string, record: Paus
 	else store.set(pauseAllRecordsAtom, (records) => ({ ...records, [instanceId]: record }));
 }
 
-/** Forgets what `list` shows to be no longer paused. `readAt` is the time at which its read started. */
+/** Removes from the record what is no longer paused in `list`. `readAt` is the time at which its read started. */
 export function prunePauseAllRecord(
 	store: Store,
 	instanceId: string,

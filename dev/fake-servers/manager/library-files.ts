@@ -17,7 +17,7 @@ export function listRecordedFiles(title: FakeTitle, item: FakeItem): FakeFile[] 
 	return item.hasFile ? (item.files ?? title.definition.formatFiles(title, item)) : [];
 }
 
-/** Keeps the file records of one library and the shared disk in step. */
+/** Keeps the file records of one library consistent with the shared disk. */
 export class FakeLibraryFiles {
 	/** The defaults of a manager's media management settings. */
 	readonly settings = { hasRecycleBin: false, recycleBinCleanupDays: 7, unmonitorsDeleted: false };
@@ -50,7 +50,7 @@ export class FakeLibraryFiles {
 			this.disk.writeFile(this.getPath(stored), stored.file.sizeBytes);
 	}
 
-	/** A deletion by the user. The last file of an item makes it missing. */
+	/** Deletes one file as a user does. Deleting an item's last file makes the item missing. */
 	deleteFile(stored: StoredFile): void {
 		const { title, item, file } = stored;
 		this.discardPath(this.getPath(stored));

@@ -10,12 +10,12 @@ import {
 } from "../download-sources";
 import type { DownloadStore, FakeDownload } from "../download-store";
 import {
+	deletesFilesOnRemoval,
 	FORCE_PRIORITY,
 	formatFiles,
 	formatGroup,
 	formatHistoryEntry,
 	formatStatus,
-	losesFilesWithEntry,
 	PASSWORD_PARAMETER,
 	PRIORITIES,
 } from "./records";
@@ -96,7 +96,7 @@ export function createMethods(
 		PostDelete: cancelPostProcessing,
 		HistorySetParameter: setParameter,
 		HistoryDelete(job) {
-			store.remove(job, losesFilesWithEntry(job));
+			store.remove(job, deletesFilesOnRemoval(job));
 			removedNames.add(job.name);
 		},
 		HistoryRetryFailed: (job) => store.resume(job),

@@ -52,7 +52,7 @@ function getOutcome({ state, problem }: FakeDownload): Outcome {
 }
 
 /** Whether NZBGet deletes the job's directory together with its history entry. */
-export function losesFilesWithEntry(job: FakeDownload): boolean {
+export function deletesFilesOnRemoval(job: FakeDownload): boolean {
 	const { DeleteStatus, ParStatus, UnpackStatus } = getOutcome(job);
 	return [DeleteStatus, ParStatus, UnpackStatus].some((status) => status !== "NONE");
 }

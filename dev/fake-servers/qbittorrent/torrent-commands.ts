@@ -5,7 +5,7 @@ export type Form = Record<string, unknown>;
 
 type TorrentCommand = (torrent: FakeDownload, form: Form) => void;
 
-export function splitTags(value: unknown): string[] {
+function splitTags(value: unknown): string[] {
 	return String(value)
 		.split(",")
 		.map((tag) => tag.trim())

@@ -27,7 +27,7 @@ function findServer(title: CatalogTitle, is4k: boolean): (typeof SERVERS)[number
 	return SERVERS.find((server) => server.type === type && server.is4k === is4k);
 }
 
-/** Seerr learns this id from a transfer, and from its scan of the manager. */
+/** The title's id in its manager, which Seerr stores after a transfer or a scan of that manager. */
 export function findManagerTitleId(
 	state: SeerrState,
 	title: CatalogTitle,

@@ -60,7 +60,7 @@ export function createRequestRoutes(state: SeerrState): Hono {
 		return seasonNumbers.filter((seasonNumber) => !takenSeasons.includes(seasonNumber));
 	}
 
-	/** The response does not await the manager, so it says "approved" although the transfer can fail. */
+	/** Seerr responds before the transfer to the manager, so the status is "approved" even when that fails. */
 	async function approveRequest(request: FakeRequest) {
 		request.status = REQUEST_STATUS.approved;
 		const response = formatRequest(state, request);

@@ -71,9 +71,9 @@ export function createHubEvents(
 			const states = new Map(library.titles.map((title) => [title, serializeState(title)]));
 			await next();
 			// Lidarr's editor route announces nothing.
-			const isSilent = req.method === "PUT" && req.path.endsWith("/artist/editor");
+			const skipsAnnouncement = req.method === "PUT" && req.path.endsWith("/artist/editor");
 			for (const title of library.titles) {
-				if (!isSilent && states.get(title) !== serializeState(title)) announceTitle(title);
+				if (!skipsAnnouncement && states.get(title) !== serializeState(title)) announceTitle(title);
 				states.delete(title);
 			}
 			for (const { id } of states.keys())

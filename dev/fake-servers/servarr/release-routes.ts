@@ -9,7 +9,7 @@ import { LANGUAGES, serializeQuality } from "./resources";
 
 const FRENCH = [{ id: 2, name: "French" }];
 
-/** By release name: the title to which the manager maps a release instead of the searched one. */
+/** Keyed by release name. Each value is the title to which the manager maps a release instead of the searched one. */
 export type ReleaseMappings = Map<string, FakeTitle>;
 
 export function createReleaseRoutes(

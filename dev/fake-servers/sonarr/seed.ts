@@ -63,7 +63,7 @@ function createEpisodes({ title, year, tvdbId }: CatalogTitle): ItemSeed[] {
 }
 
 /** `S02E07` for one episode, and `S02` for several. */
-export function formatEpisodeCode(items: FakeItem[]): string {
+function formatEpisodeCode(items: FakeItem[]): string {
 	const padNumber = (value = 0) => `${value}`.padStart(2, "0");
 	return `S${padNumber(items[0]?.seasonNumber)}${items.length === 1 ? `E${padNumber(items[0]?.number)}` : ""}`;
 }

@@ -9,7 +9,7 @@ import {
 } from "../download-records";
 import type { DownloadStore, FakeDownload } from "../download-store";
 
-export const PRIORITIES = { very_low: -1, low: -1, normal: 0, high: 1, very_high: 1 };
+const PRIORITIES = { very_low: -1, low: -1, normal: 0, high: 1, very_high: 1 };
 
 const MISSING_FILES_MESSAGE =
 	'No data found! Ensure your drives are connected or use "Set Location".';

@@ -108,7 +108,7 @@ export class ContractContext {
 	async addFixture(fixture: TorrentFixture | UsenetFixture, expected: object): Promise<Download> {
 		const name = this.createName();
 		await this.target.addFixture(name, fixture);
-		// NZBGet's client notices a job that it never saw in the queue only after a minute; a new one at once.
+		// A new client reads NZBGet's history at once. The old one would wait for `HISTORY_INTERVAL_MS`.
 		this.client = createDownloadClient(this.type, this.target.createConnection());
 		return this.waitForDownload(name, expected, FIRST_TRANSFER_TIMEOUT_MS);
 	}

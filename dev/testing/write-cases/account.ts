@@ -158,7 +158,7 @@ export const DEVICE_WRITE_CASES: DeviceWriteCase[] = [
 			readValue: ({ store }) => store.get(accountAtom) !== null,
 			before: true,
 			after: false,
-			// The account leaves the screen first, so that a locked secure store cannot keep it shown.
+			// `accountAtom` is cleared before the token, so a locked secure store still signs the device out.
 			afterRefusal: false,
 		}),
 	},

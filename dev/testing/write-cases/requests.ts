@@ -51,7 +51,7 @@ function createDecisionCase(
 			const { request, observed } = await observeRequest(context, before, (row) => row?.status);
 			const sendAction = (sentAction: RequestAction) =>
 				runWrite(context.runtime, decideRequestWrite, { request, title: "", action: sentAction });
-			// The first decision stands, because the second finds the request decided.
+			// The second write is rejected, because the request is no longer pending.
 			const secondTap = { send: () => sendAction(secondAction), after };
 			return { send: () => sendAction(action), observed, before, after, secondTap };
 		},

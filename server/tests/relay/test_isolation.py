@@ -8,7 +8,7 @@ from tests.support.webhooks import create_grab
 
 
 @pytest.fixture
-async def quiet_hook_path(client, sign_in, providers):
+async def other_account_hook_path(client, sign_in, providers):
     """The webhook path of a second subscriber, whose device uses FCM."""
     user = await sign_in("kim@example.com")
     await submit_purchase(client, user, providers.create_purchase("apple", user.uid))
@@ -17,7 +17,7 @@ async def quiet_hook_path(client, sign_in, providers):
 
 
 async def test_an_account_whose_webhooks_are_blocked_leaves_connections_for_others(
-    client, subscriber, post_webhook, quiet_hook_path, engine, run_sql
+    client, subscriber, post_webhook, other_account_hook_path, engine, run_sql
 ):
     async with engine.begin() as connection:
         await connection.exec_driver_sql(
@@ -30,7 +30,7 @@ async def test_an_account_whose_webhooks_are_blocked_leaves_connections_for_othe
         """
         await wait_until(lambda: run_sql(waiting_query))
 
-        response = await client.post(quiet_hook_path, json=create_grab())
+        response = await client.post(other_account_hook_path, json=create_grab())
         waiting_count = len(await run_sql(waiting_query))
     await flood
 

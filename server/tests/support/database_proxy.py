@@ -14,7 +14,7 @@ class DatabaseProxy:
         self.target = make_url(database_url)
         self.port = 0
         self.writers = []
-        self.silenced_writers = set()
+        self.dropped_writers = set()
 
     @property
     def url(self):
@@ -31,7 +31,7 @@ class DatabaseProxy:
 
     def drop_connections_silently(self):
         """Discard the data of the open connections without closing them, as in a failover."""
-        self.silenced_writers.update(self.writers)
+        self.dropped_writers.update(self.writers)
 
     def connect_to_target(self):
         port = self.target.port or 5432
@@ -51,7 +51,7 @@ class DatabaseProxy:
     async def copy_stream(self, reader, writer):
         with suppress(ConnectionError):
             while chunk := await reader.read(65536):
-                if writer not in self.silenced_writers:
+                if writer not in self.dropped_writers:
                     writer.write(chunk)
-        if writer not in self.silenced_writers:
+        if writer not in self.dropped_writers:
             writer.close()

@@ -22,7 +22,7 @@ function countAddressMatches(baseUrl: string, manager: Unverified<ManagerSetting
 
 /**
  * The API key in Bazarr's settings identifies the manager. The address is often a container name, so
- * it only decides between managers that share a key. If they still tie, none is selected.
+ * it only distinguishes managers that share a key. If they still tie, none is selected.
  */
 export function findServedManager(
 	settings: Unverified<SettingsWire>,

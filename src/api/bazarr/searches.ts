@@ -102,7 +102,7 @@ export function createSearchOperations(
 				.sort((left, right) => right.scorePercent - left.scorePercent);
 		},
 
-		// The history decides, because a download can replace a subtitle of a language that is present.
+		// A new history record confirms the download. The language list cannot, because the language can already be present.
 		async downloadCandidate(target, candidate) {
 			const { resource, ids } = describeTarget(target);
 			const earlierCount = await countManualDownloads(target);

@@ -8,7 +8,7 @@ export type ChangeHandlers = {
 	/** Changes are delivered from now on. Earlier ones are not replayed. */
 	onConnect(): void;
 	onChange(change: ManagerChange): void;
-	/** The connection was refused, was closed or fell silent. It is called at most once. */
+	/** The connection was refused, was closed or exceeded its idle timeout. It is called at most once. */
 	onDisconnect(): void;
 };
 

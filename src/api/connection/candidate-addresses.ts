@@ -14,7 +14,7 @@ function removeDuplicates(addresses: (string | null | undefined | false)[]): str
 	return [...new Set(addresses.flatMap((address) => (address && readAddress(address)) || []))];
 }
 
-/** The usual addresses of `type` on the server of `known`, the likeliest first. */
+/** The usual addresses of `type` on the server of `known`, the most probable first. */
 export function listUsualAddresses(
 	{ instance, address }: KnownService,
 	type: ServiceType,
@@ -28,7 +28,7 @@ export function listUsualAddresses(
 	]);
 }
 
-/** The addresses at which this device may reach a service that `known` names, the likeliest first. */
+/** The addresses at which this device may reach a service that `known` names, the most probable first. */
 export function listReferenceAddresses(known: KnownService, reference: ServiceReference): string[] {
 	const target = new URL(reference.address);
 	const server = new URL(known.address);
@@ -36,7 +36,7 @@ export function listReferenceAddresses(known: KnownService, reference: ServiceRe
 	const usualAddresses = listUsualAddresses(known, reference.type);
 	const onServer = (port: string | number) =>
 		`${target.protocol}//${server.hostname}:${port}${target.pathname}`;
-	// Away from home, a proxy's address can stand for a service that the settings name by its LAN address.
+	// Outside the LAN, the proxy of `known` can also serve a service that the settings name by its LAN address.
 	if (!isInternal)
 		return removeDuplicates([reference.address, reference.externalAddress, usualAddresses[0]]);
 
@@ -60,8 +60,8 @@ export function isOnKnownServer(known: KnownService, type: ServiceType, address:
 	return listUsualAddresses(known, type).some((usual) => new URL(usual).hostname === hostname);
 }
 
-/** The away address of the service at `address`, formed like that of `instance`. Null when that has none. */
-export function deriveAwayAddress(
+/** The `fallbackUrl` of the service at `address`, formed like that of `instance`. Null when `instance` has none. */
+export function deriveFallbackUrl(
 	instance: Instance,
 	type: ServiceType,
 	address: string,

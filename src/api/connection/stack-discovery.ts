@@ -147,14 +147,14 @@ export async function discoverStack(
 
 	for (const { source, reference, addresses, results } of await Promise.all(namedServices)) {
 		const { type, name, credentials } = reference;
-		// With a key of its own it is a further instance. Without one it is the instance at its likeliest address.
-		const likeliestAddress = results[0]?.address ?? addresses[0] ?? reference.address;
-		if (!credentials.apiKey && isTaken(likeliestAddress)) continue;
+		// A reference without an API key is skipped when an instance already has its most probable address.
+		const mostProbableAddress = results[0]?.address ?? addresses[0] ?? reference.address;
+		if (!credentials.apiKey && isTaken(mostProbableAddress)) continue;
 		const result = results.find(({ address }) => !isTaken(address));
 		// Without a key or an address to compare, a saved instance of the type is taken to be this service.
 		if (!result && !credentials.apiKey && savedInstances.some((saved) => saved.type === type))
 			continue;
-		const address = result?.address ?? likeliestAddress;
+		const address = result?.address ?? mostProbableAddress;
 		const id = `${type} ${result?.address ?? reference.address}`;
 		candidates.push({
 			id,

@@ -19,7 +19,7 @@ type GetClient = (address: string) => ServiceClient | Promise<ServiceClient>;
 type StatusSteps = { selectAddress(signal: AbortSignal): Promise<string>; getClient: GetClient };
 
 /** When the status request to `baseUrl` is still pending after this time, `fallbackUrl` gets one too. */
-export const FALLBACK_DELAY_MS = 4000;
+const FALLBACK_DELAY_MS = 4000;
 
 async function requestSelectedStatus(
 	{ transport, network }: NetworkDependencies,
@@ -74,7 +74,7 @@ async function rejectFailedStatus(request: Promise<StatusResult>): Promise<Statu
 }
 
 /**
- * The one procedure behind the status check and Test. It ends within `timeoutMs` and never rejects.
+ * The status check and Test both call this. It ends within `timeoutMs` and never rejects.
  * When `baseUrl` passes its probe but its API hangs or fails, the result is that of `fallbackUrl`.
  */
 export async function requestStatus(

@@ -97,7 +97,7 @@ function readTrackerState(torrent: TorrentRecord): Pick<Tracker, "status" | "mes
 }
 
 /** Deluge reports one status: that of the tracker in use, or of the first when none works. */
-export function mapTrackers(torrent: TorrentRecord): Tracker[] {
+function mapTrackers(torrent: TorrentRecord): Tracker[] {
 	const urls = readObjects<TrackerWire>(torrent.trackers).map(({ url }) => url);
 	const currentUrl = urls.includes(torrent.tracker) ? torrent.tracker : urls[0];
 	const state = readTrackerState(torrent);

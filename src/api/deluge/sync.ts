@@ -20,7 +20,7 @@ type ActiveReader = {
 	readDownloads(ids: string[]): Promise<Download[]>;
 };
 
-/** Whether `torrent` can change without a change of the state counts. */
+/** Whether the fields of `torrent` can change while the number of torrents in each state stays the same. */
 function canChange(torrent: TorrentRecord): boolean {
 	const isUploading = readNumber(torrent.upload_payload_rate) > 0;
 	const awaitsAnnounce =

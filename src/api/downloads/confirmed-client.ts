@@ -84,7 +84,7 @@ export function confirmWrites(
 		};
 	}
 
-	/** For a command that leaves no lasting trace: it is refused when it applies to none of `ids`. */
+	/** For a command whose effect cannot be read back. It throws when the command applies to none of `ids`. */
 	function requireAny(
 		send: Command<[]>,
 		isApplicable: (download: Download) => boolean,

@@ -114,11 +114,11 @@ describe("response body", () => {
 		["in a browser", true],
 		["on a phone", false],
 	])("is refused %s as soon as it streams past the limit", async (_label, isBrowser) => {
-		const endlessBody = new ReadableStream({
+		const infiniteBody = new ReadableStream({
 			pull: (stream) => stream.enqueue(new Uint8Array(64)),
 		});
 		await expect(
-			sendForResponse(new Response(endlessBody), isBrowser, { maxResponseBytes: 1000 }),
+			sendForResponse(new Response(infiniteBody), isBrowser, { maxResponseBytes: 1000 }),
 		).rejects.toMatchObject({ kind: "response_too_large" });
 	});
 

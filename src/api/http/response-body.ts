@@ -1,7 +1,7 @@
 import type { TransportResponse } from "~/platform/transport/types";
 import { ServiceError } from "./service-error";
 
-/** For a body that is held whole, which a library never is. qBittorrent lists about 40,000 torrents in it. */
+/** The limit of a buffered body, which fits about 40,000 of qBittorrent's torrents. A library is streamed instead. */
 export const MAX_RESPONSE_BYTES = 64_000_000;
 
 /** Throws `response_too_large` as soon as the declared or the received length exceeds `maxLength`. */

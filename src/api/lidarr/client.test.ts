@@ -23,7 +23,8 @@ test("lists an album's tracks with their files", async () => {
 test("numbers the tracks of several discs by disc", async () => {
 	fakes.stack.setFault("lidarr", overrideFirstRecord("/track?", { mediumNumber: 2 }));
 	const tracks = await connectLidarr().client.listParts(1, 1);
-	expect([tracks[0]?.number, tracks.at(-1)?.number]).toEqual(["1-2", "2-1"]);
+	expect(tracks[0]?.number).toBe("1-2");
+	expect(tracks.at(-1)?.number).toBe("2-1");
 });
 
 test("keeps the extension of a PNG poster", async () => {

@@ -1,8 +1,8 @@
+import pLimit from "p-limit";
 import type { DownloadList } from "~/models/queue/download";
 import type { AddOptions, AddOutcome, DownloadSource } from "~/models/queue/download-source";
 import { readMessage } from "../downloads/fields";
 import { pollResult, SLOW_EFFECT_TIMEOUT_MS } from "../downloads/polling";
-import { createSerialQueue } from "../downloads/serial-queue";
 import { readNumber, readString } from "../http/decode";
 import type { RequestOptions } from "../http/http-client";
 import { encodeMultipart } from "../http/multipart";
@@ -52,7 +52,7 @@ export function createTorrentAdder(
 	api: QbittorrentApi,
 	listDownloads: () => Promise<DownloadList>,
 ): (source: DownloadSource, options: AddOptions) => Promise<AddOutcome> {
-	const enqueue = createSerialQueue();
+	const runExclusive = pLimit(1);
 
 	async function addTorrent(source: DownloadSource, options: AddOptions): Promise<AddOutcome> {
 		const knownIds = new Set((await listDownloads()).downloads.map(({ id }) => id));
@@ -81,5 +81,5 @@ export function createTorrentAdder(
 		);
 	}
 
-	return (source, options) => enqueue(() => addTorrent(source, options));
+	return (source, options) => runExclusive(() => addTorrent(source, options));
 }

@@ -70,7 +70,7 @@ export class TrackerInspector {
 	private listDueHashes(): string[] {
 		const now = readClock();
 		const hashesByUnknownUrl = new Map<string, string>();
-		const suspectHashes: string[] = [];
+		const hashesWithoutTracker: string[] = [];
 		const otherHashes: string[] = [];
 		for (const [hash, torrent] of this.torrents) {
 			const url = getUrlOfUnflagged(torrent);
@@ -78,11 +78,11 @@ export class TrackerInspector {
 			const inspection = this.inspections.get(hash);
 			if (inspection && getElapsedMs(inspection.time, now) < inspection.intervalMs) continue;
 			if (isRunning(torrent) && mayHaveFailed(torrent))
-				(torrent.tracker ? otherHashes : suspectHashes).push(hash);
+				(torrent.tracker ? otherHashes : hashesWithoutTracker).push(hash);
 		}
 		// An unknown private flag means version 4, which has no batch request.
 		if (hashesByUnknownUrl.size > 0) this.limits = SINGLE_LIMITS;
-		return [...new Set([...hashesByUnknownUrl.values(), ...suspectHashes, ...otherHashes])];
+		return [...new Set([...hashesByUnknownUrl.values(), ...hashesWithoutTracker, ...otherHashes])];
 	}
 
 	private async requestTrackers(dueHashes: string[]): Promise<[hash: string, rows: TrackerRows][]> {

@@ -1,5 +1,5 @@
 import type { OpenSocket } from "~/platform/socket/types";
-import { connectHub, SILENCE_TIMEOUT_MS } from "./signalr";
+import { connectHub, IDLE_TIMEOUT_MS } from "./signalr";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -28,16 +28,16 @@ test.each(['{"error":"Handshake was canceled."}', '{"type":7}'])("disconnects on
 
 test("closes a connection that has fallen silent", () => {
 	const { socket, onDisconnect } = connect();
-	jest.advanceTimersByTime(SILENCE_TIMEOUT_MS);
+	jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
 	expect(socket.close).toHaveBeenCalled();
 	expect(onDisconnect).toHaveBeenCalledTimes(1);
 });
 
 test("stays connected while pings arrive", () => {
 	const { receive, onDisconnect } = connect();
-	jest.advanceTimersByTime(SILENCE_TIMEOUT_MS - 1);
+	jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
 	receive('{"type":6}\x1e');
-	jest.advanceTimersByTime(SILENCE_TIMEOUT_MS - 1);
+	jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
 	expect(onDisconnect).not.toHaveBeenCalled();
 });
 
@@ -45,7 +45,7 @@ test("calls no handler after it was closed", () => {
 	const { receive, closeHub, onInvocation, onDisconnect } = connect();
 	closeHub();
 	receive('{"type":1,"arguments":["a"]}\x1e');
-	jest.advanceTimersByTime(SILENCE_TIMEOUT_MS);
+	jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
 	expect(onInvocation).not.toHaveBeenCalled();
 	expect(onDisconnect).not.toHaveBeenCalled();
 });

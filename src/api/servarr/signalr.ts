@@ -8,8 +8,8 @@ export const RECORD_TYPES = { invocation: 1, ping: 6, close: 7 } as const;
 
 const HANDSHAKE = JSON.stringify({ protocol: "json", version: 1 }) + RECORD_SEPARATOR;
 
-/** The hub pings every 15 s. The client sends no ping, because the hub would then expect them too. */
-export const SILENCE_TIMEOUT_MS = 40_000;
+/** The hub pings every 15 s. The client sends none, because its first ping would start the hub's own timeout. */
+export const IDLE_TIMEOUT_MS = 40_000;
 
 type HubHandlers = {
 	onConnect(): void;
@@ -38,11 +38,11 @@ export function connectHub(
 	handlers: HubHandlers,
 ): () => void {
 	let isClosed = false;
-	let silenceTimer = setTimeout(disconnect, SILENCE_TIMEOUT_MS);
+	let idleTimer = setTimeout(disconnect, IDLE_TIMEOUT_MS);
 
 	function closeSocket(): void {
 		isClosed = true;
-		clearTimeout(silenceTimer);
+		clearTimeout(idleTimer);
 		socket.close();
 	}
 
@@ -54,8 +54,8 @@ export function connectHub(
 
 	function handleRecord({ type, error, arguments: values }: Unverified<HubRecordWire>): void {
 		if (isClosed) return;
-		clearTimeout(silenceTimer);
-		silenceTimer = setTimeout(disconnect, SILENCE_TIMEOUT_MS);
+		clearTimeout(idleTimer);
+		idleTimer = setTimeout(disconnect, IDLE_TIMEOUT_MS);
 		if (type === RECORD_TYPES.close || error !== undefined) disconnect();
 		else if (type === RECORD_TYPES.invocation) handlers.onInvocation(readArray(values)[0]);
 		// Only the answer to the handshake has no `type`.

@@ -8,7 +8,7 @@ export function toMegabits(kilobits: number): number {
 	return Math.round(kilobits / 1000);
 }
 
-/** An instance's most important figure. Undefined while a manager's library is loading. */
+/** An instance's main metric. Undefined while a manager's library is loading. */
 export function getMainMetric(type: ServiceType, metrics: InstanceMetrics): Quantity | undefined {
 	switch (metrics.capability) {
 		case "library": {

@@ -14,7 +14,7 @@ import { TitleThumbnail } from "./title-heading";
 function listConsequences(plan: FileDeletionPlan, name: string): Consequence[] {
 	const { files, settings, redownload, title } = plan;
 	const [firstFile] = files;
-	if (!firstFile) return [{ kind: "note", title: t("files.delete.alreadyGone") }];
+	if (!firstFile) return [{ kind: "note", title: t("files.delete.alreadyDeleted") }];
 	const count = files.length;
 	const consequences = [describeDeletedFiles(files)];
 	if (count === 1 && firstFile.parts.length > 1) {

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
+import { useIsMounted } from "~/hooks/use-is-mounted";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { Instance } from "~/models/instances/instance";
 import type { DownloadProtocol } from "~/models/library/release";
@@ -55,25 +56,13 @@ function getProtocol({ type }: Instance): DownloadProtocol {
 	return SERVICES[type].protocol ?? "torrent";
 }
 
-/** Closes the sheet only while it is still the open one. */
-function useCloseWhileMounted(): () => void {
-	const { closeSheet } = useSheet();
-	const isMounted = useRef(true);
-	useEffect(() => {
-		isMounted.current = true;
-		return () => {
-			isMounted.current = false;
-		};
-	}, []);
-	return () => isMounted.current && closeSheet();
-}
-
 type AddDownloadSheetProps = { clients: [Instance, ...Instance[]]; initialFile?: DraftFile };
 
 /** A magnet link or a file limits the choice among `clients` to those of its protocol. */
 export function AddDownloadSheet({ clients, initialFile }: AddDownloadSheetProps) {
 	const { t } = useTranslation();
-	const closeSheet = useCloseWhileMounted();
+	const { closeSheet } = useSheet();
+	const isMounted = useIsMounted();
 	const { send, isPending } = useWrite(addDownloadsWrite);
 	const protocols = [...new Set(clients.map(getProtocol))];
 	const draft = useSourceDraft(protocols, initialFile);
@@ -104,7 +93,7 @@ export function AddDownloadSheet({ clients, initialFile }: AddDownloadSheetProps
 			);
 		if (values.includes("duplicate"))
 			draft.setError(sources.length > 1 ? "some_duplicates" : "duplicate");
-		if (remainingSources.length === 0) closeSheet();
+		if (remainingSources.length === 0 && isMounted()) closeSheet();
 	}
 
 	return (

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatReleaseName } from "~/i18n/format";
+import { getCommonValue } from "~/models/common-value";
 import type { Download, DownloadPriority } from "~/models/queue/download";
 import type { DownloadChange } from "~/models/queue/download-change";
 import { parseTags } from "~/models/queue/download-input";
@@ -30,11 +31,6 @@ export type ChangeSheetProps = {
 
 export function listClientIds(downloads: Download[]): string[] {
 	return [...new Set(downloads.map(({ instanceId }) => instanceId))];
-}
-
-/** The value that all `values` have, or undefined when they differ. */
-function getCommonValue<Value>(values: Value[]): Value | undefined {
-	return new Set(values).size === 1 ? values[0] : undefined;
 }
 
 export function useDownloadChange({ downloads, onSend }: ChangeSheetProps) {

@@ -45,7 +45,7 @@ function listViews(instances: Instance[]): QueueView[] {
 }
 
 /** `selectedKeys` is null outside selection mode. */
-function useSelection() {
+function useSelectedKeys() {
 	const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string> | null>(null);
 	const toggleKey = useCallback((key: string) => {
 		setSelectedKeys((current) => {
@@ -86,7 +86,7 @@ export function QueueList({
 	const [chosenView, setChosenView] = useState(initialView);
 	const [chosenFilter, setFilter] = useState({ ...EMPTY_QUEUE_FILTER, ...initialFilter });
 	const [status, setStatus] = useState<StatusFilter | null>(null);
-	const { selectedKeys, setSelectedKeys, toggleKey } = useSelection();
+	const { selectedKeys, setSelectedKeys, toggleKey } = useSelectedKeys();
 
 	const instances = states.map(({ instance }) => instance);
 	const views = listViews(instances);

@@ -53,7 +53,7 @@ function describeRemainingRatio(remainingRatio: number): string {
 	return t("seeding.goal.ratioAmount", { ratio: formatRatio(hundredths / 100) });
 }
 
-/** Rounded up to the smallest unit that `formatDuration` shows, so that it never promises an early end. */
+/** Rounded up to the smallest unit that `formatDuration` shows, so that it never understates the remaining time. */
 function formatRemainingTime(seconds: number): string {
 	const unitSeconds = (seconds > DAY_SECONDS ? HOUR_MS : MINUTE_MS) / 1000;
 	return formatDuration(Math.ceil(seconds / unitSeconds) * unitSeconds);
@@ -68,10 +68,10 @@ export function describeRemainder(goal: MeasuredGoal): string {
 	);
 }
 
-/** Where either value is enough, it names only the time, which passes without any peer. */
+/** When either value meets the goal, it names only the seed time, because the ratio depends on peers. */
 function describeShortRemainder(goal: MeasuredGoal): string {
-	const isTimeEnough = goal.remainingSeconds > 0 && !goal.target.requiresBoth;
-	const remainder = describeRemainder(isTimeEnough ? { ...goal, remainingRatio: 0 } : goal);
+	const canMeetGoalByTime = goal.remainingSeconds > 0 && !goal.target.requiresBoth;
+	const remainder = describeRemainder(canMeetGoalByTime ? { ...goal, remainingRatio: 0 } : goal);
 	return t("seeding.goal.remaining", { remainder });
 }
 

@@ -23,7 +23,7 @@ function getSpeedStatus(
 	if (staleIds.size === states.length) return "cached";
 	if (downloadingCount > 0) return "downloading";
 	if (canResumeAll || clients.some(({ transfer }) => transfer.isPaused)) return "paused";
-	// "Idle" speaks for every instance, so it needs a successful read of each.
+	// "Idle" states that no instance is downloading, so it needs a successful read of each.
 	return staleIds.size > 0 || isAnyInstancePending(states) ? "incomplete" : "idle";
 }
 

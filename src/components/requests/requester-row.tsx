@@ -5,9 +5,6 @@ import { SelectRow } from "~/primitives/select-row";
 import { getRequestersQuery } from "~/queries/requests/requests";
 import { useRuntime } from "~/runtime/app-runtime";
 
-/** The user as whom Seerr's API key acts. */
-export const ADMINISTRATOR_ID = 1;
-
 type RequesterRowProps = { instanceId: string; userId: number; onSelect(userId: number): void };
 
 /** Chooses the user for whom a new request is made. */

@@ -82,7 +82,8 @@ test.each([
 	[6, "2026-12-26", "2027-02-05"],
 ])("fills whole weeks that start on weekday %d", (firstWeekday, firstDay, lastDay) => {
 	const days = listMonthWeeks("2027-01", firstWeekday).flat();
-	expect([days[0], days.at(-1)]).toEqual([firstDay, lastDay]);
+	expect(days[0]).toBe(firstDay);
+	expect(days.at(-1)).toBe(lastDay);
 });
 
 test("orders a day by time, with all-day entries last", () => {

@@ -8,7 +8,7 @@ import { removeRepeatedIndexerWarnings } from "./indexer-warnings";
 import type { Instance } from "./instance";
 
 const LOW_SPACE_FRACTION = 0.05;
-/** A large array that is 95% full still has room for a long time. */
+/** A disk with this much free space is never nearly full, whatever its free percentage. */
 const AMPLE_SPACE_BYTES = 200e9;
 const LOW_SPACE_BYTES_OF_UNKNOWN_TOTAL = 10e9;
 /** A dismissed disk is shown again when its free space crosses a multiple of this. */

@@ -15,7 +15,7 @@ const INACTIVE_STATES: DownloadState[] = ["paused", "queued", "completed", "fail
 
 const titleCountsCache = new WeakMap<Title[], TitleCounts>();
 
-/** Cached per list, because the dashboard renders on every poll and a library can have 40,000 titles. */
+/** Cached per list, because the dashboard calls it on every poll and a library can have 40,000 titles. */
 export function countTitles(titles: Title[]): TitleCounts {
 	const counts = titleCountsCache.get(titles) ?? {
 		titleCount: titles.length,

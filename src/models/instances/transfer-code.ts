@@ -6,7 +6,7 @@ export const CODE_LENGTH = 20;
 
 const CODE_PATTERN = new RegExp(`^[${ALPHABET}]{${CODE_LENGTH}}$`);
 
-/** `randomBytes` has `CODE_LENGTH` elements. The alphabet's size divides 256, so no character is likelier. */
+/** `randomBytes` has `CODE_LENGTH` elements. The alphabet's size divides 256, so all characters are equally probable. */
 export function createTransferCode(randomBytes: Uint8Array): string {
 	return Array.from(randomBytes, (byte) => ALPHABET[byte % ALPHABET.length]).join("");
 }

@@ -62,7 +62,7 @@ function matchesFilter(title: Title, filter: LibraryFilter): boolean {
 	);
 }
 
-/** The copies that a tile stands for under `filter`, and that its actions affect. */
+/** The copies of an entry that pass `filter`. Its tile shows these, and its actions affect only these. */
 export function listMatchingCopies({ copies }: LibraryEntry, filter: LibraryFilter): Title[] {
 	return copies.filter((title) => matchesFilter(title, filter));
 }

@@ -5,7 +5,7 @@ export const MAX_LIBRARY_AGE_MS = DAY_MS;
 
 /**
  * A list of fewer titles is under 1 MB on the wire, at about 650 compressed bytes a title. The count
- * stands in for the size, which no platform reports for a compressed response.
+ * approximates the size, which no platform reports for a compressed response.
  */
 const MIN_LARGE_LIBRARY_TITLE_COUNT = 1_500;
 

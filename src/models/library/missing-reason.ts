@@ -87,7 +87,7 @@ function getHistoryReason(item: BacklogItem, record: HistoryRecord): MissingReas
 	if (event === "failed") return { type: "downloadFailed", at, message };
 	if (item.lastSearchAt !== null && Date.parse(item.lastSearchAt) > Date.parse(at)) return null;
 	if (event === "grabbed") return { type: "downloadRemoved", at };
-	// The search that produced the present file did grab a release.
+	// The last search can have produced the present file, so its result is not reported as "nothing grabbed".
 	if (item.hasFile) return item.lastSearchAt ? { type: "searched", at: item.lastSearchAt } : null;
 	return { type: "fileRemoved", at };
 }

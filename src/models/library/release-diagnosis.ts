@@ -43,7 +43,7 @@ export function classifyRejection(message: string): RejectionCause {
 	return CAUSE_PATTERNS.find(([, pattern]) => pattern.test(message))?.[0] ?? "other";
 }
 
-/** The further rejections of a release for another title say nothing about the searched one. */
+/** For a release of another title, only that rejection counts: its others do not concern the searched title. */
 function listRelevantRejections({ rejections }: Release): string[] {
 	const mismatch = rejections.find((message) => classifyRejection(message) === "otherTitle");
 	return mismatch ? [mismatch] : rejections;

@@ -1,4 +1,3 @@
-import type { Title } from "./title";
 import type { TitleChanges } from "./title-changes";
 import type { TitleSettings } from "./title-metadata";
 
@@ -13,15 +12,6 @@ export type TitleDraft = {
 };
 
 export const EMPTY_DRAFT: TitleDraft = { settings: {}, tagStates: {}, moveFiles: true };
-
-/** Undefined when the titles have different values. */
-export function getCommonValue<Value>(
-	titles: Title[],
-	getValue: (title: Title) => Value | null,
-): Value | undefined {
-	const [value, ...otherValues] = new Set(titles.map(getValue));
-	return otherValues.length === 0 && value !== null ? value : undefined;
-}
 
 /** One entry per request, because a request can either add or remove tags. */
 export function listChanges({ qualityProfileId, settings, tagStates }: TitleDraft): TitleChanges[] {

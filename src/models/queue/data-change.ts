@@ -71,8 +71,8 @@ export function planDataChange(state: DataChangeState, change: DataChange): Data
 	const limitAction = hasLimit ? state.shareLimitAction : null;
 	const isReached = isLimitReached(download, limits);
 	const deletesData = limitAction === "remove_with_data";
-	const harmsData = movesData || deletesData;
-	const brokenTorrents = (harmsData ? state.crossSeeds : []).map((crossSeed) => ({
+	const movesOrDeletesData = movesData || deletesData;
+	const brokenTorrents = (movesOrDeletesData ? state.crossSeeds : []).map((crossSeed) => ({
 		download: crossSeed.download,
 		debt: findSeedingDebt(crossSeed.download, trackerRules),
 	}));
@@ -81,7 +81,7 @@ export function planDataChange(state: DataChangeState, change: DataChange): Data
 	);
 	const debt =
 		isReached && limitAction !== "continue" ? findRuleDebt(download, trackerRules) : null;
-	const uncheckedClientIds = harmsData ? state.uncheckedClientIds : [];
+	const uncheckedClientIds = movesOrDeletesData ? state.uncheckedClientIds : [];
 	return {
 		download,
 		change,

@@ -1,7 +1,7 @@
 import type { Download, DownloadPriority } from "./download";
 import type { DownloadDetail, FilePriority, QueueMove, SpeedLimits } from "./download-detail";
 
-/** A change that harms no data. `file_priority` and `password` apply to one download at a time. */
+/** A change that neither moves nor deletes files. `file_priority` and `password` apply to one download at a time. */
 export type DownloadChange =
 	| { type: "category"; category: string | null }
 	| { type: "tags"; add: string[]; remove: string[] }

@@ -2,7 +2,7 @@ import type { DownloadProtocol } from "~/models/library/release";
 import type { ImageLocation, Title, TitleKind, TitleScope } from "~/models/library/title";
 import type { DownloadState } from "./download";
 
-/** A download with more episodes than this is replaced by a search for its seasons. */
+/** The replacement search of a download with more episodes than this searches by season instead of by episode. */
 const MAX_SEARCHED_EPISODE_COUNT = 2;
 
 /** The episodes or albums that a download or a history record covers. */

@@ -133,7 +133,7 @@ function findCandidates(lists: DownloadList[], items: ManagedItem[]): Map<Downlo
 	return itemsByDownload;
 }
 
-/** Joins an item and a download only when each is the other's only match: removal acts on both. */
+/** Joins an item and a download only when the match is one-to-one, because removing the row removes both. */
 export function joinQueue(
 	lists: DownloadList[],
 	items: ManagedItem[],

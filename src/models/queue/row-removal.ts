@@ -91,7 +91,7 @@ function getEffect(target: RemovalTarget, choices: RemovalChoices): RemovalEffec
 }
 
 /**
- * The client goes first, so that its failure leaves the manager tracking the download. The manager
+ * The request to the client is sent first, so that its failure leaves the manager tracking the download. The manager
  * removes the download itself only when no connected client can give the chosen effect.
  */
 export function planRowRemoval(target: RemovalTarget, choices: RemovalChoices): RowRemoval {

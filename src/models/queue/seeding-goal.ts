@@ -23,7 +23,7 @@ export type MeasuredGoal = {
 	remainingSeconds: number;
 };
 
-/** Without a target, a public torrent has no goal (`none`), and any other an `unknown` one. */
+/** Without a target, a public torrent has no goal (`none`), and any other torrent has the goal `unknown`. */
 export type SeedingGoal = MeasuredGoal | { status: "none" } | { status: "unknown" };
 
 function toTargetValue(limit: ShareLimit): number | null {

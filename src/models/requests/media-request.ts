@@ -10,6 +10,9 @@ export const REQUEST_FILTERS = ["pending", "approved", "failed", "all"] as const
 
 export type RequestFilter = (typeof REQUEST_FILTERS)[number];
 
+/** The id of the user as whom Seerr's API key acts. */
+export const ADMINISTRATOR_ID = 1;
+
 /** `requesterId` is null for the requests of everyone. */
 export type RequestSelection = { filter: RequestFilter; requesterId: number | null };
 

@@ -40,13 +40,13 @@ export function AboutPage() {
 						{t("about.version", { version: device.appVersion })}
 					</Text>
 				</View>
-				<RowGroup title={t("about.stance.title")}>
+				<RowGroup title={t("about.principles.title")}>
 					{STANCE_POINTS.map(({ key, icon }) => (
 						<Row
 							key={key}
 							icon={icon}
-							title={t(`about.stance.${key}.title`)}
-							subtitle={t(`about.stance.${key}.message`)}
+							title={t(`about.principles.${key}.title`)}
+							subtitle={t(`about.principles.${key}.message`)}
 						/>
 					))}
 				</RowGroup>

@@ -21,7 +21,7 @@ function SingleHostScan(props: ScanSheetProps) {
 		const hostname = parseHostname(text);
 		setError(hostname ? undefined : t("instances.scan.host.error"));
 		if (!hostname) return;
-		// The results appear where the keyboard is.
+		// The keyboard would cover the results.
 		Keyboard.dismiss();
 		setRequest({ id: (request?.id ?? 0) + 1, hosts: [hostname] });
 	}

@@ -84,7 +84,7 @@ export function useInstanceForm(instanceId: string | undefined, initialDraft: In
 
 	usePermissionRetry(isPermissionDenied(testOutcome?.result), startTest);
 
-	/** Stops once for the address of a page, unless a Test has already checked these values. */
+	/** If an address is that of a page, the first Save offers its base address instead. Tested values skip this search. */
 	function startSave(): void {
 		handleSubmit(async (values) => {
 			Keyboard.dismiss();

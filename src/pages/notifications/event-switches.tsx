@@ -12,8 +12,7 @@ import {
 } from "~/primitives/icons";
 import { RowGroup } from "~/primitives/row-group";
 import { SwitchRow } from "~/primitives/switch";
-import { usePendingInputs } from "~/queries/use-pending-inputs";
-import { useWrite } from "~/queries/use-write";
+import { usePendingInputs, useWrite } from "~/queries/use-write";
 import { activeModeAtom, enabledEventsAtom } from "~/state/notifications";
 
 const EVENT_ICONS = {

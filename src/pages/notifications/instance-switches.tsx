@@ -7,8 +7,7 @@ import { listAvailableSources } from "~/notifications/read-events";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Switch } from "~/primitives/switch";
-import { usePendingInputs } from "~/queries/use-pending-inputs";
-import { useWrite } from "~/queries/use-write";
+import { usePendingInputs, useWrite } from "~/queries/use-write";
 import { useEnabledInstances } from "~/state/instances";
 import { activeModeAtom, hasEnabledEventsAtom, mutedInstanceIdsAtom } from "~/state/notifications";
 

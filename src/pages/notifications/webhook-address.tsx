@@ -15,7 +15,7 @@ import {
 	rotateWebhookUrl,
 	rotateWebhookUrlWrite,
 } from "~/queries/account/webhook-writes";
-import { usePendingInputs } from "~/queries/use-pending-inputs";
+import { usePendingInputs } from "~/queries/use-write";
 import { useRuntime } from "~/runtime/app-runtime";
 import { copyWebhookUrl } from "./copy-webhook-url";
 

@@ -125,7 +125,7 @@ test("Activity shows only the chosen event of the linked instance", async () => 
 	expect(screen.queryByText(/^(Grabbed|Imported) · |· Sonarr/)).toBeNull();
 });
 
-test("manual import refuses two files for one film", async () => {
+test("manual import refuses two files for one movie", async () => {
 	await renderApp("/queue?view=problems", { fakes: ["radarr"] });
 	fireEvent.press(await screen.findByText("Salt & Ember"));
 	await pressButton("Review and import");

@@ -22,7 +22,7 @@ type ReleaseGrabs = {
 	requestGrab(release: Release): void;
 };
 
-/** The "Sent" mark comes from the title's history, so it outlasts the screen and decides an unknown outcome. */
+/** The "Sent" mark comes from the title's history, so it persists after the screen closes and resolves an unknown outcome. */
 export function useReleaseGrabs(
 	{ id: instanceId, name }: Instance,
 	scope: TitleScope,

@@ -1,6 +1,6 @@
 import { ValidationError } from "yup";
 import {
-	deriveAwayAddress,
+	deriveFallbackUrl,
 	hasAcceptedCertificate,
 	isOnKnownServer,
 } from "~/api/connection/candidate-addresses";
@@ -68,7 +68,7 @@ export function createEntry(
 			baseUrl,
 			fallbackUrl:
 				isOnSourceServer && sharesAwayHost
-					? deriveAwayAddress(source.instance, type, baseUrl)
+					? deriveFallbackUrl(source.instance, type, baseUrl)
 					: null,
 			allowInsecure: hasAcceptedCertificate(source, baseUrl),
 		},

@@ -19,7 +19,7 @@ function listMetrics({ metadata, groups, sizeBytes }: TitleDetail): Metric[] {
 	}));
 	const [firstGroup] = groups;
 	if (!firstGroup) return metrics;
-	// Specials count only when some are on disk, because most series list many that nobody collects.
+	// Specials count only when some are on disk, because most series list many that users do not download.
 	const countedGroups = groups.filter(
 		({ kind, id, fileCount }) => kind === "album" || id > 0 || fileCount > 0,
 	);

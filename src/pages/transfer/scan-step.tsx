@@ -33,15 +33,17 @@ function PartScanner({ onComplete }: { onComplete(text: string): void }) {
 				{status === "granted" && (
 					<QrCamera onScan={(content) => setScanned((parts) => addScannedPart(parts, content))} />
 				)}
-				{(status === "askable" || status === "blocked") && (
+				{(status === "undetermined" || status === "blocked") && (
 					<>
 						<Icon glyph={CameraScanIcon} size={48} color="secondary" />
 						<Text color="secondary" align="center">
 							{t(`setup.receive.camera.${status}`)}
 						</Text>
 						<Button
-							label={t(status === "askable" ? "setup.receive.camera.allow" : "common.openSettings")}
-							onPress={() => (status === "askable" ? request() : openSettings())}
+							label={t(
+								status === "undetermined" ? "setup.receive.camera.allow" : "common.openSettings",
+							)}
+							onPress={() => (status === "undetermined" ? request() : openSettings())}
 						/>
 					</>
 				)}

@@ -14,7 +14,7 @@ export function useCameraAccess(): CameraAccess {
 	}, [readPermission]);
 	if (!permission) return { status: "pending", request };
 	if (permission.granted) return { status: "granted", request };
-	return { status: permission.canAskAgain ? "askable" : "blocked", request };
+	return { status: permission.canAskAgain ? "undetermined" : "blocked", request };
 }
 
 export const QrCamera: QrCameraComponent = ({ onScan }) => (

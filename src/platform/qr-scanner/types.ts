@@ -2,7 +2,7 @@ import type { ComponentType } from "react";
 
 export type CameraAccess = {
 	/** `blocked` can be changed only in the system's settings. `unsupported` is a platform without a scanner. */
-	status: "pending" | "granted" | "askable" | "blocked" | "unsupported";
+	status: "pending" | "granted" | "undetermined" | "blocked" | "unsupported";
 	request(): void;
 };
 

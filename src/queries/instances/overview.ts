@@ -123,7 +123,7 @@ function useInstanceGroups(
 }
 
 /** The metrics and the condition of each of `instances`. It reads no other instance, and each part loads on its own. */
-export function useInstanceOverviews(instances: Instance[]): InstanceOverviews {
+function useInstanceOverviews(instances: Instance[]): InstanceOverviews {
 	const checks = useAtomValue(checkOutcomesAtom);
 	const { managers, clients, summaryInstances } = useInstanceGroups(instances);
 	const titles = useInstanceQueries(managers, getTitlesQuery);

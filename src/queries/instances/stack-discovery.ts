@@ -92,11 +92,11 @@ export async function findRestOfStack(
 	};
 }
 
-/** An away address that answers as something else is a wrong guess. An unreachable one can work from outside. */
-function removeWrongAwayAddress(draft: InstanceDraft, result: TestResult): InstanceDraft {
-	const isWrong =
+/** Removes a derived `fallbackUrl` whose response fails the test. An unreachable one stays: it can work outside the LAN. */
+function removeInvalidFallbackUrl(draft: InstanceDraft, result: TestResult): InstanceDraft {
+	const isInvalid =
 		result.correction || (result.fallbackFailure && !isUnreachable(result.fallbackFailure));
-	return isWrong ? { ...draft, settings: { ...draft.settings, fallbackUrl: null } } : draft;
+	return isInvalid ? { ...draft, settings: { ...draft.settings, fallbackUrl: null } } : draft;
 }
 
 /** Tests every draft and saves those that pass. Returns the failure of each other one, by its key in `drafts`. */
@@ -108,7 +108,7 @@ export async function connectCandidates(
 	const passedDrafts = await Promise.all(
 		Object.entries(drafts).map(async ([id, draft]) => {
 			const result = await testConnection(runtime.dependencies, draft.settings, draft.secrets);
-			if (!("failure" in result)) return [removeWrongAwayAddress(draft, result)];
+			if (!("failure" in result)) return [removeInvalidFallbackUrl(draft, result)];
 			const detectedType = result.correction?.type;
 			// The text of `login_rejected` is about the checks of a saved instance.
 			const failure: Failure =

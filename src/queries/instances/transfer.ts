@@ -19,7 +19,7 @@ import { instancesAtom } from "~/state/instances";
 import { decodeStoredValue } from "~/state/stored-value";
 import { MAX_INSTANCE_COUNT } from "./instance-changes";
 
-/** Tells damaged text from a wrong code, which decryption alone cannot. It is no protection against tampering. */
+/** The checksum distinguishes damaged text from a wrong code, which decryption alone cannot. It is no protection against tampering. */
 const CHECKSUM_BYTES = 4;
 /** Bounds the memory that decompression can take. */
 const MAX_CONTENT_BYTES = 8_000_000;
@@ -148,7 +148,7 @@ export async function decryptTransfer(
 		const json = strFromU8(inflateSync(compressed, { out: new Uint8Array(MAX_CONTENT_BYTES) }));
 		return { content: CONTENT_SCHEMA.validateSync(JSON.parse(json), { stripUnknown: true }) };
 	} catch {
-		// The content is authentic, so another version of the app wrote what this one cannot read.
+		// Decryption has authenticated the content, so a parse failure means that another app version wrote it.
 		return { rejection: "newer_version" };
 	}
 }

@@ -91,7 +91,7 @@ export const deleteFilesWrite = createPlannedWrite<
 	getSteps: listDeletionSteps,
 	describeSuccess: ({ files }) =>
 		files.length === 0
-			? { tone: "neutral", title: t("files.delete.alreadyGone") }
+			? { tone: "neutral", title: t("files.delete.alreadyDeleted") }
 			: {
 					title: t("files.delete.done", { count: files.length }),
 					message: formatBytes(sumFileSizes(files)),

@@ -70,11 +70,11 @@ async function sendDeletion(
 		return (await manager.deleteTitle(remoteId, { deleteFiles, addExclusion })).warnings;
 	} catch (error) {
 		if (getFailureOutcome(toFailure(error)) === "unknown") throw error;
-		const isGone = await findTitle(manager, remoteId).then(
+		const isAbsent = await findTitle(manager, remoteId).then(
 			(title) => title === null,
 			() => false,
 		);
-		if (isGone) return [];
+		if (isAbsent) return [];
 		throw error;
 	}
 }
@@ -116,7 +116,7 @@ function listDeletionSteps(runtime: AppRuntime, plan: TitleDeletionPlan): WriteS
 /** Managers delete a directory after they have answered, so the text does not say that it is gone. */
 function describeDeletion(plan: TitleDeletionPlan, warningLists: string[][]): WriteMessage {
 	const [firstTitle] = plan.titles;
-	if (!firstTitle) return { tone: "neutral", title: t("title.delete.alreadyGone") };
+	if (!firstTitle) return { tone: "neutral", title: t("title.delete.alreadyDeleted") };
 	const count = plan.titles.length;
 	const title = t("title.delete.done", { count, title: firstTitle.title });
 	const warnings = warningLists.flat();

@@ -18,7 +18,7 @@ export const MANAGER_POLL_INTERVAL_MS = 30_000;
 /** A screen that opens refetches at once, unless another screen has just polled. */
 const QUEUE_STALE_TIME_MS = 2_000;
 
-/** Reads the client without the cache, and forgets what the list shows to be resumed since Pause all. */
+/** Reads the client without the cache, and removes resumed downloads from its Pause all record. */
 export async function readDownloads(
 	runtime: AppRuntime,
 	instanceId: string,

@@ -15,7 +15,7 @@ import type { AppRuntime } from "~/runtime/app-runtime";
 const RECORD_COUNT = 20;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
-export function getRecentImportsQuery(
+function getRecentImportsQuery(
 	runtime: AppRuntime,
 	instanceId: string,
 ): InstanceQuery<Page<HistoryRecord>> {

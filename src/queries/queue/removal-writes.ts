@@ -88,7 +88,7 @@ function createClientSteps(runtime: AppRuntime, plan: RemovalPlan): RemovalStep[
 			updates: createRemovalUpdates(runtime, [...downloads, ...crossSeeds]),
 			async send(client) {
 				await client.removeDownloads(listIds(downloads), { deleteData });
-				// The files of `crossSeeds` have just been deleted with `downloads`.
+				// `deleteData` is false, because the previous request has deleted the files of `crossSeeds`.
 				await client.removeDownloads(listIds(crossSeeds), { deleteData: false });
 				return itemKeys;
 			},

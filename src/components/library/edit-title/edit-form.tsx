@@ -1,14 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
+import { getCommonValue } from "~/models/common-value";
 import type { Instance } from "~/models/instances/instance";
 import type { NamedOption, Title } from "~/models/library/title";
-import {
-	EMPTY_DRAFT,
-	getCommonValue,
-	listChanges,
-	type TitleDraft,
-} from "~/models/library/title-draft";
+import { EMPTY_DRAFT, listChanges, type TitleDraft } from "~/models/library/title-draft";
 import {
 	MINIMUM_AVAILABILITIES,
 	SERIES_TYPES,
@@ -89,7 +85,9 @@ export function EditForm({ instance, titles, settings, options, onSaved }: EditF
 					title={t("title.details.qualityProfile")}
 					options={toSelectOptions(options.qualityProfiles)}
 					selectedValue={
-						draft.qualityProfileId ?? getCommonValue(titles, (title) => title.qualityProfileId) ?? 0
+						draft.qualityProfileId ??
+						getCommonValue(titles.map((title) => title.qualityProfileId)) ??
+						0
 					}
 					onSelect={(qualityProfileId) => updateDraft({ qualityProfileId })}
 				/>

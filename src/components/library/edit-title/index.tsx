@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { InstanceChips, useSelectedInstance } from "~/components/instances/instance-chips";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
+import { useIsMounted } from "~/hooks/use-is-mounted";
 import type { Instance } from "~/models/instances/instance";
 import type { Title } from "~/models/library/title";
 import type { TitleSettings } from "~/models/library/title-metadata";
@@ -37,17 +37,10 @@ function FormLoader({ onSaved, ...form }: FormLoaderProps) {
 	const { closeSheet } = useSheet();
 	const { id, name } = form.instance;
 	const { data: options, error, refetch } = useQuery(getEditOptionsQuery(useRuntime(), id));
-	// A move can take minutes. `closeSheet` would then close whichever sheet the user has opened since.
-	const isMountedRef = useRef(false);
-	useEffect(() => {
-		isMountedRef.current = true;
-		return () => {
-			isMountedRef.current = false;
-		};
-	}, []);
+	const isMounted = useIsMounted();
 
 	function closeAfterSave(): void {
-		if (!isMountedRef.current) return;
+		if (!isMounted()) return;
 		closeSheet();
 		onSaved?.();
 	}

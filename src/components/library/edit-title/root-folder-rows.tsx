@@ -2,11 +2,12 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
 import { formatBytes } from "~/i18n/format";
+import { getCommonValue } from "~/models/common-value";
 import type { Instance } from "~/models/instances/instance";
 import { sumFileSizes } from "~/models/library/library-file";
 import type { Title } from "~/models/library/title";
 import { isSamePath } from "~/models/library/title-changes";
-import { getCommonValue, type TitleDraft } from "~/models/library/title-draft";
+import type { TitleDraft } from "~/models/library/title-draft";
 import { ChoiceRow } from "~/primitives/choice-row";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
@@ -33,14 +34,14 @@ export function RootFolderRows({ instance, titles, draft, onChange }: RootFolder
 	if (error) return <QueryFailureNotice error={error} instanceName={name} onRetry={refetch} />;
 	if (rootFolders.length === 0) return null;
 
-	const currentPath = getCommonValue(titles, ({ rootFolderPath }) => rootFolderPath) ?? null;
+	const currentPath = getCommonValue(titles.map(({ rootFolderPath }) => rootFolderPath)) ?? null;
 	const shownPath = draft.rootFolderPath ?? currentPath;
-	const selectedFolder = rootFolders.find(({ path }) => isSamePath(path, shownPath));
+	const selectedRootFolder = rootFolders.find(({ path }) => isSamePath(path, shownPath));
 	const isChanged = draft.rootFolderPath !== undefined;
 	const movedBytes = sumFileSizes(
 		titles.filter(({ rootFolderPath }) => !isSamePath(rootFolderPath, shownPath)),
 	);
-	const freeBytes = selectedFolder?.freeBytes ?? Number.POSITIVE_INFINITY;
+	const freeBytes = selectedRootFolder?.freeBytes ?? Number.POSITIVE_INFINITY;
 	return (
 		<>
 			<RowGroup>
@@ -54,7 +55,7 @@ export function RootFolderRows({ instance, titles, draft, onChange }: RootFolder
 								? undefined
 								: t("title.edit.freeSpace", { size: formatBytes(freeBytes) }),
 					}))}
-					selectedValue={selectedFolder?.path ?? ""}
+					selectedValue={selectedRootFolder?.path ?? ""}
 					onSelect={(path) =>
 						onChange({ rootFolderPath: isSamePath(path, currentPath) ? undefined : path })
 					}

@@ -30,7 +30,7 @@ export function formatScore(score: number): string {
 	return t("title.release.score", { score: `${score > 0 ? "+" : ""}${formatCount(score)}` });
 }
 
-/** The few properties by which a user judges a file at a glance. */
+/** The labels of a file's card, which summarize its video and audio streams. */
 export function listMediaLabels(file: LibraryFile): string[] {
 	const { videoCodec, audioLanguages, subtitleLanguages, audioDetails } = file;
 	const labels = [

@@ -5,13 +5,14 @@ import { toFailure } from "~/api/http/service-error";
 import { InstanceChips, useSelectedInstance } from "~/components/instances/instance-chips";
 import { FailedInstanceNotice } from "~/components/load-notices";
 import { Poster } from "~/components/poster";
-import { ADMINISTRATOR_ID, RequesterRow } from "~/components/requests/requester-row";
+import { RequesterRow } from "~/components/requests/requester-row";
 import { SeasonPicker } from "~/components/requests/season-picker";
 import { useCloseSheetWhen } from "~/hooks/use-close-sheet-when";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import type { DiscoveryDetail } from "~/models/discovery/discovery";
 import type { Instance } from "~/models/instances/instance";
 import {
+	ADMINISTRATOR_ID,
 	isRequestable,
 	listRequestableSeasons,
 	type RequestOptions,
