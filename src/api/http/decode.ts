@@ -31,8 +31,14 @@ export function readString(value: unknown): string {
 	return typeof value === "string" ? value : "";
 }
 
+function isString(value: unknown): value is string {
+	return typeof value === "string";
+}
+
+/** A valid array is not copied, because `filter` allocates spare capacity that each title would retain. */
 export function readStrings(value: unknown): string[] {
-	return readArray(value).filter((item) => typeof item === "string");
+	const items = readArray(value);
+	return items.every(isString) ? items : items.filter(isString);
 }
 
 /** Returns null for an absent or empty string. */

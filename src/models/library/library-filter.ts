@@ -49,35 +49,38 @@ const STATUS_PREDICATES: Record<StatusFilter, (title: Title) => boolean> = {
 	monitored: ({ monitored }) => monitored,
 };
 
-function matchesFilter(title: Title, filter: LibraryFilter): boolean {
+function hasTag({ tagIds, instanceId }: Title, tag: SharedOption): boolean {
+	return tagIds.some((id) => id === tag.idsByInstance[instanceId]);
+}
+
+function createPredicate(filter: LibraryFilter): (title: Title) => boolean {
 	const { status, instanceId, kind, profile, tag, genre, titleStatus } = filter;
-	return (
+	const hasStatus = STATUS_PREDICATES[status];
+	return (title) =>
+		hasStatus(title) &&
 		(instanceId === null || title.instanceId === instanceId) &&
 		(kind === null || title.kind === kind) &&
 		(profile === null || title.qualityProfileId === profile.idsByInstance[title.instanceId]) &&
-		(tag === null || title.tagIds.some((id) => id === tag.idsByInstance[title.instanceId])) &&
+		(tag === null || hasTag(title, tag)) &&
 		(genre === null || title.genres.includes(genre)) &&
-		(titleStatus === null || title.status === titleStatus) &&
-		STATUS_PREDICATES[status](title)
-	);
+		(titleStatus === null || title.status === titleStatus);
 }
 
 /** The copies of an entry that pass `filter`. Its tile shows these, and its actions affect only these. */
 export function listMatchingCopies({ copies }: LibraryEntry, filter: LibraryFilter): Title[] {
-	return copies.filter((title) => matchesFilter(title, filter));
+	return copies.filter(createPredicate(filter));
 }
 
 export function filterEntries(entries: LibraryEntry[], filter: LibraryFilter): LibraryEntry[] {
-	const isMatch = (title: Title) => matchesFilter(title, filter);
+	const isMatch = createPredicate(filter);
 	return entries.filter(({ copies }) => copies.some(isMatch));
 }
 
 /** The size of the copies of `entries` that pass `filter`. */
 export function sumMatchingSizes(entries: LibraryEntry[], filter: LibraryFilter): number {
-	let sizeBytes = 0;
-	for (const { copies } of entries)
-		for (const title of copies) if (matchesFilter(title, filter)) sizeBytes += title.sizeBytes;
-	return sizeBytes;
+	const isMatch = createPredicate(filter);
+	const addSize = (total: number, title: Title) => total + (isMatch(title) ? title.sizeBytes : 0);
+	return entries.reduce((total, { copies }) => copies.reduce(addSize, total), 0);
 }
 
 /** Joins the options of several instances by name, in alphabetical order. */

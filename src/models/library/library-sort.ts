@@ -21,12 +21,7 @@ export function sumSizes(copies: Title[]): number {
 }
 
 function getLatestAddition(copies: Title[]): string {
-	return (
-		copies
-			.map(({ addedAt }) => addedAt)
-			.sort()
-			.at(-1) ?? ""
-	);
+	return copies.reduce((latest, { addedAt }) => (addedAt > latest ? addedAt : latest), "");
 }
 
 /** Null for an entry without a value. */
@@ -43,8 +38,7 @@ const VALUE_GETTERS: Record<
 
 /** Equal names are ordered by year. */
 function compareByTitle(first: LibraryEntry, second: LibraryEntry): number {
-	if (first.sortKey < second.sortKey) return -1;
-	if (first.sortKey > second.sortKey) return 1;
+	if (first.sortKey !== second.sortKey) return first.sortKey < second.sortKey ? -1 : 1;
 	return (first.copies[0].year ?? 0) - (second.copies[0].year ?? 0);
 }
 

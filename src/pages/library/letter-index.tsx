@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useBottomInset } from "~/components/screen/bottom-inset";
 import { INDEX_LETTERS } from "~/models/library/library-sort";
 import { playSelectionHaptic } from "~/primitives/haptics";
-import { Text } from "~/primitives/text";
+import { TEXT_VARIANTS, Text } from "~/primitives/text";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 
 /** The visible width. `hitSlop` extends the target to `MIN_TARGET_SIZE`. */
@@ -13,6 +13,7 @@ export const LETTER_INDEX_WIDTH = 28;
 
 const MIN_LETTER_HEIGHT = 13;
 const MAX_LETTER_HEIGHT = 22;
+const LABEL_HEIGHT = TEXT_VARIANTS.badge.lineHeight;
 const BUBBLE_SIZE = 52;
 
 type LetterIndexProps = { isDescending: boolean; onSelect(letter: string): void };
@@ -72,19 +73,20 @@ export function LetterIndex({ isDescending, onSelect }: LetterIndexProps) {
 				onResponderTerminate={() => setIsDragging(false)}
 				style={styles.letters}
 			>
-				{letters.map((letter, index) => (
-					<View key={letter} style={styles.letter}>
+				<View style={styles.labels}>
+					{letters.map((letter, index) => (
 						<Text
+							key={letter}
 							variant="badge"
 							color={isDragging && index === selectedIndex ? "primary" : "secondary"}
 							maxFontSizeMultiplier={1}
 							selectable={false}
-							style={styles.letterText}
+							style={styles.label}
 						>
 							{index % labelInterval === 0 ? letter : ""}
 						</Text>
-					</View>
-				))}
+					))}
+				</View>
 				{isDragging && (
 					<View style={[styles.bubble, { top: (selectedIndex + 0.5) * letterHeight }]}>
 						<Text variant="metric" color="inverted" maxFontSizeMultiplier={1} selectable={false}>
@@ -113,9 +115,10 @@ const styles = StyleSheet.create((theme) => ({
 		width: LETTER_INDEX_WIDTH,
 		maxHeight: INDEX_LETTERS.length * MAX_LETTER_HEIGHT,
 	},
-	// Without pointer events on the letters, `locationY` is relative to the whole index.
-	letter: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
-	letterText: { position: "absolute" },
+	// Without pointer events on the labels, `locationY` is relative to the whole index.
+	labels: { flex: 1, alignItems: "center", justifyContent: "space-around", pointerEvents: "none" },
+	// The margins cancel the height, so each label is centred in its equal share of any index height.
+	label: { height: LABEL_HEIGHT, marginVertical: -LABEL_HEIGHT / 2 },
 	bubble: {
 		position: "absolute",
 		right: MIN_TARGET_SIZE + 8,
