@@ -102,8 +102,8 @@ test("starts an RSS sync from the instance's detail", async () => {
 	);
 });
 
-test("opens a title from the calendar's upcoming list", async () => {
+test("opens an episode from the calendar's upcoming list", async () => {
 	await renderApp("/calendar?view=upcoming", { fakes: ["sonarr"] });
 	fireEvent.press(await screen.findByRole("button", { name: /Dead Air/ }));
-	expect(await screen.findByRole("heading", { name: "Night Signal" })).toBeOnTheScreen();
+	expect(await screen.findByRole("heading", { name: "Dead Air" })).toBeOnTheScreen();
 });
