@@ -21,7 +21,7 @@ test.describe("Discover", () => {
 	test("leads from the cast of a movie to that person's credits", async ({ app, page }) => {
 		await app.connect("radarr");
 		await app.navigate(getMoviePath("Marigold"));
-		const [member] = listCast(getCuratedTitle("film", "Marigold"));
+		const [member] = listCast(getCuratedTitle("movie", "Marigold"));
 		await page.getByRole("link", { name: member?.name }).click();
 
 		await expect(getTile(app, page, new RegExp(`^Marigold.*${member?.character}`))).toBeVisible();
@@ -96,7 +96,7 @@ test.describe("Discover", () => {
 			)
 			.toContain("/v3/movie");
 		await expect(app.getButton("Add to library")).toBeVisible();
-		getRadarr(stack).library.addTitle(getCuratedTitle("film", "Marigold"), {});
+		getRadarr(stack).library.addTitle(getCuratedTitle("movie", "Marigold"), {});
 		await app.getButton("Refresh").click();
 
 		await expect(app.getButton("Open in library")).toBeVisible();

@@ -9,7 +9,7 @@ import type { AppDriver } from "./support/app-driver";
 import { expect, test } from "./support/fixtures";
 
 const GLASSHOUSE = getCuratedTitle("series", "Glasshouse");
-const INCOMPLETE_MOVIE = getCuratedTitle("film", "The Last Orchard");
+const INCOMPLETE_MOVIE = getCuratedTitle("movie", "The Last Orchard");
 
 test.describe("Discover", () => {
 	async function addGlasshouse(app: AppDriver, page: Page): Promise<void> {

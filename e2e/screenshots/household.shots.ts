@@ -100,7 +100,7 @@ test("discover genres and collections", async ({ app, page }) => {
 	await captureScreen(page, "discover-collection-sheet");
 	await page.keyboard.press("Escape");
 
-	await app.navigate(`/discover/movie/${getCuratedTitle("film", "Marigold").tmdbId}`);
+	await app.navigate(`/discover/movie/${getCuratedTitle("movie", "Marigold").tmdbId}`);
 	await app.getButton("Request in 4K").click();
 	await captureScreen(page, "discover-request-4k-sheet");
 });

@@ -21,7 +21,7 @@ test("library", async ({ app, page }) => {
 	await app.getButton(/^Sort by/).click();
 	await captureScreen(page, "library-sort");
 	await app.sheet.getByRole("radio", { name: "Date added" }).click();
-	await captureScreen(page, "library-films");
+	await captureScreen(page, "library-movies");
 
 	await app.getButton("Filter").click();
 	await captureScreen(page, "library-filter");

@@ -20,7 +20,7 @@ test("discover", async ({ app, page }) => {
 	await app.navigate("/discover/list/popular-movies");
 	await captureScreen(page, "discover-grid");
 
-	await app.navigate(`/discover/movie/${getCuratedTitle("film", LONG_MOVIE).tmdbId}`);
+	await app.navigate(`/discover/movie/${getCuratedTitle("movie", LONG_MOVIE).tmdbId}`);
 	await expect(app.getButton("Open in library")).toBeVisible();
 	await captureScreen(page, "discover-detail-in-library");
 
@@ -33,12 +33,12 @@ test("discover", async ({ app, page }) => {
 
 test("discover detail states", async ({ app, page, stack }) => {
 	await app.connect("radarr");
-	await app.navigate(`/discover/movie/${getCuratedTitle("film", "Home Movies").tmdbId}`);
+	await app.navigate(`/discover/movie/${getCuratedTitle("movie", "Home Movies").tmdbId}`);
 	await expect(app.getButton("Open in library")).toBeVisible();
 	await captureScreen(page, "discover-detail-no-poster");
 
 	stack.setFault("tmdb", { type: "hang" });
-	await app.navigate(`/discover/movie/${getCuratedTitle("film", "Marigold").tmdbId}`);
+	await app.navigate(`/discover/movie/${getCuratedTitle("movie", "Marigold").tmdbId}`);
 	await captureScreen(page, "discover-detail-loading");
 });
 
@@ -136,7 +136,7 @@ test("indexers", async ({ app, page, stack }) => {
 test("subtitles", async ({ app, page }) => {
 	const ids = await app.connect("sonarr", "radarr", "radarr4k", "bazarr");
 	await app.navigate(
-		`/subtitles/${ids.radarr}/${getCuratedTitle("film", "The Last Orchard").libraryId}`,
+		`/subtitles/${ids.radarr}/${getCuratedTitle("movie", "The Last Orchard").libraryId}`,
 	);
 	await expect(app.getButton("Search missing")).toBeVisible();
 	await captureScreen(page, "subtitles-movie");

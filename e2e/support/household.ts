@@ -8,7 +8,7 @@ export const getSeerr = (stack: FakeStack) => stack.getService<FakeSeerr>("seerr
 export const getRadarr = (stack: FakeStack) => stack.getService<FakeServarrManager>("radarr");
 export const getCard = (page: Page, name: string) => page.getByRole("group", { name });
 export const getMoviePath = (title: string) =>
-	`/discover/movie/${getCuratedTitle("film", title).tmdbId}`;
+	`/discover/movie/${getCuratedTitle("movie", title).tmdbId}`;
 
 export function findRequest(stack: FakeStack, title: string) {
 	return getSeerr(stack).requests.find((request) => request.title.title === title);

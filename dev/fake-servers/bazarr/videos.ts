@@ -51,7 +51,7 @@ function listVideos(library: FakeLibrary, incompleteInterval: number): FakeVideo
 		.listItems()
 		.filter(({ item }) => item.hasFile)
 		.map(({ title: { id: titleId, catalog }, item }, index) => {
-			const isMovie = catalog.kind === "film";
+			const isMovie = catalog.kind === "movie";
 			return {
 				id: isMovie ? titleId : item.id,
 				titleId,

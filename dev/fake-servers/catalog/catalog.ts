@@ -4,7 +4,7 @@ import { CURATED_SERIES } from "./curated-series";
 import type { CuratedTitle, CuratedTitles } from "./curated-title";
 import { pickInteger, pickItem } from "./random";
 
-export type CatalogKind = "series" | "film" | "artist" | "book";
+export type CatalogKind = "series" | "movie" | "artist" | "book";
 
 export type CatalogTitle = {
 	kind: CatalogKind;
@@ -26,12 +26,12 @@ export type CatalogTitle = {
 
 export const CURATED_TITLES: Record<CatalogKind, CuratedTitles> = {
 	series: CURATED_SERIES,
-	film: CURATED_MOVIES,
+	movie: CURATED_MOVIES,
 	artist: CURATED_ARTISTS,
 	book: CURATED_BOOKS,
 };
 
-const ID_BASES = { film: 1_000_000, series: 2_000_000, artist: 3_000_000, book: 4_000_000 };
+const ID_BASES = { movie: 1_000_000, series: 2_000_000, artist: 3_000_000, book: 4_000_000 };
 const EXTERNAL_ID_OFFSET = 900_000;
 const FOUR_K_ID_OFFSET = 950_000;
 const TVDB_ID_OFFSET = 5_000_000;
@@ -65,7 +65,7 @@ function createTitle(
 	const tvdbId = tmdbId + TVDB_ID_OFFSET;
 	const externalIds = {
 		series: `${tvdbId}`,
-		film: `${tmdbId}`,
+		movie: `${tmdbId}`,
 		artist: `00000000-0000-4000-8000-00000${tmdbId}`,
 		book: `B00${tmdbId}`,
 	};
@@ -102,10 +102,10 @@ export function listExternalTitles(kind: CatalogKind): CatalogTitle[] {
 	);
 }
 
-/** The films that `radarr4k` has and `radarr` does not. */
+/** The movies that `radarr4k` has and `radarr` does not. */
 export function listFourKOnlyMovies(): CatalogTitle[] {
 	return FOUR_K_ONLY_MOVIES.map((row, index) =>
-		createTitle("film", row, FOUR_K_ID_OFFSET + index + 1),
+		createTitle("movie", row, FOUR_K_ID_OFFSET + index + 1),
 	);
 }
 

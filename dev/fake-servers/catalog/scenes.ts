@@ -110,7 +110,7 @@ function drawArches({ width, light, land, dark, ...canvas }: Canvas): string {
 			`fill="${index < 2 ? land : light}" opacity="${0.4 + index * 0.15}"`,
 		),
 	);
-	const x = width / 2 + canvas.pickNumber("figure", -18, 18);
+	const x = width / 2 + canvas.pickNumber("person", -18, 18);
 	return `${arches}<rect y="440" width="${width}" height="160" fill="${dark}"/><path d="M${width / 2 - 68} 440h136l90 160h-316Z" fill="${light}" opacity=".2"/><circle cx="${x}" cy="366" r="9" fill="${dark}"/><path d="M${x - 8} 378h16l7 42h-9v21h-12v-21h-9Z" fill="${dark}"/>`;
 }
 

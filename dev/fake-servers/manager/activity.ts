@@ -62,7 +62,7 @@ export type DownloadOptions = Partial<FakeDownload> & {
 
 const SEEDED_HISTORY_MS = 45 * DAY_MS;
 const GRAB_DURATION_SECONDS = 1500;
-const CATEGORIES = { series: "tv", film: "movies", artist: "music", book: "audiobooks" };
+const CATEGORIES = { series: "tv", movie: "movies", artist: "music", book: "audiobooks" };
 
 export const FAILURE_MESSAGE = "Repair failed, not enough repair blocks (412 short)";
 

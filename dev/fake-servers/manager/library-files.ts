@@ -61,7 +61,7 @@ export class FakeLibraryFiles {
 		);
 		if (item.hasFile || !this.settings.unmonitorsDeleted) return;
 		if (this.library.definition.kind === "series") item.monitored = false;
-		if (this.library.definition.kind === "film") title.monitored = false;
+		if (this.library.definition.kind === "movie") title.monitored = false;
 	}
 
 	/** The first step of an import over existing files. */

@@ -70,8 +70,8 @@ const TITLES_WITHOUT_FILES = [
 	"Signal Fires",
 ];
 const TITLES_BELOW_CUTOFF = ["Evergreen"];
-/** They were added more than a year ago, and nobody has played them. */
-const LONG_KEPT_TITLES = ["The Ocean Between", "Small Hours", "Home Movies", "Perihelion"];
+/** These titles were added more than a year ago, and the fake Tautulli has no play of them. */
+const OLD_UNPLAYED_TITLES = ["The Ocean Between", "Small Hours", "Home Movies", "Perihelion"];
 const UNMONITORED_TITLES = [
 	"Paper Moons",
 	"Home Movies",
@@ -122,7 +122,7 @@ export class FakeLibrary {
 		for (const [index, catalog] of catalogTitles.entries()) {
 			const ageMs =
 				index < CURATED_TITLE_COUNT ? (index * 2 + 0.5) * DAY_MS : 60 * DAY_MS + index * HOUR_MS;
-			const extraAgeMs = LONG_KEPT_TITLES.includes(catalog.title) ? 500 * DAY_MS : 0;
+			const extraAgeMs = OLD_UNPLAYED_TITLES.includes(catalog.title) ? 500 * DAY_MS : 0;
 			const title = this.addTitle(catalog, {
 				monitored: !UNMONITORED_TITLES.includes(catalog.title),
 				addedAt: Date.now() - ageMs - extraAgeMs,

@@ -72,7 +72,7 @@ export type FakeRelease = ReleaseWire & { categories: { id: number }[]; download
 
 /** One release of each matching movie and series. As in the real response, its URL holds the API key. */
 export function listReleases(term: string, indexers: FakeIndexer[], apiKey: string): FakeRelease[] {
-	const titles = [...searchCatalog("film", term), ...searchCatalog("series", term)];
+	const titles = [...searchCatalog("movie", term), ...searchCatalog("series", term)];
 	return titles.flatMap(({ kind, title, year, tmdbId }, index) => {
 		const indexer = indexers[index % indexers.length];
 		if (!indexer) return [];
@@ -80,7 +80,7 @@ export function listReleases(term: string, indexers: FakeIndexer[], apiKey: stri
 			guid: `release-${tmdbId}`,
 			indexerId: indexer.id,
 			indexer: indexer.name,
-			title: `${formatReleaseTitle(title)}.${kind === "film" ? year : "S01"}.1080p.WEB-DL.x264-DEMO`,
+			title: `${formatReleaseTitle(title)}.${kind === "movie" ? year : "S01"}.1080p.WEB-DL.x264-DEMO`,
 			protocol: indexer.protocol,
 			size: pickInteger(`${title}/size`, 21, 180) * 1e8,
 			ageHours: pickInteger(`${title}/age`, 2, 4000),

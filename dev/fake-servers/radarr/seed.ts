@@ -44,7 +44,7 @@ const SHARED_FOUR_K_MOVIES = [
 
 function createDefinition(isFourK: boolean): LibraryDefinition {
 	return {
-		kind: "film",
+		kind: "movie",
 		rootFolderPaths: isFourK ? ["/data/movies-4k"] : ["/data/movies", "/archive/movies"],
 		qualityProfileNames: isFourK ? ["Any", "Ultra-HD"] : ["Any", "HD-1080p", "HD-720p", "Ultra-HD"],
 		qualities: isFourK
@@ -72,11 +72,11 @@ function createDefinition(isFourK: boolean): LibraryDefinition {
 /** Shared movies have other ids than in `radarr`, and ids 1 to 7 are other movies there. */
 function listFourKMovies(context: FakeContext): CatalogTitle[] {
 	const curated = [
-		...SHARED_FOUR_K_MOVIES.map((title) => getCuratedTitle("film", title)),
+		...SHARED_FOUR_K_MOVIES.map((title) => getCuratedTitle("movie", title)),
 		...listFourKOnlyMovies(),
 	];
 	if (context.itemCount === undefined) return curated;
-	const others = listLibraryTitles("film", context).filter(
+	const others = listLibraryTitles("movie", context).filter(
 		({ title }) => !SHARED_FOUR_K_MOVIES.includes(title),
 	);
 	return [...curated, ...others].slice(0, context.itemCount);

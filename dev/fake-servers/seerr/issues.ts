@@ -50,7 +50,7 @@ export function seedIssues(): FakeIssue[] {
 		{
 			...wholeTitle,
 			id: 2,
-			title: getCuratedTitle("film", "Low Tide"),
+			title: getCuratedTitle("movie", "Low Tide"),
 			type: "video",
 			status: "open",
 			comments: [createComment("Theo", 30, "It freezes at 41 minutes and turns green.")],
@@ -58,7 +58,7 @@ export function seedIssues(): FakeIssue[] {
 		{
 			...wholeTitle,
 			id: 1,
-			title: getCuratedTitle("film", "Élan"),
+			title: getCuratedTitle("movie", "Élan"),
 			type: "subtitles",
 			status: "resolved",
 			comments: [

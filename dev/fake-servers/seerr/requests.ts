@@ -29,7 +29,7 @@ export type FakeRequest = Pick<RequestWire, keyof typeof DEFAULT_DESTINATION> & 
 };
 
 type Seed = [
-	kind: "film" | "series",
+	kind: "movie" | "series",
 	title: string,
 	status: keyof typeof REQUEST_STATUS,
 	requesterName: UserName,
@@ -38,16 +38,16 @@ type Seed = [
 ];
 
 const SEEDS: Seed[] = [
-	["film", "Marigold", "pending", "Priya", 0.6],
+	["movie", "Marigold", "pending", "Priya", 0.6],
 	["series", "Wolf Hour", "pending", "Jonas", 5, [1, 2]],
-	["film", "Dark Side Diner", "pending", "Theo", 27],
+	["movie", "Dark Side Diner", "pending", "Theo", 27],
 	["series", "The Salt Road", "pending", "Maya", 52, [1]],
-	["film", "Timberline", "failed", "Jonas", 70],
-	["film", "Ocean of Glass", "approved", "Maya", 96],
+	["movie", "Timberline", "failed", "Jonas", 70],
+	["movie", "Ocean of Glass", "approved", "Maya", 96],
 	["series", "Night Signal", "approved", "Priya", 130, [2]],
-	["film", "Dust Choir", "approved", "Theo", 170],
-	["film", "Mirage Motel", "declined", "Theo", 220],
-	["film", "Paper Moons", "completed", "Maya", 400],
+	["movie", "Dust Choir", "approved", "Theo", 170],
+	["movie", "Mirage Motel", "declined", "Theo", 220],
+	["movie", "Paper Moons", "completed", "Maya", 400],
 ];
 
 /** Newest first. An `itemCount` above the number of seeds repeats them. */

@@ -34,7 +34,7 @@ export type FakePlay = {
 export function seedPlays(seed: number): FakePlay[] {
 	const titles = [
 		...listLibraryTitles("series").slice(0, 6),
-		...listLibraryTitles("film").slice(1, 7),
+		...listLibraryTitles("movie").slice(1, 7),
 	];
 	const plays: FakePlay[] = [];
 	for (let dayOffset = 0; dayOffset < 90; dayOffset++) {
@@ -66,7 +66,7 @@ export function formatMedia(
 	toWireNumber: (value: number) => number | string,
 ): MediaWire {
 	const thumb = getPlexPath(title);
-	if (title.kind === "film")
+	if (title.kind === "movie")
 		return {
 			media_type: "movie",
 			title: title.title,
@@ -97,7 +97,7 @@ export function formatHistoryRow({
 	percentComplete = Math.min(100, pickInteger(`${id}/percent`, 30, 180)),
 	ratingKey = getRatingKey(title, false),
 }: FakePlay): HistoryRowWire {
-	const isMovie = title.kind === "film";
+	const isMovie = title.kind === "movie";
 	return {
 		...formatMedia(title, episodeNumber, Number),
 		row_id: id,
@@ -119,7 +119,7 @@ export function selectPlays(plays: FakePlay[], parameters: Record<string, string
 	const { media_type, after, order_dir, start = 0, length = 25 } = parameters;
 	const minStartedAt = after ? dayjs(after).valueOf() : 0;
 	const selected = plays
-		.filter(({ title }) => !media_type || (media_type === "movie") === (title.kind === "film"))
+		.filter(({ title }) => !media_type || (media_type === "movie") === (title.kind === "movie"))
 		.filter(({ startedAt }) => startedAt >= minStartedAt);
 	if (order_dir === "asc") selected.reverse();
 	return selected.slice(Number(start), Number(start) + Number(length));

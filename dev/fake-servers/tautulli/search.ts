@@ -3,7 +3,7 @@ import type { FakeContext } from "../fake-service";
 import { listPlexItems, type PlexItem } from "../plex";
 
 function formatItem({ title, ratingKey, isMatched, addedAt }: PlexItem): PlexItemWire {
-	const plexType = title.kind === "film" ? "movie" : "show";
+	const plexType = title.kind === "movie" ? "movie" : "show";
 	return {
 		rating_key: String(ratingKey),
 		guid: isMatched ? `plex://${plexType}/${title.tmdbId.toString(16)}` : `local://${ratingKey}`,
@@ -24,5 +24,5 @@ export function searchPlex(
 			.filter(({ title }) => title.kind === kind)
 			.slice(0, Number(limit))
 			.map(formatItem);
-	return { results_list: { movie: listResults("film"), show: listResults("series") } };
+	return { results_list: { movie: listResults("movie"), show: listResults("series") } };
 }

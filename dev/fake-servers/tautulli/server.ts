@@ -51,9 +51,9 @@ function formatChart(plays: FakePlay[], dayCount: number, hasTotal: boolean): Ch
 	};
 	const series = [
 		{ name: "TV", data: countPlays(["series"]) },
-		{ name: "Movies", data: countPlays(["film"]) },
+		{ name: "Movies", data: countPlays(["movie"]) },
 	];
-	if (hasTotal) series.push({ name: "Total", data: countPlays(["series", "film"]) });
+	if (hasTotal) series.push({ name: "Total", data: countPlays(["series", "movie"]) });
 	return { categories, series };
 }
 
@@ -85,7 +85,7 @@ function formatHomeStats(plays: FakePlay[], rowCount: number): HomeStatWire[] {
 			rowCount,
 		);
 	return [
-		{ stat_id: "top_movies", rows: rankTitles("film") },
+		{ stat_id: "top_movies", rows: rankTitles("movie") },
 		{ stat_id: "top_tv", rows: rankTitles("series") },
 		{ stat_id: "top_music", rows: [] },
 		{ stat_id: "top_users", rows: rankPlays(plays, ({ userName }) => userName, rowCount) },

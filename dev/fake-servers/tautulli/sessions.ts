@@ -78,7 +78,7 @@ export type FakeSession = {
 
 const SESSION_SEEDS = [
 	{
-		title: getCuratedTitle("film", "Halfway to Saturn"),
+		title: getCuratedTitle("movie", "Halfway to Saturn"),
 		userName: "Maya",
 		positionMinutes: 47,
 		durationMinutes: 112,

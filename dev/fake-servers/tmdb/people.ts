@@ -24,7 +24,7 @@ export function listCast({ title }: CatalogTitle): (FakePerson & { character: st
 }
 
 function listVideoTitles(): CatalogTitle[] {
-	return [...listCuratedTitles("film"), ...listCuratedTitles("series")];
+	return [...listCuratedTitles("movie"), ...listCuratedTitles("series")];
 }
 
 export function listCastCredits({ id }: FakePerson): { title: CatalogTitle; character: string }[] {

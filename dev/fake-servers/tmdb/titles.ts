@@ -8,7 +8,7 @@ import {
 } from "../catalog/catalog";
 import { pickInteger } from "../catalog/random";
 
-const CATALOG_KINDS = { movie: "film", tv: "series" } as const;
+const CATALOG_KINDS = { movie: "movie", tv: "series" } as const;
 const UPCOMING_YEAR = 2026;
 
 /** TMDB numbers the genres of movies and of series separately. */
@@ -22,7 +22,7 @@ const GENRE_NAMES =
 export const COLLECTION = { id: 500, name: "The Ocean Collection" };
 
 export function getMediaType(title: CatalogTitle): TmdbMediaType {
-	return title.kind === "film" ? "movie" : "tv";
+	return title.kind === "movie" ? "movie" : "tv";
 }
 
 export function findTitle(mediaType: string, tmdbId: number): CatalogTitle | undefined {

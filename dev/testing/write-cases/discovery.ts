@@ -15,7 +15,7 @@ export const WRITE_CASES: WriteCase[] = [
 		fakes: ["radarr"],
 		requestPattern: /^POST .*\/movie /,
 		async prepare({ runtime, instanceIds: { radarr } }) {
-			const movie = getCuratedTitle("film", "Ocean's Edge");
+			const movie = getCuratedTitle("movie", "Ocean's Edge");
 			const options = await runtime.queryClient.fetchQuery(getAddOptionsQuery(runtime, radarr));
 			const choices = resolveAddChoices(options, {});
 			if (!choices) throw new Error("The fake Radarr has no root folder or quality profile");

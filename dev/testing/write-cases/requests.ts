@@ -110,7 +110,7 @@ export const WRITE_CASES: WriteCase[] = [
 		fakes: ["seerr"],
 		requestPattern: /^POST .*\/request /,
 		async prepare({ runtime, instanceIds: { seerr } }) {
-			const { tmdbId, title } = getCuratedTitle("film", "Last Tram Home");
+			const { tmdbId, title } = getCuratedTitle("movie", "Last Tram Home");
 			const choices = { is4k: false, seasonNumbers: [], tvdbId: null };
 			const requests = [{ ...choices, kind: "movie" as const, tmdbId, title }];
 			const send = () => runWrite(runtime, createRequestsWrite, { instanceId: seerr, requests });

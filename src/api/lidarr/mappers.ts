@@ -3,21 +3,19 @@ import type { Title, TitleGroup, TitlePart } from "~/models/library/title";
 import { EMPTY_TITLE_METADATA } from "~/models/library/title-metadata";
 import type { CoveredPart } from "~/models/queue/queue-item";
 import {
-	readArray,
 	readBoolean,
 	readNumber,
 	readObject,
 	readOptionalString,
 	readPositiveNumber,
 	readString,
-	readStrings,
 	readYear,
 	type Unverified,
 } from "../http/decode";
 import { createCalendarEntry, readCalendarDate } from "../managers/calendar";
-import { getCoverPath, mapMediaFile, readRatings, readTitleStatus } from "../servarr/fields";
+import { mapContainerTitle } from "../servarr/container-title";
+import { getCoverPath, mapMediaFile, readRatings } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
-import type { RatingWire } from "../servarr/wire/common";
 import type {
 	AlbumWire,
 	ArtistWire,
@@ -31,35 +29,18 @@ const ALBUM_COVER_DIRECTORY = "/api/v1/mediacover/album";
 
 export function mapArtist(instanceId: string, raw: Unverified<ArtistWire>): Title {
 	const statistics = readObject<TrackStatisticsWire>(raw.statistics);
-	const fileCount = readNumber(statistics.trackFileCount);
-	const monitored = readBoolean(raw.monitored);
-	const isIncomplete = readNumber(statistics.trackCount) > fileCount;
-	return {
-		instanceId,
-		remoteId: readNumber(raw.id),
+	return mapContainerTitle(instanceId, raw, {
 		kind: "artist",
 		externalId: readOptionalString(raw.foreignArtistId),
 		tmdbId: null,
 		title: readString(raw.artistName),
 		year: null,
 		poster: getCoverPath(ARTIST_COVER_DIRECTORY, raw, "poster", "poster-500"),
-		monitored,
-		hasFile: fileCount > 0,
-		isIncomplete,
-		isMissing: monitored && isIncomplete,
+		fileCount: readNumber(statistics.trackFileCount),
+		expectedFileCount: readNumber(statistics.trackCount),
 		sizeBytes: readNumber(statistics.sizeOnDisk),
-		addedAt: readString(raw.added),
-		searchAlias: null,
-		rating: readPositiveNumber(readObject<RatingWire>(raw.ratings).value),
-		status: readTitleStatus(raw.status),
 		nextReleaseAt: readOptionalString(readObject<AlbumWire>(raw.nextAlbum).releaseDate),
-		genres: readStrings(raw.genres),
-		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
-		tagIds: readArray(raw.tags).map(readNumber),
-		rootFolderPath: readOptionalString(raw.rootFolderPath),
-		fileQuality: null,
-		isCutoffUnmet: false,
-	};
+	});
 }
 
 function mapAlbum(raw: Unverified<AlbumWire>): TitleGroup {

@@ -10,7 +10,7 @@ const createClient = (overrides = {}) =>
 const getFake = () => fakes.stack.getService<FakeSeerr>("seerr");
 const getMovieReference = (title: string) => ({
 	kind: "movie" as const,
-	tmdbId: getCuratedTitle("film", title).tmdbId,
+	tmdbId: getCuratedTitle("movie", title).tmdbId,
 });
 const getSeriesReference = (title: string) => ({
 	kind: "series" as const,

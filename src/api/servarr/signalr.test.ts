@@ -26,7 +26,7 @@ test.each(['{"error":"Handshake was canceled."}', '{"type":7}'])("disconnects on
 	expect(onDisconnect).toHaveBeenCalledTimes(1);
 });
 
-test("closes a connection that has fallen silent", () => {
+test("closes a connection after its idle timeout", () => {
 	const { socket, onDisconnect } = connect();
 	jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
 	expect(socket.close).toHaveBeenCalled();

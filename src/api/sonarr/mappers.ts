@@ -3,7 +3,6 @@ import type { StoredSeason, Title, TitleGroup, TitlePart } from "~/models/librar
 import { EMPTY_TITLE_METADATA, SERIES_TYPES } from "~/models/library/title-metadata";
 import type { CoveredPart } from "~/models/queue/queue-item";
 import {
-	readArray,
 	readBoolean,
 	readNumber,
 	readObject,
@@ -12,49 +11,31 @@ import {
 	readOptionalString,
 	readPositiveNumber,
 	readString,
-	readStrings,
 	type Unverified,
 } from "../http/decode";
 import { createCalendarEntry } from "../managers/calendar";
-import { getCoverPath, mapMediaFile, readRatings, readTitleStatus } from "../servarr/fields";
+import { mapContainerTitle } from "../servarr/container-title";
+import { getCoverPath, mapMediaFile, readRatings } from "../servarr/fields";
 import type { DetailFields } from "../servarr/manager-profile";
-import type { RatingWire } from "../servarr/wire/common";
 import type { EpisodeStatisticsWire, EpisodeWire, SeasonWire, SeriesWire } from "./wire-types";
 
 const COVER_DIRECTORY = "/api/v3/mediacover";
 
 export function mapSeries(instanceId: string, raw: Unverified<SeriesWire>): Title {
 	const statistics = readObject<EpisodeStatisticsWire>(raw.statistics);
-	const fileCount = readNumber(statistics.episodeFileCount);
-	const monitored = readBoolean(raw.monitored);
-	const isIncomplete = readNumber(statistics.episodeCount) > fileCount;
-	return {
-		instanceId,
-		remoteId: readNumber(raw.id),
+	return mapContainerTitle(instanceId, raw, {
 		kind: "series",
 		externalId: readPositiveNumber(raw.tvdbId)?.toString() ?? null,
 		tmdbId: readPositiveNumber(raw.tmdbId),
 		title: readString(raw.title),
 		year: readPositiveNumber(raw.year),
 		poster: getCoverPath(COVER_DIRECTORY, raw, "poster", "poster-500"),
-		monitored,
-		hasFile: fileCount > 0,
-		isIncomplete,
-		isMissing: monitored && isIncomplete,
+		fileCount: readNumber(statistics.episodeFileCount),
+		expectedFileCount: readNumber(statistics.episodeCount),
 		sizeBytes: readNumber(statistics.sizeOnDisk),
-		addedAt: readString(raw.added),
-		searchAlias: null,
-		rating: readPositiveNumber(readObject<RatingWire>(raw.ratings).value),
-		status: readTitleStatus(raw.status),
 		nextReleaseAt: readOptionalString(raw.nextAiring),
-		genres: readStrings(raw.genres),
-		qualityProfileId: readPositiveNumber(raw.qualityProfileId),
-		tagIds: readArray(raw.tags).map(readNumber),
-		rootFolderPath: readOptionalString(raw.rootFolderPath),
-		fileQuality: null,
-		isCutoffUnmet: false,
 		storedSeasons: readObjects<SeasonWire>(raw.seasons).flatMap(mapStoredSeason),
-	};
+	});
 }
 
 function mapStoredSeason(raw: Unverified<SeasonWire>): StoredSeason[] {

@@ -27,7 +27,7 @@ export type MediaWire = {
 
 type DecisionWire = "direct play" | "copy" | "transcode" | "burn" | "";
 
-/** A field with the prefix `stream_` describes what the player gets, and its twin the file. */
+/** A field with the prefix `stream_` describes what the player gets, and the one without it describes the file. */
 export type PlaybackWire = {
 	player: string;
 	product: string;

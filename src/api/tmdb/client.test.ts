@@ -69,7 +69,7 @@ test("lists only the movies of a genre", async () => {
 	const client = createClient();
 	const genre = (await client.listGenres("movie")).find(({ name }) => name === "Western");
 	const { items } = await client.listTitles({ kind: "movie", genreId: genre?.genreId ?? 0 }, 1);
-	const expectedTitles = listCuratedTitles("film").filter(({ genres }) =>
+	const expectedTitles = listCuratedTitles("movie").filter(({ genres }) =>
 		genres.includes("Western"),
 	);
 	expect(items.map(({ title }) => title).sort()).toEqual(
@@ -105,7 +105,7 @@ test("lists the credits of a person newest first, and undated ones last", async 
 
 test("lists the collection of a movie in the order of release", async () => {
 	const client = createClient();
-	const { tmdbId } = getCuratedTitle("film", "Ocean's Edge");
+	const { tmdbId } = getCuratedTitle("movie", "Ocean's Edge");
 	const { collection } = await client.getDetail({ kind: "movie", tmdbId });
 	const { movies } = await client.getCollection(collection?.collectionId ?? 0);
 	expect(movies.map(({ year }) => year)).toEqual([2018, 2022, 2024, 2025, 2026]);

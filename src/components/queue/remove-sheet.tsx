@@ -130,7 +130,7 @@ export function RemoveSheet({ rows, initialChoices, onConfirm }: RemoveSheetProp
 	const { state, plan } = controls;
 	const guardedPlan = state && planRemoval(state, { ...choices, includesOwed: false });
 	const keepingPlan = state && planRemoval(state, { ...choices, deleteData: false });
-	// The plan that keeps the data is offered unseen, so it must remove no more rows than the shown one.
+	// The sheet does not list `keepingPlan`, so it is offered only when it removes as many rows as `plan`.
 	const offersKeeping =
 		plan?.affectedTorrents.length &&
 		keepingPlan?.deletionKeys.length === 0 &&

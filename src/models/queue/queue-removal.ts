@@ -18,7 +18,7 @@ export type RemovalState = {
 	uncheckedClientIds: string[];
 	/** The managers that have imported the only target. Empty for several targets. */
 	importerIds: string[];
-	/** The user selected titles instead of these torrents, so even a single target's debt protects it. */
+	/** The user selected titles instead of these torrents, so a torrent with a debt is skipped even as the only target. */
 	isIndirect?: boolean;
 };
 
@@ -28,7 +28,7 @@ export type SkipReason = "unreadable" | "unmatched" | "owes_seeding";
 /** A torrent outside the removal whose files it deletes. */
 export type AffectedTorrent = {
 	download: Download;
-	/** The same client loses all its files, so it is removed too. Otherwise it stays, and breaks. */
+	/** True when it is in the target's client and all its files are deleted. Otherwise it stays with missing files. */
 	isRemoved: boolean;
 	debt: SeedingDebt | null;
 };

@@ -65,7 +65,7 @@ function getPlexItemKey({ serverId, ratingKey }: { serverId: string; ratingKey: 
 }
 
 /**
- * Titles match Plex items by id only. A name can only withdraw a match: an item that is added to Plex
+ * Titles match Plex items by id only. An equal name only makes the result `unknown`: an item that is added to Plex
  * again gets a new rating key, and its earlier plays stay under the old one.
  */
 export function createAudience({ histories, links, requests }: AudienceSources): Audience {

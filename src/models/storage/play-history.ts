@@ -35,7 +35,7 @@ export type PlayHistory = {
 /** The catalogue ids that Seerr or Plex has for a title. */
 export type VideoIds = { kind: VideoKind; tmdbId: number | null; tvdbId: number | null };
 
-/** Ties a Plex item to catalogue ids. `addedAt` is when Plex got it. */
+/** Maps a Plex item to its catalogue ids. `addedAt` is when it was added to Plex. */
 export type PlexLink = VideoIds & { serverId: string; ratingKey: string; addedAt: number | null };
 
 /** A request that was not declined. `plexUserId` is null for a user without a Plex account. */

@@ -8,7 +8,7 @@ test("opens the details of a request without a TMDB token", async () => {
 	const tmdb = { ...createDevOverrides(stack.url).tmdb, token: null };
 	await renderApp("/requests", { fakes: ["seerr"], overrides: { tmdb } });
 	fireEvent.press(await screen.findByRole("link", { name: /Marigold/ }));
-	expect(await screen.findByText(getCuratedTitle("film", "Marigold").overview)).toBeOnTheScreen();
+	expect(await screen.findByText(getCuratedTitle("movie", "Marigold").overview)).toBeOnTheScreen();
 });
 
 test("does not say All caught up while a second Seerr has not answered", async () => {

@@ -83,7 +83,7 @@ describe("with a socket", () => {
 
 	test("adds a title whose id the library lacks", async () => {
 		const { library, announceTitle } = getRadarr();
-		announceTitle(library.addTitle({ ...getCuratedTitle("film", "Meridian"), title: "New" }, {}));
+		announceTitle(library.addTitle({ ...getCuratedTitle("movie", "Meridian"), title: "New" }, {}));
 		await waitUntil(() => expect(device.findShownTitle("radarr", "New")).toBeDefined());
 	});
 
@@ -207,7 +207,7 @@ describe("a queue read", () => {
 	});
 
 	test("adds a title that the saved library lacks", async () => {
-		getRadarr().library.addTitle({ ...getCuratedTitle("film", "Meridian"), title: "New" }, {});
+		getRadarr().library.addTitle({ ...getCuratedTitle("movie", "Meridian"), title: "New" }, {});
 		getRadarr().addDownload({ title: "New" });
 		const items = await readQueueItems(device.runtime, device.ids.radarr);
 		expect(items.at(-1)?.title?.title).toBe("New");

@@ -25,7 +25,7 @@ const fakes = setUpFakeStack();
 
 const getTautulli = () => fakes.stack.getService<FakeTautulli>("tautulli");
 
-function addPlay(kind: "film" | "series", name: string, fields: Partial<FakePlay> = {}) {
+function addPlay(kind: "movie" | "series", name: string, fields: Partial<FakePlay> = {}) {
 	const { plays } = getTautulli();
 	const title = getCuratedTitle(kind, name);
 	plays.unshift({
@@ -117,27 +117,27 @@ describe("titles without plays", () => {
 	});
 
 	test("omit a title whose 4K item was played", async () => {
-		const { tmdbId } = getCuratedTitle("film", "Perihelion");
-		addPlay("film", "Perihelion", { ratingKey: tmdbId + 10_000_000, percentComplete: 5 });
+		const { tmdbId } = getCuratedTitle("movie", "Perihelion");
+		addPlay("movie", "Perihelion", { ratingKey: tmdbId + 10_000_000, percentComplete: 5 });
 
 		expect((await readLists()).unplayed).toEqual(["Small Hours", "The Ocean Between"]);
 	});
 
 	test("call a title unknown that was played under an earlier rating key", async () => {
-		addPlay("film", "Small Hours", { ratingKey: 77 });
+		addPlay("movie", "Small Hours", { ratingKey: 77 });
 
 		expect((await readLists()).unknown).toContain("Small Hours");
 	});
 
 	test("include a title whose last play precedes the period", async () => {
-		addPlay("film", "Small Hours", { startedAt: Date.now() - 400 * DAY_MS });
+		addPlay("movie", "Small Hours", { startedAt: Date.now() - 400 * DAY_MS });
 
 		expect((await readLists()).unplayed).toContain("Small Hours");
 	});
 });
 
 describe("requested and watched titles", () => {
-	function requestTitle(kind: "film" | "series", name: string, seasonNumbers: number[] = []) {
+	function requestTitle(kind: "movie" | "series", name: string, seasonNumbers: number[] = []) {
 		const { requests } = fakes.stack.getService<FakeSeerr>("seerr");
 		const title = getCuratedTitle(kind, name);
 		requests.push(
@@ -160,8 +160,8 @@ describe("requested and watched titles", () => {
 	}
 
 	test("include a movie that its requester has finished", async () => {
-		requestTitle("film", "Small Hours");
-		addPlay("film", "Small Hours");
+		requestTitle("movie", "Small Hours");
+		addPlay("movie", "Small Hours");
 
 		expect((await readLists()).watched).toEqual(["Small Hours"]);
 	});
@@ -170,8 +170,8 @@ describe("requested and watched titles", () => {
 		["its requester has only started", { percentComplete: 40 }],
 		["someone else has finished", { userName: "Jonas" }],
 	])("omit a movie that %s", async (_title, fields) => {
-		requestTitle("film", "Small Hours");
-		addPlay("film", "Small Hours", fields);
+		requestTitle("movie", "Small Hours");
+		addPlay("movie", "Small Hours", fields);
 
 		expect((await readLists()).watched).toEqual([]);
 	});
@@ -201,8 +201,8 @@ describe("the play history", () => {
 	}
 
 	test("has the plays beyond the first page", async () => {
-		for (let index = 0; index < 2_000; index++) addPlay("film", "Low Tide");
-		addPlay("film", "Small Hours");
+		for (let index = 0; index < 2_000; index++) addPlay("movie", "Low Tide");
+		addPlay("movie", "Small Hours");
 		const readHistory = await connectTautulli();
 
 		expect((await readHistory()).viewings.map(({ name }) => name)).toContain("Small Hours");
@@ -211,7 +211,7 @@ describe("the play history", () => {
 	test("equals a whole read after a read of only the newer plays", async () => {
 		const readHistory = await connectTautulli();
 		await readHistory();
-		addPlay("film", "Small Hours");
+		addPlay("movie", "Small Hours");
 
 		const history = await readHistory();
 

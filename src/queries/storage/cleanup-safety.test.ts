@@ -15,7 +15,7 @@ const fakes = setUpFakeStack();
 
 const MANAGER_NAMES = ["sonarr", "radarr", "radarr4k", "lidarr", "listenarr"] as const;
 
-/** Each can get a torrent and an untracked file. */
+/** The scenario can give each of these titles a torrent and an untracked file. */
 const PREPARED_TITLES = [
 	["radarr", "Low Tide"],
 	["radarr", "Perihelion"],

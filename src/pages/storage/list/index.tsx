@@ -23,7 +23,7 @@ const LIST_COMPONENTS = {
 function StorageList({ list }: { list: StorageListName }) {
 	const { t } = useTranslation();
 	const missingService = useMissingService(list);
-	// The polling keeps the reading recent from which a cleanup's gain is measured.
+	// A cleanup's gain is measured against the last disk reading before it, so the disks are polled.
 	const { disks } = useDisks(MINUTE_MS);
 	const [cleanup, setCleanup] = useState<Cleanup | null>(null);
 
