@@ -23,8 +23,13 @@ test.each([
 	expect(describeParts(parts)).toBe(expectedText);
 });
 
-test("counts the episodes of a pack only", () => {
-	expect(
-		[createEpisodes(1, 1, 2, 3), createEpisodes(1, 1), [ALBUM, ALBUM, ALBUM]].map(describePackSize),
-	).toEqual(["3 episodes", null, null]);
+test("counts the episodes of a pack", () => {
+	expect(describePackSize(createEpisodes(1, 1, 2, 3))).toBe("3 episodes");
+});
+
+test.each([
+	["one episode", createEpisodes(1, 1)],
+	["albums", [ALBUM, ALBUM, ALBUM]],
+])("gives no pack size for %s", (_name, parts) => {
+	expect(describePackSize(parts)).toBeNull();
 });
