@@ -5,7 +5,7 @@ const DARK_BACKGROUND = "#1f1c1b";
 const LIGHT_BACKGROUND = "#f2f0ee";
 const APPLICATION_ID = "app.cuestack";
 /** Both stores refuse an upload whose build number they have already received. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 /** Android permissions that the template or a library declares for a feature that the app does not use. */
 const UNUSED_PERMISSIONS = [
@@ -107,7 +107,7 @@ const config: ExpoConfig = {
 	name: "Cuestack",
 	slug: "cuestack",
 	scheme: "cuestack",
-	version: "1.0.0",
+	version: "2.0.0",
 	description: "A remote control for the media server you already run.",
 	icon: "./assets/icon.png",
 	userInterfaceStyle: "automatic",

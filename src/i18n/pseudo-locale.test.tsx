@@ -1,4 +1,5 @@
 import { readdirSync } from "node:fs";
+import type { Query } from "@tanstack/react-query";
 import { screen, waitFor } from "@testing-library/react-native";
 import { SERVICES } from "~/api/registry";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
@@ -72,7 +73,9 @@ test.each(PATHS)("every word on %s comes from translations/ or from a service", 
 		{ fakes: FAKE_INSTANCE_NAMES, overrides: { transport: createRecordingTransport(knownWords) } },
 	);
 	await waitFor(() => {
-		expect(runtime.queryClient.isFetching()).toBe(0);
+		// Polls can overlap without end, so only first reads are awaited.
+		const predicate = ({ state }: Query) => state.status === "pending";
+		expect(runtime.queryClient.isFetching({ predicate })).toBe(0);
 		expect(screen.queryAllByTestId("skeleton")).toHaveLength(0);
 	});
 
