@@ -233,7 +233,6 @@ test("with 20,000 titles and 10,000 torrents it opens with a few requests and no
 		.flatMap((name, index) => stack.listRequests(name).slice(earlierCounts[index]))
 		.map(({ path }) => path);
 	const dataUrls = urls.filter((url) => !/mediacover/i.test(url));
-	console.log(dataUrls);
 	expect(dataUrls.filter((url) => /\/api\/v3\/movie\b/.test(url))).toEqual([]);
-	expect(dataUrls.length).toBeLessThan(40);
+	expect(dataUrls.length).toBeLessThan(30);
 });

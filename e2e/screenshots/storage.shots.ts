@@ -12,7 +12,7 @@ import {
 } from "../support/storage";
 
 test("storage", async ({ app, page, stack }) => {
-	const [freeBytes, totalBytes] = [420e9, 2e12];
+	const [freeBytes, totalBytes] = [420e9, 2.5e12];
 	for (const name of ["sonarr", "radarr", "radarr4k", "lidarr"] as const) {
 		stack.getService<FakeServarrManager>(name).setDisks([
 			{ path: "/", label: "", freeSpace: 182e9, totalSpace: 500e9 },
@@ -48,7 +48,8 @@ test("storage cleanup", async ({ app, page, stack }) => {
 	await captureScreen(page, "storage-plan");
 	await page.getByRole("radio", { name: /^Delete the files/ }).click();
 	await page.getByRole("checkbox", { name: /^Also remove/ }).click();
-	await captureAt(page, "What will happen", "storage-plan-chosen");
+	await app.getButton("Continue").scrollIntoViewIfNeeded();
+	await captureScreen(page, "storage-plan-chosen");
 	await app.getButton("Continue").click();
 	await captureScreen(page, "storage-plan-confirmation");
 

@@ -30,7 +30,6 @@ export { default as ImportIcon } from "iconsax-react-nativejs/dist/esm/Directbox
 export { default as DiscoverIcon } from "iconsax-react-nativejs/dist/esm/Discover";
 export { default as FileIcon } from "iconsax-react-nativejs/dist/esm/DocumentDownload";
 export { default as DocumentIcon } from "iconsax-react-nativejs/dist/esm/DocumentText";
-export { default as StorageIcon } from "iconsax-react-nativejs/dist/esm/Driver";
 export { default as InstancesIcon } from "iconsax-react-nativejs/dist/esm/Driver2";
 export { default as EditIcon } from "iconsax-react-nativejs/dist/esm/Edit2";
 export { default as GridIcon } from "iconsax-react-nativejs/dist/esm/Element3";
@@ -43,6 +42,7 @@ export { default as ForceStartIcon } from "iconsax-react-nativejs/dist/esm/Flash
 export { default as CategoryIcon } from "iconsax-react-nativejs/dist/esm/Folder";
 export { default as BlockIcon } from "iconsax-react-nativejs/dist/esm/Forbidden2";
 export { default as WebIcon } from "iconsax-react-nativejs/dist/esm/Global";
+export { default as StorageIcon } from "iconsax-react-nativejs/dist/esm/Graph";
 export { default as HealthIcon } from "iconsax-react-nativejs/dist/esm/Health";
 export { default as DownloadIcon } from "iconsax-react-nativejs/dist/esm/ImportCurve";
 export { default as KeyIcon } from "iconsax-react-nativejs/dist/esm/Key";

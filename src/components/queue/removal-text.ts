@@ -42,7 +42,11 @@ function formatTotalSize(removals: RowRemoval[]): string {
 	);
 }
 
-function describeDeletion(deletions: RowRemoval[], getName: NameGetter): Consequence[] {
+function describeDeletion(
+	deletions: RowRemoval[],
+	namesEach: boolean,
+	getName: NameGetter,
+): Consequence[] {
 	if (deletions.length === 0) return [];
 	const size = formatTotalSize(deletions);
 	const directories = new Set(
@@ -59,7 +63,7 @@ function describeDeletion(deletions: RowRemoval[], getName: NameGetter): Consequ
 		),
 		t("writes.plan.permanent"),
 	];
-	const items = listItems(deletions.length > 1 ? deletions : [], ({ target }) => ({
+	const items = listItems(namesEach ? deletions : [], ({ target }) => ({
 		name: getRowTitle(target.row),
 	}));
 	const title = directory
@@ -186,14 +190,14 @@ function getConfirmLabel(plan: RemovalPlan): string {
 }
 
 export function describeRemovalPlan(plan: RemovalPlan, getName: NameGetter): PlanText {
-	const isBulk = plan.removals.length + plan.skipped.length > 1;
+	const isBulk = plan.isIndirect || plan.removals.length + plan.skipped.length > 1;
 	const deletions = plan.removals.filter(({ effect }) => effect === "files_deleted");
 	const crossSeedGroups = groupBy(plan.affectedTorrents, ({ isRemoved }) =>
 		isRemoved ? "removed" : "broken",
 	);
 	return {
 		consequences: [
-			...describeDeletion(deletions, getName),
+			...describeDeletion(deletions, isBulk, getName),
 			...[...crossSeedGroups].flatMap(([result, torrents]) =>
 				describeAffectedTorrents(
 					torrents,

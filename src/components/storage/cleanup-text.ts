@@ -19,13 +19,21 @@ import { formatSelection, joinUserNames } from "./entry-text";
 
 type InstanceTargets = [CleanupTarget, ...CleanupTarget[]];
 
-/** The path of what is deleted: the only file, or the directory with the number of its files. */
-function describeTargetFiles(target: CleanupTarget, action: CleanupAction | null): string {
-	const { title, seasonNumbers, files } = target;
+type Item = NonNullable<Consequence["items"]>[number];
+
+/** `detail` has the path of the only file, or the title's directory and the number of files. */
+function describeTarget(
+	{ title, seasonNumbers, files }: CleanupTarget,
+	action: CleanupAction | null,
+): Item {
+	const name = formatSelection(title, seasonNumbers);
 	const [firstFile] = files;
-	if (firstFile && files.length === 1 && action !== "delete_titles") return firstFile.path;
-	const subject = seasonNumbers ? formatSelection(title, seasonNumbers) : title.directory;
-	return joinLabels(subject ?? title.title, t("storage.plan.fileCount", { count: files.length }));
+	if (firstFile && files.length === 1 && action !== "delete_titles")
+		return { name, detail: formatReleaseName(firstFile.path) };
+	return {
+		name,
+		detail: joinLabels(title.directory, t("storage.plan.fileCount", { count: files.length })),
+	};
 }
 
 function describeFiles(
@@ -35,14 +43,14 @@ function describeFiles(
 ): Consequence {
 	const files = targets.flatMap((target) => target.files);
 	const values = { count: files.length, name, size: formatBytes(sumFileSizes(files)) };
-	const lines = targets.map((target) => formatReleaseName(describeTargetFiles(target, action)));
-	if (action === null)
-		return { kind: "note", title: t("storage.plan.selected", values), detail: lines.join("\n") };
+	const items = targets.map((target) => describeTarget(target, action));
+	if (action === null) return { kind: "note", title: t("storage.plan.selected", values), items };
+	const deletion: Consequence = { kind: "deletion", title: t("storage.plan.files", values), items };
 	const { kind } = targets[0].title;
 	if (action === "delete_titles" && kind !== "audiobook")
-		lines.push(t("title.delete.plan.untracked", { name }));
-	else if (kind === "movie" || kind === "series") lines.push(t("storage.plan.subtitles"));
-	return { kind: "deletion", title: t("storage.plan.files", values), detail: lines.join("\n") };
+		return { ...deletion, detail: t("title.delete.plan.untracked", { name }) };
+	const hasSubtitles = kind === "movie" || kind === "series";
+	return { ...deletion, detail: hasSubtitles ? t("storage.plan.subtitles") : null };
 }
 
 function describeUnmonitoring([{ manager }]: InstanceTargets, name: string): Consequence[] {
@@ -126,13 +134,13 @@ function describeTorrents(plan: CleanupPlan, getName: NameGetter): Consequence[]
 		(torrent) => !skippedKeys.includes(getDownloadKey(torrent)),
 	);
 
-	function describeTorrent(torrent: Download): string {
+	function describeTorrent(torrent: Download): Item {
 		const debt = findSeedingDebt(torrent, state.removalState.trackerRules);
-		return joinLabels(
-			formatReleaseName(torrent.name),
+		const detail = joinLabels(
 			debt ? describeDebt(debt) : getName(torrent.instanceId),
 			sharedTorrents.includes(torrent) && t("storage.plan.sharedTorrent"),
 		);
+		return { name: formatReleaseName(torrent.name), detail };
 	}
 
 	const consequences = removal ? describeRemovalPlan(removal, getName).consequences : [];
@@ -141,13 +149,13 @@ function describeTorrents(plan: CleanupPlan, getName: NameGetter): Consequence[]
 		consequences.push({
 			kind: "warning",
 			title,
-			detail: brokenTorrents.map(describeTorrent).join("\n"),
+			items: brokenTorrents.map(describeTorrent),
 		});
 	}
 	if (keptTorrents.length > 0) {
 		const title = t("storage.plan.keptTorrents", { count: keptTorrents.length });
-		const lines = [...keptTorrents.map(describeTorrent), t("storage.plan.keptTorrentsDetail")];
-		consequences.push({ kind: "note", title, detail: lines.join("\n") });
+		const detail = t("storage.plan.keptTorrentsDetail");
+		consequences.push({ kind: "note", title, detail, items: keptTorrents.map(describeTorrent) });
 	}
 	for (const instanceId of state.removalState.uncheckedClientIds) {
 		if (removal?.uncheckedClientIds.includes(instanceId)) continue;
@@ -166,6 +174,10 @@ function describeOtherTitles(plan: CleanupPlan, getName: NameGetter): Consequenc
 		names: joinNames([...new Set(titles.map(({ instanceId }) => getName(instanceId)))]),
 	});
 	const consequences: Consequence[] = [];
+	for (const instanceId of new Set(plan.targets.flatMap((target) => target.uncheckedCopyIds))) {
+		const title = t("storage.plan.unchecked", { name: getName(instanceId) });
+		consequences.push({ kind: "warning", title, detail: t("storage.plan.uncheckedCopy") });
+	}
 	if (endangeredCopies.length > 0) {
 		consequences.push({
 			kind: "warning",

@@ -3,7 +3,6 @@ import { TitleThumbnail } from "~/components/library/title-heading";
 import { openTitle } from "~/components/navigation/title-links";
 import { useInstanceNameGetter } from "~/components/queue/use-row-names";
 import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
-import { joinLabels } from "~/i18n/format";
 import type { Audience } from "~/models/storage/audience";
 import type { StorageEntry } from "~/models/storage/storage-lists";
 import { getTitleItemKey } from "~/queries/library/title-keys";
@@ -23,14 +22,15 @@ export function EntryRow({ entry, audience, ...selection }: EntryRowProps) {
 	const { title, sizeBytes } = entry;
 	const requests = audience?.listRequests(title) ?? [];
 	const requesters =
-		requests.length > 0 && t("storage.row.requestedBy", { names: joinUserNames(requests) });
+		requests.length > 0 ? t("storage.row.requestedBy", { names: joinUserNames(requests) }) : null;
 	return (
 		<StorageRow
 			{...selection}
 			leading={<TitleThumbnail title={title} />}
 			name={title.title}
 			lines={[
-				joinLabels(describeEntry(entry), requesters),
+				describeEntry(entry),
+				requesters,
 				describeOtherCopy(entry, getName),
 				audience && describePlays(title, audience),
 			]}

@@ -45,6 +45,7 @@ export type RemovalPlan = WritePlan & {
 	affectedTorrents: AffectedTorrent[];
 	uncheckedClientIds: string[];
 	importerIds: string[];
+	isIndirect?: boolean;
 };
 
 /** The debts of the target's torrent, and of the cross-seeds that `removal` breaks. */
@@ -128,6 +129,7 @@ export function planRemoval(state: RemovalState, choices: RemovalChoices): Remov
 		affectedTorrents,
 		uncheckedClientIds,
 		importerIds: state.importerIds,
+		isIndirect: state.isIndirect,
 		deletionKeys: deletedTargets.map(({ row }) => row.key),
 		warningKeys: [
 			...debts.map(({ download }) => `debt/${getDownloadKey(download)}`),

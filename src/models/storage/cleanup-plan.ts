@@ -32,10 +32,12 @@ export type CleanupTarget = {
 	files: LibraryFile[];
 	/** The torrents from which `files` were imported. */
 	torrents: Download[];
-	/** Those of `torrents` from which files outside the selection were imported too. */
+	/** Those of `torrents` that also supplied, or that contain, a file outside the selection. */
 	sharedTorrents: Download[];
 	/** The copies with files in other instances. */
 	otherCopies: TitleDetail[];
+	/** The instances that can have a copy and could not be read. */
+	uncheckedCopyIds: string[];
 	requests: TitleRequest[];
 	recentViewings: Viewing[];
 };
@@ -154,11 +156,12 @@ function listDeletionKeys(target: CleanupTarget, action: CleanupAction): string[
 }
 
 function listWarningKeys(target: CleanupTarget, keptCopies: TitleDetail[]): string[] {
-	const { title, manager, otherCopies, recentViewings } = target;
+	const { title, manager, otherCopies, uncheckedCopyIds, recentViewings } = target;
 	const key = getLibraryKey(title);
 	return [
 		...(manager.settings.recycleBin ? [] : [`permanent/${title.instanceId}`]),
 		...(otherCopies.some((copy) => keptCopies.includes(copy)) ? [] : [`last_copy/${key}`]),
+		...uncheckedCopyIds.map((instanceId) => `unchecked/${instanceId}`),
 		...recentViewings.map(({ plexUserId }) => `played/${key}/${plexUserId}`),
 	];
 }

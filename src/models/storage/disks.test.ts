@@ -29,6 +29,16 @@ describe("mergeMounts", () => {
 		expect(mergeMounts([createMount("sonarr", "/tv"), mount])).toHaveLength(2);
 	});
 
+	test("keeps an old reading when only a mount without a total is newer", () => {
+		const clientMount = createMount("qbittorrent", "/downloads", {
+			totalBytes: null,
+			freeBytes: 1e11,
+			readAt: 86_400_000,
+		});
+
+		expect(mergeMounts([createMount("sonarr", "/tv"), clientMount])[0]?.freeBytes).toBe(2e12);
+	});
+
 	test("takes the free space of the newest reading", () => {
 		const mounts = [
 			createMount("sonarr", "/data"),

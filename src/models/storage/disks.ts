@@ -55,8 +55,11 @@ function findGroup(groups: StorageDisk["mounts"][], mount: Mount): Mount[] | und
 
 function createStorageDisk(mounts: StorageDisk["mounts"]): StorageDisk {
 	const [{ instanceId, label, totalBytes }] = mounts;
+	// A mount without a total is matched by its free space alone, so it does not replace a certain reading.
 	const { freeBytes, readAt } = mounts.reduce((newest, mount) =>
-		mount.readAt > newest.readAt ? mount : newest,
+		mount.readAt > newest.readAt && (mount.totalBytes !== null || totalBytes === null)
+			? mount
+			: newest,
 	);
 	return { key: `${instanceId}/${label}`, label, freeBytes, totalBytes, readAt, mounts };
 }

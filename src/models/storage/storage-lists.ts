@@ -65,7 +65,7 @@ function isFourK(title: Title, instanceName: string): boolean {
 }
 
 /** The same for the copies of a title in all instances. Null for a title without an id. */
-export function getCatalogueKey({ kind, externalId }: Title): string | null {
+function getCatalogueKey({ kind, externalId }: Title): string | null {
 	return externalId === null ? null : `${kind}/${externalId}`;
 }
 

@@ -8,14 +8,15 @@ import type { Download } from "~/models/queue/download";
 import { createDownloadRow } from "~/models/queue/queue-row";
 import { type Audience, createAudience } from "~/models/storage/audience";
 import type { CleanupManager, CleanupState, CleanupTarget } from "~/models/storage/cleanup-plan";
-import { getCatalogueKey, getLibraryKey, type StorageEntry } from "~/models/storage/storage-lists";
+import { isWithinPath } from "~/models/storage/disks";
+import { getLibraryKey, type StorageEntry } from "~/models/storage/storage-lists";
 import { getClient } from "~/queries/instance-query";
 import { readFileSettings } from "~/queries/library/files";
 import { getTitlesQuery } from "~/queries/library/titles";
 import { isKnownToFail, readClients, readInstances } from "~/queries/queue/plan-reads";
 import { readRemovalState } from "~/queries/queue/removal-state";
 import type { AppRuntime } from "~/runtime/app-runtime";
-import { filterEnabled, instancesAtom } from "~/state/instances";
+import { filterEnabled, findInstance, instancesAtom } from "~/state/instances";
 import {
 	combineAudienceSources,
 	getPlayHistoryQuery,
@@ -71,32 +72,42 @@ async function readAudience(
 	};
 }
 
-/** The saved libraries say which instances to ask. One that does not answer counts as having no copy. */
-async function readOtherCopies(runtime: AppRuntime, title: Title): Promise<TitleDetail[]> {
-	const savedCopies = filterEnabled(runtime.store.get(instancesAtom), "library")
-		.filter(({ id }) => id !== title.instanceId && !isKnownToFail(runtime, id))
-		.flatMap(
-			({ id }) =>
-				runtime.queryClient
-					.getQueryData(getTitlesQuery(runtime, id).queryKey)
-					?.find(({ externalId }) => externalId !== null && externalId === title.externalId) ?? [],
-		);
-	const copies = await Promise.all(
-		savedCopies.map(async ({ instanceId, remoteId }) =>
-			(await getClient(runtime, instanceId, "library")).getTitle(remoteId).catch(() => null),
-		),
-	);
-	return copies.flatMap((copy) =>
-		copy?.hasFile && getCatalogueKey(copy) === getCatalogueKey(title) ? copy : [],
-	);
+type Copies = Pick<CleanupTarget, "otherCopies" | "uncheckedCopyIds">;
+
+/** The saved libraries say which other instances of the title's manager to ask. */
+async function readOtherCopies(runtime: AppRuntime, title: Title): Promise<Copies> {
+	const { store, queryClient } = runtime;
+	const managerType = findInstance(store, title.instanceId)?.type;
+	const instanceIds = filterEnabled(store.get(instancesAtom))
+		.filter(({ id, type }) => type === managerType && id !== title.instanceId)
+		.map(({ id }) => id);
+	const isCopy = ({ externalId }: Title) => externalId !== null && externalId === title.externalId;
+
+	/** Undefined when the instance cannot be checked, and null when it has no copy. */
+	async function readCopy(instanceId: string): Promise<TitleDetail | null | undefined> {
+		const library = queryClient.getQueryData(getTitlesQuery(runtime, instanceId).queryKey);
+		if (!library) return undefined;
+		const savedCopy = library.find(isCopy);
+		if (!savedCopy) return null;
+		if (isKnownToFail(runtime, instanceId)) return undefined;
+		return findTitle(await getClient(runtime, instanceId, "library"), savedCopy.remoteId);
+	}
+
+	const { data } = await readInstances(instanceIds, readCopy);
+	return {
+		otherCopies: [...data.values()].flatMap((copy) => (copy?.hasFile && isCopy(copy) ? copy : [])),
+		uncheckedCopyIds: instanceIds.filter((instanceId) => data.get(instanceId) === undefined),
+	};
 }
 
-type TitleState = Pick<CleanupTarget, "title" | "seasonNumbers" | "files" | "otherCopies"> & {
-	/** In lower case, as `Download.joinKey` is. */
-	downloadIds: string[];
-	/** The downloads of the title's files that stay. */
-	remainingDownloadIds: string[];
-};
+type TitleState = Pick<CleanupTarget, "title" | "seasonNumbers" | "files"> &
+	Copies & {
+		/** In lower case, as `Download.joinKey` is. */
+		downloadIds: string[];
+		/** The downloads of the title's files that stay. */
+		remainingDownloadIds: string[];
+		remainingPaths: string[];
+	};
 
 /** Null when the title is gone. Deleting a title purges its history, so the link to its torrents is read first. */
 async function readTitle(
@@ -110,7 +121,7 @@ async function readTitle(
 	// A manager that was restored from a backup can have another title under the saved id.
 	if (!title || title.externalId !== savedTitle.externalId) return null;
 	const allFiles = await manager.listFiles({ type: "title", titleId });
-	const [downloadIdsByFile, otherCopies] = await Promise.all([
+	const [downloadIdsByFile, copies] = await Promise.all([
 		manager.findImportedDownloadIds?.(titleId, allFiles),
 		readOtherCopies(runtime, title),
 	]);
@@ -123,13 +134,15 @@ async function readTitle(
 	const listDownloadIds = (files: LibraryFile[]) =>
 		files.flatMap(({ id }) => downloadIdsByFile?.get(id)?.toLowerCase() ?? []);
 	const files = allFiles.filter(isSelected);
+	const remainingFiles = allFiles.filter((file) => !isSelected(file));
 	return {
 		title,
 		seasonNumbers,
 		files,
-		otherCopies,
+		...copies,
 		downloadIds: listDownloadIds(files),
-		remainingDownloadIds: listDownloadIds(allFiles.filter((file) => !isSelected(file))),
+		remainingDownloadIds: listDownloadIds(remainingFiles),
+		remainingPaths: remainingFiles.map(({ path }) => path),
 	};
 }
 
@@ -157,6 +170,7 @@ export async function readCleanupState(
 	function createTarget({
 		downloadIds,
 		remainingDownloadIds,
+		remainingPaths,
 		...state
 	}: TitleState): CleanupTarget {
 		const { instanceId } = state.title;
@@ -164,11 +178,15 @@ export async function readCleanupState(
 		if (!manager) throw managers.errors.get(instanceId);
 		const plays = audience.getPlays(state.title);
 		const viewings = plays.status === "matched" ? plays.viewings : [];
+		const torrents = listTorrents(downloadIds);
+		const holdsRemainingFile = ({ joinKey, contentPath }: Download) =>
+			remainingDownloadIds.includes(joinKey) ||
+			remainingPaths.some((path) => contentPath !== null && isWithinPath(path, contentPath));
 		return {
 			...state,
 			manager,
-			torrents: listTorrents(downloadIds),
-			sharedTorrents: listTorrents(downloadIds.filter((id) => remainingDownloadIds.includes(id))),
+			torrents,
+			sharedTorrents: torrents.filter(holdsRemainingFile),
 			requests: audience.listRequests(state.title),
 			recentViewings: viewings.filter(
 				({ lastPlayedAt }) => Date.now() - lastPlayedAt < RECENT_PLAY_MS,

@@ -269,6 +269,19 @@ describe("the plan's text", () => {
 		expect(await device.describe(entries, DELETE_FILES)).not.toMatch(/cop(y|ies) in .* stay/);
 	});
 
+	test("names an instance whose copy could not be read", async () => {
+		const device = await connect("radarr", "radarr4k");
+		await readLibrary(device.runtime, device.instanceIds.radarr4k);
+		fakes.stack.setFault("radarr4k", { type: "status", status: 500 });
+
+		const text = await device.describe(
+			[await device.getEntry("radarr", "Perihelion")],
+			DELETE_TITLES,
+		);
+
+		expect(text).toContain("Couldn't check Radarr 4K");
+	});
+
 	test("warns of a copy with the same directory path", async () => {
 		getFake("radarr4k").library.getByName("Perihelion").rootFolderPath = "/data/movies";
 		const device = await connect("radarr", "radarr4k");
