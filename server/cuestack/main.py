@@ -67,7 +67,7 @@ def create_api() -> FastAPI:
     """Return the routes without settings, which is enough to generate the OpenAPI document."""
     app = FastAPI(
         title="Cuestack",
-        version="1.0.0",
+        version="2.0.0",
         lifespan=run_services,
         max_body_size=MAX_BODY_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
