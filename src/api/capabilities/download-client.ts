@@ -71,7 +71,8 @@ export type DetailOptions = {
 export interface DownloadClient extends ServiceClient, TorrentOperations, UsenetOperations {
 	/**
 	 * Returns the complete list, followed by the newest Usenet history entries. An unchanged download
-	 * keeps its object identity between calls. Concurrent calls share requests, so `signal` aborts none.
+	 * keeps its object identity between calls, and so does an unchanged `downloads` array.
+	 * Concurrent calls share requests, so `signal` aborts none.
 	 */
 	listDownloads(signal?: AbortSignal): Promise<DownloadList>;
 	/** Throws `not_found` when the client no longer has the download. */

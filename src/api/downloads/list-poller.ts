@@ -16,6 +16,7 @@ export function createListPoller(
 	readList: () => Promise<DownloadList>,
 ): () => Promise<DownloadList> {
 	let previousById = new Map<string, Download>();
+	let previousDownloads: Download[] = [];
 	let runningRead: Promise<DownloadList> | null = null;
 	let nextRead: Promise<DownloadList> | null = null;
 
@@ -28,7 +29,12 @@ export function createListPoller(
 			currentById.set(download.id, isUnchanged ? previous : download);
 		}
 		previousById = currentById;
-		return { downloads: [...currentById.values()], transfer: list.transfer };
+		const downloads = [...currentById.values()];
+		const isListUnchanged =
+			downloads.length === previousDownloads.length &&
+			downloads.every((download, index) => download === previousDownloads[index]);
+		if (!isListUnchanged) previousDownloads = downloads;
+		return { downloads: previousDownloads, transfer: list.transfer };
 	}
 
 	return function listDownloads(): Promise<DownloadList> {

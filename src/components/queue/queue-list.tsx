@@ -1,10 +1,11 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
 import type { Instance } from "~/models/instances/instance";
+import type { QueueRow } from "~/models/queue/queue-row";
 import {
 	EMPTY_QUEUE_FILTER,
 	filterByStatus,
@@ -57,6 +58,17 @@ function useSelectedKeys() {
 	return { selectedKeys, setSelectedKeys, toggleKey };
 }
 
+/** A hook of its own, so that the compiler repeats this work only when `rows` or `filter` changes. */
+function useGroupedRows(rows: QueueRow[], filter: QueueFilter) {
+	const filteredRows = useMemo(() => filterRows(rows, filter, getRowTitle), [rows, filter]);
+	const allRowsByView = groupRowsByView(rows);
+	return {
+		allRowsByView,
+		rowsByView: isFiltered(filter) ? groupRowsByView(filteredRows) : allRowsByView,
+		failingTrackers: listFailingTrackers(filteredRows),
+	};
+}
+
 type QueueListProps = {
 	/** The result of `useQueue`. */
 	queue: Queue;
@@ -92,11 +104,11 @@ export function QueueList({
 	const views = listViews(instances);
 	const view = views.includes(chosenView) ? chosenView : "active";
 	const isInstanceListed = instances.some(({ id }) => id === chosenFilter.instanceId);
-	const filter = isInstanceListed ? chosenFilter : { ...chosenFilter, instanceId: null };
-	const filteredRows = filterRows(rows, filter, getRowTitle);
-	const allRowsByView = groupRowsByView(rows);
-	const rowsByView = isFiltered(filter) ? groupRowsByView(filteredRows) : allRowsByView;
-	const failingTrackers = listFailingTrackers(filteredRows);
+	const filter = useMemo(
+		() => (isInstanceListed ? chosenFilter : { ...chosenFilter, instanceId: null }),
+		[isInstanceListed, chosenFilter],
+	);
+	const { allRowsByView, rowsByView, failingTrackers } = useGroupedRows(rows, filter);
 	const sort = view === "seeding" ? seedingSort : queueSort;
 	const visibleRows = useSortedRows(filterByStatus(rowsByView[view], status, rules), sort, states);
 	const countCrossSeeds = createCrossSeedCounter(view === "seeding" ? allRowsByView.seeding : []);

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { type EdgeInsets, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { useHasSidebar } from "~/hooks/use-has-sidebar";
+import { SpinnerAnimationContext } from "~/primitives/spinner";
 import { useIsVisible } from "~/queries/use-is-visible";
 import { READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 import { BottomInsetContext, useBottomInset } from "./bottom-inset";
@@ -48,7 +49,9 @@ export function Screen({
 			<RefreshContext value={onRefresh ? { isRefreshing, startRefresh } : null}>
 				<ScreenHeader {...header} />
 				<BottomInsetContext value={footer ? 0 : bottomInset}>
-					<View style={styles.body}>{children}</View>
+					<SpinnerAnimationContext value={isVisible}>
+						<View style={styles.body}>{children}</View>
+					</SpinnerAnimationContext>
 				</BottomInsetContext>
 			</RefreshContext>
 			{footer && (

@@ -110,8 +110,10 @@ function getItemRow(item: ManagedItem, isAmbiguous: boolean): QueueRow {
 	return row;
 }
 
+type JoinedList = { downloads: Download[]; transfer: Pick<DownloadList["transfer"], "isPaused"> };
+
 /** Finds the downloads that each item can be. An item without the client's id matches by name and size. */
-function findCandidates(lists: DownloadList[], items: ManagedItem[]): Map<Download, ManagedItem[]> {
+function findCandidates(lists: JoinedList[], items: ManagedItem[]): Map<Download, ManagedItem[]> {
 	const itemsByJoinKey = groupBy(
 		items.filter(({ downloadId }) => downloadId),
 		({ downloadId }) => downloadId?.toLowerCase(),
@@ -134,11 +136,7 @@ function findCandidates(lists: DownloadList[], items: ManagedItem[]): Map<Downlo
 }
 
 /** Joins an item and a download only when the match is one-to-one, because removing the row removes both. */
-export function joinQueue(
-	lists: DownloadList[],
-	items: ManagedItem[],
-	now = Date.now(),
-): QueueRow[] {
+export function joinQueue(lists: JoinedList[], items: ManagedItem[], now = Date.now()): QueueRow[] {
 	const itemsByDownload = findCandidates(lists, items);
 	const matchCounts = new Map<ManagedItem, number>();
 	for (const item of [...itemsByDownload.values()].flat())

@@ -1,13 +1,21 @@
 import { useAtomValue } from "jotai";
+import { MINUTE_MS } from "~/models/duration";
 import type { Instance } from "~/models/instances/instance";
+import type { Download, DownloadList } from "~/models/queue/download";
 import type { ClientQueue } from "~/models/queue/pause-all";
-import { isRowOfInstance, joinQueue, type QueueRow } from "~/models/queue/queue-row";
+import {
+	isRowOfInstance,
+	joinQueue,
+	type ManagedItem,
+	type QueueRow,
+} from "~/models/queue/queue-row";
 import type { InstanceQuery } from "~/queries/instance-query";
 import {
 	type InstanceLoadState,
 	isAnyInstancePending,
 	useInstanceQueries,
 } from "~/queries/use-instance-queries";
+import { useStableArray } from "~/queries/use-stable-array";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { useEnabledInstances } from "~/state/instances";
@@ -50,6 +58,34 @@ function limitPolling<Data>(
 	});
 }
 
+const NO_DOWNLOADS: Download[] = [];
+
+/** The result keeps its identity through a poll that changes no row, so that nothing is sorted or counted again. */
+function useJoinedRows(
+	lists: (DownloadList | undefined)[],
+	queues: (ManagedItem[] | undefined)[],
+	instanceId: string | undefined,
+	now: number,
+): QueueRow[] {
+	const downloadArrays = useStableArray(lists.map((list) => list?.downloads ?? NO_DOWNLOADS));
+	const pauseFlags = useStableArray(lists.map((list) => list?.transfer.isPaused === true));
+	const allRows = joinQueue(
+		downloadArrays.map((downloads, index) => ({
+			downloads,
+			transfer: { isPaused: pauseFlags[index] ?? false },
+		})),
+		queues.flatMap((items) => items ?? []),
+		now,
+	);
+	return instanceId ? allRows.filter((row) => isRowOfInstance(row, instanceId)) : allRows;
+}
+
+function useStaleIds(states: InstanceLoadState[]): ReadonlySet<string> {
+	const isConnected = useAtomValue(isConnectedAtom);
+	const staleStates = states.filter(({ failure }) => failure || !isConnected);
+	return new Set(useStableArray(staleStates.map(({ instance }) => instance.id)));
+}
+
 /** The merged queue of all clients and managers, with the overlays of the writes in progress. */
 export function useQueue({
 	instanceId,
@@ -57,7 +93,6 @@ export function useQueue({
 }: QueueOptions = {}): Queue {
 	const clientInstances = useEnabledInstances("downloads");
 	const managerInstances = useEnabledInstances("library");
-	const isConnected = useAtomValue(isConnectedAtom);
 	const downloads = useInstanceQueries(
 		clientInstances,
 		limitPolling(getDownloadsQuery, clientInstances, instanceId),
@@ -73,19 +108,19 @@ export function useQueue({
 		const list = downloads.data[index];
 		return list ? { ...list, instanceId: id } : [];
 	});
-	const items = queueItems.data.flatMap((managerItems) => managerItems ?? []);
-	const allRows = joinQueue(clients, items);
-	const rows = instanceId ? allRows.filter((row) => isRowOfInstance(row, instanceId)) : allRows;
+	// The join's only use of the time is to find overdue metadata, for which a minute is precise enough.
+	const lastReadTime = Math.max(0, ...downloads.states.map(({ updatedAt }) => updatedAt ?? 0));
+	const now = Math.floor(lastReadTime / MINUTE_MS) * MINUTE_MS;
+	const rows = useJoinedRows(downloads.data, queueItems.data, instanceId, now);
 	const states = [...queueItems.states, ...downloads.states].filter(
 		({ instance }) => !instanceId || instance.id === instanceId,
 	);
+	const staleIds = useStaleIds(states);
 	return {
 		rows,
 		clients: clients.filter((client) => !instanceId || client.instanceId === instanceId),
 		states,
-		staleIds: new Set(
-			states.filter(({ failure }) => failure || !isConnected).map(({ instance }) => instance.id),
-		),
+		staleIds,
 		isLoading: rows.length === 0 && isAnyInstancePending(states),
 		refetch: () => Promise.all([downloads.refetch(), queueItems.refetch()]),
 	};
