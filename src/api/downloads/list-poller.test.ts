@@ -1,4 +1,5 @@
 import type { DownloadList } from "~/models/queue/download";
+import { createDownload, createList } from "../../../dev/testing/queue-records";
 import { createListPoller } from "./list-poller";
 
 function createManualReader() {
@@ -28,4 +29,10 @@ test("calls made during a read fail with it", async () => {
 	reads[0]?.reject(new Error("timeout"));
 	expect((await calls).map(({ status }) => status)).toEqual(["rejected", "rejected"]);
 	expect(reads).toHaveLength(1);
+});
+
+test("keeps the identity of a list in which no download has changed", async () => {
+	const listDownloads = createListPoller(async () => createList([createDownload()]));
+	const [first, second] = [await listDownloads(), await listDownloads()];
+	expect(second.downloads).toBe(first.downloads);
 });
