@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { memoizeByValue } from "~/components/memoize-by-value";
 import { formatDuration, joinLabels, type Quantity, splitSpeed } from "~/i18n/format";
 import { summarizeRows } from "~/models/queue/queue-row";
 import { Card } from "~/primitives/card";
@@ -71,7 +72,9 @@ function useSpeedSummary(queue: Queue): SpeedSummary {
 	};
 }
 
-function SpeedText({ status, speed, detail, isCompact }: SpeedSummary & { isCompact: boolean }) {
+type SpeedTextProps = Pick<SpeedSummary, "status" | "speed" | "detail"> & { isCompact: boolean };
+
+function SpeedText({ status, speed, detail, isCompact }: SpeedTextProps) {
 	const { t } = useTranslation();
 	return (
 		<>
@@ -92,6 +95,9 @@ function SpeedText({ status, speed, detail, isCompact }: SpeedSummary & { isComp
 	);
 }
 
+const MemoizedSpeedText = memoizeByValue(SpeedText);
+const MemoizedPauseAllButtons = memoizeByValue(PauseAllButtons);
+
 function SpeedSkeleton() {
 	return (
 		<View style={styles.skeleton}>
@@ -104,7 +110,7 @@ function SpeedSkeleton() {
 
 /** The total speed of `queue`, the result of `useQueue`, with its recent history and Pause all. */
 export function SpeedCard({ queue, style }: { queue: Queue; style?: StyleProp<ViewStyle> }) {
-	const summary = useSpeedSummary(queue);
+	const { history, pauseAllTargets, ...text } = useSpeedSummary(queue);
 	return (
 		<Card style={[styles.card, style]}>
 			{queue.isLoading ? (
@@ -112,27 +118,23 @@ export function SpeedCard({ queue, style }: { queue: Queue; style?: StyleProp<Vi
 			) : (
 				<>
 					<View style={styles.metrics}>
-						<SpeedText {...summary} isCompact={false} />
+						<MemoizedSpeedText {...text} isCompact={false} />
 					</View>
-					<View style={styles.chart}>
-						{summary.history && <Sparkline values={summary.history} />}
-					</View>
+					<View style={styles.chart}>{history && <Sparkline values={history} />}</View>
 				</>
 			)}
-			{queue.clients.length > 0 && <PauseAllButtons targets={summary.pauseAllTargets} />}
+			{queue.clients.length > 0 && <MemoizedPauseAllButtons targets={pauseAllTargets} />}
 		</Card>
 	);
 }
 
 /** `SpeedCard` for half of a phone's width: the history is drawn along its lower edge. */
 export function SpeedTile({ queue, onPress }: { queue: Queue; onPress(): void }) {
-	const summary = useSpeedSummary(queue);
+	const { history, pauseAllTargets, ...text } = useSpeedSummary(queue);
 	return (
 		<View style={styles.tile}>
 			<View style={styles.tileChart}>
-				{summary.history && !queue.isLoading && (
-					<Sparkline values={summary.history} height={TILE_CHART_HEIGHT} />
-				)}
+				{history && !queue.isLoading && <Sparkline values={history} height={TILE_CHART_HEIGHT} />}
 			</View>
 			{queue.isLoading ? (
 				<View style={styles.tileContent}>
@@ -140,11 +142,11 @@ export function SpeedTile({ queue, onPress }: { queue: Queue; onPress(): void })
 				</View>
 			) : (
 				<Pressable onPress={onPress} style={styles.tileContent}>
-					<SpeedText {...summary} isCompact />
+					<MemoizedSpeedText {...text} isCompact />
 				</Pressable>
 			)}
 			<View style={styles.tileButtons}>
-				{queue.clients.length > 0 && <PauseAllButtons targets={summary.pauseAllTargets} />}
+				{queue.clients.length > 0 && <MemoizedPauseAllButtons targets={pauseAllTargets} />}
 			</View>
 		</View>
 	);
