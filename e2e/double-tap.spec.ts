@@ -4,9 +4,10 @@ import { doubleTap } from "./support/double-tap";
 import { expect, test } from "./support/fixtures";
 import { getQueueRow, openRowMenu } from "./support/queue-driver";
 
-/** A click during the opening animation would scroll the sheet away from its position. */
-function waitForOpenSheet(app: AppDriver): Promise<void> {
-	return expect(app.getButton("Cancel")).toBeInViewport({ ratio: 1 });
+/** A click while the sheet opens or grows would scroll it away from its position. */
+async function waitForPlan(app: AppDriver): Promise<void> {
+	await expect(app.getText(/^What will happen$/)).toBeVisible();
+	await expect(app.getButton("Cancel")).toBeInViewport({ ratio: 1 });
 }
 
 test("a double tap on Approve leaves the next request pending", async ({ app, page }) => {
@@ -31,8 +32,9 @@ test("a double tap does not confirm the deletion of a download's files", async (
 	await app.navigate("/queue");
 	await openRowMenu(page, "openSUSE");
 	await app.getButton("Remove").click();
-	await waitForOpenSheet(app);
+	await waitForPlan(app);
 	await page.getByRole("checkbox", { name: "Also delete the data" }).click();
+	await waitForPlan(app);
 
 	await doubleTap(page, app.getButton("Remove and delete files"), app.getButton("Delete files"));
 
@@ -50,8 +52,9 @@ test("a double tap does not confirm the deletion of a title's files", async ({
 	await app.navigate(`/title/${radarr}/6`);
 	await app.getButton("More actions").click();
 	await app.getButton("Delete from Radarr").click();
-	await waitForOpenSheet(app);
+	await waitForPlan(app);
 	await app.sheet.getByRole("checkbox", { name: /^Also delete the files/ }).click();
+	await waitForPlan(app);
 
 	await doubleTap(page, app.getButton("Continue"), app.getButton("Delete title and files"));
 

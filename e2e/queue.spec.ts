@@ -187,7 +187,9 @@ test("imports a blocked download with a corrected match", async ({ app, page, st
 	sonarr.addDownload({ title: "Overpass", state: "completed", progress: 1, isImportBlocked: true });
 	await app.connect("sonarr", "qbittorrent");
 	await app.navigate("/queue?view=problems");
-	await getQueueRow(page, "Overpass").click();
+	// The client's own problems move the row when they arrive.
+	await expect(getQueueRow(page, "Paper.Moons")).toBeVisible();
+	await getQueueRow(page, "Overpass · S01E01").click();
 	await app.getButton("Review and import").click();
 	await expect(app.getButton("Import 1 file")).toBeEnabled();
 

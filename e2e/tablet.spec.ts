@@ -50,7 +50,8 @@ test.describe("Queue", () => {
 	test.beforeEach(async ({ app, page }) => {
 		await app.connect("radarr", "qbittorrent");
 		await app.navigate("/queue");
-		await getQueueRow(page, "Whiteout").click();
+		await expect(getQueueRow(page, "debian")).toBeVisible();
+		await getQueueRow(page, "Whiteout").filter({ hasText: "Radarr" }).click();
 		await expect(page).toHaveURL(/\/download\//);
 	});
 

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
@@ -13,9 +12,7 @@ import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { useImageSource } from "~/queries/images";
-import { getTitleDetailQuery } from "~/queries/library/title-detail";
-import { useIsVisible } from "~/queries/use-is-visible";
-import { useRuntime } from "~/runtime/app-runtime";
+import { useBackdrop } from "~/queries/library/use-backdrop";
 
 const FILL = { position: "absolute", inset: 0 } as const;
 const MAX_POSTER_COUNT = 3;
@@ -40,13 +37,8 @@ function useCardHeight(): number {
 
 /** The title's wide image, or its blurred poster when it has none. */
 function Backdrop({ instanceId, titleId, poster }: FeaturedTitle) {
-	const { data: backdrop, isPending } = useQuery({
-		...getTitleDetailQuery(useRuntime(), { instanceId, remoteId: titleId }),
-		select: (detail) => detail.backdrop,
-		staleTime: Number.POSITIVE_INFINITY,
-		subscribed: useIsVisible(),
-	});
-	const source = useImageSource(instanceId, isPending ? null : (backdrop ?? poster));
+	const backdrop = useBackdrop({ instanceId, remoteId: titleId });
+	const source = useImageSource(instanceId, backdrop === undefined ? null : (backdrop ?? poster));
 	if (!source) return null;
 	return (
 		<Image

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { EmptyState } from "~/components/empty-state";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
+import { useBackdropScroll } from "~/components/library/title-backdrop";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
@@ -23,6 +24,7 @@ import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import type { Queue } from "~/queries/queue/use-queue";
 import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { DetailUnavailable } from "./detail-unavailable";
+import { DownloadBackdrop } from "./download-backdrop";
 import { FileRow } from "./file-row";
 import { InformationGroup } from "./information-group";
 import { OptionsGroup } from "./options-group";
@@ -45,6 +47,7 @@ type DownloadScreenProps = { instance: Instance; queue: Queue; row: QueueRow; do
 export function DownloadScreen({ instance, queue, row, download }: DownloadScreenProps) {
 	const { t } = useTranslation();
 	const isWide = useIsWide();
+	const { scrollOffset, onScroll } = useBackdropScroll();
 	const [tab, setTab] = useState<Tab>("overview");
 	const [toggledPaths, setToggledPaths] = useState<ReadonlySet<string>>(new Set());
 	const [filterText, setFilterText] = useState("");
@@ -174,6 +177,15 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 			title={t("clients.detail.title")}
 			artwork={{ instanceId: row.item?.instanceId, location: row.item?.title?.poster }}
 			tint={SERVICE_STYLES[instance.type].color}
+			backdrop={
+				row.item?.title && (
+					<DownloadBackdrop
+						instanceId={row.item.instanceId}
+						remoteId={row.item.title.titleId}
+						scrollOffset={scrollOffset}
+					/>
+				)
+			}
 			onRefresh={() => Promise.all([queue.refetch(), detailResults.refetch()])}
 		>
 			<ScreenList
@@ -183,6 +195,7 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 					<FileRow download={download} node={item} onToggle={toggleDirectory} />
 				)}
 				ListHeaderComponent={header}
+				onScroll={onScroll}
 			/>
 		</Screen>
 	);

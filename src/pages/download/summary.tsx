@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { BACKDROP_CLEARANCE } from "~/components/library/title-backdrop";
 import { MetricTiles } from "~/components/queue/metric-tiles";
 import { RowUnconfirmedBadge } from "~/components/queue/row-badge";
 import { RowPoster } from "~/components/queue/row-poster";
@@ -48,7 +49,7 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 	const actionButtons = <ActionButtons row={row} download={download} />;
 	return (
 		<>
-			<View style={styles.heading}>
+			<View style={styles.heading(Boolean(item?.title))}>
 				<RowPoster instanceId={item?.instanceId} title={item?.title} width={POSTER_WIDTH} />
 				<View style={styles.headingText}>
 					<Text variant={item?.title ? "metric" : "section"} role="heading" numberOfLines={3}>
@@ -93,7 +94,7 @@ export function SummarySkeleton() {
 	const isWide = useIsWide();
 	return (
 		<>
-			<View style={styles.heading}>
+			<View style={styles.heading(false)}>
 				<Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH * 1.5} />
 				<View style={styles.headingText}>
 					<SkeletonLine variant="metric" width={180} />
@@ -122,7 +123,12 @@ export function SummarySkeleton() {
 }
 
 const styles = StyleSheet.create({
-	heading: { flexDirection: "row", alignItems: "center", gap: 14 },
+	heading: (hasBackdrop: boolean) => ({
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 14,
+		marginTop: hasBackdrop ? BACKDROP_CLEARANCE : 0,
+	}),
 	headingText: { flex: 1, alignItems: "flex-start", gap: 2 },
 	wideActions: { width: 360, maxWidth: "55%", gap: 8 },
 	metrics: (isWide: boolean) => ({
