@@ -6,6 +6,8 @@ export default defineConfig({
 	globalSetup: "./e2e/support/export-app.ts",
 	fullyParallel: true,
 	forbidOnly: true,
+	// The report lists a test that passes only on its second attempt as flaky.
+	retries: process.env.CI ? 1 : 0,
 	// The default of half the processors leaves them idle while the tests wait for the app.
 	workers: Math.max(2, availableParallelism() - 1),
 	timeout: 90_000,

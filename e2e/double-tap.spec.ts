@@ -8,6 +8,7 @@ import { getQueueRow, openRowMenu } from "./support/queue-driver";
 async function waitForPlan(app: AppDriver): Promise<void> {
 	await expect(app.getText(/^What will happen$/)).toBeVisible();
 	await expect(app.getButton("Cancel")).toBeInViewport({ ratio: 1 });
+	await (await app.getButton("Cancel").elementHandle())?.waitForElementState("stable");
 }
 
 test("a double tap on Approve leaves the next request pending", async ({ app, page }) => {

@@ -18,8 +18,18 @@ export async function installTapClock(context: BrowserContext): Promise<void> {
 
 /** Taps `first`, waits until `second` is under the pointer, and taps again. */
 export async function doubleTap(page: Page, first: Locator, second: Locator): Promise<void> {
-	await first.click();
-	await expect(second.and(page.locator(":hover"))).toBeVisible();
+	await first.hover();
+	const box = await first.boundingBox();
+	if (!box) throw new Error("The first control of the double tap is not visible");
+	const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+	await page.mouse.click(point.x, point.y);
+	// `:hover` is not updated when a transform moves an element under a resting pointer.
+	const isUnderPointer = () =>
+		second.evaluate(
+			(element, { x, y }) => element.contains(document.elementFromPoint(x, y)),
+			point,
+		);
+	await expect.poll(isUnderPointer).toBe(true);
 	await page.mouse.down({ clickCount: 2 });
 	await page.mouse.up({ clickCount: 2 });
 }
