@@ -15,6 +15,16 @@ describe("Sonarr's metadata language", () => {
 		expect(fake.library.getByName("Ocean Avenue").addRequest?.language).toEqual({ id: GERMAN_ID });
 	});
 
+	test("is sent after an upgrade to version 5, without a new status check", async () => {
+		const { client } = connectManager(fakes, "sonarr");
+		await client.getStatus();
+		fakes.stack.reset({ versions: { sonarr: "5.0.0.3250" } });
+		const { fake } = connectManager(fakes, "sonarr");
+		fake.metadataSettings.preferredMetadataLanguage = GERMAN_ID;
+		await addByName(client, "Ocean Avenue");
+		expect(fake.library.getByName("Ocean Avenue").addRequest?.language).toEqual({ id: GERMAN_ID });
+	});
+
 	test("version 4 is sent no language", async () => {
 		const { client, fake } = connectManager(fakes, "sonarr");
 		await addByName(client, "Ocean Avenue");

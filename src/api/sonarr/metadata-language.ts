@@ -11,7 +11,7 @@ export async function readMetadataLanguageId(
 	api: ServarrApi,
 	signal?: AbortSignal,
 ): Promise<number | null> {
-	if (!(await api.hasMinimumVersion("5", signal))) return null;
+	if (!(await api.hasCurrentMinimumVersion("5", signal))) return null;
 	try {
 		const path = "/api/v5/settings/metadata";
 		const settings = await api.http.requestObject<MetadataSettingsWire>(path, { signal });
