@@ -141,7 +141,7 @@ test("shows a change as not confirmed until a read decides", async ({ app, page,
 	await expect(badge).toBeVisible();
 	await expect(app.getText("Radarr: Server error")).toBeVisible();
 	stack.setFault("radarr", null);
-	await app.getButton(/^Retry/).click();
+	await app.getButton("Refresh").click();
 	await expect(badge).toBeHidden();
 	await expect(page.getByRole("switch", { name: "Monitored on Radarr" })).not.toBeChecked();
 });

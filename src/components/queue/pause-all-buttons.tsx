@@ -13,18 +13,22 @@ import { pauseAllRecordsAtom } from "~/state/pause-all";
 
 export const PAUSE_ICONS = { pause: PauseIcon, resume: ResumeIcon };
 
-/** The clients in which Pause all and Resume all would change something. */
-export function usePauseAllTargets({ clients }: Queue): Record<PauseAction, string[]> {
+/** The clients to which Pause all and Resume all are sent. An empty list means that nothing would change. */
+export function usePauseAllTargets({ clients, states }: Queue): Record<PauseAction, string[]> {
 	const records = useAtomValue(pauseAllRecordsAtom);
+	const getRecord = (instanceId: string) => records[instanceId] ?? NO_CHANGE;
+	const canResume = clients.some((client) =>
+		hasChange(selectResumable(getRecord(client.instanceId), client)),
+	);
+	// A shown list can be absent or predate the pause, so every client with a record is resumed.
+	const recordedIds = states
+		.map(({ instance }) => instance.id)
+		.filter((id) => hasChange(getRecord(id)));
 	return {
 		pause: clients
 			.filter((client) => hasChange(planPauseAll(client)))
 			.map(({ instanceId }) => instanceId),
-		resume: clients
-			.filter((client) =>
-				hasChange(selectResumable(records[client.instanceId] ?? NO_CHANGE, client)),
-			)
-			.map(({ instanceId }) => instanceId),
+		resume: canResume ? recordedIds : [],
 	};
 }
 

@@ -21,7 +21,9 @@ export function sumSizes(copies: Title[]): number {
 }
 
 function getLatestAddition(copies: Title[]): string {
-	return copies.reduce((latest, { addedAt }) => (addedAt > latest ? addedAt : latest), "");
+	let latest = "";
+	for (const { addedAt } of copies) if (addedAt > latest) latest = addedAt;
+	return latest;
 }
 
 /** Null for an entry without a value. */

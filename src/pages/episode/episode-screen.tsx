@@ -70,8 +70,8 @@ export function EpisodeScreen({ instance, remoteId, episodeId }: EpisodeScreenPr
 	// A still comes from a third party, which then learns the episode, so it loads only on request.
 	const [isStillShown, setIsStillShown] = useState(false);
 	if (isDeleted) return <NotFoundScreen />;
-	const failedState = [!episode && states[0], !series && seriesState].find(
-		(state) => state && state.failure,
+	const failedState = [episode ? null : states[0], series ? null : seriesState].find(
+		(state) => state?.failure,
 	);
 	if (failedState) {
 		return (
