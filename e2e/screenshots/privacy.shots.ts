@@ -115,8 +115,15 @@ test("about and licences", async ({ app, page }) => {
 test("crash recovery", async ({ page, stack }) => {
 	const app = new AppDriver(page, stack.url);
 	await app.connect("radarr");
-	await page.evaluate(() => localStorage.setItem("settings\\libraryChoices", "null"));
-	await app.launch("/library");
+	await app.navigate("/more");
+	await page.evaluate(() => {
+		Object.defineProperty(Intl.DateTimeFormat.prototype, "format", {
+			get() {
+				throw new Error("Injected fault in Intl.DateTimeFormat.format");
+			},
+		});
+	});
+	await app.navigate("/calendar");
 	await expect(app.getText("Something went wrong")).toBeVisible();
 	await captureScreen(page, "crash");
 });

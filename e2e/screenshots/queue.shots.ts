@@ -124,7 +124,7 @@ test("manual import", async ({ app, page, stack }) => {
 test("activity", async ({ app, page }) => {
 	await app.connect(...MANAGERS);
 	await app.navigate("/activity");
-	await expect(app.getText("Today")).toBeVisible();
+	await expect(app.getText(/^(Today|Yesterday)$/).first()).toBeVisible();
 	await captureScreen(page, "activity");
 	await page.getByRole("radio", { name: "Failed" }).click();
 	await expect(app.getText(/Repair failed/).first()).toBeVisible();

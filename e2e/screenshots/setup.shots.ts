@@ -96,6 +96,7 @@ test("unreachable services", async ({ app, page, stack, context }) => {
 	await app.navigate("/queue");
 	await expect(app.getText("Night Signal").first()).toBeVisible();
 	for (const name of names) stack.setFault(name, { type: "reset" });
+	await app.getButton("Refresh").click();
 	await expect(app.getText("Can't reach 4 services")).toBeVisible();
 	await captureScreen(page, "queue-unreachable");
 	await app.navigate("/instances");
