@@ -69,8 +69,7 @@ export function defineQueueTests(context: ContractContext): void {
 		const { id, name } = await context.addProgressingDownload();
 		await context.client.removeDownloads([id], { deleteData: false });
 		expect(await context.readDownload(name)).toBeUndefined();
-		// `hasData` is not atomic: it can miss a file that the client renames during the scan.
-		await waitUntil(() => expect(target.hasData(name)).toBe(true));
+		expect(target.hasData(name)).toBe(true);
 	});
 
 	test("deletes the data of a removed download on request", async () => {
