@@ -1,13 +1,14 @@
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+import { listBrokenWords, setFontScale } from "./text-layout";
 
 const VARIANTS = {
-	"phone-dark": { width: 390, height: 844, colorScheme: "dark" },
-	"phone-light": { width: 390, height: 844, colorScheme: "light" },
-	"small-dark": { width: 360, height: 740, colorScheme: "dark" },
-	"small-light": { width: 360, height: 740, colorScheme: "light" },
-	"tablet-dark": { width: 1180, height: 820, colorScheme: "dark" },
-	"desktop-light": { width: 1440, height: 900, colorScheme: "light" },
+	"phone-dark": { width: 390, height: 844, colorScheme: "dark", fontScale: 1 },
+	"phone-light": { width: 390, height: 844, colorScheme: "light", fontScale: 1 },
+	"narrow-light": { width: 320, height: 693, colorScheme: "light", fontScale: 1 },
+	"large-text-dark": { width: 390, height: 844, colorScheme: "dark", fontScale: 2 },
+	"tablet-dark": { width: 1180, height: 820, colorScheme: "dark", fontScale: 1 },
+	"desktop-light": { width: 1440, height: 900, colorScheme: "light", fontScale: 1 },
 } as const;
 
 type VariantName = keyof typeof VARIANTS;
@@ -32,8 +33,9 @@ function waitForStableLayout(page: Page): Promise<void> {
 }
 
 async function applyVariant(page: Page, name: VariantName): Promise<void> {
-	const { width, height, colorScheme } = VARIANTS[name];
+	const { width, height, colorScheme, fontScale } = VARIANTS[name];
 	await page.emulateMedia({ colorScheme });
+	await setFontScale(page, fontScale);
 	await page.setViewportSize({ width, height });
 	await waitForStableLayout(page);
 }
@@ -50,13 +52,14 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 		);
 }
 
-/** Checks the current state with axe and writes it to `screenshots/<variant>/<name>.png` in every variant. */
+/** Checks the current state with axe and for broken words, and writes it to `screenshots/<variant>/<name>.png` in every variant. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
 	await waitForStableLayout(page);
 	expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
 	for (const variant of selectedVariants) {
 		await applyVariant(page, variant);
 		await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+		expect.soft(await listBrokenWords(page), `broken words in ${variant}/${name}`).toEqual([]);
 	}
 	await applyVariant(page, "phone-dark");
 }

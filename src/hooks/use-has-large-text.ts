@@ -1,8 +1,8 @@
-import { useWindowDimensions } from "react-native";
+import { useFontScale } from "~/primitives/font-scale";
 
 const LARGE_FONT_SCALE = 1.5;
 
 /** Whether the system's text size leaves no room for two columns of text on a phone. */
 export function useHasLargeText(): boolean {
-	return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+	return useFontScale() >= LARGE_FONT_SCALE;
 }

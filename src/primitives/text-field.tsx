@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { FONTS } from "~/theme/tokens";
+import { toScalableSize } from "./font-scale";
 import { Icon, type IconGlyph } from "./icon";
 import { IconButton } from "./icon-button";
 import { CloseIcon, HideIcon, SearchIcon, ShowIcon } from "./icons";
 import { IsInBottomSheetContext } from "./sheet/sheet-state";
 import { SheetTextInput } from "./sheet/sheet-text-input";
-import { Text } from "./text";
+import { MAX_FONT_SCALE, Text } from "./text";
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -36,7 +37,7 @@ function InputBox({
 				autoCapitalize="none"
 				autoCorrect={false}
 				spellCheck={false}
-				maxFontSizeMultiplier={2}
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				keyboardAppearance={theme.isDark ? "dark" : "light"}
 				placeholderTextColor={theme.colors.secondary}
 				{...props}
@@ -152,7 +153,7 @@ const INPUT_STYLE = {
 	minHeight: 46,
 	paddingRight: 12,
 	fontFamily: FONTS.regular,
-	fontSize: 16,
+	fontSize: toScalableSize(16, MAX_FONT_SCALE),
 	outlineWidth: 0,
 	outlineStyle: "solid",
 } as const;

@@ -1,6 +1,9 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { type ContentColor, FONTS } from "~/theme/tokens";
+import { toScalableSize } from "./font-scale";
+
+export const MAX_FONT_SCALE = 2;
 
 export const TEXT_VARIANTS = {
 	display: { fontFamily: FONTS.semiBold, fontSize: 32, lineHeight: 39 },
@@ -30,14 +33,16 @@ export function Text({
 	color = "primary",
 	align,
 	isTabular = false,
+	maxFontSizeMultiplier,
 	style,
 	...props
 }: TextProps) {
+	const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
 	return (
 		<NativeText
-			maxFontSizeMultiplier={2}
+			maxFontSizeMultiplier={maxFontScale}
 			{...props}
-			style={[styles.text(variant, color, align, isTabular), style]}
+			style={[styles.text(variant, color, align, isTabular, maxFontScale), style]}
 		/>
 	);
 }
@@ -48,8 +53,11 @@ const styles = StyleSheet.create((theme) => ({
 		color: ContentColor,
 		align: TextProps["align"],
 		isTabular: boolean,
+		maxFontScale: number,
 	) => ({
-		...TEXT_VARIANTS[variant],
+		fontFamily: TEXT_VARIANTS[variant].fontFamily,
+		fontSize: toScalableSize(TEXT_VARIANTS[variant].fontSize, maxFontScale),
+		lineHeight: toScalableSize(TEXT_VARIANTS[variant].lineHeight, maxFontScale),
 		// `flexShrink` defaults to 1 in CSS and to 0 on a phone, where long text in a row would
 		// overflow.
 		flexShrink: 1,

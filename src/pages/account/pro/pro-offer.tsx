@@ -7,8 +7,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { BillingError, hasBillingCode, type StoreProduct } from "~/platform/billing/types";
 import { Button } from "~/primitives/button";
 import { Divider } from "~/primitives/divider";
+import { toScalableSize } from "~/primitives/font-scale";
 import { SkeletonLine } from "~/primitives/skeleton";
-import { Text } from "~/primitives/text";
+import { MAX_FONT_SCALE, TEXT_VARIANTS, Text } from "~/primitives/text";
 import { subscribeWrite } from "~/queries/account/account-writes";
 import { getProductQuery } from "~/queries/account/billing";
 import { useWrite } from "~/queries/use-write";
@@ -89,6 +90,6 @@ export function ProOffer() {
 }
 
 const styles = StyleSheet.create({
-	price: { lineHeight: 39 },
+	price: { lineHeight: toScalableSize(TEXT_VARIANTS.display.lineHeight, MAX_FONT_SCALE) },
 	buttons: { gap: 4 },
 });
