@@ -1,6 +1,7 @@
 import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { CHROMIUM_LAUNCH_OPTIONS } from "./dev/testing/chromium";
+import { SCREENSHOT_VARIANTS } from "./e2e/support/screenshot-variants";
 
 export default defineConfig({
 	globalSetup: "./e2e/support/export-app.ts",
@@ -24,12 +25,12 @@ export default defineConfig({
 	},
 	projects: [
 		{ name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
-		{
-			name: "screenshots",
+		...Object.entries(SCREENSHOT_VARIANTS).map(([name, [{ viewport }]]) => ({
+			name,
 			testDir: "e2e/screenshots",
 			testMatch: "*.shots.ts",
 			timeout: 900_000,
-			use: { deviceScaleFactor: 1.5 },
-		},
+			use: { viewport, deviceScaleFactor: 1.5 },
+		})),
 	],
 });

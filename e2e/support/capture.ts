@@ -1,21 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
+import { SCREENSHOT_VARIANTS, type ScreenshotProject, type Variant } from "./screenshot-variants";
 import { listBrokenWords, setFontScale } from "./text-layout";
-
-const VARIANTS = {
-	"phone-dark": { width: 390, height: 844, colorScheme: "dark", fontScale: 1 },
-	"phone-light": { width: 390, height: 844, colorScheme: "light", fontScale: 1 },
-	"narrow-light": { width: 320, height: 693, colorScheme: "light", fontScale: 1 },
-	"large-text-dark": { width: 390, height: 844, colorScheme: "dark", fontScale: 2 },
-	"tablet-dark": { width: 1180, height: 820, colorScheme: "dark", fontScale: 1 },
-	"desktop-light": { width: 1440, height: 900, colorScheme: "light", fontScale: 1 },
-} as const;
-
-type VariantName = keyof typeof VARIANTS;
-
-/** `VARIANTS=phone-dark,tablet-dark` limits a run. */
-const selectedVariants = (process.env.VARIANTS?.split(",") ??
-	Object.keys(VARIANTS)) as VariantName[];
 
 /** Resolves when the page's images are loaded and its layout has not changed for twenty frames. */
 function waitForStableLayout(page: Page): Promise<void> {
@@ -32,11 +18,13 @@ function waitForStableLayout(page: Page): Promise<void> {
 	});
 }
 
-async function applyVariant(page: Page, name: VariantName): Promise<void> {
-	const { width, height, colorScheme, fontScale } = VARIANTS[name];
+async function applyVariant(
+	page: Page,
+	{ viewport, colorScheme, fontScale }: Variant,
+): Promise<void> {
 	await page.emulateMedia({ colorScheme });
 	await setFontScale(page, fontScale);
-	await page.setViewportSize({ width, height });
+	await page.setViewportSize(viewport);
 	await waitForStableLayout(page);
 }
 
@@ -52,16 +40,18 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 		);
 }
 
-/** Checks the current state with axe and for broken words, and writes it to `screenshots/<variant>/<name>.png` in every variant. */
+/** Checks the current state with axe and for broken words, and writes it to `screenshots/<variant>/<name>.png` in the project's variants. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
 	await waitForStableLayout(page);
 	expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
-	for (const variant of selectedVariants) {
+	const variants = SCREENSHOT_VARIANTS[test.info().project.name as ScreenshotProject];
+	for (const variant of variants) {
+		const path = `screenshots/${variant.name}/${name}.png`;
 		await applyVariant(page, variant);
-		await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-		expect.soft(await listBrokenWords(page), `broken words in ${variant}/${name}`).toEqual([]);
+		await page.screenshot({ path });
+		expect.soft(await listBrokenWords(page), `broken words in ${path}`).toEqual([]);
 	}
-	await applyVariant(page, "phone-dark");
+	await applyVariant(page, variants[0]);
 }
 
 /** Like `captureScreen`, with the heading named `heading` scrolled to the top. */

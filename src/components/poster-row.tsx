@@ -1,7 +1,7 @@
 import { Children, type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { useHasLargeText } from "~/hooks/use-has-large-text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 

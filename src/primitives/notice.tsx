@@ -5,6 +5,7 @@ import type { StateColor } from "~/theme/tokens";
 import { Icon, type IconGlyph } from "./icon";
 import { ErrorIcon, InfoIcon, SuccessIcon, WarningIcon } from "./icons";
 import { Text } from "./text";
+import { useHasLargeText } from "./use-has-large-text";
 
 export type NoticeTone = StateColor | "neutral";
 
@@ -21,7 +22,7 @@ type NoticeProps = {
 	title?: string;
 	message?: string;
 	icon?: IconGlyph;
-	/** A control at the end of the row. */
+	/** A control at the end of the row, or below it with large text. */
 	trailing?: ReactNode;
 	/** Buttons below the text. */
 	children?: ReactNode;
@@ -29,6 +30,7 @@ type NoticeProps = {
 
 /** A tinted box that states a result or a problem. */
 export function Notice({ tone, title, message, icon, trailing, children }: NoticeProps) {
+	const isTrailingBelowText = useHasLargeText();
 	return (
 		<View role={tone === "error" ? "alert" : "status"} style={styles.notice(tone)}>
 			<View style={styles.row}>
@@ -46,8 +48,9 @@ export function Notice({ tone, title, message, icon, trailing, children }: Notic
 						</Text>
 					)}
 				</View>
-				{trailing}
+				{!isTrailingBelowText && trailing}
 			</View>
+			{isTrailingBelowText && trailing}
 			{children}
 		</View>
 	);

@@ -6,6 +6,7 @@ import { Icon, type IconGlyph } from "./icon";
 import { ChevronRightIcon } from "./icons";
 import { Pressable, type PressableProps } from "./pressable";
 import { Text } from "./text";
+import { useHasLargeText } from "./use-has-large-text";
 
 export type RowProps = Pick<
 	PressableProps,
@@ -16,7 +17,7 @@ export type RowProps = Pick<
 	icon?: IconGlyph;
 	/** Replaces `icon`. */
 	leading?: ReactNode;
-	/** Secondary text at the end of the row. */
+	/** Secondary text at the end of the row, or below `title` with large text. */
 	value?: string | null;
 	/** Replaces the chevron that a pressable row has. Pass null for nothing. */
 	trailing?: ReactNode;
@@ -34,6 +35,7 @@ export function Row({
 	color,
 	...pressableProps
 }: RowProps) {
+	const isValueBelowTitle = useHasLargeText();
 	const chevron = pressableProps.onPress && (
 		<Icon glyph={ChevronRightIcon} size={16} color="secondary" />
 	);
@@ -44,13 +46,18 @@ export function Row({
 				<Text variant="rowTitle" color={color}>
 					{title}
 				</Text>
+				{value && isValueBelowTitle ? (
+					<Text color="secondary" isTabular>
+						{value}
+					</Text>
+				) : null}
 				{subtitle ? (
 					<Text variant="caption" color="secondary">
 						{subtitle}
 					</Text>
 				) : null}
 			</View>
-			{value ? (
+			{value && !isValueBelowTitle ? (
 				<Text color="secondary" align="right" isTabular style={styles.value}>
 					{value}
 				</Text>

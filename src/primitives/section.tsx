@@ -44,8 +44,15 @@ export function Section({ children, ...header }: SectionHeaderProps & { children
 }
 
 const styles = StyleSheet.create({
-	header: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: MIN_TARGET_SIZE },
-	title: { flex: 1 },
+	header: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		alignContent: "center",
+		columnGap: 12,
+		minHeight: MIN_TARGET_SIZE,
+	},
+	title: { flexGrow: 1 },
 	link: {
 		minHeight: MIN_TARGET_SIZE,
 		minWidth: MIN_TARGET_SIZE,

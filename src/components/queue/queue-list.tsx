@@ -158,7 +158,6 @@ export function QueueList({
 				segments={views.map((value) => ({ value, label: getViewLabel(value) }))}
 				selectedValue={view}
 				onChange={showView}
-				fitsContent
 			/>
 			{view === "active" && activeSummary}
 			{view === "seeding" && (

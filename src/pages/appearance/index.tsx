@@ -4,12 +4,12 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
-import { useHasLargeText } from "~/hooks/use-has-large-text";
 import { BYTE_UNIT_SYSTEMS } from "~/models/byte-units";
 import { ChoiceMark, ChoiceRow } from "~/primitives/choice-row";
 import { Pressable } from "~/primitives/pressable";
 import { RowGroup } from "~/primitives/row-group";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { byteUnitSystemAtom, THEME_PREFERENCES, themePreferenceAtom } from "~/state/appearance";
 import { ThemePreview } from "./theme-preview";
 

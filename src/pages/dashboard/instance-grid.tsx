@@ -3,13 +3,13 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { useContentWidth } from "~/hooks/use-content-width";
-import { useHasLargeText } from "~/hooks/use-has-large-text";
 import type { Instance } from "~/models/instances/instance";
 import { Grid } from "~/primitives/grid";
 import { Icon } from "~/primitives/icon";
 import { AddIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { InstanceCard } from "./instance-card";
 

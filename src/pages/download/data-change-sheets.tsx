@@ -182,7 +182,6 @@ export function ShareLimitSheet({ download, limits, fields }: ShareLimitSheetPro
 				segments={LIMIT_MODES.map((value) => ({ value, label: t(`clients.shareLimit.${value}`) }))}
 				selectedValue={mode}
 				onChange={setMode}
-				fitsContent
 			/>
 			{mode === "custom" && (
 				<TargetFields

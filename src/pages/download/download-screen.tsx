@@ -165,7 +165,6 @@ export function DownloadScreen({ instance, queue, row, download }: DownloadScree
 					}))}
 					selectedValue={tab}
 					onChange={setTab}
-					fitsContent
 				/>
 			</View>
 			{renderTab()}

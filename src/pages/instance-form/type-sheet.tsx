@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
 import { ServiceIcon } from "~/components/instances/service-icon";
-import { useHasLargeText } from "~/hooks/use-has-large-text";
 import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import { Grid } from "~/primitives/grid";
 import { Pressable } from "~/primitives/pressable";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 
 const GROUPS = ["library", "downloads", "other"] as const;
 

@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { TitleThumbnail } from "~/components/library/title-heading";
 import { Poster } from "~/components/poster";
-import { useHasLargeText } from "~/hooks/use-has-large-text";
 import { formatBytes, formatPercent, joinLabels } from "~/i18n/format";
 import { shortenNames } from "~/models/instances/short-names";
 import { getEntryException } from "~/models/library/entry-state";
@@ -14,6 +13,7 @@ import { ChoiceMark } from "~/primitives/choice-row";
 import { ListRow } from "~/primitives/list-row";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import {
 	describeException,
 	describeKind,

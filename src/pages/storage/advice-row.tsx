@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Poster } from "~/components/poster";
-import { useHasLargeText } from "~/hooks/use-has-large-text";
 import { formatBytes } from "~/i18n/format";
 import { joinNames } from "~/i18n/join-names";
 import type { StorageEntry, StorageListName } from "~/models/storage/storage-lists";
@@ -12,6 +11,7 @@ import { AddIcon, ChevronRightIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { type InstanceLoadState, isInstancePending } from "~/queries/use-instance-queries";
 import { useMissingService } from "./use-missing-service";
 

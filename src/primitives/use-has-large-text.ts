@@ -1,4 +1,4 @@
-import { useFontScale } from "~/primitives/font-scale";
+import { useFontScale } from "./font-scale";
 
 const LARGE_FONT_SCALE = 1.5;
 
