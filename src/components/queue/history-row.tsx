@@ -11,13 +11,14 @@ import type { HistoryEntry } from "~/models/queue/history-merge";
 import { Icon, type IconGlyph } from "~/primitives/icon";
 import { DownloadIcon, ErrorIcon, SuccessIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
-import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
+import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
 import { openTitleOrEpisode } from "../navigation/title-links";
 import { RowColumns } from "./row-columns";
-import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
+import { RowPoster } from "./row-poster";
+import { RowSkeletonContent } from "./row-skeleton-content";
 
 const EVENT_STYLES: Record<HistoryEvent, { glyph: IconGlyph; color: StateColor }> = {
 	grabbed: { glyph: DownloadIcon, color: "progress" },
@@ -132,7 +133,6 @@ function EventDetail({ entry: { message, releaseName } }: { entry: HistoryEntry 
 const SKELETON_TITLE_WIDTHS = ["52%", "68%", "44%", "60%", "48%", "64%"] as const;
 
 function SkeletonRow({ titleWidth }: { titleWidth: `${number}%` }) {
-	const hasColumns = useFitsTwoColumns();
 	const heading = (
 		<>
 			<SkeletonLine variant="rowTitle" width={titleWidth} />
@@ -142,15 +142,7 @@ function SkeletonRow({ titleWidth }: { titleWidth: `${number}%` }) {
 	const detail = <SkeletonLine variant="caption" width="76%" />;
 	return (
 		<View style={styles.row}>
-			<Skeleton width={ROW_POSTER_WIDTH} height={ROW_POSTER_WIDTH * 1.5} />
-			{hasColumns ? (
-				<RowColumns first={heading} second={detail} />
-			) : (
-				<View style={styles.text}>
-					{heading}
-					{detail}
-				</View>
-			)}
+			<RowSkeletonContent heading={heading} detail={detail} lineGap={2} />
 		</View>
 	);
 }

@@ -24,7 +24,8 @@ import { RowUnconfirmedBadge } from "./row-badge";
 import { RowColumns } from "./row-columns";
 import { openDownload } from "./row-links";
 import { RowMenu } from "./row-menu";
-import { ROW_POSTER_WIDTH, RowPoster } from "./row-poster";
+import { RowPoster } from "./row-poster";
+import { RowSkeletonContent } from "./row-skeleton-content";
 import { getRowStatus, getRowTitle } from "./row-text";
 import { SwipeActions } from "./swipe-actions";
 import { useRowNames } from "./use-row-names";
@@ -210,7 +211,6 @@ export const QueueListRow = memo(function QueueListRow({
 const SKELETON_TITLE_WIDTHS = ["52%", "68%", "44%", "60%", "48%"] as const;
 
 export function QueueSkeleton() {
-	const hasColumns = useFitsTwoColumns();
 	const progress = (
 		<>
 			<View style={styles.bar}>
@@ -228,15 +228,7 @@ export function QueueSkeleton() {
 		);
 		return (
 			<View key={width} style={[styles.content, styles.skeleton]}>
-				<Skeleton width={ROW_POSTER_WIDTH} height={ROW_POSTER_WIDTH * 1.5} />
-				{hasColumns ? (
-					<RowColumns first={heading} second={progress} />
-				) : (
-					<View style={styles.text}>
-						{heading}
-						{progress}
-					</View>
-				)}
+				<RowSkeletonContent heading={heading} detail={progress} />
 			</View>
 		);
 	});

@@ -20,6 +20,7 @@ import { usePlan } from "~/queries/use-plan";
 import { useWrite } from "~/queries/use-write";
 import type { WriteReport } from "~/queries/write-report";
 import { PlanSheet } from "../plan-sheet";
+import { IncludeOwedRow } from "./include-owed-row";
 import { describeRemovalPlan } from "./removal-text";
 import { getRowHeading } from "./row-poster";
 import { useInstanceNameGetter } from "./use-row-names";
@@ -57,12 +58,7 @@ function RemovalChoiceRows({ rows, owedCount, canDeleteData, choices, onChange }
 				/>
 			)}
 			{owedCount > 0 && (
-				<ChoiceRow
-					role="checkbox"
-					title={t("queue.remove.includeOwed", { count: owedCount })}
-					isSelected={includesOwed}
-					onPress={() => onChange({ includesOwed: !includesOwed })}
-				/>
+				<IncludeOwedRow owedCount={owedCount} isSelected={includesOwed} onChange={onChange} />
 			)}
 			{canBlocklist && (
 				<ChoiceRow

@@ -1,8 +1,10 @@
 import { formatReleaseName } from "~/i18n/format";
 import type { TitleReference } from "~/models/queue/queue-item";
 import type { QueueRow } from "~/models/queue/queue-row";
+import type { IconGlyph } from "~/primitives/icon";
 import { FileIcon } from "~/primitives/icons";
 import type { SheetHeading } from "~/primitives/sheet/sheet";
+import { getPosterAspectRatio } from "../library/title-heading";
 import { Poster } from "../poster";
 import { getRowTitle } from "./row-text";
 
@@ -12,17 +14,24 @@ type RowPosterProps = {
 	instanceId?: string;
 	title: TitleReference | null | undefined;
 	width?: number;
+	/** Shown when `title` is absent. */
+	placeholderIcon?: IconGlyph;
 };
 
-/** The poster of a download or a history event. One without a library title gets a file icon. */
-export function RowPoster({ instanceId, title, width = ROW_POSTER_WIDTH }: RowPosterProps) {
+/** The poster of a list row that can lack a library title, such as a download or a history event. */
+export function RowPoster({
+	instanceId,
+	title,
+	width = ROW_POSTER_WIDTH,
+	placeholderIcon = FileIcon,
+}: RowPosterProps) {
 	return (
 		<Poster
 			instanceId={instanceId}
 			location={title?.poster}
 			title={title?.title ?? ""}
-			placeholderIcon={title ? undefined : FileIcon}
-			aspectRatio={title?.kind === "artist" || title?.kind === "audiobook" ? 1 : undefined}
+			placeholderIcon={title ? undefined : placeholderIcon}
+			aspectRatio={title ? getPosterAspectRatio(title.kind) : undefined}
 			width={width}
 		/>
 	);

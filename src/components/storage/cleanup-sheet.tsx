@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TitleThumbnail } from "~/components/library/title-heading";
 import { PlanSheet } from "~/components/plan-sheet";
+import { IncludeOwedRow } from "~/components/queue/include-owed-row";
 import { useInstanceNameGetter } from "~/components/queue/use-row-names";
 import { formatBytes, joinLabels } from "~/i18n/format";
 import { sumFileSizes } from "~/models/library/library-file";
@@ -60,12 +61,7 @@ function ChoiceRows({ state, choices, onChange }: ChoiceRowsProps) {
 				/>
 			)}
 			{owedCount > 0 && (
-				<ChoiceRow
-					role="checkbox"
-					title={t("queue.remove.includeOwed", { count: owedCount })}
-					isSelected={includesOwed}
-					onPress={() => onChange({ includesOwed: !includesOwed })}
-				/>
+				<IncludeOwedRow owedCount={owedCount} isSelected={includesOwed} onChange={onChange} />
 			)}
 		</RowGroup>
 	);

@@ -5,9 +5,9 @@ import { formatTenths } from "~/i18n/format-number";
 import { toDay } from "~/models/calendar/calendar";
 import type { Instance } from "~/models/instances/instance";
 import { shortenNames } from "~/models/instances/short-names";
-import type { EntryException } from "~/models/library/entry-state";
+import { type EntryException, getEntryException } from "~/models/library/entry-state";
 import type { LibraryEntry } from "~/models/library/library";
-import type { LibraryFilter } from "~/models/library/library-filter";
+import { type LibraryFilter, listMatchingCopies } from "~/models/library/library-filter";
 import { type SortField, sumSizes } from "~/models/library/library-sort";
 import type { Title } from "~/models/library/title";
 import type { ContentColor } from "~/theme/tokens";
@@ -35,9 +35,33 @@ export const EXCEPTION_COLORS: Record<EntryException["type"], ContentColor> = {
 };
 
 /** The instances that have the entry. Empty when only one has it. */
-export function listSharingInstances({ copies }: LibraryEntry, instances: Instance[]): Instance[] {
+function listSharingInstances({ copies }: LibraryEntry, instances: Instance[]): Instance[] {
 	if (copies.length === 1) return [];
 	return instances.filter(({ id }) => copies.some(({ instanceId }) => instanceId === id));
+}
+
+type EntryDisplay = {
+	/** The copies that match the filter. */
+	copies: Title[];
+	/** The copy whose poster and name are shown. */
+	title: Title;
+	sharingInstances: Instance[];
+	exception: EntryException | null;
+};
+
+export function getEntryDisplay({
+	entry,
+	filter,
+	instances,
+	downloadPercent,
+}: EntryViewProps): EntryDisplay {
+	const copies = listMatchingCopies(entry, filter);
+	return {
+		copies,
+		title: copies[0] ?? entry.copies[0],
+		sharingInstances: listSharingInstances(entry, instances),
+		exception: getEntryException(copies, downloadPercent),
+	};
 }
 
 /** "4K missing" when one of several shown copies is missing, and otherwise the exception's name. */

@@ -5,8 +5,6 @@ import { TitleThumbnail } from "~/components/library/title-heading";
 import { Poster } from "~/components/poster";
 import { formatBytes, formatPercent, joinLabels } from "~/i18n/format";
 import { shortenNames } from "~/models/instances/short-names";
-import { getEntryException } from "~/models/library/entry-state";
-import { listMatchingCopies } from "~/models/library/library-filter";
 import { sumSizes } from "~/models/library/library-sort";
 import type { NamedOption } from "~/models/library/title";
 import { ChoiceMark } from "~/primitives/choice-row";
@@ -21,7 +19,7 @@ import {
 	describeSortValue,
 	type EntryViewProps,
 	EXCEPTION_COLORS,
-	listSharingInstances,
+	getEntryDisplay,
 } from "./entry-text";
 import { useUnconfirmedLabel } from "./use-unconfirmed-label";
 
@@ -30,23 +28,19 @@ type LibraryRowProps = EntryViewProps & {
 	profilesByInstance: Record<string, NamedOption[] | undefined>;
 };
 
-export function LibraryRow({
-	entry,
-	filter,
-	instances,
-	sortField,
-	downloadPercent,
-	isSelected,
-	profilesByInstance,
-	onPress,
-	onLongPress,
-}: LibraryRowProps) {
+export function LibraryRow(props: LibraryRowProps) {
+	const {
+		entry,
+		sortField,
+		downloadPercent,
+		isSelected,
+		profilesByInstance,
+		onPress,
+		onLongPress,
+	} = props;
 	const { t } = useTranslation();
 	const hasLargeText = useHasLargeText();
-	const copies = listMatchingCopies(entry, filter);
-	const title = copies[0] ?? entry.copies[0];
-	const sharingInstances = listSharingInstances(entry, instances);
-	const exception = getEntryException(copies, downloadPercent);
+	const { copies, title, sharingInstances, exception } = getEntryDisplay(props);
 	const profile = profilesByInstance[title.instanceId]?.find(
 		({ id }) => id === title.qualityProfileId,
 	);

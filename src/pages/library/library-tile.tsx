@@ -5,8 +5,6 @@ import { PosterTile } from "~/components/poster-tile";
 import { formatBytes, joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
 import { shortenNames } from "~/models/instances/short-names";
-import { getEntryException } from "~/models/library/entry-state";
-import { listMatchingCopies } from "~/models/library/library-filter";
 import { Icon } from "~/primitives/icon";
 import { DownloadIcon, SuccessIcon, UnmonitoredIcon, WarningIcon } from "~/primitives/icons";
 import { ProgressBar } from "~/primitives/progress-bar";
@@ -17,7 +15,7 @@ import {
 	describeSortValue,
 	type EntryViewProps,
 	EXCEPTION_COLORS,
-	listSharingInstances,
+	getEntryDisplay,
 } from "./entry-text";
 import { useUnconfirmedLabel } from "./use-unconfirmed-label";
 
@@ -66,20 +64,9 @@ function SelectionMark({ isSelected }: { isSelected: boolean }) {
 	);
 }
 
-export function LibraryTile({
-	entry,
-	filter,
-	instances,
-	sortField,
-	downloadPercent,
-	isSelected,
-	onPress,
-	onLongPress,
-}: EntryViewProps) {
-	const copies = listMatchingCopies(entry, filter);
-	const title = copies[0] ?? entry.copies[0];
-	const sharingInstances = listSharingInstances(entry, instances);
-	const exception = getEntryException(copies, downloadPercent);
+export function LibraryTile(props: EntryViewProps) {
+	const { entry, sortField, downloadPercent, isSelected, onPress, onLongPress } = props;
+	const { copies, title, sharingInstances, exception } = getEntryDisplay(props);
 	const exceptionIcon = exception && EXCEPTION_ICONS[exception.type];
 	const exceptionLabel = exceptionIcon && describeException(exception, copies, sharingInstances);
 	const sortValue = describeSortValue(sortField, title, copies);

@@ -26,11 +26,7 @@ export function QualitySheet({ instanceId, candidate, onCorrect }: CorrectionShe
 	const qualities = query.data?.qualities ?? [];
 	return (
 		<Sheet title={t("files.import.qualityQuestion")} subtitle={formatReleaseName(candidate.name)}>
-			<OptionsStatus
-				query={query}
-				optionCount={qualities.length}
-				emptyMessage={t("files.import.picker.empty")}
-			/>
+			<OptionsStatus query={query} optionCount={qualities.length} />
 			<RowGroup>
 				{qualities.map((quality) => (
 					<ChoiceRow
@@ -71,11 +67,7 @@ export function LanguageSheet({ instanceId, candidate, onCorrect }: CorrectionSh
 					onCorrect({ languages });
 				}}
 			/>
-			<OptionsStatus
-				query={query}
-				optionCount={options.length}
-				emptyMessage={t("files.import.picker.empty")}
-			/>
+			<OptionsStatus query={query} optionCount={options.length} />
 			<RowGroup>
 				{options.map((language) => (
 					<ChoiceRow

@@ -67,11 +67,7 @@ function PartPicker({
 
 	return (
 		<Sheet title={t(`files.import.picker.parts.${group.kind}`)} subtitle={fileName}>
-			<OptionsStatus
-				query={query}
-				optionCount={parts.length}
-				emptyMessage={t("files.import.picker.empty")}
-			/>
+			<OptionsStatus query={query} optionCount={parts.length} />
 			{parts.length > 1 && (
 				<RowGroup>
 					<ChoiceRow
@@ -117,11 +113,7 @@ function GroupPicker({ title, ...picker }: PickerProps & { title: Title }) {
 			)}
 			subtitle={title.title}
 		>
-			<OptionsStatus
-				query={query}
-				optionCount={groups.length}
-				emptyMessage={t("files.import.picker.empty")}
-			/>
+			<OptionsStatus query={query} optionCount={groups.length} />
 			<RowGroup>
 				{groups.map((group) => (
 					<Row

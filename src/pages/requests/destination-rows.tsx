@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { RootFolderSelectRow } from "~/components/library/root-folder-select-row";
 import { QueryFailureNotice } from "~/components/query-failure-notice";
-import { formatBytes } from "~/i18n/format";
 import type { MediaRequest } from "~/models/requests/media-request";
 import {
 	filterUsableServers,
@@ -45,17 +45,9 @@ function ServerOptionRows({
 				selectedValue={profileId ?? server.defaultProfileId}
 				onSelect={(value) => onChange({ ...edit, profileId: value })}
 			/>
-			<SelectRow
-				title={t("requests.edit.rootFolder")}
-				options={data.rootFolders.map(({ path, freeBytes }) => ({
-					value: path,
-					label: path,
-					description:
-						freeBytes === null
-							? undefined
-							: t("requests.edit.freeSpace", { size: formatBytes(freeBytes) }),
-				}))}
-				selectedValue={rootFolder ?? server.defaultRootFolder}
+			<RootFolderSelectRow
+				rootFolders={data.rootFolders}
+				selectedPath={rootFolder ?? server.defaultRootFolder}
 				onSelect={(value) => onChange({ ...edit, rootFolder: value })}
 			/>
 		</RowGroup>

@@ -9,6 +9,7 @@ import {
 import { OpenRowHighlight } from "~/components/navigation/open-row-highlight";
 import { openEpisode, openTitle } from "~/components/navigation/title-links";
 import { useDetailLink } from "~/components/navigation/use-detail-link";
+import { RowPoster } from "~/components/queue/row-poster";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { joinLabels } from "~/i18n/format";
 import type { BacklogRow } from "~/models/library/backlog";
@@ -19,7 +20,6 @@ import { SearchIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import { RowPoster } from "./row-poster";
 import { describeRowSubject, formatReleaseAge, formatRowScope } from "./row-text";
 import { useAmbiguousInstanceName } from "./use-instance-name";
 

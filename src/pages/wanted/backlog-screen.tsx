@@ -26,7 +26,7 @@ import { useBacklog } from "~/queries/library/use-backlog";
 import { useBacklogEvidence } from "~/queries/library/use-missing-reason";
 import { READABLE_WIDTH } from "~/theme/tokens";
 import { BacklogRowView } from "./backlog-row-view";
-import { RowSkeletons } from "./row-poster";
+import { RowSkeletons } from "./row-skeletons";
 import { useRowSearch } from "./use-row-search";
 
 type SectionName = "recent" | "earlier";

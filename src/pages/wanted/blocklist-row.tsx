@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { RowPoster } from "~/components/queue/row-poster";
 import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useNow } from "~/hooks/use-now";
 import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { formatAge, formatReleaseName, joinLabels } from "~/i18n/format";
 import type { BlocklistEntry } from "~/models/library/backlog";
 import { IconButton } from "~/primitives/icon-button";
-import { CloseIcon } from "~/primitives/icons";
+import { BlockIcon, CloseIcon } from "~/primitives/icons";
 import { ListRow } from "~/primitives/list-row";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -16,7 +17,6 @@ import { getBlocklistItemKey, removeBlocklistEntryWrite } from "~/queries/librar
 import { createQueryKey } from "~/queries/query-keys";
 import { useWrite } from "~/queries/use-write";
 import { useInstance } from "~/state/instances";
-import { RowPoster } from "./row-poster";
 import { useAmbiguousInstanceName } from "./use-instance-name";
 
 export function BlocklistRow({ entry }: { entry: BlocklistEntry }) {
@@ -28,7 +28,7 @@ export function BlocklistRow({ entry }: { entry: BlocklistEntry }) {
 	const name = useInstance(instanceId)?.name;
 	const instanceLabel = useAmbiguousInstanceName(instanceId);
 	const disabledReason = useWriteDisabledReason(instanceId);
-	const poster = <RowPoster instanceId={instanceId} title={title} />;
+	const poster = <RowPoster instanceId={instanceId} title={title} placeholderIcon={BlockIcon} />;
 
 	function confirmRemoval(): void {
 		openSheet(

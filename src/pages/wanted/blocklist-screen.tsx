@@ -16,7 +16,7 @@ import { getBlocklistItemKey } from "~/queries/library/blocklist-writes";
 import { usePagedLists } from "~/queries/use-paged-lists";
 import { READABLE_WIDTH } from "~/theme/tokens";
 import { BlocklistRow } from "./blocklist-row";
-import { RowSkeletons } from "./row-poster";
+import { RowSkeletons } from "./row-skeletons";
 
 type BlocklistScreenProps = { instances: Instance[]; controls: ReactNode };
 

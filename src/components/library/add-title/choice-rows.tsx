@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { formatBytes } from "~/i18n/format";
 import type { AddChoices, AddField, AddOptions } from "~/models/library/lookup";
 import { RowGroup } from "~/primitives/row-group";
 import { SelectRow } from "~/primitives/select-row";
 import { SwitchRow } from "~/primitives/switch";
+import { RootFolderSelectRow } from "../root-folder-select-row";
 
 type ChoiceRowsProps = {
 	instanceName: string;
@@ -70,17 +70,9 @@ export function ChoiceRows({ instanceName, options, choices, onChange }: ChoiceR
 				selectedValue={choices.qualityProfileId}
 				onSelect={(qualityProfileId) => onChange({ ...choices, qualityProfileId })}
 			/>
-			<SelectRow
-				title={t("search.addSheet.rootFolder")}
-				options={options.rootFolders.map(({ path, freeBytes }) => ({
-					value: path,
-					label: path,
-					description:
-						freeBytes === null
-							? undefined
-							: t("search.addSheet.freeSpace", { size: formatBytes(freeBytes) }),
-				}))}
-				selectedValue={choices.rootFolderPath}
+			<RootFolderSelectRow
+				rootFolders={options.rootFolders}
+				selectedPath={choices.rootFolderPath}
 				onSelect={(rootFolderPath) => onChange({ ...choices, rootFolderPath })}
 			/>
 			{options.fields.map(renderField)}

@@ -11,9 +11,9 @@ import type { TitleDraft } from "~/models/library/title-draft";
 import { ChoiceRow } from "~/primitives/choice-row";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
-import { SelectRow } from "~/primitives/select-row";
 import { getRootFoldersQuery } from "~/queries/library/title-detail";
 import { useRuntime } from "~/runtime/app-runtime";
+import { RootFolderSelectRow } from "../root-folder-select-row";
 
 type RootFolderRowsProps = {
 	instance: Instance;
@@ -45,17 +45,9 @@ export function RootFolderRows({ instance, titles, draft, onChange }: RootFolder
 	return (
 		<>
 			<RowGroup>
-				<SelectRow
-					title={t("title.edit.rootFolder")}
-					options={rootFolders.map(({ path, freeBytes }) => ({
-						value: path,
-						label: path,
-						description:
-							freeBytes === null
-								? undefined
-								: t("title.edit.freeSpace", { size: formatBytes(freeBytes) }),
-					}))}
-					selectedValue={selectedRootFolder?.path ?? ""}
+				<RootFolderSelectRow
+					rootFolders={rootFolders}
+					selectedPath={selectedRootFolder?.path ?? ""}
 					onSelect={(path) =>
 						onChange({ rootFolderPath: isSamePath(path, currentPath) ? undefined : path })
 					}

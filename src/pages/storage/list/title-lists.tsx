@@ -76,25 +76,36 @@ function EntryList({ audience, onCleanup, ...props }: EntryListProps) {
 	);
 }
 
-export function LargestList({ onCleanup }: ListProps) {
+type ListView = "titles" | "seasons" | "hd" | "fourK";
+
+type SegmentedListProps<Value extends ListView> = ListProps & {
+	list: EntryListProps["list"];
+	views: [Value, Value];
+	listEntries(entries: StorageEntry[], view: Value): StorageEntry[];
+};
+
+/** The stored titles in one of two `views`, starting with the first. */
+function SegmentedList<Value extends ListView>({
+	list,
+	views,
+	listEntries,
+	onCleanup,
+}: SegmentedListProps<Value>) {
 	const { t } = useTranslation();
-	const [view, setView] = useState<"titles" | "seasons">("titles");
+	const [view, setView] = useState(views[0]);
 	const { entries, states, isLoading } = useStoredTitles();
-	const segments = (["titles", "seasons"] as const).map((value) => ({
-		value,
-		label: t(`storage.view.${value}`),
-	}));
+	const getLabel = (value: ListView) => t(`storage.view.${value}`);
 	return (
 		<EntryList
-			list="largest"
+			list={list}
 			viewKey={view}
-			items={view === "titles" ? entries : listLargestSeasons(entries)}
+			items={listEntries(entries, view)}
 			states={states}
 			isLoading={isLoading}
 			audience={useAudience().audience}
 			controls={
 				<SegmentedControl
-					segments={segments}
+					segments={views.map((value) => ({ value, label: getLabel(value) }))}
 					selectedValue={view}
 					onChange={(value) => setView(value)}
 				/>
@@ -104,30 +115,24 @@ export function LargestList({ onCleanup }: ListProps) {
 	);
 }
 
-export function DuplicateList({ onCleanup }: ListProps) {
-	const { t } = useTranslation();
-	const [view, setView] = useState<"hd" | "fourK">("hd");
-	const { entries, states, isLoading } = useStoredTitles();
-	const duplicates = listDuplicates(entries, useInstanceNameGetter());
-	const segments = (["hd", "fourK"] as const).map((value) => ({
-		value,
-		label: t(`storage.view.${value}`),
-	}));
+export function LargestList({ onCleanup }: ListProps) {
 	return (
-		<EntryList
+		<SegmentedList
+			list="largest"
+			views={["titles", "seasons"]}
+			listEntries={(entries, view) => (view === "titles" ? entries : listLargestSeasons(entries))}
+			onCleanup={onCleanup}
+		/>
+	);
+}
+
+export function DuplicateList({ onCleanup }: ListProps) {
+	const getInstanceName = useInstanceNameGetter();
+	return (
+		<SegmentedList
 			list="duplicates"
-			viewKey={view}
-			items={duplicates[view]}
-			states={states}
-			isLoading={isLoading}
-			audience={useAudience().audience}
-			controls={
-				<SegmentedControl
-					segments={segments}
-					selectedValue={view}
-					onChange={(value) => setView(value)}
-				/>
-			}
+			views={["hd", "fourK"]}
+			listEntries={(entries, view) => listDuplicates(entries, getInstanceName)[view]}
 			onCleanup={onCleanup}
 		/>
 	);
