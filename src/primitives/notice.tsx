@@ -30,27 +30,32 @@ type NoticeProps = {
 
 /** A tinted box that states a result or a problem. */
 export function Notice({ tone, title, message, icon, trailing, children }: NoticeProps) {
-	const isTrailingBelowText = useHasLargeText();
+	const hasLargeText = useHasLargeText();
+	const isMessageFullWidth = hasLargeText && Boolean(title);
+	const messageText = message && (
+		<Text variant="caption" color="secondary">
+			{message}
+		</Text>
+	);
 	return (
 		<View role={tone === "error" ? "alert" : "status"} style={styles.notice(tone)}>
-			<View style={styles.row}>
-				<Icon
-					glyph={icon ?? TONE_ICONS[tone]}
-					size={22}
-					color={tone === "neutral" ? "secondary" : tone}
-					isBold
-				/>
-				<View style={styles.text}>
-					{title && <Text variant="label">{title}</Text>}
-					{message && (
-						<Text variant="caption" color="secondary">
-							{message}
-						</Text>
-					)}
+			<View style={styles.content}>
+				<View style={styles.row}>
+					<Icon
+						glyph={icon ?? TONE_ICONS[tone]}
+						size={22}
+						color={tone === "neutral" ? "secondary" : tone}
+						isBold
+					/>
+					<View style={styles.text}>
+						{title && <Text variant="label">{title}</Text>}
+						{!isMessageFullWidth && messageText}
+					</View>
+					{!hasLargeText && trailing}
 				</View>
-				{!isTrailingBelowText && trailing}
+				{isMessageFullWidth && messageText}
 			</View>
-			{isTrailingBelowText && trailing}
+			{hasLargeText && trailing}
 			{children}
 		</View>
 	);
@@ -64,6 +69,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius.card,
 		backgroundColor: tone === "neutral" ? theme.colors.surface : theme.colors[`${tone}Surface`],
 	}),
+	content: { gap: 2 },
 	row: { flexDirection: "row", alignItems: "center", gap: 12 },
 	text: { flex: 1, gap: 1 },
 }));

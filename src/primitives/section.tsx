@@ -5,6 +5,9 @@ import { MIN_TARGET_SIZE } from "~/theme/tokens";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
 
+/** Separates a header that wraps, or has large text, from the content below it. */
+const HEADER_PADDING = 6;
+
 type SectionHeaderProps = {
 	title: string;
 	/** Secondary text at the end of the row. With `onPressDetail` it is a link. */
@@ -51,11 +54,13 @@ const styles = StyleSheet.create({
 		alignContent: "center",
 		columnGap: 12,
 		minHeight: MIN_TARGET_SIZE,
+		paddingVertical: HEADER_PADDING,
 	},
 	title: { flexGrow: 1 },
 	link: {
 		minHeight: MIN_TARGET_SIZE,
 		minWidth: MIN_TARGET_SIZE,
+		marginVertical: -HEADER_PADDING,
 		alignItems: "flex-end",
 		justifyContent: "center",
 	},

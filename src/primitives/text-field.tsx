@@ -10,6 +10,7 @@ import { CloseIcon, HideIcon, SearchIcon, ShowIcon } from "./icons";
 import { IsInBottomSheetContext } from "./sheet/sheet-state";
 import { SheetTextInput } from "./sheet/sheet-text-input";
 import { MAX_FONT_SCALE, Text } from "./text";
+import { useHasLargeText } from "./use-has-large-text";
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -32,7 +33,11 @@ function InputBox({
 	) as ComponentType<InputProps>;
 	return (
 		<View style={styles.box(hasError, isFocused)}>
-			{icon && <Icon glyph={icon} size={18} color="secondary" />}
+			{icon && (
+				<View style={styles.icon}>
+					<Icon glyph={icon} size={18} color="secondary" />
+				</View>
+			)}
 			<Input
 				autoCapitalize="none"
 				autoCorrect={false}
@@ -49,7 +54,11 @@ function InputBox({
 					setIsFocused(false);
 					onBlur?.(event);
 				}}
-				style={[INPUT_STYLE, { color: theme.colors.primary }, style]}
+				style={[
+					INPUT_STYLE,
+					{ color: theme.colors.primary, paddingRight: trailing ? 0 : 12 },
+					style,
+				]}
 			/>
 			{trailing}
 		</View>
@@ -62,7 +71,7 @@ type TextFieldProps = InputProps & {
 	error?: string;
 	/** Hides the text and adds a button that shows it. */
 	isSecret?: boolean;
-	/** A button at the end of the input, such as Paste. */
+	/** A button such as Paste, at the end of the input, or beside `label` with large text. */
 	action?: ReactNode;
 };
 
@@ -76,6 +85,8 @@ export function TextField({
 }: TextFieldProps) {
 	const { t } = useTranslation();
 	const [isRevealed, setIsRevealed] = useState(false);
+	const isActionBesideLabel = useHasLargeText();
+	const inputAction = !isActionBesideLabel && action;
 	const revealButton = isSecret && (
 		<IconButton
 			icon={isRevealed ? HideIcon : ShowIcon}
@@ -85,19 +96,24 @@ export function TextField({
 	);
 	return (
 		<View style={styles.field}>
-			<Text variant="label" color="secondary" aria-hidden>
-				{label}
-			</Text>
+			<View style={styles.labelRow}>
+				<Text variant="label" color="secondary" aria-hidden>
+					{label}
+				</Text>
+				{isActionBesideLabel && action}
+			</View>
 			<InputBox
 				aria-label={label}
 				accessibilityHint={error ?? hint}
 				secureTextEntry={isSecret && !isRevealed}
 				hasError={Boolean(error)}
 				trailing={
-					<>
-						{action}
-						{revealButton}
-					</>
+					(inputAction || revealButton) && (
+						<>
+							{inputAction}
+							{revealButton}
+						</>
+					)
 				}
 				{...props}
 			/>
@@ -151,7 +167,6 @@ const INPUT_STYLE = {
 	flex: 1,
 	minWidth: 0,
 	minHeight: 46,
-	paddingRight: 12,
 	fontFamily: FONTS.regular,
 	fontSize: toScalableSize(16, MAX_FONT_SCALE),
 	outlineWidth: 0,
@@ -160,10 +175,11 @@ const INPUT_STYLE = {
 
 const styles = StyleSheet.create((theme) => ({
 	field: { gap: 6 },
+	labelRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+	icon: { marginRight: 8 },
 	box: (hasError: boolean, isFocused: boolean) => ({
 		flexDirection: "row",
 		alignItems: "center",
-		gap: 8,
 		paddingLeft: 14,
 		borderWidth: 1,
 		borderRadius: theme.radius.control,
