@@ -8,6 +8,7 @@ import { formatDuration, joinLabels } from "~/i18n/format";
 import type { DiscoveryDetail } from "~/models/discovery/discovery";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text, type TextVariant } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { READABLE_WIDTH } from "~/theme/tokens";
 import { Rating } from "./rating";
@@ -59,6 +60,7 @@ type TitleHeroProps = {
 /** On a phone the poster overlaps the backdrop. On a wide screen the text stands beside the backdrop. */
 export function TitleHero({ title, children }: TitleHeroProps) {
 	const isSideBySide = useFitsTwoColumns();
+	const isHeadingBelowPoster = useHasLargeText();
 	const posterUrl = useTmdbImageUrl("w342", title?.posterPath);
 	const backdropUrl = useTmdbImageUrl("w780", title?.backdropPath ?? title?.posterPath);
 	const backdrop = (
@@ -67,14 +69,20 @@ export function TitleHero({ title, children }: TitleHeroProps) {
 		</View>
 	);
 	const poster = <Poster location={posterUrl} title={title?.title} width={POSTER_WIDTH} />;
+	const renderHeading = (leading: ReactNode) => (
+		<>
+			{isHeadingBelowPoster && <View style={styles.posterRow}>{leading}</View>}
+			<View style={styles.headingRow}>
+				{!isHeadingBelowPoster && leading}
+				<TitleHeading title={title} />
+			</View>
+		</>
+	);
 
 	if (title && !backdropUrl) {
 		return (
 			<View style={styles.plainHero}>
-				<View style={styles.headingRow}>
-					{poster}
-					<TitleHeading title={title} />
-				</View>
+				{renderHeading(poster)}
 				{children}
 			</View>
 		);
@@ -95,10 +103,7 @@ export function TitleHero({ title, children }: TitleHeroProps) {
 	return (
 		<View>
 			{backdrop}
-			<View style={styles.headingRow}>
-				<View style={styles.poster}>{poster}</View>
-				<TitleHeading title={title} />
-			</View>
+			{renderHeading(<View style={styles.poster}>{poster}</View>)}
 			{children}
 		</View>
 	);
@@ -111,6 +116,7 @@ const styles = StyleSheet.create((theme) => ({
 	textColumn: { flex: 1, justifyContent: "center" },
 	backdrop: { overflow: "hidden", borderRadius: theme.radius.card },
 	headingRow: { flexDirection: "row", alignItems: "flex-start", gap: 14, marginBottom: 16 },
+	posterRow: { flexDirection: "row" },
 	poster: {
 		marginTop: -POSTER_OVERLAP,
 		marginLeft: 12,

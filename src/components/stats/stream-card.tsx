@@ -53,11 +53,11 @@ export function StreamCard({ stream }: { stream: Stream }) {
 				/>
 				<View style={styles.body}>
 					<View>
-						<Text variant="rowTitle" numberOfLines={1}>
+						<Text variant="rowTitle" numberOfLines={2}>
 							{title}
 						</Text>
 						{stream.subtitle && (
-							<Text variant="caption" color="secondary" numberOfLines={1}>
+							<Text variant="caption" color="secondary" numberOfLines={2}>
 								{formatSubtitle(stream)}
 							</Text>
 						)}

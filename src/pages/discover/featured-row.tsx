@@ -11,6 +11,7 @@ import { Badge } from "~/primitives/badge";
 import { Pressable } from "~/primitives/pressable";
 import { repeatSkeleton, Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { BackdropCard } from "./backdrop-card";
@@ -31,6 +32,8 @@ type FeaturedCardProps = {
 
 function FeaturedCard({ title, rank, state, width }: FeaturedCardProps) {
 	const { t } = useTranslation();
+	// With large text the overview would push the title onto the undarkened part of the image.
+	const isOverviewShown = !useHasLargeText();
 	const backdropUrl = useTmdbImageUrl("w780", title.backdropPath ?? title.posterPath);
 	return (
 		<Pressable role="link" onPress={() => openDiscoveryTitle(title)} style={styles.card(width)}>
@@ -46,9 +49,11 @@ function FeaturedCard({ title, rank, state, width }: FeaturedCardProps) {
 					{title.rating !== null && <Rating value={title.rating} isOnArtwork />}
 					<Text color="onArtwork">{joinLabels(title.year, t(`discover.kind.${title.kind}`))}</Text>
 				</View>
-				<Text variant="caption" color="onArtwork" numberOfLines={2}>
-					{title.overview}
-				</Text>
+				{isOverviewShown && (
+					<Text variant="caption" color="onArtwork" numberOfLines={2}>
+						{title.overview}
+					</Text>
+				)}
 			</BackdropCard>
 		</Pressable>
 	);
@@ -103,6 +108,13 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row", gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN },
 	skeletonRow: { overflow: "hidden" },
 	card: (width: number) => ({ width }),
-	badges: { flexGrow: 1, flexDirection: "row", alignItems: "flex-start", gap: 6 },
+	badges: {
+		flexGrow: 1,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignContent: "flex-start",
+		alignItems: "flex-start",
+		gap: 6,
+	},
 	labels: { flexDirection: "row", alignItems: "center", gap: 10 },
 });

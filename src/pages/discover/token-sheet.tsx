@@ -4,6 +4,7 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { object, string } from "yup";
 import { toFailure } from "~/api/http/service-error";
+import { PasteButton } from "~/components/instances/paste-button";
 import { useCloseSheetWhen } from "~/hooks/use-close-sheet-when";
 import { t as translate } from "~/i18n";
 import { normalizeTmdbToken } from "~/models/discovery/discovery";
@@ -57,6 +58,7 @@ export function TokenSheet() {
 						hint={t("discover.token.hint")}
 						error={fieldState.error?.message}
 						isSecret
+						action={<PasteButton label={t("discover.token.title")} onPaste={field.onChange} />}
 						returnKeyType="done"
 						value={field.value}
 						onChangeText={field.onChange}

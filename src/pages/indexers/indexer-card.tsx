@@ -28,6 +28,7 @@ import {
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Switch } from "~/primitives/switch";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { getIndexerItemKey, setIndexerEnabledWrite } from "~/queries/indexers/indexer-writes";
 import { createQueryKey } from "~/queries/query-keys";
 import { useWrite } from "~/queries/use-write";
@@ -55,6 +56,7 @@ type IndexerCardProps = {
 export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) {
 	const { t } = useTranslation();
 	const now = useNow();
+	const hasLargeText = useHasLargeText();
 	const instanceLabel = useInstanceLabel(indexer.instanceId);
 	const isWriteDisabled = useWriteDisabledReason(indexer.instanceId) !== null;
 	const { send: setEnabled } = useWrite(setIndexerEnabledWrite);
@@ -80,6 +82,17 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 		usage?.averageResponseMs &&
 			t("indexers.responseTime", { amount: Math.round(usage.averageResponseMs) }),
 	);
+	const testButton = (
+		<Button
+			label={t("indexers.test")}
+			aria-label={t("indexers.testLabel", { name })}
+			variant="secondary"
+			isCompact
+			isBusy={state === "queued" || state === "testing"}
+			disabled={isWriteDisabled}
+			onPress={onTest}
+		/>
+	);
 
 	return (
 		<Card role="group" aria-label={name} style={styles.card}>
@@ -103,15 +116,7 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 						/>
 					</View>
 				</View>
-				<Button
-					label={t("indexers.test")}
-					aria-label={t("indexers.testLabel", { name })}
-					variant="secondary"
-					isCompact
-					isBusy={state === "queued" || state === "testing"}
-					disabled={isWriteDisabled}
-					onPress={onTest}
-				/>
+				{!hasLargeText && testButton}
 				<Switch
 					label={t("indexers.switchLabel", { name })}
 					isOn={indexer.enabled}
@@ -127,6 +132,7 @@ export function IndexerCard({ indexer, usage, test, onTest }: IndexerCardProps) 
 					<Text variant="caption">{explanation}</Text>
 				</View>
 			)}
+			{hasLargeText && <View style={styles.action}>{testButton}</View>}
 		</Card>
 	);
 }
@@ -147,6 +153,7 @@ const styles = StyleSheet.create((theme) => ({
 	text: { flex: 1, gap: 2 },
 	state: { flexDirection: "row", alignItems: "center", gap: 5 },
 	stateText: { flexShrink: 1 },
+	action: { marginTop: 4 },
 	explanation: {
 		marginTop: 4,
 		paddingHorizontal: 12,

@@ -127,9 +127,16 @@ export function SummaryCardSkeleton() {
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 14 },
 	// On one line with the action, `flexGrow` gives `metrics` nearly all of the spare width.
-	metrics: { flexGrow: 20, flexBasis: 280, flexDirection: "row" },
+	metrics: { flexGrow: 20, flexShrink: 1, flexBasis: 280, flexDirection: "row" },
 	metric: { flex: 1, alignItems: "center" },
-	action: { flexGrow: 1, flexBasis: 280, gap: 8 },
-	progressRow: { flexGrow: 1, flexBasis: 280, flexDirection: "row", alignItems: "center", gap: 16 },
+	action: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: 8 },
+	progressRow: {
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: 280,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 16,
+	},
 	progress: { flex: 1, gap: 8 },
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
 import { ServiceIcon } from "~/components/instances/service-icon";
 import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
+import { useFontScale } from "~/primitives/font-scale";
 import { Grid } from "~/primitives/grid";
 import { Pressable } from "~/primitives/pressable";
 import { Sheet } from "~/primitives/sheet/sheet";
@@ -12,6 +13,8 @@ import { Text } from "~/primitives/text";
 import { useHasLargeText } from "~/primitives/use-has-large-text";
 
 const GROUPS = ["library", "downloads", "other"] as const;
+/** The window width at which "Transmission" fits a tile of two columns, at a font scale of 1. */
+const MIN_TWO_COLUMN_WIDTH = 344;
 
 function getGroup(type: ServiceType): (typeof GROUPS)[number] {
 	const { capability } = SERVICES[type];
@@ -46,7 +49,8 @@ type TypeSheetProps = { selectedType: ServiceType; onSelect(type: ServiceType): 
 export function TypeSheet({ selectedType, onSelect }: TypeSheetProps) {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
-	const columnCount = useHasLargeText() ? 1 : 2;
+	const isNarrow = useWindowDimensions().width / useFontScale() < MIN_TWO_COLUMN_WIDTH;
+	const columnCount = useHasLargeText() || isNarrow ? 1 : 2;
 	return (
 		<Sheet title={t("instances.form.type")}>
 			{GROUPS.map((group) => (

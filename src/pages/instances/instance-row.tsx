@@ -47,26 +47,23 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 			>
 				<ServiceIcon type={type} size={40} />
 				<View style={styles.text}>
-					<Text variant="rowTitle" color={enabled ? "primary" : "secondary"} numberOfLines={1}>
+					<Text variant="rowTitle" color={enabled ? "primary" : "secondary"} numberOfLines={2}>
 						{name}
 					</Text>
-					<Text variant="caption" color="secondary" numberOfLines={1}>
+					<Text variant="caption" color="secondary" numberOfLines={2}>
 						{removeScheme(getActiveUrl(instance, check))}
 					</Text>
-					<View style={styles.status}>
-						<StatusDot status={status} />
-						<Text variant="caption" color="secondary" style={styles.statusText}>
+					<View style={styles.statusLine}>
+						<View style={styles.status}>
+							<StatusDot status={status} />
 							<Text variant="caption" color={STATUS_COLORS[status]}>
 								{statusText}
 							</Text>
-							{!failure && checkText && ` · ${checkText}`}
-						</Text>
-					</View>
-					{failure && (
+						</View>
 						<Text variant="caption" color="secondary">
 							{joinLabels(cause, checkText)}
 						</Text>
-					)}
+					</View>
 				</View>
 			</Pressable>
 			<EnabledSwitch instance={instance} />
@@ -78,6 +75,6 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 12 },
 	button: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 12 },
 	text: { flex: 1, gap: 1 },
-	status: { flexDirection: "row", alignItems: "center", gap: 6 },
-	statusText: { flex: 1 },
+	statusLine: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
+	status: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 6 },
 });

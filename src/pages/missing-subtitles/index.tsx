@@ -26,6 +26,7 @@ import { SuccessIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { createSkeletonItems } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { getTitlesQuery } from "~/queries/library/titles";
 import { createQueryKey } from "~/queries/query-keys";
 import { getMissingSubtitleList, getServedManagersQuery } from "~/queries/subtitles/subtitles";
@@ -58,6 +59,7 @@ function useArtworkGetter(bazarr: Instance, kind: SubtitleKind): (item: Subtitle
 function MissingSubtitlesScreen({ instance, source }: { instance: Instance; source: ReactNode }) {
 	const { t } = useTranslation();
 	const columnCount = useFitsTwoColumns() ? 2 : 1;
+	const hasLargeText = useHasLargeText();
 	const [kind, setKind] = useState<SubtitleKind>("series");
 	const {
 		pages: [page],
@@ -72,8 +74,8 @@ function MissingSubtitlesScreen({ instance, source }: { instance: Instance; sour
 	const controls = (
 		<>
 			{source}
-			<View style={styles.controls}>
-				<View style={styles.flexible}>
+			<View style={styles.controls(hasLargeText)}>
+				<View style={!hasLargeText && styles.flexible}>
 					<SegmentedControl<SubtitleKind>
 						segments={KINDS.map((value) => ({ value, label: t(`subtitles.kind.${value}`) }))}
 						selectedValue={kind}
@@ -183,7 +185,7 @@ export function MissingSubtitlesPage() {
 const styles = StyleSheet.create({
 	header: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
 	cell: { paddingHorizontal: SCREEN_MARGIN },
-	controls: { flexDirection: "row", gap: 8 },
+	controls: (isStacked: boolean) => ({ flexDirection: isStacked ? "column" : "row", gap: 8 }),
 	flexible: { flex: 1 },
 	source: { flexDirection: "row", alignItems: "center", gap: 8 },
 });

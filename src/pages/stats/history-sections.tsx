@@ -15,6 +15,7 @@ import { ProgressBar } from "~/primitives/progress-bar";
 import { RowGroup } from "~/primitives/row-group";
 import { Section } from "~/primitives/section";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { Columns } from "./columns";
 
 type TopTitlesProps = {
@@ -69,7 +70,7 @@ export function TopUsersSection({ entries }: { entries: RankedEntry[] }) {
 						<Avatar name={name} size={34} />
 						<View style={styles.userBar}>
 							<View style={styles.row}>
-								<Text variant="label" numberOfLines={1} style={styles.text}>
+								<Text variant="label" numberOfLines={2} style={styles.text}>
 									{name}
 								</Text>
 								<Text variant="caption" color="secondary" isTabular>
@@ -88,25 +89,37 @@ export function TopUsersSection({ entries }: { entries: RankedEntry[] }) {
 function PlayRow({ play }: { play: PlayRecord }) {
 	const { t } = useTranslation();
 	const now = useNow();
+	const hasLargeText = useHasLargeText();
+	const age = formatAge(Date.parse(play.startedAt), now);
+	const progress = t("stats.recent.percentComplete", {
+		percent: formatPercent(play.percentComplete),
+	});
 	return (
 		<View accessible style={[styles.row, styles.play]}>
 			<Poster instanceId={play.instanceId} location={play.poster} title={play.title} width={36} />
 			<View style={styles.text}>
-				<Text variant="rowTitle" numberOfLines={1}>
+				<Text variant="rowTitle" numberOfLines={2}>
 					{play.title}
 				</Text>
-				<Text variant="caption" color="secondary" numberOfLines={1}>
+				<Text variant="caption" color="secondary" numberOfLines={2}>
 					{joinLabels(play.userName, formatSubtitle(play))}
 				</Text>
+				{hasLargeText && (
+					<Text variant="caption" isTabular>
+						{joinLabels(age, progress)}
+					</Text>
+				)}
 			</View>
-			<View>
-				<Text variant="caption" align="right" isTabular>
-					{formatAge(Date.parse(play.startedAt), now)}
-				</Text>
-				<Text variant="caption" color="secondary" align="right" isTabular>
-					{t("stats.recent.percentComplete", { percent: formatPercent(play.percentComplete) })}
-				</Text>
-			</View>
+			{!hasLargeText && (
+				<View>
+					<Text variant="caption" align="right" isTabular>
+						{age}
+					</Text>
+					<Text variant="caption" color="secondary" align="right" isTabular>
+						{progress}
+					</Text>
+				</View>
+			)}
 		</View>
 	);
 }

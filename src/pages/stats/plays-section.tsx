@@ -57,7 +57,7 @@ function ChartCard({ days }: { days: DailyPlays[] }) {
 					</Text>
 				</View>
 				{peak && (
-					<Text variant="caption" color="secondary" align="right" style={styles.peak}>
+					<Text variant="caption" color="secondary">
 						{t("stats.chart.peak", { date: formatShortDay(peak.date) })}
 					</Text>
 				)}
@@ -129,6 +129,10 @@ export function PlaysSection({ period, days, states }: PlaysSectionProps) {
 
 const styles = StyleSheet.create({
 	card: { gap: 8 },
-	heading: { flexDirection: "row", gap: 12 },
-	peak: { flex: 1 },
+	heading: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: 12,
+	},
 });

@@ -7,6 +7,7 @@ import type { TitleDetail } from "~/models/library/title";
 import { Badge } from "~/primitives/badge";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 
 type TitleHeaderProps = {
 	/** While it is undefined the header is a skeleton. */
@@ -19,15 +20,18 @@ type TitleHeaderProps = {
 };
 
 export function TitleHeader({ title, instanceName, status, children }: TitleHeaderProps) {
+	const isPosterShown = !useHasLargeText();
 	return (
 		<View style={styles.header}>
 			<View style={styles.row}>
-				<Poster
-					instanceId={title?.instanceId}
-					location={title?.poster}
-					title={title?.title}
-					width={84}
-				/>
+				{isPosterShown && (
+					<Poster
+						instanceId={title?.instanceId}
+						location={title?.poster}
+						title={title?.title}
+						width={84}
+					/>
+				)}
 				<View style={styles.text}>
 					{title ? (
 						<Text variant="metric" role="heading" numberOfLines={3}>
