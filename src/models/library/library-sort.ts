@@ -1,4 +1,5 @@
 import type { LibraryEntry } from "./library";
+import { type LibraryFilter, listMatchingCopies } from "./library-filter";
 import type { Title } from "./title";
 
 export const SORT_FIELDS = ["title", "added", "size", "year", "rating", "nextRelease"] as const;
@@ -20,21 +21,18 @@ export function sumSizes(copies: Title[]): number {
 	return copies.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }
 
-function getLatestAddition(copies: Title[]): string {
+export function getLatestAddition(copies: Title[]): string {
 	let latest = "";
 	for (const { addedAt } of copies) if (addedAt > latest) latest = addedAt;
 	return latest;
 }
 
 /** Null for an entry without a value. */
-const VALUE_GETTERS: Record<
-	Exclude<SortField, "title">,
-	(copies: LibraryEntry["copies"]) => SortValue | null
-> = {
+const VALUE_GETTERS: Record<Exclude<SortField, "title">, (copies: Title[]) => SortValue | null> = {
 	added: (copies) => getLatestAddition(copies) || null,
 	size: (copies) => sumSizes(copies) || null,
-	year: ([title]) => title.year,
-	rating: ([title]) => title.rating,
+	year: ([title]) => title?.year ?? null,
+	rating: ([title]) => title?.rating ?? null,
 	nextRelease: (copies) => copies.find((title) => title.nextReleaseAt)?.nextReleaseAt ?? null,
 };
 
@@ -44,18 +42,26 @@ function compareByTitle(first: LibraryEntry, second: LibraryEntry): number {
 	return (first.copies[0].year ?? 0) - (second.copies[0].year ?? 0);
 }
 
-/** Entries with equal values are in title order. Those without a value go last in both directions. */
+/**
+ * Entries with equal values are in title order. Those without a value go last in both directions.
+ * With `filter`, an entry's value comes from the copies that pass it, as its tile's does.
+ */
 export function sortEntries(
 	entries: readonly LibraryEntry[],
 	{ field, isDescending }: LibrarySort,
+	filter?: LibraryFilter,
 ): LibraryEntry[] {
 	if (field === "title") {
 		const sorted = entries.slice().sort(compareByTitle);
 		return isDescending ? sorted.reverse() : sorted;
 	}
 	const direction = isDescending ? -1 : 1;
+	const getValue = VALUE_GETTERS[field];
 	return entries
-		.map((entry) => ({ entry, value: VALUE_GETTERS[field](entry.copies) }))
+		.map((entry) => ({
+			entry,
+			value: getValue(filter ? listMatchingCopies(entry, filter) : entry.copies),
+		}))
 		.sort((first, second) => {
 			if (first.value === second.value) return compareByTitle(first.entry, second.entry);
 			if (first.value === null) return 1;

@@ -138,6 +138,21 @@ describe("sortEntries", () => {
 		]);
 	});
 
+	test("sizes a shared title by the copies that pass the filter", () => {
+		const entries = mergeLibraries([
+			[
+				createTitle({ title: "Shared", externalId: "1", instanceId: "main", sizeBytes: 5 }),
+				createTitle({ title: "Single", instanceId: "main", sizeBytes: 10 }),
+			],
+			[createTitle({ externalId: "1", instanceId: "uhd", sizeBytes: 50 })],
+		]);
+		const filter = { ...NO_FILTER, instanceId: "main" };
+		expect(listNames(sortEntries(entries, getDefaultSort("size"), filter))).toEqual([
+			"Single",
+			"Shared",
+		]);
+	});
+
 	test("reverses the order on request", () => {
 		expect(
 			listNames(sortEntries(createEntries("B", "C", "D"), { ...BY_TITLE, isDescending: true })),

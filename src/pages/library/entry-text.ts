@@ -8,7 +8,7 @@ import { shortenNames } from "~/models/instances/short-names";
 import { type EntryException, getEntryException } from "~/models/library/entry-state";
 import type { LibraryEntry } from "~/models/library/library";
 import { type LibraryFilter, listMatchingCopies } from "~/models/library/library-filter";
-import { type SortField, sumSizes } from "~/models/library/library-sort";
+import { getLatestAddition, type SortField, sumSizes } from "~/models/library/library-sort";
 import type { Title } from "~/models/library/title";
 import type { ContentColor } from "~/theme/tokens";
 
@@ -88,10 +88,13 @@ export function describeRating({ rating }: Title): string | false {
 
 /** The value by which the list is sorted. Null for the title and the year, and without a value. */
 export function describeSortValue(field: SortField, title: Title, copies: Title[]): string | null {
-	const { addedAt, nextReleaseAt, kind } = title;
+	const { nextReleaseAt, kind } = title;
 	if (field === "size") return sumSizes(copies) > 0 ? formatBytes(sumSizes(copies)) : null;
 	if (field === "rating") return describeRating(title) || null;
-	if (field === "added") return addedAt ? formatDate(addedAt) : null;
+	if (field === "added") {
+		const addedAt = getLatestAddition(copies);
+		return addedAt ? formatDate(addedAt) : null;
+	}
 	if (field !== "nextRelease" || nextReleaseAt === null) return null;
 	// Only an episode has a time. Any other release is a calendar date, which no time zone shifts.
 	const day = kind === "series" ? toDay(nextReleaseAt) : nextReleaseAt.slice(0, 10);

@@ -28,7 +28,12 @@ export function useLibraryEntries(
 ): LibraryEntries {
 	const deferredText = useDeferredValue(text);
 	const allEntries = useMemo(() => mergeLibraries(libraries), [libraries]);
-	const sorted = useMemo(() => sortEntries(allEntries, sort), [allEntries, sort]);
+	// The title order does not depend on `filter`, so a new filter does not sort it again.
+	const sortFilter = sort.field === "title" ? undefined : filter;
+	const sorted = useMemo(
+		() => sortEntries(allEntries, sort, sortFilter),
+		[allEntries, sort, sortFilter],
+	);
 	const filtered = useMemo(() => filterEntries(sorted, filter), [sorted, filter]);
 	const entries = useMemo(() => searchEntries(filtered, deferredText), [filtered, deferredText]);
 	const sizeBytes = useMemo(() => sumMatchingSizes(entries, filter), [entries, filter]);
