@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { Text } from "~/primitives/text";
+import { Text, type TextVariant } from "~/primitives/text";
 
 type AvatarProps = { name: string; size: number; imageUrl?: string | null };
 
@@ -15,11 +15,16 @@ function getInitials(name: string): string {
 		.toUpperCase();
 }
 
+function getInitialsVariant(size: number): TextVariant {
+	if (size > 80) return "display";
+	return size > 48 ? "section" : "badge";
+}
+
 /** Decorative: the name is written beside it. The initials show until, or unless, the image loads. */
 export function Avatar({ name, size, imageUrl }: AvatarProps) {
 	return (
 		<View aria-hidden style={styles.circle(size)}>
-			<Text variant={size > 48 ? "section" : "badge"} maxFontSizeMultiplier={1}>
+			<Text variant={getInitialsVariant(size)} maxFontSizeMultiplier={1}>
 				{getInitials(name)}
 			</Text>
 			{imageUrl && (

@@ -1,6 +1,7 @@
 import { Children, type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { LARGE_TEXT_TILE_FACTOR } from "~/hooks/use-content-width";
 import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
@@ -8,12 +9,9 @@ import { SCREEN_MARGIN } from "~/theme/tokens";
 /** The number of tiles mounted beyond the screen's edge before the first scroll. */
 const EXTRA_TILE_COUNT = 2;
 
-/** A caption such as "Today · 21:00" must fit one line at 200% text. */
-const LARGE_TEXT_WIDTH_FACTOR = 1.75;
-
 export function useRowTileWidth(): number {
 	const width = useIsWide() ? 140 : 108;
-	return useHasLargeText() ? width * LARGE_TEXT_WIDTH_FACTOR : width;
+	return useHasLargeText() ? width * LARGE_TEXT_TILE_FACTOR : width;
 }
 
 /**

@@ -119,5 +119,5 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: SCREEN_MARGIN,
 		paddingVertical: 4,
 	},
-	action: { flexGrow: 1 },
+	action: { flexGrow: 1, paddingHorizontal: 6 },
 }));

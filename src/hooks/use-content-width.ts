@@ -1,12 +1,15 @@
 import { use } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { PaneWidthContext, useIsWindowWide } from "~/primitives/use-is-wide";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 export const SIDEBAR_WIDTH = 224;
-const MIN_POSTER_COLUMN_COUNT = 3;
 const MIN_CARD_WIDTH = 360;
+
+/** A tile's caption, such as "Today · 21:00", must fit one line at 200% text. */
+export const LARGE_TEXT_TILE_FACTOR = 1.75;
 
 /** The width between a tab screen's margins. It is known on the first render, unlike a measured one. */
 export function useContentWidth(): number {
@@ -18,7 +21,10 @@ export function useContentWidth(): number {
 }
 
 export function usePosterColumnCount(minColumnWidth: number): number {
-	return Math.max(MIN_POSTER_COLUMN_COUNT, Math.floor(useContentWidth() / minColumnWidth));
+	const columnCount = useContentWidth() / minColumnWidth;
+	return useHasLargeText()
+		? Math.max(2, Math.floor(columnCount / LARGE_TEXT_TILE_FACTOR))
+		: Math.max(3, Math.floor(columnCount));
 }
 
 export function useCardColumnCount(): number {

@@ -14,7 +14,7 @@ export function joinFirstNames(names: string[]): string {
 
 /** `name` is the instance's name. */
 export function describeRecycleBin({ recycleBin }: FileSettings, name: string): Consequence {
-	if (!recycleBin) return { kind: "warning", title: t("writes.plan.permanent") };
+	if (!recycleBin) return { kind: "warning", title: t("writes.plan.permanentTitle") };
 	const count = recycleBin.retentionDays;
 	const title = t("files.recycleBin.title", { name });
 	return {

@@ -94,9 +94,7 @@ export function ReleaseRow({ release, actionLabel, status, disabled, onSend }: R
 		);
 	return (
 		<ListRow testID="release-row" lineGap={LINE_GAP} trailing={action}>
-			<Text variant="label" numberOfLines={4}>
-				{formatReleaseName(title)}
-			</Text>
+			<Text variant="label">{formatReleaseName(title)}</Text>
 			<Text variant="caption" color="secondary">
 				{joinLabels(
 					sizeBytes > 0 && formatBytes(sizeBytes),

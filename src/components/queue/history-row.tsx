@@ -104,18 +104,12 @@ export function TitleHistoryRow({ entry }: { entry: HistoryEntry }) {
 		<View style={styles.row}>
 			<Icon {...EVENT_STYLES[entry.event]} size={22} isBold />
 			<View style={styles.text}>
-				<View style={styles.line}>
-					<Text variant="label" numberOfLines={2} style={styles.shrink}>
-						{joinLabels(
-							t(`activity.event.${entry.event}`),
-							describeParts(entry.parts),
-							entry.quality,
-						)}
-					</Text>
-					<Text variant="caption" color="secondary" isTabular style={styles.age}>
-						{formatAge(Date.parse(entry.occurredAt), now)}
-					</Text>
-				</View>
+				<Text variant="label">
+					{joinLabels(t(`activity.event.${entry.event}`), describeParts(entry.parts))}
+				</Text>
+				<Text variant="caption" isTabular>
+					{joinLabels(formatAge(Date.parse(entry.occurredAt), now), entry.quality)}
+				</Text>
 				<EventDetail entry={entry} />
 			</View>
 		</View>
@@ -165,7 +159,6 @@ const styles = StyleSheet.create({
 	text: { flex: 1, gap: 2 },
 	line: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: 12 },
 	event: { flexDirection: "row", alignItems: "center", gap: 5 },
-	age: { flexShrink: 0 },
 	shrink: { flexShrink: 1 },
 	skeletonHeading: { paddingTop: 14, paddingBottom: 10 },
 });

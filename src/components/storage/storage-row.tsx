@@ -8,6 +8,7 @@ import { ChoiceMark } from "~/primitives/choice-row";
 import { ListRow } from "~/primitives/list-row";
 import { repeatSkeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 
 /** `isSelected` is undefined outside selection mode. `onToggle` is absent where nothing can be selected. */
 export type RowSelection = { isSelected?: boolean; onToggle?(): void };
@@ -34,6 +35,18 @@ export function StorageRow({
 	onOpen,
 }: StorageRowProps) {
 	const isSelecting = isSelected !== undefined;
+	const hasLargeText = useHasLargeText();
+	const size = (
+		<View style={hasLargeText ? styles.sizeLine : styles.sizeColumn}>
+			<Text variant="rowTitle" isTabular>
+				{formatBytes(sizeBytes)}
+			</Text>
+			<Text variant="caption" color="secondary" numberOfLines={1}>
+				{instanceName}
+			</Text>
+			{badge}
+		</View>
+	);
 	return (
 		<ListRow
 			testID="storage-row"
@@ -44,15 +57,7 @@ export function StorageRow({
 			leading={leading}
 			trailing={
 				<>
-					<View style={styles.size}>
-						<Text variant="rowTitle" align="right" isTabular>
-							{formatBytes(sizeBytes)}
-						</Text>
-						<Text variant="caption" color="secondary" numberOfLines={1}>
-							{instanceName}
-						</Text>
-						{badge}
-					</View>
+					{!hasLargeText && size}
 					{isSelecting && <ChoiceMark isSelected={isSelected} role="checkbox" />}
 				</>
 			}
@@ -60,6 +65,7 @@ export function StorageRow({
 			<Text variant="rowTitle" numberOfLines={2}>
 				{name}
 			</Text>
+			{hasLargeText && size}
 			{lines.filter(Boolean).map((line) => (
 				<Text key={line} variant="caption" color="secondary">
 					{line}
@@ -83,4 +89,7 @@ export function StorageRowSkeletons({ rowCount }: { rowCount: number }) {
 	);
 }
 
-const styles = StyleSheet.create({ size: { alignItems: "flex-end", gap: 1, maxWidth: "35%" } });
+const styles = StyleSheet.create({
+	sizeColumn: { alignItems: "flex-end", gap: 1, maxWidth: "35%" },
+	sizeLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 10 },
+});

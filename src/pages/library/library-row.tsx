@@ -54,7 +54,7 @@ export function LibraryRow(props: LibraryRowProps) {
 			profile?.name,
 	);
 	const sizeBytes = sumSizes(copies);
-	const sizeText = sizeBytes > 0 ? formatBytes(sizeBytes) : t("common.noValue");
+	const sizeText = sizeBytes > 0 ? formatBytes(sizeBytes) : null;
 	const value = downloadPercent === undefined ? sizeText : formatPercent(downloadPercent);
 	const fileText =
 		copies.length > 1 ? t("library.copyCount", { count: copies.length }) : title.fileQuality;
@@ -64,10 +64,12 @@ export function LibraryRow(props: LibraryRowProps) {
 		(exception ? describeException(exception, copies, sharingInstances) : fileText);
 	const stateColor = exception ? EXCEPTION_COLORS[exception.type] : "secondary";
 	const state = (
-		<View style={styles.state(hasLargeText)}>
-			<Text variant="label" isTabular>
-				{value}
-			</Text>
+		<View style={hasLargeText ? styles.stateLine : styles.stateColumn}>
+			{(value || !hasLargeText) && (
+				<Text variant="label" isTabular>
+					{value ?? t("common.noValue")}
+				</Text>
+			)}
 			{stateText && (
 				<Text variant="caption" color={unconfirmedLabel ? "warning" : stateColor}>
 					{stateText}
@@ -114,9 +116,6 @@ export function LibraryRowSkeleton({ aspectRatio }: { aspectRatio: number }) {
 }
 
 const styles = StyleSheet.create({
-	state: (isBelowTitle: boolean) => ({
-		alignItems: isBelowTitle ? "flex-start" : "flex-end",
-		maxWidth: isBelowTitle ? undefined : "40%",
-		gap: 1,
-	}),
+	stateColumn: { alignItems: "flex-end", gap: 1, maxWidth: "40%" },
+	stateLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 10 },
 });

@@ -40,7 +40,7 @@ function LogRow({ entry }: { entry: LogEntry | null }) {
 		<ListRow lineGap={4}>
 			<View style={styles.heading}>
 				<Badge label={t(`upkeep.log.${severity}`)} tone={severity} />
-				<Text variant="caption" color="secondary" style={styles.source}>
+				<Text variant="caption" color="secondary">
 					{joinLabels(formatAge(Date.parse(loggedAt), now), source)}
 				</Text>
 			</View>
@@ -100,6 +100,5 @@ export function LogPage() {
 
 const styles = StyleSheet.create({
 	header: { gap: 12, paddingBottom: 4 },
-	heading: { flexDirection: "row", alignItems: "center", gap: 8 },
-	source: { flex: 1 },
+	heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "~/primitives/button";
+import { SectionHeader } from "~/primitives/section";
 import { Text } from "~/primitives/text";
 
 export const GROUP_ICON_SIZE = 26;
@@ -36,14 +37,12 @@ export function ResultGroup<Item>({
 		<View role="group" aria-label={title}>
 			<View style={styles.header}>
 				{icon}
-				<Text variant="section" role="heading" numberOfLines={1} style={styles.name}>
-					{title}
-				</Text>
-				{items && items.length > 0 && (
-					<Text variant="caption" color="secondary">
-						{t("search.resultCount", { count: items.length })}
-					</Text>
-				)}
+				<View style={styles.heading}>
+					<SectionHeader
+						title={title}
+						detail={items?.length ? t("search.resultCount", { count: items.length }) : undefined}
+					/>
+				</View>
 			</View>
 			{!items && placeholder}
 			{items?.length === 0 && <Text color="secondary">{t("search.noResults", { term })}</Text>}
@@ -61,6 +60,6 @@ export function ResultGroup<Item>({
 }
 
 const styles = StyleSheet.create({
-	header: { flexDirection: "row", alignItems: "center", gap: 10, minHeight: 44 },
-	name: { flex: 1 },
+	header: { flexDirection: "row", alignItems: "center", gap: 10 },
+	heading: { flex: 1 },
 });

@@ -16,10 +16,11 @@ import { Pressable } from "~/primitives/pressable";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { getAddItemKey } from "~/queries/library/add-writes";
 import { createQueryKey } from "~/queries/query-keys";
 
-const POSTER_WIDTH = 48;
+const POSTER_WIDTH = 44;
 
 export function ResultRow({
 	result,
@@ -33,6 +34,15 @@ export function ResultRow({
 	const { instanceId, kind, title, poster, libraryId } = result;
 	const disabledReason = useWriteDisabledReason(instanceId);
 	const openAddSheet = () => openSheet(<AddTitleSheet {...result} result={result} />);
+	const hasLargeText = useHasLargeText();
+	const libraryMark = libraryId !== null && (
+		<View style={styles.mark}>
+			<Icon glyph={SuccessIcon} size={16} color="success" isBold />
+			<Text variant="caption" color="success">
+				{t("search.inLibrary")}
+			</Text>
+		</View>
+	);
 	return (
 		<View style={styles.row}>
 			<Pressable
@@ -50,9 +60,10 @@ export function ResultRow({
 					<Text variant="rowTitle" numberOfLines={2}>
 						{title}
 					</Text>
-					<Text variant="caption" color="secondary" numberOfLines={1}>
+					<Text variant="caption" color="secondary" numberOfLines={2}>
 						{joinLabels(result.year, result.credit)}
 					</Text>
+					{hasLargeText && libraryMark}
 					<View style={styles.badge}>
 						<UnconfirmedBadge
 							queryKey={createQueryKey(instanceId, "lookup")}
@@ -60,14 +71,7 @@ export function ResultRow({
 						/>
 					</View>
 				</View>
-				{libraryId !== null && (
-					<View style={styles.mark}>
-						<Icon glyph={SuccessIcon} size={16} color="success" isBold />
-						<Text variant="caption" color="success">
-							{t("search.inLibrary")}
-						</Text>
-					</View>
-				)}
+				{!hasLargeText && libraryMark}
 			</Pressable>
 			{libraryId === null && (
 				<Button
@@ -95,10 +99,17 @@ export function ResultRowSkeleton() {
 	);
 }
 
-const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 6 },
+const styles = StyleSheet.create((theme) => ({
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 12,
+		paddingVertical: 10,
+		borderBottomWidth: StyleSheet.hairlineWidth,
+		borderBottomColor: theme.colors.divider,
+	},
 	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
 	text: { flex: 1, gap: 2 },
 	badge: { alignItems: "flex-start" },
 	mark: { flexDirection: "row", alignItems: "center", gap: 4 },
-});
+}));

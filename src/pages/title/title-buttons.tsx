@@ -66,21 +66,25 @@ export function TitleButtons({ title, detail, instance }: TitleButtonsProps) {
 				/>
 			)}
 			<ActionButton action={replaceAction ?? editAction} style={styles.button} />
-			<Button
-				label={t("title.action.links")}
-				icon={ExternalLinkIcon}
-				variant="secondary"
-				isCompact
-				disabled={!detail}
-				onPress={() => detail && openSheet(<LinksSheet detail={detail} instance={instance} />)}
-				style={styles.button}
-			/>
-			{(title.kind === "series" || title.kind === "movie") && <SubtitlesButton title={title} />}
+			<View style={styles.linkButtons}>
+				<Button
+					label={t("title.action.links")}
+					icon={ExternalLinkIcon}
+					variant="secondary"
+					isCompact
+					disabled={!detail}
+					onPress={() => detail && openSheet(<LinksSheet detail={detail} instance={instance} />)}
+					style={styles.button}
+				/>
+				{(title.kind === "series" || title.kind === "movie") && <SubtitlesButton title={title} />}
+			</View>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	// These wrap together, so that the Subtitles icon is never alone on a line.
+	linkButtons: { flexGrow: 1, flexDirection: "row", gap: 8 },
 	button: { flexGrow: 1, paddingHorizontal: 8 },
 });

@@ -12,6 +12,7 @@ import type { Title, TitleDetail, TitleKind } from "~/models/library/title";
 import { Badge } from "~/primitives/badge";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { getTitleItemKey } from "~/queries/library/title-keys";
 import type { TitleCopy } from "~/queries/library/use-title";
 import { createQueryKey } from "~/queries/query-keys";
@@ -66,7 +67,7 @@ function Heading({ title, detail, copies }: HeadingProps) {
 			<Text
 				variant={title.title.length > MAX_LARGE_HEADING_LENGTH ? "section" : "metric"}
 				role="heading"
-				numberOfLines={4}
+				numberOfLines={6}
 			>
 				{title.title}
 			</Text>
@@ -86,12 +87,13 @@ function Heading({ title, detail, copies }: HeadingProps) {
 
 type TitleHeroProps = Omit<HeadingProps, "title"> & { kind: TitleKind; title: Title | undefined };
 
-/** The poster and the name, at the lower edge of the backdrop. */
+/** The poster and the name, at the lower edge of the backdrop. With large text the name is below the poster. */
 export function TitleHero({ kind, title, detail, copies }: TitleHeroProps) {
 	// A book has no backdrop to leave space for.
 	const paddingTop = kind === "audiobook" ? 0 : BACKDROP_CLEARANCE - POSTER_OVERHANG;
+	const isStacked = useHasLargeText();
 	return (
-		<View style={styles.hero(paddingTop)}>
+		<View style={[isStacked ? styles.stack : styles.row, { paddingTop }]}>
 			<View style={styles.poster}>
 				<Poster
 					instanceId={title?.instanceId}
@@ -101,7 +103,7 @@ export function TitleHero({ kind, title, detail, copies }: TitleHeroProps) {
 					aspectRatio={getPosterAspectRatio(kind)}
 				/>
 			</View>
-			<View style={styles.text(paddingTop > 0)}>
+			<View style={isStacked ? styles.textBelowPoster : styles.textBesidePoster(paddingTop > 0)}>
 				{title ? (
 					<Heading title={title} detail={detail} copies={copies} />
 				) : (
@@ -116,14 +118,11 @@ export function TitleHero({ kind, title, detail, copies }: TitleHeroProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	hero: (paddingTop: number) => ({
-		flexDirection: "row",
-		alignItems: "flex-end",
-		gap: 16,
-		paddingTop,
-	}),
+	row: { flexDirection: "row", alignItems: "flex-end", gap: 14 },
+	stack: { alignItems: "flex-start", gap: 12 },
 	poster: { borderRadius: theme.radius.control, boxShadow: "0 8px 16px rgba(0, 0, 0, 0.3)" },
-	text: (hasBackdrop: boolean) => ({
+	textBelowPoster: { alignSelf: "stretch", gap: 2 },
+	textBesidePoster: (hasBackdrop: boolean) => ({
 		flex: 1,
 		gap: 2,
 		paddingTop: hasBackdrop ? POSTER_OVERHANG : 0,

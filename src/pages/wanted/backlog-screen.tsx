@@ -29,16 +29,18 @@ import { BacklogRowView } from "./backlog-row-view";
 import { RowSkeletons } from "./row-skeletons";
 import { useRowSearch } from "./use-row-search";
 
-type SectionName = "recent" | "earlier";
+type SectionName = "recent" | "earlier" | "all";
 
 type BacklogScreenProps = { kind: BacklogKind; instances: Instance[]; controls: ReactNode };
 
-/** `rows` is newest first, so each section's rows follow its name. An empty section is omitted. */
+/** `rows` is newest first, so each section's rows follow its name. Without recent rows there is one section. */
 function insertSectionNames(rows: BacklogRow[], now: number): (BacklogRow | SectionName)[] {
 	const recentRows = rows.filter(({ items }) => isRecentRelease(items[0], now));
+	if (recentRows.length === 0) return rows.length > 0 ? ["all", ...rows] : [];
 	const earlierRows = rows.slice(recentRows.length);
 	return [
-		...(recentRows.length > 0 ? ["recent" as const, ...recentRows] : []),
+		"recent",
+		...recentRows,
 		...(earlierRows.length > 0 ? ["earlier" as const, ...earlierRows] : []),
 	];
 }

@@ -38,6 +38,7 @@ export function BlocklistRow({ entry }: { entry: BlocklistEntry }) {
 				leading={poster}
 				message={t("wanted.blocklist.removeMessage", { name })}
 				confirmLabel={t("wanted.blocklist.remove")}
+				isDestructive={false}
 				onConfirm={() => send(entry)}
 			/>,
 		);

@@ -20,6 +20,7 @@ import { Button } from "~/primitives/button";
 import { RefreshIcon, SuccessIcon } from "~/primitives/icons";
 import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { createQueryKey } from "~/queries/query-keys";
 import { setIssueStatusWrite } from "~/queries/requests/issue-writes";
 import { getIssueQuery } from "~/queries/requests/requests";
@@ -32,9 +33,10 @@ import { LibraryActions } from "./library-actions";
 
 function IssueHeader({ issue }: { issue: MediaIssue }) {
 	const { title, year, posterUrl } = useRequestedTitle(issue);
+	const hasLargeText = useHasLargeText();
 	return (
 		<View style={styles.header}>
-			<Poster location={posterUrl} title={title} width={84} />
+			{!hasLargeText && <Poster location={posterUrl} title={title} width={84} />}
 			<View style={styles.text}>
 				<Text variant="metric" role="heading" numberOfLines={3}>
 					{title}

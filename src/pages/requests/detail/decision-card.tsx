@@ -24,11 +24,11 @@ export function DecisionCard({ request, title }: { request: MediaRequest; title:
 	return (
 		<Card style={styles.card}>
 			<View style={styles.summary}>
-				<Avatar name={request.requesterName} size={52} />
+				<Avatar name={request.requesterName} size={40} />
 				<View style={styles.text}>
-					<Text variant="rowTitle">{labels.content}</Text>
+					<Text variant="rowTitle">{labels.origin}</Text>
 					<Text variant="caption" color="secondary">
-						{labels.origin}
+						{labels.content}
 					</Text>
 					<RequestBadges
 						request={request}
