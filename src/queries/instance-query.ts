@@ -4,6 +4,7 @@ import {
 	queryOptions,
 	type UseQueryOptions,
 } from "@tanstack/react-query";
+import type { ServiceClient } from "~/api/capabilities/service-client";
 import { ServiceError } from "~/api/http/service-error";
 import { type Capability, type ClientByCapability, SERVICES } from "~/api/registry";
 import { MINUTE_MS } from "~/models/duration";
@@ -27,6 +28,18 @@ export async function getClient<Kind extends Capability>(
 	if (!instance || SERVICES[instance.type].capability !== capability)
 		throw new ServiceError("not_found");
 	return (await runtime.clients.getClient(instanceId)) as ClientByCapability[Kind];
+}
+
+/** Rejects for a service without the operations named `group`, as with an outdated link. */
+export async function getOperations<Group extends "upkeep" | "webhooks">(
+	runtime: AppRuntime,
+	instanceId: string,
+	group: Group,
+): Promise<NonNullable<ServiceClient[Group]>> {
+	const client: ServiceClient = await runtime.clients.getClient(instanceId);
+	const operations = client[group];
+	if (!operations) throw new ServiceError("not_found");
+	return operations;
 }
 
 export type InstanceQuery<Data> = UseQueryOptions<Data> & {

@@ -14,6 +14,7 @@ import {
 	readNonNegative,
 	readSeedTime,
 	readSpeedLimit,
+	readTorrentIdentity,
 	readUnixTime,
 	type StateAndActivity,
 	toPercent,
@@ -177,10 +178,7 @@ export function mapTorrent(instanceId: string, torrent: TorrentRecord): Download
 	const trackerError = activity === "stalled" ? readTrackerState(torrent).message : null;
 	return {
 		instanceId,
-		id: hash,
-		joinKey: hash,
-		protocol: "torrent",
-		name: readString(torrent.name) || hash,
+		...readTorrentIdentity(hash, torrent.name),
 		state,
 		activity,
 		// Deluge's own "progress" is 100 in the error state and describes the move while moving.

@@ -1,4 +1,4 @@
-import type { DownloadActivity, DownloadState } from "~/models/queue/download";
+import type { Download, DownloadActivity, DownloadState } from "~/models/queue/download";
 import { readNumber, readOptionalNumber, readString } from "../http/decode";
 
 export type StateAndActivity = [state: DownloadState, activity: DownloadActivity | null];
@@ -50,6 +50,14 @@ export function normalizePath(value: unknown): string | null {
 export function joinPath(directory: unknown, relativePath: unknown): string | null {
 	const parts = [readString(directory), readString(relativePath)];
 	return parts.includes("") ? null : normalizePath(parts.join("/"));
+}
+
+/** A torrent's info hash is its id, its key for joining a manager's queue, and its name until it has one. */
+export function readTorrentIdentity(
+	hash: string,
+	name: unknown,
+): Pick<Download, "id" | "joinKey" | "protocol" | "name"> {
+	return { id: hash, joinKey: hash, protocol: "torrent", name: readString(name) || hash };
 }
 
 /** See `TorrentStatus.seedTimeSeconds`. */

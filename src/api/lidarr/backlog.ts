@@ -10,7 +10,12 @@ import {
 } from "../http/decode";
 import { createBacklogItem } from "../managers/backlog";
 import type { ServarrApi } from "../servarr/api";
-import { countBacklogRecords, hasInstantPassed, requestBacklog } from "../servarr/backlog";
+import {
+	countBacklogRecords,
+	createBacklogMapper,
+	hasInstantPassed,
+	requestBacklog,
+} from "../servarr/backlog";
 import type { BacklogAlbumStatisticsWire, BacklogAlbumWire } from "../servarr/wire/backlog";
 import { mapArtist } from "./mappers";
 
@@ -37,10 +42,8 @@ function mapAlbumItem(instanceId: string, raw: RawAlbum, reportsSearches: boolea
 }
 
 export function createLidarrBacklogReaders(api: ServarrApi): BacklogReaders {
-	async function createMapper(signal?: AbortSignal): Promise<(raw: RawAlbum) => BacklogItem> {
-		const reportsSearches = await api.hasMinimumVersion(LAST_SEARCH_TIME_VERSION, signal);
-		return (raw) => mapAlbumItem(api.instanceId, raw, reportsSearches);
-	}
+	const createMapper = (signal?: AbortSignal) =>
+		createBacklogMapper(api, LAST_SEARCH_TIME_VERSION, mapAlbumItem, signal);
 
 	return {
 		async listItems(kind, signal) {

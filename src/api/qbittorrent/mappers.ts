@@ -8,6 +8,7 @@ import {
 	readMessage,
 	readNonNegative,
 	readSeedTime,
+	readTorrentIdentity,
 	readUnixTime,
 	type StateAndActivity,
 	toPercent,
@@ -118,10 +119,7 @@ export function mapTorrent(instanceId: string, torrent: TorrentRecord): Download
 	const state = activity === "moving" && progress === 100 ? "completed" : listedState;
 	return {
 		instanceId,
-		id: hash,
-		joinKey: hash,
-		protocol: "torrent",
-		name: readString(torrent.name) || hash,
+		...readTorrentIdentity(hash, torrent.name),
 		state,
 		activity,
 		progress,

@@ -3,7 +3,7 @@ import type { BacklogReaders } from "../capabilities/backlog-operations";
 import { type JsonObject, readBoolean, readObject, readOptionalString } from "../http/decode";
 import { createBacklogItem, isTitleInBacklog } from "../managers/backlog";
 import type { ServarrApi } from "../servarr/api";
-import { countBacklogRecords, requestBacklog } from "../servarr/backlog";
+import { countBacklogRecords, createBacklogMapper, requestBacklog } from "../servarr/backlog";
 import type { BacklogMovieWire } from "../servarr/wire/backlog";
 import { mapMovie } from "./mappers";
 
@@ -45,10 +45,8 @@ async function filterLibrary(
 }
 
 export function createRadarrBacklogReaders(api: ServarrApi): BacklogReaders {
-	async function createMapper(signal?: AbortSignal): Promise<(raw: JsonObject) => BacklogItem> {
-		const reportsSearches = await api.hasMinimumVersion(LAST_SEARCH_TIME_VERSION, signal);
-		return (raw) => mapMovieItem(api.instanceId, raw, reportsSearches);
-	}
+	const createMapper = (signal?: AbortSignal) =>
+		createBacklogMapper(api, LAST_SEARCH_TIME_VERSION, mapMovieItem, signal);
 
 	return {
 		async listItems(kind, signal) {

@@ -31,7 +31,16 @@ const BACKLOG_PATHS: Record<BacklogKind, string> = {
 	cutoffUnmet: "/wanted/cutoff",
 };
 
-/** These health checks report an error only when every indexer is unavailable. */
+/** `lastSearchTimeVersion` is the first version of the manager whose records have `lastSearchTime`. */
+export async function createBacklogMapper<Raw>(
+	api: ServarrApi,
+	lastSearchTimeVersion: string,
+	mapItem: (instanceId: string, raw: Raw, reportsSearches: boolean) => BacklogItem,
+	signal?: AbortSignal,
+): Promise<(raw: Raw) => BacklogItem> {
+	const reportsSearches = await api.hasMinimumVersion(lastSearchTimeVersion, signal);
+	return (raw) => mapItem(api.instanceId, raw, reportsSearches);
+}
 
 /** Reads the pages of a list in descending order of `query.sortKey`, up to `MAX_BACKLOG_ITEM_COUNT`. */
 export async function requestBacklog(
@@ -83,6 +92,7 @@ async function getIndexerAvailability(
 		tagIdLists: indexers
 			.filter((raw) => readBoolean(raw.enableAutomaticSearch) || readBoolean(raw.enableRss))
 			.map((raw) => readArray(raw.tags).map(readNumber)),
+		// These health checks report an error only when every indexer is unavailable.
 		areAllFailing: issues.some(
 			({ source, severity }) => severity === "error" && INDEXER_FAILURE_CHECKS.includes(source),
 		),

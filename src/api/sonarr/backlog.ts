@@ -14,7 +14,12 @@ import {
 import { TIMEOUT_MS } from "../http/timeouts";
 import { createBacklogItem } from "../managers/backlog";
 import type { ServarrApi } from "../servarr/api";
-import { countBacklogRecords, hasInstantPassed, requestBacklog } from "../servarr/backlog";
+import {
+	countBacklogRecords,
+	createBacklogMapper,
+	hasInstantPassed,
+	requestBacklog,
+} from "../servarr/backlog";
 import { readQualityName } from "../servarr/release";
 import type {
 	BacklogEpisodeWire,
@@ -130,10 +135,8 @@ async function requestEpisodes(
 }
 
 export function createSonarrBacklogReaders(api: ServarrApi): BacklogReaders {
-	async function createMapper(signal?: AbortSignal): Promise<(raw: RawEpisode) => BacklogItem> {
-		const reportsSearches = await api.hasMinimumVersion(LAST_SEARCH_TIME_VERSION, signal);
-		return (raw) => mapEpisodeItem(api.instanceId, raw, reportsSearches);
-	}
+	const createMapper = (signal?: AbortSignal) =>
+		createBacklogMapper(api, LAST_SEARCH_TIME_VERSION, mapEpisodeItem, signal);
 
 	return {
 		async listItems(kind, signal) {

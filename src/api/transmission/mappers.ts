@@ -13,6 +13,7 @@ import {
 	readMessage,
 	readNonNegative,
 	readSeedTime,
+	readTorrentIdentity,
 	readUnixTime,
 	type StateAndActivity,
 	toPercent,
@@ -187,10 +188,7 @@ export function mapTorrent(instanceId: string, torrent: TorrentRecord): Download
 		: readTrackerFailure(torrent.errorString).message;
 	return {
 		instanceId,
-		id: hash,
-		joinKey: hash,
-		protocol: "torrent",
-		name: readString(torrent.name) || hash,
+		...readTorrentIdentity(hash, torrent.name),
 		state,
 		activity,
 		progress: sizeBytes > 0 ? toPercent(readNumber(torrent.percentDone), 1) : 0,

@@ -1,14 +1,10 @@
 import { BackendError } from "~/api/backend/backend-error";
-import type {
-	WebhookOperations,
-	WebhookStatus,
-	WebhookTarget,
-} from "~/api/capabilities/webhook-operations";
+import type { WebhookStatus, WebhookTarget } from "~/api/capabilities/webhook-operations";
 import { ServiceError } from "~/api/http/service-error";
 import { readBack } from "~/api/read-back";
 import { SERVICES } from "~/api/registry";
 import type { Instance } from "~/models/instances/instance";
-import { createInstanceQuery, type InstanceQuery } from "~/queries/instance-query";
+import { createInstanceQuery, getOperations, type InstanceQuery } from "~/queries/instance-query";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { accountAtom } from "~/state/account";
 import { findInstance } from "~/state/instances";
@@ -36,19 +32,13 @@ async function fetchTarget(runtime: AppRuntime): Promise<WebhookTarget> {
 	return createTarget(runtime, webhookUrl);
 }
 
-async function getOperations(runtime: AppRuntime, instanceId: string): Promise<WebhookOperations> {
-	const { webhooks } = await runtime.clients.getClient(instanceId);
-	if (!webhooks) throw new ServiceError("not_found");
-	return webhooks;
-}
-
 /** Also records the result in `knownWebhooksAtom`. */
 async function readWebhook(
 	runtime: AppRuntime,
 	instanceId: string,
 	target: WebhookTarget,
 ): Promise<WebhookStatus> {
-	const status = await (await getOperations(runtime, instanceId)).getStatus(target);
+	const status = await (await getOperations(runtime, instanceId, "webhooks")).getStatus(target);
 	if (findInstance(runtime.store, instanceId))
 		recordWebhook(runtime.store, instanceId, status.senderId);
 	return status;
@@ -88,7 +78,7 @@ export async function installWebhook(
 	const target = { ...(await fetchTarget(runtime)), previousUrl };
 	const { state } = await readWebhook(runtime, instanceId, target);
 	if (state === "installed" || (state === "absent" && previousUrl)) return;
-	const operations = await getOperations(runtime, instanceId);
+	const operations = await getOperations(runtime, instanceId, "webhooks");
 	await operations.install(target, getSenderId(runtime, instanceId));
 	const result = await readBack(() => readWebhook(runtime, instanceId, target));
 	if (result.state !== "installed") throw new ServiceError("no_effect");
@@ -96,12 +86,12 @@ export async function installWebhook(
 
 export async function removeWebhook(runtime: AppRuntime, instanceId: string): Promise<void> {
 	const target = await fetchTarget(runtime);
-	await (await getOperations(runtime, instanceId)).remove(target);
+	await (await getOperations(runtime, instanceId, "webhooks")).remove(target);
 	const result = await readBack(() => readWebhook(runtime, instanceId, target));
 	if (result.state !== "absent") throw new ServiceError("no_effect");
 }
 
 export async function testWebhook(runtime: AppRuntime, instanceId: string): Promise<void> {
 	const target = await fetchTarget(runtime);
-	await (await getOperations(runtime, instanceId)).test(target);
+	await (await getOperations(runtime, instanceId, "webhooks")).test(target);
 }

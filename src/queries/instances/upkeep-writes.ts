@@ -3,8 +3,9 @@ import { formatBytes } from "~/i18n/format";
 import type { ActiveCommand, Backup, ScheduledTask } from "~/models/instances/upkeep";
 import { createWrite } from "~/queries/create-write";
 import { createUpdate } from "~/queries/data-updates";
+import { getOperations } from "~/queries/instance-query";
 import { createQueryKey } from "~/queries/query-keys";
-import { getActiveCommandsQuery, getUpkeep } from "./upkeep";
+import { getActiveCommandsQuery } from "./upkeep";
 
 export function getCommandItemKey(instanceId: string, { id }: ActiveCommand): string {
 	return `command/${instanceId}/${id}`;
@@ -32,7 +33,8 @@ export const cancelCommandWrite = createWrite<{ instanceId: string; command: Act
 				),
 			],
 			invalidatedKeys: [createQueryKey(instanceId, "activeCommands")],
-			send: async () => (await getUpkeep(runtime, instanceId)).cancelCommand(command.id),
+			send: async () =>
+				(await getOperations(runtime, instanceId, "upkeep")).cancelCommand(command.id),
 		},
 	],
 	describeSuccess: ({ command }) => ({
@@ -50,7 +52,8 @@ export const runTaskWrite = createWrite<
 			instanceId,
 			itemKeys: [getTaskItemKey(instanceId, task.commandName)],
 			invalidatedKeys: listTaskQueryKeys(instanceId),
-			send: async () => (await getUpkeep(runtime, instanceId)).runTask(task.commandName),
+			send: async () =>
+				(await getOperations(runtime, instanceId, "upkeep")).runTask(task.commandName),
 		},
 	],
 	describeSuccess: ({ task }, [status = "running"]) => ({
@@ -66,7 +69,7 @@ export const createBackupWrite = createWrite<{ instanceId: string }, Backup | nu
 			instanceId,
 			itemKeys: [getTaskItemKey(instanceId, "Backup")],
 			invalidatedKeys: listTaskQueryKeys(instanceId),
-			send: async () => (await getUpkeep(runtime, instanceId)).createBackup(),
+			send: async () => (await getOperations(runtime, instanceId, "upkeep")).createBackup(),
 		},
 	],
 	describeSuccess: (_input, [backup]) =>

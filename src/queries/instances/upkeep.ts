@@ -1,5 +1,3 @@
-import type { UpkeepOperations } from "~/api/capabilities/upkeep";
-import { ServiceError } from "~/api/http/service-error";
 import { HOUR_MS } from "~/models/duration";
 import type {
 	ActiveCommand,
@@ -8,23 +6,13 @@ import type {
 	LogEntry,
 	ScheduledTask,
 } from "~/models/instances/upkeep";
-import { createInstanceQuery, type InstanceQuery } from "~/queries/instance-query";
+import { createInstanceQuery, getOperations, type InstanceQuery } from "~/queries/instance-query";
 import type { PagedList } from "~/queries/paged-list";
 import type { AppRuntime } from "~/runtime/app-runtime";
 
 export const COMMAND_POLL_INTERVAL_MS = 3_000;
 
 const LOG_PAGE_SIZE = 30;
-
-/** Rejects for a service without these operations, as with an outdated link. */
-export async function getUpkeep(
-	runtime: AppRuntime,
-	instanceId: string,
-): Promise<UpkeepOperations> {
-	const { upkeep } = await runtime.clients.getClient(instanceId);
-	if (!upkeep) throw new ServiceError("not_found");
-	return upkeep;
-}
 
 export function getActiveCommandsQuery(
 	runtime: AppRuntime,
@@ -33,7 +21,8 @@ export function getActiveCommandsQuery(
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["activeCommands"],
-		fetchData: async (signal) => (await getUpkeep(runtime, instanceId)).listActiveCommands(signal),
+		fetchData: async (signal) =>
+			(await getOperations(runtime, instanceId, "upkeep")).listActiveCommands(signal),
 		staleTime: COMMAND_POLL_INTERVAL_MS,
 	});
 }
@@ -45,7 +34,8 @@ export function getTasksQuery(
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["tasks"],
-		fetchData: async (signal) => (await getUpkeep(runtime, instanceId)).listTasks(signal),
+		fetchData: async (signal) =>
+			(await getOperations(runtime, instanceId, "upkeep")).listTasks(signal),
 	});
 }
 
@@ -53,7 +43,8 @@ export function getBackupsQuery(runtime: AppRuntime, instanceId: string): Instan
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["backups"],
-		fetchData: async (signal) => (await getUpkeep(runtime, instanceId)).listBackups(signal),
+		fetchData: async (signal) =>
+			(await getOperations(runtime, instanceId, "upkeep")).listBackups(signal),
 	});
 }
 
@@ -64,7 +55,8 @@ export function getAvailableUpdateQuery(
 	return createInstanceQuery(runtime, {
 		instanceId,
 		key: ["availableUpdate"],
-		fetchData: async (signal) => (await getUpkeep(runtime, instanceId)).getAvailableUpdate(signal),
+		fetchData: async (signal) =>
+			(await getOperations(runtime, instanceId, "upkeep")).getAvailableUpdate(signal),
 		staleTime: HOUR_MS,
 	});
 }
@@ -76,7 +68,7 @@ export function getLogList(runtime: AppRuntime, instanceId: string): PagedList<L
 		key: ["log"],
 		pageSize: LOG_PAGE_SIZE,
 		fetchPage: async (request, signal) =>
-			(await getUpkeep(runtime, instanceId)).listLogEntries(request, signal),
+			(await getOperations(runtime, instanceId, "upkeep")).listLogEntries(request, signal),
 		getItemKey: (entry) => entry.id,
 		isPersisted: false,
 	};
