@@ -36,10 +36,11 @@ test.describe("queue", () => {
 		await app.navigate("/queue");
 		await openRowMenu(page, "AlmaLinux");
 		await app.getButton("Remove").click();
-		await expect(app.sheet).toContainText("The downloaded files stay on disk.");
+		await expect(app.sheet).toContainText("Its finished files stay on disk.");
+		await app.sheet.getByRole("button", { name: "Remove" }).click();
 		const failure = { state: "failed", problem: "unpack_failed", completedAt: Date.now() };
 		Object.assign(getFakeDownload(stack, "AlmaLinux"), failure);
-		await app.sheet.getByRole("button", { name: "Remove" }).click();
+		await app.sheet.getByRole("button", { name: "Remove anyway" }).click();
 
 		await expect(app.sheet).toContainText("Something changed");
 		await expect(app.sheet).toContainText("NZBGet can't remove this download and keep its files.");

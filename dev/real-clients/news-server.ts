@@ -18,6 +18,8 @@ const SMALL_FILE: NzbFile = { extension: "bin", content: "small", articleCount: 
 const NZB_FILES = {
 	large: [LARGE_FILE],
 	small: [SMALL_FILE],
+	// NZBGet downloads the files in the order of their names.
+	small_then_large: [{ ...SMALL_FILE, extension: "avi" }, LARGE_FILE],
 	partly_missing: [SMALL_FILE, { extension: "dat", content: "missing", articleCount: 4 }],
 	with_repair_files: [
 		{ ...LARGE_FILE, articleCount: MAX_ARTICLE_COUNT - 2 },

@@ -25,6 +25,7 @@ const USENET_FIXTURES: Record<UsenetFixture, [content: NzbContent, category: str
 	running_script: ["small", "slow"],
 	awaiting_processing: ["small", null],
 	failed_script: ["small", "failing"],
+	with_finished_file: ["small_then_large", null],
 	with_repair_files: ["with_repair_files", null],
 };
 
@@ -148,11 +149,11 @@ export class RealDaemon implements ContractTarget {
 		return existsSync(path);
 	}
 
-	hasData(name: string): boolean {
+	countFiles(name: string): number {
 		const namePattern = new RegExp(`\\b${name}\\b`);
 		return readdirSync(this.dataDirectory, { recursive: true, withFileTypes: true })
 			.filter((entry) => entry.isFile())
 			.map((entry) => relative(this.dataDirectory, join(entry.parentPath, entry.name)))
-			.some((path) => namePattern.test(path) && !path.includes("__ADMIN__"));
+			.filter((path) => namePattern.test(path) && !path.includes("__ADMIN__")).length;
 	}
 }

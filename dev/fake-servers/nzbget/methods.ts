@@ -1,6 +1,6 @@
 import { findKey } from "~/api/downloads/fields";
 import type { HistoryEntryWire, LogEntryWire } from "~/api/nzbget/wire-types";
-import { CATEGORIES, createNumericIds, toUnixSeconds } from "../download-records";
+import { CATEGORIES, createNumericIds, listFiles, toUnixSeconds } from "../download-records";
 import {
 	addRejectedJob,
 	addUserDownload,
@@ -55,8 +55,17 @@ export function createMethods(
 		return entry.NZBID;
 	}
 
+	/** NZBGet keeps a partly downloaded file only while one of its articles is in transfer. */
+	function deleteUnfinishedFiles(job: FakeDownload): void {
+		for (const { path, downloadedBytes, sizeBytes } of listFiles(job)) {
+			const isUnfinished = downloadedBytes > 0 && downloadedBytes < sizeBytes;
+			if (isUnfinished) store.disk.deletePath(`${job.directory}/${path}`);
+		}
+	}
+
 	function deleteGroup(job: FakeDownload, deletesFiles: boolean): void {
 		if (job.postProcessingStage) return;
+		if (store.getCurrentSpeed(job) === 0) deleteUnfinishedFiles(job);
 		store.remove(job, deletesFiles);
 		addDeletedEntry(job, "MANUAL");
 		removedNames.add(job.name);

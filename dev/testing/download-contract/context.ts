@@ -24,6 +24,7 @@ export type UsenetFixture =
 	| "running_script"
 	| "awaiting_processing"
 	| "failed_script"
+	| "with_finished_file"
 	| "with_repair_files";
 
 /** A fake or real download client that has the category "tv". */
@@ -35,8 +36,8 @@ export type ContractTarget = {
 	createBrokenLink(): DownloadSource;
 	/** Gives the client a download named `name` that reaches the state `fixture`. */
 	addFixture(name: string, fixture: TorrentFixture | UsenetFixture): Promise<void>;
-	/** Whether a file of the download named `name` exists. */
-	hasData(name: string): boolean;
+	/** The number of files that exist of the download named `name`. */
+	countFiles(name: string): number;
 	hasFile(path: string): boolean;
 	restart(): Promise<void>;
 	/** Restarts the client without the files of `name`. Returns a function that brings them back. */
@@ -63,6 +64,10 @@ export class ContractContext {
 	createName(): string {
 		this.nameCount += 1;
 		return `contract-${this.nameCount}`;
+	}
+
+	hasData(name: string): boolean {
+		return this.target.countFiles(name) > 0;
 	}
 
 	async readDownload(name: string): Promise<Download | undefined> {
@@ -99,7 +104,7 @@ export class ContractContext {
 			const download = await this.waitForDownload(name, { state: "downloading" });
 			expect(download.downloadedBytes).toBeGreaterThan(0);
 			expect(download.speedBps).toBeGreaterThan(0);
-			expect(this.target.hasData(name)).toBe(true);
+			expect(this.hasData(name)).toBe(true);
 			return { ...download, source };
 		}, FIRST_TRANSFER_TIMEOUT_MS);
 	}

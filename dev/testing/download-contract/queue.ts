@@ -65,18 +65,22 @@ export function defineQueueTests(context: ContractContext): void {
 		await context.waitForDownload(name, { state: "downloading" });
 	});
 
-	test("keeps the data of a removed download", async () => {
-		const { id, name } = await context.addProgressingDownload();
-		await context.client.removeDownloads([id], { deleteData: false });
-		expect(await context.readDownload(name)).toBeUndefined();
-		expect(target.hasData(name)).toBe(true);
-	});
+	// NZBGet keeps only finished files, which `defineUsenetTests` covers.
+	if (type !== "nzbget") {
+		test.each(["running", "paused"])("keeps the data of a removed %s download", async (state) => {
+			const { id, name } = await context.addProgressingDownload();
+			if (state === "paused") await context.client.pauseDownloads([id]);
+			await context.client.removeDownloads([id], { deleteData: false });
+			expect(await context.readDownload(name)).toBeUndefined();
+			expect(context.hasData(name)).toBe(true);
+		});
+	}
 
 	test("deletes the data of a removed download on request", async () => {
 		const { id, name } = await context.addProgressingDownload();
 		await context.client.removeDownloads([id], { deleteData: true });
 		expect(await context.readDownload(name)).toBeUndefined();
-		await waitUntil(() => expect(target.hasData(name)).toBe(false));
+		await waitUntil(() => expect(context.hasData(name)).toBe(false));
 	});
 
 	test("moves a download in the queue", async () => {

@@ -19,7 +19,7 @@ export function defineUsenetTests(context: ContractContext): void {
 		await context.client.removeDownloads([id], { deleteData: true });
 		expect(await context.readDownload(name)).toBeUndefined();
 		expect(dataRemoval).toBe("never");
-		expect(target.hasData(name)).toBe(true);
+		expect(context.hasData(name)).toBe(true);
 	});
 
 	test("says why a job failed", async () => {
@@ -36,12 +36,44 @@ export function defineUsenetTests(context: ContractContext): void {
 
 	test("deletes the files of a failed job on request", async () => {
 		const { id, name } = await addEndedJob("failed");
-		expect(target.hasData(name)).toBe(true);
+		expect(context.hasData(name)).toBe(true);
 		await context.client.removeDownloads([id], { deleteData: true });
-		await waitUntil(() => expect(target.hasData(name)).toBe(false));
+		await waitUntil(() => expect(context.hasData(name)).toBe(false));
 	});
 
 	if (type === "nzbget") {
+		/** Resolves once the job has a finished file and a partly downloaded one. */
+		async function addJobWithFinishedFile() {
+			const job = await context.addFixture("with_finished_file", { state: "downloading" });
+			await waitUntil(async () => {
+				expect((await context.readDownload(job.name))?.downloadedBytes).toBeGreaterThan(500_000);
+				expect(target.countFiles(job.name)).toBeGreaterThan(1);
+			});
+			return job;
+		}
+
+		test("keeps the finished files of a removed job", async () => {
+			const { id, name } = await addJobWithFinishedFile();
+			await context.client.removeDownloads([id], { deleteData: false });
+			expect(await context.readDownload(name)).toBeUndefined();
+			expect(context.hasData(name)).toBe(true);
+		});
+
+		test("deletes only the unfinished file of a paused job, as its dataRemoval says", async () => {
+			const { id, name } = await addJobWithFinishedFile();
+			await context.client.pauseDownloads([id]);
+			const { dataRemoval } = await context.waitForDownload(name, { state: "paused" });
+			const fileCount = target.countFiles(name);
+			await context.client.removeDownloads([id], { deleteData: false });
+			expect(dataRemoval).toBe("unfinished_files");
+			expect(target.countFiles(name)).toBe(fileCount - 1);
+		});
+
+		test("has no unfinished file in a job that has not started", async () => {
+			await context.client.setClientPaused?.(true);
+			expect((await context.addDownload()).dataRemoval).toBe("optional");
+		});
+
 		test("refuses to remove a failed job whose files are to be kept", async () => {
 			const { id, name, dataRemoval } = await addEndedJob("failed");
 			await expect(
@@ -50,7 +82,7 @@ export function defineUsenetTests(context: ContractContext): void {
 				failure: { reason: "removal_deletes_files" },
 			});
 			expect(dataRemoval).toBe("always");
-			expect(target.hasData(name)).toBe(true);
+			expect(context.hasData(name)).toBe(true);
 		});
 
 		test("leaves paused repair files out of the size, also after a pause", async () => {
@@ -66,7 +98,7 @@ export function defineUsenetTests(context: ContractContext): void {
 		test("keeps the files of a failed job that is removed without them", async () => {
 			const { id, name } = await addEndedJob("failed");
 			await context.client.removeDownloads([id], { deleteData: false });
-			expect(target.hasData(name)).toBe(true);
+			expect(context.hasData(name)).toBe(true);
 		});
 
 		test("says that the files of a job that failed after its move stay", async () => {
@@ -75,7 +107,7 @@ export function defineUsenetTests(context: ContractContext): void {
 			});
 			await context.client.removeDownloads([id], { deleteData: true });
 			expect(dataRemoval).toBe("never");
-			expect(target.hasData(name)).toBe(true);
+			expect(context.hasData(name)).toBe(true);
 		});
 
 		test("clears the warnings", async () => {
@@ -96,7 +128,7 @@ export function defineUsenetTests(context: ContractContext): void {
 		await context.client.removeDownloads([id], { deleteData: false });
 		expect(await context.readDownload(name)).toBeUndefined();
 		expect(dataRemoval).toBe("never");
-		expect(target.hasData(name)).toBe(true);
+		expect(context.hasData(name)).toBe(true);
 	});
 
 	test.each([false, true])(
@@ -105,7 +137,7 @@ export function defineUsenetTests(context: ContractContext): void {
 			const { id, name } = await addWaitingJob();
 			await context.client.removeDownloads([id], { deleteData });
 			expect(await context.readDownload(name)).toBeUndefined();
-			await waitUntil(() => expect(target.hasData(name)).toBe(!deleteData));
+			await waitUntil(() => expect(context.hasData(name)).toBe(!deleteData));
 		},
 	);
 

@@ -85,8 +85,8 @@ export interface DownloadClient extends ServiceClient, TorrentOperations, Usenet
 	pauseDownloads(ids: string[]): Promise<void>;
 	resumeDownloads(ids: string[]): Promise<void>;
 	/**
-	 * With `deleteData` false no file is deleted: a download whose `dataRemoval` is `always` at that
-	 * moment stays in the client, and the call throws with the reason `removal_deletes_files`.
+	 * With `deleteData` false no finished file is deleted: a download whose `dataRemoval` is `always` at
+	 * that moment stays in the client, and the call throws with the reason `removal_deletes_files`.
 	 */
 	removeDownloads(ids: string[], options: { deleteData: boolean }): Promise<void>;
 	/** Starts a failed or stalled download again. */

@@ -39,6 +39,7 @@ const FIXTURES: Record<
 	failed_script: { ...DOWNLOADED, state: "failed", problem: "script_failed" },
 	running_script: { ...DOWNLOADED, postProcessingStage: "running_script" },
 	awaiting_processing: { ...DOWNLOADED, postProcessingStage: "waiting" },
+	with_finished_file: { sizeBytes: 50e6, downloadedBytes: 1e6, speedBps: 1_000 },
 	with_repair_files: { sizeBytes: 60e6, pausedRepairBytes: 10e6, speedBps: 1_000 },
 };
 
@@ -72,7 +73,8 @@ describe.each([
 		async addFixture(name, fixture) {
 			fakes.stack.downloads.add({ client: type, name, ...FIXTURES[fixture] });
 		},
-		hasData: (name) => fakes.stack.disk.listFiles().some((path) => path.includes(`/${name}/`)),
+		countFiles: (name) =>
+			fakes.stack.disk.listFiles().filter((path) => path.includes(`/${name}/`)).length,
 		hasFile: (path) => fakes.stack.disk.hasFile(path),
 		async unmountData(name) {
 			const { downloads: store, disk } = fakes.stack;

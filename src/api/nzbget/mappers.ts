@@ -1,5 +1,6 @@
 import type { HealthIssue } from "~/models/instances/health";
 import {
+	type DataRemoval,
 	DOWNLOAD_DEFAULTS,
 	type Download,
 	type DownloadPriority,
@@ -136,6 +137,15 @@ export function hasMovedFiles(group: Group): boolean {
 	return stage === "moving" || stage === "running_script";
 }
 
+/**
+ * `GroupParkDelete` deletes a partly downloaded file unless one of its articles is in transfer at that
+ * instant, which no request can ensure.
+ */
+function readDataRemoval(group: Group, downloadedBytes: number): DataRemoval {
+	if (hasMovedFiles(group)) return "never";
+	return downloadedBytes > 0 && !readPostProcessing(group) ? "unfinished_files" : "optional";
+}
+
 /** NZBGet accepts any number, so this is the nearest named priority. */
 function readPriority(value: number): DownloadPriority {
 	if (value === 0) return "normal";
@@ -199,7 +209,7 @@ export function mapGroups(
 			completedAt: null,
 			errorMessage: null,
 			problemCode: isUnhealthy ? "missing_articles" : null,
-			dataRemoval: hasMovedFiles(group) ? "never" : "optional",
+			dataRemoval: readDataRemoval(group, downloadedBytes),
 			isForced: readNumber(group.MaxPriority) >= FORCE_PRIORITY,
 			priority: readPriority(readNumber(group.MaxPriority)),
 			postProcessing: readPostProcessing(group),

@@ -72,6 +72,22 @@ function describeDeletion(
 	return [{ kind: "deletion", title, detail: lines.join("\n"), items }];
 }
 
+function describeUnfinishedFiles(
+	removals: RowRemoval[],
+	namesEach: boolean,
+	getName: NameGetter,
+): Consequence[] {
+	const groups = groupBy(removals, ({ target }) => getTargetNames(target, getName).client);
+	return [...groups].map(([client, group]) => ({
+		kind: "deletion",
+		title: t("queue.remove.unfinished.title", { count: group.length }),
+		detail: [t("queue.remove.unfinished.detail", { client }), t("writes.plan.permanent")].join(
+			"\n",
+		),
+		items: listItems(namesEach ? group : [], ({ target }) => ({ name: getRowTitle(target.row) })),
+	}));
+}
+
 /** `detail` says what happens to the torrents. */
 export function describeAffectedTorrents(
 	torrents: Omit<AffectedTorrent, "isRemoved">[],
@@ -132,7 +148,7 @@ function describeDebts({ debts, protectedDebts }: RemovalPlan, isBulk: boolean):
 function describeEffects(plan: RemovalPlan, isBulk: boolean, getName: NameGetter): Consequence[] {
 	return [...groupBy(plan.removals, ({ effect }) => effect)].flatMap(([effect, group]) => {
 		if (effect === "files_deleted") return [];
-		const kind = effect === "files_kept" || effect === "stays_in_client" ? "kept" : "note";
+		const kind = effect === "nothing_downloaded" || effect === "already_gone" ? "note" : "kept";
 		const title = isBulk
 			? t(`queue.remove.bulkEffect.${effect}`, { count: group.length })
 			: t(`queue.remove.effect.${effect}`, getTargetNames(group[0].target, getName));
@@ -181,10 +197,10 @@ function describeSkipped({ skipped }: RemovalPlan, getName: NameGetter): Consequ
 }
 
 function getConfirmLabel(plan: RemovalPlan): string {
-	const { removals, skipped, affectedTorrents, deletionKeys, debts } = plan;
+	const { removals, skipped, affectedTorrents, debts } = plan;
 	const count = removals.length + affectedTorrents.filter(({ isRemoved }) => isRemoved).length;
 	if (count > removals.length) return t("queue.remove.withCrossSeeds", { count });
-	if (deletionKeys.length > 0) return t("queue.remove.withFiles");
+	if (removals.some(({ effect }) => effect === "files_deleted")) return t("queue.remove.withFiles");
 	if (skipped.length > 0 && count > 0) return t("queue.remove.some", { count });
 	return t(debts.length > 0 ? "queue.remove.anyway" : "queue.action.remove");
 }
@@ -192,12 +208,14 @@ function getConfirmLabel(plan: RemovalPlan): string {
 export function describeRemovalPlan(plan: RemovalPlan, getName: NameGetter): PlanText {
 	const isBulk = plan.isIndirect || plan.removals.length + plan.skipped.length > 1;
 	const deletions = plan.removals.filter(({ effect }) => effect === "files_deleted");
+	const partialDeletions = plan.removals.filter(({ effect }) => effect === "finished_files_kept");
 	const crossSeedGroups = groupBy(plan.affectedTorrents, ({ isRemoved }) =>
 		isRemoved ? "removed" : "broken",
 	);
 	return {
 		consequences: [
 			...describeDeletion(deletions, isBulk, getName),
+			...describeUnfinishedFiles(partialDeletions, isBulk, getName),
 			...[...crossSeedGroups].flatMap(([result, torrents]) =>
 				describeAffectedTorrents(
 					torrents,
@@ -220,7 +238,10 @@ export function describeRemovalPlan(plan: RemovalPlan, getName: NameGetter): Pla
 		],
 		confirmLabel: getConfirmLabel(plan),
 		isEmpty: plan.removals.length === 0,
-		deletionTitle: t("queue.remove.confirm.title", { size: formatTotalSize(deletions) }),
-		deletionLabel: t("queue.remove.confirm.button"),
+		deletionTitle:
+			deletions.length > 0
+				? t("queue.remove.confirm.title", { size: formatTotalSize(deletions) })
+				: t("queue.remove.unfinished.question", { count: partialDeletions.length }),
+		deletionLabel: t(deletions.length > 0 ? "queue.remove.confirm.button" : "queue.remove.anyway"),
 	};
 }

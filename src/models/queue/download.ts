@@ -9,11 +9,13 @@ export type DownloadActivity =
 	"seeding" | "stalled" | "checking" | "fetching_metadata" | "post_processing" | "moving";
 
 /**
- * Whether removing a download deletes its files: on request, `never` (a Usenet job whose files were
- * moved to their destination), or `always` (some failed NZBGet jobs, and emulators of SABnzbd that
- * ignore `del_files`).
+ * Whether removing a download deletes its files.
+ * - `optional`: on request.
+ * - `unfinished_files`: on request, but a partly downloaded file also without it (a started NZBGet job).
+ * - `never`: a Usenet job whose files were moved to their destination.
+ * - `always`: some failed NZBGet jobs, and emulators of SABnzbd that ignore `del_files`.
  */
-export type DataRemoval = "optional" | "never" | "always";
+export type DataRemoval = "optional" | "unfinished_files" | "never" | "always";
 
 /** A known cause of a failed, unhealthy or automatically paused download. */
 export type DownloadProblemCode =

@@ -33,7 +33,7 @@ export type AffectedTorrent = {
 	debt: SeedingDebt | null;
 };
 
-/** Each of `deletionKeys` is the key of a row whose data is deleted. */
+/** Each of `deletionKeys` names a row whose data, or whose unfinished file, is deleted. */
 export type RemovalPlan = WritePlan & {
 	choices: RemovalChoices;
 	removals: RowRemoval[];
@@ -98,6 +98,11 @@ function listAffectedTorrents(
 	);
 }
 
+function listDeletionKeys({ effect, target: { row } }: RowRemoval): string[] {
+	if (effect === "files_deleted") return [row.key];
+	return effect === "finished_files_kept" ? [`unfinished/${row.key}`] : [];
+}
+
 export function planRemoval(state: RemovalState, choices: RemovalChoices): RemovalPlan {
 	const removals: RowRemoval[] = [];
 	const skipped: RemovalPlan["skipped"] = [];
@@ -130,7 +135,7 @@ export function planRemoval(state: RemovalState, choices: RemovalChoices): Remov
 		uncheckedClientIds,
 		importerIds: state.importerIds,
 		isIndirect: state.isIndirect,
-		deletionKeys: deletedTargets.map(({ row }) => row.key),
+		deletionKeys: removals.flatMap(listDeletionKeys),
 		warningKeys: [
 			...debts.map(({ download }) => `debt/${getDownloadKey(download)}`),
 			...affectedTorrents.map(

@@ -29,7 +29,12 @@ export type RemovalTarget = Pick<QueueRow, "download" | "item" | "isAmbiguous"> 
 };
 
 export type RemovalEffect =
-	"files_kept" | "files_deleted" | "stays_in_client" | "nothing_downloaded" | "already_gone";
+	| "files_kept"
+	| "finished_files_kept"
+	| "files_deleted"
+	| "stays_in_client"
+	| "nothing_downloaded"
+	| "already_gone";
 
 /** The requests that remove one row, in the order in which they are sent. */
 export type RowRemoval = {
@@ -46,7 +51,7 @@ export type RowRemoval = {
 /** Whether `RemovalChoices.deleteData` changes what happens to the target's files. */
 export function canChooseDataRemoval({ row, download, item, isAmbiguous }: RemovalTarget): boolean {
 	if (item?.stage === "delayed" || download?.dataRemoval === "always") return false;
-	if (download) return download.dataRemoval === "optional" || item?.removalDeletesData === true;
+	if (download) return download.dataRemoval !== "never" || item?.removalDeletesData === true;
 	// An ambiguous item's downloads have their own rows, whose removal checks for cross-seeds.
 	return !row.download && !isAmbiguous && item?.removalDeletesData === true;
 }
@@ -83,6 +88,7 @@ function getEffect(target: RemovalTarget, choices: RemovalChoices): RemovalEffec
 	if (item?.stage === "delayed") return "nothing_downloaded";
 	if (download?.dataRemoval === "always") return "files_deleted";
 	if (choices.deleteData && canChooseDataRemoval(target)) return "files_deleted";
+	if (download?.dataRemoval === "unfinished_files") return "finished_files_kept";
 	if (download) return "files_kept";
 	if (!item || row.download) return "already_gone";
 	// Listenarr keeps a torrent's data. A Usenet client can delete a job's files by itself.

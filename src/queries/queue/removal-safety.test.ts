@@ -103,6 +103,12 @@ async function runScenario(scenario: Scenario) {
 	};
 }
 
+/** The first of `targetPaths` is the main file, the only one that is unfinished in a started download. */
+function listDeletablePaths({ deletionKeys, removals }: RemovalPlan, targetPaths: string[]) {
+	if (deletionKeys.length === 0) return [];
+	return removals[0]?.effect === "finished_files_kept" ? targetPaths.slice(0, 1) : targetPaths;
+}
+
 test(
 	"a removal deletes no file, and breaks no torrent, that its confirmed plan did not list",
 	async () => {
@@ -110,7 +116,7 @@ test(
 		await fc.assert(
 			fc.asyncProperty(scenarioArbitrary, async (scenario) => {
 				const { plan, deletedPaths, targetPaths, otherKey } = await runScenario(scenario);
-				const listedPaths = plan.deletionKeys.length > 0 ? targetPaths : [];
+				const listedPaths = listDeletablePaths(plan, targetPaths);
 				expect(deletedPaths.filter((path) => !listedPaths.includes(path))).toEqual([]);
 				if (deletedPaths.length === 0) return;
 				deletionCount += 1;

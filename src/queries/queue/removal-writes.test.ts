@@ -186,6 +186,23 @@ describe("a client that cannot keep the files", () => {
 		expect(listRemovals()).toEqual([]);
 	});
 
+	test("lists the unfinished file of a started NZBGet job as a deletion", async () => {
+		await connectInstances("nzbget");
+		expect(listConsequences(await queue.planRemoval([queue.getRow("AlmaLinux")]))).toMatchObject([
+			{ kind: "deletion", title: "An unfinished file may be deleted" },
+			{ kind: "kept", title: "It leaves The service. Its finished files stay on disk." },
+		]);
+	});
+
+	test("asks again when an NZBGet job starts after the sheet has opened", async () => {
+		Object.assign(getDownload("AlmaLinux"), { state: "paused", downloadedBytes: 0 });
+		await connectInstances("nzbget");
+		const rows = [queue.getRow("AlmaLinux")];
+		const plan = await queue.planRemoval(rows);
+		getDownload("AlmaLinux").downloadedBytes = 1e9;
+		expect(await queue.confirmRemoval(rows, plan)).toBe("changed");
+	});
+
 	test("says so in the plan", async () => {
 		Object.assign(getDownload("AlmaLinux"), {
 			state: "failed",
