@@ -68,7 +68,10 @@ function UnavailableInstancesNotice({ states }: { states: InstanceLoadState[] })
 	const { t } = useTranslation();
 	const cachedLabel = useCachedLabel(findOldestUpdate(states, useNow()));
 	const instances = states.map(({ instance }) => instance);
-	const listedNames = instances.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
+	// The count of the others takes the position of one name, so it is never "1 more".
+	const listedCount =
+		instances.length > MAX_LISTED_NAME_COUNT ? MAX_LISTED_NAME_COUNT - 1 : instances.length;
+	const listedNames = instances.slice(0, listedCount).map(({ name }) => name);
 	const otherCount = instances.length - listedNames.length;
 	const names = joinNames(
 		otherCount > 0

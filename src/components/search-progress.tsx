@@ -19,7 +19,7 @@ export function SearchProgress({ source, onCancel }: SearchProgressProps) {
 				leading={<Spinner />}
 				title={t(`search.progress.${source}`)}
 				subtitle={t("search.progress.note")}
-				trailing={
+				action={
 					<Button label={t("common.cancel")} variant="secondary" isCompact onPress={onCancel} />
 				}
 			/>

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { StateColor } from "~/theme/tokens";
 import { Icon, type IconGlyph } from "./icon";
 import { ErrorIcon, InfoIcon, SuccessIcon, WarningIcon } from "./icons";
+import { Spinner } from "./spinner";
 import { Text } from "./text";
 import { useHasLargeText } from "./use-has-large-text";
 
@@ -22,6 +23,8 @@ type NoticeProps = {
 	title?: string;
 	message?: string;
 	icon?: IconGlyph;
+	/** Shows a spinner instead of the icon. */
+	isBusy?: boolean;
 	/** A control at the end of the row, or below it with large text. */
 	trailing?: ReactNode;
 	/** Buttons below the text. */
@@ -29,7 +32,15 @@ type NoticeProps = {
 };
 
 /** A tinted box that states a result or a problem. */
-export function Notice({ tone, title, message, icon, trailing, children }: NoticeProps) {
+export function Notice({
+	tone,
+	title,
+	message,
+	icon,
+	isBusy = false,
+	trailing,
+	children,
+}: NoticeProps) {
 	const hasLargeText = useHasLargeText();
 	const isMessageFullWidth = hasLargeText && Boolean(title);
 	const messageText = message && (
@@ -41,12 +52,16 @@ export function Notice({ tone, title, message, icon, trailing, children }: Notic
 		<View role={tone === "error" ? "alert" : "status"} style={styles.notice(tone)}>
 			<View style={styles.content}>
 				<View style={styles.row}>
-					<Icon
-						glyph={icon ?? TONE_ICONS[tone]}
-						size={22}
-						color={tone === "neutral" ? "secondary" : tone}
-						isBold
-					/>
+					{isBusy ? (
+						<Spinner />
+					) : (
+						<Icon
+							glyph={icon ?? TONE_ICONS[tone]}
+							size={22}
+							color={tone === "neutral" ? "secondary" : tone}
+							isBold
+						/>
+					)}
 					<View style={styles.text}>
 						{title && <Text variant="label">{title}</Text>}
 						{!isMessageFullWidth && messageText}

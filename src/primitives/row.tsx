@@ -8,6 +8,8 @@ import { Pressable, type PressableProps } from "./pressable";
 import { Text } from "./text";
 import { useHasLargeText } from "./use-has-large-text";
 
+const MIN_TEXT_WIDTH = 100;
+
 export type RowProps = Pick<
 	PressableProps,
 	"onPress" | "disabled" | "role" | "aria-checked" | "aria-expanded" | "aria-label"
@@ -21,6 +23,8 @@ export type RowProps = Pick<
 	value?: string | null;
 	/** Replaces the chevron that a pressable row has. Pass null for nothing. */
 	trailing?: ReactNode;
+	/** A button or a badge after the text. It moves below the text when the row is too narrow for both. */
+	action?: ReactNode;
 	color?: ContentColor;
 };
 
@@ -32,32 +36,43 @@ export function Row({
 	leading,
 	value,
 	trailing,
+	action,
 	color,
 	...pressableProps
 }: RowProps) {
-	const isValueBelowTitle = useHasLargeText();
+	const hasLargeText = useHasLargeText();
 	const chevron = pressableProps.onPress && (
 		<Icon glyph={ChevronRightIcon} size={16} color="secondary" />
+	);
+	const text = (
+		<View style={action ? styles.textBesideAction(hasLargeText) : styles.text}>
+			<Text variant="rowTitle" color={color}>
+				{title}
+			</Text>
+			{value && hasLargeText ? (
+				<Text color="secondary" isTabular>
+					{value}
+				</Text>
+			) : null}
+			{subtitle ? (
+				<Text variant="caption" color="secondary">
+					{subtitle}
+				</Text>
+			) : null}
+		</View>
 	);
 	const content = (
 		<>
 			{leading ?? (icon && <Icon glyph={icon} size={22} color={color} />)}
-			<View style={styles.text}>
-				<Text variant="rowTitle" color={color}>
-					{title}
-				</Text>
-				{value && isValueBelowTitle ? (
-					<Text color="secondary" isTabular>
-						{value}
-					</Text>
-				) : null}
-				{subtitle ? (
-					<Text variant="caption" color="secondary">
-						{subtitle}
-					</Text>
-				) : null}
-			</View>
-			{value && !isValueBelowTitle ? (
+			{action ? (
+				<View style={styles.actionLine}>
+					{text}
+					{action}
+				</View>
+			) : (
+				text
+			)}
+			{value && !hasLargeText ? (
 				<Text color="secondary" align="right" isTabular style={styles.value}>
 					{value}
 				</Text>
@@ -78,5 +93,11 @@ export function Row({
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 52, paddingVertical: 10 },
 	text: { flex: 1, gap: 1 },
+	actionLine: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+	textBesideAction: (isFullWidth: boolean) => ({
+		flexGrow: 1,
+		flexBasis: isFullWidth ? "100%" : MIN_TEXT_WIDTH,
+		gap: 1,
+	}),
 	value: { maxWidth: "60%" },
 });

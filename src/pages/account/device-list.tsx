@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { UnconfirmedBadge } from "~/components/unconfirmed-badge";
 import { useNow } from "~/hooks/use-now";
@@ -10,9 +9,9 @@ import { Button } from "~/primitives/button";
 import { DeviceIcon, WebIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
+import { RowSkeleton } from "~/primitives/row-skeleton";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { Session } from "~/queries/account/account";
 import { getSessionItemKey, revokeSessionWrite } from "~/queries/account/account-writes";
@@ -53,7 +52,7 @@ function DeviceRow({ session }: { session: Session }) {
 				icon={icon}
 				title={name}
 				subtitle={t("account.devices.signedIn", { date: formatLongDate(session.createdAt) })}
-				trailing={<Badge label={t("account.devices.current")} tone="success" />}
+				action={<Badge label={t("account.devices.current")} tone="success" />}
 			/>
 		);
 	const age = formatAge(Date.parse(session.lastUsedAt), now);
@@ -62,25 +61,13 @@ function DeviceRow({ session }: { session: Session }) {
 			icon={icon}
 			title={name}
 			subtitle={t("account.devices.lastUsed", { age })}
-			trailing={
+			action={
 				<>
 					<UnconfirmedBadge queryKey={createAccountKey()} itemKey={getSessionItemKey(session.id)} />
 					<RevokeButton sessionId={session.id} name={name} />
 				</>
 			}
 		/>
-	);
-}
-
-function DeviceSkeleton() {
-	return (
-		<View style={styles.skeleton}>
-			<Skeleton width={22} height={22} />
-			<View style={styles.skeletonText}>
-				<SkeletonLine variant="rowTitle" width="45%" />
-				<SkeletonLine variant="caption" width="60%" />
-			</View>
-		</View>
 	);
 }
 
@@ -93,7 +80,7 @@ export function DeviceList({ sessions, hasFailed }: DeviceListProps) {
 			{t("account.devices.unavailable")}
 		</Text>
 	) : (
-		<DeviceSkeleton />
+		<RowSkeleton />
 	);
 	return (
 		<RowGroup title={t("account.devices.title")}>
@@ -103,7 +90,5 @@ export function DeviceList({ sessions, hasFailed }: DeviceListProps) {
 }
 
 const styles = StyleSheet.create({
-	skeleton: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },
-	skeletonText: { flex: 1, gap: 1 },
 	unavailable: { paddingVertical: 16 },
 });

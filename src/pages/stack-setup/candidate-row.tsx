@@ -127,11 +127,10 @@ export function CandidateRow(props: CandidateRowProps) {
 				aria-label={`${label}, ${values.name}`}
 				variant="secondary"
 				isCompact
-				style={styles.action}
 				onPress={toggleSelection}
 			/>
 		);
-		return <Row {...row} trailing={button} />;
+		return <Row {...row} action={button} />;
 	}
 	return (
 		<View>
@@ -143,5 +142,4 @@ export function CandidateRow(props: CandidateRowProps) {
 
 const styles = StyleSheet.create({
 	fields: { gap: 12, paddingBottom: 14 },
-	action: { maxWidth: "45%" },
 });

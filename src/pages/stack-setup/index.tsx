@@ -9,11 +9,11 @@ import { useWriteDisabledReason } from "~/hooks/use-write-disabled-reason";
 import { describeFailure } from "~/i18n/describe-failure";
 import { joinNames } from "~/i18n/join-names";
 import { Button } from "~/primitives/button";
-import { AddIcon, ScanIcon } from "~/primitives/icons";
+import { AddIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { RowGroup } from "~/primitives/row-group";
-import { Skeleton } from "~/primitives/skeleton";
-import { Spinner } from "~/primitives/spinner";
+import { RowSkeleton } from "~/primitives/row-skeleton";
+import { repeatSkeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import type { StackDiscovery } from "~/queries/instances/stack-discovery";
 import { useEnabledInstances } from "~/state/instances";
@@ -97,12 +97,7 @@ export function StackSetupPage() {
 			<ScreenScroll isNarrow>
 				{isOffline && <OfflineBanner />}
 				{discovery.isFetching ? (
-					<Notice
-						tone="neutral"
-						icon={ScanIcon}
-						message={t("setup.stack.searching")}
-						trailing={<Spinner />}
-					/>
+					<Notice tone="neutral" isBusy message={t("setup.stack.searching")} />
 				) : (
 					discovery.data && <SearchSummary {...discovery.data} />
 				)}
@@ -111,8 +106,8 @@ export function StackSetupPage() {
 						<ConnectedRow key={instance.id} instance={instance} />
 					))}
 					{renderRows("ready")}
+					{discovery.isLoading && repeatSkeleton(3, <RowSkeleton iconSize={36} />)}
 				</RowGroup>
-				{discovery.isLoading && <Skeleton height={180} radius={16} />}
 				{discovery.data && (
 					<SharedSettingsGroup
 						discovery={discovery.data}

@@ -69,7 +69,7 @@ export function MovieSubtitles({ item }: { item: SubtitleItem }) {
 							key={getLanguageKey(language)}
 							title={formatLanguage(language)}
 							leading={<Icon glyph={WarningIcon} size={22} color="warning" isBold />}
-							trailing={
+							action={
 								<Button
 									label={t("subtitles.search.one")}
 									aria-label={t("subtitles.search.oneLabel", {

@@ -41,7 +41,7 @@ export function TransferQrCode({ text }: { text: string }) {
 				</Svg>
 			</View>
 			{hasSeveralParts && (
-				<Text variant="caption" color="secondary" isTabular>
+				<Text variant="caption" color="secondary" align="center" isTabular>
 					{t("setup.send.part", { number: index + 1, count: parts.length })}
 				</Text>
 			)}

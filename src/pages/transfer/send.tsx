@@ -17,6 +17,9 @@ import { useOutgoingTransfer } from "~/queries/instances/use-transfer";
 import { QR_CODE_MAX_WIDTH, TransferQrCode } from "./qr-code";
 import { TransferScreen } from "./transfer-screen";
 
+/** Two groups of the code must fit one line. */
+const MAX_CODE_FONT_SCALE = 1.5;
+
 function CodeStep({ code, onBack }: { code: string; onBack(): void }) {
 	const { t } = useTranslation();
 	const formattedCode = formatTransferCode(code);
@@ -41,8 +44,14 @@ function CodeStep({ code, onBack }: { code: string; onBack(): void }) {
 				style={styles.code}
 			>
 				{formattedCode.split("-").map((group, index) => (
-					// biome-ignore lint/suspicious/noArrayIndexKey: Two groups can be equal, and their order is fixed.
-					<Text key={index} variant="title" isTabular style={styles.codeGroup}>
+					<Text
+						// biome-ignore lint/suspicious/noArrayIndexKey: Two groups can be equal, and their order is fixed.
+						key={index}
+						variant="title"
+						isTabular
+						maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
+						style={styles.codeGroup}
+					>
 						{group}
 					</Text>
 				))}

@@ -7,11 +7,10 @@ import type { ReasonSummary } from "~/models/library/missing-reason";
 import type { ReleaseDiagnosis } from "~/models/library/release-diagnosis";
 import type { Title, TitleScope } from "~/models/library/title";
 import { Button } from "~/primitives/button";
-import { ClockIcon, DownloadIcon, SearchIcon, UnmonitoredIcon } from "~/primitives/icons";
+import { ClockIcon, DownloadIcon, UnmonitoredIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Skeleton } from "~/primitives/skeleton";
-import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
 import { useMissingReason } from "~/queries/library/use-missing-reason";
 import { useReleaseDiagnosis } from "~/queries/library/use-release-diagnosis";
@@ -55,10 +54,9 @@ function ReasonNotice({ title, scope, summary, instanceName: name }: ReasonNotic
 		return (
 			<Notice
 				tone="progress"
-				icon={SearchIcon}
+				isBusy
 				title={joinLabels(itemLabel, t("search.progress.indexers"))}
 				message={t("search.progress.note")}
-				trailing={<Spinner />}
 			>
 				<Button label={t("common.cancel")} variant="secondary" isCompact onPress={search.cancel} />
 			</Notice>
