@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import type {
 	DownloadPriority,
 	DownloadProblemCode,
@@ -71,6 +72,55 @@ export type FakeDownload = {
 	/** The part of `sizeBytes` that is repair files, which NZBGet pauses until it needs them. */
 	pausedRepairBytes: number;
 };
+
+export type NewDownload = Pick<FakeDownload, "client" | "name" | "sizeBytes"> &
+	Partial<FakeDownload>;
+
+export function createDownloadId(client: FakeClientName, name: string): string {
+	const hash = createHash("sha1").update(`${client}/${name}`).digest("hex");
+	if (client === "sabnzbd") return `SABnzbd_nzo_${hash.slice(0, 8)}`;
+	return client === "nzbget" ? hash.slice(0, 32) : hash;
+}
+
+export function createRecord(fields: NewDownload): FakeDownload {
+	const { client, name, category, manager, state, completedAt } = fields;
+	return {
+		id: createDownloadId(client, name),
+		state: "downloading",
+		downloadedBytes: 0,
+		speedBps: 4_000_000,
+		category: "",
+		addedAt: Date.now(),
+		completedAt: null,
+		errorMessage: null,
+		problem: null,
+		manager: null,
+		isForced: false,
+		priority: "normal",
+		directory: category ? `${DOWNLOAD_DIRECTORY}/${category}` : DOWNLOAD_DIRECTORY,
+		contentName: name,
+		mainFileName: `${name}.${manager ? "mkv" : "iso"}`,
+		isSeeding: true,
+		uploadSpeedBps: 0,
+		filePriorities: {},
+		hasMetadata: true,
+		isPrivate: false,
+		trackerHost: "tracker.example.org",
+		trackerStatus: "working",
+		ratio: state === "completed" ? 1 + name.length / 25 : 0.12,
+		seedTimeSeconds: completedAt ? Math.round((Date.now() - completedAt) / 1000) : 0,
+		ratioLimit: "global",
+		seedTimeLimitSeconds: "global",
+		tags: [],
+		isSequential: false,
+		downloadLimitBps: null,
+		uploadLimitBps: null,
+		postProcessingStage: null,
+		password: "",
+		pausedRepairBytes: 0,
+		...fields,
+	};
+}
 
 type FakeFile = { path: string; sizeBytes: number; downloadedBytes: number };
 

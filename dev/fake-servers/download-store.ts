@@ -1,12 +1,13 @@
-import { createHash } from "node:crypto";
 import type { QueueMove } from "~/models/queue/download-detail";
 import type { ShareLimitAction } from "~/models/queue/download-torrent";
 import { FakeDisk } from "./disk";
 import {
-	DOWNLOAD_DIRECTORY,
+	createDownloadId,
+	createRecord,
 	type FakeClientName,
 	type FakeDownload,
 	listFiles,
+	type NewDownload,
 } from "./download-records";
 
 export type { FakeClientName, FakeDownload, FakeDownloadState } from "./download-records";
@@ -17,54 +18,6 @@ const USENET_CLIENTS: ReadonlySet<FakeClientName> = new Set(["sabnzbd", "nzbget"
 function getJitteredSpeed(meanBps: number, phase: number): number {
 	const time = Math.floor(Date.now() / 1000) + (phase % 97);
 	return Math.round(meanBps * (1 + 0.1 * Math.sin(time / 7) + 0.05 * Math.sin(time / 2.3)));
-}
-
-type NewDownload = Pick<FakeDownload, "client" | "name" | "sizeBytes"> & Partial<FakeDownload>;
-
-function createDownloadId(client: FakeClientName, name: string): string {
-	const hash = createHash("sha1").update(`${client}/${name}`).digest("hex");
-	if (client === "sabnzbd") return `SABnzbd_nzo_${hash.slice(0, 8)}`;
-	return client === "nzbget" ? hash.slice(0, 32) : hash;
-}
-
-function createRecord(fields: NewDownload): FakeDownload {
-	const { client, name, category, manager, state, completedAt } = fields;
-	return {
-		id: createDownloadId(client, name),
-		state: "downloading",
-		downloadedBytes: 0,
-		speedBps: 4_000_000,
-		category: "",
-		addedAt: Date.now(),
-		completedAt: null,
-		errorMessage: null,
-		problem: null,
-		manager: null,
-		isForced: false,
-		priority: "normal",
-		directory: category ? `${DOWNLOAD_DIRECTORY}/${category}` : DOWNLOAD_DIRECTORY,
-		contentName: name,
-		mainFileName: `${name}.${manager ? "mkv" : "iso"}`,
-		isSeeding: true,
-		uploadSpeedBps: 0,
-		filePriorities: {},
-		hasMetadata: true,
-		isPrivate: false,
-		trackerHost: "tracker.example.org",
-		trackerStatus: "working",
-		ratio: state === "completed" ? 1 + name.length / 25 : 0.12,
-		seedTimeSeconds: completedAt ? Math.round((Date.now() - completedAt) / 1000) : 0,
-		ratioLimit: "global",
-		seedTimeLimitSeconds: "global",
-		tags: [],
-		isSequential: false,
-		downloadLimitBps: null,
-		uploadLimitBps: null,
-		postProcessingStage: null,
-		password: "",
-		pausedRepairBytes: 0,
-		...fields,
-	};
 }
 
 /** SABnzbd lists a job in its history during post-processing; NZBGet keeps it in the queue. */
