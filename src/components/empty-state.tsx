@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "~/i18n";
 import { ActivityIcon, WarningIcon } from "~/primitives/icons";
 import { MessagePanel, type MessagePanelProps } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
@@ -8,6 +8,20 @@ import { type InstanceLoadState, isInstancePending } from "~/queries/use-instanc
 
 function joinInstanceNames(states: InstanceLoadState[]): string {
 	return [...new Set(states.map(({ instance }) => instance.name))].join(", ");
+}
+
+type MissingSources = { status: "failed" | "pending"; message: string };
+
+/** Names the instances whose reads have failed, or else those still awaited. Null when all have succeeded. */
+export function describeMissingSources(states: InstanceLoadState[]): MissingSources | null {
+	const failedNames = joinInstanceNames(states.filter(({ failure }) => failure));
+	if (failedNames) {
+		const message = t("common.loadFailure.incomplete.message", { names: failedNames });
+		return { status: "failed", message };
+	}
+	const pendingNames = joinInstanceNames(states.filter(isInstancePending));
+	if (!pendingNames) return null;
+	return { status: "pending", message: t("common.waitingFor", { names: pendingNames }) };
 }
 
 type AllClearProps = {
@@ -20,28 +34,21 @@ type AllClearProps = {
 
 /** Renders `children` only when every read has succeeded. Otherwise it names the missing sources. */
 export function AllClear({ states, isInline = false, children }: AllClearProps) {
-	const { t } = useTranslation();
-	const failedStates = states.filter(({ failure }) => failure);
-	const pendingStates = states.filter(isInstancePending);
-	if (failedStates.length > 0) {
-		const title = t("common.loadFailure.incomplete.title");
-		const message = t("common.loadFailure.incomplete.message", {
-			names: joinInstanceNames(failedStates),
-		});
+	const missingSources = describeMissingSources(states);
+	if (!missingSources) return children;
+	const { status, message } = missingSources;
+	if (status === "failed") {
 		if (isInline) return <Notice tone="warning" message={message} />;
+		const title = t("common.loadFailure.incomplete.title");
 		return <MessagePanel icon={WarningIcon} iconColor="warning" title={title} message={message} />;
 	}
-	if (pendingStates.length > 0) {
-		const title = t("common.waitingFor", { names: joinInstanceNames(pendingStates) });
-		if (isInline)
-			return <Notice tone="neutral" icon={ActivityIcon} message={title} trailing={<Spinner />} />;
-		return (
-			<MessagePanel icon={ActivityIcon} title={title}>
-				<Spinner />
-			</MessagePanel>
-		);
-	}
-	return children;
+	if (isInline)
+		return <Notice tone="neutral" icon={ActivityIcon} message={message} trailing={<Spinner />} />;
+	return (
+		<MessagePanel icon={ActivityIcon} title={message}>
+			<Spinner />
+		</MessagePanel>
+	);
 }
 
 /** The panel that says that the sources of `states` have nothing to show. */

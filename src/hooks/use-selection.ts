@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRouteState } from "./use-route-state";
 
 export type Selection<Entry> = {
 	isActive: boolean;
@@ -18,7 +18,10 @@ export function useSelection<Entry>(
 	getKey: (entry: Entry) => string,
 	listKey: string,
 ): Selection<Entry> {
-	const [state, setState] = useState<{ listKey: string; keys: Set<string> } | null>(null);
+	const [state, setState] = useRouteState<{ listKey: string; keys: Set<string> } | null>(
+		"selection",
+		null,
+	);
 	if (state && state.listKey !== listKey) setState(null);
 	const selectedKeys = state?.keys;
 

@@ -1,21 +1,28 @@
-import { formatAge, formatBytes, formatDuration, formatPercent, formatReleaseName } from "./format";
+import {
+	formatAge,
+	formatBytes,
+	formatDuration,
+	formatPercent,
+	formatReleaseName,
+	joinLabels,
+} from "./format";
 
 test.each([
-	[0, "0 B"],
-	[999_600, "1.0 MB"],
-	[8_100_000_000, "8.1 GB"],
-	[482_000_000_000, "482 GB"],
+	[0, "0\u00A0B"],
+	[999_600, "1.0\u00A0MB"],
+	[8_100_000_000, "8.1\u00A0GB"],
+	[482_000_000_000, "482\u00A0GB"],
 ])("formats %d bytes as %s", (bytes, expected) => {
 	expect(formatBytes(bytes)).toBe(expected);
 });
 
 test.each([
 	[null, "—"],
-	[45, "45 s"],
-	[59.7, "1 min"],
-	[3_599, "1 h"],
-	[5_400, "1 h 30 min"],
-	[93_784, "1 d 2 h"],
+	[45, "45\u00A0s"],
+	[59.7, "1\u00A0min"],
+	[3_599, "1\u00A0h"],
+	[5_400, "1\u00A0h 30\u00A0min"],
+	[93_784, "1\u00A0d 2\u00A0h"],
 ])("formats a duration of %s seconds as %s", (seconds, expected) => {
 	expect(formatDuration(seconds)).toBe(expected);
 });
@@ -25,7 +32,7 @@ test("does not round an incomplete download up to 100%", () => {
 });
 
 test("formats an age in minutes", () => {
-	expect(formatAge(0, 12 * 60_000)).toBe("12 min ago");
+	expect(formatAge(0, 12 * 60_000)).toBe("12\u00A0min ago");
 });
 
 test.each([
@@ -37,9 +44,13 @@ test.each([
 });
 
 test("formats a size for the given locale", () => {
-	expect(formatBytes(8_100_000_000, "de-DE")).toBe("8,1 GB");
+	expect(formatBytes(8_100_000_000, "de-DE")).toBe("8,1\u00A0GB");
 });
 
 test("formats the days of a long duration for the given locale", () => {
-	expect(formatDuration(1100 * 86_400, "de-DE")).toBe("1.100 d");
+	expect(formatDuration(1100 * 86_400, "de-DE")).toBe("1.100\u00A0d");
+});
+
+test("joins labels so that no line starts with the separator", () => {
+	expect(joinLabels("Sonarr", null, "qBittorrent")).toBe("Sonarr\u00A0· qBittorrent");
 });

@@ -15,6 +15,11 @@ const BYTE_SCALES = {
 	},
 } as const;
 
+const NO_BREAK_SPACE = "\u00A0";
+
+/** A line can end with this separator, but cannot start with it. */
+export const LABEL_SEPARATOR = `${NO_BREAK_SPACE}· `;
+
 const formatFraction = createNumberFormatter({ style: "percent" });
 
 /** A number and its unit, for layouts that style them differently. */
@@ -48,14 +53,16 @@ export function splitSpeed(bytesPerSecond: number, locale?: Locale): Quantity {
 	return { value, unit: t("units.perSecond", { unit }) };
 }
 
+function joinQuantity({ value, unit }: Quantity): string {
+	return `${value}${NO_BREAK_SPACE}${unit}`;
+}
+
 export function formatBytes(bytes: number, locale?: Locale): string {
-	const { value, unit } = splitBytes(bytes, locale);
-	return `${value} ${unit}`;
+	return joinQuantity(splitBytes(bytes, locale));
 }
 
 export function formatSpeed(bytesPerSecond: number, locale?: Locale): string {
-	const { value, unit } = splitSpeed(bytesPerSecond, locale);
-	return `${value} ${unit}`;
+	return joinQuantity(splitSpeed(bytesPerSecond, locale));
 }
 
 /** Rounds down, so that 100% means complete. */
@@ -119,5 +126,5 @@ export function formatReleaseName(name: string): string {
 
 /** Joins the labels of one line, without the falsy ones. */
 export function joinLabels(...labels: (string | number | false | null | undefined)[]): string {
-	return labels.filter(Boolean).join(" · ");
+	return labels.filter(Boolean).join(LABEL_SEPARATOR);
 }

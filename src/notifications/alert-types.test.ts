@@ -189,7 +189,7 @@ describe("Requests", () => {
 		const { title } = addRequest();
 		await checkEvents(runtime);
 		await checkEvents(runtime);
-		expect(listBodies()).toEqual([expect.stringContaining(`${title.title} · Requested by`)]);
+		expect(listBodies()).toEqual([expect.stringContaining(`${title.title}\u00A0· Requested by`)]);
 		expect(await listPaths()).toEqual([`/requests/${instanceIds.seerr}/900`]);
 	});
 

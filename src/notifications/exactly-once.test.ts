@@ -138,7 +138,7 @@ async function startScenario() {
 /** The subjects in `body`, followed by one "" for each subject in its "and N more". */
 function listSubjects(body: string, subjects: string[]): string[] {
 	const [, listed = body, moreCount = "0"] = /^(.*) and (\d+) more$/.exec(body) ?? [];
-	const phrases = listed.split(/, | · | \(/);
+	const phrases = listed.split(/, |\s· | \(/);
 	const named = subjects.filter((subject) => phrases.includes(subject));
 	return [...named, ...Array(Number(moreCount)).fill("")];
 }

@@ -2,7 +2,7 @@ import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 import { Pressable } from "./pressable";
-import { Text } from "./text";
+import { MAX_HEADER_FONT_SCALE, Text } from "./text";
 
 const TRACK_PADDING = 4;
 const NARROW_WIDTH = 480;
@@ -45,6 +45,7 @@ export function SegmentedControl<Value extends string>({
 								variant="label"
 								color={value === selectedValue ? "inverted" : "secondary"}
 								numberOfLines={1}
+								maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
 							>
 								{label}
 							</Text>

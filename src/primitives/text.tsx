@@ -4,6 +4,8 @@ import { type ContentColor, FONTS } from "~/theme/tokens";
 import { toScalableSize } from "./font-scale";
 
 export const MAX_FONT_SCALE = 2;
+/** For a title or a label that shares one line with controls. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export const TEXT_VARIANTS = {
 	display: { fontFamily: FONTS.semiBold, fontSize: 32, lineHeight: 39 },

@@ -5,9 +5,12 @@ import type { Quantity } from "~/i18n/format";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
 import { ChevronDownIcon } from "~/primitives/icons";
+import { Pressable } from "~/primitives/pressable";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
-import type { ContentColor } from "~/theme/tokens";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
+import { useIsNarrow } from "~/primitives/use-is-wide";
+import { type ContentColor, MIN_TARGET_SIZE } from "~/theme/tokens";
 
 export type Metric = {
 	label: string;
@@ -18,22 +21,30 @@ export type Metric = {
 	onPress?: () => void;
 };
 
-function MetricTile({ label, value, color, onPress }: Metric) {
+/** A tile is a card of its own. Columns and rows share one card. */
+type MetricLayout = "tile" | "column" | "row";
+
+function useMetricLayout(): MetricLayout {
+	const sharedLayout = useHasLargeText() ? "row" : "column";
+	return useIsNarrow() ? sharedLayout : "tile";
+}
+
+function MetricCell({ label, value, color, onPress, layout }: Metric & { layout: MetricLayout }) {
 	const { t } = useTranslation();
 	const quantity =
 		typeof value === "object" && value ? value : { value: value ?? t("common.noValue"), unit: "" };
-	return (
-		<Card onPress={onPress} style={styles.tile}>
+	const content = (
+		<>
 			<View style={styles.label}>
-				<Text variant="caption" color="secondary" style={styles.labelText}>
+				<Text variant="caption" color="secondary">
 					{label}
 				</Text>
 				{onPress && <Icon glyph={ChevronDownIcon} size={12} color="secondary" />}
 			</View>
 			{value === undefined ? (
-				<SkeletonLine variant="section" width="70%" />
+				<SkeletonLine variant="section" width={60} />
 			) : (
-				<Text variant="section" color={color} isTabular>
+				<Text variant={layout === "row" ? "label" : "section"} color={color} isTabular>
 					{quantity.value}
 					{quantity.unit && (
 						<Text variant="caption" color="secondary">
@@ -42,7 +53,13 @@ function MetricTile({ label, value, color, onPress }: Metric) {
 					)}
 				</Text>
 			)}
-		</Card>
+		</>
+	);
+	if (!onPress) return <View style={styles[layout]}>{content}</View>;
+	return (
+		<Pressable onPress={onPress} style={styles[layout]}>
+			{content}
+		</Pressable>
 	);
 }
 
@@ -53,19 +70,44 @@ export function MetricTiles({
 	metrics: Metric[];
 	style?: StyleProp<ViewStyle>;
 }) {
+	const layout = useMetricLayout();
 	if (metrics.length === 0) return null;
-	return (
-		<View style={[styles.row, style]}>
-			{metrics.map((metric) => (
-				<MetricTile key={metric.label} {...metric} />
-			))}
-		</View>
-	);
+	const cells = metrics.map((metric) => (
+		<MetricCell key={metric.label} {...metric} layout={layout} />
+	));
+	if (layout === "tile") return <View style={[styles.tiles, style]}>{cells}</View>;
+	return <Card style={[layout === "row" ? styles.rows : styles.columns, style]}>{cells}</Card>;
 }
 
-const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: 8 },
-	tile: { flex: 1, justifyContent: "center", gap: 2, paddingVertical: 12, paddingRight: 8 },
+const styles = StyleSheet.create((theme) => ({
+	tiles: { flexDirection: "row", gap: 8 },
+	tile: {
+		flex: 1,
+		justifyContent: "center",
+		gap: 2,
+		paddingVertical: 12,
+		paddingLeft: 14,
+		paddingRight: 4,
+		borderRadius: theme.radius.card,
+		backgroundColor: theme.colors.surface,
+	},
+	columns: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		gap: 8,
+		paddingVertical: 12,
+	},
+	column: { minHeight: MIN_TARGET_SIZE, gap: 2 },
+	rows: { paddingVertical: 4 },
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		alignContent: "center",
+		justifyContent: "space-between",
+		columnGap: 12,
+		minHeight: MIN_TARGET_SIZE,
+	},
 	label: { flexDirection: "row", alignItems: "center", gap: 4 },
-	labelText: { flexShrink: 1 },
-});
+}));

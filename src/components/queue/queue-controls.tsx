@@ -137,7 +137,7 @@ export function QueueControls(props: QueueControlsProps) {
 	const { openSheet } = useSheet();
 	const [queueSort, setQueueSort] = useAtom(queueSortAtom);
 	const [seedingSort, setSeedingSort] = useAtom(seedingSortAtom);
-	const [isSearchOpen, setIsSearchOpen] = useState(false);
+	const [isSearchOpen, setIsSearchOpen] = useState(filter.text !== "");
 	const changeFilter = (changes: Partial<QueueFilter>) => onChangeFilter({ ...filter, ...changes });
 	const selections = [
 		...FACETS.map((name) => ({ name, label: filter[name] })),
@@ -212,7 +212,7 @@ export function QueueControls(props: QueueControlsProps) {
 				<SearchField
 					label={t("queue.filter.text")}
 					value={filter.text}
-					autoFocus
+					autoFocus={filter.text === ""}
 					onChangeText={(text) => changeFilter({ text })}
 				/>
 			)}

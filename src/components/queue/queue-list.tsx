@@ -1,9 +1,10 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useCallback, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SERVICES } from "~/api/registry";
+import { useRouteState } from "~/hooks/use-route-state";
 import type { Instance } from "~/models/instances/instance";
 import type { QueueRow } from "~/models/queue/queue-row";
 import {
@@ -47,14 +48,20 @@ function listViews(instances: Instance[]): QueueView[] {
 
 /** `selectedKeys` is null outside selection mode. */
 function useSelectedKeys() {
-	const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string> | null>(null);
-	const toggleKey = useCallback((key: string) => {
-		setSelectedKeys((current) => {
-			const keys = new Set(current);
-			if (!keys.delete(key)) keys.add(key);
-			return keys;
-		});
-	}, []);
+	const [selectedKeys, setSelectedKeys] = useRouteState<ReadonlySet<string> | null>(
+		"selection",
+		null,
+	);
+	const toggleKey = useCallback(
+		(key: string) => {
+			setSelectedKeys((current) => {
+				const keys = new Set(current);
+				if (!keys.delete(key)) keys.add(key);
+				return keys;
+			});
+		},
+		[setSelectedKeys],
+	);
 	return { selectedKeys, setSelectedKeys, toggleKey };
 }
 
@@ -95,9 +102,12 @@ export function QueueList({
 	const rules = useAtomValue(trackerRulesAtom);
 	const queueSort = useAtomValue(queueSortAtom);
 	const seedingSort = useAtomValue(seedingSortAtom);
-	const [chosenView, setChosenView] = useState(initialView);
-	const [chosenFilter, setFilter] = useState({ ...EMPTY_QUEUE_FILTER, ...initialFilter });
-	const [status, setStatus] = useState<StatusFilter | null>(null);
+	const [chosenView, setChosenView] = useRouteState("view", initialView);
+	const [chosenFilter, setFilter] = useRouteState("filter", {
+		...EMPTY_QUEUE_FILTER,
+		...initialFilter,
+	});
+	const [status, setStatus] = useRouteState<StatusFilter | null>("status", null);
 	const { selectedKeys, setSelectedKeys, toggleKey } = useSelectedKeys();
 
 	const instances = states.map(({ instance }) => instance);

@@ -77,6 +77,7 @@ export function SourceFields({ draft, protocol, clientName }: SourceFieldsProps)
 					variant="secondary"
 					isCompact
 					onPress={pasteLinks}
+					style={styles.button}
 				/>
 				<Button
 					label={t(`clients.add.chooseFile.${protocol}`)}
@@ -84,7 +85,7 @@ export function SourceFields({ draft, protocol, clientName }: SourceFieldsProps)
 					variant="secondary"
 					isCompact
 					onPress={draft.chooseFile}
-					style={styles.fileButton}
+					style={styles.button}
 				/>
 			</View>
 		</View>
@@ -97,5 +98,5 @@ const LINKS_STYLE = { minHeight: 84, maxHeight: 160, paddingVertical: 12 };
 const styles = StyleSheet.create({
 	group: { gap: 8 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	fileButton: { flexGrow: 1 },
+	button: { flexGrow: 1 },
 });

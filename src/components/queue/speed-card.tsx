@@ -103,7 +103,7 @@ function SpeedSkeleton() {
 		<View style={styles.skeleton}>
 			<SkeletonLine variant="caption" width={80} />
 			<SkeletonLine variant="title" width={110} />
-			<SkeletonLine variant="caption" width={130} />
+			<SkeletonLine variant="caption" width={120} />
 		</View>
 	);
 }

@@ -4,7 +4,9 @@ import { t } from "~/i18n";
 import { formatSpeed } from "~/i18n/format";
 import { isSameSpeedLimit, SPEED_LIMIT_PRESETS_BPS } from "~/models/queue/client-view";
 import { Button } from "~/primitives/button";
+import { Grid } from "~/primitives/grid";
 import { SegmentedControl } from "~/primitives/segmented-control";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 
 export type LimitDirection = keyof typeof SPEED_LIMIT_PRESETS_BPS;
 
@@ -39,29 +41,31 @@ type SpeedPresetsProps = {
 };
 
 export function SpeedPresets({ direction, limitBps, disabled, onSelect }: SpeedPresetsProps) {
+	const columnCount = useHasLargeText() ? 2 : 3;
 	return (
-		<View role="radiogroup" aria-label={t("clients.limit.title")} style={styles.presets}>
-			{[null, ...SPEED_LIMIT_PRESETS_BPS[direction]].map((presetBps) => {
-				const isSelected = isSameSpeedLimit(presetBps, limitBps);
-				return (
-					<Button
-						key={presetBps ?? 0}
-						role="radio"
-						aria-checked={isSelected}
-						label={formatSpeedLimit(presetBps)}
-						variant={isSelected ? "primary" : "secondary"}
-						isCompact
-						disabled={disabled}
-						onPress={() => onSelect(presetBps)}
-						style={styles.preset}
-					/>
-				);
-			})}
+		<View role="radiogroup" aria-label={t("clients.limit.title")}>
+			<Grid columnCount={columnCount}>
+				{[null, ...SPEED_LIMIT_PRESETS_BPS[direction]].map((presetBps) => {
+					const isSelected = isSameSpeedLimit(presetBps, limitBps);
+					return (
+						<Button
+							key={presetBps ?? 0}
+							role="radio"
+							aria-checked={isSelected}
+							label={formatSpeedLimit(presetBps)}
+							variant={isSelected ? "primary" : "secondary"}
+							isCompact
+							disabled={disabled}
+							onPress={() => onSelect(presetBps)}
+							style={styles.preset}
+						/>
+					);
+				})}
+			</Grid>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	presets: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	preset: { flexGrow: 1, flexBasis: "30%" },
+	preset: { paddingHorizontal: 4 },
 });

@@ -5,7 +5,7 @@ import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "~/primitives/icon-button";
 import { BackIcon, RefreshIcon, SearchIcon } from "~/primitives/icons";
-import { Text } from "~/primitives/text";
+import { MAX_HEADER_FONT_SCALE, Text } from "~/primitives/text";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { ListPaneContext } from "../navigation/use-detail-link";
 import { useRefresh } from "./use-refresh";
@@ -58,7 +58,7 @@ export function ScreenHeader({
 						variant={isRoot ? "title" : "section"}
 						role="heading"
 						numberOfLines={1}
-						maxFontSizeMultiplier={1.4}
+						maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
 					>
 						{title}
 					</Text>

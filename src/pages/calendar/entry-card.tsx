@@ -13,6 +13,7 @@ import { Icon } from "~/primitives/icon";
 import { SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 
 const POSTER_WIDTH = 42;
 
@@ -25,6 +26,27 @@ export const STATE_COLORS = {
 export function EntryCard({ entry, now }: { entry: CalendarEntry; now: number }) {
 	const { t } = useTranslation();
 	const state = getEntryState(entry, now);
+	const isTimeBelowText = useHasLargeText();
+	const timeAndState = (
+		<View style={isTimeBelowText ? styles.lastLine : styles.trailing}>
+			<Text variant="label" isTabular>
+				{entry.time.type === "instant" ? formatTime(entry.time.at) : t("calendar.allDay")}
+			</Text>
+			{state !== "upcoming" && (
+				<View style={styles.state}>
+					<Icon
+						glyph={state === "downloaded" ? SuccessIcon : WarningIcon}
+						size={14}
+						color={STATE_COLORS[state]}
+						isBold
+					/>
+					<Text variant="caption" color={STATE_COLORS[state]}>
+						{t(`calendar.state.${state}`)}
+					</Text>
+				</View>
+			)}
+		</View>
+	);
 	return (
 		<Card onPress={() => openCalendarEntry(entry)} style={styles.card}>
 			<Poster
@@ -41,25 +63,9 @@ export function EntryCard({ entry, now }: { entry: CalendarEntry; now: number })
 				<Text variant="caption" color="secondary" numberOfLines={2}>
 					{describeSubject(entry)}
 				</Text>
+				{isTimeBelowText && timeAndState}
 			</View>
-			<View style={styles.trailing}>
-				<Text variant="label" isTabular>
-					{entry.time.type === "instant" ? formatTime(entry.time.at) : t("calendar.allDay")}
-				</Text>
-				{state !== "upcoming" && (
-					<View style={styles.state}>
-						<Icon
-							glyph={state === "downloaded" ? SuccessIcon : WarningIcon}
-							size={14}
-							color={STATE_COLORS[state]}
-							isBold
-						/>
-						<Text variant="caption" color={STATE_COLORS[state]}>
-							{t(`calendar.state.${state}`)}
-						</Text>
-					</View>
-				)}
-			</View>
+			{!isTimeBelowText && timeAndState}
 		</Card>
 	);
 }
@@ -87,5 +93,6 @@ const styles = StyleSheet.create({
 	},
 	text: { flex: 1, gap: 2 },
 	trailing: { alignItems: "flex-end", gap: 2 },
+	lastLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
 	state: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

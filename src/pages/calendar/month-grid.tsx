@@ -10,7 +10,7 @@ import { Chip } from "~/primitives/chip";
 import { playSelectionHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
 import { BackIcon, ChevronRightIcon } from "~/primitives/icons";
-import { Text } from "~/primitives/text";
+import { MAX_HEADER_FONT_SCALE, Text } from "~/primitives/text";
 import { DayCell } from "./day-cell";
 
 const SWIPE_DISTANCE = 24;
@@ -53,7 +53,12 @@ export function MonthGrid({
 	return (
 		<View>
 			<View style={styles.header}>
-				<Text variant="section" role="heading" style={styles.title}>
+				<Text
+					variant="section"
+					role="heading"
+					maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+					style={styles.title}
+				>
 					{formatMonth(month)}
 				</Text>
 				{selectedDay !== today && (

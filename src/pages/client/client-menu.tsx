@@ -16,7 +16,7 @@ import {
 	PrivacyIcon,
 	SpeedIcon,
 } from "~/primitives/icons";
-import { MenuSheet } from "~/primitives/sheet/menu-sheet";
+import { type MenuAction, MenuSheet } from "~/primitives/sheet/menu-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { useClientFeatures } from "~/queries/queue/client-features";
 import { changeTransferWrite } from "~/queries/queue/client-writes";
@@ -41,7 +41,14 @@ function TimedPauseSheet({ instance: { id: instanceId, name } }: { instance: Ins
 	);
 }
 
-export function ClientMenu({ instance, rows }: { instance: Instance; rows: QueueRow[] }) {
+type ClientMenuProps = {
+	instance: Instance;
+	rows: QueueRow[];
+	/** Set where the header has no room for its button. */
+	addAction: MenuAction | false;
+};
+
+export function ClientMenu({ instance, rows, addAction }: ClientMenuProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const { id: instanceId, name, type } = instance;
@@ -53,6 +60,7 @@ export function ClientMenu({ instance, rows }: { instance: Instance; rows: Queue
 			title={name}
 			leading={<ServiceIcon type={type} size={44} />}
 			actions={[
+				addAction && { ...addAction, disabledReason },
 				{
 					label: t("clients.limit.menu"),
 					icon: SpeedIcon,

@@ -18,7 +18,9 @@ export function ClientMetrics({ instance, queue }: { instance: Instance; queue: 
 		<MetricTiles
 			metrics={[
 				{
-					label: t(queue.staleIds.has(instance.id) ? "queue.speed.cached" : "clients.detail.speed"),
+					label: t(
+						queue.staleIds.has(instance.id) ? "clients.client.cachedSpeed" : "clients.detail.speed",
+					),
 					value: transfer && splitSpeed(summarizeRows(queue.rows).speedBps),
 				},
 				{

@@ -16,6 +16,7 @@ import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { AddIcon, SettingsIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { useQueue } from "~/queries/queue/use-queue";
 import { ClientMenu } from "./client-menu";
 import { ClientMetrics } from "./client-metrics";
@@ -25,6 +26,7 @@ function ClientScreen({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(instance.id);
+	const isAddInMenu = useIsNarrow();
 	const addButtonProps = {
 		icon: AddIcon,
 		label: t("clients.add.title"),
@@ -44,9 +46,17 @@ function ClientScreen({ instance }: { instance: Instance }) {
 					<IconButton
 						icon={SettingsIcon}
 						label={t("clients.client.menu", { name: instance.name })}
-						onPress={() => openSheet(<ClientMenu instance={instance} rows={queue.rows} />)}
+						onPress={() =>
+							openSheet(
+								<ClientMenu
+									instance={instance}
+									rows={queue.rows}
+									addAction={isAddInMenu && addButtonProps}
+								/>,
+							)
+						}
 					/>
-					<IconButton {...addButtonProps} />
+					{!isAddInMenu && <IconButton {...addButtonProps} />}
 				</>
 			}
 		>

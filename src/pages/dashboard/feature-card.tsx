@@ -10,7 +10,7 @@ import { Pressable } from "~/primitives/pressable";
 import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useHasLargeText } from "~/primitives/use-has-large-text";
-import { useIsWide } from "~/primitives/use-is-wide";
+import { useIsNarrow, useIsWide } from "~/primitives/use-is-wide";
 import { useImageSource } from "~/queries/images";
 import { useBackdrop } from "~/queries/library/use-backdrop";
 
@@ -55,13 +55,14 @@ function Backdrop({ instanceId, titleId, poster }: FeaturedTitle) {
 /** One title on its artwork. */
 export function FeatureCard({ featured, badge, caption, others, onPress }: FeatureCardProps) {
 	const isWide = useIsWide();
-	const posterCount = useHasLargeText() ? 0 : MAX_POSTER_COUNT;
+	const posterCount = useIsNarrow() ? 0 : MAX_POSTER_COUNT;
+	const hasLargeText = useHasLargeText();
 	return (
 		<Pressable onPress={onPress} style={styles.card(useCardHeight())}>
 			<Backdrop {...featured} />
 			<LinearGradient
 				colors={["rgba(0, 0, 0, 0)", "rgba(0, 0, 0, 0.78)"]}
-				locations={[0.3, 0.9]}
+				locations={hasLargeText ? [0, 0.55] : [0.3, 0.9]}
 				style={FILL}
 			/>
 			<View style={styles.row}>

@@ -9,7 +9,7 @@ import { SpeedTile } from "~/components/queue/speed-card";
 import { isUnreachable } from "~/models/failure";
 import { OfflineIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
-import { useHasLargeText } from "~/primitives/use-has-large-text";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { useStackProblems } from "~/queries/instances/use-stack-problems";
 import { isConnectedAtom } from "~/state/instance-checks";
 import { ProblemsCard } from "./problems-card";
@@ -69,7 +69,7 @@ type HighlightsProps = {
 
 /** The total speed and the problems, or the one cause for which no instance has live values. */
 export function Highlights({ hasSpeed, isColumn }: HighlightsProps) {
-	const isStacked = useHasLargeText() || isColumn;
+	const isStacked = useIsNarrow() || isColumn;
 	return (
 		<View style={styles.highlights(isStacked, isColumn ? COLUMN_WIDTH : undefined)}>
 			<HighlightCards hasSpeed={hasSpeed} isStacked={isStacked} />

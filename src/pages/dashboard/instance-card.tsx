@@ -86,21 +86,30 @@ function CardStatus({ overview: { status, failure, updatedAt } }: { overview: In
 	);
 }
 
-function OverviewCard({ overview }: { overview: InstanceOverview }) {
+type CardLayoutProps = { isNameBelowIcon: boolean };
+
+function OverviewCard({
+	overview,
+	isNameBelowIcon,
+}: CardLayoutProps & { overview: InstanceOverview }) {
 	const { instance, status, failure, metrics } = overview;
 	const missingCount = (metrics?.capability === "library" && metrics.missingCount) || 0;
 	const isConnected = useAtomValue(isConnectedAtom);
 	const isLive = isConnected && !failure;
+	const name = (
+		<Text variant="label" numberOfLines={1}>
+			{instance.name}
+		</Text>
+	);
 	return (
 		<View style={styles.container}>
 			<Card onPress={() => router.push(getTarget(overview))} style={styles.card}>
 				<View style={styles.header}>
 					<ServiceIcon type={instance.type} size={24} />
-					<Text variant="label" numberOfLines={1} style={styles.name}>
-						{instance.name}
-					</Text>
+					<View style={styles.name}>{!isNameBelowIcon && name}</View>
 					<StatusDot status={isConnected ? status : "unknown"} />
 				</View>
+				{isNameBelowIcon && name}
 				<CardMetrics overview={overview} isLive={isLive} />
 				{!isLive && <CardStatus overview={overview} />}
 			</Card>
@@ -112,13 +121,18 @@ function OverviewCard({ overview }: { overview: InstanceOverview }) {
 const MemoizedOverviewCard = memoizeByValue(OverviewCard);
 
 /** It subscribes to its own instance only. */
-export function InstanceCard({ instance }: { instance: Instance }) {
+export function InstanceCard({
+	instance,
+	isNameBelowIcon,
+}: CardLayoutProps & { instance: Instance }) {
 	const overview = useInstanceOverview(instance);
 	const isConnected = useAtomValue(isConnectedAtom);
 	if (!overview) return null;
 	// A live card shows no age, so a new `updatedAt` alone must not render it.
 	const updatedAt = isConnected && !overview.failure ? null : overview.updatedAt;
-	return <MemoizedOverviewCard overview={{ ...overview, updatedAt }} />;
+	return (
+		<MemoizedOverviewCard overview={{ ...overview, updatedAt }} isNameBelowIcon={isNameBelowIcon} />
+	);
 }
 
 const styles = StyleSheet.create({

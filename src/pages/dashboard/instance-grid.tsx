@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 import { useContentWidth } from "~/hooks/use-content-width";
 import type { Instance } from "~/models/instances/instance";
+import { useFontScale } from "~/primitives/font-scale";
 import { Grid } from "~/primitives/grid";
 import { Icon } from "~/primitives/icon";
 import { AddIcon } from "~/primitives/icons";
@@ -14,6 +15,8 @@ import { isConnectedAtom } from "~/state/instance-checks";
 import { InstanceCard } from "./instance-card";
 
 const MIN_WIDE_CARD_WIDTH = 220;
+/** The column width at 100% text in which a name such as "Transmission" fits beside its icon. */
+const MIN_INLINE_NAME_WIDTH = 164;
 
 /** The fewest columns that need no further row, so six cards are 3 + 3 instead of 5 + 1. */
 function useColumnCount(cardCount: number): number {
@@ -42,10 +45,11 @@ function AddServiceCard() {
 /** One card per instance. A free cell in the last row offers to add another. */
 export function InstanceGrid({ instances }: { instances: Instance[] }) {
 	const columnCount = useColumnCount(instances.length);
+	const isNameBelowIcon = useContentWidth() / columnCount / useFontScale() < MIN_INLINE_NAME_WIDTH;
 	return (
 		<Grid columnCount={columnCount}>
 			{instances.map((instance) => (
-				<InstanceCard key={instance.id} instance={instance} />
+				<InstanceCard key={instance.id} instance={instance} isNameBelowIcon={isNameBelowIcon} />
 			))}
 			{instances.length % columnCount !== 0 && <AddServiceCard />}
 		</Grid>

@@ -3,14 +3,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { AllClear } from "~/components/empty-state";
+import { describeMissingSources } from "~/components/empty-state";
 import { describeProblem } from "~/components/instances/problem-text";
 import { memoizeByValue } from "~/components/memoize-by-value";
 import type { StackProblem } from "~/models/instances/stack-problem";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
-import { ChevronRightIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
+import { ActivityIcon, ChevronRightIcon, SuccessIcon, WarningIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 
 const MAX_LINE_COUNT = 3;
@@ -21,18 +22,15 @@ function summarizeProblem(problem: StackProblem): string {
 	return problem.type === "health" ? `${problem.instance.name}: ${message}` : title;
 }
 
-type SummaryCardProps = { tone: "success" | "warning"; title: string; children: ReactNode };
+const TONE_ICONS = { success: SuccessIcon, warning: WarningIcon, secondary: ActivityIcon };
+
+type SummaryCardProps = { tone: keyof typeof TONE_ICONS; title: string; children: ReactNode };
 
 function SummaryCard({ tone, title, children }: SummaryCardProps) {
 	return (
 		<Card onPress={() => router.push("/problems")} style={styles.card(tone === "warning")}>
 			<View style={styles.heading}>
-				<Icon
-					glyph={tone === "warning" ? WarningIcon : SuccessIcon}
-					size={20}
-					color={tone}
-					isBold
-				/>
+				<Icon glyph={TONE_ICONS[tone]} size={20} color={tone} isBold />
 				<Text variant="rowTitle" style={styles.title}>
 					{title}
 				</Text>
@@ -47,6 +45,7 @@ type ProblemLine = { key: string; text: string; isReleaseName: boolean };
 
 function ProblemSummary({ count, lines }: { count: number; lines: ProblemLine[] }) {
 	const { t } = useTranslation();
+	const lineCountPerProblem = useHasLargeText() ? 2 : 1;
 	return (
 		<SummaryCard tone="warning" title={t("dashboard.problems.summary", { count })}>
 			{lines.map(({ key, text, isReleaseName }) => (
@@ -55,7 +54,7 @@ function ProblemSummary({ count, lines }: { count: number; lines: ProblemLine[] 
 					variant="caption"
 					color="secondary"
 					ellipsizeMode={isReleaseName ? "middle" : "tail"}
-					numberOfLines={count === 1 ? MAX_LINE_COUNT : 1}
+					numberOfLines={count === 1 ? MAX_LINE_COUNT : lineCountPerProblem}
 				>
 					{text}
 				</Text>
@@ -76,22 +75,32 @@ type ProblemsCardProps = {
 /** The number of problems, and one line for each of the most urgent. */
 export function ProblemsCard({ problems, dismissedCount, states }: ProblemsCardProps) {
 	const { t } = useTranslation();
+	const missingSources = problems.length === 0 && describeMissingSources(states);
+	if (missingSources)
+		return (
+			<SummaryCard
+				tone={missingSources.status === "failed" ? "warning" : "secondary"}
+				title={t(`dashboard.problems.${missingSources.status}`)}
+			>
+				<Text variant="caption" color="secondary" numberOfLines={MAX_LINE_COUNT}>
+					{missingSources.message}
+				</Text>
+			</SummaryCard>
+		);
 	if (problems.length === 0)
 		return (
-			<AllClear states={states} isInline>
-				<SummaryCard
-					tone="success"
-					title={t(
-						dismissedCount > 0 ? "dashboard.problems.nothingNew" : "dashboard.problems.empty.title",
-					)}
-				>
-					<Text variant="caption" color="secondary">
-						{dismissedCount > 0
-							? t("dashboard.problems.dismissedCount", { count: dismissedCount })
-							: t("dashboard.problems.none")}
-					</Text>
-				</SummaryCard>
-			</AllClear>
+			<SummaryCard
+				tone="success"
+				title={t(
+					dismissedCount > 0 ? "dashboard.problems.nothingNew" : "dashboard.problems.empty.title",
+				)}
+			>
+				<Text variant="caption" color="secondary">
+					{dismissedCount > 0
+						? t("dashboard.problems.dismissedCount", { count: dismissedCount })
+						: t("dashboard.problems.none")}
+				</Text>
+			</SummaryCard>
 		);
 	const shownProblems = problems.slice(0, MAX_LINE_COUNT);
 	const lines = shownProblems.map((problem) => ({

@@ -15,7 +15,7 @@ import type { QueueRow } from "~/models/queue/queue-row";
 import { Card } from "~/primitives/card";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { repeatSkeleton, Skeleton, SkeletonLine } from "~/primitives/skeleton";
-import { Text } from "~/primitives/text";
+import { MAX_HEADER_FONT_SCALE, Text } from "~/primitives/text";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { ActionButtons } from "./action-buttons";
 import { GoalCard } from "./goal-card";
@@ -52,7 +52,12 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 			<View style={styles.heading(Boolean(item?.title))}>
 				<RowPoster instanceId={item?.instanceId} title={item?.title} width={POSTER_WIDTH} />
 				<View style={styles.headingText}>
-					<Text variant={item?.title ? "metric" : "section"} role="heading" numberOfLines={3}>
+					<Text
+						variant={item?.title ? "metric" : "section"}
+						role="heading"
+						numberOfLines={3}
+						maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+					>
 						{formatReleaseName(getRowTitle(row))}
 					</Text>
 					<Text color="secondary">
@@ -66,7 +71,7 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 			<View style={styles.metrics(isWide)}>
 				<Card style={[styles.progress, isWide && styles.column]}>
 					<View style={styles.progressLine}>
-						<Text variant="title" isTabular>
+						<Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} isTabular>
 							{formatPercent(row.progress)}
 						</Text>
 						<View style={styles.progressText}>

@@ -14,7 +14,7 @@ import { joinLabels } from "~/i18n/format";
 import type { Instance } from "~/models/instances/instance";
 import { IconButton } from "~/primitives/icon-button";
 import { EditIcon } from "~/primitives/icons";
-import { Text } from "~/primitives/text";
+import { MAX_HEADER_FONT_SCALE, Text } from "~/primitives/text";
 import { useInstanceOverview } from "~/queries/instances/overview";
 import { refreshInstances } from "~/queries/refresh";
 import { useRuntime } from "~/runtime/app-runtime";
@@ -38,7 +38,12 @@ function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: 
 		<View style={styles.heading}>
 			<ServiceIcon type={type} size={60} />
 			<View style={styles.headingText}>
-				<Text variant="title" role="heading" numberOfLines={2}>
+				<Text
+					variant="title"
+					role="heading"
+					numberOfLines={3}
+					maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+				>
 					{name}
 				</Text>
 				<View style={styles.status}>

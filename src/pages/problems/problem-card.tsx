@@ -24,9 +24,11 @@ import { IconButton } from "~/primitives/icon-button";
 import { CloseIcon, ScanIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { useEnabledInstances } from "~/state/instances";
 
 const LEADING_SIZE = 40;
+const MAX_MESSAGE_LINE_COUNT = 8;
 
 type DownloadProblem = Extract<StackProblem, { type: "download" }>;
 
@@ -120,25 +122,32 @@ type CardLayoutProps = {
 };
 
 function CardLayout({ leading, title, message, detail, children }: CardLayoutProps) {
+	const isNarrow = useIsNarrow();
+	const cause = (
+		<View style={styles.cause}>
+			<Text color="secondary" numberOfLines={MAX_MESSAGE_LINE_COUNT}>
+				{message}
+			</Text>
+			{detail ? (
+				<Text variant="caption" color="warning" numberOfLines={isNarrow ? 4 : 2}>
+					{detail}
+				</Text>
+			) : null}
+		</View>
+	);
 	return (
 		<Card style={styles.card}>
-			<View style={styles.heading}>
+			<View style={styles.heading(isNarrow)}>
 				{leading}
 				<View style={styles.text}>
-					<Text variant="rowTitle" role="heading" numberOfLines={3}>
+					<Text variant="rowTitle" role="heading" numberOfLines={isNarrow ? 5 : 3}>
 						{formatReleaseName(title)}
 					</Text>
-					<Text color="secondary" numberOfLines={5}>
-						{message}
-					</Text>
-					{detail ? (
-						<Text variant="caption" color="warning" numberOfLines={2}>
-							{detail}
-						</Text>
-					) : null}
+					{!isNarrow && cause}
 				</View>
 			</View>
-			<View style={styles.fixes}>{children}</View>
+			{isNarrow && cause}
+			<View style={styles.fixes(isNarrow)}>{children}</View>
 		</Card>
 	);
 }
@@ -227,9 +236,19 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: theme.colors.warningSurface,
 	},
 	card: { flexGrow: 1, justifyContent: "space-between", gap: 12 },
-	heading: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
+	heading: (isNarrow: boolean) => ({
+		flexDirection: "row",
+		alignItems: isNarrow ? "center" : "flex-start",
+		gap: 12,
+	}),
+	cause: { gap: 2 },
 	text: { flex: 1, gap: 2, paddingRight: 28 },
 	frame: { flexGrow: 1 },
 	dismissButton: { position: "absolute", top: 2, right: 2 },
-	fixes: { flexDirection: "row", flexWrap: "wrap", gap: 8, paddingLeft: LEADING_SIZE + 12 },
+	fixes: (isNarrow: boolean) => ({
+		flexDirection: "row",
+		flexWrap: "wrap",
+		gap: 8,
+		paddingLeft: isNarrow ? 0 : LEADING_SIZE + 12,
+	}),
 }));

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CardList } from "~/components/card-list";
 import { EmptyState } from "~/components/empty-state";
@@ -9,6 +8,7 @@ import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
 import { LoadMoreButton } from "~/components/load-more-button";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
+import { useRouteState } from "~/hooks/use-route-state";
 import type { Instance } from "~/models/instances/instance";
 import {
 	compareCreationTimes,
@@ -87,8 +87,11 @@ export function RequestsPage() {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const instances = useEnabledInstances("requests");
-	const [filter, setFilter] = useState<RequestFilter>("pending");
-	const [selectedRequester, setRequester] = useState<SelectedRequester | null>(null);
+	const [filter, setFilter] = useRouteState<RequestFilter>("filter", "pending");
+	const [selectedRequester, setRequester] = useRouteState<SelectedRequester | null>(
+		"requester",
+		null,
+	);
 	const requesterInstance = instances.find(({ id }) => id === selectedRequester?.instanceId);
 	const requester = requesterInstance ? selectedRequester : null;
 	const { items, pages, states, isLoading, hasMore, nextPage } = usePagedLists(

@@ -7,6 +7,7 @@ import { useDismissKey } from "~/primitives/use-dismiss-key";
 import { FADE_DURATION_MS, READABLE_WIDTH, SCREEN_MARGIN } from "~/theme/tokens";
 import type { FrameProps } from "./frame-props";
 import { Scrim } from "./scrim";
+import { SHEET_CONTAINER_STYLE } from "./sheet-container-style";
 import { IsInBottomSheetContext, useSheet } from "./sheet-state";
 
 const TOP_GAP = 40;
@@ -45,6 +46,7 @@ export function BottomSheetFrame({ isClosing, onClosed, children }: FrameProps) 
 				maxDynamicContentSize={height - insets.top - TOP_GAP}
 				backgroundComponent={null}
 				handleComponent={SheetHandle}
+				containerStyle={SHEET_CONTAINER_STYLE}
 				style={{
 					marginHorizontal: Math.max(0, (width - READABLE_WIDTH) / 2),
 					backgroundColor: colors.elevated,
