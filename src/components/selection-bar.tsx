@@ -7,7 +7,7 @@ import { Button } from "~/primitives/button";
 import { IconButton } from "~/primitives/icon-button";
 import { CloseIcon } from "~/primitives/icons";
 import { openSheetAtom } from "~/primitives/sheet/sheet-state";
-import { Text } from "~/primitives/text";
+import { MAX_HEADER_FONT_SCALE, Text } from "~/primitives/text";
 import { useDismissKey } from "~/primitives/use-dismiss-key";
 import { useIsVisible } from "~/queries/use-is-visible";
 import { SCREEN_MARGIN } from "~/theme/tokens";
@@ -57,11 +57,20 @@ export function SelectionBar({
 			<View style={styles.heading}>
 				<IconButton icon={CloseIcon} label={t("common.selection.end")} onPress={onClose} />
 				<View style={styles.headingText}>
-					<Text variant="rowTitle" aria-live="polite" isTabular>
+					<Text
+						variant="rowTitle"
+						aria-live="polite"
+						maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+						isTabular
+					>
 						{t("common.selection.count", { selectedCount })}
 					</Text>
 					{(disabledReason || description) && (
-						<Text variant="caption" color={disabledReason ? "warning" : "secondary"}>
+						<Text
+							variant="caption"
+							maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+							color={disabledReason ? "warning" : "secondary"}
+						>
 							{disabledReason ?? description}
 						</Text>
 					)}
@@ -69,6 +78,7 @@ export function SelectionBar({
 				<Button
 					label={t(areAllSelected ? "common.selection.none" : "common.selection.all")}
 					variant="plain"
+					maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
 					isCompact
 					disabled={totalCount === 0}
 					onPress={areAllSelected ? onDeselectAll : onSelectAll}
@@ -81,6 +91,7 @@ export function SelectionBar({
 						variant="secondary"
 						{...action}
 						isCompact
+						maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
 						style={styles.action}
 					/>
 				))}

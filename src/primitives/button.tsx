@@ -20,6 +20,7 @@ export type ButtonProps = PressableProps & {
 	variant?: ButtonVariant;
 	icon?: IconGlyph;
 	isCompact?: boolean;
+	maxFontSizeMultiplier?: number;
 };
 
 /** The icon is bold while `aria-checked` is set, and a spinner replaces it while `isBusy` is set. */
@@ -28,6 +29,7 @@ export function Button({
 	variant = "primary",
 	icon,
 	isCompact = false,
+	maxFontSizeMultiplier,
 	style,
 	...props
 }: ButtonProps) {
@@ -45,6 +47,7 @@ export function Button({
 				variant={isCompact ? "label" : "rowTitle"}
 				color={color}
 				align="center"
+				maxFontSizeMultiplier={maxFontSizeMultiplier}
 				style={styles.label}
 			>
 				{label}

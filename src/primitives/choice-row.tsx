@@ -35,6 +35,6 @@ const styles = StyleSheet.create((theme) => ({
 		margin: 2,
 		borderWidth: 1.5,
 		borderRadius: isRound ? 10 : 6,
-		borderColor: theme.colors.track,
+		borderColor: theme.colors.secondary,
 	}),
 }));

@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
@@ -23,8 +24,18 @@ export function SegmentedControl<Value extends string>({
 	onChange,
 	isNarrow = false,
 }: SegmentedControlProps<Value>) {
+	const scrollerRef = useRef<ScrollView>(null);
+	const isInSecondHalf =
+		segments.findIndex(({ value }) => value === selectedValue) >= segments.length / 2;
+	const revealSelection = useCallback(() => {
+		if (isInSecondHalf) scrollerRef.current?.scrollToEnd({ animated: false });
+		else scrollerRef.current?.scrollTo({ x: 0, animated: false });
+	}, [isInSecondHalf]);
+	useEffect(revealSelection, [revealSelection]);
 	return (
 		<ScrollView
+			ref={scrollerRef}
+			onContentSizeChange={revealSelection}
 			horizontal
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { useNow } from "~/hooks/use-now";
 import { describePackSize, describeParts } from "~/i18n/describe-parts";
-import { formatAge, joinLabels } from "~/i18n/format";
+import { formatAge, joinLabels, LABEL_SEPARATOR } from "~/i18n/format";
 import { formatTime } from "~/i18n/format-date";
 import type { HistoryEvent } from "~/models/queue/history";
 import type { HistoryEntry } from "~/models/queue/history-merge";
@@ -13,6 +13,7 @@ import { DownloadIcon, ErrorIcon, SuccessIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { useInstance } from "~/state/instances";
 import type { StateColor } from "~/theme/tokens";
 import { openTitleOrEpisode } from "../navigation/title-links";
@@ -32,24 +33,25 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
 	const { instanceId, title, event, parts, releaseName } = entry;
 	const instance = useInstance(instanceId);
 	const hasColumns = useFitsTwoColumns();
+	const lineCount = useHasLargeText() ? 2 : 1;
 	const heading = (
-		<Text variant="rowTitle" numberOfLines={1} style={styles.shrink}>
+		<Text variant="rowTitle" numberOfLines={lineCount} style={styles.shrink}>
 			{title ? joinLabels(title.title, describeParts(parts)) : releaseName}
 		</Text>
 	);
 	const time = (
-		<Text variant="caption" color="secondary" isTabular>
+		<Text variant="caption" color="secondary" isTabular style={styles.time}>
 			{formatTime(entry.occurredAt)}
 		</Text>
 	);
 	const labels = (
 		<View style={styles.event}>
 			<Icon {...EVENT_STYLES[event]} size={14} isBold />
-			<Text variant="caption" color="secondary" numberOfLines={1} style={styles.shrink}>
+			<Text variant="caption" color="secondary" numberOfLines={lineCount} style={styles.shrink}>
 				<Text variant="caption" color={EVENT_STYLES[event].color}>
 					{t(`activity.event.${event}`)}
 				</Text>
-				{" · "}
+				{LABEL_SEPARATOR}
 				{joinLabels(instance?.name, describePackSize(parts), entry.quality)}
 			</Text>
 		</View>
@@ -159,6 +161,7 @@ const styles = StyleSheet.create({
 	text: { flex: 1, gap: 2 },
 	line: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: 12 },
 	event: { flexDirection: "row", alignItems: "center", gap: 5 },
+	time: { flexShrink: 0 },
 	shrink: { flexShrink: 1 },
 	skeletonHeading: { paddingTop: 14, paddingBottom: 10 },
 });

@@ -32,6 +32,8 @@ import { queueSortAtom, seedingSortAtom, trackerRulesAtom } from "~/state/queue"
 import { InstanceChip } from "./instance-chip";
 import { TrackerRulesSheet } from "./tracker-rule-sheets";
 
+const USENET_FACETS: Facet[] = ["category"];
+
 type SortChipProps<Sort> = { sorts: readonly Sort[]; sort: Sort; onSelect(sort: Sort): void };
 
 function SortChip<Sort extends QueueSort | SeedingSort>({
@@ -180,7 +182,7 @@ export function QueueControls(props: QueueControlsProps) {
 						),
 				)}
 				<StatusChips {...props} />
-				{FACETS.map((facet) => (
+				{(view === "done" ? USENET_FACETS : FACETS).map((facet) => (
 					<FacetChip
 						key={facet}
 						facet={facet}

@@ -16,6 +16,7 @@ import { ProgressBar } from "~/primitives/progress-bar";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { OpenRowHighlight } from "../navigation/open-row-highlight";
 import { useDetailLink } from "../navigation/use-detail-link";
@@ -45,21 +46,23 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 	const { t } = useTranslation();
 	const { manager, client } = useRowNames(row);
 	const hasColumns = useFitsTwoColumns();
+	const hasLargeText = useHasLargeText();
+	const lineCount = hasLargeText ? 2 : 1;
 	const { item, download, problem } = row;
 	const status = getRowStatus(row);
 	const color = isStale ? "secondary" : status.color;
 	const title = (
-		<Text variant="rowTitle" numberOfLines={1} style={styles.shrink}>
+		<Text variant="rowTitle" numberOfLines={lineCount} style={styles.shrink}>
 			{getRowTitle(row)}
 		</Text>
 	);
 	const percent = (
-		<Text variant="label" isTabular>
+		<Text variant="label" isTabular style={styles.figure}>
 			{formatPercent(row.progress)}
 		</Text>
 	);
 	const sources = (
-		<Text variant="caption" color="secondary" numberOfLines={1}>
+		<Text variant="caption" color="secondary" numberOfLines={lineCount}>
 			{joinLabels(
 				item && describePackSize(item.parts),
 				manager,
@@ -78,7 +81,7 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 					color={color}
 				/>
 			</View>
-			<View style={styles.line}>
+			<View style={[styles.line, hasLargeText && styles.wrappingLine]}>
 				<Text variant="caption" color={color} isTabular style={styles.shrink}>
 					{joinLabels(
 						isStale && t("queue.cached"),
@@ -87,7 +90,7 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 					)}
 				</Text>
 				<RowUnconfirmedBadge row={row} />
-				<Text variant="caption" color="secondary" isTabular>
+				<Text variant="caption" color="secondary" isTabular style={styles.figure}>
 					{status.metric}
 				</Text>
 			</View>
@@ -247,7 +250,14 @@ const styles = StyleSheet.create((theme) => ({
 	skeleton: { flex: 0, flexBasis: "auto", paddingRight: SCREEN_MARGIN },
 	menuButton: { marginLeft: -4, transform: [{ rotate: "90deg" }] },
 	text: { flex: 1 },
-	line: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: 12 },
+	line: {
+		flexDirection: "row",
+		alignItems: "baseline",
+		justifyContent: "space-between",
+		columnGap: 12,
+	},
+	wrappingLine: { flexWrap: "wrap" },
+	figure: { flexShrink: 0 },
 	shrink: { flexShrink: 1 },
 	bar: { paddingVertical: 4 },
 	mark: { width: 38, marginLeft: -2 },

@@ -13,6 +13,7 @@ import { LinkIcon } from "~/primitives/icons";
 import { Pressable } from "~/primitives/pressable";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { trackerRulesAtom } from "~/state/queue";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 import { OpenRowHighlight } from "../navigation/open-row-highlight";
@@ -59,6 +60,7 @@ export const SeedingRow = memo(function SeedingRow({
 		instanceId: row.sourceId,
 		downloadId: download?.id,
 	});
+	const hasLargeText = useHasLargeText();
 	if (!download) return null;
 	const { torrent, uploadSpeedBps, activity } = download;
 	const isSelecting = isSelected !== undefined;
@@ -88,19 +90,24 @@ export const SeedingRow = memo(function SeedingRow({
 			<View style={styles.lines}>
 				<View style={styles.line}>
 					<View style={styles.title}>
-						<Text variant="label" numberOfLines={1} style={styles.shrink}>
+						<Text variant="label" numberOfLines={hasLargeText ? 2 : 1} style={styles.shrink}>
 							{download.name}
 						</Text>
 						{crossSeedCount > 0 && <CrossSeedMark count={crossSeedCount} />}
 					</View>
 					<RowUnconfirmedBadge row={row} />
-					{status && speed}
+					{status && !hasLargeText && speed}
 					<Text variant="label" isTabular>
 						{formatRatio(torrent?.ratio ?? null)}
 					</Text>
 				</View>
-				<View style={styles.line}>
-					<Text variant="caption" color="secondary" isTabular style={styles.caption}>
+				<View style={[styles.line, hasLargeText && styles.wrappingLine]}>
+					<Text
+						variant="caption"
+						color="secondary"
+						isTabular
+						style={hasLargeText ? styles.fullLine : styles.caption}
+					>
 						{joinLabels(
 							isStale && t("queue.cached"),
 							activity !== "seeding" && t(activity ? `queue.state.${activity}` : "seeding.stopped"),
@@ -113,15 +120,16 @@ export const SeedingRow = memo(function SeedingRow({
 						<Text
 							variant="caption"
 							color={status.color}
-							align="right"
+							align={hasLargeText ? undefined : "right"}
 							isTabular
-							style={styles.status}
+							style={!hasLargeText && styles.status}
 						>
 							{status.label}
 						</Text>
 					) : (
 						speed
 					)}
+					{status && hasLargeText && speed}
 				</View>
 				{goal.status === "owed" && !problem && (
 					<View style={styles.bar}>
@@ -145,7 +153,9 @@ const styles = StyleSheet.create((theme) => ({
 		borderBottomColor: theme.colors.divider,
 	},
 	lines: { flex: 1, gap: 2 },
-	line: { flexDirection: "row", alignItems: "baseline", gap: 10 },
+	line: { flexDirection: "row", alignItems: "baseline", columnGap: 10 },
+	wrappingLine: { flexWrap: "wrap" },
+	fullLine: { width: "100%" },
 	title: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6 },
 	shrink: { flexShrink: 1 },
 	mark: {

@@ -8,6 +8,7 @@ import { Card } from "~/primitives/card";
 import { Pressable } from "~/primitives/pressable";
 import { SkeletonLine } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import type { Queue } from "~/queries/queue/use-queue";
 import { isAnyInstancePending } from "~/queries/use-instance-queries";
 import { PauseAllButtons, usePauseAllTargets } from "./pause-all-buttons";
@@ -111,16 +112,19 @@ function SpeedSkeleton() {
 /** The total speed of `queue`, the result of `useQueue`, with its recent history and Pause all. */
 export function SpeedCard({ queue, style }: { queue: Queue; style?: StyleProp<ViewStyle> }) {
 	const { history, pauseAllTargets, ...text } = useSpeedSummary(queue);
+	const hasLargeText = useHasLargeText();
 	return (
 		<Card style={[styles.card, style]}>
 			{queue.isLoading ? (
 				<SpeedSkeleton />
 			) : (
 				<>
-					<View style={styles.metrics}>
-						<MemoizedSpeedText {...text} isCompact={false} />
+					<View style={hasLargeText ? styles.fill : styles.metrics}>
+						<MemoizedSpeedText {...text} isCompact={hasLargeText} />
 					</View>
-					<View style={styles.chart}>{history && <Sparkline values={history} />}</View>
+					{!hasLargeText && (
+						<View style={styles.chart}>{history && <Sparkline values={history} />}</View>
+					)}
 				</>
 			)}
 			{queue.clients.length > 0 && <MemoizedPauseAllButtons targets={pauseAllTargets} />}
@@ -155,6 +159,7 @@ export function SpeedTile({ queue, onPress }: { queue: Queue; onPress(): void })
 const styles = StyleSheet.create((theme) => ({
 	card: { flexDirection: "row", alignItems: "center", gap: 12 },
 	metrics: { flexShrink: 1, minWidth: 144 },
+	fill: { flex: 1 },
 	skeleton: { flexGrow: 1 },
 	chart: { flex: 1, minWidth: 48 },
 	tile: {

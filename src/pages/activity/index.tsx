@@ -21,6 +21,7 @@ import { Divider } from "~/primitives/divider";
 import { ActivityIcon, FilterIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { Spinner } from "~/primitives/spinner";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { type History, seedEventHistory, useHistory } from "~/queries/queue/history";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
 import { useRuntime } from "~/runtime/app-runtime";
@@ -95,6 +96,7 @@ export function ActivityPage() {
 	const [minEntryCount, setMinEntryCount] = useState(ENTRY_BATCH_SIZE);
 	const history = useHistory(selectedManager ? [selectedManager] : managers, event, minEntryCount);
 	const { entries, states, isLoading } = history;
+	const isChipInHeader = !useIsNarrow();
 
 	if (managers.length === 0)
 		return (
@@ -115,6 +117,13 @@ export function ActivityPage() {
 
 	const newestEntry = entries.find(({ title }) => title?.poster);
 	const hasFailed = hasLoadFailed(states);
+	const instanceChip = (
+		<InstanceChip
+			instances={managers}
+			selectedId={selectedManager?.id ?? null}
+			onSelect={(id) => setFilter(event, id)}
+		/>
+	);
 
 	function renderEmptyList() {
 		if (hasFailed) return <LoadFailureState states={states} />;
@@ -135,15 +144,8 @@ export function ActivityPage() {
 			artwork={{ instanceId: newestEntry?.instanceId, location: newestEntry?.title?.poster }}
 			onRefresh={history.refetch}
 			actions={
-				managers.length > 1 && (
-					<View style={styles.instanceChip}>
-						<InstanceChip
-							instances={managers}
-							selectedId={selectedManager?.id ?? null}
-							onSelect={(id) => setFilter(event, id)}
-						/>
-					</View>
-				)
+				isChipInHeader &&
+				managers.length > 1 && <View style={styles.instanceChip}>{instanceChip}</View>
 			}
 		>
 			<ScreenList
@@ -168,6 +170,7 @@ export function ActivityPage() {
 									onPress={() => setFilter(value, instanceId)}
 								/>
 							))}
+							{!isChipInHeader && instanceChip}
 						</ChipRow>
 						{!hasFailed && <LoadNotices states={states} />}
 					</View>

@@ -40,7 +40,11 @@ export function AppearancePage() {
 									<View style={styles.preview(isSelected, isStacked)}>
 										<ThemePreview preference={preference} />
 									</View>
-									<Text variant="label" style={isStacked && styles.stackedLabel}>
+									<Text
+										variant="label"
+										align={isStacked ? undefined : "center"}
+										style={styles.label}
+									>
 										{t(`appearance.${preference}`)}
 									</Text>
 									<ChoiceMark isSelected={isSelected} />
@@ -78,7 +82,7 @@ const styles = StyleSheet.create((theme) => ({
 		alignItems: "center",
 		gap: isStacked ? 16 : 8,
 	}),
-	stackedLabel: { flex: 1 },
+	label: { flexGrow: 1 },
 	preview: (isSelected: boolean, isStacked: boolean) => ({
 		width: isStacked ? 64 : "100%",
 		aspectRatio: 2 / 3,

@@ -12,6 +12,7 @@ import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { SwitchRow } from "~/primitives/switch";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import {
 	DASHBOARD_SECTIONS,
 	type DashboardSection,
@@ -22,6 +23,7 @@ import { useEnabledInstances } from "~/state/instances";
 export function ArrangeSheet() {
 	const { t } = useTranslation();
 	const { closeSheet } = useSheet();
+	const hasLargeText = useHasLargeText();
 	const [layout, setLayout] = useAtom(dashboardLayoutAtom);
 	const instances = sortByIds(useEnabledInstances(), layout.instanceIds, ({ id }) => id);
 	const instanceIds = instances.map(({ id }) => id);
@@ -52,7 +54,7 @@ export function ArrangeSheet() {
 					{instances.map(({ id, type, name }, index) => (
 						<Row
 							key={id}
-							leading={<ServiceIcon type={type} />}
+							leading={!hasLargeText && <ServiceIcon type={type} />}
 							title={name}
 							trailing={
 								<View style={styles.buttons}>

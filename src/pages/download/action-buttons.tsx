@@ -67,5 +67,5 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 
 const styles = StyleSheet.create({
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	button: { flexGrow: 1 },
+	button: { flexGrow: 1, paddingHorizontal: 4 },
 });

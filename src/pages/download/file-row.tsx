@@ -15,6 +15,7 @@ import { ProgressBar } from "~/primitives/progress-bar";
 import { SelectSheet } from "~/primitives/sheet/select-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { useClientFeatures } from "~/queries/queue/client-features";
 
 const INDENT_WIDTH = 14;
@@ -87,16 +88,21 @@ export function FileRow({
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(download.instanceId);
+	const isChipBelow = useHasLargeText();
 	const { name, depth, isExpanded, path } = node;
 	const priority = node.priority && t(`clients.detail.priority.${node.priority}`);
 	return (
-		<View style={styles.row(depth)}>
+		<View style={styles.row(depth, isChipBelow)}>
 			{isExpanded === null ? (
-				<View style={styles.content}>
+				<View style={styles.content(isChipBelow)}>
 					<NodeContent node={node} />
 				</View>
 			) : (
-				<Pressable aria-expanded={isExpanded} onPress={() => onToggle(path)} style={styles.content}>
+				<Pressable
+					aria-expanded={isExpanded}
+					onPress={() => onToggle(path)}
+					style={styles.content(isChipBelow)}
+				>
 					<NodeContent node={node} />
 				</Pressable>
 			)}
@@ -115,15 +121,25 @@ export function FileRow({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	row: (depth: number) => ({
+	row: (depth: number, isChipBelow: boolean) => ({
 		flexDirection: "row",
+		flexWrap: isChipBelow ? "wrap" : "nowrap",
 		alignItems: "center",
-		gap: 12,
+		justifyContent: "flex-end",
+		columnGap: 12,
 		paddingLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH,
 		borderBottomWidth: StyleSheet.hairlineWidth,
 		borderBottomColor: theme.colors.divider,
 	}),
-	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 10 },
+	content: (isFullWidth: boolean) => ({
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: isFullWidth ? "100%" : 0,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 10,
+		paddingVertical: 10,
+	}),
 	text: { flex: 1, gap: 5 },
 	priority: { minWidth: 88 },
 }));

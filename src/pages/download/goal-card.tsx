@@ -15,12 +15,14 @@ import { Card } from "~/primitives/card";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { trackerRulesAtom } from "~/state/queue";
 
 /** How far a torrent is towards its seeding goal. Renders nothing for a public torrent without one. */
 export function GoalCard({ torrent }: { torrent: TorrentStatus }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
+	const isNarrow = useIsNarrow();
 	const goal = getSeedingGoal(torrent, useAtomValue(trackerRulesAtom));
 	const status = describeGoalStatus(goal);
 	const host = torrent.trackerHost;
@@ -30,7 +32,7 @@ export function GoalCard({ torrent }: { torrent: TorrentStatus }) {
 	return (
 		<Card style={styles.card}>
 			<View style={styles.heading}>
-				<View style={styles.text}>
+				<View style={styles.text(isNarrow)}>
 					<Text variant="rowTitle" color={isMeasured ? status.color : "primary"}>
 						{goal.status === "owed"
 							? t("seeding.goal.remaining", { remainder: describeRemainder(goal) })
@@ -63,6 +65,6 @@ export function GoalCard({ torrent }: { torrent: TorrentStatus }) {
 
 const styles = StyleSheet.create({
 	card: { gap: 10 },
-	heading: { flexDirection: "row", alignItems: "center", gap: 12 },
-	text: { flex: 1, gap: 1 },
+	heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 12 },
+	text: (isFullWidth: boolean) => ({ flexGrow: 1, flexBasis: isFullWidth ? "100%" : 0, gap: 1 }),
 });

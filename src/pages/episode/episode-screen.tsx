@@ -155,6 +155,6 @@ export function EpisodeScreen({ instance, remoteId, episodeId }: EpisodeScreenPr
 
 const styles = StyleSheet.create({
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	button: { flexGrow: 1, flexBasis: 140, paddingHorizontal: 8 },
+	button: { flexGrow: 1, paddingHorizontal: 8 },
 	stillButton: { alignSelf: "flex-start", paddingHorizontal: 0, marginVertical: -8 },
 });

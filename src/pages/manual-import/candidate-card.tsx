@@ -16,6 +16,7 @@ import { Pressable } from "~/primitives/pressable";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { getImportRejectionsQuery } from "~/queries/library/manual-import";
 import { useRuntime } from "~/runtime/app-runtime";
 import { useInstance } from "~/state/instances";
@@ -56,6 +57,7 @@ export function CandidateCard({
 }: CandidateCardProps) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
+	const isNarrow = useIsNarrow();
 	const { name, match, quality, languages, hasConflict } = candidate;
 	const rejections = useRejections(item, candidate);
 	const warnings = [...(hasConflict ? [t("files.import.conflict")] : []), ...(rejections ?? [])];
@@ -93,7 +95,9 @@ export function CandidateCard({
 						</Text>
 					))}
 				</View>
-				<Text color="secondary">{t(match ? "files.import.change" : "files.import.choose")}</Text>
+				{!isNarrow && (
+					<Text color="secondary">{t(match ? "files.import.change" : "files.import.choose")}</Text>
+				)}
 				<Icon glyph={ChevronRightIcon} size={16} color="secondary" />
 			</Pressable>
 			<View style={styles.chips}>

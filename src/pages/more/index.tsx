@@ -19,6 +19,7 @@ import { Icon } from "~/primitives/icon";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { useIsWide } from "~/primitives/use-is-wide";
 import { accountAtom } from "~/state/account";
 import { themePreferenceAtom } from "~/state/appearance";
@@ -80,7 +81,7 @@ function SettingsGroup() {
 
 export function MorePage() {
 	const { t } = useTranslation();
-	const columnCount = useIsWide() ? 3 : 2;
+	const columnCount = (useIsWide() ? 3 : 2) - (useHasLargeText() ? 1 : 0);
 	return (
 		<Screen title={t("navigation.more")} isRoot>
 			<ScreenScroll isNarrow gap={20}>

@@ -16,6 +16,7 @@ import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
 import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { useQueue } from "~/queries/queue/use-queue";
 import { useEnabledInstances } from "~/state/instances";
 
@@ -57,6 +58,19 @@ function ClientsButton() {
 	);
 }
 
+/** A narrow header has no room for this shortcut, and More also leads to Activity. */
+function ActivityButton() {
+	const { t } = useTranslation();
+	if (useIsNarrow()) return null;
+	return (
+		<IconButton
+			icon={ActivityIcon}
+			label={t("navigation.activity")}
+			onPress={() => router.push("/activity")}
+		/>
+	);
+}
+
 function AddButton() {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
@@ -92,11 +106,7 @@ export function QueuePage() {
 			onRefresh={queue.refetch}
 			actions={
 				<>
-					<IconButton
-						icon={ActivityIcon}
-						label={t("navigation.activity")}
-						onPress={() => router.push("/activity")}
-					/>
+					<ActivityButton />
 					<ClientsButton />
 					<AddButton />
 				</>

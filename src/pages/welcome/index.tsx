@@ -9,8 +9,9 @@ import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
 import { InstancesIcon, LockIcon, NoMediaIcon } from "~/primitives/icons";
 import { Logo } from "~/primitives/logo";
-import { Text } from "~/primitives/text";
-import { useIsWide } from "~/primitives/use-is-wide";
+import { MAX_HEADER_FONT_SCALE, Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
+import { useIsNarrow, useIsWide } from "~/primitives/use-is-wide";
 import { SupportedServices } from "./supported-services";
 
 const NARROW_CONTENT_WIDTH = 460;
@@ -31,10 +32,16 @@ const LINKS = [
 
 function Introduction() {
 	const { t } = useTranslation();
+	const isNarrow = useIsNarrow();
 	return (
 		<View style={styles.introduction}>
 			<Logo size={48} />
-			<Text variant="display" role="heading" style={styles.title}>
+			<Text
+				variant={isNarrow ? "title" : "display"}
+				role="heading"
+				maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+				style={styles.title}
+			>
 				{t("welcome.title")}
 			</Text>
 			<Text variant="lead" color="secondary">
@@ -82,10 +89,11 @@ function Actions() {
 	);
 }
 
-/** On a narrow screen the actions stay visible below the scrolling content. */
+/** On a phone the actions stay visible below the scrolling content, unless large text needs that room. */
 export function WelcomePage() {
 	const insets = useSafeAreaInsets();
 	const isWide = useIsWide();
+	const hasFooter = !useHasLargeText() && !isWide;
 	return (
 		<View style={styles.screen(insets)}>
 			<ScreenBackground tint={SETUP_TINT} />
@@ -93,14 +101,14 @@ export function WelcomePage() {
 				<View style={styles.content(isWide)}>
 					<View style={styles.column(isWide)}>
 						<Introduction />
-						{isWide && <Actions />}
+						{!hasFooter && <Actions />}
 					</View>
 					<View style={styles.column(isWide)}>
 						<SupportedServices isLarge={isWide} />
 					</View>
 				</View>
 			</ScrollView>
-			{!isWide && (
+			{hasFooter && (
 				<View style={styles.footer}>
 					<Actions />
 				</View>

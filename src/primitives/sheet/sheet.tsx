@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Text } from "../text";
+import { useHasLargeText } from "../use-has-large-text";
 
 export type SheetHeading = {
 	title: string;
 	subtitle?: string | null;
-	/** A poster or an icon before the title. */
+	/** A poster or an icon before the title. Large text takes its place. */
 	leading?: ReactNode;
 };
 
@@ -17,12 +18,13 @@ export function Sheet({
 	leading,
 	children,
 }: SheetHeading & { children: ReactNode }) {
+	const hasLargeText = useHasLargeText();
 	return (
 		<View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
 			<View style={styles.header}>
-				{leading}
+				{!hasLargeText && leading}
 				<View style={styles.heading}>
-					<Text variant="section" role="heading" numberOfLines={3}>
+					<Text variant="section" role="heading" numberOfLines={4}>
 						{title}
 					</Text>
 					{subtitle ? (

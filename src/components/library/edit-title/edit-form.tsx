@@ -65,7 +65,12 @@ export function EditForm({ instance, titles, settings, options, onSaved }: EditF
 	function labelTag({ id, name }: NamedOption): NamedOption {
 		const count = countTagged(id);
 		const isPartial = count > 0 && count < titles.length && tagStates[id] === undefined;
-		return { id, name: isPartial ? t("title.edit.partialTag", { name, count }) : name };
+		return {
+			id,
+			name: isPartial
+				? t("title.edit.partialTag", { name, count, titleCount: titles.length })
+				: name,
+		};
 	}
 
 	async function saveChanges(): Promise<void> {

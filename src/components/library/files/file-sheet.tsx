@@ -11,6 +11,7 @@ import { Sheet } from "~/primitives/sheet/sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 import { getFilesQuery } from "~/queries/library/files";
 import { useInstanceQuery } from "~/queries/use-instance-queries";
 import { useRuntime } from "~/runtime/app-runtime";
@@ -22,9 +23,10 @@ import { formatAudio, formatLanguageNames, formatScore, listDynamicRanges } from
 import { useFileActions } from "./use-file-actions";
 
 function Field({ name, value }: { name: string; value: string }) {
+	const isStacked = useHasLargeText();
 	return (
 		<View style={styles.field}>
-			<Text color="secondary" style={styles.fieldName}>
+			<Text color="secondary" style={styles.fieldName(isStacked)}>
 				{name}
 			</Text>
 			<Text selectable style={styles.fieldValue}>
@@ -120,8 +122,8 @@ export function FileSheet({ target, isSelected = () => true }: FileSheetProps) {
 
 const styles = StyleSheet.create({
 	field: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, paddingVertical: 9 },
-	fieldName: { minWidth: 104 },
+	fieldName: (isStacked: boolean) => ({ minWidth: isStacked ? "100%" : 104 }),
 	fieldValue: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	button: { flexGrow: 1, flexBasis: 130 },
+	button: { flexGrow: 1 },
 });
