@@ -3,6 +3,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Poster } from "~/components/poster";
+import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import type { TitleReference } from "~/models/queue/queue-item";
 import { ARTWORK_TRANSITION_MS } from "~/primitives/artwork-transition";
 import { Badge } from "~/primitives/badge";
@@ -58,7 +59,10 @@ export function FeatureCard({ featured, badge, caption, others, onPress }: Featu
 	const posterCount = useIsNarrow() ? 0 : MAX_POSTER_COUNT;
 	const hasLargeText = useHasLargeText();
 	return (
-		<Pressable onPress={onPress} style={styles.card(useCardHeight())}>
+		<Pressable
+			onPress={onPress}
+			style={[styles.frame(useFitsTwoColumns()), styles.card(useCardHeight())]}
+		>
 			<Backdrop {...featured} />
 			<LinearGradient
 				colors={["rgba(0, 0, 0, 0)", "rgba(0, 0, 0, 0.78)"]}
@@ -96,16 +100,16 @@ export function FeatureCard({ featured, badge, caption, others, onPress }: Featu
 
 export function FeatureCardSkeleton() {
 	return (
-		<View style={styles.skeleton}>
+		<View style={styles.frame(useFitsTwoColumns())}>
 			<Skeleton height={useCardHeight()} radius={16} />
 		</View>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
+	// The basis leaves room for the highlights in a wrapping row, whatever the length of the title.
+	frame: (isInRow: boolean) => ({ flexGrow: 1, flexBasis: isInRow ? "50%" : "auto" }),
 	card: (minHeight: number) => ({
-		flexGrow: 1,
-		flexShrink: 1,
 		minHeight,
 		justifyContent: "space-between",
 		gap: 24,
@@ -114,7 +118,6 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius.card,
 		backgroundColor: "#3b3152",
 	}),
-	skeleton: { flexGrow: 1 },
 	row: { flexDirection: "row", alignItems: "flex-end", gap: 12 },
 	text: { flex: 1 },
 	posters: { flexDirection: "row", paddingLeft: 14 },

@@ -29,22 +29,30 @@ function UnreachableNotice({ instanceIds }: { instanceIds: string[] }) {
 	);
 }
 
-function HighlightCards({ hasSpeed, isStacked }: { hasSpeed: boolean; isStacked: boolean }) {
+type HighlightsProps = {
+	hasSpeed: boolean;
+	/** Stacks the cards in a column of fixed width, beside the arrivals. */
+	isColumn: boolean;
+};
+
+/** The total speed and the problems, or on a line of its own the one cause for which no instance has live values. */
+export function Highlights({ hasSpeed, isColumn }: HighlightsProps) {
 	const { overviews, queue, problems, problemStates, dismissedProblems } = useStackProblems();
+	const isStacked = useIsNarrow() || isColumn;
 	if (!useAtomValue(isConnectedAtom))
 		return (
-			<View style={styles.cell(isStacked)}>
+			<View style={styles.notice}>
 				<OfflineBanner />
 			</View>
 		);
 	if (overviews.length > 1 && overviews.every(({ failure }) => failure && isUnreachable(failure)))
 		return (
-			<View style={styles.cell(isStacked)}>
+			<View style={styles.notice}>
 				<UnreachableNotice instanceIds={overviews.map(({ instance }) => instance.id)} />
 			</View>
 		);
 	return (
-		<>
+		<View style={styles.highlights(isStacked, isColumn ? COLUMN_WIDTH : undefined)}>
 			{hasSpeed && queue.states.length > 0 && (
 				<View style={styles.cell(isStacked)}>
 					<SpeedTile queue={queue} onPress={() => router.navigate("/queue")} />
@@ -57,27 +65,12 @@ function HighlightCards({ hasSpeed, isStacked }: { hasSpeed: boolean; isStacked:
 					states={problemStates}
 				/>
 			</View>
-		</>
-	);
-}
-
-type HighlightsProps = {
-	hasSpeed: boolean;
-	/** Stacks the cards in a column of fixed width, beside the arrivals. */
-	isColumn: boolean;
-};
-
-/** The total speed and the problems, or the one cause for which no instance has live values. */
-export function Highlights({ hasSpeed, isColumn }: HighlightsProps) {
-	const isStacked = useIsNarrow() || isColumn;
-	return (
-		<View style={styles.highlights(isStacked, isColumn ? COLUMN_WIDTH : undefined)}>
-			<HighlightCards hasSpeed={hasSpeed} isStacked={isStacked} />
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
+	notice: { width: "100%" },
 	highlights: (isStacked: boolean, width: number | undefined) => ({
 		flexDirection: isStacked ? "column" : "row",
 		gap: 8,

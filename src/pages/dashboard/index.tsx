@@ -87,5 +87,9 @@ export function DashboardPage() {
 }
 
 const styles = StyleSheet.create({
-	summary: (isRow: boolean) => ({ flexDirection: isRow ? "row" : "column", gap: 8 }),
+	summary: (isRow: boolean) => ({
+		flexDirection: isRow ? "row" : "column",
+		flexWrap: isRow ? "wrap" : "nowrap",
+		gap: 8,
+	}),
 });

@@ -8,6 +8,7 @@ import { useBackdropScroll } from "~/components/library/title-backdrop";
 import { LoadNotices } from "~/components/load-notices";
 import { Screen } from "~/components/screen/screen";
 import { ScreenList } from "~/components/screen/screen-list";
+import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import type { Instance } from "~/models/instances/instance";
 import { createSearchKey } from "~/models/library/title-text";
 import type { Download } from "~/models/queue/download";
@@ -18,7 +19,6 @@ import { DocumentIcon, SearchIcon } from "~/primitives/icons";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { Skeleton } from "~/primitives/skeleton";
 import { SearchField } from "~/primitives/text-field";
-import { useIsWide } from "~/primitives/use-is-wide";
 import { getDetailWithFilesQuery, getDownloadDetailQuery } from "~/queries/queue/download-detail";
 import { QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import type { Queue } from "~/queries/queue/use-queue";
@@ -46,7 +46,7 @@ type DownloadScreenProps = { instance: Instance; queue: Queue; row: QueueRow; do
 
 export function DownloadScreen({ instance, queue, row, download }: DownloadScreenProps) {
 	const { t } = useTranslation();
-	const isWide = useIsWide();
+	const isWide = useFitsTwoColumns();
 	const { scrollOffset, onScroll } = useBackdropScroll();
 	const [tab, setTab] = useState<Tab>("overview");
 	const [toggledPaths, setToggledPaths] = useState<ReadonlySet<string>>(new Set());

@@ -7,6 +7,7 @@ import { RowUnconfirmedBadge } from "~/components/queue/row-badge";
 import { RowPoster } from "~/components/queue/row-poster";
 import { getRowStatus, getRowTitle } from "~/components/queue/row-text";
 import { useRowNames } from "~/components/queue/use-row-names";
+import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { describePackSize } from "~/i18n/describe-parts";
 import { formatBytes, formatPercent, formatReleaseName, joinLabels } from "~/i18n/format";
 import type { Download } from "~/models/queue/download";
@@ -16,7 +17,6 @@ import { Card } from "~/primitives/card";
 import { ProgressBar } from "~/primitives/progress-bar";
 import { repeatSkeleton, Skeleton, SkeletonLine } from "~/primitives/skeleton";
 import { MAX_HEADER_FONT_SCALE, Text } from "~/primitives/text";
-import { useIsWide } from "~/primitives/use-is-wide";
 import { ActionButtons } from "./action-buttons";
 import { GoalCard } from "./goal-card";
 import { listMetrics } from "./metrics";
@@ -35,7 +35,7 @@ type SummaryProps = {
 
 export function Summary({ row, download, detail, isStale }: SummaryProps) {
 	const { t } = useTranslation();
-	const isWide = useIsWide();
+	const isWide = useFitsTwoColumns();
 	const { manager, client } = useRowNames(row);
 	const { item, sizeBytes, downloadedBytes } = row;
 	// The tiles show the speeds, so the status omits them.
@@ -96,7 +96,7 @@ export function Summary({ row, download, detail, isStale }: SummaryProps) {
 }
 
 export function SummarySkeleton() {
-	const isWide = useIsWide();
+	const isWide = useFitsTwoColumns();
 	return (
 		<>
 			<View style={styles.heading(false)}>

@@ -81,7 +81,7 @@ function InstanceDetail({ instance }: { instance: Instance }) {
 			actions={editButton}
 			onRefresh={() => refreshInstances(runtime, [instance])}
 		>
-			<ScreenScroll isNarrow={!isManager}>
+			<ScreenScroll isNarrow={!isManager || !overview}>
 				<InstanceHeading instance={instance} />
 				{overview ? (
 					<>
