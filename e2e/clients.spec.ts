@@ -61,6 +61,17 @@ test("uploads a torrent file", async ({ app, page }) => {
 	await expect(app.getText("uploaded-image")).toBeAttached();
 });
 
+test("a narrow header leaves adding a download to the client's options", async ({ app, page }) => {
+	await page.setViewportSize({ width: 320, height: 693 });
+	const { transmission } = await app.connect("transmission");
+	await app.navigate(`/client/${transmission}`);
+
+	await app.getButton("Transmission options").click();
+	await app.sheet.getByRole("button", { name: "Add a download" }).click();
+
+	await expect(app.getButton("Add to Transmission")).toBeVisible();
+});
+
 test("shows the alternative limit when that mode is switched on", async ({ app, page }) => {
 	const { transmission } = await app.connect("transmission");
 	await app.navigate(`/client/${transmission}`);

@@ -66,7 +66,7 @@ test.describe("polling", () => {
 		await app.navigate("/stats");
 		await expect(app.getText(/stream/).first()).toBeVisible();
 		await app.navigate("/queue");
-		await expect(app.getText(/Sonarr · qBittorrent/).first()).toBeVisible();
+		await expect(app.getText(/Sonarr\s· qBittorrent/).first()).toBeVisible();
 	});
 
 	test("continues on a visible screen", async ({ page }) => {

@@ -23,7 +23,7 @@ test("shows a file's streams, formats and path", async ({ app, page }) => {
 	await openMovie(app);
 	await page.getByTestId("file-card").click();
 	await expect(app.sheet).toContainText(
-		/x264 · 1920x800.*DTS 5\.1.*English, French, Spanish.*LUMEN.*Tier 1 group · Score \+1,650.*\/data\/movies\/Low Tide\//,
+		/x264\s· 1920x800.*DTS 5\.1.*English, French, Spanish.*LUMEN.*Tier 1 group\s· Score \+1,650.*\/data\/movies\/Low Tide\//,
 	);
 });
 

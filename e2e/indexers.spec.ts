@@ -34,13 +34,13 @@ test.describe("Indexer search", () => {
 
 		const listSizes = () =>
 			app
-				.getText(/[\d.]+ GB/)
+				.getText(/[\d.]+\sGB/)
 				.evaluateAll((elements) =>
 					elements
 						.sort(
 							(first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y,
 						)
-						.map((element) => Number(/([\d.]+) GB/.exec(element.textContent ?? "")?.[1])),
+						.map((element) => Number(/([\d.]+)\sGB/.exec(element.textContent ?? "")?.[1])),
 				);
 		await expect(async () => {
 			const sizes = await listSizes();

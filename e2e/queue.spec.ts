@@ -2,6 +2,7 @@ import type { Route } from "@playwright/test";
 import type { FakeRadarr } from "../dev/fake-servers/radarr/server";
 import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
 import type { FakeStack } from "../dev/fake-servers/stack";
+import { SCREEN_MARGIN } from "../src/theme/tokens";
 import { expect, test } from "./support/fixtures";
 import { dragRow, getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
 
@@ -25,12 +26,12 @@ test.describe("with Sonarr and qBittorrent", () => {
 
 	test("shows a joined download as one row", async ({ page }) => {
 		await expect(getQueueRow(page, "Signal")).toHaveText([
-			/Night Signal · S02E07\d+%Sonarr · qBittorrentDownloading · [\d.]+ MB\/s\d+ min/,
+			/Night Signal\s· S02E07\d+%Sonarr\s· qBittorrentDownloading\s· [\d.]+\sMB\/s\d+\smin/,
 		]);
 	});
 
 	test("shows a pack as one row", async ({ page }) => {
-		await expect(getQueueRow(page, "Northbound")).toHaveText([/Season 1\d+%10 episodes · Sonarr/]);
+		await expect(getQueueRow(page, "Northbound")).toHaveText([/Season 1\d+%10 episodes\s· Sonarr/]);
 	});
 
 	test("leaves seeding torrents out of Active", async ({ page }) => {
@@ -82,6 +83,22 @@ test("a swipe that starts on a row's menu button does not open the menu", async 
 		getQueueRow(page, "openSUSE").getByRole("button", { name: "Remove" }),
 	).toBeInViewport({ ratio: 0.95 });
 	await expect(app.sheet).toHaveCount(0);
+});
+
+test("a sheet stays on the bottom edge when the browser scrolls towards its content", async ({
+	app,
+	page,
+}) => {
+	await app.connect("deluge");
+	await app.navigate("/queue");
+	await openRowMenu(page, "openSUSE");
+	await expect(app.getButton("Remove")).toBeInViewport({ ratio: 1 });
+
+	await app.sheet.evaluate((sheet) => sheet.scrollIntoView({ block: "start" }));
+
+	const readGap = () =>
+		app.sheet.evaluate((sheet) => innerHeight - sheet.getBoundingClientRect().bottom);
+	await expect.poll(readGap).toBeCloseTo(SCREEN_MARGIN, 0);
 });
 
 test("a recycled row does not inherit an open swipe", async ({ app, page, stack }) => {
@@ -240,9 +257,9 @@ test("Activity pages back to the oldest record of every manager", async ({ app, 
 test("Activity filters its saved entries while offline", async ({ app, page }) => {
 	await app.connect("radarr");
 	await app.navigate("/activity");
-	await expect(app.getText(/^Imported · /).first()).toBeVisible();
+	await expect(app.getText(/^Imported\s· /).first()).toBeVisible();
 	await page.context().setOffline(true);
 	await page.getByRole("radio", { name: "Imported" }).click();
-	await expect(app.getText(/^Grabbed · /)).toHaveCount(0);
-	await expect(app.getText(/^Imported · /).first()).toBeVisible();
+	await expect(app.getText(/^Grabbed\s· /)).toHaveCount(0);
+	await expect(app.getText(/^Imported\s· /).first()).toBeVisible();
 });

@@ -12,7 +12,7 @@ test.describe("the Seeding view", () => {
 
 	test("a row shows its tracker, size, seed time, ratio and what is left", async ({ page }) => {
 		await expect(getSeedingRow(page, "Meridian")).toHaveText(
-			/Meridian.*0\.41openreel\.example · 58\.4 GB · 1 d 4 h1 d 20 h to go/,
+			/Meridian.*0\.41openreel\.example\s· 58\.4\sGB\s· 1\sd 4\sh1\sd 20\sh to go/,
 		);
 	});
 

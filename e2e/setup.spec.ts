@@ -77,7 +77,7 @@ test.describe("Add the rest of your stack", () => {
 		stack,
 	}) => {
 		await app.getButton("Connect 4 services").click();
-		await app.getText(/qbittorrent · User admin/).waitFor();
+		await app.getText(/qbittorrent\s· User admin/).waitFor();
 		await app.getButton("Add login, qBittorrent").click();
 		await fillField(page, "Password", stack.getSecrets("qbittorrent").password);
 		await app.getButton("Connect 1 service").click();

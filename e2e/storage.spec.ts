@@ -158,7 +158,7 @@ test("deleting a season shows its outcome and the measured gain", async ({ app, 
 	await confirmCleanup(app);
 
 	await expect(app.getText(/\d+ files deleted.*Unmonitored/)).toBeVisible();
-	await expect(app.getText(/^\+[\d.]+ GB$/)).toBeVisible();
+	await expect(app.getText(/^\+[\d.]+\sGB$/)).toBeVisible();
 });
 
 test("deleting a title with its torrent takes it off the list", async ({ app, page, stack }) => {

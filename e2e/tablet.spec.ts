@@ -1,7 +1,10 @@
 import { expect, test } from "./support/fixtures";
-import { getQueueRow } from "./support/queue-driver";
+import { getQueueRow, openView } from "./support/queue-driver";
 
-test.use({ viewport: { width: 1180, height: 820 } });
+const LANDSCAPE = { width: 1180, height: 820 };
+const PORTRAIT = { width: 820, height: 1180 };
+
+test.use({ viewport: LANDSCAPE });
 
 test.describe("Instances", () => {
 	test.beforeEach(async ({ app }) => {
@@ -24,7 +27,7 @@ test.describe("Instances", () => {
 		await app.getButton("Back").last().click();
 
 		await expect(page).toHaveURL(/\/instances$/);
-		await expect(app.getText("Choose an instance")).toBeVisible();
+		await expect(app.getText("No instance is open")).toBeVisible();
 	});
 
 	test("the list's Back leaves the list and its detail", async ({ app, page }) => {
@@ -102,4 +105,44 @@ test("a list keeps its filter while another section covers it", async ({ app, pa
 	await app.getButton("Back").click();
 
 	await expect(page.getByRole("tab", { name: "Approved", selected: true })).toBeVisible();
+});
+
+test.describe("rotating the tablet", () => {
+	test("keeps the view and the filter of Queue", async ({ app, page }) => {
+		await app.connect("qbittorrent");
+		await app.navigate("/queue");
+		await openView(page, "Problems");
+		await app.getButton("Filter by name").click();
+		await page.getByRole("searchbox").fill("Whiteout");
+
+		await page.setViewportSize(PORTRAIT);
+
+		await expect(app.getText("No download is open")).toBeHidden();
+		await expect(page.getByRole("tab", { name: "Problems 1", selected: true })).toBeVisible();
+		await expect(page.getByRole("searchbox")).toHaveValue("Whiteout");
+	});
+
+	test("keeps the selection of Queue", async ({ app, page }) => {
+		await page.setViewportSize(PORTRAIT);
+		await app.connect("qbittorrent");
+		await app.navigate("/queue");
+		await app.getButton("Select downloads").click();
+		await getQueueRow(page, "debian").click();
+
+		await page.setViewportSize(LANDSCAPE);
+
+		await expect(app.getText("No download is open")).toBeVisible();
+		await expect(getQueueRow(page, "debian").getByRole("checkbox")).toBeChecked();
+	});
+
+	test("keeps the filter of Requests", async ({ app, page }) => {
+		await app.connect("seerr");
+		await app.navigate("/requests");
+		await page.getByRole("tab", { name: "Approved" }).click();
+
+		await page.setViewportSize(PORTRAIT);
+
+		await expect(app.getText("No request is open")).toBeHidden();
+		await expect(page.getByRole("tab", { name: "Approved", selected: true })).toBeVisible();
+	});
 });

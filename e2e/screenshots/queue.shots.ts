@@ -2,7 +2,13 @@ import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
-import { getQueueRow, openRowMenu, openView, swipeRow } from "../support/queue-driver";
+import {
+	getQueueRow,
+	openProblemSheet,
+	openRowMenu,
+	openView,
+	swipeRow,
+} from "../support/queue-driver";
 
 const MANAGERS = ["sonarr", "radarr", "radarr4k", "lidarr", "listenarr"] as const;
 
@@ -11,7 +17,7 @@ test("queue and its row actions", async ({ app, page }) => {
 	await app.navigate("/queue");
 	await expect(getQueueRow(page, "Ocean of Glass")).toContainText("Downloading");
 
-	await getQueueRow(page, "Salt & Ember").click();
+	await openProblemSheet(page, "Salt & Ember");
 	await captureScreen(page, "queue-problem");
 	await page.keyboard.press("Escape");
 
@@ -41,6 +47,12 @@ test("queue and its row actions", async ({ app, page }) => {
 	await captureScreen(page, "queue-done");
 	await page.getByRole("searchbox").fill("no such download");
 	await captureScreen(page, "queue-no-match");
+
+	await app.getButton("Clear filters").click();
+	await openView(page, "Active");
+	await getQueueRow(page, "Night Signal").click();
+	await expect(app.getButton(/^Release name/)).toBeAttached();
+	await captureScreen(page, "queue-detail");
 });
 
 test("queue states", async ({ app, page, stack }) => {
@@ -84,7 +96,7 @@ test("queue with long names and a paused stack", async ({ app, page, stack }) =>
 	await app.getButton("Pause all").click();
 	await expect(app.getButton("Resume all")).toBeVisible();
 	await captureScreen(page, "queue-paused");
-	await getQueueRow(page, "A Brief").click();
+	await openProblemSheet(page, "A Brief");
 	await captureScreen(page, "queue-problem-failed");
 });
 
@@ -107,7 +119,7 @@ test("manual import", async ({ app, page, stack }) => {
 	});
 	await app.connect("sonarr", "qbittorrent", "sabnzbd");
 	await app.navigate("/queue");
-	await getQueueRow(page, "Overpass").click();
+	await openProblemSheet(page, "Overpass");
 	await app.getButton("Review and import").click();
 	await expect(app.getText("Not matched")).toBeVisible();
 	await captureScreen(page, "manual-import");

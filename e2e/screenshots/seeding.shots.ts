@@ -3,7 +3,7 @@ import type { FakeSabnzbd } from "../../dev/fake-servers/sabnzbd/server";
 import { getFakeDownload } from "../../dev/testing/fake-downloads";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
-import { getQueueRow, getSeedingRow, openRowMenu, openView } from "../support/queue-driver";
+import { getSeedingRow, openProblemSheet, openRowMenu, openView } from "../support/queue-driver";
 
 test("seeding view", async ({ app, page }) => {
 	const { qbittorrent } = await app.connect("qbittorrent");
@@ -82,7 +82,7 @@ test("seeding on Queue", async ({ app, page, stack }) => {
 	await captureScreen(page, "queue-seeding");
 	await openView(page, "Problems");
 	await captureScreen(page, "queue-problems");
-	await getQueueRow(page, "locked-archive").click();
+	await openProblemSheet(page, "locked-archive");
 	await captureScreen(page, "queue-problem-encrypted");
 	await page.keyboard.press("Escape");
 	await app.getButton("Add a download").click();

@@ -7,7 +7,7 @@ test("welcome, more and appearance", async ({ app, page }) => {
 	await captureScreen(page, "welcome");
 
 	await app.connect("sonarr");
-	await page.getByRole("tab", { name: "More" }).click();
+	await app.navigate("/more");
 	await captureScreen(page, "more");
 
 	await app.getButton("Appearance").click();

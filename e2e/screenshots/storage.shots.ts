@@ -58,7 +58,7 @@ test("storage cleanup", async ({ app, page, stack }) => {
 	await expect(app.getText("Working on it")).toBeVisible();
 	await captureScreen(page, "storage-running");
 	stack.setFault("radarr", null);
-	await expect(app.getText(/^\+[\d.]+ GB$/)).toBeVisible({ timeout: 30_000 });
+	await expect(app.getText(/^\+[\d.]+\sGB$/)).toBeVisible({ timeout: 30_000 });
 	await captureScreen(page, "storage-result");
 	await app.getButton("Done").click();
 	await captureScreen(page, "storage-list-empty");

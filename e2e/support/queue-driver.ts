@@ -21,6 +21,12 @@ export async function openRowMenu(page: Page, title: string): Promise<void> {
 		.click();
 }
 
+/** Uses the row's menu, because beside its detail a tap on the row opens the download instead. */
+export async function openProblemSheet(page: Page, title: string): Promise<void> {
+	await openRowMenu(page, title);
+	await page.getByRole("button", { name: "Fix this download" }).click();
+}
+
 /** Drags the row to the left and keeps the pointer down. */
 export async function dragRow(page: Page, title: string): Promise<void> {
 	const row = getQueueRow(page, title);
