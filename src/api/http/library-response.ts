@@ -1,6 +1,6 @@
 import type { TransportResponse } from "~/platform/transport/types";
 import { isObject, type JsonObject } from "./decode";
-import { parseObjects } from "./response";
+import { parseObjects, tryParseJson } from "./response";
 import { ServiceError } from "./service-error";
 
 /** The limit per instance. */
@@ -15,12 +15,12 @@ const BATCH_LENGTH = 500_000;
 /** Captures the array's opening bracket, then the start of its first record, such as `{"title"`. */
 const ARRAY_START = /^(\s*\[)(\s*\{\s*"\w+")/;
 
+/** Null unless `text` is one or more JSON values. One value is tried first, because the brackets copy `text`. */
 function tryParseElements(text: string): unknown[] | null {
-	try {
-		return JSON.parse(`[${text}]`);
-	} catch {
-		return null;
-	}
+	const element = tryParseJson({ text });
+	if (isObject(element)) return [element];
+	const elements = tryParseJson({ text: `[${text}]` });
+	return Array.isArray(elements) ? elements : null;
 }
 
 /**
@@ -32,30 +32,35 @@ class RecordSplitter {
 	/** It starts at a record once `separator` is known, and at the start of the body before. */
 	unparsedText = "";
 	private separator: string | null = null;
-	/** The commas before this index of `unparsedText` have been tried. */
-	private searchIndex = 0;
 
 	/** Returns the records that `chunk` completes. */
 	append(chunk: string): JsonObject[] {
+		if (this.separator !== null) return this.splitChunk(chunk, this.separator);
 		this.unparsedText += chunk;
-		if (this.separator === null) {
-			const [, opening, recordStart] = ARRAY_START.exec(this.unparsedText) ?? [];
-			if (!opening) return [];
-			this.separator = `,${recordStart}`;
-			this.unparsedText = this.unparsedText.slice(opening.length);
-		}
-		const { unparsedText: text, separator } = this;
+		const [, opening, recordStart] = ARRAY_START.exec(this.unparsedText) ?? [];
+		if (!opening) return [];
+		const recordsText = this.unparsedText.slice(opening.length);
+		this.separator = `,${recordStart}`;
+		this.unparsedText = "";
+		return this.splitChunk(recordsText, this.separator);
+	}
+
+	/**
+	 * Searches `chunk` alone, because appending it to `unparsedText` would copy it. A separator that spans
+	 * two chunks is therefore missed, and the records on both of its sides are parsed together.
+	 */
+	private splitChunk(chunk: string, separator: string): JsonObject[] {
 		const elements: unknown[] = [];
 		let startIndex = 0;
-		let endIndex = text.indexOf(separator, this.searchIndex);
-		for (; endIndex >= 0; endIndex = text.indexOf(separator, endIndex + 1)) {
-			const parsed = tryParseElements(text.slice(startIndex, endIndex));
+		let endIndex = chunk.indexOf(separator);
+		for (; endIndex >= 0; endIndex = chunk.indexOf(separator, endIndex + 1)) {
+			const parsed = tryParseElements(this.unparsedText + chunk.slice(startIndex, endIndex));
 			if (!parsed) continue;
 			elements.push(...parsed);
+			this.unparsedText = "";
 			startIndex = endIndex + 1;
 		}
-		this.unparsedText = text.slice(startIndex);
-		this.searchIndex = Math.max(0, this.unparsedText.length - separator.length + 1);
+		this.unparsedText += chunk.slice(startIndex);
 		return elements.filter(isObject);
 	}
 

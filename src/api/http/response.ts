@@ -41,7 +41,7 @@ export function assertSuccess(response: HttpResponse, readErrorMessage?: ErrorMe
 }
 
 /** Returns undefined when the body is not JSON. */
-export function tryParseJson(response: HttpResponse): unknown {
+export function tryParseJson(response: Pick<HttpResponse, "text">): unknown {
 	try {
 		return JSON.parse(response.text);
 	} catch {
