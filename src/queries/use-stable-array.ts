@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { hasSameElements } from "~/models/same-elements";
 
 /**
  * Returns the same array for as long as the elements of `array` keep their identity and order.
@@ -6,10 +7,7 @@ import { useState } from "react";
  */
 export function useStableArray<Element>(array: Element[]): Element[] {
 	const [stableArray, setStableArray] = useState(array);
-	const isUnchanged =
-		array.length === stableArray.length &&
-		array.every((element, index) => Object.is(element, stableArray[index]));
-	if (isUnchanged) return stableArray;
+	if (hasSameElements(array, stableArray)) return stableArray;
 	setStableArray(array);
 	return array;
 }

@@ -1,4 +1,5 @@
 import type { Download, DownloadList } from "~/models/queue/download";
+import { hasSameElements } from "~/models/same-elements";
 
 function hasEqualFields(left: Download, right: Download): boolean {
 	if (left === right) return true;
@@ -20,21 +21,24 @@ export function createListPoller(
 	let runningRead: Promise<DownloadList> | null = null;
 	let nextRead: Promise<DownloadList> | null = null;
 
-	async function readWithStableIdentity(): Promise<DownloadList> {
-		const list = await readList();
+	function shareDownloads(readDownloads: Download[]): Download[] {
+		// A client that maps each record once returns the same objects, which need no comparison by id.
+		if (hasSameElements(readDownloads, previousDownloads)) return previousDownloads;
 		const currentById = new Map<string, Download>();
-		for (const download of list.downloads) {
+		for (const download of readDownloads) {
 			const previous = previousById.get(download.id);
 			const isUnchanged = previous && hasEqualFields(previous, download);
 			currentById.set(download.id, isUnchanged ? previous : download);
 		}
 		previousById = currentById;
 		const downloads = [...currentById.values()];
-		const isListUnchanged =
-			downloads.length === previousDownloads.length &&
-			downloads.every((download, index) => download === previousDownloads[index]);
-		if (!isListUnchanged) previousDownloads = downloads;
-		return { downloads: previousDownloads, transfer: list.transfer };
+		if (!hasSameElements(downloads, previousDownloads)) previousDownloads = downloads;
+		return previousDownloads;
+	}
+
+	async function readWithStableIdentity(): Promise<DownloadList> {
+		const { downloads, transfer } = await readList();
+		return { downloads: shareDownloads(downloads), transfer };
 	}
 
 	return function listDownloads(): Promise<DownloadList> {
@@ -59,7 +63,9 @@ export function memoizeByRecord<ClientRecord extends object>(
 ): (record: ClientRecord) => Download {
 	const downloads = new WeakMap<ClientRecord, Download>();
 	return (record) => {
-		const download = downloads.get(record) ?? mapRecord(record);
+		const mappedDownload = downloads.get(record);
+		if (mappedDownload) return mappedDownload;
+		const download = mapRecord(record);
 		downloads.set(record, download);
 		return download;
 	};

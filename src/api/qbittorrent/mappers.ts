@@ -83,11 +83,12 @@ export function readRatio(value: unknown): number {
 
 /** The announce URL of the working tracker, else of the first. It contains a passkey. */
 export function readAnnounceUrl(torrent: TorrentRecord): string | null {
+	const workingUrl = readOptionalString(torrent.tracker);
+	if (workingUrl !== null) return workingUrl;
 	const encodedUrl = /[?&]tr=([^&]+)/.exec(readString(torrent.magnet_uri))?.[1];
-	const decodedUrl = encodedUrl?.replace(/%([0-7][0-9a-f])/gi, (sequence) =>
-		decodeURIComponent(sequence),
+	return (
+		encodedUrl?.replace(/%([0-7][0-9a-f])/gi, (sequence) => decodeURIComponent(sequence)) ?? null
 	);
-	return readOptionalString(torrent.tracker) ?? decodedUrl ?? null;
 }
 
 export function isRunning(torrent: TorrentRecord): boolean {

@@ -23,8 +23,8 @@ export function createDeltaReader(instanceId: string, api: QbittorrentApi): Delt
 
 	/** Only the log says why a torrent is in the error state. It is read once for each new error. */
 	async function attachLoggedErrors(): Promise<void> {
-		const failed = [...torrents].filter(
-			([, { state, loggedError }]) => state === "error" && loggedError === undefined,
+		const failed = [...torrents.values()].filter(
+			({ state, loggedError }) => state === "error" && loggedError === undefined,
 		);
 		if (failed.length === 0) return;
 		const entries = await api
@@ -32,9 +32,10 @@ export function createDeltaReader(instanceId: string, api: QbittorrentApi): Delt
 			.then(parseObjects<LogEntryWire>)
 			.catch(() => []);
 		const messages = entries.map((entry) => readString(entry.message)).reverse();
-		for (const [hash, torrent] of failed) {
+		for (const torrent of failed) {
 			const message = messages.find((text) => text.includes(`"${torrent.name}"`)) ?? "";
-			torrents.set(hash, { ...torrent, loggedError: message.replace(/^.*Reason: "(.*)"$/s, "$1") });
+			const loggedError = message.replace(/^.*Reason: "(.*)"$/s, "$1");
+			torrents.set(readString(torrent.hash), { ...torrent, loggedError });
 		}
 	}
 
