@@ -26,11 +26,15 @@ import type {
 
 export const MAX_TITLE_HISTORY_COUNT = 200;
 
+/** With it, the manager need not embed a title in each record. A deleted title is absent from the result. */
+export type TitleResolver = (titleIds: number[]) => Promise<ReadonlyMap<number, TitleReference>>;
+
 export type HistoryRequest = {
 	/** From 1. */
 	page: number;
 	pageSize: number;
 	events: readonly HistoryEvent[];
+	resolveTitles?: TitleResolver;
 };
 
 export interface LookupOperations {
@@ -44,8 +48,7 @@ export interface LookupOperations {
 export type QueueRequest = {
 	/** Limits the result to the items of one title. */
 	titleId?: number;
-	/** With it, the manager need not embed a title in each record. A deleted title is absent from the result. */
-	resolveTitles?(titleIds: number[]): Promise<ReadonlyMap<number, TitleReference>>;
+	resolveTitles?: TitleResolver;
 };
 
 export interface QueueOperations {

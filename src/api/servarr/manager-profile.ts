@@ -5,8 +5,9 @@ import type { Title, TitleDetail, TitleScope } from "~/models/library/title";
 import type { HistoryEvent } from "~/models/queue/history";
 import { type CoveredPart, type TitleReference, toTitleReference } from "~/models/queue/queue-item";
 import type { BacklogReaders } from "../capabilities/backlog-operations";
+import type { TitleResolver } from "../capabilities/library-manager";
 import type { FileOperations } from "../capabilities/title-operations";
-import { type JsonObject, readObject, type Unverified } from "../http/decode";
+import { type JsonObject, readNumber, readObject, type Unverified } from "../http/decode";
 import type { RequestParameters } from "../http/encode";
 import type { InstantRange } from "../managers/calendar";
 import type { Command } from "./commands";
@@ -86,6 +87,29 @@ export function readTitleReference(
 ): TitleReference | null {
 	const title = profile.titles.mapTitle("", readObject(record[profile.resource]));
 	return title.remoteId > 0 ? toTitleReference(title) : null;
+}
+
+export type TitleReader = (record: JsonObject) => TitleReference | null;
+
+/** Reads the titles of `records` from `resolveTitles`, or without it from the title that each one embeds. */
+export async function createTitleReader(
+	profile: ManagerProfile,
+	records: JsonObject[],
+	resolveTitles: TitleResolver | undefined,
+): Promise<TitleReader> {
+	if (!resolveTitles) return (record) => readTitleReference(profile, record);
+	const readTitleId = (record: JsonObject) => readNumber(record[`${profile.resource}Id`]);
+	const titleIds = [...new Set(records.map(readTitleId))].filter((titleId) => titleId > 0);
+	const titles = await resolveTitles(titleIds);
+	return (record) => titles.get(readTitleId(record)) ?? null;
+}
+
+/** The query parameters that embed each record's part, and its title unless `resolveTitles` supplies that. */
+export function getEmbedFlags(
+	{ records }: ManagerProfile,
+	resolveTitles?: TitleResolver,
+): RequestParameters {
+	return { ...records.partEmbedFlags, ...(!resolveTitles && records.titleEmbedFlags) };
 }
 
 export const GRAB_AND_FAILURE_TYPES: ManagerProfile["records"]["historyTypes"] = [

@@ -12,7 +12,7 @@ import { TIMEOUT_MS } from "../http/timeouts";
 import { readBack } from "../read-back";
 import type { ServarrApi } from "./api";
 import { runCommand } from "./commands";
-import { type ManagerProfile, readTitleReference } from "./manager-profile";
+import { createTitleReader, getEmbedFlags, type ManagerProfile } from "./manager-profile";
 import { requestPage } from "./paging";
 import { groupQueueRows } from "./queue-item";
 import type {
@@ -28,11 +28,12 @@ const REFRESH_COMMAND = { name: "RefreshMonitoredDownloads" };
 
 async function listQueueRows(
 	api: ServarrApi,
-	{ resource, records }: ManagerProfile,
+	profile: ManagerProfile,
 	{ titleId, resolveTitles }: QueueRequest,
 	signal?: AbortSignal,
 ): Promise<JsonObject[]> {
-	const embedFlags = { ...records.partEmbedFlags, ...(!resolveTitles && records.titleEmbedFlags) };
+	const { resource, records } = profile;
+	const embedFlags = getEmbedFlags(profile, resolveTitles);
 	if (titleId !== undefined) {
 		const query = { ...embedFlags, [`${resource}Id`]: titleId };
 		return api.requestObjects("/queue/details", { query, signal });
@@ -98,12 +99,8 @@ export function createQueueOperations(api: ServarrApi, profile: ManagerProfile):
 		request: QueueRequest = {},
 	): Promise<QueueItem[]> {
 		const rows = await listQueueRows(api, profile, request, signal);
-		const readTitleId = (row: JsonObject) => readNumber(row[`${profile.resource}Id`]);
-		const titleIds = [...new Set(rows.map(readTitleId))].filter((titleId) => titleId > 0);
-		const titles = await request.resolveTitles?.(titleIds);
-		return groupQueueRows(api.instanceId, profile, rows, (row) =>
-			titles ? (titles.get(readTitleId(row)) ?? null) : readTitleReference(profile, row),
-		);
+		const readTitle = await createTitleReader(profile, rows, request.resolveTitles);
+		return groupQueueRows(api.instanceId, profile, rows, readTitle);
 	}
 
 	async function findCurrentItem({

@@ -16,6 +16,20 @@ test.each([
 	expect((await client.listTitleHistory(id))[0]?.part?.title).toBe(items[0]?.name);
 });
 
+test("the history takes its titles from resolveTitles instead of embedding them", async () => {
+	const { client } = connectManager(fakes, "radarr");
+	const resolveTitles = async (titleIds: number[]) =>
+		new Map(
+			titleIds.map((titleId) => [
+				titleId,
+				{ titleId, kind: "movie", title: "Saved title", poster: null } as const,
+			]),
+		);
+	const { items } = await client.listHistory({ ...FIRST_PAGE, resolveTitles });
+	expect(items[0]?.title?.title).toBe("Saved title");
+	expect(JSON.stringify(fakes.stack.listRequests("radarr"))).not.toContain("includeMovie");
+});
+
 test("the history uses the version of the last status check", async () => {
 	const { client } = connectManager(fakes, "sonarr");
 	await client.getStatus();

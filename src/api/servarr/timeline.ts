@@ -4,8 +4,10 @@ import {
 	type HistoryRequest,
 	MAX_TITLE_HISTORY_COUNT,
 	type TimelineOperations,
+	type TitleResolver,
 } from "../capabilities/library-manager";
 import {
+	type JsonObject,
 	readNumber,
 	readObject,
 	readOptionalString,
@@ -14,7 +16,12 @@ import {
 } from "../http/decode";
 import { widenRange } from "../managers/calendar";
 import type { ServarrApi } from "./api";
-import { type ManagerProfile, readTitleReference } from "./manager-profile";
+import {
+	createTitleReader,
+	getEmbedFlags,
+	type ManagerProfile,
+	type TitleReader,
+} from "./manager-profile";
 import { requestPage } from "./paging";
 import { readQualityName } from "./release";
 import type { HistoryRecordWire } from "./wire/common";
@@ -24,10 +31,13 @@ export function createTimelineOperations(
 	profile: ManagerProfile,
 ): TimelineOperations {
 	const { resource, records, calendar } = profile;
-	const embedFlags = { ...records.titleEmbedFlags, ...records.partEmbedFlags };
+	const embedFlags = getEmbedFlags(profile);
 
 	/** Drops renames, deletions and other events that the app does not show. */
-	function mapHistoryRecords(raw: Unverified<HistoryRecordWire>): HistoryRecord[] {
+	function mapHistoryRecord(
+		raw: Unverified<HistoryRecordWire>,
+		readTitle: TitleReader,
+	): HistoryRecord[] {
 		const event = records.historyTypes.find(({ name }) => name === raw.eventType)?.event;
 		const occurredAt = readString(raw.date);
 		if (!event || Number.isNaN(Date.parse(occurredAt))) return [];
@@ -39,7 +49,7 @@ export function createTimelineOperations(
 				occurredAt,
 				downloadId: readOptionalString(raw.downloadId),
 				releaseName: readString(raw.sourceTitle),
-				title: readTitleReference(profile, raw),
+				title: readTitle(raw),
 				part: records.readPart(raw),
 				quality: readQualityName(raw.quality),
 				message:
@@ -50,8 +60,16 @@ export function createTimelineOperations(
 		];
 	}
 
+	async function mapHistory(
+		resources: JsonObject[],
+		resolveTitles?: TitleResolver,
+	): Promise<HistoryRecord[]> {
+		const readTitle = await createTitleReader(profile, resources, resolveTitles);
+		return resources.flatMap((raw) => mapHistoryRecord(raw, readTitle));
+	}
+
 	async function listHistory(
-		{ page, pageSize, events, titleId }: HistoryRequest & { titleId?: number },
+		{ page, pageSize, events, titleId, resolveTitles }: HistoryRequest & { titleId?: number },
 		signal?: AbortSignal,
 	): Promise<Page<HistoryRecord>> {
 		const eventType = records.historyTypes
@@ -61,7 +79,7 @@ export function createTimelineOperations(
 		// A version before `historyFilterVersion` answers a repeated `eventType` with 500, or reads only its first value.
 		const canFilter = await api.hasMinimumVersion(records.historyFilterVersion, signal);
 		const query = {
-			...embedFlags,
+			...getEmbedFlags(profile, resolveTitles),
 			...(canFilter && { eventType, [`${resource}Ids`]: titleId }),
 			page,
 			pageSize,
@@ -70,7 +88,7 @@ export function createTimelineOperations(
 		};
 		const { items, hasMore } = await requestPage(api, "/history", query, signal);
 		return {
-			items: items.flatMap(mapHistoryRecords).filter(({ event }) => events.includes(event)),
+			items: (await mapHistory(items, resolveTitles)).filter(({ event }) => events.includes(event)),
 			hasMore,
 		};
 	}
@@ -86,7 +104,7 @@ export function createTimelineOperations(
 			sortDirection: "descending",
 		};
 		const query = { ...embedFlags, ...paging, episodeId };
-		return (await requestPage(api, "/history", query, signal)).items.flatMap(mapHistoryRecords);
+		return mapHistory((await requestPage(api, "/history", query, signal)).items);
 	}
 
 	return {
@@ -106,7 +124,7 @@ export function createTimelineOperations(
 			// This route is unpaged and embeds no episode or album, whatever the flags say.
 			const query = { ...embedFlags, [`${resource}Id`]: titleId };
 			const resources = await api.requestObjects(`/history/${resource}`, { query, signal });
-			return resources.flatMap(mapHistoryRecords);
+			return mapHistory(resources);
 		},
 	};
 }

@@ -1,11 +1,9 @@
 import { type QueryKey, replaceEqualDeep } from "@tanstack/react-query";
-import type { QueueRequest } from "~/api/capabilities/library-manager";
 import type { DownloadList } from "~/models/queue/download";
-import { toTitleReference } from "~/models/queue/queue-item";
 import { getItemKey, type ManagedItem } from "~/models/queue/queue-row";
+import { hasSameElements } from "~/models/same-elements";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
-import { patchTitles } from "~/queries/library/title-patches";
-import { getTitlesQuery } from "~/queries/library/titles";
+import { createTitleResolver } from "~/queries/library/title-resolver";
 import { createQueryKey } from "~/queries/query-keys";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { prunePauseAllRecord } from "~/state/pause-all";
@@ -51,24 +49,7 @@ export function getDownloadsQuery(
 function shareItems(previous: ManagedItem[] | undefined, current: ManagedItem[]): ManagedItem[] {
 	const previousByKey = new Map(previous?.map((item) => [getItemKey(item), item]));
 	const items = current.map((item) => replaceEqualDeep(previousByKey.get(getItemKey(item)), item));
-	const isUnchanged =
-		previous?.length === items.length && items.every((item, index) => item === previous[index]);
-	return isUnchanged ? previous : items;
-}
-
-/** Takes titles from the saved library, and reads those that it lacks. Undefined without a saved library. */
-function createTitleResolver(
-	runtime: AppRuntime,
-	instanceId: string,
-): QueueRequest["resolveTitles"] {
-	const library = runtime.queryClient.getQueryData(getTitlesQuery(runtime, instanceId).queryKey);
-	if (!library) return undefined;
-	return async (titleIds) => {
-		const unknownIds = new Set(titleIds);
-		const savedTitles = library.filter(({ remoteId }) => unknownIds.delete(remoteId));
-		const titles = [...savedTitles, ...(await patchTitles(runtime, instanceId, [...unknownIds]))];
-		return new Map(titles.map((title) => [title.remoteId, toTitleReference(title)]));
-	};
+	return previous && hasSameElements(items, previous) ? previous : items;
 }
 
 /** Reads the manager without the cache. `titleId` limits the result to one title. */

@@ -9,6 +9,7 @@ import {
 } from "~/models/queue/history-merge";
 import type { TitleReference } from "~/models/queue/queue-item";
 import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/instance-query";
+import { createTitleResolver } from "~/queries/library/title-resolver";
 import { type InstanceLoadState, useInstanceQueries } from "~/queries/use-instance-queries";
 import type { AppRuntime } from "~/runtime/app-runtime";
 
@@ -24,7 +25,12 @@ function getRecentImportsQuery(
 		key: ["recentImports"],
 		fetchData: async (signal) =>
 			(await getClient(runtime, instanceId, "library")).listHistory(
-				{ page: 1, pageSize: RECORD_COUNT, events: ["imported"] },
+				{
+					page: 1,
+					pageSize: RECORD_COUNT,
+					events: ["imported"],
+					resolveTitles: createTitleResolver(runtime, instanceId),
+				},
 				signal,
 			),
 		isPersisted: true,
