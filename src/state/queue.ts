@@ -42,7 +42,7 @@ export const trackerRulesAtom = createStoredAtom<TrackerRules>({
 	isCopied: true,
 });
 
-type SpeedSample = { time: number; speedBps: number };
+export type SpeedSample = { time: number; speedBps: number };
 
 /**
  * Recent samples of the total speed, oldest first. The key is the joined ids of the summed

@@ -1,24 +1,14 @@
 import { useAtomValue } from "jotai";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { SERVICES } from "~/api/registry";
 import type { Instance } from "~/models/instances/instance";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { createRowSorter, type QueueSort, type SeedingSort } from "~/models/queue/queue-sort";
 import { MANAGER_POLL_INTERVAL_MS, QUEUE_POLL_INTERVAL_MS } from "~/queries/queue/queue";
 import type { InstanceLoadState } from "~/queries/use-instance-queries";
-import { useIsVisible } from "~/queries/use-is-visible";
+import { useFocusTime } from "~/queries/use-is-visible";
 import { trackerRulesAtom } from "~/state/queue";
 import { useRefresh } from "../screen/use-refresh";
-
-/** The `Date.now()` value at which the screen last became visible. */
-function useFocusTime(): number {
-	const [focusedAt, setFocusedAt] = useState(Date.now);
-	const isVisible = useIsVisible();
-	useEffect(() => {
-		if (isVisible) setFocusedAt(Date.now());
-	}, [isVisible]);
-	return focusedAt;
-}
 
 function getPollIntervalMs({ type }: Instance): number {
 	return SERVICES[type].capability === "library"

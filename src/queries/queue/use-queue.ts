@@ -15,6 +15,7 @@ import {
 	isAnyInstancePending,
 	useInstanceQueries,
 } from "~/queries/use-instance-queries";
+import { useFocusTime } from "~/queries/use-is-visible";
 import { useStableArray } from "~/queries/use-stable-array";
 import type { AppRuntime } from "~/runtime/app-runtime";
 import { isConnectedAtom } from "~/state/instance-checks";
@@ -25,6 +26,7 @@ import {
 	MANAGER_POLL_INTERVAL_MS,
 	QUEUE_POLL_INTERVAL_MS,
 } from "./queue";
+import { useStableQueue } from "./use-stable-queue";
 
 export type Queue = {
 	/** Unsorted. A row keeps its identity until it changes. */
@@ -116,7 +118,7 @@ export function useQueue({
 		({ instance }) => !instanceId || instance.id === instanceId,
 	);
 	const staleIds = useStaleIds(states);
-	return {
+	const queue = {
 		rows,
 		clients: clients.filter((client) => !instanceId || client.instanceId === instanceId),
 		states,
@@ -124,4 +126,5 @@ export function useQueue({
 		isLoading: rows.length === 0 && isAnyInstancePending(states),
 		refetch: () => Promise.all([downloads.refetch(), queueItems.refetch()]),
 	};
+	return useStableQueue(queue, useFocusTime());
 }
