@@ -1,6 +1,7 @@
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWriteDisabledReasonGetter } from "~/hooks/use-write-disabled-reason";
+import { joinNames } from "~/i18n/join-names";
 import type { Instance } from "~/models/instances/instance";
 import { ChoiceRow } from "~/primitives/choice-row";
 import { CloudIcon } from "~/primitives/icons";
@@ -18,7 +19,7 @@ type WebhookRemovalSheetProps = Omit<ComponentProps<typeof ConfirmSheet>, "onCon
 	onConfirm(webhookInstanceIds: string[]): void;
 };
 
-const joinNames = (instances: Instance[]) => instances.map(({ name }) => name).join(", ");
+const joinInstanceNames = (instances: Instance[]) => joinNames(instances.map(({ name }) => name));
 
 /** A confirmation that also removes the account's webhooks from `instances`, unless the user opts out. */
 export function WebhookRemovalSheet({
@@ -50,7 +51,7 @@ export function WebhookRemovalSheet({
 						aria-label={label}
 						subtitle={
 							isRemovalSelected
-								? t("notifications.removal.selected", { names: joinNames(reachable) })
+								? t("notifications.removal.selected", { names: joinInstanceNames(reachable) })
 								: keptNote
 						}
 						isSelected={isRemovalSelected}
@@ -61,7 +62,9 @@ export function WebhookRemovalSheet({
 			{unreachable.length > 0 && (
 				<Notice
 					tone="warning"
-					message={t("notifications.removal.unreachable", { names: joinNames(unreachable) })}
+					message={t("notifications.removal.unreachable", {
+						names: joinInstanceNames(unreachable),
+					})}
 				/>
 			)}
 		</ConfirmSheet>

@@ -6,6 +6,9 @@ import { Badge } from "~/primitives/badge";
 import { Text } from "~/primitives/text";
 import type { Account } from "~/state/account";
 
+/** An address has no spaces at which it could wrap. */
+const MAX_EMAIL_FONT_SCALE = 1.5;
+
 export function ProfileHeader({ account }: { account: Account }) {
 	const { t } = useTranslation();
 	const [initial = ""] = account.email;
@@ -16,7 +19,13 @@ export function ProfileHeader({ account }: { account: Account }) {
 					{initial.toUpperCase()}
 				</Text>
 			</View>
-			<Text variant="section" align="center" selectable style={styles.email}>
+			<Text
+				variant="section"
+				align="center"
+				selectable
+				maxFontSizeMultiplier={MAX_EMAIL_FONT_SCALE}
+				style={styles.email}
+			>
 				{account.email}
 			</Text>
 			<View style={styles.labels}>
@@ -24,7 +33,7 @@ export function ProfileHeader({ account }: { account: Account }) {
 					label={t(account.isPro ? "account.profile.pro" : "account.profile.free")}
 					tone={account.isPro ? "success" : "neutral"}
 				/>
-				<Text color="secondary">
+				<Text color="secondary" align="center">
 					{t("account.profile.since", { date: formatLongDate(account.createdAt) })}
 				</Text>
 			</View>

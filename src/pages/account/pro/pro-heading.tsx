@@ -5,9 +5,11 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "~/primitives/icon";
 import { ProIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 
 export function ProHeading({ subtitle, trailing }: { subtitle: string; trailing?: ReactNode }) {
 	const { t } = useTranslation();
+	const hasLargeText = useHasLargeText();
 	return (
 		<View style={styles.heading}>
 			<View style={styles.iconTile}>
@@ -20,8 +22,9 @@ export function ProHeading({ subtitle, trailing }: { subtitle: string; trailing?
 				<Text variant="caption" color="secondary">
 					{subtitle}
 				</Text>
+				{hasLargeText && trailing}
 			</View>
-			{trailing}
+			{!hasLargeText && trailing}
 		</View>
 	);
 }
@@ -36,5 +39,5 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: 13,
 		backgroundColor: theme.colors.warningSurface,
 	},
-	text: { flex: 1 },
+	text: { flex: 1, alignItems: "flex-start" },
 }));
