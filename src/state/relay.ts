@@ -11,13 +11,19 @@ export type KnownWebhook = {
 	 */
 	senderId: string | null;
 	isPresent: boolean;
+	/** The webhook was removed because the instance was disabled. A read that finds it again clears this. */
+	isSuspended?: boolean;
 };
 
 /** The result of the last read of each instance's webhook, by instance id. */
 export const knownWebhooksAtom = createStoredAtom<Record<string, KnownWebhook>>({
 	key: "knownWebhooks",
 	schema: createRecordSchema(
-		object({ senderId: string().defined().nullable(), isPresent: boolean().required() }),
+		object({
+			senderId: string().defined().nullable(),
+			isPresent: boolean().required(),
+			isSuspended: boolean(),
+		}),
 	),
 	defaultValue: {},
 	inventoryId: "seen_events",
@@ -31,6 +37,15 @@ export function recordWebhook(store: Store, instanceId: string, senderId: string
 	const webhook = { senderId: senderId ?? known?.senderId ?? null, isPresent: senderId !== null };
 	if (known?.senderId === webhook.senderId && known.isPresent === webhook.isPresent) return;
 	store.set(knownWebhooksAtom, (webhooks) => ({ ...webhooks, [instanceId]: webhook }));
+}
+
+export function markWebhookSuspended(store: Store, instanceId: string): void {
+	const known = store.get(knownWebhooksAtom)[instanceId];
+	if (!known) return;
+	store.set(knownWebhooksAtom, (webhooks) => ({
+		...webhooks,
+		[instanceId]: { ...known, isSuspended: true },
+	}));
 }
 
 export function removeKnownWebhook(store: Store, instanceId: string): void {

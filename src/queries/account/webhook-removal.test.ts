@@ -8,6 +8,7 @@ import type { FakeSonarr } from "../../../dev/fake-servers/sonarr/server";
 import { setUpAccountStack } from "../../../dev/testing/account-stack";
 import { deleteAccountWrite } from "./account-writes";
 import { createBillingService } from "./billing";
+import { removeWebhook } from "./webhooks";
 
 const servers = setUpAccountStack();
 let runtime: AppRuntime;
@@ -61,5 +62,40 @@ describe.each([
 		expect((await send()).outcome).toBe("rejected");
 
 		expect(isDone()).toBe(false);
+	});
+});
+
+describe("switching the instance on again", () => {
+	const switchOff = (removesWebhook: boolean) =>
+		runWrite(runtime, setInstanceEnabledWrite, { id, enabled: false, removesWebhook });
+	const switchOn = () => runWrite(runtime, setInstanceEnabledWrite, { id, enabled: true });
+
+	test("restores the webhook that switching off removed", async () => {
+		await switchOff(true);
+
+		await switchOn();
+
+		expect(listWebhooks()).toHaveLength(1);
+	});
+
+	test("does not restore a webhook that the user removed separately", async () => {
+		await switchOff(true);
+		await switchOn();
+		await removeWebhook(runtime, id);
+		await switchOff(false);
+
+		await switchOn();
+
+		expect(listWebhooks()).toEqual([]);
+	});
+
+	test("happens although the webhook cannot be restored", async () => {
+		await switchOff(true);
+		servers.stack.setFault("sonarr", { type: "status", status: 500, match: "/notification" });
+
+		const { failures } = await switchOn();
+
+		expect(failures).toHaveLength(1);
+		expect(findInstance(runtime.store, id)?.enabled).toBe(true);
 	});
 });

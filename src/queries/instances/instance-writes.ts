@@ -1,11 +1,16 @@
 import { t } from "~/i18n";
 import type { Instance } from "~/models/instances/instance";
 import { createUniqueName } from "~/models/instances/instance-name";
-import { createWebhookRemovalStep } from "~/queries/account/webhook-writes";
+import {
+	createWebhookInstallStep,
+	createWebhookRemovalStep,
+} from "~/queries/account/webhook-writes";
 import { createWrite } from "~/queries/create-write";
 import type { WriteStep } from "~/queries/write-steps";
 import type { AppRuntime } from "~/runtime/app-runtime";
+import { accountAtom } from "~/state/account";
 import { findInstance, instancesAtom } from "~/state/instances";
+import { knownWebhooksAtom, markWebhookSuspended } from "~/state/relay";
 import {
 	addInstance,
 	deleteInstance,
@@ -93,14 +98,26 @@ export const deleteInstanceWrite = createWrite<InstanceRemoval>({
 	describeProgress: () => t("notifications.removal.notDeleted"),
 });
 
+/** Installs the webhook that disabling the instance removed. */
+function listWebhookRestoreSteps(runtime: AppRuntime, instanceId: string): WriteStep[] {
+	const { store } = runtime;
+	const isSuspended = store.get(knownWebhooksAtom)[instanceId]?.isSuspended;
+	return isSuspended && store.get(accountAtom)?.isPro
+		? [createWebhookInstallStep(runtime, instanceId)]
+		: [];
+}
+
 export const setInstanceEnabledWrite = createWrite<InstanceRemoval & Pick<Instance, "enabled">>({
 	name: "instances.setEnabled",
 	stopsAtFailure: true,
 	getSteps: (runtime, change) => [
 		...listWebhookSteps(runtime, change),
-		createInstanceStep(change.id, async () =>
-			setInstanceEnabled(runtime, change.id, change.enabled),
-		),
+		createInstanceStep(change.id, async () => {
+			if (change.removesWebhook) markWebhookSuspended(runtime.store, change.id);
+			setInstanceEnabled(runtime, change.id, change.enabled);
+		}),
+		...(change.enabled ? listWebhookRestoreSteps(runtime, change.id) : []),
 	],
-	describeProgress: () => t("notifications.removal.notSwitchedOff"),
+	describeProgress: (_confirmedCount, _itemCount, { enabled }) =>
+		t(`notifications.removal.${enabled ? "notRestored" : "notSwitchedOff"}`),
 });
