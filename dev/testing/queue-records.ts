@@ -141,6 +141,7 @@ export function createRemovalTarget(
 		settings: null,
 		grabRecordId: 1,
 		crossSeeds: [],
+		linkCandidates: [],
 		...fields,
 	};
 }

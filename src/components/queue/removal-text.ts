@@ -2,6 +2,7 @@ import { t } from "~/i18n";
 import { formatBytes, formatReleaseName } from "~/i18n/format";
 import { groupBy } from "~/models/group-by";
 import { getSaveDirectory } from "~/models/queue/cross-seeds";
+import type { Download } from "~/models/queue/download";
 import type { AffectedTorrent, RemovalPlan } from "~/models/queue/queue-removal";
 import type { RemovalTarget, RowRemoval } from "~/models/queue/row-removal";
 import type { SeedingDebt } from "~/models/queue/seeding-goal";
@@ -88,6 +89,10 @@ function describeUnfinishedFiles(
 	}));
 }
 
+function getTorrentSource({ torrent, instanceId }: Download, getName: NameGetter): string {
+	return torrent?.trackerHost ?? getName(instanceId);
+}
+
 /** `detail` says what happens to the torrents. */
 export function describeAffectedTorrents(
 	torrents: Omit<AffectedTorrent, "isRemoved">[],
@@ -97,12 +102,26 @@ export function describeAffectedTorrents(
 	if (torrents.length === 0) return [];
 	const items = listItems(torrents, ({ download, debt }) => ({
 		name: download.name,
-		detail: debt
-			? describeDebt(debt)
-			: (download.torrent?.trackerHost ?? getName(download.instanceId)),
+		detail: debt ? describeDebt(debt) : getTorrentSource(download, getName),
 	}));
 	const title = t("queue.remove.crossSeeds.title", { count: torrents.length });
 	return [{ kind: "warning", title, detail, items }];
+}
+
+export function describeLinkCandidates(downloads: Download[], getName: NameGetter): Consequence[] {
+	const count = downloads.length;
+	if (count === 0) return [];
+	return [
+		{
+			kind: "warning",
+			title: t("queue.remove.linkCandidates.title", { count }),
+			detail: t("queue.remove.linkCandidates.detail", { count }),
+			items: listItems(downloads, (download) => ({
+				name: download.name,
+				detail: getTorrentSource(download, getName),
+			})),
+		},
+	];
 }
 
 export function describeUncheckedClients(names: string[]): Consequence[] {
@@ -223,6 +242,7 @@ export function describeRemovalPlan(plan: RemovalPlan, getName: NameGetter): Pla
 					getName,
 				),
 			),
+			...describeLinkCandidates(plan.linkCandidates, getName),
 			...describeUncheckedClients(plan.uncheckedClientIds.map(getName)),
 			...describeUnconnectedClients(plan, getName),
 			...describeDebts(plan, isBulk),

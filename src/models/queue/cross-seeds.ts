@@ -64,3 +64,32 @@ export function selectCrossSeeds(
 		return paths.some(isShared) ? { download, sharesAllFiles: paths.every(isShared) } : [];
 	});
 }
+
+/** The name on disk and the size, which also match for a cross-seed through links in another directory. */
+export function createContentKey(path: string, sizeBytes: number): string {
+	return `${sizeBytes}/${path.slice(path.lastIndexOf("/") + 1)}`;
+}
+
+/**
+ * For each of `targets`, the torrents with the same content key at another path. No client reports
+ * whether their files are copies, hard links or symbolic links, and only the last break with the target's.
+ */
+export function findLinkCandidates(
+	targets: Download[],
+	downloads: Download[],
+): Map<Download, Download[]> {
+	const getKey = ({ protocol, contentPath, sizeBytes }: Download) =>
+		protocol === "torrent" && contentPath && sizeBytes > 0
+			? createContentKey(contentPath, sizeBytes)
+			: null;
+	const torrentsByKey = groupBy(downloads, getKey);
+	torrentsByKey.delete(null);
+	return new Map(
+		targets.map((target) => [
+			target,
+			(torrentsByKey.get(getKey(target)) ?? []).filter(
+				({ contentPath }) => contentPath !== target.contentPath,
+			),
+		]),
+	);
+}

@@ -14,6 +14,7 @@ function planChange(change: DataChange, state: Partial<DataChangeState> = {}) {
 		download: DOWNLOAD,
 		clientDownloads: [DOWNLOAD],
 		crossSeeds: CROSS_SEEDS,
+		linkCandidates: [],
 		uncheckedClientIds: [],
 		renamesData: false,
 		shareLimitAction: "stop" as const,
@@ -31,6 +32,12 @@ test.each([
 	["a limit that deletes the data", LOW_LIMIT, { shareLimitAction: "remove_with_data" }, 1],
 ] as const)("the cross-seeds that %s breaks", (_name, change, state, expectedCount) => {
 	expect(planChange(change, state).brokenTorrents).toHaveLength(expectedCount);
+});
+
+test("a move names the torrents that may link to the data", () => {
+	const linkCandidates = [createDownload({ id: "linked" })];
+	const plan = planChange({ type: "move", directory: "/other" }, { linkCandidates });
+	expect(plan.linkCandidates).toEqual(linkCandidates);
 });
 
 test("a limit at which the client deletes the data is a deletion", () => {

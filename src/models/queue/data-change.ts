@@ -16,6 +16,7 @@ export type DataChangeState = {
 	/** All downloads of the same client. */
 	clientDownloads: Download[];
 	crossSeeds: CrossSeed[];
+	linkCandidates: Download[];
 	uncheckedClientIds: string[];
 	renamesData: boolean;
 	shareLimitAction: ShareLimitAction;
@@ -33,6 +34,8 @@ export type DataChangePlan = WritePlan & {
 	/** The tracker's rule that the torrent has not met, when the new limit ends its seeding at once. */
 	debt: SeedingDebt | null;
 	brokenTorrents: { download: Download; debt: SeedingDebt | null }[];
+	/** The torrents that break if their files are symbolic links to those of `download`. */
+	linkCandidates: Download[];
 	/** The torrents whose data is at the new path, and can be overwritten. */
 	overwrittenTorrents: Download[];
 	uncheckedClientIds: string[];
@@ -81,6 +84,7 @@ export function planDataChange(state: DataChangeState, change: DataChange): Data
 	);
 	const debt =
 		isReached && limitAction !== "continue" ? findRuleDebt(download, trackerRules) : null;
+	const linkCandidates = movesOrDeletesData ? state.linkCandidates : [];
 	const uncheckedClientIds = movesOrDeletesData ? state.uncheckedClientIds : [];
 	return {
 		download,
@@ -90,11 +94,13 @@ export function planDataChange(state: DataChangeState, change: DataChange): Data
 		isLimitReached: isReached,
 		debt,
 		brokenTorrents,
+		linkCandidates,
 		overwrittenTorrents,
 		uncheckedClientIds,
 		deletionKeys: [...(deletesData ? [download] : []), ...overwrittenTorrents].map(getDownloadKey),
 		warningKeys: [
 			...brokenTorrents.map((torrent) => `broken/${getDownloadKey(torrent.download)}`),
+			...linkCandidates.map((candidate) => `link/${getDownloadKey(candidate)}`),
 			...uncheckedClientIds.map((instanceId) => `unchecked/${instanceId}`),
 			...(limitAction === "remove" ? ["removal"] : []),
 			...(debt ? ["debt"] : []),

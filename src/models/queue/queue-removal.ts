@@ -43,6 +43,8 @@ export type RemovalPlan = WritePlan & {
 	/** The debts for which targets are skipped. */
 	protectedDebts: SeedingDebt[];
 	affectedTorrents: AffectedTorrent[];
+	/** The torrents that stay, and break if their files are symbolic links to deleted ones. */
+	linkCandidates: Download[];
 	uncheckedClientIds: string[];
 	importerIds: string[];
 	isIndirect?: boolean;
@@ -72,14 +74,16 @@ function listUnique<Entry extends { download: Download }>(entries: Entry[]): Ent
 	return [...new Map(entries.map((entry) => [getDownloadKey(entry.download), entry])).values()];
 }
 
+function listDownloadKeys(targets: RemovalTarget[]): Set<string> {
+	return new Set(targets.flatMap(({ download }) => (download ? getDownloadKey(download) : [])));
+}
+
 function listAffectedTorrents(
 	removals: RowRemoval[],
 	{ targets, trackerRules }: RemovalState,
 ): AffectedTorrent[] {
-	const listKeys = (list: RemovalTarget[]) =>
-		new Set(list.flatMap(({ download }) => (download ? getDownloadKey(download) : [])));
-	const targetKeys = listKeys(targets);
-	const removedKeys = listKeys(removals.map(({ target }) => target));
+	const targetKeys = listDownloadKeys(targets);
+	const removedKeys = listDownloadKeys(removals.map(({ target }) => target));
 	const affectedTorrents = removals
 		.filter(({ effect }) => effect === "files_deleted")
 		.flatMap(({ target }) =>
@@ -125,6 +129,10 @@ export function planRemoval(state: RemovalState, choices: RemovalChoices): Remov
 		({ target: { download } }) => (download && findSeedingDebt(download, state.trackerRules)) ?? [],
 	);
 	const affectedTorrents = listAffectedTorrents(removals, state);
+	const removedKeys = listDownloadKeys(removals.map(({ target }) => target));
+	const linkCandidates = [
+		...new Set(deletedTargets.flatMap((target) => target.linkCandidates)),
+	].filter((download) => !removedKeys.has(getDownloadKey(download)));
 	return {
 		choices,
 		removals,
@@ -132,6 +140,7 @@ export function planRemoval(state: RemovalState, choices: RemovalChoices): Remov
 		debts,
 		protectedDebts: listUnique(protectedDebts),
 		affectedTorrents,
+		linkCandidates,
 		uncheckedClientIds,
 		importerIds: state.importerIds,
 		isIndirect: state.isIndirect,
@@ -142,6 +151,7 @@ export function planRemoval(state: RemovalState, choices: RemovalChoices): Remov
 				({ download, isRemoved }) =>
 					`${isRemoved ? "removed" : "broken"}/${getDownloadKey(download)}`,
 			),
+			...linkCandidates.map((download) => `link/${getDownloadKey(download)}`),
 			...uncheckedClientIds.map((instanceId) => `unchecked/${instanceId}`),
 		],
 	};

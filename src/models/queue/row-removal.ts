@@ -1,4 +1,5 @@
 import type { CrossSeed } from "./cross-seeds";
+import type { Download } from "./download";
 import type { QueueRemoval, RemovalSettings } from "./queue-item";
 import type { ManagedItem, QueueRow } from "./queue-row";
 
@@ -26,6 +27,8 @@ export type RemovalTarget = Pick<QueueRow, "download" | "item" | "isAmbiguous"> 
 	/** The manager's history record of grabbing the download, without which it cannot blocklist. */
 	grabRecordId: number | null;
 	crossSeeds: CrossSeed[];
+	/** The torrents whose files can be symbolic links to those of `download`. */
+	linkCandidates: Download[];
 };
 
 export type RemovalEffect =

@@ -1,4 +1,5 @@
 import { groupBy } from "~/models/group-by";
+import { createContentKey } from "./cross-seeds";
 import type { Download } from "./download";
 import type { QueueRow } from "./queue-row";
 import { getSeedingGoal, type SeedingGoal, type TrackerRules } from "./seeding-goal";
@@ -39,12 +40,11 @@ export function countGoals(
 	return counts;
 }
 
-/** The name on disk and the size, which also match for a cross-seed through links in another directory. */
 function getContentKey(row: QueueRow): string {
 	const cachedKey = contentKeysByRow.get(row);
 	if (cachedKey) return cachedKey;
 	const path = row.download?.contentPath ?? row.download?.name ?? "";
-	const contentKey = `${row.sizeBytes}/${path.slice(path.lastIndexOf("/") + 1)}`;
+	const contentKey = createContentKey(path, row.sizeBytes);
 	contentKeysByRow.set(row, contentKey);
 	return contentKey;
 }

@@ -4,6 +4,7 @@ import type { Consequence } from "~/components/consequence-list";
 import { PlanSheet, type PlanText } from "~/components/plan-sheet";
 import {
 	describeAffectedTorrents,
+	describeLinkCandidates,
 	describeUncheckedClients,
 	type NameGetter,
 } from "~/components/queue/removal-text";
@@ -69,6 +70,7 @@ function describeDataChange(plan: DataChangePlan, isValid: boolean, getName: Nam
 			t("queue.remove.crossSeeds.broken", { count: brokenTorrents.length }),
 			getName,
 		),
+		...describeLinkCandidates(plan.linkCandidates, getName),
 		...describeUncheckedClients(plan.uncheckedClientIds.map(getName)),
 	];
 	return {

@@ -1,6 +1,7 @@
 import type { DownloadClient } from "~/api/capabilities/download-client";
 import { ServiceError } from "~/api/http/service-error";
 import { t } from "~/i18n";
+import { findLinkCandidates } from "~/models/queue/cross-seeds";
 import {
 	type DataChange,
 	type DataChangePlan,
@@ -29,11 +30,17 @@ async function readDataChangeState(
 	if (!clientDownloads) throw clients.errors.get(instanceId);
 	const download = clientDownloads.find((other) => other.id === id);
 	if (!download) throw new ServiceError("not_found");
-	const crossSeeds = await readCrossSeeds(runtime, [download], clients.data.values());
+	const lists = [...clients.data.values()];
+	const crossSeeds = await readCrossSeeds(runtime, [download], lists);
+	const linkCandidates = findLinkCandidates(
+		[download],
+		lists.flatMap(({ downloads }) => downloads),
+	);
 	return {
 		download,
 		clientDownloads,
 		crossSeeds: crossSeeds.get(download) ?? [],
+		linkCandidates: linkCandidates.get(download) ?? [],
 		uncheckedClientIds: clients.uncheckedClientIds,
 		renamesData: client.renamesData === true,
 		shareLimitAction: swarm?.shareLimitAction ?? "remove_with_data",

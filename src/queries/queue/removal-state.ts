@@ -1,4 +1,5 @@
 import pLimit from "p-limit";
+import { findLinkCandidates } from "~/models/queue/cross-seeds";
 import { type Download, isHistoryEntry } from "~/models/queue/download";
 import type { RemovalSettings } from "~/models/queue/queue-item";
 import type { RemovalState } from "~/models/queue/queue-removal";
@@ -116,6 +117,7 @@ export async function readRemovalState(
 			settings: manager?.settings ?? null,
 			grabRecordId: manager?.grabRecordIds.get(row.item?.downloadId ?? null) ?? null,
 			crossSeeds: [],
+			linkCandidates: [],
 		};
 	}
 
@@ -123,15 +125,17 @@ export async function readRemovalState(
 	const firstUnreadableId = targets[0]?.unreadableInstanceId;
 	if (firstUnreadableId && targets.every(({ unreadableInstanceId }) => unreadableInstanceId))
 		throw errors.get(firstUnreadableId);
-	const crossSeeds = await readCrossSeeds(
-		runtime,
-		targets.flatMap(({ download }) => download ?? []),
-		lists,
+	const targetDownloads = targets.flatMap(({ download }) => download ?? []);
+	const crossSeeds = await readCrossSeeds(runtime, targetDownloads, lists);
+	const linkCandidates = findLinkCandidates(
+		targetDownloads,
+		lists.flatMap(({ downloads }) => downloads),
 	);
 	return {
 		targets: targets.map((target) => ({
 			...target,
 			crossSeeds: (target.download && crossSeeds.get(target.download)) ?? [],
+			linkCandidates: (target.download && linkCandidates.get(target.download)) ?? [],
 		})),
 		trackerRules: runtime.store.get(trackerRulesAtom),
 		uncheckedClientIds: clients.uncheckedClientIds,

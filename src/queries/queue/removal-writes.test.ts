@@ -257,6 +257,26 @@ describe.each(["qbittorrent", "transmission", "deluge"] as const)("cross-seeds i
 		expect(listRemovedIds()).toEqual([original.id, crossSeed.id]);
 	});
 
+	test("the plan names a torrent with the same name and size in another directory", async () => {
+		addCrossSeed({ directory: "/data/links", trackerHost: "other.example" });
+		await connectInstances(client);
+		expect(
+			listConsequences(await queue.planRemoval(listRows(), { deleteData: true })),
+		).toContainEqual(
+			expect.objectContaining({
+				title: "Another torrent may link to these files",
+				items: [{ name: "image", detail: "other.example" }],
+			}),
+		);
+	});
+
+	test("a torrent in another directory stays", async () => {
+		addCrossSeed({ directory: "/data/links" });
+		await connectInstances(client);
+		await queue.removeRows(listRows(), { deleteData: true });
+		expect(listRemovedIds()).toEqual([original.id]);
+	});
+
 	test("a torrent with further files stays", async () => {
 		addCrossSeed({ mainFileName: "other.iso" });
 		await connectInstances(client);
