@@ -47,6 +47,9 @@ test("instances", async ({ app, page, stack }) => {
 	await captureScreen(page, "instances");
 
 	await app.getButton(/^SABnzbd, Authentication failed/).click();
+	// Beside its list, a row opens the instance's screen instead of its form.
+	if (test.info().project.name === "screenshots-tablet") await app.getButton("Edit").click();
+	await expect(app.getButton("Save")).toBeVisible();
 	await captureScreen(page, "connect-edit");
 	await app.getButton("Delete").click();
 	await captureScreen(page, "connect-delete");

@@ -1,15 +1,7 @@
-import type { Page } from "@playwright/test";
 import { signInTestAccount } from "../../dev/backend/test-account";
 import { AppDriver } from "../support/app-driver";
 import { expect, signInByMail, test } from "../support/backend-fixtures";
-import { captureScreen } from "../support/capture";
-
-async function captureSection(page: Page, heading: string, name: string) {
-	await page
-		.getByRole("heading", { name: heading })
-		.evaluate((element) => element.scrollIntoView());
-	await captureScreen(page, name);
-}
+import { captureAt, captureScreen } from "../support/capture";
 
 test("sign-in and account", async ({ app, page, backend }) => {
 	const email = "samantha.okafor-lindqvist@home-server.example.com";
@@ -37,6 +29,7 @@ test("sign-in and account", async ({ app, page, backend }) => {
 	await app.getButton("Refresh").click();
 	await expect(app.getText("Test device")).toBeVisible();
 	await captureScreen(page, "account");
+	await captureAt(page, "Signed-in devices", "account-devices");
 	await app.getButton("Delete account").click();
 	await captureScreen(page, "account-delete");
 
@@ -49,7 +42,7 @@ test("sign-in and account", async ({ app, page, backend }) => {
 	await captureScreen(page, "account-sign-out-locally");
 	await app.launch("/privacy");
 	await expect(app.getText("Account unavailable")).toBeVisible();
-	await captureSection(page, "Linked to your account", "privacy-unavailable");
+	await captureAt(page, "Linked to your account", "privacy-unavailable");
 
 	await page.route(/\/(backend|store)\//, () => undefined);
 	await app.launch("/account");
@@ -59,7 +52,7 @@ test("sign-in and account", async ({ app, page, backend }) => {
 
 test("privacy and diagnostics", async ({ app, page, stack, backend }) => {
 	await app.launch("/privacy");
-	await captureSection(page, "Linked to your account", "privacy-signed-out");
+	await captureAt(page, "Linked to your account", "privacy-signed-out");
 	await app.navigate("/diagnostics");
 	await captureScreen(page, "diagnostics-off");
 	await app.getButton("Switch on diagnostics").click();
@@ -77,8 +70,8 @@ test("privacy and diagnostics", async ({ app, page, stack, backend }) => {
 	);
 	await app.launch("/privacy");
 	await captureScreen(page, "privacy");
-	await captureSection(page, "Linked to your account", "privacy-linked");
-	await captureSection(page, "Not linked to you", "privacy-unlinked");
+	await captureAt(page, "Linked to your account", "privacy-linked");
+	await captureAt(page, "Not linked to you", "privacy-unlinked");
 
 	await app.getButton(/^Account ID/).click();
 	await captureScreen(page, "privacy-datum");
@@ -100,7 +93,7 @@ test("privacy and diagnostics", async ({ app, page, stack, backend }) => {
 test("about and licences", async ({ app, page }) => {
 	await app.launch("/about");
 	await captureScreen(page, "about");
-	await captureSection(page, "Credits", "about-credits");
+	await captureAt(page, "Credits", "about-credits");
 	await app.getButton("Open-source licences").click();
 	await captureScreen(page, "licences");
 	await app.getButton(/^@babel\/code-frame/).click();

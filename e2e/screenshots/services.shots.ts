@@ -78,10 +78,11 @@ test("requests", async ({ app, page }) => {
 	await page.getByRole("link", { name: /Wolf Hour/ }).click();
 	await expect(app.getText("Cast")).toBeVisible();
 	await captureScreen(page, "requests-detail");
-	await app.getButton("Approve Wolf Hour").click();
+	// On a tablet, the list beside the detail has these buttons too.
+	await app.getButton("Approve Wolf Hour").last().click();
 	await expect(app.getText("On its way")).toBeVisible();
 	await captureScreen(page, "requests-detail-approved");
-	await app.getButton("Back").click();
+	await app.getButton("Back").last().click();
 	await page.getByRole("tab", { name: "Approved" }).click();
 	await captureScreen(page, "requests-approved");
 	await page.getByRole("tab", { name: "All" }).click();

@@ -1,6 +1,6 @@
 import { FAKE_INSTANCE_NAMES } from "../../dev/test-logins";
 import { getRouteForSystemUrl } from "../../src/models/incoming-link";
-import { captureScreen } from "../support/capture";
+import { captureAt, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { fillCredentials, fillField } from "../support/instance-form";
 import { readTransfer, submitField, switchToNewDevice } from "../support/transfer";
@@ -31,14 +31,13 @@ test("the rest of the stack", async ({ app, page, stack }) => {
 	await app.getButton("Connect 4 services").click();
 	await expect(app.getText(/User admin/).first()).toBeVisible();
 	await app.getButton("Add login, qBittorrent").click();
-	await page.getByLabel("Password", { exact: true }).scrollIntoViewIfNeeded();
-	await captureScreen(page, "setup-password");
+	const clientRow = page.getByRole("checkbox", { name: /^qBittorrent/ });
+	await captureScreen(page, "setup-password", clientRow);
 	await fillField(page, "Password", "wrong");
 	await app.getButton("Connect 1 service").click();
-	await app.getText("Authentication failed").scrollIntoViewIfNeeded();
-	await captureScreen(page, "setup-rejected");
-	await app.getButton("Enter an address myself").scrollIntoViewIfNeeded();
-	await captureScreen(page, "setup-needs-address");
+	await expect(app.getText("Authentication failed")).toBeVisible();
+	await captureScreen(page, "setup-rejected", clientRow);
+	await captureAt(page, "Needs an address", "setup-needs-address");
 });
 
 test("shared settings, and a complete stack", async ({ app, page, stack }) => {

@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, type Page, test } from "@playwright/test";
+import { expect, type Locator, type Page, test } from "@playwright/test";
 import { SCREENSHOT_VARIANTS, type ScreenshotProject, type Variant } from "./screenshot-variants";
 import { listBrokenWords, setFontScale } from "./text-layout";
 
@@ -40,14 +40,21 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 		);
 }
 
-/** Checks the current state with axe and for broken words, and writes it to `screenshots/<variant>/<name>.png` in the project's variants. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Checks the current state with axe and for broken words, and writes it to `screenshots/<variant>/<name>.png` in the
+ * project's variants. `topElement` is scrolled to the top in each variant.
+ */
+export async function captureScreen(page: Page, name: string, topElement?: Locator): Promise<void> {
 	await waitForStableLayout(page);
 	expect.soft(await listSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
 	const variants = SCREENSHOT_VARIANTS[test.info().project.name as ScreenshotProject];
 	for (const variant of variants) {
 		const path = `screenshots/${variant.name}/${name}.png`;
 		await applyVariant(page, variant);
+		if (topElement) {
+			await topElement.evaluate((element) => element.scrollIntoView());
+			await waitForStableLayout(page);
+		}
 		await page.screenshot({ path });
 		expect.soft(await listBrokenWords(page), `broken words in ${path}`).toEqual([]);
 	}
@@ -56,8 +63,5 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
 /** Like `captureScreen`, with the heading named `heading` scrolled to the top. */
 export async function captureAt(page: Page, heading: string, name: string): Promise<void> {
-	await page
-		.getByRole("heading", { name: heading })
-		.evaluate((element) => element.scrollIntoView());
-	await captureScreen(page, name);
+	await captureScreen(page, name, page.getByRole("heading", { name: heading }));
 }
