@@ -3,6 +3,7 @@ import { SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import { findInstanceAt, toComparableAddress } from "~/models/instances/related-address";
 import type { Credentials, ServiceReference } from "~/models/instances/service-reference";
 import { runWithDeadline } from "../http/deadline";
+import { TIMEOUT_MS } from "../http/timeouts";
 import {
 	hasAcceptedCertificate,
 	type KnownService,
@@ -45,6 +46,8 @@ type ProbeResult = { address: string; isIdentified: boolean };
 type Prober = (type: ServiceType, addresses: string[]) => Promise<ProbeResult[]>;
 
 const PROBE_TIMEOUT_MS = 5000;
+/** A browser opens six HTTP/1.1 connections per origin, and a probe that waits for one uses up its timeout. */
+const MAX_PROBES_PER_KNOWN_ORIGIN = 4;
 
 /** Null when another application, or nothing, answers. A login that hides the fingerprint gives an unidentified result. */
 async function probeAddress(
@@ -68,16 +71,25 @@ function createProber(
 	options: DiscoveryOptions,
 ): Prober {
 	const limit = pLimit(MAX_CONCURRENT_PROBES);
+	const limitsByKnownOrigin = new Map(
+		knownServices.map(({ address }) => [
+			new URL(address).origin,
+			pLimit(MAX_PROBES_PER_KNOWN_ORIGIN),
+		]),
+	);
 	const probes = new Map<string, Promise<ProbeResult | null>>();
 	function probeOnce(type: ServiceType, address: string): Promise<ProbeResult | null> {
 		const key = `${type} ${address}`;
 		const allowInsecure = knownServices.some((known) => hasAcceptedCertificate(known, address));
 		const sendProbes = (signal: AbortSignal) =>
 			probeAddress(type, address, { ...options, allowInsecure, signal });
+		const originLimit = limitsByKnownOrigin.get(new URL(address).origin);
+		// The short timeout is for ports that drop packets, which the origin of a connected service does not.
+		const timeoutMs = originLimit ? TIMEOUT_MS.default : PROBE_TIMEOUT_MS;
 		const probe =
 			probes.get(key) ??
-			limit(() =>
-				options.signal.aborted ? null : runWithDeadline(sendProbes, PROBE_TIMEOUT_MS),
+			(originLimit ?? limit)(() =>
+				options.signal.aborted ? null : runWithDeadline(sendProbes, timeoutMs),
 			).catch(() => null);
 		probes.set(key, probe);
 		return probe;

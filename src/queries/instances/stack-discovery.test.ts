@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import type { ServiceSettingsWire } from "~/api/seerr/service-references";
 import { EMPTY_SECRETS, type ServiceType } from "~/models/instances/instance";
 import { instancesAtom } from "~/state/instances";
@@ -193,6 +194,24 @@ test("finds services on default ports and sub-paths, each once", async () => {
 		[`${NAS}/bazarr`]: "bazarr",
 	});
 	expect(await listFound()).toEqual([`${NAS}:8686`, `${NAS}/bazarr`]);
+});
+
+test("sends fewer probes at once to a connected origin than a browser has connections", async () => {
+	let activeCount = 0;
+	let maxActiveCount = 0;
+	const { discover, virtualNetwork } = await setUpServer({ [`${NAS}/tautulli`]: "tautulli" });
+	virtualNetwork.routes[NAS] = async () => {
+		activeCount += 1;
+		maxActiveCount = Math.max(maxActiveCount, activeCount);
+		await setImmediate();
+		activeCount -= 1;
+		return new Response(null, { status: 404 });
+	};
+
+	await discover();
+
+	expect(maxActiveCount).toBeGreaterThan(0);
+	expect(maxActiveCount).toBeLessThan(6);
 });
 
 describe("connecting", () => {
