@@ -8,7 +8,8 @@ import type { FakeSonarr } from "../../../dev/fake-servers/sonarr/server";
 import { setUpAccountStack } from "../../../dev/testing/account-stack";
 import { deleteAccountWrite } from "./account-writes";
 import { createBillingService } from "./billing";
-import { removeWebhook } from "./webhooks";
+import { getRelayQuery } from "./relay";
+import { getWebhookQuery, removeWebhook } from "./webhooks";
 
 const servers = setUpAccountStack();
 let runtime: AppRuntime;
@@ -63,6 +64,17 @@ describe.each([
 
 		expect(isDone()).toBe(false);
 	});
+});
+
+test("a confirmed removal is in the cache before the next read", async () => {
+	const { queryClient } = runtime;
+	const { webhookUrl } = await queryClient.fetchQuery(getRelayQuery(runtime));
+	const query = getWebhookQuery(runtime, id, webhookUrl);
+	await queryClient.fetchQuery(query);
+
+	await removeWebhook(runtime, id);
+
+	expect(queryClient.getQueryData(query.queryKey)?.state).toBe("absent");
 });
 
 describe("switching the instance on again", () => {

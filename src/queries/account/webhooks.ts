@@ -64,6 +64,21 @@ export function getWebhookQuery(
 	});
 }
 
+/** Reads the webhook after a write. The result is cached, so that its row does not contradict the write's toast. */
+async function confirmWebhookState(
+	runtime: AppRuntime,
+	instanceId: string,
+	target: WebhookTarget,
+	expectedState: WebhookStatus["state"],
+): Promise<void> {
+	const status = await readBack(() => readWebhook(runtime, instanceId, target));
+	if (status.state !== expectedState) throw new ServiceError("no_effect");
+	runtime.queryClient.setQueryData(
+		getWebhookQuery(runtime, instanceId, target.url).queryKey,
+		status,
+	);
+}
+
 type InstallOptions = {
 	/** The account's URL before a rotation. Only an existing webhook is then changed. */
 	previousUrl?: string;
@@ -80,15 +95,13 @@ export async function installWebhook(
 	if (state === "installed" || (state === "absent" && previousUrl)) return;
 	const operations = await getOperations(runtime, instanceId, "webhooks");
 	await operations.install(target, getSenderId(runtime, instanceId));
-	const result = await readBack(() => readWebhook(runtime, instanceId, target));
-	if (result.state !== "installed") throw new ServiceError("no_effect");
+	await confirmWebhookState(runtime, instanceId, target, "installed");
 }
 
 export async function removeWebhook(runtime: AppRuntime, instanceId: string): Promise<void> {
 	const target = await fetchTarget(runtime);
 	await (await getOperations(runtime, instanceId, "webhooks")).remove(target);
-	const result = await readBack(() => readWebhook(runtime, instanceId, target));
-	if (result.state !== "absent") throw new ServiceError("no_effect");
+	await confirmWebhookState(runtime, instanceId, target, "absent");
 }
 
 export async function testWebhook(runtime: AppRuntime, instanceId: string): Promise<void> {
