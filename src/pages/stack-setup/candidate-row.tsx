@@ -93,6 +93,8 @@ function CandidateFields({
 						hint={isLastCredential ? t(`instances.credentialHints.${type}`) : undefined}
 						inputMode={field === "baseUrl" ? "url" : "text"}
 						autoComplete="off"
+						// The focus scrolls the field into view, which otherwise opens behind the footer.
+						autoFocus={!failure && field === fields[0]}
 						isSecret={field === "apiKey" || field === "password"}
 						action={field !== "username" && <PasteButton label={label} onPaste={setText} />}
 						onChangeText={setText}

@@ -1,8 +1,11 @@
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { Keyboard } from "react-native";
+import { t } from "~/i18n";
+import { joinNames } from "~/i18n/join-names";
 import type { Failure } from "~/models/failure";
 import { findInstanceAt } from "~/models/instances/related-address";
+import { showToast } from "~/primitives/toast";
 import type { InstanceDraft } from "~/queries/instances/instance-changes";
 import { useCandidateConnection, useStackDiscovery } from "~/queries/instances/use-stack-discovery";
 import { useRuntime } from "~/runtime/app-runtime";
@@ -17,8 +20,19 @@ import {
 /** Why the last attempt did not connect a candidate. */
 export type CandidateProblem = { failure?: Failure; errors?: Record<string, string> };
 
+/** A row with a problem can be outside the visible part of the list. */
+function showProblemToast(names: string[], savedCount: number): void {
+	if (names.length === 0) return;
+	showToast({
+		tone: "warning",
+		title: t("setup.stack.notConnected", { names: joinNames(names) }),
+		message: savedCount > 0 ? t("setup.saved", { count: savedCount }) : undefined,
+	});
+}
+
 export function useStackSetup() {
-	const { isBrowser } = useRuntime().dependencies.transport;
+	const { store, dependencies } = useRuntime();
+	const { isBrowser } = dependencies.transport;
 	const instances = useAtomValue(instancesAtom);
 	const discovery = useStackDiscovery();
 	const connection = useCandidateConnection();
@@ -59,6 +73,12 @@ export function useStackSetup() {
 			else changeInput(id, { isSelected: false });
 		}
 		setProblems(newProblems);
+		showProblemToast(
+			selectedEntries
+				.filter(({ candidate }) => newProblems[candidate.id])
+				.map(({ values }) => values.name),
+			store.get(instancesAtom).length - instances.length,
+		);
 	}
 
 	return {
