@@ -93,6 +93,18 @@ test.describe("Add the rest of your stack", () => {
 			"Authentication failed",
 		);
 	});
+
+	test("names the service that it could not connect", async ({ app, page }) => {
+		await app.getButton("Add key, Prowlarr").click();
+		await fillField(page, "API key", "wrong");
+		await app.getButton("Connect 5 services").click();
+		await expect(app.getText("Couldn't connect Prowlarr")).toBeVisible();
+	});
+
+	test("focuses the field that Add key opens", async ({ app, page }) => {
+		await app.getButton("Add key, Prowlarr").click();
+		await expect(page.getByLabel("API key", { exact: true })).toBeFocused();
+	});
 });
 
 test("the form suggests the address of the next service", async ({ app, page, stack }) => {

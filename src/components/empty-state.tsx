@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { t } from "~/i18n";
+import { joinNames } from "~/i18n/join-names";
 import { ActivityIcon, WarningIcon } from "~/primitives/icons";
 import { MessagePanel, type MessagePanelProps } from "~/primitives/message-panel";
 import { Notice } from "~/primitives/notice";
@@ -7,7 +8,7 @@ import { Spinner } from "~/primitives/spinner";
 import { type InstanceLoadState, isInstancePending } from "~/queries/use-instance-queries";
 
 function joinInstanceNames(states: InstanceLoadState[]): string {
-	return [...new Set(states.map(({ instance }) => instance.name))].join(", ");
+	return joinNames([...new Set(states.map(({ instance }) => instance.name))]);
 }
 
 type MissingSources = { status: "failed" | "pending"; message: string };
@@ -42,8 +43,7 @@ export function AllClear({ states, isInline = false, children }: AllClearProps) 
 		const title = t("common.loadFailure.incomplete.title");
 		return <MessagePanel icon={WarningIcon} iconColor="warning" title={title} message={message} />;
 	}
-	if (isInline)
-		return <Notice tone="neutral" icon={ActivityIcon} message={message} trailing={<Spinner />} />;
+	if (isInline) return <Notice tone="neutral" message={message} isBusy />;
 	return (
 		<MessagePanel icon={ActivityIcon} title={message}>
 			<Spinner />

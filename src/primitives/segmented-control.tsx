@@ -6,7 +6,8 @@ import { Pressable } from "./pressable";
 import { MAX_HEADER_FONT_SCALE, Text } from "./text";
 
 const TRACK_PADDING = 4;
-const NARROW_WIDTH = 480;
+/** More than the content width of a tablet in portrait, where the control would otherwise end just short of the list's edge. */
+const NARROW_WIDTH = 580;
 const SCROLLER_CONTENT_STYLE = { flexGrow: 1 };
 
 type SegmentedControlProps<Value extends string> = {

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
-import { type DimensionValue, View } from "react-native";
+import { type DimensionValue, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { openDiscoveryTitle } from "~/components/navigation/title-links";
 import { PosterRow, useRowTileWidth } from "~/components/poster-row";
@@ -20,14 +20,17 @@ import { useTmdbImageUrl } from "~/queries/discovery/discovery";
 import { SCREEN_MARGIN } from "~/theme/tokens";
 
 const ROW_LENGTH = 12;
+/** In a narrower window, "Downloading" with its icon is wider than a poster of the grid. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 375;
 
 const STATE_ICONS = { requested: ClockIcon, downloading: DownloadIcon, in_library: SuccessIcon };
 
 export function TitleStateBadge({ state }: { state: TitleState }) {
 	const { t } = useTranslation();
+	const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
 	return (
 		<View style={styles.badge}>
-			<Icon glyph={STATE_ICONS[state]} size={13} color="onArtwork" isBold />
+			{hasIcon && <Icon glyph={STATE_ICONS[state]} size={13} color="onArtwork" isBold />}
 			<Text variant="badge" color="onArtwork" maxFontSizeMultiplier={1.2}>
 				{t(`discover.state.${state}`)}
 			</Text>
@@ -109,8 +112,7 @@ const styles = StyleSheet.create((theme) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 4,
-		paddingLeft: 4,
-		paddingRight: 8,
+		paddingHorizontal: 6,
 		paddingVertical: 2,
 		borderRadius: theme.radius.full,
 		backgroundColor: theme.colors.artworkScrim,
