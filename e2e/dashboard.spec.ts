@@ -1,4 +1,5 @@
 import type { FakeRadarr } from "../dev/fake-servers/radarr/server";
+import { FAKE_INSTANCE_NAMES } from "../dev/test-logins";
 import { expect, test } from "./support/fixtures";
 
 const LOW_DISK = { path: "/data", label: "", freeSpace: 18e9, totalSpace: 8e12 };
@@ -42,6 +43,16 @@ test("hides a section", async ({ app }) => {
 	await app.getButton("Done").click();
 
 	await expect(app.getText("Streaming now")).toHaveCount(0);
+});
+
+test("shows the sections below a long stack at the first scroll", async ({ app, page }) => {
+	await app.connect(...FAKE_INSTANCE_NAMES);
+	await app.getButton(/^Sonarr \d/).hover();
+	await expect(app.getText("Streaming now")).toHaveCount(0);
+
+	await page.mouse.wheel(0, 100);
+
+	await expect(app.getText("Streaming now")).toBeVisible();
 });
 
 test("the Queue tab counts the downloads that have a problem", async ({ app, page }) => {

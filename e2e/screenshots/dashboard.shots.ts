@@ -103,10 +103,11 @@ test("dashboard with only a download client", async ({ app, page }) => {
 
 test("dashboard with every service", async ({ app, page }) => {
 	await app.connect(...FAKE_INSTANCE_NAMES);
-	await expect(app.getText("Streaming now")).toBeVisible();
+	await expect(app.getButton(/^Tautulli \d/)).toBeVisible();
 	await captureScreen(page, "dashboard-many");
-	await app.getText("Streaming now").scrollIntoViewIfNeeded();
-	await page.mouse.move(200, 500);
+	await app.getButton(/^Tautulli \d/).hover();
+	await page.mouse.wheel(0, 2000);
+	await app.getText("Streaming now").hover();
 	await page.mouse.wheel(0, 2000);
 	await captureScreen(page, "dashboard-end");
 	await app.getButton("Arrange").click();

@@ -20,6 +20,7 @@ import { type DashboardSection, dashboardLayoutAtom } from "~/state/dashboard-la
 import { filterEnabled, useEnabledInstances } from "~/state/instances";
 import { ArrangeSheet } from "./arrange-sheet";
 import { Arrivals } from "./arrivals";
+import { DeferredScroll } from "./deferred-scroll";
 import { DownloadsSection } from "./downloads-section";
 import { Highlights } from "./highlights";
 import { InstanceGrid } from "./instance-grid";
@@ -35,8 +36,15 @@ function Sections({ instances }: { instances: Instance[] }) {
 	const managers = filterEnabled(instances, "library");
 	const hasArrivals = isShown("arrivals") && managers.length > 0;
 	const isBesideArrivals = useFitsTwoColumns() && hasArrivals;
-	return (
+	const lowerSections = (
 		<>
+			{isShown("speed") && managers.length === 0 && <DownloadsSection />}
+			{isShown("upcoming") && <UpcomingRow managers={managers} title={t("calendar.comingUp")} />}
+			{isShown("streams") && <StreamingSection instances={filterEnabled(instances, "stats")} />}
+		</>
+	);
+	return (
+		<DeferredScroll deferredContent={lowerSections}>
 			<StatusLine instances={instances} />
 			<View style={styles.summary(isBesideArrivals)}>
 				{hasArrivals && <Arrivals managers={managers} />}
@@ -49,10 +57,7 @@ function Sections({ instances }: { instances: Instance[] }) {
 			>
 				<InstanceGrid instances={sortByIds(instances, instanceIds, ({ id }) => id)} />
 			</Section>
-			{isShown("speed") && managers.length === 0 && <DownloadsSection />}
-			{isShown("upcoming") && <UpcomingRow managers={managers} title={t("calendar.comingUp")} />}
-			{isShown("streams") && <StreamingSection instances={filterEnabled(instances, "stats")} />}
-		</>
+		</DeferredScroll>
 	);
 }
 
@@ -66,10 +71,10 @@ export function DashboardPage() {
 			isRoot
 			onRefresh={() => refreshInstances(runtime, instances)}
 		>
-			<ScreenScroll gap={8}>
-				{instances.length > 0 ? (
-					<Sections instances={instances} />
-				) : (
+			{instances.length > 0 ? (
+				<Sections instances={instances} />
+			) : (
+				<ScreenScroll>
 					<MessagePanel
 						icon={InstancesIcon}
 						title={t("dashboard.allDisabled.title")}
@@ -80,8 +85,8 @@ export function DashboardPage() {
 							onPress={() => router.push("/instances")}
 						/>
 					</MessagePanel>
-				)}
-			</ScreenScroll>
+				</ScreenScroll>
+			)}
 		</Screen>
 	);
 }
