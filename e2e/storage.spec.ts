@@ -52,7 +52,7 @@ test("a disk that services report under different paths has one card with its sh
 	await app.navigate("/storage");
 
 	await expect(page.getByTestId("disk-card")).toHaveText([
-		/^2(\.0)? TB free of 8(\.0)? TB.*Films.*Series.*Other/,
+		/^2(\.0)?TB free of 8(\.0)?\sTB.*Films.*Series.*Other/,
 	]);
 });
 

@@ -33,7 +33,8 @@ test("library", async ({ app, page }) => {
 	await captureScreen(page, "library-selection");
 	await app.getButton("Stop selecting").click();
 
-	await app.getButton("Filter by name").click();
+	// A tablet always shows the field.
+	if (await page.getByRole("searchbox").isHidden()) await app.getButton("Filter by name").click();
 	await page.getByRole("searchbox").fill("zebra");
 	await captureScreen(page, "library-no-match");
 });

@@ -2,11 +2,11 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Skeleton, SkeletonLine } from "./skeleton";
 
-/** The placeholder of a `Row` with an icon and a subtitle. */
-export function RowSkeleton({ iconSize = 22 }: { iconSize?: number }) {
+/** The placeholder of a `Row` with a subtitle, and with an icon unless `iconSize` is null. */
+export function RowSkeleton({ iconSize = 22 }: { iconSize?: number | null }) {
 	return (
 		<View style={styles.row}>
-			<Skeleton width={iconSize} height={iconSize} />
+			{iconSize !== null && <Skeleton width={iconSize} height={iconSize} />}
 			<View style={styles.text}>
 				<SkeletonLine variant="rowTitle" width="45%" />
 				<SkeletonLine variant="caption" width="60%" />

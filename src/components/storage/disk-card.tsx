@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
 import { useNow } from "~/hooks/use-now";
 import { t } from "~/i18n";
+import { describeDisk } from "~/i18n/describe-health";
 import { formatBytes, splitBytes } from "~/i18n/format";
 import { isLowOnSpace } from "~/models/instances/stack-problem";
 import {
@@ -79,7 +80,7 @@ function ShareLegend({ shares }: { shares: DiskShare[] }) {
 export function DiskCard({ disk, usage }: { disk: StorageDisk; usage: DiskUsage | undefined }) {
 	const { t } = useTranslation();
 	const forecast = forecastDisk(disk, useAtomValue(diskSamplesAtom), useNow());
-	const { label, freeBytes, totalBytes } = disk;
+	const { freeBytes, totalBytes } = disk;
 	const { value, unit } = splitBytes(freeBytes);
 	const shares = listShares(disk, usage);
 	const isFillingSoon = forecast.type === "filling" && forecast.remainingDays < WARNING_DAYS;
@@ -87,17 +88,19 @@ export function DiskCard({ disk, usage }: { disk: StorageDisk; usage: DiskUsage 
 	return (
 		<Card testID="disk-card" style={styles.card}>
 			<View style={styles.header}>
-				<Text variant={usage ? "title" : "section"} isTabular>
-					{value}{" "}
+				<View accessible style={styles.freeSpace}>
+					<Text variant={usage ? "title" : "section"} isTabular>
+						{value}
+					</Text>
 					<Text color="secondary">
 						{totalBytes === null
 							? t("storage.disk.free", { unit })
 							: t("storage.disk.freeOf", { unit, total: formatBytes(totalBytes) })}
 					</Text>
-				</Text>
+				</View>
 				<View style={styles.badges}>
 					{isLow && <Badge label={t("storage.disk.low")} tone="warning" />}
-					<Badge label={label} />
+					<Badge label={describeDisk(disk)} />
 				</View>
 			</View>
 			{totalBytes !== null && <ShareBar shares={shares} totalBytes={totalBytes} />}
@@ -131,6 +134,13 @@ const styles = StyleSheet.create((theme) => ({
 		justifyContent: "space-between",
 		columnGap: 12,
 		rowGap: 4,
+	},
+	freeSpace: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		flexShrink: 1,
+		alignItems: "baseline",
+		columnGap: 6,
 	},
 	badges: { flexDirection: "row", flexShrink: 1, gap: 6 },
 	bar: {

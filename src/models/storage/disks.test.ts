@@ -39,6 +39,13 @@ describe("mergeMounts", () => {
 		expect(mergeMounts([createMount("sonarr", "/tv"), clientMount])[0]?.freeBytes).toBe(2e12);
 	});
 
+	test("keeps the purpose of a disk that is reported without a path", () => {
+		const purpose = "completed_downloads";
+		expect(mergeMounts([createMount("sabnzbd", purpose, { purpose })])).toMatchObject([
+			{ purpose },
+		]);
+	});
+
 	test("takes the free space of the newest reading", () => {
 		const mounts = [
 			createMount("sonarr", "/data"),

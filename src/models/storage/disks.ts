@@ -54,14 +54,14 @@ function findGroup(groups: StorageDisk["mounts"][], mount: Mount): Mount[] | und
 }
 
 function createStorageDisk(mounts: StorageDisk["mounts"]): StorageDisk {
-	const [{ instanceId, label, totalBytes }] = mounts;
+	const [{ instanceId, label, purpose, totalBytes }] = mounts;
 	// A mount without a total is matched by its free space alone, so it does not replace a certain reading.
 	const { freeBytes, readAt } = mounts.reduce((newest, mount) =>
 		mount.readAt > newest.readAt && (mount.totalBytes !== null || totalBytes === null)
 			? mount
 			: newest,
 	);
-	return { key: `${instanceId}/${label}`, label, freeBytes, totalBytes, readAt, mounts };
+	return { key: `${instanceId}/${label}`, label, purpose, freeBytes, totalBytes, readAt, mounts };
 }
 
 /** One disk for all the mounts that report the same device, the largest first. Sizes are never summed. */

@@ -1,5 +1,7 @@
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { toFailure } from "~/api/http/service-error";
 import type { FailureKind } from "~/models/failure";
 import { Button } from "~/primitives/button";
@@ -57,8 +59,10 @@ export function Unavailable({ error, isInline = false }: UnavailableProps) {
 	if (isInline && needsToken)
 		return (
 			<Notice tone="error" {...text}>
-				{tokenButton}
-				{retryButton}
+				<View style={styles.buttons}>
+					{tokenButton}
+					{retryButton}
+				</View>
 			</Notice>
 		);
 	if (isInline) return <Notice tone="error" {...text} trailing={retryButton} />;
@@ -69,3 +73,5 @@ export function Unavailable({ error, isInline = false }: UnavailableProps) {
 		</MessagePanel>
 	);
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 } });

@@ -29,7 +29,7 @@ function CommandRow({ instanceId, command }: { instanceId: string; command: Acti
 			icon={ClockIcon}
 			title={name}
 			subtitle={subtitle}
-			trailing={
+			action={
 				<>
 					<UnconfirmedBadge
 						queryKey={createQueryKey(instanceId, "activeCommands")}

@@ -20,7 +20,7 @@ const SKELETON_ROW_COUNT = { grid: 4, list: 8 };
 const MIN_INDEXED_ENTRY_COUNT = 20;
 
 function useColumnCount(layout: LibraryLayout): number {
-	const posterColumnCount = usePosterColumnCount(useIsWide() ? 148 : 116);
+	const posterColumnCount = usePosterColumnCount(useIsWide() ? 136 : 116);
 	const rowColumnCount = useCardColumnCount();
 	return layout === "grid" ? posterColumnCount : rowColumnCount;
 }

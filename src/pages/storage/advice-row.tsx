@@ -11,7 +11,7 @@ import { AddIcon, ChevronRightIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
-import { useHasLargeText } from "~/primitives/use-has-large-text";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { type InstanceLoadState, isInstancePending } from "~/queries/use-instance-queries";
 import { useMissingService } from "./use-missing-service";
 
@@ -71,7 +71,7 @@ export function AdviceRow({
 }: AdviceRowProps) {
 	const { t } = useTranslation();
 	const missingService = useMissingService(list);
-	const hasLargeText = useHasLargeText();
+	const isSizeBelowTitle = useIsNarrow();
 	const title = t(`storage.list.${list}.title`);
 	if (missingService) {
 		return (
@@ -97,11 +97,11 @@ export function AdviceRow({
 	return (
 		<Row
 			title={title}
-			subtitle={hasLargeText && size ? `${size}\n${summary}` : (summary ?? emptyText)}
+			subtitle={isSizeBelowTitle && size ? `${size}\n${summary}` : (summary ?? emptyText)}
 			leading={<PosterStack entries={entries} icon={icon} />}
 			trailing={
 				<View style={styles.trailing}>
-					{size && !hasLargeText && (
+					{size && !isSizeBelowTitle && (
 						<Text variant="rowTitle" isTabular>
 							{size}
 						</Text>

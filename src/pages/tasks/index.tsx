@@ -19,9 +19,10 @@ import { Button } from "~/primitives/button";
 import { ClockIcon } from "~/primitives/icons";
 import { Row } from "~/primitives/row";
 import { RowGroup } from "~/primitives/row-group";
+import { RowSkeleton } from "~/primitives/row-skeleton";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
-import { Skeleton } from "~/primitives/skeleton";
+import { repeatSkeleton } from "~/primitives/skeleton";
 import { getTasksQuery } from "~/queries/instances/upkeep";
 import { getTaskItemKey, runTaskWrite } from "~/queries/instances/upkeep-writes";
 import { createQueryKey } from "~/queries/query-keys";
@@ -29,6 +30,7 @@ import { useInstanceQueries } from "~/queries/use-instance-queries";
 import { usePendingInputs, useWrite } from "~/queries/use-write";
 
 const TASK_POLL_INTERVAL_MS = 30_000;
+const SKELETON_ROW_COUNT = 8;
 
 function describeNextRun({ intervalMinutes, nextRunAt }: ScheduledTask, now: number): string {
 	if (intervalMinutes === 0 || nextRunAt === null) return translate("upkeep.tasks.off");
@@ -73,7 +75,7 @@ function TaskRow({ instance, task }: { instance: Instance; task: ScheduledTask }
 				lastRunAt && t("upkeep.tasks.last", { age: formatAge(Date.parse(lastRunAt), now) }),
 				describeNextRun(task, now),
 			)}
-			trailing={
+			action={
 				<>
 					<UnconfirmedBadge
 						queryKey={createQueryKey(instanceId, "tasks")}
@@ -112,7 +114,11 @@ function TasksScreen({ instance }: { instance: Instance }) {
 			) : (
 				<ScreenScroll isNarrow>
 					<LoadNotices states={states} />
-					{!tasks && <Skeleton height={420} radius={16} />}
+					{!tasks && (
+						<RowGroup title={instance.name}>
+							{repeatSkeleton(SKELETON_ROW_COUNT, <RowSkeleton iconSize={null} />)}
+						</RowGroup>
+					)}
 					{tasks?.length === 0 && (
 						<EmptyState states={states} icon={ClockIcon} title={t("upkeep.tasks.empty")} />
 					)}

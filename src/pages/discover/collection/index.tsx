@@ -41,8 +41,10 @@ function CollectionHeader({ collection, states }: { collection: Collection; stat
 						: t("discover.collection.movieCount", { count: movies.length })}
 				</Text>
 			</BackdropCard>
-			{overview !== "" && <Text>{overview}</Text>}
-			<AddMissingButton collection={collection} states={states} />
+			<View style={styles.summary}>
+				{overview !== "" && <Text>{overview}</Text>}
+				<AddMissingButton collection={collection} states={states} />
+			</View>
 		</View>
 	);
 }
@@ -92,4 +94,7 @@ export function CollectionPage() {
 	);
 }
 
-const styles = StyleSheet.create({ header: { gap: 12, maxWidth: READABLE_WIDTH } });
+const styles = StyleSheet.create({
+	header: { gap: 12 },
+	summary: { gap: 12, maxWidth: READABLE_WIDTH },
+});

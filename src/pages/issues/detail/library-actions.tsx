@@ -11,7 +11,7 @@ import { findLibraryEntries } from "~/models/discovery/discovery";
 import type { Title, TitleScope } from "~/models/library/title";
 import type { MediaIssue } from "~/models/requests/media-issue";
 import { Button } from "~/primitives/button";
-import { LibraryIcon, RefreshIcon } from "~/primitives/icons";
+import { LibraryIcon, ReplaceIcon } from "~/primitives/icons";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Text } from "~/primitives/text";
 import { getTitlePartsQuery } from "~/queries/library/title-detail";
@@ -52,7 +52,7 @@ function ReplaceButton({
 	return (
 		<Button
 			label={joinLabels(t("issues.replace"), instanceLabel)}
-			icon={RefreshIcon}
+			icon={ReplaceIcon}
 			variant="secondary"
 			isBusy={!scope}
 			disabled={disabledReason !== null}

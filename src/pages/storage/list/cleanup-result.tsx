@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
 import { ScreenScroll } from "~/components/screen/screen-scroll";
+import { describeDisk } from "~/i18n/describe-health";
 import { formatBytes } from "~/i18n/format";
 import type { CleanupAction } from "~/models/storage/cleanup-plan";
 import { findSameDisk, type StorageDisk } from "~/models/storage/disks";
@@ -64,7 +65,8 @@ function SpaceGroup({ disksBefore, endedAt }: { disksBefore: StorageDisk[]; ende
 	if (disks.length === 0) return null;
 
 	function renderDisk(disk: StorageDisk) {
-		const { key, label, freeBytes, readAt, mounts } = disk;
+		const { key, freeBytes, readAt, mounts } = disk;
+		const label = describeDisk(disk);
 		if (readAt <= endedAt) {
 			const hasFailed = mounts.every(({ instanceId }) => failedIds.includes(instanceId));
 			const title = t(hasFailed ? "storage.result.unmeasured" : "storage.result.measuring");
@@ -76,7 +78,7 @@ function SpaceGroup({ disksBefore, endedAt }: { disksBefore: StorageDisk[]; ende
 				key={key}
 				title={t("instanceDetail.free", { free: formatBytes(freeBytes) })}
 				subtitle={label}
-				trailing={before && <SpaceChange changeBytes={freeBytes - before.freeBytes} />}
+				action={before && <SpaceChange changeBytes={freeBytes - before.freeBytes} />}
 			/>
 		);
 	}

@@ -74,7 +74,7 @@ export function OutcomeGroup({
 						leading={<TitleThumbnail title={title} />}
 						title={formatSelection(title, seasonNumbers)}
 						subtitle={describeTitleOutcome(outcome, action, getName(title.instanceId))}
-						trailing={<StatusBadge status={outcome.status} />}
+						action={<StatusBadge status={outcome.status} />}
 					/>
 				);
 			})}
@@ -84,7 +84,7 @@ export function OutcomeGroup({
 					leading={<TitleThumbnail title={title} />}
 					title={title.title}
 					subtitle={getName(title.instanceId)}
-					trailing={<Badge label={t("storage.result.absent")} />}
+					action={<Badge label={t("storage.result.absent")} />}
 				/>
 			))}
 			{shownTorrents.map(({ row, status }) => {
@@ -95,7 +95,7 @@ export function OutcomeGroup({
 						leading={<RowPoster title={null} />}
 						title={formatReleaseName(row.name)}
 						subtitle={status === "done" ? t("storage.result.torrentRemoved", { name }) : name}
-						trailing={<StatusBadge status={status} />}
+						action={<StatusBadge status={status} />}
 					/>
 				);
 			})}
