@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { getCuratedTitle } from "../dev/fake-servers/catalog/catalog";
 import { REQUEST_STATUS } from "../dev/fake-servers/seerr/requests";
 import type { AppDriver } from "./support/app-driver";
 import { expect, test } from "./support/fixtures";
@@ -41,6 +42,28 @@ test.describe("Requests", () => {
 			status: REQUEST_STATUS.pending,
 			seasonNumbers: [2, 3],
 		});
+	});
+
+	test("keeps an added season ticked while the approval is pending", async ({
+		app,
+		page,
+		stack,
+	}) => {
+		await openRequests(app, page, "Pending");
+		await app.getButton("More actions for Wolf Hour").click();
+		await app.getButton(/^Change before approving/).click();
+		const season = page.getByRole("checkbox", { name: "Season 3" });
+		await season.click();
+		stack.setFault("seerr", { type: "hang", match: "/approve" });
+		const tmdbId = getCuratedTitle("series", "Wolf Hour").tmdbId;
+		const seasonsResponse = page.waitForResponse((response) =>
+			response.url().includes(`/seerr/api/v1/tv/${tmdbId}`),
+		);
+		await app.getButton("Save and approve").click();
+		await (await seasonsResponse).finished();
+
+		await app.getButton(/^Quality profile/).click();
+		await expect(season).toBeChecked();
 	});
 
 	test("deletes a request after saying that its download continues", async ({

@@ -24,10 +24,11 @@ import { DestinationRows } from "./destination-rows";
 type SeasonRowsProps = {
 	request: MediaRequest;
 	seasonNumbers: number[];
+	isSaving: boolean;
 	onChange(seasonNumbers: number[]): void;
 };
 
-function SeasonRows({ request, seasonNumbers, onChange }: SeasonRowsProps) {
+function SeasonRows({ request, seasonNumbers, isSaving, onChange }: SeasonRowsProps) {
 	const { data, error, refetch } = useQuery(
 		getRequestOptionsQuery(useRuntime(), request.instanceId, request),
 	);
@@ -35,9 +36,11 @@ function SeasonRows({ request, seasonNumbers, onChange }: SeasonRowsProps) {
 		return <QueryFailureNotice error={error} instanceName={undefined} onRetry={refetch} />;
 	if (!data) return <Skeleton height={160} radius={16} />;
 	const tier = (request.is4k && data.ultraHd) || data.standard;
+	// Between the edit and the approval, the server lists the saved `seasonNumbers` as requested.
+	const ownSeasonNumbers = [...request.seasonNumbers, ...(isSaving ? seasonNumbers : [])];
 	return (
 		<SeasonPicker
-			tier={releaseOwnSeasons(tier, request)}
+			tier={releaseOwnSeasons(tier, { ...request, seasonNumbers: ownSeasonNumbers })}
 			canSelect={data.canSelectSeasons}
 			seasonNumbers={seasonNumbers}
 			onChange={onChange}
@@ -68,6 +71,7 @@ export function EditRequestSheet({ request, title }: { request: MediaRequest; ti
 				<SeasonRows
 					request={request}
 					seasonNumbers={edit.seasonNumbers ?? request.seasonNumbers}
+					isSaving={isPending}
 					onChange={(seasonNumbers) => setEdit({ ...edit, seasonNumbers })}
 				/>
 			)}
