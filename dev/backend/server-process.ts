@@ -4,7 +4,7 @@ import { createServer } from "node:net";
 import { createInterface } from "node:readline";
 import { setTimeout } from "node:timers/promises";
 import { listenOnLoopback } from "./loopback-server";
-import { type Environment, SERVER_DIRECTORY } from "./python";
+import { createProcessEnvironment, type Environment, SERVER_DIRECTORY } from "./python";
 
 const STARTUP_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 100;
@@ -33,7 +33,7 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 
 	const child = spawn(python, [...args, "--port", String(reservation.port)], {
 		cwd: SERVER_DIRECTORY,
-		env: { ...process.env, ...environment },
+		env: createProcessEnvironment(environment),
 		stdio: ["ignore", "ignore", "pipe"],
 	});
 	const killChild = () => child.kill("SIGKILL");
