@@ -2,8 +2,29 @@ const moduleNameMapper = { "^~/(.*)$": "<rootDir>/src/$1" };
 const ESM_PACKAGES =
 	"@shopify|@gorhom|iconsax-react-nativejs|p-limit|yocto-queue|react-error-boundary";
 
+const SCRIPT_PATTERN = "\\.[jt]sx?$";
+/** Plain CommonJS that the preset would pass to Babel. */
+const COMMONJS_DIRECTORIES = [
+	"/react-native/Libraries/Renderer/implementations/",
+	"/expo-router/build/(?!testing-library/)",
+	"/react-native-(screens|svg)/lib/commonjs/",
+	"/react-native-uuid/dist/",
+	"/@shopify/flash-list/dist/",
+];
+
 /** Reading a global inside the `vm` context of Jest calls an interceptor. These become local variables. */
-const sandboxInjectedGlobals = ["Array", "JSON", "Math", "Number", "Object", "String"];
+const sandboxInjectedGlobals = [
+	"Array",
+	"JSON",
+	"Math",
+	"Number",
+	"Object",
+	"String",
+	"Error",
+	"Map",
+	"Symbol",
+	"WeakMap",
+];
 
 /** `*.test.ts` files cover code that imports no React Native module, and run once in Node. */
 const nodeProject = {
@@ -28,12 +49,14 @@ const nodeProject = {
 
 /** `*.test.tsx` files run once with each platform's preset. */
 function createNativeProject(platform) {
-	const [untransformedPattern, ...otherPatterns] = require(
-		`jest-expo/${platform}/jest-preset`,
-	).transformIgnorePatterns;
+	const preset = require(`jest-expo/${platform}/jest-preset`);
+	const [untransformedPattern, ...otherPatterns] = preset.transformIgnorePatterns;
+	const [, { caller }] = preset.transform[SCRIPT_PATTERN];
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
+		// The preset's mocks would otherwise keep the arguments, and so the trees, of every earlier test.
+		clearMocks: true,
 		sandboxInjectedGlobals,
 		testEnvironment: "<rootDir>/dev/testing/jest-environment.js",
 		roots: ["<rootDir>/src"],
@@ -41,10 +64,19 @@ function createNativeProject(platform) {
 		moduleNameMapper,
 		resolver: "<rootDir>/dev/testing/jest-resolver.js",
 		setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.js"],
+		transform: {
+			[SCRIPT_PATTERN]: [
+				"babel-jest",
+				{
+					configFile: require.resolve("./dev/testing/jest-babel.config.js"),
+					// As in a release, classes and async functions stay as they are.
+					caller: { ...caller, engine: "hermes" },
+				},
+			],
+		},
 		transformIgnorePatterns: [
 			untransformedPattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
-			// React's renderer is plain JavaScript, and a tenth of all the source that Babel would process.
-			"/Libraries/Renderer/implementations/",
+			...COMMONJS_DIRECTORIES,
 			...otherPatterns,
 		],
 	};

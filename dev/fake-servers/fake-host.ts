@@ -15,7 +15,7 @@ export type RecordedRequest = {
 	body: string;
 };
 
-/** The HTTP server of one fake. It records requests, injects the fault and compresses responses. */
+/** The HTTP server of one fake. It records requests, injects the fault and can compress responses. */
 export class FakeHost {
 	readonly server: Server;
 	requests: RecordedRequest[] = [];
@@ -23,9 +23,9 @@ export class FakeHost {
 	private createService = (): FakeService => ({ app: new Hono() });
 	private service: FakeService | null = null;
 
-	constructor() {
+	constructor(usesCompression: boolean) {
 		const app = new Hono<{ Bindings: HttpBindings }>();
-		app.use(compress());
+		if (usesCompression) app.use(compress());
 		app.all("*", ({ req, env }) => this.handleRequest(req.raw, env));
 		this.server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
 		this.server.on("upgrade", (request, socket, head) => this.handleUpgrade(request, socket, head));

@@ -1,6 +1,15 @@
-import { createServer, type IncomingMessage, type RequestListener, type Server } from "node:http";
+import {
+	Agent,
+	createServer,
+	type IncomingMessage,
+	type RequestListener,
+	type Server,
+} from "node:http";
 import type { Socket } from "node:net";
 import { createProxyServer, type ServerOptions } from "http-proxy-3";
+
+/** Below the 5 s after which a Node server closes an idle connection, so that none is reused while it closes. */
+const IDLE_CONNECTION_TIMEOUT_MS = 2_000;
 
 /**
  * Serves the app and each service on one origin, as a real stack's reverse proxy does.
@@ -13,12 +22,14 @@ export class ReverseProxy {
 	private readonly targets = new Map<string, string>();
 	private readonly upgradedSockets = new Set<Socket>();
 	private readonly proxy = createProxyServer();
+	/** Without an agent, the proxy closes both of its connections after each response. */
+	private agent: Agent | undefined;
 
 	constructor() {
 		this.server = createServer((request, response) => {
 			const route = this.resolveRoute(request);
 			if (typeof route === "function") return route(request, response);
-			this.proxy.web(request, response, route, () => response.destroy());
+			this.proxy.web(request, response, { ...route, agent: this.agent }, () => response.destroy());
 		});
 		// A closed page resets its WebSocket, and an error without a listener would end the process.
 		this.proxy.on("error", (_error, _request, connection) => connection.destroy());
@@ -28,6 +39,12 @@ export class ReverseProxy {
 			this.upgradedSockets.add(socket.on("close", () => this.upgradedSockets.delete(socket)));
 			this.proxy.ws(request, socket, head, route, () => socket.destroy());
 		});
+	}
+
+	/** Not for a browser, which repeats a request when a fault resets a reused connection. */
+	enableKeepAlive(): void {
+		this.agent = new Agent({ keepAlive: true, timeout: IDLE_CONNECTION_TIMEOUT_MS });
+		this.server.keepAliveTimeout = 0;
 	}
 
 	mount(name: string, targetUrl: string): void {

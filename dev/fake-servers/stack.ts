@@ -20,6 +20,8 @@ type StackOptions = {
 	host?: string;
 	/** The proxy's port. The default is a free one. */
 	port?: number;
+	/** Whether responses are compressed with gzip, which is the default. It costs CPU time in every request. */
+	usesCompression?: boolean;
 };
 
 /** Every fake service on its own loopback port, behind one reverse proxy. */
@@ -29,16 +31,20 @@ export class FakeStack implements StackControl {
 	url = "";
 	downloads = new DownloadStore();
 	private scenario = DEFAULT_SCENARIO;
-	private readonly hosts = Object.fromEntries(
-		FAKE_NAMES.map((name) => [name, new FakeHost()]),
-	) as Record<FakeName, FakeHost>;
-	private readonly controlHost = new FakeHost();
+	private readonly hosts = {} as Record<FakeName, FakeHost>;
+	private readonly controlHost = new FakeHost(false);
 	private readonly directUrls = {} as Record<FakeName, string>;
 
-	static async start({ host = LOOPBACK_ADDRESS, port = 0 }: StackOptions = {}): Promise<FakeStack> {
+	static async start({
+		host = LOOPBACK_ADDRESS,
+		port = 0,
+		usesCompression = true,
+	}: StackOptions = {}): Promise<FakeStack> {
 		const stack = new FakeStack();
-		for (const name of FAKE_NAMES)
+		for (const name of FAKE_NAMES) {
+			stack.hosts[name] = new FakeHost(usesCompression);
 			stack.directUrls[name] = await stack.mountHost(name, stack.hosts[name]);
+		}
 		stack.controlHost.reset(() => ({ app: createControlApi(stack) }));
 		await stack.mountHost("control", stack.controlHost);
 		stack.url = `http://${host}:${await listen(stack.proxy.server, host, port)}`;

@@ -1,16 +1,21 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
-const tsx = require("tsx/cjs/api");
+const limitStackTraces = require("./stack-trace-limit");
+const startFakeStack = require("./start-fake-stack");
 const trackTimers = require("./timer-tracking");
-
-// `tsx.require` caches nothing, so it runs once per worker instead of once per test file.
-const { FakeStack } = tsx.require("../fake-servers/stack.ts", __filename);
 
 /** The preset replaces `fetch` and the stream classes, so the fakes and the transport come from Node's own realm. */
 module.exports = class extends ReactNativeEnvironment {
+	constructor(config, context) {
+		super(config, context);
+		// Babel inlines this variable, but only in the packages that it transforms.
+		this.global.process.env.EXPO_OS = config.projectConfig.haste.defaultPlatform;
+	}
+
 	async setup() {
 		await super.setup();
+		limitStackTraces(this.global);
 		this.cancelTimers = trackTimers(this.global);
-		this.stack = await FakeStack.start();
+		this.stack = await startFakeStack();
 		this.global.fakeStack = this.stack;
 		this.global.nodeFetch = fetch;
 	}

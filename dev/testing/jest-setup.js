@@ -5,6 +5,9 @@ require("../../src/i18n");
 
 require("@testing-library/react-native/pure").configure({ asyncUtilTimeout: 15_000 });
 
+// The preset's `jest.fn(Date.now)` would record each of the calls that React makes per component.
+performance.now = Date.now;
+
 jest.mock("react-native-keyboard-controller", () =>
 	require("react-native-keyboard-controller/jest"),
 );
@@ -26,6 +29,13 @@ jest.mock("@shopify/react-native-skia", () => ({
 	Rect: () => null,
 	RoundedRect: () => null,
 }));
+
+// SVG draws natively too. Each element becomes one host component with the same props.
+jest.mock("react-native-svg", () => {
+	const names = "Circle ClipPath Defs G LinearGradient Path Polygon RadialGradient Rect Stop";
+	const elements = Object.fromEntries(names.split(" ").map((name) => [name, name]));
+	return { __esModule: true, default: "Svg", ...elements };
+});
 
 // expo-router's testing library installs Reanimated's mock, which lacks this hook.
 jest.mock("react-native-reanimated/mock", () => ({

@@ -1,7 +1,10 @@
 import type { Connection } from "~/api/http/http-client";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
-import { FakeStack } from "../fake-servers/stack";
+import type { FakeStack } from "../fake-servers/stack";
 import type { FakeName } from "../test-logins";
+
+/** node-environment.js sets it. */
+declare function startFakeStack(): Promise<FakeStack>;
 
 export type NodeStack = {
 	readonly stack: FakeStack;
@@ -13,7 +16,7 @@ export type NodeStack = {
 export function setUpFakeStack(): NodeStack {
 	let stack: FakeStack;
 	beforeAll(async () => {
-		stack = await FakeStack.start();
+		stack = await startFakeStack();
 	});
 	beforeEach(() => stack.reset());
 	afterAll(() => stack.stop());

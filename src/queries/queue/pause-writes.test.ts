@@ -6,6 +6,7 @@ import { getPauseAllRecord, setPauseAllRecord } from "~/state/pause-all";
 import type { FakeClientName } from "../../../dev/fake-servers/download-store";
 import type { FakeInstanceName } from "../../../dev/test-logins";
 import { getFakeDownload } from "../../../dev/testing/fake-downloads";
+import { runWithFastClock } from "../../../dev/testing/fast-clock";
 import { launchRuntime } from "../../../dev/testing/launch-runtime";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
 import { connectQueueDevice, type QueueDevice } from "../../../dev/testing/queue-device";
@@ -44,7 +45,8 @@ describe("pause", () => {
 		await connectInstances("sabnzbd");
 		const body = '{"status":true}';
 		fakes.stack.setFault("sabnzbd", { type: "status", status: 200, body, match: "name=pause" });
-		expect((await setPaused(["Ocean of Glass"], "pause")).outcome).toBe("rejected");
+		const report = await runWithFastClock(() => setPaused(["Ocean of Glass"], "pause"));
+		expect(report.outcome).toBe("rejected");
 	});
 
 	test("reverts only the rows of the client that refused it", async () => {
