@@ -16,6 +16,9 @@ import { Text } from "~/primitives/text";
 import { getActiveUrl, useInstanceCheck } from "~/state/instance-checks";
 import { EnabledSwitch } from "./enabled-switch";
 
+/** An address has no spaces at which it could wrap. */
+const MAX_ADDRESS_FONT_SCALE = 1.5;
+
 export function InstanceRow({ instance, now }: { instance: Instance; now: number }) {
 	const { t } = useTranslation();
 	const { id, type, name, enabled } = instance;
@@ -50,7 +53,13 @@ export function InstanceRow({ instance, now }: { instance: Instance; now: number
 					<Text variant="rowTitle" color={enabled ? "primary" : "secondary"} numberOfLines={2}>
 						{name}
 					</Text>
-					<Text variant="caption" color="secondary" numberOfLines={2}>
+					<Text
+						variant="caption"
+						color="secondary"
+						numberOfLines={1}
+						ellipsizeMode="middle"
+						maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}
+					>
 						{removeScheme(getActiveUrl(instance, check))}
 					</Text>
 					<View style={styles.statusLine}>
