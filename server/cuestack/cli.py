@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import gc
 import logging
 import sys
 
@@ -23,6 +24,8 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 # Exceeds a reverse proxy's idle timeout, so that the proxy closes an idle connection first. A
 # webhook that the proxy sends on a connection that the server is closing is lost.
 KEEP_ALIVE_SECONDS = 620
+# At CPython's default of 700, each collection traverses the objects of the requests in progress.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
@@ -45,6 +48,7 @@ def create_server_config(app: FastAPI, host: str, port: int) -> uvicorn.Config:
 def run_server(host: str, port: int) -> None:
     configure_logging()
     app = create_app(Settings())
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     logger.info("Starting on %s port %d", host, port)
     uvicorn.Server(create_server_config(app, host, port)).run()
 

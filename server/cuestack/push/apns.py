@@ -54,7 +54,9 @@ class ApnsTransport:
     async def _post_event(self, event: PushEvent) -> DeliveryResult:
         settings, notification = self._settings, event.notification
         url = settings.sandbox_url if event.environment == "sandbox" else settings.production_url
-        response = await self._http.post(
+        # Unlike `post`, `Request` omits httpx's default headers, which APNs does not read.
+        request = httpx.Request(
+            "POST",
             f"{url}/3/device/{event.token}",
             headers={
                 "authorization": f"bearer {self._provider_token}",
@@ -74,7 +76,7 @@ class ApnsTransport:
                 "body": notification.model_dump(mode="json", by_alias=True),
             },
         )
-        return classify_response(response)
+        return classify_response(await self._http.send(request))
 
 
 def classify_response(response: httpx.Response) -> DeliveryResult:

@@ -23,6 +23,7 @@ from sqlalchemy import (
     case,
     exists,
     func,
+    lambda_stmt,
     select,
     true,
 )
@@ -159,7 +160,7 @@ entries = (
 
 COUNT_WEBHOOK = select(counter).add_cte(arrival)
 
-STORE_EVENT = (
+stored_event = (
     COUNT_WEBHOOK.add_columns(
         (select(func.count()).select_from(live_message).scalar_subquery() > 0).label("is_new"),
         lease.c.is_leased,
@@ -170,6 +171,10 @@ STORE_EVENT = (
     .join_from(counter, lease, true())
     .outerjoin(entries.join(devices, devices.c.session_id == entries.c.session_id), true())
 )
+
+# The cache key of a lambda is its code object. That of `stored_event` is its whole expression tree,
+# which SQLAlchemy would hash for each webhook.
+STORE_EVENT = lambda_stmt(lambda: stored_event, enable_tracking=False)
 
 
 @dataclass(frozen=True)

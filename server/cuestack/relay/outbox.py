@@ -34,6 +34,8 @@ MAX_BACKOFF_SECONDS = 300
 MAX_BACKOFF_EXPONENT = 16
 MAX_ENTRY_AGE = timedelta(hours=24)
 BATCH_SIZE = 50
+# With this many pushes in progress, the process has other work while a batch waits for items.
+BUSY_PUSH_COUNT = 8
 
 is_attempted_entry = (OutboxEntry.notification_id == bindparam("entry_id")) & (
     OutboxEntry.session_id == bindparam("device_id")
@@ -129,8 +131,12 @@ class Outbox:
     def __init__(self, database: Database, gateway: PushGateway) -> None:
         self._database = database
         self._gateway = gateway
-        self._deliveries = Batcher(self._record_deliveries)
+        self._deliveries = Batcher(self._record_deliveries, self.is_busy)
         self._failure_lock = asyncio.Lock()
+        self._push_count = 0
+
+    def is_busy(self) -> bool:
+        return self._push_count >= BUSY_PUSH_COUNT
 
     async def deliver_due_entries(self) -> None:
         while entries := await lease_due_entries(self._database):
@@ -140,8 +146,15 @@ class Outbox:
         """Send `entries` concurrently and record the results."""
         return await asyncio.gather(*map(self._attempt_entry, entries))
 
+    async def _send_push(self, event: PushEvent) -> DeliveryResult:
+        self._push_count += 1
+        try:
+            return await self._gateway.deliver(event)
+        finally:
+            self._push_count -= 1
+
     async def _attempt_entry(self, entry: LeasedEntry) -> DeliveryResult:
-        result = await self._gateway.deliver(entry.push_event)
+        result = await self._send_push(entry.push_event)
         try:
             if isinstance(result, Delivered):
                 await self._deliveries.submit(entry)

@@ -51,7 +51,7 @@ class Relay:
         self._database = database
         self._stores = stores
         self._outbox = outbox
-        self._lookups = Batcher(self._select_recipients)
+        self._lookups = Batcher(self._select_recipients, outbox.is_busy)
         self._queues = WebhookQueues()
         self._attempts = AttemptLimiter()
 

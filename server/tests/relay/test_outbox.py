@@ -30,6 +30,24 @@ async def test_an_attempt_ends_after_three_seconds(post_webhook, providers):
     assert time.monotonic() - start_time < 6
 
 
+async def test_the_outbox_is_busy_only_while_pushes_are_in_progress(
+    app, post_webhook, providers, monkeypatch
+):
+    monkeypatch.setattr("cuestack.relay.outbox.BUSY_PUSH_COUNT", 1)
+    busy_states = []
+
+    def record_busy_state(request):
+        busy_states.append(app.state.outbox.is_busy())
+        return providers.handle_apns(request)
+
+    providers.overrides["apns"] = record_busy_state
+
+    await post_webhook(create_grab())
+
+    assert busy_states == [True]
+    assert not app.state.outbox.is_busy()
+
+
 async def test_a_further_event_joins_the_backlog(failed_response, post_webhook, providers):
     response = await post_webhook(create_grab(2))
 
