@@ -2,13 +2,10 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
-import { CardList } from "~/components/card-list";
 import { EmptyState } from "~/components/empty-state";
 import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
-import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
-import { LoadMoreButton } from "~/components/load-more-button";
-import { LoadNotices } from "~/components/load-notices";
+import { PagedCardList } from "~/components/requests/paged-card-list";
 import { TitleSummary, TitleSummarySkeleton } from "~/components/requests/title-summary";
 import { useRequestedTitle } from "~/components/requests/use-requested-title";
 import { Screen } from "~/components/screen/screen";
@@ -60,7 +57,7 @@ export function IssuesPage() {
 	const { t } = useTranslation();
 	const instances = useEnabledInstances("requests");
 	const [status, setStatus] = useState<IssueStatus>("open");
-	const { items, pages, states, isLoading, hasMore, nextPage, refetch } = usePagedLists(
+	const results = usePagedLists(
 		instances,
 		(runtime, instanceId) => getIssueList(runtime, instanceId, status),
 		compareCreationTimes,
@@ -82,38 +79,26 @@ export function IssuesPage() {
 		/>
 	);
 	return (
-		<Screen title={t("issues.title")} tint={SERVICE_STYLES.seerr.color} onRefresh={refetch}>
-			{hasLoadFailed(states) ? (
-				<LoadFailure states={states} header={statusControl} />
-			) : (
-				<CardList
-					items={isLoading && !pages.some(Boolean) ? undefined : items}
-					getKey={({ instanceId, id }) => `${instanceId}/${id}`}
-					renderCard={(issue) => <IssueCard issue={issue} />}
-					skeleton={
-						<Card style={styles.card}>
-							<TitleSummarySkeleton />
-						</Card>
-					}
-					header={
-						<>
-							{statusControl}
-							<LoadNotices states={states} />
-						</>
-					}
-					emptyState={
-						<EmptyState
-							states={states}
-							icon={SuccessIcon}
-							iconColor={status === "open" ? "success" : undefined}
-							title={t(`issues.empty.${status}`)}
-							message={t("issues.empty.message")}
-						/>
-					}
-					footer={hasMore ? <LoadMoreButton {...nextPage} /> : null}
-					onEndReached={nextPage.load}
-				/>
-			)}
+		<Screen title={t("issues.title")} tint={SERVICE_STYLES.seerr.color} onRefresh={results.refetch}>
+			<PagedCardList
+				results={results}
+				controls={statusControl}
+				renderCard={(issue) => <IssueCard issue={issue} />}
+				skeleton={
+					<Card style={styles.card}>
+						<TitleSummarySkeleton />
+					</Card>
+				}
+				emptyState={
+					<EmptyState
+						states={results.states}
+						icon={SuccessIcon}
+						iconColor={status === "open" ? "success" : undefined}
+						title={t(`issues.empty.${status}`)}
+						message={t("issues.empty.message")}
+					/>
+				}
+			/>
 		</Screen>
 	);
 }

@@ -1,12 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { CardList } from "~/components/card-list";
 import { EmptyState } from "~/components/empty-state";
 import { ConnectPrompt } from "~/components/instances/connect-prompt";
 import { SERVICE_STYLES } from "~/components/instances/service-icon";
-import { hasLoadFailed, LoadFailure } from "~/components/load-failure";
-import { LoadMoreButton } from "~/components/load-more-button";
-import { LoadNotices } from "~/components/load-notices";
+import { PagedCardList } from "~/components/requests/paged-card-list";
 import { Screen } from "~/components/screen/screen";
 import { useRouteState } from "~/hooks/use-route-state";
 import type { Instance } from "~/models/instances/instance";
@@ -94,7 +91,7 @@ export function RequestsPage() {
 	);
 	const requesterInstance = instances.find(({ id }) => id === selectedRequester?.instanceId);
 	const requester = requesterInstance ? selectedRequester : null;
-	const { items, pages, states, isLoading, hasMore, nextPage } = usePagedLists(
+	const results = usePagedLists(
 		requesterInstance ? [requesterInstance] : instances,
 		(_runtime, instanceId) =>
 			getRequestList(runtime, instanceId, { filter, requesterId: requester?.userId ?? null }),
@@ -134,27 +131,20 @@ export function RequestsPage() {
 			tint={SERVICE_STYLES.seerr.color}
 			onRefresh={() => refreshInstances(runtime, instances)}
 		>
-			{hasLoadFailed(states) ? (
-				<LoadFailure states={states} header={controls} />
-			) : (
-				<CardList
-					items={isLoading && !pages.some(Boolean) ? undefined : items}
-					getKey={({ instanceId, id }) => `${instanceId}/${id}`}
-					renderCard={(request) => <RequestCard request={request} />}
-					skeleton={<RequestCardSkeleton />}
-					header={
-						<>
-							{controls}
-							<LoadNotices states={states} />
-						</>
-					}
-					emptyState={
-						<NoRequests states={states} filter={filter} requester={requester} onShowAll={showAll} />
-					}
-					footer={hasMore ? <LoadMoreButton {...nextPage} /> : null}
-					onEndReached={nextPage.load}
-				/>
-			)}
+			<PagedCardList
+				results={results}
+				controls={controls}
+				renderCard={(request) => <RequestCard request={request} />}
+				skeleton={<RequestCardSkeleton />}
+				emptyState={
+					<NoRequests
+						states={results.states}
+						filter={filter}
+						requester={requester}
+						onShowAll={showAll}
+					/>
+				}
+			/>
 		</Screen>
 	);
 }
