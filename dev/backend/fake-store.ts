@@ -21,7 +21,7 @@ type PurchaseRequest = {
 	storeUser?: string;
 };
 
-export type StoreReceipt = { store: StoreName; receipt: string; expiresAt: string };
+type StoreReceipt = { store: StoreName; receipt: string; expiresAt: string };
 
 /**
  * Both app stores. The server calls their real APIs here, and the app's fake billing calls:

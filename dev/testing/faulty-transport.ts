@@ -2,7 +2,7 @@ import { ServiceError } from "~/api/http/service-error";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { Transport } from "~/platform/transport/types";
 
-export type WriteFault = "rejected" | "hang" | "reset" | "gateway_timeout" | "slow";
+type WriteFault = "rejected" | "hang" | "reset" | "gateway_timeout" | "slow";
 
 function createSignal(): { promise: Promise<void>; resolve(): void } {
 	let resolve = (): void => undefined;

@@ -38,7 +38,7 @@ export type PageSource<Item> = Page<Item> & {
 	hasFailed: boolean;
 };
 
-export type MergedPages<Item> = {
+type MergedPages<Item> = {
 	items: Item[];
 	/** The instance whose next page extends `items`. Null at the end of the list. */
 	nextInstanceId: string | null;

@@ -35,7 +35,7 @@ export function createPlannedWrite<Subject, State, Choices, Plan extends WritePl
 	return { name: definition.name, readState, derivePlan, write: createWrite(definition) };
 }
 
-export type PlanConfirmation<State, Value> =
+type PlanConfirmation<State, Value> =
 	| { status: "accepted"; send(): Promise<WriteReport<Value>> }
 	/** The plan for `state` exceeds the confirmed one. */
 	| { status: "changed"; state: State };

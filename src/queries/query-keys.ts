@@ -23,7 +23,7 @@ export type Resource =
 	| SubtitleResource
 	| WebhookResource;
 
-export type ResourceName = Resource[0];
+type ResourceName = Resource[0];
 
 type PrefixOf<Tuple> = Tuple extends [...infer Rest, unknown] ? Tuple | PrefixOf<Rest> : [];
 

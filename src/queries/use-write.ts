@@ -10,7 +10,7 @@ import { staleMarksAtom } from "~/state/stale-marks";
 import type { Write } from "./create-write";
 import type { WriteReport } from "./write-report";
 
-export type WriteControls<Input, Value> = {
+type WriteControls<Input, Value> = {
 	/** Resolves with the outcome, also after the component has unmounted. */
 	send(input: Input): Promise<WriteReport<Value>>;
 	isPending: boolean;

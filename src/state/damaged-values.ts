@@ -2,7 +2,7 @@ import { array, boolean, object, string } from "yup";
 import { createStoredAtom } from "./stored-atom";
 
 /** The text of a stored value that could not be read completely. */
-export type DamagedValue = {
+type DamagedValue = {
 	key: string;
 	text: string;
 	/** Whether the user has dismissed the explanation. */

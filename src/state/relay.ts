@@ -4,7 +4,7 @@ import type { Store } from "./dependencies";
 import { createStoredAtom } from "./stored-atom";
 import { createRecordSchema } from "./stored-value";
 
-export type KnownWebhook = {
+type KnownWebhook = {
 	/**
 	 * The `instance` parameter of the webhook's URL, by which the relay identifies the sender. It is ""
 	 * for a URL without one, and null when the instance has never had a webhook.

@@ -21,7 +21,7 @@ export type EventSource = (typeof EVENT_SOURCES)[number];
 /** `stalls` holds the downloads that are stalled now, which become events only after a delay. */
 type RowSet = EventSource | "stalls";
 
-export type SeenEvent = {
+type SeenEvent = {
 	eventKey: string;
 	/** Milliseconds since the epoch. */
 	seenAt: number;

@@ -1,7 +1,7 @@
 import type { FakeDownload } from "../download-store";
 
 /** A manager's settings for its download clients. The fake applies them to every client. */
-export type DownloadSettings = {
+type DownloadSettings = {
 	removeCompletedDownloads: boolean;
 	removeFailedDownloads: boolean;
 	autoRedownloadFailed: boolean;

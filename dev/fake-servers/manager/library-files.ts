@@ -4,7 +4,7 @@ import type { FakeItem, FakeLibrary, FakeTitle } from "./library";
 /** `relativePath` follows the title's directory. */
 export type FakeFile = { id: number; relativePath: string; sizeBytes: number };
 
-export type StoredFile = { title: FakeTitle; item: FakeItem; file: FakeFile };
+type StoredFile = { title: FakeTitle; item: FakeItem; file: FakeFile };
 
 const RECYCLE_BIN_PATH = "/data/recycle";
 

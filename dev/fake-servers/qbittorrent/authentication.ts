@@ -6,7 +6,7 @@ import type { Snapshot } from "./records";
 
 const MAX_FAILED_LOGINS = 5;
 
-export type Session = { snapshot?: Snapshot };
+type Session = { snapshot?: Snapshot };
 export type SessionEnvironment = { Variables: { session: Session } };
 
 /** An empty password imitates a server that exempts this address from authentication. */

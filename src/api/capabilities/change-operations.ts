@@ -4,7 +4,7 @@ import type { OpenSocket } from "~/platform/socket/types";
 export type ManagerChange =
 	{ type: "title" | "title_deleted"; titleId: number } | { type: "queue" | "health" | "tags" };
 
-export type ChangeHandlers = {
+type ChangeHandlers = {
 	/** Changes are delivered from now on. Earlier ones are not replayed. */
 	onConnect(): void;
 	onChange(change: ManagerChange): void;

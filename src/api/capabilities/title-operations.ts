@@ -26,7 +26,7 @@ export type SearchOutcome = { status: CommandStatus; grabCount: number };
 
 export type ImportOutcome = { status: CommandStatus; importedCount: number };
 
-export type TitleDeletion = { deleteFiles: boolean; addExclusion: boolean };
+type TitleDeletion = { deleteFiles: boolean; addExclusion: boolean };
 
 export interface TitleOperations {
 	listTitles(signal?: AbortSignal): Promise<Title[]>;

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import type { StackRoute } from "./split-routes";
 
-export type ListPane = {
+type ListPane = {
 	/** The route that a row of the list has opened. */
 	detail: StackRoute | undefined;
 	/** Removes the screens above the list. */

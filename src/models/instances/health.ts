@@ -1,7 +1,7 @@
 export type HealthSeverity = "notice" | "warning" | "error";
 
 /** A condition that a download client reports as a flag, without a text. */
-export type HealthCode = "disconnected" | "quota_reached" | "no_news_server";
+type HealthCode = "disconnected" | "quota_reached" | "no_news_server";
 
 export type HealthIssue = {
 	instanceId: string;

@@ -3,7 +3,7 @@ import type { Instance } from "./instance";
 
 export const INDEXER_FAILURE_CHECKS = ["IndexerStatusCheck", "IndexerLongTermStatusCheck"];
 
-export type InstanceWarning = { instance: Instance; issue: HealthIssue };
+type InstanceWarning = { instance: Instance; issue: HealthIssue };
 
 /** The names follow the message's first colon. Prowlarr adds a suffix to the indexers that it syncs. */
 function listFailingIndexers({ source, message }: HealthIssue): string[] {

@@ -9,7 +9,7 @@ const RECENT_PERIOD_MS = 7 * DAY_MS;
 
 export type BacklogKind = "missing" | "cutoffUnmet";
 
-export type BacklogSubject =
+type BacklogSubject =
 	| {
 			type: "episode";
 			seasonNumber: number;

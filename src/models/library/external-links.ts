@@ -1,7 +1,7 @@
 import type { TitleDetail } from "./title";
 import type { ExternalSite } from "./title-metadata";
 
-export type ExternalLink = { site: ExternalSite; url: string };
+type ExternalLink = { site: ExternalSite; url: string };
 
 function createLink(
 	site: ExternalSite,

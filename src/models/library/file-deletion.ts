@@ -6,7 +6,7 @@ import type { Title, TitleScope } from "./title";
 export type FileState = { title: Title; files: LibraryFile[]; settings: FileSettings };
 
 /** Whether the manager downloads the deleted files again, or why it does not. */
-export type Redownload = "possible" | "unmonitored" | "unmonitoredOnDeletion";
+type Redownload = "possible" | "unmonitored" | "unmonitoredOnDeletion";
 
 export type FileDeletionPlan = WritePlan & FileState & { redownload: Redownload };
 

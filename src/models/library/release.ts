@@ -1,6 +1,6 @@
 export type DownloadProtocol = "torrent" | "usenet";
 
-export const RELEASE_FLAGS = [
+const RELEASE_FLAGS = [
 	"freeleech",
 	"partialFreeleech",
 	"doubleUpload",

@@ -5,7 +5,7 @@ export type RatingSource =
 export type Rating = { source: RatingSource; value: number };
 
 /** `date` is a calendar date, `YYYY-MM-DD`. */
-export type ReleaseDate = { type: "cinema" | "digital" | "physical"; date: string };
+type ReleaseDate = { type: "cinema" | "digital" | "physical"; date: string };
 
 export type ExternalSite = "imdb" | "tmdb" | "tvdb" | "musicBrainz" | "audible";
 

@@ -23,7 +23,7 @@ export type RemovalState = {
 };
 
 /** `unmatched`: its manager can drop it only by deleting its data. */
-export type SkipReason = "unreadable" | "unmatched" | "owes_seeding";
+type SkipReason = "unreadable" | "unmatched" | "owes_seeding";
 
 /** A torrent outside the removal whose files it deletes. */
 export type AffectedTorrent = {

@@ -31,7 +31,7 @@ export type RemovalTarget = Pick<QueueRow, "download" | "item" | "isAmbiguous"> 
 	linkCandidates: Download[];
 };
 
-export type RemovalEffect =
+type RemovalEffect =
 	| "files_kept"
 	| "finished_files_kept"
 	| "files_deleted"

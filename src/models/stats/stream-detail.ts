@@ -26,7 +26,7 @@ export type StreamDetail = {
 	transcoder: { usesHardware: boolean; speed: number | null } | null;
 };
 
-export type TranscodeReason =
+type TranscodeReason =
 	| "relay"
 	| "qualityLimit"
 	| "subtitleBurn"

@@ -17,7 +17,7 @@ export type AudienceSources = {
 };
 
 /** `unknown`: no Plex item has the title's id, or the recorded plays cannot be attributed. */
-export type TitlePlays =
+type TitlePlays =
 	| { status: "unknown" }
 	| {
 			status: "matched";

@@ -99,7 +99,7 @@ function findDiskOfPath(
 		.sort((first, second) => second.mount.label.length - first.mount.label.length)[0]?.disk;
 }
 
-export type RootUsage = { instanceId: string; path: string; kind: TitleKind; sizeBytes: number };
+type RootUsage = { instanceId: string; path: string; kind: TitleKind; sizeBytes: number };
 
 /** The size of the titles in each root folder of each instance. */
 export function sumRootUsage(titles: Title[]): RootUsage[] {

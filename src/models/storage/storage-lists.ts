@@ -69,7 +69,7 @@ function getCatalogueKey({ kind, externalId }: Title): string | null {
 	return externalId === null ? null : `${kind}/${externalId}`;
 }
 
-export type Duplicates = Record<"hd" | "fourK", StorageEntry[]>;
+type Duplicates = Record<"hd" | "fourK", StorageEntry[]>;
 
 export function listDuplicates(
 	entries: StorageEntry[],
@@ -91,7 +91,7 @@ export function listDuplicates(
 	return { hd: sortBySize(duplicates.hd), fourK: sortBySize(duplicates.fourK) };
 }
 
-export type UnplayedTitles = Record<"unplayed" | "unknown", StorageEntry[]>;
+type UnplayedTitles = Record<"unplayed" | "unknown", StorageEntry[]>;
 
 /** The movies and series that were there before `since` and have no recorded play after it. */
 export function listUnplayed(

@@ -6,7 +6,7 @@ import { usePermissionRetry } from "./use-permission-retry";
 
 type ScanStatus = "running" | "finished" | "denied";
 
-export type Scan = { status: ScanStatus; percent: number; found: FoundService[] };
+type Scan = { status: ScanStatus; percent: number; found: FoundService[] };
 
 /** Scans `hosts` while the component is mounted and `isStopped` is false. */
 export function useScan(hosts: string[], preferredType: ServiceType, isStopped: boolean): Scan {

@@ -6,7 +6,7 @@ import type { StorageListName } from "~/models/storage/storage-lists";
 import { useEnabledInstances } from "~/state/instances";
 
 /** `type` is the service to connect next, and `message` says what the list would then show. */
-export type MissingService = { type: ServiceType; message: string };
+type MissingService = { type: ServiceType; message: string };
 
 function listMissingTypes(list: StorageListName, instances: Instance[]): ServiceType[] {
 	const countType = (type: ServiceType) =>

@@ -16,7 +16,7 @@ import { formatRowScope } from "./row-text";
 /** A selection of more items than this asks first. "Search all" always asks. */
 const MAX_UNCONFIRMED_ITEM_COUNT = 10;
 
-export type RowSearch = {
+type RowSearch = {
 	/** The keys of the rows whose search is running. */
 	searchingKeys: ReadonlySet<string>;
 	/** Whether the instance of any of `rows` accepts writes. */

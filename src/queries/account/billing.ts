@@ -10,7 +10,7 @@ import { callBackend, createAccountKey } from "./backend";
 type BillingStatus = { isPro: boolean; expiresAt: string | null };
 
 /** A method that fails throws a `BillingError` or a `BackendError`, and leaves the last status. */
-export type BillingService = {
+type BillingService = {
 	/** Sends no request when there is none. It never rejects: a refused one stays for the next call. */
 	submitUnfinishedPurchases(): Promise<void>;
 	/** Submits the unfinished purchases first. */

@@ -5,7 +5,7 @@ import { isAnyInstancePending } from "~/queries/use-instance-queries";
 import { dismissedProblemsAtom } from "~/state/dismissed-problems";
 import { type StackOverview, useStackOverview } from "./overview";
 
-export type StackProblems = StackOverview & {
+type StackProblems = StackOverview & {
 	/** These are not in `problems`. */
 	dismissedProblems: StackProblem[];
 	dismissProblem(problem: StackProblem): void;

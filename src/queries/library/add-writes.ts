@@ -12,7 +12,7 @@ import { lastAddChoicesAtom } from "~/state/add-choices";
 import { listDependentKeys } from "./title-keys";
 import { updateCachedTitles } from "./titles";
 
-export type AddRequest = { result: LookupResult; choices: AddChoices; instanceName: string };
+type AddRequest = { result: LookupResult; choices: AddChoices; instanceName: string };
 
 export function getAddItemKey({
 	instanceId,

@@ -5,7 +5,7 @@ import { createQueryKey } from "~/queries/query-keys";
 import { type AppRuntime, useRuntime } from "~/runtime/app-runtime";
 
 /** The optional operations of a manager. */
-export type ManagerCapabilities = {
+type ManagerCapabilities = {
 	releaseScopeTypes: TitleScope["type"][];
 	canDeleteFiles: boolean;
 	canReplaceFiles: boolean;

@@ -196,7 +196,7 @@ export const renameFilesWrite = createWrite<
 });
 
 /** `name` is the instance's name. */
-export type TitleCommand = { title: TitleId; command: "refresh" | "rescan"; name: string };
+type TitleCommand = { title: TitleId; command: "refresh" | "rescan"; name: string };
 
 export const runTitleCommandWrite = createWrite<TitleCommand, CommandStatus>({
 	name: "library.runTitleCommand",

@@ -21,7 +21,7 @@ export function getSearchItemKey({ instanceId, scope }: SearchTarget): string {
 }
 
 /** `name` is the instance's name. `subject` names the title and its part. */
-export type SingleSearch = SearchTarget & { name: string; subject: string };
+type SingleSearch = SearchTarget & { name: string; subject: string };
 
 /** Runs one automatic search to its end, and reports how many downloads it started. */
 export const searchNowWrite = createWrite<SingleSearch, SearchOutcome>({
@@ -79,7 +79,7 @@ export const queueSearchesWrite = createWrite<SearchTarget[]>({
 });
 
 /** `name` is the instance's name. */
-export type Grab = { release: Release; scope: TitleScope; name: string };
+type Grab = { release: Release; scope: TitleScope; name: string };
 
 export function getGrabItemKey(release: Release): string {
 	return `release/${release.instanceId}/${getReleaseKey(release)}`;

@@ -73,7 +73,7 @@ function createEditStep<Value>(
 	};
 }
 
-export type TitleEdit = {
+type TitleEdit = {
 	titles: Title[];
 	/** One request each, because a request can either add or remove tags. */
 	changes: TitleChanges[];

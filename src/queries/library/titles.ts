@@ -9,7 +9,7 @@ import { createInstanceQuery, getClient, type InstanceQuery } from "~/queries/in
 import type { AppRuntime } from "~/runtime/app-runtime";
 
 /** It can be applied to a list that already has the change. Returning `titles` itself means no change. */
-export type TitlesUpdate = (titles: Title[]) => Title[];
+type TitlesUpdate = (titles: Title[]) => Title[];
 
 /** An instance's whole library. It is the largest download, so live updates patch it between revalidations. */
 export function getTitlesQuery(runtime: AppRuntime, instanceId: string): InstanceQuery<Title[]> {

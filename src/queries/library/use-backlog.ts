@@ -7,7 +7,7 @@ import {
 } from "~/queries/use-instance-queries";
 import { getBacklogQuery, getCutoffUnmetCountQuery } from "./backlog";
 
-export type BacklogResults = {
+type BacklogResults = {
 	/** Newest release first. */
 	rows: BacklogRow[];
 	/** The instances that have more items than `rows` holds. */

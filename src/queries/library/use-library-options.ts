@@ -6,7 +6,7 @@ import { useStableArray } from "~/queries/use-stable-array";
 import { useRuntime } from "~/runtime/app-runtime";
 import { getEditOptionsQuery } from "./title-detail";
 
-export type LibraryOptions = {
+type LibraryOptions = {
 	profiles: SharedOption[];
 	tags: SharedOption[];
 	profilesByInstance: Record<string, NamedOption[] | undefined>;

@@ -6,7 +6,7 @@ import type { TitleScope } from "~/models/library/title";
 import { useRuntime } from "~/runtime/app-runtime";
 import { getReleasesQuery } from "./title-detail";
 
-export type DiagnosisControls = {
+type DiagnosisControls = {
 	/** From the last release search for the scope, also one that the release list started. */
 	diagnosis: ReleaseDiagnosis | undefined;
 	/** When that search ended, in milliseconds since the epoch. */

@@ -13,7 +13,7 @@ import { syncHistory } from "./history-sync";
 /** They limit the requests while a manager announces changes continuously, as in its daily refresh. */
 const COOLDOWN_MS = { titles: 500, queue: 2_000, lists: 5_000 };
 
-export type ChangeApplier = {
+type ChangeApplier = {
 	applyChange(change: ManagerChange): void;
 	/** Applies what the manager's history has recorded, and the changed titles whose read has failed. */
 	catchUp(): void;

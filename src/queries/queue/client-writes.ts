@@ -11,7 +11,7 @@ import { getDownloadsQuery } from "./queue";
 import { createClientStep, getClientItemKey } from "./queue-steps";
 
 /** A change of a client as a whole. A null `limitBps` is no limit. */
-export type TransferChange =
+type TransferChange =
 	| { type: "download_limit" | "upload_limit"; limitBps: number | null }
 	| { type: "alternative_speed"; isOn: boolean }
 	| { type: "paused"; isPaused: boolean }

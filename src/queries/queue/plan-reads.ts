@@ -13,7 +13,7 @@ import { readDownloads } from "./queue";
 import { groupByClient, listIds } from "./queue-steps";
 
 /** The result of each instance that answered, and the error of each that did not. */
-export type InstanceReads<Data> = { data: Map<string, Data>; errors: Map<string, unknown> };
+type InstanceReads<Data> = { data: Map<string, Data>; errors: Map<string, unknown> };
 
 export async function readInstances<Data>(
 	instanceIds: Iterable<string>,
@@ -36,7 +36,7 @@ export function isKnownToFail({ store }: AppRuntime, instanceId: string): boolea
 	return getInstanceCheck(store, instanceId).failure !== null;
 }
 
-export type ClientReads = InstanceReads<DownloadList> & {
+type ClientReads = InstanceReads<DownloadList> & {
 	/** The enabled torrent clients that are absent from `data`. */
 	uncheckedClientIds: string[];
 };

@@ -45,7 +45,7 @@ export function getRequestIndexQuery(
 }
 
 /** The Plex items that searches through Tautulli have found, and the names that were searched, oldest first. */
-export type PlexLookups = { links: PlexLink[]; searchedNames: string[] };
+type PlexLookups = { links: PlexLink[]; searchedNames: string[] };
 
 /** Searches for the names of `titles` that were never searched, and then for the least recently searched. */
 async function lookUpTitles(

@@ -9,7 +9,7 @@ import type { StepFailure, WriteReport } from "~/queries/write-report";
 /** `not_started`: an earlier failure stopped the write. `unchanged`: the plan had no step for the item. */
 export type OutcomeStatus = "done" | "failed" | "unconfirmed" | "not_started" | "unchanged";
 
-export type Outcome = { status: OutcomeStatus; failure: StepFailure | null };
+type Outcome = { status: OutcomeStatus; failure: StepFailure | null };
 
 export type TitleOutcome = Outcome & {
 	target: CleanupTarget;
@@ -19,7 +19,7 @@ export type TitleOutcome = Outcome & {
 	warnings: string[];
 };
 
-export type TorrentOutcome = Outcome & { row: QueueRow };
+type TorrentOutcome = Outcome & { row: QueueRow };
 
 export type CleanupOutcomes = {
 	titles: TitleOutcome[];

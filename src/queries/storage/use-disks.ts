@@ -3,7 +3,7 @@ import { getDisksQuery } from "~/queries/instances/health";
 import { type InstanceLoadState, useInstanceQueries } from "~/queries/use-instance-queries";
 import { useEnabledInstances } from "~/state/instances";
 
-export type Disks = {
+type Disks = {
 	/** The largest first. */
 	disks: StorageDisk[];
 	states: InstanceLoadState[];

@@ -2,7 +2,7 @@ import type { QueryKey } from "@tanstack/react-query";
 import type { Store } from "~/state/dependencies";
 
 /** The resources that cache format 1 persists. */
-export type Format1Resource =
+type Format1Resource =
 	| "calendar"
 	| "disks"
 	| "downloads"

@@ -23,7 +23,6 @@ export type FileWire = {
 	dateAdded: string;
 	quality: QualityWire;
 	qualityCutoffNotMet: boolean;
-	sceneName?: string;
 	releaseGroup?: string;
 	languages?: NamedWire[];
 	customFormats?: NamedWire[];

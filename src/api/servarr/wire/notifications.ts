@@ -1,5 +1,5 @@
 /** The events to which a connection can subscribe, besides health. Each application has some of them. */
-export type NotificationEventFlag =
+type NotificationEventFlag =
 	| "onGrab"
 	| "onDownload"
 	| "onUpgrade"
