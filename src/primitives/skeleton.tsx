@@ -1,6 +1,7 @@
 import { cloneElement, type ReactElement } from "react";
 import { type DimensionValue, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { PlainView } from "./plain-view";
 import { TEXT_VARIANTS, type TextVariant } from "./text";
 
 type SkeletonProps = { width?: DimensionValue; height: number; radius?: number };
@@ -20,9 +21,9 @@ export function SkeletonLine({
 }) {
 	const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
 	return (
-		<View style={styles.line(width, lineHeight)}>
+		<PlainView style={{ width, height: lineHeight, justifyContent: "center" }}>
 			<Skeleton height={fontSize - 2} radius={4} />
-		</View>
+		</PlainView>
 	);
 }
 
@@ -43,5 +44,4 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius,
 		backgroundColor: theme.colors.fill,
 	}),
-	line: (width: DimensionValue, height: number) => ({ width, height, justifyContent: "center" }),
 }));

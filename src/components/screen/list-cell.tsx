@@ -1,6 +1,6 @@
 import { type Ref, useLayoutEffect, useRef } from "react";
 import type { View, ViewProps } from "react-native";
-import { PlainView } from "./plain-view";
+import { PlainView } from "~/primitives/plain-view";
 
 type ListCellProps = ViewProps & { ref?: Ref<View>; index?: number };
 
