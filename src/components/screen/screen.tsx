@@ -43,7 +43,7 @@ export function Screen({
 		onRefresh?.().finally(() => setIsRefreshing(false));
 	}
 	return (
-		<View aria-hidden={!isVisible} style={styles.screen(insets, hasSidebar)}>
+		<View aria-hidden={!isVisible} style={styles.screen(insets, hasSidebar, isVisible)}>
 			<ScreenBackground artwork={artwork} tint={tint} />
 			{backdrop}
 			<RefreshContext value={onRefresh ? { isRefreshing, startRefresh } : null}>
@@ -66,7 +66,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	screen: ({ top, left, right }: EdgeInsets, hasSidebar: boolean) => ({
+	screen: ({ top, left, right }: EdgeInsets, hasSidebar: boolean, isVisible: boolean) => ({
 		flex: 1,
 		overflow: "hidden",
 		paddingTop: top,
@@ -74,6 +74,8 @@ const styles = StyleSheet.create((theme) => ({
 		paddingLeft: hasSidebar ? 0 : left,
 		paddingRight: right,
 		backgroundColor: theme.colors.background,
+		// A phone detaches the screens of other tabs. A browser would still style, lay out and paint them.
+		_web: { contentVisibility: isVisible ? "visible" : "hidden" },
 	}),
 	body: { flex: 1 },
 	footer: (bottomInset: number) => ({
