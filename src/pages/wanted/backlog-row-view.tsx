@@ -6,6 +6,7 @@ import {
 	describeReasonShare,
 	REASON_TONES,
 } from "~/components/library/missing-reason/reason-text";
+import { memoizeByValue } from "~/components/memoize-by-value";
 import { OpenRowHighlight } from "~/components/navigation/open-row-highlight";
 import { openEpisode, openTitle } from "~/components/navigation/title-links";
 import { useDetailLink } from "~/components/navigation/use-detail-link";
@@ -52,7 +53,7 @@ function openRow({ scope, items: [{ instanceId }] }: BacklogRow): void {
 	else openTitle(instanceId, scope.titleId);
 }
 
-export function BacklogRowView({
+function BacklogRowContent({
 	row,
 	evidence,
 	now,
@@ -114,6 +115,9 @@ export function BacklogRowView({
 		</View>
 	);
 }
+
+/** Each instance's response rebuilds every row and its evidence, although most of them keep their values. */
+export const BacklogRowView = memoizeByValue(BacklogRowContent);
 
 const styles = StyleSheet.create((theme) => ({
 	row: {

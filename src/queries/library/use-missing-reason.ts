@@ -43,18 +43,18 @@ export function useBacklogEvidence(instances: Instance[]): BacklogEvidence {
 	const queues = useInstanceQueries(instances, getQueueItemsQuery, POLLING);
 	const histories = useInstanceQueries(instances, getRecentHistoryQuery);
 	const indexers = useInstanceQueries(instances, getIndexerAvailabilityQuery);
-	const evidenceByInstance = new Map<string, ReasonEvidence>();
-	for (const [index, { id }] of instances.entries()) {
+	const entries = instances.flatMap(({ id }, index): [string, ReasonEvidence][] => {
 		const states = [queues, histories, indexers].flatMap((results) => results.states[index] ?? []);
-		if (isAnyInstancePending(states)) continue;
-		evidenceByInstance.set(id, {
+		if (isAnyInstancePending(states)) return [];
+		const evidence = {
 			queueItems: getCurrentData(queues, index),
 			history: getCurrentData(histories, index),
 			indexers: getCurrentData(indexers, index),
-		});
-	}
+		};
+		return [[id, evidence]];
+	});
 	return {
-		evidenceByInstance,
+		evidenceByInstance: new Map(entries),
 		refetch: () => Promise.all([queues.refetch(), histories.refetch(), indexers.refetch()]),
 	};
 }
