@@ -52,7 +52,9 @@ export function readOptionalNumber(value: unknown): number | null {
 	return typeof parsed === "number" && Number.isFinite(parsed) ? parsed : null;
 }
 
+/** The first test saves two calls per number, which add up when an interpreter maps a library. */
 export function readNumber(value: unknown): number {
+	if (typeof value === "number" && value < Infinity && value > -Infinity) return value;
 	return readOptionalNumber(value) ?? 0;
 }
 
