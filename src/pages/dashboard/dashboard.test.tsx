@@ -78,6 +78,13 @@ test("names an instance whose health cannot be read instead of saying that all i
 	expect(screen.queryByText("All is well")).toBeNull();
 });
 
+test("names the instance that the problems card waits for", async () => {
+	stack.setFault("prowlarr", { type: "hang", match: "/health" });
+	await renderApp("/", { fakes: ["prowlarr"] });
+	expect(await screen.findByText("Waiting for Prowlarr")).toBeOnTheScreen();
+	expect(screen.queryByText("All is well")).toBeNull();
+});
+
 test("marks a card's counts as cached when the library cannot be read again", async () => {
 	const { runtime, instanceIds } = await renderApp("/", { fakes: ["radarr"] });
 	await screen.findByText(/24 films/);

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { describeMissingSources } from "~/components/empty-state";
 import { describeProblem } from "~/components/instances/problem-text";
 import { memoizeByValue } from "~/components/memoize-by-value";
+import { formatReleaseName } from "~/i18n/format";
 import type { StackProblem } from "~/models/instances/stack-problem";
 import { Card } from "~/primitives/card";
 import { Icon } from "~/primitives/icon";
@@ -46,6 +47,7 @@ type ProblemLine = { key: string; text: string; isReleaseName: boolean };
 function ProblemSummary({ count, lines }: { count: number; lines: ProblemLine[] }) {
 	const { t } = useTranslation();
 	const lineCountPerProblem = useHasLargeText() ? 2 : 1;
+	const lineCount = count === 1 ? MAX_LINE_COUNT : lineCountPerProblem;
 	return (
 		<SummaryCard tone="warning" title={t("dashboard.problems.summary", { count })}>
 			{lines.map(({ key, text, isReleaseName }) => (
@@ -53,10 +55,10 @@ function ProblemSummary({ count, lines }: { count: number; lines: ProblemLine[] 
 					key={key}
 					variant="caption"
 					color="secondary"
-					ellipsizeMode={isReleaseName ? "middle" : "tail"}
-					numberOfLines={count === 1 ? MAX_LINE_COUNT : lineCountPerProblem}
+					ellipsizeMode={isReleaseName && lineCount === 1 ? "middle" : "tail"}
+					numberOfLines={lineCount}
 				>
-					{text}
+					{lineCount > 1 ? formatReleaseName(text) : text}
 				</Text>
 			))}
 		</SummaryCard>

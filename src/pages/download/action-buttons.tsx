@@ -12,6 +12,7 @@ import { getPauseAction, type QueueRow } from "~/models/queue/queue-row";
 import { Button } from "~/primitives/button";
 import { DeleteIcon, LibraryIcon } from "~/primitives/icons";
 import { Text } from "~/primitives/text";
+import { useHasLargeText } from "~/primitives/use-has-large-text";
 
 export function ActionButtons({ row, download }: { row: QueueRow; download: Download }) {
 	const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 	const { item } = row;
 	const title = item?.title;
 	const isEpisode = item?.parts.length === 1 && item.parts[0]?.episodeNumber !== null;
+	const buttonStyle = styles.button(useHasLargeText());
 	const pauseAction = getPauseAction(download);
 	return (
 		<>
@@ -33,7 +35,7 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 						isCompact
 						disabled={disabledReason !== null}
 						onPress={() => actions.setPaused([row], pauseAction)}
-						style={styles.button}
+						style={buttonStyle}
 					/>
 				)}
 				{title && (
@@ -43,7 +45,7 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 						variant="secondary"
 						isCompact
 						onPress={() => openTitleOrEpisode(item.instanceId, title.titleId, item.parts)}
-						style={styles.button}
+						style={buttonStyle}
 					/>
 				)}
 				<Button
@@ -53,7 +55,7 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 					isCompact
 					disabled={removalDisabledReason !== null}
 					onPress={() => actions.openRemoveSheet([row], goBack)}
-					style={styles.button}
+					style={buttonStyle}
 				/>
 			</View>
 			{removalDisabledReason && (
@@ -67,5 +69,5 @@ export function ActionButtons({ row, download }: { row: QueueRow; download: Down
 
 const styles = StyleSheet.create({
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	button: { flexGrow: 1, paddingHorizontal: 4 },
+	button: (hasLargeText: boolean) => ({ flexGrow: 1, paddingHorizontal: hasLargeText ? 12 : 4 }),
 });

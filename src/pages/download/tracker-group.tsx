@@ -41,10 +41,11 @@ export function TrackerGroup({
 					key={index}
 					leading={<Icon {...STATUS_ICONS[status]} size={22} isBold />}
 					title={host}
-					subtitle={joinLabels(t(`clients.detail.tracker.${status}`), message)}
-					value={
-						seederCount === null ? null : t("clients.detail.seederCount", { count: seederCount })
-					}
+					subtitle={joinLabels(
+						t(`clients.detail.tracker.${status}`),
+						seederCount !== null && t("clients.detail.seederCount", { count: seederCount }),
+						message,
+					)}
 				/>
 			))}
 		</RowGroup>

@@ -15,6 +15,7 @@ import type { Instance } from "~/models/instances/instance";
 import { IconButton } from "~/primitives/icon-button";
 import { EditIcon } from "~/primitives/icons";
 import { MAX_HEADER_FONT_SCALE, Text } from "~/primitives/text";
+import { useIsNarrow } from "~/primitives/use-is-wide";
 import { useInstanceOverview } from "~/queries/instances/overview";
 import { refreshInstances } from "~/queries/refresh";
 import { useRuntime } from "~/runtime/app-runtime";
@@ -34,6 +35,8 @@ import { useCloseAfterDeletion } from "./use-close-after-deletion";
 function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const { status, version } = useInstanceCheck(id);
+	const isNarrow = useIsNarrow();
+	const service = `${SERVICES[type].label} ${version ?? ""}`;
 	return (
 		<View style={styles.heading}>
 			<ServiceIcon type={type} size={60} />
@@ -49,12 +52,10 @@ function InstanceHeading({ instance: { id, type, name, enabled } }: { instance: 
 				<View style={styles.status}>
 					<StatusDot status={enabled ? status : "unknown"} />
 					<Text color="secondary" style={styles.headingText}>
-						{joinLabels(
-							t(`common.status.${enabled ? status : "disabled"}`),
-							`${SERVICES[type].label} ${version ?? ""}`,
-						)}
+						{joinLabels(t(`common.status.${enabled ? status : "disabled"}`), !isNarrow && service)}
 					</Text>
 				</View>
+				{isNarrow && <Text color="secondary">{service}</Text>}
 			</View>
 		</View>
 	);
