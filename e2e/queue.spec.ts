@@ -186,6 +186,33 @@ test("Resume all after a relaunch resumes only what Pause all paused", async ({
 	expect(getDownloadState(stack, "FreeBSD")).toBe("paused");
 });
 
+test("Pause all shows no notice of a paused client while it waits for the answer", async ({
+	app,
+	page,
+	stack,
+}) => {
+	await app.connect("sabnzbd");
+	await app.navigate("/queue");
+	await expect(app.getText(/^1 running/)).toBeVisible();
+	stack.setFault("sabnzbd", { type: "hang" });
+
+	await app.getButton("Pause all").click();
+
+	await expect(getQueueRow(page, "Ocean")).toContainText("Paused");
+	expect(await app.getText("SABnzbd is paused").count()).toBe(0);
+});
+
+test("says that a retry has started before the client answers", async ({ app, page, stack }) => {
+	await app.connect("qbittorrent");
+	await app.navigate("/queue");
+	await getQueueRow(page, "Whiteout").click();
+	stack.setFault("qbittorrent", { type: "hang" });
+
+	await app.getButton("Retry the download").click();
+
+	await expect(app.getText("Waiting for qBittorrent to try again")).toBeVisible();
+});
+
 test("blocklists a stalled download and shows its replacement", async ({ app, page, stack }) => {
 	await app.connect("radarr", "qbittorrent");
 	await app.navigate("/queue");

@@ -106,7 +106,6 @@ test("download overview", async ({ app, page, stack }) => {
 test("download files and trackers", async ({ app, page, stack }) => {
 	await openDownload(app, stack, "qbittorrent", /^Night/);
 	await page.getByRole("tab", { name: "Files" }).click();
-	await app.getButton(/^README/).scrollIntoViewIfNeeded();
 	await captureScreen(page, "download-files");
 	await app.getButton(/^README/).click();
 	await captureScreen(page, "download-priority");

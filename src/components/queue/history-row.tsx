@@ -162,6 +162,6 @@ const styles = StyleSheet.create({
 	line: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between", gap: 12 },
 	event: { flexDirection: "row", alignItems: "center", gap: 5 },
 	time: { flexShrink: 0 },
-	shrink: { flexShrink: 1 },
+	shrink: { flexShrink: 1, minWidth: 0 },
 	skeletonHeading: { paddingTop: 14, paddingBottom: 10 },
 });

@@ -7,8 +7,9 @@ import { Button } from "~/primitives/button";
 import { PauseIcon } from "~/primitives/icons";
 import { Notice } from "~/primitives/notice";
 import { changeTransferWrite } from "~/queries/queue/client-writes";
+import { setAllPausedWrite } from "~/queries/queue/pause-writes";
 import type { Queue } from "~/queries/queue/use-queue";
-import { useWrite } from "~/queries/use-write";
+import { usePendingInputs, useWrite } from "~/queries/use-write";
 import { pauseAllRecordsAtom } from "~/state/pause-all";
 import { useInstanceNameGetter } from "./use-row-names";
 
@@ -45,7 +46,10 @@ function PausedClientNotice({ client: { instanceId, transfer } }: { client: Clie
 /** For the clients whose global pause Resume all leaves alone, because Pause all did not start it. */
 export function PausedClientNotices({ queue }: { queue: Queue }) {
 	const records = useAtomValue(pauseAllRecordsAtom);
+	// Pause all shows its effect at once, but stores its record only after the client has answered.
+	const pendingIds = usePendingInputs(setAllPausedWrite).flatMap(({ instanceIds }) => instanceIds);
 	return queue.clients
+		.filter(({ instanceId }) => !pendingIds.includes(instanceId))
 		.filter(({ instanceId, transfer }) => transfer.isPaused && !records[instanceId]?.pausesClient)
 		.map((client) => <PausedClientNotice key={client.instanceId} client={client} />);
 }

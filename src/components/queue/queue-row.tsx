@@ -5,7 +5,7 @@ import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeabl
 import { StyleSheet } from "react-native-unistyles";
 import { useFitsTwoColumns } from "~/hooks/use-content-width";
 import { describePackSize } from "~/i18n/describe-parts";
-import { formatPercent, joinLabels } from "~/i18n/format";
+import { formatPercent, formatReleaseName, joinLabels } from "~/i18n/format";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { ChoiceMark } from "~/primitives/choice-row";
 import { playSelectionHaptic } from "~/primitives/haptics";
@@ -53,7 +53,7 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 	const color = isStale ? "secondary" : status.color;
 	const title = (
 		<Text variant="rowTitle" numberOfLines={lineCount} style={styles.shrink}>
-			{getRowTitle(row)}
+			{hasLargeText ? formatReleaseName(getRowTitle(row)) : getRowTitle(row)}
 		</Text>
 	);
 	const percent = (
@@ -90,9 +90,11 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 					)}
 				</Text>
 				<RowUnconfirmedBadge row={row} />
-				<Text variant="caption" color="secondary" isTabular style={styles.figure}>
-					{status.metric}
-				</Text>
+				{!(hasLargeText && problem) && (
+					<Text variant="caption" color="secondary" isTabular style={styles.figure}>
+						{status.metric}
+					</Text>
+				)}
 			</View>
 		</>
 	);
@@ -258,7 +260,7 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	wrappingLine: { flexWrap: "wrap" },
 	figure: { flexShrink: 0 },
-	shrink: { flexShrink: 1 },
+	shrink: { flexShrink: 1, minWidth: 0 },
 	bar: { paddingVertical: 4 },
 	mark: { width: 38, marginLeft: -2 },
 	divider: {

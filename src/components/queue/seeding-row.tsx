@@ -3,7 +3,13 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { formatBytes, formatCount, formatSpeed, joinLabels } from "~/i18n/format";
+import {
+	formatBytes,
+	formatCount,
+	formatReleaseName,
+	formatSpeed,
+	joinLabels,
+} from "~/i18n/format";
 import type { QueueRow } from "~/models/queue/queue-row";
 import { getRowGoal } from "~/models/queue/seeding-view";
 import { ChoiceMark } from "~/primitives/choice-row";
@@ -91,7 +97,7 @@ export const SeedingRow = memo(function SeedingRow({
 				<View style={styles.line}>
 					<View style={styles.title}>
 						<Text variant="label" numberOfLines={hasLargeText ? 2 : 1} style={styles.shrink}>
-							{download.name}
+							{hasLargeText ? formatReleaseName(download.name) : download.name}
 						</Text>
 						{crossSeedCount > 0 && <CrossSeedMark count={crossSeedCount} />}
 					</View>
@@ -157,7 +163,7 @@ const styles = StyleSheet.create((theme) => ({
 	wrappingLine: { flexWrap: "wrap" },
 	fullLine: { width: "100%" },
 	title: { flex: 1, flexDirection: "row", alignItems: "center", gap: 6 },
-	shrink: { flexShrink: 1 },
+	shrink: { flexShrink: 1, minWidth: 0 },
 	mark: {
 		flexDirection: "row",
 		alignItems: "center",

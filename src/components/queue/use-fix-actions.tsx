@@ -17,6 +17,7 @@ import {
 } from "~/primitives/icons";
 import { ConfirmSheet } from "~/primitives/sheet/confirm-sheet";
 import { useSheet } from "~/primitives/sheet/sheet-state";
+import { showToast } from "~/primitives/toast";
 import { changeDownloadsWrite } from "~/queries/queue/download-writes";
 import { grabItemWrite, retryDownloadWrite, retryImportWrite } from "~/queries/queue/queue-writes";
 import { useWrite } from "~/queries/use-write";
@@ -24,6 +25,7 @@ import { PasswordSheet } from "./password-sheet";
 import { RemoveSheet } from "./remove-sheet";
 import { openManualImport } from "./row-links";
 import { useQueueActions } from "./use-queue-actions";
+import { useRowNames } from "./use-row-names";
 
 const FIX_ICONS: Record<ProblemFix, IconGlyph> = {
 	manual_import: ImportIcon,
@@ -39,6 +41,9 @@ const FIX_ICONS: Record<ProblemFix, IconGlyph> = {
 };
 
 const MANAGER_FIXES: ProblemFix[] = ["manual_import", "retry_import", "grab"];
+
+/** These change nothing on screen until the service has answered several requests. */
+const RETRY_FIXES: ProblemFix[] = ["retry_import", "retry_download"];
 
 type FixAction = {
 	fix: ProblemFix;
@@ -81,6 +86,7 @@ export function useFixActions(row: QueueRow): FixAction[] {
 	const retryImport = useWrite(retryImportWrite).send;
 	const grabItem = useWrite(grabItemWrite).send;
 	const changeDownloads = useWrite(changeDownloadsWrite).send;
+	const { manager, client } = useRowNames(row);
 	const { item, download } = row;
 	const resumeRow = () => actions.setPaused([row], "resume");
 
@@ -115,6 +121,11 @@ export function useFixActions(row: QueueRow): FixAction[] {
 		return getDisabledReason((MANAGER_FIXES.includes(fix) ? item : download)?.instanceId);
 	}
 
+	function announceRetry(fix: ProblemFix): void {
+		const name = MANAGER_FIXES.includes(fix) ? manager : client;
+		showToast({ tone: "progress", title: t("queue.fixStarted", { name }) });
+	}
+
 	return listFixes(row).map((fix) => ({
 		fix,
 		label: t(`queue.fix.${fix}`),
@@ -122,6 +133,7 @@ export function useFixActions(row: QueueRow): FixAction[] {
 		disabledReason: getFixDisabledReason(fix),
 		onPress() {
 			closeSheet();
+			if (RETRY_FIXES.includes(fix)) announceRetry(fix);
 			handlers[fix]();
 		},
 	}));

@@ -162,6 +162,7 @@ export function ActivityPage() {
 				ListHeaderComponent={
 					<View style={styles.header}>
 						<ChipRow>
+							{!isChipInHeader && instanceChip}
 							{[null, ...HISTORY_EVENTS].map((value) => (
 								<Chip
 									key={value ?? "all"}
@@ -170,7 +171,6 @@ export function ActivityPage() {
 									onPress={() => setFilter(value, instanceId)}
 								/>
 							))}
-							{!isChipInHeader && instanceChip}
 						</ChipRow>
 						{!hasFailed && <LoadNotices states={states} />}
 					</View>

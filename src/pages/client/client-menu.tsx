@@ -44,8 +44,8 @@ function TimedPauseSheet({ instance: { id: instanceId, name } }: { instance: Ins
 type ClientMenuProps = {
 	instance: Instance;
 	rows: QueueRow[];
-	/** Set where the header has no room for its button. */
-	addAction: MenuAction | false;
+	/** A narrow header has no room for its button. */
+	addAction: MenuAction;
 };
 
 export function ClientMenu({ instance, rows, addAction }: ClientMenuProps) {
@@ -60,7 +60,7 @@ export function ClientMenu({ instance, rows, addAction }: ClientMenuProps) {
 			title={name}
 			leading={<ServiceIcon type={type} size={44} />}
 			actions={[
-				addAction && { ...addAction, disabledReason },
+				{ ...addAction, disabledReason },
 				{
 					label: t("clients.limit.menu"),
 					icon: SpeedIcon,

@@ -26,7 +26,7 @@ function ClientScreen({ instance }: { instance: Instance }) {
 	const { t } = useTranslation();
 	const { openSheet } = useSheet();
 	const disabledReason = useWriteDisabledReason(instance.id);
-	const isAddInMenu = useIsNarrow();
+	const isNarrow = useIsNarrow();
 	const addButtonProps = {
 		icon: AddIcon,
 		label: t("clients.add.title"),
@@ -48,15 +48,11 @@ function ClientScreen({ instance }: { instance: Instance }) {
 						label={t("clients.client.menu", { name: instance.name })}
 						onPress={() =>
 							openSheet(
-								<ClientMenu
-									instance={instance}
-									rows={queue.rows}
-									addAction={isAddInMenu && addButtonProps}
-								/>,
+								<ClientMenu instance={instance} rows={queue.rows} addAction={addButtonProps} />,
 							)
 						}
 					/>
-					{!isAddInMenu && <IconButton {...addButtonProps} />}
+					{!isNarrow && <IconButton {...addButtonProps} />}
 				</>
 			}
 		>
