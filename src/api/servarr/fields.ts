@@ -47,7 +47,9 @@ export function getCoverPath(
 	const url = readString(image.url);
 	const queryIndex = url.indexOf("?");
 	const extension = typeof image.extension === "string" ? image.extension : ".jpg";
-	return `${directory}/${readNumber(raw.id)}/${fileName}${extension}${queryIndex < 0 ? "" : url.slice(queryIndex)}`;
+	const query = queryIndex < 0 ? "" : url.slice(queryIndex);
+	// `join` returns one flat string. In V8, a template would retain a node per part in every title.
+	return [directory, readNumber(raw.id), fileName + extension + query].join("/");
 }
 
 export function readTitleStatus(value: unknown): TitleStatus | null {

@@ -45,8 +45,9 @@ export function mergeLibraries(libraries: readonly (Title[] | undefined)[]): Lib
 	const entries: LibraryEntry[] = [];
 	const entriesByExternalId = new Map<string | null, LibraryEntry>();
 	for (const titles of lists) {
+		const isFirstList = entries.length === 0;
 		for (const title of titles) {
-			const shared = entriesByExternalId.get(title.externalId);
+			const shared = isFirstList ? undefined : entriesByExternalId.get(title.externalId);
 			const lastCopy = shared?.copies.at(-1);
 			if (
 				shared &&
