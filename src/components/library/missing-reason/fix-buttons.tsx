@@ -75,5 +75,5 @@ export function FixButtons({ fixes, title, scope, summary, onDiagnose }: FixButt
 
 const styles = StyleSheet.create({
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	button: { flexGrow: 1, minWidth: 120 },
+	button: { flexGrow: 1, minWidth: 104 },
 });

@@ -20,7 +20,7 @@ import {
 	UNPLAYED_PERIOD_MONTHS,
 } from "~/models/storage/storage-lists";
 import { Button } from "~/primitives/button";
-import { Chip, ChipRow } from "~/primitives/chip";
+import { Chip } from "~/primitives/chip";
 import { Notice } from "~/primitives/notice";
 import { SegmentedControl } from "~/primitives/segmented-control";
 import { useSheet } from "~/primitives/sheet/sheet-state";
@@ -203,18 +203,16 @@ export function UnplayedList({ onCleanup }: ListProps) {
 						selectedValue={view}
 						onChange={(value) => setView(value)}
 					/>
-					<ChipRow>
-						<View role="radiogroup" aria-label={t("storage.periodLabel")} style={styles.periods}>
-							{UNPLAYED_PERIOD_MONTHS.map((months) => (
-								<Chip
-									key={months}
-									label={t(`storage.periodChoice.${months}`)}
-									isSelected={months === period}
-									onPress={() => setPeriod(months)}
-								/>
-							))}
-						</View>
-					</ChipRow>
+					<View role="radiogroup" aria-label={t("storage.periodLabel")} style={styles.periods}>
+						{UNPLAYED_PERIOD_MONTHS.map((months) => (
+							<Chip
+								key={months}
+								label={t(`storage.periodChoice.${months}`)}
+								isSelected={months === period}
+								onPress={() => setPeriod(months)}
+							/>
+						))}
+					</View>
 					{offersLookup && <LookupNotice entries={lists.unknown} />}
 				</>
 			}
@@ -224,5 +222,5 @@ export function UnplayedList({ onCleanup }: ListProps) {
 }
 
 const styles = StyleSheet.create({
-	periods: { flexDirection: "row", gap: 8 },
+	periods: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
 });
