@@ -86,7 +86,7 @@ test("lists each title with its size and file quality", async ({ app, page }) =>
 	await app.getButton("Show a list").click();
 
 	await expect(getTile(page, "A Brief[^,]*")).toHaveAccessibleName(
-		/ · ★ \d\.\d · HD-1080p, [\d.]+ GB, Bluray-1080p$/,
+		/\s· ★ \d\.\d\s· HD-1080p, [\d.]+\sGB, Bluray-1080p$/,
 	);
 });
 
