@@ -19,6 +19,13 @@ test.describe("Instances", () => {
 		await expect(app.getButton("Edit Radarr")).toBeVisible();
 	});
 
+	test("the sidebar marks Instances while one of them is open", async ({ app, page }) => {
+		await app.getButton(/^Radarr, Online/).click();
+		await expect(app.getButton("Edit Radarr")).toBeVisible();
+
+		await expect(page.locator('[aria-current="page"]')).toHaveText("Instances");
+	});
+
 	test("Back leads to the list, also after a second row was opened", async ({ app, page }) => {
 		await app.getButton(/^Radarr, Online/).click();
 		await app.getButton(/^Sonarr, Online/).click();

@@ -1,4 +1,4 @@
-import { usePathname, useSegments } from "expo-router";
+import { usePathname, useRootNavigationState, useSegments } from "expo-router";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -13,6 +13,7 @@ import { Text } from "~/primitives/text";
 import { MIN_TARGET_SIZE } from "~/theme/tokens";
 import { DestinationBadge } from "./destination-badge";
 import { DESTINATIONS, type Destination, STACK_DESTINATIONS, TABS } from "./destinations";
+import { findFocusedSplitDestination } from "./split-routes";
 
 const SECTIONS: readonly (readonly Destination[])[] = [
 	["dashboard", "library", "calendar", "queue"],
@@ -22,15 +23,17 @@ const SECTIONS: readonly (readonly Destination[])[] = [
 
 const SETUP_PATHS = ["/connect", "/add-stack", "/copy-setup", "/receive-setup"];
 
-/** The entry whose screen is open, or else the tab in which the open screen was pushed. */
+/** The entry whose screen is open, or else the list or the tab from which that screen was opened. */
 function useSelectedDestination(): Destination {
 	const pathname = usePathname();
 	const segments: string[] = useSegments();
+	const listEntry = findFocusedSplitDestination(useRootNavigationState());
 	if (SETUP_PATHS.includes(pathname)) return "instances";
 	const openEntry = SECTIONS.flat().find(
 		(destination) => DESTINATIONS[destination].path === `/${pathname.split("/")[1]}`,
 	);
-	return openEntry ?? TABS.find(({ group }) => segments.includes(group))?.destination ?? "more";
+	const tabEntry = TABS.find(({ group }) => segments.includes(group))?.destination;
+	return openEntry ?? listEntry ?? tabEntry ?? "more";
 }
 
 export function Sidebar() {
@@ -55,6 +58,7 @@ export function Sidebar() {
 								<Pressable
 									key={destination}
 									role="link"
+									aria-current={isSelected ? "page" : undefined}
 									onPress={() => openInTabs(path)}
 									style={styles.entry(isSelected)}
 								>

@@ -1,3 +1,5 @@
+import type { Destination } from "./destinations";
+
 const DOWNLOAD_ROUTE = "download/[instanceId]/[downloadId]";
 const TITLE_ROUTE = "title/[instanceId]/[titleId]";
 const EPISODE_ROUTE = "episode/[instanceId]/[titleId]/[episodeId]";
@@ -42,9 +44,9 @@ const FULL_WIDTH_ROUTES = [
 ];
 
 /** The list of a stack that is shown, and the routes above it. The last of those is shown beside it. */
-export type Split = { list: StackRoute; details: StackRoute[] };
+export type Split<Route = StackRoute> = { list: Route; details: Route[] };
 
-export function findSplit(routes: StackRoute[]): Split | null {
+export function findSplit<Route extends { name: string }>(routes: Route[]): Split<Route> | null {
 	const listIndex = routes.findLastIndex(({ name }) => isListName(name));
 	const list = routes[listIndex];
 	if (!list || !isListName(list.name)) return null;
@@ -53,4 +55,17 @@ export function findSplit(routes: StackRoute[]): Split | null {
 	const isOpenedByRow = !details[0] || detailRoutes.includes(details[0].name);
 	const isCovered = details.some(({ name }) => FULL_WIDTH_ROUTES.includes(name));
 	return isOpenedByRow && !isCovered ? { list, details } : null;
+}
+
+type NavigatorState = { index?: number; routes: { name: string; state?: NavigatorState }[] };
+
+/** The destination of the list that is shown in the innermost focused stack of `state`. */
+export function findFocusedSplitDestination({
+	index,
+	routes,
+}: NavigatorState): Destination | undefined {
+	const childState = routes.at(index ?? -1)?.state;
+	if (childState) return findFocusedSplitDestination(childState);
+	const listName = findSplit(routes)?.list.name;
+	return listName && isListName(listName) ? SPLIT_LISTS[listName].destination : undefined;
 }

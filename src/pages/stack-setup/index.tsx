@@ -89,7 +89,7 @@ export function StackSetupPage() {
 
 	return (
 		<Screen
-			title={t("setup.stack.title")}
+			title={t("setup.stack.screenTitle")}
 			tint={SETUP_TINT}
 			footer={footer}
 			onRefresh={discovery.refetch}
