@@ -1,8 +1,8 @@
 import { useAtom, useAtomValue } from "jotai";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { useRouteState } from "~/hooks/use-route-state";
 import type { Instance } from "~/models/instances/instance";
 import type { QueueRow } from "~/models/queue/queue-row";
 import {
@@ -139,7 +139,7 @@ export function QueueControls(props: QueueControlsProps) {
 	const { openSheet } = useSheet();
 	const [queueSort, setQueueSort] = useAtom(queueSortAtom);
 	const [seedingSort, setSeedingSort] = useAtom(seedingSortAtom);
-	const [isSearchOpen, setIsSearchOpen] = useState(filter.text !== "");
+	const [isSearchOpen, setIsSearchOpen] = useRouteState("isSearchOpen", false);
 	const changeFilter = (changes: Partial<QueueFilter>) => onChangeFilter({ ...filter, ...changes });
 	const selections = [
 		...FACETS.map((name) => ({ name, label: filter[name] })),
