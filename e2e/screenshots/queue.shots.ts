@@ -78,6 +78,18 @@ test("queue states", async ({ app, page, stack }) => {
 	await captureScreen(page, "queue-offline");
 });
 
+test("removing a started NZBGet job", async ({ app, page }) => {
+	await app.connect("nzbget");
+	await app.navigate("/queue");
+	await openRowMenu(page, "AlmaLinux");
+	await app.sheet.getByRole("button", { name: "Remove" }).click();
+	await expect(app.sheet).toContainText("An unfinished file may be deleted");
+	await captureScreen(page, "queue-remove-unfinished");
+	await app.sheet.getByRole("button", { name: "Remove" }).click();
+	await expect(app.sheet).toContainText("Give up the unfinished file?");
+	await captureScreen(page, "queue-remove-unfinished-confirm");
+});
+
 test("queue with long names and a paused stack", async ({ app, page, stack }) => {
 	const radarr = stack.getService<FakeRadarr>("radarr");
 	const longTitle = radarr.library.titles.find(({ catalog }) =>

@@ -34,6 +34,17 @@ test("seeding view", async ({ app, page }) => {
 	await captureScreen(page, "seeding-remove-bulk");
 });
 
+test("deleting data that another torrent may link to", async ({ app, page, stack }) => {
+	const torrent = getFakeDownload(stack, "archlinux");
+	stack.downloads.addCrossSeed(torrent, { directory: "/data/links" });
+	const { qbittorrent } = await app.connect("qbittorrent");
+	await app.navigate(`/download/${qbittorrent}/${torrent.id}`);
+	await app.getButton("Remove").click();
+	await page.getByRole("checkbox", { name: "Also delete the data" }).click();
+	await expect(app.sheet).toContainText("may link to these files");
+	await captureScreen(page, "seeding-remove-links");
+});
+
 test("seeding torrent", async ({ app, page, stack }) => {
 	const { qbittorrent } = await app.connect("qbittorrent");
 	await app.navigate(`/download/${qbittorrent}/${getFakeDownload(stack, "Perihelion").id}`);

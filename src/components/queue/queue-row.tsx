@@ -57,7 +57,7 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 		</Text>
 	);
 	const percent = (
-		<Text variant="label" isTabular style={styles.figure}>
+		<Text variant="label" isTabular style={styles.metric}>
 			{formatPercent(row.progress)}
 		</Text>
 	);
@@ -91,7 +91,7 @@ function RowText({ row, isStale }: Pick<QueueListRowProps, "row" | "isStale">) {
 				</Text>
 				<RowUnconfirmedBadge row={row} />
 				{!(hasLargeText && problem) && (
-					<Text variant="caption" color="secondary" isTabular style={styles.figure}>
+					<Text variant="caption" color="secondary" isTabular style={styles.metric}>
 						{status.metric}
 					</Text>
 				)}
@@ -259,7 +259,7 @@ const styles = StyleSheet.create((theme) => ({
 		columnGap: 12,
 	},
 	wrappingLine: { flexWrap: "wrap" },
-	figure: { flexShrink: 0 },
+	metric: { flexShrink: 0 },
 	shrink: { flexShrink: 1, minWidth: 0 },
 	bar: { paddingVertical: 4 },
 	mark: { width: 38, marginLeft: -2 },
