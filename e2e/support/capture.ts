@@ -3,7 +3,7 @@ import { expect, type Locator, type Page, test } from "@playwright/test";
 import { SCREENSHOT_VARIANTS, type ScreenshotProject, type Variant } from "./screenshot-variants";
 import { listBrokenWords, setFontScale } from "./text-layout";
 
-/** Resolves when the page's images are loaded and its layout has not changed for twenty frames. */
+/** Resolves when the page's visible images are loaded and its layout has not changed for twenty frames. */
 function waitForStableLayout(page: Page): Promise<void> {
 	return page.evaluate(async () => {
 		const deadline = performance.now() + 4000;
@@ -11,7 +11,9 @@ function waitForStableLayout(page: Page): Promise<void> {
 		for (let stableFrameCount = 0; stableFrameCount < 20 && performance.now() < deadline;) {
 			await new Promise(requestAnimationFrame);
 			const markup = document.body.innerHTML;
-			const areImagesLoaded = [...document.images].every((image) => image.complete);
+			const areImagesLoaded = [...document.images].every(
+				(image) => image.complete || !image.checkVisibility(),
+			);
 			stableFrameCount = markup === previousMarkup && areImagesLoaded ? stableFrameCount + 1 : 0;
 			previousMarkup = markup;
 		}
