@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { CHROMIUM_LAUNCH_OPTIONS } from "./dev/testing/chromium";
 import { SCREENSHOT_VARIANTS } from "./e2e/support/screenshot-variants";
@@ -9,7 +10,7 @@ export default defineConfig({
 	// The report lists a test that passes only on its second attempt as flaky.
 	retries: process.env.CI ? 1 : 0,
 	// The default of half the processors leaves them idle while the tests wait for the app.
-	workers: "100%",
+	workers: Math.max(2, availableParallelism() - 1),
 	timeout: 90_000,
 	expect: { timeout: 15_000 },
 	reporter: "list",
