@@ -12,6 +12,7 @@ import type { LookupResult } from "~/models/library/lookup";
 import { Button } from "~/primitives/button";
 import { Icon } from "~/primitives/icon";
 import { SuccessIcon } from "~/primitives/icons";
+import { ListRow } from "~/primitives/list-row";
 import { Pressable } from "~/primitives/pressable";
 import { useSheet } from "~/primitives/sheet/sheet-state";
 import { Skeleton, SkeletonLine } from "~/primitives/skeleton";
@@ -43,8 +44,18 @@ export function ResultRow({
 			</Text>
 		</View>
 	);
+	const addButton = libraryId === null && (
+		<Button
+			label={t("search.add")}
+			aria-label={t("search.addLabel", { title, name: instanceName })}
+			variant="secondary"
+			isCompact
+			disabled={disabledReason !== null}
+			onPress={openAddSheet}
+		/>
+	);
 	return (
-		<View style={styles.row}>
+		<ListRow trailing={addButton}>
 			<Pressable
 				onPress={libraryId ? () => openTitle(instanceId, libraryId) : openAddSheet}
 				style={styles.content}
@@ -73,43 +84,22 @@ export function ResultRow({
 				</View>
 				{!hasLargeText && libraryMark}
 			</Pressable>
-			{libraryId === null && (
-				<Button
-					label={t("search.add")}
-					aria-label={t("search.addLabel", { title, name: instanceName })}
-					variant="secondary"
-					isCompact
-					disabled={disabledReason !== null}
-					onPress={openAddSheet}
-				/>
-			)}
-		</View>
+		</ListRow>
 	);
 }
 
 export function ResultRowSkeleton() {
 	return (
-		<View style={styles.row}>
-			<Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH * 1.5} />
-			<View style={styles.text}>
-				<SkeletonLine variant="rowTitle" width="55%" />
-				<SkeletonLine variant="caption" width="30%" />
-			</View>
-		</View>
+		<ListRow lineGap={2} leading={<Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH * 1.5} />}>
+			<SkeletonLine variant="rowTitle" width="55%" />
+			<SkeletonLine variant="caption" width="30%" />
+		</ListRow>
 	);
 }
 
-const styles = StyleSheet.create((theme) => ({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: 12,
-		paddingVertical: 10,
-		borderBottomWidth: StyleSheet.hairlineWidth,
-		borderBottomColor: theme.colors.divider,
-	},
-	content: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
+const styles = StyleSheet.create({
+	content: { flexDirection: "row", alignItems: "center", gap: 12 },
 	text: { flex: 1, gap: 2 },
 	badge: { alignItems: "flex-start" },
 	mark: { flexDirection: "row", alignItems: "center", gap: 4 },
-}));
+});
