@@ -116,7 +116,7 @@ export class DownloadStore {
 
 	/** Compares the torrent's progress with `disk`. A torrent whose files are absent starts from 0. */
 	recheck(download: FakeDownload): void {
-		if (this.listFilePaths(download).every((path) => this.disk.hasFile(path))) {
+		if (this.hasAllFiles(download)) {
 			if (download.problem !== "missing_files") return;
 			const isComplete = download.downloadedBytes === download.sizeBytes;
 			Object.assign(download, { state: isComplete ? "completed" : "downloading", problem: null });
@@ -141,6 +141,10 @@ export class DownloadStore {
 		const action = this.shareLimitActions.get(download.client) ?? "stop";
 		if (action === "stop") this.pause(download);
 		else if (action !== "continue") this.remove(download, action === "remove_with_data");
+	}
+
+	hasAllFiles(download: FakeDownload): boolean {
+		return this.listFilePaths(download).every((path) => this.disk.hasFile(path));
 	}
 
 	pause(download: FakeDownload): void {

@@ -84,6 +84,8 @@ export function createMethods(store: DownloadStore, version: string) {
 
 	function startTorrent(torrent: FakeDownload): void {
 		if (!isTransferring(torrent)) announceTimes.set(torrent, Date.now());
+		// A start clears the missing-files error without a verification once the files are back.
+		if (store.hasAllFiles(torrent)) store.recheck(torrent);
 		store.resume(torrent);
 	}
 

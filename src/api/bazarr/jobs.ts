@@ -1,3 +1,4 @@
+import { delay } from "../delay";
 import { readNumber, readString } from "../http/decode";
 import type { RequestOptions } from "../http/http-client";
 import { ServiceError, toFailure } from "../http/service-error";
@@ -67,7 +68,7 @@ export async function runJob(
 		if (signal?.aborted) throw new ServiceError("cancelled");
 		const jobs = filterOwnJobs(allJobs, earlierJobs, JOB_NAME_PATTERNS[jobType]);
 		if (!jobs.some(({ isActive }) => isActive)) return jobs.length === 1 ? jobs[0] : undefined;
-		await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+		await delay(POLL_INTERVAL_MS);
 	}
 	throw new ServiceError("unconfirmed");
 }

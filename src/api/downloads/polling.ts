@@ -1,3 +1,4 @@
+import { delay } from "../delay";
 import { ServiceError } from "../http/service-error";
 import { readBack } from "../read-back";
 
@@ -26,7 +27,7 @@ export async function pollResult<Result>(
 		const isLastRead = performance.now() >= deadline;
 		const result = await readBack(read);
 		if (result || isLastRead) return result;
-		await new Promise((resolve) => setTimeout(resolve, intervalMs));
+		await delay(intervalMs);
 	}
 }
 

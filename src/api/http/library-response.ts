@@ -1,4 +1,5 @@
 import type { TransportResponse } from "~/platform/transport/types";
+import { delay } from "../delay";
 import { isObject, type JsonObject } from "./decode";
 import { parseObjects, tryParseJson } from "./response";
 import { ServiceError } from "./service-error";
@@ -90,7 +91,7 @@ export async function mapLibraryResponse<Item>(
 		batchLength += chunk.length;
 		if (batchLength < BATCH_LENGTH) continue;
 		batchLength = 0;
-		await new Promise((resolve) => setTimeout(resolve));
+		await delay(0);
 	}
 	addRecords(parseObjects({ status, getHeader: () => null, text: splitter.getRemainder() }));
 	return items;

@@ -1,3 +1,4 @@
+import { delay } from "../delay";
 import { ServiceError } from "../http/service-error";
 import { TIMEOUT_MS } from "../http/timeouts";
 
@@ -19,7 +20,7 @@ export async function pollJob<State>(
 	let delayMs = FIRST_POLL_DELAY_MS;
 	let failureCount = 0;
 	while (isRunning(state) && performance.now() < deadline) {
-		await new Promise((resolve) => setTimeout(resolve, delayMs));
+		await delay(delayMs);
 		delayMs = Math.min(delayMs * 2, MAX_POLL_DELAY_MS);
 		try {
 			state = await readState();

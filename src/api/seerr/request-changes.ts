@@ -1,5 +1,6 @@
 import type { MediaRequest, RequestAction, RequestStatus } from "~/models/requests/media-request";
 import type { RequestChanges } from "../capabilities/request-manager";
+import { delay } from "../delay";
 import { readNumber } from "../http/decode";
 import { parseObject } from "../http/response";
 import { ServiceError, toFailure } from "../http/service-error";
@@ -38,7 +39,7 @@ export function createRequestChanges(api: SeerrApi): RequestChanges {
 		let request = await readRequestBack(requestId);
 		for (let pollCount = 0; pollCount < TRANSFER_POLL_COUNT; pollCount++) {
 			if (request.status !== "approved" || request.managerTitleId !== null) break;
-			await new Promise((resolve) => setTimeout(resolve, TRANSFER_POLL_INTERVAL_MS));
+			await delay(TRANSFER_POLL_INTERVAL_MS);
 			request = await readRequestBack(requestId);
 		}
 		if (request.status === "failed")

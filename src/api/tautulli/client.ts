@@ -5,6 +5,7 @@ import {
 	sumBandwidthKbps,
 } from "~/models/stats/stats";
 import type { StatsProvider } from "../capabilities/stats-provider";
+import { delay } from "../delay";
 import {
 	isObject,
 	readObject,
@@ -108,7 +109,7 @@ export function createTautulliClient(connection: Connection): StatsProvider {
 		}
 		for (let pollCount = 0; pollCount < STOP_POLL_COUNT; pollCount++) {
 			if (await readBack(() => hasEnded(stream))) return;
-			await new Promise((resolve) => setTimeout(resolve, STOP_POLL_INTERVAL_MS));
+			await delay(STOP_POLL_INTERVAL_MS);
 		}
 		throw new ServiceError("unconfirmed");
 	}

@@ -6,6 +6,7 @@ import {
 	countRequests,
 } from "../../../dev/testing/fake-download-client";
 import { setUpFakeStack } from "../../../dev/testing/node-stack";
+import { delay } from "../delay";
 import { mapTorrent } from "./mappers";
 
 const fakes = setUpFakeStack();
@@ -113,4 +114,19 @@ test("refuses to rename a torrent's data to that of another torrent", async () =
 	).rejects.toMatchObject({
 		failure: { reason: "download_name_taken" },
 	});
+});
+
+test("a retry outlasts the stop that the missing-files error left pending", async () => {
+	const { downloads } = fakes.stack;
+	const torrent = downloads.add({
+		client: "transmission",
+		name: "remounted",
+		sizeBytes: 9e9,
+		downloadedBytes: 9e9,
+	});
+	Object.assign(torrent, { state: "failed", problem: "missing_files" });
+	const pendingStop = delay(500).then(() => downloads.pause(torrent));
+	await connectTransmission().retryDownload(torrent.id, { allowsRecheck: true });
+	await pendingStop;
+	expect(torrent.isSeeding).toBe(true);
 });

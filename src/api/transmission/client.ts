@@ -1,6 +1,7 @@
 import { fromUint8Array } from "js-base64";
 import type { DownloadPriority } from "~/models/queue/download";
 import type { DownloadClient, TagChange } from "../capabilities/download-client";
+import { delay } from "../delay";
 import { confirmWrites } from "../downloads/confirmed-client";
 import { joinPath, toLimitUnits } from "../downloads/fields";
 import { runForIds, TORRENT_HASH_PATTERN } from "../downloads/ids";
@@ -32,6 +33,8 @@ import type {
 } from "./wire-types";
 
 const RESTART_TIMEOUT_MS = 1_500;
+/** The daemon carries out a pending stop in its upkeep, which runs every 500 ms. */
+const PENDING_STOP_DELAY_MS = 750;
 
 export function createTransmissionClient(connection: Connection): DownloadClient {
 	const rpc = new TransmissionRpc(connection);
@@ -79,6 +82,12 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 			const [download] = await readDownloads([id]);
 			return download?.problemCode !== "missing_files";
 		}, RESTART_TIMEOUT_MS);
+	}
+
+	/** The missing-files error leaves a stop pending, which undoes a start that precedes it. */
+	async function clearMissingFilesError(id: string): Promise<void> {
+		if (await startWithRestoredFiles(id)) await delay(PENDING_STOP_DELAY_MS);
+		else await sendCommand("torrent-verify", [id]);
 	}
 
 	const client: DownloadClient = {
@@ -146,8 +155,7 @@ export function createTransmissionClient(connection: Connection): DownloadClient
 		},
 
 		async retryDownload(id, options) {
-			if (options?.allowsRecheck && !(await startWithRestoredFiles(id)))
-				await sendCommand("torrent-verify", [id]);
+			if (options?.allowsRecheck) await clearMissingFilesError(id);
 			await sendCommand("torrent-start", [id]);
 			await sendCommand("torrent-reannounce", [id]);
 		},
