@@ -47,8 +47,8 @@ const nodeProject = {
 	transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
 };
 
-/** `*.test.tsx` files run once with each platform's preset. */
-function createNativeProject(platform) {
+/** Runs the `*.test.tsx` files with the preset of `platform`, except those that match `ignoredPattern`. */
+function createNativeProject(platform, ignoredPattern) {
 	const preset = require(`jest-expo/${platform}/jest-preset`);
 	const [untransformedPattern, ...otherPatterns] = preset.transformIgnorePatterns;
 	const [, { caller }] = preset.transform[SCRIPT_PATTERN];
@@ -61,6 +61,7 @@ function createNativeProject(platform) {
 		testEnvironment: "<rootDir>/dev/testing/jest-environment.js",
 		roots: ["<rootDir>/src"],
 		testMatch: ["**/*.test.tsx"],
+		testPathIgnorePatterns: [ignoredPattern],
 		moduleNameMapper,
 		resolver: "<rootDir>/dev/testing/jest-resolver.js",
 		setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.js"],
@@ -88,8 +89,8 @@ module.exports = {
 	maxWorkers: "100%",
 	projects: [
 		nodeProject,
-		createNativeProject("ios"),
-		// The pseudo-locale test opens every screen, and both platforms show the same texts.
-		{ ...createNativeProject("android"), testPathIgnorePatterns: ["pseudo-locale"] },
+		// The texts and the steps of a flow are the same on both platforms, so each runs under one preset.
+		createNativeProject("ios", "pseudo-locale"),
+		createNativeProject("android", "\\.flow\\.test"),
 	],
 };

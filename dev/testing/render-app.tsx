@@ -1,4 +1,4 @@
-import { render } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { Linking } from "react-native";
@@ -9,6 +9,8 @@ import { createRuntime } from "~/runtime/create-runtime";
 import { connectFakes, type InstanceIds } from "../entry/connect-fakes";
 import type { FakeStack } from "../fake-servers/stack";
 import type { FakeInstanceName } from "../test-logins";
+import { failOnConsoleProblems } from "./console-problems";
+import { launchRuntime } from "./launch-runtime";
 import { createMemoryDependencies, type MemoryDependencies } from "./memory-dependencies";
 
 /** jest-environment.js sets `fakeStack` and `nodeFetch`. */
@@ -19,9 +21,10 @@ const { fakeStack, nodeFetch } = globalThis as unknown as {
 
 export { fakeStack as stack, nodeFetch };
 
+type AppPath = string | ((instanceIds: InstanceIds) => string);
 type RenderOptions = { fakes?: FakeInstanceName[]; overrides?: Partial<MemoryDependencies> };
 
-type TestDevice = {
+export type TestDevice = {
 	runtime: AppRuntime;
 	dependencies: MemoryDependencies;
 	instanceIds: InstanceIds;
@@ -33,17 +36,20 @@ for (const route of routes.keys()) routes(route);
 
 const runtimes: AppRuntime[] = [];
 
+function stopRuntimes(): void {
+	for (const runtime of runtimes.splice(0)) {
+		runtime.pendingChecks.clear();
+		runtime.queryClient.clear();
+	}
+}
+
 beforeEach(() => {
 	fakeStack.reset();
 	// Responses arrive over real HTTP at any time, so their updates cannot be wrapped in `act`.
 	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
-afterEach(() => {
-	for (const runtime of runtimes.splice(0)) {
-		runtime.pendingChecks.clear();
-		runtime.queryClient.clear();
-	}
-});
+afterEach(stopRuntimes);
+failOnConsoleProblems();
 
 /** A device on which the app has run, without a view, and has added the named fakes as instances. */
 export async function prepareDevice({ fakes = [], overrides }: RenderOptions): Promise<TestDevice> {
@@ -69,17 +75,28 @@ export function renderColdStart(
 	render(<AppRoot runtime={runtime} routes={routes} />);
 }
 
-/** Renders the whole app at `path`, with the named fakes already added as instances. */
-export async function renderApp(
-	path: string | ((instanceIds: InstanceIds) => string),
-	options: RenderOptions = {},
-): Promise<TestDevice> {
-	const { runtime, dependencies, instanceIds } = await prepareDevice(options);
+function renderDevice({ runtime, instanceIds }: TestDevice, path: AppPath): void {
 	// Not `renderRouter`: it installs fake timers, and requests to the fakes need real ones.
 	render(
 		<AppProviders runtime={runtime}>
 			<ExpoRoot context={routes} location={typeof path === "string" ? path : path(instanceIds)} />
 		</AppProviders>,
 	);
-	return { runtime, dependencies, instanceIds };
+}
+
+/** Renders the whole app at `path`, with the named fakes already added as instances. */
+export async function renderApp(path: AppPath, options: RenderOptions = {}): Promise<TestDevice> {
+	const device = await prepareDevice(options);
+	renderDevice(device, path);
+	return device;
+}
+
+/** Ends the app and starts it at `path`, with only what the stores of `device` hold. */
+export async function relaunchApp(device: TestDevice, path: AppPath): Promise<TestDevice> {
+	screen.unmount();
+	stopRuntimes();
+	const runtime = await launchRuntime(device.dependencies);
+	runtimes.push(runtime);
+	renderDevice({ ...device, runtime }, path);
+	return { ...device, runtime };
 }
