@@ -1,8 +1,8 @@
 import type { FakeServarrManager } from "../../dev/fake-servers/servarr/manager";
+import { getLibrary } from "../../dev/testing/fake-library";
 import { addImportedTorrent, OWED_GOAL } from "../../dev/testing/imported-torrent";
 import { captureAt, captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
-import { getLibrary } from "../support/library";
 import {
 	confirmCleanup,
 	getStorageRows,

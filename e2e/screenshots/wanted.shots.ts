@@ -1,14 +1,14 @@
 import { HOUR_MS } from "~/models/duration";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
-import { captureScreen } from "../support/capture";
-import { expect, test } from "../support/fixtures";
-import { getLibrary } from "../support/library";
 import {
 	addMissingEpisode,
 	failDownload,
-	getBacklogRow,
 	rejectEveryRelease,
-} from "../support/wanted";
+} from "../../dev/testing/fake-backlog";
+import { getLibrary } from "../../dev/testing/fake-library";
+import { captureScreen } from "../support/capture";
+import { expect, test } from "../support/fixtures";
+import { getBacklogRow } from "../support/wanted";
 
 test("wanted", async ({ app, page, stack }) => {
 	failDownload(stack, addMissingEpisode(stack));

@@ -1,17 +1,9 @@
 import type { Locator, Page } from "@playwright/test";
-import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
-import type { FakeStack } from "../../dev/fake-servers/stack";
+
+export { getLibrary } from "../../dev/testing/fake-library";
 
 /** The upper bound for the rows or tiles that a virtualized list mounts on a phone. */
 export const MAX_MOUNTED_ROW_COUNT = 45;
-
-/** The titles as the fake manager stores them. */
-export function getLibrary(
-	stack: FakeStack,
-	name: "sonarr" | "radarr" | "radarr4k",
-): FakeRadarr["library"] {
-	return stack.getService<FakeRadarr>(name).library;
-}
 
 /** A library tile, also in selection mode. `title` is a regular expression's source. */
 export function getTile(page: Page, title: string): Locator {
