@@ -1,8 +1,22 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { getCalendars, Weekday } from "expo-localization";
 import type { FakeSonarr } from "../../../dev/fake-servers/sonarr/server";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 
+jest.mock("expo-localization", () => ({
+	...jest.requireActual("expo-localization"),
+	getCalendars: jest.fn(),
+}));
+
 const EMPTY_DAY_TEXT = "No releases on this day.";
+
+function setFirstWeekday(firstWeekday: Weekday): void {
+	jest
+		.mocked(getCalendars)
+		.mockReturnValue([{ calendar: null, timeZone: null, uses24hourClock: null, firstWeekday }]);
+}
+
+beforeEach(() => setFirstWeekday(Weekday.MONDAY));
 
 /** Selects a day of the shown month for which the managers that have answered list nothing. */
 async function selectEmptyDay() {
@@ -46,4 +60,11 @@ test("opens the episode of an entry", async () => {
 	await renderApp("/calendar", { fakes: ["sonarr"] });
 	fireEvent.press(await screen.findByRole("button", { name: /Early Start/ }));
 	expect(await screen.findByRole("heading", { name: "Early Start" })).toBeOnTheScreen();
+});
+
+test("starts the week on Sunday in the United States", async () => {
+	setFirstWeekday(Weekday.SUNDAY);
+	await renderApp("/calendar", { fakes: ["sonarr"] });
+	const [firstDay] = await screen.findAllByRole("radio");
+	expect(firstDay).toHaveAccessibleName(/^Sunday/);
 });
