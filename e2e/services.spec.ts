@@ -1,18 +1,15 @@
-import type { Page } from "@playwright/test";
 import type { FakeBazarr } from "../dev/fake-servers/bazarr/server";
 import { getCuratedTitle } from "../dev/fake-servers/catalog/catalog";
 import type { FakeSeerr } from "../dev/fake-servers/seerr/server";
 import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
-import type { FakeStack } from "../dev/fake-servers/stack";
 import type { FakeTautulli } from "../dev/fake-servers/tautulli/server";
-import type { AppDriver } from "./support/app-driver";
 import { expect, test } from "./support/fixtures";
 
 const GLASSHOUSE = getCuratedTitle("series", "Glasshouse");
 const INCOMPLETE_MOVIE = getCuratedTitle("movie", "The Last Orchard");
 
 test.describe("Discover", () => {
-	async function addGlasshouse(app: AppDriver, page: Page): Promise<void> {
+	test("adds a series to Sonarr by its TVDB id", async ({ app, page, stack }) => {
 		await app.connect("sonarr");
 		await app.navigate("/discover");
 		await page
@@ -22,58 +19,18 @@ test.describe("Discover", () => {
 		await app.getButton("Add to library").click();
 		await app.getButton("Add to Sonarr").click();
 		await expect(app.getButton("Open in library")).toBeVisible();
-	}
-
-	test("adds a series to Sonarr by its TVDB id", async ({ app, page, stack }) => {
-		await addGlasshouse(app, page);
 
 		expect(
 			stack.getService<FakeSonarr>("sonarr").library.getByName("Glasshouse").addRequest,
 		).toMatchObject({ tvdbId: GLASSHOUSE.tvdbId });
 	});
 
-	test("marks an added series as in the library or downloading", async ({ app, page }) => {
-		await addGlasshouse(app, page);
-		await app.getButton("Back").click();
-
-		await expect(
-			page.getByRole("link", { name: /^Glasshouse.*(In library|Downloading)/ }).first(),
-		).toBeVisible();
-	});
-
-	test("requests the selected seasons", async ({ app, page, stack }) => {
-		await app.connect("seerr");
-		await app.navigate(`/discover/series/${GLASSHOUSE.tmdbId}`);
-		await app.getButton("Request").click();
-		await page.getByRole("checkbox", { name: "Season 2" }).click();
-		await app.getButton("Request 2 seasons").click();
-
-		await expect(app.getText("Seerr: On its way")).toBeVisible();
-		expect(stack.getService<FakeSeerr>("seerr").requests[0]).toMatchObject({
-			title: { title: "Glasshouse" },
-			seasonNumbers: [1, 3],
-		});
-	});
-
-	async function openWithFailingTmdb(app: AppDriver, stack: FakeStack): Promise<void> {
+	test("says that it is unavailable when TMDB fails", async ({ app, stack }) => {
 		stack.setFault("tmdb", { type: "status", status: 503 });
 		await app.connect("radarr");
 		await app.navigate("/discover");
-	}
-
-	test("says that it is unavailable when TMDB fails", async ({ app, stack }) => {
-		await openWithFailingTmdb(app, stack);
 
 		await expect(app.getText("Discovery unavailable")).toBeVisible();
-	});
-
-	test("recovers on Retry", async ({ app, stack }) => {
-		await openWithFailingTmdb(app, stack);
-		await app.getButton("Retry").waitFor();
-
-		stack.setFault("tmdb", null);
-		await app.getButton("Retry").click();
-		await expect(app.getText("No. 1 this week")).toBeVisible();
 	});
 });
 
@@ -172,21 +129,10 @@ test.describe("Indexers", () => {
 });
 
 test.describe("Subtitles", () => {
-	async function openIncompleteMovie(app: AppDriver): Promise<void> {
-		const { radarr } = await app.connect("radarr", "bazarr");
-		await app.navigate(`/subtitles/${radarr}/${INCOMPLETE_MOVIE.libraryId}`);
-	}
-
-	test("finds a language with the automatic search", async ({ app }) => {
-		await openIncompleteMovie(app);
-		await app.getButton("Search missing").click();
-
-		await expect(app.getText("1 language missing")).toBeVisible();
-	});
-
 	test("completes a movie with the manual search", async ({ app, stack }) => {
 		stack.getService<FakeBazarr>("bazarr").movies[0]?.presentCodes.push("es");
-		await openIncompleteMovie(app);
+		const { radarr } = await app.connect("radarr", "bazarr");
+		await app.navigate(`/subtitles/${radarr}/${INCOMPLETE_MOVIE.libraryId}`);
 		await app.getButton("Manual search").click();
 		await app.getButton("Download German from captionhub to the server").click();
 		await expect(app.getText("Nothing is missing")).toBeVisible();

@@ -1,12 +1,12 @@
-import type { Page } from "@playwright/test";
-import { getCuratedTitle } from "../../dev/fake-servers/catalog/catalog";
-import type { FakeSeerr } from "../../dev/fake-servers/seerr/server";
-import type { FakeServarrManager } from "../../dev/fake-servers/servarr/manager";
-import type { FakeStack } from "../../dev/fake-servers/stack";
+import { getCuratedTitle } from "../fake-servers/catalog/catalog";
+import type { FakeSeerr } from "../fake-servers/seerr/server";
+import type { FakeServarrManager } from "../fake-servers/servarr/manager";
+import type { FakeStack } from "../fake-servers/stack";
+import type { FakeTautulli } from "../fake-servers/tautulli/server";
 
 export const getSeerr = (stack: FakeStack) => stack.getService<FakeSeerr>("seerr");
 export const getRadarr = (stack: FakeStack) => stack.getService<FakeServarrManager>("radarr");
-export const getCard = (page: Page, name: string) => page.getByRole("group", { name });
+export const getTautulli = (stack: FakeStack) => stack.getService<FakeTautulli>("tautulli");
 export const getMoviePath = (title: string) =>
 	`/discover/movie/${getCuratedTitle("movie", title).tmdbId}`;
 
