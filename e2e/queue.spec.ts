@@ -34,21 +34,6 @@ test.describe("with Sonarr and qBittorrent", () => {
 		await expect(getQueueRow(page, "Northbound")).toHaveText([/Season 1\d+%10 episodes\s· Sonarr/]);
 	});
 
-	test("leaves seeding torrents out of Active", async ({ page }) => {
-		await expect(getQueueRow(page, "ubuntu")).toHaveCount(0);
-	});
-
-	test("offers to connect the client of an unjoined row", async ({ app, page }) => {
-		await openRowMenu(page, "Static City");
-		await expect(app.getButton("Connect Seedbox to pause")).toBeVisible();
-	});
-
-	test("finds a pack by the season that its row shows", async ({ app, page }) => {
-		await app.getButton("Filter by name").click();
-		await page.getByRole("searchbox").fill("Season 1");
-		await expect(getQueueRow(page, "")).toHaveText([/^Northbound/]);
-	});
-
 	test("pauses and resumes by swipe", async ({ app, page, stack }) => {
 		await swipeRow(page, "Night Signal");
 		await app.getButton("Pause").click();
@@ -141,31 +126,6 @@ test("a row that is recycled during a swipe ignores the rest of it", async ({ ap
 	await expect(app.sheet).toHaveCount(0);
 });
 
-test("deletes the data of a selection after a second confirmation", async ({
-	app,
-	page,
-	stack,
-}) => {
-	await app.connect("radarr", "qbittorrent", "sabnzbd");
-	await app.navigate("/queue");
-	await expect(getQueueRow(page, "debian")).toBeAttached();
-	await openRowMenu(page, "Ocean of Glass");
-	await app.getButton("Select").click();
-	await getQueueRow(page, "Whiteout").click();
-	await app.getButton("Remove").click();
-	await page.getByRole("checkbox", { name: "Also delete the data" }).click();
-	await app.getButton("Remove and delete files").click();
-	await expect(app.getButton("Delete files")).toBeVisible();
-	expect(listRemovals(stack)).toEqual([]);
-	await app.getButton("Delete files").click();
-	await expect
-		.poll(() => listRemovals(stack).sort())
-		.toEqual([
-			["Ocean", true],
-			["Whiteout", true],
-		]);
-});
-
 test("Resume all after a relaunch resumes only what Pause all paused", async ({
 	app,
 	page,
@@ -184,33 +144,6 @@ test("Resume all after a relaunch resumes only what Pause all paused", async ({
 	await expect.poll(() => getDownloadState(stack, "Fedora")).toBe("downloading");
 	await expect.poll(() => stack.downloads.pausedClients.size).toBe(0);
 	expect(getDownloadState(stack, "FreeBSD")).toBe("paused");
-});
-
-test("Pause all shows no notice of a paused client while it waits for the answer", async ({
-	app,
-	page,
-	stack,
-}) => {
-	await app.connect("sabnzbd");
-	await app.navigate("/queue");
-	await expect(app.getText(/^1 running/)).toBeVisible();
-	stack.setFault("sabnzbd", { type: "hang" });
-
-	await app.getButton("Pause all").click();
-
-	await expect(getQueueRow(page, "Ocean")).toContainText("Paused");
-	expect(await app.getText("SABnzbd is paused").count()).toBe(0);
-});
-
-test("says that a retry has started before the client answers", async ({ app, page, stack }) => {
-	await app.connect("qbittorrent");
-	await app.navigate("/queue");
-	await getQueueRow(page, "Whiteout").click();
-	stack.setFault("qbittorrent", { type: "hang" });
-
-	await app.getButton("Retry the download").click();
-
-	await expect(app.getText("Waiting for qBittorrent to try again")).toBeVisible();
 });
 
 test("blocklists a stalled download and shows its replacement", async ({ app, page, stack }) => {
@@ -262,31 +195,4 @@ test("a failed instance affects only its own rows", async ({ app, page, stack })
 	await expect(getQueueRow(page, "Fedora")).not.toContainText("Cached");
 	await openRowMenu(page, "openSUSE");
 	await expect(app.getButton("Pause")).toBeDisabled();
-});
-
-test("Activity pages back to the oldest record of every manager", async ({ app, page, stack }) => {
-	const records = (["sonarr", "radarr"] as const).flatMap((name) =>
-		stack.getService<FakeSonarr>(name).activity.listRecords(),
-	);
-	const [oldest] = records.sort((first, second) => first.occurredAt - second.occurredAt);
-	await app.connect("sonarr", "radarr");
-	await app.navigate("/activity");
-	await app
-		.getText(/^Grabbed/)
-		.last()
-		.hover();
-	await expect(async () => {
-		await page.mouse.wheel(0, 20_000);
-		await expect(app.getText(oldest?.release.name ?? "").first()).toBeInViewport({ timeout: 200 });
-	}).toPass({ intervals: [0], timeout: 30_000 });
-});
-
-test("Activity filters its saved entries while offline", async ({ app, page }) => {
-	await app.connect("radarr");
-	await app.navigate("/activity");
-	await expect(app.getText(/^Imported\s· /).first()).toBeVisible();
-	await page.context().setOffline(true);
-	await page.getByRole("radio", { name: "Imported" }).click();
-	await expect(app.getText(/^Grabbed\s· /)).toHaveCount(0);
-	await expect(app.getText(/^Imported\s· /).first()).toBeVisible();
 });

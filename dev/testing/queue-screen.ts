@@ -1,16 +1,16 @@
-import { screen, waitFor, within } from "@testing-library/react-native";
+import { within } from "@testing-library/react-native";
+import { findRow, getRow } from "./rows";
 import { pressControl, pressElement } from "./user-actions";
 
-type Row = ReturnType<typeof screen.getByTestId>;
+type Row = ReturnType<typeof getRow>;
 
-function findRow(testId: string, text: RegExp): Promise<Row> {
-	return waitFor(() => {
-		const rows = screen
-			.getAllByTestId(testId)
-			.filter((row) => within(row).queryAllByText(text).length > 0);
-		expect(rows.length).toBe(1);
-		return rows[0] as Row;
-	});
+/** The only row of Active, Problems or Done that shows `text`. */
+export function getQueueRow(text: RegExp): Row {
+	return getRow("queue-row", text);
+}
+
+export function getSeedingRow(text: RegExp): Row {
+	return getRow("seeding-row", text);
 }
 
 /** Waits until exactly one row of Active, Problems or Done shows `text`. */
@@ -20,6 +20,14 @@ export function findQueueRow(text: RegExp): Promise<Row> {
 
 export function findSeedingRow(text: RegExp): Promise<Row> {
 	return findRow("seeding-row", text);
+}
+
+export async function pressQueueRow(text: RegExp): Promise<void> {
+	await pressElement(within(await findQueueRow(text)).getByText(text));
+}
+
+export async function pressSeedingRow(text: RegExp): Promise<void> {
+	await pressElement(await findSeedingRow(text));
 }
 
 export function openView(name: "Active" | "Seeding" | "Problems" | "Done"): Promise<void> {
