@@ -1,4 +1,5 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
+const requireInNode = require("./require-in-node");
 const limitStackTraces = require("./stack-trace-limit");
 const startFakeStack = require("./start-fake-stack");
 const trackTimers = require("./timer-tracking");
@@ -18,6 +19,7 @@ module.exports = class extends ReactNativeEnvironment {
 		this.stack = await startFakeStack();
 		this.global.fakeStack = this.stack;
 		this.global.nodeFetch = fetch;
+		this.global.requireInNode = requireInNode;
 	}
 
 	async teardown() {
