@@ -3,15 +3,10 @@ import type { Backend } from "../../dev/backend/backend";
 import type { AppDriver } from "./app-driver";
 import { signInByMail } from "./backend-fixtures";
 
-/** Signs in and returns the address. The default address is a new one. */
-export async function openAccount(
-	app: AppDriver,
-	page: Page,
-	backend: Backend,
-	email?: string,
-): Promise<string> {
+/** Signs in to a new account on the Account screen. */
+export async function openAccount(app: AppDriver, page: Page, backend: Backend): Promise<void> {
 	await app.navigate("/account");
-	return signInByMail(page, backend, email);
+	await signInByMail(page, backend);
 }
 
 /** Starts on the Account screen and ends on the Notifications screen. */
