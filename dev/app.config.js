@@ -12,4 +12,6 @@ module.exports = {
 	userInterfaceStyle,
 	web: { output: "single", favicon: "../assets/favicon.png" },
 	experiments: { reactCompiler: true },
+	// The router's root is part of Metro's cache key, so it equals that of the release.
+	extra: { router: { root: "src/app" } },
 };

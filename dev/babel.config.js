@@ -1,4 +1,0 @@
-module.exports = {
-	presets: ["babel-preset-expo"],
-	plugins: [["react-native-unistyles/plugin", { root: "../src" }]],
-};
