@@ -1,12 +1,10 @@
 import { createServer } from "node:http";
 import { closeServer, LOOPBACK_ADDRESS, listen } from "./fake-servers/listen";
+import { findFreePort } from "./free-port";
 import { readDevPorts } from "./ports";
 
 async function findFreePorts() {
-	const servers = [createServer(), createServer()];
-	const ports = await Promise.all(servers.map((server) => listen(server, LOOPBACK_ADDRESS, 0)));
-	await Promise.all(servers.map(closeServer));
-	return { PROXY_PORT: String(ports[0]), EXPO_PORT: String(ports[1]) };
+	return { PROXY_PORT: String(await findFreePort()), EXPO_PORT: String(await findFreePort()) };
 }
 
 test("takes both ports from the environment", async () => {

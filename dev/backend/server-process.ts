@@ -1,9 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { createServer } from "node:net";
 import { createInterface } from "node:readline";
 import { setTimeout } from "node:timers/promises";
-import { listenOnLoopback } from "./loopback-server";
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
+import { findFreePort } from "../free-port";
 import { createProcessEnvironment, type Environment, SERVER_DIRECTORY } from "./python";
 
 const STARTUP_TIMEOUT_MS = 60_000;
@@ -28,10 +28,10 @@ type ServerProcess = {
 /** Starts one server process on a free loopback port, and resolves when it is healthy. */
 export async function startServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {
 	const { python, environment, args = ["-m", "cuestack", "serve"], onLog } = options;
-	const reservation = await listenOnLoopback(createServer());
-	await reservation.stop();
+	const port = await findFreePort();
+	const url = `http://${LOOPBACK_ADDRESS}:${port}`;
 
-	const child = spawn(python, [...args, "--port", String(reservation.port)], {
+	const child = spawn(python, [...args, "--port", String(port)], {
 		cwd: SERVER_DIRECTORY,
 		env: createProcessEnvironment(environment),
 		stdio: ["ignore", "ignore", "pipe"],
@@ -52,14 +52,14 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 	}
 
 	const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-	while (!(await isHealthy(reservation.url))) {
+	while (!(await isHealthy(url))) {
 		if (child.exitCode !== null || Date.now() > deadline) {
 			await stop("SIGKILL");
 			throw new Error(["The server did not start.", ...logs.slice(-20)].join("\n"));
 		}
 		await setTimeout(POLL_INTERVAL_MS);
 	}
-	return { url: reservation.url, logs, stop };
+	return { url, logs, stop };
 }
 
 function isHealthy(url: string): Promise<boolean> {

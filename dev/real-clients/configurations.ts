@@ -3,7 +3,8 @@ import { join } from "node:path";
 import type { InstanceSecrets } from "~/models/instances/instance";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
-import { type Command, findFreePort, writeFile } from "./processes";
+import { findFreePort } from "../free-port";
+import { type Command, writeFile } from "./processes";
 
 /**
  * Every daemon binds to loopback and has peer discovery and update checks switched off. Other settings

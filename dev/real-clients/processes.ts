@@ -1,10 +1,9 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, mkdirSync, writeFileSync } from "node:fs";
-import { createServer } from "node:http";
 import { connect } from "node:net";
 import { delimiter, dirname, join } from "node:path";
-import { closeServer, LOOPBACK_ADDRESS, listen } from "../fake-servers/listen";
+import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import { waitUntil } from "../testing/wait-until";
 
 const START_TIMEOUT_MS = 60_000;
@@ -18,13 +17,6 @@ export type Command = {
 
 export function isInstalled(program: string, searchPath = process.env.PATH ?? ""): boolean {
 	return searchPath.split(delimiter).some((directory) => existsSync(join(directory, program)));
-}
-
-export async function findFreePort(): Promise<number> {
-	const server = createServer();
-	const port = await listen(server, LOOPBACK_ADDRESS, 0);
-	await closeServer(server);
-	return port;
 }
 
 export function writeFile(path: string, content: string | Uint8Array, mode?: number): void {

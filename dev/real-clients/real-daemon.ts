@@ -7,6 +7,7 @@ import type { DownloadSource } from "~/models/queue/download-source";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { FakeClientName } from "../fake-servers/download-store";
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
+import { findFreePort } from "../free-port";
 import { TEST_LOGINS } from "../test-logins";
 import {
 	type ContractTarget,
@@ -17,7 +18,7 @@ import {
 import { CONFIGURATIONS } from "./configurations";
 import { ContentServer } from "./content-server";
 import { configureNewsServer, createNzb, type NzbContent } from "./news-server";
-import { findFreePort, isInstalled, ProcessGroup } from "./processes";
+import { isInstalled, ProcessGroup } from "./processes";
 
 const USENET_FIXTURES: Record<UsenetFixture, [content: NzbContent, category: string | null]> = {
 	completed: ["small", null],

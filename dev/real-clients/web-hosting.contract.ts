@@ -7,12 +7,13 @@ import type { Connection } from "~/api/http/http-client";
 import { SERVICES } from "~/api/registry";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
+import { findFreePort } from "../free-port";
 import { createSelfSignedPem } from "../testing/certificate";
 import { CHROMIUM_LAUNCH_OPTIONS } from "../testing/chromium";
 import { createDownloadClient } from "../testing/download-client-contract";
 import { setUpFakeStack } from "../testing/node-stack";
 import { waitUntil } from "../testing/wait-until";
-import { findFreePort, isInstalled, ProcessGroup, writeFile } from "./processes";
+import { isInstalled, ProcessGroup, writeFile } from "./processes";
 import { RealDaemon } from "./real-daemon";
 
 const CLIENT_TYPES = ["qbittorrent", "deluge"] as const;
