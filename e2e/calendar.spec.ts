@@ -42,6 +42,16 @@ test.describe("in UTC+2", () => {
 	});
 });
 
+test.describe("in the United States", () => {
+	test.use({ locale: "en-US" });
+
+	test("starts the week on Sunday", async ({ app, page }) => {
+		await app.connect("sonarr");
+		await app.navigate("/calendar");
+		await expect(page.getByRole("radio").first()).toHaveAccessibleName(/^Sunday/);
+	});
+});
+
 test("the dashboard's upcoming row shows its later titles once it is scrolled", async ({
 	app,
 	page,

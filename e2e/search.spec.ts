@@ -1,5 +1,5 @@
+import { getLibrary } from "../dev/testing/fake-library";
 import { expect, test } from "./support/fixtures";
-import { getLibrary } from "./support/library";
 
 test("groups results by source", async ({ app, page }) => {
 	await app.connect("sonarr", "radarr");

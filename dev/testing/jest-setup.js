@@ -3,6 +3,11 @@ require("react-native-unistyles/mocks");
 require("../../src/theme");
 require("../../src/i18n");
 
+// The preset's window is 750 points wide with a `fontScale` of 2, which selects the large text layouts.
+require("react-native").Dimensions.set({
+	window: { width: 390, height: 844, scale: 3, fontScale: 1 },
+});
+
 require("@testing-library/react-native/pure").configure({ asyncUtilTimeout: 15_000 });
 
 // The preset's `jest.fn(Date.now)` would record each of the calls that React makes per component.

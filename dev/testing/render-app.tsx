@@ -38,6 +38,8 @@ const runtimes: AppRuntime[] = [];
 
 function stopRuntimes(): void {
 	for (const runtime of runtimes.splice(0)) {
+		// The gate stays closed, so that a running write cannot change the fakes of the next test.
+		runtime.requestGate.runWhileClosed(() => new Promise(() => undefined));
 		runtime.pendingChecks.clear();
 		runtime.queryClient.clear();
 	}

@@ -1,7 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
 
-export { getLibrary } from "../../dev/testing/fake-library";
-
 /** The upper bound for the rows or tiles that a virtualized list mounts on a phone. */
 export const MAX_MOUNTED_ROW_COUNT = 45;
 

@@ -51,7 +51,7 @@ describe("adding a download", () => {
 });
 
 describe("in a window of 320 points", () => {
-	beforeEach(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 320, fontScale: 1 } }));
+	beforeEach(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 320 } }));
 	afterEach(() => act(() => Dimensions.set({ window: DEFAULT_WINDOW })));
 
 	test("a narrow header leaves adding a download to the client's options", async () => {
