@@ -24,7 +24,13 @@ export default defineConfig({
 		launchOptions: CHROMIUM_LAUNCH_OPTIONS,
 	},
 	projects: [
-		{ name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
+		{
+			name: "e2e",
+			testDir: "e2e",
+			testMatch: "*.spec.ts",
+			// Drawing animations costs an eighth of the CPU time. `WITH_ANIMATIONS` restores them.
+			use: { contextOptions: { reducedMotion: "reduce" } },
+		},
 		...Object.entries(SCREENSHOT_VARIANTS).map(([name, [{ viewport }]]) => ({
 			name,
 			testDir: "e2e/screenshots",

@@ -1,8 +1,10 @@
 import type { FakeRadarr } from "../dev/fake-servers/radarr/server";
 import type { AppDriver } from "./support/app-driver";
 import { doubleTap } from "./support/double-tap";
-import { expect, test } from "./support/fixtures";
+import { expect, test, WITH_ANIMATIONS } from "./support/fixtures";
 import { getQueueRow, openRowMenu } from "./support/queue-driver";
+
+test.use(WITH_ANIMATIONS);
 
 /** A click while the sheet opens or grows would scroll it away from its position. */
 async function waitForPlan(app: AppDriver): Promise<void> {

@@ -3,8 +3,10 @@ import type { FakeRadarr } from "../dev/fake-servers/radarr/server";
 import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
 import type { FakeStack } from "../dev/fake-servers/stack";
 import { SCREEN_MARGIN } from "../src/theme/tokens";
-import { expect, test } from "./support/fixtures";
+import { expect, test, WITH_ANIMATIONS } from "./support/fixtures";
 import { dragRow, getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
+
+test.use(WITH_ANIMATIONS);
 
 function getDownloadState(stack: FakeStack, name: string): string | undefined {
 	return stack.downloads.list().find((download) => download.name.startsWith(name))?.state;

@@ -9,6 +9,9 @@ import { DEV_EXPORT_DIRECTORY } from "./export-app";
 const NETWORK_LOG_PATTERN =
 	/Failed to load resource|blocked by CORS policy|WebSocket connection to|GL Driver Message/;
 
+/** Pass it to `test.use` in a file whose gestures meet running animations. */
+export const WITH_ANIMATIONS = { contextOptions: { reducedMotion: "no-preference" } } as const;
+
 /** Collects the page's uncaught errors, and the errors and warnings that it writes to the console. */
 export function recordConsoleProblems(page: Page): string[] {
 	const problems: string[] = [];

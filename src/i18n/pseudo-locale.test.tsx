@@ -1,10 +1,10 @@
 import { readdirSync } from "node:fs";
-import type { Query } from "@tanstack/react-query";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { SERVICES } from "~/api/registry";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { InstanceIds } from "../../dev/entry/connect-fakes";
 import { FAKE_INSTANCE_NAMES, TEST_LOGINS } from "../../dev/test-logins";
+import { waitForFirstReads } from "../../dev/testing/first-reads";
 import { listAsciiWords, listDateWords, selectPseudoLocale } from "../../dev/testing/pseudo-locale";
 import { nodeFetch, renderApp, stack } from "../../dev/testing/render-app";
 
@@ -72,12 +72,7 @@ test.each(PATHS)("every word on %s comes from translations/ or from a service", 
 		(ids) => path.replace(/:(\w+)/, (_match, name: keyof InstanceIds) => ids[name]),
 		{ fakes: FAKE_INSTANCE_NAMES, overrides: { transport: createRecordingTransport(knownWords) } },
 	);
-	await waitFor(() => {
-		// Polls can overlap without end, so only first reads are awaited.
-		const predicate = ({ state }: Query) => state.status === "pending";
-		expect(runtime.queryClient.isFetching({ predicate })).toBe(0);
-		expect(screen.queryAllByTestId("skeleton")).toHaveLength(0);
-	});
+	await waitForFirstReads(runtime);
 
 	const texts = listVisibleTexts();
 

@@ -127,8 +127,9 @@ function PlayRow({ play }: { play: PlayRecord }) {
 function PlayGroup({ plays }: { plays: PlayRecord[] }) {
 	return (
 		<RowGroup>
-			{plays.map((play) => (
-				<PlayRow key={play.id} play={play} />
+			{plays.map((play, index) => (
+				// biome-ignore lint/suspicious/noArrayIndexKey: `play.id` is 0 for every record without a `row_id`.
+				<PlayRow key={index} play={play} />
 			))}
 		</RowGroup>
 	);
