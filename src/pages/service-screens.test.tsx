@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addInstance } from "~/queries/instances/instance-changes";
+import { createDevOverrides } from "../../dev/entry/dev-dependencies";
+import { getCuratedTitle } from "../../dev/fake-servers/catalog/catalog";
 import type { FakeProwlarr } from "../../dev/fake-servers/prowlarr/server";
 import type { FakeSeerr } from "../../dev/fake-servers/seerr/server";
+import { addHangingInstance } from "../../dev/testing/hanging-instance";
 import { renderApp, stack } from "../../dev/testing/render-app";
+import { pressButton } from "../../dev/testing/user-actions";
 
 const DECLINED_STATUS = 3;
 
@@ -39,6 +43,26 @@ describe("Requests", () => {
 		expect(await screen.findByText("Cabin: Authentication failed")).toBeOnTheScreen();
 		expect(await screen.findByRole("button", { name: "Approve Marigold" })).toBeEnabled();
 	});
+
+	test("opens the details of a request without a TMDB token", async () => {
+		const tmdb = { ...createDevOverrides(stack.url).tmdb, token: null };
+		await renderApp("/requests", { fakes: ["seerr"], overrides: { tmdb } });
+		fireEvent.press(await screen.findByRole("link", { name: /Marigold/ }));
+		expect(
+			await screen.findByText(getCuratedTitle("movie", "Marigold").overview),
+		).toBeOnTheScreen();
+	});
+
+	test("does not say All caught up while a second Seerr has not answered", async () => {
+		stack.reset({ itemCounts: { seerr: 0 } });
+		const { runtime } = await renderApp("/requests", { fakes: ["seerr"] });
+		await screen.findByText("All caught up");
+
+		await addHangingInstance(runtime, "seerr", "Cabin");
+
+		expect(await screen.findByText("Waiting for Cabin")).toBeOnTheScreen();
+		expect(screen.queryByText("All caught up")).toBeNull();
+	});
 });
 
 describe("Stats", () => {
@@ -48,6 +72,17 @@ describe("Stats", () => {
 		fireEvent.press(listButton);
 		await screen.findByText("Plays per day");
 		expect(screen.getAllByText(/^\d+ plays?$/)).toHaveLength(30);
+	});
+
+	test("does not say that nobody is streaming while a second Tautulli has not answered", async () => {
+		stack.reset({ itemCounts: { tautulli: 0 } });
+		const { runtime } = await renderApp("/stats", { fakes: ["tautulli"] });
+		await screen.findByText("Nobody is streaming right now.");
+
+		await addHangingInstance(runtime, "tautulli", "Cabin");
+
+		expect(await screen.findByText("Waiting for Cabin")).toBeOnTheScreen();
+		expect(screen.queryByText("Nobody is streaming right now.")).toBeNull();
 	});
 });
 
@@ -72,6 +107,35 @@ describe("Indexers", () => {
 		fireEvent.press(screen.getByRole("button", { name: "Cancel" }));
 		expect(await screen.findByText("Paused after failures")).toBeOnTheScreen();
 		expect(screen.getAllByText("Test passed")).toHaveLength(4);
+	});
+
+	async function testAllIndexers() {
+		await renderApp("/indexers", { fakes: ["prowlarr"] });
+		await pressButton("Test all");
+	}
+
+	test("does not report an indexer as failed when Prowlarr cannot run its test", async () => {
+		stack.setFault("prowlarr", { type: "status", status: 500, match: "Open Reel" });
+		await testAllIndexers();
+		expect(await screen.findByText("3 passed, 1 failed, 1 not tested")).toBeOnTheScreen();
+	});
+
+	test("keeps the outcome of Test all while one indexer is tested again", async () => {
+		await testAllIndexers();
+		await screen.findByText("4 passed, 1 failed");
+		stack.setFault("prowlarr", { type: "hang", match: "POST" });
+		await pressButton("Test Driftwood");
+		await screen.findByText("Testing…");
+		expect(screen.getByText("4 passed, 1 failed")).toBeOnTheScreen();
+	});
+
+	test("shows that an indexer is disabled after its test has passed", async () => {
+		await renderApp("/indexers", { fakes: ["prowlarr"] });
+		await pressButton("Test Open Reel");
+		await screen.findByText("Test passed");
+		fireEvent(screen.getByLabelText("Open Reel enabled"), "valueChange", false);
+		expect(await screen.findByText("Its last test passed.")).toBeOnTheScreen();
+		expect(screen.queryByText("Test passed")).toBeNull();
 	});
 });
 
