@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import type { FakeSabnzbd } from "../../../dev/fake-servers/sabnzbd/server";
 import { getFakeDownload } from "../../../dev/testing/fake-downloads";
@@ -7,6 +7,7 @@ import { getQueueRow, openRowMenu, pressQueueRow } from "../../../dev/testing/qu
 import { relaunchApp, renderApp, stack } from "../../../dev/testing/render-app";
 import { toggleSwitch } from "../../../dev/testing/switches";
 import { fillField, pressButton, pressControl } from "../../../dev/testing/user-actions";
+import { setWindowSize } from "../../../dev/testing/window-size";
 
 const CLIENTS = ["qbittorrent", "transmission", "deluge", "sabnzbd", "nzbget"] as const;
 const LINK_FIELD_LABEL = /^(Magnet link or address|NZB address)$/;
@@ -51,8 +52,8 @@ describe("adding a download", () => {
 });
 
 describe("in a window of 320 points", () => {
-	beforeEach(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 320 } }));
-	afterEach(() => act(() => Dimensions.set({ window: DEFAULT_WINDOW })));
+	beforeEach(() => setWindowSize({ ...DEFAULT_WINDOW, width: 320 }));
+	afterEach(() => setWindowSize(DEFAULT_WINDOW));
 
 	test("a narrow header leaves adding a download to the client's options", async () => {
 		await openClient("transmission");

@@ -1,5 +1,4 @@
-import { act, screen, within } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { screen, within } from "@testing-library/react-native";
 import { getFakeDownload } from "../../../dev/testing/fake-downloads";
 import { findQueueRow } from "../../../dev/testing/queue-screen";
 import { renderApp, stack } from "../../../dev/testing/render-app";
@@ -10,13 +9,10 @@ import {
 	pressElement,
 	pressText,
 } from "../../../dev/testing/user-actions";
+import { setWindowSize } from "../../../dev/testing/window-size";
 
 const LANDSCAPE = { width: 1180, height: 820 };
 const PORTRAIT = { width: 820, height: 1180 };
-
-async function setWindowSize(size: { width: number; height: number }): Promise<void> {
-	await act(async () => Dimensions.set({ window: { ...Dimensions.get("window"), ...size } }));
-}
 
 function getFirst<Item>([item]: Item[]): Item {
 	if (item === undefined) throw new Error("Expected at least one item, found 0");

@@ -127,6 +127,7 @@ describe("deleting a title", () => {
 	test("updates the Library without downloading it again", async () => {
 		await confirmFirstStep();
 		await pressButton("Delete title and files");
+		await screen.findByText("Your server is deleting the files.");
 		expect(await screen.findByText(/^23 films/)).toBeOnTheScreen();
 		const listRequests = stack
 			.listRequests("radarr")
