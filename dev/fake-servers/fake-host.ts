@@ -74,7 +74,9 @@ export class FakeHost {
 		this.requests.push({ method, path, headers: Object.fromEntries(headers), body });
 
 		const replay = new Request(url, { method, headers, body: bytes.byteLength > 0 ? bytes : null });
-		const createResponse = async () => this.getService().app.fetch(replay, bindings);
+		// A request that a fault delays past a reset must not change the next service.
+		const service = this.getService();
+		const createResponse = async () => service.app.fetch(replay, bindings);
 		const { fault } = this;
 		const isAffected = fault && `${method} ${path} ${body}`.includes(fault.match ?? "");
 		return isAffected ? applyFault(fault, bindings.incoming, createResponse) : createResponse();

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
@@ -30,6 +31,8 @@ export type TestDevice = {
 	instanceIds: InstanceIds;
 };
 
+const DELIVERY_ITERATION_COUNT = 20;
+
 const routes = getMockContext("./src/app");
 // Loading the screens here keeps their first transformation out of a test's timeout.
 for (const route of routes.keys()) routes(route);
@@ -45,12 +48,23 @@ function stopRuntimes(): void {
 	}
 }
 
+/**
+ * Lets the requests that were sent before `stopRuntimes` reach the fakes. The app, the proxy and the fakes
+ * share one event loop, so that takes a few of its iterations, however slow the machine is.
+ */
+async function deliverSentRequests(): Promise<void> {
+	for (let iteration = 0; iteration < DELIVERY_ITERATION_COUNT; iteration++) await setImmediate();
+}
+
 beforeEach(() => {
 	fakeStack.reset();
 	// Responses arrive over real HTTP at any time, so their updates cannot be wrapped in `act`.
 	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
-afterEach(stopRuntimes);
+afterEach(async () => {
+	stopRuntimes();
+	await deliverSentRequests();
+});
 failOnConsoleProblems();
 
 /** A device on which the app has run, without a view, and has added the named fakes as instances. */

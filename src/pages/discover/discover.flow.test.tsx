@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { getCuratedTitle } from "../../../dev/fake-servers/catalog/catalog";
 import { listCast } from "../../../dev/fake-servers/tmdb/people";
 import { COLLECTION } from "../../../dev/fake-servers/tmdb/titles";
+import { waitForFirstReads } from "../../../dev/testing/first-reads";
 import { getMoviePath, getRadarr, getSeerr } from "../../../dev/testing/household";
 import { pullToRefresh } from "../../../dev/testing/refresh";
 import { renderApp, stack } from "../../../dev/testing/render-app";
@@ -138,8 +139,9 @@ describe("requesting", () => {
 describe("when TMDB fails", () => {
 	test("recovers on Retry", async () => {
 		stack.setFault("tmdb", { type: "status", status: 503 });
-		await renderApp("/discover", { fakes: ["radarr"] });
+		const { runtime } = await renderApp("/discover", { fakes: ["radarr"] });
 		await screen.findByText("Retry");
+		await waitForFirstReads(runtime);
 
 		stack.setFault("tmdb", null);
 		await pressButton("Retry");

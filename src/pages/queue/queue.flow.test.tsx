@@ -24,7 +24,7 @@ async function waitForRowText(title: RegExp, expectedText: RegExp): Promise<void
 	await waitFor(() => expect(getQueueRow(title)).toHaveTextContent(expectedText));
 }
 
-/** Waits for the request to arrive, because a later arrival would change the next test's fake. */
+/** Resolves when the client has received the button's request. */
 async function pressWhileClientHangs(client: FakeInstanceName, buttonName: string): Promise<void> {
 	stack.setFault(client, { type: "hang" });
 	const requestCount = stack.listRequests(client).length;
