@@ -1,11 +1,14 @@
+import path from "node:path";
 import { LOOPBACK_ADDRESS } from "../fake-servers/listen";
 import type { ReverseProxy } from "../fake-servers/reverse-proxy";
 import { FakePush } from "../fakePush";
-import { createTemporaryDatabaseUrl, dropDatabase, prepareDatabase } from "./database";
+import { createTemporaryDatabaseUrl, prepareDatabase } from "./database";
 import { FakeMail } from "./fake-mail";
 import { FakeStore } from "./fake-store";
 import { type Environment, findPython } from "./python";
 import { startServerProcess } from "./server-process";
+
+const TEMPORARY_DATABASE_SCRIPT = path.join(__dirname, "serve_temporary_database.py");
 
 const DEVELOPMENT_SETTINGS = {
 	SIGNING_SECRET: "development-only-signing-secret-0123456789",
@@ -64,8 +67,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 	try {
 		const python = await findPython();
 		const databaseUrl = options.databaseUrl ?? createTemporaryDatabaseUrl();
-		await prepareDatabase(python, databaseUrl);
-		if (!options.databaseUrl) cleanups.push(() => dropDatabase(python, databaseUrl));
+		if (options.databaseUrl) await prepareDatabase(python, databaseUrl);
+		const args = options.databaseUrl ? undefined : [TEMPORARY_DATABASE_SCRIPT];
 
 		const mail = await trackService(FakeMail.start());
 		const push = await trackService(FakePush.start());
@@ -80,7 +83,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 			...options.settings,
 		};
 		const { url, logs } = await trackService(
-			startServerProcess({ python, environment, onLog: options.onLog }),
+			startServerProcess({ python, environment, args, onLog: options.onLog }),
 		);
 
 		store.notificationUrl = `${url}/billing/apple/notifications`;

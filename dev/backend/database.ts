@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import path from "node:path";
 import { runPython } from "./python";
 
 /** The server's own default: the local socket, as the operating system's user. */
@@ -19,10 +18,4 @@ export function createTemporaryDatabaseUrl(): string {
 /** Creates the database if it is absent, and migrates it. */
 export async function prepareDatabase(python: string, databaseUrl: string): Promise<void> {
 	await runPython(python, ["-m", "cuestack", "migrate", "--create"], { DATABASE_URL: databaseUrl });
-}
-
-export async function dropDatabase(python: string, databaseUrl: string): Promise<void> {
-	await runPython(python, [path.join(__dirname, "drop_database.py")], {
-		DATABASE_URL: databaseUrl,
-	});
 }

@@ -64,7 +64,7 @@ async def print_summary(settings: DatabaseSettings, day_count: int) -> None:
         print(await summarize_reports(db, day_count))
 
 
-def parse_arguments() -> argparse.Namespace:
+def parse_arguments(argv: list[str] | None) -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="cuestack")
     commands = parser.add_subparsers(dest="command", required=True)
 
@@ -77,11 +77,11 @@ def parse_arguments() -> argparse.Namespace:
 
     summarize = commands.add_parser("summarize-diagnostics", help="summarize recent reports")
     summarize.add_argument("--days", type=int, default=30)
-    return parser.parse_args()
+    return parser.parse_args(argv)
 
 
-def main() -> None:
-    arguments = parse_arguments()
+def main(argv: list[str] | None = None) -> None:
+    arguments = parse_arguments(argv)
     try:
         if arguments.command == "serve":
             run_server(arguments.host, arguments.port)
