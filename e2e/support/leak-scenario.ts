@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, type Route } from "@playwright/test";
 import { type InstanceSecrets, SERVICE_TYPES, type ServiceType } from "~/models/instances/instance";
 import type { Backend } from "../../dev/backend/backend";
 import type { FakeStack } from "../../dev/fake-servers/stack";
@@ -95,15 +95,17 @@ async function sendReport(app: AppDriver, page: Page) {
 	await app.getButton("Review and send report").click();
 	await page.getByRole("tab", { name: "Exact file" }).click();
 	const preview = JSON.parse(await app.getText(/"appVersion"/).innerText());
-	const response = page.waitForResponse(/\/backend\/diagnostics$/);
+	// Chromium can discard a body that the page has read as a stream, so the route reads it first.
+	const pendingRoute = new Promise<Route>((resolve) =>
+		page.route("**/backend/diagnostics", resolve),
+	);
 	await app.getButton(/^Send report/).click();
+	const route = await pendingRoute;
+	const response = await route.fetch();
+	const storedReport = await response.json();
+	await route.fulfill({ response });
 	await expect(app.getText("Report sent")).toBeVisible();
-	const upload = await response;
-	return {
-		preview,
-		storedReport: await upload.json(),
-		headers: await upload.request().allHeaders(),
-	};
+	return { preview, storedReport, headers: await route.request().allHeaders() };
 }
 
 async function eraseAppData(app: AppDriver) {
