@@ -2,6 +2,7 @@ import type { Route } from "@playwright/test";
 import type { FakeRadarr } from "../dev/fake-servers/radarr/server";
 import type { FakeSonarr } from "../dev/fake-servers/sonarr/server";
 import type { FakeStack } from "../dev/fake-servers/stack";
+import { listRemovals } from "../dev/testing/fake-downloads";
 import { SCREEN_MARGIN } from "../src/theme/tokens";
 import { expect, test, WITH_ANIMATIONS } from "./support/fixtures";
 import { dragRow, getQueueRow, openRowMenu, swipeRow } from "./support/queue-driver";
@@ -10,13 +11,6 @@ test.use(WITH_ANIMATIONS);
 
 function getDownloadState(stack: FakeStack, name: string): string | undefined {
 	return stack.downloads.list().find((download) => download.name.startsWith(name))?.state;
-}
-
-function listRemovals(stack: FakeStack): [name: string, deletedData: boolean][] {
-	return stack.downloads.removals.map(({ download, deletedData }) => [
-		download.name.split(/[.-]/)[0] ?? "",
-		deletedData,
-	]);
 }
 
 test.describe("with Sonarr and qBittorrent", () => {

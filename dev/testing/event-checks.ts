@@ -7,7 +7,10 @@ export function listShownTitles({ dependencies }: TestDevice): string[] {
 }
 
 /** Events that precede the first read of `source` are recorded without a notification. */
-export function waitForFirstRead({ runtime }: TestDevice, source: EventSource): Promise<void> {
+export function waitForEventSourceRead(
+	{ runtime }: TestDevice,
+	source: EventSource,
+): Promise<void> {
 	return waitFor(() =>
 		expect(Object.values(runtime.store.get(readTimesAtom)).flatMap(Object.keys)).toContain(source),
 	);

@@ -1,5 +1,6 @@
 import type { FakeRadarr } from "../../dev/fake-servers/radarr/server";
 import type { FakeSonarr } from "../../dev/fake-servers/sonarr/server";
+import { addBlockedImport } from "../../dev/testing/fake-downloads";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { getTile } from "../support/library";
@@ -80,13 +81,7 @@ test("bulk actions", async ({ app, page }) => {
 });
 
 test("manual import plan", async ({ app, page, stack }) => {
-	const { download } = stack.getService<FakeSonarr>("sonarr").addDownload({
-		title: "Basalt",
-		client: "sabnzbd",
-		state: "completed",
-		progress: 1,
-		isImportBlocked: true,
-	});
+	const download = addBlockedImport(stack);
 	const ids = await app.connect("sonarr");
 	await app.navigate(`/import/${ids.sonarr}/${download.id}`);
 	await app.getButton("Languages: English").last().click();

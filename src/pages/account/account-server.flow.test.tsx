@@ -10,7 +10,11 @@ import {
 } from "../../../dev/testing/account-screens";
 import { setUpAdjustableClock } from "../../../dev/testing/adjustable-clock";
 import { waitForSheetText } from "../../../dev/testing/containers";
-import { listShownTitles, reopenAfter, waitForFirstRead } from "../../../dev/testing/event-checks";
+import {
+	listShownTitles,
+	reopenAfter,
+	waitForEventSourceRead,
+} from "../../../dev/testing/event-checks";
 import { createMemoryDependencies } from "../../../dev/testing/memory-dependencies";
 import { requireInNode } from "../../../dev/testing/node-realm";
 import {
@@ -151,7 +155,7 @@ describe("with cloud push", () => {
 		await subscribeToCloudPush();
 		await pressButton("Set up for me");
 		await screen.findByLabelText("Sonarr, Webhook active");
-		await waitForFirstRead(device, "history");
+		await waitForEventSourceRead(device, "history");
 	});
 
 	test("a pushed event is not announced again when the app opens", async () => {

@@ -1,7 +1,11 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import type { FakeSeerr } from "../../../dev/fake-servers/seerr/server";
 import type { FakeSonarr } from "../../../dev/fake-servers/sonarr/server";
-import { listShownTitles, reopenAfter, waitForFirstRead } from "../../../dev/testing/event-checks";
+import {
+	listShownTitles,
+	reopenAfter,
+	waitForEventSourceRead,
+} from "../../../dev/testing/event-checks";
 import { renderApp, stack, type TestDevice } from "../../../dev/testing/render-app";
 import { toggleSwitch } from "../../../dev/testing/switches";
 
@@ -15,7 +19,7 @@ describe("with in-app checks", () => {
 		const tracked = sonarr.addDownload({ title: "Basalt" });
 		const device = await renderApp("/notifications", { fakes: ["sonarr"] });
 		await toggleSwitch("Needs attention");
-		await waitForFirstRead(device, "queue");
+		await waitForEventSourceRead(device, "queue");
 		await reopenAfter(device, () => sonarr.blockImport(tracked));
 		await waitFor(() => expect(listShownTitles(device)).toEqual(["Import blocked in Sonarr"]));
 
@@ -29,7 +33,7 @@ describe("with in-app checks", () => {
 		const { requests } = stack.getService<FakeSeerr>("seerr");
 		const device = await renderApp("/notifications", { fakes: ["seerr"] });
 		await toggleSwitch("Requests");
-		await waitForFirstRead(device, "requests");
+		await waitForEventSourceRead(device, "requests");
 		await reopenAfter(device, () =>
 			requests.unshift(
 				...requests.slice(0, 1).map((request) => ({ ...request, id: 900, createdAt: Date.now() })),

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { FakeRadarr } from "../../../dev/fake-servers/radarr/server";
 import type { FakeInstanceName } from "../../../dev/test-logins";
-import { getFakeDownload } from "../../../dev/testing/fake-downloads";
+import { getFakeDownload, listRemovals } from "../../../dev/testing/fake-downloads";
 import {
 	findQueueRow,
 	getQueueRow,
@@ -12,13 +12,6 @@ import {
 import { pullToRefresh } from "../../../dev/testing/refresh";
 import { nodeFetch, renderApp, stack } from "../../../dev/testing/render-app";
 import { fillField, pressButton, pressControl } from "../../../dev/testing/user-actions";
-
-function listRemovals(): [name: string, deletedData: boolean][] {
-	return stack.downloads.removals.map(({ download, deletedData }) => [
-		download.name.split(/[.-]/)[0] ?? "",
-		deletedData,
-	]);
-}
 
 async function waitForRowText(title: RegExp, expectedText: RegExp): Promise<void> {
 	await waitFor(() => expect(getQueueRow(title)).toHaveTextContent(expectedText));
@@ -71,11 +64,11 @@ describe("a selection from two clients", () => {
 		await pressControl("checkbox", /^Also delete the data/);
 		await pressButton("Remove and delete files");
 		expect(await screen.findByRole("button", { name: "Delete files" })).toBeOnTheScreen();
-		expect(listRemovals()).toEqual([]);
+		expect(listRemovals(stack)).toEqual([]);
 
 		await pressButton("Delete files");
 		await screen.findByText("Removed");
-		expect(listRemovals().sort()).toEqual([
+		expect(listRemovals(stack).sort()).toEqual([
 			["Ocean", true],
 			["Whiteout", true],
 		]);

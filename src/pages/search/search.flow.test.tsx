@@ -3,6 +3,7 @@ import { createFetchTransport } from "~/platform/transport/fetch-transport";
 import type { FakeLidarr } from "../../../dev/fake-servers/lidarr/server";
 import { setUpAdjustableClock } from "../../../dev/testing/adjustable-clock";
 import { getLibrary } from "../../../dev/testing/fake-library";
+import { findTile, openTileMenu } from "../../../dev/testing/library-screen";
 import { nodeFetch, renderApp, stack } from "../../../dev/testing/render-app";
 import { toggleSwitch } from "../../../dev/testing/switches";
 import {
@@ -104,7 +105,7 @@ describe("the add sheet", () => {
 		await pressButton("Filter by name");
 		await typeTerm("silent");
 
-		expect(await screen.findByLabelText(/^The Silent Ocean,/)).toHaveProp("testID", "library-tile");
+		expect(await findTile("The Silent Ocean")).toHaveProp("testID", "library-tile");
 	});
 
 	test("opens Add to another library on the instance that lacks the title", async () => {
@@ -173,7 +174,7 @@ test("sends an indexer's release to the download client", async () => {
 
 test("finds a title of the saved library while offline", async () => {
 	const { dependencies } = await renderApp("/library", { fakes: ["radarr"] });
-	await screen.findByLabelText(/^Copper Sky,/);
+	await findTile("Copper Sky");
 	stack.setFault("radarr", { type: "reset" });
 	await act(async () => dependencies.network.setConnected(false));
 
@@ -205,8 +206,7 @@ test("drops the In library mark when a slow delete ends", async () => {
 		fakes: ["radarr"],
 		overrides: { transport: createFetchTransport(fetchWithSlowDelete, false) },
 	});
-	const tile = await screen.findByLabelText(/^Copper Sky,/);
-	await act(async () => fireEvent(tile, "longPress"));
+	await openTileMenu("Copper Sky");
 	await pressButton("Delete from Radarr");
 	await screen.findByText("What will happen");
 	await pressButton("Delete from Radarr");

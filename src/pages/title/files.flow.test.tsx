@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
-import type { FakeSonarr } from "../../../dev/fake-servers/sonarr/server";
 import { waitForSheetText } from "../../../dev/testing/containers";
+import { addBlockedImport } from "../../../dev/testing/fake-downloads";
 import { getLibrary } from "../../../dev/testing/fake-library";
 import { renderApp, stack } from "../../../dev/testing/render-app";
 import {
@@ -124,13 +124,7 @@ describe("an episode", () => {
 });
 
 test("a manual import warns when a corrected quality is worse than the file that it deletes", async () => {
-	const { download } = stack.getService<FakeSonarr>("sonarr").addDownload({
-		title: "Basalt",
-		client: "sabnzbd",
-		state: "completed",
-		progress: 1,
-		isImportBlocked: true,
-	});
+	const download = addBlockedImport(stack);
 	await renderApp(({ sonarr }) => `/import/${sonarr}/${download.id}`, { fakes: ["sonarr"] });
 	const qualityButtons = await screen.findAllByRole("button", {
 		name: "Quality: WEBDL-1080p",
